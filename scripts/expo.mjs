@@ -1,0 +1,5 @@
+// Runs the Expo CLI without network access, telemetry or interactive prompts.
+import { createRequire } from 'node:module';
+
+Object.assign(process.env, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' });
+createRequire(import.meta.url)('expo/bin/cli');
