@@ -1,0 +1,45 @@
+import { type IsoDate, requireValidDate } from './date';
+import type { CollectionPlace, Payment, PaymentMethod } from './entry';
+import { type Money, requirePositiveAmount } from './money';
+import { parseNote, parseOptionalText } from './strings';
+import { RuleError } from './violation';
+
+export interface PaymentInput {
+  date: IsoDate;
+  /** The amount received: positive. */
+  amount: Money;
+  method: PaymentMethod;
+  place: CollectionPlace;
+  chequeNumber?: string | null;
+  bank?: string | null;
+  /** Defaults to `date`. May be in the future. */
+  chequeDate?: IsoDate | null;
+  transferReference?: string | null;
+  note?: string | null;
+}
+
+/** Returns entry columns: `amount` is negated, and the fields of other methods are null. */
+export function parsePayment(input: PaymentInput): Pick<Payment, keyof PaymentInput> {
+  const { date, method, place } = input;
+  const amount = -requirePositiveAmount(input.amount, 'amount');
+  const isCheque = method === 'cheque';
+  const chequeNumber = isCheque ? parseOptionalText(input.chequeNumber, 'chequeNumber') : null;
+  if (isCheque && chequeNumber === null) throw new RuleError({ code: 'chequeNumberRequired' }, 'chequeNumber');
+  return {
+    date,
+    amount,
+    method,
+    place,
+    chequeNumber,
+    bank: isCheque ? parseOptionalText(input.bank, 'bank') : null,
+    chequeDate: isCheque ? requireValidDate(input.chequeDate ?? date, 'chequeDate') : null,
+    transferReference: method === 'transfer' ? parseOptionalText(input.transferReference, 'transferReference') : null,
+    note: parseNote(input.note),
+  };
+}
+
+/** Returns the part of a payment that would become an advance although `writtenOff` was forgiven earlier. */
+export function calculateRecovery(paymentAmount: Money, balanceBefore: Money, writtenOff: Money): Money {
+  const excess = paymentAmount - Math.max(balanceBefore, 0);
+  return Math.max(Math.min(excess, writtenOff), 0);
+}

@@ -1,0 +1,36 @@
+import { RuleError } from './violation';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 1000;
+
+/** Trims `text`, and returns null if nothing remains. */
+export function parseOptionalText(
+  text: string | null | undefined,
+  field: string,
+  maxLength = MAX_NAME_LENGTH,
+): string | null {
+  const trimmed = text?.trim() ?? '';
+  if (trimmed.length > maxLength) throw new RuleError({ code: 'tooLong', maxLength }, field);
+  return trimmed === '' ? null : trimmed;
+}
+
+export function parseRequiredText(text: string | null | undefined, field: string): string {
+  const trimmed = parseOptionalText(text, field);
+  if (trimmed === null) throw new RuleError({ code: 'required' }, field);
+  return trimmed;
+}
+
+export function parseNote(text: string | null | undefined, field = 'note'): string | null {
+  return parseOptionalText(text, field, MAX_NOTE_LENGTH);
+}
+
+export function parseReason(text: string | null | undefined): string {
+  const reason = parseNote(text, 'reason');
+  if (reason === null) throw new RuleError({ code: 'reasonRequired' }, 'reason');
+  return reason;
+}
+
+/** Returns the key by which names are compared: independent of case, spacing and Unicode form. */
+export function normalizeName(name: string): string {
+  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+}

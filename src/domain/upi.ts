@@ -1,0 +1,20 @@
+import type { Business } from './business';
+import { splitDecimal } from './decimal';
+import type { Money } from './money';
+
+type Payee = Pick<Business, 'name' | 'upiId' | 'currencyCode'>;
+
+/** Returns null unless the business has a UPI id and trades in INR, the only currency that UPI carries. */
+export function getActiveUpiId(payee: Payee): string | null {
+  return payee.currencyCode === 'INR' ? payee.upiId : null;
+}
+
+/** Returns the content of a UPI QR code. Without a positive `amount`, the payer types one. */
+export function buildUpiUri(payee: Payee, amount: Money): string | null {
+  const upiId = getActiveUpiId(payee);
+  if (upiId === null) return null;
+  const { whole, fraction } = splitDecimal(amount, 2);
+  const amountParameter = amount > 0 ? `&am=${whole}.${fraction}` : '';
+  // UPI apps expect %20 for a space, where URLSearchParams writes "+". parseUpiId admits only URL-safe characters.
+  return `upi://pay?pa=${upiId}&pn=${encodeURIComponent(payee.name)}${amountParameter}&cu=INR`;
+}

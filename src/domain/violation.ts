@@ -1,0 +1,61 @@
+import type { IsoDate } from './date';
+import type { Adjustment, Entry } from './entry';
+import type { Money } from './money';
+
+type SimpleViolationCode =
+  | 'required'
+  | 'reasonRequired'
+  | 'invalidNumber'
+  | 'notPositive'
+  | 'negative'
+  | 'tooLarge'
+  | 'invalidDate'
+  | 'futureDate'
+  | 'invalidPhone'
+  | 'invalidUpiId'
+  | 'unitRequired'
+  | 'lineRequired'
+  | 'discountTooLarge'
+  | 'chequeNumberRequired'
+  | 'choicesExceedPayment'
+  | 'currencyDecimalsDiffer'
+  | 'customerHasEntries'
+  | 'alreadyVoid'
+  | 'chequeBounced'
+  | 'chequeNotPending'
+  | 'chequeAlreadyPending'
+  | 'chequeNotBounced'
+  | 'chequePresentedAgain'
+  | 'disputeClosed'
+  | 'dayAlreadyClosed'
+  | 'dayNotClosed'
+  | 'dayTotalsChanged';
+
+type AmountLimitCode = 'exceedsOpenAmount' | 'exceedsSaleTotal' | 'exceedsBalance' | 'exceedsAdvance' | 'exceedsCount';
+
+/** A business rule that a request breaks. `src/text/violations.ts` has the message for each code. */
+export type Violation =
+  | { code: SimpleViolationCode }
+  | { code: AmountLimitCode; maxAmount: Money }
+  | { code: 'exceedsSoldQuantity'; maxThousandths: number }
+  | { code: 'tooManyDecimals'; maxDecimals: number }
+  | { code: 'tooLong'; maxLength: number }
+  | { code: 'outOfRange'; min: number; max: number }
+  | { code: 'dateTooEarly'; minDate: IsoDate }
+  | { code: 'dateTooLate'; maxDate: IsoDate }
+  | { code: 'dayClosed'; date: IsoDate; blockingEntry?: Entry }
+  | { code: 'disputeOpen'; blockingEntry: Entry }
+  | { code: 'adjustmentDecisionRequired'; adjustments: Adjustment[] };
+
+/** Thrown by parsers and commands. `field` is the name of the request property at fault, if there is one. */
+export class RuleError extends Error {
+  override readonly name = 'RuleError';
+  readonly violation: Violation;
+  readonly field: string | undefined;
+
+  constructor(violation: Violation, field?: string) {
+    super(field === undefined ? violation.code : `${violation.code} (field: ${field})`);
+    this.violation = violation;
+    this.field = field;
+  }
+}

@@ -1,0 +1,1 @@
+export type BackupPorts = Record<string, never>;

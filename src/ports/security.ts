@@ -1,0 +1,1 @@
+export type SecurityPorts = Record<string, never>;
