@@ -1,0 +1,44 @@
+import type { IsoDate } from '../../domain/date';
+import type { PaymentMethod } from '../../domain/entry';
+import { type Money, requirePositiveAmount } from '../../domain/money';
+import { parseNote } from '../../domain/strings';
+import { RuleError } from '../../domain/violation';
+import type { Transaction } from '../books';
+import { getCustomer } from '../customers/customer-store';
+import { insertEntry } from '../entries/entry-store';
+import { requireOpenDay, requireTodayOrOpenDay } from '../entries/guards';
+import { settleAccount } from '../entries/settle-account';
+import { requireWithinBalance } from './adjustment-limits';
+
+export interface AdjustmentRequest {
+  kind: 'waiver' | 'writeOff' | 'charge' | 'refund';
+  customerId: number;
+  date: IsoDate;
+  /** Positive: `kind` determines the sign. */
+  amount: Money;
+  /** How a refund is paid. Defaults to cash. */
+  method?: PaymentMethod;
+  note?: string | null;
+}
+
+/** Records an adjustment that is not tied to a sale or payment, and returns its id. */
+export async function recordAdjustment(tx: Transaction, request: AdjustmentRequest): Promise<number> {
+  const { kind, customerId, date } = request;
+  const amount = requirePositiveAmount(request.amount, 'amount');
+  const note = parseNote(request.note);
+  const { balance } = await getCustomer(tx, customerId);
+  const isCredit = kind === 'waiver' || kind === 'writeOff';
+
+  if (isCredit) requireWithinBalance(amount, balance, 'amount');
+  if (kind === 'refund') {
+    if (amount > -balance) throw new RuleError({ code: 'exceedsAdvance', maxAmount: Math.max(-balance, 0) }, 'amount');
+    await requireOpenDay(tx, date);
+  } else {
+    await requireTodayOrOpenDay(tx, date);
+  }
+
+  const method = kind === 'refund' ? (request.method ?? 'cash') : null;
+  const entryId = await insertEntry(tx, { kind, customerId, date, amount: isCredit ? -amount : amount, method, note });
+  await settleAccount(tx, customerId);
+  return entryId;
+}

@@ -1,0 +1,72 @@
+import { type IsoDate, requireOnOrAfter } from '../../domain/date';
+import type { Sale } from '../../domain/entry';
+import { type Money, requirePositiveAmount } from '../../domain/money';
+import { requireQuantity, type Thousandths } from '../../domain/quantity';
+import { calculateLineAmount } from '../../domain/sale-total';
+import { parseNote } from '../../domain/strings';
+import { RuleError } from '../../domain/violation';
+import type { ReadContext, Transaction } from '../books';
+import { getActiveSale, insertEntry } from '../entries/entry-store';
+import { requireTodayOrOpenDay } from '../entries/guards';
+import { settleAccount } from '../entries/settle-account';
+import { getCreditableAmount, requireWithinSaleTotal } from './adjustment-limits';
+import { queryOneRow } from '../query-one-row';
+
+interface ReturnedWeight {
+  lineIndex: number;
+  quantityThousandths: Thousandths;
+}
+
+export type ReturnRequest = { saleId: number; date: IsoDate; note?: string | null } & (
+  ReturnedWeight | { amount: Money }
+);
+
+interface PricedReturn {
+  amount: Money;
+  returnedItemId?: number;
+  returnedThousandths?: Thousandths;
+}
+
+const RETURNABLE_LINE = `
+  SELECT itemId, rate, min(quantityThousandths,
+    (SELECT sum(quantityThousandths) FROM saleLine WHERE saleId = line.saleId AND itemId = line.itemId)
+    - (SELECT ifnull(sum(returnedThousandths), 0) FROM entry
+       WHERE parentId = line.saleId AND returnedItemId = line.itemId AND voidReason IS NULL)) AS maxThousandths
+  FROM saleLine line WHERE saleId = ? AND lineIndex = ? AND rate IS NOT NULL`;
+
+/** Prices the weight at the line's rate, capped so that a discounted bill is never credited above its total. */
+async function priceReturnedWeight(context: ReadContext, sale: Sale, weight: ReturnedWeight): Promise<PricedReturn> {
+  const quantity = requireQuantity(weight.quantityThousandths, 'quantity');
+  const line = await queryOneRow<{ itemId: number; rate: Money; maxThousandths: Thousandths }>(
+    context,
+    RETURNABLE_LINE,
+    [sale.id, weight.lineIndex],
+  );
+  if (quantity > line.maxThousandths) {
+    throw new RuleError({ code: 'exceedsSoldQuantity', maxThousandths: Math.max(line.maxThousandths, 0) }, 'quantity');
+  }
+  const maxAmount = await getCreditableAmount(context, sale);
+  if (maxAmount === 0) throw new RuleError({ code: 'exceedsSaleTotal', maxAmount }, 'quantity');
+  const amount = Math.min(calculateLineAmount(quantity, line.rate), maxAmount);
+  return { amount, returnedItemId: line.itemId, returnedThousandths: quantity };
+}
+
+/** Records a return or short weight against a sale, and returns its id. */
+export async function recordReturn(tx: Transaction, request: ReturnRequest): Promise<number> {
+  const sale = await getActiveSale(tx, request.saleId);
+  const priced = 'amount' in request ? { amount: request.amount } : await priceReturnedWeight(tx, sale, request);
+  await requireWithinSaleTotal(tx, sale, requirePositiveAmount(priced.amount, 'amount'));
+  await requireTodayOrOpenDay(tx, requireOnOrAfter(request.date, sale.date));
+
+  const entryId = await insertEntry(tx, {
+    ...priced,
+    kind: 'return',
+    customerId: sale.customerId,
+    parentId: sale.id,
+    date: request.date,
+    amount: -priced.amount,
+    note: parseNote(request.note),
+  });
+  await settleAccount(tx, sale.customerId);
+  return entryId;
+}

@@ -1,0 +1,122 @@
+import { getLaterDate, type IsoDate, requireOnOrAfter } from '../../domain/date';
+import { type CollectionPlace, type Entry, isAdjustment, type Payment } from '../../domain/entry';
+import { type Money, requireNonNegativeAmount } from '../../domain/money';
+import { parseNote, parseOptionalText, parseReason } from '../../domain/strings';
+import { RuleError } from '../../domain/violation';
+import type { ReadContext, Transaction } from '../books';
+import { closeDisputeAfterBounce } from '../disputes/dispute-commands';
+import { endAllocations, insertAllocations, releaseAllocations } from '../entries/allocations';
+import { getActivePayment, insertEntry, listChildEntries, updateEntry } from '../entries/entry-store';
+import { requireTodayOrOpenDay } from '../entries/guards';
+import { settleAccount } from '../entries/settle-account';
+import { voidWithChildren } from '../entries/void-entry';
+import { type RecordedPayment, recordPayment } from '../payments/payment-commands';
+
+interface ChequeEvent {
+  paymentId: number;
+  date: IsoDate;
+}
+
+async function getActiveCheque(context: ReadContext, paymentId: number): Promise<Payment> {
+  const payment = await getActivePayment(context, paymentId);
+  if (payment.method !== 'cheque') {
+    throw new Error(`Payment ${paymentId} has method "${payment.method}", expected "cheque"`);
+  }
+  return payment;
+}
+
+async function getPendingCheque(context: ReadContext, paymentId: number): Promise<Payment> {
+  const cheque = await getActiveCheque(context, paymentId);
+  if (cheque.chequeStatus !== 'pending') throw new RuleError({ code: 'chequeNotPending' });
+  return cheque;
+}
+
+async function requireNotPresentedAgain({ driver }: ReadContext, paymentId: number): Promise<void> {
+  const rows = await driver.query('SELECT 1 FROM entry WHERE presentedFromId = ? AND voidReason IS NULL', [paymentId]);
+  if (rows.length > 0) throw new RuleError({ code: 'chequePresentedAgain' });
+}
+
+export async function clearCheque(tx: Transaction, request: ChequeEvent & { bankReference?: string }): Promise<void> {
+  const cheque = await getPendingCheque(tx, request.paymentId);
+  requireOnOrAfter(request.date, getLaterDate(cheque.date, cheque.chequeDate ?? cheque.date));
+  await requireTodayOrOpenDay(tx, request.date);
+  const bankReference = parseOptionalText(request.bankReference, 'bankReference');
+  await updateEntry(tx, {
+    action: 'clear',
+    before: cheque,
+    changes: { chequeStatus: 'cleared', confirmedOn: request.date, bankReference },
+  });
+}
+
+/** Adds the opposite of `entry`, and from that date on allocates the two to each other only. */
+async function reverseEntry(tx: Transaction, entry: Entry, date: IsoDate, note: string | null): Promise<void> {
+  requireOnOrAfter(date, entry.date);
+  const { id, customerId, amount } = entry;
+  const kind = entry.kind === 'payment' ? 'bounce' : 'reversal';
+  const reversalId = await insertEntry(tx, { kind, customerId, date, amount: -amount, parentId: id, note });
+  const sides = amount < 0 ? { creditId: id, debitId: reversalId } : { creditId: reversalId, debitId: id };
+  await endAllocations(tx, id, date);
+  await insertAllocations(tx, [{ ...sides, amount: Math.abs(amount), startDate: date }]);
+}
+
+export interface BounceRequest extends ChequeEvent {
+  /** A fee to the customer. It is not tied to the cheque. */
+  charge?: Money;
+  note?: string | null;
+}
+
+export async function bounceCheque(tx: Transaction, request: BounceRequest): Promise<void> {
+  const { paymentId, date } = request;
+  const cheque = await getPendingCheque(tx, paymentId);
+  const charge = requireNonNegativeAmount(request.charge ?? 0, 'charge');
+  const note = parseNote(request.note);
+  await requireTodayOrOpenDay(tx, date);
+
+  for (const entry of [cheque, ...(await listChildEntries(tx, paymentId))]) await reverseEntry(tx, entry, date, note);
+  await updateEntry(tx, { action: 'bounce', before: cheque, changes: { chequeStatus: 'bounced' }, reason: note });
+  await closeDisputeAfterBounce(tx, paymentId);
+  const { customerId, chequeNumber } = cheque;
+  if (charge > 0) await insertEntry(tx, { kind: 'charge', customerId, date, amount: charge, chequeNumber });
+  await settleAccount(tx, customerId);
+}
+
+async function undoBounce(tx: Transaction, cheque: Payment, reason: string): Promise<void> {
+  await requireNotPresentedAgain(tx, cheque.id);
+  const preferences = [];
+  for (const entry of [cheque, ...(await listChildEntries(tx, cheque.id)).filter(isAdjustment)]) {
+    for (const child of await listChildEntries(tx, entry.id)) {
+      if (!isAdjustment(child)) await voidWithChildren(tx, child, reason);
+    }
+    preferences.push(...(await releaseAllocations(tx, entry.id)));
+  }
+  await settleAccount(tx, cheque.customerId, preferences);
+}
+
+/** Puts a cheque that was wrongly marked cleared or bounced back to pending. */
+export async function revertCheque(tx: Transaction, request: { paymentId: number; reason: string }): Promise<void> {
+  const reason = parseReason(request.reason);
+  const cheque = await getActiveCheque(tx, request.paymentId);
+  if (cheque.chequeStatus === 'pending') throw new RuleError({ code: 'chequeAlreadyPending' });
+  if (cheque.chequeStatus === 'bounced') await undoBounce(tx, cheque, reason);
+  await updateEntry(tx, {
+    action: 'revert',
+    before: cheque,
+    changes: { chequeStatus: 'pending', confirmedOn: null, bankReference: null },
+    reason,
+  });
+}
+
+/** Records a bounced cheque as a new pending payment. */
+export async function presentChequeAgain(
+  tx: Transaction,
+  { paymentId, date, place = 'office' }: ChequeEvent & { place?: CollectionPlace },
+): Promise<RecordedPayment> {
+  const { customerId, amount, chequeNumber, bank, chequeDate } = await getActiveCheque(tx, paymentId);
+  const bounce = (await listChildEntries(tx, paymentId)).find((child) => child.kind === 'bounce');
+  if (!bounce) throw new RuleError({ code: 'chequeNotBounced' });
+  await requireNotPresentedAgain(tx, paymentId);
+  requireOnOrAfter(date, bounce.date);
+
+  const cheque = { method: 'cheque', chequeNumber, bank, chequeDate } as const;
+  return recordPayment(tx, { customerId, date, amount: -amount, place, ...cheque, presentedFromId: paymentId });
+}

@@ -1,0 +1,33 @@
+import type { Business, Logo } from '../../domain/business';
+import { recordAudit } from '../audit/record-audit';
+import type { ReadContext, Transaction } from '../books';
+import { saveBusiness } from './business';
+
+export async function findLogo({ db }: ReadContext): Promise<Logo | null> {
+  return (await db.selectFrom('logo').select(['pngBase64', 'width', 'height']).executeTakeFirst()) ?? null;
+}
+
+/** Null removes the logo. The audit entry records the kind of change, not the image. */
+export async function saveLogo(tx: Transaction, logo: Logo | null): Promise<void> {
+  const previous = await findLogo(tx);
+  if (previous?.pngBase64 === logo?.pngBase64) return;
+
+  await tx.db.deleteFrom('logo').execute();
+  if (logo) {
+    await tx.db
+      .insertInto('logo')
+      .values({ id: 1, ...logo })
+      .execute();
+  }
+  const after = { logo: logo ? 'changed' : 'removed' };
+  await recordAudit(tx, { entity: 'business', entityId: null, action: 'edit', after });
+}
+
+export async function saveBusinessWithLogo(
+  tx: Transaction,
+  changes: Partial<Business>,
+  logo: Logo | null,
+): Promise<void> {
+  await saveBusiness(tx, changes);
+  await saveLogo(tx, logo);
+}

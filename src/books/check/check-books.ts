@@ -1,0 +1,103 @@
+import { areDayTotalsEqual, calculateExpectedCash } from '../../domain/day-close';
+import type { ReadContext } from '../books';
+import { getDayTotals } from '../closing/day-totals';
+import { queryOneRow } from '../query-one-row';
+
+/** Each query selects the rows that break one invariant. */
+const VIOLATION_QUERIES = {
+  databaseFile: `SELECT 1 FROM pragma_quick_check WHERE quick_check <> 'ok'`,
+
+  references: `SELECT 1 FROM pragma_foreign_key_check`,
+
+  saleTotals: `
+    SELECT 1 FROM entry
+    WHERE kind = 'sale' AND subtotal IS NOT (SELECT sum(amount) FROM saleLine WHERE saleId = entry.id)`,
+
+  balances: `
+    SELECT 1 FROM customer LEFT JOIN (
+      SELECT customerId, sum(amount) AS total, min(dueDate) FILTER (WHERE openAmount > 0) AS dueDate
+      FROM entry NOT INDEXED WHERE voidReason IS NULL GROUP BY customerId) ON customerId = customer.id
+    WHERE balance <> ifnull(total, 0) OR oldestDueDate IS NOT dueDate`,
+
+  openAmounts: `
+    SELECT 1 FROM entry WHERE (abs(openAmount), settledOn) IS NOT (
+      SELECT iif(entry.voidReason IS NULL, abs(entry.amount), 0) - ifnull(sum(allocation.amount), 0),
+        iif(entry.openAmount = 0, max(startDate), NULL)
+      FROM allocation WHERE (debitId = entry.id OR creditId = entry.id) AND endDate IS NULL)`,
+
+  allocations: `
+    SELECT 1 FROM allocation
+    JOIN entry credit ON credit.id = creditId JOIN entry debit ON debit.id = debitId
+    WHERE credit.amount > 0 OR debit.amount < 0 OR credit.customerId <> debit.customerId
+      OR startDate < max(credit.date, debit.date) OR coalesce(credit.voidReason, debit.voidReason) IS NOT NULL`,
+
+  // Without an ended allocation, an entry's allocated sum only grows with time, and openAmounts covers its peak.
+  overAllocation: `
+    SELECT 1 FROM entry JOIN allocation started ON started.debitId = entry.id OR started.creditId = entry.id
+    WHERE entry.id IN (
+        SELECT debitId FROM allocation WHERE endDate IS NOT NULL
+        UNION SELECT creditId FROM allocation WHERE endDate IS NOT NULL)
+      AND abs(entry.amount) < (
+        SELECT sum(amount) FROM allocation WHERE (debitId = entry.id OR creditId = entry.id)
+          AND startDate <= started.startDate AND (endDate IS NULL OR endDate > started.startDate))`,
+
+  unappliedCredit: `
+    SELECT 1 FROM entry WHERE openAmount <> 0 GROUP BY customerId HAVING min(openAmount) < 0 AND max(openAmount) > 0`,
+
+  tiedEntries: `
+    SELECT 1 FROM entry child JOIN entry parent ON parent.id = child.parentId
+    WHERE child.parentId IS NOT NULL AND child.voidReason IS NULL GROUP BY child.parentId
+    HAVING parent.voidReason IS NOT NULL OR max(child.customerId <> parent.customerId)
+      OR (parent.kind = 'sale' AND sum(max(-child.amount, 0)) > parent.amount)`,
+
+  chequeStatuses: `
+    SELECT 1 FROM entry cheque WHERE chequeStatus IS NOT NULL AND voidReason IS NULL
+      AND (chequeStatus = 'bounced') <> (
+        SELECT count(*) FROM entry WHERE parentId = cheque.id AND kind = 'bounce' AND voidReason IS NULL)`,
+
+  auditTrail: `
+    SELECT 1 FROM entry WHERE importId IS NULL AND NOT EXISTS (
+      SELECT 1 FROM audit WHERE entity = iif(kind IN ('sale', 'payment'), kind, 'adjustment') AND entityId = entry.id)`,
+};
+
+export type CheckName = keyof typeof VIOLATION_QUERIES | 'closedDays';
+
+export const CHECK_NAMES = [...Object.keys(VIOLATION_QUERIES), 'closedDays'] as readonly CheckName[];
+
+export interface CheckFailure {
+  check: CheckName;
+  rowCount: number;
+}
+
+async function countChangedCloses(context: ReadContext): Promise<number> {
+  const closes = await context.db.selectFrom('dayClose').selectAll().where('reopenedAt', 'is', null).execute();
+  let changedCount = 0;
+  for (const close of closes) {
+    const isDifferenceCorrect = close.difference === close.countedCash - calculateExpectedCash(close);
+    if (!isDifferenceCorrect || !areDayTotalsEqual(close, await getDayTotals(context, close.date))) changedCount++;
+  }
+  return changedCount;
+}
+
+async function countViolations(context: ReadContext, check: CheckName): Promise<number> {
+  if (check === 'closedDays') return countChangedCloses(context);
+  const row = await queryOneRow<{ rowCount: number }>(
+    context,
+    `SELECT count(*) AS rowCount FROM (${VIOLATION_QUERIES[check]})`,
+  );
+  return row.rowCount;
+}
+
+/** Recounts every stored figure from the entries. Returns an empty array when the books are consistent. */
+export async function checkBooks(
+  context: ReadContext,
+  onProgress?: (fraction: number) => void,
+): Promise<CheckFailure[]> {
+  const failures: CheckFailure[] = [];
+  for (const [index, check] of CHECK_NAMES.entries()) {
+    const rowCount = await countViolations(context, check);
+    if (rowCount > 0) failures.push({ check, rowCount });
+    onProgress?.((index + 1) / CHECK_NAMES.length);
+  }
+  return failures;
+}

@@ -1,0 +1,25 @@
+import type { Money } from '../../domain/money';
+import type { ReadContext } from '../books';
+import type { Customer } from '../tables';
+import { queryOneRow } from '../query-one-row';
+
+export interface Account extends Customer {
+  overdueAmount: Money;
+  /** Pending cheques, which already count towards the balance. */
+  unclearedAmount: Money;
+  bouncedChequeCount: number;
+}
+
+const ACCOUNT = `
+  SELECT *,
+    (SELECT ifnull(sum(openAmount), 0) FROM entry INDEXED BY entry_open
+     WHERE customerId = customer.id AND openAmount <> 0 AND dueDate < ?) AS overdueAmount,
+    (SELECT ifnull(sum(-amount), 0) FROM entry
+     WHERE chequeStatus = 'pending' AND customerId = customer.id AND voidReason IS NULL) AS unclearedAmount,
+    (SELECT count(*) FROM entry
+     WHERE chequeStatus = 'bounced' AND customerId = customer.id AND voidReason IS NULL) AS bouncedChequeCount
+  FROM customer WHERE id = ?`;
+
+export function getAccount(context: ReadContext, customerId: number): Promise<Account> {
+  return queryOneRow(context, ACCOUNT, [context.today, customerId]);
+}

@@ -1,0 +1,81 @@
+import { requireIntegerInRange } from '../../domain/decimal';
+import { type Money, requireNonNegativeAmount } from '../../domain/money';
+import { type CountryCode, parsePhoneNumber } from '../../domain/phone-number';
+import { normalizeName, parseNote, parseOptionalText, parseRequiredText } from '../../domain/strings';
+import { RuleError } from '../../domain/violation';
+import { recordAudit, updateRow } from '../audit/record-audit';
+import type { ReadContext, Transaction } from '../books';
+import { getBusiness } from '../business/business';
+import type { Customer } from '../tables';
+import { queryOneRow } from '../query-one-row';
+
+export const DEFAULT_CREDIT_DAYS = 7;
+const CREDIT_DAYS_RANGE = { min: 0, max: 180 };
+
+export interface CustomerInput {
+  name: string;
+  phone?: string | null;
+  area?: string | null;
+  creditDays?: number;
+  creditLimit?: Money | null;
+  notes?: string | null;
+}
+
+type CustomerFields = Required<CustomerInput>;
+
+export function parseCustomer(input: CustomerInput, country: CountryCode): CustomerFields {
+  const { creditDays = DEFAULT_CREDIT_DAYS, creditLimit = null } = input;
+  return {
+    name: parseRequiredText(input.name, 'name'),
+    phone: parsePhoneNumber(input.phone ?? '', country),
+    area: parseOptionalText(input.area, 'area'),
+    creditDays: requireIntegerInRange(creditDays, CREDIT_DAYS_RANGE, 'creditDays'),
+    creditLimit: creditLimit === null ? null : requireNonNegativeAmount(creditLimit, 'creditLimit'),
+    notes: parseNote(input.notes, 'notes'),
+  };
+}
+
+export function getCustomer(context: ReadContext, customerId: number): Promise<Customer> {
+  return queryOneRow(context, 'SELECT * FROM customer WHERE id = ?', [customerId]);
+}
+
+/** Void entries count: they stay in the ledger. */
+export async function hasEntries({ driver }: ReadContext, customerId: number): Promise<boolean> {
+  return (await driver.query('SELECT 1 FROM entry WHERE customerId = ? LIMIT 1', [customerId])).length > 0;
+}
+
+/** Returns the new customer's id. */
+export async function createCustomer(tx: Transaction, input: CustomerInput): Promise<number> {
+  const fields = parseCustomer(input, (await getBusiness(tx)).country);
+  const { id } = await tx.db
+    .insertInto('customer')
+    .values({ ...fields, nameKey: normalizeName(fields.name), createdAt: tx.now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await recordAudit(tx, { entity: 'customer', entityId: id, action: 'create', after: fields });
+  return id;
+}
+
+export async function editCustomer(tx: Transaction, customerId: number, input: Partial<CustomerInput>): Promise<void> {
+  const before = await getCustomer(tx, customerId);
+  const fields = parseCustomer({ ...before, ...input }, (await getBusiness(tx)).country);
+  if (Object.entries(fields).every(([key, value]) => before[key as keyof CustomerFields] === value)) return;
+
+  const changes = { ...fields, nameKey: normalizeName(fields.name) };
+  await updateRow(tx, 'customer', { action: 'edit', before, changes });
+}
+
+export async function setCustomerArchived(tx: Transaction, customerId: number, isArchived: boolean): Promise<void> {
+  await updateRow(tx, 'customer', {
+    action: isArchived ? 'archive' : 'unarchive',
+    before: await getCustomer(tx, customerId),
+    changes: { archivedAt: isArchived ? tx.now : null },
+  });
+}
+
+export async function deleteCustomer(tx: Transaction, customerId: number): Promise<void> {
+  if (await hasEntries(tx, customerId)) throw new RuleError({ code: 'customerHasEntries' });
+  const { name, phone, area } = await getCustomer(tx, customerId);
+  await tx.db.deleteFrom('customer').where('id', '=', customerId).execute();
+  await recordAudit(tx, { entity: 'customer', entityId: customerId, action: 'delete', before: { name, phone, area } });
+}

@@ -1,0 +1,75 @@
+import { type Money, requirePositiveAmount } from '../../domain/money';
+import { parseNote, parseReason } from '../../domain/strings';
+import { RuleError } from '../../domain/violation';
+import { recordAudit, updateRow } from '../audit/record-audit';
+import type { ReadContext, Transaction } from '../books';
+import { requireWithinSaleTotal } from '../adjustments/adjustment-limits';
+import { getActiveEntry, insertEntry } from '../entries/entry-store';
+import { findOpenDispute, requireNoOpenDispute } from '../entries/guards';
+import { settleAccount } from '../entries/settle-account';
+import type { Dispute } from '../tables';
+
+interface Decision {
+  disputeId: number;
+  resolution?: string | null;
+}
+
+/** Opens a dispute on a sale or payment, and returns its id. The balance does not change. */
+export async function raiseDispute(tx: Transaction, request: { entryId: number; reason: string }): Promise<number> {
+  const reason = parseReason(request.reason);
+  const entry = await getActiveEntry(tx, request.entryId);
+  if (entry.kind !== 'sale' && entry.kind !== 'payment') {
+    throw new Error(`Entry ${entry.id} has kind "${entry.kind}", expected "sale" or "payment"`);
+  }
+  if (entry.chequeStatus === 'bounced') throw new RuleError({ code: 'chequeBounced' });
+  await requireNoOpenDispute(tx, entry);
+
+  const { id } = await tx.db
+    .insertInto('dispute')
+    .values({ entryId: entry.id, reason, status: 'open', openedOn: tx.today })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await recordAudit(tx, { entity: 'dispute', entityId: id, action: 'create', after: { status: 'open' }, reason });
+  return id;
+}
+
+async function getOpenDispute({ db }: ReadContext, disputeId: number): Promise<Dispute> {
+  const dispute = await db.selectFrom('dispute').selectAll().where('id', '=', disputeId).executeTakeFirstOrThrow();
+  if (dispute.status !== 'open') throw new RuleError({ code: 'disputeClosed' });
+  return dispute;
+}
+
+async function closeDispute(tx: Transaction, before: Dispute, outcome: Partial<Dispute>): Promise<void> {
+  const resolution = parseNote(outcome.resolution, 'resolution');
+  const changes = { ...outcome, resolution, closedOn: tx.today };
+  await updateRow(tx, 'dispute', { action: 'resolve', before, changes, reason: resolution });
+}
+
+/** `amount` is the signed change to the balance: negative when the customer owes less. */
+export async function acceptDispute(tx: Transaction, request: Decision & { amount: Money }): Promise<void> {
+  const { amount, resolution } = request;
+  requirePositiveAmount(Math.abs(amount), 'amount');
+  const dispute = await getOpenDispute(tx, request.disputeId);
+  const parent = await getActiveEntry(tx, dispute.entryId);
+  if (parent.kind === 'sale' && amount < 0) await requireWithinSaleTotal(tx, parent, -amount);
+
+  const adjustmentId = await insertEntry(tx, {
+    kind: 'dispute',
+    customerId: parent.customerId,
+    parentId: parent.id,
+    date: tx.today,
+    dueDate: parent.dueDate,
+    amount,
+  });
+  await closeDispute(tx, dispute, { status: 'accepted', adjustmentId, resolution });
+  await settleAccount(tx, parent.customerId);
+}
+
+export async function rejectDispute(tx: Transaction, { disputeId, resolution }: Decision): Promise<void> {
+  await closeDispute(tx, await getOpenDispute(tx, disputeId), { status: 'rejected', resolution });
+}
+
+export async function closeDisputeAfterBounce(tx: Transaction, paymentId: number): Promise<void> {
+  const dispute = await findOpenDispute(tx, paymentId);
+  if (dispute) await closeDispute(tx, dispute, { status: 'bounced' });
+}

@@ -1,0 +1,50 @@
+import { allocateCredits, type AllocationPreference, type OpenItem } from '../../domain/allocation';
+import type { Money } from '../../domain/money';
+import type { Transaction } from '../books';
+import { insertAllocations } from './allocations';
+import { queryOneRow } from '../query-one-row';
+
+interface OpenEntry extends OpenItem {
+  parentId: number | null;
+}
+
+function buildOpenEntriesQuery(sideCondition: string, allocationColumn: string): string {
+  return `
+    SELECT id, parentId, abs(openAmount) AS remaining,
+      ifnull((SELECT max(endDate) FROM allocation WHERE ${allocationColumn} = entry.id), date) AS availableFrom
+    FROM entry INDEXED BY entry_open
+    WHERE customerId = ? AND openAmount <> 0 AND ${sideCondition}
+    ORDER BY date, id`;
+}
+
+const OPEN_CREDITS = buildOpenEntriesQuery('dueDate IS NULL', 'creditId');
+const OPEN_DEBITS = buildOpenEntriesQuery('dueDate IS NOT NULL', 'debitId');
+
+const REFRESH_BALANCE = `
+  UPDATE customer SET (balance, oldestDueDate) = (
+    SELECT ifnull(sum(openAmount), 0), min(dueDate) FROM entry INDEXED BY entry_open
+    WHERE customerId = customer.id AND openAmount <> 0)
+  WHERE id = ? RETURNING balance`;
+
+function listParentPreferences(credits: OpenEntry[]): AllocationPreference[] {
+  return credits.flatMap(({ id, parentId, remaining }) =>
+    parentId === null ? [] : [{ creditId: id, debitId: parentId, amount: remaining }],
+  );
+}
+
+/**
+ * Applies a customer's unallocated credit, then stores and returns the balance. Every command that changes an
+ * account ends with it. A credit goes to the sale that it is tied to, then by `preferences`, then oldest first.
+ */
+export async function settleAccount(
+  tx: Transaction,
+  customerId: number,
+  preferences: readonly AllocationPreference[] = [],
+): Promise<Money> {
+  const credits = await tx.driver.query<OpenEntry>(OPEN_CREDITS, [customerId]);
+  if (credits.length > 0) {
+    const debits = await tx.driver.query<OpenEntry>(OPEN_DEBITS, [customerId]);
+    await insertAllocations(tx, allocateCredits(credits, debits, [...listParentPreferences(credits), ...preferences]));
+  }
+  return (await queryOneRow<{ balance: Money }>(tx, REFRESH_BALANCE, [customerId])).balance;
+}

@@ -1,0 +1,56 @@
+import type { Entry, EntryKind } from '../../domain/entry';
+import type { SqlValue } from '../../ports/sql';
+import type { ReadContext } from '../books';
+import type { Dispute } from '../tables';
+
+const OWN_COLUMNS = [
+  'id',
+  'customerId',
+  'kind',
+  'date',
+  'amount',
+  'openAmount',
+  'dueDate',
+  'number',
+  'voidReason',
+  'method',
+  'place',
+  'chequeNumber',
+  'chequeDate',
+  'chequeStatus',
+] as const;
+
+/** A dispute without its typed reason and resolution. `adjustmentAmount` is set while its adjustment stands. */
+export type DisputeSummary = Pick<Dispute, 'status' | 'openedOn' | 'closedOn'> & { adjustmentAmount: number | null };
+
+/** What a list shows of an entry. Apart from `voidReason` it holds no typed note or reason. */
+export interface EntrySummary extends Pick<Entry, (typeof OWN_COLUMNS)[number]> {
+  customerName: string;
+  parentKind: EntryKind | null;
+  parentNumber: string | null;
+  parentChequeNumber: string | null;
+  /** A sale's item names, separated by commas. */
+  itemNames: string | null;
+  disputes: DisputeSummary[];
+}
+
+const SELECT_SUMMARIES = `
+  SELECT ${OWN_COLUMNS.map((column) => `entry.${column}`).join(', ')},
+    (SELECT name FROM customer WHERE id = entry.customerId) AS customerName,
+    parent.kind AS parentKind, parent.number AS parentNumber, parent.chequeNumber AS parentChequeNumber,
+    (SELECT group_concat(name, ', ') FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id) AS itemNames,
+    (SELECT json_group_array(json_object('status', status, 'openedOn', openedOn, 'closedOn', closedOn,
+        'adjustmentAmount', (SELECT amount FROM entry WHERE id = adjustmentId AND voidReason IS NULL)))
+      FROM dispute WHERE entryId = entry.id) AS disputes
+  FROM entry LEFT JOIN entry parent ON parent.id = entry.parentId`;
+
+/** `clauses` is constant SQL from WHERE onwards, with columns qualified by `entry.` and values in `parameters`. */
+export async function listEntrySummaries(
+  { driver }: ReadContext,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<EntrySummary[]> {
+  type Row = Omit<EntrySummary, 'disputes'> & { disputes: string };
+  const rows = await driver.query<Row>(`${SELECT_SUMMARIES} ${clauses}`, parameters);
+  return rows.map((row) => ({ ...row, disputes: JSON.parse(row.disputes) as DisputeSummary[] }));
+}

@@ -1,0 +1,45 @@
+import type { IsoDate } from '../../domain/date';
+import { isVoid } from '../../domain/entry';
+import type { Money } from '../../domain/money';
+import type { ReadContext } from '../books';
+import { getCustomer } from '../customers/customer-store';
+import type { Page } from '../page';
+import { type EntrySummary, listEntrySummaries } from './entry-summary';
+
+const PAGE_SIZE = 50;
+
+export interface LedgerRow extends EntrySummary {
+  /** The running balance after this entry. */
+  balance: Money;
+}
+
+/** Points just below an entry, with the balance before that entry. */
+interface LedgerCursor {
+  date: IsoDate;
+  id: number;
+  balance: Money;
+}
+
+/** Returns one page, newest first. Running balances are derived backwards from the stored balance. */
+export async function getLedgerPage(
+  context: ReadContext,
+  { customerId, includesVoid }: { customerId: number; includesVoid: boolean },
+  cursor: LedgerCursor | null = null,
+): Promise<Page<LedgerRow, LedgerCursor>> {
+  const start = cursor ?? { date: '9999-12-31', id: 0, balance: (await getCustomer(context, customerId)).balance };
+  const entries = await listEntrySummaries(
+    context,
+    `WHERE entry.customerId = ? AND (entry.date, entry.id) < (?, ?) ${includesVoid ? '' : 'AND entry.voidReason IS NULL'}
+     ORDER BY entry.date DESC, entry.id DESC LIMIT ${PAGE_SIZE}`,
+    [customerId, start.date, start.id],
+  );
+
+  let balance = start.balance;
+  const rows: LedgerRow[] = [];
+  for (const entry of entries) {
+    rows.push(Object.assign(entry, { balance }));
+    if (!isVoid(entry)) balance -= entry.amount;
+  }
+  const last = rows[PAGE_SIZE - 1];
+  return { rows, nextCursor: last ? { date: last.date, id: last.id, balance } : null };
+}

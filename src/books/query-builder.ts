@@ -1,0 +1,35 @@
+import type { DatabaseConnection, Driver, Kysely as KyselyInstance } from 'kysely';
+import type { SqlDriver, SqlValue } from '../ports/sql';
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from './kysely';
+import type { Tables } from './tables';
+
+export type QueryBuilder = KyselyInstance<Tables>;
+
+function throwUnsupported(): never {
+  throw new Error('Kysely streams and transactions are not supported: use Books.write');
+}
+
+/** The driver reports rows only, so `insertId` and `numUpdatedRows` are unavailable: use `returning`. */
+export function createQueryBuilder(sqlDriver: SqlDriver): QueryBuilder {
+  const connection: DatabaseConnection = {
+    executeQuery: async (query) => ({ rows: await sqlDriver.query(query.sql, query.parameters as SqlValue[]) }),
+    streamQuery: throwUnsupported,
+  };
+  const driver: Driver = {
+    init: async () => {},
+    destroy: async () => {},
+    acquireConnection: async () => connection,
+    releaseConnection: async () => {},
+    beginTransaction: throwUnsupported,
+    commitTransaction: throwUnsupported,
+    rollbackTransaction: throwUnsupported,
+  };
+  return new Kysely<Tables>({
+    dialect: {
+      createAdapter: () => new SqliteAdapter(),
+      createDriver: () => driver,
+      createIntrospector: (db) => new SqliteIntrospector(db),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+    },
+  });
+}

@@ -1,0 +1,168 @@
+import type { Generated, Selectable } from 'kysely';
+import type { Business, Logo } from '../domain/business';
+import type { IsoDate, Timestamp } from '../domain/date';
+import type { DayTotals } from '../domain/day-close';
+import type { EntryColumns } from '../domain/entry';
+import type { Money } from '../domain/money';
+import type { Thousandths, Unit } from '../domain/quantity';
+import type { ImportTables } from './imports/tables';
+
+interface CustomerTable {
+  id: Generated<number>;
+  name: string;
+  /** `normalizeName(name)`. */
+  nameKey: string;
+  /** E.164. */
+  phone: string | null;
+  area: string | null;
+  creditDays: number;
+  creditLimit: Money | null;
+  notes: string | null;
+  /** The date by which the customer has promised to pay. */
+  promisedDate: IsoDate | null;
+  archivedAt: Timestamp | null;
+  importId: number | null;
+  createdAt: Timestamp;
+  /** Negative for an advance. Maintained by `settleAccount`. */
+  balance: Generated<Money>;
+  /** The earliest due date among open debits. Maintained by `settleAccount`. */
+  oldestDueDate: IsoDate | null;
+}
+
+/** A fish in one unit or, with a null unit, the name of an amount-only line. */
+interface ItemTable {
+  id: Generated<number>;
+  name: string;
+  nameKey: string;
+  unit: Unit | null;
+}
+
+interface SaleLineTable {
+  saleId: number;
+  lineIndex: number;
+  itemId: number;
+  quantityThousandths: Thousandths | null;
+  rate: Money | null;
+  weighings: string | null;
+  amount: Money;
+}
+
+/** In effect from `startDate` up to, but excluding, `endDate`. Only a bounce sets `endDate`. */
+interface AllocationTable {
+  id: Generated<number>;
+  creditId: number;
+  debitId: number;
+  amount: Money;
+  startDate: IsoDate;
+  endDate: IsoDate | null;
+}
+
+interface DisputeTable {
+  id: Generated<number>;
+  entryId: number;
+  reason: string;
+  /** `bounced`: closed without an adjustment because the disputed cheque bounced. */
+  status: 'open' | 'accepted' | 'rejected' | 'bounced';
+  resolution: string | null;
+  adjustmentId: number | null;
+  openedOn: IsoDate;
+  closedOn: IsoDate | null;
+}
+
+interface ExpenseTable {
+  id: Generated<number>;
+  date: IsoDate;
+  category: string;
+  amount: Money;
+  paidBy: 'cash' | 'bank';
+  note: string | null;
+  voidReason: string | null;
+  importId: number | null;
+  createdAt: Timestamp;
+}
+
+interface DayCloseTable extends DayTotals {
+  id: Generated<number>;
+  date: IsoDate;
+  openingCash: Money;
+  bankedCash: Money;
+  countedCash: Money;
+  /** Counted minus expected: negative when cash is short. */
+  difference: Money;
+  /** The cash left in the drawer, which is the next close's default `openingCash`. */
+  retainedCash: Money;
+  note: string | null;
+  closedAt: Timestamp;
+  reopenedAt: Timestamp | null;
+  reopenReason: string | null;
+}
+
+export type AuditEntity =
+  | 'business'
+  | 'customer'
+  | 'sale'
+  | 'payment'
+  | 'adjustment'
+  | 'dispute'
+  | 'expense'
+  | 'dayClose'
+  | 'import'
+  | 'backup'
+  | 'licence';
+
+export type AuditAction =
+  | 'create'
+  | 'edit'
+  | 'void'
+  | 'delete'
+  | 'archive'
+  | 'unarchive'
+  | 'clear'
+  | 'bounce'
+  | 'revert'
+  | 'reconcile'
+  | 'unreconcile'
+  | 'resolve'
+  | 'close'
+  | 'reopen'
+  | 'import'
+  | 'restore';
+
+interface AuditTable {
+  id: Generated<number>;
+  at: Timestamp;
+  entity: AuditEntity;
+  entityId: number | null;
+  action: AuditAction;
+  /** JSON objects with only the fields that changed. */
+  before: string | null;
+  after: string | null;
+  reason: string | null;
+}
+
+export type SequenceName = 'bill' | 'receipt';
+
+export interface Tables extends ImportTables {
+  /** `units` is a JSON array. */
+  business: Omit<Business, 'units'> & { id: number; units: string };
+  logo: Logo & { id: number };
+  licence: { id: number; fileBase64: string };
+  sequence: { name: SequenceName; nextNumber: number };
+  /** State of this phone. It is the only table that backups exclude. */
+  deviceSetting: { key: string; value: string };
+  customer: CustomerTable;
+  entry: Omit<EntryColumns, 'id'> & { id: Generated<number> };
+  item: ItemTable;
+  saleLine: SaleLineTable;
+  allocation: AllocationTable;
+  dispute: DisputeTable;
+  expense: ExpenseTable;
+  dayClose: DayCloseTable;
+  audit: AuditTable;
+}
+
+export type Customer = Selectable<CustomerTable>;
+export type Dispute = Selectable<DisputeTable>;
+export type Expense = Selectable<ExpenseTable>;
+export type DayClose = Selectable<DayCloseTable>;
+export type AuditEntry = Selectable<AuditTable>;

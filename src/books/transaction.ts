@@ -1,0 +1,14 @@
+import type { SqlDriver } from '../ports/sql';
+
+export async function runInTransaction<Result>(driver: SqlDriver, work: () => Promise<Result>): Promise<Result> {
+  await driver.query('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await driver.query('COMMIT');
+    return result;
+  } catch (error) {
+    // After some errors (disk full, I/O) SQLite has already rolled back, and ROLLBACK itself fails.
+    await driver.query('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}

@@ -1,0 +1,5 @@
+import type { BackupPorts } from '../../src/ports/backup';
+
+export function createFakeBackupPorts(): BackupPorts {
+  return {};
+}

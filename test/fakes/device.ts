@@ -1,0 +1,71 @@
+import type { BackButton, Clock, Lifecycle, LifecycleState, Network, Unsubscribe } from '../../src/ports/device';
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export interface FakeClock extends Clock {
+  /** Lets time pass: both clocks move. */
+  advanceTime(durationMs: number): void;
+  /** Changes the wall clock only. A string without an offset is local time. */
+  setTime(time: string | number): void;
+}
+
+export function createFakeClock(startTime: string | number): FakeClock {
+  let wallTime = new Date(startTime).getTime();
+  let monotonicTime = 0;
+  return {
+    getTime: () => wallTime,
+    getMonotonicTime: () => monotonicTime,
+    advanceTime(durationMs) {
+      wallTime += durationMs;
+      monotonicTime += durationMs;
+    },
+    setTime(time) {
+      wallTime = new Date(time).getTime();
+    },
+  };
+}
+
+export interface FakeLifecycle extends Lifecycle {
+  emitState(state: LifecycleState): void;
+}
+
+export function createFakeLifecycle(): FakeLifecycle {
+  const listeners = new Set<(state: LifecycleState) => void>();
+  return {
+    subscribe: (listener) => addListener(listeners, listener),
+    emitState: (state) => [...listeners].forEach((listener) => listener(state)),
+  };
+}
+
+export interface FakeNetwork extends Network {
+  setOnline(isOnline: boolean): void;
+}
+
+export function createFakeNetwork(isInitiallyOnline = true): FakeNetwork {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = isInitiallyOnline;
+  return {
+    isOnline: async () => isOnline,
+    subscribe: (listener) => addListener(listeners, listener),
+    setOnline(value) {
+      isOnline = value;
+      [...listeners].forEach((listener) => listener(value));
+    },
+  };
+}
+
+export interface FakeBackButton extends BackButton {
+  /** Returns whether a handler consumed the press. */
+  emitPress(): boolean;
+}
+
+export function createFakeBackButton(): FakeBackButton {
+  const handlers = new Set<() => boolean>();
+  return {
+    subscribe: (handler) => addListener(handlers, handler),
+    emitPress: () => [...handlers].reverse().some((handler) => handler()),
+  };
+}

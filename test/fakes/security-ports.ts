@@ -1,0 +1,5 @@
+import type { SecurityPorts } from '../../src/ports/security';
+
+export function createFakeSecurityPorts(): SecurityPorts {
+  return {};
+}

@@ -1,0 +1,24 @@
+import { DatabaseSync } from '@photostructure/sqlite';
+import type { SqlDriver, SqlValue } from '../../src/ports/sql';
+
+/** op-sqlite binds 32-bit integers as INTEGER and other numbers as REAL. Node binds INTEGER for BigInt only. */
+function convertParameter(value: SqlValue): SqlValue | bigint {
+  return typeof value === 'number' && (value | 0) === value ? BigInt(value) : value;
+}
+
+/**
+ * Real SQLite for Node. Statements are cached because this binding frees one only on garbage collection,
+ * which its native memory does not trigger. op-sqlite prepares each statement anew, off the JavaScript thread.
+ */
+export function openNodeSqlite(path = ':memory:'): SqlDriver {
+  const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  const statements = new Map<string, ReturnType<typeof database.prepare>>();
+  return {
+    async query<Row>(sqlText: string, parameters: readonly SqlValue[] = []) {
+      const statement = statements.get(sqlText) ?? database.prepare(sqlText);
+      statements.set(sqlText, statement);
+      return statement.all(...parameters.map(convertParameter)) as Row[];
+    },
+    close: async () => database.close(),
+  };
+}

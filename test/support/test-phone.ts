@@ -1,0 +1,43 @@
+import { webcrypto } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { BOOKS_FILE_NAME } from '../../src/books/books';
+import type { Business } from '../../src/domain/business';
+import type { WebCrypto } from '../../src/ports/device';
+import type { Ports } from '../../src/ports/ports';
+import { createFakeBackupPorts } from '../fakes/backup-ports';
+import { createFakeBackButton, createFakeClock, createFakeLifecycle, createFakeNetwork } from '../fakes/device';
+import { createFakePickers, createFakeSharing } from '../fakes/files';
+import { createFakeSecurityPorts } from '../fakes/security-ports';
+import { openNodeSqlite } from './node-sqlite';
+import { createTestBooks, NOW } from './test-books';
+
+const rootDirectory = mkdtempSync(join(tmpdir(), 'fish-ledger-test-'));
+afterAll(() => rmSync(rootDirectory, { recursive: true, force: true }));
+
+/** The ports of one phone. Its database files are real and outlive a restart of the app. */
+export function createTestPhone() {
+  const directory = mkdtempSync(join(rootDirectory, 'phone-'));
+  const ports = {
+    openDatabase: async (fileName: string) => openNodeSqlite(join(directory, fileName)),
+    clock: createFakeClock(NOW),
+    lifecycle: createFakeLifecycle(),
+    network: createFakeNetwork(),
+    backButton: createFakeBackButton(),
+    haptics: { playFeedback() {} },
+    crypto: webcrypto as unknown as WebCrypto,
+    sharing: createFakeSharing(),
+    pickers: createFakePickers(),
+    backup: createFakeBackupPorts(),
+    security: createFakeSecurityPorts(),
+  } satisfies Ports;
+  return { ...ports, directory };
+}
+
+export type TestPhone = ReturnType<typeof createTestPhone>;
+
+/** Onboards `phone` through a connection of its own, for seeding the books and for asserting on them. */
+export async function openPhoneBooks(phone: TestPhone, business?: Partial<Business>) {
+  return createTestBooks({ business, driver: await phone.openDatabase(BOOKS_FILE_NAME), clock: phone.clock });
+}
