@@ -1,0 +1,5 @@
+import type { BackupPorts } from '../../ports/backup';
+
+export function createBackupPorts(): BackupPorts {
+  return {};
+}

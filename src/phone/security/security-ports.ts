@@ -1,0 +1,5 @@
+import type { SecurityPorts } from '../../ports/security';
+
+export function createSecurityPorts(): SecurityPorts {
+  return {};
+}

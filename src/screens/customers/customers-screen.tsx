@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { TAB_LABELS } from '../../text/home';
+import { Screen } from '../../ui/screen';
+
+export function CustomersScreen(): ReactNode {
+  return <Screen title={TAB_LABELS.Customers} />;
+}

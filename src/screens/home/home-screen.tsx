@@ -1,0 +1,67 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import Moon from 'lucide-react-native/icons/moon';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { findLogo } from '../../books/business/logo';
+import { getHomeSummary } from '../../books/home/home-summary';
+import { formatWeekdayDate } from '../../text/format-date';
+import { joinDetails } from '../../text/format-text';
+import { HOME_TEXT } from '../../text/home';
+import { LogoMark } from '../../ui/avatar';
+import { Button, ButtonRow } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { useAppNavigation } from '../navigation';
+import { useBusiness, useToday } from '../shared/services';
+import { useBooksQuery } from '../shared/use-books-query';
+import { OutstandingCard } from './outstanding-card';
+import { TradeTotalCards } from './trade-total-cards';
+
+export function HomeScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const business = useBusiness();
+  const today = useToday();
+  const summary = useBooksQuery(getHomeSummary);
+  const logo = useBooksQuery(findLogo);
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        icon={ArrowDownLeft}
+        label={HOME_TEXT.payment}
+        onPress={() => navigation.navigate('CustomerPicker', { target: 'NewPayment' })}
+      />
+      <Button
+        icon={Plus}
+        label={HOME_TEXT.newSale}
+        onPress={() => navigation.navigate('CustomerPicker', { target: 'NewSale' })}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      title={business.name}
+      subtitle={joinDetails(formatWeekdayDate(today), summary?.isTodayClosed && HOME_TEXT.dayClosed)}
+      leading={<LogoMark logo={logo ?? null} />}
+      footer={footer}
+    >
+      {summary && (
+        <>
+          <OutstandingCard summary={summary} onPress={() => navigation.navigate('Tabs', { screen: 'Collect' })} />
+          <TradeTotalCards
+            totals={summary}
+            labels={{ sale: HOME_TEXT.todaysSales, payment: HOME_TEXT.todaysCollections }}
+            onPress={(filter) => navigation.navigate('DayBook', { date: today, filter })}
+          />
+          <Button
+            variant="secondary"
+            icon={Moon}
+            label={HOME_TEXT.endOfDay}
+            onPress={() => navigation.navigate('EndOfDay', { date: today })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { TradeTotals } from '../../books/home/home-summary';
+import { formatMoney } from '../../text/format-money';
+import { HOME_TEXT } from '../../text/home';
+import { Card, Row } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { useCurrency } from '../shared/services';
+
+interface TradeTotalCardsProps {
+  totals: TradeTotals;
+  labels: Record<'sale' | 'payment', string>;
+  onPress: (kind: 'sale' | 'payment') => void;
+}
+
+export function TradeTotalCards({ totals, labels, onPress }: TradeTotalCardsProps): ReactNode {
+  const currency = useCurrency();
+  const { sales, billCount, collections, paymentCount } = totals;
+  const cards = [
+    { kind: 'sale', tone: 'text', amount: sales, count: HOME_TEXT.describeBillCount(billCount) },
+    { kind: 'payment', tone: 'success', amount: collections, count: HOME_TEXT.describePaymentCount(paymentCount) },
+  ] as const;
+  return (
+    <Row wraps gap="md">
+      {cards.map(({ kind, tone, amount, count }) => (
+        <Touchable key={kind} onPress={() => onPress(kind)} style={styles.card}>
+          <Card gap="xs">
+            <Caption>{labels[kind]}</Caption>
+            <Text variant="figure" tone={tone}>
+              {formatMoney(amount, currency)}
+            </Text>
+            <Caption>{count}</Caption>
+          </Card>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' } });

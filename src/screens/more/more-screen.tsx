@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Landmark from 'lucide-react-native/icons/landmark';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Moon from 'lucide-react-native/icons/moon';
+import Scale from 'lucide-react-native/icons/scale';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { MORE_TEXT, TAB_LABELS } from '../../text/home';
+import { Section } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { useAppNavigation } from '../navigation';
+
+function MenuLink({ route, icon }: { route: keyof typeof MORE_TEXT.links; icon: LucideIcon }): ReactNode {
+  const navigation = useAppNavigation();
+  return <ListRow {...MORE_TEXT.links[route]} icon={icon} onPress={() => navigation.navigate(route)} />;
+}
+
+export function MoreScreen(): ReactNode {
+  return (
+    <Screen title={TAB_LABELS.More}>
+      <Section title={MORE_TEXT.sections.money}>
+        <MenuLink route="Cheques" icon={Landmark} />
+        <MenuLink route="Transfers" icon={ArrowLeftRight} />
+        <MenuLink route="Disputes" icon={Scale} />
+        <MenuLink route="Expenses" icon={Wallet} />
+        <MenuLink route="PastCloses" icon={Moon} />
+      </Section>
+      <Section title={MORE_TEXT.sections.books}>
+        <MenuLink route="Backup" icon={CloudUpload} />
+        <MenuLink route="Import" icon={FileSpreadsheet} />
+        <MenuLink route="AuditLog" icon={ScrollText} />
+        <MenuLink route="CheckBooks" icon={ListChecks} />
+      </Section>
+      <Section title={MORE_TEXT.sections.app}>
+        <MenuLink route="Settings" icon={Settings} />
+        <MenuLink route="Licence" icon={BadgeCheck} />
+      </Section>
+    </Screen>
+  );
+}

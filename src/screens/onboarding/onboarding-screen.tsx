@@ -1,0 +1,68 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { saveBusinessWithLogo } from '../../books/business/logo';
+import type { Logo } from '../../domain/business';
+import { splitPhoneNumber } from '../../domain/phone-number';
+import { BUSINESS_TEXT, ONBOARDING_TEXT } from '../../text/settings';
+import { LogoMark } from '../../ui/avatar';
+import { FormTextField } from '../../ui/fields/form-fields';
+import { FormPhoneField } from '../../ui/fields/phone-field';
+import { Section } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import type { RouteProps } from '../navigation';
+import { BusinessUseField, CurrencyField, LogoField, UnitsField } from '../settings/business-fields';
+import { FormScreen } from '../shared/form-containers';
+import { useBooks, useBusiness } from '../shared/services';
+import { useFormCommand } from '../shared/use-command';
+
+export function OnboardingScreen({ navigation }: RouteProps<'Onboarding'>): ReactNode {
+  const books = useBooks();
+  const { name, country, currencyCode, units, useFor } = useBusiness();
+  const form = useForm({
+    defaultValues: {
+      name,
+      phone: splitPhoneNumber(null, country),
+      currencyCode,
+      units,
+      useFor,
+      logo: null as Logo | null,
+    },
+  });
+  const command = useFormCommand(form, {
+    execute: ({ logo, phone, ...fields }) =>
+      books.write(saveBusinessWithLogo, { ...fields, country: phone.country, phone: phone.nationalNumber }, logo),
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      title={ONBOARDING_TEXT.title}
+      subtitle={ONBOARDING_TEXT.subtitle}
+      leading={<LogoMark logo={null} />}
+      form={form}
+      command={command}
+      submitLabel={ONBOARDING_TEXT.start}
+    >
+      <FormTextField form={form} name="name" label={BUSINESS_TEXT.name} autoCapitalize="words" />
+      <FormPhoneField form={form} name="phone" />
+      <Controller control={control} name="currencyCode" render={({ field }) => <CurrencyField {...field} />} />
+      <Controller control={control} name="units" render={({ field }) => <UnitsField {...field} />} />
+      <Controller control={control} name="useFor" render={({ field }) => <BusinessUseField {...field} />} />
+      <Controller control={control} name="logo" render={({ field }) => <LogoField {...field} />} />
+      <Section title={ONBOARDING_TEXT.restoreTitle}>
+        <ListRow
+          icon={CloudDownload}
+          title={ONBOARDING_TEXT.restoreFromDrive}
+          onPress={() => navigation.navigate('Restore', { source: 'drive' })}
+        />
+        <ListRow
+          icon={FileUp}
+          title={ONBOARDING_TEXT.restoreFromFile}
+          onPress={() => navigation.navigate('Restore', { source: 'file' })}
+        />
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import type { AdjustmentDecisions } from '../../books/entries/adjustment-decisions';
+import type { Adjustment } from '../../domain/entry';
+import { COMMON_TEXT, FEEDBACK_TEXT } from '../../text/common';
+import { getEntryTitle } from '../../text/entries';
+import { formatDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
+import { joinDetails } from '../../text/format-text';
+import { Button } from '../../ui/button';
+import { ChipGroup } from '../../ui/chips';
+import { Card } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useCurrency } from './services';
+
+interface DecisionSheetProps {
+  adjustments: Adjustment[];
+  onConfirm: (decisions: AdjustmentDecisions) => void;
+  onClose: () => void;
+}
+
+/** Asks whether to keep or void each adjustment. There is no default answer. */
+export function DecisionSheet({ adjustments, onConfirm, onClose }: DecisionSheetProps): ReactNode {
+  const currency = useCurrency();
+  const [decisions, setDecisions] = useState<AdjustmentDecisions>({});
+  const isComplete = adjustments.every(({ id }) => id in decisions);
+  const footer = <Button label={COMMON_TEXT.continue} disabled={!isComplete} onPress={() => onConfirm(decisions)} />;
+
+  return (
+    <Sheet title={FEEDBACK_TEXT.decisionTitle} onClose={onClose} footer={footer}>
+      <Text>{FEEDBACK_TEXT.decisionMessage}</Text>
+      {adjustments.map((adjustment) => {
+        const { id, amount, date } = adjustment;
+        const label = joinDetails(getEntryTitle(adjustment), formatMoney(Math.abs(amount), currency), formatDate(date));
+        return (
+          <Card key={id}>
+            <Text variant="strong">{label}</Text>
+            <ChipGroup
+              label={label}
+              options={['keep', 'void'] as const}
+              value={decisions[id] ?? null}
+              getLabel={(decision) => FEEDBACK_TEXT.decisions[decision]}
+              onChange={(decision) => setDecisions({ ...decisions, [id]: decision })}
+            />
+          </Card>
+        );
+      })}
+    </Sheet>
+  );
+}

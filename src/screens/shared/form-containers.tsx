@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { Button } from '../../ui/button';
+import { Screen, type ScreenProps } from '../../ui/screen';
+import { Sheet, type SheetProps } from '../../ui/sheet';
+import { FailureNotice } from './failure-notice';
+import { DiscardSheet, LeaveGuard } from './leave-guard';
+import type { CommandState } from './use-command';
+
+interface FormProps<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  command: CommandState;
+  submitLabel: string;
+  /** Shown above the submit button. */
+  footer?: ReactNode;
+}
+
+function renderFooter<Values extends FieldValues>({ command, submitLabel, footer }: FormProps<Values>): ReactNode {
+  return (
+    <>
+      <FailureNotice failure={command.failure} />
+      {footer}
+      <Button label={submitLabel} onPress={command.run} />
+    </>
+  );
+}
+
+/** A screen with a submit button, the command's failure, and a question before unsaved input is discarded. */
+export function FormScreen<Values extends FieldValues>(props: FormProps<Values> & ScreenProps): ReactNode {
+  const { isDirty } = useFormState({ control: props.form.control });
+  return (
+    <>
+      <Screen {...props} footer={renderFooter(props)} />
+      <LeaveGuard isDirty={isDirty} isSaved={props.command.hasSucceeded} />
+    </>
+  );
+}
+
+/** `FormScreen` as a sheet. */
+export function FormSheet<Values extends FieldValues>(props: FormProps<Values> & SheetProps): ReactNode {
+  const { isDirty } = useFormState({ control: props.form.control });
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Sheet {...props} footer={renderFooter(props)} onClose={isDirty ? () => setIsConfirming(true) : props.onClose}>
+      {props.children}
+      {isConfirming && <DiscardSheet onConfirm={props.onClose} onClose={() => setIsConfirming(false)} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import { initialWindowMetrics, type Metrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Ports } from '../ports/ports';
+import type { Routes } from '../screens/navigation';
+import { PortsContext } from '../screens/shared/services';
+import { BackupProvider } from './backup-provider';
+import { BooksLoader } from './books-loader';
+import { BusinessProvider } from './business-provider';
+import { CrashBoundary } from './crash-boundary';
+import { OwnerNavigator } from './owner-navigator';
+import { SecurityGate } from './security-gate';
+import { ThemeProvider } from './theme-provider';
+import { TodayProvider } from './today-provider';
+
+interface AppProps {
+  ports: Ports;
+  navigationRef?: Ref<NavigationContainerRef<Routes>>;
+  initialMetrics?: Metrics | null;
+}
+
+export function App({ ports, navigationRef, initialMetrics = initialWindowMetrics }: AppProps): ReactNode {
+  return (
+    <PortsContext value={ports}>
+      <SafeAreaProvider initialMetrics={initialMetrics}>
+        <ThemeProvider preference="system">
+          <CrashBoundary>
+            <TodayProvider>
+              <BooksLoader>
+                <BusinessProvider>
+                  <BackupProvider>
+                    <SecurityGate>
+                      <OwnerNavigator navigationRef={navigationRef} />
+                    </SecurityGate>
+                  </BackupProvider>
+                </BusinessProvider>
+              </BooksLoader>
+            </TodayProvider>
+          </CrashBoundary>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </PortsContext>
+  );
+}

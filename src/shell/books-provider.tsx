@@ -1,0 +1,24 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+import type { Books } from '../books/books';
+import { BooksContext } from '../screens/shared/services';
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // The data is local: it needs no network, and only a commit makes it stale.
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0, throwOnError: true },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function BooksProvider({ books, children }: { books: Books; children: ReactNode }): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => books.subscribe(() => void queryClient.invalidateQueries()), [books, queryClient]);
+  return (
+    <BooksContext value={books}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </BooksContext>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Currency } from '../domain/currency';
+import { formatDecimal, splitDecimal } from '../domain/decimal';
+import type { Money } from '../domain/money';
+
+interface MoneyFormat {
+  /** Keeps ".00", as documents do. */
+  keepsZeroFraction?: boolean;
+  omitsSymbol?: boolean;
+  /** Prefixes a positive amount with "+". */
+  showsPlus?: boolean;
+}
+
+const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
+const LAKH_BOUNDARY = /\B(?=(\d{2})*\d{3}$)/g;
+
+/** A symbol that ends in a letter, such as KWD, is followed by a no-break space. */
+export function getCurrencyPrefix({ symbol }: Currency): string {
+  return /[a-z]$/i.test(symbol) ? `${symbol}\u00a0` : symbol;
+}
+
+/** Formats without Intl, whose output and speed vary by phone. */
+export function formatMoney(amount: Money, currency: Currency, format: MoneyFormat = {}): string {
+  const { whole, fraction } = splitDecimal(amount, currency.decimals);
+  const grouped = whole.replace(currency.code === 'INR' ? LAKH_BOUNDARY : THOUSANDS_BOUNDARY, ',');
+  const hasFraction = format.keepsZeroFraction ? fraction !== '' : Number(fraction) !== 0;
+  const positiveSign = format.showsPlus && amount > 0 ? '+' : '';
+  const prefix = (amount < 0 ? '−' : positiveSign) + (format.omitsSymbol ? '' : getCurrencyPrefix(currency));
+  return hasFraction ? `${prefix}${grouped}.${fraction}` : prefix + grouped;
+}
+
+/** Returns the text that an amount field starts with: unsigned, and blank for null. */
+export function formatMoneyInput(amount: Money | null, currency: Currency): string {
+  return amount === null ? '' : formatDecimal(amount, currency.decimals);
+}
+
+/** A balance as a figure: "₹500" when owed, "₹500 advance" otherwise. */
+export function formatBalance(balance: Money, currency: Currency, format?: MoneyFormat): string {
+  const amount = formatMoney(Math.abs(balance), currency, format);
+  return balance < 0 ? `${amount} advance` : amount;
+}
+
+export function getBalanceLabel(balance: Money): string {
+  return balance < 0 ? 'Advance' : 'Owes';
+}
+
+/** A balance as a phrase: "Owes ₹500" or "Advance ₹500". */
+export function describeBalance(balance: Money, currency: Currency): string {
+  return balance === 0 ? 'Owes nothing' : `${getBalanceLabel(balance)} ${formatMoney(Math.abs(balance), currency)}`;
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { COMMON_TEXT } from '../text/common';
+import { Button, ButtonRow } from './button';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
+  const { title, message, confirmLabel, cancelLabel = COMMON_TEXT.cancel, onConfirm, onClose } = props;
+  const footer = (
+    <ButtonRow>
+      <Button variant="secondary" label={cancelLabel} onPress={onClose} />
+      <Button variant={props.isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
+    </ButtonRow>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Text>{message}</Text>
+      {props.children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,15 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { Button } from './button';
+
+interface DisclosureProps {
+  label: string;
+  isInitiallyOpen?: boolean;
+  children: ReactNode;
+}
+
+/** Hides rarely used fields behind a button. It never collapses again, so no typed value or error is hidden. */
+export function Disclosure({ label, isInitiallyOpen = false, children }: DisclosureProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  return isOpen ? children : <Button variant="outline" icon={Plus} label={label} onPress={() => setIsOpen(true)} />;
+}

@@ -1,0 +1,72 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import { type ReactNode, useState } from 'react';
+import { addDays, type IsoDate } from '../../domain/date';
+import { COMMON_TEXT } from '../../text/common';
+import { formatRelativeDate } from '../../text/format-date';
+import { Button } from '../button';
+import { ChipGroup } from '../chips';
+import { Sheet } from '../sheet';
+import { Calendar, type CalendarProps, isSelectable } from './calendar';
+import type { FieldMessages } from './field-frame';
+import { SelectField } from './select-field';
+
+interface DatePickerProps extends CalendarProps {
+  label: string;
+  today: IsoDate;
+}
+
+export function DateSheet(props: DatePickerProps & { onClose: () => void; footer?: ReactNode }): ReactNode {
+  const { label, today, onClose, footer, ...calendar } = props;
+  const nearbyDates = [today, addDays(today, -1), addDays(today, 1)].filter((date) => isSelectable(date, calendar));
+  return (
+    <Sheet title={label} onClose={onClose} footer={footer}>
+      <ChipGroup
+        label={label}
+        options={nearbyDates}
+        value={calendar.value}
+        getLabel={(date) => formatRelativeDate(date, today)}
+        onChange={calendar.onChange}
+      />
+      <Calendar {...calendar} />
+    </Sheet>
+  );
+}
+
+export interface DateFieldProps extends DatePickerProps, FieldMessages {
+  /** Renders as a link, for a screen's header. */
+  isCompact?: boolean;
+}
+
+export function DateField({ error, hint, isCompact = false, ...picker }: DateFieldProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const text = formatRelativeDate(picker.value, picker.today);
+  const openSheet = (): void => setIsOpen(true);
+
+  function selectDate(date: IsoDate): void {
+    picker.onChange(date);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      {isCompact ? (
+        <Button
+          variant="link"
+          label={text}
+          accessibilityLabel={COMMON_TEXT.describeValue(picker.label, text)}
+          onPress={openSheet}
+        />
+      ) : (
+        <SelectField
+          label={picker.label}
+          value={text}
+          icon={CalendarIcon}
+          error={error}
+          hint={hint}
+          onPress={openSheet}
+        />
+      )}
+      {isOpen && <DateSheet {...picker} onChange={selectDate} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import countryNames from 'countries-list/minimal/countries.en.min.json';
+import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
+import { type ReactNode, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { CountryCode, PhoneInput } from '../../domain/phone-number';
+import { COMMON_TEXT } from '../../text/common';
+import { Row } from '../layout';
+import { type Option, OptionSheet } from './option-sheet';
+import { SelectField } from './select-field';
+import { TextField } from './text-field';
+import { type FormFieldProps, useFormField } from './use-form-field';
+
+function listCountryOptions(): Option<CountryCode>[] {
+  const collator = new Intl.Collator('en');
+  return getCountries()
+    .map((country) => ({ key: country, title: countryNames[country], value: `+${getCountryCallingCode(country)}` }))
+    .sort((first, second) => collator.compare(first.title, second.title));
+}
+
+export function FormPhoneField<Values extends FieldValues>(props: FormFieldProps<Values, PhoneInput>): ReactNode {
+  const { ref, value: phone, onChange, error } = useFormField<Values, PhoneInput>(props);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <Row wraps style={styles.row}>
+      <SelectField
+        label={COMMON_TEXT.countryCode}
+        value={`${phone.country} +${getCountryCallingCode(phone.country)}`}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <View style={styles.number}>
+        <TextField
+          ref={ref}
+          label={COMMON_TEXT.phone}
+          inputMode="tel"
+          value={phone.nationalNumber}
+          onChangeText={(nationalNumber) => onChange({ ...phone, nationalNumber })}
+          error={error}
+        />
+      </View>
+      {isPickerOpen && (
+        <OptionSheet
+          title={COMMON_TEXT.countryCode}
+          options={listCountryOptions()}
+          onSelect={(country) => onChange({ ...phone, country })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, number: { flexGrow: 1, flexBasis: 150 } });

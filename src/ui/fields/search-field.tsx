@@ -1,0 +1,46 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { COMMON_TEXT } from '../../text/common';
+import { IconButton } from '../button';
+import { Row } from '../layout';
+import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY, useColors } from '../theme';
+import { FieldFrame } from './field-frame';
+import { INPUT_STYLES } from './text-field';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  onSubmitEditing?: () => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame isActive={isFocused}>
+      <Row style={styles.row}>
+        <Search size={20} color={colors.muted} />
+        <TextInput
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={colors.muted}
+          autoCorrect={false}
+          autoComplete="off"
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[TYPOGRAPHY.body, INPUT_STYLES.bare, styles.input, { color: colors.text }]}
+          {...inputProps}
+        />
+        {inputProps.value !== '' && (
+          <IconButton icon={X} label={COMMON_TEXT.clearSearch} onPress={() => inputProps.onChangeText('')} />
+        )}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingLeft: SPACING.md }, input: { minHeight: MIN_TOUCH_SIZE } });

@@ -1,0 +1,75 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Caption, MAX_FONT_SCALES, Text, type TextVariant } from '../text';
+import { SPACING, TYPOGRAPHY, useColors } from '../theme';
+import { FieldFrame, type FieldMessages } from './field-frame';
+
+export interface FieldHandle {
+  focus: () => void;
+}
+
+export interface TextFieldProps extends FieldMessages, Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Appended to the visible label only, so that the field's accessible name stays constant. */
+  labelDetail?: string;
+  /** Fixed text before the value, such as a currency symbol. */
+  prefix?: string;
+  variant?: TextVariant;
+  /** A control at the end of the field. */
+  trailing?: ReactNode;
+  /** Overrides focus as the condition for the highlighted border. */
+  isActive?: boolean;
+  ref?: Ref<FieldHandle>;
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, labelDetail, prefix, variant = 'strong', trailing, isActive, error, hint, ref, ...inputProps } = props;
+  const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  return (
+    <FieldFrame error={error} hint={hint} isActive={isActive ?? isFocused}>
+      <View style={styles.line}>
+        <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()} style={styles.target}>
+          <Caption aria-hidden={labelDetail === undefined}>
+            {labelDetail === undefined ? label : `${label} · ${labelDetail}`}
+          </Caption>
+          <View style={styles.line}>
+            {prefix !== undefined && <Text variant={variant}>{prefix}</Text>}
+            <TextInput
+              ref={inputRef}
+              aria-label={label}
+              autoComplete="off"
+              autoCorrect={false}
+              maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+              placeholderTextColor={colors.muted}
+              {...inputProps}
+              onFocus={(event) => {
+                setIsFocused(true);
+                inputProps.onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setIsFocused(false);
+                inputProps.onBlur?.(event);
+              }}
+              style={[TYPOGRAPHY[variant], INPUT_STYLES.bare, { color: colors.text }]}
+            />
+          </View>
+        </Pressable>
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+/** For a `TextInput` whose container draws the border and the focus indicator. */
+export const INPUT_STYLES = StyleSheet.create({
+  bare: { flex: 1, minWidth: 0, minHeight: 26, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+});
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  target: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: 6 },
+});

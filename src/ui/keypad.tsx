@@ -1,0 +1,63 @@
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import Delete from 'lucide-react-native/icons/delete';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COMMON_TEXT } from '../text/common';
+import { Text } from './text';
+import { RADIUS, useColors } from './theme';
+import { Touchable } from './touchable';
+
+/** Rows of keys. A key is a character, "backspace" or "next"; null leaves a gap. */
+export type KeypadLayout = readonly (readonly (string | null)[])[];
+
+const KEY_ICONS: Record<string, typeof Delete> = { backspace: Delete, next: ArrowRightToLine };
+const KEY_LABELS: Record<string, string> = COMMON_TEXT.keyLabels;
+
+interface KeypadProps {
+  layout: KeypadLayout;
+  onKeyPress: (key: string) => void;
+  disabled?: boolean;
+}
+
+export const Keypad = memo(function Keypad({ layout, onKeyPress, disabled }: KeypadProps): ReactNode {
+  const colors = useColors();
+
+  function renderKey(key: string | null, index: number): ReactNode {
+    if (key === null) return <View key={`gap${index}`} style={styles.key} />;
+    const Icon = KEY_ICONS[key];
+    return (
+      <Touchable
+        key={key}
+        aria-label={KEY_LABELS[key]}
+        disabled={disabled}
+        onPress={() => onKeyPress(key)}
+        style={[styles.key, { backgroundColor: /[\d.]/.test(key) ? colors.card : colors.primarySoft }]}
+      >
+        {Icon ? (
+          <Icon size={24} color={colors.text} />
+        ) : (
+          <Text variant="figure" style={styles.character}>
+            {key}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.keypad}>
+      {layout.map((keys, index) => (
+        <View key={index} style={styles.row}>
+          {keys.map(renderKey)}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  keypad: { gap: 5 },
+  row: { flexDirection: 'row', gap: 5 },
+  key: { flex: 1, alignItems: 'center', borderRadius: RADIUS.control },
+  character: { fontWeight: '400' },
+});

@@ -1,0 +1,97 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { type ReactNode, type Ref, useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COMMON_TEXT } from '../text/common';
+import { IconButton } from './button';
+import { Column, LAYOUT } from './layout';
+import { Caption, Text } from './text';
+import { SPACING, useColors } from './theme';
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Replaces the back button. Null shows nothing. A tab has no back button. */
+  leading?: ReactNode;
+  /** Replaces the back button's default action. */
+  onBack?: () => void;
+  /** Controls at the end of the header. */
+  actions?: ReactNode;
+  /** The main action: fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the child is a `List`, which scrolls and pads itself. */
+  scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>): ReactNode {
+  const navigation = useContext(NavigationContext);
+  return (
+    <View style={styles.backButton}>
+      <IconButton icon={ArrowLeft} label={COMMON_TEXT.back} onPress={onBack ?? (() => navigation?.goBack())} />
+    </View>
+  );
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, subtitle = '', leading, actions, footer, scrolls = true, scrollRef, children } = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const insetStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+
+  return (
+    // An edge-to-edge Android window does not shrink for the keyboard, so both platforms need padding.
+    <KeyboardAvoidingView behavior="padding" style={[LAYOUT.fill, { backgroundColor: colors.background }]}>
+      <View role="main" style={[LAYOUT.fill, insetStyle]}>
+        <View style={styles.header}>
+          {leading === undefined && !isTab ? <BackButton onBack={props.onBack} /> : leading}
+          <View style={LAYOUT.fill}>
+            <Text role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle !== '' && <Caption numberOfLines={2}>{subtitle}</Caption>}
+          </View>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+        {scrolls ? (
+          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={LAYOUT.fill}>{children}</View>
+        )}
+        {footer !== undefined && <Column style={styles.footer}>{footer}</Column>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Fixed content, such as a search field, above the `List` of a non-scrolling `Screen`. */
+export function Toolbar({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.content}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 60,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  backButton: { marginLeft: -SPACING.md, marginRight: -SPACING.sm },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});
