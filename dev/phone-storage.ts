@@ -1,0 +1,69 @@
+const PHONE_KEY_PREFIX = 'phone:';
+const PENDING_RESET_KEY = 'pendingReset';
+/** The OPFS directory of op-sqlite's databases. */
+const DATABASE_DIRECTORY = '.opsqlite-opfs-sahpool';
+const TAB_LOCK_TIMEOUT_MS = 2000;
+const MAX_REMOVE_ATTEMPTS = 50;
+
+type Reset = 'newPhone' | 'sampleBooks';
+
+export interface StoredValue<Value> {
+  getValue: () => Value;
+  setValue: (value: Value) => void;
+}
+
+/** A JSON value that survives a reload. Scope "phone" is erased by a reset; scope "world" is not. */
+export function createStoredValue<Value>(
+  scope: 'phone' | 'world',
+  name: string,
+  defaultValue: Value,
+): StoredValue<Value> {
+  const key = `${scope}:${name}`;
+  return {
+    getValue: () => (JSON.parse(localStorage.getItem(key) ?? 'null') as Value | null) ?? defaultValue,
+    setValue: (value) => localStorage.setItem(key, JSON.stringify(value)),
+  };
+}
+
+/** SQLite on OPFS allows one tab. The lock is held until this page unloads. */
+export function acquireTabLock(): Promise<boolean> {
+  return new Promise((resolve) => {
+    navigator.locks
+      .request('fish-ledger', { signal: AbortSignal.timeout(TAB_LOCK_TIMEOUT_MS) }, () => {
+        resolve(true);
+        return new Promise(() => {});
+      })
+      .catch(() => resolve(false));
+  });
+}
+
+/** The database worker holds its files open, so they are erased on the next page load, before it starts. */
+export function requestReset(reset: Reset): void {
+  sessionStorage.setItem(PENDING_RESET_KEY, reset);
+  location.reload();
+}
+
+async function removeDatabases(): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  await root.getDirectoryHandle(DATABASE_DIRECTORY, { create: true });
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await root.removeEntry(DATABASE_DIRECTORY, { recursive: true });
+    } catch (error) {
+      // The previous page's worker releases its file handles shortly after the reload.
+      if (attempt === MAX_REMOVE_ATTEMPTS) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 100));
+    }
+  }
+}
+
+export async function applyPendingReset(): Promise<Reset | null> {
+  const reset = sessionStorage.getItem(PENDING_RESET_KEY) as Reset | null;
+  if (reset === null) return null;
+  await removeDatabases();
+  for (const key of Object.keys(localStorage)) {
+    if (key.startsWith(PHONE_KEY_PREFIX)) localStorage.removeItem(key);
+  }
+  sessionStorage.removeItem(PENDING_RESET_KEY);
+  return reset;
+}

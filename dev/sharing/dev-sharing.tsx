@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+import type { ShareResult, Sharing } from '../../src/ports/files';
+import './share-dialog.css';
+
+/** Stands in for the share sheet. Like the real one, it resolves when it is closed. */
+function showShareDialog(title: string, content: ReactNode): Promise<void> {
+  const dialog = document.body.appendChild(document.createElement('dialog'));
+  dialog.id = 'share-dialog';
+  dialog.ariaLabel = 'Share';
+  const root = createRoot(dialog);
+  root.render(
+    <>
+      <h2>{title}</h2>
+      {content}
+      <button onClick={() => dialog.close()}>Close</button>
+    </>,
+  );
+  dialog.showModal();
+  return new Promise((resolve) => {
+    dialog.addEventListener('close', () => {
+      root.unmount();
+      dialog.remove();
+      resolve();
+    });
+  });
+}
+
+export function createDevSharing(): { port: Sharing; controls: ReactNode } {
+  let result: ShareResult = 'offered';
+
+  async function offerContent(title: string, content: ReactNode): Promise<ShareResult> {
+    if (result === 'offered') await showShareDialog(title, content);
+    return result;
+  }
+
+  const port: Sharing = {
+    shareFile: ({ fileName, mimeType, bytes }) =>
+      offerContent(
+        fileName,
+        <a download={fileName} href={URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }))}>
+          Save
+        </a>,
+      ),
+    sharePdf: ({ fileName, html }) => offerContent(fileName, <iframe title="Preview" srcDoc={html} />),
+    shareText: (text) => offerContent('Share text', <pre>{text}</pre>),
+    // The URL is displayed, never opened: the sample books' phone numbers are invented.
+    openUrl: (url) => offerContent(url.replace(/\?.*/, ''), <pre>{new URL(url).searchParams.get('text')}</pre>),
+  };
+
+  const controls = (
+    <fieldset>
+      <legend>Sharing</legend>
+      <select aria-label="Sharing result" onChange={(event) => (result = event.target.value as ShareResult)}>
+        <option value="offered">Works</option>
+        <option value="storageFailed">Storage is refused</option>
+        <option value="sharingFailed">Sharing is refused</option>
+      </select>
+    </fieldset>
+  );
+  return { port, controls };
+}

@@ -1,0 +1,29 @@
+import { expect } from '@playwright/test';
+import { expectText, openMenuItem, pressDevControl, startBusiness, test } from './support/app';
+
+test('the books survive a reload', async ({ page }) => {
+  await startBusiness(page);
+  await page.reload();
+  await expectText(page, 'Harbour Fresh Fish');
+});
+
+test('a new phone starts at onboarding', async ({ page }) => {
+  await startBusiness(page);
+  await pressDevControl(page, 'Start as a new phone');
+  await expectText(page, 'Set up your books');
+});
+
+test('system back leaves a pushed screen', async ({ page }) => {
+  await startBusiness(page);
+  await openMenuItem(page, 'Settings');
+  await expectText(page, 'Rounding');
+  await pressDevControl(page, 'Press system back');
+  await expectText(page, 'Audit log');
+});
+
+test('a second tab gets a plain message', async ({ page, context }) => {
+  await startBusiness(page);
+  const secondPage = await context.newPage();
+  await secondPage.goto('/');
+  await expect(secondPage.getByText('already open in another tab')).toBeVisible();
+});

@@ -1,0 +1,81 @@
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+
+/** Fails a test that logs a console error or throws an uncaught exception. */
+export const test = base.extend<{ consoleErrors: string[] }>({
+  consoleErrors: [
+    async ({ page }, runTest) => {
+      const errors: string[] = [];
+      page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+      page.on('pageerror', (error) => errors.push(String(error)));
+      await runTest(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+type Name = string | RegExp;
+
+/** The top sheet if one is open, and otherwise the visible screen. */
+export function getScreen(page: Page): Locator {
+  return page.getByRole('main').or(page.getByRole('dialog')).last();
+}
+
+export function getButton(page: Page, name: Name) {
+  return getScreen(page).getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string) {
+  return getScreen(page).getByRole('textbox', { name, exact: true });
+}
+
+export async function pressButton(page: Page, name: Name) {
+  await getButton(page, name).click();
+}
+
+export async function selectChip(page: Page, name: Name) {
+  await getScreen(page).getByRole('radio', { name, exact: true }).click();
+}
+
+export async function fillField(page: Page, name: string, text: string) {
+  await getField(page, name).fill(text);
+}
+
+export async function expectText(page: Page, text: Name) {
+  await expect(getScreen(page)).toContainText(text, { useInnerText: true });
+}
+
+/** Leaves any pushed screens, then opens the tab. */
+export async function openTab(page: Page, name: string) {
+  const tab = page.getByRole('tab', { name });
+  await expect(async () => {
+    if (!(await tab.isVisible())) await getButton(page, 'Back').click({ timeout: 2000 });
+    expect(await tab.isVisible()).toBe(true);
+  }).toPass({ intervals: [50], timeout: 30_000 });
+  await tab.click();
+}
+
+export async function openMenuItem(page: Page, title: string) {
+  await openTab(page, 'More');
+  await pressButton(page, new RegExp(`^${title}`));
+}
+
+/** Works on a narrow window too, where the controls are collapsed. */
+export async function pressDevControl(page: Page, name: string) {
+  await page.locator('#dev-controls').getByText(name, { exact: true }).dispatchEvent('click');
+}
+
+/** Opens the app on a new phone and completes onboarding. */
+export async function startBusiness(page: Page, name = 'Harbour Fresh Fish') {
+  await page.goto('/');
+  await fillField(page, 'Business name', name);
+  await fillField(page, 'Phone', '9000012345');
+  await pressButton(page, 'Start');
+  await expectText(page, 'Total outstanding');
+}
+
+export async function startWithSampleBooks(page: Page) {
+  await page.goto('/');
+  await pressDevControl(page, 'Load sample books');
+  await expect(page.getByText('Total outstanding')).toBeVisible({ timeout: 120_000 });
+}
