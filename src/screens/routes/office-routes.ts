@@ -1,4 +1,5 @@
 import type { IsoDate } from '../../domain/date';
+import { EntryScreen } from '../entry/entry-screen';
 import type { ScreenMap } from '../navigation';
 
 export type OfficeRoutes = {
@@ -7,6 +8,7 @@ export type OfficeRoutes = {
   Disputes: undefined;
   Adjustment: { customerId: number };
   Expenses: undefined;
+  ExpenseForm: { expenseId: number } | undefined;
   EndOfDay: { date: IsoDate };
   PastCloses: undefined;
   AuditLog: undefined;
@@ -14,4 +16,4 @@ export type OfficeRoutes = {
   Entry: { entryId: number };
 };
 
-export const OFFICE_SCREENS: Partial<ScreenMap<keyof OfficeRoutes>> = {};
+export const OFFICE_SCREENS: Partial<ScreenMap<keyof OfficeRoutes>> = { Entry: EntryScreen };

@@ -1,0 +1,87 @@
+import type { IsoDate } from '../../domain/date';
+import type { ChequeStatus, Payment } from '../../domain/entry';
+import type { Money } from '../../domain/money';
+import type { ReadContext } from '../books';
+import type { Page } from '../page';
+import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE } from '../paging';
+import { queryOneRow } from '../query-one-row';
+
+export interface CustomerPayment extends Payment {
+  customerName: string;
+}
+
+export interface Cheque extends CustomerPayment {
+  chequeDate: IsoDate;
+  bouncedOn: IsoDate | null;
+  presentedAgainOn: IsoDate | null;
+}
+
+export type TransferFilter = 'unreconciled' | 'reconciled';
+
+export interface PaymentTotal {
+  paymentCount: number;
+  amount: Money;
+}
+
+const MIN_DATE_CURSOR: DateCursor = ['', 0];
+const PAYMENT_COLUMNS = '*, (SELECT name FROM customer WHERE id = entry.customerId) AS customerName';
+const SELECT_TOTAL = 'SELECT count(*) AS paymentCount, ifnull(sum(-amount), 0) AS amount FROM entry';
+
+const TRANSFER_CLAUSES: Record<TransferFilter, string> = {
+  unreconciled: `INDEXED BY entry_unreconciled
+    WHERE kind = 'payment' AND method = 'transfer' AND confirmedOn IS NULL AND voidReason IS NULL`,
+  reconciled: `WHERE kind = 'payment' AND method = 'transfer' AND confirmedOn IS NOT NULL AND voidReason IS NULL`,
+};
+
+/** Returns one page by cheque date: ascending for pending cheques, which is the order of deposit, else descending. */
+export async function getChequePage(
+  { driver }: ReadContext,
+  status: ChequeStatus,
+  cursor: DateCursor | null = null,
+): Promise<Page<Cheque, DateCursor>> {
+  const { operator, direction, start } =
+    status === 'pending'
+      ? { operator: '>', direction: 'ASC', start: MIN_DATE_CURSOR }
+      : { operator: '<', direction: 'DESC', start: MAX_DATE_CURSOR };
+  const order = `ORDER BY chequeDate ${direction}, id ${direction}`;
+  const cheques = await driver.query<Cheque>(
+    `SELECT ${PAYMENT_COLUMNS},
+       (SELECT date FROM entry bounce WHERE parentId = entry.id AND kind = 'bounce' AND voidReason IS NULL) AS bouncedOn,
+       (SELECT date FROM entry later WHERE presentedFromId = entry.id AND voidReason IS NULL) AS presentedAgainOn
+     FROM entry WHERE id IN (
+       SELECT id FROM entry WHERE chequeStatus = ? AND voidReason IS NULL AND (chequeDate, id) ${operator} (?, ?)
+       ${order} LIMIT ${PAGE_SIZE})
+     ${order}`,
+    [status, ...(cursor ?? start)],
+  );
+  return buildPage(cheques, (cheque) => [cheque.chequeDate, cheque.id]);
+}
+
+/** Returns one page, newest first. */
+export async function getTransferPage(
+  { driver }: ReadContext,
+  filter: TransferFilter,
+  cursor: DateCursor | null = null,
+): Promise<Page<CustomerPayment, DateCursor>> {
+  const transfers = await driver.query<CustomerPayment>(
+    `SELECT ${PAYMENT_COLUMNS} FROM entry ${TRANSFER_CLAUSES[filter]} AND (date, id) < (?, ?)
+     ORDER BY date DESC, id DESC LIMIT ${PAGE_SIZE}`,
+    cursor ?? MAX_DATE_CURSOR,
+  );
+  return buildPage(transfers, (transfer) => [transfer.date, transfer.id]);
+}
+
+const PENDING_CHEQUE_TOTAL = `${SELECT_TOTAL} WHERE chequeStatus = 'pending' AND voidReason IS NULL`;
+
+export function getPendingChequeTotal(context: ReadContext): Promise<PaymentTotal> {
+  return queryOneRow(context, PENDING_CHEQUE_TOTAL);
+}
+
+/** Totals the pending cheques that are not post-dated. */
+export function getDepositableChequeTotal(context: ReadContext): Promise<PaymentTotal> {
+  return queryOneRow(context, `${PENDING_CHEQUE_TOTAL} AND chequeDate <= ?`, [context.today]);
+}
+
+export function getUnreconciledTotal(context: ReadContext): Promise<PaymentTotal> {
+  return queryOneRow(context, `${SELECT_TOTAL} ${TRANSFER_CLAUSES.unreconciled}`);
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import type { IsoDate } from '../../domain/date';
+import type { Payment } from '../../domain/entry';
+import { CHEQUE_TEXT } from '../../text/bank';
+import { Button, ButtonRow } from '../../ui/button';
+import { useToday } from '../shared/services';
+
+export type ChequeAction = keyof typeof CHEQUE_TEXT.actions;
+
+export function isPostDated(cheque: Payment, today: IsoDate): boolean {
+  return cheque.chequeDate !== null && cheque.chequeDate > today;
+}
+
+function listChequeActions(cheque: Payment, today: IsoDate): ChequeAction[] {
+  if (cheque.chequeStatus === 'cleared') return ['revert'];
+  if (cheque.chequeStatus === 'bounced') return ['present', 'revert'];
+  return isPostDated(cheque, today) ? ['bounce'] : ['clear', 'bounce'];
+}
+
+interface ChequeButtonsProps {
+  cheque: Payment;
+  onSelect: (action: ChequeAction) => void;
+}
+
+export function ChequeButtons({ cheque, onSelect }: ChequeButtonsProps): ReactNode {
+  const today = useToday();
+  return (
+    <ButtonRow>
+      {listChequeActions(cheque, today).map((action) => (
+        <Button key={action} variant="outline" label={CHEQUE_TEXT.actions[action]} onPress={() => onSelect(action)} />
+      ))}
+    </ButtonRow>
+  );
+}

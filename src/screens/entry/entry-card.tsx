@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { EntrySummary } from '../../books/ledger/entry-summary';
+import { getEntryTitle } from '../../text/entries';
+import { formatRelativeDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
+import { joinDetails } from '../../text/format-text';
+import { RowGroup } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { useCurrency, useToday } from '../shared/services';
+
+type CardFields = 'kind' | 'number' | 'method' | 'chequeNumber' | 'customerName' | 'date' | 'amount';
+
+/** Identifies the entry that a sheet acts on. */
+export function EntryCard({ entry }: { entry: Pick<EntrySummary, CardFields> }): ReactNode {
+  const currency = useCurrency();
+  const today = useToday();
+  return (
+    <RowGroup>
+      <ListRow
+        title={entry.customerName}
+        subtitle={joinDetails(getEntryTitle(entry), formatRelativeDate(entry.date, today))}
+        value={formatMoney(Math.abs(entry.amount), currency)}
+      />
+    </RowGroup>
+  );
+}

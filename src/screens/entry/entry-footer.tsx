@@ -1,0 +1,73 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { requireEditableEntry, requireVoidableEntry } from '../../books/entries/change-preconditions';
+import type { EntryDetails } from '../../books/entries/entry-details';
+import { voidEntry } from '../../books/entries/void-entry';
+import { type Entry, isAdjustment, isVoid } from '../../domain/entry';
+import { COMMON_TEXT } from '../../text/common';
+import { getEntryTitle } from '../../text/entries';
+import { ENTRY_TEXT } from '../../text/entry-details';
+import { Button, ButtonRow } from '../../ui/button';
+import { useAppNavigation } from '../navigation';
+import { ReasonSheet } from '../shared/failure-notice';
+import { useBooks } from '../shared/services';
+import { useCommand } from '../shared/use-command';
+import { BlockedSheet } from './blocked-sheet';
+
+function EditButton({ entry }: { entry: Entry }): ReactNode {
+  const navigation = useAppNavigation();
+  const books = useBooks();
+  const precondition = useCommand({
+    execute: () => books.read(requireEditableEntry, entry),
+    onSuccess() {
+      if (entry.kind === 'opening') navigation.navigate('CustomerForm', { customerId: entry.customerId });
+      else navigation.navigate(entry.kind === 'sale' ? 'EditSale' : 'EditPayment', { entryId: entry.id });
+    },
+  });
+  return (
+    <>
+      <Button icon={Pencil} label={COMMON_TEXT.edit} onPress={precondition.run} />
+      <BlockedSheet failure={precondition.failure} />
+    </>
+  );
+}
+
+function VoidButton({ details: { entry, linkedEntries } }: { details: EntryDetails }): ReactNode {
+  const books = useBooks();
+  const [isOpen, setIsOpen] = useState(false);
+  const precondition = useCommand({
+    execute: () => books.read(requireVoidableEntry, entry),
+    onSuccess: () => setIsOpen(true),
+  });
+  const hasChildren = linkedEntries.some((linked) => linked.parentKind === entry.kind && !isVoid(linked));
+  return (
+    <>
+      <Button variant="danger" label={COMMON_TEXT.void} onPress={precondition.run} />
+      <BlockedSheet failure={precondition.failure} />
+      {isOpen && (
+        <ReasonSheet
+          isDestructive
+          title={ENTRY_TEXT.describeVoid(getEntryTitle(entry))}
+          message={hasChildren ? `${ENTRY_TEXT.voidMessage} ${ENTRY_TEXT.voidTiedMessage}` : ENTRY_TEXT.voidMessage}
+          confirmLabel={COMMON_TEXT.void}
+          suggestions={ENTRY_TEXT.voidReasons}
+          execute={(reason, decisions) => books.write(voidEntry, { entryId: entry.id, reason, decisions })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A bounce or reversal has no buttons: only putting its cheque back to pending undoes it. */
+export function EntryFooter({ details }: { details: EntryDetails }): ReactNode {
+  const { entry } = details;
+  if (isVoid(entry)) return null;
+  const hasForm = entry.kind === 'sale' || entry.kind === 'payment' || entry.kind === 'opening';
+  return (
+    <ButtonRow>
+      {(hasForm || isAdjustment(entry)) && <VoidButton details={details} />}
+      {hasForm && <EditButton entry={entry} />}
+    </ButtonRow>
+  );
+}

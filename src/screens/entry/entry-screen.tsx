@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { getEntryDetails } from '../../books/entries/entry-details';
+import { getEntryTitle } from '../../text/entries';
+import { ENTRY_TEXT } from '../../text/entry-details';
+import { formatDate } from '../../text/format-date';
+import { joinDetails } from '../../text/format-text';
+import { Banner } from '../../ui/banner';
+import { BlankScreen } from '../../ui/blank-screen';
+import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
+import { AuditHistory } from '../audit/audit-history';
+import type { RouteProps } from '../navigation';
+import { useBooksQuery } from '../shared/use-books-query';
+import { EntryActions } from './entry-actions';
+import { DisputeTrail, OpenDisputeBanner } from './entry-disputes';
+import { EntryFields, SaleBreakdown } from './entry-fields';
+import { EntryFooter } from './entry-footer';
+import { EntryHeadline } from './entry-headline';
+import { EntryLinks } from './entry-links';
+
+export function EntryScreen({ route }: RouteProps<'Entry'>): ReactNode {
+  const details = useBooksQuery(getEntryDetails, route.params.entryId);
+  if (!details) return <BlankScreen />;
+  const { entry } = details;
+
+  return (
+    <Screen
+      title={getEntryTitle(entry)}
+      subtitle={joinDetails(
+        entry.kind === 'payment' && ENTRY_TEXT.describeReceipt(entry.number),
+        formatDate(entry.date),
+      )}
+      footer={<EntryFooter details={details} />}
+    >
+      {entry.voidReason !== null && <Banner tone="muted" title={ENTRY_TEXT.voidTitle} message={entry.voidReason} />}
+      <EntryHeadline entry={entry} />
+      <OpenDisputeBanner details={details} />
+      {entry.kind === 'sale' && <SaleBreakdown sale={entry} lines={details.lines} />}
+      <EntryFields details={details} />
+      <EntryActions details={details} />
+      <EntryLinks details={details} />
+      <DisputeTrail details={details} />
+      <AuditHistory records={details.history} />
+      {entry.importId !== null && <Caption>{ENTRY_TEXT.imported}</Caption>}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { type ReactNode, useState } from 'react';
+import { Button, type ButtonProps } from './button';
+
+interface SheetButtonProps extends Omit<ButtonProps, 'onPress'> {
+  renderSheet: (onClose: () => void) => ReactNode;
+}
+
+/** A button that opens a sheet. It keeps state, so it must not be used in a recycled list row. */
+export function SheetButton({ renderSheet, ...buttonProps }: SheetButtonProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button variant="outline" {...buttonProps} onPress={() => setIsOpen(true)} />
+      {isOpen && renderSheet(() => setIsOpen(false))}
+    </>
+  );
+}
