@@ -30,7 +30,7 @@ export function App({ ports, navigationRef, initialMetrics = initialWindowMetric
                 <BusinessProvider>
                   <BackupProvider>
                     <SecurityGate>
-                      <OwnerNavigator navigationRef={navigationRef} />
+                      {(customerId) => <OwnerNavigator navigationRef={navigationRef} initialCustomerId={customerId} />}
                     </SecurityGate>
                   </BackupProvider>
                 </BusinessProvider>

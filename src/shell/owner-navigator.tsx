@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, type Ref, useMemo } from 'react';
 import type { Routes } from '../screens/navigation';
@@ -27,7 +32,22 @@ const OWNER_SCREENS = {
   ...SECURITY_SCREENS,
 };
 
-export function OwnerNavigator({ navigationRef }: { navigationRef?: Ref<NavigationContainerRef<Routes>> }): ReactNode {
+function buildLedgerState(customerId: number): InitialState {
+  return {
+    routes: [
+      { name: 'Tabs', state: { routes: [{ name: 'Customers' }] } },
+      { name: 'Ledger', params: { customerId } },
+    ],
+  };
+}
+
+interface OwnerNavigatorProps {
+  navigationRef?: Ref<NavigationContainerRef<Routes>>;
+  /** The navigator starts on this customer's ledger, or on Home if it is null. */
+  initialCustomerId: number | null;
+}
+
+export function OwnerNavigator({ navigationRef, initialCustomerId }: OwnerNavigatorProps): ReactNode {
   const { isOnboarded } = useBusinessState();
   const { background, card, text, primary, line } = useColors();
   const theme = useMemo(
@@ -37,7 +57,13 @@ export function OwnerNavigator({ navigationRef }: { navigationRef?: Ref<Navigati
 
   return (
     // The key discards the onboarding stack, including any restore screen, once the business exists.
-    <NavigationContainer key={String(isOnboarded)} ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={String(isOnboarded)}
+      ref={navigationRef}
+      initialState={initialCustomerId === null ? undefined : buildLedgerState(initialCustomerId)}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         // A transition would add its duration twice to each of a morning's hundred bills.
         screenOptions={{ headerShown: false, animation: 'none' }}

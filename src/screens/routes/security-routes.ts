@@ -1,3 +1,5 @@
+import { LicenceScreen } from '../licence/licence-screen';
+import { LockSettingsScreen } from '../lock/lock-settings-screen';
 import type { ScreenMap } from '../navigation';
 
 export type SecurityRoutes = {
@@ -5,4 +7,7 @@ export type SecurityRoutes = {
   Licence: undefined;
 };
 
-export const SECURITY_SCREENS: Partial<ScreenMap<keyof SecurityRoutes>> = {};
+export const SECURITY_SCREENS: ScreenMap<keyof SecurityRoutes> = {
+  LockSettings: LockSettingsScreen,
+  Licence: LicenceScreen,
+};

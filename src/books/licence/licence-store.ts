@@ -1,0 +1,17 @@
+import { base64 } from '@scure/base';
+import { recordAudit } from '../audit/record-audit';
+import type { ReadContext, Transaction } from '../books';
+
+export async function findLicenceFile({ db }: ReadContext): Promise<Uint8Array | null> {
+  const row = await db.selectFrom('licence').select('fileBase64').executeTakeFirst();
+  return row ? base64.decode(row.fileBase64) : null;
+}
+
+/** Stores `file` byte for byte. The caller verifies it first. */
+export async function saveLicenceFile(tx: Transaction, file: Uint8Array): Promise<void> {
+  await tx.db
+    .replaceInto('licence')
+    .values({ id: 1, fileBase64: base64.encode(file) })
+    .execute();
+  await recordAudit(tx, { entity: 'licence', entityId: null, action: 'create', after: { status: 'licensed' } });
+}

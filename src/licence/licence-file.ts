@@ -1,0 +1,39 @@
+import { base64urlnopad, hex } from '@scure/base';
+import { z } from 'zod';
+import type { WebCrypto } from '../ports/device';
+
+export const LICENCE_FORMAT = 'fish-ledger-licence-v1';
+export const LICENCE_ALGORITHM = { name: 'Ed25519' } as const;
+export const MAX_LICENCE_BYTES = 4096;
+
+/** `<format>.<payload>.<signature>`. The signature covers everything before the last dot. */
+const FILE_PATTERN = new RegExp(`^${LICENCE_FORMAT}\\.([\\w-]+)\\.([\\w-]{86})$`);
+
+export const LICENCE_SCHEMA = z.object({
+  licensee: z.string().trim().min(1).max(200),
+  issuedOn: z.iso.date(),
+  purchaseToken: z.string().min(1).max(500),
+});
+
+export type Licence = z.infer<typeof LICENCE_SCHEMA>;
+
+/** Returns null unless `file` is an unchanged licence signed for `publicKey` (hex). Throws on a malformed key. */
+export async function verifyLicenceFile(
+  { subtle }: WebCrypto,
+  publicKey: string,
+  file: Uint8Array,
+): Promise<Licence | null> {
+  const key = await subtle.importKey('raw', new Uint8Array(hex.decode(publicKey)), LICENCE_ALGORITHM, true, ['verify']);
+  const [, payload, signature] = FILE_PATTERN.exec(new TextDecoder().decode(file)) ?? [];
+  if (payload === undefined || signature === undefined) return null;
+
+  try {
+    const signatureBytes = new Uint8Array(base64urlnopad.decode(signature));
+    const signedBytes = new TextEncoder().encode(`${LICENCE_FORMAT}.${payload}`);
+    if (!(await subtle.verify(LICENCE_ALGORITHM, key, signatureBytes, signedBytes))) return null;
+    return LICENCE_SCHEMA.parse(JSON.parse(new TextDecoder().decode(base64urlnopad.decode(payload))));
+  } catch {
+    // Non-canonical base64url, invalid JSON or a missing field.
+    return null;
+  }
+}

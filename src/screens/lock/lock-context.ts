@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+import type { Authenticator } from '../../lock/authenticator';
+import type { Lock } from '../../lock/lock-settings';
+import { useRequiredContext } from '../shared/services';
+
+interface LockState {
+  /** Null when no PIN is set. */
+  lock: Lock | null;
+  authenticator: Authenticator;
+  confirmOwner: () => Promise<boolean>;
+}
+
+export const LockContext = createContext<LockState | null>(null);
+
+export function useLockState(): LockState {
+  return useRequiredContext(LockContext, 'LockContext');
+}

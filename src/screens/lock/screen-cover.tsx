@@ -1,0 +1,44 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LAYOUT } from '../../ui/layout';
+import { CoveredContext } from '../../ui/sheet';
+import { useColors } from '../../ui/theme';
+import { usePorts } from '../shared/services';
+
+interface ScreenCoverProps {
+  /** Shown in place of `children`, which stay mounted but cannot be seen, focused or read aloud. Null shows them. */
+  cover: ReactNode;
+  /** Hides the app in the app switcher, and until the lock has handled the resume event. */
+  hidesInBackground: boolean;
+  children: ReactNode;
+}
+
+export function ScreenCover({ cover, hidesInBackground, children }: ScreenCoverProps): ReactNode {
+  const { lifecycle, security } = usePorts();
+  const colors = useColors();
+  const [isInBackground, setIsInBackground] = useState(false);
+  const isCovered = cover !== null;
+
+  useEffect(() => lifecycle.subscribe((state) => setIsInBackground(state === 'background')), [lifecycle]);
+  useEffect(() => {
+    if (!hidesInBackground) return;
+    security.appSwitcher.setPreviewHidden(true);
+    return () => security.appSwitcher.setPreviewHidden(false);
+  }, [security, hidesInBackground]);
+
+  return (
+    <View style={[LAYOUT.fill, { backgroundColor: colors.background }]}>
+      <View
+        // A flattened view would reparent the native screens each time these props change.
+        collapsable={false}
+        aria-hidden={isCovered}
+        style={[LAYOUT.fill, isCovered && styles.covered, hidesInBackground && isInBackground && styles.transparent]}
+      >
+        <CoveredContext value={isCovered}>{children}</CoveredContext>
+      </View>
+      {cover}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ covered: { display: 'none' }, transparent: { opacity: 0 } });

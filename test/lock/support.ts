@@ -1,0 +1,46 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { setPin, setUsesBiometrics } from '../../src/lock/lock-settings';
+import { fillField, pressControl } from '../support/render-app';
+import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
+
+export const PIN = '0123';
+export const WRONG_PIN = '9999';
+export const RECOVERY_CODE = '111122223333';
+
+export async function createLockedPhone({ usesBiometrics = false } = {}) {
+  const phone = createTestPhone();
+  const testBooks = await openPhoneBooks(phone);
+  await testBooks.books.write(setPin, phone.crypto, { pin: PIN, recoveryCode: RECOVERY_CODE });
+  await testBooks.books.write(setUsesBiometrics, usesBiometrics);
+  return { phone, ...testBooks };
+}
+
+/** Enters `pin` at a prompt, and waits until it has been checked. */
+export async function enterPin(pin: string) {
+  await screen.findByText('Enter your PIN');
+  await waitFor(() => expect(screen.getByRole('button', { name: '0' })).toBeEnabled());
+  await fillField('PIN', pin);
+  await waitFor(() => expect(screen.queryAllByLabelText(`${pin.length} digits entered`).length).toBe(0));
+}
+
+export async function submitNewPin(pin: string) {
+  await screen.findByText('New PIN');
+  await fillField('PIN', pin);
+  await pressControl('Continue');
+}
+
+/** Completes the PIN setup, and returns the recovery code that it showed. */
+export async function completePinSetup(pin: string): Promise<string> {
+  await submitNewPin(pin);
+  await submitNewPin(pin);
+  const recoveryCode = (await screen.findByText(/^\d{4} \d{4} \d{4}$/)).props.children;
+  await pressControl('I have written it down');
+  await waitFor(() => expect(screen.queryAllByText(recoveryCode).length).toBe(0));
+  return recoveryCode;
+}
+
+export async function simulateBackground({ lifecycle, clock }: TestPhone, seconds: number) {
+  await act(async () => lifecycle.emitState('background'));
+  clock.advanceTime(seconds * 1000);
+  await act(async () => lifecycle.emitState('active'));
+}
