@@ -1,8 +1,9 @@
 import type { SqlDriver } from '../ports/sql';
 
 export async function runInTransaction<Result>(driver: SqlDriver, work: () => Promise<Result>): Promise<Result> {
-  await driver.query('BEGIN IMMEDIATE');
   try {
+    // BEGIN fails if an earlier ROLLBACK left its transaction open. The handler below then ends that one.
+    await driver.query('BEGIN IMMEDIATE');
     const result = await work();
     await driver.query('COMMIT');
     return result;

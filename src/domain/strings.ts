@@ -24,9 +24,9 @@ export function parseNote(text: string | null | undefined, field = 'note'): stri
   return parseOptionalText(text, field, MAX_NOTE_LENGTH);
 }
 
-export function parseReason(text: string | null | undefined): string {
-  const reason = parseNote(text, 'reason');
-  if (reason === null) throw new RuleError({ code: 'reasonRequired' }, 'reason');
+export function parseReason(text: string | null | undefined, field = 'reason'): string {
+  const reason = parseNote(text, field);
+  if (reason === null) throw new RuleError({ code: 'reasonRequired' }, field);
   return reason;
 }
 

@@ -37,11 +37,12 @@ type AmountLimitCode = 'exceedsOpenAmount' | 'exceedsSaleTotal' | 'exceedsBalanc
 export type Violation =
   | { code: SimpleViolationCode }
   | { code: AmountLimitCode; maxAmount: Money }
+  | { code: 'exceedsPastBalance'; maxAmount: Money; date: IsoDate }
   | { code: 'exceedsSoldQuantity'; maxThousandths: number }
   | { code: 'tooManyDecimals'; maxDecimals: number }
   | { code: 'tooLong'; maxLength: number }
   | { code: 'outOfRange'; min: number; max: number }
-  | { code: 'dateTooEarly'; minDate: IsoDate }
+  | { code: 'dateTooEarly' | 'clockBehind'; minDate: IsoDate }
   | { code: 'dateTooLate'; maxDate: IsoDate }
   | { code: 'dayClosed'; date: IsoDate; blockingEntry?: Entry }
   | { code: 'disputeOpen'; blockingEntry: Entry }

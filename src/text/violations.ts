@@ -44,6 +44,8 @@ export function describeViolation(violation: Violation, currency: Currency): str
       return `At most ${formatMoney(violation.maxAmount, currency)} can be taken off this bill.`;
     case 'exceedsBalance':
       return `This cannot be more than the ${formatMoney(violation.maxAmount, currency)} owed.`;
+    case 'exceedsPastBalance':
+      return `This cannot be more than the ${formatMoney(violation.maxAmount, currency)} owed on ${formatDate(violation.date)}.`;
     case 'exceedsAdvance':
       return `This cannot be more than the advance of ${formatMoney(violation.maxAmount, currency)}.`;
     case 'exceedsCount':
@@ -58,6 +60,8 @@ export function describeViolation(violation: Violation, currency: Currency): str
       return `Type a whole number from ${violation.min} to ${violation.max}.`;
     case 'dateTooEarly':
       return `The date cannot be before ${formatDate(violation.minDate)}.`;
+    case 'clockBehind':
+      return `This entry is dated ${formatDate(violation.minDate)}, which is after today. Check the date on this phone.`;
     case 'dateTooLate':
       return `The date cannot be after ${formatDate(violation.maxDate)}.`;
     case 'dayClosed':

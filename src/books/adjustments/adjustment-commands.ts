@@ -29,13 +29,13 @@ export async function recordAdjustment(tx: Transaction, request: AdjustmentReque
   const { balance } = await getCustomer(tx, customerId);
   const isCredit = kind === 'waiver' || kind === 'writeOff';
 
-  if (isCredit) requireWithinBalance(amount, balance, 'amount');
   if (kind === 'refund') {
     if (amount > -balance) throw new RuleError({ code: 'exceedsAdvance', maxAmount: Math.max(-balance, 0) }, 'amount');
     await requireOpenDay(tx, date);
   } else {
     await requireTodayOrOpenDay(tx, date);
   }
+  if (isCredit) await requireWithinBalance(tx, { customerId, date, amount, balance }, 'amount');
 
   const method = kind === 'refund' ? (request.method ?? 'cash') : null;
   const entryId = await insertEntry(tx, { kind, customerId, date, amount: isCredit ? -amount : amount, method, note });

@@ -1,15 +1,37 @@
 import { sumBy } from '../../domain/collections';
-import type { Sale } from '../../domain/entry';
+import type { IsoDate } from '../../domain/date';
+import type { Adjustment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext } from '../books';
 import { listChildEntries } from '../entries/entry-store';
 import { queryOneRow } from '../query-one-row';
 
-/** A waiver or write-off is at most what is owed. */
-export function requireWithinBalance(amount: Money, balance: Money, field: string): void {
-  const maxAmount = Math.max(balance, 0);
-  if (amount > maxAmount) throw new RuleError({ code: 'exceedsBalance', maxAmount }, field);
+interface Forgiveness {
+  customerId: number;
+  date: IsoDate;
+  amount: Money;
+  /** The customer's balance without this waiver or write-off. */
+  balance: Money;
+}
+
+/** A waiver or write-off is at most what is owed, both now and at the end of its own date. */
+export async function requireWithinBalance(
+  context: ReadContext,
+  forgiveness: Forgiveness,
+  field: string,
+): Promise<void> {
+  const { customerId, date, amount, balance } = forgiveness;
+  if (amount > balance) throw new RuleError({ code: 'exceedsBalance', maxAmount: Math.max(balance, 0) }, field);
+
+  const { laterTotal } = await queryOneRow<{ laterTotal: Money }>(
+    context,
+    `SELECT ifnull(sum(amount), 0) AS laterTotal FROM entry INDEXED BY entry_customer
+     WHERE customerId = ? AND date > ? AND voidReason IS NULL`,
+    [customerId, date],
+  );
+  const maxAmount = Math.max(balance - laterTotal, 0);
+  if (amount > maxAmount) throw new RuleError({ code: 'exceedsPastBalance', maxAmount, date }, field);
 }
 
 /** Returns how much more credit can be tied to `sale`: its total, less the credits already tied to it. */
@@ -22,14 +44,18 @@ export async function requireWithinSaleTotal(context: ReadContext, sale: Sale, c
   if (creditAmount > maxAmount) throw new RuleError({ code: 'exceedsSaleTotal', maxAmount }, 'amount');
 }
 
-/** Returns the customer's write-offs, less the recoveries that no bounce has reversed. */
-export async function getWrittenOffAmount(context: ReadContext, customerId: number): Promise<Money> {
-  const row = await queryOneRow<{ amount: Money }>(
-    context,
-    `SELECT max(-ifnull(sum(amount), 0), 0) AS amount FROM entry INDEXED BY entry_write_off
+/** Returns the customer's write-offs, and the recoveries that no bounce has reversed, in order of entry. */
+export function listWriteOffsAndRecoveries({ driver }: ReadContext, customerId: number): Promise<Adjustment[]> {
+  return driver.query<Adjustment>(
+    `SELECT * FROM entry INDEXED BY entry_write_off
      WHERE customerId = ? AND kind IN ('writeOff', 'recovery') AND voidReason IS NULL
-       AND NOT EXISTS (SELECT 1 FROM entry reversal WHERE reversal.parentId = entry.id AND reversal.voidReason IS NULL)`,
+       AND NOT EXISTS (SELECT 1 FROM entry reversal WHERE reversal.parentId = entry.id AND reversal.voidReason IS NULL)
+     ORDER BY id`,
     [customerId],
   );
-  return row.amount;
+}
+
+/** Returns the amount written off and not yet recovered. */
+export async function getWrittenOffAmount(context: ReadContext, customerId: number): Promise<Money> {
+  return sumBy(await listWriteOffsAndRecoveries(context, customerId), ({ amount }) => -amount);
 }

@@ -6,9 +6,10 @@ import { calculateLineAmount } from '../../domain/sale-total';
 import { parseNote } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../books';
+import type { AdjustmentDecisions } from '../entries/adjustment-decisions';
 import { getActiveSale, insertEntry } from '../entries/entry-store';
 import { requireTodayOrOpenDay } from '../entries/guards';
-import { settleAccount } from '../entries/settle-account';
+import { settleCorrection } from '../entries/settle-correction';
 import { getCreditableAmount, requireWithinSaleTotal } from './adjustment-limits';
 import { queryOneRow } from '../query-one-row';
 
@@ -17,9 +18,15 @@ interface ReturnedWeight {
   quantityThousandths: Thousandths;
 }
 
-export type ReturnRequest = { saleId: number; date: IsoDate; note?: string | null } & (
-  ReturnedWeight | { amount: Money }
-);
+interface ReturnDetails {
+  saleId: number;
+  date: IsoDate;
+  /** Also the reason for any adjustment that `decisions` voids. */
+  note?: string | null;
+  decisions?: AdjustmentDecisions;
+}
+
+export type ReturnRequest = ReturnDetails & (ReturnedWeight | { amount: Money });
 
 interface PricedReturn {
   amount: Money;
@@ -67,6 +74,12 @@ export async function recordReturn(tx: Transaction, request: ReturnRequest): Pro
     amount: -priced.amount,
     note: parseNote(request.note),
   });
-  await settleAccount(tx, sale.customerId);
+  await settleCorrection(tx, {
+    customerId: sale.customerId,
+    entryId: sale.id,
+    decisions: request.decisions,
+    reason: request.note,
+    reasonField: 'note',
+  });
   return entryId;
 }

@@ -3,13 +3,15 @@ import { type CollectionPlace, type Entry, isAdjustment, type Payment } from '..
 import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { parseNote, parseOptionalText, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
+import { trimRecoveries } from '../adjustments/recoveries';
 import type { ReadContext, Transaction } from '../books';
 import { closeDisputeAfterBounce } from '../disputes/dispute-commands';
+import type { AdjustmentDecisions } from '../entries/adjustment-decisions';
 import { endAllocations, insertAllocations, releaseAllocations } from '../entries/allocations';
 import { getActivePayment, insertEntry, listChildEntries, updateEntry } from '../entries/entry-store';
-import { requireTodayOrOpenDay } from '../entries/guards';
-import { settleAccount } from '../entries/settle-account';
-import { voidWithChildren } from '../entries/void-entry';
+import { requireNotPresentedAgain, requireTodayOrOpenDay } from '../entries/guards';
+import { settleCorrection } from '../entries/settle-correction';
+import { voidWithChildren } from '../entries/void-with-children';
 import { type RecordedPayment, recordPayment } from '../payments/payment-commands';
 
 interface ChequeEvent {
@@ -29,11 +31,6 @@ async function getPendingCheque(context: ReadContext, paymentId: number): Promis
   const cheque = await getActiveCheque(context, paymentId);
   if (cheque.chequeStatus !== 'pending') throw new RuleError({ code: 'chequeNotPending' });
   return cheque;
-}
-
-async function requireNotPresentedAgain({ driver }: ReadContext, paymentId: number): Promise<void> {
-  const rows = await driver.query('SELECT 1 FROM entry WHERE presentedFromId = ? AND voidReason IS NULL', [paymentId]);
-  if (rows.length > 0) throw new RuleError({ code: 'chequePresentedAgain' });
 }
 
 export async function clearCheque(tx: Transaction, request: ChequeEvent & { bankReference?: string }): Promise<void> {
@@ -63,10 +60,11 @@ export interface BounceRequest extends ChequeEvent {
   /** A fee to the customer. It is not tied to the cheque. */
   charge?: Money;
   note?: string | null;
+  decisions?: AdjustmentDecisions;
 }
 
 export async function bounceCheque(tx: Transaction, request: BounceRequest): Promise<void> {
-  const { paymentId, date } = request;
+  const { paymentId, date, decisions } = request;
   const cheque = await getPendingCheque(tx, paymentId);
   const charge = requireNonNegativeAmount(request.charge ?? 0, 'charge');
   const note = parseNote(request.note);
@@ -77,10 +75,16 @@ export async function bounceCheque(tx: Transaction, request: BounceRequest): Pro
   await closeDisputeAfterBounce(tx, paymentId);
   const { customerId, chequeNumber } = cheque;
   if (charge > 0) await insertEntry(tx, { kind: 'charge', customerId, date, amount: charge, chequeNumber });
-  await settleAccount(tx, customerId);
+  await settleCorrection(tx, { customerId, entryId: paymentId, decisions, reason: note, reasonField: 'note' });
 }
 
-async function undoBounce(tx: Transaction, cheque: Payment, reason: string): Promise<void> {
+interface RevertRequest {
+  paymentId: number;
+  reason: string;
+  decisions?: AdjustmentDecisions;
+}
+
+async function undoBounce(tx: Transaction, cheque: Payment, { reason, decisions }: RevertRequest): Promise<void> {
   await requireNotPresentedAgain(tx, cheque.id);
   const preferences = [];
   for (const entry of [cheque, ...(await listChildEntries(tx, cheque.id)).filter(isAdjustment)]) {
@@ -89,15 +93,16 @@ async function undoBounce(tx: Transaction, cheque: Payment, reason: string): Pro
     }
     preferences.push(...(await releaseAllocations(tx, entry.id)));
   }
-  await settleAccount(tx, cheque.customerId, preferences);
+  await trimRecoveries(tx, cheque.customerId, reason);
+  await settleCorrection(tx, { customerId: cheque.customerId, entryId: cheque.id, preferences, decisions, reason });
 }
 
 /** Puts a cheque that was wrongly marked cleared or bounced back to pending. */
-export async function revertCheque(tx: Transaction, request: { paymentId: number; reason: string }): Promise<void> {
+export async function revertCheque(tx: Transaction, request: RevertRequest): Promise<void> {
   const reason = parseReason(request.reason);
   const cheque = await getActiveCheque(tx, request.paymentId);
   if (cheque.chequeStatus === 'pending') throw new RuleError({ code: 'chequeAlreadyPending' });
-  if (cheque.chequeStatus === 'bounced') await undoBounce(tx, cheque, reason);
+  if (cheque.chequeStatus === 'bounced') await undoBounce(tx, cheque, { ...request, reason });
   await updateEntry(tx, {
     action: 'revert',
     before: cheque,

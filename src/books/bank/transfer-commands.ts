@@ -1,3 +1,4 @@
+import { getLaterDate } from '../../domain/date';
 import type { Payment } from '../../domain/entry';
 import { parseOptionalText } from '../../domain/strings';
 import type { ReadContext, Transaction } from '../books';
@@ -17,7 +18,7 @@ export async function reconcileTransfer(
 ): Promise<void> {
   const before = await getActiveTransfer(tx, request.paymentId);
   const bankReference = parseOptionalText(request.bankReference, 'bankReference');
-  const confirmedOn = before.confirmedOn ?? tx.today;
+  const confirmedOn = before.confirmedOn ?? getLaterDate(tx.today, before.date);
   await updateEntry(tx, { action: 'reconcile', before, changes: { confirmedOn, bankReference } });
 }
 

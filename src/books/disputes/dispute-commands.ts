@@ -1,12 +1,14 @@
+import { getLaterDate } from '../../domain/date';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parseNote, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
 import { recordAudit, updateRow } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
 import { requireWithinSaleTotal } from '../adjustments/adjustment-limits';
+import type { AdjustmentDecisions } from '../entries/adjustment-decisions';
 import { getActiveEntry, insertEntry } from '../entries/entry-store';
-import { findOpenDispute, requireNoOpenDispute } from '../entries/guards';
-import { settleAccount } from '../entries/settle-account';
+import { findOpenDispute, requireNoOpenDispute, requireTodayOrOpenDay } from '../entries/guards';
+import { settleCorrection } from '../entries/settle-correction';
 import type { Dispute } from '../tables';
 
 interface Decision {
@@ -26,7 +28,7 @@ export async function raiseDispute(tx: Transaction, request: { entryId: number; 
 
   const { id } = await tx.db
     .insertInto('dispute')
-    .values({ entryId: entry.id, reason, status: 'open', openedOn: tx.today })
+    .values({ entryId: entry.id, reason, status: 'open', openedOn: getLaterDate(tx.today, entry.date) })
     .returning('id')
     .executeTakeFirstOrThrow();
   await recordAudit(tx, { entity: 'dispute', entityId: id, action: 'create', after: { status: 'open' }, reason });
@@ -41,17 +43,25 @@ async function getOpenDispute({ db }: ReadContext, disputeId: number): Promise<D
 
 async function closeDispute(tx: Transaction, before: Dispute, outcome: Partial<Dispute>): Promise<void> {
   const resolution = parseNote(outcome.resolution, 'resolution');
-  const changes = { ...outcome, resolution, closedOn: tx.today };
+  const changes = { ...outcome, resolution, closedOn: getLaterDate(tx.today, before.openedOn) };
   await updateRow(tx, 'dispute', { action: 'resolve', before, changes, reason: resolution });
 }
 
-/** `amount` is the signed change to the balance: negative when the customer owes less. */
-export async function acceptDispute(tx: Transaction, request: Decision & { amount: Money }): Promise<void> {
-  const { amount, resolution } = request;
+interface Acceptance extends Decision {
+  /** The signed change to the balance: negative when the customer owes less. */
+  amount: Money;
+  /** `resolution` is the reason for any adjustment that this voids. */
+  decisions?: AdjustmentDecisions;
+}
+
+export async function acceptDispute(tx: Transaction, request: Acceptance): Promise<void> {
+  const { amount, resolution, decisions } = request;
   requirePositiveAmount(Math.abs(amount), 'amount');
   const dispute = await getOpenDispute(tx, request.disputeId);
   const parent = await getActiveEntry(tx, dispute.entryId);
   if (parent.kind === 'sale' && amount < 0) await requireWithinSaleTotal(tx, parent, -amount);
+  if (tx.today < parent.date) throw new RuleError({ code: 'clockBehind', minDate: parent.date });
+  await requireTodayOrOpenDay(tx, tx.today);
 
   const adjustmentId = await insertEntry(tx, {
     kind: 'dispute',
@@ -62,7 +72,13 @@ export async function acceptDispute(tx: Transaction, request: Decision & { amoun
     amount,
   });
   await closeDispute(tx, dispute, { status: 'accepted', adjustmentId, resolution });
-  await settleAccount(tx, parent.customerId);
+  await settleCorrection(tx, {
+    customerId: parent.customerId,
+    entryId: parent.id,
+    decisions,
+    reason: resolution,
+    reasonField: 'resolution',
+  });
 }
 
 export async function rejectDispute(tx: Transaction, { disputeId, resolution }: Decision): Promise<void> {

@@ -1,16 +1,17 @@
 import type { AllocationPreference } from '../../domain/allocation';
 import { sumBy } from '../../domain/collections';
+import type { IsoDate } from '../../domain/date';
 import { type Adjustment, type Entry, type EntryColumns, isAdjustment } from '../../domain/entry';
 import { parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
+import { trimRecoveries } from '../adjustments/recoveries';
 import type { Transaction } from '../books';
-import { getCustomer } from '../customers/customer-store';
 import { type AdjustmentDecisions, listForgivingAdjustments, selectAdjustmentsToVoid } from './adjustment-decisions';
 import { releaseAllocations } from './allocations';
 import { type EntryChange, listChildEntries, updateEntry } from './entry-store';
 import { requireMutableEntry, requireOpenDay } from './guards';
-import { settleAccount } from './settle-account';
-import { voidWithChildren } from './void-entry';
+import { settleCorrection } from './settle-correction';
+import { voidWithChildren } from './void-with-children';
 
 export interface EditOptions {
   reason: string;
@@ -31,16 +32,15 @@ async function listQuestionedAdjustments(
 ): Promise<Adjustment[]> {
   const isMoved = after.customerId !== before.customerId;
   const forgiving = isMoved || after.amount < before.amount ? await listForgivingAdjustments(tx, before.id) : [];
-  if (after.amount !== before.amount) return [...children, ...forgiving];
-  if (!isMoved) return forgiving;
-
-  const { balance } = await getCustomer(tx, after.customerId);
-  const createsAdvance = balance + after.amount + sumBy(children, (child) => child.amount) < 0;
-  return [...children.filter((child) => createsAdvance && child.kind === 'waiver'), ...forgiving];
+  return after.amount === before.amount ? forgiving : [...children, ...forgiving];
 }
 
-function getChildChanges(child: Adjustment, parent: EntryColumns): Pick<Entry, 'customerId' | 'date' | 'dueDate'> {
-  const isPartOfPayment = child.kind === 'waiver' || child.kind === 'recovery';
+function getChildChanges(
+  child: Adjustment,
+  previousParentDate: IsoDate,
+  parent: EntryColumns,
+): Pick<Entry, 'customerId' | 'date' | 'dueDate'> {
+  const isPartOfPayment = (child.kind === 'waiver' || child.kind === 'recovery') && child.date === previousParentDate;
   const date = isPartOfPayment ? parent.date : child.date;
   if (date < parent.date) throw new RuleError({ code: 'dateTooLate', maxDate: date }, 'date');
   return { customerId: parent.customerId, date, dueDate: child.amount > 0 ? (parent.dueDate ?? date) : null };
@@ -56,14 +56,15 @@ async function releaseAsPreferences(tx: Transaction, entryId: number): Promise<A
 
 /** The steps common to every edit: guards, tied adjustments, audit and reallocation. */
 export async function editEntry(tx: Transaction, edit: EntryEdit): Promise<void> {
-  const { before, changes, related } = edit;
+  const { before, changes, related, decisions } = edit;
   const after = { ...before, ...changes };
   const reason = parseReason(edit.reason);
   await requireMutableEntry(tx, before);
   await requireOpenDay(tx, after.date);
 
   const children = (await listChildEntries(tx, before.id)).filter(isAdjustment);
-  const voided = selectAdjustmentsToVoid(await listQuestionedAdjustments(tx, before, after, children), edit.decisions);
+  let questioned = await listQuestionedAdjustments(tx, before, after, children);
+  const voided = selectAdjustmentsToVoid(questioned, decisions);
   const keptChildren = children.filter((child) => !voided.includes(child));
   const tiedCredit = sumBy(keptChildren, (child) => Math.max(-child.amount, 0));
   if (before.kind === 'sale' && tiedCredit > after.amount) {
@@ -79,7 +80,7 @@ export async function editEntry(tx: Transaction, edit: EntryEdit): Promise<void>
     preferences.push(...(edit.preferences ?? previous));
   }
   for (const child of keptChildren) {
-    const childChanges = getChildChanges(child, after);
+    const childChanges = getChildChanges(child, before.date, after);
     if (!hasChanged(child, childChanges, ['customerId', 'date', 'dueDate'])) continue;
     await requireMutableEntry(tx, child);
     await updateEntry(tx, { action: 'edit', before: child, changes: childChanges, reason });
@@ -87,6 +88,8 @@ export async function editEntry(tx: Transaction, edit: EntryEdit): Promise<void>
   }
 
   for (const customerId of new Set([before.customerId, after.customerId])) {
-    await settleAccount(tx, customerId, preferences);
+    await trimRecoveries(tx, customerId, reason);
+    const correction = { customerId, entryId: before.id, preferences, questioned, decisions, reason };
+    questioned = await settleCorrection(tx, correction);
   }
 }

@@ -9,15 +9,32 @@ export async function isDayClosed({ driver }: ReadContext, date: IsoDate): Promi
   return rows.length > 0;
 }
 
-/** The date rule for sales, payments, expenses and refunds: not in the future, and not closed. */
-export async function requireOpenDay(context: ReadContext, date: IsoDate): Promise<void> {
-  requirePastOrToday(date, context.today);
+export async function requireDayNotClosed(context: ReadContext, date: IsoDate): Promise<void> {
   if (await isDayClosed(context, date)) throw new RuleError({ code: 'dayClosed', date });
 }
 
-/** The date rule for events that leave a day's totals alone: they may be dated today even after its close. */
+/** The date rule for sales, payments, expenses and refunds: not in the future, and not closed. */
+export async function requireOpenDay(context: ReadContext, date: IsoDate): Promise<void> {
+  requirePastOrToday(date, context.today);
+  await requireDayNotClosed(context, date);
+}
+
+async function isLaterDayClosed({ driver }: ReadContext, date: IsoDate): Promise<boolean> {
+  const rows = await driver.query('SELECT 1 FROM dayClose WHERE date > ? AND reopenedAt IS NULL LIMIT 1', [date]);
+  return rows.length > 0;
+}
+
+/**
+ * The date rule for events that leave a day's totals alone: they may be dated today even after its close.
+ * A close of a later day shows that the clock was set back, and then today is a closed day like any other.
+ */
 export async function requireTodayOrOpenDay(context: ReadContext, date: IsoDate): Promise<void> {
-  if (date !== context.today) await requireOpenDay(context, date);
+  if (date !== context.today || (await isLaterDayClosed(context, date))) await requireOpenDay(context, date);
+}
+
+export async function requireNotPresentedAgain({ driver }: ReadContext, paymentId: number): Promise<void> {
+  const rows = await driver.query('SELECT 1 FROM entry WHERE presentedFromId = ? AND voidReason IS NULL', [paymentId]);
+  if (rows.length > 0) throw new RuleError({ code: 'chequePresentedAgain' });
 }
 
 export async function findOpenDispute({ driver }: ReadContext, entryId: number): Promise<Dispute | null> {

@@ -1,24 +1,18 @@
-import type { Entry } from '../../domain/entry';
 import { parseReason } from '../../domain/strings';
+import { trimRecoveries } from '../adjustments/recoveries';
 import type { Transaction } from '../books';
 import { type AdjustmentDecisions, listForgivingAdjustments, selectAdjustmentsToVoid } from './adjustment-decisions';
-import { releaseAllocations } from './allocations';
-import { getActiveEntry, listChildEntries, updateEntry } from './entry-store';
+import { getActiveEntry } from './entry-store';
 import { requireMutableEntry } from './guards';
-import { settleAccount } from './settle-account';
+import { settleCorrection } from './settle-correction';
+import { voidWithChildren } from './void-with-children';
+
+export { voidWithChildren };
 
 export interface VoidRequest {
   entryId: number;
   reason: string;
   decisions?: AdjustmentDecisions;
-}
-
-/** Voids `entry` and everything tied to it. The caller must then call `settleAccount`. */
-export async function voidWithChildren(tx: Transaction, entry: Entry, reason: string): Promise<void> {
-  await requireMutableEntry(tx, entry);
-  for (const child of await listChildEntries(tx, entry.id)) await voidWithChildren(tx, child, reason);
-  await updateEntry(tx, { action: 'void', before: entry, changes: { voidReason: reason }, reason });
-  await releaseAllocations(tx, entry.id);
 }
 
 /** Voids a sale, a payment or an adjustment. */
@@ -30,7 +24,12 @@ export async function voidEntry(tx: Transaction, request: VoidRequest): Promise<
   }
   await requireMutableEntry(tx, entry);
 
-  const adjustments = selectAdjustmentsToVoid(await listForgivingAdjustments(tx, entry.id), request.decisions);
-  for (const target of [...adjustments, entry]) await voidWithChildren(tx, target, reason);
-  await settleAccount(tx, entry.customerId);
+  const { id: entryId, customerId } = entry;
+  const { decisions } = request;
+  const questioned = await listForgivingAdjustments(tx, entryId);
+  for (const target of [...selectAdjustmentsToVoid(questioned, decisions), entry]) {
+    await voidWithChildren(tx, target, reason);
+  }
+  await trimRecoveries(tx, customerId, reason);
+  await settleCorrection(tx, { customerId, entryId, questioned, decisions, reason });
 }

@@ -5,7 +5,7 @@ import { parseNote, parseReason, parseRequiredText } from '../../domain/strings'
 import { RuleError } from '../../domain/violation';
 import { recordAudit, updateRow } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
-import { requireOpenDay } from '../entries/guards';
+import { requireDayNotClosed, requireOpenDay } from '../entries/guards';
 import type { Expense } from '../tables';
 
 export interface ExpenseInput {
@@ -33,7 +33,7 @@ export function getExpense({ db }: ReadContext, expenseId: number): Promise<Expe
 async function getMutableExpense(context: ReadContext, expenseId: number): Promise<Expense> {
   const expense = await getExpense(context, expenseId);
   if (isVoid(expense)) throw new RuleError({ code: 'alreadyVoid' });
-  await requireOpenDay(context, expense.date);
+  await requireDayNotClosed(context, expense.date);
   return expense;
 }
 

@@ -4,6 +4,7 @@ import { type Money, requireNonNegativeAmount, requirePositiveAmount } from '../
 import { calculateRecovery, parsePayment, type PaymentInput } from '../../domain/payment';
 import { RuleError } from '../../domain/violation';
 import { getWrittenOffAmount, requireWithinBalance } from '../adjustments/adjustment-limits';
+import { insertRecovery } from '../adjustments/recoveries';
 import type { Transaction } from '../books';
 import { reserveNumbers } from '../business/sequences';
 import { getCustomer } from '../customers/customer-store';
@@ -65,9 +66,11 @@ export async function recordPayment(tx: Transaction, request: NewPaymentRequest)
   await requireOpenDay(tx, date);
   await requireValidChoices(tx, request);
   const customer = await getCustomer(tx, customerId);
-  requireNonNegativeAmount(waivedAmount, 'waivedAmount');
-  requireWithinBalance(waivedAmount, customer.balance - request.amount, 'waivedAmount');
-  const writtenOff = recoversWriteOff ? await getWrittenOffAmount(tx, customerId) : 0;
+  const remainder = customer.balance - request.amount;
+  if (requireNonNegativeAmount(waivedAmount, 'waivedAmount') > 0) {
+    await requireWithinBalance(tx, { customerId, date, amount: waivedAmount, balance: remainder }, 'waivedAmount');
+  }
+  const writtenOff = recoversWriteOff && remainder < 0 ? await getWrittenOffAmount(tx, customerId) : 0;
   const recovery = calculateRecovery(request.amount, customer.balance, writtenOff);
 
   const paymentId = await insertEntry(tx, {
@@ -79,10 +82,15 @@ export async function recordPayment(tx: Transaction, request: NewPaymentRequest)
     presentedFromId: request.presentedFromId,
   });
   const preferences = choices.map((choice) => ({ ...choice, creditId: paymentId }));
-  const child = { customerId, date, parentId: paymentId };
-  if (recovery > 0) await insertEntry(tx, { ...child, kind: 'recovery', amount: recovery });
+  if (recovery > 0) await insertRecovery(tx, { id: paymentId, customerId, date }, recovery);
   if (waivedAmount > 0) {
-    const waiverId = await insertEntry(tx, { ...child, kind: 'waiver', amount: -waivedAmount });
+    const waiverId = await insertEntry(tx, {
+      kind: 'waiver',
+      customerId,
+      parentId: paymentId,
+      date,
+      amount: -waivedAmount,
+    });
     preferences.push(...choices.map(({ debitId }) => ({ debitId, creditId: waiverId, amount: waivedAmount })));
   }
 
