@@ -27,7 +27,7 @@ export const DAY_BOOK_TEXT = {
   title: 'Day book',
   filter: 'Show',
   filters: { all: 'All', sale: 'Sales', payment: 'Collections' },
-  empty: 'Nothing was written on this day.',
+  empty: 'Nothing to show for this day.',
 };
 
 export const MORE_TEXT = {

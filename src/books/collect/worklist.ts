@@ -1,0 +1,98 @@
+import { countDaysOverdue } from '../../domain/aging';
+import { type IsoDate, requireOnOrAfter, requireValidDate } from '../../domain/date';
+import type { Money } from '../../domain/money';
+import { normalizeName } from '../../domain/strings';
+import { updateRow } from '../audit/record-audit';
+import type { ReadContext, Transaction } from '../books';
+import { getCustomer } from '../customers/customer-store';
+
+interface WorklistColumns {
+  customerId: number;
+  name: string;
+  area: string | null;
+  phone: string | null;
+  balance: Money;
+  oldestDueDate: IsoDate;
+  overdueAmount: Money;
+  dueTodayAmount: Money;
+  /** Null once the promise is kept: by a payment on or after it, or by clearing all that was due by then. */
+  promisedDate: IsoDate | null;
+}
+
+export interface WorklistRow extends WorklistColumns {
+  /** 0 for a customer who is only due today. */
+  daysOverdue: number;
+  paidToday: Money;
+  hasOpenDispute: boolean;
+  /** Whether a bounce has reopened one of the customer's open bills. */
+  hasBouncedCheque: boolean;
+}
+
+const STANDING_PAYMENT = `kind = 'payment' AND voidReason IS NULL AND chequeStatus IS NOT 'bounced'`;
+
+function buildOpenSum(dueDateCondition: string): string {
+  return `(SELECT ifnull(sum(openAmount), 0) FROM entry INDEXED BY entry_open
+    WHERE customerId = customer.id AND openAmount <> 0 AND ${dueDateCondition})`;
+}
+
+const WORKLIST = `
+  SELECT id AS customerId, name, area, phone, balance, oldestDueDate,
+    ${buildOpenSum('dueDate < ?')} AS overdueAmount,
+    ${buildOpenSum('dueDate = ?')} AS dueTodayAmount,
+    iif(promisedDate >= oldestDueDate AND NOT EXISTS (
+      SELECT 1 FROM entry WHERE customerId = customer.id AND date >= promisedDate AND ${STANDING_PAYMENT}),
+      promisedDate, NULL) AS promisedDate
+  FROM customer WHERE oldestDueDate <= ?
+  ORDER BY oldestDueDate, overdueAmount DESC, iif(overdueAmount = 0, dueTodayAmount, 0) DESC, name`;
+
+const PAID_ON_DATE = `
+  SELECT customerId, sum(-amount) AS amount FROM entry INDEXED BY entry_date
+  WHERE date = ? AND ${STANDING_PAYMENT} GROUP BY customerId`;
+
+const WITH_OPEN_DISPUTE = `SELECT customerId FROM dispute CROSS JOIN entry ON entry.id = entryId WHERE closedOn IS NULL`;
+
+const WITH_BOUNCED_CHEQUE = `
+  SELECT cheque.customerId FROM entry cheque
+  CROSS JOIN allocation ON creditId = cheque.id CROSS JOIN entry debit ON debit.id = debitId
+  WHERE cheque.chequeStatus = 'bounced' AND debit.openAmount > 0`;
+
+async function queryCustomerIds({ driver }: ReadContext, statement: string): Promise<Set<number>> {
+  return new Set((await driver.query<{ customerId: number }>(statement)).map((row) => row.customerId));
+}
+
+/** Returns overdue customers by days overdue and then amount, followed by those who are only due today. */
+export async function listWorklist(context: ReadContext): Promise<WorklistRow[]> {
+  const { driver, today } = context;
+  const rows = await driver.query<WorklistColumns>(WORKLIST, [today, today, today]);
+  const payments = await driver.query<{ customerId: number; amount: Money }>(PAID_ON_DATE, [today]);
+  const paidAmounts = new Map(payments.map(({ customerId, amount }) => [customerId, amount]));
+  const disputedIds = await queryCustomerIds(context, WITH_OPEN_DISPUTE);
+  const bouncedIds = await queryCustomerIds(context, WITH_BOUNCED_CHEQUE);
+
+  return rows.map((row) =>
+    Object.assign(row, {
+      daysOverdue: countDaysOverdue(row.oldestDueDate, today),
+      paidToday: paidAmounts.get(row.customerId) ?? 0,
+      hasOpenDispute: disputedIds.has(row.customerId),
+      hasBouncedCheque: bouncedIds.has(row.customerId),
+    }),
+  );
+}
+
+/** A null `area` selects every row. Areas are compared without regard to case or spacing. */
+export function filterByArea(rows: WorklistRow[], area: string | null): WorklistRow[] {
+  if (area === null) return rows;
+  const areaKey = normalizeName(area);
+  return rows.filter((row) => normalizeName(row.area ?? '') === areaKey);
+}
+
+/** Null removes the promise. */
+export async function setPromisedDate(
+  tx: Transaction,
+  customerId: number,
+  promisedDate: IsoDate | null,
+): Promise<void> {
+  if (promisedDate !== null) requireOnOrAfter(requireValidDate(promisedDate, 'promisedDate'), tx.today, 'promisedDate');
+  const before = await getCustomer(tx, customerId);
+  await updateRow(tx, 'customer', { action: 'edit', before, changes: { promisedDate } });
+}

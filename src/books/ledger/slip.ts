@@ -1,0 +1,47 @@
+import { sumBy } from '../../domain/collections';
+import type { Entry } from '../../domain/entry';
+import type { Money } from '../../domain/money';
+import type { SaleLine } from '../../domain/sale-total';
+import type { ReadContext } from '../books';
+import { getCustomer } from '../customers/customer-store';
+import { getActiveEntry, listChildEntries } from '../entries/entry-store';
+import { queryOneRow } from '../query-one-row';
+import { listSaleLines } from '../sales/sale-lines';
+import type { Customer } from '../tables';
+
+/** `oldBalance` plus the amounts of `entry` and `companions` is `newBalance`. */
+export interface Slip {
+  customer: Pick<Customer, 'name' | 'phone' | 'balance'>;
+  entry: Entry;
+  lines: SaleLine[];
+  /** What was saved together with `entry`: a "paid now" payment, a waiver or a recovery. */
+  companions: Entry[];
+  oldBalance: Money;
+  newBalance: Money;
+}
+
+/** The ids of a sale or payment and, for a sale with "paid now", of its payment. */
+export type SavedEntryIds = [number] | [number, number];
+
+export async function getSlip(context: ReadContext, [entryId, paidNowId]: SavedEntryIds): Promise<Slip> {
+  const entry = await getActiveEntry(context, entryId);
+  const paidNow = paidNowId === undefined ? [] : [await getActiveEntry(context, paidNowId)];
+  const children = await listChildEntries(context, paidNowId ?? entryId);
+  const companions = [...paidNow, ...children.filter(({ kind }) => kind === 'waiver' || kind === 'recovery')];
+
+  const { name, phone, balance } = await getCustomer(context, entry.customerId);
+  const { amountSince } = await queryOneRow<{ amountSince: Money }>(
+    context,
+    'SELECT sum(amount) AS amountSince FROM entry WHERE customerId = ? AND (date, id) >= (?, ?) AND voidReason IS NULL',
+    [entry.customerId, entry.date, entry.id],
+  );
+  const oldBalance = balance - amountSince;
+  return {
+    customer: { name, phone, balance },
+    entry,
+    lines: await listSaleLines(context, entryId),
+    companions,
+    oldBalance,
+    newBalance: oldBalance + sumBy([entry, ...companions], ({ amount }) => amount),
+  };
+}

@@ -1,0 +1,91 @@
+import type { IsoDate } from '../../domain/date';
+import type { CollectionPlace, Entry, PaymentMethod } from '../../domain/entry';
+import type { Money } from '../../domain/money';
+import { getWrittenOffAmount } from '../adjustments/adjustment-limits';
+import type { ReadContext } from '../books';
+import { type Account, getAccount } from '../customers/account';
+import { type EntrySummary, listEntrySummaries } from '../ledger/entry-summary';
+import { queryOneRow } from '../query-one-row';
+
+export type OpenDebit = Pick<Entry, 'id' | 'kind' | 'number' | 'method' | 'chequeNumber' | 'date' | 'openAmount'> & {
+  dueDate: IsoDate;
+};
+
+export interface PaymentContext {
+  account: Account;
+  debits: OpenDebit[];
+  writtenOffAmount: Money;
+  /** The method of this customer's last payment. */
+  lastMethod: PaymentMethod | null;
+  /** Where the owner last collected, from any customer. */
+  lastPlace: CollectionPlace | null;
+}
+
+const OPEN_DEBITS = `
+  SELECT id, kind, number, method, chequeNumber, date, dueDate, sum(part) AS openAmount
+  FROM (
+    SELECT id, openAmount AS part FROM entry INDEXED BY entry_open
+    WHERE customerId = ? AND openAmount <> 0 AND dueDate IS NOT NULL
+    UNION ALL SELECT debitId, amount FROM allocation WHERE creditId = ? AND endDate IS NULL)
+  CROSS JOIN entry USING (id) WHERE customerId = ? GROUP BY id ORDER BY date, id`;
+
+// A payment saved together with its bill is taken at the counter, and says nothing about where the round is.
+const PAYMENT_HABITS = `
+  SELECT
+    (SELECT method FROM entry WHERE customerId = ? AND kind = 'payment' AND voidReason IS NULL
+     ORDER BY date DESC, id DESC LIMIT 1) AS lastMethod,
+    (SELECT place FROM entry payment WHERE kind = 'payment' AND voidReason IS NULL
+       AND id > (SELECT max(id) - 1000 FROM entry)
+       AND NOT EXISTS (SELECT 1 FROM entry WHERE id = payment.id - 1 AND kind = 'sale' AND createdAt = payment.createdAt)
+     ORDER BY id DESC LIMIT 1) AS lastPlace`;
+
+/** Returns the customer's open debits, oldest first. What `editedPaymentId` has paid counts as open. */
+export function listOpenDebits(
+  { driver }: ReadContext,
+  customerId: number,
+  editedPaymentId: number | null = null,
+): Promise<OpenDebit[]> {
+  return driver.query(OPEN_DEBITS, [customerId, editedPaymentId, customerId]);
+}
+
+export async function getPaymentContext(
+  context: ReadContext,
+  customerId: number,
+  editedPaymentId: number | null,
+): Promise<PaymentContext> {
+  return {
+    account: await getAccount(context, customerId),
+    debits: await listOpenDebits(context, customerId, editedPaymentId),
+    writtenOffAmount: await getWrittenOffAmount(context, customerId),
+    ...(await queryOneRow<Pick<PaymentContext, 'lastMethod' | 'lastPlace'>>(context, PAYMENT_HABITS, [customerId])),
+  };
+}
+
+/** Returns the latest other payment with this cheque number or transfer reference. */
+export async function findPaymentByReference(
+  context: ReadContext,
+  request: { method: 'cheque' | 'transfer'; reference: string; editedPaymentId: number | null },
+): Promise<EntrySummary | null> {
+  const condition =
+    request.method === 'cheque' ? 'entry.chequeNumber = ?' : 'entry.transferReference = ? COLLATE NOCASE';
+  const [payment] = await listEntrySummaries(
+    context,
+    `WHERE ${condition} AND entry.id IS NOT ? AND entry.kind = 'payment' AND entry.voidReason IS NULL
+     ORDER BY entry.id DESC LIMIT 1`,
+    [request.reference.trim(), request.editedPaymentId],
+  );
+  return payment ?? null;
+}
+
+export async function sumCashReceived(
+  context: ReadContext,
+  request: { customerId: number; date: IsoDate; editedPaymentId: number | null },
+): Promise<Money> {
+  const { amount } = await queryOneRow<{ amount: Money }>(
+    context,
+    `SELECT ifnull(sum(-amount), 0) AS amount FROM entry
+     WHERE customerId = ? AND date = ? AND id IS NOT ? AND kind = 'payment' AND method = 'cash' AND voidReason IS NULL`,
+    [request.customerId, request.date, request.editedPaymentId],
+  );
+  return amount;
+}
