@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Divider, SectionTitle } from './layout';
 import { RADIUS, SPACING, useColors } from './theme';
@@ -19,6 +19,8 @@ interface ListProps<Item> {
   /** Shown under the header when there are no items. */
   empty?: ReactNode;
   onEndReached?: () => void;
+  /** The list scrolls to the top each time this changes to a defined value. */
+  scrollResetKey?: string | number;
 }
 
 type Cell<Item> = { type: 'title'; title: string } | { type: 'item'; item: Item; isFirst: boolean; isLast: boolean };
@@ -36,12 +38,17 @@ function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Ite
 
 /** A virtualized list that draws each non-empty section as one card. Use it in a `Screen` with `scrolls={false}`. */
 export function SectionList<Item>(props: ListProps<Item> & { sections: readonly ListSection<Item>[] }): ReactNode {
-  const { sections, getKey, renderItem, header, footer, empty, onEndReached } = props;
+  const { sections, getKey, renderItem, header, footer, empty, onEndReached, scrollResetKey } = props;
   const colors = useColors();
   const cells = useMemo(() => flattenSections(sections), [sections]);
+  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
 
   return (
     <FlashList
+      ref={listRef}
       data={cells}
       keyExtractor={(cell) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item)))}
       getItemType={(cell) => cell.type}

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { ChipGroup } from '../chips';
 import { Column } from '../layout';
 import { DateField, type DateFieldProps } from './date-field';
+import { FieldError } from './field-frame';
 import { TextField, type TextFieldProps } from './text-field';
 import { type FormFieldProps, useFormField } from './use-form-field';
 
@@ -61,4 +62,9 @@ export function FormChipGroup<Values extends FieldValues, Value extends string>(
       onChange={onChange}
     />
   );
+}
+
+/** The error of a field that has no room for it, such as a date in the header. */
+export function FormFieldError<Values extends FieldValues>(props: FormFieldProps<Values, unknown>): ReactNode {
+  return <FieldError error={useFormField<Values, unknown>(props).error} />;
 }

@@ -1,0 +1,75 @@
+import type { Transaction } from '../../books/books';
+import { createCustomer, DEFAULT_CREDIT_DAYS, editCustomer } from '../../books/customers/customer-store';
+import { setOpeningBalance } from '../../books/customers/opening-balance';
+import type { AdjustmentDecisions } from '../../books/entries/adjustment-decisions';
+import type { Customer } from '../../books/tables';
+import type { Currency } from '../../domain/currency';
+import type { IsoDate } from '../../domain/date';
+import { parseDecimal } from '../../domain/decimal';
+import type { Adjustment } from '../../domain/entry';
+import { parseOptionalMoney } from '../../domain/money';
+import { type CountryCode, parsePhoneNumber, type PhoneInput, splitPhoneNumber } from '../../domain/phone-number';
+import { formatMoneyInput } from '../../text/format-money';
+
+export interface StoredCustomer {
+  customer: Customer;
+  opening: Adjustment | null;
+}
+
+/** `amount`, `direction`, `date`, `owingSince` and `reason` belong to the opening balance. */
+export interface CustomerFormValues {
+  name: string;
+  phone: PhoneInput;
+  area: string;
+  creditDays: string;
+  creditLimit: string;
+  notes: string;
+  amount: string;
+  direction: 'owes' | 'advance';
+  date: IsoDate;
+  owingSince: IsoDate;
+  reason: string;
+}
+
+export function buildCustomerFormValues(
+  { customer, opening }: Partial<StoredCustomer>,
+  { country, currency, today }: { country: CountryCode; currency: Currency; today: IsoDate },
+): CustomerFormValues {
+  return {
+    name: customer?.name ?? '',
+    phone: splitPhoneNumber(customer?.phone ?? null, country),
+    area: customer?.area ?? '',
+    creditDays: String(customer?.creditDays ?? DEFAULT_CREDIT_DAYS),
+    creditLimit: formatMoneyInput(customer?.creditLimit ?? null, currency),
+    notes: customer?.notes ?? '',
+    amount: formatMoneyInput(opening?.amount ?? null, currency),
+    direction: opening && opening.amount < 0 ? 'advance' : 'owes',
+    date: opening?.date ?? today,
+    owingSince: opening?.dueDate ?? opening?.date ?? today,
+    reason: '',
+  };
+}
+
+/** Saves the customer and the opening balance together, and returns the customer's id. */
+export async function saveCustomerForm(
+  tx: Transaction,
+  values: CustomerFormValues,
+  { editedId, currency, decisions }: { editedId?: number; currency: Currency; decisions?: AdjustmentDecisions },
+): Promise<number> {
+  const { name, area, notes, date, owingSince, reason } = values;
+  const input = {
+    name,
+    area,
+    notes,
+    phone: parsePhoneNumber(values.phone.nationalNumber, values.phone.country),
+    creditDays: parseDecimal(values.creditDays, 0, 'creditDays'),
+    creditLimit: parseOptionalMoney(values.creditLimit, currency, 'creditLimit'),
+  };
+  const openingAmount = parseOptionalMoney(values.amount, currency, 'amount') ?? 0;
+  const amount = values.direction === 'owes' ? openingAmount : -openingAmount;
+
+  if (editedId !== undefined) await editCustomer(tx, editedId, input);
+  const customerId = editedId ?? (await createCustomer(tx, input));
+  await setOpeningBalance(tx, { customerId, amount, date, owingSince, reason, decisions });
+  return customerId;
+}

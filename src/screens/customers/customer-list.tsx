@@ -1,0 +1,67 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useMemo } from 'react';
+import type { CustomerListItem } from '../../books/customers/customer-list';
+import { createCustomerSearch } from '../../domain/customer-search';
+import { COMMON_TEXT } from '../../text/common';
+import { CUSTOMER_TEXT } from '../../text/customers';
+import { EmptyState } from '../../ui/empty-state';
+import { SearchField } from '../../ui/fields/search-field';
+import { type ListSection, SectionList } from '../../ui/list';
+import { useAppNavigation } from '../navigation';
+import { CustomerRow } from './customer-row';
+
+interface CustomerListProps {
+  customers: CustomerListItem[];
+  /** These customers come first, in this order and in a section of their own. */
+  regularIds?: number[];
+  searchText: string;
+  onSearchTextChange: (text: string) => void;
+  onSelect: (customer: CustomerListItem) => void;
+  /** Shown above the search field. */
+  header?: ReactNode;
+  scrollResetKey?: number;
+}
+
+function buildSections(customers: CustomerListItem[], regularIds: number[] = []): ListSection<CustomerListItem>[] {
+  const active = new Map(customers.filter(({ archivedAt }) => archivedAt === null).map((item) => [item.id, item]));
+  const regulars = regularIds.flatMap((id) => active.get(id) ?? []);
+  for (const id of regularIds) active.delete(id);
+  return [
+    { title: CUSTOMER_TEXT.regulars, items: regulars },
+    { title: regulars.length > 0 ? CUSTOMER_TEXT.others : undefined, items: [...active.values()] },
+    { title: CUSTOMER_TEXT.archivedSection, items: customers.filter(({ archivedAt }) => archivedAt !== null) },
+  ];
+}
+
+function NoCustomers(): ReactNode {
+  const navigation = useAppNavigation();
+  const action = { label: CUSTOMER_TEXT.importCustomers, onPress: () => navigation.navigate('Import') };
+  return <EmptyState icon={Users} title={CUSTOMER_TEXT.empty} message={CUSTOMER_TEXT.emptyHint} action={action} />;
+}
+
+export function CustomerList(props: CustomerListProps): ReactNode {
+  const { customers, regularIds, searchText, onSearchTextChange, onSelect, header } = props;
+  const isSearching = searchText.trim() !== '';
+  const search = useMemo(() => (isSearching ? createCustomerSearch(customers) : null), [customers, isSearching]);
+  const sections = useMemo(
+    () => (search ? buildSections(search(searchText)) : buildSections(customers, regularIds)),
+    [customers, regularIds, search, searchText],
+  );
+
+  return (
+    <SectionList
+      sections={sections}
+      scrollResetKey={props.scrollResetKey}
+      getKey={(customer) => customer.id}
+      renderItem={(customer) => <CustomerRow customer={customer} onPress={() => onSelect(customer)} />}
+      header={
+        <>
+          {header}
+          <SearchField label={CUSTOMER_TEXT.search} value={searchText} onChangeText={onSearchTextChange} />
+        </>
+      }
+      empty={customers.length === 0 ? <NoCustomers /> : <EmptyState icon={SearchX} title={COMMON_TEXT.noMatches} />}
+    />
+  );
+}

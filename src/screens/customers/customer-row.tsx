@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import type { CustomerListItem } from '../../books/customers/customer-list';
+import { countDaysOverdue } from '../../domain/aging';
+import { CUSTOMER_TEXT } from '../../text/customers';
+import { describeDaysOverdue } from '../../text/entries';
+import { formatMoney } from '../../text/format-money';
+import { Avatar } from '../../ui/avatar';
+import { ListRow } from '../../ui/list-row';
+import { Caption } from '../../ui/text';
+import { useCurrency, useToday } from '../shared/services';
+
+export function CustomerRow({ customer, onPress }: { customer: CustomerListItem; onPress: () => void }): ReactNode {
+  const currency = useCurrency();
+  const daysOverdue = countDaysOverdue(customer.oldestDueDate, useToday());
+  const hasAdvance = customer.balance < 0;
+  return (
+    <ListRow
+      leading={<Avatar name={customer.name} />}
+      title={customer.name}
+      subtitle={customer.area}
+      value={formatMoney(Math.abs(customer.balance), currency)}
+      valueTone={hasAdvance ? 'success' : 'text'}
+      detail={
+        hasAdvance
+          ? CUSTOMER_TEXT.advance
+          : daysOverdue > 0 && <Caption tone="danger">{describeDaysOverdue(daysOverdue)}</Caption>
+      }
+      onPress={onPress}
+    />
+  );
+}

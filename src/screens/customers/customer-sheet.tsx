@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+import { type CustomerListItem, listCustomers } from '../../books/customers/customer-list';
+import { CUSTOMER_TEXT } from '../../text/customers';
+import { SelectField } from '../../ui/fields/select-field';
+import { Sheet } from '../../ui/sheet';
+import { useBooksQuery } from '../shared/use-books-query';
+import { CustomerList } from './customer-list';
+
+export function CustomerSheet(props: {
+  onSelect: (customer: CustomerListItem) => void;
+  onClose: () => void;
+}): ReactNode {
+  const customers = useBooksQuery(listCustomers);
+  const [searchText, setSearchText] = useState('');
+  return (
+    <Sheet title={CUSTOMER_TEXT.customer} scrolls={false} onClose={props.onClose}>
+      {customers && (
+        <CustomerList
+          customers={customers}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+          onSelect={props.onSelect}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function CustomerField({ name, onChange }: { name: string; onChange: (customerId: number) => void }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectCustomer({ id }: CustomerListItem): void {
+    onChange(id);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <SelectField label={CUSTOMER_TEXT.customer} value={name} onPress={() => setIsOpen(true)} />
+      {isOpen && <CustomerSheet onSelect={selectCustomer} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

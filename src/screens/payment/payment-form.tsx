@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import type { PaymentContext } from '../../books/payments/payment-queries';
+import type { Payment } from '../../domain/entry';
+import { PAYMENT_TEXT } from '../../text/collecting';
+import { COMMON_TEXT } from '../../text/common';
+import { describeAmountOverdue, PLACE_LABELS } from '../../text/entries';
+import { describeBalance, formatMoney } from '../../text/format-money';
+import { joinDetails } from '../../text/format-text';
+import { EDIT_TEXT } from '../../text/selling';
+import { FormChipGroup, FormDateField, FormFieldError } from '../../ui/fields/form-fields';
+import { Keypad } from '../../ui/keypad';
+import { LAYOUT, Row } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { EditFields } from '../shared/edit-fields';
+import { FormScreen } from '../shared/form-containers';
+import { MoneyField } from '../shared/money-field';
+import { useCurrency, useToday } from '../shared/services';
+import { useAmountKeypad } from '../shared/use-amount-keypad';
+import type { CommandState } from '../shared/use-command';
+import { AllocationCard } from './allocation-card';
+import { MethodFields } from './method-fields';
+import { type PaymentFormValues, previewPaymentForm } from './payment-form-values';
+
+const KEYS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['.', '0', 'backspace'],
+];
+
+interface PaymentFormProps {
+  form: UseFormReturn<PaymentFormValues>;
+  command: CommandState;
+  context: PaymentContext;
+  editedPayment?: Payment;
+}
+
+export function PaymentForm({ form, command, context, editedPayment }: PaymentFormProps): ReactNode {
+  const currency = useCurrency();
+  const today = useToday();
+  const keypad = useAmountKeypad<PaymentFormValues, 'amount'>(form, editedPayment ? null : 'amount');
+  const values = useWatch({ control: form.control }) as PaymentFormValues;
+  const preview = previewPaymentForm(values, context, { currency, editedPayment });
+  const { name, balance, overdueAmount } = context.account;
+  const overdueText = overdueAmount > 0 && describeAmountOverdue(formatMoney(overdueAmount, currency));
+
+  const footer = (
+    <>
+      <FormFieldError form={form} name="choices" />
+      <Row accessible>
+        <Caption style={LAYOUT.fill}>
+          {preview.newBalance < 0 ? PAYMENT_TEXT.willHaveAdvance : PAYMENT_TEXT.willOwe}
+        </Caption>
+        <Text variant="figure">{formatMoney(Math.abs(preview.newBalance), currency)}</Text>
+      </Row>
+      {keypad.activeField !== null && <Keypad layout={KEYS} onKeyPress={keypad.pressKey} />}
+    </>
+  );
+
+  return (
+    <FormScreen
+      title={editedPayment ? EDIT_TEXT.describePayment(editedPayment.number) : name}
+      subtitle={joinDetails(describeBalance(balance, currency), overdueText)}
+      actions={
+        <FormDateField isCompact form={form} name="date" label={COMMON_TEXT.date} today={today} maxDate={today} />
+      }
+      form={form}
+      command={command}
+      submitLabel={editedPayment ? EDIT_TEXT.save : PAYMENT_TEXT.save}
+      footer={footer}
+    >
+      <FormFieldError form={form} name="date" />
+      <MoneyField form={form} label={PAYMENT_TEXT.amount} variant="display" {...keypad.getFieldProps('amount')} />
+      <FormChipGroup form={form} name="method" label={PAYMENT_TEXT.method} labels={PAYMENT_TEXT.methods} />
+      <FormChipGroup form={form} name="place" label={PAYMENT_TEXT.place} labels={PLACE_LABELS} />
+      <MethodFields
+        form={form}
+        amount={preview.amount}
+        editedPaymentId={editedPayment?.id ?? null}
+        onFocus={keypad.hideKeypad}
+      />
+      <AllocationCard form={form} debits={context.debits} preview={preview} isEditing={editedPayment !== undefined} />
+      {editedPayment && (
+        <EditFields form={form} customerName={name} reasons={EDIT_TEXT.paymentReasons} onFocus={keypad.hideKeypad} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { getActivePayment } from '../../books/entries/entry-store';
+import { editPayment, recordPayment } from '../../books/payments/payment-commands';
+import { getPaymentContext, type PaymentContext } from '../../books/payments/payment-queries';
+import type { Payment } from '../../domain/entry';
+import { BlankScreen } from '../../ui/blank-screen';
+import { type RouteProps, useAppNavigation } from '../navigation';
+import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
+import { useBooks, useCurrency, useToday } from '../shared/services';
+import { useBooksQuery } from '../shared/use-books-query';
+import { useFormCommand } from '../shared/use-command';
+import { PaymentForm } from './payment-form';
+import {
+  buildEditPaymentValues,
+  buildNewPaymentValues,
+  parsePaymentRequest,
+  previewPaymentForm,
+} from './payment-form-values';
+
+function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
+  const navigation = useAppNavigation();
+  const books = useBooks();
+  const currency = useCurrency();
+  const setSavedEntry = useSetSavedEntry();
+  const form = useForm({ defaultValues: buildNewPaymentValues(context, currency, useToday()) });
+  const command = useFormCommand(form, {
+    execute: (values) =>
+      books.write(recordPayment, {
+        ...parsePaymentRequest(values, currency),
+        waivedAmount: previewPaymentForm(values, context, { currency }).waivedAmount,
+        recoversWriteOff: values.recoversWriteOff,
+      }),
+    onSuccess({ payment, balance }) {
+      setSavedEntry({ entries: [payment], balance, customerName: context.account.name });
+      navigation.goBack();
+    },
+  });
+  return <PaymentForm form={form} command={command} context={context} />;
+}
+
+export function NewPaymentScreen({ route }: RouteProps<'NewPayment'>): ReactNode {
+  const context = useBooksQuery(getPaymentContext, route.params.customerId, null);
+  return context ? <NewPaymentForm context={context} /> : <BlankScreen />;
+}
+
+function EditPaymentForm({ payment }: { payment: Payment }): ReactNode {
+  const navigation = useAppNavigation();
+  const books = useBooks();
+  const currency = useCurrency();
+  const form = useForm({ defaultValues: buildEditPaymentValues(payment, currency) });
+  const context = useBooksQuery(getPaymentContext, useWatch({ control: form.control, name: 'customerId' }), payment.id);
+  const command = useFormCommand(form, {
+    execute(values, decisions) {
+      const request = {
+        ...parsePaymentRequest(values, currency),
+        note: payment.note,
+        reason: values.reason,
+        decisions,
+      };
+      return books.write(editPayment, payment.id, request);
+    },
+    onSuccess: navigation.goBack,
+  });
+  return context ? (
+    <PaymentForm form={form} command={command} context={context} editedPayment={payment} />
+  ) : (
+    <BlankScreen />
+  );
+}
+
+export function EditPaymentScreen({ route }: RouteProps<'EditPayment'>): ReactNode {
+  const payment = useBooksQuery(getActivePayment, route.params.entryId);
+  return payment ? <EditPaymentForm payment={payment} /> : <BlankScreen />;
+}

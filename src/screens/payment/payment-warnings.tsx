@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { findPaymentByReference, sumCashReceived } from '../../books/payments/payment-queries';
+import { INR_DAILY_CASH_LIMIT, reachesDailyCashLimit } from '../../domain/cash-limit';
+import type { IsoDate } from '../../domain/date';
+import type { Money } from '../../domain/money';
+import { PAYMENT_TEXT } from '../../text/collecting';
+import { formatDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
+import { Banner } from '../../ui/banner';
+import { useCurrency } from '../shared/services';
+import { useBooksQuery } from '../shared/use-books-query';
+
+interface CashLimitWarningProps {
+  customerId: number;
+  date: IsoDate;
+  amount: Money;
+  editedPaymentId?: number | null;
+}
+
+export function CashLimitWarning({
+  customerId,
+  date,
+  amount,
+  editedPaymentId = null,
+}: CashLimitWarningProps): ReactNode {
+  const currency = useCurrency();
+  const total = amount + (useBooksQuery(sumCashReceived, { customerId, date, editedPaymentId }) ?? 0);
+  if (!reachesDailyCashLimit(total, currency)) return null;
+  const message = PAYMENT_TEXT.describeCashLimit(
+    formatMoney(total, currency),
+    formatMoney(INR_DAILY_CASH_LIMIT, currency),
+  );
+  return <Banner tone="warning" message={message} />;
+}
+
+export function ReusedReferenceWarning(request: Parameters<typeof findPaymentByReference>[1]): ReactNode {
+  const currency = useCurrency();
+  const payment = useBooksQuery(findPaymentByReference, request);
+  if (!payment) return null;
+  const message = PAYMENT_TEXT.describeReuse(
+    payment.customerName,
+    formatMoney(-payment.amount, currency),
+    formatDate(payment.date),
+  );
+  return <Banner tone="warning" message={message} />;
+}

@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+import { formatShortDate } from '../../src/text/format-date';
+import {
+  expectText,
+  fillField,
+  openMenuItem,
+  openTab,
+  pressButton,
+  selectChip,
+  startBusiness,
+  test,
+} from './support/app';
+import { addCustomer, addPayment, addSale, chooseFish, getRelativeDate, getRow } from './support/trading';
+
+test.beforeEach(({ page }) => startBusiness(page));
+
+test('acceptance 1: a sale of 3 × 333 rounds to 1,000 and is due in 7 days', async ({ page }) => {
+  await openMenuItem(page, 'Settings');
+  await selectChip(page, 'Nearest 10');
+  await addCustomer(page, 'Anchor Hotel', { creditDays: 7 });
+  await pressButton(page, 'New sale');
+  await chooseFish(page, 'Prawns');
+  await fillField(page, 'Quantity', '3');
+  await fillField(page, 'Rate', '333');
+
+  await expectText(page, 'Round off +₹1');
+  await expectText(page, `due ${formatShortDate(getRelativeDate(7), getRelativeDate(0))}`);
+  await pressButton(page, 'Save sale');
+  await expect(getRow(page, 'Bill 1')).toContainText('₹1,000');
+});
+
+test('acceptance 2: a sale of 10 days ago on 7 days of credit is 3 days overdue', async ({ page }) => {
+  await addCustomer(page, 'Anchor Hotel', { creditDays: 7 });
+  await addSale(page, { rate: 500, daysAgo: 10 });
+  await openTab(page, 'Collect');
+
+  await expect(getRow(page, 'Anchor Hotel').getByText('3 days', { exact: true })).toBeVisible();
+});
+
+test('acceptance 3: a payment of 700 pays the older sale and leaves 300 on the newer', async ({ page }) => {
+  await addCustomer(page, 'Anchor Hotel');
+  await addSale(page, { rate: 500, daysAgo: 1 });
+  await addSale(page, { rate: 500 });
+  await addPayment(page, { amount: 700 });
+
+  await expect(getRow(page, 'Bill 1')).toContainText('Paid');
+  await expect(getRow(page, 'Bill 2')).toContainText('₹300 left');
+  await expectText(page, /Owes\s+₹300/);
+});
+
+test('sales and payments survive a reload', async ({ page }) => {
+  await addCustomer(page, 'Anchor Hotel');
+  await addSale(page, { rate: 500 });
+  await addPayment(page, { amount: 200 });
+  await page.reload();
+
+  await expectText(page, /Total outstanding\s+₹300/);
+});
