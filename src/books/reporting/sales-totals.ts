@@ -1,0 +1,66 @@
+import type { DateRange, IsoDate } from '../../domain/date';
+import type { Money } from '../../domain/money';
+import type { Thousandths, Unit } from '../../domain/quantity';
+import type { ReadContext } from '../books';
+import { queryOneRow } from '../query-one-row';
+import type { NamedCustomer } from './customer-names';
+
+export interface SalesTotal {
+  billCount: number;
+  amount: Money;
+}
+
+interface DaySales extends SalesTotal {
+  date: IsoDate;
+  discount: Money;
+}
+
+type CustomerSales = SalesTotal & NamedCustomer;
+
+export type ItemSales = { item: string; amount: Money } & (
+  { unit: Unit; quantityThousandths: Thousandths } | { unit: null; quantityThousandths: null }
+);
+
+const IS_SALE_IN_RANGE = `date BETWEEN ? AND ? AND kind = 'sale' AND voidReason IS NULL`;
+
+const SALES_BY_DAY = `
+  SELECT date, count(*) AS billCount, sum(discount) AS discount, sum(amount) AS amount
+  FROM entry WHERE ${IS_SALE_IN_RANGE} GROUP BY date ORDER BY date`;
+
+const SALES_BY_CUSTOMER = `
+  SELECT customerId, name AS customerName, billCount, amount
+  FROM (SELECT customerId, count(*) AS billCount, sum(amount) AS amount
+        FROM entry INDEXED BY entry_date WHERE ${IS_SALE_IN_RANGE} GROUP BY customerId)
+  JOIN customer ON customer.id = customerId ORDER BY amount DESC, nameKey`;
+
+// CROSS JOIN fixes the join order, so that only the lines of the range are read.
+const SALES_BY_ITEM = `
+  SELECT name AS item, unit, quantityThousandths, amount
+  FROM (SELECT itemId, sum(quantityThousandths) AS quantityThousandths, sum(saleLine.amount) AS amount
+        FROM entry CROSS JOIN saleLine ON saleId = entry.id WHERE ${IS_SALE_IN_RANGE} GROUP BY itemId)
+  JOIN item ON item.id = itemId ORDER BY unit IS NULL, amount DESC, nameKey`;
+
+const SALES_BREAKDOWN = `
+  SELECT ifnull(sum(discount), 0) AS discount, ifnull(sum(roundOff), 0) AS roundOff, ifnull(sum(amount), 0) AS amount
+  FROM entry WHERE ${IS_SALE_IN_RANGE}`;
+
+export function listSalesByDay({ driver }: ReadContext, { from, to }: DateRange): Promise<DaySales[]> {
+  return driver.query(SALES_BY_DAY, [from, to]);
+}
+
+/** Largest amount first. */
+export function listSalesByCustomer({ driver }: ReadContext, { from, to }: DateRange): Promise<CustomerSales[]> {
+  return driver.query(SALES_BY_CUSTOMER, [from, to]);
+}
+
+/** Amounts are before discount and round-off. Amount-only items come last. */
+export function listSalesByItem({ driver }: ReadContext, { from, to }: DateRange): Promise<ItemSales[]> {
+  return driver.query(SALES_BY_ITEM, [from, to]);
+}
+
+export function getSalesBreakdown(
+  context: ReadContext,
+  { from, to }: DateRange,
+): Promise<Record<'discount' | 'roundOff' | 'amount', Money>> {
+  return queryOneRow(context, SALES_BREAKDOWN, [from, to]);
+}

@@ -1,0 +1,87 @@
+import type { ReadContext } from '../../books/books';
+import { getDayClose, listActiveExpenses } from '../../books/reporting/office-records';
+import { listRegisterReceipts } from '../../books/reporting/registers';
+import type { DayClose } from '../../books/tables';
+import { sumBy } from '../../domain/collections';
+import type { IsoDate } from '../../domain/date';
+import { calculateExpectedCash } from '../../domain/day-close';
+import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
+import type { Money } from '../../domain/money';
+import { DOCUMENT_TEXT } from '../../text/documents';
+import { METHOD_LABELS, PLACE_LABELS } from '../../text/entries';
+import { formatDate } from '../../text/format-date';
+import { LABELS, TITLES } from '../../text/report-labels';
+import { buildTable } from '../build-table';
+import { buildExpenseTable } from '../builders/expenses';
+import { buildReceiptTable } from '../builders/registers';
+import { createMoneyFigure, omitZeroFigures } from '../figures';
+import type { Figure, Report, Table } from '../report';
+
+/** The terms of the expected cash, with their signs. Opening cash has no total over several days. */
+export const CASH_FLOW_LINES: { label: string; total?: null; getValue: (close: DayClose) => Money }[] = [
+  { label: LABELS.openingCash, total: null, getValue: (close) => close.openingCash },
+  { label: LABELS.cashReceived, getValue: (close) => close.cashField + close.cashOffice },
+  { label: LABELS.cashExpenses, getValue: (close) => -close.cashExpenses },
+  { label: LABELS.cashRefunds, getValue: (close) => -close.cashRefunds },
+  { label: LABELS.bankedCash, getValue: (close) => -close.bankedCash },
+];
+
+function getMethodTotal(close: DayClose, method: PaymentMethod): Money {
+  return close[`${method}Field`] + close[`${method}Office`];
+}
+
+function buildHandoverTable(close: DayClose): Table {
+  return buildTable(PAYMENT_METHODS, {
+    title: TITLES.handover,
+    columns: [
+      { label: LABELS.method, kind: 'text', getValue: (method) => METHOD_LABELS[method] },
+      { label: PLACE_LABELS.field, kind: 'money', getValue: (method) => close[`${method}Field`] },
+      { label: PLACE_LABELS.office, kind: 'money', getValue: (method) => close[`${method}Office`] },
+      { label: LABELS.total, kind: 'money', getValue: (method) => getMethodTotal(close, method) },
+    ],
+  });
+}
+
+function buildCashTable(close: DayClose): Table {
+  return buildTable(CASH_FLOW_LINES, {
+    title: TITLES.cashCount,
+    totalLabel: LABELS.expectedCash,
+    columns: [
+      { label: LABELS.particulars, kind: 'text', getValue: (line) => line.label },
+      { label: LABELS.amount, kind: 'money', getValue: (line) => line.getValue(close) },
+    ],
+  });
+}
+
+function createDifferenceFigure(difference: Money): Figure {
+  if (difference === 0) return createMoneyFigure(LABELS.difference, 0);
+  return createMoneyFigure(difference < 0 ? LABELS.cashShort : LABELS.cashOver, Math.abs(difference));
+}
+
+async function buildEntryTables(context: ReadContext, date: IsoDate): Promise<Table[]> {
+  const range = { from: date, to: date };
+  const payments = (await listRegisterReceipts(context, range)).filter((receipt) => receipt.kind === 'payment');
+  const tables = [buildReceiptTable(payments), buildExpenseTable(await listActiveExpenses(context, range))];
+  return tables.filter((table) => table.rows.length > 0);
+}
+
+/** A reopened close shows its stored totals only, because the entries of its day may have changed since. */
+export async function buildClosingSheet(context: ReadContext, closeId: number): Promise<Report> {
+  const close = await getDayClose(context, closeId);
+  const isReopened = close.reopenedAt !== null;
+  const entryTables = isReopened ? [] : await buildEntryTables(context, close.date);
+  const handoverTotal = sumBy(PAYMENT_METHODS, (method) => getMethodTotal(close, method));
+  return {
+    title: isReopened ? DOCUMENT_TEXT.markReopened(TITLES.closingSheet) : TITLES.closingSheet,
+    period: formatDate(close.date),
+    headline: createMoneyFigure(LABELS.handoverTotal, handoverTotal),
+    figures: [
+      createMoneyFigure(LABELS.expectedCash, calculateExpectedCash(close)),
+      createMoneyFigure(LABELS.countedCash, close.countedCash),
+      createDifferenceFigure(close.difference),
+      ...omitZeroFigures([createMoneyFigure(LABELS.retainedCash, close.retainedCash)]),
+    ],
+    tables: [buildHandoverTable(close), buildCashTable(close), ...entryTables],
+    signatureLabels: DOCUMENT_TEXT.closingSignatures,
+  };
+}

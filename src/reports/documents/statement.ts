@@ -1,0 +1,72 @@
+import { listAccountAging } from '../../books/aging/account-aging';
+import type { ReadContext } from '../../books/books';
+import { getCustomer } from '../../books/customers/customer-store';
+import {
+  getOldestRelevantDate,
+  getStatementRecords,
+  type StatementEntry,
+} from '../../books/reporting/statement-records';
+import { AGING_BUCKETS, type AgingTotals, calculateAging, sumOverdue } from '../../domain/aging';
+import { sumBy } from '../../domain/collections';
+import type { DateRange } from '../../domain/date';
+import { ADJUSTMENT_KINDS, type EntryKind } from '../../domain/entry';
+import type { Money } from '../../domain/money';
+import { DOCUMENT_TEXT, formatDateRange } from '../../text/documents';
+import { AGING_LABELS, LABELS } from '../../text/report-labels';
+import { getMonthStart } from '../date-ranges';
+import { createBalanceFigure, createMoneyFigure, omitZeroFigures } from '../figures';
+import type { Figure, Report } from '../report';
+import { describeContact } from './customer-details';
+import { buildDisputeTable, buildEntryTable } from './statement-tables';
+
+/** Runs up to today from the month of the oldest unpaid bill, so that every bill behind the balance is listed. */
+export async function getDefaultStatementRange(context: ReadContext, customerId: number): Promise<DateRange> {
+  const oldestDate = await getOldestRelevantDate(context, customerId);
+  return { from: getMonthStart(oldestDate < context.today ? oldestDate : context.today), to: context.today };
+}
+
+function listMovementFigures(entries: StatementEntry[]): Figure[] {
+  const sumKinds = (...kinds: EntryKind[]): Money =>
+    sumBy(entries, (entry) => (kinds.includes(entry.kind) ? entry.amount : 0));
+  return [
+    createMoneyFigure(LABELS.billed, sumKinds('sale')),
+    createMoneyFigure(LABELS.paid, Math.abs(sumKinds('payment'))),
+    ...omitZeroFigures([
+      createMoneyFigure(LABELS.chequesBounced, sumKinds('bounce')),
+      createMoneyFigure(LABELS.adjustments, sumKinds('reversal', ...ADJUSTMENT_KINDS)),
+    ]),
+  ];
+}
+
+function listOverdueFigures(aging: AgingTotals): Figure[] {
+  const buckets = AGING_BUCKETS.filter((bucket) => bucket !== 'notYetDue').map((bucket) =>
+    createMoneyFigure(DOCUMENT_TEXT.describeOverdueBucket(AGING_LABELS[bucket]), aging[bucket]),
+  );
+  return [createMoneyFigure(LABELS.overdue, sumOverdue(aging)), ...omitZeroFigures(buckets)];
+}
+
+/** A customer's account as it stood at the end of `range`, which defaults to `getDefaultStatementRange`. */
+export async function buildStatement(context: ReadContext, customerId: number, range?: DateRange): Promise<Report> {
+  const { from, to } = range ?? (await getDefaultStatementRange(context, customerId));
+  const customer = await getCustomer(context, customerId);
+  const records = await getStatementRecords(context, customerId, { from, to });
+  const { broughtForward, entries, disputes, unclearedAmount } = records;
+  const account = (await listAccountAging(context, to)).find((candidate) => candidate.customerId === customerId);
+  const balance = broughtForward + sumBy(entries, (entry) => entry.amount);
+  const entryTable = buildEntryTable(records, from);
+  return {
+    title: entryTable.title,
+    period: formatDateRange({ from, to }),
+    subject: { name: customer.name, details: describeContact(customer) },
+    headline: createMoneyFigure(balance < 0 ? LABELS.advance : LABELS.balanceDue, Math.abs(balance)),
+    figures: [
+      createBalanceFigure(LABELS.broughtForward, broughtForward),
+      ...listMovementFigures(entries),
+      ...listOverdueFigures(account?.aging ?? calculateAging([], to)),
+      ...omitZeroFigures([createMoneyFigure(LABELS.uncleared, unclearedAmount)]),
+    ],
+    tables: disputes.length === 0 ? [entryTable] : [entryTable, buildDisputeTable(disputes)],
+    // The QR code of a past statement must not ask for more than the customer owes now.
+    payableAmount: Math.min(balance, customer.balance),
+  };
+}
