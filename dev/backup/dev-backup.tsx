@@ -1,7 +1,73 @@
 import type { ReactNode } from 'react';
 import type { BackupPorts } from '../../src/ports/backup';
+import { createFakeGoogleAuth } from '../../test/fakes/backup-ports';
+import type { DriveFault, FakeDrive } from '../../test/fakes/drive/fake-drive';
 import type { DevDevice } from '../dev-device';
+import { applyRequestedDamage, devQuarantine, requestDatabaseDamage } from './dev-damage';
+import { clearDevDrive, loadDevDrive, loadDevPrivateFiles } from './dev-storage';
 
-export async function createDevBackup(_device: DevDevice): Promise<{ ports: BackupPorts; controls: ReactNode }> {
-  return { ports: {}, controls: null };
+const LATENCY_MS = 120;
+
+const FAULTS: Record<string, DriveFault | undefined> = {
+  Works: undefined,
+  'Drive is full': { status: 403, reason: 'storageQuotaExceeded' },
+  'Rate limit': { status: 403, reason: 'userRateLimitExceeded' },
+  'Server error': { status: 503, reason: 'backendError' },
+  'Sign-in is revoked': { status: 401, reason: 'authError' },
+  'Scope is not granted': { status: 403, reason: 'insufficientPermissions' },
+  'Responses are lost': 'responseLost',
+  'No response': 'hang',
+};
+
+function sleep(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
+async function damageNewestFile(drive: FakeDrive): Promise<void> {
+  const [file] = [...drive.files.values()].sort((first, second) =>
+    second.modifiedTime.localeCompare(first.modifiedTime),
+  );
+  if (!file) return;
+  file.content.fill(0, -8);
+  await drive.onFileSaved?.(file);
+}
+
+export async function createDevBackup(device: DevDevice): Promise<{ ports: BackupPorts; controls: ReactNode }> {
+  await applyRequestedDamage();
+  const drive = await loadDevDrive();
+  const googleAuth = createFakeGoogleAuth(drive);
+  // A session outlives a reload. The app's own state decides whether it has signed in.
+  googleAuth.isSignedIn = true;
+
+  const ports: BackupPorts = {
+    googleAuth,
+    async fetch(url, init) {
+      await sleep(LATENCY_MS);
+      if (!(await device.network.isOnline())) throw new TypeError('fetch failed');
+      return drive.fetch(url, init);
+    },
+    sleep,
+    getDeviceId: async () => 'browser',
+    files: await loadDevPrivateFiles(),
+    quarantine: devQuarantine,
+  };
+
+  function selectFault(label: string): void {
+    drive.getFault = () => FAULTS[label];
+  }
+
+  const controls = (
+    <fieldset>
+      <legend>Google Drive (stand-in)</legend>
+      <select aria-label="Drive behaviour" onChange={(event) => selectFault(event.target.value)}>
+        {Object.keys(FAULTS).map((label) => (
+          <option key={label}>{label}</option>
+        ))}
+      </select>
+      <button onClick={() => void clearDevDrive(drive)}>Empty the Drive</button>
+      <button onClick={() => void damageNewestFile(drive)}>Damage the newest backup</button>
+      <button onClick={requestDatabaseDamage}>Damage the database</button>
+    </fieldset>
+  );
+  return { ports, controls };
 }

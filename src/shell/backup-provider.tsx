@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { createBackupService } from '../backup/backup-service';
+import { BackupServiceContext } from '../screens/backup/backup-services';
+import { useBooks, usePorts } from '../screens/shared/services';
 
 export function BackupProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const books = useBooks();
+  const ports = usePorts();
+  const service = useMemo(() => createBackupService(books, ports), [books, ports]);
+  useEffect(() => service.startSchedule(), [service]);
+  return <BackupServiceContext value={service}>{children}</BackupServiceContext>;
 }

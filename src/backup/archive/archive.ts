@@ -1,0 +1,104 @@
+import { deflateSync, inflateSync } from 'fflate';
+import { z, type ZodType } from 'zod';
+import { SCHEMA_VERSION } from '../../books/migrations/migrate';
+import type { TablePage } from '../../books/snapshot/business-tables';
+import type { BooksDump } from '../../books/snapshot/snapshot';
+import type { Bytes } from '../../ports/backup';
+import type { WebCrypto } from '../../ports/device';
+import { BackupError } from '../backup-error';
+import { concatBytes, createRandomId, decodeText, encodeText } from '../bytes';
+import { parseJson } from '../parse-json';
+import { encodePreamble, encodeUint32, joinFrames, splitFrames } from './frames';
+import type { ArchiveKey } from './keys';
+
+// docs/backup-format.md specifies this format.
+
+/** Compression runs on the JavaScript thread, where higher levels cost much time and save few bytes. */
+const COMPRESSION_LEVEL = 3;
+
+const HEADER_SCHEMA = z.object({ archiveId: z.string(), keyId: z.string(), passwordSalt: z.string().optional() });
+const MANIFEST_SCHEMA = z.object({
+  createdAt: z.number(),
+  schemaVersion: z.int().positive(),
+  pageCount: z.int().positive(),
+  summary: z.object({
+    customerCount: z.int(),
+    saleCount: z.int(),
+    paymentCount: z.int(),
+    lastEntryDate: z.iso.date().nullable(),
+  }),
+});
+const PAGE_HEADER_SCHEMA = z.object({ table: z.string(), columns: z.array(z.string()) });
+
+type ArchiveHeader = z.infer<typeof HEADER_SCHEMA>;
+
+/** Binds a part to its archive and its index, so that it cannot be reordered or moved to another archive. */
+function getAdditionalData(headerFrame: Bytes, partIndex: number): Bytes {
+  return concatBytes([encodePreamble(), headerFrame, encodeUint32(partIndex)]);
+}
+
+function requireIntact<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new BackupError('damaged');
+  return value;
+}
+
+function parseSection<Value>(schema: ZodType<Value>, text: string): Value {
+  return requireIntact(parseJson(schema, text));
+}
+
+function serializePage({ table, columns, rowsJson }: TablePage): string {
+  return `${JSON.stringify({ table, columns })}\n${rowsJson}`;
+}
+
+function parsePage(text: string): TablePage {
+  const lineEnd = text.indexOf('\n');
+  return { ...parseSection(PAGE_HEADER_SCHEMA, text.slice(0, lineEnd)), rowsJson: text.slice(lineEnd + 1) };
+}
+
+/** Holds one uncompressed page at a time. */
+export async function writeArchive(
+  crypto: WebCrypto,
+  dump: BooksDump,
+  key: ArchiveKey,
+  onProgress?: (fraction: number) => void,
+): Promise<Bytes> {
+  const header: ArchiveHeader = { archiveId: createRandomId(crypto), keyId: key.keyId, passwordSalt: key.passwordSalt };
+  const headerFrame = encodeText(JSON.stringify(header));
+  const parts: Bytes[] = [];
+
+  async function appendPart(text: string): Promise<void> {
+    const compressed = deflateSync(encodeText(text), { level: COMPRESSION_LEVEL });
+    parts.push(await key.encrypt(compressed, getAdditionalData(headerFrame, parts.length)));
+  }
+
+  const { createdAt, schemaVersion, pageCount, summary } = dump;
+  await appendPart(JSON.stringify({ createdAt, schemaVersion, pageCount, summary }));
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    await appendPart(serializePage(await dump.readPage(pageIndex)));
+    onProgress?.((pageIndex + 1) / pageCount);
+  }
+  return joinFrames([headerFrame, ...parts]);
+}
+
+/** The header names the key. It is not authenticated until `openArchive` succeeds. */
+export function readArchiveHeader(archive: Bytes): ArchiveHeader {
+  return parseSection(HEADER_SCHEMA, decodeText(requireIntact(splitFrames(archive)[0])));
+}
+
+/** Verifies the header, the manifest and the number of parts. Each page is verified when it is read. */
+export async function openArchive(archive: Bytes, keys: readonly ArchiveKey[]): Promise<BooksDump> {
+  const { keyId } = readArchiveHeader(archive);
+  const key = keys.find((candidate) => candidate.keyId === keyId);
+  if (!key) throw new BackupError('keyMissing');
+
+  const [headerFrame, ...parts] = splitFrames(archive);
+  const readPart = async (partIndex: number): Promise<string> => {
+    const additionalData = getAdditionalData(requireIntact(headerFrame), partIndex);
+    return decodeText(inflateSync(await key.decrypt(requireIntact(parts[partIndex]), additionalData)));
+  };
+
+  const manifest = parseSection(MANIFEST_SCHEMA, await readPart(0));
+  if (manifest.schemaVersion > SCHEMA_VERSION) throw new BackupError('newerFormat');
+  if (parts.length !== manifest.pageCount + 1) throw new BackupError('damaged');
+  return { ...manifest, readPage: async (pageIndex) => parsePage(await readPart(pageIndex + 1)) };
+}

@@ -1,0 +1,72 @@
+import type { ReadContext, Transaction } from '../books/books';
+import { defineDeviceSetting } from '../books/device-settings';
+import { type BooksVersion, getBooksVersion } from '../books/snapshot/books-summary';
+import { MS_PER_DAY, type Timestamp } from '../domain/date';
+import type { BackupFailure } from './backup-error';
+import type { BackupInfo } from './drive/drive-backups';
+import type { DriveAccount } from './drive/drive-client';
+
+interface LastBackup {
+  createdAt: Timestamp;
+  checksum: string;
+  /** Null once a restore has replaced the books that it was made from. */
+  version: BooksVersion | null;
+}
+
+export interface BackupState {
+  /** Random, and set at the first sign-in. A reinstalled app has a new one, so it counts as another phone. */
+  databaseId: string | null;
+  /** The account that was last signed in. The fields below it describe that account's Drive. */
+  account: DriveAccount | null;
+  isSignedIn: boolean;
+  isAutomatic: boolean;
+  lastBackup: LastBackup | null;
+  /** The owner asked for a backup that has not succeeded yet. */
+  isRequested: boolean;
+  /** Why the last attempt failed. */
+  failure: BackupFailure | null;
+  /** Another phone's backup that blocks uploads until the owner chooses. */
+  conflict: (BackupInfo & { checksum: string }) | null;
+  /** Another phone's backup that the owner restored, or saw and declined. */
+  acknowledgedChecksum: string | null;
+}
+
+export const BACKUP_STATE = defineDeviceSetting<BackupState>('backup', {
+  databaseId: null,
+  account: null,
+  isSignedIn: false,
+  isAutomatic: true,
+  lastBackup: null,
+  isRequested: false,
+  failure: null,
+  conflict: null,
+  acknowledgedChecksum: null,
+});
+
+export async function updateBackupState(tx: Transaction, changes: Partial<BackupState>): Promise<void> {
+  await BACKUP_STATE.setValue(tx, { ...(await BACKUP_STATE.getValue(tx)), ...changes });
+}
+
+export interface BackupStatus extends BackupState {
+  version: BooksVersion;
+  /** The books have changed since the last good backup. */
+  isPending: boolean;
+  /** A backup should run at the next trigger. It is derived from stored data, so it survives a restart. */
+  isDue: boolean;
+}
+
+function isScheduled({ lastBackup }: BackupState, version: BooksVersion, now: Timestamp): boolean {
+  if (!lastBackup?.version) return true;
+  // The absolute value keeps a backup made under a wrong, future date from suspending the schedule.
+  const hasDayPassed = Math.abs(now - lastBackup.createdAt) >= MS_PER_DAY;
+  return hasDayPassed || version.firstCloseId !== lastBackup.version.firstCloseId;
+}
+
+export async function getBackupStatus(context: ReadContext): Promise<BackupStatus> {
+  const state = await BACKUP_STATE.getValue(context);
+  const version = await getBooksVersion(context);
+  const isPending = version.revision !== state.lastBackup?.version?.revision;
+  const canUpload = state.isSignedIn && !state.conflict && version.revision > 0;
+  const isAutomaticDue = state.isAutomatic && isPending && isScheduled(state, version, context.now);
+  return { ...state, version, isPending, isDue: canUpload && (state.isRequested || isAutomaticDue) };
+}

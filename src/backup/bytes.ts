@@ -1,0 +1,32 @@
+import { hex } from '@scure/base';
+import type { Bytes } from '../ports/backup';
+import type { WebCrypto } from '../ports/device';
+
+const RANDOM_ID_BYTES = 16;
+
+export function encodeText(text: string): Bytes {
+  return new TextEncoder().encode(text);
+}
+
+export function decodeText(bytes: Uint8Array): string {
+  return new TextDecoder().decode(bytes);
+}
+
+export function concatBytes(chunks: readonly Uint8Array[]): Bytes {
+  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Returns the SHA-256 digest in lower-case hex, as Drive reports it. */
+export async function calculateChecksum(crypto: WebCrypto, bytes: Bytes): Promise<string> {
+  return hex.encode(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)));
+}
+
+export function createRandomId(crypto: WebCrypto): string {
+  return hex.encode(crypto.getRandomValues(new Uint8Array(RANDOM_ID_BYTES)));
+}

@@ -1,0 +1,79 @@
+import { z, type ZodType } from 'zod';
+import type { Bytes } from '../../ports/backup';
+import { BackupError, type BackupFailure } from '../backup-error';
+import { decodeText } from '../bytes';
+import { parseJson } from '../parse-json';
+
+export const HTTP_STATUS = {
+  ok: 200,
+  resumeIncomplete: 308,
+  badRequest: 400,
+  unauthorized: 401,
+  notFound: 404,
+  conflict: 409,
+  tooManyRequests: 429,
+  serverError: 500,
+};
+
+const FAILURES_BY_REASON: Record<string, BackupFailure> = {
+  rateLimitExceeded: 'driveBusy',
+  userRateLimitExceeded: 'driveBusy',
+  dailyLimitExceeded: 'driveBusy',
+  storageQuotaExceeded: 'driveFull',
+  insufficientPermissions: 'scopeNotGranted',
+  accessNotConfigured: 'driveDisabled',
+  domainPolicy: 'blockedByAdmin',
+};
+const FAILURES_BY_STATUS: Record<number, BackupFailure> = {
+  [HTTP_STATUS.unauthorized]: 'signInRequired',
+  [HTTP_STATUS.notFound]: 'notFound',
+  [HTTP_STATUS.tooManyRequests]: 'driveBusy',
+};
+
+const ERROR_SCHEMA = z.object({ error: z.object({ errors: z.array(z.object({ reason: z.string() })) }) });
+
+export const FILE_SCHEMA = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** RFC 3339, by Drive's clock. */
+  modifiedTime: z.string(),
+  size: z.coerce.number().default(0),
+  sha256Checksum: z.string().optional(),
+  appProperties: z.record(z.string(), z.string()).default({}),
+});
+/** Drive returns only the fields that a request names. */
+export const FILE_FIELDS = Object.keys(FILE_SCHEMA.shape).join(',');
+
+export type DriveFile = z.infer<typeof FILE_SCHEMA>;
+
+export interface DriveResponse {
+  status: number;
+  headers: Headers;
+  body: Bytes;
+}
+
+export async function readResponse(response: Response): Promise<DriveResponse> {
+  return { status: response.status, headers: response.headers, body: new Uint8Array(await response.arrayBuffer()) };
+}
+
+function classifyResponse({ status, body }: DriveResponse): BackupFailure {
+  if (status >= HTTP_STATUS.serverError) return 'driveBusy';
+  const reason = parseJson(ERROR_SCHEMA, decodeText(body))?.error.errors[0]?.reason ?? '';
+  return FAILURES_BY_REASON[reason] ?? FAILURES_BY_STATUS[status] ?? 'unexpectedResponse';
+}
+
+/** A response with a 4xx or 5xx status. */
+export class DriveHttpError extends BackupError {
+  readonly status: number;
+
+  constructor(response: DriveResponse) {
+    super(classifyResponse(response));
+    this.status = response.status;
+  }
+}
+
+export function parseResponse<Value>(schema: ZodType<Value>, response: DriveResponse): Value {
+  const value = parseJson(schema, decodeText(response.body));
+  if (value === undefined) throw new BackupError('unexpectedResponse');
+  return value;
+}

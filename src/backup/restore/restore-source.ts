@@ -1,0 +1,10 @@
+import type { BooksDump } from '../../books/snapshot/snapshot';
+import type { BackupContext } from '../backup-context';
+import type { BackupInfo } from '../drive/drive-backups';
+
+/** A backup that the owner can choose to restore: on Drive, on this phone or in a file. */
+export interface RestoreSource extends BackupInfo {
+  /** Set for a backup on Drive. */
+  drive?: { checksum: string; isNewest: boolean };
+  openDump(context: BackupContext): Promise<BooksDump>;
+}

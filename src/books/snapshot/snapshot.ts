@@ -1,0 +1,93 @@
+import type { Timestamp } from '../../domain/date';
+import type { Books, ReadContext } from '../books';
+import { SCHEMA_VERSION } from '../migrations/migrate';
+import { queryOneRow } from '../query-one-row';
+import { runInTransaction } from '../transaction';
+import { type BooksSummary, type BooksVersion, getBooksSummary, getBooksVersion } from './books-summary';
+import { listBusinessTables, quoteIdentifier, type TablePage, type TableSchema } from './business-tables';
+import { clearScratchDatabase, withAttachedDatabase } from './scratch-database';
+
+const ROWS_PER_PAGE = 1000;
+
+/** The business tables at one moment. The pages of a table are consecutive, and an empty table has one empty page. */
+export interface BooksDump {
+  createdAt: Timestamp;
+  schemaVersion: number;
+  summary: BooksSummary;
+  pageCount: number;
+  readPage(pageIndex: number): Promise<TablePage>;
+}
+
+export interface Snapshot extends BooksDump {
+  version: BooksVersion;
+}
+
+interface PageRange extends TableSchema {
+  rowOffset: number;
+}
+
+/** The prefix is needed because SQLite reserves the name `sqlite_sequence`. */
+function getCopyName(table: string): string {
+  return `snapshot.${quoteIdentifier(`copy_${table}`)}`;
+}
+
+async function copyTables(context: ReadContext): Promise<PageRange[]> {
+  const ranges: PageRange[] = [];
+  for (const { table, columns } of await listBusinessTables(context.driver)) {
+    await context.driver.query(`CREATE TABLE ${getCopyName(table)} AS SELECT * FROM main.${quoteIdentifier(table)}`);
+    const { rowCount } = await queryOneRow<{ rowCount: number }>(
+      context,
+      `SELECT ifnull(max(rowid), 0) AS rowCount FROM ${getCopyName(table)}`,
+    );
+    for (let rowOffset = 0; rowOffset < Math.max(rowCount, 1); rowOffset += ROWS_PER_PAGE) {
+      ranges.push({ table, columns, rowOffset });
+    }
+  }
+  return ranges;
+}
+
+async function readRange(context: ReadContext, { table, columns, rowOffset }: PageRange): Promise<TablePage> {
+  const { rowsJson } = await queryOneRow<{ rowsJson: string }>(
+    context,
+    `SELECT json_group_array(json_array(${columns.map(quoteIdentifier).join(',')})) AS rowsJson
+    FROM ${getCopyName(table)} WHERE rowid > ? AND rowid <= ?`,
+    [rowOffset, rowOffset + ROWS_PER_PAGE],
+  );
+  return { table, columns, rowsJson };
+}
+
+function clearSnapshot({ driver }: ReadContext): Promise<void> {
+  return clearScratchDatabase(driver, 'snapshot');
+}
+
+async function createSnapshot(context: ReadContext, books: Books): Promise<Snapshot> {
+  await clearSnapshot(context);
+  const ranges = await runInTransaction(context.driver, () => copyTables(context));
+  return {
+    createdAt: context.now,
+    schemaVersion: SCHEMA_VERSION,
+    summary: await getBooksSummary(context),
+    version: await getBooksVersion(context),
+    pageCount: ranges.length,
+    readPage(pageIndex) {
+      const range = ranges[pageIndex];
+      if (!range) throw new RangeError(`pageIndex ${pageIndex} is not below pageCount ${ranges.length}`);
+      return books.read(readRange, range);
+    },
+  };
+}
+
+/**
+ * Copies the books to a scratch database and runs `work` on the copy. Other commands wait for the copy, but run
+ * between page reads. Calls must not overlap, because they share the scratch database.
+ */
+export function withSnapshot<Result>(books: Books, work: (snapshot: Snapshot) => Promise<Result>): Promise<Result> {
+  return withAttachedDatabase(books, 'snapshot', async () => {
+    try {
+      return await work(await books.read(createSnapshot, books));
+    } finally {
+      // This only frees disk space: `createSnapshot` clears the database again.
+      await books.read(clearSnapshot).catch(() => {});
+    }
+  });
+}

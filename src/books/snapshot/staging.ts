@@ -1,0 +1,94 @@
+import type { Clock } from '../../ports/device';
+import type { OpenDatabase, SqlDriver } from '../../ports/sql';
+import { getLocalDate } from '../../domain/date';
+import { checkBooks } from '../check/check-books';
+import { migrateDatabase } from '../migrations/migrate';
+import { createQueryBuilder } from '../query-builder';
+import { runInTransaction } from '../transaction';
+import { listBusinessTables, quoteIdentifier, type TablePage } from './business-tables';
+import { clearScratchDatabase, getScratchFileName } from './scratch-database';
+import type { BooksDump } from './snapshot';
+
+/** The share of the progress that loading takes. Checking takes the rest. */
+const LOAD_SHARE = 0.6;
+
+/** The dump does not match its schema version, or its books are inconsistent. */
+export class InvalidDumpError extends Error {
+  override readonly name = 'InvalidDumpError';
+}
+
+/** Foreign keys stay off on this connection, so tables load in any order. `checkBooks` verifies them afterwards. */
+async function withEmptyStaging(
+  openDatabase: OpenDatabase,
+  work?: (driver: SqlDriver) => Promise<void>,
+): Promise<void> {
+  const driver = await openDatabase(getScratchFileName('staging'));
+  try {
+    // SQLite may find no writable directory for temporary files on Android.
+    await driver.query('PRAGMA temp_store = MEMORY');
+    await clearScratchDatabase(driver, 'main');
+    await work?.(driver);
+  } finally {
+    await driver.close();
+  }
+}
+
+async function insertPage(driver: SqlDriver, { table, columns, rowsJson }: TablePage): Promise<void> {
+  const values = columns.map((_, columnIndex) => `value ->> '$[${columnIndex}]'`);
+  await driver.query(
+    `INSERT INTO ${quoteIdentifier(table)} (${columns.map(quoteIdentifier).join(',')})
+    SELECT ${values.join(',')} FROM jsonb_each(?)`,
+    [rowsJson],
+  );
+}
+
+async function loadTables(driver: SqlDriver, dump: BooksDump, onProgress: (fraction: number) => void): Promise<void> {
+  const tables = await listBusinessTables(driver);
+  let previousTable: string | undefined;
+  for (let pageIndex = 0; pageIndex < dump.pageCount; pageIndex++) {
+    const page = await dump.readPage(pageIndex);
+    const schema = tables.find(({ table }) => table === page.table);
+    if (!schema || !page.columns.every((column) => schema.columns.includes(column))) {
+      throw new InvalidDumpError(`Page ${pageIndex} does not match schema version ${dump.schemaVersion}`);
+    }
+    // Migrations and AUTOINCREMENT insert rows that the dump also contains.
+    if (page.table !== previousTable) await driver.query(`DELETE FROM ${quoteIdentifier(page.table)}`);
+    previousTable = page.table;
+    await insertPage(driver, page);
+    onProgress((pageIndex + 1) / dump.pageCount);
+  }
+}
+
+/** Building an index once, by sorting, is much faster than updating it for each inserted row. */
+async function withoutIndexes(driver: SqlDriver, work: () => Promise<void>): Promise<void> {
+  const indexes = await driver.query<{ name: string; sql: string }>(
+    `SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL`,
+  );
+  for (const { name } of indexes) await driver.query(`DROP INDEX ${quoteIdentifier(name)}`);
+  await work();
+  for (const { sql } of indexes) await driver.query(sql);
+}
+
+/** Loads `dump` into the staging database, migrates it to the current schema and checks it. The books are not touched. */
+export function stageDump(
+  { openDatabase, clock }: { openDatabase: OpenDatabase; clock: Clock },
+  dump: BooksDump,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  return withEmptyStaging(openDatabase, async (driver) => {
+    await migrateDatabase(driver, dump.schemaVersion);
+    await runInTransaction(driver, () =>
+      withoutIndexes(driver, () => loadTables(driver, dump, (fraction) => onProgress(LOAD_SHARE * fraction))),
+    );
+    await migrateDatabase(driver);
+
+    const now = clock.getTime();
+    const context = { db: createQueryBuilder(driver), driver, now, today: getLocalDate(now) };
+    const failures = await checkBooks(context, (fraction) => onProgress(LOAD_SHARE + (1 - LOAD_SHARE) * fraction));
+    if (failures.length > 0) throw new InvalidDumpError(`Failed checks: ${JSON.stringify(failures)}`);
+  });
+}
+
+export function clearStaging(openDatabase: OpenDatabase): Promise<void> {
+  return withEmptyStaging(openDatabase);
+}

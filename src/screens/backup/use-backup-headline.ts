@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useEffect, useState } from 'react';
+import type { BackupStatus } from '../../backup/backup-state';
+import { BACKUP_STATUS_TEXT as TEXT } from '../../text/backup';
+import { BACKUP_FAILURE_MESSAGES } from '../../text/backup-failures';
+import type { Tone } from '../../ui/theme';
+import { usePorts } from '../shared/services';
+import { useIsRunning } from './backup-services';
+
+export interface BackupHeadline {
+  icon: LucideIcon;
+  iconTone: Tone;
+  title: string;
+  subtitle?: string;
+}
+
+function useIsOnline(): boolean {
+  const { network } = usePorts();
+  const [isOnline, setIsOnline] = useState(true);
+  useEffect(() => {
+    void network.isOnline().then((isInitiallyOnline) => isInitiallyOnline || setIsOnline(false));
+    return network.subscribe(setIsOnline);
+  }, [network]);
+  return isOnline;
+}
+
+function describeNextBackup({ isDue, isAutomatic }: BackupStatus, isOnline: boolean): string {
+  if (isDue) return isOnline ? TEXT.soon : TEXT.whenOnline;
+  if (!isAutomatic) return TEXT.automaticOff;
+  return isOnline ? TEXT.afterClose : TEXT.whenOnlineAfterClose;
+}
+
+function buildHeadline(status: BackupStatus, isOnline: boolean): BackupHeadline {
+  const { isSignedIn, conflict, failure, isPending, isDue } = status;
+  if (!isSignedIn) return { icon: CloudOff, iconTone: 'warning', title: TEXT.notSetUp, subtitle: TEXT.notSetUpHint };
+  if (conflict) return { icon: CloudAlert, iconTone: 'danger', title: TEXT.conflict, subtitle: TEXT.conflictHint };
+  if (failure !== null && failure !== 'offline') {
+    return { icon: CloudAlert, iconTone: 'danger', title: TEXT.failed, subtitle: BACKUP_FAILURE_MESSAGES[failure] };
+  }
+  if (isPending || isDue) {
+    const subtitle = describeNextBackup(status, isOnline);
+    return { icon: isOnline ? CloudUpload : CloudOff, iconTone: 'warning', title: TEXT.pending, subtitle };
+  }
+  return { icon: CloudCheck, iconTone: 'success', title: TEXT.upToDate, subtitle: TEXT.upToDateHint };
+}
+
+/** The state of the Drive backup in one line, for Home and the Backup screen. Undefined while `status` is. */
+export function useBackupHeadline(status: BackupStatus | undefined): BackupHeadline | undefined {
+  const isOnline = useIsOnline();
+  const isRunning = useIsRunning('driveBackup');
+  if (isRunning) return { icon: CloudUpload, iconTone: 'primary', title: TEXT.running };
+  return status && buildHeadline(status, isOnline);
+}

@@ -1,0 +1,41 @@
+export const RESTORE_TEXT = {
+  titles: { drive: 'Restore from Drive', file: 'Restore from a file' },
+  signInTitle: 'Sign in to find your backups',
+  signInMessage: 'Use the Google account that the books were backed up to. No other password is needed.',
+  searching: 'Looking for backups…',
+  noBackups: 'No backups in this Google account',
+  noBackupsHint: 'Check that it is the account that the old phone used.',
+  switchAccount: 'Use another account',
+  onDrive: 'On Google Drive',
+  onPhone: 'On this phone, from before a restore',
+  newest: 'Newest',
+  fileTitle: 'Find your backup file',
+  fileMessage: 'Its name starts with fish-ledger. You will need the password that you chose for it.',
+  chooseFile: 'Choose the file',
+  passwordTitle: "The file's password",
+  wrongPassword: 'This is not the password of this file. Check capital letters and spaces.',
+  unlock: 'Open the file',
+  confirmTitle: 'Restore this backup?',
+  replaceWarning:
+    'It replaces everything on this phone. A copy of the present books stays here, and Restore can bring it back.',
+  confirm: 'Restore',
+  running: 'Restoring…',
+  runningHint: 'Keep the app open. Your books change only once the whole backup has passed its checks.',
+  failed: 'Not restored. Nothing was changed.',
+  tryPrevious: 'Try the backup before it',
+  restored: 'Your books are restored',
+  restoredHint: 'If you gave out bills or receipts after this backup, raise the next numbers in Settings.',
+};
+
+export const RECOVERY_TEXT = {
+  title: 'The books could not be opened',
+  unopenedTitle: 'Nothing has been erased',
+  unopenedMessage:
+    'Check that the phone has free space, then try again. If that does not help, set these books aside and restore a backup.',
+  newerTitle: 'Update Fish Ledger',
+  newerMessage: 'These books were last used with a newer version of the app. Nothing has been erased.',
+  quarantine: 'Set aside and restore',
+  quarantinedTitle: 'The damaged books are set aside',
+  quarantinedMessage: 'They stay on this phone. Restore a backup to carry on.',
+  startNew: 'Start new books instead',
+};
