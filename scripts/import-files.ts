@@ -1,0 +1,95 @@
+import { readFileSync, statSync } from 'node:fs';
+import { basename } from 'node:path';
+import type { Books } from '../src/books/books';
+import { getBusiness } from '../src/books/business/business';
+import { confirmBankMatches } from '../src/books/imports/bank-matches';
+import type { IsoDate } from '../src/domain/date';
+import { type CreditMatch, matchCredits } from '../src/importing/bank/match-credits';
+import { readStatement, type Statement } from '../src/importing/bank/read-credits';
+import { DEFAULT_LIMITS, FileError, getMaxFileBytes, type ImportLimits } from '../src/importing/file/file-error';
+import { readSheets } from '../src/importing/file/read-file';
+import type { Sheet } from '../src/importing/file/sheet';
+import { commitImport } from '../src/importing/plan/commit-import';
+import type { ImportPlan } from '../src/importing/plan/plan-import';
+import { suggestOptions } from '../src/importing/records/options';
+import { readRecords } from '../src/importing/records/read-records';
+import type { ReadSettings } from '../src/importing/records/source';
+import { chooseLayout, listMissingFields } from '../src/importing/table/choose-layout';
+import type { SheetType } from '../src/importing/table/headers';
+import type { Layout } from '../src/importing/table/layout';
+import { describeFileProblem, describeMissingFields } from '../src/text/import-problems';
+
+export interface SheetFile {
+  sheetType: SheetType;
+  path: string;
+}
+
+export type FileResult = { plan: ImportPlan } | { statement: Statement; matches: CreditMatch[] };
+
+export interface ImportFilesOptions {
+  limits?: ImportLimits;
+  /** The date of opening balances whose sheet gives none. Defaults to today. */
+  balanceDate?: IsoDate;
+  /** Results are passed on and not kept, so that only one file's rows are in memory at a time. */
+  onResult?: (file: SheetFile, result: FileResult) => void;
+}
+
+/** A file that the wizard would refuse. `message` is the wizard's, after the file name. */
+export class RefusedFileError extends Error {
+  constructor(path: string, message: string) {
+    super(`${basename(path)}: ${message}`);
+  }
+}
+
+async function loadSheets(path: string, limits: ImportLimits): Promise<Sheet[]> {
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats || stats.isDirectory()) throw new RefusedFileError(path, 'There is no such file.');
+  try {
+    const maxBytes = getMaxFileBytes(limits);
+    if (stats.size > maxBytes) throw new FileError({ code: 'tooLarge', maxBytes: getMaxFileBytes(limits, path) });
+    return await readSheets({ fileName: basename(path), bytes: readFileSync(path) }, { limits });
+  } catch (error) {
+    throw error instanceof FileError ? new RefusedFileError(path, describeFileProblem(error.problem)) : error;
+  }
+}
+
+async function matchStatement(books: Books, layout: Layout<'bank'>, settings: ReadSettings): Promise<FileResult> {
+  const statement = await readStatement(layout, settings);
+  const matches = await books.read(matchCredits, statement.records);
+  const proposed = matches.flatMap((match) =>
+    match.status === 'proposed' ? [{ paymentId: match.payment.id, credit: match.credit }] : [],
+  );
+  await books.write(confirmBankMatches, proposed);
+  return { statement, matches };
+}
+
+async function importFile(
+  books: Books,
+  { sheetType, path }: SheetFile,
+  options: ImportFilesOptions,
+): Promise<FileResult> {
+  const layout = chooseLayout(await loadSheets(path, options.limits ?? DEFAULT_LIMITS), [sheetType]);
+  const missingFields = listMissingFields(layout);
+  if (missingFields.length > 0) throw new RefusedFileError(path, describeMissingFields(layout, missingFields));
+
+  const settings = await books.read(async (context): Promise<ReadSettings> => {
+    const business = await getBusiness(context);
+    return {
+      business,
+      today: context.today,
+      options: suggestOptions(layout, business, options.balanceDate ?? context.today),
+    };
+  });
+  if (sheetType === 'bank') return matchStatement(books, { ...layout, sheetType }, settings);
+  const reading = await readRecords({ ...layout, sheetType }, settings);
+  return { plan: await books.write(commitImport, { fileName: basename(path), reading, answers: {} }) };
+}
+
+/** Imports `files` in order into onboarded books, taking every suggestion of the wizard and answering no question. */
+export async function importFiles(
+  books: Books,
+  files: readonly SheetFile[],
+  options: ImportFilesOptions = {},
+): Promise<void> {
+  for (const file of files) await importFile(books, file, options).then((result) => options.onResult?.(file, result));
+}

@@ -1,0 +1,66 @@
+import { listAccountAging } from '../src/books/aging/account-aging';
+import type { ReadContext } from '../src/books/books';
+import { queryOneRow } from '../src/books/query-one-row';
+import { countDaysOverdue, sumOverdue } from '../src/domain/aging';
+import { sumBy } from '../src/domain/collections';
+import type { IsoDate } from '../src/domain/date';
+
+const COUNTS = `
+  SELECT (SELECT count(*) FROM customer) AS customers,
+    count(*) FILTER (WHERE kind = 'sale') AS bills,
+    (SELECT count(*) FROM saleLine) AS saleLines,
+    count(*) FILTER (WHERE kind = 'payment') AS payments,
+    (SELECT count(*) FROM expense) AS expenses
+  FROM entry`;
+
+const SUMS = `
+  SELECT ifnull(sum(amount) FILTER (WHERE kind = 'sale'), 0) AS salesPaise,
+    ifnull(sum(discount), 0) AS discountsPaise,
+    ifnull(sum(-amount) FILTER (WHERE kind = 'payment'), 0) AS paymentsPaise,
+    (SELECT ifnull(sum(amount), 0) FROM expense) AS expensesPaise
+  FROM entry`;
+
+// The balance is made up of the newest open debits: credit that was unallocated on that day offsets the oldest.
+const OLDEST_DUE_DATE = `
+  SELECT min(dueDate) AS dueDate FROM (
+    SELECT dueDate, sum(remaining) OVER (ORDER BY date DESC, id DESC) - remaining AS newerTotal FROM (
+      SELECT id, date, dueDate,
+        amount - (SELECT total(amount) FROM allocation WHERE debitId = entry.id AND startDate <= ?) AS remaining
+      FROM entry WHERE customerId = ? AND amount > 0 AND date <= ?)
+    WHERE remaining > 0)
+  WHERE newerTotal < ?`;
+
+/** Returns the counts and sums of everything in the books, and what was owed at the end of `asOf`. */
+export async function summarizeBooks(context: ReadContext, asOf: IsoDate): Promise<object> {
+  const customers = await context.db.selectFrom('customer').select(['id', 'name']).orderBy('id').execute();
+  const names = new Map(customers.map(({ id, name }) => [id, name]));
+  const accounts = await listAccountAging(context, asOf);
+  const balances = new Map(accounts.map(({ customerId, balance }) => [customerId, balance]));
+  const worklist = [];
+  for (const { customerId, aging, balance } of accounts.filter((account) => sumOverdue(account.aging) > 0)) {
+    const { dueDate } = await queryOneRow<{ dueDate: IsoDate }>(context, OLDEST_DUE_DATE, [
+      asOf,
+      customerId,
+      asOf,
+      balance,
+    ]);
+    const customer = names.get(customerId) ?? '';
+    worklist.push({ customer, maxDaysOverdue: countDaysOverdue(dueDate, asOf), overduePaise: sumOverdue(aging) });
+  }
+  // The sort is stable, so the last key is the primary one.
+  worklist
+    .sort((first, second) => (first.customer < second.customer ? -1 : 1))
+    .sort((first, second) => second.overduePaise - first.overduePaise)
+    .sort((first, second) => second.maxDaysOverdue - first.maxDaysOverdue);
+
+  return {
+    counts: await queryOneRow(context, COUNTS),
+    ...(await queryOneRow<object>(context, SUMS)),
+    totalOutstandingPaise: sumBy(accounts, ({ balance }) => Math.max(balance, 0)),
+    totalAdvancesPaise: sumBy(accounts, ({ balance }) => Math.max(-balance, 0)),
+    netBalancePaise: sumBy(accounts, ({ balance }) => balance),
+    overdueTotalPaise: sumBy(worklist, (row) => row.overduePaise),
+    balancesPaise: Object.fromEntries(customers.map(({ id, name }) => [name, balances.get(id) ?? 0])),
+    worklist,
+  };
+}

@@ -1,0 +1,101 @@
+import { basename, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { openBooks } from '../src/books/books';
+import { saveBusiness } from '../src/books/business/business';
+import { getLocalDate, type IsoDate, isValidDate } from '../src/domain/date';
+import { listPlanNotices, listSkippedRows, listTableNotices } from '../src/importing/notices';
+import { isSkipping } from '../src/importing/plan/questions';
+import type { Source } from '../src/importing/records/source';
+import type { SheetType } from '../src/importing/table/headers';
+import { SHEET_TYPE_LABELS } from '../src/text/import-files';
+import { describeAssumption, describeDefault, describeTotalCheck, formatRecordCount } from '../src/text/import-notices';
+import { describeRowError, type RowMessage } from '../src/text/import-problems';
+import { describeQuestion } from '../src/text/import-questions';
+import { openNodeSqlite } from '../test/support/node-sqlite';
+import { type FileResult, importFiles, RefusedFileError, type SheetFile } from './import-files';
+import { summarizeBooks } from './import-summary';
+
+const USAGE = `Usage: npm run -s try-import -- [--as-of YYYY-MM-DD] TYPE=FILE ...
+TYPE is one of: ${Object.keys(SHEET_TYPE_LABELS).join(', ')}`;
+
+function parseFileArgument(argument: string): SheetFile {
+  const [, sheetType = '', path = ''] = /^(\w+)=(.+)$/.exec(argument) ?? [];
+  if (!Object.hasOwn(SHEET_TYPE_LABELS, sheetType)) throw new Error(`Expected TYPE=FILE, got "${argument}"`);
+  // npm runs scripts in the project root, and passes the caller's directory as INIT_CWD.
+  return { sheetType: sheetType as SheetType, path: resolve(process.env.INIT_CWD ?? '', path) };
+}
+
+function parseArguments(): { asOf: IsoDate; files: SheetFile[] } {
+  try {
+    const { values, positionals } = parseArgs({ allowPositionals: true, options: { 'as-of': { type: 'string' } } });
+    const asOf = values['as-of'] ?? getLocalDate(Date.now());
+    if (!isValidDate(asOf)) throw new Error(`--as-of must be a date as YYYY-MM-DD, got "${asOf}"`);
+    if (positionals.length === 0) throw new Error('Expected at least one TYPE=FILE');
+    return { asOf, files: positionals.map(parseFileArgument) };
+  } catch (error) {
+    console.error(`${(error as Error).message}\n${USAGE}`);
+    process.exit(1);
+  }
+}
+
+function formatMessages(prefix: string, messages: RowMessage[]): string[] {
+  return messages.map(({ title, message }) => `${prefix}: ${title}: ${message}`);
+}
+
+function describeSource(source: Source): string[] {
+  return formatMessages('note', [
+    ...source.assumptions.map((assumption) => describeAssumption(assumption, source)),
+    ...[...source.usedDefaults].map((name) => describeDefault(name, source.defaults)),
+    ...listTableNotices(source),
+  ]);
+}
+
+function describeResult(result: FileResult): string[] {
+  if ('statement' in result) {
+    const { source, records, errors } = result.statement;
+    const skipped = errors.map((error) => describeRowError(error, source));
+    return [`credits read: ${records.length}`, ...describeSource(source), ...formatMessages('skipped', skipped)];
+  }
+  const { plan } = result;
+  const { source, sheetType, totalCheck } = plan.reading;
+  const suggestions = plan.questions.filter((question) => !isSkipping(question));
+  return [
+    `imported ${formatRecordCount(plan.accepted.length, sheetType)} from “${source.sheet.name}”; ${plan.repeated.length} already in the books`,
+    ...describeSource(source),
+    ...formatMessages('note', listPlanNotices(plan)),
+    ...formatMessages(
+      'note',
+      suggestions.map((question) => describeQuestion(question, source.currency)),
+    ),
+    ...formatMessages('skipped', listSkippedRows(plan)),
+    ...(totalCheck ? [describeTotalCheck(totalCheck, source.currency)] : []),
+  ];
+}
+
+async function main(): Promise<void> {
+  const { asOf, files } = parseArguments();
+  const now = Math.max(Date.now(), Date.parse(`${asOf}T00:00:00`));
+  const books = await openBooks(openNodeSqlite(), { getTime: () => now });
+  await books.write(saveBusiness, { name: 'Trial books' });
+
+  const bankCredits: { date: IsoDate; paise: number; matched: boolean }[] = [];
+  await importFiles(books, files, {
+    balanceDate: asOf,
+    onResult({ path }, result) {
+      console.error(
+        describeResult(result)
+          .map((line) => `${basename(path)}: ${line}`)
+          .join('\n'),
+      );
+      for (const { credit, status } of 'matches' in result ? result.matches : []) {
+        bankCredits.push({ date: credit.date, paise: credit.amount, matched: status !== 'unmatched' });
+      }
+    },
+  });
+  console.log(JSON.stringify({ ...(await books.read(summarizeBooks, asOf)), bankCredits }, null, 2));
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof RefusedFileError ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,71 @@
+import type { DateRange, IsoDate } from '../../domain/date';
+import type { PaymentMethod } from '../../domain/entry';
+import type { Money } from '../../domain/money';
+import type { ReadContext } from '../books';
+import type { Customer } from '../tables';
+import type { ImportType } from './tables';
+
+export interface KnownCustomer extends Pick<
+  Customer,
+  'id' | 'name' | 'phone' | 'area' | 'creditDays' | 'creditLimit' | 'notes'
+> {
+  /** The type of the import that created the customer, if one did. */
+  createdBy: ImportType | null;
+  openingDate: IsoDate | null;
+  openingAmount: Money | null;
+  firstEntryDate: IsoDate | null;
+}
+
+/** A sale, payment or expense that a row of a sheet could duplicate. */
+export interface ExistingRecord {
+  id: number;
+  date: IsoDate;
+  /** Positive. */
+  amount: Money;
+  importId: number | null;
+  customerId?: number;
+  /** The bill number, cheque number or transfer reference. */
+  number?: string | null;
+  roundingStep?: Money | null;
+  method?: PaymentMethod | null;
+  category?: string;
+}
+
+const KNOWN_CUSTOMERS = `
+  SELECT customer.id, name, phone, area, creditDays, creditLimit, notes, sheetType AS createdBy,
+    opening.date AS openingDate, opening.amount AS openingAmount,
+    (SELECT date FROM entry INDEXED BY entry_customer
+     WHERE customerId = customer.id AND voidReason IS NULL ORDER BY date LIMIT 1) AS firstEntryDate
+  FROM customer
+  LEFT JOIN importBatch ON importBatch.id = customer.importId
+  LEFT JOIN entry opening INDEXED BY entry_opening
+    ON opening.customerId = customer.id AND opening.kind = 'opening' AND opening.voidReason IS NULL`;
+
+const EXISTING_ENTRIES = `
+  SELECT id, date, abs(amount) AS amount, importId, customerId, roundingStep, method,
+    iif(kind = 'sale', number, ifnull(chequeNumber, transferReference)) AS number
+  FROM entry WHERE date BETWEEN ? AND ? AND voidReason IS NULL`;
+
+const EXISTING_RECORDS = {
+  sales: `${EXISTING_ENTRIES} AND kind = 'sale'`,
+  payments: `${EXISTING_ENTRIES} AND kind = 'payment'`,
+  expenses:
+    'SELECT id, date, amount, importId, category FROM expense WHERE date BETWEEN ? AND ? AND voidReason IS NULL',
+};
+
+export function listKnownCustomers({ driver }: ReadContext): Promise<KnownCustomer[]> {
+  return driver.query(KNOWN_CUSTOMERS);
+}
+
+export async function listExistingRecords(
+  { driver }: ReadContext,
+  sheetType: ImportType,
+  range: DateRange,
+): Promise<ExistingRecord[]> {
+  return sheetType === 'customers' ? [] : driver.query(EXISTING_RECORDS[sheetType], [range.from, range.to]);
+}
+
+export async function getClosedDates({ db }: ReadContext): Promise<Set<IsoDate>> {
+  const rows = await db.selectFrom('dayClose').select('date').where('reopenedAt', 'is', null).execute();
+  return new Set(rows.map((row) => row.date));
+}

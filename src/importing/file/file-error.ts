@@ -1,0 +1,34 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export interface ImportLimits {
+  maxCsvBytes: number;
+  maxWorkbookBytes: number;
+  maxUnpackedBytes: number;
+}
+
+export const DEFAULT_LIMITS: ImportLimits = {
+  maxCsvBytes: 15 * BYTES_PER_MEGABYTE,
+  maxWorkbookBytes: 10 * BYTES_PER_MEGABYTE,
+  maxUnpackedBytes: 100 * BYTES_PER_MEGABYTE,
+};
+
+/** Returns the limit for a file whose content is not read yet. Without `fileName` it is the highest limit. */
+export function getMaxFileBytes({ maxCsvBytes, maxWorkbookBytes }: ImportLimits, fileName = ''): number {
+  return /\.xlsx?$/i.test(fileName) ? maxWorkbookBytes : Math.max(maxCsvBytes, maxWorkbookBytes);
+}
+
+export type FileProblem =
+  | { code: 'empty' | 'notUtf8' | 'notSpreadsheet' | 'passwordProtected' | 'unreadable' }
+  | { code: 'tooLarge' | 'tooLargeUnpacked'; maxBytes: number }
+  | { code: 'unbalancedQuote'; rowNumber: number };
+
+/** The refusal of a whole file. */
+export class FileError extends Error {
+  override readonly name = 'FileError';
+  readonly problem: FileProblem;
+
+  constructor(problem: FileProblem) {
+    super(problem.code);
+    this.problem = problem;
+  }
+}

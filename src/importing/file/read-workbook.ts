@@ -1,0 +1,73 @@
+import type * as SheetJs from '@e965/xlsx';
+import { convertSerialDate } from '../cells/dates';
+import { memoize } from '../memoize';
+import { FileError } from './file-error';
+import { type Cell, isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from './sheet';
+
+type CellConverter = (cell: SheetJs.CellObject | undefined) => Cell;
+
+/** Loaded on first use, so that the app's start does not pay for evaluating it. */
+function loadSheetJs(): typeof SheetJs {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('@e965/xlsx') as typeof SheetJs;
+}
+
+function parseWorkbook(content: Uint8Array | string): SheetJs.WorkBook {
+  const type = typeof content === 'string' ? 'string' : 'array';
+  const unusedOutput = { cellText: false, cellHTML: false, cellFormula: false };
+  try {
+    return loadSheetJs().read(content, { type, dense: true, raw: true, cellNF: true, ...unusedOutput });
+  } catch (error) {
+    // SheetJS has no error codes.
+    const isEncrypted = error instanceof Error && /password|encrypt/i.test(error.message);
+    throw new FileError({ code: isEncrypted ? 'passwordProtected' : 'notSpreadsheet' });
+  }
+}
+
+/** Dates are computed from their serial numbers: the `Date` objects of SheetJS depend on the time zone. */
+function createCellConverter(isDate1904: boolean): CellConverter {
+  const { SSF, utils } = loadSheetJs();
+  const isDateFormat = memoize((format: string): boolean => SSF.is_date(format));
+  return (cell) => {
+    if (cell?.t === 'e') return cell.v === undefined ? '#N/A' : utils.format_cell(cell);
+    if (cell?.v === undefined) return '';
+    if (typeof cell.v !== 'number') return String(cell.v).trim();
+    const format = String(cell.z ?? '');
+    if (isDateFormat(format)) return convertSerialDate(cell.v, isDate1904) ?? cell.v;
+    if (/^0{2,}$/.test(format) && Number.isInteger(cell.v)) return utils.format_cell(cell);
+    return format.endsWith('%') ? `${cell.v * 100}%` : cell.v;
+  };
+}
+
+function readRows(worksheet: SheetJs.WorkSheet, convertCell: CellConverter): SheetRow[] {
+  const rowsByIndex = new Map<number, SheetRow>();
+  // forEach skips the holes of a sparse array, and the range that the sheet declares is never consulted.
+  (worksheet as Partial<SheetJs.DenseSheet>)['!data']?.forEach((rawCells, rowIndex) => {
+    const cells = Array.from(rawCells?.slice(0, MAX_COLUMN_COUNT) ?? [], convertCell);
+    if (cells.some(isFilled)) rowsByIndex.set(rowIndex, { rowNumber: rowIndex + 1, cells });
+  });
+
+  for (const { s: start, e: end } of worksheet['!merges'] ?? []) {
+    const value = rowsByIndex.get(start.r)?.cells[start.c] ?? '';
+    for (let rowIndex = start.r + 1; rowIndex <= end.r && isFilled(value); rowIndex++) {
+      const row = rowsByIndex.get(rowIndex);
+      if (!row || row.mergedCells?.[start.c] !== undefined) break;
+      row.mergedCells = { ...row.mergedCells, [start.c]: value };
+    }
+  }
+  return [...rowsByIndex.values()];
+}
+
+/** Returns the visible sheets. */
+export function readWorkbook(content: Uint8Array | string): Sheet[] {
+  const workbook = parseWorkbook(content);
+  const isDate1904 = Boolean(workbook.Workbook?.WBProps?.date1904);
+  const convertCell = createCellConverter(isDate1904);
+  return workbook.SheetNames.flatMap((name, index) => {
+    if ((workbook.Workbook?.Sheets?.[index]?.Hidden ?? 0) !== 0) return [];
+    const worksheet = workbook.Sheets[name];
+    // SheetJS leaves out a sheet that it cannot parse.
+    if (!worksheet) throw new FileError({ code: 'notSpreadsheet' });
+    return [{ name, rows: readRows(worksheet, convertCell), delimiter: null, isDate1904 }];
+  });
+}

@@ -1,0 +1,27 @@
+/** Trimmed text ('' when blank), or a workbook's number. A workbook's date is YYYY-MM-DD text. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  /** 1-based, as a spreadsheet program shows it. */
+  rowNumber: number;
+  cells: Cell[];
+  /** By column index, the value of a merged range that starts in an earlier row. */
+  mergedCells?: Record<number, Cell>;
+}
+
+export interface Sheet {
+  name: string;
+  /** Without blank rows. */
+  rows: SheetRow[];
+  /** Null for a workbook. */
+  delimiter: string | null;
+  /** Whether date serial numbers count from 1904 instead of 1900. */
+  isDate1904: boolean;
+}
+
+/** Later columns are not read, so that a stray cell in column XFD costs nothing. */
+export const MAX_COLUMN_COUNT = 256;
+
+export function isFilled(cell: Cell): boolean {
+  return cell !== '';
+}

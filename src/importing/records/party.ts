@@ -1,0 +1,34 @@
+import { normalizeName, parseOptionalText } from '../../domain/strings';
+import type { SheetRow } from '../file/sheet';
+import { memoize } from '../memoize';
+import { createPhoneReader, createTextReader, type TypedTable } from '../table/columns';
+import { CellError } from '../table/row-error';
+
+/** A customer as a row names them. */
+export interface Party {
+  /** '' if the row has only a phone number. */
+  name: string;
+  phone: string | null;
+  /** Equal for rows that have the same name key and phone number. */
+  key: string;
+}
+
+/** Unlike `normalizeName`, it drops spaces and joiners altogether: "Sea Foods" is "Seafoods". */
+export function getNameKey(name: string): string {
+  return normalizeName(name).replace(/\s|\u200c|\u200d/g, '');
+}
+
+export function createPartyReader(table: TypedTable): (row: SheetRow) => Party {
+  const readName = createTextReader(table, 'customer');
+  const readPhone = createPhoneReader(table);
+  const getParty = memoize((name: string | null): Party => {
+    return { name: parseOptionalText(name, 'name') ?? '', phone: null, key: getNameKey(name ?? '') };
+  });
+  return (row) => {
+    const party = getParty(readName(row));
+    const phone = readPhone(row);
+    if (phone !== null) return { name: party.name, phone, key: `${party.key} ${phone}` };
+    if (party.name === '') throw new CellError('empty', 'customer');
+    return party;
+  };
+}

@@ -1,0 +1,77 @@
+import type { Business } from '../../domain/business';
+import { getCurrency } from '../../domain/currency';
+import { type IsoDate, requirePastOrToday } from '../../domain/date';
+import type { SheetRow } from '../file/sheet';
+import { memoize } from '../memoize';
+import { processInBatches, type ProgressListener } from '../progress';
+import { decideColumnFormats, type FormatAssumption } from '../table/column-formats';
+import { createDateReader, type TypedTable } from '../table/columns';
+import type { Layout } from '../table/layout';
+import { createRowValidator } from '../table/row-checks';
+import { convertToRowError, requireValue, type RowError } from '../table/row-error';
+import { extractTable } from '../table/table';
+import type { Defaults, ReadOptions } from './options';
+
+export interface ReadSettings {
+  business: Business;
+  today: IsoDate;
+  options: ReadOptions;
+}
+
+/** The input of the record parsers. */
+export interface Source extends TypedTable {
+  today: IsoDate;
+  defaults: Defaults;
+  assumptions: FormatAssumption[];
+  /** Filled by `applyDefault`, so that the preview shows only the defaults that matter. */
+  usedDefaults: Set<keyof Defaults>;
+}
+
+export interface ParseResult<Value> {
+  records: Value[];
+  errors: RowError[];
+}
+
+export async function createSource(
+  layout: Layout,
+  { business, today, options }: ReadSettings,
+  onProgress?: ProgressListener,
+): Promise<Source> {
+  const table = await extractTable(layout, onProgress);
+  const locale = { country: business.country, currency: getCurrency(business.currencyCode) };
+  const formats = decideColumnFormats(table, options, locale);
+  return { ...table, ...locale, ...formats, today, defaults: options, usedDefaults: new Set() };
+}
+
+export function applyDefault<Name extends keyof Defaults>(source: Source, name: Name): Defaults[Name] {
+  source.usedDefaults.add(name);
+  return source.defaults[name];
+}
+
+/** Returns a reader of the date column that rejects blank and future dates. */
+export function createEntryDateReader(source: Source): (row: SheetRow) => IsoDate {
+  const readDate = createDateReader(source, 'date');
+  const validateDate = memoize((date: IsoDate) => requirePastOrToday(date, source.today));
+  return (row) => validateDate(requireValue(readDate(row), 'date'));
+}
+
+/** Parses each data row on its own. A row for which `parseRow` returns null is left out without an error. */
+export async function parseRows<Value>(
+  source: Source,
+  parseRow: (row: SheetRow) => Value | null,
+  onProgress?: ProgressListener,
+): Promise<ParseResult<Value>> {
+  const result: ParseResult<Value> = { records: [], errors: [] };
+  const validateRow = createRowValidator(source);
+  function appendRow(row: SheetRow): void {
+    try {
+      validateRow(row);
+      const record = parseRow(row);
+      if (record !== null) result.records.push(record);
+    } catch (error) {
+      result.errors.push(convertToRowError(error, row));
+    }
+  }
+  await processInBatches(source.dataRows, (rows) => rows.forEach(appendRow), onProgress);
+  return result;
+}

@@ -1,0 +1,105 @@
+import type { Currency } from '../../domain/currency';
+import type { IsoDate } from '../../domain/date';
+import type { CountryCode } from '../../domain/phone-number';
+import { QUANTITY_DECIMALS } from '../../domain/quantity';
+import { type DateOrder, detectDateOrder, getCountryDateOrder, parseDate } from '../cells/dates';
+import { type DecimalMark, detectDecimalMark } from '../cells/numbers';
+import type { Cell } from '../file/sheet';
+import type { Field } from './headers';
+import { getCell, type Table } from './table';
+
+export const DATE_FIELDS: Field[] = ['date', 'dueDate', 'chequeDate'];
+export const NUMBER_FIELDS: Field[] = [
+  'quantity',
+  'rate',
+  'amount',
+  'discount',
+  'roundOff',
+  'total',
+  'balance',
+  'credit',
+  'debit',
+  'creditLimit',
+  'creditDays',
+];
+
+export interface ColumnFormats {
+  dateOrders: Partial<Record<Field, DateOrder>>;
+  decimalMarks: Partial<Record<Field, DecimalMark>>;
+}
+
+/** A format that the column's values left open. `example` is a cell that it affects. */
+export type FormatAssumption =
+  | { code: 'dateOrder'; field: Field; order: DateOrder; example: string; date: IsoDate }
+  | { code: 'decimalMark'; field: Field; mark: DecimalMark; example: string };
+
+interface Evidence<Format> {
+  field: Field;
+  /** One for each distinct value that fits only one format. */
+  votes: Format[];
+  ambiguousCell: string | null;
+}
+
+function collectEvidence<Format>(
+  table: Table,
+  fields: Field[],
+  detectFormat: (cell: Cell) => Format | 'either' | null,
+): Evidence<Format>[] {
+  return fields
+    .filter((field) => table.mapping[field] !== undefined)
+    .map((field) => {
+      const evidence: Evidence<Format> = { field, votes: [], ambiguousCell: null };
+      for (const cell of new Set(table.dataRows.map((row) => getCell(table, row, field)))) {
+        const format = detectFormat(cell);
+        if (format === 'either') evidence.ambiguousCell ??= String(cell);
+        else if (format !== null) evidence.votes.push(format);
+      }
+      return evidence;
+    });
+}
+
+/** `votes` has at most two distinct values. Returns undefined on a tie. */
+function findMajority<Format>(votes: Format[]): Format | undefined {
+  return [...new Set(votes)].find((format) => votes.filter((vote) => vote === format).length * 2 > votes.length);
+}
+
+export function getFieldDecimals(field: Field, currency: Currency): number {
+  if (field === 'creditDays') return 0;
+  return field === 'quantity' ? QUANTITY_DECIMALS : currency.decimals;
+}
+
+/** Each column's format comes from `overrides`, else its own values, else the other columns, else the default. */
+export function decideColumnFormats(
+  table: Table,
+  overrides: ColumnFormats,
+  { country, currency }: { country: CountryCode; currency: Currency },
+): ColumnFormats & { assumptions: FormatAssumption[] } {
+  const formats: ColumnFormats = { dateOrders: {}, decimalMarks: {} };
+  const assumptions: FormatAssumption[] = [];
+
+  const dateColumns = collectEvidence<DateOrder>(table, DATE_FIELDS, detectDateOrder);
+  const sheetOrder = findMajority(dateColumns.flatMap(({ votes }) => votes)) ?? getCountryDateOrder(country);
+  for (const { field, votes, ambiguousCell: example } of dateColumns) {
+    const order = overrides.dateOrders[field] ?? findMajority(votes) ?? sheetOrder;
+    formats.dateOrders[field] = order;
+    const date = parseDate(example ?? '', order);
+    const isProven = new Set(votes).size === 1;
+    if (example !== null && date !== null && !isProven)
+      assumptions.push({ code: 'dateOrder', field, order, example, date });
+  }
+
+  const numberColumns = collectEvidence<DecimalMark>(table, NUMBER_FIELDS, detectDecimalMark);
+  const sheetMark = findMajority(numberColumns.flatMap(({ votes }) => votes)) ?? '.';
+  for (const { field, votes, ambiguousCell: example } of numberColumns) {
+    const mark = overrides.decimalMarks[field] ?? findMajority(votes) ?? sheetMark;
+    formats.decimalMarks[field] = mark;
+    if (example === null || new Set(votes).size === 1) continue;
+    // Three digits after the separator can only be thousands where the field has fewer than three decimals.
+    const isObvious =
+      /\d([.,])\d/.exec(example)?.[1] !== mark &&
+      getFieldDecimals(field, currency) < 3 &&
+      !(field in overrides.decimalMarks);
+    if (!isObvious) assumptions.push({ code: 'decimalMark', field, mark, example });
+  }
+  return { ...formats, assumptions };
+}

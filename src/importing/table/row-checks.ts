@@ -1,0 +1,50 @@
+import { IMPORT_FILE_TEXT } from '../../text/import-files';
+import { parseKeyword, VOUCHER_WORDS } from '../cells/keywords';
+import { type Cell, isFilled, type SheetRow } from '../file/sheet';
+import { memoize } from '../memoize';
+import { CellError } from './row-error';
+import { getCell, type Table } from './table';
+
+const STATUS_MARK =
+  /\b(bounced?|cancel(l?ed)?|void(ed)?|dishonou?red|(cheque|chq) return(ed)?)\b|^(returned|failed|deleted)$/i;
+const AFFIRMATIVE = /^(y|yes|true|1|x|✓|✔)$/i;
+const SPLIT_NUMBER = /\d,\d{3}\b/;
+
+/** Returns a function that finds a word such as "bounced" in any cell, or a tick in a column with such a header. */
+export function createMarkFinder({ headers }: Table): (row: SheetRow) => string | null {
+  // The file of skipped rows quotes the mark in its own column, which must not count once the row is mended.
+  const reasonIndex = headers.indexOf(IMPORT_FILE_TEXT.reasonHeader);
+  const isMarkColumn = headers.map((header) => STATUS_MARK.test(header));
+
+  function isMarked(cell: Cell, index: number): boolean {
+    if (isMarkColumn[index] && AFFIRMATIVE.test(String(cell))) return true;
+    return typeof cell === 'string' && index !== reasonIndex && STATUS_MARK.test(cell);
+  }
+  return ({ cells }) => {
+    const index = cells.findIndex(isMarked);
+    return index < 0 ? null : (STATUS_MARK.exec(String(cells[index]))?.[0] ?? headers[index] ?? null);
+  };
+}
+
+/** In a CSV, an unquoted delimiter inside a name or an amount (1,500) moves every later cell to the right. */
+function createShiftDetector({ sheet, headerIndex, dataRows }: Table): (row: SheetRow) => boolean {
+  const headerWidth = sheet.rows[headerIndex]?.cells.length;
+  if (sheet.delimiter === null || headerWidth === undefined) return () => false;
+  const hasTrailingDelimiters = dataRows.length > 1 && dataRows.every(({ cells }) => cells.length !== headerWidth);
+  return ({ cells }) => {
+    if (cells.length <= headerWidth) return false;
+    if (cells.slice(headerWidth).some(isFilled)) return true;
+    return !hasTrailingDelimiters && sheet.delimiter === ',' && SPLIT_NUMBER.test(cells.join());
+  };
+}
+
+/** Returns a function that throws `CellError` for a row with shifted cells, or of another voucher type. */
+export function createRowValidator(table: Table): (row: SheetRow) => void {
+  const isShifted = createShiftDetector(table);
+  const parseVoucherType = memoize((cell: Cell) => parseKeyword(cell, VOUCHER_WORDS));
+  return (row) => {
+    if (isShifted(row)) throw new CellError('extraCells', null);
+    const voucherType = parseVoucherType(getCell(table, row, 'voucherType')) ?? table.sheetType;
+    if (voucherType !== table.sheetType) throw new CellError('otherVoucherType', 'voucherType');
+  };
+}
