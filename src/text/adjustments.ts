@@ -9,14 +9,12 @@ export const RETURN_TEXT = {
   quantity: 'Quantity',
   reasons: ['Short weight', 'Spoiled', 'Returned unsold'],
   describeSold: (quantityAndRate: string): string => `Sold ${quantityAndRate}`,
-  describeWorth: (amount: string): string => `this much is worth ${amount}`,
+  describeWorth: (amount: string): string => `this comes to ${amount}`,
 };
 
 export const ADJUSTMENT_TEXT = {
-  title: 'Adjust the balance',
   kind: 'Kind of adjustment',
-  fillMaximum: 'All of it',
-  balanceAfter: 'After this',
+  fillBalance: 'All of it',
 };
 
 export const ADJUSTMENT_KIND_TEXT: Record<

@@ -5,9 +5,11 @@ import { getLocalDate, type Timestamp } from '../domain/date';
 import type { Money } from '../domain/money';
 import { formatPhoneNumber } from '../domain/phone-number';
 import type { SaleLine } from '../domain/sale-total';
+import { CLOSING_TEXT, describeCashDifference } from './closing';
 import { DISPUTE_STATUS_LABELS } from './disputes';
 import { CHEQUE_STATUS_LABELS, describeLineQuantity, METHOD_LABELS, PLACE_LABELS } from './entries';
 import { ENTRY_FIELD_LABELS as LABELS } from './entry-details';
+import { EXPENSE_TEXT } from './expenses';
 import { formatDate, formatTime } from './format-date';
 import { formatMoney } from './format-money';
 import { BUSINESS_TEXT, BUSINESS_USE_LABELS, ROUNDING_LABELS, SETTINGS_TEXT, THEME_LABELS } from './settings';
@@ -62,13 +64,13 @@ export const AUDIT_FIELDS: Record<string, AuditField> = {
   rowCount: { label: 'Rows' },
   date: { label: LABELS.date, format: formatDate },
   dueDate: { label: LABELS.dueDate, format: formatDate },
-  category: { label: 'Category' },
+  category: { label: EXPENSE_TEXT.category },
   lines: { label: 'Items', format: formatLines },
   discount: { label: LABELS.discount, format: formatAmount },
   roundOff: { label: LABELS.roundOff, format: formatAmount },
   amount: { label: 'Amount', format: formatEntryAmount },
   method: defineEnumField(LABELS.method, METHOD_LABELS),
-  paidBy: defineEnumField('Paid by', { cash: 'Cash', bank: 'Bank' }),
+  paidBy: defineEnumField(EXPENSE_TEXT.paidBy, EXPENSE_TEXT.paidByLabels),
   place: defineEnumField(LABELS.place, PLACE_LABELS),
   chequeNumber: { label: 'Cheque number' },
   bank: { label: LABELS.bank },
@@ -78,8 +80,11 @@ export const AUDIT_FIELDS: Record<string, AuditField> = {
   bankReference: { label: LABELS.bankReference },
   note: { label: LABELS.note },
 
-  countedCash: { label: 'Counted cash', format: formatAmount },
-  difference: { label: 'Difference', format: formatAmount },
+  countedCash: { label: CLOSING_TEXT.countedCash, format: formatAmount },
+  difference: {
+    label: CLOSING_TEXT.difference,
+    format: (amount: Money, { currency }) => describeCashDifference(amount, currency),
+  },
 
   name: { label: 'Name' },
   phone: { label: 'Phone', format: formatPhoneNumber },

@@ -9,6 +9,8 @@ export const AUDIT_TEXT = {
   title: 'Audit log',
   history: 'History',
   entityFilter: 'Show',
+  fromDate: 'From',
+  toDate: 'To',
   anyDate: 'Any date',
   empty: 'No changes match.',
   clearFilters: 'Show everything',

@@ -1,5 +1,3 @@
-import { formatCount } from './format-text';
-
 export const CHEQUE_TEXT = {
   title: 'Cheques',
   actions: { clear: 'Mark cleared', bounce: 'Mark bounced', present: 'Present again', revert: 'Back to pending' },
@@ -18,7 +16,8 @@ export const CHEQUE_TEXT = {
   describeChequeDate: (date: string): string => `Dated ${date}`,
   describeClearance: (date: string): string => `cleared ${date}`,
   describeBounce: (date: string): string => `bounced ${date}`,
-  describePending: (count: number, amount: string): string => `${amount} pending in ${formatCount(count, 'cheque')}`,
+  describePending: (count: number, amount: string): string =>
+    count === 0 ? 'None pending' : `${count} pending · ${amount}`,
 };
 
 export const TRANSFER_TEXT = {
@@ -32,7 +31,7 @@ export const TRANSFER_TEXT = {
   untickMessage: 'The transfer goes back to “To reconcile” and loses its bank reference. The balance stays as it is.',
   describeTick: (transfer: string): string => `Reconciled: ${transfer}`,
   describeUnreconciled: (count: number, amount: string): string =>
-    `${amount} to reconcile in ${formatCount(count, 'transfer')}`,
+    count === 0 ? 'None to reconcile' : `${count} to reconcile · ${amount}`,
 };
 
 export const BANK_TEXT = { receivePayment: 'Receive a payment' };

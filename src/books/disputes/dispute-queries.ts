@@ -3,6 +3,7 @@ import { attachEntrySummaries } from '../ledger/attach-entry-summaries';
 import type { DisputeSummary, EntrySummary } from '../ledger/entry-summary';
 import type { Page } from '../page';
 import { buildPage, PAGE_SIZE } from '../paging';
+import { queryOneRow } from '../query-one-row';
 import type { Dispute } from '../tables';
 
 export type DisputeDetails = Dispute & DisputeSummary;
@@ -33,4 +34,9 @@ export async function getDisputePage(
     [cursor ?? Number.MAX_SAFE_INTEGER],
   );
   return buildPage(await attachEntrySummaries(context, disputes), (dispute) => dispute.id);
+}
+
+export async function countOpenDisputes(context: ReadContext): Promise<number> {
+  const statement = `SELECT count(*) AS disputeCount FROM dispute ${FILTER_CLAUSES.open}`;
+  return (await queryOneRow<{ disputeCount: number }>(context, statement)).disputeCount;
 }

@@ -5,10 +5,13 @@ import type { IsoDate } from '../../domain/date';
 import type { Sale } from '../../domain/entry';
 import { parseMoney } from '../../domain/money';
 import { parseQuantity } from '../../domain/quantity';
-import type { SaleLine } from '../../domain/sale-total';
+import { calculateLineAmount, type SaleLine } from '../../domain/sale-total';
+import { tryParse } from '../../domain/try-parse';
 import { RETURN_TEXT } from '../../text/adjustments';
 import { COMMON_TEXT } from '../../text/common';
 import { describeLineQuantity } from '../../text/entries';
+import { formatMoney } from '../../text/format-money';
+import { joinDetails } from '../../text/format-text';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { EntryDateField } from '../entry/entry-date-field';
 import { FormSheet } from '../shared/form-containers';
@@ -33,8 +36,14 @@ function getMeasuredLineLabels(lines: SaleLine[]): Record<string, string> {
 
 function QuantityFields({ form, lines }: { form: UseFormReturn<ReturnValues>; lines: SaleLine[] }): ReactNode {
   const currency = useCurrency();
-  const line = lines[Number(useWatch({ control: form.control, name: 'lineIndex' }))];
+  const [lineIndex, quantityText] = useWatch({ control: form.control, name: ['lineIndex', 'quantity'] });
+  const line = lines[Number(lineIndex)];
   if (!line || line.unit === null) return null;
+  const amount = tryParse(() => calculateLineAmount(parseQuantity(quantityText, 'quantity'), line.rate));
+  const hint = joinDetails(
+    RETURN_TEXT.describeSold(describeLineQuantity(line, currency)),
+    amount !== null && RETURN_TEXT.describeWorth(formatMoney(amount, currency)),
+  );
   return (
     <>
       <FormChipGroup form={form} name="lineIndex" label={RETURN_TEXT.line} labels={getMeasuredLineLabels(lines)} />
@@ -43,7 +52,7 @@ function QuantityFields({ form, lines }: { form: UseFormReturn<ReturnValues>; li
         name="quantity"
         label={RETURN_TEXT.quantity}
         labelDetail={line.unit}
-        hint={RETURN_TEXT.describeSold(describeLineQuantity(line, currency))}
+        hint={hint}
         inputMode="decimal"
         variant="figure"
       />

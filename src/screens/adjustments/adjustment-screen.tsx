@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { type AdjustmentRequest, recordAdjustment } from '../../books/adjustments/adjustment-commands';
+import { getCustomer } from '../../books/customers/customer-store';
+import type { Customer } from '../../books/tables';
+import type { IsoDate } from '../../domain/date';
+import type { PaymentMethod } from '../../domain/entry';
+import { type Money, parseMoney } from '../../domain/money';
+import { ADJUSTMENT_KIND_TEXT, ADJUSTMENT_TEXT } from '../../text/adjustments';
+import { COMMON_TEXT } from '../../text/common';
+import { ENTRY_KIND_LABELS, METHOD_LABELS } from '../../text/entries';
+import { ENTRY_FIELD_LABELS } from '../../text/entry-details';
+import { describeBalance, formatMoneyInput } from '../../text/format-money';
+import { BlankScreen } from '../../ui/blank-screen';
+import { Button } from '../../ui/button';
+import { FormChipGroup } from '../../ui/fields/form-fields';
+import { Text } from '../../ui/text';
+import { EntryDateField } from '../entry/entry-date-field';
+import { type RouteProps, useAppNavigation } from '../navigation';
+import { FormScreen } from '../shared/form-containers';
+import { MoneyField } from '../shared/money-field';
+import { ReasonField } from '../shared/reason-field';
+import { useBooks, useCurrency, useToday } from '../shared/services';
+import { useBooksQuery } from '../shared/use-books-query';
+import { useFormCommand } from '../shared/use-command';
+
+type Kind = AdjustmentRequest['kind'];
+
+interface AdjustmentValues {
+  kind: Kind;
+  amount: string;
+  method: PaymentMethod;
+  date: IsoDate;
+  note: string;
+}
+
+const { waiver, writeOff, charge, refund } = ENTRY_KIND_LABELS;
+const KIND_LABELS: Record<Kind, string> = { waiver, writeOff, charge, refund };
+
+function getDefaultKind(balance: Money): Kind {
+  if (balance === 0) return 'charge';
+  return balance < 0 ? 'refund' : 'waiver';
+}
+
+function canClearBalance(kind: Kind, balance: Money): boolean {
+  if (kind === 'charge') return false;
+  return kind === 'refund' ? balance < 0 : balance > 0;
+}
+
+function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
+  const navigation = useAppNavigation();
+  const books = useBooks();
+  const currency = useCurrency();
+  const form = useForm<AdjustmentValues>({
+    defaultValues: { kind: getDefaultKind(customer.balance), amount: '', method: 'cash', date: useToday(), note: '' },
+  });
+  const kind = useWatch({ control: form.control, name: 'kind' });
+  const command = useFormCommand(form, {
+    execute(values) {
+      const amount = parseMoney(values.amount, currency, 'amount');
+      return books.write(recordAdjustment, { ...values, customerId: customer.id, amount });
+    },
+    onSuccess: navigation.goBack,
+  });
+  const kindText = ADJUSTMENT_KIND_TEXT[kind];
+
+  function fillBalance(): void {
+    form.clearErrors('amount');
+    form.setValue('amount', formatMoneyInput(customer.balance, currency), { shouldDirty: true });
+  }
+
+  return (
+    <FormScreen
+      title={customer.name}
+      subtitle={describeBalance(customer.balance, currency)}
+      form={form}
+      command={command}
+      submitLabel={kindText.save}
+    >
+      <FormChipGroup form={form} name="kind" label={ADJUSTMENT_TEXT.kind} labels={KIND_LABELS} />
+      <Text tone="muted">{kindText.hint}</Text>
+      <MoneyField
+        form={form}
+        name="amount"
+        label={COMMON_TEXT.amount}
+        variant="display"
+        trailing={
+          canClearBalance(kind, customer.balance) && (
+            <Button variant="link" label={ADJUSTMENT_TEXT.fillBalance} onPress={fillBalance} />
+          )
+        }
+      />
+      {kind === 'refund' && (
+        <FormChipGroup form={form} name="method" label={ENTRY_FIELD_LABELS.method} labels={METHOD_LABELS} />
+      )}
+      <ReasonField form={form} name="note" suggestions={kindText.reasons} />
+      <EntryDateField form={form} name="date" />
+    </FormScreen>
+  );
+}
+
+export function AdjustmentScreen({ route }: RouteProps<'Adjustment'>): ReactNode {
+  const customer = useBooksQuery(getCustomer, route.params.customerId);
+  return customer ? <AdjustmentForm customer={customer} /> : <BlankScreen />;
+}

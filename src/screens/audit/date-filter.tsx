@@ -1,0 +1,53 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import type { IsoDate } from '../../domain/date';
+import { AUDIT_TEXT } from '../../text/audit';
+import { formatRelativeDate } from '../../text/format-date';
+import { Button } from '../../ui/button';
+import { DateSheet } from '../../ui/fields/date-field';
+import { SelectField } from '../../ui/fields/select-field';
+import { LAYOUT } from '../../ui/layout';
+import { useToday } from '../shared/services';
+
+interface DateFilterProps {
+  label: string;
+  value: IsoDate | null;
+  minDate?: IsoDate;
+  maxDate: IsoDate;
+  onChange: (date: IsoDate | null) => void;
+}
+
+/** One end of a date range. Null is unbounded. */
+export function DateFilter({ label, value, minDate, maxDate, onChange }: DateFilterProps): ReactNode {
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectDate(date: IsoDate | null): void {
+    onChange(date);
+    setIsOpen(false);
+  }
+
+  return (
+    <View style={LAYOUT.grow}>
+      <SelectField
+        label={label}
+        value={value === null ? AUDIT_TEXT.anyDate : formatRelativeDate(value, today)}
+        icon={CalendarIcon}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DateSheet
+          label={label}
+          value={value ?? maxDate}
+          today={today}
+          minDate={minDate}
+          maxDate={maxDate}
+          onChange={selectDate}
+          onClose={() => setIsOpen(false)}
+          footer={<Button variant="outline" label={AUDIT_TEXT.anyDate} onPress={() => selectDate(null)} />}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactNode, useEffect, useState } from 'react';
+import { CHECK_NAMES, checkBooks, type CheckFailure } from '../../books/check/check-books';
+import { CHECK_LABELS, CHECK_TEXT } from '../../text/check';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card, Section } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useAppNavigation } from '../navigation';
+import { useBooks } from '../shared/services';
+
+type CheckState =
+  { status: 'running'; fraction: number } | { status: 'finished'; failures: CheckFailure[] } | { status: 'aborted' };
+
+/** Runs the recount once. `useBooksQuery` would repeat it on every commit, and would crash on a damaged file. */
+function useCheckState(): CheckState {
+  const books = useBooks();
+  const [state, setState] = useState<CheckState>({ status: 'running', fraction: 0 });
+  useEffect(() => {
+    books
+      .read(checkBooks, (fraction: number) => setState({ status: 'running', fraction }))
+      .then((failures) => setState({ status: 'finished', failures }))
+      .catch((error: unknown) => {
+        console.error(error);
+        setState({ status: 'aborted' });
+      });
+  }, [books]);
+  return state;
+}
+
+function FailureBanner({ title }: { title: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Banner tone="danger" title={title} message={CHECK_TEXT.failedMessage}>
+      <Button variant="outline" label={CHECK_TEXT.openBackup} onPress={() => navigation.navigate('Backup')} />
+    </Banner>
+  );
+}
+
+function CheckResults({ failures }: { failures: CheckFailure[] }): ReactNode {
+  const passedChecks = CHECK_NAMES.filter((name) => failures.every(({ check }) => check !== name));
+  return (
+    <>
+      {failures.length === 0 ? (
+        <Banner tone="success" title={CHECK_TEXT.passedTitle} message={CHECK_TEXT.passedMessage} />
+      ) : (
+        <FailureBanner title={CHECK_TEXT.describeFailedChecks(failures.length)} />
+      )}
+      <Section title={CHECK_TEXT.failedChecks}>
+        {failures.map(({ check, rowCount }) => (
+          <ListRow
+            key={check}
+            icon={CircleAlert}
+            iconTone="danger"
+            title={CHECK_LABELS[check]}
+            subtitle={CHECK_TEXT.describeProblems(rowCount)}
+          />
+        ))}
+      </Section>
+      <Section title={CHECK_TEXT.passedChecks}>
+        {passedChecks.map((check) => (
+          <ListRow key={check} icon={CircleCheck} iconTone="success" title={CHECK_LABELS[check]} />
+        ))}
+      </Section>
+    </>
+  );
+}
+
+export function CheckBooksScreen(): ReactNode {
+  const state = useCheckState();
+  return (
+    <Screen title={CHECK_TEXT.title}>
+      {state.status === 'running' && (
+        <Card>
+          <Text variant="strong">{CHECK_TEXT.running}</Text>
+          <ProgressBar label={CHECK_TEXT.running} fraction={state.fraction} />
+        </Card>
+      )}
+      {state.status === 'finished' && <CheckResults failures={state.failures} />}
+      {state.status === 'aborted' && <FailureBanner title={CHECK_TEXT.abortedTitle} />}
+    </Screen>
+  );
+}

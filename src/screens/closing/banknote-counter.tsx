@@ -1,0 +1,111 @@
+import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import type { Currency } from '../../domain/currency';
+import { type BanknoteCount, RUPEE_DENOMINATIONS, sumCash } from '../../domain/day-close';
+import { parseDecimal, requireIntegerInRange } from '../../domain/decimal';
+import { type Money, parseOptionalMoney } from '../../domain/money';
+import { tryParse } from '../../domain/try-parse';
+import { CLOSING_TEXT } from '../../text/closing';
+import { COMMON_TEXT } from '../../text/common';
+import { formatMoney, getCurrencyPrefix } from '../../text/format-money';
+import { RowGroup } from '../../ui/layout';
+import { ValueRow } from '../../ui/list-row';
+import { SheetButton } from '../../ui/sheet-button';
+import { FormSheet } from '../shared/form-containers';
+import { useCurrency } from '../shared/services';
+import { useFormCommand } from '../shared/use-command';
+import { InputRow } from './input-row';
+
+/** The typed count of each denomination by `getFieldName`, and the amount of `coins`. */
+type CounterValues = Record<string, string>;
+
+function getFieldName(denomination: Money): string {
+  return `count${denomination}`;
+}
+
+const BLANK_VALUES: CounterValues = Object.fromEntries(
+  [...RUPEE_DENOMINATIONS.map(getFieldName), 'coins'].map((name) => [name, '']),
+);
+const COUNT_RANGE = { min: 0, max: 99_999 };
+
+function parseBanknoteCount(values: Partial<CounterValues>, denomination: Money): BanknoteCount {
+  const field = getFieldName(denomination);
+  const text = values[field] ?? '';
+  const count = text.trim() === '' ? 0 : parseDecimal(text, 0, field);
+  return { denomination, count: requireIntegerInRange(count, COUNT_RANGE, field) };
+}
+
+function parseTotal(values: Partial<CounterValues>, currency: Currency): Money {
+  const banknotes = RUPEE_DENOMINATIONS.map((denomination) => parseBanknoteCount(values, denomination));
+  return sumCash(banknotes, parseOptionalMoney(values.coins ?? '', currency, 'coins') ?? 0);
+}
+
+interface CounterSheetProps {
+  defaultValues: CounterValues;
+  onSubmit: (values: CounterValues, total: Money) => void;
+  onClose: () => void;
+}
+
+function CounterSheet({ defaultValues, onSubmit, onClose }: CounterSheetProps): ReactNode {
+  const currency = useCurrency();
+  const form = useForm({ defaultValues });
+  const typedValues = useWatch({ control: form.control });
+  const command = useFormCommand(form, {
+    execute: async (values) => onSubmit(values, parseTotal(values, currency)),
+    onSuccess: onClose,
+  });
+  const totalText = tryParse(() => formatMoney(parseTotal(typedValues, currency), currency));
+
+  return (
+    <FormSheet
+      title={CLOSING_TEXT.countNotes}
+      submitLabel={CLOSING_TEXT.useCount}
+      footer={<ValueRow isTotal label={COMMON_TEXT.total} value={totalText ?? CLOSING_TEXT.invalidAmounts} />}
+      form={form}
+      command={command}
+      onClose={onClose}
+    >
+      <RowGroup>
+        {RUPEE_DENOMINATIONS.map((denomination) => {
+          const amount = tryParse(() => sumCash([parseBanknoteCount(typedValues, denomination)])) ?? 0;
+          return (
+            <InputRow
+              key={denomination}
+              form={form}
+              name={getFieldName(denomination)}
+              label={CLOSING_TEXT.describeDenomination(formatMoney(denomination, currency))}
+              detail={amount > 0 ? formatMoney(amount, currency) : undefined}
+              prefix="×"
+              inputMode="numeric"
+            />
+          );
+        })}
+        <InputRow
+          form={form}
+          name="coins"
+          label={CLOSING_TEXT.coins}
+          prefix={getCurrencyPrefix(currency)}
+          inputMode="decimal"
+        />
+      </RowGroup>
+    </FormSheet>
+  );
+}
+
+/** A button that adds up rupee notes. It keeps the counts, so that a recount corrects only one denomination. */
+export function BanknoteCounter({ onCount }: { onCount: (total: Money) => void }): ReactNode {
+  const [storedValues, setStoredValues] = useState(BLANK_VALUES);
+
+  function submitCount(values: CounterValues, total: Money): void {
+    setStoredValues(values);
+    onCount(total);
+  }
+
+  return (
+    <SheetButton
+      variant="link"
+      label={CLOSING_TEXT.countNotes}
+      renderSheet={(onClose) => <CounterSheet defaultValues={storedValues} onSubmit={submitCount} onClose={onClose} />}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { getCloseState } from '../../books/closing/close-queries';
+import { CLOSING_TEXT, formatCloseDate } from '../../text/closing';
+import { formatDateTime } from '../../text/format-date';
+import { Banner } from '../../ui/banner';
+import { BlankScreen } from '../../ui/blank-screen';
+import { Screen } from '../../ui/screen';
+import type { RouteProps } from '../navigation';
+import { useToday } from '../shared/services';
+import { useBooksQuery } from '../shared/use-books-query';
+import { CloseForm } from './close-form';
+import { ReopenButton } from './reopen-button';
+import { ReopenedCloses, StoredClose } from './stored-close';
+
+/** The date comes from the route, so it does not change if midnight passes during the count. */
+export function EndOfDayScreen({ route }: RouteProps<'EndOfDay'>): ReactNode {
+  const today = useToday();
+  const state = useBooksQuery(getCloseState, route.params.date);
+  if (!state) return <BlankScreen />;
+  const { date, activeClose, reopenedCloses } = state;
+  const header = { title: CLOSING_TEXT.title, subtitle: formatCloseDate(date, today) };
+
+  if (!activeClose) {
+    return (
+      <CloseForm {...header} state={state}>
+        <ReopenedCloses closes={reopenedCloses} />
+      </CloseForm>
+    );
+  }
+  return (
+    <Screen {...header} footer={<ReopenButton date={date} />}>
+      <Banner
+        tone="primary"
+        title={CLOSING_TEXT.closedTitle}
+        message={CLOSING_TEXT.describeClosedAt(formatDateTime(activeClose.closedAt, today))}
+      />
+      <StoredClose close={activeClose} />
+      <ReopenedCloses closes={reopenedCloses} />
+    </Screen>
+  );
+}

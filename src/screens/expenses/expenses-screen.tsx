@@ -1,0 +1,62 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { type ExpenseListItem, getExpensePage, sumCurrentMonthExpenses } from '../../books/expenses/expense-queries';
+import { groupBy } from '../../domain/collections';
+import type { Currency } from '../../domain/currency';
+import type { IsoDate } from '../../domain/date';
+import { EXPENSE_TEXT } from '../../text/expenses';
+import { formatRelativeDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
+import { joinDetails } from '../../text/format-text';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { type ListSection, SectionList } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { useAppNavigation } from '../navigation';
+import { useCurrency, useToday } from '../shared/services';
+import { useBooksQuery, usePagedQuery } from '../shared/use-books-query';
+import { ExpenseRow } from './expense-row';
+
+function buildDaySections(
+  expenses: ExpenseListItem[],
+  currency: Currency,
+  today: IsoDate,
+): ListSection<ExpenseListItem>[] {
+  return [...groupBy(expenses, (expense) => expense.date)].map(([date, items]) => ({
+    title: joinDetails(formatRelativeDate(date, today), formatMoney(items[0]?.dayTotal ?? 0, currency)),
+    items,
+  }));
+}
+
+export function ExpensesScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const currency = useCurrency();
+  const today = useToday();
+  const { rows, loadNextPage } = usePagedQuery(getExpensePage, null);
+  const monthTotal = useBooksQuery(sumCurrentMonthExpenses);
+
+  return (
+    <Screen
+      title={EXPENSE_TEXT.title}
+      subtitle={monthTotal === undefined ? '' : EXPENSE_TEXT.describeMonthTotal(formatMoney(monthTotal, currency))}
+      scrolls={false}
+      footer={<Button icon={Plus} label={EXPENSE_TEXT.newExpense} onPress={() => navigation.navigate('ExpenseForm')} />}
+    >
+      {rows && (
+        <SectionList
+          sections={buildDaySections(rows, currency, today)}
+          getKey={(expense) => expense.id}
+          renderItem={(expense) => (
+            <ExpenseRow
+              expense={expense}
+              onPress={() => navigation.navigate('ExpenseForm', { expenseId: expense.id })}
+            />
+          )}
+          onEndReached={loadNextPage}
+          empty={<EmptyState icon={Wallet} title={EXPENSE_TEXT.empty} message={EXPENSE_TEXT.emptyMessage} />}
+        />
+      )}
+    </Screen>
+  );
+}

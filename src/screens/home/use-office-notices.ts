@@ -1,0 +1,47 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import Moon from 'lucide-react-native/icons/moon';
+import Scale from 'lucide-react-native/icons/scale';
+import { getDepositableChequeTotal } from '../../books/bank/bank-queries';
+import { listDatesToClose } from '../../books/closing/close-queries';
+import { countOpenDisputes } from '../../books/disputes/dispute-queries';
+import { formatRelativeDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
+import { OFFICE_NOTICE_TEXT } from '../../text/office-notices';
+import type { ListRowProps } from '../../ui/list-row';
+import { useAppNavigation } from '../navigation';
+import { useCurrency, useToday } from '../shared/services';
+import { useBooksQuery } from '../shared/use-books-query';
+
+/** Rows for cheques ready to deposit, open disputes and days to close. Their titles are unique. */
+export function useOfficeNotices(): ListRowProps[] {
+  const navigation = useAppNavigation();
+  const currency = useCurrency();
+  const today = useToday();
+  const cheques = useBooksQuery(getDepositableChequeTotal);
+  const disputeCount = useBooksQuery(countOpenDisputes) ?? 0;
+  const datesToClose = useBooksQuery(listDatesToClose) ?? [];
+
+  const notices: ListRowProps[] = datesToClose.map((date) => ({
+    icon: Moon,
+    title: OFFICE_NOTICE_TEXT.describeUnclosedDay(formatRelativeDate(date, today)),
+    subtitle: OFFICE_NOTICE_TEXT.unclosedDayHint,
+    onPress: () => navigation.navigate('EndOfDay', { date }),
+  }));
+  if (cheques && cheques.paymentCount > 0) {
+    notices.push({
+      icon: Landmark,
+      title: OFFICE_NOTICE_TEXT.describeCheques(cheques.paymentCount),
+      subtitle: formatMoney(cheques.amount, currency),
+      onPress: () => navigation.navigate('Cheques'),
+    });
+  }
+  if (disputeCount > 0) {
+    notices.push({
+      icon: Scale,
+      title: OFFICE_NOTICE_TEXT.describeDisputes(disputeCount),
+      subtitle: OFFICE_NOTICE_TEXT.disputesHint,
+      onPress: () => navigation.navigate('Disputes'),
+    });
+  }
+  return notices.map((notice) => ({ ...notice, iconTone: 'warning' }));
+}

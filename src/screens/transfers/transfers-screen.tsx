@@ -1,0 +1,106 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  type CustomerPayment,
+  getTransferPage,
+  getUnreconciledTotal,
+  type TransferFilter,
+} from '../../books/bank/bank-queries';
+import { BANK_TEXT, TRANSFER_TEXT } from '../../text/bank';
+import { formatRelativeDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
+import { joinDetails } from '../../text/format-text';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { FilterTabs } from '../../ui/filter-tabs';
+import { List } from '../../ui/list';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useAppNavigation } from '../navigation';
+import { useCurrency, useToday } from '../shared/services';
+import { useBooksQuery, usePagedQuery } from '../shared/use-books-query';
+import { TransferSheet } from './transfer-sheet';
+
+function TransferRow({ transfer, onToggle }: { transfer: CustomerPayment; onToggle: () => void }): ReactNode {
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const today = useToday();
+  const amount = formatMoney(Math.abs(transfer.amount), useCurrency());
+  const isReconciled = transfer.confirmedOn !== null;
+  const Icon = isReconciled ? SquareCheck : Square;
+  return (
+    <ListRow
+      title={transfer.customerName}
+      subtitle={joinDetails(
+        formatRelativeDate(transfer.date, today),
+        transfer.bankReference ?? transfer.transferReference,
+      )}
+      value={amount}
+      onPress={() => navigation.navigate('Entry', { entryId: transfer.id })}
+      actions={
+        <Touchable
+          role="checkbox"
+          aria-checked={isReconciled}
+          aria-label={TRANSFER_TEXT.describeTick(joinDetails(transfer.customerName, amount))}
+          onPress={onToggle}
+          style={styles.checkbox}
+        >
+          <Icon size={26} color={colors.primary} />
+        </Touchable>
+      }
+    />
+  );
+}
+
+export function TransfersScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const currency = useCurrency();
+  const [filter, setFilter] = useState<TransferFilter>('unreconciled');
+  const [selectedTransfer, setSelectedTransfer] = useState<CustomerPayment | null>(null);
+  const { rows, loadNextPage } = usePagedQuery(getTransferPage, filter);
+  const total = useBooksQuery(getUnreconciledTotal);
+  const receivePayment = (): void => navigation.navigate('CustomerPicker', { target: 'NewPayment' });
+
+  return (
+    <Screen
+      title={TRANSFER_TEXT.title}
+      subtitle={total && TRANSFER_TEXT.describeUnreconciled(total.paymentCount, formatMoney(total.amount, currency))}
+      scrolls={false}
+      footer={
+        <Button
+          variant="secondary"
+          icon={FileSpreadsheet}
+          label={TRANSFER_TEXT.matchStatement}
+          onPress={() => navigation.navigate('BankMatching')}
+        />
+      }
+    >
+      <FilterTabs label={TRANSFER_TEXT.title} labels={TRANSFER_TEXT.filters} value={filter} onChange={setFilter} />
+      {rows && (
+        <List
+          key={filter}
+          items={rows}
+          getKey={(transfer) => transfer.id}
+          renderItem={(transfer) => <TransferRow transfer={transfer} onToggle={() => setSelectedTransfer(transfer)} />}
+          onEndReached={loadNextPage}
+          empty={
+            <EmptyState
+              icon={ArrowLeftRight}
+              title={TRANSFER_TEXT.empty[filter]}
+              action={{ label: BANK_TEXT.receivePayment, onPress: receivePayment }}
+            />
+          }
+        />
+      )}
+      {selectedTransfer && <TransferSheet transfer={selectedTransfer} onClose={() => setSelectedTransfer(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ checkbox: { alignItems: 'center' } });

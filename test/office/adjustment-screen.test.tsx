@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { getDayTotals } from '../../src/books/closing/day-totals';
+import { fillField, pressControl } from '../support/render-app';
+import { TODAY, toPaise } from '../support/test-books';
+import { createOfficeApp } from './office-app';
+
+async function openAdjustment(balance: number) {
+  const app = await createOfficeApp();
+  if (balance > 0) await app.addSale(app.customerId, TODAY, balance);
+  else await app.addPayment(app.customerId, TODAY, -balance);
+  await app.openRoute('Adjustment', { customerId: app.customerId });
+  return app;
+}
+
+test('"All of it" writes off the whole balance', async () => {
+  const { customerId, getBalance } = await openAdjustment(1234.5);
+  await pressControl('Write-off', 'radio');
+  await pressControl('All of it');
+  await pressControl('Save write-off');
+
+  expect(await getBalance(customerId)).toBe(0);
+});
+
+test('a waiver above the balance shows the limit', async () => {
+  await openAdjustment(500);
+  await fillField('Amount', '501');
+  await pressControl('Save waiver');
+
+  expect(await screen.findByText('This cannot be more than the ₹500 owed.')).toBeOnTheScreen();
+});
+
+test('a charge raises the balance', async () => {
+  const { customerId, getBalance } = await openAdjustment(500);
+  await pressControl('Charge', 'radio');
+  await fillField('Amount', '40');
+  await pressControl('Save charge');
+
+  expect(await getBalance(customerId)).toBe(540);
+});
+
+test('an advance defaults to a cash refund', async () => {
+  const { books } = await openAdjustment(-300);
+  await fillField('Amount', '100');
+  await pressControl('Save refund');
+
+  expect(await books.read(getDayTotals, TODAY)).toMatchObject({ cashRefunds: toPaise(100) });
+});

@@ -1,0 +1,55 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../support/render-app';
+import { TODAY } from '../support/test-books';
+import { createOfficeApp } from './office-app';
+
+async function createAppWithSale() {
+  const app = await createOfficeApp();
+  await app.addSale(app.customerId, TODAY, 500);
+  return app;
+}
+
+describe('audit log', () => {
+  test('filters by entity', async () => {
+    await (await createAppWithSale()).openRoute('AuditLog');
+    await screen.findByText('Bill 1');
+    await pressControl('Customers', 'radio');
+
+    await waitFor(() => expect(screen.queryAllByText('Bill 1').length).toBe(0));
+    expect(screen.getByText('Customer: Neela Fish Stall')).toBeOnTheScreen();
+  });
+
+  test('filters by date', async () => {
+    await (await createAppWithSale()).openRoute('AuditLog');
+    await pressControl('To: Any date');
+    await pressControl('Yesterday', 'radio');
+
+    expect(await screen.findByText('No changes match.')).toBeOnTheScreen();
+  });
+});
+
+describe('check the books', () => {
+  test('reports consistent books', async () => {
+    await (await createAppWithSale()).openRoute('CheckBooks');
+
+    expect(await screen.findByText('The books add up')).toBeOnTheScreen();
+  });
+
+  test('reports a corrupted balance', async () => {
+    const { driver, openRoute } = await createAppWithSale();
+    await driver.query('UPDATE customer SET balance = balance + 1');
+    await openRoute('CheckBooks');
+
+    expect(await screen.findByText('1 check failed')).toBeOnTheScreen();
+  });
+
+  test('reports a recount that cannot finish', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { driver, openRoute } = await createAppWithSale();
+    await driver.query('DROP TABLE allocation');
+    await openRoute('CheckBooks');
+
+    expect(await screen.findByText('The books could not be read to the end')).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+});

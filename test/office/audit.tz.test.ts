@@ -1,0 +1,123 @@
+import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { type AuditFilter, getAuditPage } from '../../src/books/audit/audit-page';
+import { type AuditEvent, recordAudit } from '../../src/books/audit/record-audit';
+import { saveBusiness } from '../../src/books/business/business';
+import { deleteCustomer, editCustomer } from '../../src/books/customers/customer-store';
+import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
+import { PAGE_SIZE } from '../../src/books/paging';
+import { editSale } from '../../src/books/sales/sale-commands';
+import { getCurrency } from '../../src/domain/currency';
+import { describeAuditChanges, describeAuditSubject } from '../../src/text/audit';
+import { buildSale, createTestBooks, type TestBooks, TODAY } from '../support/test-books';
+import { readAllPages } from './read-all-pages';
+
+let fixture: TestBooks;
+let books: TestBooks['books'];
+let customerId: number;
+
+beforeEach(async () => {
+  fixture = await createTestBooks();
+  books = fixture.books;
+  customerId = await fixture.addCustomer();
+});
+
+const listRecords = (filter: Partial<AuditFilter> = {}) =>
+  readAllPages(books, getAuditPage, { entity: 'all', from: null, to: null, ...filter });
+
+/** Returns the subject of the newest audit entry, followed by its changes. */
+async function describeLatestRecord() {
+  const [record] = await listRecords();
+  return [describeAuditSubject(record), ...describeAuditChanges(record, getCurrency('INR'))];
+}
+
+describe('filters', () => {
+  test('records of one entity with equal timestamps are paged newest first', async () => {
+    const saleIds = [];
+    for (let index = 0; index <= PAGE_SIZE; index++) saleIds.push(await fixture.addSale(customerId, TODAY, 10));
+    expect((await listRecords({ entity: 'sale' })).map((record) => record.entityId)).toEqual(saleIds.reverse());
+  });
+
+  test('a date covers the whole local day, across a daylight saving change', async () => {
+    for (const time of ['03-07T23:59:59.999', '03-08T00:00:00', '03-08T23:59:59.999', '03-09T00:00:00']) {
+      fixture.clock.setTime(`2026-${time}`);
+      await fixture.addCustomer(time);
+    }
+    const records = await listRecords({ entity: 'customer', from: '2026-03-08', to: '2026-03-08' });
+    expect(records.map((record) => record.subject)).toEqual(['03-08T23:59:59.999', '03-08T00:00:00']);
+  });
+});
+
+describe('descriptions', () => {
+  test('an edited sale', async () => {
+    const saleId = await fixture.addSale(customerId, TODAY, 500);
+    await books.write(editSale, saleId, { ...buildSale(customerId, TODAY, 300), reason: 'Wrong rate' });
+    expect(await describeLatestRecord()).toEqual([
+      'Bill 1',
+      'Items: was Sardine 1 kg × ₹500, now Sardine 1 kg × ₹300',
+      'Amount: was ₹500, now ₹300',
+      'Reason: Wrong rate',
+    ]);
+  });
+
+  test('a sale moved from a customer who was then deleted', async () => {
+    const saleId = await fixture.addSale(customerId, TODAY, 500);
+    const movedSale = buildSale(await fixture.addCustomer('Tara Hotel'), TODAY, 500);
+    await books.write(editSale, saleId, { ...movedSale, reason: 'Wrong customer' });
+    await books.write(deleteCustomer, customerId);
+
+    const [record] = await listRecords({ entity: 'sale' });
+    expect(describeAuditChanges(record, getCurrency('INR'))).toContain(
+      'Customer: was Neela Fish Stall, now Tara Hotel',
+    );
+  });
+
+  test('an adjustment has a direction instead of a sign', async () => {
+    await books.write(recordAdjustment, { kind: 'charge', customerId, date: TODAY, amount: 5000 });
+    expect(await describeLatestRecord()).toContain('Amount: ₹50 more owed');
+  });
+
+  test('an accepted dispute omits the id of its adjustment', async () => {
+    const entryId = await fixture.addSale(customerId, TODAY, 500);
+    const disputeId = await books.write(raiseDispute, { entryId, reason: 'Short weight' });
+    await books.write(acceptDispute, { disputeId, amount: -100 });
+    expect(await describeLatestRecord()).toEqual(['Dispute on bill 1', 'Status: was Open, now Accepted']);
+  });
+
+  test('an edited customer omits the name key', async () => {
+    await books.write(editCustomer, customerId, { name: 'Neela', creditLimit: 100000 });
+    expect(await describeLatestRecord()).toEqual([
+      'Customer: Neela',
+      'Name: was Neela Fish Stall, now Neela',
+      'Credit limit: was none, now ₹1,000',
+    ]);
+  });
+
+  test('settings have labels instead of codes', async () => {
+    await books.write(saveBusiness, { country: 'LK', useFor: 'retailCredit', rounding: 10 });
+    expect(await describeLatestRecord()).toEqual([
+      'Business and settings',
+      'Country: was India, now Sri Lanka',
+      'Use for: was Wholesale, now Retail credit',
+      'Rounding: was None, now Nearest 10',
+    ]);
+  });
+
+  test('a close', async () => {
+    await fixture.closeDate(TODAY, { openingCash: 5000 });
+    expect(await describeLatestRecord()).toContain('Difference: ₹50 short');
+  });
+
+  test.each<[AuditEvent['entity'], object, string[]]>([
+    ['import', { fileName: 'March.xlsx', rowCount: 8, amount: 900 }, ['File: March.xlsx', 'Rows: 8', 'Amount: ₹9']],
+    ['backup', { backupCreatedAt: new Date('2026-04-09T18:10').getTime() }, ['Backup made on: 9 Apr 2026, 6:10 pm']],
+    ['licence', { status: 'licensed' }, ['Status: Licensed']],
+  ])('the fields of the %s entity', async (entity, after, expectedLines) => {
+    await books.write(recordAudit, { entity, entityId: null, action: 'import', after });
+    expect((await describeLatestRecord()).slice(1)).toEqual(expectedLines);
+  });
+
+  test('an unknown field is not shown', async () => {
+    await books.write(recordAudit, { entity: 'backup', entityId: null, action: 'restore', after: { fileId: '1aB2' } });
+    expect(await describeLatestRecord()).toEqual(['Backup']);
+  });
+});
