@@ -86,6 +86,22 @@ test('a return by weight is priced at the rate of the line', async () => {
   expect(await getBalance(customerId)).toBe(500.5);
 });
 
+test('a return that would turn a waiver into an advance asks whether to void the waiver', async () => {
+  const { customerId, addPayment, getBalance, openSale } = await createAppWithSale();
+  await addPayment(customerId, TODAY, 950, { waivedAmount: toPaise(50) });
+  await openSale();
+  await pressControl('Return or short weight');
+  await pressControl('By amount', 'radio');
+  await fillField('Amount', '50');
+  await pressControl('Spoiled', 'radio');
+  await pressControl('Save return');
+  await pressControl('Void', 'radio');
+  await pressControl('Continue');
+
+  await screen.findAllByText('Return on bill 1');
+  expect(await getBalance(customerId)).toBe(0);
+});
+
 test('a return above the total of the bill shows the limit', async () => {
   await (await createAppWithSale()).openSale();
   await pressControl('Return or short weight');

@@ -2,7 +2,7 @@ import type { Entry } from '../../domain/entry';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext } from '../books';
 import { listChildEntries } from './entry-store';
-import { requireMutableEntry } from './guards';
+import { requireMutableEntry, requireNotPresentedAgain } from './guards';
 
 /** Throws the violation that any edit of `entry` would meet, whatever its input. */
 export async function requireEditableEntry(context: ReadContext, entry: Entry): Promise<void> {
@@ -13,5 +13,6 @@ export async function requireEditableEntry(context: ReadContext, entry: Entry): 
 /** Throws the violation that a void of `entry` and its tied entries would meet, whatever its reason. */
 export async function requireVoidableEntry(context: ReadContext, entry: Entry): Promise<void> {
   await requireMutableEntry(context, entry);
+  if (entry.chequeStatus === 'bounced') await requireNotPresentedAgain(context, entry.id);
   for (const child of await listChildEntries(context, entry.id)) await requireVoidableEntry(context, child);
 }

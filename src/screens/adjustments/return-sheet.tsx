@@ -83,12 +83,12 @@ export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNo
   });
   const mode = useWatch({ control: form.control, name: 'mode' });
   const command = useFormCommand(form, {
-    execute({ date, note, ...values }) {
+    execute({ date, note, ...values }, decisions) {
       const returned =
         values.mode === 'weight'
           ? { lineIndex: Number(values.lineIndex), quantityThousandths: parseQuantity(values.quantity, 'quantity') }
           : { amount: parseMoney(values.amount, currency, 'amount') };
-      return books.write(recordReturn, { saleId: sale.id, date, note, ...returned });
+      return books.write(recordReturn, { saleId: sale.id, date, note, decisions, ...returned });
     },
     onSuccess: onClose,
   });

@@ -58,7 +58,7 @@ export function AuditLogScreen(): ReactNode {
       />
       {rows && (
         <SectionList
-          key={filter.entity}
+          scrollResetKey={filter.entity}
           header={dateFilters}
           sections={groupRecordsByDate(rows, today)}
           getKey={(record) => record.id}

@@ -45,9 +45,9 @@ function BounceSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
   const currency = useCurrency();
   const form = useForm({ defaultValues: { date: useToday(), charge: '', note: '' } });
   const command = useFormCommand(form, {
-    execute(values) {
+    execute(values, decisions) {
       const charge = parseOptionalMoney(values.charge, currency, 'charge') ?? 0;
-      return books.write(bounceCheque, { ...values, paymentId: cheque.id, charge });
+      return books.write(bounceCheque, { ...values, paymentId: cheque.id, charge, decisions });
     },
     onSuccess: onClose,
   });
@@ -86,7 +86,7 @@ function RevertSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
       message={cheque.chequeStatus === 'bounced' ? CHEQUE_TEXT.revertBouncedMessage : CHEQUE_TEXT.revertClearedMessage}
       confirmLabel={label}
       suggestions={CHEQUE_TEXT.revertReasons}
-      execute={(reason) => books.write(revertCheque, { paymentId: cheque.id, reason })}
+      execute={(reason, decisions) => books.write(revertCheque, { paymentId: cheque.id, reason, decisions })}
       onClose={onClose}
     />
   );

@@ -74,7 +74,7 @@ export function ChequesScreen(): ReactNode {
       <FilterTabs label={CHEQUE_TEXT.title} labels={CHEQUE_STATUS_LABELS} value={status} onChange={setStatus} />
       {rows && (
         <List
-          key={status}
+          scrollResetKey={status}
           items={rows}
           getKey={(cheque) => cheque.id}
           renderItem={(cheque) => <ChequeRow cheque={cheque} onSelect={(action) => setSelection({ cheque, action })} />}

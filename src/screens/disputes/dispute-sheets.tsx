@@ -51,10 +51,11 @@ export function ResolveDisputeSheet({ disputeId, entry, onClose }: ResolveDisput
   });
   const outcome = useWatch({ control: form.control, name: 'outcome' });
   const command = useFormCommand(form, {
-    execute({ direction, resolution, ...values }) {
+    execute({ direction, resolution, ...values }, decisions) {
       if (values.outcome === 'reject') return books.write(rejectDispute, { disputeId, resolution });
-      const amount = parseMoney(values.amount, currency, 'amount');
-      return books.write(acceptDispute, { disputeId, resolution, amount: direction === 'less' ? -amount : amount });
+      const magnitude = parseMoney(values.amount, currency, 'amount');
+      const amount = direction === 'less' ? -magnitude : magnitude;
+      return books.write(acceptDispute, { disputeId, resolution, amount, decisions });
     },
     onSuccess: onClose,
   });

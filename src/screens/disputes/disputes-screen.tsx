@@ -47,7 +47,7 @@ export function DisputesScreen(): ReactNode {
       <FilterTabs label={DISPUTE_TEXT.title} labels={DISPUTE_TEXT.filters} value={filter} onChange={setFilter} />
       {rows && (
         <List
-          key={filter}
+          scrollResetKey={filter}
           items={rows}
           getKey={(dispute) => dispute.id}
           renderItem={(dispute) => <DisputeRow dispute={dispute} />}

@@ -84,7 +84,7 @@ export function TransfersScreen(): ReactNode {
       <FilterTabs label={TRANSFER_TEXT.title} labels={TRANSFER_TEXT.filters} value={filter} onChange={setFilter} />
       {rows && (
         <List
-          key={filter}
+          scrollResetKey={filter}
           items={rows}
           getKey={(transfer) => transfer.id}
           renderItem={(transfer) => <TransferRow transfer={transfer} onToggle={() => setSelectedTransfer(transfer)} />}
