@@ -1,12 +1,84 @@
 import type { ExpoConfig } from 'expo/config';
 
-const config: ExpoConfig = {
-  name: 'Fish Ledger',
-  slug: 'fish-ledger',
-  version: '1.0.0',
-  platforms: ['android', 'ios'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
+export const BRAND_COLOR = '#0A5866';
+
+/** The stores and the Google clients identify the app by this. It cannot change after the first release. */
+const APPLICATION_ID = 'com.example.fishledger';
+const FOREGROUND_IMAGE = './assets/adaptive-icon.png';
+const GOOGLE_CLIENT_ID_PATTERN = /^[\w-]+\.apps\.googleusercontent\.com$/;
+
+/** Each variable is optional. A malformed value fails the build, instead of failing on a user's phone. */
+const VARIABLE_PATTERNS = {
+  EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: GOOGLE_CLIENT_ID_PATTERN,
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: GOOGLE_CLIENT_ID_PATTERN,
+  EXPO_PUBLIC_LICENCE_PUBLIC_KEY: /^[\da-f]{64}$/,
 };
 
-export default config;
+/**
+ * Expo's template and modules request these, and the app uses none of them. DETECT_SCREEN_CAPTURE must stay:
+ * on Android 14 and later, expo-screen-capture registers a callback that requires it as soon as the module loads.
+ */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+function validateVariables(variables: NodeJS.ProcessEnv): void {
+  for (const [name, pattern] of Object.entries(VARIABLE_PATTERNS)) {
+    const value = variables[name] ?? '';
+    if (value !== '' && !pattern.test(value)) throw new Error(`${name} must be empty or match ${pattern}`);
+  }
+}
+
+/** The sign-in plugin requires a scheme, and must run without a client id too, because it also patches the Podfile. */
+function getGoogleUrlScheme(iosClientId = ''): string {
+  return iosClientId === '' ? 'com.googleusercontent.apps.unconfigured' : iosClientId.split('.').reverse().join('.');
+}
+
+export default function createConfig(): ExpoConfig {
+  validateVariables(process.env);
+  return {
+    name: 'Fish Ledger',
+    slug: 'fish-ledger',
+    version: '1.0.0',
+    platforms: ['android', 'ios'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    primaryColor: BRAND_COLOR,
+    icon: './assets/icon.png',
+    android: {
+      package: APPLICATION_ID,
+      allowBackup: false,
+      blockedPermissions: UNUSED_PERMISSIONS,
+      adaptiveIcon: {
+        foregroundImage: FOREGROUND_IMAGE,
+        monochromeImage: FOREGROUND_IMAGE,
+        backgroundColor: BRAND_COLOR,
+      },
+    },
+    ios: { bundleIdentifier: APPLICATION_ID },
+    plugins: [
+      'expo-dev-client',
+      ['expo-splash-screen', { image: FOREGROUND_IMAGE, imageWidth: 280, backgroundColor: BRAND_COLOR }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Choose a picture as your business logo.',
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      ['expo-local-authentication', { faceIDPermission: 'Unlock your books with Face ID.' }],
+      // Its extraction rules also keep the database out of phone-to-phone transfer, which allowBackup does not.
+      'expo-secure-store',
+      'react-native-quick-crypto',
+      [
+        'react-native-nitro-google-signin',
+        { iosUrlScheme: getGoogleUrlScheme(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID) },
+      ],
+    ],
+  };
+}
