@@ -25,7 +25,17 @@ export const lifecycle: Lifecycle = {
 
 export const network: Network = {
   isOnline: async () => isReachable(await getNetworkStateAsync()),
-  subscribe: (listener) => createUnsubscribe(addNetworkStateListener((state) => listener(isReachable(state)))),
+  subscribe(listener) {
+    let wasOnline: boolean | undefined;
+    return createUnsubscribe(
+      // Android also emits for each change of the network's capabilities, while reachability stays the same.
+      addNetworkStateListener((state) => {
+        const isOnline = isReachable(state);
+        if (isOnline !== wasOnline) listener(isOnline);
+        wasOnline = isOnline;
+      }),
+    );
+  },
 };
 
 export const backButton: BackButton = {
