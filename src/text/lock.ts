@@ -56,9 +56,5 @@ export const CUSTOMER_VIEW_TEXT = {
   holdToLeave: 'To leave, press and hold the lock at the top.',
   empty: 'No bills or payments yet.',
   unavailable: 'This account cannot be shown. Hand the phone back to the owner.',
-  discount: 'Discount',
-  roundOff: 'Round off',
   describeBillDates: (date: string, dueDate: string): string => `${date} · due ${dueDate}`,
-  describeAccount: (name: string, isAdvance: boolean): string => `${name} · ${isAdvance ? 'advance' : 'owes'}`,
-  describeUncleared: (amount: string): string => `After ${amount} in cheques not yet cleared`,
 };

@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findLock } from '../../src/lock/lock-settings';
 import { fillField, pressControl, pressHardwareBack, renderApp } from '../support/render-app';
 import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
-import { completePinSetup, createLockedPhone, enterPin, PIN, simulateBackground, submitNewPin } from './support';
+import { completePinSetup, enterPin, simulateBackground, submitNewPin } from './lock-actions';
+import { createLockedPhone, PIN } from './locked-phone';
 
 async function startPinSetup() {
   const phone = createTestPhone();

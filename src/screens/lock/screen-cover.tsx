@@ -18,6 +18,7 @@ export function ScreenCover({ cover, hidesInBackground, children }: ScreenCoverP
   const colors = useColors();
   const [isInBackground, setIsInBackground] = useState(false);
   const isCovered = cover !== null;
+  const isHidden = isCovered || (hidesInBackground && isInBackground);
 
   useEffect(() => lifecycle.subscribe((state) => setIsInBackground(state === 'background')), [lifecycle]);
   useEffect(() => {
@@ -32,9 +33,9 @@ export function ScreenCover({ cover, hidesInBackground, children }: ScreenCoverP
         // A flattened view would reparent the native screens each time these props change.
         collapsable={false}
         aria-hidden={isCovered}
-        style={[LAYOUT.fill, isCovered && styles.covered, hidesInBackground && isInBackground && styles.transparent]}
+        style={[LAYOUT.fill, isCovered && styles.covered, isHidden && styles.transparent]}
       >
-        <CoveredContext value={isCovered}>{children}</CoveredContext>
+        <CoveredContext value={isHidden}>{children}</CoveredContext>
       </View>
       {cover}
     </View>

@@ -1,19 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { setPin, setUsesBiometrics } from '../../src/lock/lock-settings';
 import { fillField, pressControl } from '../support/render-app';
-import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
-
-export const PIN = '0123';
-export const WRONG_PIN = '9999';
-export const RECOVERY_CODE = '111122223333';
-
-export async function createLockedPhone({ usesBiometrics = false } = {}) {
-  const phone = createTestPhone();
-  const testBooks = await openPhoneBooks(phone);
-  await testBooks.books.write(setPin, phone.crypto, { pin: PIN, recoveryCode: RECOVERY_CODE });
-  await testBooks.books.write(setUsesBiometrics, usesBiometrics);
-  return { phone, ...testBooks };
-}
+import type { TestPhone } from '../support/test-phone';
 
 /** Enters `pin` at a prompt, and waits until it has been checked. */
 export async function enterPin(pin: string) {
