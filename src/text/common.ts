@@ -2,6 +2,7 @@ export const COMMON_TEXT = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  dismiss: 'Dismiss',
   done: 'Done',
   save: 'Save',
   edit: 'Edit',

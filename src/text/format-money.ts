@@ -18,10 +18,14 @@ export function getCurrencyPrefix({ symbol }: Currency): string {
   return /[a-z]$/i.test(symbol) ? `${symbol}\u00a0` : symbol;
 }
 
+export function groupDigits(digits: string, currency: Currency): string {
+  return digits.replace(currency.code === 'INR' ? LAKH_BOUNDARY : THOUSANDS_BOUNDARY, ',');
+}
+
 /** Formats without Intl, whose output and speed vary by phone. */
 export function formatMoney(amount: Money, currency: Currency, format: MoneyFormat = {}): string {
   const { whole, fraction } = splitDecimal(amount, currency.decimals);
-  const grouped = whole.replace(currency.code === 'INR' ? LAKH_BOUNDARY : THOUSANDS_BOUNDARY, ',');
+  const grouped = groupDigits(whole, currency);
   const hasFraction = format.keepsZeroFraction ? fraction !== '' : Number(fraction) !== 0;
   const positiveSign = format.showsPlus && amount > 0 ? '+' : '';
   const prefix = (amount < 0 ? '−' : positiveSign) + (format.omitsSymbol ? '' : getCurrencyPrefix(currency));

@@ -13,6 +13,7 @@ export const HOME_TEXT = {
   nothingOverdue: 'Nothing overdue',
   todaysSales: "Today's sales",
   todaysCollections: "Today's collections",
+  needsYou: 'Needs you',
   endOfDay: 'End of day',
   dayClosed: 'Today is closed',
   payment: 'Payment',

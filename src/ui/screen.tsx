@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON_TEXT } from '../text/common';
 import { IconButton } from './button';
 import { Column, LAYOUT } from './layout';
-import { Caption, Text } from './text';
+import { ScrollArea } from './scroll-area';
+import { Text } from './text';
 import { SPACING, useColors } from './theme';
 
 export interface ScreenProps {
@@ -23,7 +24,6 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False when the child is a `List`, which scrolls and pads itself. */
   scrolls?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -37,7 +37,7 @@ function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>): ReactNode {
 }
 
 export function Screen(props: ScreenProps): ReactNode {
-  const { title, subtitle = '', leading, actions, footer, scrolls = true, scrollRef, children } = props;
+  const { title, subtitle = '', leading, actions, footer, scrolls = true, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -58,14 +58,16 @@ export function Screen(props: ScreenProps): ReactNode {
             <Text role="heading" variant="title" numberOfLines={2}>
               {title}
             </Text>
-            {subtitle !== '' && <Caption numberOfLines={2}>{subtitle}</Caption>}
+            {subtitle !== '' && (
+              <Text variant="barCaption" tone="muted">
+                {subtitle}
+              </Text>
+            )}
           </View>
           <View style={styles.actions}>{actions}</View>
         </View>
         {scrolls ? (
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
         ) : (
           <View style={LAYOUT.fill}>{children}</View>
         )}

@@ -5,8 +5,13 @@ import { type Tone, TYPOGRAPHY, useColors } from './theme';
 export type TextTone = Tone | 'text' | 'onPrimary';
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** Text that is already large scales less, so that a full amount still fits the screen at 200% text size. */
-export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.25, figure: 1.4, title: 1.5 };
+/** At 200% text size, large figures must still fit the width, and the fixed bars must leave room for content. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.15,
+  figure: 1.4,
+  title: 1.25,
+  barCaption: 1.15,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -60,6 +60,8 @@ export const TYPOGRAPHY = StyleSheet.create({
   strong: { fontSize: 16, fontWeight: '500', fontVariant: ['tabular-nums'] },
   body: { fontSize: 15, fontVariant: ['tabular-nums'] },
   label: { fontSize: 13, fontWeight: '500' },
+  /** For the fixed header and footer. */
+  barCaption: { fontSize: 13.5, fontVariant: ['tabular-nums'] },
   caption: { fontSize: 13, fontVariant: ['tabular-nums'] },
 });
 

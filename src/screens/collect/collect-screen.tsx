@@ -1,19 +1,23 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useMemo, useState } from 'react';
 import { filterByArea, listWorklist, type WorklistRow } from '../../books/collect/worklist';
 import { listOpenDebits } from '../../books/payments/payment-queries';
 import { sumBy } from '../../domain/collections';
 import { normalizeName } from '../../domain/strings';
+import { buildRoundSheet } from '../../reports/documents/round-sheet';
 import { COLLECT_TEXT } from '../../text/collecting';
 import { formatMoney } from '../../text/format-money';
 import { TAB_LABELS } from '../../text/home';
 import { buildReminderMessage } from '../../text/messages';
 import { BlankScreen } from '../../ui/blank-screen';
+import { IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
 import { SectionList } from '../../ui/list';
 import { Screen, Toolbar } from '../../ui/screen';
 import { useAppNavigation } from '../navigation';
+import { useExport } from '../reports/use-export';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { offerMessage } from '../shared/contact';
 import { useBooks, useBusinessState, useToday } from '../shared/services';
@@ -36,6 +40,7 @@ function Worklist({ allRows }: { allRows: WorklistRow[] }): ReactNode {
   const { business, currency } = useBusinessState();
   const today = useToday();
   const { share, failureBanner } = useShare();
+  const { exportPdf, exportBanner } = useExport();
   const [selectedArea, setSelectedArea] = useState(ALL_AREAS);
   const [menuRow, setMenuRow] = useState<WorklistRow | null>(null);
 
@@ -65,11 +70,17 @@ function Worklist({ allRows }: { allRows: WorklistRow[] }): ReactNode {
     <Screen
       title={TAB_LABELS.Collect}
       subtitle={overdueRows.length > 0 ? COLLECT_TEXT.describeSummary(overdueAmount, overdueRows.length) : undefined}
+      actions={
+        allRows.length > 0 && (
+          <IconButton icon={Printer} label={COLLECT_TEXT.printRound} onPress={() => exportPdf(buildRoundSheet, area)} />
+        )
+      }
       scrolls={false}
     >
       <Toolbar>
         <SavedEntryBanner />
         {failureBanner}
+        {exportBanner}
         {areas.length > 0 && (
           <ChipGroup
             scrolls

@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { useAppNavigation } from '../navigation';
 import { useBusiness, useToday } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
+import { NeedsYou } from './needs-you';
 import { OutstandingCard } from './outstanding-card';
 import { TradeTotalCards } from './trade-total-cards';
 
@@ -54,6 +55,7 @@ export function HomeScreen(): ReactNode {
             labels={{ sale: HOME_TEXT.todaysSales, payment: HOME_TEXT.todaysCollections }}
             onPress={(filter) => navigation.navigate('DayBook', { date: today, filter })}
           />
+          <NeedsYou />
           <Button
             variant="secondary"
             icon={Moon}

@@ -20,6 +20,7 @@ import { useBooksQuery, usePagedQuery } from '../shared/use-books-query';
 import { useShare } from '../shared/use-share';
 import { ArchivedBanner } from './archived-banner';
 import { BalanceCard } from './balance-card';
+import { LedgerActions } from './ledger-actions';
 import { LedgerMenu } from './ledger-menu';
 
 export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): ReactNode {
@@ -80,6 +81,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
             <SavedEntryBanner />
             {account.archivedAt !== null && <ArchivedBanner customerId={customerId} />}
             <BalanceCard account={account} />
+            <LedgerActions customerId={customerId} />
           </>
         }
         empty={<EmptyState icon={BookOpen} title={LEDGER_TEXT.empty} message={LEDGER_TEXT.emptyHint} />}

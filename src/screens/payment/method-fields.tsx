@@ -4,10 +4,11 @@ import type { Money } from '../../domain/money';
 import { PAYMENT_TEXT } from '../../text/collecting';
 import { DateField } from '../../ui/fields/date-field';
 import { FormTextField } from '../../ui/fields/form-fields';
+import { ScrollIntoView } from '../../ui/scroll-area';
 import { useToday } from '../shared/services';
 import { UpiCard } from '../shared/upi-card';
 import type { PaymentFormValues } from './payment-form-values';
-import { CashLimitWarning, ReusedReferenceWarning } from './payment-warnings';
+import { ReusedReferenceWarning } from './payment-warnings';
 
 interface MethodFieldsProps {
   form: UseFormReturn<PaymentFormValues>;
@@ -17,7 +18,9 @@ interface MethodFieldsProps {
   onFocus: () => void;
 }
 
-function ChequeFields({ form, editedPaymentId, onFocus }: MethodFieldsProps): ReactNode {
+type FieldGroupProps = MethodFieldsProps & { isRevealed: boolean };
+
+function ChequeFields({ form, editedPaymentId, onFocus, isRevealed }: FieldGroupProps): ReactNode {
   const today = useToday();
   const [chequeNumber, chequeDate, date] = useWatch({
     control: form.control,
@@ -25,13 +28,15 @@ function ChequeFields({ form, editedPaymentId, onFocus }: MethodFieldsProps): Re
   });
   return (
     <>
-      <FormTextField
-        form={form}
-        name="chequeNumber"
-        label={PAYMENT_TEXT.chequeNumber}
-        inputMode="numeric"
-        onFocus={onFocus}
-      />
+      <ScrollIntoView isEnabled={isRevealed}>
+        <FormTextField
+          form={form}
+          name="chequeNumber"
+          label={PAYMENT_TEXT.chequeNumber}
+          inputMode="numeric"
+          onFocus={onFocus}
+        />
+      </ScrollIntoView>
       <ReusedReferenceWarning method="cheque" reference={chequeNumber} editedPaymentId={editedPaymentId} />
       <FormTextField form={form} name="bank" label={PAYMENT_TEXT.bank} autoCapitalize="words" onFocus={onFocus} />
       <DateField
@@ -44,11 +49,15 @@ function ChequeFields({ form, editedPaymentId, onFocus }: MethodFieldsProps): Re
   );
 }
 
-function TransferFields({ form, amount, editedPaymentId, onFocus }: MethodFieldsProps): ReactNode {
+function TransferFields({ form, amount, editedPaymentId, onFocus, isRevealed }: FieldGroupProps): ReactNode {
   const reference = useWatch({ control: form.control, name: 'transferReference' });
   return (
     <>
-      {editedPaymentId === null && <UpiCard amount={amount} />}
+      {editedPaymentId === null && (
+        <ScrollIntoView isEnabled={isRevealed}>
+          <UpiCard amount={amount} />
+        </ScrollIntoView>
+      )}
       <FormTextField
         form={form}
         name="transferReference"
@@ -61,17 +70,11 @@ function TransferFields({ form, amount, editedPaymentId, onFocus }: MethodFields
   );
 }
 
-/** The fields and warnings that depend on the payment method. */
+/** The fields that depend on the payment method. They scroll into view when the owner changes it. */
 export function MethodFields(props: MethodFieldsProps): ReactNode {
-  const [method, customerId, date] = useWatch({ control: props.form.control, name: ['method', 'customerId', 'date'] });
-  if (method === 'cheque') return <ChequeFields {...props} />;
-  if (method === 'transfer') return <TransferFields {...props} />;
-  return (
-    <CashLimitWarning
-      customerId={customerId}
-      date={date}
-      amount={props.amount}
-      editedPaymentId={props.editedPaymentId}
-    />
-  );
+  const { control, formState } = props.form;
+  const method = useWatch({ control, name: 'method' });
+  if (method === 'cash') return null;
+  const Fields = method === 'cheque' ? ChequeFields : TransferFields;
+  return <Fields {...props} isRevealed={method !== formState.defaultValues?.method} />;
 }

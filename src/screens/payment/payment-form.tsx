@@ -21,6 +21,7 @@ import type { CommandState } from '../shared/use-command';
 import { AllocationCard } from './allocation-card';
 import { MethodFields } from './method-fields';
 import { type PaymentFormValues, previewPaymentForm } from './payment-form-values';
+import { CashLimitWarning } from './payment-warnings';
 
 const KEYS = [
   ['1', '2', '3'],
@@ -48,6 +49,14 @@ export function PaymentForm({ form, command, context, editedPayment }: PaymentFo
   const footer = (
     <>
       <FormFieldError form={form} name="choices" />
+      {values.method === 'cash' && (
+        <CashLimitWarning
+          customerId={values.customerId}
+          date={values.date}
+          amount={preview.amount}
+          editedPaymentId={editedPayment?.id}
+        />
+      )}
       <Row accessible>
         <Caption style={LAYOUT.fill}>
           {preview.newBalance < 0 ? PAYMENT_TEXT.willHaveAdvance : PAYMENT_TEXT.willOwe}

@@ -6,7 +6,7 @@ import type { Money } from '../../domain/money';
 import { PAYMENT_TEXT } from '../../text/collecting';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
-import { Banner } from '../../ui/banner';
+import { InlineWarning } from '../../ui/banner';
 import { useCurrency } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
 
@@ -30,7 +30,7 @@ export function CashLimitWarning({
     formatMoney(total, currency),
     formatMoney(INR_DAILY_CASH_LIMIT, currency),
   );
-  return <Banner tone="warning" message={message} />;
+  return <InlineWarning message={message} />;
 }
 
 export function ReusedReferenceWarning(request: Parameters<typeof findPaymentByReference>[1]): ReactNode {
@@ -42,5 +42,5 @@ export function ReusedReferenceWarning(request: Parameters<typeof findPaymentByR
     formatMoney(-payment.amount, currency),
     formatDate(payment.date),
   );
-  return <Banner tone="warning" message={message} />;
+  return <InlineWarning message={message} />;
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
@@ -8,25 +8,12 @@ import { COMMON_TEXT } from '../../text/common';
 import { formatMoneyInput } from '../../text/format-money';
 import { formatQuantity } from '../../text/format-text';
 import { SALE_TEXT } from '../../text/selling';
-import { Banner } from '../../ui/banner';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { LAYOUT, Row } from '../../ui/layout';
 import { MoneyField } from '../shared/money-field';
 import { useCurrency, useToday } from '../shared/services';
-import { findLineWarning, listRecentLines } from './line-warnings';
-import { parseDraft, type SaleFormProps } from './sale-form-values';
-
-/** Long enough that the first digits of an ordinary number do not trigger a warning. */
-const WARNING_DELAY_MS = 600;
-
-function DelayedWarning({ message }: { message: string }): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), WARNING_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-  return isVisible && <Banner tone="warning" message={message} />;
-}
+import { listRecentLines } from './line-warnings';
+import type { SaleFormProps } from './sale-form-values';
 
 export function DraftLineFields({ form, keypad, items }: SaleFormProps & { items: ItemSuggestion[] }): ReactNode {
   const currency = useCurrency();
@@ -39,38 +26,33 @@ export function DraftLineFields({ form, keypad, items }: SaleFormProps & { items
   const parsed = tryParse(() => parseWeighings(quantity));
   const [lastLine] = listRecentLines(items, { item, unit });
   const isLastRate = lastLine !== undefined && rate === formatMoneyInput(lastLine.rate, currency);
-  const line = tryParse(() => parseDraft({ item, unit, quantity, rate, amount: '' }, currency));
-  const warning = line && findLineWarning(line, items, currency);
 
   return (
-    <>
-      <Row style={styles.row}>
-        <View style={LAYOUT.fill}>
-          <FormTextField
-            form={form}
-            label={SALE_TEXT.quantity}
-            labelDetail={unit}
-            variant="figure"
-            hint={
-              parsed && parsed.weighings !== null
-                ? SALE_TEXT.describeWeighings(parsed.weighings, formatQuantity(parsed.quantityThousandths, unit))
-                : undefined
-            }
-            {...keypad.getFieldProps('quantity')}
-          />
-        </View>
-        <View style={LAYOUT.fill}>
-          <MoneyField
-            form={form}
-            label={SALE_TEXT.rate}
-            labelDetail={isLastRate ? SALE_TEXT.describeRateAge(lastLine, today) : undefined}
-            variant="figure"
-            {...keypad.getFieldProps('rate')}
-          />
-        </View>
-      </Row>
-      {warning !== null && <DelayedWarning key={`${quantity} ${rate}`} message={warning} />}
-    </>
+    <Row style={styles.row}>
+      <View style={LAYOUT.fill}>
+        <FormTextField
+          form={form}
+          label={SALE_TEXT.quantity}
+          labelDetail={unit}
+          variant="figure"
+          hint={
+            parsed && parsed.weighings !== null
+              ? SALE_TEXT.describeWeighings(parsed.weighings, formatQuantity(parsed.quantityThousandths, unit))
+              : undefined
+          }
+          {...keypad.getFieldProps('quantity')}
+        />
+      </View>
+      <View style={LAYOUT.fill}>
+        <MoneyField
+          form={form}
+          label={SALE_TEXT.rate}
+          labelDetail={isLastRate ? SALE_TEXT.describeRateAge(lastLine, today) : undefined}
+          variant="figure"
+          {...keypad.getFieldProps('rate')}
+        />
+      </View>
+    </Row>
   );
 }
 

@@ -27,7 +27,8 @@ import { ItemChips } from './item-chips';
 import { parsePaidNow, previewTotals, type SaleAmountField, type SaleFormValues } from './sale-form-values';
 import { SaleKeypad } from './sale-keypad';
 import { SaleOptions } from './sale-options';
-import { CreditLimitWarning, SaleTotalRow } from './sale-summary';
+import { SaleTotalRow } from './sale-total-row';
+import { CreditLimitWarning, DraftLineWarning } from './sale-warnings';
 
 interface SaleFormScreenProps {
   form: UseFormReturn<SaleFormValues>;
@@ -66,6 +67,9 @@ export function SaleForm({ form, command, account, editedSale }: SaleFormScreenP
       submitLabel={editedSale ? EDIT_TEXT.save : SALE_TEXT.save}
       footer={
         <>
+          <DraftLineWarning values={values} items={items} />
+          <CreditLimitWarning account={account} newBalance={previewBalance(account, total - paidAmount, editedSale)} />
+          {paidNow?.method === 'cash' && <CashLimitWarning customerId={customerId} date={date} amount={paidAmount} />}
           <SaleTotalRow totals={totals} />
           <SaleKeypad {...formProps} />
         </>
@@ -79,8 +83,7 @@ export function SaleForm({ form, command, account, editedSale }: SaleFormScreenP
         {...formProps}
         payableText={editedSale ? null : formatMoney(total, currency, { omitsSymbol: true })}
       />
-      <CreditLimitWarning account={account} newBalance={previewBalance(account, total - paidAmount, editedSale)} />
-      {paidNow?.method === 'cash' && <CashLimitWarning customerId={customerId} date={date} amount={paidAmount} />}
+
       {editedSale && (
         <EditFields
           form={form}

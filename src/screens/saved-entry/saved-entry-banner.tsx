@@ -19,6 +19,7 @@ import { useSendSlip } from './use-send-slip';
 function Confirmation({ entries: [entry, paidNow], customerName, balance }: SavedEntry): ReactNode {
   const books = useBooks();
   const currency = useCurrency();
+  const setSavedEntry = useSetSavedEntry();
   const { sendSlip, failureBanner } = useSendSlip();
   const [isUndone, setIsUndone] = useState(false);
   const entryIds: SavedEntryIds = paidNow ? [entry.id, paidNow.id] : [entry.id];
@@ -36,6 +37,7 @@ function Confirmation({ entries: [entry, paidNow], customerName, balance }: Save
   return (
     <Banner
       tone="success"
+      onDismiss={() => setSavedEntry(null)}
       title={SAVED_TEXT.describeSaved(title, formatAmount(entry.amount))}
       message={joinDetails(
         paidNow && SAVED_TEXT.describePaid(formatAmount(paidNow.amount)),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { ChipGroup } from '../chips';
 import { Column } from '../layout';
+import { ScrollIntoView } from '../scroll-area';
 import { DateField, type DateFieldProps } from './date-field';
 import { FieldError } from './field-frame';
 import { TextField, type TextFieldProps } from './text-field';
@@ -9,16 +10,26 @@ import { type FormFieldProps, useFormField } from './use-form-field';
 
 export type FormTextFieldProps<Values extends FieldValues> = FormFieldProps<Values> &
   TextFieldProps & {
+    /** Converts between the form's value and the displayed text. */
+    mask?: { format: (value: string) => string; unformat: (text: string) => string };
     /** Values offered as chips under the field. */
     suggestions?: { label: string; values: readonly string[] };
   };
 
 export function FormTextField<Values extends FieldValues>(props: FormTextFieldProps<Values>): ReactNode {
-  const { form, name, suggestions, ...fieldProps } = props;
+  const { form, name, suggestions, mask, ...fieldProps } = props;
   const { ref, value, onChange, error } = useFormField<Values, string>({ form, name });
   return (
     <Column>
-      <TextField ref={ref} value={value} onChangeText={onChange} error={error} {...fieldProps} />
+      <ScrollIntoView isEnabled={props.isActive === true} trigger={`${value} ${error}`}>
+        <TextField
+          ref={ref}
+          value={mask ? mask.format(value) : value}
+          onChangeText={(text) => onChange(mask ? mask.unformat(text) : text)}
+          error={error}
+          {...fieldProps}
+        />
+      </ScrollIntoView>
       {suggestions && suggestions.values.length > 0 && (
         <ChipGroup<string>
           scrolls
