@@ -1,3 +1,3 @@
 import { configure } from '@testing-library/react-native';
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 10_000 });

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import { listCustomers } from '../../src/books/customers/customer-list';
+import { setCustomerArchived } from '../../src/books/customers/customer-store';
+import { fillField, pressControl, renderApp } from '../support/render-app';
+import { type TestBooks, TODAY, toPaise } from '../support/test-books';
+import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
+
+let phone: TestPhone, fixture: TestBooks;
+
+beforeEach(async () => {
+  phone = createTestPhone();
+  fixture = await openPhoneBooks(phone);
+});
+
+const listStored = () => fixture.books.read(listCustomers);
+
+test.each([
+  ['Customers', 'Add your first customer.'],
+  ['Collect', 'No one is due today.'],
+] as const)('the empty %s tab says "%s"', async (tab, message) => {
+  await renderApp(phone).navigateTo('Tabs', { screen: tab });
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('a customer is saved with an opening advance', async () => {
+  await renderApp(phone).navigateTo('CustomerForm');
+  await fillField('Name', 'Neela');
+  await fillField('Phone', '090000 12345');
+  await pressControl('Opening balance');
+  await fillField('Opening balance', '6,400');
+  await pressControl('Advance', 'radio');
+  await pressControl('Save customer');
+  expect(await listStored()).toMatchObject([{ name: 'Neela', phone: '+919000012345', balance: toPaise(-6400) }]);
+});
+
+test('credit days above 180 show an error and save nothing', async () => {
+  await renderApp(phone).navigateTo('CustomerForm');
+  await fillField('Name', 'Neela');
+  await fillField('Credit days', '181');
+  await pressControl('Save customer');
+  expect(await screen.findByText('Type a whole number from 0 to 180.')).toBeOnTheScreen();
+  expect(await listStored()).toEqual([]);
+});
+
+test('a customer added while selling goes straight to the sale form', async () => {
+  await renderApp(phone).navigateTo('CustomerPicker', { target: 'NewSale' });
+  await fillField('Name, area or phone', 'Tara Hotel');
+  await pressControl('New customer');
+  await pressControl('Save customer');
+  await screen.findByText('Save sale');
+  expect(screen.getByRole('heading', { name: 'Tara Hotel' })).toBeOnTheScreen();
+});
+
+test('a customer without entries is deleted', async () => {
+  const customerId = await fixture.addCustomer();
+  await renderApp(phone).navigateTo('CustomerForm', { customerId });
+  await pressControl('Delete customer');
+  await pressControl('Delete');
+  await screen.findByText('Total outstanding');
+  expect(await listStored()).toEqual([]);
+});
+
+test('a customer with entries is archived instead', async () => {
+  const customerId = await fixture.addCustomer();
+  await fixture.addSale(customerId, TODAY, 500);
+  await renderApp(phone).navigateTo('CustomerForm', { customerId });
+  await pressControl('Archive customer');
+  await pressControl('Archive');
+  expect(await listStored()).toMatchObject([{ archivedAt: phone.clock.getTime() }]);
+});
+
+test('an archived customer is unarchived from the ledger', async () => {
+  const customerId = await fixture.addCustomer();
+  await fixture.books.write(setCustomerArchived, customerId, true);
+  await renderApp(phone).navigateTo('Ledger', { customerId });
+  await pressControl('Unarchive');
+  expect(await listStored()).toMatchObject([{ archivedAt: null }]);
+});

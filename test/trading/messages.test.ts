@@ -1,0 +1,88 @@
+import { getBusiness } from '../../src/books/business/business';
+import { getSlip, type SavedEntryIds } from '../../src/books/ledger/slip';
+import { listOpenDebits } from '../../src/books/payments/payment-queries';
+import { recordCounterSale } from '../../src/books/sales/counter-sale';
+import { offerMessage } from '../../src/screens/shared/contact';
+import { buildReminderMessage, buildSlipMessage } from '../../src/text/messages';
+import { createFakeSharing } from '../fakes/files';
+import { buildSale, createTestBooks, type TestBooks, TODAY, toPaise } from '../support/test-books';
+
+let fixture: TestBooks;
+let customerId: number, firstSaleId: number;
+
+beforeEach(async () => {
+  fixture = await createTestBooks({ business: { upiId: 'example@bank' } });
+  customerId = await fixture.addCustomer('Neela');
+  firstSaleId = await fixture.addSale(customerId, '2026-03-01', 1000);
+});
+
+async function buildSlip(entryIds: SavedEntryIds) {
+  return buildSlipMessage(await fixture.books.read(getSlip, entryIds), await fixture.books.read(getBusiness));
+}
+
+async function buildReminder(name = 'Neela') {
+  const debits = await fixture.books.read(listOpenDebits, customerId);
+  return buildReminderMessage(name, debits, await fixture.books.read(getBusiness), TODAY);
+}
+
+test('a slip shows old balance + this bill − paid = new balance', async () => {
+  const paidNow = { method: 'cash', amount: toPaise(200) } as const;
+  const { entries } = await fixture.books.write(recordCounterSale, buildSale(customerId, TODAY, 500), paidNow);
+
+  expect((await buildSlip(entries.map(({ id }) => id))).split('\n')).toEqual([
+    'Harbour Fresh Fish',
+    'Bill 2 · 10 Apr 2026',
+    'Neela',
+    '',
+    'Sardine 1 kg × ₹500 = ₹500',
+    'Due 17 Apr 2026',
+    '',
+    'Old balance ₹1,000',
+    '+ This bill ₹500',
+    '− Paid ₹200 (Cash)',
+    '= New balance ₹1,300',
+    '',
+    'Pay by UPI: example@bank',
+  ]);
+});
+
+test("a payment's slip includes its waiver", async () => {
+  const paymentId = await fixture.addPayment(customerId, TODAY, 950, { waivedAmount: toPaise(50) });
+  expect(await buildSlip([paymentId])).toContain('− Paid ₹950 (Cash)\n− Waiver ₹50\n= New balance ₹0');
+});
+
+test("an earlier bill's slip also gives the current balance", async () => {
+  await fixture.addPayment(customerId, TODAY, 1200);
+  expect(await buildSlip([firstSaleId])).toContain(
+    '= New balance ₹1,000\nBalance now, after later entries: ₹200 advance',
+  );
+});
+
+test('a reminder names the overdue bills only', async () => {
+  await fixture.addSale(customerId, TODAY, 700);
+  await fixture.addPayment(customerId, TODAY, 400);
+  expect(await buildReminder()).toContain('₹600 is overdue:\nBill 1, 1 Mar: ₹600\n\nPay by UPI: example@bank');
+});
+
+test('a long reminder sums the bills that it does not name', async () => {
+  for (let count = 0; count < 11; count++) await fixture.addSale(customerId, '2026-03-02', 100);
+  expect(await buildReminder()).toContain('and 2 more: ₹200');
+});
+
+test.each(['A & Sons', 'Stall #4', 'First\nSecond', 'கொடி மீன் கடை'])(
+  'the name %j reaches WhatsApp intact',
+  async (name) => {
+    const sharing = createFakeSharing();
+    await offerMessage(sharing, '+919000012345', await buildReminder(name));
+
+    const url = new URL(sharing.urls[0]);
+    expect(url.origin + url.pathname).toBe('https://wa.me/919000012345');
+    expect(url.searchParams.get('text')).toContain(`Dear ${name},`);
+  },
+);
+
+test('a message for a customer without a phone goes to the share sheet', async () => {
+  const sharing = createFakeSharing();
+  await offerMessage(sharing, null, 'Hello');
+  expect(sharing).toMatchObject({ texts: ['Hello'], urls: [] });
+});
