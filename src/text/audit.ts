@@ -79,9 +79,12 @@ function formatValue(value: unknown, field: AuditField, context: FormatContext):
 }
 
 /** Returns one line for each displayed field, such as "Amount: was ₹500, now ₹300", and one for the reason. */
-export function describeAuditChanges({ entity, before, after, reason }: AuditRecord, currency: Currency): string[] {
+export function describeAuditChanges(record: AuditRecord, currency: Currency): string[] {
+  const { entity, action, entry, before, after, reason } = record;
+  const isCustomerImplied = action === 'create' && after.customerName === entry?.customerName;
   const lines: string[] = [];
   for (const [key, field] of Object.entries(AUDIT_FIELDS)) {
+    if (key === 'customerName' && isCustomerImplied) continue;
     const [first, second] = [before[key], after[key]]
       .filter((value) => value !== undefined)
       .map((value) => formatValue(value, field, { entity, currency }));

@@ -8,7 +8,7 @@ export const ENTRY_FIELD_LABELS = {
   discount: 'Discount',
   roundOff: 'Round off',
   method: 'Method',
-  place: 'Collected in',
+  place: 'Collected',
   bank: 'Bank',
   chequeDate: 'Cheque date',
   transferReference: 'Reference',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getDayTotals } from '../../src/books/closing/day-totals';
 import { fillField, pressControl } from '../support/render-app';
 import { TODAY, toPaise } from '../support/test-books';
@@ -12,11 +12,16 @@ async function openAdjustment(balance: number) {
   return app;
 }
 
+async function saveAdjustment(label: string) {
+  await pressControl(label);
+  await waitFor(() => expect(screen.queryAllByText(label).length).toBe(0));
+}
+
 test('"All of it" writes off the whole balance', async () => {
   const { customerId, getBalance } = await openAdjustment(1234.5);
   await pressControl('Write-off', 'radio');
   await pressControl('All of it');
-  await pressControl('Save write-off');
+  await saveAdjustment('Save write-off');
 
   expect(await getBalance(customerId)).toBe(0);
 });
@@ -33,7 +38,7 @@ test('a charge raises the balance', async () => {
   const { customerId, getBalance } = await openAdjustment(500);
   await pressControl('Charge', 'radio');
   await fillField('Amount', '40');
-  await pressControl('Save charge');
+  await saveAdjustment('Save charge');
 
   expect(await getBalance(customerId)).toBe(540);
 });
@@ -41,7 +46,7 @@ test('a charge raises the balance', async () => {
 test('an advance defaults to a cash refund', async () => {
   const { books } = await openAdjustment(-300);
   await fillField('Amount', '100');
-  await pressControl('Save refund');
+  await saveAdjustment('Save refund');
 
   expect(await books.read(getDayTotals, TODAY)).toMatchObject({ cashRefunds: toPaise(100) });
 });

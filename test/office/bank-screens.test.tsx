@@ -41,7 +41,7 @@ test('a post-dated cheque is marked and cannot be cleared', async () => {
   await (await createAppWithPayment({ ...CHEQUE, chequeDate: '2026-04-20' })).openRoute('Cheques');
 
   expect(await screen.findByText('Post-dated')).toBeOnTheScreen();
-  expect(screen.queryByText('Mark cleared')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Mark cleared' })).toBeDisabled();
 });
 
 test('a cheque that was presented again has no further actions', async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { type AdjustmentRequest, recordAdjustment } from '../../books/adjustments/adjustment-commands';
 import { getCustomer } from '../../books/customers/customer-store';
 import type { Customer } from '../../books/tables';
@@ -13,7 +13,10 @@ import { ENTRY_FIELD_LABELS } from '../../text/entry-details';
 import { describeBalance, formatMoneyInput } from '../../text/format-money';
 import { BlankScreen } from '../../ui/blank-screen';
 import { Button } from '../../ui/button';
+import { ChipGroup } from '../../ui/chips';
+import { FieldWithAction } from '../../ui/fields/field-with-action';
 import { FormChipGroup } from '../../ui/fields/form-fields';
+import { useFormField } from '../../ui/fields/use-form-field';
 import { Text } from '../../ui/text';
 import { EntryDateField } from '../entry/entry-date-field';
 import { type RouteProps, useAppNavigation } from '../navigation';
@@ -34,27 +37,21 @@ interface AdjustmentValues {
   note: string;
 }
 
-const { waiver, writeOff, charge, refund } = ENTRY_KIND_LABELS;
-const KIND_LABELS: Record<Kind, string> = { waiver, writeOff, charge, refund };
-
-function getDefaultKind(balance: Money): Kind {
-  if (balance === 0) return 'charge';
-  return balance < 0 ? 'refund' : 'waiver';
-}
-
-function canClearBalance(kind: Kind, balance: Money): boolean {
-  if (kind === 'charge') return false;
-  return kind === 'refund' ? balance < 0 : balance > 0;
+/** The first kind is the default. */
+function listAvailableKinds(balance: Money): [Kind, ...Kind[]] {
+  if (balance === 0) return ['charge'];
+  return balance < 0 ? ['refund', 'charge'] : ['waiver', 'writeOff', 'charge'];
 }
 
 function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
   const navigation = useAppNavigation();
   const books = useBooks();
   const currency = useCurrency();
+  const kinds = listAvailableKinds(customer.balance);
   const form = useForm<AdjustmentValues>({
-    defaultValues: { kind: getDefaultKind(customer.balance), amount: '', method: 'cash', date: useToday(), note: '' },
+    defaultValues: { kind: kinds[0], amount: '', method: 'cash', date: useToday(), note: '' },
   });
-  const kind = useWatch({ control: form.control, name: 'kind' });
+  const { value: kind, onChange: selectKind } = useFormField<AdjustmentValues, Kind>({ form, name: 'kind' });
   const command = useFormCommand(form, {
     execute(values) {
       const amount = parseMoney(values.amount, currency, 'amount');
@@ -77,19 +74,21 @@ function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
       command={command}
       submitLabel={kindText.save}
     >
-      <FormChipGroup form={form} name="kind" label={ADJUSTMENT_TEXT.kind} labels={KIND_LABELS} />
-      <Text tone="muted">{kindText.hint}</Text>
-      <MoneyField
-        form={form}
-        name="amount"
-        label={COMMON_TEXT.amount}
-        variant="display"
-        trailing={
-          canClearBalance(kind, customer.balance) && (
-            <Button variant="link" label={ADJUSTMENT_TEXT.fillBalance} onPress={fillBalance} />
-          )
-        }
+      <ChipGroup
+        label={ADJUSTMENT_TEXT.kind}
+        options={kinds}
+        value={kind}
+        getLabel={(option) => ENTRY_KIND_LABELS[option]}
+        onChange={selectKind}
       />
+      <Text tone="muted">{kindText.hint}</Text>
+      <FieldWithAction
+        action={
+          kind !== 'charge' && <Button variant="link" label={ADJUSTMENT_TEXT.fillBalance} onPress={fillBalance} />
+        }
+      >
+        <MoneyField form={form} name="amount" label={COMMON_TEXT.amount} variant="display" />
+      </FieldWithAction>
       {kind === 'refund' && (
         <FormChipGroup form={form} name="method" label={ENTRY_FIELD_LABELS.method} labels={METHOD_LABELS} />
       )}

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect, useState } from 'react';
 import { CHECK_NAMES, checkBooks, type CheckFailure } from '../../books/check/check-books';
 import { CHECK_LABELS, CHECK_TEXT } from '../../text/check';
+import { COMMON_TEXT } from '../../text/common';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/layout';
@@ -42,6 +43,7 @@ function FailureBanner({ title }: { title: string }): ReactNode {
 }
 
 function CheckResults({ failures }: { failures: CheckFailure[] }): ReactNode {
+  const navigation = useAppNavigation();
   const passedChecks = CHECK_NAMES.filter((name) => failures.every(({ check }) => check !== name));
   return (
     <>
@@ -66,6 +68,7 @@ function CheckResults({ failures }: { failures: CheckFailure[] }): ReactNode {
           <ListRow key={check} icon={CircleCheck} iconTone="success" title={CHECK_LABELS[check]} />
         ))}
       </Section>
+      <Button variant="outline" label={COMMON_TEXT.done} onPress={navigation.goBack} />
     </>
   );
 }

@@ -11,10 +11,10 @@ export function isPostDated(cheque: Payment, today: IsoDate): boolean {
   return cheque.chequeDate !== null && cheque.chequeDate > today;
 }
 
-function listChequeActions(cheque: Payment, today: IsoDate): ChequeAction[] {
+function listChequeActions(cheque: Payment): ChequeAction[] {
   if (cheque.chequeStatus === 'cleared') return ['revert'];
   if (cheque.chequeStatus === 'bounced') return ['present', 'revert'];
-  return isPostDated(cheque, today) ? ['bounce'] : ['clear', 'bounce'];
+  return ['clear', 'bounce'];
 }
 
 interface ChequeButtonsProps {
@@ -26,8 +26,14 @@ export function ChequeButtons({ cheque, onSelect }: ChequeButtonsProps): ReactNo
   const today = useToday();
   return (
     <ButtonRow>
-      {listChequeActions(cheque, today).map((action) => (
-        <Button key={action} variant="outline" label={CHEQUE_TEXT.actions[action]} onPress={() => onSelect(action)} />
+      {listChequeActions(cheque).map((action) => (
+        <Button
+          key={action}
+          variant="outline"
+          label={CHEQUE_TEXT.actions[action]}
+          disabled={action === 'clear' && isPostDated(cheque, today)}
+          onPress={() => onSelect(action)}
+        />
       ))}
     </ButtonRow>
   );

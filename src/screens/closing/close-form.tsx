@@ -11,6 +11,7 @@ import { COMMON_TEXT } from '../../text/common';
 import { formatMoneyInput, getCurrencyPrefix } from '../../text/format-money';
 import { Button } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
+import { FieldWithAction } from '../../ui/fields/field-with-action';
 import { FormTextField } from '../../ui/fields/form-fields';
 import type { ScreenProps } from '../../ui/screen';
 import { useAppNavigation } from '../navigation';
@@ -102,13 +103,9 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
         }
         expectedCash={movements && calculateExpectedCash(movements)}
       />
-      <MoneyField
-        form={form}
-        name="countedCash"
-        label={CLOSING_TEXT.countedCash}
-        variant="display"
-        trailing={currency.code === 'INR' && <BanknoteCounter onCount={fillCountedCash} />}
-      />
+      <FieldWithAction action={currency.code === 'INR' && <BanknoteCounter onCount={fillCountedCash} />}>
+        <MoneyField form={form} name="countedCash" label={CLOSING_TEXT.countedCash} variant="display" />
+      </FieldWithAction>
       <Disclosure label={CLOSING_TEXT.moreFields} isInitiallyOpen={defaults.retainedCash > 0}>
         <MoneyField
           form={form}

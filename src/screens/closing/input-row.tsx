@@ -39,7 +39,6 @@ export function InputRow<Values extends FieldValues>(props: InputRowProps<Values
                 aria-label={label}
                 inputMode={inputMode}
                 autoComplete="off"
-                selectTextOnFocus
                 placeholder="0"
                 placeholderTextColor={colors.muted}
                 value={value}

@@ -2,7 +2,8 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { getClosePage } from '../../books/closing/close-queries';
 import type { IsoDate } from '../../domain/date';
-import { CLOSING_TEXT, formatCloseDate } from '../../text/closing';
+import { CLOSING_TEXT } from '../../text/closing';
+import { formatRelativeDate } from '../../text/format-date';
 import { EmptyState } from '../../ui/empty-state';
 import { DateSheet } from '../../ui/fields/date-field';
 import { List } from '../../ui/list';
@@ -47,7 +48,11 @@ export function PastClosesScreen(): ReactNode {
           items={rows}
           getKey={(close) => close.id}
           renderItem={(close) => (
-            <CloseRow close={close} title={formatCloseDate(close.date, today)} onPress={() => openDate(close.date)} />
+            <CloseRow
+              close={close}
+              title={formatRelativeDate(close.date, today)}
+              onPress={() => openDate(close.date)}
+            />
           )}
           onEndReached={loadNextPage}
           empty={<EmptyState icon={Moon} title={CLOSING_TEXT.noCloses} message={CLOSING_TEXT.noClosesMessage} />}

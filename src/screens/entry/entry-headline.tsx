@@ -5,7 +5,6 @@ import { isVoid } from '../../domain/entry';
 import { COMMON_TEXT } from '../../text/common';
 import { BALANCE_DIRECTION_LABELS, ENTRY_TEXT } from '../../text/entry-details';
 import { formatMoney } from '../../text/format-money';
-import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
 import { Card, LAYOUT, Row, RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -42,7 +41,6 @@ export function EntryHeadline({ entry }: { entry: EntrySummary }): ReactNode {
         </Row>
       </Card>
       <ListRow
-        leading={<Avatar name={entry.customerName} />}
         title={entry.customerName}
         subtitle={ENTRY_TEXT.openLedger}
         onPress={() => navigation.navigate('Ledger', { customerId: entry.customerId })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { AllocationDetails, EntryDetails } from '../../books/entries/entry-details';
+import type { EntrySummary } from '../../books/ledger/entry-summary';
 import { getEntryTitle } from '../../text/entries';
 import { ENTRY_TEXT } from '../../text/entry-details';
 import { formatInlineDate, formatRelativeDate } from '../../text/format-date';
@@ -36,6 +37,9 @@ function AllocationRow({ allocation, onPress }: { allocation: AllocationDetails;
 export function EntryLinks({ details: { entry, allocations, linkedEntries } }: { details: EntryDetails }): ReactNode {
   const navigation = useAppNavigation();
   const openEntry = (entryId: number): void => navigation.push('Entry', { entryId });
+  const isListedInFull = ({ id, amount }: EntrySummary): boolean =>
+    allocations.some((allocation) => allocation.entry.id === id && allocation.amount === Math.abs(amount));
+  const otherEntries = linkedEntries.filter((linked) => !isListedInFull(linked));
   return (
     <>
       <Section title={entry.amount > 0 ? ENTRY_TEXT.paidBy : ENTRY_TEXT.pays}>
@@ -44,7 +48,7 @@ export function EntryLinks({ details: { entry, allocations, linkedEntries } }: {
         ))}
       </Section>
       <Section title={ENTRY_TEXT.linkedEntries}>
-        {linkedEntries.map((linked) => (
+        {otherEntries.map((linked) => (
           <EntryRow key={linked.id} entry={linked} onPress={() => openEntry(linked.id)} />
         ))}
       </Section>
