@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import type { ShareResult, Sharing } from '../../src/ports/files';
+import { FilePreview, PdfPreview } from './file-previews';
 import './share-dialog.css';
 
 /** Stands in for the share sheet. Like the real one, it resolves when it is closed. */
@@ -35,14 +36,19 @@ export function createDevSharing(): { port: Sharing; controls: ReactNode } {
   }
 
   const port: Sharing = {
-    shareFile: ({ fileName, mimeType, bytes }) =>
-      offerContent(
-        fileName,
-        <a download={fileName} href={URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }))}>
-          Save
-        </a>,
-      ),
-    sharePdf: ({ fileName, html }) => offerContent(fileName, <iframe title="Preview" srcDoc={html} />),
+    async shareFile(file) {
+      const url = URL.createObjectURL(new Blob([file.bytes.slice()], { type: file.mimeType }));
+      const content = (
+        <>
+          <FilePreview file={file} />
+          <a download={file.fileName} href={url}>
+            Save
+          </a>
+        </>
+      );
+      return offerContent(file.fileName, content).finally(() => URL.revokeObjectURL(url));
+    },
+    sharePdf: ({ fileName, html }) => offerContent(fileName, <PdfPreview html={html} />),
     shareText: (text) => offerContent('Share text', <pre>{text}</pre>),
     // The URL is displayed, never opened: the sample books' phone numbers are invented.
     openUrl: (url) => offerContent(url.replace(/\?.*/, ''), <pre>{new URL(url).searchParams.get('text')}</pre>),

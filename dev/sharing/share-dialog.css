@@ -13,6 +13,23 @@
 #share-dialog pre {
   font: inherit;
   white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+
+#share-dialog :is(pre, .sheet) {
+  max-height: 60vh;
+  margin-top: 8px;
+  overflow: auto;
+}
+
+#share-dialog table {
+  border-collapse: collapse;
+  white-space: nowrap;
+}
+
+#share-dialog td {
+  padding: 2px 8px;
+  border: 1px solid #8886;
 }
 
 #share-dialog iframe {
@@ -23,6 +40,7 @@
 }
 
 #share-dialog :is(a, button) {
+  display: inline-block;
   margin: 8px 8px 0 0;
   padding: 8px 16px;
 }

@@ -25,8 +25,11 @@ export type Cell = { [Kind in CellKind]: { kind: Kind; value: CellValues[Kind] }
 /** One cell for each column of a table. Null is an empty cell. */
 export type Cells = (Cell | null)[];
 
-/** Where a phone's list row, which has no room for a grid, shows a column. A `deduction` is a value with a minus. */
-export type ColumnRole = 'title' | 'caption' | 'labelledCaption' | 'value' | 'deduction' | 'valueCaption' | 'hidden';
+/**
+ * Where a phone's list row, which has no room for a grid, shows a column. A `deduction` is a value with a minus sign,
+ * and a `breakdown` is a labelled line of its own under the row.
+ */
+export type ColumnRole = 'title' | 'caption' | 'labelledCaption' | 'value' | 'deduction' | 'valueCaption' | 'breakdown' | 'hidden';
 
 export interface Column {
   label: string;

@@ -1,5 +1,6 @@
 import type { Expense } from '../books/tables';
 import type { AgingBucket } from '../domain/aging';
+import type { Unit } from '../domain/quantity';
 
 export const AGING_LABELS: Record<AgingBucket, string> = {
   notYetDue: 'Not yet due',
@@ -10,6 +11,12 @@ export const AGING_LABELS: Record<AgingBucket, string> = {
 };
 
 export const PAID_BY_LABELS: Record<Expense['paidBy'], string> = { cash: 'Cash', bank: 'Bank' };
+
+export const QUANTITY_SOLD_LABELS: Record<Unit, string> = {
+  kg: 'Sold by weight',
+  crate: 'Sold by the crate',
+  piece: 'Sold by the piece',
+};
 
 /** The titles of reports and tables. Each must be valid as the name of a worksheet. */
 export const TITLES = {

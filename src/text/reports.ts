@@ -1,6 +1,10 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { IsoDate } from '../domain/date';
 import type { ReportGroupName, ReportName } from '../reports/catalog';
 import type { RangeName } from '../reports/date-ranges';
 import type { RowLimitName } from '../reports/row-limits';
+import type { ChartInterval } from '../reports/trade-chart';
 
 export const REPORT_GROUP_TEXT: Record<ReportGroupName, { title: string; subtitle: string }> = {
   sales: { title: 'Sales', subtitle: 'By day, customer and fish' },
@@ -49,8 +53,10 @@ export const REPORTS_TEXT = {
   chart: 'Chart of sales against collections',
   accountantTitle: 'Workbook for your accountant',
   accountantSubtitle: 'Every report for these dates, in one Excel file',
-  emptyHint: 'Choose other dates, or export it as it is.',
-  describeBounced: (amount: string): string => `After ${amount} bounced`,
+  emptyHint: 'Go back to choose other dates.',
+  describeBounced: (amount: string): string => `Collections are after ${amount} bounced.`,
+  describeCell: (label: string, value: string): string => `${label} ${value}`,
+  describeDeduction: (amount: string): string => `−${amount}`,
 };
 
 export const EXPORT_TEXT = { pdf: 'Export PDF', workbook: 'Export Excel', preparing: 'Preparing the file…' };
@@ -59,3 +65,10 @@ export const ROW_LIMIT_TEXT: Record<RowLimitName, (maxRowCount: number) => strin
   pdf: (maxRowCount) => `A PDF holds up to ${maxRowCount} rows. Choose fewer days, or export to Excel.`,
   register: (maxRowCount) => `These dates hold over ${maxRowCount} entries, too many to list. Choose fewer days.`,
 };
+
+const AXIS_LABEL_PATTERNS: Record<ChartInterval, string> = { day: 'd', month: 'MMM', year: 'yyyy' };
+
+/** "7", "Jan" or "2027" */
+export function formatAxisLabel(date: IsoDate, interval: ChartInterval): string {
+  return format(parseISO(date), AXIS_LABEL_PATTERNS[interval]);
+}

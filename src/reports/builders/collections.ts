@@ -16,7 +16,7 @@ import type { Report, Table } from '../report';
 type CollectionSums = Record<PaymentMethod | CollectionPlace | 'bounced' | 'net', Money>;
 
 const NET_COLUMNS: ColumnDefinition<CollectionSums>[] = [
-  { label: LABELS.bounced, kind: 'money', getValue: (sums) => sums.bounced },
+  { label: LABELS.bounced, kind: 'money', role: 'breakdown', getValue: (sums) => sums.bounced },
   { label: LABELS.net, kind: 'money', role: 'value', getValue: (sums) => sums.net },
 ];
 
@@ -56,8 +56,8 @@ export async function buildCollectionsByMethod(context: ReadContext, range: Date
     title: TITLES.collectionsByMethod,
     columns: [
       { label: LABELS.method, kind: 'text', role: 'title', getValue: ({ method }) => METHOD_LABELS[method] },
-      { label: PLACE_LABELS.field, kind: 'money', getValue: (sums) => sums.field },
-      { label: PLACE_LABELS.office, kind: 'money', getValue: (sums) => sums.office },
+      { label: PLACE_LABELS.field, kind: 'money', role: 'breakdown', getValue: (sums) => sums.field },
+      { label: PLACE_LABELS.office, kind: 'money', role: 'breakdown', getValue: (sums) => sums.office },
       ...NET_COLUMNS,
     ],
   });
@@ -72,9 +72,9 @@ export async function buildCollectionsByDay(context: ReadContext, range: DateRan
     title: TITLES.collectionsByDay,
     columns: [
       { ...DATE_COLUMN, role: 'title' },
-      { label: METHOD_LABELS.cash, kind: 'money', getValue: (day) => day.cash },
-      { label: METHOD_LABELS.transfer, kind: 'money', getValue: (day) => day.transfer },
-      { label: METHOD_LABELS.cheque, kind: 'money', getValue: (day) => day.cheque },
+      { label: METHOD_LABELS.cash, kind: 'money', role: 'breakdown', getValue: (day) => day.cash },
+      { label: METHOD_LABELS.transfer, kind: 'money', role: 'breakdown', getValue: (day) => day.transfer },
+      { label: METHOD_LABELS.cheque, kind: 'money', role: 'breakdown', getValue: (day) => day.cheque },
       ...NET_COLUMNS,
     ],
     // The day book lists a bounce only when it is unfiltered.

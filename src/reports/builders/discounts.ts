@@ -18,12 +18,12 @@ export async function buildDiscounts(context: ReadContext, range: DateRange): Pr
     title: TITLES.discountsByCustomer,
     columns: [
       CUSTOMER_COLUMN,
-      { label: LABELS.onBills, kind: 'money', getValue: (row) => row.onBills },
-      { label: LABELS.waived, kind: 'money', getValue: (row) => row.waived },
+      { label: LABELS.onBills, kind: 'money', role: 'breakdown', getValue: (row) => row.onBills },
+      { label: LABELS.waived, kind: 'money', role: 'breakdown', getValue: (row) => row.waived },
       { label: LABELS.discounts, kind: 'money', role: 'value', getValue: (row) => row.onBills + row.waived },
-      { label: LABELS.roundOff, kind: 'money', getValue: (row) => row.roundOff },
-      { label: LABELS.returns, kind: 'money', getValue: (row) => row.returned },
-      { label: LABELS.writtenOff, kind: 'money', getValue: (row) => row.writtenOff },
+      { label: LABELS.roundOff, kind: 'money', role: 'breakdown', getValue: (row) => row.roundOff },
+      { label: LABELS.returns, kind: 'money', role: 'breakdown', getValue: (row) => row.returned },
+      { label: LABELS.writtenOff, kind: 'money', role: 'breakdown', getValue: (row) => row.writtenOff },
     ],
     getLink: getCustomerLink,
   });

@@ -41,7 +41,7 @@ function sumAging(accounts: AccountAging[]): AgingTotals {
 }
 
 function defineBucketColumn(bucket: AgingBucket): ColumnDefinition<AccountAging> {
-  return { label: AGING_LABELS[bucket], kind: 'money', getValue: (account) => account.aging[bucket] };
+  return { label: AGING_LABELS[bucket], kind: 'money', role: 'breakdown', getValue: (account) => account.aging[bucket] };
 }
 
 export async function buildAging(context: ReadContext, { to }: DateRange): Promise<Report> {
@@ -57,7 +57,7 @@ export async function buildAging(context: ReadContext, { to }: DateRange): Promi
       CUSTOMER_COLUMN,
       ...AGING_BUCKETS.map(defineBucketColumn),
       { label: LABELS.outstanding, kind: 'money', role: 'value', getValue: getOutstanding },
-      { label: LABELS.advance, kind: 'money', getValue: getAdvance },
+      { label: LABELS.advance, kind: 'money', role: 'breakdown', getValue: getAdvance },
     ],
     getLink: getCustomerLink,
   });
@@ -95,10 +95,10 @@ export async function buildBalances(context: ReadContext, range: DateRange): Pro
     title: TITLES.balancesByCustomer,
     columns: [
       CUSTOMER_COLUMN,
-      { label: LABELS.opening, kind: 'balance', getValue: (row) => row.opening },
-      { label: LABELS.billed, kind: 'money', getValue: (row) => row.billed },
-      { label: LABELS.paid, kind: 'money', getValue: (row) => row.paid },
-      { label: LABELS.adjustments, kind: 'money', getValue: (row) => row.adjusted },
+      { label: LABELS.opening, kind: 'balance', role: 'breakdown', getValue: (row) => row.opening },
+      { label: LABELS.billed, kind: 'money', role: 'breakdown', getValue: (row) => row.billed },
+      { label: LABELS.paid, kind: 'money', role: 'breakdown', getValue: (row) => row.paid },
+      { label: LABELS.adjustments, kind: 'money', role: 'breakdown', getValue: (row) => row.adjusted },
       { label: LABELS.closing, kind: 'balance', role: 'value', getValue: (row) => row.closing },
     ],
     getLink: getCustomerLink,

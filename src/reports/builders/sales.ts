@@ -10,12 +10,13 @@ import {
 import { sumBy } from '../../domain/collections';
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
+import { UNITS } from '../../domain/quantity';
 import { formatDateRange } from '../../text/documents';
-import { LABELS, TITLES } from '../../text/report-labels';
+import { LABELS, QUANTITY_SOLD_LABELS, TITLES } from '../../text/report-labels';
 import { buildTable } from '../build-table';
 import { CUSTOMER_COLUMN, DATE_COLUMN, getCustomerLink, getLineQuantity } from '../common-columns';
 import { createCountFigure, createMoneyFigure } from '../figures';
-import type { Report, Table } from '../report';
+import type { Figure, Report, Table } from '../report';
 
 export function createSalesReport(range: DateRange, totals: SalesTotal[], table: Table): Report {
   const amount = sumBy(totals, (total) => total.amount);
@@ -63,6 +64,14 @@ function calculateAverageRate(item: ItemSales): Money | null {
   return item.unit === null ? null : Math.round((item.amount * 1000) / item.quantityThousandths);
 }
 
+function listQuantityFigures(items: ItemSales[]): Figure[] {
+  return UNITS.flatMap((unit): Figure[] => {
+    const thousandths = sumBy(items, (item) => (item.unit === unit ? item.quantityThousandths : 0));
+    if (thousandths === 0) return [];
+    return [{ label: QUANTITY_SOLD_LABELS[unit], cell: { kind: 'quantity', value: { thousandths, unit } } }];
+  });
+}
+
 export async function buildSalesByItem(context: ReadContext, range: DateRange): Promise<Report> {
   const items = await listSalesByItem(context, range);
   const { discount, roundOff, amount } = await getSalesBreakdown(context, range);
@@ -86,6 +95,7 @@ export async function buildSalesByItem(context: ReadContext, range: DateRange): 
       createMoneyFigure(LABELS.otherCharges, otherAmount),
       createMoneyFigure(LABELS.discount, -discount),
       createMoneyFigure(LABELS.roundOff, roundOff),
+      ...listQuantityFigures(items),
     ],
     tables: [table],
   };

@@ -10,7 +10,8 @@ export function renderTable({ columns, rows, totals }: Table, currency: Currency
   function renderCells(cells: Cells): Markup[] {
     return classNames.map((className, index) => {
       const cell = cells[index];
-      return markup`<td class="${className}">${cell ? formatCell(cell, currency, 'documentTable') : null}</td>`;
+      const text = cell ? formatCell(cell, currency, 'documentTable') : null;
+      return markup`<td class="${cell?.value === 0 ? `${className} zero` : className}">${text}</td>`;
     });
   }
 

@@ -51,6 +51,7 @@ th { font-size: 8pt; color: #fff; background: var(--primary); vertical-align: bo
 td { font-size: 8.5pt; border-top: 0.5pt solid var(--line); }
 .numeric { text-align: right; }
 td.numeric { word-break: normal; }
+td.zero { color: var(--muted); }
 td.date, td.quantity { white-space: nowrap; }
 th.blank { width: 14%; }
 td.blank { height: 30pt; border-left: 0.5pt solid var(--muted); border-top-color: var(--muted); }
@@ -59,7 +60,8 @@ td.blank { height: 30pt; border-left: 0.5pt solid var(--muted); border-top-color
 td.text { white-space: pre-line; }
 .empty { padding: 20pt; text-align: center; color: var(--muted); }
 .totals { break-before: avoid; }
-.totals tr:last-child td { font-weight: 700; background: var(--soft); border-top: 1pt solid var(--primary); }
+.totals td { font-weight: 500; background: var(--soft); }
+.totals tr:last-child td { font-weight: 700; border-top: 1pt solid var(--primary); }
 
 .payment { display: flex; align-items: center; margin-top: 12pt; break-inside: avoid; }
 .payment svg { width: 96pt; height: 96pt; margin-right: 10pt; border: 0.5pt solid var(--line); border-radius: 6pt; }

@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from 'react';
+import { type DateRange, getLaterDate } from '../../domain/date';
+import { REPORTS_TEXT } from '../../text/reports';
+import { Button } from '../../ui/button';
+import { DateField } from '../../ui/fields/date-field';
+import { Sheet } from '../../ui/sheet';
+import { useToday } from '../shared/services';
+
+interface CustomRangeSheetProps {
+  initialRange: DateRange;
+  onApply: (range: DateRange) => void;
+  onClose: () => void;
+}
+
+/** Moving one end past the other moves both, so the range is never inverted. */
+export function CustomRangeSheet({ initialRange, onApply, onClose }: CustomRangeSheetProps): ReactNode {
+  const today = useToday();
+  const [range, setRange] = useState(initialRange);
+  return (
+    <Sheet
+      title={REPORTS_TEXT.chooseDates}
+      onClose={onClose}
+      footer={<Button label={REPORTS_TEXT.applyDates} onPress={() => onApply(range)} />}
+    >
+      <DateField
+        label={REPORTS_TEXT.from}
+        value={range.from}
+        today={today}
+        maxDate={today}
+        onChange={(from) => setRange({ from, to: getLaterDate(from, range.to) })}
+      />
+      <DateField
+        label={REPORTS_TEXT.to}
+        value={range.to}
+        today={today}
+        maxDate={today}
+        onChange={(to) => setRange({ from: to < range.from ? to : range.from, to })}
+      />
+    </Sheet>
+  );
+}

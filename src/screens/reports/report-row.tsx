@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Column, Row as TableRow, RowLink } from '../../reports/report';
+import { joinDetails } from '../../text/format-text';
+import { LAYOUT, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Caption } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useAppNavigation } from '../navigation';
+import { useCurrency } from '../shared/services';
+import { arrangeRow } from './arrange-row';
+
+export function ReportRow({ columns, row }: { columns: Column[]; row: TableRow }): ReactNode {
+  const navigation = useAppNavigation();
+  const currency = useCurrency();
+  const { cells, details = [], link } = row;
+  const { main, breakdown } = arrangeRow(columns, cells, currency);
+  const lines = [...breakdown, ...details.map((detail) => arrangeRow(columns, detail, currency).main)];
+
+  function openLink(target: RowLink): void {
+    switch (target.kind) {
+      case 'customer':
+        return navigation.navigate('Ledger', { customerId: target.customerId });
+      case 'entry':
+        return navigation.navigate('Entry', { entryId: target.entryId });
+      case 'expense':
+        return navigation.navigate('ExpenseForm', { expenseId: target.expenseId });
+      case 'day':
+        return navigation.navigate('DayBook', { date: target.date, filter: target.filter });
+    }
+  }
+
+  const content = (
+    <>
+      <ListRow {...main} />
+      {lines.length > 0 && (
+        <View style={styles.lines}>
+          {lines.map(({ title, subtitle, value }, index) => (
+            <Row key={index} wraps style={styles.line}>
+              <Caption style={LAYOUT.shrink}>{joinDetails(title, subtitle)}</Caption>
+              <Caption align="right" style={LAYOUT.grow}>
+                {value}
+              </Caption>
+            </Row>
+          ))}
+        </View>
+      )}
+    </>
+  );
+  return link ? <Touchable onPress={() => openLink(link)}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: 2, marginTop: -SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  line: { rowGap: 0 },
+});

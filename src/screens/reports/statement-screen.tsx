@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import type { DateRange } from '../../domain/date';
+import { getPresetRanges } from '../../reports/date-ranges';
+import { buildStatement, getDefaultStatementRange } from '../../reports/documents/statement';
+import { formatDateRange } from '../../text/documents';
+import { TITLES } from '../../text/report-labels';
+import { Screen, Toolbar } from '../../ui/screen';
+import type { RouteProps } from '../navigation';
+import { useBusiness, useToday } from '../shared/services';
+import { useBooksQuery } from '../shared/use-books-query';
+import { ExportButtons } from './export-buttons';
+import { ReportView } from './report-view';
+import { useRangePicker } from './use-range-picker';
+
+function Statement({ customerId, defaultRange }: { customerId: number; defaultRange: DateRange }): ReactNode {
+  const presets = { recent: defaultRange, ...getPresetRanges(useToday(), useBusiness().country) };
+  const { range, rangePicker } = useRangePicker(presets, 'recent');
+  const statement = useBooksQuery(buildStatement, customerId, range);
+  return (
+    <Screen
+      title={statement?.subject?.name ?? TITLES.statement}
+      subtitle={formatDateRange(range)}
+      scrolls={false}
+      footer={<ExportButtons buildReport={(context) => buildStatement(context, customerId, range)} />}
+    >
+      <Toolbar>{rangePicker}</Toolbar>
+      <ReportView key={statement?.period} report={statement} />
+    </Screen>
+  );
+}
+
+export function StatementScreen({ route }: RouteProps<'Statement'>): ReactNode {
+  const { customerId } = route.params;
+  const defaultRange = useBooksQuery(getDefaultStatementRange, customerId);
+  return defaultRange ? (
+    <Statement customerId={customerId} defaultRange={defaultRange} />
+  ) : (
+    <Screen title={TITLES.statement} />
+  );
+}

@@ -1,0 +1,101 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getCurrency } from '../../src/domain/currency';
+import { REPORT_BUILDERS, REPORT_GROUPS } from '../../src/reports/catalog';
+import { listFigures } from '../../src/reports/figures';
+import { formatCell } from '../../src/reports/format-cell';
+import { REPORT_VIEW_LABELS } from '../../src/text/reports';
+import { pressControl, renderApp } from '../support/render-app';
+import { createTestPhone, openPhoneBooks } from '../support/test-phone';
+import { addFullBooks, MARCH } from './report-books';
+
+async function startApp(seedBooks = addFullBooks) {
+  const phone = createTestPhone();
+  const testBooks = await openPhoneBooks(phone);
+  await seedBooks(testBooks);
+  return { sharing: phone.sharing, books: testBooks.books, ...renderApp(phone) };
+}
+
+/** The text of the figures, and of the non-zero cells in the columns that a phone shows. */
+function listVisibleTexts(report) {
+  const [{ columns, rows }] = report.tables;
+  const rowCells = rows.flatMap(({ cells }) =>
+    cells.filter((cell, index) => cell?.value && columns[index].role !== 'hidden'),
+  );
+  const figureCells = listFigures(report).map((figure) => figure.cell);
+  return [...figureCells, ...rowCells].map((cell) => formatCell(cell, getCurrency('INR'), 'screen'));
+}
+
+describe.each([
+  ['empty', async () => {}],
+  ['full', addFullBooks],
+])('with %s books', (_, seedBooks) => {
+  test.each(Object.entries(REPORT_GROUPS))('the %s screen shows the cells of its reports', async (groupName, names) => {
+    const { books, navigateTo } = await startApp(seedBooks);
+    await navigateTo('Report', { groupName, range: MARCH });
+    for (const name of names) {
+      if (names.length > 1) await pressControl(REPORT_VIEW_LABELS[name], 'radio');
+      const texts = listVisibleTexts(await books.read(REPORT_BUILDERS[name], MARCH));
+      const isMissing = (text) => screen.queryAllByText(text, { exact: false }).length === 0;
+      await waitFor(() => expect(texts.filter(isMissing)).toEqual([]));
+    }
+  });
+});
+
+test('a report opens on the range chosen in the tab', async () => {
+  const { navigateTo } = await startApp();
+  await navigateTo('Tabs', { screen: 'Reports' });
+  await pressControl('Last month', 'radio');
+  await pressControl(/^Receivables aging/);
+  expect(await screen.findByText('As of 31 Mar 2026')).toBeVisible();
+});
+
+test('a custom range that would end before it starts becomes one day', async () => {
+  const { navigateTo } = await startApp();
+  await navigateTo('Tabs', { screen: 'Reports' });
+  await pressControl('Today', 'radio');
+  await pressControl('Custom', 'radio');
+  await pressControl('To: Today');
+  await pressControl('3 Apr 2026', 'radio');
+  await pressControl('Show these dates');
+  expect(await screen.findByText('−₹9,000')).toBeVisible();
+  expect(screen.getByText('3 Apr 2026')).toBeVisible();
+});
+
+test.each([
+  ['Customer', /Sea View Hotel/, 'Receive payment'],
+  ['Bills', /Bill 4/, 'Anchovy'],
+  ['Day', /^5 Mar 2026/, 'Day book'],
+])('a row of sales by %s leads to its record', async (viewLabel, rowName, expectedText) => {
+  const { navigateTo } = await startApp();
+  await navigateTo('Report', { groupName: 'sales', range: MARCH });
+  await pressControl(viewLabel, 'radio');
+  await pressControl(rowName);
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test('an empty report exports', async () => {
+  const { sharing, navigateTo } = await startApp(async () => {});
+  await navigateTo('Report', { groupName: 'discounts', range: MARCH });
+  await pressControl('Export PDF');
+  await waitFor(() => expect(sharing.pdfs).toMatchObject([{ fileName: 'Discounts 1 Mar 2026 to 31 Mar 2026.pdf' }]));
+});
+
+test('a statement exports for the chosen range', async () => {
+  const { sharing, navigateTo } = await startApp();
+  await navigateTo('Statement', { customerId: 1 });
+  await pressControl('Last month', 'radio');
+  await pressControl('Export Excel');
+  const fileName = 'Statement Neela Fish Stall 1 Mar 2026 to 31 Mar 2026.xlsx';
+  await waitFor(() => expect(sharing.files).toMatchObject([{ fileName }]));
+});
+
+test.each([
+  ['storageFailed', /could not be saved/],
+  ['sharingFailed', /could not share/],
+])('%s shows an error', async (result, message) => {
+  const { sharing, navigateTo } = await startApp();
+  sharing.result = result;
+  await navigateTo('Report', { groupName: 'sales', range: MARCH });
+  await pressControl('Export PDF');
+  expect(await screen.findByText(message)).toBeVisible();
+});
