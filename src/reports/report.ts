@@ -29,7 +29,8 @@ export type Cells = (Cell | null)[];
  * Where a phone's list row, which has no room for a grid, shows a column. A `deduction` is a value with a minus sign,
  * and a `breakdown` is a labelled line of its own under the row.
  */
-export type ColumnRole = 'title' | 'caption' | 'labelledCaption' | 'value' | 'deduction' | 'valueCaption' | 'breakdown' | 'hidden';
+export type ColumnRole =
+  'title' | 'caption' | 'labelledCaption' | 'value' | 'deduction' | 'valueCaption' | 'breakdown' | 'hidden';
 
 export interface Column {
   label: string;

@@ -3,7 +3,16 @@ import { read } from '@e965/xlsx';
 import { expect, type Page } from '@playwright/test';
 import decodeQr from 'jsqr';
 import { PNG } from 'pngjs';
-import { expectText, getScreen, openTab, pressButton, fillField, selectChip, startWithSampleBooks, test } from './support/app';
+import {
+  expectText,
+  getScreen,
+  openTab,
+  pressButton,
+  fillField,
+  selectChip,
+  startWithSampleBooks,
+  test,
+} from './support/app';
 import { getSharedHtml, printPdf } from './support/pdf';
 import { addCustomer, addPayment, addSale, openLedger } from './support/trading';
 
@@ -43,7 +52,9 @@ test('acceptance 12: a statement is shared as a PDF with the logo, details and r
   expect(pageTexts).toHaveLength(1);
   expect(pageTexts[0]).toContain('Harbour Fresh Fish +91 90000 12345');
   expect(pageTexts[0]).toContain('<b>A&B</b>');
-  expect(pageTexts[0]).toMatch(/Bill 1 .* 999\.00 999\.00 Sardine 3 kg 333\.00 .*Cash .* 400\.00 599\.00 .*Bill 2 .* 250\.00 849\.00/);
+  expect(pageTexts[0]).toMatch(
+    /Bill 1 .* 999\.00 999\.00 Sardine 3 kg 333\.00 .*Cash .* 400\.00 599\.00 .*Bill 2 .* 250\.00 849\.00/,
+  );
 });
 
 test('a long statement repeats its header and keeps each bill on one page', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { SSF } from '@e965/xlsx';
 import { strFromU8, unzipSync } from 'fflate';
 import { saveLogo } from '../../src/books/business/logo';
 import { getCurrency } from '../../src/domain/currency';
@@ -8,6 +9,7 @@ import { preparePdf, prepareWorkbook } from '../../src/reports/export-report';
 import { listFigures } from '../../src/reports/figures';
 import { formatCell } from '../../src/reports/format-cell';
 import { ROW_LIMITS } from '../../src/reports/row-limits';
+import { convertCell } from '../../src/reports/workbook/sheet-cells';
 import { createTestBooks, TODAY } from '../support/test-books';
 import { listTableLines, parseWorkbook, readCell, readFigures, readHtmlRows, readSheetRows } from './read-report';
 import { addFullBooks, APRIL, BOTH_MONTHS, LOGO } from './report-books';
@@ -140,6 +142,14 @@ describe('a workbook', () => {
     await addSale(await addCustomer(), TODAY, 1_234_567.5);
     const sheet = await exportFirstSheet(books, REPORT_BUILDERS.salesByDay, APRIL);
     expect(sheet['!data'][HEADER_ROW_INDEX + 1].at(-1)).toMatchObject({ t: 'n', v: value, w: text });
+  });
+
+  test.each([
+    ['money', '-1,23,456.00'],
+    ['balance', '1,23,456.00 advance'],
+  ])('shows negative %s as %s', (kind, expected) => {
+    const { value, format } = convertCell({ kind, value: -12_345_600 }, INR);
+    expect(SSF.format(format, value)).toBe(expected);
   });
 });
 

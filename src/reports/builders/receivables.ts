@@ -41,7 +41,12 @@ function sumAging(accounts: AccountAging[]): AgingTotals {
 }
 
 function defineBucketColumn(bucket: AgingBucket): ColumnDefinition<AccountAging> {
-  return { label: AGING_LABELS[bucket], kind: 'money', role: 'breakdown', getValue: (account) => account.aging[bucket] };
+  return {
+    label: AGING_LABELS[bucket],
+    kind: 'money',
+    role: 'breakdown',
+    getValue: (account) => account.aging[bucket],
+  };
 }
 
 export async function buildAging(context: ReadContext, { to }: DateRange): Promise<Report> {

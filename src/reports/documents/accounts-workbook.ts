@@ -17,7 +17,7 @@ import { CASH_FLOW_LINES } from './closing-sheet';
 const SUMMARY_COLUMNS: Column[] = [
   { label: LABELS.report, kind: 'text', role: 'caption' },
   { label: LABELS.particulars, kind: 'text', role: 'title' },
-  { label: LABELS.total, kind: 'balance', role: 'value' },
+  { label: LABELS.total, kind: 'money', role: 'value' },
 ];
 
 /** The reports of a group share figures, each of which is listed once. */

@@ -1,5 +1,6 @@
 import { base64 } from '@scure/base';
 import writeXlsxFile, {
+  type CellObject,
   type FileContent,
   type Image,
   type Row,
@@ -10,28 +11,21 @@ import { DOCUMENT_TEXT } from '../../text/documents';
 import { joinDetails } from '../../text/format-text';
 import { listFigures } from '../figures';
 import type { Letterhead } from '../letterhead';
-import { type Cells, type Column, type Figure, isNumericKind, type Report, type Table } from '../report';
-import { type CellConverter, createCellConverter } from './sheet-cells';
+import { type Cells, type Figure, isNumericKind, type Report, type Table } from '../report';
+import { convertCell, estimateCellLength } from './sheet-cells';
 
+const FONT = { fontFamily: 'Calibri', fontSize: 11 };
 const PRIMARY_COLOR = '#0A5866';
 const HEADER_STYLE = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: PRIMARY_COLOR } as const;
+const DETAIL_STYLE = { textColor: '#52666D', fontStyle: 'italic' } as const;
 const TOTAL_STYLE = { fontWeight: 'bold', backgroundColor: '#EDF5F7', topBorderStyle: 'thin' } as const;
 
 /** In pixels. The logo lies over the first two rows, whose text is indented past it. */
 const LOGO_BOX = { width: 100, height: 52 };
 const PIXELS_PER_INDENT = 9;
 
-/** In characters. A text column grows with its content, up to `MAX_TEXT_WIDTH`. */
-const COLUMN_WIDTHS: Record<Column['kind'], number> = {
-  text: 10,
-  date: 13,
-  count: 9,
-  quantity: 16,
-  money: 17,
-  balance: 22,
-  blank: 16,
-};
-const MAX_TEXT_WIDTH = 60;
+/** In characters. */
+const COLUMN_WIDTH = { min: 10, max: 48, padding: 2 };
 
 function buildLogoImage({ pngBase64, width, height }: Logo): Image {
   const scale = Math.min(LOGO_BOX.width / width, LOGO_BOX.height / height);
@@ -64,39 +58,44 @@ function buildHeadingRows(report: Report, table: Table, letterhead: Letterhead, 
   ];
 }
 
-/** The label spans every column but the last, which holds the value. */
-function buildFigureRow({ label, cell }: Figure, columnCount: number, convertCell: CellConverter): Row {
-  return [label, ...Array<null>(columnCount - 2).fill(null), convertCell(cell)];
+/** The label overflows into every column but the last, which holds the value. */
+function buildFigureCells({ label, cell }: Figure, columnCount: number): Cells {
+  return [{ kind: 'text', value: label }, ...Array<null>(columnCount - 2).fill(null), cell];
 }
 
-function calculateColumnWidth({ label, kind }: Column, columnIndex: number, rows: Cells[]): number {
+function calculateColumnWidth(label: string, columnIndex: number, rows: Cells[]): number {
   let maxLength = label.length;
   for (const cells of rows) {
     const cell = cells[columnIndex];
-    if (cell?.kind === 'text') maxLength = Math.max(maxLength, cell.value.length);
+    if (cell) maxLength = Math.max(maxLength, estimateCellLength(cell));
   }
-  return Math.min(Math.max(maxLength + 3, COLUMN_WIDTHS[kind]), MAX_TEXT_WIDTH);
+  return Math.min(Math.max(maxLength + COLUMN_WIDTH.padding, COLUMN_WIDTH.min), COLUMN_WIDTH.max);
 }
 
-/** Writes one worksheet for each table. The figures follow the first table, so that they are not frozen with its header. */
+/** Writes one worksheet for each table. The figures follow the first table, to keep them out of its frozen rows. */
 export async function renderWorkbook(report: Report, letterhead: Letterhead): Promise<Uint8Array> {
-  const convertCell = createCellConverter(letterhead.currency);
   const logo = letterhead.logo && buildLogoImage(letterhead.logo);
+  const convertRow = (cells: Cells): (CellObject | null)[] =>
+    cells.map((cell) => cell && convertCell(cell, letterhead.currency));
 
   function buildSheet(table: Table, figures: Figure[]): Sheet<FileContent> {
-    const { title, columns, totals } = table;
+    const { title, columns, rows, totals } = table;
     const headingRows = buildHeadingRows(report, table, letterhead, logo);
-    const bodyRows = table.rows.flatMap(({ cells, details = [] }) => [cells, ...details]);
+    const figureRows = figures.map((figure) => buildFigureCells(figure, columns.length));
+    const allRows = [...rows.flatMap(({ cells, details = [] }) => [cells, ...details]), ...totals, ...figureRows];
     return {
       sheet: title,
       data: [
         ...headingRows,
-        ...bodyRows.map((cells) => cells.map((cell) => cell && convertCell(cell))),
-        ...totals.map((cells) => cells.map((cell) => ({ ...(cell && convertCell(cell)), ...TOTAL_STYLE }))),
+        ...rows.flatMap(({ cells, details = [] }) => [
+          convertRow(cells),
+          ...details.map((detail) => convertRow(detail).map((cell) => cell && { ...cell, ...DETAIL_STYLE })),
+        ]),
+        ...totals.map((cells) => convertRow(cells).map((cell) => ({ ...cell, ...TOTAL_STYLE }))),
         [],
-        ...figures.map((figure) => buildFigureRow(figure, columns.length, convertCell)),
+        ...figureRows.map(convertRow),
       ],
-      columns: columns.map((column, index) => ({ width: calculateColumnWidth(column, index, bodyRows) })),
+      columns: columns.map(({ label }, index) => ({ width: calculateColumnWidth(label, index, allRows) })),
       stickyRowsCount: headingRows.length,
       images: logo ? [logo] : undefined,
       orientation: 'landscape',
@@ -104,5 +103,5 @@ export async function renderWorkbook(report: Report, letterhead: Letterhead): Pr
   }
 
   const sheets = report.tables.map((table, index) => buildSheet(table, index === 0 ? listFigures(report) : []));
-  return new Uint8Array(await writeXlsxFile(sheets).toArrayBuffer());
+  return new Uint8Array(await writeXlsxFile(sheets, FONT).toArrayBuffer());
 }

@@ -27,7 +27,13 @@ export async function printPdf(page: Page, html: string) {
   const printPage = await page.context().newPage();
   await printPage.setContent(html);
   const bytes = new Uint8Array(await printPage.pdf({ preferCSSPageSize: true }));
-  const { outputFiles } = buildSync({ entryPoints: ['unpdf'], bundle: true, globalName: 'unpdf', write: false, logLevel: 'error' });
+  const { outputFiles } = buildSync({
+    entryPoints: ['unpdf'],
+    bundle: true,
+    globalName: 'unpdf',
+    write: false,
+    logLevel: 'error',
+  });
   await printPage.addScriptTag({ content: outputFiles[0].text });
   return printPage.evaluate(readPdf, bytes);
 }
