@@ -49,13 +49,24 @@ export async function openBooks(driver: SqlDriver, clock: Pick<Clock, 'getTime'>
     return { db, driver, now, today: getLocalDate(now) };
   }
 
+  /** A listener's error must not reject `write`: the command has committed, and a retry would repeat it. */
+  function notifyListeners(): void {
+    for (const listener of listeners) {
+      try {
+        listener();
+      } catch (error) {
+        console.error(error);
+      }
+    }
+  }
+
   return {
     read: (query, ...args) => mutex.runExclusive(() => query(createContext(), ...args)),
     async write(command, ...args) {
       const result = await mutex.runExclusive(() =>
         runInTransaction(driver, () => command({ ...createContext(), isTransaction: true }, ...args)),
       );
-      for (const listener of listeners) listener();
+      notifyListeners();
       return result;
     },
     subscribe(listener) {

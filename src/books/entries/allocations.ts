@@ -41,14 +41,15 @@ export async function releaseAllocations(tx: Transaction, entryId: number): Prom
 }
 
 /**
- * Ends an entry's allocations on `date`, leaving earlier days as they were. One that starts after `date` is kept
- * with zero length, so that whatever replaces it cannot start earlier than it did.
+ * Ends an entry's allocations on `date`, leaving earlier days as they were. That includes one which another bounce
+ * ended on a later date. One that starts after `date` is kept with zero length, so that whatever replaces it cannot
+ * start earlier than it did.
  */
 export async function endAllocations(tx: Transaction, entryId: number, date: IsoDate): Promise<void> {
   const ended = await tx.driver.query<StoredAllocation>(
     `UPDATE allocation SET endDate = max(startDate, ?)
-     WHERE (debitId = ? OR creditId = ?) AND endDate IS NULL RETURNING *`,
-    [date, entryId, entryId],
+     WHERE (debitId = ? OR creditId = ?) AND (endDate IS NULL OR endDate > ?) RETURNING *`,
+    [date, entryId, entryId, date],
   );
   await refreshOpenAmounts(tx, collectEntryIds(ended));
 }

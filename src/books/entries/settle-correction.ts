@@ -40,7 +40,9 @@ async function listForgivenAdjustments(context: ReadContext, correction: Correct
   const writeOffIds = (await listUnrecoveredWriteOffs(context, customerId)).map(({ id }) => id);
   const debitIds = [entryId, ...preferences.map(({ debitId }) => debitId)];
   const parameters = [JSON.stringify(writeOffIds), customerId, JSON.stringify(debitIds), entryId];
-  return context.driver.query<Adjustment>(FORGIVEN_ADJUSTMENTS, parameters);
+  const adjustments = await context.driver.query<Adjustment>(FORGIVEN_ADJUSTMENTS, parameters);
+  // After a move, `entryId` and `preferences` also lead to the other customer's adjustments.
+  return adjustments.filter((adjustment) => adjustment.customerId === customerId);
 }
 
 /**

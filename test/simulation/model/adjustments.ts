@@ -1,0 +1,43 @@
+import type { AdjustmentRequest } from '../../../src/books/adjustments/adjustment-commands';
+import type { OpeningBalanceRequest } from '../../../src/books/customers/opening-balance';
+import { applySpareCredit, getBalance } from './account';
+import { editEntry, voidEntry } from './corrections';
+import { checkEventDate, checkPositive, checkTradeDate } from './rules';
+import { addEntry, addViolationIf, listEntries, type Model } from './state';
+
+export function checkForgivable(model: Model, { customerId, date, amount }: Omit<AdjustmentRequest, 'kind'>): void {
+  addViolationIf(model, amount > getBalance(model, customerId), 'exceedsBalance');
+  addViolationIf(model, amount > getBalance(model, customerId, date), 'exceedsPastBalance');
+}
+
+export function recordAdjustment(model: Model, request: AdjustmentRequest): void {
+  const { kind, customerId, date, amount } = request;
+  const isForgiveness = kind === 'waiver' || kind === 'writeOff';
+  checkPositive(model, amount);
+  checkEventDate(model, date);
+  if (isForgiveness) checkForgivable(model, request);
+  if (kind === 'refund') {
+    checkTradeDate(model, date);
+    addViolationIf(model, amount > -getBalance(model, customerId), 'exceedsAdvance');
+  }
+  const method = kind === 'refund' ? (request.method ?? 'cash') : null;
+  addEntry(model, { kind, customerId, date, amount: isForgiveness ? -amount : amount, method });
+  applySpareCredit(model, customerId);
+}
+
+export function setOpeningBalance(model: Model, request: OpeningBalanceRequest): void {
+  const { customerId, date, amount, owingSince = date, reason = '', decisions } = request;
+  const [opening] = listEntries(model, (entry) => entry.customerId === customerId && entry.kind === 'opening');
+  const dueDate = amount > 0 ? owingSince : null;
+  addViolationIf(model, amount > 0 && owingSince > date, 'dateTooLate');
+
+  if (amount === 0) {
+    if (opening) voidEntry(model, { entryId: opening.id, reason, decisions });
+  } else if (!opening) {
+    checkEventDate(model, date);
+    addEntry(model, { kind: 'opening', customerId, date, amount, dueDate });
+    applySpareCredit(model, customerId);
+  } else if (opening.amount !== amount || opening.date !== date || opening.dueDate !== dueDate) {
+    editEntry(model, opening, { customerId, date, amount, dueDate }, { reason, decisions });
+  }
+}

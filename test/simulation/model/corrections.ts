@@ -1,0 +1,140 @@
+import type { EditOptions } from '../../../src/books/entries/edit-entry';
+import type { VoidRequest } from '../../../src/books/entries/void-entry';
+import {
+  applySpareCredit,
+  getBalance,
+  getRemaining,
+  getUnrecoveredAmount,
+  listAllocations,
+  listUnreversed,
+  removeAllocations,
+} from './account';
+import { checkMutable, checkNotPresentedAgain, checkReason, checkTiedCredits, checkTradeDate } from './rules';
+import {
+  addViolationIf,
+  type Allocation,
+  getRow,
+  listChildren,
+  listEntries,
+  type Model,
+  type ModelEntry,
+} from './state';
+
+export function voidTree(model: Model, entry: ModelEntry, reason: string): void {
+  checkReason(model, reason);
+  checkMutable(model, entry);
+  checkNotPresentedAgain(model, entry);
+  for (const child of listChildren(model, entry)) voidTree(model, child, reason);
+  entry.voidReason = reason;
+  removeAllocations(model, entry);
+}
+
+function applyDecisions(model: Model, adjustments: ModelEntry[], { decisions = {}, reason }: EditOptions): void {
+  for (const adjustment of new Set(adjustments)) {
+    addViolationIf(model, decisions[adjustment.id] === undefined, 'adjustmentDecisionRequired');
+    if (decisions[adjustment.id] === 'void') voidTree(model, adjustment, reason);
+  }
+}
+
+function isForgiveness({ kind }: ModelEntry): boolean {
+  return kind === 'waiver' || kind === 'writeOff';
+}
+
+function listForgivenessOf(model: Model, debitIds: number[]): ModelEntry[] {
+  return listEntries(
+    model,
+    (entry) => isForgiveness(entry) && listAllocations(model, entry).some(({ debitId }) => debitIds.includes(debitId)),
+  );
+}
+
+function removeExcessRecoveries(model: Model, customerId: number, reason: string): void {
+  for (const recovery of listUnreversed(model, customerId, 'recovery').reverse()) {
+    const excess = -getUnrecoveredAmount(model, customerId);
+    if (excess >= recovery.amount) {
+      voidTree(model, recovery, reason);
+    } else if (excess > 0) {
+      checkMutable(model, recovery);
+      recovery.amount -= excess;
+      removeAllocations(model, recovery);
+    }
+  }
+}
+
+interface AccountChange extends EditOptions {
+  entry: ModelEntry;
+  customerId?: number;
+  previousBalance: number;
+  preferred?: Allocation[];
+}
+
+/** Reallocates after a change to `entry`, and asks about forgiven money if the advance has grown. */
+export function finishChange(model: Model, change: AccountChange): void {
+  const { entry, customerId = entry.customerId, preferred = [], reason } = change;
+  removeExcessRecoveries(model, customerId, reason);
+  applySpareCredit(model, customerId, preferred);
+  const balance = getBalance(model, customerId);
+  if (balance >= 0 || balance >= change.previousBalance) return;
+
+  const debitIds = [...listAllocations(model, entry), ...preferred].map(({ debitId }) => debitId);
+  const forgiven = [
+    ...(getUnrecoveredAmount(model, customerId) > 0 ? listUnreversed(model, customerId, 'writeOff') : []),
+    ...listEntries(model, (candidate) => isForgiveness(candidate) && getRemaining(model, candidate) > 0),
+    ...listForgivenessOf(model, debitIds),
+  ].filter((adjustment) => adjustment.customerId === customerId);
+  applyDecisions(model, forgiven, change);
+  removeExcessRecoveries(model, customerId, reason);
+  applySpareCredit(model, customerId);
+}
+
+export function voidEntry(model: Model, request: VoidRequest): void {
+  const entry = getRow(model.entries, request.entryId);
+  const previousBalance = getBalance(model, entry.customerId);
+  applyDecisions(model, listForgivenessOf(model, [entry.id]), request);
+  voidTree(model, entry, request.reason);
+  finishChange(model, { ...request, entry, previousBalance });
+}
+
+/** Returns the allocations that the child loses. */
+function updateChild(model: Model, child: ModelEntry, previousParentDate: string, parent: ModelEntry): Allocation[] {
+  const sharesDate = ['waiver', 'recovery'].includes(child.kind) && child.date === previousParentDate;
+  const date = sharesDate ? parent.date : child.date;
+  const dueDate = child.amount > 0 ? (parent.dueDate ?? date) : null;
+  addViolationIf(model, date < parent.date, 'dateTooLate');
+  if (child.customerId === parent.customerId && child.date === date && child.dueDate === dueDate) return [];
+  checkMutable(model, child);
+  Object.assign(child, { customerId: parent.customerId, date, dueDate });
+  return removeAllocations(model, child);
+}
+
+export function editEntry(
+  model: Model,
+  entry: ModelEntry,
+  changes: Pick<ModelEntry, 'customerId' | 'date' | 'amount'> & Partial<ModelEntry>,
+  options: EditOptions & { chosen?: Allocation[] },
+): void {
+  const before = { ...entry };
+  const previousBalances = new Map(
+    [before, changes].map(({ customerId }) => [customerId, getBalance(model, customerId)]),
+  );
+  const isMoved = changes.customerId !== before.customerId;
+  checkReason(model, options.reason);
+  checkMutable(model, entry);
+  checkTradeDate(model, changes.date);
+
+  const children = changes.amount === before.amount ? [] : listChildren(model, entry);
+  const forgiven = isMoved || changes.amount < before.amount ? listForgivenessOf(model, [entry.id]) : [];
+  applyDecisions(model, [...children, ...forgiven], options);
+  Object.assign(entry, changes);
+  checkTiedCredits(model, entry);
+
+  const isReallocated =
+    options.chosen !== undefined || isMoved || entry.date !== before.date || entry.amount !== before.amount;
+  const previous = isReallocated ? removeAllocations(model, entry) : [];
+  const preferred = [
+    ...(options.chosen ?? previous),
+    ...listChildren(model, entry).flatMap((child) => updateChild(model, child, before.date, entry)),
+  ].filter((allocation) => !allocation.isEnded);
+  for (const [customerId, previousBalance] of previousBalances) {
+    finishChange(model, { ...options, entry, customerId, previousBalance, preferred });
+  }
+}
