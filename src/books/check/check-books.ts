@@ -1,4 +1,4 @@
-import { areDayTotalsEqual, calculateExpectedCash } from '../../domain/day-close';
+import { areDayTotalsEqual, calculateCashDifference } from '../../domain/day-close';
 import type { ReadContext } from '../books';
 import { getDayTotals } from '../closing/day-totals';
 import { queryOneRow } from '../query-one-row';
@@ -73,7 +73,7 @@ async function countChangedCloses(context: ReadContext): Promise<number> {
   const closes = await context.db.selectFrom('dayClose').selectAll().where('reopenedAt', 'is', null).execute();
   let changedCount = 0;
   for (const close of closes) {
-    const isDifferenceCorrect = close.difference === close.countedCash - calculateExpectedCash(close);
+    const isDifferenceCorrect = close.difference === calculateCashDifference(close, close.countedCash);
     if (!isDifferenceCorrect || !areDayTotalsEqual(close, await getDayTotals(context, close.date))) changedCount++;
   }
   return changedCount;

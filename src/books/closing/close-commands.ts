@@ -1,5 +1,5 @@
 import { type IsoDate, requirePastOrToday } from '../../domain/date';
-import { areDayTotalsEqual, calculateExpectedCash, type DayTotals } from '../../domain/day-close';
+import { areDayTotalsEqual, calculateCashDifference, type DayTotals } from '../../domain/day-close';
 import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { parseNote, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
@@ -40,7 +40,7 @@ export async function closeDay(tx: Transaction, request: CloseRequest): Promise<
   const totals = await getDayTotals(tx, date);
   if (!areDayTotalsEqual(totals, request.confirmedTotals)) throw new RuleError({ code: 'dayTotalsChanged' });
 
-  const difference = cash.countedCash - calculateExpectedCash({ ...totals, ...cash });
+  const difference = calculateCashDifference({ ...totals, ...cash }, cash.countedCash);
   const close = await tx.db
     .insertInto('dayClose')
     .values({ date, ...totals, ...cash, difference, note: parseNote(request.note), closedAt: tx.now })

@@ -7,8 +7,6 @@ import { requireMutableEntry } from './guards';
 import { settleCorrection } from './settle-correction';
 import { voidWithChildren } from './void-with-children';
 
-export { voidWithChildren };
-
 export interface VoidRequest {
   entryId: number;
   reason: string;
