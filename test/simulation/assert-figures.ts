@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { type AccountAging, listAccountAging } from '../../src/books/aging/account-aging';
 import type { ReadContext } from '../../src/books/books';
 import { checkBooks } from '../../src/books/check/check-books';
+import { listWorklist } from '../../src/books/collect/worklist';
 import { getAccount } from '../../src/books/customers/account';
 import { getHomeSummary } from '../../src/books/home/home-summary';
 import { getLedgerPage } from '../../src/books/ledger/ledger-page';
@@ -64,7 +65,7 @@ async function assertAccount(context: ReadContext, model: Model, customerId: num
   }
 }
 
-/** Asserts that Home, the aging, each account, each ledger and the books' own check all agree with the model. */
+/** Asserts that Home, Collect, the aging, each account, each ledger and the books' own check all agree with the model. */
 export async function assertAllFigures(readContext: ReadContext, model: Model): Promise<void> {
   const context = { ...readContext, today: getLatestDate(model) };
   const accounts = await listSortedAging(context, context.today);
@@ -80,6 +81,8 @@ export async function assertAllFigures(readContext: ReadContext, model: Model): 
     overdue: sumBy(accounts, (account) => sumOverdue(account.aging)),
   };
   assertSameValue({ outstanding, advances, overdue: sumOverdue(aging) }, expected, 'home');
+  const worklistOverdue = sumBy(await listWorklist(context), (row) => row.overdueAmount);
+  assertSameValue(worklistOverdue, expected.overdue, 'worklist');
 
   for (const { id } of model.customers) {
     await assertAccount(context, model, id);

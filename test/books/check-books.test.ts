@@ -1,0 +1,32 @@
+import { CHECK_NAMES, checkBooks, type CheckName } from '../../src/books/check/check-books';
+import { createAccountFixture } from './account-fixture';
+
+const CORRUPTIONS: Record<CheckName, string[]> = {
+  databaseFile: [
+    'PRAGMA ignore_check_constraints = ON',
+    'UPDATE customer SET creditDays = 999',
+    'PRAGMA ignore_check_constraints = OFF',
+  ],
+  references: ['PRAGMA foreign_keys = OFF', 'DELETE FROM item'],
+  saleTotals: ['UPDATE saleLine SET amount = amount + 1'],
+  balances: ['UPDATE customer SET balance = balance + 1'],
+  openAmounts: [`UPDATE entry SET openAmount = openAmount - 1 WHERE kind = 'sale'`],
+  allocations: [`UPDATE allocation SET startDate = '2026-01-01'`],
+  overAllocation: [`UPDATE allocation SET endDate = '2026-04-01' WHERE endDate IS NOT NULL`],
+  unappliedCredit: [`UPDATE entry SET openAmount = amount WHERE kind = 'return'`],
+  tiedEntries: [`UPDATE entry SET voidReason = 'Mistake' WHERE kind = 'sale'`],
+  chequeStatuses: [`UPDATE entry SET chequeStatus = 'pending' WHERE kind = 'payment'`],
+  auditTrail: [`DELETE FROM audit WHERE entity = 'sale'`],
+  closedDays: [`UPDATE entry SET place = 'office' WHERE kind = 'payment'`],
+};
+
+test.each(CHECK_NAMES)('the %s check detects its corruption', async (check) => {
+  const fixture = await createAccountFixture();
+  const saleId = await fixture.addSale(fixture.customerId, '2026-03-01', 500);
+  await fixture.addReturn(saleId, '2026-03-02', 100);
+  await fixture.bounceCheque(await fixture.addCheque(fixture.customerId, '2026-03-05', 400), '2026-03-10');
+  await fixture.closeDate('2026-03-05');
+
+  for (const statement of CORRUPTIONS[check]) await fixture.driver.query(statement);
+  expect((await fixture.books.read(checkBooks)).map((failure) => failure.check)).toContain(check);
+});

@@ -1,0 +1,49 @@
+import { getDayTotals } from '../../src/books/closing/day-totals';
+import { setOpeningBalance } from '../../src/books/customers/opening-balance';
+import { recordExpense } from '../../src/books/expenses/expense-commands';
+import type { SqlDriver } from '../../src/ports/sql';
+import { createAccountFixture } from '../books/account-fixture';
+import { TODAY } from '../support/test-books';
+
+export const CLOSED_DATE = '2026-02-01';
+export const EXPENSE = { date: TODAY, category: 'Ice', amount: 800_00, paidBy: 'cash' } as const;
+
+/** Books with a record in every state that a command can start from. */
+export async function createScenario(driver: SqlDriver) {
+  const fixture = await createAccountFixture({ driver });
+  const { books, customerId } = fixture;
+  await books.write(setOpeningBalance, { customerId, date: '2026-03-01', amount: 100_00 });
+  const saleId = await fixture.addSale(customerId, '2026-03-02', 5000);
+  const returnId = await fixture.addReturn(saleId, '2026-03-03', 600);
+  const chequeId = await fixture.addCheque(customerId, '2026-03-05', 950, { waivedAmount: 50_00 });
+  const [{ id: waiverId }] = await fixture.listChildEntries(chequeId);
+  const transferId = await fixture.addPayment(customerId, '2026-03-06', 500, { method: 'transfer' });
+  const disputeId = await fixture.addDispute(transferId);
+  const bouncedChequeId = await fixture.addCheque(customerId, '2026-03-07', 490, { waivedAmount: 10_00 });
+  await fixture.bounceCheque(bouncedChequeId, '2026-03-09');
+
+  const writtenOffCustomerId = await fixture.addCustomer('Tara Hotel');
+  const writtenOffSaleId = await fixture.addSale(writtenOffCustomerId, '2026-03-02', 2000);
+  const writeOffId = await fixture.addAdjustment('writeOff', '2026-03-10', 2000, { customerId: writtenOffCustomerId });
+  await fixture.addPayment(writtenOffCustomerId, '2026-03-15', 800);
+
+  await fixture.closeDate(CLOSED_DATE);
+  return {
+    ...fixture,
+    saleId,
+    returnId,
+    chequeId,
+    waiverId,
+    transferId,
+    disputeId,
+    bouncedChequeId,
+    writtenOffCustomerId,
+    writtenOffSaleId,
+    writeOffId,
+    unusedCustomerId: await fixture.addCustomer('Anbu Stores'),
+    expenseId: await books.write(recordExpense, EXPENSE),
+    todayTotals: await books.read(getDayTotals, TODAY),
+  };
+}
+
+export type Scenario = Awaited<ReturnType<typeof createScenario>>;

@@ -1,0 +1,110 @@
+import { recordReturn } from '../../src/books/adjustments/record-return';
+import { clearCheque, presentChequeAgain } from '../../src/books/bank/cheque-commands';
+import { reconcileTransfer, unreconcileTransfer } from '../../src/books/bank/transfer-commands';
+import { saveBusinessWithLogo } from '../../src/books/business/logo';
+import { raiseNextNumber } from '../../src/books/business/sequences';
+import { closeDay, reopenDay } from '../../src/books/closing/close-commands';
+import { setPromisedDate } from '../../src/books/collect/worklist';
+import { deleteCustomer, editCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
+import { setOpeningBalance } from '../../src/books/customers/opening-balance';
+import { acceptDispute, rejectDispute } from '../../src/books/disputes/dispute-commands';
+import { undoEntries } from '../../src/books/entries/undo-entries';
+import { editExpense, recordExpense, voidExpense } from '../../src/books/expenses/expense-commands';
+import { editPayment } from '../../src/books/payments/payment-commands';
+import { recordCounterSale } from '../../src/books/sales/counter-sale';
+import { editSale } from '../../src/books/sales/sale-commands';
+import { REASON as reason } from '../books/account-fixture';
+import { buildPayment, buildSale, TODAY as date } from '../support/test-books';
+import { createFaultyDriver, FAULT_MESSAGE } from './faulty-driver';
+import { CLOSED_DATE, createScenario, EXPENSE, type Scenario } from './scenario';
+
+const LOGO = { pngBase64: 'AAAA', width: 1, height: 1 };
+
+/** Each runs exactly one transaction. */
+const COMMANDS: Record<string, (scenario: Scenario) => Promise<unknown>> = {
+  recordSale: ({ addSale, customerId }) => addSale(customerId, date, 500),
+  recordCounterSale: ({ books, customerId }) =>
+    books.write(recordCounterSale, buildSale(customerId, date, 500), { method: 'cash', amount: null }),
+  editSale: ({ books, saleId, returnId, waiverId, unusedCustomerId }) =>
+    books.write(editSale, saleId, {
+      ...buildSale(unusedCustomerId, '2026-03-02', 4000),
+      reason,
+      decisions: { [returnId]: 'keep', [waiverId]: 'void' },
+    }),
+  'recordPayment with a waiver': ({ addPayment, customerId, saleId }) =>
+    addPayment(customerId, date, 490, { waivedAmount: 10_00, choices: [{ debitId: saleId, amount: 490_00 }] }),
+  'recordPayment with a recovery': ({ addPayment, writtenOffCustomerId }) =>
+    addPayment(writtenOffCustomerId, date, 500),
+  editPayment: ({ books, customerId, chequeId }) =>
+    books.write(editPayment, chequeId, { ...buildPayment(customerId, date, 950), reason }),
+  'voidEntry of a written-off sale': ({ voidEntry, writtenOffSaleId, writeOffId }) =>
+    voidEntry(writtenOffSaleId, { decisions: { [writeOffId]: 'void' } }),
+  'voidEntry of a bounced cheque': ({ voidEntry, bouncedChequeId }) => voidEntry(bouncedChequeId),
+  undoEntries: ({ books, saleId, chequeId }) => books.write(undoEntries, [saleId, chequeId], { reason }),
+  clearCheque: ({ books, chequeId }) => books.write(clearCheque, { paymentId: chequeId, date }),
+  bounceCheque: ({ bounceCheque, chequeId }) => bounceCheque(chequeId, date, { charge: 50_00 }),
+  revertCheque: ({ revertCheque, bouncedChequeId }) => revertCheque(bouncedChequeId),
+  presentChequeAgain: ({ books, bouncedChequeId }) =>
+    books.write(presentChequeAgain, { paymentId: bouncedChequeId, date }),
+  reconcileTransfer: ({ books, transferId }) => books.write(reconcileTransfer, { paymentId: transferId }),
+  unreconcileTransfer: ({ books, transferId }) => books.write(unreconcileTransfer, transferId),
+  recordAdjustment: ({ addAdjustment }) => addAdjustment('writeOff', date, 100),
+  'recordReturn by weight': ({ books, saleId }) =>
+    books.write(recordReturn, { saleId, date, lineIndex: 0, quantityThousandths: 100 }),
+  'recordReturn on a written-off sale': ({ addReturn, writtenOffSaleId, writeOffId }) =>
+    addReturn(writtenOffSaleId, date, 100, { note: reason, decisions: { [writeOffId]: 'void' } }),
+  'setOpeningBalance, new': ({ books, unusedCustomerId }) =>
+    books.write(setOpeningBalance, { customerId: unusedCustomerId, date, amount: 100_00 }),
+  'setOpeningBalance, existing': ({ books, customerId }) =>
+    books.write(setOpeningBalance, { customerId, date, amount: -100_00, reason }),
+  raiseDispute: ({ addDispute, saleId }) => addDispute(saleId),
+  acceptDispute: ({ books, disputeId }) => books.write(acceptDispute, { disputeId, amount: -100_00 }),
+  rejectDispute: ({ books, disputeId }) => books.write(rejectDispute, { disputeId }),
+  recordExpense: ({ books }) => books.write(recordExpense, EXPENSE),
+  editExpense: ({ books, expenseId }) => books.write(editExpense, expenseId, { ...EXPENSE, amount: 900_00, reason }),
+  voidExpense: ({ books, expenseId }) => books.write(voidExpense, { expenseId, reason }),
+  closeDay: ({ books, todayTotals }) => books.write(closeDay, { date, confirmedTotals: todayTotals, countedCash: 0 }),
+  reopenDay: ({ books }) => books.write(reopenDay, { date: CLOSED_DATE, reason }),
+  createCustomer: ({ addCustomer }) => addCustomer('Mani Mess'),
+  editCustomer: ({ books, customerId }) => books.write(editCustomer, customerId, { creditDays: 30 }),
+  setPromisedDate: ({ books, customerId }) => books.write(setPromisedDate, customerId, date),
+  setCustomerArchived: ({ books, customerId }) => books.write(setCustomerArchived, customerId, true),
+  deleteCustomer: ({ books, unusedCustomerId }) => books.write(deleteCustomer, unusedCustomerId),
+  saveBusinessWithLogo: ({ books }) => books.write(saveBusinessWithLogo, { rounding: 10 }, LOGO),
+  raiseNextNumber: ({ books }) => books.write(raiseNextNumber, 'bill', 5000),
+};
+
+async function openScenario() {
+  const database = createFaultyDriver();
+  return { ...database, scenario: await createScenario(database.driver) };
+}
+
+async function runWithoutFault(runCommand: (scenario: Scenario) => Promise<unknown>) {
+  const { scenario, injectFault, listStatements, dumpDatabase } = await openScenario();
+  injectFault({ statementIndexes: [] });
+  await runCommand(scenario);
+  return { statements: listStatements(), dump: await dumpDatabase() };
+}
+
+test.each(Object.entries(COMMANDS))(
+  '%s changes nothing when any statement fails, and a retry works',
+  async (_name, runCommand) => {
+    const expected = await runWithoutFault(runCommand);
+    expect(expected.statements.indexOf('COMMIT')).toBe(expected.statements.length - 1);
+    const { scenario, injectFault, dumpDatabase } = await openScenario();
+    const initialDump = await dumpDatabase();
+    expect(expected.dump).not.toEqual(initialDump);
+
+    for (const statementIndex of expected.statements.keys()) {
+      for (const rollsBack of [false, true]) {
+        injectFault({ statementIndexes: [statementIndex], rollsBack });
+        await expect(runCommand(scenario)).rejects.toThrow(FAULT_MESSAGE);
+        expect(await dumpDatabase()).toEqual(initialDump);
+      }
+    }
+
+    injectFault({ statementIndexes: [] });
+    await runCommand(scenario);
+    expect(await dumpDatabase()).toEqual(expected.dump);
+  },
+);
