@@ -24,6 +24,8 @@ export type BackupFailure =
   | 'booksChanged'
   | 'localFailure';
 
+const UNUSABLE_BACKUP_FAILURES: BackupFailure[] = ['damaged', 'keyMissing', 'newerFormat', 'notAnArchive', 'notFound'];
+
 /** An expected failure of the network, Drive or an archive. */
 export class BackupError extends Error {
   override readonly name = 'BackupError';
@@ -37,6 +39,15 @@ export class BackupError extends Error {
 
 export function hasFailure(error: unknown, ...failures: BackupFailure[]): boolean {
   return error instanceof BackupError && failures.includes(error.failure);
+}
+
+export function needsSignIn(failure: BackupFailure | null): boolean {
+  return failure === 'signInRequired' || failure === 'scopeNotGranted';
+}
+
+/** True if trying the same backup again cannot succeed. */
+export function isUnusableBackup(failure: BackupFailure | null): boolean {
+  return UNUSABLE_BACKUP_FAILURES.some((candidate) => candidate === failure);
 }
 
 /** Any error other than a `BackupError` is a full disk or a bug, and is logged. */

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Bytes } from '../ports/backup';
 import type { WebCrypto } from '../ports/device';
-import type { OutgoingFile, Pickers } from '../ports/files';
+import type { IncomingFile, OutgoingFile, Pickers } from '../ports/files';
 import { openArchive, readArchiveHeader } from './archive/archive';
 import { derivePasswordKey } from './archive/keys';
 import { archiveBooks } from './archive-books';
@@ -27,14 +27,17 @@ export async function createBackupFile(context: BackupContext, password: string)
 
 /** A backup file whose password has not been given yet. */
 export interface LockedBackupFile {
+  fileName: string;
   /** Returns null if `password` is wrong. */
   unlock(password: string): Promise<RestoreSource | null>;
 }
 
-export function readBackupFile(crypto: WebCrypto, archive: Bytes): LockedBackupFile {
+export function readBackupFile(crypto: WebCrypto, { fileName, bytes }: IncomingFile): LockedBackupFile {
+  const archive = bytes as Bytes;
   const { keyId, passwordSalt } = readArchiveHeader(archive);
   if (passwordSalt === undefined) throw new BackupError('keyMissing');
   return {
+    fileName,
     async unlock(password) {
       const key = await derivePasswordKey(crypto, password, passwordSalt);
       if (key.keyId !== keyId) return null;
@@ -49,7 +52,7 @@ export async function pickBackupFile(ports: { crypto: WebCrypto; pickers: Picker
   const result = await ports.pickers.pickFile({ maxBytes: MAX_BACKUP_FILE_BYTES });
   switch (result.status) {
     case 'picked':
-      return readBackupFile(ports.crypto, result.value.bytes as Bytes);
+      return readBackupFile(ports.crypto, result.value);
     case 'cancelled':
       return null;
     case 'tooLarge':

@@ -63,9 +63,14 @@ export const BACKUP_TEXT = {
   drive: 'Google Drive',
   signIn: 'Sign in to Google',
   signInAgain: 'Sign in again',
-  signOut: 'Sign out',
-  signOutTitle: 'Sign out of Google?',
-  signOutMessage: 'This phone will stop backing up. The backups already on Google Drive stay there.',
+  signOut: {
+    label: 'Sign out',
+    question: {
+      title: 'Sign out of Google?',
+      message: 'This phone will stop backing up. The backups already on Google Drive stay there.',
+      confirmLabel: 'Sign out',
+    },
+  },
   signedOut: 'Not signed in',
   signedOutHint:
     'The books are encrypted on this phone and kept in a hidden folder of your own Drive. Anyone signed in to this Google account can restore them.',
@@ -83,19 +88,23 @@ export const BACKUP_TEXT = {
 export const COMPARISON_TEXT = {
   thisPhone: 'On this phone now',
   noBooks: 'No books yet',
-  noEntries: 'No entries',
   describeBackup: (time: Timestamp, today: IsoDate): string => `Backup made ${formatInlineDateTime(time, today)}`,
-  describeLastEntry: (date: IsoDate, today: IsoDate): string => `Last entry ${formatInlineDate(date, today)}`,
+  describeLastEntry: (date: IsoDate | null, today: IsoDate): string =>
+    date === null ? 'No entries' : `Last entry ${formatInlineDate(date, today)}`,
 };
 
 export const CONFLICT_TEXT = {
   title: 'Which books do you want to go on with?',
   restore: 'Restore from Drive',
-  keep: "Keep this phone's books",
-  keepTitle: "Keep this phone's books?",
-  keepMessage:
-    "They become the newest backup. The other phone's backups stay on Google Drive, and you can still restore them.",
-  keepConfirm: 'Keep and back up',
+  keep: {
+    label: "Keep this phone's books",
+    question: {
+      title: "Keep this phone's books?",
+      message:
+        "They become the newest backup. The other phone's backups stay on Google Drive, and you can still restore them.",
+      confirmLabel: 'Keep and back up',
+    },
+  },
 };
 
 export const BACKUP_FILE_TEXT = {
@@ -104,8 +113,11 @@ export const BACKUP_FILE_TEXT = {
   advice: 'Keep the file away from this phone, and write the password down. Without it, nobody can open the file.',
   password: 'Password',
   repeatedPassword: 'Password again',
+  showPassword: 'Show the password',
+  hidePassword: 'Hide the password',
   passwordsDiffer: 'The two passwords differ. Type the same one in both.',
   submit: 'Save the file',
   running: 'Making the file…',
-  describeMinLength: (length: number): string => `Use at least ${length} characters.`,
+  describeMinLength: (length: number): string => `At least ${length} characters`,
+  describeShortPassword: (length: number): string => `This is too short. Use at least ${length} characters.`,
 };

@@ -12,16 +12,17 @@ export const RESTORE_TEXT = {
   fileTitle: 'Find your backup file',
   fileMessage: 'Its name starts with fish-ledger. You will need the password that you chose for it.',
   chooseFile: 'Choose the file',
-  passwordTitle: "The file's password",
   wrongPassword: 'This is not the password of this file. Check capital letters and spaces.',
   unlock: 'Open the file',
   confirmTitle: 'Restore this backup?',
   replaceWarning:
     'It replaces everything on this phone. A copy of the present books stays here, and Restore can bring it back.',
   confirm: 'Restore',
+  confirmReplace: 'Replace and restore',
   running: 'Restoring…',
   runningHint: 'Keep the app open. Your books change only once the whole backup has passed its checks.',
-  failed: 'Not restored. Nothing was changed.',
+  failed: 'Not restored',
+  nothingChanged: 'Nothing on this phone was changed',
   tryPrevious: 'Try the backup before it',
   restored: 'Your books are restored',
   restoredHint: 'If you gave out bills or receipts after this backup, raise the next numbers in Settings.',
@@ -29,13 +30,28 @@ export const RESTORE_TEXT = {
 
 export const RECOVERY_TEXT = {
   title: 'The books could not be opened',
-  unopenedTitle: 'Nothing has been erased',
-  unopenedMessage:
-    'Check that the phone has free space, then try again. If that does not help, set these books aside and restore a backup.',
-  newerTitle: 'Update Fish Ledger',
-  newerMessage: 'These books were last used with a newer version of the app. Nothing has been erased.',
-  quarantine: 'Set aside and restore',
-  quarantinedTitle: 'The damaged books are set aside',
-  quarantinedMessage: 'They stay on this phone. Restore a backup to carry on.',
+  openFailure: {
+    title: 'Nothing has been erased',
+    message:
+      'Check that the phone has free space, then try again. If that does not help, set these books aside and restore a backup.',
+  },
+  newerSchema: {
+    title: 'Update Fish Ledger',
+    message: 'These books were last used with a newer version of the app. Nothing has been erased.',
+  },
+  quarantine: {
+    label: 'Set aside and restore',
+    question: {
+      title: 'Set these books aside?',
+      message:
+        'They stay on this phone, but the app stops using them. You will need your Google account, or a backup file and its password.',
+      confirmLabel: 'Set aside',
+    },
+  },
+  restoreTitle: 'Restore your books',
+  quarantined: {
+    title: 'The damaged books are set aside',
+    message: 'They stay on this phone. Restore a backup to carry on.',
+  },
   startNew: 'Start new books instead',
 };

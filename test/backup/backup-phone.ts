@@ -68,6 +68,15 @@ export async function launchTradingPhone(drive?: FakeDrive) {
   return { ...app, customerId, sellFish };
 }
 
+/** A phone with one backup, and a second sale that the backup lacks. */
+export async function launchChangedPhone() {
+  const app = await launchTradingPhone();
+  await app.service.backUpNow();
+  const backedUpTables = await readBusinessTables(app.books);
+  await app.sellFish();
+  return { ...app, backedUpTables, changedTables: await readBusinessTables(app.books) };
+}
+
 /** Newest first. */
 export function listDriveFiles(drive: FakeDrive, name = 'ledger.enc') {
   const files = [...drive.files.values()].filter((file) => file.name === name);

@@ -1,3 +1,4 @@
+import type { BooksDump } from '../../books/snapshot/snapshot';
 import { openArchive } from '../archive/archive';
 import { type BackupContext, openDrive, startStep } from '../backup-context';
 import { BackupError } from '../backup-error';
@@ -5,7 +6,6 @@ import { calculateChecksum } from '../bytes';
 import { findNewestBackup, parseBackups } from '../drive/drive-backups';
 import { downloadKeys } from '../drive/drive-keys';
 import type { RestoreSource } from './restore-source';
-import type { BooksDump } from '../../books/snapshot/snapshot';
 
 /** Lists Drive again, because another phone may have replaced the file since the owner chose it. */
 async function downloadDump(context: BackupContext, checksum: string): Promise<BooksDump> {

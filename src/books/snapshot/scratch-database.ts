@@ -25,8 +25,8 @@ async function attachDatabase({ driver }: ReadContext, name: ScratchName): Promi
   const databases = await driver.query<{ name: string; file: string }>('SELECT name, file FROM pragma_database_list');
   if (databases.some((database) => database.name === name)) return;
   // ATTACH resolves a bare file name against the working directory, which is not writable on a phone.
-  const directory = databases[0]?.file.replace(/[^/\\]*$/, '') ?? '';
-  const path = directory === '' ? ':memory:' : directory + getScratchFileName(name);
+  const booksPath = databases[0]?.file ?? '';
+  const path = booksPath === '' ? ':memory:' : booksPath.replace(/[^/\\]+$/, getScratchFileName(name));
   await driver.query(`ATTACH ? AS ${name}`, [path]);
 }
 

@@ -7,7 +7,8 @@ import { type BooksSummary, type BooksVersion, getBooksSummary, getBooksVersion 
 import { listBusinessTables, quoteIdentifier, type TablePage, type TableSchema } from './business-tables';
 import { clearScratchDatabase, withAttachedDatabase } from './scratch-database';
 
-const ROWS_PER_PAGE = 1000;
+/** The stored size of the rows in one page, on average. It bounds memory and the time that a page blocks the screen. */
+const PAGE_BYTES = 100_000;
 
 /** The business tables at one moment. The pages of a table are consecutive, and an empty table has one empty page. */
 export interface BooksDump {
@@ -24,6 +25,7 @@ export interface Snapshot extends BooksDump {
 
 interface PageRange extends TableSchema {
   rowOffset: number;
+  rowLimit: number;
 }
 
 /** The prefix is needed because SQLite reserves the name `sqlite_sequence`. */
@@ -31,27 +33,32 @@ function getCopyName(table: string): string {
   return `snapshot.${quoteIdentifier(`copy_${table}`)}`;
 }
 
-async function copyTables(context: ReadContext): Promise<PageRange[]> {
-  const ranges: PageRange[] = [];
-  for (const { table, columns } of await listBusinessTables(context.driver)) {
-    await context.driver.query(`CREATE TABLE ${getCopyName(table)} AS SELECT * FROM main.${quoteIdentifier(table)}`);
-    const { rowCount } = await queryOneRow<{ rowCount: number }>(
-      context,
-      `SELECT ifnull(max(rowid), 0) AS rowCount FROM ${getCopyName(table)}`,
-    );
-    for (let rowOffset = 0; rowOffset < Math.max(rowCount, 1); rowOffset += ROWS_PER_PAGE) {
-      ranges.push({ table, columns, rowOffset });
-    }
-  }
-  return ranges;
+async function getSnapshotByteCount(context: ReadContext): Promise<number> {
+  const count = await queryOneRow<{ page_count: number }>(context, 'PRAGMA snapshot.page_count');
+  const size = await queryOneRow<{ page_size: number }>(context, 'PRAGMA snapshot.page_size');
+  return count.page_count * size.page_size;
 }
 
-async function readRange(context: ReadContext, { table, columns, rowOffset }: PageRange): Promise<TablePage> {
+async function copyTable(context: ReadContext, { table, columns }: TableSchema): Promise<PageRange[]> {
+  const initialByteCount = await getSnapshotByteCount(context);
+  await context.driver.query(`CREATE TABLE ${getCopyName(table)} AS SELECT * FROM main.${quoteIdentifier(table)}`);
+  const byteCount = (await getSnapshotByteCount(context)) - initialByteCount;
+  const pageCount = Math.max(Math.ceil(byteCount / PAGE_BYTES), 1);
+
+  const { rowCount } = await queryOneRow<{ rowCount: number }>(
+    context,
+    `SELECT ifnull(max(rowid), 0) AS rowCount FROM ${getCopyName(table)}`,
+  );
+  const rowLimit = Math.ceil(rowCount / pageCount);
+  return Array.from({ length: pageCount }, (_, index) => ({ table, columns, rowLimit, rowOffset: index * rowLimit }));
+}
+
+async function readRange(context: ReadContext, { table, columns, rowOffset, rowLimit }: PageRange): Promise<TablePage> {
   const { rowsJson } = await queryOneRow<{ rowsJson: string }>(
     context,
     `SELECT json_group_array(json_array(${columns.map(quoteIdentifier).join(',')})) AS rowsJson
     FROM ${getCopyName(table)} WHERE rowid > ? AND rowid <= ?`,
-    [rowOffset, rowOffset + ROWS_PER_PAGE],
+    [rowOffset, rowOffset + rowLimit],
   );
   return { table, columns, rowsJson };
 }
@@ -62,7 +69,10 @@ function clearSnapshot({ driver }: ReadContext): Promise<void> {
 
 async function createSnapshot(context: ReadContext, books: Books): Promise<Snapshot> {
   await clearSnapshot(context);
-  const ranges = await runInTransaction(context.driver, () => copyTables(context));
+  const ranges: PageRange[] = [];
+  await runInTransaction(context.driver, async () => {
+    for (const table of await listBusinessTables(context.driver)) ranges.push(...(await copyTable(context, table)));
+  });
   return {
     createdAt: context.now,
     schemaVersion: SCHEMA_VERSION,

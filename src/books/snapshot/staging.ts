@@ -1,6 +1,6 @@
+import { getLocalDate } from '../../domain/date';
 import type { Clock } from '../../ports/device';
 import type { OpenDatabase, SqlDriver } from '../../ports/sql';
-import { getLocalDate } from '../../domain/date';
 import { checkBooks } from '../check/check-books';
 import { migrateDatabase } from '../migrations/migrate';
 import { createQueryBuilder } from '../query-builder';
@@ -44,19 +44,20 @@ async function insertPage(driver: SqlDriver, { table, columns, rowsJson }: Table
 
 async function loadTables(driver: SqlDriver, dump: BooksDump, onProgress: (fraction: number) => void): Promise<void> {
   const tables = await listBusinessTables(driver);
-  let previousTable: string | undefined;
+  const missingTables = new Set(tables.map(({ table }) => table));
   for (let pageIndex = 0; pageIndex < dump.pageCount; pageIndex++) {
     const page = await dump.readPage(pageIndex);
     const schema = tables.find(({ table }) => table === page.table);
     if (!schema || !page.columns.every((column) => schema.columns.includes(column))) {
       throw new InvalidDumpError(`Page ${pageIndex} does not match schema version ${dump.schemaVersion}`);
     }
+    const isFirstPage = missingTables.delete(page.table);
     // Migrations and AUTOINCREMENT insert rows that the dump also contains.
-    if (page.table !== previousTable) await driver.query(`DELETE FROM ${quoteIdentifier(page.table)}`);
-    previousTable = page.table;
+    if (isFirstPage) await driver.query(`DELETE FROM ${quoteIdentifier(page.table)}`);
     await insertPage(driver, page);
     onProgress((pageIndex + 1) / dump.pageCount);
   }
+  if (missingTables.size > 0) throw new InvalidDumpError(`Missing tables: ${[...missingTables].join(', ')}`);
 }
 
 /** Building an index once, by sorting, is much faster than updating it for each inserted row. */

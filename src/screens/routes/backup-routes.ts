@@ -1,3 +1,5 @@
+import { BackupScreen } from '../backup/backup-screen';
+import { RestoreScreen } from '../backup/restore/restore-screen';
 import type { ScreenMap } from '../navigation';
 
 export type BackupRoutes = {
@@ -5,4 +7,4 @@ export type BackupRoutes = {
   Restore: { source: 'drive' | 'file' };
 };
 
-export const BACKUP_SCREENS: Partial<ScreenMap<keyof BackupRoutes>> = {};
+export const BACKUP_SCREENS: ScreenMap<keyof BackupRoutes> = { Backup: BackupScreen, Restore: RestoreScreen };

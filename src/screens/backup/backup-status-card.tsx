@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { BackupStatus } from '../../backup/backup-state';
+import { BACKUP_STATUS_TEXT, describeProgress } from '../../text/backup';
+import { Card, LAYOUT, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Caption, Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { useToday } from '../shared/services';
+import { useBackupProgress } from './backup-services';
+import type { BackupHeadline } from './use-backup-headline';
+
+export function BackupStatusCard({ status, headline }: { status: BackupStatus; headline: BackupHeadline }): ReactNode {
+  const { icon: Icon, iconTone, title, subtitle } = headline;
+  const colors = useColors();
+  const today = useToday();
+  const progress = useBackupProgress('driveBackup');
+  return (
+    <Card>
+      <Row gap="md">
+        <Icon size={28} color={colors[iconTone]} />
+        <View style={LAYOUT.fill}>
+          <Text variant="strong" aria-live="polite">
+            {title}
+          </Text>
+          <Caption>{progress ? describeProgress(progress) : subtitle}</Caption>
+        </View>
+      </Row>
+      {progress && <ProgressBar label={title} fraction={progress.fraction} />}
+      <Caption>
+        {status.lastBackup
+          ? BACKUP_STATUS_TEXT.describeLastBackup(status.lastBackup.createdAt, today)
+          : BACKUP_STATUS_TEXT.neverBackedUp}
+      </Caption>
+    </Card>
+  );
+}

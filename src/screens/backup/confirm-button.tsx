@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import type { ButtonProps } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { SheetButton } from '../../ui/sheet-button';
+
+interface ConfirmButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+  question: { title: string; message: string; confirmLabel: string };
+  onConfirm: () => void;
+}
+
+/** A button that asks `question` before it acts. */
+export function ConfirmButton({ question, onConfirm, ...buttonProps }: ConfirmButtonProps): ReactNode {
+  return (
+    <SheetButton
+      {...buttonProps}
+      renderSheet={(onClose) => (
+        <ConfirmSheet
+          {...question}
+          onClose={onClose}
+          onConfirm={() => {
+            onClose();
+            onConfirm();
+          }}
+        />
+      )}
+    />
+  );
+}

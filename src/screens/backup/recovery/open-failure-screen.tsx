@@ -1,0 +1,39 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import type { ReactNode } from 'react';
+import { BOOKS_FILE_NAME } from '../../../books/books';
+import { NewerSchemaError } from '../../../books/migrations/migrate';
+import { COMMON_TEXT } from '../../../text/common';
+import { RECOVERY_TEXT } from '../../../text/restore';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { Screen } from '../../../ui/screen';
+import { usePorts } from '../../shared/services';
+import { BackupFailureBanner } from '../backup-failure-banner';
+import { ConfirmButton } from '../confirm-button';
+import { useBackupTask } from '../use-backup-task';
+
+/** Shown when the database does not open. The cause can be temporary, so the file is moved only when the owner asks. */
+export function OpenFailureScreen({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const { quarantine } = usePorts().backup;
+  const task = useBackupTask();
+  const isNewerSchema = error instanceof NewerSchemaError;
+
+  const footer = (
+    <>
+      <BackupFailureBanner failure={task.failure} />
+      {!isNewerSchema && (
+        <ConfirmButton
+          variant="outline"
+          {...RECOVERY_TEXT.quarantine}
+          onConfirm={() => task.run(() => quarantine.addDatabase(BOOKS_FILE_NAME).then(onRetry))}
+        />
+      )}
+      <Button label={COMMON_TEXT.retry} disabled={task.isRunning} onPress={onRetry} />
+    </>
+  );
+  return (
+    <Screen title={RECOVERY_TEXT.title} leading={null} footer={footer}>
+      <EmptyState icon={LifeBuoy} {...(isNewerSchema ? RECOVERY_TEXT.newerSchema : RECOVERY_TEXT.openFailure)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import type { RestoreSource } from '../../../backup/restore/restore-source';
+import { describeCounts } from '../../../text/backup';
+import { formatDateTime } from '../../../text/format-date';
+import { RESTORE_TEXT } from '../../../text/restore';
+import { Section } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { useToday } from '../../shared/services';
+
+export interface RestoreChoice {
+  source: RestoreSource;
+  /** Offered in turn if `source` cannot be restored. */
+  olderSources: RestoreSource[];
+}
+
+export interface SourcePickerProps {
+  onChoose: (choice: RestoreChoice) => void;
+  onBack?: () => void;
+  /** Shown under the picker's own content. */
+  children: ReactNode;
+}
+
+interface SourceSectionProps extends Pick<SourcePickerProps, 'onChoose'> {
+  title: string;
+  /** Newest first. */
+  sources: RestoreSource[];
+}
+
+export function SourceSection({ title, sources, onChoose }: SourceSectionProps): ReactNode {
+  const today = useToday();
+  return (
+    <Section title={title}>
+      {sources.map((source, index) => (
+        <ListRow
+          key={index}
+          title={formatDateTime(source.createdAt, today)}
+          subtitle={describeCounts(source.summary)}
+          badge={source.drive?.isNewest ? { label: RESTORE_TEXT.newest, tone: 'success' } : null}
+          onPress={() => onChoose({ source, olderSources: sources.slice(index + 1) })}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,120 @@
+import { cpSync } from 'node:fs';
+import { updateBackupState } from '../../src/backup/backup-state';
+import { listLocalSources } from '../../src/backup/restore/local-copies';
+import {
+  createBackupPhone,
+  launchApp,
+  launchChangedPhone,
+  launchTradingPhone,
+  listDriveFiles,
+  readBusinessTables,
+  restoreOnNewPhone,
+} from './backup-phone';
+
+const FAULTS = ['requestLost', 'responseLost'];
+
+/** Fails every request after the first `successCount`, so that a retry cannot hide it. Returns whether any failed. */
+async function runWithFault(drive, successCount, fault, work) {
+  let requestCount = 0;
+  drive.getFault = () => (++requestCount > successCount ? fault : undefined);
+  await Promise.allSettled([work()]);
+  drive.getFault = () => undefined;
+  return requestCount > successCount;
+}
+
+describe.each(FAULTS)('with %j at each request in turn', (fault) => {
+  test.each([
+    ['the first backup', 0, null],
+    ['a backup to a new file', 1, null],
+    ['a backup that replaces a file', 7, null],
+    ['a resumable backup that replaces a file', 7, 'timeout'],
+  ])('%s loses nothing and succeeds on retry', async (_, backupCount, previousFailure) => {
+    let successCount = 0;
+    for (; ; successCount++) {
+      const app = await launchTradingPhone();
+      for (let index = 0; index < backupCount; index++) await app.service.backUpNow();
+      await app.books.write(updateBackupState, { failure: previousFailure });
+      const [lastGoodFile] = listDriveFiles(app.drive);
+      const oldTables = await readBusinessTables(app.books);
+      await app.sellFish();
+      const newTables = await readBusinessTables(app.books);
+
+      if (!(await runWithFault(app.drive, successCount, fault, app.service.backUpNow))) break;
+      expect(await app.getStatus()).toMatchObject({
+        failure: expect.stringMatching(/unreachable|driveBusy/),
+        isDue: true,
+      });
+      expect(await readBusinessTables(app.books)).toEqual(newTables);
+      if (lastGoodFile) {
+        expect(await restoreOnNewPhone(app.drive, listDriveFiles(app.drive).indexOf(lastGoodFile))).toEqual(oldTables);
+      }
+
+      await app.service.backUpNow();
+      expect(await app.getStatus()).toMatchObject({ failure: null, conflict: null, isPending: false });
+      expect(await restoreOnNewPhone(app.drive)).toEqual(newTables);
+      expect(listDriveFiles(app.drive, 'key.bin')).toHaveLength(1);
+      await app.books.close();
+    }
+    expect(successCount).toBeGreaterThanOrEqual(4);
+  });
+
+  test('a restore leaves the old books until it succeeds', async () => {
+    const app = await launchChangedPhone();
+    app.drive.maxPageSize = 1;
+
+    let successCount = 0;
+    for (; await runWithFault(app.drive, successCount, fault, app.restoreBackup); successCount++) {
+      expect(await readBusinessTables(app.books)).toEqual(app.changedTables);
+    }
+    expect(successCount).toBe(6);
+    expect(await readBusinessTables(app.books)).toEqual(app.backedUpTables);
+  });
+});
+
+test('with an I/O error at each statement of the replacement in turn, the old books stay whole', async () => {
+  const app = await launchChangedPhone();
+  const { query } = app.driver;
+  let failingIndex = 0;
+  let statementIndex = 0;
+  app.driver.query = async (statement, parameters) => {
+    const isReplacing = app.service.getProgress('restore')?.step === 'replacing';
+    const isWrite = /^(ATTACH|BEGIN|DELETE|INSERT|REPLACE|COMMIT)/i.test(statement);
+    if (isReplacing && isWrite && statementIndex++ === failingIndex) throw new Error('disk I/O error');
+    return query(statement, parameters);
+  };
+
+  for (; ; failingIndex++) {
+    statementIndex = 0;
+    const error = await app.restoreBackup().catch((reason) => reason);
+    if (!error) break;
+    expect(error.message).toBe('disk I/O error');
+    expect(await readBusinessTables(app.books)).toEqual(app.changedTables);
+    expect(await app.books.read(listLocalSources)).toEqual([]);
+    expect(app.phone.backup.files.contents.size).toBe(0);
+    expect(await query('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
+  }
+  expect(failingIndex).toBeGreaterThan(30);
+  expect(await readBusinessTables(app.books)).toEqual(app.backedUpTables);
+});
+
+test.each(['checking', 'copying', 'replacing'])(
+  'after the app is killed while %s, a restore succeeds',
+  async (step) => {
+    const app = await launchChangedPhone();
+    const restartedPhone = createBackupPhone(app.drive);
+    await restartedPhone.backup.googleAuth.signIn();
+    // Each copy of the directory is the state on disk at that moment, including the journal of an open transaction.
+    let eventCount = 0;
+    app.service.subscribeToProgress(() => {
+      if (app.service.getProgress('restore')?.step === step && ++eventCount <= 3) {
+        cpSync(app.phone.directory, restartedPhone.directory, { recursive: true });
+      }
+    });
+    await app.restoreBackup();
+
+    const restartedApp = await launchApp(restartedPhone);
+    expect(await readBusinessTables(restartedApp.books)).toEqual(app.changedTables);
+    await restartedApp.restoreBackup();
+    expect(await readBusinessTables(restartedApp.books)).toEqual(app.backedUpTables);
+  },
+);

@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+import {
+  expectText,
+  fillField,
+  getScreen,
+  openMenuItem,
+  openTab,
+  pressButton,
+  pressDevControl,
+  startBusiness,
+  startWithSampleBooks,
+  test,
+} from './support/app';
+import { addCustomer, addSale, openLedger } from './support/trading';
+
+async function connectDrive(page: Page) {
+  await openMenuItem(page, 'Backup');
+  await pressButton(page, 'Sign in to Google');
+  await expectText(page, 'Everything is safe on Google Drive');
+}
+
+async function restoreNewestBackup(page: Page) {
+  await pressButton(page, 'Restore from Drive');
+  await pressButton(page, 'Sign in to Google');
+  await pressButton(page, /Newest/);
+  await pressButton(page, 'Restore');
+  await expectText(page, 'Total outstanding');
+}
+
+async function readCustomerList(page: Page) {
+  await openTab(page, 'Customers');
+  await expectText(page, /₹[^]*₹[^]*₹/);
+  return (await getScreen(page).innerText()).slice(0, 200);
+}
+
+test('acceptance 9: a sale made offline is saved and the backup shows as pending', async ({ page }) => {
+  await startBusiness(page);
+  await connectDrive(page);
+
+  await pressDevControl(page, 'Offline');
+  await addCustomer(page, 'Neela Fish Stall');
+  await addSale(page, { rate: 500 });
+  await expectText(page, '₹500');
+  await openMenuItem(page, 'Backup');
+  await expectText(page, /Backup pending\s+Will back up when online/);
+
+  await pressButton(page, 'Back up now');
+  await pressDevControl(page, 'Offline');
+  await expectText(page, 'Everything is safe on Google Drive');
+});
+
+test('acceptance 10: a clean install restores the books by signing in', async ({ page }) => {
+  await startWithSampleBooks(page);
+  const expectedList = await readCustomerList(page);
+  await connectDrive(page);
+
+  await pressDevControl(page, 'Start as a new phone');
+  await restoreNewestBackup(page);
+  await openTab(page, 'Customers');
+  await expectText(page, expectedList);
+});
+
+test('a backup file restores on a new phone with its password', async ({ page }) => {
+  await startBusiness(page);
+  await openMenuItem(page, 'Backup');
+  await pressButton(page, /^Save a backup file/);
+  await fillField(page, 'Password', 'sardine 2026');
+  await fillField(page, 'Password again', 'sardine 2026');
+  await pressButton(page, 'Save the file');
+  const download = page.waitForEvent('download');
+  await page.getByRole('link', { name: 'Save' }).click();
+  const filePath = await (await download).path();
+
+  await pressDevControl(page, 'Start as a new phone');
+  await pressButton(page, 'Restore from a file');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose the file');
+  await (await fileChooser).setFiles(filePath);
+  await fillField(page, 'Password', 'sardine 2026');
+  await pressButton(page, 'Open the file');
+  await pressButton(page, 'Restore');
+  await expectText(page, 'Harbour Fresh Fish');
+});
+
+test('a database that does not open is set aside and restored from Drive', async ({ page }) => {
+  await startBusiness(page);
+  await addCustomer(page, 'Neela Fish Stall');
+  await addSale(page, { rate: 500 });
+  await connectDrive(page);
+
+  await pressDevControl(page, 'Damage the database');
+  await pressButton(page, 'Set aside and restore');
+  await pressButton(page, 'Set aside');
+  await restoreNewestBackup(page);
+  await openLedger(page, 'Neela Fish Stall');
+  await expectText(page, '₹500');
+});
