@@ -21,6 +21,7 @@ export const PIN_SETUP_TEXT = {
   title: 'New PIN',
   choose: `Choose a PIN of ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`,
   repeat: 'Enter the same PIN again',
+  save: 'Save PIN',
   mismatch: 'The two PINs were different. Start again.',
 };
 

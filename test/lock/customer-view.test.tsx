@@ -42,7 +42,12 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('with a lock', () => {
   test('acceptance 11: system back asks for the PIN, and no other customer is rendered', async () => {
-    await openCustomerView(await createPhoneWithCustomers());
+    const { navigateTo } = renderApp((await createPhoneWithCustomers()).phone);
+    await enterPin(PIN);
+    await navigateTo('Tabs', { screen: 'Customers' });
+    await screen.findByText(OTHER_CUSTOMER);
+    await pressControl(/Neela Fish Stall/);
+    await pressControl('Show to customer');
     await pressHardwareBack();
 
     expect(await screen.findByText('Enter your PIN')).toBeVisible();

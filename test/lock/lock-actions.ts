@@ -21,7 +21,8 @@ export async function completePinSetup(pin: string): Promise<string> {
   await submitNewPin(pin);
   await submitNewPin(pin);
   const recoveryCode = (await screen.findByText(/^\d{4} \d{4} \d{4}$/)).props.children;
-  await pressControl('I have written it down');
+  await pressControl('I have written it down', 'checkbox');
+  await pressControl('Save PIN');
   await waitFor(() => expect(screen.queryAllByText(recoveryCode).length).toBe(0));
   return recoveryCode;
 }

@@ -56,6 +56,14 @@ test('a different second PIN restarts the setup', async () => {
   expect(screen.getByText('The two PINs were different. Start again.')).toBeVisible();
 });
 
+test('the PIN cannot be saved until the recovery code is acknowledged', async () => {
+  await startPinSetup();
+  await submitNewPin(PIN);
+  await submitNewPin(PIN);
+
+  expect(screen.getByRole('button', { name: 'Save PIN' })).toBeDisabled();
+});
+
 test('no lock is set if the setup is cancelled at the recovery code', async () => {
   const { books } = await startPinSetup();
   await submitNewPin(PIN);

@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { setPin } from '../../lock/lock-settings';
 import { formatRecoveryCode, generateRecoveryCode } from '../../lock/recovery-code';
-import { RECOVERY_TEXT } from '../../text/lock';
+import { PIN_SETUP_TEXT, RECOVERY_TEXT } from '../../text/lock';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/layout';
+import { Card, RowGroup } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { CheckRow } from '../../ui/toggle-row';
 import { FailureNotice } from '../shared/failure-notice';
 import { useBooks, usePorts } from '../shared/services';
 import { useCommand } from '../shared/use-command';
@@ -22,11 +23,13 @@ export function RecoveryCodeScreen({ pin, onSaved, onCancel }: RecoveryCodeScree
   const books = useBooks();
   const { crypto } = usePorts();
   const [recoveryCode] = useState(() => generateRecoveryCode(crypto));
+  // Without the checkbox, a double tap on the previous step's button would skip the code.
+  const [isWrittenDown, setIsWrittenDown] = useState(false);
   const command = useCommand({ execute: () => books.write(setPin, crypto, { pin, recoveryCode }), onSuccess: onSaved });
   const footer = (
     <>
       <FailureNotice failure={command.failure} />
-      <Button label={RECOVERY_TEXT.confirmWritten} disabled={command.isRunning} onPress={command.run} />
+      <Button label={PIN_SETUP_TEXT.save} disabled={!isWrittenDown || command.isRunning} onPress={command.run} />
     </>
   );
 
@@ -38,6 +41,9 @@ export function RecoveryCodeScreen({ pin, onSaved, onCancel }: RecoveryCodeScree
           {formatRecoveryCode(recoveryCode)}
         </Text>
       </Card>
+      <RowGroup>
+        <CheckRow title={RECOVERY_TEXT.confirmWritten} value={isWrittenDown} onChange={setIsWrittenDown} />
+      </RowGroup>
       <Text>{RECOVERY_TEXT.purpose}</Text>
       <Banner tone="warning" message={RECOVERY_TEXT.shownOnce} />
     </Screen>
