@@ -4,7 +4,7 @@ import type { Books } from '../src/books/books';
 import { getBusiness } from '../src/books/business/business';
 import { confirmBankMatches } from '../src/books/imports/bank-matches';
 import type { IsoDate } from '../src/domain/date';
-import { type CreditMatch, matchCredits } from '../src/importing/bank/match-credits';
+import { type CreditMatch, listProposedMatches, matchCredits } from '../src/importing/bank/match-credits';
 import { readStatement, type Statement } from '../src/importing/bank/read-credits';
 import { DEFAULT_LIMITS, FileError, getMaxFileBytes, type ImportLimits } from '../src/importing/file/file-error';
 import { readSheets } from '../src/importing/file/read-file';
@@ -56,10 +56,7 @@ async function loadSheets(path: string, limits: ImportLimits): Promise<Sheet[]> 
 async function matchStatement(books: Books, layout: Layout<'bank'>, settings: ReadSettings): Promise<FileResult> {
   const statement = await readStatement(layout, settings);
   const matches = await books.read(matchCredits, statement.records);
-  const proposed = matches.flatMap((match) =>
-    match.status === 'proposed' ? [{ paymentId: match.payment.id, credit: match.credit }] : [],
-  );
-  await books.write(confirmBankMatches, proposed);
+  await books.write(confirmBankMatches, listProposedMatches(matches));
   return { statement, matches };
 }
 
@@ -91,5 +88,8 @@ export async function importFiles(
   files: readonly SheetFile[],
   options: ImportFilesOptions = {},
 ): Promise<void> {
-  for (const file of files) await importFile(books, file, options).then((result) => options.onResult?.(file, result));
+  for (const file of files) {
+    const result = await importFile(books, file, options);
+    options.onResult?.(file, result);
+  }
 }

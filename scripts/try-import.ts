@@ -45,7 +45,7 @@ function formatMessages(prefix: string, messages: RowMessage[]): string[] {
 function describeSource(source: Source): string[] {
   return formatMessages('note', [
     ...source.assumptions.map((assumption) => describeAssumption(assumption, source)),
-    ...[...source.usedDefaults].map((name) => describeDefault(name, source.defaults)),
+    ...[...source.usedDefaults].map((name) => describeDefault(name, source.options)),
     ...listTableNotices(source),
   ]);
 }

@@ -65,8 +65,8 @@ export function describeDefault(name: keyof Defaults, defaults: Defaults): RowMe
 export function describeTotalCheck({ sheetTotal, difference, isExplained }: TotalCheck, currency: Currency): string {
   if (difference === 0) return 'Agrees with the sheet’s own total row';
   const gap = `${formatMoney(Math.abs(difference), currency)} ${difference > 0 ? 'more' : 'less'}`;
-  const advice = isExplained ? 'The skipped rows explain it.' : 'Check the sheet and its columns.';
-  return `The sheet’s total row says ${formatMoney(sheetTotal, currency)}, which is ${gap}. ${advice}`;
+  const advice = isExplained ? 'The rows with errors explain it.' : 'Check the sheet and its columns.';
+  return `The sheet’s total row says ${formatMoney(sheetTotal, currency)}, which is ${gap} than the rows read. ${advice}`;
 }
 
 export const NOTICE_TEXT = {

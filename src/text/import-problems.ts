@@ -55,7 +55,8 @@ const KEYWORD_HINTS: Partial<Record<Field, string>> = {
 const CELL_MESSAGES: Record<CellProblem, (quoted: string, hint?: string) => string> = {
   empty: () => 'The cell is empty.',
   errorValue: (quoted) => `${quoted} is a spreadsheet error. Type the value itself.`,
-  notNumber: (quoted) => `${quoted} is not a number like the others in this column.`,
+  notNumber: (quoted) => `${quoted} is not a number, or has a comma or dot out of place.`,
+  otherCurrency: (quoted) => `${quoted} is not in the currency of these books.`,
   notDate: (quoted) => `${quoted} is not a real date with a day, month and year.`,
   notPhone: (quoted) => `${quoted} is not a phone number.`,
   unknownPhone: (quoted) => `No customer has the number ${quoted}, and the row has no name.`,

@@ -4,6 +4,7 @@ import { formatPhoneNumber } from '../domain/phone-number';
 import type { SheetRow } from '../importing/file/sheet';
 import type { Answer, Question } from '../importing/plan/questions';
 import type { ImportRecord } from '../importing/records/record';
+import { getEntryTitle } from './entries';
 import { formatDate } from './format-date';
 import { formatMoney } from './format-money';
 import { joinDetails } from './format-text';
@@ -21,6 +22,16 @@ export function describeRows(rows: readonly SheetRow[]): string {
 export function getRecordName(record: ImportRecord): string {
   if (record.kind === 'expense') return record.fields.category;
   return record.party.name === '' ? formatPhoneNumber(record.party.phone ?? '') : record.party.name;
+}
+
+/** "Rows 3, 4 · 5 Mar 2026 · Bill 101" */
+export function describeRecord(record: ImportRecord): string {
+  return joinDetails(
+    describeRows(record.rows),
+    record.kind === 'customer' ? formatPhoneNumber(record.party.phone ?? '') : formatDate(record.date),
+    record.kind === 'sale' && record.billNumber !== null && `Bill ${record.billNumber}`,
+    record.kind === 'payment' && getEntryTitle({ kind: 'payment', number: null, ...record.fields }),
+  );
 }
 
 function describeCustomer({

@@ -6,11 +6,19 @@ import { getDateRange } from '../plan/duplicates';
 import { type Pair, listPairsByDate, listPairsByReference } from './pairs';
 import type { BankCredit } from './read-credits';
 
-export type CreditMatch =
+interface MatchedCredit extends Pair {
   /** `proposed` awaits the owner's confirmation. The payment of `recorded` is cleared, reconciled or bounced. */
-  | { credit: BankCredit; status: 'proposed' | 'recorded'; payment: BankPayment; basis: 'reference' | 'amount' }
-  /** `candidates` are unconfirmed payments that fit, but not uniquely. */
-  | { credit: BankCredit; status: 'unmatched'; candidates: BankPayment[] };
+  status: 'proposed' | 'recorded';
+}
+
+export interface UnmatchedCredit {
+  status: 'unmatched';
+  credit: BankCredit;
+  /** Unconfirmed payments that fit, but not uniquely. */
+  candidates: BankPayment[];
+}
+
+export type CreditMatch = MatchedCredit | UnmatchedCredit;
 
 /** A cheque stays valid for months after it is received. */
 const LOOKBACK_DAYS = 180;
@@ -61,4 +69,11 @@ export async function matchCredits(context: ReadContext, credits: readonly BankC
     const candidates = (openByCredit.get(credit) ?? []).map((pair) => pair.payment);
     return matches.get(credit) ?? { credit, status: 'unmatched', candidates };
   });
+}
+
+/** Returns the argument for `confirmBankMatches`. */
+export function listProposedMatches(matches: readonly CreditMatch[]): { paymentId: number; credit: BankCredit }[] {
+  return matches.flatMap((match) =>
+    match.status === 'proposed' ? [{ paymentId: match.payment.id, credit: match.credit }] : [],
+  );
 }

@@ -14,6 +14,7 @@ export interface Pair {
 
 /** Covers a weekend next to a bank holiday. */
 const MAX_DAYS_APART = 4;
+const CASH_DEPOSIT = /\b(cash dep|by cash\b)/i;
 
 function getExpectedDate({ date, chequeDate }: BankPayment): IsoDate {
   return getLaterDate(date, chequeDate ?? date);
@@ -67,6 +68,7 @@ export function listPairsByReference(credits: readonly BankCredit[], payments: r
 function canPairByDate({ credit, payment }: Pair): boolean {
   if (payment.creditDate !== null)
     return payment.creditDate === credit.date && payment.bankReference === credit.reference;
+  if (CASH_DEPOSIT.test(credit.narration)) return false;
   const haveDifferentReferences = credit.reference !== null && listReferences(payment).length > 0;
   const isChequeForTransfer = credit.chequeNumber !== null && payment.method === 'transfer';
   return !haveDifferentReferences && !isChequeForTransfer && credit.date >= (payment.chequeDate ?? credit.date);

@@ -1,4 +1,5 @@
 import type { StatementCredit } from '../../books/imports/bank-matches';
+import { sumBy } from '../../domain/collections';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { MAX_NAME_LENGTH } from '../../domain/strings';
 import { parseIdentifier } from '../cells/text';
@@ -26,6 +27,8 @@ export interface BankCredit extends StatementCredit {
 
 export interface Statement extends ParseResult<BankCredit> {
   source: Source;
+  /** The sum of the credits. */
+  amount: Money;
 }
 
 /** Shorter runs of digits in a narration are dates, branch codes and the like. */
@@ -80,5 +83,6 @@ export async function readStatement(
   onProgress?: ProgressListener,
 ): Promise<Statement> {
   const source = await createSource(layout, settings);
-  return { source, ...(await parseRows(source, createCreditParser(source), onProgress)) };
+  const result = await parseRows(source, createCreditParser(source), onProgress);
+  return { ...result, source, amount: sumBy(result.records, (credit) => credit.amount) };
 }

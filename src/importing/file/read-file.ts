@@ -2,7 +2,7 @@ import type { IncomingFile } from '../../ports/files';
 import { type ProgressListener, reportProgress } from '../progress';
 import { DEFAULT_LIMITS, FileError, type ImportLimits } from './file-error';
 import { readCsv } from './read-csv';
-import { readWorkbook } from './read-workbook';
+import { extractWorkbookStream, readWorkbook } from './read-workbook';
 import { repackWorkbook } from './repack-workbook';
 import type { Sheet } from './sheet';
 
@@ -31,7 +31,7 @@ async function parseFile(file: IncomingFile, limits: ImportLimits, onProgress?: 
   const isZip = hasSignature(bytes, ZIP_SIGNATURE);
   if (isZip || hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
     requireSizeWithin(bytes, limits.maxWorkbookBytes);
-    return readWorkbook(isZip ? repackWorkbook(bytes, limits.maxUnpackedBytes) : bytes);
+    return readWorkbook(isZip ? repackWorkbook(bytes, limits.maxUnpackedBytes) : extractWorkbookStream(bytes));
   }
 
   requireSizeWithin(bytes, limits.maxCsvBytes);

@@ -1,8 +1,11 @@
 import type * as SheetJs from '@e965/xlsx';
 import { convertSerialDate } from '../cells/dates';
+import { parseKeyword, SIDE_WORDS, UNIT_WORDS } from '../cells/keywords';
 import { memoize } from '../memoize';
+import { checkCompoundFile } from './check-compound-file';
 import { FileError } from './file-error';
 import { type Cell, isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from './sheet';
+import { stripBiffRecords } from './strip-biff-records';
 
 type CellConverter = (cell: SheetJs.CellObject | undefined) => Cell;
 
@@ -12,16 +15,42 @@ function loadSheetJs(): typeof SheetJs {
   return require('@e965/xlsx') as typeof SheetJs;
 }
 
+function convertToFileError(error: unknown): FileError {
+  // SheetJS has no error codes.
+  const isEncrypted = error instanceof Error && /password|encrypt/i.test(error.message);
+  return new FileError({ code: isEncrypted ? 'passwordProtected' : 'notSpreadsheet' });
+}
+
+/** Returns the stream of an .xls file that holds its sheets. The other streams are never parsed. */
+export function extractWorkbookStream(bytes: Uint8Array): Uint8Array {
+  const { CFB } = loadSheetJs();
+  try {
+    checkCompoundFile(bytes);
+    const container = CFB.read(bytes, { type: 'array' });
+    if (CFB.find(container, 'EncryptedPackage') !== null) throw new Error('The package is encrypted');
+    const stream = Uint8Array.from((CFB.find(container, '/Workbook') ?? CFB.find(container, '/Book')).content);
+    stripBiffRecords(stream);
+    return stream;
+  } catch (error) {
+    throw convertToFileError(error);
+  }
+}
+
 function parseWorkbook(content: Uint8Array | string): SheetJs.WorkBook {
   const type = typeof content === 'string' ? 'string' : 'array';
   const unusedOutput = { cellText: false, cellHTML: false, cellFormula: false };
   try {
     return loadSheetJs().read(content, { type, dense: true, raw: true, cellNF: true, ...unusedOutput });
   } catch (error) {
-    // SheetJS has no error codes.
-    const isEncrypted = error instanceof Error && /password|encrypt/i.test(error.message);
-    throw new FileError({ code: isEncrypted ? 'passwordProtected' : 'notSpreadsheet' });
+    throw convertToFileError(error);
   }
+}
+
+/** Tally stores "600.00 Cr" as the number 600, with "Cr" in its number format. Units can be written that way too. */
+function appendDisplayedLabel(value: number, displayedText: string): Cell {
+  const label = /[a-z]+$/i.exec(displayedText.trim())?.[0] ?? '';
+  if ((parseKeyword(label, SIDE_WORDS) ?? parseKeyword(label, UNIT_WORDS)) === null) return value;
+  return `${displayedText.includes('-') ? value : Math.abs(value)} ${label}`;
 }
 
 /** Dates are computed from their serial numbers: the `Date` objects of SheetJS depend on the time zone. */
@@ -35,7 +64,8 @@ function createCellConverter(isDate1904: boolean): CellConverter {
     const format = String(cell.z ?? '');
     if (isDateFormat(format)) return convertSerialDate(cell.v, isDate1904) ?? cell.v;
     if (/^0{2,}$/.test(format) && Number.isInteger(cell.v)) return utils.format_cell(cell);
-    return format.endsWith('%') ? `${cell.v * 100}%` : cell.v;
+    if (format.endsWith('%')) return `${cell.v * 100}%`;
+    return format.includes('"') ? appendDisplayedLabel(cell.v, utils.format_cell(cell)) : cell.v;
   };
 }
 

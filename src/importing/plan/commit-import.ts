@@ -49,7 +49,9 @@ export async function commitImport(tx: Transaction, request: CommitRequest): Pro
   });
   await insertImportedRecords(tx, importId, written);
   if (sheetType === 'payments') await recoverWriteOffs(tx, importId);
-  await saveMapping(tx, reading.source);
+  // Read in another date order, the same file would look new the next time.
+  const { dateOrders, decimalMarks } = reading.source.options;
+  await saveMapping(tx, { ...reading.source, savedFormats: { dateOrders, decimalMarks } });
 
   const customers = [...new Set(plan.accepted.map(({ customer }) => customer))];
   for (const [index, customer] of customers.entries()) {

@@ -71,6 +71,18 @@ export function createQuestionLog(answers: Answers): { askQuestion: AskQuestion;
   };
 }
 
+export function countOpenQuestions(questions: readonly Question[]): number {
+  return questions.filter(({ answer }) => answer === null).length;
+}
+
 export function isSkipping({ answer }: Question): boolean {
   return answer === null || answer === 'skip';
+}
+
+/** Returns the other open questions of the same kind, to which the owner may want to give the same answer. */
+export function listSimilarQuestions(question: Question, questions: readonly Question[]): Question[] {
+  const getKind = ({ detail, choices }: Question): string => [detail.code, ...choices].join();
+  return questions.filter(
+    (other) => other.key !== question.key && other.answer === null && getKind(other) === getKind(question),
+  );
 }

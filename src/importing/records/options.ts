@@ -3,8 +3,7 @@ import type { IsoDate } from '../../domain/date';
 import type { CollectionPlace, PaymentMethod } from '../../domain/entry';
 import type { Unit } from '../../domain/quantity';
 import { getCountryDateOrder, parseDate } from '../cells/dates';
-import type { ColumnFormats } from '../table/column-formats';
-import type { Layout } from '../table/layout';
+import type { ColumnFormats, Layout } from '../table/layout';
 
 /** Values for what a row does not state, chosen once for the file. */
 export interface Defaults {
@@ -37,5 +36,6 @@ export function suggestOptions(layout: Layout, business: Business, defaultBalanc
     balanceDate: findTitleDate(layout, business) ?? defaultBalanceDate,
     dateOrders: {},
     decimalMarks: {},
+    ...layout.savedFormats,
   };
 }

@@ -21,7 +21,7 @@ export interface ReadSettings {
 /** The input of the record parsers. */
 export interface Source extends TypedTable {
   today: IsoDate;
-  defaults: Defaults;
+  options: ReadOptions;
   assumptions: FormatAssumption[];
   /** Filled by `applyDefault`, so that the preview shows only the defaults that matter. */
   usedDefaults: Set<keyof Defaults>;
@@ -40,12 +40,12 @@ export async function createSource(
   const table = await extractTable(layout, onProgress);
   const locale = { country: business.country, currency: getCurrency(business.currencyCode) };
   const formats = decideColumnFormats(table, options, locale);
-  return { ...table, ...locale, ...formats, today, defaults: options, usedDefaults: new Set() };
+  return { ...table, ...locale, ...formats, today, options, usedDefaults: new Set() };
 }
 
 export function applyDefault<Name extends keyof Defaults>(source: Source, name: Name): Defaults[Name] {
   source.usedDefaults.add(name);
-  return source.defaults[name];
+  return source.options[name];
 }
 
 /** Returns a reader of the date column that rejects blank and future dates. */

@@ -2,7 +2,7 @@ import type { ReadContext, Transaction } from '../../books/books';
 import { defineDeviceSetting, type DeviceSetting } from '../../books/device-settings';
 import type { Sheet } from '../file/sheet';
 import { type Field, normalizeHeader, type SheetType } from './headers';
-import { type Layout, type Mapping, suggestLayout } from './layout';
+import { type Layout, suggestLayout } from './layout';
 
 const TITLE_WORDS: Record<SheetType, RegExp> = {
   customers: /customer|part(y|ies)|debtor|contact/i,
@@ -45,18 +45,18 @@ export function chooseLayout<Type extends SheetType>(
     .reduce((best, layout) => (scoreLayout(layout) > scoreLayout(best) ? layout : best));
 }
 
-function getMappingSetting({ sheetType, headers }: Layout): DeviceSetting<Mapping | null> {
-  return defineDeviceSetting<Mapping | null>(`importMapping:${sheetType}:${headers.map(normalizeHeader).join()}`, null);
+type SavedMapping = Pick<Layout, 'mapping' | 'savedFormats'>;
+
+function getMappingSetting({ sheetType, headers }: Layout): DeviceSetting<SavedMapping | null> {
+  return defineDeviceSetting<SavedMapping | null>(`importMapping:${sheetType}:${headers.map(normalizeHeader).join()}`, null);
 }
 
 export function saveMapping(tx: Transaction, layout: Layout): Promise<void> {
-  return getMappingSetting(layout).setValue(tx, layout.mapping);
+  const { mapping, savedFormats } = layout;
+  return getMappingSetting(layout).setValue(tx, { mapping, savedFormats });
 }
 
 /** Replaces the suggested mapping with the one last used for the same sheet type and headers, if there is one. */
-export async function applySavedMapping<Type extends SheetType>(
-  context: ReadContext,
-  layout: Layout<Type>,
-): Promise<Layout<Type>> {
-  return { ...layout, mapping: (await getMappingSetting(layout).getValue(context)) ?? layout.mapping };
+export async function applySavedMapping<Type extends SheetType>(context: ReadContext, layout: Layout<Type>): Promise<Layout<Type>> {
+  return { ...layout, ...(await getMappingSetting(layout).getValue(context)) };
 }

@@ -6,6 +6,7 @@ import { type DateOrder, detectDateOrder, getCountryDateOrder, parseDate } from 
 import { type DecimalMark, detectDecimalMark } from '../cells/numbers';
 import type { Cell } from '../file/sheet';
 import type { Field } from './headers';
+import type { ColumnFormats } from './layout';
 import { getCell, type Table } from './table';
 
 export const DATE_FIELDS: Field[] = ['date', 'dueDate', 'chequeDate'];
@@ -22,11 +23,6 @@ export const NUMBER_FIELDS: Field[] = [
   'creditLimit',
   'creditDays',
 ];
-
-export interface ColumnFormats {
-  dateOrders: Partial<Record<Field, DateOrder>>;
-  decimalMarks: Partial<Record<Field, DecimalMark>>;
-}
 
 /** A format that the column's values left open. `example` is a cell that it affects. */
 export type FormatAssumption =
@@ -68,7 +64,7 @@ export function getFieldDecimals(field: Field, currency: Currency): number {
   return field === 'quantity' ? QUANTITY_DECIMALS : currency.decimals;
 }
 
-/** Each column's format comes from `overrides`, else its own values, else the other columns, else the default. */
+/** Unless a column's own values prove its format, it comes from `overrides`, the other columns or the default. */
 export function decideColumnFormats(
   table: Table,
   overrides: ColumnFormats,
@@ -80,10 +76,10 @@ export function decideColumnFormats(
   const dateColumns = collectEvidence<DateOrder>(table, DATE_FIELDS, detectDateOrder);
   const sheetOrder = findMajority(dateColumns.flatMap(({ votes }) => votes)) ?? getCountryDateOrder(country);
   for (const { field, votes, ambiguousCell: example } of dateColumns) {
-    const order = overrides.dateOrders[field] ?? findMajority(votes) ?? sheetOrder;
+    const isProven = new Set(votes).size === 1;
+    const order = (isProven ? undefined : overrides.dateOrders[field]) ?? findMajority(votes) ?? sheetOrder;
     formats.dateOrders[field] = order;
     const date = parseDate(example ?? '', order);
-    const isProven = new Set(votes).size === 1;
     if (example !== null && date !== null && !isProven)
       assumptions.push({ code: 'dateOrder', field, order, example, date });
   }
@@ -91,9 +87,10 @@ export function decideColumnFormats(
   const numberColumns = collectEvidence<DecimalMark>(table, NUMBER_FIELDS, detectDecimalMark);
   const sheetMark = findMajority(numberColumns.flatMap(({ votes }) => votes)) ?? '.';
   for (const { field, votes, ambiguousCell: example } of numberColumns) {
-    const mark = overrides.decimalMarks[field] ?? findMajority(votes) ?? sheetMark;
+    const isProven = new Set(votes).size === 1;
+    const mark = (isProven ? undefined : overrides.decimalMarks[field]) ?? findMajority(votes) ?? sheetMark;
     formats.decimalMarks[field] = mark;
-    if (example === null || new Set(votes).size === 1) continue;
+    if (example === null || isProven) continue;
     // Three digits after the separator can only be thousands where the field has fewer than three decimals.
     const isObvious =
       /\d([.,])\d/.exec(example)?.[1] !== mark &&

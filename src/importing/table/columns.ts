@@ -8,8 +8,9 @@ import { type ParsedNumber, parseNumber } from '../cells/numbers';
 import { cleanText, parseIdentifier } from '../cells/text';
 import type { Cell, SheetRow } from '../file/sheet';
 import { memoize } from '../memoize';
-import { type ColumnFormats, getFieldDecimals, NUMBER_FIELDS } from './column-formats';
+import { getFieldDecimals, NUMBER_FIELDS } from './column-formats';
 import type { Field } from './headers';
+import type { ColumnFormats } from './layout';
 import { CellError, type CellProblem } from './row-error';
 import type { Table } from './table';
 
@@ -23,6 +24,8 @@ export interface TypedTable extends Table, ColumnFormats {
 export type ColumnReader<Value> = (row: SheetRow) => Value | null;
 
 const ERROR_VALUE = /^#(ref!|n\/a|value!|div\/0!|name\?|null!|num!|spill!|calc!|error!|getting_data|#+)$/i;
+/** Elsewhere it means that the field does not apply, but an unknown opening balance must not become 0. */
+const UNKNOWN_VALUE = /^n[/.]?a\.?$/i;
 
 function createReader<Value>(
   table: Table,
@@ -36,6 +39,7 @@ function createReader<Value>(
   const usesMergedCells = !NUMBER_FIELDS.includes(field);
   const readCell = memoize((cell: Cell) => {
     if (ERROR_VALUE.test(String(cell))) throw new CellError('errorValue', field);
+    if (field === 'balance' && UNKNOWN_VALUE.test(String(cell))) throw new CellError(problem, field);
     if (cleanText(cell) === '') return null;
     const value = parseCell(cell);
     if (value === null) throw new CellError(problem, field);
@@ -86,7 +90,7 @@ export function createMoneyReader(table: TypedTable, field: Field, positiveSide:
     const number = readNumber(row);
     if (number === null) return null;
     const side = number.label === '' ? readSide(row) : parseKeyword(number.label, SIDE_WORDS);
-    if (side === null && number.label !== '') throw new CellError('notNumber', field);
+    if (side === null && number.label !== '') throw new CellError(/[$€£¥₹]/.test(number.label) ? 'otherCurrency' : 'notNumber', field);
     return side === null || side === positiveSide ? number.scaled : 0 - Math.abs(number.scaled);
   };
 }

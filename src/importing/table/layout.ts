@@ -1,5 +1,6 @@
-import { parseDate } from '../cells/dates';
+import { type DateOrder, parseDate } from '../cells/dates';
 import { METHOD_WORDS, parseKeyword, PLACE_WORDS, SIDE_WORDS, VOUCHER_WORDS } from '../cells/keywords';
+import type { DecimalMark } from '../cells/numbers';
 import { cleanText } from '../cells/text';
 import { type Cell, isFilled, type Sheet, type SheetRow } from '../file/sheet';
 import { memoize } from '../memoize';
@@ -16,6 +17,11 @@ import {
 /** The column index of each field. */
 export type Mapping = Partial<Record<Field, number>>;
 
+export interface ColumnFormats {
+  dateOrders: Partial<Record<Field, DateOrder>>;
+  decimalMarks: Partial<Record<Field, DecimalMark>>;
+}
+
 /** Where a sheet's table is, and what its columns mean. */
 export interface Layout<Type extends SheetType = SheetType> {
   sheet: Sheet;
@@ -25,6 +31,8 @@ export interface Layout<Type extends SheetType = SheetType> {
   /** One for each column; '' where it has none. */
   headers: string[];
   mapping: Mapping;
+  /** The formats that the owner last chose for a sheet with these headers. */
+  savedFormats?: ColumnFormats;
 }
 
 const SAMPLE_ROW_COUNT = 200;

@@ -13,12 +13,12 @@ const SPLIT_NUMBER = /\d,\d{3}\b/;
 /** Returns a function that finds a word such as "bounced" in any cell, or a tick in a column with such a header. */
 export function createMarkFinder({ headers }: Table): (row: SheetRow) => string | null {
   // The file of skipped rows quotes the mark in its own column, which must not count once the row is mended.
-  const reasonIndex = headers.indexOf(IMPORT_FILE_TEXT.reasonHeader);
+  const isReasonColumn = headers.map((header) => header === IMPORT_FILE_TEXT.reasonHeader);
   const isMarkColumn = headers.map((header) => STATUS_MARK.test(header));
 
   function isMarked(cell: Cell, index: number): boolean {
     if (isMarkColumn[index] && AFFIRMATIVE.test(String(cell))) return true;
-    return typeof cell === 'string' && index !== reasonIndex && STATUS_MARK.test(cell);
+    return typeof cell === 'string' && !isReasonColumn[index] && STATUS_MARK.test(cell);
   }
   return ({ cells }) => {
     const index = cells.findIndex(isMarked);

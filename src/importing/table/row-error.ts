@@ -6,6 +6,7 @@ export type CellProblem =
   | 'empty'
   | 'errorValue'
   | 'notNumber'
+  | 'otherCurrency'
   | 'notDate'
   | 'notPhone'
   | 'unknownPhone'

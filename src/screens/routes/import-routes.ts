@@ -1,3 +1,5 @@
+import { BankMatchingScreen } from '../importing/bank-matching-screen';
+import { ImportScreen } from '../importing/import-screen';
 import type { ScreenMap } from '../navigation';
 
 export type ImportRoutes = {
@@ -5,4 +7,7 @@ export type ImportRoutes = {
   BankMatching: undefined;
 };
 
-export const IMPORT_SCREENS: Partial<ScreenMap<keyof ImportRoutes>> = {};
+export const IMPORT_SCREENS: ScreenMap<keyof ImportRoutes> = {
+  Import: ImportScreen,
+  BankMatching: BankMatchingScreen,
+};

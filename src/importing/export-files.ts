@@ -1,0 +1,103 @@
+import writeXlsxFile, { type CellObject } from 'write-excel-file/universal-single-thread';
+import type { ImportType } from '../books/imports/tables';
+import type { OutgoingFile } from '../ports/files';
+import {
+  getColumnName,
+  getFieldLabel,
+  IMPORT_FILE_TEXT,
+  SHEET_TYPE_LABELS,
+  TEMPLATE_EXAMPLES,
+} from '../text/import-files';
+import { parseDate } from './cells/dates';
+import { parseNumber } from './cells/numbers';
+import type { Cell, SheetRow } from './file/sheet';
+import { listSkippedRows } from './notices';
+import type { ImportPlan } from './plan/plan-import';
+import { DATE_FIELDS, NUMBER_FIELDS } from './table/column-formats';
+import type { TypedTable } from './table/columns';
+import type { Field } from './table/headers';
+
+type OutputRow = (Cell | CellObject)[];
+
+const COLUMN_WIDTH = 18;
+const TEMPLATE_ROW_COUNT = 500;
+const EXPORT_DECIMALS = 6;
+/** Formatted as text in a template, so that Excel keeps their leading zeros and last digits. */
+const IDENTIFIER_FIELDS: Field[] = ['phone', 'billNumber', 'chequeNumber', 'reference'];
+
+async function buildWorkbookFile(
+  name: string,
+  sheets: Record<string, OutputRow[]>,
+  columnCount: number,
+): Promise<OutgoingFile> {
+  const columns = Array.from({ length: columnCount }, () => ({ width: COLUMN_WIDTH }));
+  const workbook = writeXlsxFile(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data, columns })));
+  const mimeType = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+  return { fileName: `${name}.xlsx`, mimeType, bytes: new Uint8Array(await workbook.toArrayBuffer()) };
+}
+
+function buildHeaderRow(labels: string[]): CellObject[] {
+  return labels.map((value) => ({ value, fontWeight: 'bold' }));
+}
+
+/** The examples have a sheet of their own, so that they are not imported along with the owner's rows. */
+export function buildTemplateFile(sheetType: ImportType): Promise<OutgoingFile> {
+  const examples = TEMPLATE_EXAMPLES[sheetType];
+  const fields = [...new Set(examples.flatMap((example) => Object.keys(example) as Field[]))];
+  const headerRow = buildHeaderRow(fields.map((field) => getFieldLabel(sheetType, field)));
+  const blankRow = fields.map((field): CellObject =>
+    IDENTIFIER_FIELDS.includes(field) ? { type: String, format: '@' } : {},
+  );
+  const sheets = {
+    [SHEET_TYPE_LABELS[sheetType]]: [headerRow, ...Array<OutputRow>(TEMPLATE_ROW_COUNT).fill(blankRow)],
+    [IMPORT_FILE_TEXT.exampleSheetName]: [
+      headerRow,
+      ...examples.map((example) => fields.map((field) => example[field] ?? '')),
+    ],
+  };
+  return buildWorkbookFile(IMPORT_FILE_TEXT.getTemplateName(sheetType), sheets, fields.length);
+}
+
+/** Spells dates and numbers unambiguously: the few skipped rows may not show the formats that the whole sheet did. */
+function resolveCells(table: TypedTable, row: SheetRow): Cell[] {
+  const { sheet, headers, mapping, dateOrders, decimalMarks, currency } = table;
+  const length = Math.max(headers.length, row.cells.length);
+  const cells = Array.from({ length }, (_, index) => row.cells[index] ?? '');
+  for (const [field, index] of Object.entries(mapping) as [Field, number][]) {
+    if (NUMBER_FIELDS.includes(field)) {
+      const number = parseNumber(cells[index] ?? '', {
+        decimalMark: decimalMarks[field] ?? '.',
+        decimals: EXPORT_DECIMALS,
+        currency,
+      });
+      const value = (number?.scaled ?? 0) / 10 ** EXPORT_DECIMALS;
+      if (number) cells[index] = number.label === '' ? value : `${value} ${number.label}`;
+    } else {
+      const cell = row.mergedCells?.[index] ?? cells[index] ?? '';
+      const date = DATE_FIELDS.includes(field)
+        ? parseDate(cell, dateOrders[field] ?? 'dayFirst', sheet.isDate1904)
+        : null;
+      cells[index] = date ?? cell;
+    }
+  }
+  return cells;
+}
+
+/** Returns the skipped rows under the sheet's own title and header, each after its reason, ready to mend and import. */
+export function buildSkippedRowsFile(plan: ImportPlan): Promise<OutgoingFile> {
+  const { source } = plan.reading;
+  const { sheet, headerIndex, headers } = source;
+  const skipped = listSkippedRows(plan)
+    .flatMap(({ title, message, rows }) => rows.map((row) => ({ row, reason: `${title}: ${message}` })))
+    .sort((first, second) => first.row.rowNumber - second.row.rowNumber);
+  const rows = [
+    ...sheet.rows.slice(0, Math.max(headerIndex, 0)).map((row) => row.cells),
+    buildHeaderRow([IMPORT_FILE_TEXT.reasonHeader, ...headers.map((_, index) => getColumnName(headers, index))]),
+    ...skipped.map(({ row, reason }) => [reason, ...resolveCells(source, row)]),
+  ];
+  return buildWorkbookFile(
+    IMPORT_FILE_TEXT.skippedRowsName,
+    { [SHEET_TYPE_LABELS[source.sheetType]]: rows },
+    headers.length + 1,
+  );
+}

@@ -1,0 +1,49 @@
+// Record types from [MS-XLS] section 2.3.
+const RECORD_TYPES = {
+  BOF: 0x809,
+  EOF: 0x00a,
+  FilePass: 0x02f,
+  CodePage: 0x042,
+  Date1904: 0x022,
+  Format: 0x41e,
+  XF: 0x0e0,
+  BoundSheet8: 0x085,
+  SST: 0x0fc,
+  Continue: 0x03c,
+  Number: 0x203,
+  RK: 0x27e,
+  MulRk: 0x0bd,
+  BoolErr: 0x205,
+  Label: 0x204,
+  LabelSst: 0x0fd,
+  RString: 0x0d6,
+  Formula: 0x006,
+  String: 0x207,
+  MergeCells: 0x0e5,
+};
+const KEPT_TYPES = new Set(Object.values(RECORD_TYPES));
+/** DBCell, which SheetJS skips without parsing. */
+const IGNORED_TYPE = 0x0d7;
+const HEADER_BYTE_COUNT = 4;
+const FORMULA_LENGTH_OFFSET = 20;
+
+/**
+ * Disables, in place, every record of a workbook stream that cell values do not need, and empties each formula,
+ * keeping its result. SheetJS loops without end on a damaged formula. Throws if the stream ends inside a sheet.
+ */
+export function stripBiffRecords(stream: Uint8Array): void {
+  const view = new DataView(stream.buffer, stream.byteOffset, stream.length);
+  const isBof = (offset: number): boolean => offset + HEADER_BYTE_COUNT <= stream.length && view.getUint16(offset, true) === RECORD_TYPES.BOF;
+  if (!isBof(0)) throw new Error('The stream does not start with a BOF record');
+
+  let depth = 0;
+  let offset = 0;
+  while (depth > 0 || isBof(offset)) {
+    const type = view.getUint16(offset, true);
+    if (type === RECORD_TYPES.BOF) depth++;
+    if (type === RECORD_TYPES.EOF) depth--;
+    if (type === RECORD_TYPES.Formula) view.setUint16(offset + HEADER_BYTE_COUNT + FORMULA_LENGTH_OFFSET, 0);
+    if (!KEPT_TYPES.has(type)) view.setUint16(offset, IGNORED_TYPE, true);
+    offset += HEADER_BYTE_COUNT + view.getUint16(offset + 2, true);
+  }
+}

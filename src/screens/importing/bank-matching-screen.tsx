@@ -1,0 +1,48 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import { type ReactNode, useState } from 'react';
+import { listMissingFields, saveMapping } from '../../importing/table/choose-layout';
+import { BANK_MATCHING_TEXT } from '../../text/bank-matching';
+import { BlankScreen } from '../../ui/blank-screen';
+import { EmptyState } from '../../ui/empty-state';
+import { useBooks } from '../shared/services';
+import { ColumnsStep } from './columns-step';
+import { FileStep, type PickedFile } from './file-step';
+import { MatchesStep } from './matches-step';
+import { type LayoutState, useLayout } from './use-layout';
+
+interface StatementProps {
+  file: PickedFile;
+  onClose: () => void;
+}
+
+/** The columns are shown only if some are missing, or on request. */
+function StatementSteps({ file, onClose, ...layoutState }: StatementProps & LayoutState<'bank'>): ReactNode {
+  const { layout } = layoutState;
+  const books = useBooks();
+  const [isMapping, setIsMapping] = useState(listMissingFields(layout).length > 0);
+
+  function finishMapping(): void {
+    // The statement can be matched even if its mapping could not be saved for next time.
+    books.write(saveMapping, layout).catch(console.error);
+    setIsMapping(false);
+  }
+
+  if (isMapping)
+    return <ColumnsStep {...layoutState} subtitle={file.fileName} onBack={onClose} onContinue={finishMapping} />;
+  return <MatchesStep subtitle={file.fileName} layout={layout} onChangeColumns={() => setIsMapping(true)} />;
+}
+
+function StatementWizard(props: StatementProps): ReactNode {
+  const layoutState = useLayout(props.file.sheets, ['bank']);
+  return layoutState ? <StatementSteps {...props} {...layoutState} /> : <BlankScreen />;
+}
+
+export function BankMatchingScreen(): ReactNode {
+  const [file, setFile] = useState<PickedFile | null>(null);
+  if (file) return <StatementWizard file={file} onClose={() => setFile(null)} />;
+  return (
+    <FileStep title={BANK_MATCHING_TEXT.title} onRead={setFile}>
+      <EmptyState icon={Landmark} title={BANK_MATCHING_TEXT.introTitle} message={BANK_MATCHING_TEXT.intro} />
+    </FileStep>
+  );
+}

@@ -1,0 +1,78 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { type ReactNode, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { DEFAULT_LIMITS, FileError, type FileProblem, getMaxFileBytes } from '../../importing/file/file-error';
+import { readSheets } from '../../importing/file/read-file';
+import type { Sheet } from '../../importing/file/sheet';
+import type { ProgressListener } from '../../importing/progress';
+import type { Pickers } from '../../ports/files';
+import { describeFileProblem } from '../../text/import-problems';
+import { IMPORT_TEXT } from '../../text/import-wizard';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Screen, type ScreenProps } from '../../ui/screen';
+import { usePorts } from '../shared/services';
+import { LabelledProgress } from './step-screen';
+
+export interface PickedFile {
+  fileName: string;
+  sheets: Sheet[];
+}
+
+/** Returns null if the owner cancels. */
+async function pickSheets(pickers: Pickers, onProgress: ProgressListener): Promise<PickedFile | null> {
+  const result = await pickers.pickFile({ maxBytes: getMaxFileBytes(DEFAULT_LIMITS) });
+  if (result.status === 'cancelled') return null;
+  if (result.status === 'failed') throw new FileError({ code: 'unreadable' });
+  if (result.status === 'tooLarge') {
+    throw new FileError({ code: 'tooLarge', maxBytes: getMaxFileBytes(DEFAULT_LIMITS, result.fileName) });
+  }
+  return { fileName: result.value.fileName, sheets: await readSheets(result.value, { onProgress }) };
+}
+
+interface FileStepProps extends ScreenProps {
+  onRead: (file: PickedFile) => void | Promise<void>;
+}
+
+/** A screen whose main action picks and reads a spreadsheet. It shows the progress, or why the file is refused. */
+export function FileStep({ onRead, children, ...screenProps }: FileStepProps): ReactNode {
+  const { pickers } = usePorts();
+  const scrollRef = useRef<ScrollView>(null);
+  const isBusyRef = useRef(false);
+  const [fraction, setFraction] = useState<number | null>(null);
+  const [problem, setProblem] = useState<FileProblem | null>(null);
+
+  async function chooseFile(): Promise<void> {
+    if (isBusyRef.current) return;
+    isBusyRef.current = true;
+    setProblem(null);
+    try {
+      const file = await pickSheets(pickers, setFraction);
+      if (file) await onRead(file);
+    } catch (error) {
+      if (!(error instanceof FileError)) console.error(error);
+      setProblem(error instanceof FileError ? error.problem : { code: 'unreadable' });
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+    setFraction(null);
+    isBusyRef.current = false;
+  }
+
+  const footer = (
+    <>
+      {fraction !== null && <LabelledProgress label={IMPORT_TEXT.reading} fraction={fraction} />}
+      <Button
+        icon={FileSpreadsheet}
+        label={IMPORT_TEXT.chooseFile}
+        disabled={fraction !== null}
+        onPress={() => void chooseFile()}
+      />
+    </>
+  );
+  return (
+    <Screen {...screenProps} footer={footer} scrollRef={scrollRef}>
+      {problem && <Banner tone="danger" message={describeFileProblem(problem)} />}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { confirmBankMatches } from '../../books/imports/bank-matches';
+import {
+  type CreditMatch,
+  listProposedMatches,
+  matchCredits,
+  type UnmatchedCredit,
+} from '../../importing/bank/match-credits';
+import { readStatement } from '../../importing/bank/read-credits';
+import type { Layout } from '../../importing/table/layout';
+import type { RowError } from '../../importing/table/row-error';
+import { BANK_MATCHING_TEXT } from '../../text/bank-matching';
+import { COMMON_TEXT } from '../../text/common';
+import { describeRowError } from '../../text/import-problems';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { SectionList } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { useAppNavigation } from '../navigation';
+import { FailureNotice } from '../shared/failure-notice';
+import { useBooks } from '../shared/services';
+import { useCommand } from '../shared/use-command';
+import { CreditRow, StatementSummary } from './credit-rows';
+import { ErrorRow } from './error-row';
+import { LabelledProgress } from './step-screen';
+import { type CreditResolution, UnmatchedCreditSheet } from './unmatched-credit-sheet';
+import { useJob } from './use-job';
+import { useReading } from './use-reading';
+
+interface MatchesStepProps {
+  subtitle: string;
+  layout: Layout<'bank'>;
+  onChangeColumns: () => void;
+}
+
+export function MatchesStep({ subtitle, layout, onChangeColumns }: MatchesStepProps): ReactNode {
+  const books = useBooks();
+  const navigation = useAppNavigation();
+  const [isRejectedByRow, setIsRejectedByRow] = useState<Record<number, boolean>>({});
+  const [openMatch, setOpenMatch] = useState<UnmatchedCredit | null>(null);
+  const [successMessage, setSuccessMessage] = useState<string | null>(null);
+  const { result: statement, fraction: readFraction, ...optionsState } = useReading(readStatement, layout);
+  const matchJob = useCallback(
+    async () => statement && books.read(matchCredits, statement.records),
+    [books, statement],
+  );
+  const { result: matches, fraction: matchFraction } = useJob(matchJob, books.subscribe);
+
+  const ticked = listProposedMatches(matches ?? []).filter(({ credit }) => !isRejectedByRow[credit.rowNumber]);
+  const confirmCommand = useCommand({ execute: () => books.write(confirmBankMatches, ticked) });
+  const resolveCommand = useCommand({
+    execute: (resolution: CreditResolution) => books.write(resolution),
+    onSuccess: setSuccessMessage,
+  });
+  // Until the list is matched again, a credit that was just recorded still looks unmatched.
+  const isStale = (readFraction ?? matchFraction) !== null || confirmCommand.isRunning || resolveCommand.isRunning;
+
+  function selectMatch(match: CreditMatch): void {
+    const { rowNumber } = match.credit;
+    if (match.status === 'proposed')
+      setIsRejectedByRow({ ...isRejectedByRow, [rowNumber]: !isRejectedByRow[rowNumber] });
+    if (match.status === 'unmatched' && !isStale) setOpenMatch(match);
+    setSuccessMessage(null);
+  }
+
+  const footer = (
+    <>
+      <FailureNotice failure={confirmCommand.failure ?? resolveCommand.failure} />
+      {successMessage !== null && <Banner tone="success" message={successMessage} />}
+      {!matches && <LabelledProgress label={BANK_MATCHING_TEXT.matching} fraction={readFraction ?? 1} />}
+      {ticked.length > 0 ? (
+        <Button
+          label={BANK_MATCHING_TEXT.getConfirmLabel(ticked.length)}
+          disabled={isStale}
+          onPress={confirmCommand.run}
+        />
+      ) : (
+        <Button variant="secondary" label={COMMON_TEXT.done} onPress={() => navigation.goBack()} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={BANK_MATCHING_TEXT.title} subtitle={subtitle} scrolls={false} footer={footer}>
+      {statement && matches && (
+        <SectionList<CreditMatch | RowError>
+          header={<StatementSummary statement={statement} {...optionsState} />}
+          sections={[
+            ...(['proposed', 'unmatched', 'recorded'] as const).map((status) => ({
+              title: BANK_MATCHING_TEXT.sections[status],
+              items: matches.filter((match) => match.status === status),
+            })),
+            { title: BANK_MATCHING_TEXT.sections.errors, items: statement.errors },
+          ]}
+          getKey={(item) => ('credit' in item ? item.credit : item.row).rowNumber}
+          renderItem={(item) =>
+            'credit' in item ? (
+              <CreditRow
+                match={item}
+                isTicked={!isRejectedByRow[item.credit.rowNumber]}
+                onPress={() => selectMatch(item)}
+              />
+            ) : (
+              <ErrorRow {...describeRowError(item, statement.source)} />
+            )
+          }
+          footer={<Button variant="outline" label={BANK_MATCHING_TEXT.changeColumns} onPress={onChangeColumns} />}
+        />
+      )}
+      {openMatch && (
+        <UnmatchedCreditSheet match={openMatch} onResolve={resolveCommand.run} onClose={() => setOpenMatch(null)} />
+      )}
+    </Screen>
+  );
+}

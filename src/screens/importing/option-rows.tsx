@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from 'react';
+import { COLLECTION_PLACES, PAYMENT_METHODS } from '../../domain/entry';
+import { UNITS } from '../../domain/quantity';
+import type { Defaults, ReadOptions } from '../../importing/records/options';
+import type { Source } from '../../importing/records/source';
+import type { FormatAssumption } from '../../importing/table/column-formats';
+import { COMMON_TEXT } from '../../text/common';
+import { DEFAULT_LABELS, DEFAULT_VALUE_LABELS, describeAssumption, describeDefault } from '../../text/import-notices';
+import type { RowMessage } from '../../text/import-problems';
+import { PREVIEW_TEXT } from '../../text/import-wizard';
+import { Button } from '../../ui/button';
+import { ChipGroup } from '../../ui/chips';
+import { DateSheet } from '../../ui/fields/date-field';
+import { ListRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
+import { useToday } from '../shared/services';
+import type { OptionsState } from './use-reading';
+
+const DEFAULT_CHOICES = {
+  method: PAYMENT_METHODS,
+  place: COLLECTION_PLACES,
+  paidBy: ['cash', 'bank'],
+  unit: UNITS,
+} as const;
+
+function ChangeRow({ title, message, onPress }: RowMessage & { onPress: () => void }): ReactNode {
+  const button = (
+    <Button
+      variant="link"
+      label={COMMON_TEXT.change}
+      accessibilityLabel={PREVIEW_TEXT.getChangeLabel(title)}
+      onPress={onPress}
+    />
+  );
+  return <ListRow title={title} subtitle={message} actions={button} />;
+}
+
+function invertAssumption(options: ReadOptions, assumption: FormatAssumption): ReadOptions {
+  if (assumption.code === 'dateOrder') {
+    const order = assumption.order === 'dayFirst' ? 'monthFirst' : 'dayFirst';
+    return { ...options, dateOrders: { ...options.dateOrders, [assumption.field]: order } };
+  }
+  return {
+    ...options,
+    decimalMarks: { ...options.decimalMarks, [assumption.field]: assumption.mark === '.' ? ',' : '.' },
+  };
+}
+
+function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: keyof Defaults }): ReactNode {
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = DEFAULT_LABELS[name];
+  const closeSheet = (): void => setIsOpen(false);
+
+  function selectValue(value: string): void {
+    onOptionsChange({ ...options, [name]: value });
+    closeSheet();
+  }
+
+  return (
+    <>
+      <ChangeRow {...describeDefault(name, options)} onPress={() => setIsOpen(true)} />
+      {isOpen && name === 'balanceDate' && (
+        <DateSheet
+          label={label}
+          today={today}
+          maxDate={today}
+          value={options[name]}
+          onChange={selectValue}
+          onClose={closeSheet}
+        />
+      )}
+      {isOpen && name !== 'balanceDate' && (
+        <Sheet title={label} onClose={closeSheet}>
+          <ChipGroup
+            label={label}
+            options={DEFAULT_CHOICES[name]}
+            value={options[name]}
+            getLabel={(value) => DEFAULT_VALUE_LABELS[value]}
+            onChange={selectValue}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Returns a row for each format and default that the reading assumed, as children for a `RowGroup`. */
+export function renderOptionRows(source: Source, { options, onOptionsChange }: OptionsState): ReactNode[] {
+  return [
+    ...source.assumptions.map((assumption) => (
+      <ChangeRow
+        key={assumption.field}
+        {...describeAssumption(assumption, source)}
+        onPress={() => onOptionsChange(invertAssumption(options, assumption))}
+      />
+    )),
+    ...[...source.usedDefaults].map((name) => (
+      <DefaultRow key={name} name={name} options={options} onOptionsChange={onOptionsChange} />
+    )),
+  ];
+}
+
+export function renderNoticeRows(notices: RowMessage[]): ReactNode[] {
+  return notices.map(({ title, message }) => <ListRow key={title} title={title} subtitle={message} />);
+}

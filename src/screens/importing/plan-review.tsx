@@ -1,0 +1,68 @@
+import { type Dispatch, memo, type ReactNode, type SetStateAction, useState } from 'react';
+import { sumBy } from '../../domain/collections';
+import type { IsoDate } from '../../domain/date';
+import type { ImportPlan } from '../../importing/plan/plan-import';
+import { type Answers, countOpenQuestions, isSkipping, type Question } from '../../importing/plan/questions';
+import type { RowError } from '../../importing/table/row-error';
+import { describeRowError } from '../../text/import-problems';
+import { PREVIEW_TEXT } from '../../text/import-wizard';
+import { SectionList } from '../../ui/list';
+import { ReopenSheet } from '../shared/failure-notice';
+import { ErrorRow } from './error-row';
+import { PlanSummary } from './plan-summary';
+import { QuestionRow, QuestionSheet } from './question-sheet';
+import { SkippedRowsButton } from './skipped-rows-button';
+import type { OptionsState } from './use-reading';
+
+interface PlanReviewProps extends OptionsState {
+  plan: ImportPlan;
+  setAnswers: Dispatch<SetStateAction<Answers>>;
+}
+
+/** Memoized because it walks the whole plan, and its parent renders on every progress step. */
+export const PlanReview = memo(function PlanReview({ plan, setAnswers, ...optionsState }: PlanReviewProps): ReactNode {
+  const { reading, questions, errors } = plan;
+  const [openQuestion, setOpenQuestion] = useState<Question | null>(null);
+  const [dateToReopen, setDateToReopen] = useState<IsoDate | null>(null);
+
+  function renderItem(item: Question | RowError): ReactNode {
+    if ('key' in item) return <QuestionRow question={item} onPress={() => setOpenQuestion(item)} />;
+    const { title, message } = describeRowError(item, reading.source);
+    const { cause } = item;
+    if (typeof cause === 'string' || cause.code !== 'dayClosed') return <ErrorRow title={title} message={message} />;
+    return (
+      <ErrorRow
+        title={title}
+        message={`${message} ${PREVIEW_TEXT.reopenHint}`}
+        onPress={() => setDateToReopen(cause.date)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionList<Question | RowError>
+        header={<PlanSummary plan={plan} {...optionsState} />}
+        sections={[
+          {
+            title: PREVIEW_TEXT.describeQuestions(countOpenQuestions(questions)),
+            items: questions,
+          },
+          { title: PREVIEW_TEXT.describeErrors(sumBy(errors, ({ rows }) => rows.length)), items: errors },
+        ]}
+        getKey={(item) => ('key' in item ? item.key : item.row.rowNumber)}
+        renderItem={renderItem}
+        footer={(errors.length > 0 || questions.some(isSkipping)) && <SkippedRowsButton plan={plan} />}
+      />
+      {openQuestion && (
+        <QuestionSheet
+          question={openQuestion}
+          allQuestions={questions}
+          onAnswer={(answers) => setAnswers((previous) => ({ ...previous, ...answers }))}
+          onClose={() => setOpenQuestion(null)}
+        />
+      )}
+      {dateToReopen !== null && <ReopenSheet date={dateToReopen} onClose={() => setDateToReopen(null)} />}
+    </>
+  );
+});

@@ -1,0 +1,150 @@
+import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { checkBooks } from '../../src/books/check/check-books';
+import { raiseDispute } from '../../src/books/disputes/dispute-commands';
+import type { AdjustmentDecisions } from '../../src/books/entries/adjustment-decisions';
+import { undoImport } from '../../src/books/imports/undo-import';
+import { editPayment } from '../../src/books/payments/payment-commands';
+import { expectViolation } from '../support/expect-violation';
+import { buildPayment } from '../support/test-books';
+import { createImportBooks, type ImportBooks, listQuestionCodes } from './support';
+
+let testBooks: ImportBooks;
+beforeEach(async () => {
+  testBooks = await createImportBooks();
+});
+
+const HEADER = 'Date,Particulars,Amount';
+const ROW = '2026-04-01,Ravi,500';
+
+async function undoFirstImport(decisions?: AdjustmentDecisions) {
+  await testBooks.books.write(undoImport, { importId: 1, reason: 'Wrong file', decisions });
+  expect(await testBooks.books.read(checkBooks)).toEqual([]);
+}
+
+function editFirstPayment() {
+  return testBooks.books.write(editPayment, 1, { ...buildPayment(1, '2026-04-02', 450), reason: 'Miscounted' });
+}
+
+describe('importing again', () => {
+  test.each(['sales', 'payments', 'expenses'] as const)('identical rows of %s each count once', async (sheetType) => {
+    const countAdded = async (rows: string[]) => (await testBooks.importSheet(sheetType, [HEADER, ...rows])).accepted.length;
+    expect(await countAdded([ROW, ROW])).toBe(2);
+    expect(await countAdded([ROW, ROW])).toBe(0);
+    expect(await countAdded([ROW, ROW, ROW])).toBe(1);
+  });
+
+  test('a customer list adds nothing the second time', async () => {
+    await testBooks.importSheet('customers', [HEADER, ROW]);
+    expect((await testBooks.importSheet('customers', [HEADER, ROW])).repeated).toHaveLength(1);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: 500 });
+  });
+
+  test('another spelling and another default method add nothing', async () => {
+    await testBooks.importSheet('payments', [HEADER, ROW]);
+    const plan = await testBooks.importSheet('payments', [HEADER, '1-Apr-26,RAVI,Rs. 500/-'], { method: 'transfer' });
+    expect(plan.repeated).toHaveLength(1);
+  });
+
+  test('a row is remembered through a later edit', async () => {
+    await testBooks.importSheet('payments', [HEADER, ROW]);
+    await editFirstPayment();
+    await testBooks.importSheet('payments', [HEADER, ROW]);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: -450 });
+  });
+
+  test('a bill whose amount changed in the sheet is asked about', async () => {
+    await testBooks.importSheet('sales', [`${HEADER},Bill no`, `${ROW},7`]);
+    const plan = await testBooks.importSheet('sales', [`${HEADER},Bill no`, '2026-04-01,Ravi,650,7']);
+    expect(listQuestionCodes(plan)).toEqual(['possibleDuplicate']);
+  });
+
+  test.each([
+    ['the same bill number', '2026-04-01,Ravi,700,1', ['possibleDuplicate']],
+    ['an amount within the rounding step', '2026-04-01,Ravi,999,', ['possibleDuplicate']],
+    ['another amount', '2026-04-01,Ravi,980,', []],
+    ['another date', '2026-04-02,Ravi,1000,', []],
+  ])('beside a typed bill of 1,000, a row with %s (%s) raises %j', async (_, row, codes) => {
+    testBooks = await createImportBooks({ business: { rounding: 10 } });
+    await testBooks.addSale(await testBooks.addCustomer('Ravi'), '2026-04-01', 999);
+    expect(listQuestionCodes(await testBooks.importSheet('sales', [`${HEADER},Bill no`, row]))).toEqual(codes);
+  });
+});
+
+test('an import has one audit entry, which its rows point to', async () => {
+  await testBooks.importSheet('sales', [HEADER, ROW, ROW]);
+  const after = JSON.stringify({ fileName: 'sheet.csv', rowCount: 2, amount: 100000 });
+  expect(await testBooks.listRows('audit')).toMatchObject([{ entity: 'business' }, { entity: 'import', entityId: 1, after }]);
+  expect(await testBooks.listRows('entry')).toMatchObject([{ importId: 1 }, { importId: 1 }]);
+});
+
+test('a failure midway imports nothing', async () => {
+  await testBooks.driver.query(`CREATE TEMP TRIGGER fault BEFORE UPDATE ON customer BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+  await expect(testBooks.importSheet('sales', [HEADER, ROW])).rejects.toMatchObject({ message: 'disk full' });
+  for (const table of ['customer', 'entry', 'saleLine', 'importBatch', 'importedDay']) {
+    expect(await testBooks.listRows(table)).toHaveLength(0);
+  }
+});
+
+describe('undo', () => {
+  describe.each(['customers', 'sales', 'payments', 'expenses'] as const)('of %s', (sheetType) => {
+    beforeEach(async () => {
+      await testBooks.importSheet(sheetType, [HEADER, ROW]);
+      await undoFirstImport();
+    });
+
+    test('removes what the import added', async () => {
+      for (const table of ['customer', 'entry', 'expense']) expect(await testBooks.listRows(table)).toHaveLength(0);
+    });
+
+    test('lets the file be imported afresh', async () => {
+      expect((await testBooks.importSheet(sheetType, [HEADER, ROW])).accepted).toHaveLength(1);
+    });
+  });
+
+  test('is audited with its reason', async () => {
+    await testBooks.importSheet('sales', [HEADER, ROW]);
+    await undoFirstImport();
+    expect((await testBooks.listRows('audit')).at(-1)).toMatchObject({ entity: 'import', action: 'void', reason: 'Wrong file' });
+  });
+
+  test('turns a typed payment of an imported bill into an advance', async () => {
+    await testBooks.importSheet('sales', [HEADER, ROW]);
+    await testBooks.addPayment(1, '2026-04-02', 200);
+    await undoFirstImport();
+    expect(await testBooks.getBalances()).toEqual({ Ravi: -200 });
+  });
+
+  test('voids an entry that was edited, keeping its history', async () => {
+    await testBooks.importSheet('payments', [HEADER, ROW]);
+    await editFirstPayment();
+    await undoFirstImport();
+    expect(await testBooks.listRows('entry')).toMatchObject([{ voidReason: 'Wrong file' }]);
+  });
+
+  test('blanks the customer fields that the import filled in', async () => {
+    await testBooks.addCustomer('Ravi');
+    await testBooks.importSheet('customers', ['Name,Phone', 'Ravi,9000012345']);
+    await undoFirstImport();
+    expect(await testBooks.listRows('customer')).toMatchObject([{ name: 'Ravi', phone: null }]);
+  });
+
+  test('asks about a waiver that would become an advance', async () => {
+    await testBooks.importSheet('sales', [HEADER, ROW]);
+    await testBooks.books.write(recordAdjustment, { customerId: 1, kind: 'waiver', date: '2026-04-02', amount: 5000 });
+    await expectViolation(undoFirstImport(), 'adjustmentDecisionRequired');
+    await undoFirstImport({ 2: 'void' });
+    expect(await testBooks.getBalances()).toEqual({ Ravi: 0 });
+  });
+
+  test.each(['payments', 'expenses'] as const)('is refused while %s are in a closed day', async (sheetType) => {
+    await testBooks.importSheet(sheetType, [HEADER, ROW]);
+    await testBooks.closeDate('2026-04-01');
+    await expectViolation(undoFirstImport(), 'dayClosed');
+  });
+
+  test('is refused while an entry is under an open dispute', async () => {
+    await testBooks.importSheet('sales', [HEADER, ROW]);
+    await testBooks.books.write(raiseDispute, { entryId: 1, reason: 'Short weight' });
+    await expectViolation(undoFirstImport(), 'disputeOpen');
+  });
+});

@@ -1,0 +1,89 @@
+import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { createImportBooks, type ImportBooks, listErrors, listQuestionCodes } from './support';
+
+let testBooks: ImportBooks;
+beforeEach(async () => {
+  testBooks = await createImportBooks();
+});
+
+const HEADER = 'Date,Customer,Amount,Mode,Chq No,UTR';
+
+describe('payments', () => {
+  test.each([
+    ['Chq,004417,', { method: 'cheque', chequeNumber: '004417' }],
+    ['Cheque 004417,,', { method: 'cheque', chequeNumber: '004417' }],
+    [',004417,', { method: 'cheque', chequeNumber: '004417' }],
+    ['GPay,,607011110002', { method: 'transfer', transferReference: '607011110002' }],
+    ['NEFT,N123,', { method: 'transfer', transferReference: 'N123' }],
+    ['CASH.,-,-', { method: 'cash' }],
+  ])('the cells %s give the method', async (cells, expected) => {
+    await testBooks.importSheet('payments', [HEADER, `2026-04-01,Ravi,500,${cells}`]);
+    expect(await testBooks.listRows('entry')).toMatchObject([expected]);
+  });
+
+  test('a method and place that the sheet lacks are chosen once', async () => {
+    await testBooks.importSheet('payments', ['Date,Customer,Amount', '2026-04-01,Ravi,500'], { method: 'transfer', place: 'field' });
+    expect(await testBooks.listRows('entry')).toMatchObject([{ method: 'transfer', place: 'field' }]);
+  });
+
+  test.each([
+    ['2026-04-01,Ravi,300,Cheque,,', 'Chq No: Type the cheque number.'],
+    ['2026-04-01,Ravi,(300),Cash,,', 'Amount: “(300)”: This must be more than 0.'],
+    ['2026-04-01,Ravi,$300,Cash,,', 'Amount: “$300” is not in the currency of these books.'],
+    ['2026-04-01,Ravi,300,Barter,,', 'Mode: “Barter” is not cash, cheque or transfer.'],
+    ['2026-04-11,Ravi,300,Cash,,', 'Date: “2026-04-11”: The date cannot be in the future.'],
+  ])('the row %s is an error', async (row, message) => {
+    expect(listErrors(await testBooks.importSheet('payments', [HEADER, row]))).toEqual([`Row 2, ${message}`]);
+  });
+
+  test('only cheques and transfers older than 30 days come in confirmed', async () => {
+    const rows = ['2026-03-10', '2026-03-11'].flatMap((date) => [`${date},Ravi,5,Chq,1,`, `${date},Ravi,5,UPI,,`]);
+    await testBooks.importSheet('payments', [HEADER, ...rows]);
+    expect(await testBooks.listRows('entry')).toMatchObject([
+      { chequeStatus: 'cleared', confirmedOn: '2026-03-10' },
+      { method: 'transfer', confirmedOn: '2026-03-10' },
+      { chequeStatus: 'pending', confirmedOn: null },
+      { method: 'transfer', confirmedOn: null },
+    ]);
+  });
+
+  test.each([
+    ['Remarks', 'chq BOUNCED'],
+    ['Status', 'Void'],
+    ['Cancelled?', 'Yes'],
+  ])('a row with %s "%s" is asked about', async (header, cell) => {
+    const plan = await testBooks.importSheet('payments', [`Date,Customer,Amount,${header}`, `2026-04-01,Ravi,500,${cell}`]);
+    expect(listQuestionCodes(plan)).toEqual(['marked']);
+    expect(plan.accepted).toEqual([]);
+  });
+
+  test('they settle in date order, whatever the order of the rows', async () => {
+    await testBooks.addSale(await testBooks.addCustomer('Ravi'), '2026-03-01', 500);
+    await testBooks.importSheet('payments', ['Date,Customer,Amount', '2026-03-20,Ravi,500', '2026-03-10,Ravi,500']);
+    expect((await testBooks.listRows('entry'))[0].settledOn).toBe('2026-03-10');
+  });
+
+  test('an excess recovers a write-off before it becomes an advance', async () => {
+    const customerId = await testBooks.addCustomer('Ravi');
+    await testBooks.addSale(customerId, '2026-03-01', 20000);
+    await testBooks.books.write(recordAdjustment, { customerId, kind: 'writeOff', date: '2026-03-20', amount: 2000000 });
+    await testBooks.importSheet('payments', ['Date,Customer,Amount', '2026-04-01,Ravi,8000', '2026-04-02,Ravi,13000']);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: -1000 });
+  });
+});
+
+describe('expenses', () => {
+  test('the method says whether an expense was paid in cash', async () => {
+    await testBooks.importSheet('expenses', ['Date,Particulars,Amt,Mode', '1 Apr 26,Ice,800,', '1 Apr 26,Rent,9000,UPI']);
+    expect(await testBooks.listRows('expense')).toMatchObject([
+      { category: 'Ice', amount: 80000, paidBy: 'cash' },
+      { category: 'Rent', amount: 900000, paidBy: 'bank' },
+    ]);
+  });
+});
+
+test.each(['sales', 'payments', 'expenses'] as const)('%s are not imported into a closed day', async (sheetType) => {
+  await testBooks.closeDate('2026-04-01');
+  const plan = await testBooks.importSheet(sheetType, ['Date,Particulars,Amount', '2026-04-01,Ravi,500']);
+  expect(listErrors(plan)).toEqual([expect.stringContaining('1 Apr 2026 is closed')]);
+});
