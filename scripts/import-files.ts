@@ -9,7 +9,7 @@ import { readStatement, type Statement } from '../src/importing/bank/read-credit
 import { DEFAULT_LIMITS, FileError, getMaxFileBytes, type ImportLimits } from '../src/importing/file/file-error';
 import { readSheets } from '../src/importing/file/read-file';
 import type { Sheet } from '../src/importing/file/sheet';
-import { commitImport } from '../src/importing/plan/commit-import';
+import { commitImport } from '../src/importing/commit/commit-import';
 import type { ImportPlan } from '../src/importing/plan/plan-import';
 import { suggestOptions } from '../src/importing/records/options';
 import { readRecords } from '../src/importing/records/read-records';

@@ -3,7 +3,11 @@ import type { SqlValue } from '../ports/sql';
 import type { Transaction } from './books';
 import type { Tables } from './tables';
 
-const ROWS_PER_STATEMENT = 200;
+/**
+ * Rows per statement, largest first. SQLite journals every index page that a statement touches, so large statements
+ * are cheaper per row. 1,000 rows of the widest table stay below its limit of 32,766 parameters.
+ */
+const BATCH_SIZES = [1000, 100];
 
 /** Bulk insert that bypasses the query builder's per-value cost. Every row must have the keys of the first. */
 export async function insertRows<Table extends keyof Tables>(
@@ -14,8 +18,12 @@ export async function insertRows<Table extends keyof Tables>(
   const columns = Object.keys(rows[0] ?? {});
   const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
 
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(offset, offset + ROWS_PER_STATEMENT) as Record<string, SqlValue>[];
+  let offset = 0;
+  while (offset < rows.length) {
+    const remainingCount = rows.length - offset;
+    const batchSize = BATCH_SIZES.find((size) => size <= remainingCount) ?? remainingCount;
+    const batch = rows.slice(offset, offset + batchSize) as Record<string, SqlValue>[];
+    offset += batchSize;
     const parameters: SqlValue[] = [];
     for (const row of batch) {
       for (const column of columns) parameters.push(row[column] ?? null);

@@ -1,13 +1,24 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { buildFile, buildWorkbook, type Content } from '../importing/files';
-import { expectText, getButton, openMenuItem, openTab, pressButton, selectChip, startBusiness, test } from './support/app';
+import {
+  expectText,
+  getButton,
+  openMenuItem,
+  openTab,
+  pressButton,
+  selectChip,
+  startBusiness,
+  test,
+} from './support/app';
 import { addCustomer, addPayment, getRelativeDate, getRow, openLedger } from './support/trading';
 
 async function chooseFile(page: Page, name: string, content: Content) {
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(buildFile(content).bytes) });
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(buildFile(content).bytes) });
 }
 
 async function previewFile(page: Page, name: string, content: Content) {
@@ -23,7 +34,9 @@ async function expectAccessibleScreen(page: Page) {
 
 test('acceptance 8: of 10 customers, 8 are added and the 2 without a name are listed', async ({ page }) => {
   const names = ['Anil', 'Beena', '', 'Chandran', 'Deepa', 'Faisal', '', 'Gopal', 'Joseph', 'Kavya'];
-  const workbook = buildWorkbook({ Sheet1: [['Name', 'Phone'], ...names.map((name, index) => [name, 9000012340 + index])] });
+  const workbook = buildWorkbook({
+    Sheet1: [['Name', 'Phone'], ...names.map((name, index) => [name, 9000012340 + index])],
+  });
   await startBusiness(page);
   await openMenuItem(page, 'Import');
   await previewFile(page, 'parties.xlsx', workbook);
@@ -70,7 +83,12 @@ test('sales are mapped, questioned, imported once and undone', async ({ page }) 
 });
 
 test('a bank statement confirms a transfer and a cheque, and a leftover credit becomes a payment', async ({ page }) => {
-  const rows = ['UPI/607011110002/NEELA,740,', 'CLG CHQ DEP 0004417,3000,', 'NEFT N0520260104 NEELA,1260,', 'ICE PLANT,,740'];
+  const rows = [
+    'UPI/607011110002/NEELA,740,',
+    'CLG CHQ DEP 0004417,3000,',
+    'NEFT N0520260104 NEELA,1260,',
+    'ICE PLANT,,740',
+  ];
   const statement = ['Date,Narration,Deposit,Withdrawal', ...rows.map((row) => `${getRelativeDate(0)},${row}`)];
   await startBusiness(page);
   await addCustomer(page, 'Neela Fish Stall', { owes: { amount: 9000, daysOverdue: 1 } });

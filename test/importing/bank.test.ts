@@ -46,9 +46,15 @@ describe('reading a statement', () => {
     expect(statement).toMatchObject({ records: [{ date: '2026-04-01', amount: 50000 }], errors: [] });
   });
 
-  test.each(['2026-04-01,Reversal,-500', '2026-04-01,No amount,', ',No date,500'])('the row %s is an error', async (row) => {
-    expect(await readLines(['Date,Narration,Deposit', row])).toMatchObject({ records: [], errors: [{ row: { rowNumber: 2 } }] });
-  });
+  test.each(['2026-04-01,Reversal,-500', '2026-04-01,No amount,', ',No date,500'])(
+    'the row %s is an error',
+    async (row) => {
+      expect(await readLines(['Date,Narration,Deposit', row])).toMatchObject({
+        records: [],
+        errors: [{ row: { rowNumber: 2 } }],
+      });
+    },
+  );
 });
 
 describe('matching', () => {

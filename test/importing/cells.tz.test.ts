@@ -60,14 +60,35 @@ describe('amounts', () => {
   });
 
   test('an amount with paise proves its decimal mark', () => {
-    fc.assert(fc.property(spelledAmounts, ({ text, mark }) => detectDecimalMark(text) === mark), PROPERTY_OPTIONS);
+    fc.assert(
+      fc.property(spelledAmounts, ({ text, mark }) => detectDecimalMark(text) === mark),
+      PROPERTY_OPTIONS,
+    );
   });
 });
 
 describe('dates', () => {
-  const UNAMBIGUOUS_PATTERNS = ['yyyy-MM-dd', 'yyyy/M/d', 'yyyyMMdd', "yyyy-MM-dd'T'HH:mm:ss", 'd-MMM-yy', 'ddMMMyyyy', 'do MMMM yyyy', 'MMM d, yyyy', 'EEEE, d MMMM yyyy', "d MMM ''yy"];
+  const UNAMBIGUOUS_PATTERNS = [
+    'yyyy-MM-dd',
+    'yyyy/M/d',
+    'yyyyMMdd',
+    "yyyy-MM-dd'T'HH:mm:ss",
+    'd-MMM-yy',
+    'ddMMMyyyy',
+    'do MMMM yyyy',
+    'MMM d, yyyy',
+    'EEEE, d MMMM yyyy',
+    "d MMM ''yy",
+  ];
   const PATTERNS: Record<DateOrder, string[]> = {
-    dayFirst: ['dd/MM/yyyy', 'd/M/yy', 'd.M.yyyy', 'dd-MM-yyyy HH:mm', 'dd/MM/yyyy hh:mm:ss a', ...UNAMBIGUOUS_PATTERNS],
+    dayFirst: [
+      'dd/MM/yyyy',
+      'd/M/yy',
+      'd.M.yyyy',
+      'dd-MM-yyyy HH:mm',
+      'dd/MM/yyyy hh:mm:ss a',
+      ...UNAMBIGUOUS_PATTERNS,
+    ],
     monthFirst: ['MM/dd/yyyy', 'M/d/yy', 'M-d-yyyy h:mm a', ...UNAMBIGUOUS_PATTERNS],
   };
   const dates = fc.integer({ min: 0, max: 25_000 }).map((dayCount) => addDays('1995-01-01', dayCount));

@@ -16,7 +16,10 @@ describe('a customer list', () => {
     ['a Dr/Cr column', ['Name,Balance,Dr/Cr', 'Ravi,500,Dr', 'Tara,200,Cr']],
     ['a Dr/Cr column without a header', ['Name,Balance,', 'Ravi,500,Dr', 'Tara,200,Cr']],
     ['a minus sign', ['Name,Balance', 'Ravi,500', 'Tara,-200']],
-    ['a header over three rows', ['Particulars,Sundry Debtors,', ',Closing Balance,', ',Debit,Credit', 'Ravi,500,', 'Tara,,200']],
+    [
+      'a header over three rows',
+      ['Particulars,Sundry Debtors,', ',Closing Balance,', ',Debit,Credit', 'Ravi,500,', 'Tara,,200'],
+    ],
   ])('an advance is recognized from %s', async (_, lines) => {
     await testBooks.importSheet('customers', lines);
     expect(await testBooks.getBalances()).toEqual({ Ravi: 500, Tara: -200 });
@@ -24,7 +27,11 @@ describe('a customer list', () => {
 
   test('terms of 0 stay 0, and blank terms are 7 days', async () => {
     await testBooks.importSheet('customers', ['Name,Terms', 'Ravi,0', 'Tara,', 'Usha,Net 15']);
-    expect(await testBooks.listRows('customer')).toMatchObject([{ creditDays: 0 }, { creditDays: 7 }, { creditDays: 15 }]);
+    expect(await testBooks.listRows('customer')).toMatchObject([
+      { creditDays: 0 },
+      { creditDays: 7 },
+      { creditDays: 15 },
+    ]);
   });
 
   test('the title gives the date of the balances', async () => {
@@ -50,7 +57,9 @@ describe('a customer list', () => {
   test('it fills in blank fields of an existing customer and overwrites none', async () => {
     await testBooks.addCustomer('Ravi', { area: 'Beach' });
     await testBooks.importSheet('customers', ['Name,Phone,Area,Days', 'ravi,9000012345,Market,30']);
-    expect(await testBooks.listRows('customer')).toMatchObject([{ phone: '+919000012345', area: 'Beach', creditDays: 7 }]);
+    expect(await testBooks.listRows('customer')).toMatchObject([
+      { phone: '+919000012345', area: 'Beach', creditDays: 7 },
+    ]);
   });
 
   test('a second, different opening balance is an error', async () => {
@@ -70,7 +79,10 @@ describe('a customer list', () => {
 });
 
 describe('matching the customer of a payment', () => {
-  const buildSheet = (...parties: string[]) => ['Customer,Phone,Date,Amount', ...parties.map((party) => `${party},2026-04-01,500`)];
+  const buildSheet = (...parties: string[]) => [
+    'Customer,Phone,Date,Amount',
+    ...parties.map((party) => `${party},2026-04-01,500`),
+  ];
 
   test('a name matches whatever its case, spacing and Unicode form', async () => {
     await testBooks.addCustomer('René Sea Foods');
@@ -94,13 +106,18 @@ describe('matching the customer of a payment', () => {
   test('each row that could be either of two customers is asked about', async () => {
     await testBooks.addCustomer('Ravi');
     await testBooks.addCustomer('Ravi');
-    expect(listQuestionCodes(await testBooks.importSheet('payments', buildSheet('Ravi,', 'Ravi,')))).toEqual(['sameName', 'sameName']);
+    expect(listQuestionCodes(await testBooks.importSheet('payments', buildSheet('Ravi,', 'Ravi,')))).toEqual([
+      'sameName',
+      'sameName',
+    ]);
     expect(await testBooks.listRows('entry')).toHaveLength(0);
   });
 
   test('a near match is only suggested', async () => {
     await testBooks.addCustomer('Neela Fish Stall');
-    expect(listQuestionCodes(await testBooks.importSheet('payments', buildSheet('Nila Fish,')))).toEqual(['similarName']);
+    expect(listQuestionCodes(await testBooks.importSheet('payments', buildSheet('Nila Fish,')))).toEqual([
+      'similarName',
+    ]);
     expect(await testBooks.getBalances()).toEqual({ 'Neela Fish Stall': 0, 'Nila Fish': -500 });
   });
 

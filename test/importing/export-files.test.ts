@@ -14,7 +14,11 @@ test.each(IMPORT_TYPES)('every column and example row of the %s template is impo
 
 test('a mended file of skipped rows is read in the formats of the original', async () => {
   const { importSheet, listRows } = await createImportBooks();
-  const plan = await importSheet('payments', ['Date;Customer;Amount;Note', '3/19/2026;Ravi;12,50;', '3/4/2026;Ravi;1.250;bounced']);
+  const plan = await importSheet('payments', [
+    'Date;Customer;Amount;Note',
+    '3/19/2026;Ravi;12,50;',
+    '3/4/2026;Ravi;1.250;bounced',
+  ]);
   const [sheet] = await readSheets(await buildSkippedRowsFile(plan));
   const mended = sheet.rows.map((row) => row.cells.map((cell) => (cell === 'bounced' ? '' : cell)));
   await importSheet('payments', buildWorkbook({ Sheet: mended }));
@@ -23,6 +27,8 @@ test('a mended file of skipped rows is read in the formats of the original', asy
 
 test('a formula-like name stays text in the file of skipped rows', async () => {
   const { importSheet } = await createImportBooks();
-  const [sheet] = await readSheets(await buildSkippedRowsFile(await importSheet('customers', ['Name,Phone', '=1+1,12'])));
+  const [sheet] = await readSheets(
+    await buildSkippedRowsFile(await importSheet('customers', ['Name,Phone', '=1+1,12'])),
+  );
   expect(sheet.rows[1].cells).toEqual(['Row 2, Phone: “12” is not a phone number.', '=1+1', '12']);
 });

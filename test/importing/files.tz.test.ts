@@ -42,13 +42,19 @@ describe('workbooks', () => {
   });
 
   test('the range that a sheet declares is ignored', async () => {
-    const workbook = replaceInSheetXml(buildWorkbook({ Sheet: [['Name']] }), /dimension ref="\w+"/, 'dimension ref="A1:XFD1048576"');
+    const workbook = replaceInSheetXml(
+      buildWorkbook({ Sheet: [['Name']] }),
+      /dimension ref="\w+"/,
+      'dimension ref="A1:XFD1048576"',
+    );
     expect(await readCells(workbook)).toEqual([['Name']]);
   });
 
   test('a hyperlink over the whole sheet creates no cells', async () => {
     const hyperlinks = '</sheetData><hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>';
-    expect(await readCells(replaceInSheetXml(buildWorkbook({ Sheet: [['Name']] }), '</sheetData>', hyperlinks))).toEqual([['Name']]);
+    expect(
+      await readCells(replaceInSheetXml(buildWorkbook({ Sheet: [['Name']] }), '</sheetData>', hyperlinks)),
+    ).toEqual([['Name']]);
   });
 
   test('a table away from A1 keeps its row numbers', async () => {
@@ -92,9 +98,14 @@ describe('refusals', () => {
 
   test('random bytes give sheets or a refusal', async () => {
     const signatures = fc.constantFrom([], [0x50, 0x4b, 3, 4], [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1]);
-    const bodies = fc.oneof(fc.uint8Array({ maxLength: 2000, size: 'max' }), fc.uint8Array({ max: 127, size: 'medium' }));
+    const bodies = fc.oneof(
+      fc.uint8Array({ maxLength: 2000, size: 'max' }),
+      fc.uint8Array({ max: 127, size: 'medium' }),
+    );
     await fc.assert(
-      fc.asyncProperty(signatures, bodies, (signature, body) => expectSheetsOrRefusal(Uint8Array.of(...signature, ...body))),
+      fc.asyncProperty(signatures, bodies, (signature, body) =>
+        expectSheetsOrRefusal(Uint8Array.of(...signature, ...body)),
+      ),
       { seed: 5, numRuns: 300 },
     );
   });
@@ -110,7 +121,9 @@ describe('refusals', () => {
   test.each(['xlsx', 'xls'] as const)('a damaged %s gives sheets or a refusal', async (bookType) => {
     const workbook = buildWorkbook({ Sheet: [['Name'], ['Ravi']] }, { bookType });
     await fc.assert(
-      fc.asyncProperty(fc.nat(workbook.length - 1), fc.nat(255), (index, byte) => expectSheetsOrRefusal(workbook.with(index, byte))),
+      fc.asyncProperty(fc.nat(workbook.length - 1), fc.nat(255), (index, byte) =>
+        expectSheetsOrRefusal(workbook.with(index, byte)),
+      ),
       { seed: 5, numRuns: 100 },
     );
   });

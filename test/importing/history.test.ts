@@ -27,7 +27,8 @@ function editFirstPayment() {
 
 describe('importing again', () => {
   test.each(['sales', 'payments', 'expenses'] as const)('identical rows of %s each count once', async (sheetType) => {
-    const countAdded = async (rows: string[]) => (await testBooks.importSheet(sheetType, [HEADER, ...rows])).accepted.length;
+    const countAdded = async (rows: string[]) =>
+      (await testBooks.importSheet(sheetType, [HEADER, ...rows])).accepted.length;
     expect(await countAdded([ROW, ROW])).toBe(2);
     expect(await countAdded([ROW, ROW])).toBe(0);
     expect(await countAdded([ROW, ROW, ROW])).toBe(1);
@@ -73,12 +74,17 @@ describe('importing again', () => {
 test('an import has one audit entry, which its rows point to', async () => {
   await testBooks.importSheet('sales', [HEADER, ROW, ROW]);
   const after = JSON.stringify({ fileName: 'sheet.csv', rowCount: 2, amount: 100000 });
-  expect(await testBooks.listRows('audit')).toMatchObject([{ entity: 'business' }, { entity: 'import', entityId: 1, after }]);
+  expect(await testBooks.listRows('audit')).toMatchObject([
+    { entity: 'business' },
+    { entity: 'import', entityId: 1, after },
+  ]);
   expect(await testBooks.listRows('entry')).toMatchObject([{ importId: 1 }, { importId: 1 }]);
 });
 
 test('a failure midway imports nothing', async () => {
-  await testBooks.driver.query(`CREATE TEMP TRIGGER fault BEFORE UPDATE ON customer BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+  await testBooks.driver.query(
+    `CREATE TEMP TRIGGER fault BEFORE UPDATE ON customer BEGIN SELECT RAISE(ABORT, 'disk full'); END`,
+  );
   await expect(testBooks.importSheet('sales', [HEADER, ROW])).rejects.toMatchObject({ message: 'disk full' });
   for (const table of ['customer', 'entry', 'saleLine', 'importBatch', 'importedDay']) {
     expect(await testBooks.listRows(table)).toHaveLength(0);
@@ -104,7 +110,11 @@ describe('undo', () => {
   test('is audited with its reason', async () => {
     await testBooks.importSheet('sales', [HEADER, ROW]);
     await undoFirstImport();
-    expect((await testBooks.listRows('audit')).at(-1)).toMatchObject({ entity: 'import', action: 'void', reason: 'Wrong file' });
+    expect((await testBooks.listRows('audit')).at(-1)).toMatchObject({
+      entity: 'import',
+      action: 'void',
+      reason: 'Wrong file',
+    });
   });
 
   test('turns a typed payment of an imported bill into an advance', async () => {

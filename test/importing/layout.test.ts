@@ -1,7 +1,12 @@
 import { IMPORT_TYPES } from '../../src/books/imports/tables';
 import { readSheets } from '../../src/importing/file/read-file';
 import { listTableNotices } from '../../src/importing/notices';
-import { applySavedMapping, chooseLayout, listMissingFields, saveMapping } from '../../src/importing/table/choose-layout';
+import {
+  applySavedMapping,
+  chooseLayout,
+  listMissingFields,
+  saveMapping,
+} from '../../src/importing/table/choose-layout';
 import { assignColumn } from '../../src/importing/table/layout';
 import { buildFile, buildWorkbook } from './files';
 import { createImportBooks, type ImportBooks, listErrors } from './support';
@@ -76,7 +81,9 @@ test.each([
   [HEADER, '2026-03-05,Ravi,1,250'],
   [`${HEADER},Note`, '2026-03-05,Ravi,1,250,'],
 ])('an unquoted comma in an amount under "%s" is an error', async (header, row) => {
-  expect(listErrors(await testBooks.importSheet('payments', [header, row]))).toEqual([expect.stringMatching(/^Row 2: .*more cells/)]);
+  expect(listErrors(await testBooks.importSheet('payments', [header, row]))).toEqual([
+    expect.stringMatching(/^Row 2: .*more cells/),
+  ]);
 });
 
 describe('formats decided for a column', () => {
@@ -111,8 +118,16 @@ describe('formats decided for a column', () => {
 describe('total rows', () => {
   test.each([
     ['agrees', [...ROWS, 'Total,,1550.50'], { difference: 0 }],
-    ['follows subtotals', [ROWS[0], ',Subtotal,1250.50', ROWS[1], ',Subtotal,300', ',Total,1550.50'], { difference: 0 }],
-    ['includes a bad row', [...ROWS, '31/02/2026,Usha,340', 'TOTAL,,1890.50'], { difference: 34000, isExplained: true }],
+    [
+      'follows subtotals',
+      [ROWS[0], ',Subtotal,1250.50', ROWS[1], ',Subtotal,300', ',Total,1550.50'],
+      { difference: 0 },
+    ],
+    [
+      'includes a bad row',
+      [...ROWS, '31/02/2026,Usha,340', 'TOTAL,,1890.50'],
+      { difference: 34000, isExplained: true },
+    ],
     ['is wrong', [...ROWS, 'Total for March,,1500'], { difference: -5050, isExplained: false }],
   ])('a total that %s is compared with what was read', async (_, rows, expected) => {
     expect((await testBooks.importSheet('payments', [HEADER, ...rows])).reading.totalCheck).toMatchObject(expected);

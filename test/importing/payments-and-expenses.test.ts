@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import { createImportBooks, type ImportBooks, listErrors, listQuestionCodes } from './support';
 
 let testBooks: ImportBooks;
@@ -22,7 +24,10 @@ describe('payments', () => {
   });
 
   test('a method and place that the sheet lacks are chosen once', async () => {
-    await testBooks.importSheet('payments', ['Date,Customer,Amount', '2026-04-01,Ravi,500'], { method: 'transfer', place: 'field' });
+    await testBooks.importSheet('payments', ['Date,Customer,Amount', '2026-04-01,Ravi,500'], {
+      method: 'transfer',
+      place: 'field',
+    });
     expect(await testBooks.listRows('entry')).toMatchObject([{ method: 'transfer', place: 'field' }]);
   });
 
@@ -52,7 +57,10 @@ describe('payments', () => {
     ['Status', 'Void'],
     ['Cancelled?', 'Yes'],
   ])('a row with %s "%s" is asked about', async (header, cell) => {
-    const plan = await testBooks.importSheet('payments', [`Date,Customer,Amount,${header}`, `2026-04-01,Ravi,500,${cell}`]);
+    const plan = await testBooks.importSheet('payments', [
+      `Date,Customer,Amount,${header}`,
+      `2026-04-01,Ravi,500,${cell}`,
+    ]);
     expect(listQuestionCodes(plan)).toEqual(['marked']);
     expect(plan.accepted).toEqual([]);
   });
@@ -63,10 +71,46 @@ describe('payments', () => {
     expect((await testBooks.listRows('entry'))[0].settledOn).toBe('2026-03-10');
   });
 
+  test('they are allocated exactly as if they were typed in date order', async () => {
+    const events = fc.array(
+      fc.record({
+        date: fc.integer({ min: 10, max: 28 }).map((day) => `2026-03-${day}`),
+        rupees: fc.integer({ min: 1, max: 9 }),
+      }),
+      { minLength: 1, maxLength: 6 },
+    );
+    const property = fc.asyncProperty(events, events, async (sales, payments) => {
+      const [imported, typed] = [await createImportBooks(), await createImportBooks()];
+      for (const { books, addCustomer, addSale, addCheque, addPayment } of [imported, typed]) {
+        const customerId = await addCustomer('Ravi');
+        for (const { date, rupees } of sales) await addSale(customerId, date, rupees);
+        await books.write(bounceCheque, {
+          paymentId: await addCheque(customerId, '2026-03-12', 4),
+          date: '2026-03-20',
+        });
+        await addPayment(customerId, '2026-03-25', 2.5);
+      }
+      await imported.importSheet('payments', [
+        'Date,Customer,Amount',
+        ...payments.map(({ date, rupees }) => `${date},Ravi,${rupees}`),
+      ]);
+      for (const { date, rupees } of payments.toSorted((first, second) => first.date.localeCompare(second.date))) {
+        await typed.addPayment(1, date, rupees, { place: 'office' });
+      }
+      expect(await imported.listRows('allocation')).toEqual(await typed.listRows('allocation'));
+    });
+    await fc.assert(property, { seed: 5, numRuns: 20 });
+  });
+
   test('an excess recovers a write-off before it becomes an advance', async () => {
     const customerId = await testBooks.addCustomer('Ravi');
     await testBooks.addSale(customerId, '2026-03-01', 20000);
-    await testBooks.books.write(recordAdjustment, { customerId, kind: 'writeOff', date: '2026-03-20', amount: 2000000 });
+    await testBooks.books.write(recordAdjustment, {
+      customerId,
+      kind: 'writeOff',
+      date: '2026-03-20',
+      amount: 2000000,
+    });
     await testBooks.importSheet('payments', ['Date,Customer,Amount', '2026-04-01,Ravi,8000', '2026-04-02,Ravi,13000']);
     expect(await testBooks.getBalances()).toEqual({ Ravi: -1000 });
   });
@@ -74,7 +118,11 @@ describe('payments', () => {
 
 describe('expenses', () => {
   test('the method says whether an expense was paid in cash', async () => {
-    await testBooks.importSheet('expenses', ['Date,Particulars,Amt,Mode', '1 Apr 26,Ice,800,', '1 Apr 26,Rent,9000,UPI']);
+    await testBooks.importSheet('expenses', [
+      'Date,Particulars,Amt,Mode',
+      '1 Apr 26,Ice,800,',
+      '1 Apr 26,Rent,9000,UPI',
+    ]);
     expect(await testBooks.listRows('expense')).toMatchObject([
       { category: 'Ice', amount: 80000, paidBy: 'cash' },
       { category: 'Rent', amount: 900000, paidBy: 'bank' },

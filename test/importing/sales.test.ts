@@ -70,7 +70,11 @@ describe('grouping rows into bills', () => {
   const HEADER = 'Date,Bill no,Customer,Item,Amount';
 
   test.each([
-    ['rows of one bill apart from each other', ['5/3/26,1,Ravi,Rohu,100', '5/3/26,1,Tara,Rohu,50', '5/3/26,1,RAVI,Ice,20'], [120, 50]],
+    [
+      'rows of one bill apart from each other',
+      ['5/3/26,1,Ravi,Rohu,100', '5/3/26,1,Tara,Rohu,50', '5/3/26,1,RAVI,Ice,20'],
+      [120, 50],
+    ],
     ['one number on two dates', ['5/3/26,1,Ravi,Rohu,100', '6/3/26,1,Ravi,Ice,20'], [100, 20]],
     ['rows without a number', ['5/3/26,,Ravi,Rohu,100', '5/3/26,,Ravi,Ice,20'], [100, 20]],
     ['a heading written only on the first line', ['5/3/26,1,Ravi,Rohu,100', ',,,Ice,20'], [120]],
@@ -82,8 +86,15 @@ describe('grouping rows into bills', () => {
   });
 
   test('a merged date applies to each of its rows', async () => {
-    const sheet = utils.aoa_to_sheet([HEADER.split(','), ['5 Mar 2026', 1, 'Ravi', 'Rohu', 100], [null, 2, 'Tara', 'Rohu', 50]]);
-    await testBooks.importSheet('sales', buildWorkbook({ Sheet: { ...sheet, '!merges': [utils.decode_range('A2:A3')] } }));
+    const sheet = utils.aoa_to_sheet([
+      HEADER.split(','),
+      ['5 Mar 2026', 1, 'Ravi', 'Rohu', 100],
+      [null, 2, 'Tara', 'Rohu', 50],
+    ]);
+    await testBooks.importSheet(
+      'sales',
+      buildWorkbook({ Sheet: { ...sheet, '!merges': [utils.decode_range('A2:A3')] } }),
+    );
     expect(await listTotals()).toEqual([100, 50]);
   });
 });
@@ -117,7 +128,10 @@ test.each([
 });
 
 test('bills keep their numbers, and numbering goes on above the highest plain one', async () => {
-  await testBooks.importSheet('sales', ['Bill,Date,Party,Amt', ...['', '712', 'A-9000'].map((number) => `${number},5 Mar 26,Ravi,5`)]);
+  await testBooks.importSheet('sales', [
+    'Bill,Date,Party,Amt',
+    ...['', '712', 'A-9000'].map((number) => `${number},5 Mar 26,Ravi,5`),
+  ]);
   expect(await testBooks.listRows('entry')).toMatchObject([{ number: '713' }, { number: '712' }, { number: 'A-9000' }]);
   expect(await testBooks.books.read(getNextNumber, 'bill')).toBe(714);
 });

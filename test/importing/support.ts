@@ -2,7 +2,7 @@ import { getBusiness } from '../../src/books/business/business';
 import { checkBooks } from '../../src/books/check/check-books';
 import type { ImportType } from '../../src/books/imports/tables';
 import { readSheets } from '../../src/importing/file/read-file';
-import { commitImport } from '../../src/importing/plan/commit-import';
+import { commitImport } from '../../src/importing/commit/commit-import';
 import { type ImportPlan, planImport } from '../../src/importing/plan/plan-import';
 import type { Answer } from '../../src/importing/plan/questions';
 import { type ReadOptions, suggestOptions } from '../../src/importing/records/options';
@@ -14,7 +14,9 @@ import { createTestBooks, TODAY } from '../support/test-books';
 import { buildFile, type Content } from './files';
 
 export function listErrors({ errors, reading }: ImportPlan) {
-  return errors.map((error) => describeRowError(error, reading.source)).map(({ title, message }) => `${title}: ${message}`);
+  return errors
+    .map((error) => describeRowError(error, reading.source))
+    .map(({ title, message }) => `${title}: ${message}`);
 }
 
 export function listQuestionCodes({ questions }: ImportPlan) {
@@ -25,14 +27,25 @@ export async function createImportBooks(options?: Parameters<typeof createTestBo
   const testBooks = await createTestBooks(options);
   const { books, driver } = testBooks;
 
-  async function prepareSheet<Type extends SheetType>(sheetType: Type, content: Content, overrides?: Partial<ReadOptions>) {
+  async function prepareSheet<Type extends SheetType>(
+    sheetType: Type,
+    content: Content,
+    overrides?: Partial<ReadOptions>,
+  ) {
     const layout = chooseLayout(await readSheets(buildFile(content)), [sheetType]);
     const business = await books.read(getBusiness);
-    return { layout, settings: { business, today: TODAY, options: { ...suggestOptions(layout, business, TODAY), ...overrides } } };
+    return {
+      layout,
+      settings: { business, today: TODAY, options: { ...suggestOptions(layout, business, TODAY), ...overrides } },
+    };
   }
 
   /** Gives `answer` to every question of the preview, commits, and checks that the books are consistent. */
-  async function importSheet(sheetType: ImportType, content: Content, { answer, ...overrides }: Partial<ReadOptions> & { answer?: Answer } = {}) {
+  async function importSheet(
+    sheetType: ImportType,
+    content: Content,
+    { answer, ...overrides }: Partial<ReadOptions> & { answer?: Answer } = {},
+  ) {
     const { layout, settings } = await prepareSheet(sheetType, content, overrides);
     const reading = await readRecords(layout, settings);
     const { questions } = await books.read(planImport, reading, {});

@@ -54,7 +54,13 @@ function scaleNumber(value: number, decimals: number, label: string): ParsedNumb
 }
 
 function extractLabel(affixes: string, { code, symbol, name }: Currency): string {
-  const currencyWords = [code.toLowerCase(), foldText(symbol), symbol.replace(/[a-z]/gi, ''), 'only', ...(/rupee/i.test(name) ? RUPEE_WORDS : [])];
+  const currencyWords = [
+    code.toLowerCase(),
+    foldText(symbol),
+    symbol.replace(/[a-z]/gi, ''),
+    'only',
+    ...(/rupee/i.test(name) ? RUPEE_WORDS : []),
+  ];
   const words = affixes.split(/[\s.()+@/-]+/);
   return words.filter((word) => word !== '' && !currencyWords.includes(word)).join(' ');
 }

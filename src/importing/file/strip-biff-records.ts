@@ -33,7 +33,8 @@ const FORMULA_LENGTH_OFFSET = 20;
  */
 export function stripBiffRecords(stream: Uint8Array): void {
   const view = new DataView(stream.buffer, stream.byteOffset, stream.length);
-  const isBof = (offset: number): boolean => offset + HEADER_BYTE_COUNT <= stream.length && view.getUint16(offset, true) === RECORD_TYPES.BOF;
+  const isBof = (offset: number): boolean =>
+    offset + HEADER_BYTE_COUNT <= stream.length && view.getUint16(offset, true) === RECORD_TYPES.BOF;
   if (!isBof(0)) throw new Error('The stream does not start with a BOF record');
 
   let depth = 0;

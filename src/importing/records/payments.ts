@@ -66,7 +66,7 @@ export function createPaymentParser(source: Source): (row: SheetRow) => PaymentR
       place: readPlace(row) ?? applyDefault(source, 'place'),
       chequeNumber: number,
       bank: readBank(row),
-      chequeDate: method === 'cheque' ? readChequeDate(row) : null,
+      chequeDate: readChequeDate(row),
       transferReference: number,
       note: readNote(row),
     });
@@ -75,7 +75,8 @@ export function createPaymentParser(source: Source): (row: SheetRow) => PaymentR
     // A row marked as bounced stays pending, because only a pending cheque can be bounced.
     const isConfirmed = method !== 'cash' && effectiveDate < oldestPendingDate && findMark(row) === null;
     const isMethodStated = statedMethod !== null;
-    const fingerprint = `${party.key}|${amount}|${isMethodStated ? normalizeReference(number ?? method) : ''}`;
+    const identity = number === null ? method : normalizeReference(number);
+    const fingerprint = `${party.key}|${amount}|${isMethodStated ? identity : ''}`;
     const confirmedOn = isConfirmed ? effectiveDate : null;
     return { kind: 'payment', rows: [row], date, amount, fingerprint, party, fields, isMethodStated, confirmedOn };
   };

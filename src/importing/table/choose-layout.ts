@@ -48,7 +48,10 @@ export function chooseLayout<Type extends SheetType>(
 type SavedMapping = Pick<Layout, 'mapping' | 'savedFormats'>;
 
 function getMappingSetting({ sheetType, headers }: Layout): DeviceSetting<SavedMapping | null> {
-  return defineDeviceSetting<SavedMapping | null>(`importMapping:${sheetType}:${headers.map(normalizeHeader).join()}`, null);
+  return defineDeviceSetting<SavedMapping | null>(
+    `importMapping:${sheetType}:${headers.map(normalizeHeader).join()}`,
+    null,
+  );
 }
 
 export function saveMapping(tx: Transaction, layout: Layout): Promise<void> {
@@ -57,6 +60,9 @@ export function saveMapping(tx: Transaction, layout: Layout): Promise<void> {
 }
 
 /** Replaces the suggested mapping with the one last used for the same sheet type and headers, if there is one. */
-export async function applySavedMapping<Type extends SheetType>(context: ReadContext, layout: Layout<Type>): Promise<Layout<Type>> {
+export async function applySavedMapping<Type extends SheetType>(
+  context: ReadContext,
+  layout: Layout<Type>,
+): Promise<Layout<Type>> {
   return { ...layout, ...(await getMappingSetting(layout).getValue(context)) };
 }

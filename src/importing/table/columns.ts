@@ -90,7 +90,8 @@ export function createMoneyReader(table: TypedTable, field: Field, positiveSide:
     const number = readNumber(row);
     if (number === null) return null;
     const side = number.label === '' ? readSide(row) : parseKeyword(number.label, SIDE_WORDS);
-    if (side === null && number.label !== '') throw new CellError(/[$€£¥₹]/.test(number.label) ? 'otherCurrency' : 'notNumber', field);
+    if (side === null && number.label !== '')
+      throw new CellError(/[$€£¥₹]/.test(number.label) ? 'otherCurrency' : 'notNumber', field);
     return side === null || side === positiveSide ? number.scaled : 0 - Math.abs(number.scaled);
   };
 }

@@ -2,6 +2,7 @@ import { IMPORT_FILE_TEXT } from '../../text/import-files';
 import { parseKeyword, VOUCHER_WORDS } from '../cells/keywords';
 import { type Cell, isFilled, type SheetRow } from '../file/sheet';
 import { memoize } from '../memoize';
+import { DATE_FIELDS, NUMBER_FIELDS } from './column-formats';
 import { CellError } from './row-error';
 import { getCell, type Table } from './table';
 
@@ -11,14 +12,17 @@ const AFFIRMATIVE = /^(y|yes|true|1|x|✓|✔)$/i;
 const SPLIT_NUMBER = /\d,\d{3}\b/;
 
 /** Returns a function that finds a word such as "bounced" in any cell, or a tick in a column with such a header. */
-export function createMarkFinder({ headers }: Table): (row: SheetRow) => string | null {
-  // The file of skipped rows quotes the mark in its own column, which must not count once the row is mended.
-  const isReasonColumn = headers.map((header) => header === IMPORT_FILE_TEXT.reasonHeader);
+export function createMarkFinder({ headers, mapping }: Table): (row: SheetRow) => string | null {
+  // A word in a date or number is an error already. The reason in a file of skipped rows only quotes an earlier mark.
+  const parsedIndexes = [...DATE_FIELDS, ...NUMBER_FIELDS].map((field) => mapping[field]);
+  const isExempt = headers.map(
+    (header, index) => parsedIndexes.includes(index) || header === IMPORT_FILE_TEXT.reasonHeader,
+  );
   const isMarkColumn = headers.map((header) => STATUS_MARK.test(header));
 
   function isMarked(cell: Cell, index: number): boolean {
     if (isMarkColumn[index] && AFFIRMATIVE.test(String(cell))) return true;
-    return typeof cell === 'string' && !isReasonColumn[index] && STATUS_MARK.test(cell);
+    return typeof cell === 'string' && !isExempt[index] && STATUS_MARK.test(cell);
   }
   return ({ cells }) => {
     const index = cells.findIndex(isMarked);

@@ -1,6 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
 import { DEFAULT_LIMITS, FileError, type FileProblem, getMaxFileBytes } from '../../importing/file/file-error';
 import { readSheets } from '../../importing/file/read-file';
 import type { Sheet } from '../../importing/file/sheet';
@@ -37,7 +36,6 @@ interface FileStepProps extends ScreenProps {
 /** A screen whose main action picks and reads a spreadsheet. It shows the progress, or why the file is refused. */
 export function FileStep({ onRead, children, ...screenProps }: FileStepProps): ReactNode {
   const { pickers } = usePorts();
-  const scrollRef = useRef<ScrollView>(null);
   const isBusyRef = useRef(false);
   const [fraction, setFraction] = useState<number | null>(null);
   const [problem, setProblem] = useState<FileProblem | null>(null);
@@ -52,7 +50,6 @@ export function FileStep({ onRead, children, ...screenProps }: FileStepProps): R
     } catch (error) {
       if (!(error instanceof FileError)) console.error(error);
       setProblem(error instanceof FileError ? error.problem : { code: 'unreadable' });
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
     }
     setFraction(null);
     isBusyRef.current = false;
@@ -70,7 +67,8 @@ export function FileStep({ onRead, children, ...screenProps }: FileStepProps): R
     </>
   );
   return (
-    <Screen {...screenProps} footer={footer} scrollRef={scrollRef}>
+    // A new key resets the scroll position, which brings the banner into view.
+    <Screen key={problem?.code} {...screenProps} footer={footer}>
       {problem && <Banner tone="danger" message={describeFileProblem(problem)} />}
       {children}
     </Screen>

@@ -52,7 +52,7 @@ export function QuestionSheet({ question, allQuestions, onAnswer, onClose }: Que
 
   return (
     <Sheet title={describeRows(question.records.flatMap((record) => record.rows))} onClose={onClose}>
-<Text variant="strong">{getRecordName(question.records[0])}</Text>
+      <Text variant="strong">{getRecordName(question.records[0])}</Text>
       <Text>{message}</Text>
       {others.length > 0 && (
         <RowGroup>

@@ -1,14 +1,17 @@
 import type { Transaction } from '../../books/books';
 import { settleAccount } from '../../books/entries/settle-account';
 import { insertCustomers, insertPartyLinks } from '../../books/imports/import-customers';
-import { recoverWriteOffs } from '../../books/imports/import-entries';
+import { getNextId } from '../../books/imports/import-entries';
 import { insertImportBatch, insertImportedRecords } from '../../books/imports/import-history';
+import { groupBy } from '../../domain/collections';
+import { getFingerprintDate } from '../plan/duplicates';
+import { type ImportPlan, planImport } from '../plan/plan-import';
+import type { Answers } from '../plan/questions';
 import { type ProgressListener, reportProgress, scaleProgress } from '../progress';
 import type { Reading } from '../records/read-records';
 import { saveMapping } from '../table/choose-layout';
-import { type ImportPlan, planImport } from './plan-import';
-import type { Answers } from './questions';
 import { writeRecords } from './write-records';
+import type { StoredRecord } from './write-request';
 
 export interface CommitRequest {
   fileName: string;
@@ -32,6 +35,27 @@ async function writeCustomers(tx: Transaction, importId: number, plan: ImportPla
   return getCustomerId;
 }
 
+/** Ids follow date order, and row order within a date, as if the records had been typed in day by day. */
+function assignIds({ accepted }: ImportPlan, firstId: number, getCustomerId: (id: number) => number): StoredRecord[] {
+  const recordsByDate = groupBy(accepted, ({ record }) => record.date);
+  return [...recordsByDate.keys()]
+    .sort()
+    .flatMap((date) => recordsByDate.get(date) ?? [])
+    .map(({ record, customer }, index) => ({
+      id: firstId + index,
+      record,
+      customerId: getCustomerId(customer?.id ?? 0),
+      creditDays: customer?.creditDays ?? 0,
+    }));
+}
+
+async function settleAccounts(tx: Transaction, customerIds: number[], onProgress?: ProgressListener): Promise<void> {
+  for (const [index, customerId] of customerIds.entries()) {
+    if (index % ACCOUNTS_PER_PROGRESS_STEP === 0) await reportProgress(onProgress, index / customerIds.length);
+    await settleAccount(tx, customerId);
+  }
+}
+
 /** Plans the import against the books as they are now, writes it, and returns what it did. */
 export async function commitImport(tx: Transaction, request: CommitRequest): Promise<ImportPlan> {
   const { fileName, reading, answers, onProgress } = request;
@@ -42,22 +66,24 @@ export async function commitImport(tx: Transaction, request: CommitRequest): Pro
   const amount = plan.amount - plan.advances;
   const importId = await insertImportBatch(tx, { fileName, sheetType, recordCount: plan.accepted.length, amount });
   const getCustomerId = await writeCustomers(tx, importId, plan);
-  const written = await writeRecords(tx, plan, {
-    importId,
-    getCustomerId,
-    onProgress: scaleProgress(onProgress, 0.15, 0.7),
-  });
-  await insertImportedRecords(tx, importId, written);
-  if (sheetType === 'payments') await recoverWriteOffs(tx, importId);
+  const records = assignIds(plan, await getNextId(tx, sheetType === 'expenses' ? 'expense' : 'entry'), getCustomerId);
+  await writeRecords(tx, sheetType, { importId, records, onProgress: scaleProgress(onProgress, 0.15, 0.9) });
+  if (sheetType !== 'expenses') {
+    await settleAccounts(
+      tx,
+      [...new Set(records.map(({ customerId }) => customerId))],
+      scaleProgress(onProgress, 0.9, 1),
+    );
+  }
+
+  const fingerprints = records.map(({ id, record }) => ({
+    id,
+    date: getFingerprintDate(record),
+    fingerprint: record.fingerprint,
+  }));
+  await insertImportedRecords(tx, importId, fingerprints);
   // Read in another date order, the same file would look new the next time.
   const { dateOrders, decimalMarks } = reading.source.options;
   await saveMapping(tx, { ...reading.source, savedFormats: { dateOrders, decimalMarks } });
-
-  const customers = [...new Set(plan.accepted.map(({ customer }) => customer))];
-  for (const [index, customer] of customers.entries()) {
-    if (customer) await settleAccount(tx, getCustomerId(customer.id));
-    if (index % ACCOUNTS_PER_PROGRESS_STEP === 0)
-      await reportProgress(scaleProgress(onProgress, 0.7, 1), index / customers.length);
-  }
   return plan;
 }

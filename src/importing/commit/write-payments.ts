@@ -1,0 +1,82 @@
+import type { Insertable } from 'kysely';
+import type { Transaction } from '../../books/books';
+import { reserveNumbers } from '../../books/business/sequences';
+import {
+  type AllocatedItem,
+  allocateNewCredits,
+  type BulkAllocation,
+  getSettledOn,
+  updateDebits,
+} from '../../books/imports/bulk-allocation';
+import { recoverWriteOffs } from '../../books/imports/import-entries';
+import { insertRows } from '../../books/insert-rows';
+import type { Tables } from '../../books/tables';
+import { groupBy } from '../../domain/collections';
+import { processInBatches, scaleProgress } from '../progress';
+import type { PaymentRecord } from '../records/record';
+import type { WriteRequest } from './write-request';
+
+interface NewPayment extends AllocatedItem {
+  customerId: number;
+  record: PaymentRecord;
+}
+
+export async function writePayments(
+  tx: Transaction,
+  { importId, records, onProgress }: WriteRequest<PaymentRecord>,
+): Promise<void> {
+  let nextNumber = await reserveNumbers(tx, 'receipt', records.length);
+
+  function buildEntry(payment: NewPayment): Insertable<Tables['entry']> {
+    const { id, customerId, record } = payment;
+    const { date, amount, method, place, chequeNumber, bank, chequeDate, transferReference, note } = record.fields;
+    const status = record.confirmedOn === null ? 'pending' : 'cleared';
+    return {
+      id,
+      customerId,
+      kind: 'payment',
+      date,
+      amount,
+      openAmount: 0 - payment.remaining,
+      settledOn: getSettledOn(payment),
+      number: String(nextNumber++),
+      method,
+      place,
+      chequeNumber,
+      bank,
+      chequeDate,
+      chequeStatus: method === 'cheque' ? status : null,
+      transferReference,
+      confirmedOn: record.confirmedOn,
+      note,
+      importId,
+      createdAt: tx.now,
+    };
+  }
+
+  const payments = records.map(({ id, customerId, record }): NewPayment => {
+    return { id, customerId, record, remaining: record.amount, availableFrom: record.date, lastStartDate: '' };
+  });
+  const accounts: BulkAllocation[] = [];
+  for (const [customerId, credits] of groupBy(payments, (payment) => payment.customerId)) {
+    accounts.push(await allocateNewCredits(tx, customerId, credits));
+  }
+  // In id order, the writes touch each page of the tables and their indexes once.
+  const allocations = accounts
+    .flatMap((account) => account.allocations)
+    .sort((first, second) => first.creditId - second.creditId);
+  const debits = accounts.flatMap((account) => account.debits).sort((first, second) => first.id - second.id);
+
+  await processInBatches(debits, (batch) => updateDebits(tx, batch), scaleProgress(onProgress, 0.1, 0.4));
+  await processInBatches(
+    payments,
+    (batch) => insertRows(tx, 'entry', batch.map(buildEntry)),
+    scaleProgress(onProgress, 0.4, 0.8),
+  );
+  await processInBatches(
+    allocations,
+    (batch) => insertRows(tx, 'allocation', batch),
+    scaleProgress(onProgress, 0.8, 1),
+  );
+  await recoverWriteOffs(tx, importId);
+}

@@ -1,0 +1,62 @@
+import type { Insertable } from 'kysely';
+import type { Transaction } from '../../books/books';
+import { reserveBillNumbers } from '../../books/imports/import-entries';
+import { insertRows } from '../../books/insert-rows';
+import { resolveItemId } from '../../books/sales/sale-lines';
+import type { Tables } from '../../books/tables';
+import { addDays, type IsoDate } from '../../domain/date';
+import type { Unit } from '../../domain/quantity';
+import { memoize } from '../memoize';
+import { processInBatches } from '../progress';
+import type { SaleRecord } from '../records/record';
+import type { StoredRecord, WriteRequest } from './write-request';
+
+export async function writeSales(
+  tx: Transaction,
+  { importId, records, onProgress }: WriteRequest<SaleRecord>,
+): Promise<void> {
+  let nextNumber = await reserveBillNumbers(
+    tx,
+    records.map(({ record }) => record.billNumber),
+  );
+  const getDueDate = memoize((creditDays: number) => memoize((date: IsoDate) => addDays(date, creditDays)));
+  const getItemIds = memoize<Unit | null, Map<string, number>>(() => new Map());
+
+  function buildEntry({ id, record, customerId, creditDays }: StoredRecord<SaleRecord>): Insertable<Tables['entry']> {
+    const { date, amount, note, bill } = record;
+    return {
+      id,
+      customerId,
+      kind: 'sale',
+      date,
+      amount,
+      openAmount: amount,
+      dueDate: record.dueDate ?? getDueDate(creditDays)(date),
+      number: record.billNumber ?? String(nextNumber++),
+      note,
+      subtotal: bill.subtotal,
+      discount: bill.discount,
+      roundOff: bill.roundOff,
+      // A later edit must not round the sheet's total either.
+      roundingStep: 0,
+      importId,
+      createdAt: tx.now,
+    };
+  }
+
+  async function writeBatch(batch: StoredRecord<SaleRecord>[]): Promise<void> {
+    const lines: Insertable<Tables['saleLine']>[] = [];
+    for (const { id: saleId, record } of batch) {
+      for (const [lineIndex, { item, unit, quantityThousandths, rate, amount }] of record.bill.lines.entries()) {
+        const itemIds = getItemIds(unit);
+        const itemId = itemIds.get(item) ?? (await resolveItemId(tx, item, unit));
+        itemIds.set(item, itemId);
+        lines.push({ saleId, lineIndex, itemId, quantityThousandths, rate, amount });
+      }
+    }
+    await insertRows(tx, 'entry', batch.map(buildEntry));
+    await insertRows(tx, 'saleLine', lines);
+  }
+
+  await processInBatches(records, writeBatch, onProgress);
+}
