@@ -7,6 +7,7 @@ import { derivePasswordKey } from './archive/keys';
 import { archiveBooks } from './archive-books';
 import { type BackupContext, startStep } from './backup-context';
 import { BackupError } from './backup-error';
+import { updateBackupState } from './backup-state';
 import { createRandomId } from './bytes';
 import type { RestoreSource } from './restore/restore-source';
 
@@ -18,6 +19,7 @@ export async function createBackupFile(context: BackupContext, password: string)
   const onProgress = startStep(context, 'encrypting');
   const key = await derivePasswordKey(crypto, password, createRandomId(crypto));
   const { archive, createdAt } = await archiveBooks(context, key, onProgress);
+  await context.books.write(updateBackupState, { fileCreatedAt: createdAt });
   return {
     fileName: `fish-ledger-${lightFormat(createdAt, 'yyyy-MM-dd-HHmm')}.backup`,
     mimeType: 'application/octet-stream',

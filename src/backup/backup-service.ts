@@ -6,7 +6,8 @@ import type { Ports } from '../ports/ports';
 import { backUpToDrive } from './back-up-to-drive';
 import type { BackupContext, BackupProgress } from './backup-context';
 import { createBackupFile } from './backup-file';
-import { type BackupState, getBackupStatus, updateBackupState } from './backup-state';
+import { type BackupState, updateBackupState } from './backup-state';
+import { type BackupEvent, createBackupTrigger } from './backup-trigger';
 import { connectDrive, disconnectDrive } from './drive-account';
 import { restoreBooks } from './restore/restore-books';
 import type { RestoreSource } from './restore/restore-source';
@@ -37,7 +38,6 @@ export function createBackupService(
   const mutex = new Mutex();
   const listeners = new Set<() => void>();
   let running: { operation: BackupOperation; progress: BackupProgress } | null = null;
-  let attemptedCloseId: number | undefined;
 
   function setRunning(value: typeof running): void {
     running = value;
@@ -52,35 +52,26 @@ export function createBackupService(
     return work({ books, ports, onProgress }).finally(() => setRunning(null));
   }
 
-  async function backUpIfDue(trigger: 'owner' | 'device' | 'commit'): Promise<void> {
-    const { isDue, failure, version } = await books.read(getBackupStatus);
-    if (!isDue) return;
-    // After a failure, only a commit that closes a day retries. Otherwise every sale would start an upload.
-    if (trigger === 'commit' && failure !== null && version.firstCloseId === attemptedCloseId) return;
-    // The network state is only a hint, so the owner's request is always attempted.
-    if (trigger !== 'owner' && !(await ports.network.isOnline())) return;
-    attemptedCloseId = version.firstCloseId;
-    await trackProgress('driveBackup', backUpToDrive);
-  }
+  const backUpIfDue = createBackupTrigger({ books, ports }, () => trackProgress('driveBackup', backUpToDrive));
 
   function requestBackup(changes?: Partial<BackupState>): Promise<void> {
     return mutex.runExclusive(async () => {
       await books.write(updateBackupState, { ...changes, isRequested: true });
-      await backUpIfDue('owner');
+      await backUpIfDue('request');
     });
   }
 
   function startSchedule(): Unsubscribe {
     let isActive = true;
-    function queueCheck(trigger: 'device' | 'commit'): void {
-      mutex.runExclusive(async () => isActive && backUpIfDue(trigger)).catch(console.error);
+    function queueCheck(event: BackupEvent): void {
+      mutex.runExclusive(async () => isActive && backUpIfDue(event)).catch(console.error);
     }
     const subscriptions = [
       books.subscribe(() => queueCheck('commit')),
-      ports.lifecycle.subscribe((state) => state === 'active' && queueCheck('device')),
-      ports.network.subscribe((isOnline) => isOnline && queueCheck('device')),
+      ports.lifecycle.subscribe((state) => state === 'active' && queueCheck('resume')),
+      ports.network.subscribe((isOnline) => isOnline && queueCheck('reconnection')),
     ];
-    queueCheck('device');
+    queueCheck('launch');
     return () => {
       isActive = false;
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -16,6 +16,8 @@ interface LastBackup {
 export interface BackupState {
   /** Random, and set at the first sign-in. A reinstalled app has a new one, so it counts as another phone. */
   databaseId: string | null;
+  /** When a backup file was last created. The share sheet does not report whether the owner then kept it. */
+  fileCreatedAt: Timestamp | null;
   /** The account that was last signed in. The fields below it describe that account's Drive. */
   account: DriveAccount | null;
   isSignedIn: boolean;
@@ -33,6 +35,7 @@ export interface BackupState {
 
 export const BACKUP_STATE = defineDeviceSetting<BackupState>('backup', {
   databaseId: null,
+  fileCreatedAt: null,
   account: null,
   isSignedIn: false,
   isAutomatic: true,

@@ -41,7 +41,8 @@ export function describeCounts({ customerCount, saleCount, paymentCount }: Books
 export const BACKUP_STATUS_TEXT = {
   running: 'Backing up…',
   notSetUp: 'Backup is not set up',
-  notSetUpHint: 'If this phone is lost, the books are lost with it',
+  notSetUpHint: 'The books are only on this phone',
+  filesOnly: 'No automatic backup',
   conflict: 'Backup is on hold',
   conflictHint: 'Google Drive has books from another phone',
   failed: 'Backup failed',
@@ -53,7 +54,9 @@ export const BACKUP_STATUS_TEXT = {
   automaticOff: 'Automatic backup is off',
   upToDate: 'Backed up',
   upToDateHint: 'Everything is safe on Google Drive',
-  neverBackedUp: 'No backup to Google Drive yet',
+  neverBackedUp: 'This phone has not backed up to Drive yet',
+  describeLastFile: (time: Timestamp, today: IsoDate): string =>
+    `Last backup file made ${formatInlineDateTime(time, today)}`,
   describeLastBackup: (time: Timestamp, today: IsoDate): string => `Last backup ${formatInlineDateTime(time, today)}`,
 };
 

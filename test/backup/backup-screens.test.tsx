@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { MS_PER_DAY } from '../../src/domain/date';
 import { setPin } from '../../src/lock/lock-settings';
 import { enterPin } from '../lock/lock-actions';
 import { PIN, RECOVERY_CODE } from '../lock/locked-phone';
@@ -24,6 +25,38 @@ async function openBackupScreen(ports) {
 async function expectVisibleText(text) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
 }
+
+describe('Home', () => {
+  test('says that backup was never set up', async () => {
+    renderApp((await createOnboardedPhone()).phone);
+    await expectVisibleText('Backup is not set up');
+  });
+
+  test('says why a backup failed', async () => {
+    const { phone, drive } = await launchTradingPhone();
+    drive.quotaBytes = 0;
+    renderApp(phone);
+    await expectVisibleText(/Your Google Drive is full/);
+  });
+
+  test('shows a pending backup until it has run', async () => {
+    const { phone } = await launchChangedPhone();
+    renderApp(phone);
+    await expectVisibleText('Backup pending');
+
+    phone.clock.advanceTime(MS_PER_DAY);
+    await act(async () => phone.lifecycle.emitState('active'));
+    await waitFor(() => expect(screen.queryAllByText(/^Back(up|ing|ed)/).length).toBe(0));
+  });
+
+  test('gives the time of the last backup file to an owner without Drive', async () => {
+    const { phone, service } = await launchTradingPhone();
+    await service.disconnectDrive();
+    await service.createBackupFile('sardine 2026');
+    renderApp(phone);
+    await expectVisibleText('Last backup file made today, 10:00 am');
+  });
+});
 
 describe('the Backup screen', () => {
   test('signing in makes the first backup', async () => {

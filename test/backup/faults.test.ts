@@ -78,7 +78,7 @@ test('with an I/O error at each statement of the replacement in turn, the old bo
   let statementIndex = 0;
   app.driver.query = async (statement, parameters) => {
     const isReplacing = app.service.getProgress('restore')?.step === 'replacing';
-    const isWrite = /^(ATTACH|BEGIN|DELETE|INSERT|REPLACE|COMMIT)/i.test(statement);
+    const isWrite = /^(ATTACH|BEGIN|DROP|CREATE|DELETE|INSERT|REPLACE|COMMIT)/i.test(statement);
     if (isReplacing && isWrite && statementIndex++ === failingIndex) throw new Error('disk I/O error');
     return query(statement, parameters);
   };

@@ -80,6 +80,14 @@ describe('a restore', () => {
     expect(await app.books.read(DEVICE_SECRET.getValue)).toBe('pin-hash');
   });
 
+  test('leaves the schema unchanged', async () => {
+    const app = await launchChangedPhone();
+    const readSchema = () => app.driver.query('SELECT name, sql FROM sqlite_schema ORDER BY name');
+    const expectedSchema = await readSchema();
+    await app.restoreBackup();
+    expect(await readSchema()).toEqual(expectedSchema);
+  });
+
   test('is audited', async () => {
     const app = await launchChangedPhone();
     const backupCreatedAt = app.phone.clock.getTime();

@@ -142,6 +142,16 @@ describe('a failed backup', () => {
     expect(await app.getStatus()).toMatchObject({ failure: null });
   });
 
+  test('is not retried by the resume that follows a dismissed consent screen', async () => {
+    const app = await launchPendingPhone();
+    const getAccessToken = jest.fn().mockRejectedValue(new Error('Authorization was cancelled'));
+    app.phone.backup.googleAuth.getAccessToken = getAccessToken;
+    await app.service.backUpNow();
+    app.phone.lifecycle.emitState('active');
+    await waitUntilIdle(app);
+    expect(getAccessToken).toHaveBeenCalledTimes(1);
+  });
+
   test('is not retried on each sale', async () => {
     const app = await launchFailedPhone();
     await app.sellFish();

@@ -41,9 +41,10 @@ test('acceptance 9: a sale made offline is saved and the backup shows as pending
   await addCustomer(page, 'Neela Fish Stall');
   await addSale(page, { rate: 500 });
   await expectText(page, '₹500');
-  await openMenuItem(page, 'Backup');
+  await openTab(page, 'Home');
   await expectText(page, /Backup pending\s+Will back up when online/);
 
+  await pressButton(page, /^Backup pending/);
   await pressButton(page, 'Back up now');
   await pressDevControl(page, 'Offline');
   await expectText(page, 'Everything is safe on Google Drive');

@@ -3,6 +3,7 @@ import { recordAudit } from '../audit/record-audit';
 import type { Books, ReadContext, Transaction } from '../books';
 import { getBooksVersion } from './books-summary';
 import { listBusinessTables, quoteIdentifier } from './business-tables';
+import { withoutSchemaObjects } from './schema-objects';
 import { withAttachedDatabase } from './scratch-database';
 
 interface Replacement {
@@ -17,16 +18,21 @@ async function setForeignKeys({ driver }: ReadContext, mode: 'ON' | 'OFF'): Prom
   await driver.query(`PRAGMA foreign_keys = ${mode}`);
 }
 
-async function copyStagedTables(tx: Transaction, replacement: Replacement): Promise<boolean> {
+async function copyStagedTables({ driver }: Transaction): Promise<void> {
+  for (const { table } of await listBusinessTables(driver)) {
+    const name = quoteIdentifier(table);
+    await driver.query(`DELETE FROM main.${name}`);
+    // OR ROLLBACK spares SQLite a statement journal as large as the table.
+    await driver.query(`INSERT OR ROLLBACK INTO main.${name} SELECT * FROM staging.${name}`);
+  }
+}
+
+async function applyReplacement(tx: Transaction, replacement: Replacement): Promise<boolean> {
   const { backupCreatedAt, expectedRevision, onReplaced } = replacement;
   if ((await getBooksVersion(tx)).revision !== expectedRevision) return false;
 
-  for (const { table } of await listBusinessTables(tx.driver)) {
-    const name = quoteIdentifier(table);
-    await tx.driver.query(`DELETE FROM main.${name}`);
-    // OR ROLLBACK spares SQLite a statement journal as large as the table.
-    await tx.driver.query(`INSERT OR ROLLBACK INTO main.${name} SELECT * FROM staging.${name}`);
-  }
+  // Triggers guard single changes, and must not fire when whole tables are replaced.
+  await withoutSchemaObjects(tx.driver, ['trigger'], () => copyStagedTables(tx));
   await recordAudit(tx, { entity: 'backup', entityId: null, action: 'restore', after: { backupCreatedAt } });
   await onReplaced(tx);
   return true;
@@ -39,7 +45,7 @@ export function replaceBooks(books: Books, replacement: Replacement): Promise<bo
     // inside a transaction, so the three steps are queued together, which lets no other command run between them.
     const [, isReplaced] = await Promise.all([
       books.read(setForeignKeys, 'OFF'),
-      books.write(copyStagedTables, replacement),
+      books.write(applyReplacement, replacement),
       books.read(setForeignKeys, 'ON'),
     ]);
     return isReplaced;

@@ -6,6 +6,7 @@ import { migrateDatabase } from '../migrations/migrate';
 import { createQueryBuilder } from '../query-builder';
 import { runInTransaction } from '../transaction';
 import { listBusinessTables, quoteIdentifier, type TablePage } from './business-tables';
+import { withoutSchemaObjects } from './schema-objects';
 import { clearScratchDatabase, getScratchFileName } from './scratch-database';
 import type { BooksDump } from './snapshot';
 
@@ -60,16 +61,6 @@ async function loadTables(driver: SqlDriver, dump: BooksDump, onProgress: (fract
   if (missingTables.size > 0) throw new InvalidDumpError(`Missing tables: ${[...missingTables].join(', ')}`);
 }
 
-/** Building an index once, by sorting, is much faster than updating it for each inserted row. */
-async function withoutIndexes(driver: SqlDriver, work: () => Promise<void>): Promise<void> {
-  const indexes = await driver.query<{ name: string; sql: string }>(
-    `SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL`,
-  );
-  for (const { name } of indexes) await driver.query(`DROP INDEX ${quoteIdentifier(name)}`);
-  await work();
-  for (const { sql } of indexes) await driver.query(sql);
-}
-
 /** Loads `dump` into the staging database, migrates it to the current schema and checks it. The books are not touched. */
 export function stageDump(
   { openDatabase, clock }: { openDatabase: OpenDatabase; clock: Clock },
@@ -78,8 +69,11 @@ export function stageDump(
 ): Promise<void> {
   return withEmptyStaging(openDatabase, async (driver) => {
     await migrateDatabase(driver, dump.schemaVersion);
+    // Building an index once, by sorting, is much faster than updating it for each inserted row.
     await runInTransaction(driver, () =>
-      withoutIndexes(driver, () => loadTables(driver, dump, (fraction) => onProgress(LOAD_SHARE * fraction))),
+      withoutSchemaObjects(driver, ['index', 'trigger'], () =>
+        loadTables(driver, dump, (fraction) => onProgress(LOAD_SHARE * fraction)),
+      ),
     );
     await migrateDatabase(driver);
 

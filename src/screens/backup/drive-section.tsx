@@ -29,17 +29,7 @@ export function DriveSection({ status: { isSignedIn, isAutomatic, account } }: {
     <>
       <Section title={BACKUP_TEXT.drive}>
         {isSignedIn ? (
-          <ListRow
-            title={account?.emailAddress ?? BACKUP_TEXT.unnamedAccount}
-            subtitle={BACKUP_TEXT.accountHint}
-            actions={
-              <ConfirmButton
-                variant="link"
-                {...BACKUP_TEXT.signOut}
-                onConfirm={() => task.run(service.disconnectDrive)}
-              />
-            }
-          />
+          <ListRow title={account?.emailAddress ?? BACKUP_TEXT.unnamedAccount} subtitle={BACKUP_TEXT.accountHint} />
         ) : (
           <ListRow title={BACKUP_TEXT.signedOut} subtitle={BACKUP_TEXT.signedOutHint} />
         )}
@@ -56,6 +46,9 @@ export function DriveSection({ status: { isSignedIn, isAutomatic, account } }: {
           subtitle={BACKUP_TEXT.restoreHint}
           onPress={() => navigation.navigate('Restore', { source: 'drive' })}
         />
+        {isSignedIn && (
+          <ConfirmButton variant="link" {...BACKUP_TEXT.signOut} onConfirm={() => task.run(service.disconnectDrive)} />
+        )}
       </Section>
       <BackupFailureBanner failure={task.failure} />
     </>

@@ -5,10 +5,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState } from 'react';
 import type { BackupStatus } from '../../backup/backup-state';
+import type { IsoDate } from '../../domain/date';
 import { BACKUP_STATUS_TEXT as TEXT } from '../../text/backup';
 import { BACKUP_FAILURE_MESSAGES } from '../../text/backup-failures';
 import type { Tone } from '../../ui/theme';
-import { usePorts } from '../shared/services';
+import { usePorts, useToday } from '../shared/services';
 import { useIsRunning } from './backup-services';
 
 export interface BackupHeadline {
@@ -22,7 +23,9 @@ function useIsOnline(): boolean {
   const { network } = usePorts();
   const [isOnline, setIsOnline] = useState(true);
   useEffect(() => {
-    void network.isOnline().then((isInitiallyOnline) => isInitiallyOnline || setIsOnline(false));
+    void network.isOnline().then((isInitiallyOnline) => {
+      if (!isInitiallyOnline) setIsOnline(false);
+    });
     return network.subscribe(setIsOnline);
   }, [network]);
   return isOnline;
@@ -34,9 +37,19 @@ function describeNextBackup({ isDue, isAutomatic }: BackupStatus, isOnline: bool
   return isOnline ? TEXT.afterClose : TEXT.whenOnlineAfterClose;
 }
 
-function buildHeadline(status: BackupStatus, isOnline: boolean): BackupHeadline {
-  const { isSignedIn, conflict, failure, isPending, isDue } = status;
-  if (!isSignedIn) return { icon: CloudOff, iconTone: 'warning', title: TEXT.notSetUp, subtitle: TEXT.notSetUpHint };
+function buildSignedOutHeadline({ fileCreatedAt }: BackupStatus, today: IsoDate): BackupHeadline {
+  return fileCreatedAt === null
+    ? { icon: CloudOff, iconTone: 'warning', title: TEXT.notSetUp, subtitle: TEXT.notSetUpHint }
+    : {
+        icon: CloudOff,
+        iconTone: 'muted',
+        title: TEXT.filesOnly,
+        subtitle: TEXT.describeLastFile(fileCreatedAt, today),
+      };
+}
+
+function buildSignedInHeadline(status: BackupStatus, isOnline: boolean): BackupHeadline {
+  const { conflict, failure, isPending, isDue } = status;
   if (conflict) return { icon: CloudAlert, iconTone: 'danger', title: TEXT.conflict, subtitle: TEXT.conflictHint };
   if (failure !== null && failure !== 'offline') {
     return { icon: CloudAlert, iconTone: 'danger', title: TEXT.failed, subtitle: BACKUP_FAILURE_MESSAGES[failure] };
@@ -50,8 +63,10 @@ function buildHeadline(status: BackupStatus, isOnline: boolean): BackupHeadline 
 
 /** The state of the Drive backup in one line, for Home and the Backup screen. Undefined while `status` is. */
 export function useBackupHeadline(status: BackupStatus | undefined): BackupHeadline | undefined {
+  const today = useToday();
   const isOnline = useIsOnline();
   const isRunning = useIsRunning('driveBackup');
   if (isRunning) return { icon: CloudUpload, iconTone: 'primary', title: TEXT.running };
-  return status && buildHeadline(status, isOnline);
+  if (!status) return undefined;
+  return status.isSignedIn ? buildSignedInHeadline(status, isOnline) : buildSignedOutHeadline(status, today);
 }

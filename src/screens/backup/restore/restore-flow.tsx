@@ -32,12 +32,11 @@ export function RestoreFlow({ origin, confirmOwner, onBack, onRestored }: Restor
   async function restoreChoice(): Promise<void> {
     if (!choice || !(await confirmOwner())) return;
     setAttemptedChoice(choice);
-    task.run(() =>
-      service.restoreBooks(choice.source).then(() => {
-        setChoice(null);
-        onRestored?.();
-      }),
-    );
+    task.run(async () => {
+      await service.restoreBooks(choice.source);
+      setChoice(null);
+      onRestored?.();
+    });
   }
 
   if (task.isRunning) {
