@@ -76,7 +76,7 @@ export const AUDIT_FIELDS: Record<string, AuditField> = {
   bank: { label: LABELS.bank },
   chequeDate: { label: LABELS.chequeDate, format: formatDate },
   transferReference: { label: LABELS.transferReference },
-  confirmedOn: { label: 'Seen in the bank', format: formatDate, nullText: 'not yet' },
+  confirmedOn: { label: 'Bank confirmation', format: formatDate },
   bankReference: { label: LABELS.bankReference },
   note: { label: LABELS.note },
 

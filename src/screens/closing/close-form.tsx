@@ -6,7 +6,7 @@ import type { CloseState } from '../../books/closing/close-queries';
 import { calculateCashDifference, calculateExpectedCash } from '../../domain/day-close';
 import { type Money, parseMoney, parseOptionalMoney } from '../../domain/money';
 import { tryParse } from '../../domain/try-parse';
-import { CLOSING_TEXT } from '../../text/closing';
+import { CLOSING_TEXT, describeCashDifference } from '../../text/closing';
 import { COMMON_TEXT } from '../../text/common';
 import { formatMoneyInput, getCurrencyPrefix } from '../../text/format-money';
 import { Button } from '../../ui/button';
@@ -66,6 +66,8 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
   }));
   const countedCash = tryParse(() => parseMoney(countedText, currency, 'countedCash'));
   const difference = movements && countedCash !== null ? calculateCashDifference(movements, countedCash) : null;
+  // The keyboard can cover the card below the field, so the field's label repeats the difference.
+  const countLabelDetail = difference === null ? undefined : describeCashDifference(difference, currency);
 
   function fillCountedCash(total: Money): void {
     form.clearErrors('countedCash');
@@ -73,13 +75,7 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
   }
 
   return (
-    <FormScreen
-      {...screenProps}
-      form={form}
-      command={command}
-      submitLabel={CLOSING_TEXT.closeDay}
-      footer={difference !== null && <DifferenceCard difference={difference} />}
-    >
+    <FormScreen {...screenProps} form={form} command={command} submitLabel={CLOSING_TEXT.closeDay}>
       <HandoverTable totals={totals} />
       <CashBreakdown
         totals={totals}
@@ -104,8 +100,15 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
         expectedCash={movements && calculateExpectedCash(movements)}
       />
       <FieldWithAction action={currency.code === 'INR' && <BanknoteCounter onCount={fillCountedCash} />}>
-        <MoneyField form={form} name="countedCash" label={CLOSING_TEXT.countedCash} variant="display" />
+        <MoneyField
+          form={form}
+          name="countedCash"
+          label={CLOSING_TEXT.countedCash}
+          labelDetail={countLabelDetail}
+          variant="display"
+        />
       </FieldWithAction>
+      {difference !== null && <DifferenceCard difference={difference} />}
       <Disclosure label={CLOSING_TEXT.moreFields} isInitiallyOpen={defaults.retainedCash > 0}>
         <MoneyField
           form={form}
