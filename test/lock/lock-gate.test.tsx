@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
+import { App } from '../../src/shell/app';
 import { fillField, pressControl, pressHardwareBack, renderApp } from '../support/render-app';
 import { createTestPhone, openPhoneBooks } from '../support/test-phone';
 import { completePinSetup, enterPin, simulateBackground } from './lock-actions';
@@ -27,17 +28,20 @@ async function renderWithBiometrics(response) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('at launch', () => {
-  test('no customer or entry is queried before the unlock', async () => {
-    const { phone, driver } = await createLockedPhone();
-    const querySpy = jest.spyOn(driver, 'query');
-    const getQueriedSql = () => querySpy.mock.calls.map(([statement]) => statement).join('\n');
-    renderApp({ ...phone, openDatabase: async () => driver });
+  test('the navigator is never mounted before the unlock', async () => {
+    const { phone } = await createLockedPhone();
+    const onNavigatorMount = jest.fn();
+    const metrics = {
+      frame: { x: 0, y: 0, width: 360, height: 740 },
+      insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    };
+    render(<App ports={phone} navigationRef={onNavigatorMount} initialMetrics={metrics} />);
     await screen.findByText(LOCKED_TITLE);
-    expect(getQueriedSql()).not.toMatch(/\b(customer|entry)\b/);
+    expect(onNavigatorMount).not.toHaveBeenCalled();
 
     await enterPin(PIN);
     await screen.findByText(HOME_TEXT);
-    expect(getQueriedSql()).toMatch(/\b(customer|entry)\b/);
+    expect(onNavigatorMount).toHaveBeenCalled();
   });
 
   test('the keypad enters a PIN that starts with zero', async () => {
