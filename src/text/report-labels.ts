@@ -1,4 +1,3 @@
-import type { Expense } from '../books/tables';
 import type { AgingBucket } from '../domain/aging';
 import type { Unit } from '../domain/quantity';
 
@@ -9,8 +8,6 @@ export const AGING_LABELS: Record<AgingBucket, string> = {
   upTo60: '31–60 days',
   over60: '60+ days',
 };
-
-export const PAID_BY_LABELS: Record<Expense['paidBy'], string> = { cash: 'Cash', bank: 'Bank' };
 
 export const QUANTITY_SOLD_LABELS: Record<Unit, string> = {
   kg: 'Sold by weight',
@@ -43,7 +40,6 @@ export const TITLES = {
   disputes: 'Disputes',
   items: 'Items',
   closingSheet: 'Closing sheet',
-  handover: 'Handover',
   cashCount: 'Cash count',
   round: 'Collection round',
 };
@@ -128,17 +124,8 @@ export const LABELS = {
   adjustment: 'Adjustment',
 
   handoverTotal: 'Handover total',
-  openingCash: 'Cash at start',
-  cashReceived: 'Cash received',
-  cashExpenses: 'Cash expenses',
-  cashRefunds: 'Cash refunds',
-  bankedCash: 'Banked or taken out',
-  expectedCash: 'Expected cash',
-  countedCash: 'Counted cash',
-  difference: 'Difference',
   cashShort: 'Cash short',
   cashOver: 'Cash over',
-  retainedCash: 'Left in the drawer',
 
   toCollect: 'To collect',
   customers: 'Customers',

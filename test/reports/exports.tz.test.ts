@@ -12,7 +12,7 @@ import { ROW_LIMITS } from '../../src/reports/row-limits';
 import { convertCell } from '../../src/reports/workbook/sheet-cells';
 import { createTestBooks, TODAY } from '../support/test-books';
 import { listTableLines, parseWorkbook, readCell, readFigures, readHtmlRows, readSheetRows } from './read-report';
-import { addFullBooks, APRIL, BOTH_MONTHS, LOGO } from './report-books';
+import { addFullBooks, APRIL, BOTH_MONTHS, insertExpenses, LOGO } from './report-books';
 
 const INR = getCurrency('INR');
 const HEADER_ROW_INDEX = 4;
@@ -155,13 +155,9 @@ describe('a workbook', () => {
 
 describe('row limits', () => {
   async function createBooksWithExpenses(expenseCount: number) {
-    const { books, driver } = await createTestBooks();
-    await driver.query(
-      `WITH RECURSIVE counter(value) AS (SELECT 1 UNION ALL SELECT value + 1 FROM counter WHERE value < ?)
-       INSERT INTO expense (date, category, amount, paidBy, createdAt) SELECT ?, 'Ice', 100, 'cash', 0 FROM counter`,
-      [expenseCount, TODAY],
-    );
-    return books;
+    const testBooks = await createTestBooks();
+    await insertExpenses(testBooks, expenseCount);
+    return testBooks.books;
   }
 
   test('a PDF above its limit is refused', async () => {

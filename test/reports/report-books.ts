@@ -65,3 +65,12 @@ export async function addFullBooks(testBooks: TestBooks) {
   await books.write(recordExpense, { date: '2026-03-11', category: 'Rent', amount: toPaise(5000), paidBy: 'bank' });
   return workedMonth;
 }
+
+/** Inserts April expenses in one statement, because the row limits need more than commands can add quickly. */
+export async function insertExpenses({ driver }: TestBooks, expenseCount: number) {
+  await driver.query(
+    `WITH RECURSIVE counter(value) AS (SELECT 1 UNION ALL SELECT value + 1 FROM counter WHERE value < ?)
+     INSERT INTO expense (date, category, amount, paidBy, createdAt) SELECT ?, 'Ice', 100, 'cash', 0 FROM counter`,
+    [expenseCount, APRIL.to],
+  );
+}

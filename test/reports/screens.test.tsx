@@ -3,10 +3,11 @@ import { getCurrency } from '../../src/domain/currency';
 import { REPORT_BUILDERS, REPORT_GROUPS } from '../../src/reports/catalog';
 import { listFigures } from '../../src/reports/figures';
 import { formatCell } from '../../src/reports/format-cell';
+import { ROW_LIMITS } from '../../src/reports/row-limits';
 import { REPORT_VIEW_LABELS } from '../../src/text/reports';
 import { pressControl, renderApp } from '../support/render-app';
 import { createTestPhone, openPhoneBooks } from '../support/test-phone';
-import { addFullBooks, MARCH } from './report-books';
+import { addFullBooks, APRIL, insertExpenses, MARCH } from './report-books';
 
 async function startApp(seedBooks = addFullBooks) {
   const phone = createTestPhone();
@@ -62,12 +63,13 @@ test('a custom range that would end before it starts becomes one day', async () 
 });
 
 test.each([
-  ['Customer', /Sea View Hotel/, 'Receive payment'],
-  ['Bills', /Bill 4/, 'Anchovy'],
-  ['Day', /^5 Mar 2026/, 'Day book'],
-])('a row of sales by %s leads to its record', async (viewLabel, rowName, expectedText) => {
+  ['sales', 'Customer', /Sea View Hotel/, 'Receive payment'],
+  ['sales', 'Bills', /Bill 4/, 'Anchovy'],
+  ['sales', 'Day', /^5 Mar 2026/, 'Day book'],
+  ['expenses', 'All expenses', /^Rent/, 'Edit expense'],
+])('a row of %s under %s leads to its record', async (groupName, viewLabel, rowName, expectedText) => {
   const { navigateTo } = await startApp();
-  await navigateTo('Report', { groupName: 'sales', range: MARCH });
+  await navigateTo('Report', { groupName, range: MARCH });
   await pressControl(viewLabel, 'radio');
   await pressControl(rowName);
   expect(await screen.findByText(expectedText)).toBeVisible();
@@ -98,4 +100,18 @@ test.each([
   await navigateTo('Report', { groupName: 'sales', range: MARCH });
   await pressControl('Export PDF');
   expect(await screen.findByText(message)).toBeVisible();
+});
+
+test('an export that is too long says what to do', async () => {
+  const { navigateTo } = await startApp((testBooks) => insertExpenses(testBooks, ROW_LIMITS.register + 1));
+  await navigateTo('Tabs', { screen: 'Reports' });
+  await pressControl(/^Workbook for your accountant/);
+  expect(await screen.findByText(/Choose fewer days/)).toBeVisible();
+});
+
+test('a register that is too long to list says what to do', async () => {
+  const { navigateTo } = await startApp((testBooks) => insertExpenses(testBooks, ROW_LIMITS.register + 1));
+  await navigateTo('Report', { groupName: 'expenses', range: APRIL });
+  await pressControl('All expenses', 'radio');
+  expect(await screen.findByText(/too many to list. Choose fewer days/)).toBeVisible();
 });

@@ -1,8 +1,9 @@
+import { addDays } from '../../src/domain/date';
 import { REPORT_BUILDERS } from '../../src/reports/catalog';
 import { buildStatement } from '../../src/reports/documents/statement';
 import { createTestBooks } from '../support/test-books';
 import { readFigures, readRows } from './read-report';
-import { addWorkedMonth, APRIL, BOTH_MONTHS, MARCH } from './report-books';
+import { addFullBooks, addWorkedMonth, APRIL, BOTH_MONTHS, MARCH } from './report-books';
 
 async function createBouncedBooks() {
   const testBooks = await createTestBooks();
@@ -77,4 +78,21 @@ test('the statement runs the balance through every entry', async () => {
   const { books, customerId } = await createBouncedBooks();
   const balances = readRows(await books.read(buildStatement, customerId, BOTH_MONTHS)).map((row) => row.at(-1));
   expect(balances).toEqual([0, 10_000, 15_000, 14_400, 9450, 9400, 17_400, 8400, 10_400, 19_400]);
+});
+
+test("on every day, aging less advances = the sum of balances = the statements' last lines", async () => {
+  const testBooks = await createTestBooks();
+  await addFullBooks(testBooks);
+  const { books } = testBooks;
+  for (let date = BOTH_MONTHS.from; date <= BOTH_MONTHS.to; date = addDays(date, 1)) {
+    const range = { from: date, to: date };
+    let expected = 0;
+    for (const customerId of [1, 2, 3])
+      expected += readRows(await books.read(buildStatement, customerId, range))
+        .at(-1)
+        .at(-1);
+    const aging = readFigures(await books.read(REPORT_BUILDERS.aging, range));
+    expect(aging['Total outstanding'] - aging['Advances held']).toBe(expected);
+    expect(readFigures(await books.read(REPORT_BUILDERS.balances, range))['Closing, less advances']).toBe(expected);
+  }
 });

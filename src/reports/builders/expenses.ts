@@ -8,7 +8,8 @@ import type { Expense } from '../../books/tables';
 import { sumBy } from '../../domain/collections';
 import type { DateRange } from '../../domain/date';
 import { formatDateRange } from '../../text/documents';
-import { LABELS, PAID_BY_LABELS, TITLES } from '../../text/report-labels';
+import { EXPENSE_TEXT } from '../../text/expenses';
+import { LABELS, TITLES } from '../../text/report-labels';
 import { buildTable } from '../build-table';
 import { DATE_COLUMN } from '../common-columns';
 import { createMoneyFigure } from '../figures';
@@ -22,7 +23,10 @@ function createExpensesReport(range: DateRange, categories: CategoryExpenses[], 
     title: table.title,
     period: formatDateRange(range),
     headline: createMoneyFigure(LABELS.expenses, cash + bank),
-    figures: [createMoneyFigure(PAID_BY_LABELS.cash, cash), createMoneyFigure(PAID_BY_LABELS.bank, bank)],
+    figures: [
+      createMoneyFigure(EXPENSE_TEXT.paidByLabels.cash, cash),
+      createMoneyFigure(EXPENSE_TEXT.paidByLabels.bank, bank),
+    ],
     tables: [table],
   };
 }
@@ -34,8 +38,8 @@ export async function buildExpensesByCategory(context: ReadContext, range: DateR
     columns: [
       { label: LABELS.category, kind: 'text', role: 'title', getValue: (row) => row.category },
       { label: LABELS.entries, kind: 'count', getValue: (row) => row.expenseCount },
-      { label: PAID_BY_LABELS.cash, kind: 'money', getValue: (row) => row.cash },
-      { label: PAID_BY_LABELS.bank, kind: 'money', getValue: (row) => row.bank },
+      { label: EXPENSE_TEXT.paidByLabels.cash, kind: 'money', getValue: (row) => row.cash },
+      { label: EXPENSE_TEXT.paidByLabels.bank, kind: 'money', getValue: (row) => row.bank },
       { label: LABELS.total, kind: 'money', role: 'value', getValue: (row) => row.amount },
     ],
   });
@@ -48,7 +52,12 @@ export function buildExpenseTable(expenses: Expense[]): Table {
     columns: [
       DATE_COLUMN,
       { label: LABELS.category, kind: 'text', role: 'title', getValue: (expense) => expense.category },
-      { label: LABELS.paidBy, kind: 'text', role: 'caption', getValue: (expense) => PAID_BY_LABELS[expense.paidBy] },
+      {
+        label: LABELS.paidBy,
+        kind: 'text',
+        role: 'caption',
+        getValue: (expense) => EXPENSE_TEXT.paidByLabels[expense.paidBy],
+      },
       { label: LABELS.note, kind: 'text', role: 'caption', getValue: (expense) => expense.note },
       { label: LABELS.amount, kind: 'money', role: 'value', getValue: (expense) => expense.amount },
     ],

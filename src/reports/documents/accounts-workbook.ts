@@ -3,6 +3,7 @@ import { listActiveCloses } from '../../books/reporting/office-records';
 import type { DayClose } from '../../books/tables';
 import type { DateRange } from '../../domain/date';
 import { calculateExpectedCash } from '../../domain/day-close';
+import { CLOSING_TEXT } from '../../text/closing';
 import { formatDateRange } from '../../text/documents';
 import { LABELS, TITLES } from '../../text/report-labels';
 import { REPORT_GROUP_TEXT } from '../../text/reports';
@@ -34,9 +35,9 @@ function buildCloseTable(closes: DayClose[]): Table {
     columns: [
       DATE_COLUMN,
       ...CASH_FLOW_LINES.map((line) => ({ ...line, kind: 'money' as const })),
-      { label: LABELS.expectedCash, kind: 'money', total: null, getValue: calculateExpectedCash },
-      { label: LABELS.countedCash, kind: 'money', total: null, getValue: (close) => close.countedCash },
-      { label: LABELS.difference, kind: 'money', getValue: (close) => close.difference },
+      { label: CLOSING_TEXT.expectedCash, kind: 'money', total: null, getValue: calculateExpectedCash },
+      { label: CLOSING_TEXT.countedCash, kind: 'money', total: null, getValue: (close) => close.countedCash },
+      { label: CLOSING_TEXT.difference, kind: 'money', getValue: (close) => close.difference },
     ],
   });
 }

@@ -7,6 +7,7 @@ import type { IsoDate } from '../../domain/date';
 import { calculateExpectedCash } from '../../domain/day-close';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
+import { CLOSING_TEXT } from '../../text/closing';
 import { DOCUMENT_TEXT } from '../../text/documents';
 import { METHOD_LABELS, PLACE_LABELS } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
@@ -19,11 +20,11 @@ import type { Figure, Report, Table } from '../report';
 
 /** The terms of the expected cash, with their signs. Opening cash has no total over several days. */
 export const CASH_FLOW_LINES: { label: string; total?: null; getValue: (close: DayClose) => Money }[] = [
-  { label: LABELS.openingCash, total: null, getValue: (close) => close.openingCash },
-  { label: LABELS.cashReceived, getValue: (close) => close.cashField + close.cashOffice },
-  { label: LABELS.cashExpenses, getValue: (close) => -close.cashExpenses },
-  { label: LABELS.cashRefunds, getValue: (close) => -close.cashRefunds },
-  { label: LABELS.bankedCash, getValue: (close) => -close.bankedCash },
+  { label: CLOSING_TEXT.openingCash, total: null, getValue: (close) => close.openingCash },
+  { label: CLOSING_TEXT.cashReceived, getValue: (close) => close.cashField + close.cashOffice },
+  { label: CLOSING_TEXT.cashExpenses, getValue: (close) => -close.cashExpenses },
+  { label: CLOSING_TEXT.cashRefunds, getValue: (close) => -close.cashRefunds },
+  { label: CLOSING_TEXT.bankedCash, getValue: (close) => -close.bankedCash },
 ];
 
 function getMethodTotal(close: DayClose, method: PaymentMethod): Money {
@@ -32,7 +33,7 @@ function getMethodTotal(close: DayClose, method: PaymentMethod): Money {
 
 function buildHandoverTable(close: DayClose): Table {
   return buildTable(PAYMENT_METHODS, {
-    title: TITLES.handover,
+    title: CLOSING_TEXT.handover,
     columns: [
       { label: LABELS.method, kind: 'text', getValue: (method) => METHOD_LABELS[method] },
       { label: PLACE_LABELS.field, kind: 'money', getValue: (method) => close[`${method}Field`] },
@@ -45,7 +46,7 @@ function buildHandoverTable(close: DayClose): Table {
 function buildCashTable(close: DayClose): Table {
   return buildTable(CASH_FLOW_LINES, {
     title: TITLES.cashCount,
-    totalLabel: LABELS.expectedCash,
+    totalLabel: CLOSING_TEXT.expectedCash,
     columns: [
       { label: LABELS.particulars, kind: 'text', getValue: (line) => line.label },
       { label: LABELS.amount, kind: 'money', getValue: (line) => line.getValue(close) },
@@ -54,7 +55,7 @@ function buildCashTable(close: DayClose): Table {
 }
 
 function createDifferenceFigure(difference: Money): Figure {
-  if (difference === 0) return createMoneyFigure(LABELS.difference, 0);
+  if (difference === 0) return createMoneyFigure(CLOSING_TEXT.difference, 0);
   return createMoneyFigure(difference < 0 ? LABELS.cashShort : LABELS.cashOver, Math.abs(difference));
 }
 
@@ -76,10 +77,10 @@ export async function buildClosingSheet(context: ReadContext, closeId: number): 
     period: formatDate(close.date),
     headline: createMoneyFigure(LABELS.handoverTotal, handoverTotal),
     figures: [
-      createMoneyFigure(LABELS.expectedCash, calculateExpectedCash(close)),
-      createMoneyFigure(LABELS.countedCash, close.countedCash),
+      createMoneyFigure(CLOSING_TEXT.expectedCash, calculateExpectedCash(close)),
+      createMoneyFigure(CLOSING_TEXT.countedCash, close.countedCash),
       createDifferenceFigure(close.difference),
-      ...omitZeroFigures([createMoneyFigure(LABELS.retainedCash, close.retainedCash)]),
+      ...omitZeroFigures([createMoneyFigure(CLOSING_TEXT.retainedCash, close.retainedCash)]),
     ],
     tables: [buildHandoverTable(close), buildCashTable(close), ...entryTables],
     signatureLabels: DOCUMENT_TEXT.closingSignatures,

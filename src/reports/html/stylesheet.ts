@@ -52,7 +52,7 @@ td { font-size: 8.5pt; border-top: 0.5pt solid var(--line); }
 .numeric { text-align: right; }
 td.numeric { word-break: normal; }
 td.zero { color: var(--muted); }
-td.date, td.quantity { white-space: nowrap; }
+th.numeric, td.date, td.quantity { white-space: nowrap; }
 th.blank { width: 14%; }
 td.blank { height: 30pt; border-left: 0.5pt solid var(--muted); border-top-color: var(--muted); }
 .detail td { padding-top: 0; padding-bottom: 2.5pt; border-top: 0; font-size: 8pt; color: var(--muted); }

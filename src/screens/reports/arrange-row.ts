@@ -37,7 +37,7 @@ export function arrangeRow(columns: Column[], cells: Cells, currency: Currency):
         break;
       case 'valueCaption':
         if (main.value === undefined) main.value = text;
-        else main.detail = text;
+        else main.detail = REPORTS_TEXT.describeCell(label, text);
         break;
       case 'breakdown':
         if (cell.value !== 0) breakdown.push({ title: label, value: text });
