@@ -3,7 +3,7 @@ import type { CollectionPlace, PaymentMethod } from './entry';
 import type { Money } from './money';
 
 /** The six gross handover totals, and the cash paid out. */
-export const DAY_TOTAL_KEYS = [
+const DAY_TOTAL_KEYS = [
   'cashField',
   'cashOffice',
   'chequeField',
