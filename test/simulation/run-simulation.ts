@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
 import type { AuditEntry } from '../../src/books/tables';
 import { RuleError } from '../../src/domain/violation';
@@ -143,6 +144,8 @@ export async function runSimulation(options: {
       throw await shrinkFailure(operations, error);
     }
     onProgress?.(result);
+    // The SQLite binding frees a closed database in finalizers, which run only when the event loop turns.
+    await setImmediate();
   }
   return result;
 }
