@@ -50,8 +50,6 @@ export const LEDGER_TEXT = {
   showToCustomer: 'Show to customer',
   pdf: 'PDF',
   excel: 'Excel',
-  exportPdf: 'Export PDF',
-  exportExcel: 'Export Excel',
   empty: 'No entries yet.',
   emptyHint: 'Sales and payments will appear here.',
   archived: 'This customer is archived.',

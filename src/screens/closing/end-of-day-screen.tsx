@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { getCloseState } from '../../books/closing/close-queries';
+import { buildClosingSheet } from '../../reports/documents/closing-sheet';
 import { CLOSING_TEXT, formatCloseDate } from '../../text/closing';
 import { formatDateTime } from '../../text/format-date';
+import { EXPORT_TEXT } from '../../text/reports';
 import { Banner } from '../../ui/banner';
 import { BlankScreen } from '../../ui/blank-screen';
+import { Button, ButtonRow } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import type { RouteProps } from '../navigation';
+import { useExport } from '../reports/use-export';
 import { useToday } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
 import { CloseForm } from './close-form';
@@ -16,6 +20,7 @@ import { ReopenedCloses, StoredClose } from './stored-close';
 export function EndOfDayScreen({ route }: RouteProps<'EndOfDay'>): ReactNode {
   const today = useToday();
   const state = useBooksQuery(getCloseState, route.params.date);
+  const { exportPdf, exportBanner } = useExport();
   if (!state) return <BlankScreen />;
   const { date, activeClose, reopenedCloses } = state;
   const header = { title: CLOSING_TEXT.title, subtitle: formatCloseDate(date, today) };
@@ -27,8 +32,17 @@ export function EndOfDayScreen({ route }: RouteProps<'EndOfDay'>): ReactNode {
       </CloseForm>
     );
   }
+  const footer = (
+    <>
+      {exportBanner}
+      <ButtonRow>
+        <ReopenButton date={date} />
+        <Button label={EXPORT_TEXT.pdf} onPress={() => exportPdf(buildClosingSheet, activeClose.id)} />
+      </ButtonRow>
+    </>
+  );
   return (
-    <Screen {...header} footer={<ReopenButton date={date} />}>
+    <Screen {...header} footer={footer}>
       <Banner
         tone="primary"
         title={CLOSING_TEXT.closedTitle}

@@ -15,6 +15,7 @@ import { type ChequeAction, ChequeButtons } from '../cheques/cheque-buttons';
 import { ChequeSheet } from '../cheques/cheque-sheets';
 import { RaiseDisputeSheet } from '../disputes/dispute-sheets';
 import { TransferSheet } from '../transfers/transfer-sheet';
+import { EntryShareActions } from './entry-share-actions';
 
 function ChequeActions({ cheque }: { cheque: CustomerPayment }): ReactNode {
   const [action, setAction] = useState<ChequeAction | null>(null);
@@ -34,6 +35,7 @@ export function EntryActions({ details }: { details: EntryDetails }): ReactNode 
 
   return (
     <Column>
+      <EntryShareActions entry={entry} />
       {entry.kind === 'payment' && entry.method === 'cheque' && !isPresentedAgain && <ChequeActions cheque={entry} />}
       <ButtonRow>
         {entry.kind === 'payment' && entry.method === 'transfer' && (

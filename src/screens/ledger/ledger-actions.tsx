@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { buildStatement } from '../../reports/documents/statement';
 import { LEDGER_TEXT } from '../../text/customers';
+import { EXPORT_TEXT } from '../../text/reports';
 import { Button, ButtonRow } from '../../ui/button';
 import { useCustomerView } from '../customer-view/use-customer-view';
 import { useExport } from '../reports/use-export';
@@ -15,13 +16,13 @@ export function LedgerActions({ customerId }: { customerId: number }): ReactNode
         <Button
           variant="outline"
           label={LEDGER_TEXT.pdf}
-          accessibilityLabel={LEDGER_TEXT.exportPdf}
+          accessibilityLabel={EXPORT_TEXT.pdf}
           onPress={() => exportPdf(buildStatement, customerId)}
         />
         <Button
           variant="outline"
           label={LEDGER_TEXT.excel}
-          accessibilityLabel={LEDGER_TEXT.exportExcel}
+          accessibilityLabel={EXPORT_TEXT.workbook}
           onPress={() => exportWorkbook(buildStatement, customerId)}
         />
         <Button
