@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { DEFAULT_BUSINESS, findBusiness } from '../books/business/business';
 import { getCurrency } from '../domain/currency';
-import { SavedEntryProvider } from '../screens/saved-entry/saved-entry-context';
 import { BusinessContext } from '../screens/shared/services';
 import { useBooksQuery } from '../screens/shared/use-books-query';
 import { BlankScreen } from '../ui/blank-screen';
@@ -17,9 +16,7 @@ export function BusinessProvider({ children }: { children: ReactNode }): ReactNo
   if (storedBusiness === undefined) return <BlankScreen />;
   return (
     <BusinessContext value={state}>
-      <ThemeProvider preference={state.business.theme}>
-        <SavedEntryProvider>{children}</SavedEntryProvider>
-      </ThemeProvider>
+      <ThemeProvider preference={state.business.theme}>{children}</ThemeProvider>
     </BusinessContext>
   );
 }

@@ -14,6 +14,7 @@ import { OFFICE_SCREENS } from '../screens/routes/office-routes';
 import { REPORT_SCREENS } from '../screens/routes/report-routes';
 import { SECURITY_SCREENS } from '../screens/routes/security-routes';
 import { TRADING_SCREENS } from '../screens/routes/trading-routes';
+import { SavedEntryProvider } from '../screens/saved-entry/saved-entry-context';
 import { useBusinessState } from '../screens/shared/services';
 import { useColors } from '../ui/theme';
 import { CrashBoundary } from './crash-boundary';
@@ -64,17 +65,19 @@ export function OwnerNavigator({ navigationRef, initialCustomerId }: OwnerNaviga
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator
-        // A transition would add its duration twice to each of a morning's hundred bills.
-        screenOptions={{ headerShown: false, animation: 'none' }}
-        screenLayout={({ navigation, children }) => (
-          <CrashBoundary onReset={() => navigation.canGoBack() && navigation.goBack()}>{children}</CrashBoundary>
-        )}
-      >
-        {Object.entries(isOnboarded ? OWNER_SCREENS : ONBOARDING_SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name as keyof Routes} component={component as ComponentType} />
-        ))}
-      </Stack.Navigator>
+      <SavedEntryProvider>
+        <Stack.Navigator
+          // A transition would add its duration twice to each of a morning's hundred bills.
+          screenOptions={{ headerShown: false, animation: 'none' }}
+          screenLayout={({ navigation, children }) => (
+            <CrashBoundary onReset={() => navigation.canGoBack() && navigation.goBack()}>{children}</CrashBoundary>
+          )}
+        >
+          {Object.entries(isOnboarded ? OWNER_SCREENS : ONBOARDING_SCREENS).map(([name, component]) => (
+            <Stack.Screen key={name} name={name as keyof Routes} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </SavedEntryProvider>
     </NavigationContainer>
   );
 }

@@ -55,7 +55,7 @@ export function Screen(props: ScreenProps): ReactNode {
         <View style={styles.header}>
           {leading === undefined && !isTab ? <BackButton onBack={props.onBack} /> : leading}
           <View style={LAYOUT.fill}>
-            <Text role="heading" variant="title" numberOfLines={2}>
+            <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
               {title}
             </Text>
             {subtitle !== '' && (

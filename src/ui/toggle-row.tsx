@@ -32,7 +32,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: ToggleRowProps):
   const colors = useColors();
   const control = (
     <Switch
-      aria-label={title}
+      accessibilityLabel={title}
       value={value}
       onValueChange={onChange}
       hitSlop={SPACING.md}

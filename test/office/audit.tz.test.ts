@@ -4,7 +4,7 @@ import { type AuditEvent, recordAudit } from '../../src/books/audit/record-audit
 import { saveBusiness } from '../../src/books/business/business';
 import { deleteCustomer, editCustomer } from '../../src/books/customers/customer-store';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
-import { PAGE_SIZE } from '../../src/books/paging';
+import { PAGE_SIZE } from '../../src/books/page';
 import { editSale } from '../../src/books/sales/sale-commands';
 import { getCurrency } from '../../src/domain/currency';
 import { describeAuditChanges, describeAuditSubject } from '../../src/text/audit';

@@ -1,6 +1,6 @@
 import { reopenDay } from '../../src/books/closing/close-commands';
 import { getClosePage, getCloseState, listDatesToClose } from '../../src/books/closing/close-queries';
-import { PAGE_SIZE } from '../../src/books/paging';
+import { PAGE_SIZE } from '../../src/books/page';
 import { addDays } from '../../src/domain/date';
 import { createTestBooks, TODAY } from '../support/test-books';
 import { readAllPages } from './read-all-pages';

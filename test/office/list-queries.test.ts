@@ -10,7 +10,7 @@ import {
   listExpenseCategories,
   sumCurrentMonthExpenses,
 } from '../../src/books/expenses/expense-queries';
-import { PAGE_SIZE } from '../../src/books/paging';
+import { PAGE_SIZE } from '../../src/books/page';
 import { createTestBooks, type TestBooks, TODAY } from '../support/test-books';
 import { readAllPages } from './read-all-pages';
 

@@ -1,8 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { addDays, type IsoDate, type Timestamp } from '../../domain/date';
 import type { ReadContext } from '../books';
-import type { Page } from '../page';
-import { buildPage, PAGE_SIZE } from '../paging';
+import { buildPage, PAGE_SIZE, type Page } from '../page';
 import type { AuditEntity } from '../tables';
 import { type AuditRecord, listAuditRecords } from './audit-records';
 

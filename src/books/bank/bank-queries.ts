@@ -2,8 +2,7 @@ import type { IsoDate } from '../../domain/date';
 import type { ChequeStatus, Payment } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../books';
-import type { Page } from '../page';
-import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE } from '../paging';
+import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE, type Page } from '../page';
 import { queryOneRow } from '../query-one-row';
 
 export interface CustomerPayment extends Payment {

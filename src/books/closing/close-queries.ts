@@ -1,8 +1,7 @@
 import { addDays, type IsoDate } from '../../domain/date';
 import type { DayTotals } from '../../domain/day-close';
 import type { ReadContext } from '../books';
-import type { Page } from '../page';
-import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE } from '../paging';
+import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE, type Page } from '../page';
 import type { DayClose } from '../tables';
 import { getDayTotals } from './day-totals';
 

@@ -1,8 +1,7 @@
 import type { ReadContext } from '../books';
 import { attachEntrySummaries } from '../ledger/attach-entry-summaries';
 import type { DisputeSummary, EntrySummary } from '../ledger/entry-summary';
-import type { Page } from '../page';
-import { buildPage, PAGE_SIZE } from '../paging';
+import { buildPage, PAGE_SIZE, type Page } from '../page';
 import { queryOneRow } from '../query-one-row';
 import type { Dispute } from '../tables';
 

@@ -2,8 +2,7 @@ import { groupBy } from '../../domain/collections';
 import type { Money } from '../../domain/money';
 import { normalizeName } from '../../domain/strings';
 import type { ReadContext } from '../books';
-import type { Page } from '../page';
-import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE } from '../paging';
+import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE, type Page } from '../page';
 import { queryOneRow } from '../query-one-row';
 import type { Expense } from '../tables';
 

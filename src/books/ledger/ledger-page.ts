@@ -1,12 +1,9 @@
-import type { IsoDate } from '../../domain/date';
 import { isVoid } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../books';
 import { getCustomer } from '../customers/customer-store';
-import type { Page } from '../page';
+import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import { type EntrySummary, listEntrySummaries } from './entry-summary';
-
-const PAGE_SIZE = 50;
 
 export interface LedgerRow extends EntrySummary {
   /** The running balance after this entry. */
@@ -15,8 +12,7 @@ export interface LedgerRow extends EntrySummary {
 
 /** Points just below an entry, with the balance before that entry. */
 interface LedgerCursor {
-  date: IsoDate;
-  id: number;
+  position: DateCursor;
   balance: Money;
 }
 
@@ -26,12 +22,12 @@ export async function getLedgerPage(
   { customerId, includesVoid }: { customerId: number; includesVoid: boolean },
   cursor: LedgerCursor | null = null,
 ): Promise<Page<LedgerRow, LedgerCursor>> {
-  const start = cursor ?? { date: '9999-12-31', id: 0, balance: (await getCustomer(context, customerId)).balance };
+  const start = cursor ?? { position: MAX_DATE_CURSOR, balance: (await getCustomer(context, customerId)).balance };
   const entries = await listEntrySummaries(
     context,
     `WHERE entry.customerId = ? AND (entry.date, entry.id) < (?, ?) ${includesVoid ? '' : 'AND entry.voidReason IS NULL'}
      ORDER BY entry.date DESC, entry.id DESC LIMIT ${PAGE_SIZE}`,
-    [customerId, start.date, start.id],
+    [customerId, ...start.position],
   );
 
   let balance = start.balance;
@@ -40,6 +36,5 @@ export async function getLedgerPage(
     rows.push(Object.assign(entry, { balance }));
     if (!isVoid(entry)) balance -= entry.amount;
   }
-  const last = rows[PAGE_SIZE - 1];
-  return { rows, nextCursor: last ? { date: last.date, id: last.id, balance } : null };
+  return buildPage(rows, ({ date, id }) => ({ position: [date, id], balance }));
 }

@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
-import type { IsoDate } from '../../domain/date';
+import { isPostDated } from '../../domain/cheque';
 import type { Payment } from '../../domain/entry';
 import { CHEQUE_TEXT } from '../../text/bank';
 import { Button, ButtonRow } from '../../ui/button';
 import { useToday } from '../shared/services';
 
 export type ChequeAction = keyof typeof CHEQUE_TEXT.actions;
-
-export function isPostDated(cheque: Payment, today: IsoDate): boolean {
-  return cheque.chequeDate !== null && cheque.chequeDate > today;
-}
 
 function listChequeActions(cheque: Payment): ChequeAction[] {
   if (cheque.chequeStatus === 'cleared') return ['revert'];

@@ -2,6 +2,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Cheque, getChequePage, getPendingChequeTotal } from '../../books/bank/bank-queries';
+import { isPostDated } from '../../domain/cheque';
 import type { IsoDate } from '../../domain/date';
 import type { ChequeStatus } from '../../domain/entry';
 import { BANK_TEXT, CHEQUE_TEXT } from '../../text/bank';
@@ -19,7 +20,7 @@ import { SPACING } from '../../ui/theme';
 import { useAppNavigation } from '../navigation';
 import { useCurrency, useToday } from '../shared/services';
 import { useBooksQuery, usePagedQuery } from '../shared/use-books-query';
-import { type ChequeAction, ChequeButtons, isPostDated } from './cheque-buttons';
+import { type ChequeAction, ChequeButtons } from './cheque-buttons';
 import { ChequeSheet } from './cheque-sheets';
 
 function getChequeBadge(cheque: Cheque, today: IsoDate): BadgeProps | null {

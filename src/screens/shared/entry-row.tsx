@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { EntrySummary } from '../../books/ledger/entry-summary';
 import { countDaysOverdue } from '../../domain/aging';
+import { isPostDated } from '../../domain/cheque';
 import type { IsoDate } from '../../domain/date';
 import { isVoid } from '../../domain/entry';
 import type { Money } from '../../domain/money';
@@ -27,8 +28,10 @@ export function getEntryBadge(entry: EntrySummary, today: IsoDate): BadgeProps |
     return { label: ENTRY_BADGE_TEXT.disputed, tone: 'warning' };
   if (entry.chequeStatus === 'bounced') return { label: CHEQUE_STATUS_LABELS.bounced, tone: 'danger' };
   if (entry.chequeStatus === 'pending') {
-    const isPostDated = (entry.chequeDate ?? today) > today;
-    return { label: isPostDated ? ENTRY_BADGE_TEXT.postDated : CHEQUE_STATUS_LABELS.pending, tone: 'warning' };
+    return {
+      label: isPostDated(entry, today) ? ENTRY_BADGE_TEXT.postDated : CHEQUE_STATUS_LABELS.pending,
+      tone: 'warning',
+    };
   }
   const daysOverdue = entry.openAmount > 0 ? countDaysOverdue(entry.dueDate, today) : 0;
   if (daysOverdue > 0) return { label: describeDaysOverdue(daysOverdue), tone: 'danger' };
