@@ -63,6 +63,7 @@ const CELL_MESSAGES: Record<CellProblem, (quoted: string, hint?: string) => stri
   lostDigits: (quoted) => `${quoted} has lost its last digits. Set the column to Text and type it again.`,
   unknownKeyword: (quoted, hint) => `${quoted} is not ${hint}.`,
   otherVoucherType: (quoted) => `${quoted} is another kind of entry.`,
+  severalMethods: () => 'The row has amounts under more than one method. Give each a row of its own.',
   extraCells: () => 'The row has more cells than the header. Put quotation marks around a name or amount with a comma.',
   openingBalanceExists: () => 'This customer already has a different opening balance. Change it in their ledger.',
 };

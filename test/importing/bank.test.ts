@@ -38,6 +38,9 @@ function addTransfer(transferReference?: string, rupees = 500) {
 describe('reading a statement', () => {
   test.each([
     ['two amount columns', 'Withdrawal Amt.,Deposit Amt.', ',500', '200,0.00'],
+    ['Dr and Cr in the headers', 'Amount (Dr),Amount (Cr)', ',500', '200,'],
+    ['D and C under an unknown header', 'Amount,Flag', '500,C', '200,D'],
+    ['an overdrawn account', 'Amount,Balance,Dr/Cr', '500,900,Dr', '-200,1100,Dr'],
     ['a signed amount', 'Amount', '500', '-200'],
     ['Cr and Dr after the amount', 'Amount', '500.00(Cr)', '200.00 Dr'],
     ['a second Dr / Cr for the balance', 'Amount,Dr / Cr,Balance,Dr / Cr', '500,CR,900,CR', '200,DR,700,CR'],

@@ -15,6 +15,7 @@ describe('a customer list', () => {
   test.each([
     ['a Dr/Cr column', ['Name,Balance,Dr/Cr', 'Ravi,500,Dr', 'Tara,200,Cr']],
     ['a Dr/Cr column without a header', ['Name,Balance,', 'Ravi,500,Dr', 'Tara,200,Cr']],
+    ['Dr and Cr in the headers', ['Name,Balance (Dr),Balance (Cr)', 'Ravi,500,', 'Tara,,200']],
     ['a minus sign', ['Name,Balance', 'Ravi,500', 'Tara,-200']],
     [
       'a header over three rows',
@@ -23,6 +24,16 @@ describe('a customer list', () => {
   ])('an advance is recognized from %s', async (_, lines) => {
     await testBooks.importSheet('customers', lines);
     expect(await testBooks.getBalances()).toEqual({ Ravi: 500, Tara: -200 });
+  });
+
+  test.each([
+    ['a trial balance', ['Name,Opening Balance,Debit,Credit,Closing Balance', 'Ravi,100,600,200,500']],
+    ['a contact person', ['Name,Contact,Balance', 'Ravi,Mr Kumar,500']],
+    ['0 for a missing phone', ['Name,Phone,Balance', 'Ravi,0,500']],
+    ['a footer', ['Name,Balance', 'Ravi,500', 'Generated on 05/03/2026', 'Page 1 of 1']],
+  ])('%s changes neither the customers nor the balance', async (_, lines) => {
+    await testBooks.importSheet('customers', lines);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: 500 });
   });
 
   test('terms of 0 stay 0, and blank terms are 7 days', async () => {

@@ -24,6 +24,7 @@ test.each([
   ['empty and ruled rows', [HEADER, '---,---,---', ROWS[0], ',,', '  ', ROWS[1]]],
   ['a repeated title and header', ['Receipts', HEADER, ROWS[0], 'Receipts', HEADER, ROWS[1]]],
   ['a row of units', [HEADER, 'dd/mm/yyyy,,(Rs)', ...ROWS]],
+  ['zeros left by formulas', [HEADER, ...ROWS, ',,0.00']],
   ['a month heading', [HEADER, 'MARCH 2026', ...ROWS]],
   ['a total row', [HEADER, ...ROWS, ',Grand Total,1550.50']],
   ['a total row without a label', [HEADER, ...ROWS, ',,1550.50']],

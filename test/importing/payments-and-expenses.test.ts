@@ -23,6 +23,22 @@ describe('payments', () => {
     expect(await testBooks.listRows('entry')).toMatchObject([expected]);
   });
 
+  test('an amount column for each method gives the method', async () => {
+    await testBooks.importSheet('payments', ['Date,Party,Cash,UPI', '1 Apr 26,Ravi,500,', '1 Apr 26,Tara,,300']);
+    expect(await testBooks.listRows('entry')).toMatchObject([
+      { method: 'cash', amount: -50000 },
+      { method: 'transfer', amount: -30000 },
+    ]);
+  });
+
+  test('amounts under two methods in one row are an error', async () => {
+    const plan = await testBooks.importSheet('payments', [
+      'Date,Party,Cash,Cheque,Total',
+      '1 Apr 26,Ravi,500,2000,2500',
+    ]);
+    expect(listErrors(plan)).toEqual([expect.stringContaining('more than one method')]);
+  });
+
   test('a method and place that the sheet lacks are chosen once', async () => {
     await testBooks.importSheet('payments', ['Date,Customer,Amount', '2026-04-01,Ravi,500'], {
       method: 'transfer',

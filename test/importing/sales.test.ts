@@ -25,6 +25,7 @@ describe('the total of a bill', () => {
     ['the bill total on each line', buildBill('Qty,Rate,Amt', '10,200,4000', '20,100,4000'), 4000],
     ['the bill total on the last line', buildBill('Qty,Rate,Amt', '10,200,', '20,100,4000'), 4000],
     ['line amounts and a bill total', buildBill('Amount,Total', '1500,4000', '2500,4000'), 4000],
+    ['a total row without a label', buildBill('Qty,Rate,Amt', '10,200,2000', '20,100,2000', ',,4000'), 4000],
     ['only an amount', buildBill('Amount', '4200'), 4200],
     ['only a repeated invoice total', buildBill('Item,Invoice total', 'Rohu,4200', 'Katla,4200'), 4200],
     ['an amount before the discount', buildBill('Qty,Rate,Amt,Discount', '10,200,2000,50'), 1950],
@@ -48,6 +49,7 @@ describe('the total of a bill', () => {
   describe.each([
     ['amountMismatch', buildBill('Qty,Rate,Amt', '10,200,2100'), 2100, 2000],
     ['amountMismatch', buildBill('Qty,Rate,Amt', '10,200,1800'), 1800, 2000],
+    ['amountMismatch', buildBill('Item,Qty,Rate,Amt', 'Rohu,10,200,2100', 'Ice,,,2100'), 2100, 2000],
     ['repeatedAmount', buildBill('Item,Amt', 'Rohu,500', 'Katla,500'), 500, 1000],
     ['repeatedDiscount', buildBill('Qty,Rate,Discount', '10,200,50', '20,100,50'), 3950, 3900],
   ])('with %s in %j', (code, lines, total, alternativeTotal) => {
@@ -78,6 +80,7 @@ describe('grouping rows into bills', () => {
     ['one number on two dates', ['5/3/26,1,Ravi,Rohu,100', '6/3/26,1,Ravi,Ice,20'], [100, 20]],
     ['rows without a number', ['5/3/26,,Ravi,Rohu,100', '5/3/26,,Ravi,Ice,20'], [100, 20]],
     ['a heading written only on the first line', ['5/3/26,1,Ravi,Rohu,100', ',,,Ice,20'], [120]],
+    ['a date written only on the first line', ['5/3/26,1,Ravi,Rohu,100', ',1,Ravi,Ice,20'], [120]],
     ['a bad amount on one line', ['5/3/26,1,Ravi,Rohu,100', '5/3/26,1,Ravi,Ice,ask'], []],
     ['a bad date on one line', ['35/3/26,1,Ravi,Rohu,100', '5/3/26,1,Ravi,Ice,20'], []],
   ])('%s', async (_, rows, totals) => {

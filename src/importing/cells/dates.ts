@@ -13,6 +13,7 @@ const MAX_SERIAL = 80_000;
 const MAX_TEXT_LENGTH = 60;
 
 const TIME_OF_DAY = /(?:t|,? (?:at )?)\d{1,2}(?::\d{2}.*|(?:\.\d{2}){0,2} ?[ap]m)$/;
+const DOTTED_TIME_OF_DAY = /([./-]\d+) \d{1,2}(?:\.\d{2}){1,2}$/;
 const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
 const SERIAL_TEXT = /^(\d{2})[., ]?(\d{3})(?:[.,]\d+)?$/;
@@ -46,6 +47,7 @@ export function parseDate(cell: Cell, order: DateOrder, isDate1904 = false): Iso
 
   const parts = text
     .replace(TIME_OF_DAY, '')
+    .replace(DOTTED_TIME_OF_DAY, '$1')
     .replace(WEEKDAY, '')
     .replace(ORDINAL_SUFFIX, '$1')
     .replace(/^((?:19|20)\d{2})(0\d|1[0-2])(\d{2})$/, '$1-$2-$3')

@@ -12,7 +12,7 @@ export const METHOD_WORDS: Vocabulary<PaymentMethod> = {
   cash: /\b(cash|csh)\b/,
   cheque: /\b(cheques?|check|chq|chk|cq|pdc|dd|draft)(\b|\d)/,
   transfer:
-    /\b(transfer|trf|upi|g ?-?pay|google ?pay|phone ?pe|phone ?pay|paytm|bhim|neft|rtgs|imps|online|net ?banking|card|qr|wire|remittance)\b|^(by )?(bank|a\/c|account)$/,
+    /\b(transfer|trf|upi|g ?-?pay|google ?pay|phone ?pe|phone ?pay|paytm|bhim|neft|rtgs|imps|online|net ?banking|card|qr|wire|remittance)\b|^(by )?(bank|a\/c|account)( deposit| account)?$/,
 };
 
 export const PLACE_WORDS: Vocabulary<CollectionPlace> = {

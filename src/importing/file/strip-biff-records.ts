@@ -41,10 +41,17 @@ export function stripBiffRecords(stream: Uint8Array): void {
   let offset = 0;
   while (depth > 0 || isBof(offset)) {
     const type = view.getUint16(offset, true);
+    const byteCount = view.getUint16(offset + 2, true);
     if (type === RECORD_TYPES.BOF) depth++;
     if (type === RECORD_TYPES.EOF) depth--;
-    if (type === RECORD_TYPES.Formula) view.setUint16(offset + HEADER_BYTE_COUNT + FORMULA_LENGTH_OFFSET, 0);
+    if (type === RECORD_TYPES.Formula) {
+      // This view ends with the record, so a record that is too short throws.
+      new DataView(stream.buffer, stream.byteOffset + offset + HEADER_BYTE_COUNT, byteCount).setUint16(
+        FORMULA_LENGTH_OFFSET,
+        0,
+      );
+    }
     if (!KEPT_TYPES.has(type)) view.setUint16(offset, IGNORED_TYPE, true);
-    offset += HEADER_BYTE_COUNT + view.getUint16(offset + 2, true);
+    offset += HEADER_BYTE_COUNT + byteCount;
   }
 }

@@ -7,7 +7,7 @@ import { IMPORT_FILE_TEXT } from '../../text/import-files';
 import type { Bill, SaleRecord } from './record';
 import type { SaleRow } from './sale-rows';
 
-type BillReading = Pick<SaleRecord, 'bill' | 'ambiguity'>;
+export type BillReading = Pick<SaleRecord, 'bill' | 'ambiguity'>;
 
 /** Any difference between `statedTotal` and the lines less the discount becomes the round-off. */
 function buildBill(lines: SaleLine[], discount: Money, statedTotal?: Money): Bill {
@@ -16,16 +16,16 @@ function buildBill(lines: SaleLine[], discount: Money, statedTotal?: Money): Bil
   return { lines, subtotal, discount, roundOff: total - net, total };
 }
 
-function buildAmountLine(item: string, amount: Money): SaleLine {
+export function buildAmountLine(item: string, amount: Money): SaleLine {
   return parseSaleLine({ item, unit: null, amount });
 }
 
-function isRepeated(values: Money[]): boolean {
+export function isRepeated(values: Money[]): boolean {
   return values.length > 1 && values.every((value) => value !== 0 && value === values[0]);
 }
 
 /** Whether `stated` is `calculated`, give or take the small change or the rounding that traders apply. */
-function isRoundingOf(stated: Money, calculated: Money, currency: Currency): boolean {
+export function isRoundingOf(stated: Money, calculated: Money, currency: Currency): boolean {
   if (Math.abs(stated - calculated) < convertToMinorUnits(1, currency)) return true;
   return ROUNDING_OPTIONS.some(
     (step) => step > 0 && stated === roundToMultiple(calculated, convertToMinorUnits(step, currency)),
@@ -87,7 +87,8 @@ function buildMismatchedBill(calculated: Bill, statedAmounts: Money[]): BillRead
   };
 }
 
-function readWithDiscount(rows: SaleRow[], discount: Money, currency: Currency): BillReading {
+/** Checks the stated amounts of `rows` against their lines, given the bill's `discount`. */
+export function reconcileBill(rows: SaleRow[], discount: Money, currency: Currency): BillReading {
   const lines = rows.map((row) => row.line);
   const calculated = buildBill(lines, discount, sumBy(lines, (line) => line.amount) - discount + getRoundOff(rows));
   const column = rows.some((row) => row.total !== null) ? 'total' : 'amount';
@@ -100,38 +101,5 @@ function readWithDiscount(rows: SaleRow[], discount: Money, currency: Currency):
   return buildMismatchedBill(
     calculated,
     isBillTotal ? stated.slice(0, 1) : rows.map((row) => row[column] ?? row.line.amount),
-  );
-}
-
-/**
- * Works out a bill from its rows. `hasBillTotalHeader` says that the total column is named as the whole bill's,
- * which settles a repeated figure that no quantity × rate can explain.
- */
-export function calculateBill(rows: SaleRow[], currency: Currency, hasBillTotalHeader: boolean): BillReading {
-  const perLine = readWithDiscount(
-    rows,
-    sumBy(rows, (row) => row.discount),
-    currency,
-  );
-  const [first] = rows;
-  if (!first || rows.length === 1) return perLine;
-
-  const hasOneFigure = rows.every((row) => !row.isCalculated && (row.amount === null || row.total === null));
-  if (hasOneFigure && isRepeated(rows.map((row) => row.amount ?? row.total ?? 0))) {
-    const line = buildAmountLine(IMPORT_FILE_TEXT.defaultItem, first.line.amount);
-    const { bill } = readWithDiscount([{ ...first, line }], first.discount, currency);
-    const isCertain = hasBillTotalHeader && first.total !== null;
-    return { bill, ambiguity: isCertain ? null : { code: 'repeatedAmount', alternative: perLine.bill } };
-  }
-
-  if (!isRepeated(rows.map((row) => row.discount)) || first.isPercentDiscount) return perLine;
-  const once = readWithDiscount(rows, first.discount, currency);
-  const statedTotals = [first.total ?? first.amount, sumBy(rows, (row) => row.total ?? row.amount ?? 0)];
-  const confirmed = [perLine, once].find(({ bill, ambiguity }) => !ambiguity && statedTotals.includes(bill.total));
-  return (
-    confirmed ?? {
-      bill: once.bill,
-      ambiguity: once.ambiguity ?? { code: 'repeatedDiscount', alternative: perLine.bill },
-    }
   );
 }

@@ -55,9 +55,9 @@ function isSameBill(first: BillRows, second: BillRows): boolean {
 /** Whether `line` is a further line of the numbered bill above it, whose heading is written only once. */
 function isContinuation(source: Source, line: BillRows, previous: BillRows): boolean {
   const hasCell = (field: Field): boolean => isFilled(getCell(source, line.rows[0], field));
-  if (line.error?.cause !== 'empty' || previous.billNumber === null || hasCell('date') || hasCell('customer'))
-    return false;
-  return line.billNumber === null ? hasCell('item') || hasCell('rate') : line.billNumber === previous.billNumber;
+  if (line.error?.cause !== 'empty' || previous.billNumber === null) return false;
+  if (line.billNumber !== null) return line.billNumber === previous.billNumber && isSameBill(previous, line);
+  return !hasCell('date') && !hasCell('customer') && (hasCell('item') || hasCell('rate'));
 }
 
 /** Groups rows by customer, date and bill number, in order of first appearance. Rows without a number stay apart. */

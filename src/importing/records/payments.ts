@@ -1,10 +1,12 @@
 import { addDays, getLaterDate } from '../../domain/date';
-import type { PaymentMethod } from '../../domain/entry';
+import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
+import type { Money } from '../../domain/money';
 import { parsePayment } from '../../domain/payment';
 import { METHOD_WORDS, PLACE_WORDS } from '../cells/keywords';
 import { normalizeReference } from '../cells/text';
 import type { SheetRow } from '../file/sheet';
 import {
+  type ColumnReader,
   createDateReader,
   createIdentifierReader,
   createKeywordReader,
@@ -12,7 +14,7 @@ import {
   createTextReader,
 } from '../table/columns';
 import { createMarkFinder } from '../table/row-checks';
-import { requireValue } from '../table/row-error';
+import { CellError, requireValue } from '../table/row-error';
 import { getCell, getHeader } from '../table/table';
 import { createPartyReader } from './party';
 import type { PaymentRecord } from './record';
@@ -21,10 +23,28 @@ import { applyDefault, createEntryDateReader, type Source } from './source';
 /** Cheques and transfers older than this are imported as cleared and reconciled. */
 export const CONFIRMED_AFTER_DAYS = 30;
 
+/** For a sheet that has an amount column for each method. */
+function createMethodAmountReader(source: Source): ColumnReader<{ method: PaymentMethod; amount: Money }> {
+  const methods = PAYMENT_METHODS.filter((method) => `${method}Amount` in source.mapping);
+  if (methods.length === 0) return () => null;
+  const columns = methods.map((method) => ({
+    method,
+    readAmount: createMoneyReader(source, `${method}Amount`, 'credit'),
+  }));
+  return (row) => {
+    const [filled = null, ...others] = columns
+      .map(({ method, readAmount }) => ({ method, amount: readAmount(row) ?? 0 }))
+      .filter(({ amount }) => amount !== 0);
+    if (others.length > 0) throw new CellError('severalMethods', null);
+    return filled;
+  };
+}
+
 export function createPaymentParser(source: Source): (row: SheetRow) => PaymentRecord {
   const readDate = createEntryDateReader(source);
   const readParty = createPartyReader(source);
   const readAmount = createMoneyReader(source, 'amount', 'credit');
+  const readMethodAmount = createMethodAmountReader(source);
   const readMethod = createKeywordReader(source, 'method', METHOD_WORDS);
   const readPlace = createKeywordReader(source, 'place', PLACE_WORDS);
   const readChequeNumber = createIdentifierReader(source, 'chequeNumber');
@@ -55,8 +75,10 @@ export function createPaymentParser(source: Source): (row: SheetRow) => PaymentR
   return (row) => {
     const date = readDate(row);
     const party = readParty(row);
-    const amount = requireValue(readAmount(row), 'amount');
-    const statedMethod = readMethod(row) ?? inferMethod(row);
+    const methodAmount = readMethodAmount(row);
+    const amount = requireValue(readAmount(row) ?? methodAmount?.amount ?? null, 'amount');
+    if (methodAmount && methodAmount.amount !== amount) throw new CellError('severalMethods', null);
+    const statedMethod = methodAmount?.method ?? readMethod(row) ?? inferMethod(row);
     const method = statedMethod ?? applyDefault(source, 'method');
     const number = readInstrumentNumber(row, method);
     const fields = parsePayment({

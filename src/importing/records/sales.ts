@@ -4,7 +4,7 @@ import { processInBatches, type ProgressListener, scaleProgress } from '../progr
 import { createDateReader, createTextReader } from '../table/columns';
 import { convertToRowError } from '../table/row-error';
 import { getHeader } from '../table/table';
-import { calculateBill } from './bill-totals';
+import { calculateBill } from './calculate-bill';
 import { type BillRows, groupBillRows } from './group-bills';
 import { getNameKey } from './party';
 import type { SaleRecord } from './record';

@@ -20,7 +20,7 @@ export function listMissingFields({ sheetType, mapping }: Layout): Field[] {
   const requirements: Record<SheetType, Partial<Record<Field, boolean>>> = {
     customers: { customer: hasAny('customer') },
     sales: { date, customer, amount: hasAny('amount', 'total') || (hasAny('quantity') && hasAny('rate')) },
-    payments: { date, customer, amount: hasAny('amount') },
+    payments: { date, customer, amount: hasAny('amount', 'cashAmount') },
     expenses: { date, category: hasAny('category'), amount: hasAny('amount') },
     bank: { date, credit: hasAny('credit', 'amount') },
   };

@@ -40,7 +40,7 @@ function createReader<Value>(
   const readCell = memoize((cell: Cell) => {
     if (ERROR_VALUE.test(String(cell))) throw new CellError('errorValue', field);
     if (field === 'balance' && UNKNOWN_VALUE.test(String(cell))) throw new CellError(problem, field);
-    if (cleanText(cell) === '') return null;
+    if (cleanText(cell) === '' || (field === 'phone' && Number(cell) === 0)) return null;
     const value = parseCell(cell);
     if (value === null) throw new CellError(problem, field);
     return value;

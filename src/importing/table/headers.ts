@@ -29,11 +29,12 @@ const HEADER_LISTS = {
     area: 'area, route, market, place, location, town, city, billing city',
     creditDays: 'credit days, credit period, credit terms, payment terms, terms, due days, cr days, days',
     creditLimit: 'credit limit, cr limit, limit',
-    balance: `opening balance, op balance, opening, ob, old balance, previous balance, closing balance, balance,
+    balance: `closing balance, opening balance, op balance, opening, ob, old balance, previous balance, balance,
       balance due, balance amount, current balance, net balance, outstanding, outstanding amount, outstanding balance,
       receivable, receivables, receivable balance, amount due, due amount, due, dues, pending, pending amount, owes,
-      baki, debit, dr, debit amount, debit balance, amount`,
-    credit: 'advance, advances, payable, payable balance, credit, cr, credit amount, credit balance',
+      baki, debit, dr, debit amount, debit balance, balance dr, opening balance dr, amount dr, amount`,
+    credit: `advance, advances, payable, payable balance, credit, cr, credit amount, credit balance, balance cr,
+      opening balance cr, amount cr`,
     side: `${SIDE}, balance type, type`,
     date: 'balance date, opening balance date, opening date, as on, as of, as on date, as of date, date',
     dueDate: 'owing since, due since, outstanding since, pending since, since, due date',
@@ -67,6 +68,9 @@ const HEADER_LISTS = {
     phone: PHONE,
     amount: `amount received, received amount, amount paid, paid amount, receipt amount, payment amount, received,
       amount, paid, collection, collected, credit, credit amount, payment, total, total amount`,
+    cashAmount: 'cash, cash amount, cash received',
+    transferAmount: 'upi, gpay, online, transfer, neft, upi amount, transfer amount, bank amount, bank',
+    chequeAmount: 'cheque amount, cheque',
     method: `${METHOD}, paid by, by, type`,
     place: 'collected at, where collected, field office, place, location, where',
     chequeNumber: `${CHEQUE_NUMBER}, cheque`,
@@ -92,9 +96,10 @@ const HEADER_LISTS = {
       transaction particulars, details, ${NOTE}`,
     reference: REFERENCE,
     chequeNumber: CHEQUE_NUMBER,
-    credit: 'credit, credits, credit amount, deposit, deposits, deposit amount, cr, cr amount, money in, paid in',
-    debit:
-      'debit, debits, debit amount, withdrawal, withdrawals, withdrawal amount, dr, dr amount, money out, paid out',
+    credit: `credit, credits, credit amount, deposit, deposits, deposit amount, cr, cr amount, amount cr, deposit cr,
+      money in, paid in`,
+    debit: `debit, debits, debit amount, withdrawal, withdrawals, withdrawal amount, dr, dr amount, amount dr,
+      withdrawal dr, money out, paid out`,
     amount: 'amount, transaction amount, txn amount',
     side: `${SIDE}, type, transaction type, txn type`,
   },
@@ -121,6 +126,7 @@ export function normalizeHeader(cell: Cell): string {
     .slice(0, MAX_HEADER_LENGTH)
     .normalize('NFKC')
     .toLowerCase()
+    .replace(/\((dr|cr)\.?\)/, ' $1')
     .replace(/(.)[([].*[)\]]/, '$1')
     .replace(/(.) as (on|of|at) .*\d.*/, '$1')
     .replace(/(.)\b(in )?(rs|inr|rupees)\b/, '$1')

@@ -1,5 +1,4 @@
-import { type DateOrder, parseDate } from '../cells/dates';
-import { METHOD_WORDS, parseKeyword, PLACE_WORDS, SIDE_WORDS, VOUCHER_WORDS } from '../cells/keywords';
+import type { DateOrder } from '../cells/dates';
 import type { DecimalMark } from '../cells/numbers';
 import { cleanText } from '../cells/text';
 import { type Cell, isFilled, type Sheet, type SheetRow } from '../file/sheet';
@@ -13,9 +12,7 @@ import {
   normalizeHeader,
   type SheetType,
 } from './headers';
-
-/** The column index of each field. */
-export type Mapping = Partial<Record<Field, number>>;
+import { type Mapping, suggestMapping } from './suggest-mapping';
 
 export interface ColumnFormats {
   dateOrders: Partial<Record<Field, DateOrder>>;
@@ -36,26 +33,6 @@ export interface Layout<Type extends SheetType = SheetType> {
 }
 
 const SAMPLE_ROW_COUNT = 200;
-
-/** Headers with a second meaning ("Place" can be a town, "Due" an amount) count only if a value fits the field. */
-const AMBIGUOUS_HEADER_KEYS = [
-  'type',
-  'transactiontype',
-  'txntype',
-  'paidby',
-  'by',
-  'place',
-  'location',
-  'where',
-  'due',
-];
-const VALUE_PARSERS: Partial<Record<Field, (cell: Cell) => unknown>> = {
-  method: (cell) => parseKeyword(cell, METHOD_WORDS),
-  place: (cell) => parseKeyword(cell, PLACE_WORDS),
-  side: (cell) => parseKeyword(cell, SIDE_WORDS),
-  voucherType: (cell) => parseKeyword(cell, VOUCHER_WORDS),
-  dueDate: (cell) => parseDate(cell, 'dayFirst') ?? parseDate(cell, 'monthFirst'),
-};
 
 function listSampleRows({ sheet, headerIndex }: Pick<Layout, 'sheet' | 'headerIndex'>): SheetRow[] {
   return sheet.rows.slice(headerIndex + 1, headerIndex + 1 + SAMPLE_ROW_COUNT);
@@ -79,39 +56,17 @@ function listHeaders(sheet: Sheet, headerIndex: number): string[] {
   });
 }
 
-function suggestMapping(layout: Omit<Layout, 'mapping'>): Mapping {
-  const keys = layout.headers.map(normalizeHeader);
-  const mapping: Mapping = {};
-
-  function hasFittingValue(field: Field, columnIndex: number): boolean {
-    const parseValue = VALUE_PARSERS[field];
-    return !parseValue || listSampleCells(layout, columnIndex).some((cell) => parseValue(cell) !== null);
-  }
-
-  for (const field of listFields(layout.sheetType)) {
-    const candidates = listHeaderKeys(layout.sheetType, field)
-      .flatMap((headerKey) => keys.flatMap((key, columnIndex) => (key === headerKey ? [columnIndex] : [])))
-      .filter((columnIndex) => !Object.values(mapping).includes(columnIndex))
-      .filter((index) => !AMBIGUOUS_HEADER_KEYS.includes(keys[index] ?? '') || hasFittingValue(field, index));
-    if (field === 'side') {
-      // Dr or Cr belongs to the amount beside it, and often has no header. A second one belongs to the balance.
-      const amountIndex = mapping.amount ?? mapping.balance;
-      if (amountIndex === undefined) continue;
-      if (keys[amountIndex + 1] === '' && hasFittingValue(field, amountIndex + 1)) candidates.push(amountIndex + 1);
-      candidates.sort((first, second) => Math.abs(first - amountIndex) - Math.abs(second - amountIndex));
-    }
-    if (candidates[0] !== undefined) mapping[field] = candidates[0];
-  }
-  return mapping;
-}
-
 /** Returns the first row with the most headers of `sheetType`, or -1 if no row has any. */
 function findHeaderIndex(sheet: Sheet, sheetType: SheetType): number {
   const headerKeys = new Set(listFields(sheetType).flatMap((field) => listHeaderKeys(sheetType, field)));
   const isHeader = memoize((cell: Cell) => headerKeys.has(normalizeHeader(cell)));
-  const counts = sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => new Set(row.cells.filter(isHeader)).size);
-  const maxCount = Math.max(...counts);
-  return maxCount === 0 ? -1 : counts.indexOf(maxCount);
+  const scores = sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => {
+    const headerCount = new Set(cells.filter(isHeader)).size;
+    // On a tie, a row of one cell is the title.
+    return headerCount > 0 && cells.filter(isFilled).length === 1 ? headerCount - 0.5 : headerCount;
+  });
+  const maxScore = Math.max(...scores);
+  return maxScore === 0 ? -1 : scores.indexOf(maxScore);
 }
 
 export function suggestLayout<Type extends SheetType>(
@@ -120,7 +75,10 @@ export function suggestLayout<Type extends SheetType>(
   headerIndex = findHeaderIndex(sheet, sheetType),
 ): Layout<Type> {
   const layout = { sheet, sheetType, headerIndex, headers: listHeaders(sheet, headerIndex) };
-  return { ...layout, mapping: suggestMapping(layout) };
+  return {
+    ...layout,
+    mapping: suggestMapping(sheetType, layout.headers, (columnIndex) => listSampleCells(layout, columnIndex)),
+  };
 }
 
 /** Gives a column to `field`, or to no field if it is null. A field has one column, and a column one field. */

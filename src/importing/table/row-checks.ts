@@ -7,7 +7,7 @@ import { CellError } from './row-error';
 import { getCell, type Table } from './table';
 
 const STATUS_MARK =
-  /\b(bounced?|cancel(l?ed)?|void(ed)?|dishonou?red|(cheque|chq) return(ed)?)\b|^(returned|failed|deleted)$/i;
+  /\b(bounced?|cancel(l?ed)?|void(ed)?|dishonou?red|(cheque|chq) return(ed)?)\b|^(returned|failed|deleted|draft)$/i;
 const AFFIRMATIVE = /^(y|yes|true|1|x|✓|✔)$/i;
 const SPLIT_NUMBER = /\d,\d{3}\b/;
 

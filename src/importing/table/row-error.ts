@@ -13,6 +13,7 @@ export type CellProblem =
   | 'lostDigits'
   | 'unknownKeyword'
   | 'otherVoucherType'
+  | 'severalMethods'
   | 'extraCells'
   | 'openingBalanceExists';
 

@@ -23,7 +23,9 @@ const LOOSE_TOTAL_LABEL =
 const BALANCE_LABEL = /^((opening|closing) balance|(balance |bal )?([bc]\/[fd]|(brought|carried) (forward|over)))\W*$/;
 const UNIT_LABEL =
   /^([([].*[)\]]|(in )?(rs\.?|inr|₹|kgs?|days|%|amount|text)|(rs\.?|inr|₹) ?\/ ?kg|[dmy]+([./-][dmy]+){2})?$/;
-const RULED_LINE = /^[\s!-/:-@[-`{-~–—]*$/;
+/** Also matches a row of zeros, which formulas leave below the last entry. */
+const RULED_LINE = /^[0\s!-/:-@[-`{-~–—]*$/;
+const FOOTER = /^((report )?(generated|printed|exported|prepared) (on|by|at)\b|page \d|\W*end of |\*|note ?:)/;
 const DITTO_MARK = /^("|''|,,|〃|”|-do-|do\.?|ditto)$/i;
 
 /** Returns '' if `field` has no column. */
@@ -68,7 +70,8 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
     if (TOTAL_LABEL.test(texts[0] ?? '')) return 'totalRows';
     if (labels.some((label) => BALANCE_LABEL.test(label))) return 'captionRows';
     const isLoneText = texts.length === 1 && /[^\d\s.,-]{3}/.test(joined) && !isFilled(getCell(layout, row, 'item'));
-    return isLoneText && sheetType !== 'customers' ? 'captionRows' : 'dataRows';
+    // A customer's row can be a name alone.
+    return isLoneText && (sheetType !== 'customers' || FOOTER.test(texts[0] ?? '')) ? 'captionRows' : 'dataRows';
   }
 
   return (row) => {

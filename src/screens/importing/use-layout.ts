@@ -2,7 +2,8 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Sheet } from '../../importing/file/sheet';
 import { applySavedMapping, chooseLayout } from '../../importing/table/choose-layout';
 import type { SheetType } from '../../importing/table/headers';
-import type { Layout, Mapping } from '../../importing/table/layout';
+import type { Layout } from '../../importing/table/layout';
+import type { Mapping } from '../../importing/table/suggest-mapping';
 import { useBooks } from '../shared/services';
 import { useJob } from './use-job';
 
