@@ -13,8 +13,11 @@ import type { ArchiveKey } from './keys';
 
 // docs/backup-format.md specifies this format.
 
-/** Compression runs on the JavaScript thread, where higher levels cost much time and save few bytes. */
-const COMPRESSION_LEVEL = 3;
+/**
+ * Compression runs on the JavaScript thread, where a higher `level` costs much time and saves few bytes.
+ * Without `mem`, fflate allocates a hash table several times the size of each page.
+ */
+const DEFLATE_OPTIONS = { level: 3, mem: 3 } as const;
 
 const HEADER_SCHEMA = z.object({ archiveId: z.string(), keyId: z.string(), passwordSalt: z.string().optional() });
 const MANIFEST_SCHEMA = z.object({
@@ -67,7 +70,7 @@ export async function writeArchive(
   const parts: Bytes[] = [];
 
   async function appendPart(text: string): Promise<void> {
-    const compressed = deflateSync(encodeText(text), { level: COMPRESSION_LEVEL });
+    const compressed = deflateSync(encodeText(text), DEFLATE_OPTIONS);
     parts.push(await key.encrypt(compressed, getAdditionalData(headerFrame, parts.length)));
   }
 

@@ -52,7 +52,7 @@ async function startSession(transport: DriveTransport, upload: Upload): Promise<
 }
 
 function buildChunkRequest(url: string, content: Bytes, offset: number): DriveRequest {
-  const body = content.slice(offset, offset + CHUNK_BYTES);
+  const body = content.subarray(offset, offset + CHUNK_BYTES);
   const range = `bytes ${offset}-${offset + body.length - 1}/${content.length}`;
   return { method: 'PUT', url, headers: { 'Content-Type': BINARY_TYPE, 'Content-Range': range }, body };
 }

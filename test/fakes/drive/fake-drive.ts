@@ -1,3 +1,4 @@
+import { calculateChecksum } from '../../../src/backup/bytes';
 import type { BackupPorts, Bytes } from '../../../src/ports/backup';
 import { ApiError, createErrorResponse, type FakeRequest } from './protocol';
 import { handleRead } from './read-handlers';
@@ -51,6 +52,7 @@ export function createFakeDrive(): FakeDrive {
     maxStoredChunkBytes: Infinity,
     reportsChecksums: true,
     corruptsUploads: false,
+    calculateChecksum: (content) => calculateChecksum(crypto, content),
     validTokens: new Set(),
     requestLog: [],
     getFault: () => undefined,

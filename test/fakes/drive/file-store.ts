@@ -1,4 +1,4 @@
-import { calculateChecksum, encodeText } from '../../../src/backup/bytes';
+import { encodeText } from '../../../src/backup/bytes';
 import type { Bytes } from '../../../src/ports/backup';
 import { ApiError } from './protocol';
 
@@ -26,6 +26,7 @@ export interface FileStore {
   maxStoredChunkBytes: number;
   reportsChecksums: boolean;
   corruptsUploads: boolean;
+  calculateChecksum: (content: Bytes) => Promise<string>;
   onFileSaved?: (file: FakeDriveFile) => Promise<void>;
 }
 
@@ -71,7 +72,7 @@ function getNextModifiedTime(store: FileStore): string {
 
 export async function saveFile(store: FileStore, target: UploadTarget, content: Bytes): Promise<FakeDriveFile> {
   if (store.corruptsUploads) content.reverse();
-  const sha256Checksum = await calculateChecksum(crypto, content);
+  const sha256Checksum = await store.calculateChecksum(content);
   validateUpload(store, target, content.length);
 
   const { metadata } = target;
