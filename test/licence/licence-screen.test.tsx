@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl, renderApp } from '../support/render-app';
 import { createPhoneWithKey, createSignedLicence, LICENCE } from './support';
 
@@ -35,6 +35,20 @@ test('an invalid file shows an error', async () => {
   await pressControl(/Import licence file/);
 
   expect(await screen.findByText(/not a valid licence/)).toBeVisible();
+});
+
+test.each([
+  ['a valid file', (file) => ({ fileName: 'a.licence', bytes: file }), [['success']]],
+  ['an invalid file', (file) => ({ fileName: 'a.licence', bytes: file.slice(1) }), [['error']]],
+  ['a cancelled picker', () => null, []],
+])('the haptic feedback for %s matches the result', async (_, buildPickedFile, expectedCalls) => {
+  const { publicKey, file } = await createSignedLicence();
+  const { phone } = await openLicenceScreen(publicKey);
+  const feedbackSpy = jest.spyOn(phone.haptics, 'playFeedback');
+  phone.pickers.nextFile = buildPickedFile(file);
+  await pressControl(/Import licence file/);
+
+  await waitFor(() => expect(feedbackSpy.mock.calls).toEqual(expectedCalls));
 });
 
 test('there is no Buy button without a provider', async () => {

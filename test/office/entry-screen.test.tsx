@@ -52,6 +52,16 @@ test.each(['Edit', 'Void'])('%s reports an open dispute before asking for input'
   expect(screen.queryByLabelText('Reason')).toBeNull();
 });
 
+test('opening the void sheet plays no haptic feedback', async () => {
+  const { phone, openSale } = await createAppWithSale();
+  const feedbackSpy = jest.spyOn(phone.haptics, 'playFeedback');
+  await openSale();
+  await pressControl('Void');
+  await screen.findByText('Void “Bill 1”?');
+
+  expect(feedbackSpy).not.toHaveBeenCalled();
+});
+
 test('Void reports a tied return in a closed day before asking for input', async () => {
   const { books, saleId, closeDate, openSale } = await createAppWithSale();
   await books.write(recordReturn, { saleId, date: '2026-04-09', amount: toPaise(100) });

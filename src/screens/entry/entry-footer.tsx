@@ -7,43 +7,44 @@ import { type Entry, isAdjustment, isVoid } from '../../domain/entry';
 import { COMMON_TEXT } from '../../text/common';
 import { getEntryTitle } from '../../text/entries';
 import { ENTRY_TEXT } from '../../text/entry-details';
-import { Button, ButtonRow } from '../../ui/button';
+import { ButtonRow } from '../../ui/button';
 import { useAppNavigation } from '../navigation';
 import { ReasonSheet } from '../shared/failure-notice';
 import { useBooks } from '../shared/services';
-import { useCommand } from '../shared/use-command';
-import { BlockedSheet } from './blocked-sheet';
+import { GuardedButton } from './guarded-button';
 
 function EditButton({ entry }: { entry: Entry }): ReactNode {
   const navigation = useAppNavigation();
-  const books = useBooks();
-  const precondition = useCommand({
-    execute: () => books.read(requireEditableEntry, entry),
-    onSuccess() {
-      if (entry.kind === 'opening') navigation.navigate('CustomerForm', { customerId: entry.customerId });
-      else navigation.navigate(entry.kind === 'sale' ? 'EditSale' : 'EditPayment', { entryId: entry.id });
-    },
-  });
+
+  function openForm(): void {
+    if (entry.kind === 'opening') navigation.navigate('CustomerForm', { customerId: entry.customerId });
+    else navigation.navigate(entry.kind === 'sale' ? 'EditSale' : 'EditPayment', { entryId: entry.id });
+  }
+
   return (
-    <>
-      <Button icon={Pencil} label={COMMON_TEXT.edit} onPress={precondition.run} />
-      <BlockedSheet failure={precondition.failure} />
-    </>
+    <GuardedButton
+      icon={Pencil}
+      label={COMMON_TEXT.edit}
+      entry={entry}
+      guard={requireEditableEntry}
+      onPress={openForm}
+    />
   );
 }
 
 function VoidButton({ details: { entry, linkedEntries } }: { details: EntryDetails }): ReactNode {
   const books = useBooks();
   const [isOpen, setIsOpen] = useState(false);
-  const precondition = useCommand({
-    execute: () => books.read(requireVoidableEntry, entry),
-    onSuccess: () => setIsOpen(true),
-  });
   const hasChildren = linkedEntries.some((linked) => linked.parentKind === entry.kind && !isVoid(linked));
   return (
     <>
-      <Button variant="danger" label={COMMON_TEXT.void} onPress={precondition.run} />
-      <BlockedSheet failure={precondition.failure} />
+      <GuardedButton
+        variant="danger"
+        label={COMMON_TEXT.void}
+        entry={entry}
+        guard={requireVoidableEntry}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <ReasonSheet
           isDestructive

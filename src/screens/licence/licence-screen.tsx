@@ -1,6 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import {
   buyLicence,
   findInstalledLicence,
@@ -9,6 +10,7 @@ import {
   type InstallResult,
   restorePurchase,
 } from '../../licence/licensing';
+import { FEEDBACK_TEXT } from '../../text/common';
 import { formatDate } from '../../text/format-date';
 import { INSTALL_RESULT_MESSAGES, LICENCE_TEXT } from '../../text/licence';
 import { Banner } from '../../ui/banner';
@@ -17,10 +19,8 @@ import { Card, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
-import { FailureNotice } from '../shared/failure-notice';
 import { useBooks, usePorts } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
-import { useCommand } from '../shared/use-command';
 import { useShare } from '../shared/use-share';
 
 function StatusCard({ licence }: { licence: InstalledLicence | null }): ReactNode {
@@ -36,20 +36,27 @@ function StatusCard({ licence }: { licence: InstalledLicence | null }): ReactNod
   );
 }
 
+type InstallLicence = () => Promise<InstallResult>;
+
 export function LicenceScreen(): ReactNode {
   const books = useBooks();
   const ports = usePorts();
   const { licenceProvider: provider, licencePublicKey } = ports.security;
   const licence = useBooksQuery((context) => findInstalledLicence(context, ports));
   const { share, failureBanner } = useShare();
-  const [result, setResult] = useState<InstallResult | null>(null);
-  const command = useCommand({
-    execute(installLicence: () => Promise<InstallResult>) {
-      setResult(null);
-      return installLicence();
+  // Not `useCommand`, which would report a cancel or a refused file as a success.
+  const installation = useMutation({
+    mutationFn: (installLicence: InstallLicence) => installLicence(),
+    onError: (error) => console.error(error),
+    onSettled(result) {
+      if (result !== 'cancelled') ports.haptics.playFeedback(result === 'installed' ? 'success' : 'error');
     },
-    onSuccess: setResult,
   });
+  const { data: result, isPending, isError } = installation;
+
+  function requestInstall(installLicence: InstallLicence): void {
+    if (!isPending) installation.mutate(installLicence);
+  }
 
   function exportFile(bytes: Uint8Array): void {
     share((sharing) =>
@@ -61,23 +68,23 @@ export function LicenceScreen(): ReactNode {
 
   const footer = (
     <>
-      {result !== null && result !== 'cancelled' && (
+      {result !== undefined && result !== 'cancelled' && (
         <Banner tone={result === 'installed' ? 'success' : 'danger'} message={INSTALL_RESULT_MESSAGES[result]} />
       )}
-      <FailureNotice failure={command.failure} />
+      {isError && <Banner tone="danger" message={FEEDBACK_TEXT.notSaved} />}
       {failureBanner}
       {provider && !licence && (
         <ButtonRow>
           <Button
             variant="secondary"
             label={LICENCE_TEXT.restore}
-            disabled={command.isRunning}
-            onPress={() => command.run(() => restorePurchase(books, ports, provider))}
+            disabled={isPending}
+            onPress={() => requestInstall(() => restorePurchase(books, ports, provider))}
           />
           <Button
             label={LICENCE_TEXT.buy}
-            disabled={command.isRunning}
-            onPress={() => command.run(() => buyLicence(books, ports, provider))}
+            disabled={isPending}
+            onPress={() => requestInstall(() => buyLicence(books, ports, provider))}
           />
         </ButtonRow>
       )}
@@ -101,7 +108,7 @@ export function LicenceScreen(): ReactNode {
             icon={FileDown}
             title={LICENCE_TEXT.import}
             subtitle={LICENCE_TEXT.importHint}
-            onPress={() => command.run(() => importLicence(books, ports))}
+            onPress={() => requestInstall(() => importLicence(books, ports))}
           />
         )}
       </Section>
