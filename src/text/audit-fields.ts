@@ -1,5 +1,5 @@
 import countryNames from 'countries-list/minimal/countries.en.min.json';
-import type { AuditEntity } from '../books/tables';
+import type { AuditRecord } from '../books/audit/audit-records';
 import { type Currency, getCurrency } from '../domain/currency';
 import { getLocalDate, type Timestamp } from '../domain/date';
 import type { Money } from '../domain/money';
@@ -11,11 +11,11 @@ import { CHEQUE_STATUS_LABELS, describeLineQuantity, METHOD_LABELS, PLACE_LABELS
 import { ENTRY_FIELD_LABELS as LABELS } from './entry-details';
 import { EXPENSE_TEXT } from './expenses';
 import { formatDate, formatTime } from './format-date';
-import { formatMoney } from './format-money';
+import { formatBalance, formatMoney } from './format-money';
 import { BUSINESS_TEXT, BUSINESS_USE_LABELS, ROUNDING_LABELS, SETTINGS_TEXT, THEME_LABELS } from './settings';
 
 export interface FormatContext {
-  entity: AuditEntity;
+  record: AuditRecord;
   currency: Currency;
 }
 
@@ -31,10 +31,11 @@ function formatAmount(amount: Money, { currency }: FormatContext): string {
   return formatMoney(amount, currency);
 }
 
-/** The sign of a sale or payment is implied by its kind; that of an adjustment is not. */
-function formatEntryAmount(amount: Money, { entity, currency }: FormatContext): string {
+/** The sign of a sale, payment or refund is implied by its kind; that of any other adjustment is not. */
+function formatEntryAmount(amount: Money, { record: { entity, entry }, currency }: FormatContext): string {
+  if (entity === 'import' || entry?.kind === 'opening') return formatBalance(amount, currency);
   const text = formatMoney(Math.abs(amount), currency);
-  return entity === 'adjustment' ? `${text} ${amount < 0 ? 'less' : 'more'} owed` : text;
+  return entity === 'adjustment' && entry?.kind !== 'refund' ? `${text} ${amount < 0 ? 'less' : 'more'} owed` : text;
 }
 
 function formatLines(lines: SaleLine[], { currency }: FormatContext): string {
@@ -61,7 +62,7 @@ export const AUDIT_FIELDS: Record<string, AuditField> = {
 
   customerName: { label: 'Customer', nullText: 'a deleted customer' },
   fileName: { label: 'File' },
-  rowCount: { label: 'Rows' },
+  rowCount: { label: 'Records' },
   date: { label: LABELS.date, format: formatDate },
   dueDate: { label: LABELS.dueDate, format: formatDate },
   category: { label: EXPENSE_TEXT.category },

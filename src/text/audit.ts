@@ -45,7 +45,7 @@ const ENTITY_LABELS: Record<AuditEntity, string> = {
   licence: 'Licence',
 };
 
-export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
+const ACTION_LABELS: Record<AuditAction, string> = {
   create: 'Added',
   edit: 'Edited',
   void: 'Voided',
@@ -64,6 +64,12 @@ export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
   restore: 'Restored',
 };
 
+export function getAuditActionLabel({ entity, action }: AuditRecord): string {
+  if (entity === 'dispute' && action === 'create') return 'Raised';
+  if (entity === 'import' && action === 'void') return 'Import undone';
+  return ACTION_LABELS[action];
+}
+
 /** "Bill 12", "Receipt 7: Cheque 004417", "Expense: Ice" */
 export function describeAuditSubject({ entity, entry, subject }: AuditRecord): string {
   const label = ENTITY_LABELS[entity];
@@ -80,14 +86,14 @@ function formatValue(value: unknown, field: AuditField, context: FormatContext):
 
 /** Returns one line for each displayed field, such as "Amount: was ₹500, now ₹300", and one for the reason. */
 export function describeAuditChanges(record: AuditRecord, currency: Currency): string[] {
-  const { entity, action, entry, before, after, reason } = record;
+  const { action, entry, before, after, reason } = record;
   const isCustomerImplied = action === 'create' && after.customerName === entry?.customerName;
   const lines: string[] = [];
   for (const [key, field] of Object.entries(AUDIT_FIELDS)) {
     if (key === 'customerName' && isCustomerImplied) continue;
     const [first, second] = [before[key], after[key]]
       .filter((value) => value !== undefined)
-      .map((value) => formatValue(value, field, { entity, currency }));
+      .map((value) => formatValue(value, field, { record, currency }));
     if (first === second) continue;
     lines.push(second === undefined ? `${field.label}: ${first}` : `${field.label}: was ${first}, now ${second}`);
   }

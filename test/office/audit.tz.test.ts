@@ -2,12 +2,17 @@ import { recordAdjustment } from '../../src/books/adjustments/adjustment-command
 import { type AuditFilter, getAuditPage } from '../../src/books/audit/audit-page';
 import { type AuditEvent, recordAudit } from '../../src/books/audit/record-audit';
 import { saveBusiness } from '../../src/books/business/business';
+import { setPromisedDate } from '../../src/books/collect/worklist';
 import { deleteCustomer, editCustomer } from '../../src/books/customers/customer-store';
+import { setOpeningBalance } from '../../src/books/customers/opening-balance';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
+import { insertImportBatch } from '../../src/books/imports/import-history';
+import { undoImport } from '../../src/books/imports/undo-import';
 import { PAGE_SIZE } from '../../src/books/page';
 import { editSale } from '../../src/books/sales/sale-commands';
 import { getCurrency } from '../../src/domain/currency';
-import { describeAuditChanges, describeAuditSubject } from '../../src/text/audit';
+import { describeAuditChanges, describeAuditSubject, getAuditActionLabel } from '../../src/text/audit';
+import { AUDIT_FIELDS } from '../../src/text/audit-fields';
 import { buildSale, createTestBooks, type TestBooks, TODAY } from '../support/test-books';
 import { readAllPages } from './read-all-pages';
 
@@ -76,6 +81,37 @@ describe('descriptions', () => {
     expect(await describeLatestRecord()).toContain('Amount: ₹50 more owed');
   });
 
+  test('a refund is not described as owed', async () => {
+    await fixture.addPayment(customerId, TODAY, 100);
+    await books.write(recordAdjustment, { kind: 'refund', customerId, date: TODAY, amount: 5000, method: 'cash' });
+    expect(await describeLatestRecord()).toContain('Amount: ₹50');
+  });
+
+  test('an opening balance is described as a balance', async () => {
+    await books.write(setOpeningBalance, { customerId, date: TODAY, amount: 5000 });
+    await books.write(setOpeningBalance, { customerId, date: TODAY, amount: -2000, reason: 'Wrong side' });
+    expect(await describeLatestRecord()).toContain('Amount: was ₹50, now ₹20 advance');
+  });
+
+  test('a promised date', async () => {
+    await books.write(setPromisedDate, customerId, '2026-04-12');
+    expect(await describeLatestRecord()).toContain('Promised to pay by: was none, now 12 Apr 2026');
+  });
+
+  test('an undone import', async () => {
+    const batch = { fileName: 'March.xlsx', sheetType: 'sales', recordCount: 8, amount: 900 };
+    await books.write(undoImport, { importId: await books.write(insertImportBatch, batch), reason: 'Wrong file' });
+
+    expect((await listRecords({ entity: 'import' })).map(getAuditActionLabel)).toEqual(['Import undone', 'Imported']);
+    expect(await describeLatestRecord()).toEqual([
+      'Spreadsheet',
+      'File: March.xlsx',
+      'Records: 8',
+      'Amount: ₹9',
+      'Reason: Wrong file',
+    ]);
+  });
+
   test('an accepted dispute omits the id of its adjustment', async () => {
     const entryId = await fixture.addSale(customerId, TODAY, 500);
     const disputeId = await books.write(raiseDispute, { entryId, reason: 'Short weight' });
@@ -108,7 +144,6 @@ describe('descriptions', () => {
   });
 
   test.each<[AuditEvent['entity'], object, string[]]>([
-    ['import', { fileName: 'March.xlsx', rowCount: 8, amount: 900 }, ['File: March.xlsx', 'Rows: 8', 'Amount: ₹9']],
     ['backup', { backupCreatedAt: new Date('2026-04-09T18:10').getTime() }, ['Backup made on: 9 Apr 2026, 6:10 pm']],
     ['licence', { status: 'licensed' }, ['Status: Licensed']],
   ])('the fields of the %s entity', async (entity, after, expectedLines) => {
@@ -119,5 +154,25 @@ describe('descriptions', () => {
   test('an unknown field is not shown', async () => {
     await books.write(recordAudit, { entity: 'backup', entityId: null, action: 'restore', after: { fileId: '1aB2' } });
     expect(await describeLatestRecord()).toEqual(['Backup']);
+  });
+});
+
+describe('editable tables', () => {
+  // Derived values, and values that are fixed at creation.
+  const HIDDEN_COLUMNS = {
+    business: [],
+    customer: ['nameKey', 'balance', 'oldestDueDate'],
+    entry: ['kind', 'openAmount', 'settledOn', 'number', 'subtotal', 'roundingStep', 'returnedThousandths'],
+    expense: [],
+  };
+
+  test.each(Object.entries(HIDDEN_COLUMNS))('every other column of %s has a label', async (table, hiddenColumns) => {
+    const columns = await fixture.driver.query(
+      `SELECT name FROM pragma_table_info(?) WHERE name NOT IN ('id', 'createdAt') AND name NOT GLOB '*Id'`,
+      [table],
+    );
+    const unlabelledColumns = columns.map(({ name }) => name).filter((name) => !(name in AUDIT_FIELDS));
+
+    expect(unlabelledColumns.sort()).toEqual(hiddenColumns.sort());
   });
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { AuditRecord } from '../../books/audit/audit-records';
-import { AUDIT_ACTION_LABELS, AUDIT_TEXT, describeAuditChanges } from '../../text/audit';
+import { AUDIT_TEXT, describeAuditChanges, getAuditActionLabel } from '../../text/audit';
 import { formatDateTime } from '../../text/format-date';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -15,7 +15,7 @@ export function AuditHistory({ records }: { records: AuditRecord[] }): ReactNode
       {records.map((record) => (
         <ListRow
           key={record.id}
-          title={AUDIT_ACTION_LABELS[record.action]}
+          title={getAuditActionLabel(record)}
           subtitle={[formatDateTime(record.at, today), ...describeAuditChanges(record, currency)].join('\n')}
         />
       ))}

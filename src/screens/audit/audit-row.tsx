@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { AuditRecord } from '../../books/audit/audit-records';
 import type { AuditAction } from '../../books/tables';
-import { AUDIT_ACTION_LABELS, describeAuditChanges, describeAuditSubject } from '../../text/audit';
+import { describeAuditChanges, describeAuditSubject, getAuditActionLabel } from '../../text/audit';
 import { formatTime } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
 import { ListRow } from '../../ui/list-row';
@@ -38,7 +38,7 @@ export function AuditRow({ record }: { record: AuditRecord }): ReactNode {
   return (
     <ListRow
       title={describeAuditSubject(record)}
-      badge={{ label: AUDIT_ACTION_LABELS[record.action], tone: ACTION_TONES[record.action] ?? 'muted' }}
+      badge={{ label: getAuditActionLabel(record), tone: ACTION_TONES[record.action] ?? 'muted' }}
       subtitle={[firstLine, ...describeAuditChanges(record, currency)].join('\n')}
       onPress={openSubject}
     />
