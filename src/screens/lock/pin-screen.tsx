@@ -84,9 +84,12 @@ export function PinScreen(props: PinScreenProps): ReactNode {
               style={[StyleSheet.absoluteFill, styles.input]}
             />
           </View>
-          <Text role="alert" aria-live="polite" tone="danger" align="center" style={styles.error}>
-            {error}
-          </Text>
+          {/* React Native maps `aria-live` on a View, but not on a Text. */}
+          <View role="alert" aria-live="polite" style={styles.error}>
+            <Text tone="danger" align="center">
+              {error}
+            </Text>
+          </View>
         </Column>
         <Keypad layout={PIN_LAYOUT} disabled={disabled} onKeyPress={handleKeyPress} />
         <Row wraps style={styles.buttons}>

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../ui/layout';
 import { CoveredContext } from '../../ui/sheet';
 import { useColors } from '../../ui/theme';
@@ -42,4 +42,11 @@ export function ScreenCover({ cover, hidesInBackground, children }: ScreenCoverP
   );
 }
 
-const styles = StyleSheet.create({ covered: { display: 'none' }, transparent: { opacity: 0 } });
+const styles = StyleSheet.create({
+  covered: Platform.select({
+    // On iOS, `display: 'none'` destroys the native views, navigation stack included. A transparent view takes no focus.
+    ios: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
+  transparent: { opacity: 0 },
+});
