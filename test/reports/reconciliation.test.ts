@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import { getHomeSummary } from '../../src/books/home/home-summary';
+import { sumOverdue } from '../../src/domain/aging';
+import { sumBy } from '../../src/domain/collections';
+import { addDays } from '../../src/domain/date';
+import { ADJUSTMENT_KINDS } from '../../src/domain/entry';
+import { REPORT_BUILDERS } from '../../src/reports/catalog';
+import { buildStatement } from '../../src/reports/documents/statement';
+import { listFigures } from '../../src/reports/figures';
+import { buildTradeChart } from '../../src/reports/trade-chart';
+import { LABELS } from '../../src/text/report-labels';
+import { operationArbitrary } from '../simulation/arbitraries';
+import { getLatestDate } from '../simulation/assert-figures';
+import { createCustomer } from '../simulation/model/settings';
+import { copyModel, createModel, getRow, listEntries, sumAmounts } from '../simulation/model/state';
+import { createTestBooks, TODAY } from '../support/test-books';
+
+const SEED = 1;
+const OPERATION_COUNT = 900;
+
+/** Applies the valid ones of a random series of operations to both the books and their model. */
+async function createRandomBooks() {
+  const { books, clock, addCustomer } = await createTestBooks();
+  let model = createModel(TODAY);
+  await addCustomer();
+  createCustomer(model, { name: '' });
+  const operations = fc.sample(operationArbitrary, { seed: SEED, numRuns: OPERATION_COUNT, unbiased: true });
+  for (const { operation, input } of operations) {
+    const step = operation.planStep(model, input);
+    if (!step) continue;
+    const nextModel = copyModel(model);
+    step.applyToModel(nextModel);
+    if (nextModel.violations.length > 0) continue;
+    if (step.applyToBooks) await books.write(step.applyToBooks);
+    model = nextModel;
+    clock.setTime(`${model.today}T04:30:00`);
+  }
+  const today = getLatestDate(model);
+  clock.setTime(`${today}T04:30:00`);
+  return { books, model, today };
+}
+
+function getFigure(report, label) {
+  return listFigures(report).find((figure) => figure.label === label).cell.value;
+}
+
+let books, model, today;
+beforeAll(async () => ({ books, model, today } = await createRandomBooks()));
+
+test('the random books hold every kind of entry', () => {
+  const kinds = new Set(listEntries(model, () => true).map((entry) => entry.kind));
+  expect(kinds).toEqual(new Set(['sale', 'payment', 'bounce', 'reversal', ...ADJUSTMENT_KINDS]));
+});
+
+test("today's aging equals Home", async () => {
+  const report = await books.read(REPORT_BUILDERS.aging, { from: today, to: today });
+  expect(await books.read(getHomeSummary)).toMatchObject({
+    outstanding: getFigure(report, LABELS.totalOutstanding),
+    advances: getFigure(report, LABELS.advancesHeld),
+    aging: report.aging,
+  });
+});
+
+describe.each([
+  [9999, 0],
+  [30, 10],
+])('from %d to %d days ago', (startDaysAgo, endDaysAgo) => {
+  const getRange = () => ({ from: addDays(today, -startDaysAgo), to: addDays(today, -endDaysAgo) });
+  const buildReport = (name) => books.read(REPORT_BUILDERS[name], getRange());
+
+  /** A reversal counts under the kind of its parent. */
+  function sumKinds(...kinds) {
+    const { from, to } = getRange();
+    const getKind = (entry) => (entry.kind === 'reversal' ? getRow(model.entries, entry.parentId) : entry).kind;
+    return sumAmounts(
+      listEntries(model, (entry) => entry.date >= from && entry.date <= to && kinds.includes(getKind(entry))),
+    );
+  }
+
+  test.each([
+    ['salesByDay', LABELS.sales, ['sale']],
+    ['salesByCustomer', LABELS.sales, ['sale']],
+    ['billRegister', LABELS.sales, ['sale']],
+    ['balances', LABELS.billed, ['sale']],
+    ['balances', LABELS.adjustments, ADJUSTMENT_KINDS],
+    ['adjustmentRegister', LABELS.netAdjustments, ADJUSTMENT_KINDS],
+  ])('%s: "%s" is the net debit of its entries', async (name, label, kinds) => {
+    expect(getFigure(await buildReport(name), label)).toBe(sumKinds(...kinds));
+  });
+
+  test.each([
+    ['collectionsByMethod', LABELS.netCollections, ['payment', 'bounce']],
+    ['collectionsByDay', LABELS.netCollections, ['payment', 'bounce']],
+    ['receiptRegister', LABELS.netCollections, ['payment', 'bounce']],
+    ['balances', LABELS.netPaid, ['payment', 'bounce']],
+    ['discounts', LABELS.waived, ['waiver']],
+    ['discounts', LABELS.returns, ['return']],
+    ['discounts', LABELS.netWrittenOff, ['writeOff', 'recovery']],
+  ])('%s: "%s" is the net credit of its entries', async (name, label, kinds) => {
+    expect(getFigure(await buildReport(name), label) + sumKinds(...kinds)).toBe(0);
+  });
+
+  test('fish, other charges, discount and round-off add up to sales', async () => {
+    const report = await buildReport('salesByItem');
+    const labels = [LABELS.fish, LABELS.otherCharges, LABELS.discount, LABELS.roundOff];
+    expect(sumBy(labels, (label) => getFigure(report, label))).toBe(sumKinds('sale'));
+  });
+
+  test('the chart equals the balances report', async () => {
+    const report = await buildReport('balances');
+    expect(await books.read(buildTradeChart, getRange())).toMatchObject({
+      sales: getFigure(report, LABELS.billed),
+      collections: getFigure(report, LABELS.netPaid),
+    });
+  });
+
+  test('the statements add up to the balances and aging reports', async () => {
+    const statements = await Promise.all(model.customers.map(({ id }) => books.read(buildStatement, id, getRange())));
+    const balances = await buildReport('balances');
+    expect({
+      opening: sumBy(statements, (statement) => getFigure(statement, LABELS.broughtForward)),
+      closing: sumBy(statements, (statement) => statement.tables[0].rows.at(-1).cells.at(-1).value),
+      overdue: sumBy(statements, (statement) => getFigure(statement, LABELS.overdue)),
+    }).toEqual({
+      opening: getFigure(balances, LABELS.opening),
+      closing: getFigure(balances, LABELS.netClosing),
+      overdue: sumOverdue((await buildReport('aging')).aging),
+    });
+  });
+});
