@@ -1,4 +1,5 @@
 import type { AgingBucket, AgingTotals } from '../domain/aging';
+import { sumBy } from '../domain/collections';
 import type { IsoDate } from '../domain/date';
 import type { Money } from '../domain/money';
 import type { Thousandths, Unit } from '../domain/quantity';
@@ -82,6 +83,11 @@ export interface Report {
   /** A positive amount prints as a UPI QR code, if the business takes UPI. */
   payableAmount?: Money;
   signatureLabels?: string[];
+}
+
+/** Counts the rows and their details. */
+export function countTableRows({ rows }: Table): number {
+  return sumBy(rows, (row) => 1 + (row.details?.length ?? 0));
 }
 
 export function isNumericKind(kind: Column['kind']): boolean {

@@ -2,7 +2,7 @@ import type { ReadContext } from '../books/books';
 import { countRecords } from '../books/reporting/registers';
 import type { DateRange } from '../domain/date';
 
-/** A register, its workbook and the layout of a PDF are each held in memory whole. */
+/** The rows of a register and the layout of a PDF are each held in memory whole. */
 export const ROW_LIMITS = { pdf: 10_000, register: 120_000 };
 
 export type RowLimitName = keyof typeof ROW_LIMITS;

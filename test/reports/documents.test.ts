@@ -5,9 +5,8 @@ import { buildAccountsWorkbook } from '../../src/reports/documents/accounts-work
 import { buildBill } from '../../src/reports/documents/bill';
 import { buildClosingSheet } from '../../src/reports/documents/closing-sheet';
 import { buildRoundSheet } from '../../src/reports/documents/round-sheet';
-import { prepareWorkbook } from '../../src/reports/export-report';
 import { createTestBooks, TODAY, toPaise } from '../support/test-books';
-import { parseWorkbook, readFigures, readRows, readSheetRows, readTotals } from './read-report';
+import { exportWorkbook, parseWorkbook, readFigures, readRows, readSheetRows, readTotals } from './read-report';
 import { addFullBooks, MARCH, MIXED_LINES } from './report-books';
 
 describe('a bill', () => {
@@ -93,7 +92,7 @@ describe("the accountant's workbook", () => {
     const testBooks = await createTestBooks();
     await addFullBooks(testBooks);
     await testBooks.closeDate('2026-03-10', { countedCash: toPaise(4100) });
-    return parseWorkbook((await prepareWorkbook(testBooks.books, buildAccountsWorkbook, MARCH)).bytes);
+    return parseWorkbook((await exportWorkbook(testBooks.books, buildAccountsWorkbook, MARCH)).bytes);
   }
 
   test('has a sheet for every report', async () => {
@@ -119,10 +118,11 @@ describe("the accountant's workbook", () => {
   test('opens on the totals', async () => {
     expect(readSheetRows((await createWorkbook()).Sheets.Summary, 3)).toEqual(
       expect.arrayContaining([
-        ['Sales', 'Sales', 21_400.5],
-        ['Collections', 'Net collections', 15_150],
+        ['Sales by day', 'Sales', 21_400.5],
+        ['Collections by method and place', 'Net collections', 15_150],
         ['Receivables aging', 'Total outstanding', 16_400.5],
-        ['Expenses', 'Expenses', 5800],
+        ['Adjustment register', 'Net adjustments', 8950],
+        ['Expenses by category', 'Expenses', 5800],
       ]),
     );
   });

@@ -5,13 +5,21 @@ import { getCurrency } from '../../src/domain/currency';
 import { REPORT_BUILDERS } from '../../src/reports/catalog';
 import { buildAccountsWorkbook } from '../../src/reports/documents/accounts-workbook';
 import { buildStatement } from '../../src/reports/documents/statement';
-import { preparePdf, prepareWorkbook } from '../../src/reports/export-report';
+import { preparePdf } from '../../src/reports/export-report';
 import { listFigures } from '../../src/reports/figures';
 import { formatCell } from '../../src/reports/format-cell';
 import { ROW_LIMITS } from '../../src/reports/row-limits';
 import { convertCell } from '../../src/reports/workbook/sheet-cells';
 import { createTestBooks, TODAY } from '../support/test-books';
-import { listTableLines, parseWorkbook, readCell, readFigures, readHtmlRows, readSheetRows } from './read-report';
+import {
+  exportWorkbook,
+  listTableLines,
+  parseWorkbook,
+  readCell,
+  readFigures,
+  readHtmlRows,
+  readSheetRows,
+} from './read-report';
 import { addFullBooks, APRIL, BOTH_MONTHS, insertExpenses, LOGO } from './report-books';
 
 const INR = getCurrency('INR');
@@ -23,7 +31,7 @@ const BUILDERS = Object.entries({
 });
 
 async function exportFirstSheet(books, buildReport, ...args) {
-  const workbook = parseWorkbook((await prepareWorkbook(books, buildReport, ...args)).bytes);
+  const workbook = parseWorkbook((await exportWorkbook(books, buildReport, ...args)).bytes);
   return workbook.Sheets[workbook.SheetNames[0]];
 }
 
@@ -95,7 +103,7 @@ describe.each([
   });
 
   test('gets safe file and sheet names', async () => {
-    const { fileName, bytes } = await prepareWorkbook(await createBooks(), buildStatement, FIRST_CUSTOMER_ID);
+    const { fileName, bytes } = await exportWorkbook(await createBooks(), buildStatement, FIRST_CUSTOMER_ID);
     expect(fileName).toBe(`Statement ${expectedFileName} 1 Apr 2026 to 10 Apr 2026.xlsx`);
     expect(parseWorkbook(bytes).SheetNames).toEqual(['Statement']);
   });
@@ -103,7 +111,7 @@ describe.each([
 
 test('the longest name gives a file name within 255 bytes', async () => {
   const { books, addCustomer } = await createTestBooks();
-  const { fileName } = await prepareWorkbook(books, buildStatement, await addCustomer('🐟'.repeat(60)));
+  const { fileName } = await exportWorkbook(books, buildStatement, await addCustomer('🐟'.repeat(60)));
   expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
 });
 
@@ -112,7 +120,7 @@ describe('a workbook', () => {
     const business = { address: '4 Jetty Road,\nKochi', phone: '9000012345', taxNumber: '32ABC' };
     const { books } = await createTestBooks({ business });
     await books.write(saveLogo, LOGO);
-    return (await prepareWorkbook(books, REPORT_BUILDERS.salesByDay, APRIL)).bytes;
+    return (await exportWorkbook(books, REPORT_BUILDERS.salesByDay, APRIL)).bytes;
   }
 
   test('starts with the business details', async () => {
@@ -126,6 +134,11 @@ describe('a workbook', () => {
   test('embeds the logo', async () => {
     const images = unzipSync(await createBrandedWorkbook(), { filter: ({ name }) => name.endsWith('.png') });
     expect(Object.values(images).map((bytes) => Buffer.from(bytes).toString('base64'))).toEqual([LOGO.pngBase64]);
+  });
+
+  test('prints one page wide', async () => {
+    const sheetXml = strFromU8(unzipSync(await createBrandedWorkbook())['xl/worksheets/sheet1.xml']);
+    expect(sheetXml).toMatch(/fitToPage="1".*fitToHeight="0"/);
   });
 
   test('freezes the rows down to the header', async () => {
@@ -167,6 +180,6 @@ describe('row limits', () => {
 
   test('a workbook above the register limit is refused', async () => {
     const books = await createBooksWithExpenses(ROW_LIMITS.register + 1);
-    await expect(prepareWorkbook(books, buildAccountsWorkbook, APRIL)).rejects.toMatchObject({ limitName: 'register' });
+    await expect(exportWorkbook(books, buildAccountsWorkbook, APRIL)).rejects.toMatchObject({ limitName: 'register' });
   });
 });

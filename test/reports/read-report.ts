@@ -1,4 +1,5 @@
 import * as XLSX from '@e965/xlsx';
+import { prepareWorkbook } from '../../src/reports/export-report';
 import { listFigures } from '../../src/reports/figures';
 import type { Cell, Report, Table } from '../../src/reports/report';
 
@@ -30,6 +31,10 @@ export function listTableLines(table: Table) {
 function readSheetCell(cell: XLSX.CellObject | undefined) {
   if (cell?.v === undefined) return null;
   return cell.t === 'n' && XLSX.SSF.is_date(cell.z) ? XLSX.SSF.format('yyyy-mm-dd', cell.v) : cell.v;
+}
+
+export function exportWorkbook(books, buildReport, ...args) {
+  return prepareWorkbook(books, (context) => buildReport(context, ...args));
 }
 
 export function parseWorkbook(bytes: Uint8Array) {

@@ -6,7 +6,6 @@ import { calculateExpectedCash } from '../../domain/day-close';
 import { CLOSING_TEXT } from '../../text/closing';
 import { formatDateRange } from '../../text/documents';
 import { LABELS, TITLES } from '../../text/report-labels';
-import { REPORT_GROUP_TEXT } from '../../text/reports';
 import { buildTable } from '../build-table';
 import { REPORT_BUILDERS, REPORT_GROUP_NAMES, REPORT_GROUPS } from '../catalog';
 import { DATE_COLUMN } from '../common-columns';
@@ -21,12 +20,16 @@ const SUMMARY_COLUMNS: Column[] = [
   { label: LABELS.total, kind: 'money', role: 'value' },
 ];
 
-/** The reports of a group share figures, each of which is listed once. */
-function buildSummaryRows(groupTitle: string, reports: Report[]): Row[] {
-  const cellsByLabel = new Map(reports.flatMap(listFigures).map(({ label, cell }) => [label, cell]));
-  return [...cellsByLabel].map(([label, cell]) => ({
-    cells: [{ kind: 'text', value: groupTitle }, { kind: 'text', value: label }, cell],
-  }));
+/** The reports of a group share figures, each of which is listed once, under the first report that has it. */
+function buildSummaryRows(reports: Report[]): Row[] {
+  const figures = reports.flatMap((report) =>
+    listFigures(report).map((figure) => ({ ...figure, title: report.title })),
+  );
+  return figures
+    .filter(({ label }, index) => figures.findIndex((figure) => figure.label === label) === index)
+    .map(({ title, label, cell }) => ({
+      cells: [{ kind: 'text', value: title }, { kind: 'text', value: label }, cell],
+    }));
 }
 
 function buildCloseTable(closes: DayClose[]): Table {
@@ -50,7 +53,7 @@ export async function buildAccountsWorkbook(context: ReadContext, range: DateRan
   for (const groupName of REPORT_GROUP_NAMES) {
     const reports: Report[] = [];
     for (const name of REPORT_GROUPS[groupName]) reports.push(await REPORT_BUILDERS[name](context, range));
-    summary.rows.push(...buildSummaryRows(REPORT_GROUP_TEXT[groupName].title, reports));
+    summary.rows.push(...buildSummaryRows(reports));
     tables.push(...reports.flatMap((report) => report.tables.map((table) => ({ ...table, period: report.period }))));
   }
   tables.push(buildCloseTable(await listActiveCloses(context, range)));

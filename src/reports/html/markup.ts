@@ -1,3 +1,5 @@
+import { escapeMarkup } from '../../domain/escape-markup';
+
 /** HTML that is safe to insert as it is. */
 export interface Markup {
   source: string;
@@ -5,13 +7,11 @@ export interface Markup {
 
 type Interpolation = string | number | Markup | null | Interpolation[];
 
-const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
-
 function serializeValue(value: Interpolation): string {
   if (value === null) return '';
   if (Array.isArray(value)) return value.map(serializeValue).join('');
   if (typeof value === 'object') return value.source;
-  return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
+  return escapeMarkup(String(value));
 }
 
 /** A template tag that escapes every interpolated value other than `Markup`. */

@@ -1,60 +1,48 @@
 import { base64 } from '@scure/base';
-import writeXlsxFile, {
-  type CellObject,
-  type FileContent,
-  type Image,
-  type Row,
-  type Sheet,
-} from 'write-excel-file/universal-single-thread';
 import type { Logo } from '../../domain/business';
+import type { RowStyle, SheetCell, SheetImage, SheetRow, Worksheet } from '../../domain/xlsx/workbook';
+import { type WriteProgressListener, writeWorkbook } from '../../domain/xlsx/write-workbook';
 import { DOCUMENT_TEXT } from '../../text/documents';
 import { joinDetails } from '../../text/format-text';
 import { listFigures } from '../figures';
 import type { Letterhead } from '../letterhead';
-import { type Cells, type Figure, isNumericKind, type Report, type Table } from '../report';
-import { convertCell, estimateCellLength } from './sheet-cells';
+import { type Cells, countTableRows, type Figure, isNumericKind, type Report, type Table } from '../report';
+import { calculateColumnWidths } from './column-widths';
+import { convertCell } from './sheet-cells';
 
-const FONT = { fontFamily: 'Calibri', fontSize: 11 };
-const PRIMARY_COLOR = '#0A5866';
-const HEADER_STYLE = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: PRIMARY_COLOR } as const;
-const DETAIL_STYLE = { textColor: '#52666D', fontStyle: 'italic' } as const;
-const TOTAL_STYLE = { fontWeight: 'bold', backgroundColor: '#EDF5F7', topBorderStyle: 'thin' } as const;
+const PRIMARY_COLOR = '0A5866';
+const STYLES = {
+  businessName: { height: 24, fontSize: 16, isBold: true, textColor: PRIMARY_COLOR },
+  businessDetails: { height: 18 },
+  title: { height: 24, fontSize: 13, isBold: true },
+  header: { isBold: true, textColor: 'FFFFFF', backgroundColor: PRIMARY_COLOR },
+  detail: { isItalic: true, textColor: '52666D' },
+  total: { isBold: true, backgroundColor: 'EDF5F7', hasTopBorder: true },
+} satisfies Record<string, RowStyle>;
 
 /** In pixels. The logo lies over the first two rows, whose text is indented past it. */
 const LOGO_BOX = { width: 100, height: 52 };
 const PIXELS_PER_INDENT = 9;
 
-/** In characters. */
-const COLUMN_WIDTH = { min: 10, max: 48, padding: 2 };
-
-function buildLogoImage({ pngBase64, width, height }: Logo): Image {
+function buildLogoImage({ pngBase64, width, height }: Logo): SheetImage {
   const scale = Math.min(LOGO_BOX.width / width, LOGO_BOX.height / height);
-  return {
-    content: Uint8Array.from(base64.decode(pngBase64)).buffer,
-    contentType: 'image/png',
-    width: Math.ceil(width * scale),
-    height: Math.ceil(height * scale),
-    dpi: 96,
-    anchor: { row: 1, column: 1 },
-    offsetX: 2,
-    offsetY: 2,
-  };
+  return { pngBytes: base64.decode(pngBase64), width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
 }
 
-function buildHeadingRows(report: Report, table: Table, letterhead: Letterhead, logo: Image | null): Row[] {
+function buildHeadingRows(report: Report, table: Table, letterhead: Letterhead, logo?: SheetImage): SheetRow[] {
   const { business, detailLines, currency } = letterhead;
   const { subject, period } = report;
-  const besideLogo = { align: 'left', indent: logo ? Math.ceil(logo.width / PIXELS_PER_INDENT) + 1 : 0 } as const;
+  const indent = logo ? Math.ceil(logo.width / PIXELS_PER_INDENT) + 1 : 0;
+  const subtitle = joinDetails(table.period ?? period, subject?.details, DOCUMENT_TEXT.describeCurrency(currency));
   return [
-    [{ ...besideLogo, value: business.name, fontWeight: 'bold', fontSize: 16, textColor: PRIMARY_COLOR, height: 24 }],
-    [{ ...besideLogo, value: joinDetails(...detailLines), height: 18 }],
-    [{ value: joinDetails(table.title, subject?.name), fontWeight: 'bold', fontSize: 13, height: 24 }],
-    [joinDetails(table.period ?? period, subject?.details, DOCUMENT_TEXT.describeCurrency(currency))],
-    table.columns.map(({ label, kind }) => ({
-      ...HEADER_STYLE,
-      value: label,
-      align: isNumericKind(kind) ? 'right' : 'left',
-    })),
+    { cells: [{ value: business.name, align: 'left' }], style: { ...STYLES.businessName, indent } },
+    { cells: [{ value: joinDetails(...detailLines), align: 'left' }], style: { ...STYLES.businessDetails, indent } },
+    { cells: [{ value: joinDetails(table.title, subject?.name) }], style: STYLES.title },
+    { cells: [{ value: subtitle }] },
+    {
+      cells: table.columns.map(({ label, kind }) => ({ value: label, align: isNumericKind(kind) ? 'right' : 'left' })),
+      style: STYLES.header,
+    },
   ];
 }
 
@@ -63,45 +51,40 @@ function buildFigureCells({ label, cell }: Figure, columnCount: number): Cells {
   return [{ kind: 'text', value: label }, ...Array<null>(columnCount - 2).fill(null), cell];
 }
 
-function calculateColumnWidth(label: string, columnIndex: number, rows: Cells[]): number {
-  let maxLength = label.length;
-  for (const cells of rows) {
-    const cell = cells[columnIndex];
-    if (cell) maxLength = Math.max(maxLength, estimateCellLength(cell));
-  }
-  return Math.min(Math.max(maxLength + COLUMN_WIDTH.padding, COLUMN_WIDTH.min), COLUMN_WIDTH.max);
-}
-
 /** Writes one worksheet for each table. The figures follow the first table, to keep them out of its frozen rows. */
-export async function renderWorkbook(report: Report, letterhead: Letterhead): Promise<Uint8Array> {
-  const logo = letterhead.logo && buildLogoImage(letterhead.logo);
-  const convertRow = (cells: Cells): (CellObject | null)[] =>
+export function renderWorkbook(
+  report: Report,
+  letterhead: Letterhead,
+  onProgress?: WriteProgressListener,
+): Promise<Uint8Array> {
+  const logo = letterhead.logo ? buildLogoImage(letterhead.logo) : undefined;
+  const convertCells = (cells: Cells): (SheetCell | null)[] =>
     cells.map((cell) => cell && convertCell(cell, letterhead.currency));
 
-  function buildSheet(table: Table, figures: Figure[]): Sheet<FileContent> {
-    const { title, columns, rows, totals } = table;
+  function* generateRows({ rows, totals }: Table, headingRows: SheetRow[], figureRows: Cells[]): Generator<SheetRow> {
+    yield* headingRows;
+    for (const { cells, details = [] } of rows) {
+      yield { cells: convertCells(cells) };
+      for (const detail of details) yield { cells: convertCells(detail), style: STYLES.detail };
+    }
+    // An empty cell takes the row's background, which a missing one does not.
+    for (const cells of totals) yield { cells: convertCells(cells).map((cell) => cell ?? {}), style: STYLES.total };
+    yield { cells: [] };
+    for (const cells of figureRows) yield { cells: convertCells(cells) };
+  }
+
+  function buildSheet(table: Table, figures: Figure[]): Worksheet {
     const headingRows = buildHeadingRows(report, table, letterhead, logo);
-    const figureRows = figures.map((figure) => buildFigureCells(figure, columns.length));
-    const allRows = [...rows.flatMap(({ cells, details = [] }) => [cells, ...details]), ...totals, ...figureRows];
+    const figureRows = figures.map((figure) => buildFigureCells(figure, table.columns.length));
     return {
-      sheet: title,
-      data: [
-        ...headingRows,
-        ...rows.flatMap(({ cells, details = [] }) => [
-          convertRow(cells),
-          ...details.map((detail) => convertRow(detail).map((cell) => cell && { ...cell, ...DETAIL_STYLE })),
-        ]),
-        ...totals.map((cells) => convertRow(cells).map((cell) => ({ ...cell, ...TOTAL_STYLE }))),
-        [],
-        ...figureRows.map(convertRow),
-      ],
-      columns: columns.map(({ label }, index) => ({ width: calculateColumnWidth(label, index, allRows) })),
-      stickyRowsCount: headingRows.length,
-      images: logo ? [logo] : undefined,
-      orientation: 'landscape',
+      name: table.title,
+      columnWidths: calculateColumnWidths(table, figureRows),
+      frozenRowCount: headingRows.length,
+      rowCount: headingRows.length + countTableRows(table) + table.totals.length + 1 + figureRows.length,
+      rows: generateRows(table, headingRows, figureRows),
     };
   }
 
   const sheets = report.tables.map((table, index) => buildSheet(table, index === 0 ? listFigures(report) : []));
-  return new Uint8Array(await writeXlsxFile(sheets, FONT).toArrayBuffer());
+  return writeWorkbook({ sheets, image: logo }, onProgress);
 }
