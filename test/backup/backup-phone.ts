@@ -49,8 +49,6 @@ export async function launchApp(phone = createBackupPhone()) {
   };
 }
 
-export type TestApp = Awaited<ReturnType<typeof launchApp>>;
-
 /** A clean install, signed in to `drive`. */
 export async function launchNewPhone(drive?: FakeDrive) {
   const app = await launchApp(createBackupPhone(drive));
