@@ -91,6 +91,25 @@ test('a failure midway imports nothing', async () => {
   }
 });
 
+describe.each(['sales', 'payments'] as const)('the indexes that an import of %s drops', (sheetType) => {
+  const listIndexes = () => testBooks.driver.query(`SELECT sql FROM sqlite_schema WHERE type = 'index' ORDER BY name`);
+
+  test('are rebuilt', async () => {
+    const before = await listIndexes();
+    await testBooks.importSheet(sheetType, [HEADER, ROW]);
+    expect(await listIndexes()).toEqual(before);
+  });
+
+  test('are restored if an insert fails', async () => {
+    const before = await listIndexes();
+    await testBooks.driver.query(
+      `CREATE TEMP TRIGGER fault BEFORE INSERT ON entry BEGIN SELECT RAISE(ABORT, 'disk full'); END`,
+    );
+    await expect(testBooks.importSheet(sheetType, [HEADER, ROW])).rejects.toMatchObject({ message: 'disk full' });
+    expect(await listIndexes()).toEqual(before);
+  });
+});
+
 describe('undo', () => {
   describe.each(['customers', 'sales', 'payments', 'expenses'] as const)('of %s', (sheetType) => {
     beforeEach(async () => {

@@ -9,6 +9,7 @@ import {
   updateDebits,
 } from '../../books/imports/bulk-allocation';
 import { recoverWriteOffs } from '../../books/imports/import-entries';
+import { runWithIndexRebuild } from '../../books/imports/rebuild-indexes';
 import { insertRows } from '../../books/insert-rows';
 import type { Tables } from '../../books/tables';
 import { groupBy } from '../../domain/collections';
@@ -67,16 +68,18 @@ export async function writePayments(
     .sort((first, second) => first.creditId - second.creditId);
   const debits = accounts.flatMap((account) => account.debits).sort((first, second) => first.id - second.id);
 
-  await processInBatches(debits, (batch) => updateDebits(tx, batch), scaleProgress(onProgress, 0.1, 0.4));
-  await processInBatches(
-    payments,
-    (batch) => insertRows(tx, 'entry', batch.map(buildEntry)),
-    scaleProgress(onProgress, 0.4, 0.8),
-  );
-  await processInBatches(
-    allocations,
-    (batch) => insertRows(tx, 'allocation', batch),
-    scaleProgress(onProgress, 0.8, 1),
-  );
+  await runWithIndexRebuild(tx, { sheetType: 'payments', records }, async () => {
+    await processInBatches(debits, (batch) => updateDebits(tx, batch), scaleProgress(onProgress, 0.1, 0.4));
+    await processInBatches(
+      payments,
+      (batch) => insertRows(tx, 'entry', batch.map(buildEntry)),
+      scaleProgress(onProgress, 0.4, 0.8),
+    );
+    await processInBatches(
+      allocations,
+      (batch) => insertRows(tx, 'allocation', batch),
+      scaleProgress(onProgress, 0.8, 1),
+    );
+  });
   await recoverWriteOffs(tx, importId);
 }

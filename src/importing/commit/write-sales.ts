@@ -1,6 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { Transaction } from '../../books/books';
 import { reserveBillNumbers } from '../../books/imports/import-entries';
+import { runWithIndexRebuild } from '../../books/imports/rebuild-indexes';
 import { insertRows } from '../../books/insert-rows';
 import { resolveItemId } from '../../books/sales/sale-lines';
 import type { Tables } from '../../books/tables';
@@ -58,5 +59,7 @@ export async function writeSales(
     await insertRows(tx, 'saleLine', lines);
   }
 
-  await processInBatches(records, writeBatch, onProgress);
+  await runWithIndexRebuild(tx, { sheetType: 'sales', records }, () =>
+    processInBatches(records, writeBatch, onProgress),
+  );
 }

@@ -3,7 +3,7 @@ import type { IsoDate } from '../../domain/date';
 import type { Party } from '../records/party';
 import type { BillAmbiguity, ImportRecord } from '../records/record';
 
-export type QuestionDetail =
+type QuestionDetail =
   | { code: 'marked'; mark: string }
   | BillAmbiguity
   | {
