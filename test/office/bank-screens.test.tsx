@@ -78,6 +78,17 @@ test('ticking a transfer stores its bank reference', async () => {
   expect(await getPayment()).toMatchObject({ confirmedOn: TODAY, bankReference: 'UTR 991' });
 });
 
+test('a bank reference that confirmed another transfer shows a warning', async () => {
+  const { books, customerId, addPayment, openRoute, paymentId } = await createAppWithPayment({ method: 'transfer' });
+  await books.write(reconcileTransfer, { paymentId, bankReference: 'UTR991' });
+  await addPayment(customerId, TODAY, 300, { method: 'transfer' });
+  await openRoute('Transfers');
+  await pressControl(/Neela Fish Stall/, 'checkbox');
+  await fillField('Bank reference', 'utr991 ');
+
+  expect(await screen.findByText(/Used before: Neela Fish Stall/)).toBeOnTheScreen();
+});
+
 test('unticking a transfer makes it unreconciled', async () => {
   const { books, openRoute, paymentId, getPayment } = await createAppWithPayment({ method: 'transfer' });
   await books.write(reconcileTransfer, { paymentId });

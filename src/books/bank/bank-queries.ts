@@ -70,6 +70,19 @@ export async function getTransferPage(
   return buildPage(transfers, (transfer) => [transfer.date, transfer.id]);
 }
 
+/** Returns the latest non-void payment that was confirmed with `bankReference`, ignoring letter case. */
+export async function findPaymentByBankReference(
+  { driver }: ReadContext,
+  bankReference: string,
+): Promise<CustomerPayment | null> {
+  const [payment] = await driver.query<CustomerPayment>(
+    `SELECT ${PAYMENT_COLUMNS} FROM entry INDEXED BY entry_bank_reference
+     WHERE bankReference = ? COLLATE NOCASE AND voidReason IS NULL ORDER BY id DESC LIMIT 1`,
+    [bankReference.trim()],
+  );
+  return payment ?? null;
+}
+
 const PENDING_CHEQUE_TOTAL = `${SELECT_TOTAL} WHERE chequeStatus = 'pending' AND voidReason IS NULL`;
 
 export function getPendingChequeTotal(context: ReadContext): Promise<PaymentTotal> {

@@ -1,20 +1,33 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import type { CustomerPayment } from '../../books/bank/bank-queries';
+import { useForm, useWatch } from 'react-hook-form';
+import { type CustomerPayment, findPaymentByBankReference } from '../../books/bank/bank-queries';
 import { reconcileTransfer, unreconcileTransfer } from '../../books/bank/transfer-commands';
 import { TRANSFER_TEXT } from '../../text/bank';
+import { PAYMENT_TEXT } from '../../text/collecting';
 import { ENTRY_FIELD_LABELS } from '../../text/entry-details';
+import { formatDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
+import { InlineWarning } from '../../ui/banner';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { EntryCard } from '../entry/entry-card';
 import { FailureNotice } from '../shared/failure-notice';
 import { FormSheet } from '../shared/form-containers';
-import { useBooks } from '../shared/services';
+import { useBooks, useCurrency } from '../shared/services';
+import { useBooksQuery } from '../shared/use-books-query';
 import { useCommand, useFormCommand } from '../shared/use-command';
 
 interface TransferSheetProps {
   transfer: CustomerPayment;
   onClose: () => void;
+}
+
+function ReusedBankReferenceWarning({ bankReference }: { bankReference: string }): ReactNode {
+  const currency = useCurrency();
+  const payment = useBooksQuery(findPaymentByBankReference, bankReference);
+  if (!payment) return null;
+  const amount = formatMoney(-payment.amount, currency);
+  return <InlineWarning message={PAYMENT_TEXT.describeReuse(payment.customerName, amount, formatDate(payment.date))} />;
 }
 
 function ReconcileSheet({ transfer, onClose }: TransferSheetProps): ReactNode {
@@ -24,9 +37,17 @@ function ReconcileSheet({ transfer, onClose }: TransferSheetProps): ReactNode {
     execute: ({ bankReference }) => books.write(reconcileTransfer, { paymentId: transfer.id, bankReference }),
     onSuccess: onClose,
   });
+  const typedReference = useWatch({ control: form.control, name: 'bankReference' });
   const label = TRANSFER_TEXT.reconcile;
   return (
-    <FormSheet title={label} submitLabel={label} form={form} command={command} onClose={onClose}>
+    <FormSheet
+      title={label}
+      submitLabel={label}
+      footer={<ReusedBankReferenceWarning bankReference={typedReference} />}
+      form={form}
+      command={command}
+      onClose={onClose}
+    >
       <EntryCard entry={transfer} />
       <FormTextField
         form={form}
