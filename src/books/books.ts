@@ -34,7 +34,18 @@ export interface Books {
   close(): Promise<void>;
 }
 
-const CONNECTION_PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'cache_size = -16000'];
+export const BOOKS_FILE_NAME = 'books.db';
+
+const CONNECTION_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  // On iOS a plain fsync does not flush the storage's own cache.
+  'fullfsync = ON',
+  'foreign_keys = ON',
+  'cache_size = -16000',
+  // Android has no temporary directory that SQLite can find by itself.
+  'temp_store = MEMORY',
+];
 
 export async function openBooks(driver: SqlDriver, clock: Pick<Clock, 'getTime'>): Promise<Books> {
   for (const pragma of CONNECTION_PRAGMAS) await driver.query(`PRAGMA ${pragma}`);
@@ -76,5 +87,3 @@ export async function openBooks(driver: SqlDriver, clock: Pick<Clock, 'getTime'>
     close: () => mutex.runExclusive(() => driver.close()),
   };
 }
-
-export const BOOKS_FILE_NAME = 'books.db';

@@ -16,7 +16,7 @@ const CORRUPTIONS: Record<CheckName, string[]> = {
   unappliedCredit: [`UPDATE entry SET openAmount = amount WHERE kind = 'return'`],
   tiedEntries: [`UPDATE entry SET voidReason = 'Mistake' WHERE kind = 'sale'`],
   chequeStatuses: [`UPDATE entry SET chequeStatus = 'pending' WHERE kind = 'payment'`],
-  auditTrail: [`DELETE FROM audit WHERE entity = 'sale'`],
+  auditTrail: ['DROP TRIGGER audit_permanent', `DELETE FROM audit WHERE entity = 'sale'`],
   closedDays: [`UPDATE entry SET place = 'office' WHERE kind = 'payment'`],
 };
 

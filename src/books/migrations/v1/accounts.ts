@@ -74,6 +74,7 @@ export const ACCOUNT_SCHEMA = [
   `CREATE INDEX entry_parent ON entry (parentId) WHERE parentId IS NOT NULL`,
   `CREATE INDEX entry_presented_from ON entry (presentedFromId) WHERE presentedFromId IS NOT NULL`,
   `CREATE INDEX entry_cheque_status ON entry (chequeStatus, customerId) WHERE chequeStatus IS NOT NULL`,
+  `CREATE INDEX entry_cheque_date ON entry (chequeStatus, chequeDate) WHERE chequeStatus IS NOT NULL`,
   `CREATE INDEX entry_cheque_number ON entry (chequeNumber) WHERE chequeNumber IS NOT NULL`,
   `CREATE INDEX entry_transfer_reference ON entry (transferReference COLLATE NOCASE)
     WHERE transferReference IS NOT NULL`,

@@ -48,6 +48,6 @@ export const OFFICE_SCHEMA = [
   ) STRICT`,
   `CREATE INDEX audit_entity ON audit (entity, entityId)`,
   `CREATE INDEX audit_at ON audit (at, entity)`,
-  // DELETE has no such trigger because a restore replaces the whole table.
   `CREATE TRIGGER audit_immutable BEFORE UPDATE ON audit BEGIN SELECT RAISE(ABORT, 'Audit entries are immutable'); END`,
+  `CREATE TRIGGER audit_permanent BEFORE DELETE ON audit BEGIN SELECT RAISE(ABORT, 'Audit entries are permanent'); END`,
 ];
