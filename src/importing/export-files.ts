@@ -10,7 +10,7 @@ import {
 } from '../text/import-files';
 import { parseDate } from './cells/dates';
 import { parseNumber } from './cells/numbers';
-import type { Cell, SheetRow } from './file/sheet';
+import { type Cell, getMergedCell, type SheetRow } from './file/sheet';
 import { listSkippedRows } from './notices';
 import type { ImportPlan } from './plan/plan-import';
 import { DATE_FIELDS, NUMBER_FIELDS } from './table/column-formats';
@@ -73,7 +73,7 @@ function resolveCells(table: TypedTable, row: SheetRow): Cell[] {
       const value = (number?.scaled ?? 0) / 10 ** EXPORT_DECIMALS;
       if (number) cells[index] = number.label === '' ? value : `${value} ${number.label}`;
     } else {
-      const cell = row.mergedCells?.[index] ?? cells[index] ?? '';
+      const cell = getMergedCell(row, index);
       const date = DATE_FIELDS.includes(field)
         ? parseDate(cell, dateOrders[field] ?? 'dayFirst', sheet.isDate1904)
         : null;
@@ -89,7 +89,9 @@ export function buildSkippedRowsFile(plan: ImportPlan): Promise<OutgoingFile> {
   const { sheet, headerIndex, headers } = source;
   const skipped = listSkippedRows(plan)
     .flatMap(({ title, message, rows }) => rows.map((row) => ({ row, reason: `${title}: ${message}` })))
-    .sort((first, second) => first.row.rowNumber - second.row.rowNumber);
+    .sort((first, second) => first.row.rowNumber - second.row.rowNumber)
+    // A row that holds several records is listed once for each.
+    .filter(({ row }, index, sorted) => row !== sorted[index - 1]?.row);
   const rows = [
     ...sheet.rows.slice(0, Math.max(headerIndex, 0)).map((row) => row.cells),
     buildHeaderRow([IMPORT_FILE_TEXT.reasonHeader, ...headers.map((_, index) => getColumnName(headers, index))]),

@@ -6,18 +6,27 @@ import type { SheetRow } from './file/sheet';
 import type { ImportPlan } from './plan/plan-import';
 import { isSkipping } from './plan/questions';
 import { CONFIRMED_AFTER_DAYS } from './records/payments';
+import { listCategoryColumns } from './table/category-columns';
 import { listUsedColumns } from './table/layout';
 import type { Table } from './table/table';
 
 /** Says which parts of the sheet were not read. */
 export function listTableNotices(table: Table): RowMessage[] {
-  const { headers, mapping, captionRows } = table;
+  const { headers, mapping, captionRows, inheritedDateRows, swappedDateRows } = table;
+  const categoryColumns = listCategoryColumns(table);
+  const usedColumns = [...Object.values(mapping), ...categoryColumns];
+  const getName = (columnIndex: number): string => getColumnName(headers, columnIndex);
   const ignoredNames = listUsedColumns(table)
-    .filter((columnIndex) => !Object.values(mapping).includes(columnIndex))
-    .map((columnIndex) => getColumnName(headers, columnIndex));
+    .filter((columnIndex) => !usedColumns.includes(columnIndex))
+    .map(getName);
   return [
     ignoredNames.length > 0 && NOTICE_TEXT.describeIgnoredColumns(ignoredNames),
     captionRows.length > 0 && NOTICE_TEXT.describeCaptionRows(captionRows.length, describeRows(captionRows)),
+    categoryColumns.length > 0 && NOTICE_TEXT.describeCategoryColumns(categoryColumns.map(getName)),
+    inheritedDateRows.length > 0 &&
+      NOTICE_TEXT.describeInheritedDates(inheritedDateRows.length, describeRows(inheritedDateRows)),
+    swappedDateRows.length > 0 &&
+      NOTICE_TEXT.describeSwappedDates(swappedDateRows.length, describeRows(swappedDateRows)),
   ].filter((notice) => notice !== false);
 }
 

@@ -42,6 +42,7 @@ const FIELD_LABELS: Record<Field, string> = {
   roundOff: 'Round off',
   total: 'Bill total',
   voucherType: 'Voucher type',
+  paymentId: 'Payment number',
   method: 'Method',
   cashAmount: 'Cash amount',
   transferAmount: 'Transfer amount',

@@ -78,6 +78,18 @@ export const NOTICE_TEXT = {
     title: `${formatCount(count, 'row')} read as a heading or a balance`,
     message: rows,
   }),
+  describeCategoryColumns: (names: string[]): RowMessage => ({
+    title: `${formatCount(names.length, 'column')} read as categories`,
+    message: names.join(', '),
+  }),
+  describeInheritedDates: (count: number, rows: string): RowMessage => ({
+    title: `${formatCount(count, 'row')} given the date above`,
+    message: rows,
+  }),
+  describeSwappedDates: (count: number, rows: string): RowMessage => ({
+    title: `${formatCount(count, 'date')} put right`,
+    message: `Excel had swapped the day and the month. ${rows}`,
+  }),
   describeConfirmed: (count: number, dayCount: number): RowMessage => ({
     title: `${formatCount(count, 'payment')} marked cleared or reconciled`,
     message: `Cheques and transfers older than ${dayCount} days`,

@@ -49,6 +49,8 @@ const KEYWORD_HINTS: Partial<Record<Field, string>> = {
   method: 'cash, cheque or transfer',
   place: 'field or office',
   unit: 'kg, crate or piece',
+  quantity: 'in kg, crates or pieces',
+  rate: 'a rate for a kg, crate or piece',
   side: 'Dr or Cr',
 };
 
@@ -63,7 +65,7 @@ const CELL_MESSAGES: Record<CellProblem, (quoted: string, hint?: string) => stri
   lostDigits: (quoted) => `${quoted} has lost its last digits. Set the column to Text and type it again.`,
   unknownKeyword: (quoted, hint) => `${quoted} is not ${hint}.`,
   otherVoucherType: (quoted) => `${quoted} is another kind of entry.`,
-  severalMethods: () => 'The row has amounts under more than one method. Give each a row of its own.',
+  partsMismatch: (quoted) => `The other amounts in the row do not add up to ${quoted}.`,
   extraCells: () => 'The row has more cells than the header. Put quotation marks around a name or amount with a comma.',
   openingBalanceExists: () => 'This customer already has a different opening balance. Change it in their ledger.',
 };

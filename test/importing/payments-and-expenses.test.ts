@@ -31,12 +31,17 @@ describe('payments', () => {
     ]);
   });
 
-  test('amounts under two methods in one row are an error', async () => {
-    const plan = await testBooks.importSheet('payments', [
-      'Date,Party,Cash,Cheque,Total',
-      '1 Apr 26,Ravi,500,2000,2500',
+  test('amounts under two methods in one row are two payments', async () => {
+    const plan = await testBooks.importSheet('payments', ['Date,Party,Cash,GPay,Total', '1 Apr 26,Ravi,500,2000,2500']);
+    expect(plan.reading.records).toMatchObject([
+      { amount: 50_000, fields: { method: 'cash' } },
+      { amount: 200_000, fields: { method: 'transfer' } },
     ]);
-    expect(listErrors(plan)).toEqual([expect.stringContaining('more than one method')]);
+  });
+
+  test('method amounts that differ from the total are an error', async () => {
+    const plan = await testBooks.importSheet('payments', ['Date,Party,Cash,GPay,Total', '1 Apr 26,Ravi,500,2000,2600']);
+    expect(listErrors(plan)).toEqual([expect.stringContaining('do not add up')]);
   });
 
   test('a method and place that the sheet lacks are chosen once', async () => {

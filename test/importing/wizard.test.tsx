@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressControl, pressHardwareBack, renderApp } from '../support/render-app';
 import { createTestPhone, openPhoneBooks } from '../support/test-phone';
-import { buildFile, type Content } from './files';
+import { buildFile, buildWorkbook, type Content } from './files';
 
 async function chooseFile(content: Content) {
   const phone = createTestPhone();
@@ -18,6 +18,25 @@ test('the system back button returns to the previous step', async () => {
   await screen.findByText('Import 1 customer');
   await pressHardwareBack();
   expect(await screen.findByText('Match the columns')).toBeOnTheScreen();
+});
+
+test('the screen says that a workbook is being read before it is parsed', async () => {
+  const phone = createTestPhone();
+  await openPhoneBooks(phone);
+  const bytes = buildWorkbook({ Parties: [['Name'], ['Ravi']] });
+  const progressLabels: unknown[] = [];
+  const file = {
+    fileName: 'parties.xlsx',
+    get bytes() {
+      progressLabels.push(screen.queryByText('Reading the file'));
+      return bytes;
+    },
+  };
+  phone.pickers.nextFile = file;
+  await renderApp(phone).navigateTo('Import');
+  await pressControl('Choose a file');
+  await screen.findByText('Continue');
+  expect(progressLabels.at(-1)).toBeTruthy();
 });
 
 test('a file above the limit is refused with the limit', async () => {

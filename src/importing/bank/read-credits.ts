@@ -36,7 +36,7 @@ const NARRATION_REFERENCE = /\b[a-z]{0,6}\d{9,}\b/i;
 const CHEQUE_NARRATION = /\b(?:chq|cheque|clg|clearing|cts)\b/i;
 const CHEQUE_NUMBER = /\b0*(\d{6})\b|^(\d{1,5})$/;
 
-function createCreditParser(source: Source): (row: SheetRow) => BankCredit | null {
+function createCreditParser(source: Source): (row: SheetRow) => BankCredit[] {
   const readDate = createEntryDateReader(source);
   const readNarration = createTextReader(source, 'note');
   const amountField = 'credit' in source.mapping ? 'credit' : 'amount';
@@ -59,7 +59,7 @@ function createCreditParser(source: Source): (row: SheetRow) => BankCredit | nul
 
   return (row) => {
     const amount = readCreditAmount(row);
-    if (amount === null) return null;
+    if (amount === null) return [];
     const narration = readNarration(row) ?? '';
     const chequeCell = readReference(row, 'chequeNumber');
     const referenceCell = readReference(row, 'reference');
@@ -73,7 +73,7 @@ function createCreditParser(source: Source): (row: SheetRow) => BankCredit | nul
       NARRATION_REFERENCE.exec(narration)?.[0].slice(0, MAX_NAME_LENGTH) ??
       null;
     const searchText = [referenceCell, chequeCell, narration].join(' ');
-    return { rowNumber: row.rowNumber, date: readDate(row), amount, reference, chequeNumber, narration, searchText };
+    return [{ rowNumber: row.rowNumber, date: readDate(row), amount, reference, chequeNumber, narration, searchText }];
   };
 }
 

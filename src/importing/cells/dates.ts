@@ -60,6 +60,11 @@ export function parseDate(cell: Cell, order: DateOrder, isDate1904 = false): Iso
   return isMonthFirst ? buildDate(third, first, second) : buildDate(third, second, first);
 }
 
+/** Whether `cell` is a date in either order. */
+export function isDateCell(cell: Cell): boolean {
+  return (parseDate(cell, 'dayFirst') ?? parseDate(cell, 'monthFirst')) !== null;
+}
+
 /** Returns the order that `cell` proves, 'either' if the orders give two dates, or null if the order is irrelevant. */
 export function detectDateOrder(cell: Cell): DateOrder | 'either' | null {
   const dayFirst = parseDate(cell, 'dayFirst');

@@ -8,11 +8,17 @@ export type Vocabulary<Value extends string> = Record<Value, RegExp>;
 
 export type Side = 'debit' | 'credit';
 
+const CASH = /\b(cash|csh)\b/;
+const CHEQUE = /\b(cheques?|check|chq|chk|cq|pdc|dd|draft)(\b|\d)/;
+const TRANSFER =
+  /\b(transfer|trf|upi|g ?-?pay|google ?pay|phone ?pe|phone ?pay|paytm|bhim|neft|rtgs|imps|online|net ?banking|card|qr|wire|remittance)\b|^(by )?(a\/c|account)( deposit)?$/;
+const BANK_NAME = /\b(bank|sbi|hdfc|icici|axis|federal|canara|kotak|pnb|iob|idbi|idfc)\b/;
+
 export const METHOD_WORDS: Vocabulary<PaymentMethod> = {
-  cash: /\b(cash|csh)\b/,
-  cheque: /\b(cheques?|check|chq|chk|cq|pdc|dd|draft)(\b|\d)/,
-  transfer:
-    /\b(transfer|trf|upi|g ?-?pay|google ?pay|phone ?pe|phone ?pay|paytm|bhim|neft|rtgs|imps|online|net ?banking|card|qr|wire|remittance)\b|^(by )?(bank|a\/c|account)( deposit| account)?$/,
+  cash: CASH,
+  cheque: CHEQUE,
+  // Billing programs give the bank account as the method, but "SBI cheque" is a cheque.
+  transfer: new RegExp(`${TRANSFER.source}|^(?!.*(${CASH.source}|${CHEQUE.source})).*${BANK_NAME.source}`),
 };
 
 export const PLACE_WORDS: Vocabulary<CollectionPlace> = {
@@ -32,11 +38,14 @@ export const SIDE_WORDS: Vocabulary<Side> = {
 };
 
 /** The kinds of row in a day book that mixes them. */
-export const VOUCHER_WORDS: Vocabulary<'sales' | 'payments' | 'expenses' | 'other'> = {
+export const VOUCHER_WORDS: Vocabulary<'sales' | 'payments' | 'expenses' | 'inOrOut' | 'other'> = {
   sales: /^((credit|cash|gst) )?sales?( invoice)?$|^(tax )?invoice$/,
-  payments: /^(receipts?|rcpt|payment[ -]?in)$/,
+  payments: /^((cash |bank )?receipts?|rcpt|payment[ -]?(in|received)|customer payment)$/,
   expenses: /^(expenses?|payment[ -]?out)$/,
-  other: /\b(returns?|credit note|debit note|purchases?|contra|estimate|quotation|order)\b/,
+  // Money paid out in Tally, but money received in other programs.
+  inOrOut: /^((cash |bank )?payments?|pymt)$/,
+  other:
+    /\b(returns?|credit note|debit note|purchases?|contra|journal|estimate|quotation|order|proforma|challan|refund|balance)\b/,
 };
 
 /** Returns null unless `cell` spells exactly one value. */

@@ -1,6 +1,8 @@
 import { strFromU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import { FileError } from './file-error';
 
+/** They hold no cells, and can be as large as the sheets. */
+const UNUSED_PART = /calcChain|pivotCache/i;
 const TAIL_BYTE_COUNT = 256 * 1024;
 
 /** SheetJS creates a cell for every address that a hyperlink covers, which can be whole columns. */
@@ -20,7 +22,8 @@ function unzipXmlParts(bytes: Uint8Array, maxBytes: number): Unzipped {
         return false;
       },
     });
-    if (unpackedByteCount <= maxBytes) return unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/i.test(name) });
+    if (unpackedByteCount <= maxBytes)
+      return unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/i.test(name) && !UNUSED_PART.test(name) });
   } catch {
     throw new FileError({ code: 'notSpreadsheet' });
   }

@@ -22,6 +22,18 @@ export interface Sheet {
 /** Later columns are not read, so that a stray cell in column XFD costs nothing. */
 export const MAX_COLUMN_COUNT = 256;
 
+/** Returns a copy of `row` with `cell` at `columnIndex`. */
+export function replaceCell(row: SheetRow, columnIndex: number, cell: Cell): SheetRow {
+  const length = Math.max(row.cells.length, columnIndex + 1);
+  const cells = Array.from({ length }, (_, index) => (index === columnIndex ? cell : (row.cells[index] ?? '')));
+  return { ...row, cells, ...(row.mergedCells && { mergedCells: { ...row.mergedCells, [columnIndex]: cell } }) };
+}
+
+/** Returns the cell at `columnIndex`, or the value of the merged range that covers it. */
+export function getMergedCell(row: SheetRow, columnIndex: number): Cell {
+  return row.mergedCells?.[columnIndex] ?? row.cells[columnIndex] ?? '';
+}
+
 export function isFilled(cell: Cell): boolean {
   return cell !== '';
 }

@@ -26,7 +26,7 @@ function createCreditDaysReader(source: Source): (row: SheetRow) => number | und
   };
 }
 
-export function createCustomerParser(source: Source): (row: SheetRow) => CustomerRecord {
+export function createCustomerParser(source: Source): (row: SheetRow) => CustomerRecord[] {
   const readParty = createPartyReader(source);
   const readArea = createTextReader(source, 'area');
   const readNote = createTextReader(source, 'note');
@@ -48,15 +48,8 @@ export function createCustomerParser(source: Source): (row: SheetRow) => Custome
     const date = requirePastOrToday(statedDate, source.today);
     const owingSince = (amount > 0 ? readOwingSince(row) : null) ?? date;
     if (owingSince > date) throw new RuleError({ code: 'dateTooLate', maxDate: date }, 'dueDate');
-    return {
-      kind: 'customer',
-      rows: [row],
-      date,
-      amount,
-      fingerprint: `${party.key}|${amount}`,
-      party,
-      fields,
-      owingSince,
-    };
+    return [
+      { kind: 'customer', rows: [row], date, amount, fingerprint: `${party.key}|${amount}`, party, fields, owingSince },
+    ];
   };
 }

@@ -1,34 +1,65 @@
 import { parseExpense } from '../../books/expenses/expense-commands';
+import { sumBy } from '../../domain/collections';
+import type { Money } from '../../domain/money';
 import { METHOD_WORDS } from '../cells/keywords';
 import type { SheetRow } from '../file/sheet';
+import { listCategoryColumns } from '../table/category-columns';
 import { createKeywordReader, createMoneyReader, createTextReader } from '../table/columns';
-import { requireValue } from '../table/row-error';
+import { CellError, requireValue } from '../table/row-error';
 import { getNameKey } from './party';
 import type { ExpenseRecord } from './record';
 import { applyDefault, createEntryDateReader, type Source } from './source';
 
 const PAID_BY_METHOD = { cash: 'cash', cheque: 'bank', transfer: 'bank' } as const;
 
-export function createExpenseParser(source: Source): (row: SheetRow) => ExpenseRecord {
-  const readDate = createEntryDateReader(source);
+/** Reads a row's one expense, or one for each filled category column, which must add up to the row's amount. */
+function createCategoryAmountReader(source: Source): (row: SheetRow) => { category: string; amount: Money }[] {
   const readCategory = createTextReader(source, 'category');
-  const readAmount = createMoneyReader(source, 'amount', 'debit');
+  const readTotal = createMoneyReader(source, 'amount', 'debit');
+  const columns = listCategoryColumns(source).map((columnIndex) => ({
+    category: source.headers[columnIndex] ?? '',
+    readAmount: createMoneyReader({ ...source, mapping: { amount: columnIndex } }, 'amount', 'debit'),
+  }));
+
+  function readParts(row: SheetRow): { category: string; amount: Money }[] {
+    try {
+      return columns.map(({ category, readAmount }) => ({ category, amount: readAmount(row) ?? 0 }));
+    } catch (error) {
+      // The reader's own error would name and quote the total column.
+      throw error instanceof CellError ? new CellError('partsMismatch', 'amount') : error;
+    }
+  }
+
+  return (row) => {
+    const total = requireValue(readTotal(row), 'amount');
+    if (columns.length === 0) return [{ category: readCategory(row) ?? '', amount: total }];
+    const parts = readParts(row).filter(({ amount }) => amount !== 0);
+    if (sumBy(parts, ({ amount }) => amount) !== total) throw new CellError('partsMismatch', 'amount');
+    return parts;
+  };
+}
+
+export function createExpenseParser(source: Source): (row: SheetRow) => ExpenseRecord[] {
+  const readDate = createEntryDateReader(source);
+  const readCategoryAmounts = createCategoryAmountReader(source);
   const readMethod = createKeywordReader(source, 'method', METHOD_WORDS);
   const readNote = createTextReader(source, 'note');
 
   return (row) => {
     const date = readDate(row);
-    const amount = requireValue(readAmount(row), 'amount');
+    const parts = readCategoryAmounts(row);
     const method = readMethod(row);
     const paidBy = method === null ? applyDefault(source, 'paidBy') : PAID_BY_METHOD[method];
-    const fields = parseExpense({ date, amount, paidBy, category: readCategory(row) ?? '', note: readNote(row) });
-    return {
-      kind: 'expense',
-      rows: [row],
-      date,
-      amount,
-      fingerprint: `${getNameKey(fields.category)}|${amount}`,
-      fields,
-    };
+    return parts.map(({ category, amount }) => {
+      const fields = parseExpense({ date, amount, paidBy, category, note: readNote(row) });
+      return {
+        kind: 'expense',
+        rows: [row],
+        date,
+        amount,
+        fingerprint: `${getNameKey(fields.category)}|${amount}`,
+        fields,
+      };
+    });
   };
 }

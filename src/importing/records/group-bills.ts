@@ -70,7 +70,8 @@ export async function groupBillRows(source: Source, onProgress?: ProgressListene
 
   /** Returns the earlier bill that `line` belongs to, or else registers `line` as a new bill and returns it. */
   function resolveBill(line: BillRows): BillRows {
-    if (line.billNumber === null) return line;
+    // Each voucher type has its own series of numbers.
+    if (line.billNumber === null || line.error?.cause === 'otherVoucherType') return line;
     const numberKey = line.billNumber.toLowerCase();
     const latest = latestByNumber.get(numberKey);
     if (latest && isSameBill(latest, line)) return latest;

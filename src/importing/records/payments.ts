@@ -1,4 +1,5 @@
-import { addDays, getLaterDate } from '../../domain/date';
+import { sumBy } from '../../domain/collections';
+import { addDays, getLaterDate, type IsoDate } from '../../domain/date';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { parsePayment } from '../../domain/payment';
@@ -6,7 +7,6 @@ import { METHOD_WORDS, PLACE_WORDS } from '../cells/keywords';
 import { normalizeReference } from '../cells/text';
 import type { SheetRow } from '../file/sheet';
 import {
-  type ColumnReader,
   createDateReader,
   createIdentifierReader,
   createKeywordReader,
@@ -16,35 +16,43 @@ import {
 import { createMarkFinder } from '../table/row-checks';
 import { CellError, requireValue } from '../table/row-error';
 import { getCell, getHeader } from '../table/table';
-import { createPartyReader } from './party';
+import { createPartyReader, type Party } from './party';
 import type { PaymentRecord } from './record';
 import { applyDefault, createEntryDateReader, type Source } from './source';
 
 /** Cheques and transfers older than this are imported as cleared and reconciled. */
 export const CONFIRMED_AFTER_DAYS = 30;
 
-/** For a sheet that has an amount column for each method. */
-function createMethodAmountReader(source: Source): ColumnReader<{ method: PaymentMethod; amount: Money }> {
-  const methods = PAYMENT_METHODS.filter((method) => `${method}Amount` in source.mapping);
-  if (methods.length === 0) return () => null;
-  const columns = methods.map((method) => ({
+/** `method` is null unless the amount's column implies it. */
+interface MethodAmount {
+  method: PaymentMethod | null;
+  amount: Money;
+}
+
+/** Reads a row's one amount, or one for each filled method column, which must add up to the row's amount. */
+function createMethodAmountReader(source: Source): (row: SheetRow) => MethodAmount[] {
+  const readTotal = createMoneyReader(source, 'amount', 'credit');
+  const columns = PAYMENT_METHODS.filter((method) => `${method}Amount` in source.mapping).map((method) => ({
     method,
     readAmount: createMoneyReader(source, `${method}Amount`, 'credit'),
   }));
   return (row) => {
-    const [filled = null, ...others] = columns
+    const parts = columns
       .map(({ method, readAmount }) => ({ method, amount: readAmount(row) ?? 0 }))
       .filter(({ amount }) => amount !== 0);
-    if (others.length > 0) throw new CellError('severalMethods', null);
-    return filled;
+    const total = readTotal(row);
+    if (parts.length === 0) return [{ method: null, amount: requireValue(total, 'amount') }];
+    if (total !== null && total !== sumBy(parts, ({ amount }) => amount))
+      throw new CellError('partsMismatch', 'amount');
+    return parts;
   };
 }
 
-export function createPaymentParser(source: Source): (row: SheetRow) => PaymentRecord {
+export function createPaymentParser(source: Source): (row: SheetRow) => PaymentRecord[] {
   const readDate = createEntryDateReader(source);
   const readParty = createPartyReader(source);
-  const readAmount = createMoneyReader(source, 'amount', 'credit');
-  const readMethodAmount = createMethodAmountReader(source);
+  const readPaymentId = createIdentifierReader(source, 'paymentId');
+  const readMethodAmounts = createMethodAmountReader(source);
   const readMethod = createKeywordReader(source, 'method', METHOD_WORDS);
   const readPlace = createKeywordReader(source, 'place', PLACE_WORDS);
   const readChequeNumber = createIdentifierReader(source, 'chequeNumber');
@@ -72,13 +80,9 @@ export function createPaymentParser(source: Source): (row: SheetRow) => PaymentR
     return number ?? /\d{4,}/.exec(String(getCell(source, row, 'method')))?.[0] ?? null;
   }
 
-  return (row) => {
-    const date = readDate(row);
-    const party = readParty(row);
-    const methodAmount = readMethodAmount(row);
-    const amount = requireValue(readAmount(row) ?? methodAmount?.amount ?? null, 'amount');
-    if (methodAmount && methodAmount.amount !== amount) throw new CellError('severalMethods', null);
-    const statedMethod = methodAmount?.method ?? readMethod(row) ?? inferMethod(row);
+  function buildRecord(row: SheetRow, date: IsoDate, party: Party, part: MethodAmount): PaymentRecord {
+    const { amount } = part;
+    const statedMethod = part.method ?? readMethod(row) ?? inferMethod(row);
     const method = statedMethod ?? applyDefault(source, 'method');
     const number = readInstrumentNumber(row, method);
     const fields = parsePayment({
@@ -101,5 +105,24 @@ export function createPaymentParser(source: Source): (row: SheetRow) => PaymentR
     const fingerprint = `${party.key}|${amount}|${isMethodStated ? identity : ''}`;
     const confirmedOn = isConfirmed ? effectiveDate : null;
     return { kind: 'payment', rows: [row], date, amount, fingerprint, party, fields, isMethodStated, confirmedOn };
+  }
+
+  // Zoho repeats a payment, with its whole amount, on one row for each bill that it settles.
+  const seenKeys = new Set<string>();
+  function isFirstOccurrence({ rows, date, fingerprint }: PaymentRecord): boolean {
+    const paymentId = readPaymentId(rows[0]);
+    if (paymentId === null) return true;
+    const key = `${paymentId}|${date}|${fingerprint}`;
+    const isFirst = !seenKeys.has(key);
+    seenKeys.add(key);
+    return isFirst;
+  }
+
+  return (row) => {
+    const date = readDate(row);
+    const party = readParty(row);
+    return readMethodAmounts(row)
+      .map((part) => buildRecord(row, date, party, part))
+      .filter(isFirstOccurrence);
   };
 }

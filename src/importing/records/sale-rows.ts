@@ -45,7 +45,7 @@ function createDiscountReader(source: Source): (row: SheetRow, lineAmount: Money
 function parseUnitLabel(number: ParsedNumber | null, field: 'quantity' | 'rate'): Unit | null {
   if (number === null || number.label === '') return null;
   const unit = parseKeyword(number.label, UNIT_WORDS);
-  if (unit === null || !/^(per )?\w+$/.test(number.label)) throw new CellError('notNumber', field);
+  if (unit === null || !/^(per )?\w+$/.test(number.label)) throw new CellError('unknownKeyword', field);
   return unit;
 }
 

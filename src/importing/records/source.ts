@@ -6,9 +6,11 @@ import { memoize } from '../memoize';
 import { processInBatches, type ProgressListener } from '../progress';
 import { decideColumnFormats, type FormatAssumption } from '../table/column-formats';
 import { createDateReader, type TypedTable } from '../table/columns';
+import { inheritDates } from '../table/inherited-dates';
 import type { Layout } from '../table/layout';
 import { createRowValidator } from '../table/row-checks';
 import { convertToRowError, requireValue, type RowError } from '../table/row-error';
+import { restoreSwappedDates } from '../table/swapped-dates';
 import { extractTable } from '../table/table';
 import type { Defaults, ReadOptions } from './options';
 
@@ -37,7 +39,7 @@ export async function createSource(
   { business, today, options }: ReadSettings,
   onProgress?: ProgressListener,
 ): Promise<Source> {
-  const table = await extractTable(layout, onProgress);
+  const table = restoreSwappedDates(inheritDates(await extractTable(layout, onProgress)));
   const locale = { country: business.country, currency: getCurrency(business.currencyCode) };
   const formats = decideColumnFormats(table, options, locale);
   return { ...table, ...locale, ...formats, today, options, usedDefaults: new Set() };
@@ -55,10 +57,10 @@ export function createEntryDateReader(source: Source): (row: SheetRow) => IsoDat
   return (row) => validateDate(requireValue(readDate(row), 'date'));
 }
 
-/** Parses each data row on its own. A row for which `parseRow` returns null is left out without an error. */
+/** Parses each data row on its own. `parseRow` returns the records that a row holds, which may be none. */
 export async function parseRows<Value>(
   source: Source,
-  parseRow: (row: SheetRow) => Value | null,
+  parseRow: (row: SheetRow) => Value[],
   onProgress?: ProgressListener,
 ): Promise<ParseResult<Value>> {
   const result: ParseResult<Value> = { records: [], errors: [] };
@@ -66,8 +68,7 @@ export async function parseRows<Value>(
   function appendRow(row: SheetRow): void {
     try {
       validateRow(row);
-      const record = parseRow(row);
-      if (record !== null) result.records.push(record);
+      result.records.push(...parseRow(row));
     } catch (error) {
       result.errors.push(convertToRowError(error, row));
     }

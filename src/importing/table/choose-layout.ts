@@ -1,6 +1,7 @@
 import type { ReadContext, Transaction } from '../../books/books';
 import { defineDeviceSetting, type DeviceSetting } from '../../books/device-settings';
 import type { Sheet } from '../file/sheet';
+import { listCategoryColumns } from './category-columns';
 import { type Field, normalizeHeader, type SheetType } from './headers';
 import { type Layout, suggestLayout } from './layout';
 
@@ -13,7 +14,8 @@ const TITLE_WORDS: Record<SheetType, RegExp> = {
 };
 
 /** Returns the fields that must get a column before the sheet can be read. */
-export function listMissingFields({ sheetType, mapping }: Layout): Field[] {
+export function listMissingFields(layout: Layout): Field[] {
+  const { sheetType, mapping } = layout;
   const hasAny = (...fields: Field[]): boolean => fields.some((field) => mapping[field] !== undefined);
   const date = hasAny('date');
   const customer = hasAny('customer', 'phone');
@@ -21,7 +23,11 @@ export function listMissingFields({ sheetType, mapping }: Layout): Field[] {
     customers: { customer: hasAny('customer') },
     sales: { date, customer, amount: hasAny('amount', 'total') || (hasAny('quantity') && hasAny('rate')) },
     payments: { date, customer, amount: hasAny('amount', 'cashAmount') },
-    expenses: { date, category: hasAny('category'), amount: hasAny('amount') },
+    expenses: {
+      date,
+      category: hasAny('category') || listCategoryColumns(layout).length > 0,
+      amount: hasAny('amount'),
+    },
     bank: { date, credit: hasAny('credit', 'amount') },
   };
   return Object.entries(requirements[sheetType]).flatMap(([field, isMet]) => (isMet ? [] : [field as Field]));

@@ -7,7 +7,7 @@ import { type DecimalMark, detectDecimalMark } from '../cells/numbers';
 import type { Cell } from '../file/sheet';
 import type { Field } from './headers';
 import type { ColumnFormats } from './layout';
-import { getCell, type Table } from './table';
+import type { Table } from './table';
 
 export const DATE_FIELDS: Field[] = ['date', 'dueDate', 'chequeDate'];
 export const NUMBER_FIELDS: Field[] = [
@@ -48,7 +48,8 @@ function collectEvidence<Format>(
     .filter((field) => table.mapping[field] !== undefined)
     .map((field) => {
       const evidence: Evidence<Format> = { field, votes: [], ambiguousCell: null };
-      for (const cell of new Set(table.dataRows.map((row) => getCell(table, row, field)))) {
+      const columnIndex = table.mapping[field] ?? -1;
+      for (const cell of new Set(table.dataRows.map(({ cells }) => cells[columnIndex] ?? ''))) {
         const format = detectFormat(cell);
         if (format === 'either') evidence.ambiguousCell ??= String(cell);
         else if (format !== null) evidence.votes.push(format);

@@ -6,7 +6,7 @@ import { parseDate } from '../cells/dates';
 import { parseKeyword, type Side, SIDE_WORDS, type Vocabulary } from '../cells/keywords';
 import { type ParsedNumber, parseNumber } from '../cells/numbers';
 import { cleanText, parseIdentifier } from '../cells/text';
-import type { Cell, SheetRow } from '../file/sheet';
+import { type Cell, getMergedCell, type SheetRow } from '../file/sheet';
 import { memoize } from '../memoize';
 import { getFieldDecimals, NUMBER_FIELDS } from './column-formats';
 import type { Field } from './headers';
@@ -46,7 +46,7 @@ function createReader<Value>(
     return value;
   });
   return (row) => {
-    const cell = (usesMergedCells ? row.mergedCells?.[columnIndex] : undefined) ?? row.cells[columnIndex] ?? '';
+    const cell = usesMergedCells && row.mergedCells ? getMergedCell(row, columnIndex) : (row.cells[columnIndex] ?? '');
     return cell === '' ? null : readCell(cell);
   };
 }

@@ -2,6 +2,8 @@ import type { Cell } from '../file/sheet';
 
 export const HEADER_SEARCH_ROW_COUNT = 100;
 const MAX_HEADER_LENGTH = 60;
+/** A slash, a parenthesis, or a letter of the Arabic or an Indian script. */
+const PART_SEPARATOR = /[/()\u0600-\u0dff]/;
 
 const CUSTOMER = `customer name, customer, party name, party, name of party, name of customer, display name, buyer,
   buyer name, client, client name, ledger name, ledger, account name, shop name, cust name, cust`;
@@ -11,7 +13,7 @@ const DATE = 'date, dt, dated, txn date, tran date, transaction date, vch date, 
 const NOTE = 'note, notes, remarks, remark, narration, comments, comment, memo';
 const METHOD = `method, mode, payment mode, payment method, mode of payment, pay mode, payment type, paid through,
   paid via, cash bank, cash cheque`;
-const SIDE = 'dr cr, cr dr, debit credit, credit debit, d c';
+const SIDE = 'dr cr, cr dr, debit credit, credit debit, d c, deposit withdrawal, withdrawal deposit';
 const VOUCHER_TYPE = 'vch type, voucher type, transaction type, txn type, type';
 const CHEQUE_NUMBER = 'cheque no, check no, cheque dd no, instrument no, instrument id';
 const REFERENCE = `utr, utr no, upi ref, upi ref no, utr ref, utr ref no, ref utr, transaction id, txn id, transaction ref,
@@ -29,12 +31,16 @@ const HEADER_LISTS = {
     area: 'area, route, market, place, location, town, city, billing city',
     creditDays: 'credit days, credit period, credit terms, payment terms, terms, due days, cr days, days',
     creditLimit: 'credit limit, cr limit, limit',
-    balance: `closing balance, opening balance, op balance, opening, ob, old balance, previous balance, balance,
-      balance due, balance amount, current balance, net balance, outstanding, outstanding amount, outstanding balance,
-      receivable, receivables, receivable balance, amount due, due amount, due, dues, pending, pending amount, owes,
-      baki, debit, dr, debit amount, debit balance, balance dr, opening balance dr, amount dr, amount`,
-    credit: `advance, advances, payable, payable balance, credit, cr, credit amount, credit balance, balance cr,
-      opening balance cr, amount cr`,
+    // Where a sheet has both an earlier and a current balance, the books open with the current one.
+    balance: `closing balance, closing balance debit, closing balance dr, closing debit, closing dr, closing,
+      current balance, net balance, balance, balance due, balance amount, outstanding, outstanding amount,
+      outstanding balance, total outstanding, total due, opening balance, op balance, opening, ob, old balance,
+      previous balance, receivable, receivables, receivable balance, you ll get, you will get, to collect, to receive,
+      amount due, due amount, due, dues, pending, pending amount, owes, baki, debit, dr, debit amount, debit balance,
+      balance dr, balance debit, opening balance dr, opening balance debit, amount dr, amount`,
+    credit: `advance, advances, closing balance credit, closing balance cr, closing credit, closing cr, payable,
+      payable balance, you ll give, you will give, credit, cr, credit amount, credit balance, balance cr,
+      balance credit, opening balance cr, opening balance credit, amount cr`,
     side: `${SIDE}, balance type, type`,
     date: 'balance date, opening balance date, opening date, as on, as of, as on date, as of date, date',
     dueDate: 'owing since, due since, outstanding since, pending since, since, due date',
@@ -48,16 +54,18 @@ const HEADER_LISTS = {
     phone: PHONE,
     item: `item, item name, items, fish, fish name, fish type, product, product name, variety, species, stock item,
       name of item, goods, description, item description, particulars`,
-    quantity: `quantity, net weight, net wt, weight, wt, kg, kgs, quantity kg, weight kg, wt kg, billed quantity,
+    quantity: `quantity, total quantity, total kg, total weight, total wt,
+      net weight, net wt, weight, wt, kg, kgs, quantity kg, weight kg, wt kg, billed quantity,
       crates, boxes, pieces, pcs, nos`,
     unit: 'unit, units, uom, usage unit, per',
-    rate: 'rate, price, item price, unit price, unit rate, rate kg, rate per kg, price kg, price per kg, price unit',
+    rate: `rate, price, item price, unit price, unit rate, rate kg, rate per kg, price kg, price per kg, price unit,
+      rs kg`,
     amount: `amount, item total, line total, line amount, item amount, value, sale amount, sales amount, gross amount,
-      debit, debit amount, sales, sale`,
+      debit, debit amount, sales, sale, today sale, today sales, today bill, today amount, you gave, dr, dr amount`,
     discount: 'discount amount, discount, disc amount, disc, less, entity discount amount',
     roundOff: 'round off, rounding, rounded off',
     total: `bill total, invoice total, grand total, bill amount, invoice amount, invoice value, bill value, net amount,
-      net total, total, total amount, gross total, net`,
+      net total, total, total amount, gross total, net, pending amount`,
     dueDate: 'due date, due on, due dt, payment due, pay by, due',
     note: NOTE,
     voucherType: VOUCHER_TYPE,
@@ -67,7 +75,9 @@ const HEADER_LISTS = {
     customer: `${CUSTOMER}, received from, from, payer, name, particulars`,
     phone: PHONE,
     amount: `amount received, received amount, amount paid, paid amount, receipt amount, payment amount, received,
-      amount, paid, collection, collected, credit, credit amount, payment, total, total amount`,
+      received paid amount, you got, receipts, recd, rcvd, amount, paid, collection, collected, credit, credit amount,
+      cr, cr amount, payment, total, total amount`,
+    paymentId: 'payment no, customer payment id, payment id',
     cashAmount: 'cash, cash amount, cash received',
     transferAmount: 'upi, gpay, online, transfer, neft, upi amount, transfer amount, bank amount, bank',
     chequeAmount: 'cheque amount, cheque',
@@ -85,7 +95,8 @@ const HEADER_LISTS = {
     date: `expense date, ${DATE}, payment date, paid on`,
     category: `category, expense category, category name, expense head, head, expense type, expense account, expense,
       expenses, account, ledger, type, purpose, paid for, item, particulars, description, details`,
-    amount: 'amount, expense amount, amount paid, paid, cost, spent, debit, debit amount, total, total amount',
+    amount: `amount, expense amount, amount paid, paid, cost, spent, debit, debit amount, payments, cash out, total,
+      total amount`,
     method: `${METHOD}, paid by, paid in, by`,
     note: `${NOTE}, description, expense description, details, particulars, paid to`,
     voucherType: VOUCHER_TYPE,
@@ -120,10 +131,8 @@ const WORD_SYNONYMS = new Map(
   }),
 );
 
-/** Returns the key by which headers are compared. "Amt. (in Rs.)" and "AMOUNT" have the same key. */
-export function normalizeHeader(cell: Cell): string {
-  const words = String(cell)
-    .slice(0, MAX_HEADER_LENGTH)
+function foldHeader(text: string): string {
+  const words = text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\((dr|cr)\.?\)/, ' $1')
@@ -132,7 +141,7 @@ export function normalizeHeader(cell: Cell): string {
     .replace(/(.)\b(in )?(rs|inr|rupees)\b/, '$1')
     .replace(/['’]s\b|\bthe\b/g, '')
     .replace('#', ' no')
-    .split(/[\s!-/:-@[-`₹]+/);
+    .split(/[\s!-/:-@[-`₹’]+/);
   return words.map((word) => WORD_SYNONYMS.get(word) ?? word).join('');
 }
 
@@ -153,6 +162,18 @@ export function listHeaderKeys(sheetType: SheetType, field: Field): string[] {
 const KNOWN_HEADER_KEYS = new Set(
   Object.values(HEADER_LISTS).flatMap((lists) => Object.values(lists).flatMap(splitHeaderList)),
 );
+
+/**
+ * Returns the key by which headers are compared. "Amt. (in Rs.)" and "AMOUNT" have the same key. An unknown header
+ * that adds an alternative ("Invoice No./Txn No.") or a translation has the key of its first English part.
+ */
+export function normalizeHeader(cell: Cell): string {
+  const text = String(cell).slice(0, MAX_HEADER_LENGTH);
+  const key = foldHeader(text);
+  if (KNOWN_HEADER_KEYS.has(key) || !PART_SEPARATOR.test(text)) return key;
+  const partKey = foldHeader(text.split(PART_SEPARATOR).find((part) => /[a-z]/i.test(part)) ?? '');
+  return KNOWN_HEADER_KEYS.has(partKey) ? partKey : key;
+}
 
 export function isKnownHeader(cell: Cell): boolean {
   return KNOWN_HEADER_KEYS.has(normalizeHeader(cell));

@@ -1,12 +1,12 @@
 import type { DateOrder } from '../cells/dates';
+import { parseKeyword, VOUCHER_WORDS } from '../cells/keywords';
 import type { DecimalMark } from '../cells/numbers';
-import { cleanText } from '../cells/text';
 import { type Cell, isFilled, type Sheet, type SheetRow } from '../file/sheet';
 import { memoize } from '../memoize';
+import { listHeaders } from './header-rows';
 import {
   type Field,
   HEADER_SEARCH_ROW_COUNT,
-  isKnownHeader,
   listFields,
   listHeaderKeys,
   normalizeHeader,
@@ -33,6 +33,7 @@ export interface Layout<Type extends SheetType = SheetType> {
 }
 
 const SAMPLE_ROW_COUNT = 200;
+const SIDE_HEADER_KEY = /^(debit|credit)(amount)?$/;
 
 function listSampleRows({ sheet, headerIndex }: Pick<Layout, 'sheet' | 'headerIndex'>): SheetRow[] {
   return sheet.rows.slice(headerIndex + 1, headerIndex + 1 + SAMPLE_ROW_COUNT);
@@ -45,15 +46,21 @@ export function listSampleCells(layout: Pick<Layout, 'sheet' | 'headerIndex'>, c
     .filter(isFilled);
 }
 
-/** A header can span rows, as in Tally's reports: a blank cell takes a known header from just above it. */
-function listHeaders(sheet: Sheet, headerIndex: number): string[] {
-  const headerRows = sheet.rows.slice(Math.max(headerIndex - 3, 0), headerIndex + 1);
-  const rows = [...headerRows.slice(-1), ...listSampleRows({ sheet, headerIndex })];
-  return Array.from({ length: Math.max(...rows.map((row) => row.cells.length)) }, (_, columnIndex) => {
-    const texts = headerRows.map((row) => cleanText(row.cells[columnIndex] ?? ''));
-    const ownText = texts.pop() ?? '';
-    return ownText === '' ? (texts.reverse().find(isKnownHeader) ?? '') : ownText;
-  });
+/** In Tally's day book a receipt is a credit, but in its cash book a debit. The sheet's own vouchers decide. */
+function correctAmountSide(layout: Layout): Mapping {
+  const { sheetType, headers, mapping } = layout;
+  const { amount: amountIndex, voucherType: typeIndex } = mapping;
+  if (amountIndex === undefined || typeIndex === undefined) return mapping;
+  const sideIndexes = headers.flatMap((header, index) =>
+    SIDE_HEADER_KEY.test(normalizeHeader(header)) ? [index] : [],
+  );
+  if (!sideIndexes.includes(amountIndex)) return mapping;
+  const ownType = sheetType === 'expenses' ? 'inOrOut' : sheetType;
+  const ownRows = listSampleRows(layout).filter(
+    ({ cells }) => parseKeyword(cells[typeIndex] ?? '', VOUCHER_WORDS) === ownType,
+  );
+  const hasAmounts = (index: number): boolean => ownRows.some(({ cells }) => isFilled(cells[index] ?? ''));
+  return { ...mapping, amount: [amountIndex, ...sideIndexes].find(hasAmounts) ?? amountIndex };
 }
 
 /** Returns the first row with the most headers of `sheetType`, or -1 if no row has any. */
@@ -74,11 +81,11 @@ export function suggestLayout<Type extends SheetType>(
   sheetType: Type,
   headerIndex = findHeaderIndex(sheet, sheetType),
 ): Layout<Type> {
-  const layout = { sheet, sheetType, headerIndex, headers: listHeaders(sheet, headerIndex) };
-  return {
-    ...layout,
-    mapping: suggestMapping(sheetType, layout.headers, (columnIndex) => listSampleCells(layout, columnIndex)),
-  };
+  const sampleRows = listSampleRows({ sheet, headerIndex });
+  const headers = listHeaders(sheet, headerIndex, Math.max(...sampleRows.map(({ cells }) => cells.length)));
+  const mapping = suggestMapping(sheetType, headers, (index) => listSampleCells({ sheet, headerIndex }, index));
+  const layout = { sheet, sheetType, headerIndex, headers, mapping };
+  return { ...layout, mapping: correctAmountSide(layout) };
 }
 
 /** Gives a column to `field`, or to no field if it is null. A field has one column, and a column one field. */

@@ -4,7 +4,7 @@ import { type Cell, isFilled, type SheetRow } from '../file/sheet';
 import { memoize } from '../memoize';
 import { DATE_FIELDS, NUMBER_FIELDS } from './column-formats';
 import { CellError } from './row-error';
-import { getCell, type Table } from './table';
+import { getCell, getHeader, type Table } from './table';
 
 const STATUS_MARK =
   /\b(bounced?|cancel(l?ed)?|void(ed)?|dishonou?red|(cheque|chq) return(ed)?)\b|^(returned|failed|deleted|draft)$/i;
@@ -20,9 +20,12 @@ export function createMarkFinder({ headers, mapping }: Table): (row: SheetRow) =
   );
   const isMarkColumn = headers.map((header) => STATUS_MARK.test(header));
 
+  const hasMark = memoize((text: string) => STATUS_MARK.test(text));
+
   function isMarked(cell: Cell, index: number): boolean {
+    if (cell === '') return false;
     if (isMarkColumn[index] && AFFIRMATIVE.test(String(cell))) return true;
-    return typeof cell === 'string' && !isExempt[index] && STATUS_MARK.test(cell);
+    return typeof cell === 'string' && !isExempt[index] && hasMark(cell);
   }
   return ({ cells }) => {
     const index = cells.findIndex(isMarked);
@@ -42,13 +45,29 @@ function createShiftDetector({ sheet, headerIndex, dataRows }: Table): (row: She
   };
 }
 
+/** Returns a function that tells whether a row of a mixed day book is of another type than the sheet. */
+function createOtherVoucherDetector(table: Table): (row: SheetRow) => boolean {
+  if (table.mapping.voucherType === undefined) return () => false;
+  const parseVoucherType = memoize((cell: Cell) => parseKeyword(cell, VOUCHER_WORDS));
+  const getVoucherType = (row: SheetRow): string | null => parseVoucherType(getCell(table, row, 'voucherType'));
+  const isPaymentOutgoing =
+    table.sheetType === 'expenses' || table.dataRows.some((row) => getVoucherType(row) === 'payments');
+  const paymentType = isPaymentOutgoing ? 'expenses' : 'payments';
+  // A "Received" column also holds what was paid at the time of a sale.
+  const readsSalePayments = table.sheetType === 'payments' && /received|paid/i.test(getHeader(table, 'amount'));
+  return (row) => {
+    const voucherType = getVoucherType(row) ?? table.sheetType;
+    if (voucherType === 'sales' && readsSalePayments) return false;
+    return (voucherType === 'inOrOut' ? paymentType : voucherType) !== table.sheetType;
+  };
+}
+
 /** Returns a function that throws `CellError` for a row with shifted cells, or of another voucher type. */
 export function createRowValidator(table: Table): (row: SheetRow) => void {
   const isShifted = createShiftDetector(table);
-  const parseVoucherType = memoize((cell: Cell) => parseKeyword(cell, VOUCHER_WORDS));
+  const isOtherVoucher = createOtherVoucherDetector(table);
   return (row) => {
     if (isShifted(row)) throw new CellError('extraCells', null);
-    const voucherType = parseVoucherType(getCell(table, row, 'voucherType')) ?? table.sheetType;
-    if (voucherType !== table.sheetType) throw new CellError('otherVoucherType', 'voucherType');
+    if (isOtherVoucher(row)) throw new CellError('otherVoucherType', 'voucherType');
   };
 }

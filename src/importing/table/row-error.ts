@@ -13,7 +13,7 @@ export type CellProblem =
   | 'lostDigits'
   | 'unknownKeyword'
   | 'otherVoucherType'
-  | 'severalMethods'
+  | 'partsMismatch'
   | 'extraCells'
   | 'openingBalanceExists';
 

@@ -10,6 +10,9 @@ type SampleLister = (columnIndex: number) => Cell[];
 
 /** Headers with a second meaning ("Place" can be a town, "Due" an amount) count only if a value fits the field. */
 const AMBIGUOUS_HEADER_KEY = /^((transaction|txn)?type|(paid)?by|place|location|where|due|contact|cash)$/;
+const OLD_BALANCE_KEY = /^((old|previous|prev|opening|op|last)(balance|due|dues)|ob|balancebf|bf)$/;
+const RUNNING_TOTAL_KEY = /^(grand|net|gross)?total(amount)?$/;
+const LEDGER_PREFIX = /^(to|by|dr|cr)$/i;
 const VALUE_PARSERS: Partial<Record<Field, (cell: Cell) => unknown>> = {
   method: (cell) => parseKeyword(cell, METHOD_WORDS),
   place: (cell) => parseKeyword(cell, PLACE_WORDS),
@@ -49,9 +52,15 @@ export function suggestMapping(sheetType: SheetType, headers: string[], listSamp
     // Without a Cash column beside them, "Cheque" and "Bank" hold a number and a name.
     if (field === 'chequeAmount' || field === 'transferAmount') return 'cashAmount' in mapping;
     // Unless it is paired with "Debit" as the balance, "Credit" holds the terms, a limit or the year's turnover.
-    if (sheetType === 'customers' && field === 'credit' && /^(cr|credit|creditamount)$/.test(key)) {
-      return /^(dr|debit)/.test(keys[mapping.balance ?? -1] ?? '');
+    if (sheetType === 'customers' && field === 'credit' && /(cr|credit|creditamount)$/.test(key)) {
+      return /dr|debit/.test(keys[mapping.balance ?? -1] ?? '');
     }
+    // After the customer's old balance, a total includes that balance.
+    if (RUNNING_TOTAL_KEY.test(key) && keys.slice(0, columnIndex).some((other) => OLD_BALANCE_KEY.test(other))) {
+      return false;
+    }
+    // It stands for the bill only in a list of unpaid bills, which has no other amount.
+    if (field === 'total' && key === 'pendingamount') return !('amount' in mapping || 'rate' in mapping);
     const parseValue = AMBIGUOUS_HEADER_KEY.test(key) ? VALUE_PARSERS[field] : undefined;
     return !parseValue || listSamples(columnIndex).some((cell) => parseValue(cell) !== null);
   }
@@ -66,9 +75,15 @@ export function suggestMapping(sheetType: SheetType, headers: string[], listSamp
     return amountIndex === undefined ? undefined : findSideColumn(amountIndex, namedColumns, freeColumns, listSamples);
   }
 
+  /** In Tally's ledgers, "Particulars" spans a column of "To" and "By" and the column of names after it. */
+  function skipLedgerPrefix(field: Field, columnIndex: number): number {
+    if ((field !== 'customer' && field !== 'category') || headers[columnIndex + 1] !== '') return columnIndex;
+    return listSamples(columnIndex).some((cell) => LEDGER_PREFIX.test(String(cell))) ? columnIndex + 1 : columnIndex;
+  }
+
   for (const field of listFields(sheetType)) {
     const columnIndex = findColumn(field);
-    if (columnIndex !== undefined) mapping[field] = columnIndex;
+    if (columnIndex !== undefined) mapping[field] = skipLedgerPrefix(field, columnIndex);
   }
   return mapping;
 }

@@ -1,8 +1,9 @@
-import { parseDate } from '../cells/dates';
+import { isDateCell } from '../cells/dates';
 import { foldText } from '../cells/text';
 import { type Cell, isFilled, type SheetRow } from '../file/sheet';
 import { memoize } from '../memoize';
 import { processInBatches, type ProgressListener } from '../progress';
+import { isSubheaderRow } from './header-rows';
 import { type Field, normalizeHeader } from './headers';
 import type { Layout } from './layout';
 
@@ -12,15 +13,22 @@ export interface Table extends Layout {
   totalRows: SheetRow[];
   /** Headings, footers and balances carried over. */
   captionRows: SheetRow[];
+  /** The data rows whose date `inheritDates` filled in. */
+  inheritedDateRows: SheetRow[];
+  /** The data rows whose date `restoreSwappedDates` changed. */
+  swappedDateRows: SheetRow[];
 }
 
 type RowRole = 'dataRows' | 'totalRows' | 'captionRows' | null;
 
-const TOTAL_LABEL = /^((grand|sub|net|day|daily|page|bill|month|monthly)[ -]?)?totals?\W*$/;
+const TOTAL_LABEL = /^((grand|gr?|sub|net|day|daily|page|bill|month|monthly)[ .-]*)?totals?\W*$/;
 /** Also "March total" and "Total for March", but not the customer "Total Fish Mart". */
 const LOOSE_TOTAL_LABEL =
   /(^|\s|sub-?)totals?(\W*$| ?[:(]| (for|of|amount|sales|receipts|payments|expenses|outstanding|balance|dues?)\b)/;
-const BALANCE_LABEL = /^((opening|closing) balance|(balance |bal )?([bc]\/[fd]|(brought|carried) (forward|over)))\W*$/;
+const BALANCE_LABEL =
+  /^(to |by )?(((opening|closing|op|cl|old|previous)\.? ?)?bal(ance)?|cash in hand|(balance |bal )?([bc]\/[fd]|(brought|carried) (forward|over)))\W*$/;
+/** Below it a bank lists balances and counts, in columns that have nothing to do with the header. */
+const STATEMENT_SUMMARY = /^(statement|account) summary\W*$/i;
 const UNIT_LABEL =
   /^([([].*[)\]]|(in )?(rs\.?|inr|₹|kgs?|days|%|amount|text)|(rs\.?|inr|₹) ?\/ ?kg|[dmy]+([./-][dmy]+){2})?$/;
 /** Also matches a row of zeros, which formulas leave below the last entry. */
@@ -45,7 +53,7 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
   const joinCells = (row: SheetRow): string => row.cells.filter(isFilled).join();
   const titles = new Set(sheet.rows.slice(0, Math.max(headerIndex, 0)).map(joinCells));
   const getHeaderKey = memoize(normalizeHeader);
-  const isDate = memoize((cell: Cell) => (parseDate(cell, 'dayFirst') ?? parseDate(cell, 'monthFirst')) !== null);
+  const isDate = memoize(isDateCell);
   const getLabelRole = memoize((cell: Cell): RowRole => {
     const text = foldText(cell);
     if (TOTAL_LABEL.test(text)) return 'totalRows';
@@ -61,7 +69,8 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
     const joined = joinCells(row);
     if (RULED_LINE.test(joined) || titles.has(joined) || isRepeatedHeader(row)) return null;
     const texts = row.cells.filter(isFilled).map(foldText);
-    if (row === sheet.rows[headerIndex + 1] && texts.every((text) => UNIT_LABEL.test(text))) return null;
+    const isBelowHeader = row === sheet.rows[headerIndex + 1];
+    if (isBelowHeader && (isSubheaderRow(row) || texts.every((text) => UNIT_LABEL.test(text)))) return null;
 
     const subject = foldText(getCell(layout, row, subjectField));
     const labels = subject === '' ? texts : [subject, foldText(getCell(layout, row, 'date'))];
@@ -74,7 +83,15 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
     return isLoneText && (sheetType !== 'customers' || FOOTER.test(texts[0] ?? '')) ? 'captionRows' : 'dataRows';
   }
 
+  let isInSummary = false;
   return (row) => {
+    if (sheetType === 'bank') {
+      // A balance such as 45000 would pass for a date's serial number, so only a written date ends the summary.
+      const date = getCell(layout, row, 'date');
+      if (row.cells.some((cell) => STATEMENT_SUMMARY.test(String(cell)))) isInSummary = true;
+      else if (isDate(date) && !/^[\d,]+(\.\d+)?$/.test(String(date))) isInSummary = false;
+      if (isInSummary) return 'captionRows';
+    }
     if (!isDate(getCell(layout, row, 'date'))) return classifyUndatedRow(row);
     if (getLabelRole(getCell(layout, row, 'item')) === 'totalRows') return 'totalRows';
     return getLabelRole(getCell(layout, row, subjectField)) ?? 'dataRows';
@@ -94,7 +111,14 @@ function resolveDittoMarks(row: SheetRow, previousRow: SheetRow | undefined): Sh
 }
 
 export async function extractTable(layout: Layout, onProgress?: ProgressListener): Promise<Table> {
-  const table: Table = { ...layout, dataRows: [], totalRows: [], captionRows: [] };
+  const table: Table = {
+    ...layout,
+    dataRows: [],
+    totalRows: [],
+    captionRows: [],
+    inheritedDateRows: [],
+    swappedDateRows: [],
+  };
   const classifyRow = createRowClassifier(layout);
   function appendRow(row: SheetRow): void {
     const role = classifyRow(row);

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { listCategoryColumns } from '../../importing/table/category-columns';
 import { listMissingFields } from '../../importing/table/choose-layout';
 import { type Field, HEADER_SEARCH_ROW_COUNT, listFields, type SheetType } from '../../importing/table/headers';
 import { assignColumn, listSampleCells, listUsedColumns, suggestLayout } from '../../importing/table/layout';
@@ -54,6 +55,7 @@ export function ColumnsStep<Type extends SheetType>(
   const [openColumnIndex, setOpenColumnIndex] = useState<number | null>(null);
   const fields = listFields(sheetType);
   const missingFields = listMissingFields(layout);
+  const categoryColumns = listCategoryColumns(layout);
   const fieldOptions: Option<Field | 'none'>[] = [
     { key: 'none', title: IMPORT_TEXT.notUsed, value: '' },
     ...fields.map((field) => ({
@@ -65,7 +67,9 @@ export function ColumnsStep<Type extends SheetType>(
   ];
 
   function renderColumn(columnIndex: number): ReactNode {
-    const field = fields.find((candidate) => mapping[candidate] === columnIndex);
+    const field = categoryColumns.includes(columnIndex)
+      ? 'category'
+      : fields.find((candidate) => mapping[candidate] === columnIndex);
     const samples = [...new Set(listSampleCells(layout, columnIndex))].slice(0, SHOWN_SAMPLE_COUNT);
     return (
       <ListRow

@@ -1,10 +1,9 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { DEFAULT_LIMITS, FileError, type FileProblem, getMaxFileBytes } from '../../importing/file/file-error';
 import { readSheets } from '../../importing/file/read-file';
 import type { Sheet } from '../../importing/file/sheet';
-import type { ProgressListener } from '../../importing/progress';
-import type { Pickers } from '../../ports/files';
+import type { IncomingFile, Pickers } from '../../ports/files';
 import { describeFileProblem } from '../../text/import-problems';
 import { IMPORT_TEXT } from '../../text/import-wizard';
 import { Banner } from '../../ui/banner';
@@ -19,14 +18,14 @@ export interface PickedFile {
 }
 
 /** Returns null if the owner cancels. */
-async function pickSheets(pickers: Pickers, onProgress: ProgressListener): Promise<PickedFile | null> {
+async function pickFile(pickers: Pickers): Promise<IncomingFile | null> {
   const result = await pickers.pickFile({ maxBytes: getMaxFileBytes(DEFAULT_LIMITS) });
   if (result.status === 'cancelled') return null;
   if (result.status === 'failed') throw new FileError({ code: 'unreadable' });
   if (result.status === 'tooLarge') {
     throw new FileError({ code: 'tooLarge', maxBytes: getMaxFileBytes(DEFAULT_LIMITS, result.fileName) });
   }
-  return { fileName: result.value.fileName, sheets: await readSheets(result.value, { onProgress }) };
+  return result.value;
 }
 
 interface FileStepProps extends ScreenProps {
@@ -40,13 +39,30 @@ export function FileStep({ onRead, children, ...screenProps }: FileStepProps): R
   const [fraction, setFraction] = useState<number | null>(null);
   const [problem, setProblem] = useState<FileProblem | null>(null);
 
+  const onProgressShownRef = useRef<() => void>(undefined);
+  const isReading = fraction !== null;
+  useEffect(() => {
+    if (isReading) onProgressShownRef.current?.();
+  }, [isReading]);
+
+  /** Resolves once React has committed the indicator. Parsing a workbook blocks every later render until it ends. */
+  function showProgress(): Promise<void> {
+    return new Promise((resolve) => {
+      onProgressShownRef.current = resolve;
+      setFraction(0);
+    });
+  }
+
   async function chooseFile(): Promise<void> {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
     setProblem(null);
     try {
-      const file = await pickSheets(pickers, setFraction);
-      if (file) await onRead(file);
+      const file = await pickFile(pickers);
+      if (file) {
+        await showProgress();
+        await onRead({ fileName: file.fileName, sheets: await readSheets(file, { onProgress: setFraction }) });
+      }
     } catch (error) {
       if (!(error instanceof FileError)) console.error(error);
       setProblem(error instanceof FileError ? error.problem : { code: 'unreadable' });
@@ -57,11 +73,11 @@ export function FileStep({ onRead, children, ...screenProps }: FileStepProps): R
 
   const footer = (
     <>
-      {fraction !== null && <LabelledProgress label={IMPORT_TEXT.reading} fraction={fraction} />}
+      {isReading && <LabelledProgress label={IMPORT_TEXT.reading} fraction={fraction} />}
       <Button
         icon={FileSpreadsheet}
         label={IMPORT_TEXT.chooseFile}
-        disabled={fraction !== null}
+        disabled={isReading}
         onPress={() => void chooseFile()}
       />
     </>

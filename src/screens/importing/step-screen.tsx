@@ -1,9 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Column } from '../../ui/layout';
+import { ActivityIndicator } from 'react-native';
+import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen, type ScreenProps } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { useColors } from '../../ui/theme';
 
 export interface StepProps {
   subtitle: string;
@@ -16,10 +18,15 @@ export function StepScreen(props: ScreenProps & StepProps): ReactNode {
   return <Screen {...props} />;
 }
 
+/** The spinner is animated natively, so it keeps turning while a long step blocks the JavaScript thread. */
 export function LabelledProgress({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  const colors = useColors();
   return (
     <Column>
-      <Caption>{label}</Caption>
+      <Row>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Caption>{label}</Caption>
+      </Row>
       <ProgressBar label={label} fraction={fraction} />
     </Column>
   );

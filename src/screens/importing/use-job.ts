@@ -24,7 +24,12 @@ export function useJob<Result>(
   useEffect(() => subscribe?.(() => setRevision((previous) => previous + 1)), [subscribe]);
   useEffect(() => {
     let isCurrent = true;
-    job((value) => isCurrent && setFraction(value)).then(
+    function updateProgress(value: number): void {
+      // Throwing stops a superseded run at its next progress report; its rejection is ignored below.
+      if (!isCurrent) throw new Error('The job was superseded');
+      setFraction(value);
+    }
+    job(updateProgress).then(
       (result) => isCurrent && setOutcome({ job, revision, result }),
       (error: unknown) => isCurrent && setOutcome({ job, revision, error }),
     );

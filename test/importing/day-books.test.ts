@@ -1,0 +1,99 @@
+import { listTableNotices } from '../../src/importing/notices';
+import type { ImportPlan } from '../../src/importing/plan/plan-import';
+import { buildWorkbook } from './files';
+import { createImportBooks, type ImportBooks, listErrors } from './support';
+
+let testBooks: ImportBooks;
+beforeEach(async () => {
+  testBooks = await createImportBooks();
+});
+
+const HEADER = 'Date,Party,Amount';
+const listDates = ({ accepted }: ImportPlan) => accepted.map(({ record }) => record.date);
+
+describe('a date written once a day', () => {
+  test.each([
+    ['on the first entry', ['15/01/2026,Ravi,1', ',Tara,2', ',Mani,3', '16/01/2026,Ravi,4']],
+    ['as a heading', ['15/01/2026', ',Ravi,1', ',Tara,2', ',Mani,3', 'Date: 16/01/2026', ',Ravi,4']],
+  ])('%s applies to the entries below it', async (_, rows) => {
+    const plan = await testBooks.importSheet('sales', [HEADER, ...rows]);
+    expect(listDates(plan)).toEqual(['2026-01-15', '2026-01-15', '2026-01-15', '2026-01-16']);
+    expect(listErrors(plan)).toEqual([]);
+  });
+
+  test('is reported in the preview', async () => {
+    const plan = await testBooks.importSheet('sales', [HEADER, '15/01/2026,Ravi,1', ',Tara,2', ',Mani,3']);
+    expect(listTableNotices(plan.reading.source)).toEqual([
+      { title: '2 rows given the date above', message: 'Rows 3, 4' },
+    ]);
+  });
+
+  test.each([
+    ['the only blank date', ['15/01/2026,Ravi,1', ',Tara,2', '16/01/2026,Ravi,4']],
+    ['a sheet that repeats its dates', ['15/01/2026,Ravi,1', '15/01/2026,Ravi,4', ',Tara,2', ',Mani,3']],
+    ['a summary below the total', ['15/01/2026,Ravi,5', ',G.Total,5', ',Tara,2', ',Mani,3']],
+  ])('does not apply to %s', async (_, rows) => {
+    await testBooks.importSheet('sales', [HEADER, ...rows]);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: 5 });
+  });
+
+  test('does not turn the item rows of a voucher into customers', async () => {
+    const rows = ['Date,Particulars,Vch No,Value', '15/01/2026,Ravi,1,5', ',Sardine,,2', ',Prawn,,3'];
+    await testBooks.importSheet('sales', rows);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: 5 });
+  });
+});
+
+describe('a workbook with both stored dates and text dates', () => {
+  async function importDates(dates: (string | number)[]) {
+    const rows = dates.map((date) => [typeof date === 'number' ? { t: 'n', v: date, z: 'm/d/yy' } : date, 'Ravi', 1]);
+    return listDates(await testBooks.importSheet('sales', buildWorkbook({ Sales: [HEADER.split(','), ...rows] })));
+  }
+
+  test('has day and month restored where Excel swapped them', async () => {
+    const [may1, december1] = [46143, 46357];
+    expect(await importDates([may1, december1, '13/01/2026'])).toEqual(['2026-01-05', '2026-01-12', '2026-01-13']);
+  });
+
+  test('keeps stored dates that fit the text dates', async () => {
+    const [january5, january12] = [46027, 46034];
+    expect(await importDates([january12, january5, '13/01/2026'])).toEqual(['2026-01-12', '2026-01-05', '2026-01-13']);
+  });
+});
+
+test('a total that includes the old balance is not the bill', async () => {
+  await testBooks.importSheet('sales', ['Date,Party,Old Balance,Today Sale,Total', '15/01/2026,Ravi,5000,1200,6200']);
+  expect(await testBooks.getBalances()).toEqual({ Ravi: 1200 });
+});
+
+test('a customer list opens with the current balance, not the old one', async () => {
+  await testBooks.importSheet('customers', ['Name,Old Balance,Sales,Received,Balance', 'Ravi,1000,500,200,1300']);
+  expect(await testBooks.getBalances()).toEqual({ Ravi: 1300 });
+});
+
+test('headers are recognized beside their translations', async () => {
+  await testBooks.importSheet('sales', ['തീയതി / Date,പേര് (Name),Amount തുക', '15/01/2026,Ravi,1200']);
+  expect(await testBooks.getBalances()).toEqual({ Ravi: 1200 });
+});
+
+describe('an expense sheet with a column for each category', () => {
+  const header = 'S.No,Date,Ice,Labour,Total';
+
+  test('gives one expense for each filled cell', async () => {
+    const plan = await testBooks.importSheet('expenses', [
+      header,
+      '1,15/01/2026,500,400,900',
+      '2,16/01/2026,-,300,300',
+    ]);
+    expect(plan.reading.records).toMatchObject([
+      { fields: { category: 'Ice', amount: 50_000 } },
+      { fields: { category: 'Labour', amount: 40_000 } },
+      { fields: { category: 'Labour', amount: 30_000 } },
+    ]);
+  });
+
+  test('rejects a row that does not add up', async () => {
+    const plan = await testBooks.importSheet('expenses', [header, '1,15/01/2026,500,400,950']);
+    expect(listErrors(plan)).toEqual(['Row 2, Total: The other amounts in the row do not add up to “950”.']);
+  });
+});
