@@ -71,6 +71,20 @@ test('a customer list opens with the current balance, not the old one', async ()
   expect(await testBooks.getBalances()).toEqual({ Ravi: 1300 });
 });
 
+test('a customer type of Credit does not make the balance an advance', async () => {
+  await testBooks.importSheet('customers', ['Name,Type,Balance', 'Ravi,Credit,500', 'Tara,Cash,20']);
+  expect(await testBooks.getBalances()).toEqual({ Ravi: 500, Tara: 20 });
+});
+
+test.each([
+  ['Date,Party,Amount,Paid', '1000,400'],
+  ['Date,Party,Amount,Paid', '400,Yes'],
+  ['Date,Party,Qty,Rate,Amount,Cash', '1,1000,1000,400'],
+])('the payment under "%s" in "%s" is what was paid, not the bill', async (header, figures) => {
+  await testBooks.importSheet('payments', [header, `15/01/2026,Ravi,${figures}`]);
+  expect(await testBooks.getBalances()).toEqual({ Ravi: -400 });
+});
+
 test('headers are recognized beside their translations', async () => {
   await testBooks.importSheet('sales', ['തീയതി / Date,പേര് (Name),Amount തുക', '15/01/2026,Ravi,1200']);
   expect(await testBooks.getBalances()).toEqual({ Ravi: 1200 });

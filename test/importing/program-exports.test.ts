@@ -110,3 +110,13 @@ test('the summary below an HDFC statement holds no credit', async () => {
   ]);
   expect(await readStatement(layout, settings)).toMatchObject({ amount: 50_000, errors: [] });
 });
+
+test('a Kotak statement has withdrawals and deposits in one column', async () => {
+  const rows = [
+    'Date,Narration,Withdrawal (Dr)/Deposit (Cr)',
+    '15-01-2026,UPI,500.00(Cr)',
+    '16-01-2026,ATM,200.00(Dr)',
+  ];
+  const { layout, settings } = await testBooks.prepareSheet('bank', rows);
+  expect(await readStatement(layout, settings)).toMatchObject({ amount: 50_000, errors: [] });
+});

@@ -2,8 +2,8 @@ import type { Cell } from '../file/sheet';
 
 export const HEADER_SEARCH_ROW_COUNT = 100;
 const MAX_HEADER_LENGTH = 60;
-/** A slash, a parenthesis, or a letter of the Arabic or an Indian script. */
-const PART_SEPARATOR = /[/()\u0600-\u0dff]/;
+/** The Arabic and Indian scripts, with their joiners. */
+const NATIVE_SCRIPT = /[\u0600-\u0dff]|\u200c|\u200d/g;
 
 const CUSTOMER = `customer name, customer, party name, party, name of party, name of customer, display name, buyer,
   buyer name, client, client name, ledger name, ledger, account name, shop name, cust name, cust`;
@@ -12,7 +12,7 @@ const PHONE = `mobile no, mobile, mobile phone, phone no, phone, mob no, mob, ph
 const DATE = 'date, dt, dated, txn date, tran date, transaction date, vch date, voucher date, entry date';
 const NOTE = 'note, notes, remarks, remark, narration, comments, comment, memo';
 const METHOD = `method, mode, payment mode, payment method, mode of payment, pay mode, payment type, paid through,
-  paid via, cash bank, cash cheque`;
+  paid via, cash bank, cash cheque, cash upi, cash gpay`;
 const SIDE = 'dr cr, cr dr, debit credit, credit debit, d c, deposit withdrawal, withdrawal deposit';
 const VOUCHER_TYPE = 'vch type, voucher type, transaction type, txn type, type';
 const CHEQUE_NUMBER = 'cheque no, check no, cheque dd no, instrument no, instrument id';
@@ -49,7 +49,7 @@ const HEADER_LISTS = {
   sales: {
     date: `bill date, invoice date, inv date, sale date, sales date, date of sale, ${DATE}`,
     billNumber: `bill no, invoice no, inv no, vch no, voucher no, bill, invoice, inv, memo no, slip no, challan no,
-      ref no`,
+      invoice no txn no, ref no`,
     customer: `${CUSTOMER}, sold to, billed to, name, particulars`,
     phone: PHONE,
     item: `item, item name, items, fish, fish name, fish type, product, product name, variety, species, stock item,
@@ -59,7 +59,7 @@ const HEADER_LISTS = {
       crates, boxes, pieces, pcs, nos`,
     unit: 'unit, units, uom, usage unit, per',
     rate: `rate, price, item price, unit price, unit rate, rate kg, rate per kg, price kg, price per kg, price unit,
-      rs kg`,
+      rs kg, rate box, rate per box, rate crate, rate per crate, rate piece, rate per piece`,
     amount: `amount, item total, line total, line amount, item amount, value, sale amount, sales amount, gross amount,
       debit, debit amount, sales, sale, today sale, today sales, today bill, today amount, you gave, dr, dr amount`,
     discount: 'discount amount, discount, disc amount, disc, less, entity discount amount',
@@ -75,11 +75,12 @@ const HEADER_LISTS = {
     customer: `${CUSTOMER}, received from, from, payer, name, particulars`,
     phone: PHONE,
     amount: `amount received, received amount, amount paid, paid amount, receipt amount, payment amount, received,
-      received paid amount, you got, receipts, recd, rcvd, amount, paid, collection, collected, credit, credit amount,
+      received paid amount, you got, receipts, recd, rcvd, paid, collection, collected, amount, credit, credit amount,
       cr, cr amount, payment, total, total amount`,
     paymentId: 'payment no, customer payment id, payment id',
     cashAmount: 'cash, cash amount, cash received',
-    transferAmount: 'upi, gpay, online, transfer, neft, upi amount, transfer amount, bank amount, bank',
+    transferAmount: `upi, gpay, google pay, phonepe, paytm, online, transfer, neft, upi amount, transfer amount,
+      bank amount, bank`,
     chequeAmount: 'cheque amount, cheque',
     method: `${METHOD}, paid by, by, type`,
     place: 'collected at, where collected, field office, place, location, where',
@@ -111,7 +112,7 @@ const HEADER_LISTS = {
       money in, paid in`,
     debit: `debit, debits, debit amount, withdrawal, withdrawals, withdrawal amount, dr, dr amount, amount dr,
       withdrawal dr, money out, paid out`,
-    amount: 'amount, transaction amount, txn amount',
+    amount: 'amount, transaction amount, txn amount, withdrawal dr deposit',
     side: `${SIDE}, type, transaction type, txn type`,
   },
 };
@@ -163,16 +164,13 @@ const KNOWN_HEADER_KEYS = new Set(
   Object.values(HEADER_LISTS).flatMap((lists) => Object.values(lists).flatMap(splitHeaderList)),
 );
 
-/**
- * Returns the key by which headers are compared. "Amt. (in Rs.)" and "AMOUNT" have the same key. An unknown header
- * that adds an alternative ("Invoice No./Txn No.") or a translation has the key of its first English part.
- */
+/** Returns the key by which headers are compared. "Amt. (in Rs.)", "AMOUNT" and "തുക (Amount)" have the same key. */
 export function normalizeHeader(cell: Cell): string {
   const text = String(cell).slice(0, MAX_HEADER_LENGTH);
-  const key = foldHeader(text);
-  if (KNOWN_HEADER_KEYS.has(key) || !PART_SEPARATOR.test(text)) return key;
-  const partKey = foldHeader(text.split(PART_SEPARATOR).find((part) => /[a-z]/i.test(part)) ?? '');
-  return KNOWN_HEADER_KEYS.has(partKey) ? partKey : key;
+  const englishText = text.replace(NATIVE_SCRIPT, '');
+  if (englishText === text) return foldHeader(text);
+  const englishKey = foldHeader(englishText.trim());
+  return KNOWN_HEADER_KEYS.has(englishKey) ? englishKey : foldHeader(text);
 }
 
 export function isKnownHeader(cell: Cell): boolean {

@@ -19,6 +19,8 @@ function getHeadingDate({ cells }: SheetRow): Cell | null {
 
 function isEntryLike(table: Table, row: SheetRow, datedRow: SheetRow): boolean {
   const hasField = (field: Field): boolean => isFilled(getCell(table, row, field));
+  // Without bill numbers, every item is an entry.
+  if (hasField('item') && !('billNumber' in table.mapping)) return true;
   return (
     ENTRY_FIELDS.some(hasField) &&
     ENTRY_FIELDS.every((field) => hasField(field) || !isFilled(getCell(table, datedRow, field)))

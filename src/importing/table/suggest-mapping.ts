@@ -9,7 +9,8 @@ export type Mapping = Partial<Record<Field, number>>;
 type SampleLister = (columnIndex: number) => Cell[];
 
 /** Headers with a second meaning ("Place" can be a town, "Due" an amount) count only if a value fits the field. */
-const AMBIGUOUS_HEADER_KEY = /^((transaction|txn)?type|(paid)?by|place|location|where|due|contact|cash)$/;
+const AMBIGUOUS_HEADER_KEY =
+  /^((transaction|txn)?type|(paid)?by|place|location|where|due|contact|cash|paid|collect(ion|ed))$/;
 const OLD_BALANCE_KEY = /^((old|previous|prev|opening|op|last)(balance|due|dues)|ob|balancebf|bf)$/;
 const RUNNING_TOTAL_KEY = /^(grand|net|gross)?total(amount)?$/;
 const LEDGER_PREFIX = /^(to|by|dr|cr)$/i;
@@ -20,6 +21,7 @@ const VALUE_PARSERS: Partial<Record<Field, (cell: Cell) => unknown>> = {
   voucherType: (cell) => parseKeyword(cell, VOUCHER_WORDS),
   dueDate: (cell) => parseDate(cell, 'dayFirst') ?? parseDate(cell, 'monthFirst'),
   phone: (cell) => /\d/.exec(String(cell)),
+  amount: (cell) => /\d/.exec(String(cell)),
   cashAmount: (cell) => /\d/.exec(String(cell)),
 };
 
@@ -49,12 +51,16 @@ export function suggestMapping(sheetType: SheetType, headers: string[], listSamp
 
   function isPlausible(field: Field, columnIndex: number): boolean {
     const key = keys[columnIndex] ?? '';
+    const balanceKey = keys[mapping.balance ?? -1] ?? '';
     // Without a Cash column beside them, "Cheque" and "Bank" hold a number and a name.
     if (field === 'chequeAmount' || field === 'transferAmount') return 'cashAmount' in mapping;
     // Unless it is paired with "Debit" as the balance, "Credit" holds the terms, a limit or the year's turnover.
-    if (sheetType === 'customers' && field === 'credit' && /(cr|credit|creditamount)$/.test(key)) {
-      return /dr|debit/.test(keys[mapping.balance ?? -1] ?? '');
+    if (sheetType === 'customers' && field === 'credit' && /^(cr|credit|creditamount)$/.test(key)) {
+      return /^(dr|debit)/.test(balanceKey);
     }
+    if (field === 'credit' && key.startsWith('opening')) return balanceKey.startsWith('opening');
+    // Beside a rate, an amount or total is the bill and not what was paid.
+    if (sheetType === 'payments' && /^(total)?(amount)?$/.test(key) && keys.includes('rate')) return false;
     // After the customer's old balance, a total includes that balance.
     if (RUNNING_TOTAL_KEY.test(key) && keys.slice(0, columnIndex).some((other) => OLD_BALANCE_KEY.test(other))) {
       return false;
@@ -65,6 +71,12 @@ export function suggestMapping(sheetType: SheetType, headers: string[], listSamp
     return !parseValue || listSamples(columnIndex).some((cell) => parseValue(cell) !== null);
   }
 
+  /** In a customer list, a column of "Credit" and "Cash" says how each one buys, not that they hold an advance. */
+  function canBeSide(columnIndex: number): boolean {
+    if (sheetType !== 'customers' || /dr|debit|balance/.test(keys[columnIndex] ?? '')) return true;
+    return !listSamples(columnIndex).every((cell) => /^(credit|cash)$/i.test(String(cell)));
+  }
+
   function findColumn(field: Field): number | undefined {
     const freeColumns = [...keys.keys()].filter((columnIndex) => !Object.values(mapping).includes(columnIndex));
     const namedColumns = listHeaderKeys(sheetType, field)
@@ -72,7 +84,8 @@ export function suggestMapping(sheetType: SheetType, headers: string[], listSamp
       .filter((columnIndex) => isPlausible(field, columnIndex));
     if (field !== 'side') return namedColumns[0];
     const amountIndex = mapping.amount ?? mapping.balance;
-    return amountIndex === undefined ? undefined : findSideColumn(amountIndex, namedColumns, freeColumns, listSamples);
+    if (amountIndex === undefined) return undefined;
+    return findSideColumn(amountIndex, namedColumns.filter(canBeSide), freeColumns.filter(canBeSide), listSamples);
   }
 
   /** In Tally's ledgers, "Particulars" spans a column of "To" and "By" and the column of names after it. */

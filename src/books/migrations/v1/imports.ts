@@ -28,4 +28,5 @@ export const IMPORT_SCHEMA = [
     paymentId INTEGER PRIMARY KEY REFERENCES entry ON DELETE CASCADE,
     creditDate TEXT NOT NULL
   ) STRICT`,
+  `CREATE INDEX bankMatch_credit_date ON bankMatch (creditDate)`,
 ];
