@@ -7,7 +7,7 @@ import { getMonthStart } from './date-ranges';
 
 export type ChartInterval = 'day' | 'month' | 'year';
 
-export interface TradeSums {
+interface TradeSums {
   sales: Money;
   /** Net of `bounced`, as in the collections report. */
   collections: Money;

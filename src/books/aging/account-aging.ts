@@ -18,13 +18,13 @@ interface OpenRow {
 }
 
 // Only entries that are open now, or were settled after the date, can have been open on it.
-const OPEN_ENTRIES_AS_OF = `
+const buildOpenEntriesQuery = (customerFilter: string): string => `
   WITH candidate AS (
     SELECT id, customerId, date, dueDate, amount FROM entry INDEXED BY entry_open
-    WHERE openAmount <> 0 AND date <= ?
+    WHERE openAmount <> 0 AND date <= ? ${customerFilter}
     UNION ALL
     SELECT id, customerId, date, dueDate, amount FROM entry INDEXED BY entry_settled
-    WHERE settledOn > date AND settledOn > ? AND date <= ?)
+    WHERE settledOn > date AND settledOn > ? AND date <= ? ${customerFilter})
   SELECT customerId, dueDate, amount - sign(amount) * (
     SELECT ifnull(sum(allocation.amount), 0) FROM allocation
     WHERE (debitId = candidate.id OR creditId = candidate.id)
@@ -47,9 +47,19 @@ function offsetUnallocatedCredit(rows: OpenRow[]): { dueDate: IsoDate; openAmoun
   return debits;
 }
 
-/** Returns the balance and aging at the end of `asOf` of each customer whose balance was not 0. */
-export async function listAccountAging({ driver }: ReadContext, asOf: IsoDate): Promise<AccountAging[]> {
-  const rows = await driver.query<OpenRow>(OPEN_ENTRIES_AS_OF, [asOf, asOf, asOf, asOf, asOf]);
+/**
+ * Returns the balance and aging at the end of `asOf` of each customer whose balance was not 0. `onlyCustomerId`
+ * restricts the result to one customer.
+ */
+export async function listAccountAging(
+  { driver }: ReadContext,
+  asOf: IsoDate,
+  onlyCustomerId?: number,
+): Promise<AccountAging[]> {
+  const filter =
+    onlyCustomerId === undefined ? { sql: '', values: [] } : { sql: 'AND customerId = ?', values: [onlyCustomerId] };
+  const parameters = [asOf, ...filter.values, asOf, asOf, ...filter.values, asOf, asOf];
+  const rows = await driver.query<OpenRow>(buildOpenEntriesQuery(filter.sql), parameters);
   return [...groupBy(rows, (row) => row.customerId)]
     .map(([customerId, accountRows]) => ({
       customerId,

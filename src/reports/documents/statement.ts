@@ -51,7 +51,7 @@ export async function buildStatement(context: ReadContext, customerId: number, r
   const customer = await getCustomer(context, customerId);
   const records = await getStatementRecords(context, customerId, { from, to });
   const { broughtForward, entries, disputes, unclearedAmount } = records;
-  const account = (await listAccountAging(context, to)).find((candidate) => candidate.customerId === customerId);
+  const [account] = await listAccountAging(context, to, customerId);
   const balance = broughtForward + sumBy(entries, (entry) => entry.amount);
   const entryTable = buildEntryTable(records, from);
   return {
