@@ -66,7 +66,8 @@ export async function createDevBackup(device: DevDevice): Promise<{ ports: Backu
       </select>
       <button onClick={() => void clearDevDrive(drive)}>Empty the Drive</button>
       <button onClick={() => void damageNewestFile(drive)}>Damage the newest backup</button>
-      <button onClick={requestDatabaseDamage}>Damage the database</button>
+      <button onClick={() => requestDatabaseDamage('schema')}>Damage the database</button>
+      <button onClick={() => requestDatabaseDamage('page')}>Damage one table</button>
     </fieldset>
   );
   return { ports, controls };

@@ -11,7 +11,7 @@ async function attemptBackup(context: BackupContext): Promise<Partial<BackupStat
   const { books, ports } = context;
   const state = await books.read(BACKUP_STATE.getValue);
   const phoneId = `${await ports.backup.getDeviceId()}.${state.databaseId}`;
-  const onEncryptionProgress = startStep(context, 'encrypting');
+  startStep(context, 'checking');
 
   const drive = openDrive(context);
   const files = await drive.listFiles();
@@ -23,10 +23,10 @@ async function attemptBackup(context: BackupContext): Promise<Partial<BackupStat
   }
 
   const key = await getOrCreateKey(ports.crypto, drive, files);
-  const { archive, createdAt, summary, version } = await archiveBooks(context, key, onEncryptionProgress);
+  const { archive, createdAt, summary, version, isConsistent } = await archiveBooks(context, key);
   const checksum = await calculateChecksum(ports.crypto, archive);
   const upload = {
-    metadata: buildBackupMetadata({ phoneId, checksum, createdAt, summary }),
+    metadata: buildBackupMetadata({ phoneId, checksum, createdAt, summary, isConsistent }),
     content: archive,
     isConnectionSlow: state.failure === 'timeout',
     onProgress: startStep(context, 'uploading', archive.length),
@@ -37,7 +37,12 @@ async function attemptBackup(context: BackupContext): Promise<Partial<BackupStat
 
   const storedChecksum = file.sha256Checksum ?? (await calculateChecksum(ports.crypto, await drive.downloadFile(file)));
   if (storedChecksum !== checksum) throw new BackupError('checksumMismatch');
-  return { lastBackup: { createdAt, checksum, version }, conflict: null, failure: null, isRequested: false };
+  return {
+    lastBackup: { createdAt, checksum, version, isConsistent },
+    conflict: null,
+    failure: null,
+    isRequested: false,
+  };
 }
 
 /** Makes one attempt, and records its outcome in the backup state: a good backup, a conflict or a failure. */

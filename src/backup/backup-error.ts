@@ -1,5 +1,11 @@
+import { isCorruptionError } from '../books/snapshot/database-health';
+
+/** Stops a restore until the owner accepts it. */
+export type RestoreWarning = 'inconsistent' | 'copyImpossible';
+
 /** `src/text/backup-failures.ts` has the message for each code. */
 export type BackupFailure =
+  | RestoreWarning
   | 'offline'
   | 'unreachable'
   | 'timeout'
@@ -22,6 +28,7 @@ export type BackupFailure =
   | 'damaged'
   | 'keyMissing'
   | 'booksChanged'
+  | 'booksDamaged'
   | 'localFailure';
 
 const UNUSABLE_BACKUP_FAILURES: BackupFailure[] = ['damaged', 'keyMissing', 'newerFormat', 'notAnArchive', 'notFound'];
@@ -45,14 +52,19 @@ export function needsSignIn(failure: BackupFailure | null): boolean {
   return failure === 'signInRequired' || failure === 'scopeNotGranted';
 }
 
+export function isRestoreWarning(failure: BackupFailure | null): failure is RestoreWarning {
+  return failure === 'inconsistent' || failure === 'copyImpossible';
+}
+
 /** True if trying the same backup again cannot succeed. */
 export function isUnusableBackup(failure: BackupFailure | null): boolean {
   return UNUSABLE_BACKUP_FAILURES.some((candidate) => candidate === failure);
 }
 
-/** Any error other than a `BackupError` is a full disk or a bug, and is logged. */
+/** An unexpected error is a full disk or a bug, and is logged. */
 export function classifyError(error: unknown): BackupFailure {
   if (error instanceof BackupError) return error.failure;
+  if (isCorruptionError(error)) return 'booksDamaged';
   console.error(error);
   return 'localFailure';
 }

@@ -7,7 +7,6 @@ import { derivePasswordKey } from './archive/keys';
 import { archiveBooks } from './archive-books';
 import { type BackupContext, startStep } from './backup-context';
 import { BackupError } from './backup-error';
-import { updateBackupState } from './backup-state';
 import { createRandomId } from './bytes';
 import type { RestoreSource } from './restore/restore-source';
 
@@ -16,10 +15,9 @@ export const MAX_BACKUP_FILE_BYTES = 200_000_000;
 
 export async function createBackupFile(context: BackupContext, password: string): Promise<OutgoingFile> {
   const { crypto } = context.ports;
-  const onProgress = startStep(context, 'encrypting');
+  startStep(context, 'checking');
   const key = await derivePasswordKey(crypto, password, createRandomId(crypto));
-  const { archive, createdAt } = await archiveBooks(context, key, onProgress);
-  await context.books.write(updateBackupState, { fileCreatedAt: createdAt });
+  const { archive, createdAt } = await archiveBooks(context, key);
   return {
     fileName: `fish-ledger-${lightFormat(createdAt, 'yyyy-MM-dd-HHmm')}.backup`,
     mimeType: 'application/octet-stream',

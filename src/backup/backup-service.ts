@@ -1,14 +1,15 @@
 import { Mutex } from 'async-mutex';
-import type { Books } from '../books/books';
 import type { Unsubscribe } from '../ports/device';
 import type { OutgoingFile } from '../ports/files';
 import type { Ports } from '../ports/ports';
 import { backUpToDrive } from './back-up-to-drive';
 import type { BackupContext, BackupProgress } from './backup-context';
+import type { RestoreWarning } from './backup-error';
 import { createBackupFile } from './backup-file';
 import { type BackupState, updateBackupState } from './backup-state';
 import { type BackupEvent, createBackupTrigger } from './backup-trigger';
 import { connectDrive, disconnectDrive } from './drive-account';
+import type { BooksFile } from './restore/books-file';
 import { restoreBooks } from './restore/restore-books';
 import type { RestoreSource } from './restore/restore-source';
 
@@ -23,7 +24,7 @@ export interface BackupService {
   /** Resolves the conflict with the backup that has `checksum` in favour of this phone, and backs up. */
   keepLocalBooks(checksum: string): Promise<void>;
   createBackupFile(password: string): Promise<OutgoingFile>;
-  restoreBooks(source: RestoreSource): Promise<void>;
+  restoreBooks(source: RestoreSource, acceptedWarnings?: readonly RestoreWarning[]): Promise<void>;
   /** Runs a due backup now, and on each resume, reconnection and commit. */
   startSchedule(): Unsubscribe;
   /** Returns null unless `operation` is running. */
@@ -32,7 +33,7 @@ export interface BackupService {
 }
 
 export function createBackupService(
-  books: Books,
+  { books, quarantineDatabase }: BooksFile,
   ports: BackupContext['ports'] & Pick<Ports, 'lifecycle'>,
 ): BackupService {
   const mutex = new Mutex();
@@ -85,8 +86,12 @@ export function createBackupService(
     keepLocalBooks: (checksum) => requestBackup({ conflict: null, acknowledgedChecksum: checksum }),
     createBackupFile: (password) =>
       mutex.runExclusive(() => trackProgress('fileBackup', (context) => createBackupFile(context, password))),
-    restoreBooks: (source) =>
-      mutex.runExclusive(() => trackProgress('restore', (context) => restoreBooks(context, source))),
+    restoreBooks: (source, acceptedWarnings) =>
+      mutex.runExclusive(() =>
+        trackProgress('restore', (context) =>
+          restoreBooks({ ...context, quarantineDatabase }, source, acceptedWarnings),
+        ),
+      ),
     startSchedule,
     getProgress: (operation) => (running?.operation === operation ? running.progress : null),
     subscribeToProgress(listener) {

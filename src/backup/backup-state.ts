@@ -9,14 +9,16 @@ import type { DriveAccount } from './drive/drive-client';
 interface LastBackup {
   createdAt: Timestamp;
   checksum: string;
-  /** Null once a restore has replaced the books that it was made from. */
+  /** Its books pass `checkBooks`. */
+  isConsistent: boolean;
+  /** Null after a restore or a new sign-in, when Drive is not known to hold the current books. */
   version: BooksVersion | null;
 }
 
 export interface BackupState {
   /** Random, and set at the first sign-in. A reinstalled app has a new one, so it counts as another phone. */
   databaseId: string | null;
-  /** When a backup file was last created. The share sheet does not report whether the owner then kept it. */
+  /** When a backup file last reached the share sheet, which does not report whether the owner then kept it. */
   fileCreatedAt: Timestamp | null;
   /** The account that was last signed in. The fields below it describe that account's Drive. */
   account: DriveAccount | null;
@@ -48,6 +50,10 @@ export const BACKUP_STATE = defineDeviceSetting<BackupState>('backup', {
 
 export async function updateBackupState(tx: Transaction, changes: Partial<BackupState>): Promise<void> {
   await BACKUP_STATE.setValue(tx, { ...(await BACKUP_STATE.getValue(tx)), ...changes });
+}
+
+export function recordBackupFile(tx: Transaction): Promise<void> {
+  return updateBackupState(tx, { fileCreatedAt: tx.now });
 }
 
 export interface BackupStatus extends BackupState {

@@ -9,12 +9,14 @@ const SIGNED_OUT_STATE = { isSignedIn: false, isRequested: false, failure: null,
 
 async function saveAccount(tx: Transaction, account: DriveAccount, newDatabaseId: string): Promise<void> {
   const state = await BACKUP_STATE.getValue(tx);
+  const lastBackup = state.account?.permissionId === account.permissionId ? state.lastBackup : null;
   await updateBackupState(tx, {
     account,
     isSignedIn: true,
     isAutomatic: state.isAutomatic || !state.isSignedIn,
     databaseId: state.databaseId ?? newDatabaseId,
-    lastBackup: state.account?.permissionId === account.permissionId ? state.lastBackup : null,
+    // Disconnecting the app in Drive's settings ends the session, and can also delete every backup.
+    lastBackup: lastBackup && { ...lastBackup, version: null },
     failure: null,
     conflict: null,
   });

@@ -2,9 +2,10 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { initialWindowMetrics, type Metrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Ports } from '../ports/ports';
+import { CorruptionGate } from '../screens/backup/recovery/corruption-gate';
+import { RecoveryGate } from '../screens/backup/recovery/recovery-gate';
 import type { Routes } from '../screens/navigation';
 import { PortsContext } from '../screens/shared/services';
-import { BackupProvider } from './backup-provider';
 import { BooksLoader } from './books-loader';
 import { BusinessProvider } from './business-provider';
 import { CrashBoundary } from './crash-boundary';
@@ -28,11 +29,15 @@ export function App({ ports, navigationRef, initialMetrics = initialWindowMetric
             <TodayProvider>
               <BooksLoader>
                 <BusinessProvider>
-                  <BackupProvider>
+                  <RecoveryGate>
                     <SecurityGate>
-                      {(customerId) => <OwnerNavigator navigationRef={navigationRef} initialCustomerId={customerId} />}
+                      {(customerId) => (
+                        <CorruptionGate>
+                          <OwnerNavigator navigationRef={navigationRef} initialCustomerId={customerId} />
+                        </CorruptionGate>
+                      )}
                     </SecurityGate>
-                  </BackupProvider>
+                  </RecoveryGate>
                 </BusinessProvider>
               </BooksLoader>
             </TodayProvider>

@@ -1,17 +1,12 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { createBackupService } from '../backup/backup-service';
+import type { BooksFile } from '../backup/restore/books-file';
 import { BackupServiceContext } from '../screens/backup/backup-services';
-import { RecoveryGate } from '../screens/backup/recovery/recovery-gate';
-import { useBooks, usePorts } from '../screens/shared/services';
+import { usePorts } from '../screens/shared/services';
 
-export function BackupProvider({ children }: { children: ReactNode }): ReactNode {
-  const books = useBooks();
+export function BackupProvider({ booksFile, children }: { booksFile: BooksFile; children: ReactNode }): ReactNode {
   const ports = usePorts();
-  const service = useMemo(() => createBackupService(books, ports), [books, ports]);
+  const service = useMemo(() => createBackupService(booksFile, ports), [booksFile, ports]);
   useEffect(() => service.startSchedule(), [service]);
-  return (
-    <BackupServiceContext value={service}>
-      <RecoveryGate>{children}</RecoveryGate>
-    </BackupServiceContext>
-  );
+  return <BackupServiceContext value={service}>{children}</BackupServiceContext>;
 }

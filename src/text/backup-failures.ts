@@ -27,6 +27,11 @@ export const BACKUP_FAILURE_MESSAGES: Record<BackupFailure, string> = {
   newerFormat: 'This backup was made by a newer version of Fish Ledger. Update the app, then restore it.',
   damaged: 'This backup is damaged and cannot be restored. Choose another one.',
   keyMissing: 'The key to this backup is missing, so it cannot be opened. Choose another one.',
+  inconsistent:
+    'This backup is whole, but some of its figures do not add up. You can restore it as it is. Check the books, under More, then shows what is wrong.',
+  copyImpossible:
+    'The books on this phone are damaged, so this restore cannot be undone. Note down any entries made after the backup first: you will need to enter them again.',
+  booksDamaged: 'The books on this phone are damaged and cannot be backed up. Restore the newest backup that you have.',
   booksChanged: 'The books changed while the restore was running. Try again.',
   localFailure: 'This phone could not finish the job. Check that it has free space, then try again.',
 };

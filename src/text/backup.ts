@@ -52,6 +52,8 @@ export const BACKUP_STATUS_TEXT = {
   afterClose: 'Will back up after you close the day',
   soon: 'Will back up in a moment',
   automaticOff: 'Automatic backup is off',
+  inconsistent: 'Backed up, but some figures do not add up',
+  inconsistentHint: 'To see which, open More, then Check the books',
   upToDate: 'Backed up',
   upToDateHint: 'Everything is safe on Google Drive',
   neverBackedUp: 'This phone has not backed up to Drive yet',
@@ -90,6 +92,7 @@ export const BACKUP_TEXT = {
 
 export const COMPARISON_TEXT = {
   thisPhone: 'On this phone now',
+  unreadable: 'Damaged, and cannot be counted',
   noBooks: 'No books yet',
   describeBackup: (time: Timestamp, today: IsoDate): string => `Backup made ${formatInlineDateTime(time, today)}`,
   describeLastEntry: (date: IsoDate | null, today: IsoDate): string =>

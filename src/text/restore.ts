@@ -19,6 +19,7 @@ export const RESTORE_TEXT = {
     'It replaces everything on this phone. A copy of the present books stays here, and Restore can bring it back.',
   confirm: 'Restore',
   confirmReplace: 'Replace and restore',
+  acceptWarning: 'Restore anyway',
   running: 'Restoring…',
   runningHint: 'Keep the app open. Your books change only once the whole backup has passed its checks.',
   failed: 'Not restored',
@@ -32,8 +33,12 @@ export const RECOVERY_TEXT = {
   title: 'The books could not be opened',
   openFailure: {
     title: 'Nothing has been erased',
+    message: 'Try again. If that does not help, set these books aside and restore a backup.',
+  },
+  storageFailure: {
+    title: 'The phone may be out of space',
     message:
-      'Check that the phone has free space, then try again. If that does not help, set these books aside and restore a backup.',
+      'Nothing has been erased. Delete some videos or photos, restart the phone and try again. Do not remove this app or clear its data.',
   },
   newerSchema: {
     title: 'Update Fish Ledger',
@@ -53,5 +58,11 @@ export const RECOVERY_TEXT = {
     title: 'The damaged books are set aside',
     message: 'They stay on this phone. Restore a backup to carry on.',
   },
+  corrupt: {
+    title: 'Part of the books cannot be read',
+    message:
+      'Their file on this phone is damaged, and your last step did not finish. Restore a backup to repair it. The damaged file is set aside, not erased.',
+  },
+  postpone: 'Not now',
   startNew: 'Start new books instead',
 };

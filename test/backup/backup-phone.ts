@@ -1,9 +1,10 @@
-import { existsSync, mkdirSync, readdirSync, renameSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createBackupService } from '../../src/backup/backup-service';
 import { getBackupStatus } from '../../src/backup/backup-state';
+import { openBooksFile } from '../../src/backup/restore/books-file';
 import { listDriveSources } from '../../src/backup/restore/drive-sources';
-import { type Books, BOOKS_FILE_NAME, openBooks } from '../../src/books/books';
+import { type Books, BOOKS_FILE_NAME } from '../../src/books/books';
 import { saveBusiness } from '../../src/books/business/business';
 import { createFakeBackupPorts } from '../fakes/backup-ports';
 import { createFakeDrive, type FakeDrive } from '../fakes/drive/fake-drive';
@@ -33,8 +34,10 @@ export function createBackupPhone(drive = createFakeDrive()) {
 /** Opens the books and the backup service of `phone`, as a launch of the app does, but without the schedule. */
 export async function launchApp(phone = createBackupPhone()) {
   const driver = await phone.openDatabase(BOOKS_FILE_NAME);
-  const books = await openBooks(driver, phone.clock);
-  const service = createBackupService(books, phone);
+  const openDatabase = jest.fn(phone.openDatabase).mockResolvedValueOnce(driver);
+  const booksFile = await openBooksFile({ ...phone, openDatabase });
+  const { books } = booksFile;
+  const service = createBackupService(booksFile, phone);
   const listBackups = () => listDriveSources({ books, ports: phone });
   return {
     ...createBookHelpers(books),
@@ -45,7 +48,8 @@ export async function launchApp(phone = createBackupPhone()) {
     drive: phone.backup.drive,
     listBackups,
     getStatus: () => books.read(getBackupStatus),
-    restoreBackup: async (index = 0) => service.restoreBooks((await listBackups())[index]),
+    restoreBackup: async (index = 0, acceptedWarnings?) =>
+      service.restoreBooks((await listBackups())[index], acceptedWarnings),
   };
 }
 
@@ -73,6 +77,18 @@ export async function launchChangedPhone() {
   const backedUpTables = await readBusinessTables(app.books);
   await app.sellFish();
   return { ...app, backedUpTables, changedTables: await readBusinessTables(app.books) };
+}
+
+/** Closes the books and overwrites the root page of a table or index. Returns the content of the damaged file. */
+export async function corruptRootPage({ phone, books, driver }, objectName: string) {
+  const [{ rootpage }] = await driver.query('SELECT rootpage FROM sqlite_schema WHERE name = ?', [objectName]);
+  const [{ page_size: pageSize }] = await driver.query('PRAGMA page_size');
+  await driver.query('PRAGMA journal_mode = DELETE');
+  await books.close();
+  const path = join(phone.directory, BOOKS_FILE_NAME);
+  const content = readFileSync(path).fill(0xff, (rootpage - 1) * pageSize, rootpage * pageSize);
+  writeFileSync(path, content);
+  return content;
 }
 
 /** Newest first. */

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { recordBackupFile } from '../../src/backup/backup-state';
 import { MS_PER_DAY } from '../../src/domain/date';
 import { setPin } from '../../src/lock/lock-settings';
 import { enterPin } from '../lock/lock-actions';
@@ -50,9 +51,8 @@ describe('Home', () => {
   });
 
   test('gives the time of the last backup file to an owner without Drive', async () => {
-    const { phone, service } = await launchTradingPhone();
-    await service.disconnectDrive();
-    await service.createBackupFile('sardine 2026');
+    const { phone, books } = await createOnboardedPhone();
+    await books.write(recordBackupFile);
     renderApp(phone);
     await expectVisibleText('Last backup file made today, 10:00 am');
   });
@@ -196,4 +196,21 @@ describe('with a lock set, the PIN is required before', () => {
     await enterPin(PIN);
     await expectVisibleText('Your books are restored');
   });
+});
+
+test.each([
+  ['offered', 'Last backup file made today, 10:00 am'],
+  ['storageFailed', 'The books are only on this phone'],
+])('after sharing a backup file ends as %s, the status is "%s"', async (result, expectedStatus) => {
+  const { phone } = await createOnboardedPhone();
+  phone.sharing.shareFile = jest.fn(async () => result);
+  await openBackupScreen(phone);
+  await pressControl(/^Save a backup file/);
+  await fillField('Password', 'sardine 2026');
+  await fillField('Password again', 'sardine 2026');
+  await pressControl('Save the file');
+
+  await waitFor(() => expect(phone.sharing.shareFile).toHaveBeenCalled());
+  await waitFor(() => expect(screen.queryAllByText('Making the file…').length).toBe(0));
+  await expectVisibleText(expectedStatus);
 });

@@ -106,20 +106,25 @@ test('a full Drive fails the backup and keeps the last good one', async () => {
   expect(await restoreOnNewPhone(app.drive)).toEqual(expectedTables);
 });
 
-test('a sale made during a backup is saved at once and left for the next backup', async () => {
-  const app = await launchTradingPhone();
-  const expectedTables = await readBusinessTables(app.books);
-  let stepAfterSale;
-  app.service.subscribeToProgress(() => {
-    const getProgress = () => app.service.getProgress('driveBackup');
-    if (getProgress()?.fraction > 0) stepAfterSale ??= app.sellFish().then(() => getProgress().step);
-  });
-  await app.service.backUpNow();
+test.each(['checking', 'encrypting'])(
+  'a sale made while %s is saved at once and left for the next backup',
+  async (step) => {
+    const app = await launchTradingPhone();
+    const expectedTables = await readBusinessTables(app.books);
+    let stepAfterSale;
+    app.service.subscribeToProgress(() => {
+      const getProgress = () => app.service.getProgress('driveBackup');
+      if (getProgress()?.step === step && getProgress().fraction > 0) {
+        stepAfterSale ??= app.sellFish().then(() => getProgress().step);
+      }
+    });
+    await app.service.backUpNow();
 
-  expect(await stepAfterSale).toBe('encrypting');
-  expect(await restoreOnNewPhone(app.drive)).toEqual(expectedTables);
-  expect(await app.getStatus()).toMatchObject({ failure: null, isPending: true });
-});
+    expect(await stepAfterSale).toBe(step);
+    expect(await restoreOnNewPhone(app.drive)).toEqual(expectedTables);
+    expect(await app.getStatus()).toMatchObject({ failure: null, isPending: true });
+  },
+);
 
 describe('two phones', () => {
   async function createConflict() {
@@ -215,6 +220,14 @@ describe('the account', () => {
     await expectFailure(app.service.connectDrive(), 'scopeNotGranted');
     expect(await app.getStatus()).toMatchObject({ isSignedIn: false });
     expect(app.phone.backup.googleAuth.isSignedIn).toBe(false);
+  });
+
+  test('signing in again makes a backup due, because Drive may have been emptied', async () => {
+    const app = await launchTradingPhone();
+    await app.service.backUpNow();
+    app.drive.files.clear();
+    await app.service.connectDrive();
+    expect(await app.getStatus()).toMatchObject({ isPending: true, isDue: true });
   });
 
   test('a cancelled sign-in changes nothing', async () => {

@@ -76,10 +76,12 @@ test('with an I/O error at each statement of the replacement in turn, the old bo
   const { query } = app.driver;
   let failingIndex = 0;
   let statementIndex = 0;
+  let hasCommitted = false;
   app.driver.query = async (statement, parameters) => {
-    const isReplacing = app.service.getProgress('restore')?.step === 'replacing';
+    const isReplacing = !hasCommitted && app.service.getProgress('restore')?.step === 'replacing';
     const isWrite = /^(ATTACH|BEGIN|DROP|CREATE|DELETE|INSERT|REPLACE|COMMIT)/i.test(statement);
     if (isReplacing && isWrite && statementIndex++ === failingIndex) throw new Error('disk I/O error');
+    if (isReplacing && statement === 'COMMIT') hasCommitted = true;
     return query(statement, parameters);
   };
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { BOOKS_FILE_NAME } from '../../src/books/books';
 import { SCHEMA_VERSION } from '../../src/books/migrations/migrate';
 import { pressControl, renderApp } from '../support/render-app';
-import { launchChangedPhone, launchTradingPhone } from './backup-phone';
+import { corruptRootPage, createBackupPhone, launchChangedPhone, launchTradingPhone } from './backup-phone';
 
 const DAMAGED_CONTENT = 'not a database '.repeat(100);
 
@@ -67,4 +67,72 @@ test('books from a newer version ask for an update and cannot be quarantined', a
 
   expect(await screen.findByText('Update Fish Ledger')).toBeOnTheScreen();
   expect(screen.queryByText('Set aside and restore')).toBeNull();
+});
+
+test('books that do not open on a full phone cannot be quarantined', async () => {
+  renderApp({ ...createBackupPhone(), openDatabase: () => Promise.reject(new Error('database or disk is full')) });
+
+  expect(await screen.findByText('The phone may be out of space')).toBeOnTheScreen();
+  expect(screen.queryByText('Set aside and restore')).toBeNull();
+});
+
+test('a backup that fails the recount restores after a warning, and Home reports it', async () => {
+  const { driver, service, drive } = await launchTradingPhone();
+  await driver.query('UPDATE customer SET balance = balance + 1');
+  await service.backUpNow();
+  renderApp(createBackupPhone(drive));
+  for (const name of ['Restore from Drive', 'Sign in to Google', /Newest/, 'Restore', 'Restore anyway']) {
+    await pressControl(name);
+  }
+  expect(await screen.findByText('Backed up, but some figures do not add up')).toBeOnTheScreen();
+});
+
+describe('a corrupt page', () => {
+  // React logs the error that a screen's boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => console.error.mockRestore());
+
+  async function renderCorruptApp(objectName) {
+    const app = await launchChangedPhone();
+    await corruptRootPage(app, objectName);
+    return renderApp(app.phone);
+  }
+
+  test.each(['customer', 'audit'])('in %s leads from launch to a successful restore', async (objectName) => {
+    await renderCorruptApp(objectName);
+    for (const name of ['Restore from Drive', /Newest/, 'Replace and restore', 'Restore anyway', 'Done']) {
+      await pressControl(name);
+    }
+    expect(await screen.findByText('Total outstanding')).toBeOnTheScreen();
+  });
+
+  test('whose restore fails after the quarantine leads to Restore again', async () => {
+    const app = await launchChangedPhone();
+    await corruptRootPage(app, 'customer');
+    async function openDatabase(fileName) {
+      const driver = await app.phone.openDatabase(fileName);
+      const query = (statement, parameters) =>
+        statement.includes('FROM staging.')
+          ? Promise.reject(new Error('database or disk is full'))
+          : driver.query(statement, parameters);
+      return { ...driver, query };
+    }
+    renderApp({ ...app.phone, openDatabase });
+    for (const name of ['Restore from Drive', /Newest/, 'Replace and restore', 'Restore anyway']) {
+      await pressControl(name);
+    }
+    expect(await screen.findByText('The damaged books are set aside')).toBeOnTheScreen();
+  });
+
+  test('that Home does not read lets the owner postpone the restore', async () => {
+    const { navigateTo } = await renderCorruptApp('licence');
+    await navigateTo('Licence');
+    await pressControl('Not now');
+    expect(await screen.findByText('Total outstanding')).toBeOnTheScreen();
+  });
+
+  test('in the device settings counts as a failure to open', async () => {
+    await renderCorruptApp('deviceSetting');
+    expect(await screen.findByText('Set aside and restore')).toBeOnTheScreen();
+  });
 });

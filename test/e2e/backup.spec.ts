@@ -96,3 +96,17 @@ test('a database that does not open is set aside and restored from Drive', async
   await openLedger(page, 'Neela Fish Stall');
   await expectText(page, '₹500');
 });
+
+test('a database with an unreadable table is replaced from Drive', async ({ page }) => {
+  await startBusiness(page);
+  await addCustomer(page, 'Neela Fish Stall');
+  await addSale(page, { rate: 500 });
+  await connectDrive(page);
+
+  await pressDevControl(page, 'Damage one table');
+  for (const name of ['Restore from Drive', /Newest/, 'Replace and restore', 'Restore anyway', 'Done']) {
+    await pressButton(page, name);
+  }
+  await openLedger(page, 'Neela Fish Stall');
+  await expectText(page, '₹500');
+});

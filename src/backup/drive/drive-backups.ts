@@ -12,6 +12,7 @@ const PROPERTIES_SCHEMA = z.object({
   phoneId: z.string().catch(''),
   checksum: z.string().optional(),
   createdAt: z.coerce.number().optional().catch(undefined),
+  isConsistent: z.stringbool().catch(true),
   customerCount: COUNT_SCHEMA,
   saleCount: COUNT_SCHEMA,
   paymentCount: COUNT_SCHEMA,
@@ -28,6 +29,8 @@ interface BackupProperties extends BackupInfo {
   phoneId: string;
   /** The SHA-256 of the archive as the phone sent it. Unlike the file id, it changes when the file is replaced. */
   checksum: string;
+  /** Its books passed `checkBooks` when it was made. */
+  isConsistent: boolean;
 }
 
 export interface DriveBackup extends BackupProperties {
@@ -41,11 +44,12 @@ export function buildBackupMetadata(properties: BackupProperties): Pick<DriveFil
 }
 
 function parseBackup(file: DriveFile): DriveBackup {
-  const { phoneId, checksum, createdAt, ...summary } = PROPERTIES_SCHEMA.parse(file.appProperties);
+  const { phoneId, checksum, createdAt, isConsistent, ...summary } = PROPERTIES_SCHEMA.parse(file.appProperties);
   return {
     file,
     phoneId,
     summary,
+    isConsistent,
     checksum: checksum ?? file.sha256Checksum ?? file.id,
     createdAt: createdAt ?? Date.parse(file.modifiedTime),
   };
@@ -72,8 +76,13 @@ export function chooseBackupToReplace(
 ): DriveBackup | undefined {
   if (ownBackups.length < MAX_BACKUPS_PER_PHONE) return undefined;
 
-  const newest = findNewestBackup(ownBackups);
-  const candidates = ownBackups.filter((backup) => backup !== newest && backup.checksum !== lastVerifiedChecksum);
+  const protectedBackups = [
+    findNewestBackup(ownBackups),
+    findNewestBackup(ownBackups.filter(({ isConsistent }) => isConsistent)),
+  ];
+  const candidates = ownBackups.filter(
+    (backup) => !protectedBackups.includes(backup) && backup.checksum !== lastVerifiedChecksum,
+  );
   const hasNewerOnSameDay = (backup: DriveBackup): boolean =>
     backup !== ownBackups.find(({ createdAt }) => getLocalDate(createdAt) === getLocalDate(backup.createdAt));
   return candidates.findLast(isCorrupt) ?? candidates.findLast(hasNewerOnSameDay) ?? candidates.at(-1);

@@ -1,45 +1,36 @@
 import { hex } from '@scure/base';
-import type { ReadContext, Transaction } from '../../books/books';
-import { defineDeviceSetting } from '../../books/device-settings';
-import type { BooksDump } from '../../books/snapshot/snapshot';
-import { openArchive } from '../archive/archive';
+import type { ReadContext } from '../../books/books';
+import { type BooksDump, withSnapshot } from '../../books/snapshot/snapshot';
+import { openArchive, writeArchive } from '../archive/archive';
 import { generateKeyBytes, importArchiveKey } from '../archive/keys';
-import { archiveBooks } from '../archive-books';
 import { type BackupContext, startStep } from '../backup-context';
 import { createRandomId } from '../bytes';
-import type { BackupInfo } from '../drive/drive-backups';
+import { LOCAL_COPIES, type LocalCopy } from './local-copy-index';
 import type { RestoreSource } from './restore-source';
 
-/** An archive, on this phone, of books that a restore replaced. */
-export interface LocalCopy extends BackupInfo {
-  fileName: string;
-  /** Stored in the same database as the lock, so that losing that database cannot expose the copy without the PIN. */
-  keyHex: string;
-  revision: number;
-}
-
-/** Newest first. None is ever dropped: each may hold entries that exist nowhere else. */
-const LOCAL_COPIES = defineDeviceSetting<LocalCopy[]>('localCopies', []);
-
-export async function registerLocalCopy(tx: Transaction, copy: LocalCopy): Promise<void> {
-  await LOCAL_COPIES.setValue(tx, [copy, ...(await LOCAL_COPIES.getValue(tx))]);
-}
-
-/** Archives the books to a private file and runs `work`. The file is deleted if `work` fails without registering it. */
-export async function withLocalCopy(context: BackupContext, work: (copy: LocalCopy) => Promise<void>): Promise<void> {
+/** Archives the books to a private file, which is not listed until `registerLocalCopy` commits. */
+export async function createLocalCopy(context: BackupContext): Promise<LocalCopy> {
   const { crypto, backup } = context.ports;
+  const onProgress = startStep(context, 'copying');
   const keyBytes = generateKeyBytes(crypto);
   const key = await importArchiveKey(crypto, keyBytes);
-  const { archive, createdAt, summary, version } = await archiveBooks(context, key, startStep(context, 'copying'));
   const fileName = `replaced-${createRandomId(crypto)}.enc`;
-  try {
-    await backup.files.writeFile(fileName, archive);
-    await work({ fileName, createdAt, summary, keyHex: hex.encode(keyBytes), revision: version.revision });
-  } catch (error) {
-    const copies = await context.books.read(LOCAL_COPIES.getValue);
-    if (!copies.some((copy) => copy.fileName === fileName)) await backup.files.deleteFile(fileName);
-    throw error;
-  }
+  return withSnapshot(context.books, async (snapshot) => {
+    try {
+      await backup.files.writeFile(fileName, await writeArchive(crypto, snapshot, key, onProgress));
+    } catch (error) {
+      await backup.files.deleteFile(fileName);
+      throw error;
+    }
+    const { createdAt, summary, version } = snapshot;
+    return { fileName, createdAt, summary, keyHex: hex.encode(keyBytes), revision: version.revision };
+  });
+}
+
+/** The index decides, because a commit that reports an error may still have taken effect. */
+export async function deleteUnregisteredCopy({ books, ports }: BackupContext, { fileName }: LocalCopy): Promise<void> {
+  const copies = await books.read(LOCAL_COPIES.getValue);
+  if (!copies.some((copy) => copy.fileName === fileName)) await ports.backup.files.deleteFile(fileName);
 }
 
 async function openLocalCopy({ ports }: BackupContext, { fileName, keyHex }: LocalCopy): Promise<BooksDump> {

@@ -1,19 +1,32 @@
 import type { Transaction } from '../../books/books';
 import { getBooksVersion } from '../../books/snapshot/books-summary';
-import { replaceBooks } from '../../books/snapshot/replace-books';
-import { clearStaging, InvalidDumpError, stageDump } from '../../books/snapshot/staging';
+import { isCorruptionError, isDatabaseIntact } from '../../books/snapshot/database-health';
+import { replaceBooks, type Replacement } from '../../books/snapshot/replace-books';
+import { InvalidDumpError, withStagedDump } from '../../books/snapshot/staging';
 import { type BackupContext, startStep } from '../backup-context';
-import { BackupError } from '../backup-error';
+import { BackupError, type RestoreWarning } from '../backup-error';
 import { BACKUP_STATE, updateBackupState } from '../backup-state';
-import { type LocalCopy, registerLocalCopy, withLocalCopy } from './local-copies';
+import type { BooksFile } from './books-file';
+import { createLocalCopy, deleteUnregisteredCopy } from './local-copies';
+import { type LocalCopy, registerLocalCopy, synchronizeLocalCopyIndex } from './local-copy-index';
+import { replaceCorruptBooks } from './replace-corrupt-books';
 import type { RestoreSource } from './restore-source';
 
+type RestoreContext = BackupContext & BooksFile;
+
+interface StagedRestore {
+  source: RestoreSource;
+  acceptedWarnings: readonly RestoreWarning[];
+  isConsistent: boolean;
+}
+
 /** Only the newest backup on Drive leaves nothing to back up. */
-async function recordRestore(tx: Transaction, { drive, createdAt }: RestoreSource): Promise<void> {
+async function recordRestore(tx: Transaction, { source, isConsistent }: StagedRestore): Promise<void> {
+  const { drive, createdAt } = source;
   const { lastBackup } = await BACKUP_STATE.getValue(tx);
   if (drive?.isNewest) {
     await updateBackupState(tx, {
-      lastBackup: { createdAt, checksum: drive.checksum, version: await getBooksVersion(tx) },
+      lastBackup: { createdAt, checksum: drive.checksum, isConsistent, version: await getBooksVersion(tx) },
       acknowledgedChecksum: drive.checksum,
       conflict: null,
       failure: null,
@@ -24,32 +37,64 @@ async function recordRestore(tx: Transaction, { drive, createdAt }: RestoreSourc
   }
 }
 
-async function commitRestore(context: BackupContext, source: RestoreSource, copy: LocalCopy | null): Promise<void> {
-  startStep(context, 'replacing');
-  const isReplaced = await replaceBooks(context.books, {
-    backupCreatedAt: source.createdAt,
+function requireAccepted({ acceptedWarnings }: StagedRestore, warning: RestoreWarning): void {
+  if (!acceptedWarnings.includes(warning)) throw new BackupError(warning);
+}
+
+/** Returns null if the books are empty, or if they are unreadable and the owner has accepted that. */
+async function copyCurrentBooks(context: RestoreContext, restore: StagedRestore): Promise<LocalCopy | null> {
+  try {
+    const { revision } = await context.books.read(getBooksVersion);
+    return revision > 0 ? await createLocalCopy(context) : null;
+  } catch (error) {
+    if (!isCorruptionError(error)) throw error;
+    requireAccepted(restore, 'copyImpossible');
+    return null;
+  }
+}
+
+async function commitRestore(context: RestoreContext, restore: StagedRestore): Promise<void> {
+  if (!restore.isConsistent) requireAccepted(restore, 'inconsistent');
+  const copy = await copyCurrentBooks(context, restore);
+  const replacement: Replacement = {
+    backupCreatedAt: restore.source.createdAt,
     expectedRevision: copy?.revision ?? 0,
     async onReplaced(tx) {
       if (copy) await registerLocalCopy(tx, copy);
-      await recordRestore(tx, source);
+      await recordRestore(tx, restore);
     },
-  });
-  if (!isReplaced) throw new BackupError('booksChanged');
+  };
+
+  startStep(context, 'replacing');
+  try {
+    const isReplaced = (await context.books.read(isDatabaseIntact))
+      ? await replaceBooks(context.books, replacement)
+      : await replaceCorruptBooks(context, replacement);
+    if (!isReplaced) throw new BackupError('booksChanged');
+  } catch (error) {
+    if (copy) await deleteUnregisteredCopy(context, copy);
+    throw error;
+  }
 }
 
-/** Replaces the books with `source`, all or nothing, and keeps the replaced books as a local copy. */
-export async function restoreBooks(context: BackupContext, source: RestoreSource): Promise<void> {
+/**
+ * Replaces the books with `source`, all or nothing, and keeps the replaced books as a local copy.
+ * A `RestoreWarning` that is not in `acceptedWarnings` fails it before anything changes.
+ */
+export async function restoreBooks(
+  context: RestoreContext,
+  source: RestoreSource,
+  acceptedWarnings: readonly RestoreWarning[] = [],
+): Promise<void> {
   const { books, ports } = context;
   const dump = await source.openDump(context);
   try {
-    await stageDump(ports, dump, startStep(context, 'checking'));
-    const hasBooks = (await books.read(getBooksVersion)).revision > 0;
-    if (hasBooks) await withLocalCopy(context, (copy) => commitRestore(context, source, copy));
-    else await commitRestore(context, source, null);
+    await withStagedDump(dump, { ...ports, onProgress: startStep(context, 'checking') }, (isConsistent) =>
+      commitRestore(context, { source, acceptedWarnings, isConsistent }),
+    );
   } catch (error) {
     throw error instanceof InvalidDumpError ? new BackupError('damaged', error) : error;
-  } finally {
-    // This only frees disk space: `stageDump` clears the database again.
-    await clearStaging(ports.openDatabase).catch(() => {});
   }
+  // The restore has committed, so a failure here must not be reported as a failed restore.
+  await books.write(synchronizeLocalCopyIndex, ports.backup.files).catch(console.error);
 }

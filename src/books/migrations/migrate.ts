@@ -5,10 +5,11 @@ import { BUSINESS_SCHEMA } from './v1/business';
 import { IMPORT_SCHEMA } from './v1/imports';
 import { OFFICE_SCHEMA } from './v1/office';
 
-/** Element N holds the statements that upgrade schema version N to N + 1. A released element is never edited. */
-const MIGRATIONS: readonly (readonly string[])[] = [
-  [...BUSINESS_SCHEMA, ...IMPORT_SCHEMA, ...ACCOUNT_SCHEMA, ...OFFICE_SCHEMA],
-];
+/** Element N holds the statements that upgrade schema version N to N + 1. */
+export type Migrations = readonly (readonly string[])[];
+
+/** A released element is never edited: restoring an older backup rebuilds its schema from these. */
+export const MIGRATIONS: Migrations = [[...BUSINESS_SCHEMA, ...IMPORT_SCHEMA, ...ACCOUNT_SCHEMA, ...OFFICE_SCHEMA]];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
@@ -20,15 +21,15 @@ export class NewerSchemaError extends Error {
   }
 }
 
-/** Applies all pending migrations up to `targetVersion` in one transaction. */
-export async function migrateDatabase(driver: SqlDriver, targetVersion = SCHEMA_VERSION): Promise<void> {
+/** Applies all pending migrations in one transaction. */
+export async function migrateDatabase(driver: SqlDriver, migrations = MIGRATIONS): Promise<void> {
   const [row] = await driver.query<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > SCHEMA_VERSION) throw new NewerSchemaError(version);
-  if (version >= targetVersion) return;
+  if (version >= migrations.length) return;
 
   await runInTransaction(driver, async () => {
-    for (const statement of MIGRATIONS.slice(version, targetVersion).flat()) await driver.query(statement);
-    await driver.query(`PRAGMA user_version = ${targetVersion}`);
+    for (const statement of migrations.slice(version).flat()) await driver.query(statement);
+    await driver.query(`PRAGMA user_version = ${migrations.length}`);
   });
 }

@@ -17,12 +17,14 @@ export interface BooksVersion {
   firstCloseId: number;
 }
 
+/** Uses no index, so that books whose only damage is in an index can still be backed up. */
 export function getBooksSummary(context: ReadContext): Promise<BooksSummary> {
   return queryOneRow(
     context,
-    `SELECT (SELECT count(*) FROM customer) AS customerCount, count(*) FILTER (WHERE kind = 'sale') AS saleCount,
+    `SELECT (SELECT count(*) FROM customer NOT INDEXED) AS customerCount,
+      count(*) FILTER (WHERE kind = 'sale') AS saleCount,
       count(*) FILTER (WHERE kind = 'payment') AS paymentCount, max(date) AS lastEntryDate
-    FROM entry WHERE voidReason IS NULL`,
+    FROM entry NOT INDEXED WHERE voidReason IS NULL`,
   );
 }
 

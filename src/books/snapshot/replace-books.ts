@@ -6,7 +6,7 @@ import { listBusinessTables, quoteIdentifier } from './business-tables';
 import { withoutSchemaObjects } from './schema-objects';
 import { withAttachedDatabase } from './scratch-database';
 
-interface Replacement {
+export interface Replacement {
   backupCreatedAt: Timestamp;
   /** The revision of which the caller has kept a copy. Books at any other revision are not replaced. */
   expectedRevision: number;
@@ -38,7 +38,7 @@ async function applyReplacement(tx: Transaction, replacement: Replacement): Prom
   return true;
 }
 
-/** Replaces every business table with the one that `stageDump` checked, in one transaction. Returns whether it did. */
+/** Replaces every business table with the one from `withStagedDump`, in one transaction. Returns whether it did. */
 export function replaceBooks(books: Books, replacement: Replacement): Promise<boolean> {
   return withAttachedDatabase(books, 'staging', async () => {
     // With foreign keys on, each deleted row would scan every unindexed referencing column. The pragma has no effect

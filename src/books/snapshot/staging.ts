@@ -2,10 +2,11 @@ import { getLocalDate } from '../../domain/date';
 import type { Clock } from '../../ports/device';
 import type { OpenDatabase, SqlDriver } from '../../ports/sql';
 import { checkBooks } from '../check/check-books';
-import { migrateDatabase } from '../migrations/migrate';
+import { migrateDatabase, MIGRATIONS, type Migrations } from '../migrations/migrate';
 import { createQueryBuilder } from '../query-builder';
 import { runInTransaction } from '../transaction';
 import { listBusinessTables, quoteIdentifier, type TablePage } from './business-tables';
+import { isConstraintError } from './database-health';
 import { withoutSchemaObjects } from './schema-objects';
 import { clearScratchDatabase, getScratchFileName } from './scratch-database';
 import type { BooksDump } from './snapshot';
@@ -13,22 +14,29 @@ import type { BooksDump } from './snapshot';
 /** The share of the progress that loading takes. Checking takes the rest. */
 const LOAD_SHARE = 0.6;
 
-/** The dump does not match its schema version, or its books are inconsistent. */
+/** The dump does not match the tables or the constraints of its schema version. */
 export class InvalidDumpError extends Error {
   override readonly name = 'InvalidDumpError';
 }
 
+interface StagingOptions {
+  openDatabase: OpenDatabase;
+  clock: Clock;
+  onProgress: (fraction: number) => void;
+  migrations?: Migrations;
+}
+
 /** Foreign keys stay off on this connection, so tables load in any order. `checkBooks` verifies them afterwards. */
-async function withEmptyStaging(
+async function withEmptyStaging<Result>(
   openDatabase: OpenDatabase,
-  work?: (driver: SqlDriver) => Promise<void>,
-): Promise<void> {
+  work: (driver: SqlDriver) => Promise<Result>,
+): Promise<Result> {
   const driver = await openDatabase(getScratchFileName('staging'));
   try {
     // SQLite may find no writable directory for temporary files on Android.
     await driver.query('PRAGMA temp_store = MEMORY');
     await clearScratchDatabase(driver, 'main');
-    await work?.(driver);
+    return await work(driver);
   } finally {
     await driver.close();
   }
@@ -61,29 +69,39 @@ async function loadTables(driver: SqlDriver, dump: BooksDump, onProgress: (fract
   if (missingTables.size > 0) throw new InvalidDumpError(`Missing tables: ${[...missingTables].join(', ')}`);
 }
 
-/** Loads `dump` into the staging database, migrates it to the current schema and checks it. The books are not touched. */
-export function stageDump(
-  { openDatabase, clock }: { openDatabase: OpenDatabase; clock: Clock },
-  dump: BooksDump,
-  onProgress: (fraction: number) => void,
-): Promise<void> {
-  return withEmptyStaging(openDatabase, async (driver) => {
-    await migrateDatabase(driver, dump.schemaVersion);
-    // Building an index once, by sorting, is much faster than updating it for each inserted row.
-    await runInTransaction(driver, () =>
-      withoutSchemaObjects(driver, ['index', 'trigger'], () =>
-        loadTables(driver, dump, (fraction) => onProgress(LOAD_SHARE * fraction)),
-      ),
-    );
-    await migrateDatabase(driver);
-
-    const now = clock.getTime();
-    const context = { db: createQueryBuilder(driver), driver, now, today: getLocalDate(now) };
-    const failures = await checkBooks(context, (fraction) => onProgress(LOAD_SHARE + (1 - LOAD_SHARE) * fraction));
-    if (failures.length > 0) throw new InvalidDumpError(`Failed checks: ${JSON.stringify(failures)}`);
+/** Returns whether the staged books pass `checkBooks`. */
+async function stageDump(driver: SqlDriver, dump: BooksDump, options: StagingOptions): Promise<boolean> {
+  const { clock, onProgress, migrations = MIGRATIONS } = options;
+  await migrateDatabase(driver, migrations.slice(0, dump.schemaVersion));
+  // Building an index once, by sorting, is much faster than updating it for each inserted row.
+  await runInTransaction(driver, () =>
+    withoutSchemaObjects(driver, ['index', 'trigger'], () =>
+      loadTables(driver, dump, (fraction) => onProgress(LOAD_SHARE * fraction)),
+    ),
+  ).catch((error: unknown) => {
+    throw isConstraintError(error) ? new InvalidDumpError('A row violates a constraint', { cause: error }) : error;
   });
+  await migrateDatabase(driver, migrations);
+
+  const now = clock.getTime();
+  const context = { db: createQueryBuilder(driver), driver, now, today: getLocalDate(now) };
+  const failures = await checkBooks(context, (fraction) => onProgress(LOAD_SHARE + (1 - LOAD_SHARE) * fraction));
+  return failures.length === 0;
 }
 
-export function clearStaging(openDatabase: OpenDatabase): Promise<void> {
-  return withEmptyStaging(openDatabase);
+/**
+ * Loads `dump` into the staging database, migrates it to the current schema, checks it and runs `work`.
+ * Staging has its own connection, so the books are neither touched nor blocked.
+ */
+export async function withStagedDump<Result>(
+  dump: BooksDump,
+  options: StagingOptions,
+  work: (isConsistent: boolean) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work(await withEmptyStaging(options.openDatabase, (driver) => stageDump(driver, dump, options)));
+  } finally {
+    // This only frees disk space: the next call clears the database again.
+    await withEmptyStaging(options.openDatabase, async () => {}).catch(() => {});
+  }
 }

@@ -1,31 +1,36 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { MIN_PASSWORD_LENGTH } from '../../backup/backup-file';
-import type { ShareResult, Sharing } from '../../ports/files';
+import { recordBackupFile } from '../../backup/backup-state';
 import { BACKUP_FILE_TEXT } from '../../text/backup';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { useBooks } from '../shared/services';
 import { useShare } from '../shared/use-share';
+import { BackupFailureBanner } from './backup-failure-banner';
 import { useBackupService } from './backup-services';
 import { PasswordField } from './password-field';
 import { ProgressCard } from './progress-card';
+import { useBackupTask } from './use-backup-task';
 
 export function SaveFileSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const books = useBooks();
   const service = useBackupService();
+  const task = useBackupTask();
   const { share, isSharing, failureBanner } = useShare();
   const form = useForm({ defaultValues: { password: '', repeatedPassword: '' } });
 
-  async function shareBackupFile(sharing: Sharing): Promise<ShareResult> {
-    const result = await service.createBackupFile(form.getValues('password')).then(
-      (file) => sharing.shareFile(file),
-      (error: unknown): ShareResult => {
-        console.error(error);
-        return 'storageFailed';
-      },
-    );
-    if (result === 'offered') onClose();
-    return result;
+  async function saveBackupFile(password: string): Promise<void> {
+    const file = await service.createBackupFile(password);
+    share(async (sharing) => {
+      const result = await sharing.shareFile(file);
+      if (result === 'offered') {
+        await books.write(recordBackupFile);
+        onClose();
+      }
+      return result;
+    });
   }
 
   function submitForm(): void {
@@ -40,18 +45,20 @@ export function SaveFileSheet({ onClose }: { onClose: () => void }): ReactNode {
     } else if (repeatedPassword !== password) {
       form.setError('repeatedPassword', { message: BACKUP_FILE_TEXT.passwordsDiffer }, { shouldFocus: true });
     } else {
-      share(shareBackupFile);
+      task.run(() => saveBackupFile(password));
     }
   }
 
-  const footer = isSharing ? (
-    <ProgressCard title={BACKUP_FILE_TEXT.running} operation="fileBackup" />
-  ) : (
-    <>
-      {failureBanner}
-      <Button label={BACKUP_FILE_TEXT.submit} onPress={submitForm} />
-    </>
-  );
+  const footer =
+    task.isRunning || isSharing ? (
+      <ProgressCard title={BACKUP_FILE_TEXT.running} operation="fileBackup" />
+    ) : (
+      <>
+        <BackupFailureBanner failure={task.failure} />
+        {failureBanner}
+        <Button label={BACKUP_FILE_TEXT.submit} onPress={submitForm} />
+      </>
+    );
   return (
     <Sheet title={BACKUP_FILE_TEXT.title} onClose={onClose} footer={footer}>
       <Text>{BACKUP_FILE_TEXT.advice}</Text>

@@ -49,7 +49,7 @@ function buildSignedOutHeadline({ fileCreatedAt }: BackupStatus, today: IsoDate)
 }
 
 function buildSignedInHeadline(status: BackupStatus, isOnline: boolean): BackupHeadline {
-  const { conflict, failure, isPending, isDue } = status;
+  const { conflict, failure, isPending, isDue, lastBackup } = status;
   if (conflict) return { icon: CloudAlert, iconTone: 'danger', title: TEXT.conflict, subtitle: TEXT.conflictHint };
   if (failure !== null && failure !== 'offline') {
     return { icon: CloudAlert, iconTone: 'danger', title: TEXT.failed, subtitle: BACKUP_FAILURE_MESSAGES[failure] };
@@ -57,6 +57,9 @@ function buildSignedInHeadline(status: BackupStatus, isOnline: boolean): BackupH
   if (isPending || isDue) {
     const subtitle = describeNextBackup(status, isOnline);
     return { icon: isOnline ? CloudUpload : CloudOff, iconTone: 'warning', title: TEXT.pending, subtitle };
+  }
+  if (lastBackup?.isConsistent === false) {
+    return { icon: CloudAlert, iconTone: 'warning', title: TEXT.inconsistent, subtitle: TEXT.inconsistentHint };
   }
   return { icon: CloudCheck, iconTone: 'success', title: TEXT.upToDate, subtitle: TEXT.upToDateHint };
 }

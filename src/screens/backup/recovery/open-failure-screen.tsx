@@ -2,6 +2,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { BOOKS_FILE_NAME } from '../../../books/books';
 import { NewerSchemaError } from '../../../books/migrations/migrate';
+import { isStorageError } from '../../../books/snapshot/database-health';
 import { COMMON_TEXT } from '../../../text/common';
 import { RECOVERY_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
@@ -12,16 +13,21 @@ import { BackupFailureBanner } from '../backup-failure-banner';
 import { ConfirmButton } from '../confirm-button';
 import { useBackupTask } from '../use-backup-task';
 
-/** Shown when the database does not open. The cause can be temporary, so the file is moved only when the owner asks. */
+function classifyOpenError(error: unknown): 'newerSchema' | 'storageFailure' | 'openFailure' {
+  if (error instanceof NewerSchemaError) return 'newerSchema';
+  return isStorageError(error) ? 'storageFailure' : 'openFailure';
+}
+
+/** Shown when the database does not open. Quarantine has no undo, so it is not offered if the cause is outside the file. */
 export function OpenFailureScreen({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { quarantine } = usePorts().backup;
   const task = useBackupTask();
-  const isNewerSchema = error instanceof NewerSchemaError;
+  const cause = classifyOpenError(error);
 
   const footer = (
     <>
       <BackupFailureBanner failure={task.failure} />
-      {!isNewerSchema && (
+      {cause === 'openFailure' && (
         <ConfirmButton
           variant="outline"
           {...RECOVERY_TEXT.quarantine}
@@ -33,7 +39,7 @@ export function OpenFailureScreen({ error, onRetry }: { error: unknown; onRetry:
   );
   return (
     <Screen title={RECOVERY_TEXT.title} leading={null} footer={footer}>
-      <EmptyState icon={LifeBuoy} {...(isNewerSchema ? RECOVERY_TEXT.newerSchema : RECOVERY_TEXT.openFailure)} />
+      <EmptyState icon={LifeBuoy} {...RECOVERY_TEXT[cause]} />
     </Screen>
   );
 }

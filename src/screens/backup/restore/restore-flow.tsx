@@ -14,7 +14,7 @@ import { type RestoreChoice, SourceSection } from './source-section';
 
 export type RestoreOrigin = 'drive' | 'file';
 
-interface RestoreFlowProps {
+export interface RestoreFlowProps {
   origin: RestoreOrigin;
   confirmOwner: () => Promise<boolean>;
   onBack?: () => void;
@@ -29,11 +29,12 @@ export function RestoreFlow({ origin, confirmOwner, onBack, onRestored }: Restor
   const [choice, setChoice] = useState<RestoreChoice | null>(null);
   const [attemptedChoice, setAttemptedChoice] = useState<RestoreChoice | null>(null);
 
-  async function restoreChoice(): Promise<void> {
-    if (!choice || !(await confirmOwner())) return;
-    setAttemptedChoice(choice);
+  async function restoreChoice(confirmedChoice: RestoreChoice): Promise<void> {
+    if (!(await confirmOwner())) return;
+    setChoice(confirmedChoice);
+    setAttemptedChoice(confirmedChoice);
     task.run(async () => {
-      await service.restoreBooks(choice.source);
+      await service.restoreBooks(confirmedChoice.source, confirmedChoice.acceptedWarnings);
       setChoice(null);
       onRestored?.();
     });
@@ -56,7 +57,7 @@ export function RestoreFlow({ origin, confirmOwner, onBack, onRestored }: Restor
         <RestoreSheet
           choice={choice}
           failure={choice === attemptedChoice ? task.failure : null}
-          onConfirm={() => void restoreChoice()}
+          onConfirm={(confirmedChoice) => void restoreChoice(confirmedChoice)}
           onChoose={setChoice}
         />
       )}

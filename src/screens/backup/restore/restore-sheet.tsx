@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type BackupFailure, isUnusableBackup } from '../../../backup/backup-error';
+import { type BackupFailure, isRestoreWarning, isUnusableBackup } from '../../../backup/backup-error';
 import { RESTORE_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
 import { Sheet } from '../../../ui/sheet';
@@ -13,7 +13,7 @@ interface RestoreSheetProps {
   choice: RestoreChoice;
   /** Why the last attempt to restore `choice` failed. */
   failure: BackupFailure | null;
-  onConfirm: () => void;
+  onConfirm: (choice: RestoreChoice) => void;
   /** Null closes the sheet. */
   onChoose: (choice: RestoreChoice | null) => void;
 }
@@ -22,18 +22,29 @@ interface RestoreSheetProps {
 export function RestoreSheet({ choice, failure, onConfirm, onChoose }: RestoreSheetProps): ReactNode {
   const { isOnboarded } = useBusinessState();
   const [previousSource, ...olderSources] = choice.olderSources;
-  const isRestorable = !isUnusableBackup(failure);
+  const { acceptedWarnings = [] } = choice;
+  const isRestorable = !isUnusableBackup(failure) && !isRestoreWarning(failure);
 
-  const footer = isRestorable ? (
-    <Button
-      variant={isOnboarded ? 'danger' : 'primary'}
-      label={isOnboarded ? RESTORE_TEXT.confirmReplace : RESTORE_TEXT.confirm}
-      onPress={onConfirm}
-    />
-  ) : (
-    previousSource && (
-      <Button label={RESTORE_TEXT.tryPrevious} onPress={() => onChoose({ source: previousSource, olderSources })} />
-    )
+  const footer = (
+    <>
+      {previousSource && (isUnusableBackup(failure) || failure === 'inconsistent') && (
+        <Button label={RESTORE_TEXT.tryPrevious} onPress={() => onChoose({ source: previousSource, olderSources })} />
+      )}
+      {isRestoreWarning(failure) && (
+        <Button
+          variant="danger"
+          label={RESTORE_TEXT.acceptWarning}
+          onPress={() => onConfirm({ ...choice, acceptedWarnings: [...acceptedWarnings, failure] })}
+        />
+      )}
+      {isRestorable && (
+        <Button
+          variant={isOnboarded ? 'danger' : 'primary'}
+          label={isOnboarded ? RESTORE_TEXT.confirmReplace : RESTORE_TEXT.confirm}
+          onPress={() => onConfirm(choice)}
+        />
+      )}
+    </>
   );
   return (
     <Sheet

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { RestoreWarning } from '../../../backup/backup-error';
 import type { RestoreSource } from '../../../backup/restore/restore-source';
 import { describeCounts } from '../../../text/backup';
 import { formatDateTime } from '../../../text/format-date';
@@ -11,6 +12,7 @@ export interface RestoreChoice {
   source: RestoreSource;
   /** Offered in turn if `source` cannot be restored. */
   olderSources: RestoreSource[];
+  acceptedWarnings?: RestoreWarning[];
 }
 
 export interface SourcePickerProps {
