@@ -9,6 +9,26 @@ async function createAppWithSale() {
   return app;
 }
 
+/** Logs the app's statements, and blocks the one that matches `pattern` until `releaseStatement` is called. */
+function blockStatement(phone, pattern: RegExp) {
+  const { openDatabase } = phone;
+  const statements: string[] = [];
+  let releaseStatement;
+  const released = new Promise((resolve) => (releaseStatement = resolve));
+  phone.openDatabase = async (fileName) => {
+    const driver = await openDatabase(fileName);
+    return {
+      ...driver,
+      async query(statement, parameters) {
+        statements.push(statement);
+        if (pattern.test(statement)) await released;
+        return driver.query(statement, parameters);
+      },
+    };
+  };
+  return { statements, releaseStatement };
+}
+
 describe('audit log', () => {
   test('filters by entity', async () => {
     await (await createAppWithSale()).openRoute('AuditLog');
@@ -41,6 +61,19 @@ describe('check the books', () => {
     await openRoute('CheckBooks');
 
     expect(await screen.findByText('1 check failed')).toBeOnTheScreen();
+  });
+
+  test('runs no further check after the screen is left', async () => {
+    const { phone, openRoute } = await createAppWithSale();
+    const { statements, releaseStatement } = blockStatement(phone, /pragma_quick_check/);
+    await openRoute('CheckBooks');
+    await screen.findByText('Recounting every entry…');
+    await pressControl('Back');
+    releaseStatement();
+    await pressControl('End of day');
+    await screen.findByText('Expected cash');
+
+    expect(statements.filter((statement) => /pragma_\w+_check/.test(statement))).toHaveLength(1);
   });
 
   test('reports a recount that cannot finish', async () => {

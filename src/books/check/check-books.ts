@@ -79,7 +79,8 @@ async function countChangedCloses(context: ReadContext): Promise<number> {
   return changedCount;
 }
 
-async function countViolations(context: ReadContext, check: CheckName): Promise<number> {
+/** Each check is self-contained, so other reads and writes can run between two of them. */
+export async function countViolations(context: ReadContext, check: CheckName): Promise<number> {
   if (check === 'closedDays') return countChangedCloses(context);
   const row = await queryOneRow<{ rowCount: number }>(
     context,

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactNode, useEffect, useState } from 'react';
-import { CHECK_NAMES, checkBooks, type CheckFailure } from '../../books/check/check-books';
+import type { ReactNode } from 'react';
+import { CHECK_NAMES, type CheckFailure } from '../../books/check/check-books';
 import { CHECK_LABELS, CHECK_TEXT } from '../../text/check';
 import { COMMON_TEXT } from '../../text/common';
 import { Banner } from '../../ui/banner';
@@ -12,26 +12,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useAppNavigation } from '../navigation';
-import { useBooks } from '../shared/services';
-
-type CheckState =
-  { status: 'running'; fraction: number } | { status: 'finished'; failures: CheckFailure[] } | { status: 'aborted' };
-
-/** Runs the recount once. `useBooksQuery` would repeat it on every commit, and would crash on a damaged file. */
-function useCheckState(): CheckState {
-  const books = useBooks();
-  const [state, setState] = useState<CheckState>({ status: 'running', fraction: 0 });
-  useEffect(() => {
-    books
-      .read(checkBooks, (fraction: number) => setState({ status: 'running', fraction }))
-      .then((failures) => setState({ status: 'finished', failures }))
-      .catch((error: unknown) => {
-        console.error(error);
-        setState({ status: 'aborted' });
-      });
-  }, [books]);
-  return state;
-}
+import { useCheckState } from './use-check-state';
 
 function FailureBanner({ title }: { title: string }): ReactNode {
   const navigation = useAppNavigation();
