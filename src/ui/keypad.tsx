@@ -17,9 +17,15 @@ interface KeypadProps {
   layout: KeypadLayout;
   onKeyPress: (key: string) => void;
   disabled?: boolean;
+  disabledKeys?: readonly string[];
 }
 
-export const Keypad = memo(function Keypad({ layout, onKeyPress, disabled }: KeypadProps): ReactNode {
+export const Keypad = memo(function Keypad({
+  layout,
+  onKeyPress,
+  disabled = false,
+  disabledKeys = [],
+}: KeypadProps): ReactNode {
   const colors = useColors();
 
   function renderKey(key: string | null, index: number): ReactNode {
@@ -29,7 +35,7 @@ export const Keypad = memo(function Keypad({ layout, onKeyPress, disabled }: Key
       <Touchable
         key={key}
         aria-label={KEY_LABELS[key]}
-        disabled={disabled}
+        disabled={disabled || disabledKeys.includes(key)}
         onPress={() => onKeyPress(key)}
         style={[styles.key, { backgroundColor: /[\d.]/.test(key) ? colors.card : colors.primarySoft }]}
       >

@@ -67,7 +67,9 @@ export function Screen(props: ScreenProps): ReactNode {
           <View style={styles.actions}>{actions}</View>
         </View>
         {scrolls ? (
-          <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
+          <ScrollArea style={LAYOUT.fill} contentStyle={styles.content}>
+            {children}
+          </ScrollArea>
         ) : (
           <View style={LAYOUT.fill}>{children}</View>
         )}

@@ -1,35 +1,50 @@
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
-import { LAYOUT } from './layout';
 import { SPACING } from './theme';
 
-const RevealContext = createContext<((target: View) => void) | null>(null);
+/** Scrolls to `target`, and again on each resize of the viewport until the returned function is called. */
+type KeepVisible = (target: View) => () => void;
 
-/** A vertical `ScrollView` that `ScrollIntoView` descendants can scroll. */
-export function ScrollArea({
-  contentStyle,
-  children,
-}: {
+export const ScrollAreaContext = createContext<KeepVisible | null>(null);
+
+interface ScrollAreaProps {
+  style: StyleProp<ViewStyle>;
   contentStyle: StyleProp<ViewStyle>;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** A vertical `ScrollView` that `ScrollIntoView` descendants can scroll. */
+export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): ReactNode {
   const viewportRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
+  const targetRef = useRef<View>(null);
   const offsetRef = useRef(0);
 
-  const revealView = useCallback((target: View) => {
+  const scrollToTarget = useCallback(() => {
     viewportRef.current?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
-      target.measureInWindow((_targetX, top, _targetWidth, height) => {
+      targetRef.current?.measureInWindow((_targetX, top, _targetWidth, height) => {
         const spaceAbove = top - viewportTop;
         const overflowBelow = spaceAbove + height + SPACING.xs - viewportHeight;
         const delta = Math.min(spaceAbove, Math.max(overflowBelow, 0));
-        if (delta !== 0) scrollRef.current?.scrollTo({ y: offsetRef.current + delta, animated: false });
+        if (Math.abs(delta) >= 1) scrollRef.current?.scrollTo({ y: offsetRef.current + delta, animated: false });
       });
     });
   }, []);
 
+  const keepVisible = useCallback<KeepVisible>(
+    (target) => {
+      targetRef.current = target;
+      scrollToTarget();
+      return () => {
+        if (targetRef.current === target) targetRef.current = null;
+      };
+    },
+    [scrollToTarget],
+  );
+
   return (
-    <View ref={viewportRef} collapsable={false} style={LAYOUT.fill}>
+    // The keyboard, the keypad and a warning in the footer each shrink the viewport after a field becomes active.
+    <View ref={viewportRef} collapsable={false} onLayout={scrollToTarget} style={style}>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
@@ -37,7 +52,7 @@ export function ScrollArea({
         scrollEventThrottle={16}
         onScroll={(event) => (offsetRef.current = event.nativeEvent.contentOffset.y)}
       >
-        <RevealContext value={revealView}>{children}</RevealContext>
+        <ScrollAreaContext value={keepVisible}>{children}</ScrollAreaContext>
       </ScrollView>
     </View>
   );
@@ -52,11 +67,12 @@ interface ScrollIntoViewProps {
 
 /** Scrolls the enclosing `ScrollArea` by the least amount that makes `children` visible. */
 export function ScrollIntoView({ isEnabled = true, trigger, children }: ScrollIntoViewProps): ReactNode {
-  const revealView = useContext(RevealContext);
+  const keepVisible = useContext(ScrollAreaContext);
   const viewRef = useRef<View>(null);
-  useEffect(() => {
-    if (isEnabled && viewRef.current) revealView?.(viewRef.current);
-  }, [isEnabled, trigger, revealView]);
+  useEffect(
+    () => (isEnabled && viewRef.current ? keepVisible?.(viewRef.current) : undefined),
+    [isEnabled, trigger, keepVisible],
+  );
   return (
     <View ref={viewRef} collapsable={false}>
       {children}

@@ -8,21 +8,23 @@ const KEYS = [
   ['7', '8', '9', '+'],
   ['.', '0', '00', 'next'],
 ];
+const OPERATOR_KEYS = ['+', '×'];
 
 /** "Next" alternates between quantity and rate. The operators apply to the quantity only. */
 export function SaleKeypad({ form, keypad }: SaleFormProps): ReactNode {
   const { activeField, activateField, pressKey } = keypad;
   const handleKeyPress = useCallback(
     (key: string) => {
-      const isOperator = key === '+' || key === '×';
       if (key === 'next') {
         const firstField = form.getValues('unit') === null ? 'amount' : 'quantity';
         activateField(activeField === 'quantity' ? 'rate' : firstField);
-      } else if (!isOperator || activeField === 'quantity') {
+      } else {
         pressKey(key);
       }
     },
     [form, activeField, activateField, pressKey],
   );
-  return activeField !== null && <Keypad layout={KEYS} onKeyPress={handleKeyPress} />;
+  if (activeField === null) return null;
+  const disabledKeys = activeField === 'quantity' ? undefined : OPERATOR_KEYS;
+  return <Keypad layout={KEYS} disabledKeys={disabledKeys} onKeyPress={handleKeyPress} />;
 }

@@ -7,7 +7,7 @@ import { usePorts } from './services';
 export interface AmountKeypad<Field> {
   /** Null while a text field has the system keyboard, when the keypad must be hidden. */
   activeField: Field | null;
-  /** The next digit replaces the field's value, as it would with the text selected. */
+  /** The next digit replaces the field's value, as it would with the text selected, unless it ends in an operator. */
   activateField: (field: Field) => void;
   hideKeypad: () => void;
   pressKey: (key: string) => void;
@@ -15,10 +15,12 @@ export interface AmountKeypad<Field> {
   getFieldProps: (field: Field) => Partial<TextFieldProps> & { name: Field };
 }
 
+const TRAILING_OPERATOR = /[+×]$/;
+
 function applyKey(text: string, key: string, replacesText: boolean): string {
   if (key === 'backspace') return text.slice(0, -1);
-  if (key === '+' || key === '×') return text === '' ? text : text.replace(/[+×]$/, '') + key;
-  if (replacesText) return key;
+  if (key === '+' || key === '×') return text === '' ? text : text.replace(TRAILING_OPERATOR, '') + key;
+  if (replacesText && !TRAILING_OPERATOR.test(text)) return key;
   return key === '.' && /\.\d*$/.test(text) ? text : text + key;
 }
 
@@ -29,23 +31,20 @@ export function useAmountKeypad<Values extends FieldValues, Field extends FieldP
 ): AmountKeypad<Field> {
   const { haptics } = usePorts();
   const [activeField, setActiveField] = useState(initialField);
-  const untouchedTextRef = useRef<string | null>(initialField === null ? null : form.getValues(initialField));
+  const isFirstKeyRef = useRef(true);
 
-  const activateField = useCallback(
-    (field: Field) => {
-      untouchedTextRef.current = form.getValues(field);
-      setActiveField(field);
-      if (Keyboard.isVisible()) Keyboard.dismiss();
-    },
-    [form],
-  );
+  const activateField = useCallback((field: Field) => {
+    isFirstKeyRef.current = true;
+    setActiveField(field);
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
   const pressKey = useCallback(
     (key: string) => {
       if (activeField === null) return;
       const text: string = form.getValues(activeField);
-      const newText = applyKey(text, key, text === untouchedTextRef.current);
-      untouchedTextRef.current = null;
+      const newText = applyKey(text, key, isFirstKeyRef.current);
+      isFirstKeyRef.current = false;
       haptics.playFeedback('keyPress');
       form.clearErrors(activeField);
       form.setValue(activeField, newText as PathValue<Values, Field>, { shouldDirty: true });
@@ -64,6 +63,7 @@ export function useAmountKeypad<Values extends FieldValues, Field extends FieldP
       selectTextOnFocus: true,
       isActive: field === activeField,
       onFocus: () => activateField(field),
+      onChange: () => (isFirstKeyRef.current = false),
     }),
   };
 }

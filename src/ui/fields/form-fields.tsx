@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { ChipGroup } from '../chips';
 import { Column } from '../layout';
-import { ScrollIntoView } from '../scroll-area';
 import { DateField, type DateFieldProps } from './date-field';
 import { FieldError } from './field-frame';
 import { TextField, type TextFieldProps } from './text-field';
@@ -21,15 +20,13 @@ export function FormTextField<Values extends FieldValues>(props: FormTextFieldPr
   const { ref, value, onChange, error } = useFormField<Values, string>({ form, name });
   return (
     <Column>
-      <ScrollIntoView isEnabled={props.isActive === true} trigger={`${value} ${error}`}>
-        <TextField
-          ref={ref}
-          value={mask ? mask.format(value) : value}
-          onChangeText={(text) => onChange(mask ? mask.unformat(text) : text)}
-          error={error}
-          {...fieldProps}
-        />
-      </ScrollIntoView>
+      <TextField
+        ref={ref}
+        value={mask ? mask.format(value) : value}
+        onChangeText={(text) => onChange(mask ? mask.unformat(text) : text)}
+        error={error}
+        {...fieldProps}
+      />
       {suggestions && suggestions.values.length > 0 && (
         <ChipGroup<string>
           scrolls

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Caption, MAX_FONT_SCALES, Text, type TextVariant } from '../text';
 import { SPACING, TYPOGRAPHY, useColors } from '../theme';
@@ -17,7 +17,7 @@ export interface TextFieldProps extends FieldMessages, Omit<TextInputProps, 'sty
   variant?: TextVariant;
   /** A control at the end of the field. */
   trailing?: ReactNode;
-  /** Overrides focus as the condition for the highlighted border. */
+  /** Whether the app's keypad writes to this field. It overrides focus as the condition for the highlighted border. */
   isActive?: boolean;
   ref?: Ref<FieldHandle>;
 }
@@ -28,9 +28,18 @@ export function TextField(props: TextFieldProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+  // On a phone a button takes no focus, and an input that still has it fires no `onFocus` when it is tapped again.
+  useEffect(() => {
+    if (isActive === false) inputRef.current?.blur();
+  }, [isActive]);
 
   return (
-    <FieldFrame error={error} hint={hint} isActive={isActive ?? isFocused}>
+    <FieldFrame
+      error={error}
+      hint={hint}
+      isActive={isActive ?? isFocused}
+      scrollTrigger={isActive ? props.value : undefined}
+    >
       <View style={styles.line}>
         <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()} style={styles.target}>
           <Caption aria-hidden={labelDetail === undefined}>
