@@ -13,9 +13,15 @@ function createQueryClient(): QueryClient {
   });
 }
 
+function refreshQueries(queryClient: QueryClient): void {
+  // A hidden screen's query is not restarted. Left to finish, it would mark pages read before the commit as fresh.
+  void queryClient.cancelQueries({ type: 'inactive' });
+  void queryClient.invalidateQueries();
+}
+
 export function BooksProvider({ books, children }: { books: Books; children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  useEffect(() => books.subscribe(() => void queryClient.invalidateQueries()), [books, queryClient]);
+  useEffect(() => books.subscribe(() => refreshQueries(queryClient)), [books, queryClient]);
   return (
     <BooksContext value={books}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

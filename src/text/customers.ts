@@ -5,6 +5,7 @@ export const CUSTOMER_TEXT = {
   search: 'Name, area or phone',
   empty: 'Add your first customer.',
   emptyHint: 'Have a list in Excel already?',
+  emptySheetHint: 'Add them on the Customers tab, then come back here.',
   importCustomers: 'Import customers',
   newCustomer: 'New customer',
   editCustomer: 'Edit customer',

@@ -49,6 +49,8 @@ export const EDIT_TEXT = {
   paymentReasons: ['Wrong amount', 'Wrong method', 'Wrong customer', 'Wrong date'],
   describeSale: (number: string): string => `Edit bill ${number}`,
   describePayment: (number: string): string => `Edit receipt ${number}`,
+  describeUnmovedPayment: (title: string, amount: string): string =>
+    `The ${amount} paid with this bill does not move with it. Edit ${title} too.`,
 };
 
 export const SAVED_TEXT = {

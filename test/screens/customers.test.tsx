@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { listCustomers } from '../../src/books/customers/customer-list';
 import { setCustomerArchived } from '../../src/books/customers/customer-store';
+import { findOpeningBalance } from '../../src/books/customers/opening-balance';
+import { enterPin, simulateBackground } from '../lock/lock-actions';
+import { createLockedPhone, PIN } from '../lock/locked-phone';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { type TestBooks, TODAY, toPaise } from '../support/test-books';
 import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
@@ -33,6 +36,17 @@ test('a customer is saved with an opening advance', async () => {
   expect(await listStored()).toMatchObject([{ name: 'Neela', phone: '+919000012345', balance: toPaise(-6400) }]);
 });
 
+test('"Owing since" follows an opening balance that is dated earlier', async () => {
+  await renderApp(phone).navigateTo('CustomerForm');
+  await fillField('Name', 'Neela');
+  await pressControl('Opening balance');
+  await fillField('Opening balance', '6400');
+  await pressControl('Balance as on: Today');
+  await pressControl('1 Apr 2026', 'radio');
+  await pressControl('Save customer');
+  expect(await fixture.books.read(findOpeningBalance, 1)).toMatchObject({ date: '2026-04-01', dueDate: '2026-04-01' });
+});
+
 test('credit days above 180 show an error and save nothing', async () => {
   await renderApp(phone).navigateTo('CustomerForm');
   await fillField('Name', 'Neela');
@@ -49,6 +63,19 @@ test('a customer added while selling goes straight to the sale form', async () =
   await pressControl('Save customer');
   await screen.findByText('Save sale');
   expect(screen.getByRole('heading', { name: 'Tara Hotel' })).toBeOnTheScreen();
+});
+
+test('an opening balance typed in the sheet stays unfolded after the lock', async () => {
+  const { phone: lockedPhone } = await createLockedPhone();
+  const { navigateTo } = renderApp(lockedPhone);
+  await enterPin(PIN);
+  await navigateTo('CustomerPicker', { target: 'NewSale' });
+  await pressControl('New customer');
+  await pressControl('Opening balance');
+  await fillField('Opening balance', '6400');
+  await simulateBackground(lockedPhone, 60);
+  await enterPin(PIN);
+  expect(await screen.findByLabelText('Opening balance')).toHaveDisplayValue('6400');
 });
 
 test('a customer without entries is deleted', async () => {

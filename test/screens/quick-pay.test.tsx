@@ -41,6 +41,15 @@ test('choosing a bill sets the suggested amount and pays that bill', async () =>
   expect(await getOpenAmounts()).toEqual([5000, 0]);
 });
 
+test('the first digit replaces the amount suggested by a chosen bill', async () => {
+  await openQuickPay();
+  await pressControl('Choose');
+  await pressControl(/Bill 2/, 'checkbox');
+  await pressControl('Done');
+  await pressControl('9');
+  expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('9');
+});
+
 test('choosing a bill leaves a typed amount alone', async () => {
   await openQuickPay();
   await fillField('Amount received', '1000');
@@ -123,4 +132,18 @@ test('lowering a payment asks about its waiver', async () => {
   await pressControl('Void', 'radio');
   await pressControl('Continue');
   expect(await getOpenAmounts()).toEqual([1000, 700]);
+});
+
+test('moving a payment to another customer drops the bills chosen for it', async () => {
+  const otherId = await fixture.addCustomer('Tara');
+  const entryId = await fixture.addPayment(customerId, TODAY, 700);
+  await renderApp(phone).navigateTo('EditPayment', { entryId });
+  await pressControl('Choose');
+  await pressControl(/Bill 2/, 'checkbox');
+  await pressControl('Done');
+  await pressControl('Customer: Neela');
+  await pressControl(/Tara/);
+  await pressControl('Wrong customer', 'radio');
+  await pressControl('Save changes');
+  expect(await fixture.getBalance(otherId)).toBe(-700);
 });

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { editCustomer } from '../../src/books/customers/customer-store';
+import { getEntry } from '../../src/books/entries/entry-store';
+import { recordCounterSale } from '../../src/books/sales/counter-sale';
 import { listSaleLines } from '../../src/books/sales/sale-lines';
 import { fillField, pressControl, pressHardwareBack, renderApp } from '../support/render-app';
-import { type TestBooks, TODAY, toPaise } from '../support/test-books';
+import { buildSale, type TestBooks, TODAY, toPaise } from '../support/test-books';
 import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
 
 const OPENING_RUPEES = 200;
@@ -41,6 +44,38 @@ test('the keypad types weighings, and its first digit replaces the last rate', a
   for (const key of ['3', 'Times', '5', 'Plus', '1', 'Next field', '5', '0']) await pressControl(key);
   await saveSale();
   expect(await getBalanceChange()).toBe(16 * 50);
+});
+
+test('a weighing that ends in + continues after a visit to another field', async () => {
+  await startSale('');
+  for (const key of ['3', 'Plus', 'Next field', 'Next field', '5']) await pressControl(key);
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3+5');
+});
+
+test('the operator keys are disabled outside the quantity', async () => {
+  await startSale('2');
+  await pressControl('Next field');
+  expect(screen.getByRole('button', { name: 'Plus' })).toBeDisabled();
+});
+
+test('a field gives up native focus when the keypad moves on, so that a tap can activate it again', async () => {
+  await startSale('2');
+  const blurInput = jest.spyOn(TextInput.prototype, 'blur').mockClear();
+  await pressControl('Next field');
+  expect(blurInput.mock.contexts.map((input) => input.props['aria-label'])).toEqual(['Quantity']);
+});
+
+test.each([
+  ['Today', '2026-04-11'],
+  ['Yesterday', '2026-04-09'],
+])('a form dated "%s" and left open overnight is saved on %s', async (dateLabel, expectedDate) => {
+  await startSale('2');
+  await pressControl('Date: Today');
+  await pressControl(dateLabel, 'radio');
+  phone.clock.setTime('2026-04-11T04:00:00');
+  await act(async () => phone.lifecycle.emitState('active'));
+  await saveSale();
+  expect(await fixture.books.read(getEntry, firstSaleId + 1)).toMatchObject({ date: expectedDate });
 });
 
 test('ice is an amount-only line', async () => {
@@ -173,7 +208,16 @@ describe('editing', () => {
     expect([await fixture.getBalance(customerId), await fixture.getBalance(otherId)]).toEqual([0, 200]);
   });
 
-  test('keeps the order of the lines', async () => {
+  test('warns that a "Paid now" payment does not move with its bill', async () => {
+    await fixture.addCustomer('Tara');
+    await fixture.books.write(recordCounterSale, buildSale(customerId, TODAY, 500), { method: 'cash', amount: null });
+    await renderApp(phone).navigateTo('EditSale', { entryId: firstSaleId + 1 });
+    await pressControl('Customer: Neela');
+    await pressControl(/Tara/);
+    expect(await screen.findByText(/The ₹500 paid with this bill does not move/)).toBeOnTheScreen();
+  });
+
+  async function editMiddleLine() {
     const lines = ['Rohu', 'Katla', 'Squid'].map((item) => ({
       item,
       unit: 'kg',
@@ -183,6 +227,19 @@ describe('editing', () => {
     const entryId = await fixture.addSale(customerId, TODAY, 0, { lines });
     await renderApp(phone).navigateTo('EditSale', { entryId });
     await pressControl(/^Katla/);
+    return entryId;
+  }
+
+  test('keeps the order of the lines when an earlier one is removed', async () => {
+    const entryId = await editMiddleLine();
+    await pressControl('Remove Rohu');
+    await pressControl('Wrong weight', 'radio');
+    await pressControl('Save changes');
+    expect(await fixture.books.read(listSaleLines, entryId)).toMatchObject([{ item: 'Katla' }, { item: 'Squid' }]);
+  });
+
+  test('keeps the order of the lines', async () => {
+    const entryId = await editMiddleLine();
     await fillField('Quantity', '5');
     await pressControl('Wrong weight', 'radio');
     await pressControl('Save changes');

@@ -63,3 +63,18 @@ test('the next bill number cannot be lowered', async () => {
   await pressControl('Save');
   expect(await screen.findByText(/Type a whole number from 2 /)).toBeOnTheScreen();
 });
+
+test('a saved change gives the success vibration', async () => {
+  const playFeedback = jest.spyOn(phone.haptics, 'playFeedback');
+  await renderApp(phone).navigateTo('Settings');
+  await pressControl('Dark', 'radio');
+  expect(playFeedback.mock.calls).toEqual([['success']]);
+});
+
+test('a command that saves nothing gives no vibration', async () => {
+  const playFeedback = jest.spyOn(phone.haptics, 'playFeedback');
+  await renderApp(phone).navigateTo('Entry', { entryId: 1 });
+  await pressControl('Edit');
+  await screen.findByText('Edit bill 1');
+  expect(playFeedback).not.toHaveBeenCalled();
+});

@@ -6,6 +6,7 @@ import type { ReadContext } from '../books';
 import { getCustomer } from '../customers/customer-store';
 import { getActiveEntry, listChildEntries } from '../entries/entry-store';
 import { queryOneRow } from '../query-one-row';
+import { findPaidNowPayment } from '../sales/counter-sale';
 import { listSaleLines } from '../sales/sale-lines';
 import type { Customer } from '../tables';
 
@@ -23,11 +24,12 @@ export interface Slip {
 /** The ids of a sale or payment and, for a sale with "paid now", of its payment. */
 export type SavedEntryIds = [number] | [number, number];
 
-export async function getSlip(context: ReadContext, [entryId, paidNowId]: SavedEntryIds): Promise<Slip> {
+export async function getSlip(context: ReadContext, [entryId]: SavedEntryIds): Promise<Slip> {
   const entry = await getActiveEntry(context, entryId);
-  const paidNow = paidNowId === undefined ? [] : [await getActiveEntry(context, paidNowId)];
-  const children = await listChildEntries(context, paidNowId ?? entryId);
-  const companions = [...paidNow, ...children.filter(({ kind }) => kind === 'waiver' || kind === 'recovery')];
+  const paidNow = await findPaidNowPayment(context, entry);
+  const children = await listChildEntries(context, (paidNow ?? entry).id);
+  const adjustments = children.filter(({ kind }) => kind === 'waiver' || kind === 'recovery');
+  const companions = paidNow ? [paidNow, ...adjustments] : adjustments;
 
   const { name, phone, balance } = await getCustomer(context, entry.customerId);
   const { amountSince } = await queryOneRow<{ amountSince: Money }>(

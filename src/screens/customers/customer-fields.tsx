@@ -4,13 +4,14 @@ import { isNameTaken, listAreas } from '../../books/customers/customer-list';
 import { normalizeName } from '../../domain/strings';
 import { CUSTOMER_TEXT } from '../../text/customers';
 import { Disclosure } from '../../ui/disclosure';
+import { DateField } from '../../ui/fields/date-field';
 import { FormChipGroup, FormDateField, FormTextField } from '../../ui/fields/form-fields';
 import { FormPhoneField } from '../../ui/fields/phone-field';
 import { MoneyField } from '../shared/money-field';
 import { ReasonField } from '../shared/reason-field';
 import { useToday } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
-import type { CustomerFormValues, StoredCustomer } from './customer-form-values';
+import { type CustomerFormValues, getOwingSince, type StoredCustomer } from './customer-form-values';
 
 interface CustomerFieldsProps extends Partial<StoredCustomer> {
   form: UseFormReturn<CustomerFormValues>;
@@ -32,7 +33,7 @@ function NameField({ form, customer }: CustomerFieldsProps): ReactNode {
 
 function OpeningBalanceFields({ form, opening }: CustomerFieldsProps): ReactNode {
   const today = useToday();
-  const [direction, date] = useWatch({ control: form.control, name: ['direction', 'date'] });
+  const [direction, date, owingSince] = useWatch({ control: form.control, name: ['direction', 'date', 'owingSince'] });
   const { dirtyFields } = useFormState({ control: form.control });
   const isChanged = (['amount', 'direction', 'date', 'owingSince'] as const).some((name) => dirtyFields[name]);
   return (
@@ -46,7 +47,13 @@ function OpeningBalanceFields({ form, opening }: CustomerFieldsProps): ReactNode
       />
       <FormDateField form={form} name="date" label={CUSTOMER_TEXT.openingDate} today={today} maxDate={today} />
       {direction === 'owes' && (
-        <FormDateField form={form} name="owingSince" label={CUSTOMER_TEXT.owingSince} today={today} maxDate={date} />
+        <DateField
+          label={CUSTOMER_TEXT.owingSince}
+          today={today}
+          maxDate={date}
+          value={getOwingSince({ date, owingSince })}
+          onChange={(value) => form.setValue('owingSince', value, { shouldDirty: true })}
+        />
       )}
       {opening && isChanged && <ReasonField form={form} name="reason" suggestions={CUSTOMER_TEXT.openingReasons} />}
     </>
@@ -54,7 +61,9 @@ function OpeningBalanceFields({ form, opening }: CustomerFieldsProps): ReactNode
 }
 
 export function CustomerFields(props: CustomerFieldsProps): ReactNode {
-  const { form, customer, opening = null } = props;
+  const { form, customer } = props;
+  // In a sheet these fields remount after the lock, and what was typed must not fold away.
+  const { creditLimit, notes, amount } = form.getValues();
   const areas = useBooksQuery(listAreas) ?? [];
   return (
     <>
@@ -68,7 +77,10 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
         suggestions={{ label: CUSTOMER_TEXT.knownAreas, values: areas }}
       />
       <FormTextField form={form} name="creditDays" label={CUSTOMER_TEXT.creditDays} inputMode="numeric" />
-      <Disclosure label={CUSTOMER_TEXT.moreDetails} isInitiallyOpen={customer !== undefined}>
+      <Disclosure
+        label={CUSTOMER_TEXT.moreDetails}
+        isInitiallyOpen={customer !== undefined || creditLimit !== '' || notes !== ''}
+      >
         <MoneyField
           form={form}
           name="creditLimit"
@@ -77,7 +89,7 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
         />
         <FormTextField form={form} name="notes" label={CUSTOMER_TEXT.notes} hint={CUSTOMER_TEXT.notesHint} multiline />
       </Disclosure>
-      <Disclosure label={CUSTOMER_TEXT.openingBalance} isInitiallyOpen={opening !== null}>
+      <Disclosure label={CUSTOMER_TEXT.openingBalance} isInitiallyOpen={amount !== ''}>
         <OpeningBalanceFields {...props} />
       </Disclosure>
     </>

@@ -50,13 +50,18 @@ export function buildCustomerFormValues(
   };
 }
 
+/** A debt cannot start after the date on which it stood, so `owingSince` follows an earlier `date`. */
+export function getOwingSince({ date, owingSince }: Pick<CustomerFormValues, 'date' | 'owingSince'>): IsoDate {
+  return owingSince > date ? date : owingSince;
+}
+
 /** Saves the customer and the opening balance together, and returns the customer's id. */
 export async function saveCustomerForm(
   tx: Transaction,
   values: CustomerFormValues,
   { editedId, currency, decisions }: { editedId?: number; currency: Currency; decisions?: AdjustmentDecisions },
 ): Promise<number> {
-  const { name, area, notes, date, owingSince, reason } = values;
+  const { name, area, notes, date, reason } = values;
   const input = {
     name,
     area,
@@ -70,6 +75,6 @@ export async function saveCustomerForm(
 
   if (editedId !== undefined) await editCustomer(tx, editedId, input);
   const customerId = editedId ?? (await createCustomer(tx, input));
-  await setOpeningBalance(tx, { customerId, amount, date, owingSince, reason, decisions });
+  await setOpeningBalance(tx, { customerId, amount, date, owingSince: getOwingSince(values), reason, decisions });
   return customerId;
 }

@@ -21,6 +21,8 @@ interface CustomerListProps {
   /** Shown above the search field. */
   header?: ReactNode;
   scrollResetKey?: number;
+  /** Whether an empty list links to Import. A sheet cannot: it would stay on top of that screen. */
+  offersImport?: boolean;
 }
 
 function buildSections(customers: CustomerListItem[], regularIds: number[] = []): ListSection<CustomerListItem>[] {
@@ -34,8 +36,10 @@ function buildSections(customers: CustomerListItem[], regularIds: number[] = [])
   ];
 }
 
-function NoCustomers(): ReactNode {
+function NoCustomers({ offersImport = true }: Pick<CustomerListProps, 'offersImport'>): ReactNode {
   const navigation = useAppNavigation();
+  if (!offersImport)
+    return <EmptyState icon={Users} title={CUSTOMER_TEXT.empty} message={CUSTOMER_TEXT.emptySheetHint} />;
   const action = { label: CUSTOMER_TEXT.importCustomers, onPress: () => navigation.navigate('Import') };
   return <EmptyState icon={Users} title={CUSTOMER_TEXT.empty} message={CUSTOMER_TEXT.emptyHint} action={action} />;
 }
@@ -61,7 +65,13 @@ export function CustomerList(props: CustomerListProps): ReactNode {
           <SearchField label={CUSTOMER_TEXT.search} value={searchText} onChangeText={onSearchTextChange} />
         </>
       }
-      empty={customers.length === 0 ? <NoCustomers /> : <EmptyState icon={SearchX} title={COMMON_TEXT.noMatches} />}
+      empty={
+        customers.length === 0 ? (
+          <NoCustomers offersImport={props.offersImport} />
+        ) : (
+          <EmptyState icon={SearchX} title={COMMON_TEXT.noMatches} />
+        )
+      }
     />
   );
 }

@@ -20,6 +20,7 @@ export function CustomerSheet(props: {
           searchText={searchText}
           onSearchTextChange={setSearchText}
           onSelect={props.onSelect}
+          offersImport={false}
         />
       )}
     </Sheet>

@@ -91,7 +91,13 @@ export function PaymentForm({ form, command, context, editedPayment }: PaymentFo
       />
       <AllocationCard form={form} debits={context.debits} preview={preview} isEditing={editedPayment !== undefined} />
       {editedPayment && (
-        <EditFields form={form} customerName={name} reasons={EDIT_TEXT.paymentReasons} onFocus={keypad.hideKeypad} />
+        <EditFields
+          form={form}
+          customerName={name}
+          reasons={EDIT_TEXT.paymentReasons}
+          onFocus={keypad.hideKeypad}
+          onCustomerChange={() => form.setValue('choices', [])}
+        />
       )}
     </FormScreen>
   );

@@ -10,6 +10,7 @@ import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { useBooks, useCurrency, useToday } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
 import { useFormCommand } from '../shared/use-command';
+import { useDateRollover } from '../shared/use-date-rollover';
 import { PaymentForm } from './payment-form';
 import {
   buildEditPaymentValues,
@@ -24,6 +25,7 @@ function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
   const currency = useCurrency();
   const setSavedEntry = useSetSavedEntry();
   const form = useForm({ defaultValues: buildNewPaymentValues(context, currency, useToday()) });
+  useDateRollover(form);
   const command = useFormCommand(form, {
     execute: (values) =>
       books.write(recordPayment, {

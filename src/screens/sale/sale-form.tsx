@@ -28,7 +28,7 @@ import { parsePaidNow, previewTotals, type SaleAmountField, type SaleFormValues 
 import { SaleKeypad } from './sale-keypad';
 import { SaleOptions } from './sale-options';
 import { SaleTotalRow } from './sale-total-row';
-import { CreditLimitWarning, DraftLineWarning } from './sale-warnings';
+import { CreditLimitWarning, DraftLineWarning, UnmovedPaymentWarning } from './sale-warnings';
 
 interface SaleFormScreenProps {
   form: UseFormReturn<SaleFormValues>;
@@ -70,6 +70,7 @@ export function SaleForm({ form, command, account, editedSale }: SaleFormScreenP
           <DraftLineWarning values={values} items={items} />
           <CreditLimitWarning account={account} newBalance={previewBalance(account, total - paidAmount, editedSale)} />
           {paidNow?.method === 'cash' && <CashLimitWarning customerId={customerId} date={date} amount={paidAmount} />}
+          {editedSale && <UnmovedPaymentWarning sale={editedSale} values={values} />}
           <SaleTotalRow totals={totals} />
           <SaleKeypad {...formProps} />
         </>

@@ -14,6 +14,7 @@ import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { useBooks, useBusinessState, useCurrency, useToday } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
 import { useFormCommand } from '../shared/use-command';
+import { useDateRollover } from '../shared/use-date-rollover';
 import { SaleForm } from './sale-form';
 import { parsePaidNow, parseSaleRequest, type SaleFormValues, selectDraft } from './sale-form-values';
 
@@ -27,6 +28,7 @@ export function NewSaleScreen({ navigation, route }: RouteProps<'NewSale'>): Rea
   const account = useBooksQuery(getAccount, customerId);
   const draft = selectDraft([], 0, { currency, unit: business.units[0] });
   const form = useForm<SaleFormValues>({ defaultValues: { ...BLANK_VALUES, ...draft, customerId, date: useToday() } });
+  useDateRollover(form);
   const command = useFormCommand(form, {
     execute: (values) =>
       books.write(recordCounterSale, parseSaleRequest(values, currency), parsePaidNow(values, currency)),

@@ -1,12 +1,16 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import type { Account } from '../../books/customers/account';
+import { findPaidNowPayment } from '../../books/sales/counter-sale';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
+import type { Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { tryParse } from '../../domain/try-parse';
 import { formatMoney } from '../../text/format-money';
-import { SALE_TEXT } from '../../text/selling';
+import { getDocumentTitle } from '../../text/messages';
+import { EDIT_TEXT, SALE_TEXT } from '../../text/selling';
 import { InlineWarning } from '../../ui/banner';
 import { useCurrency } from '../shared/services';
+import { useBooksQuery } from '../shared/use-books-query';
 import { findLineWarning } from './line-warnings';
 import { parseDraft, type SaleFormValues } from './sale-form-values';
 
@@ -38,4 +42,13 @@ export function CreditLimitWarning({ account, newBalance }: { account: Account; 
   ];
   if (unclearedAmount > 0) sentences.push(SALE_TEXT.describeUnclearedCheques(formatMoney(unclearedAmount, currency)));
   return <InlineWarning message={sentences.join(' ')} />;
+}
+
+/** An edit that moves `sale` to another customer or date does not move its "Paid now" payment. */
+export function UnmovedPaymentWarning({ sale, values }: { sale: Sale; values: SaleFormValues }): ReactNode {
+  const currency = useCurrency();
+  const payment = useBooksQuery(findPaidNowPayment, sale);
+  if (!payment || (values.customerId === sale.customerId && values.date === sale.date)) return null;
+  const message = EDIT_TEXT.describeUnmovedPayment(getDocumentTitle(payment), formatMoney(-payment.amount, currency));
+  return <InlineWarning message={message} />;
 }

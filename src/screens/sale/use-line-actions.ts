@@ -62,8 +62,10 @@ export function useLineActions({ form, keypad }: SaleFormProps): LineActions {
       openLine(lines, isAfterDraft ? index + 1 : index);
     },
     removeFinishedLine(index) {
-      const remaining = form.getValues('finishedLines').filter((_, otherIndex) => otherIndex !== index);
+      const { finishedLines, draftIndex } = form.getValues();
+      const remaining = finishedLines.filter((_, otherIndex) => otherIndex !== index);
       form.setValue('finishedLines', remaining, { shouldDirty: true });
+      if (index < draftIndex) form.setValue('draftIndex', draftIndex - 1);
     },
     discardDraft() {
       const lines = form.getValues('finishedLines');

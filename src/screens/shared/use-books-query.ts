@@ -47,18 +47,20 @@ export function usePagedQuery<Filter, Row, Cursor>(
   filter: Filter,
 ): PagedRows<Row> {
   const books = useBooks();
+  const isVisible = useIsVisible();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [useId(), useToday(), filter],
     queryFn: ({ pageParam }) => books.read(query, filter, pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
-    enabled: useIsVisible(),
+    enabled: isVisible,
     placeholderData: keepPreviousData,
   });
   return {
     rows: useMemo(() => data?.pages.flatMap((page) => page.rows), [data]),
     loadNextPage() {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      // A fetched page marks the whole query as fresh, so a hidden list would miss its refresh.
+      if (isVisible && hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
   };
 }

@@ -4,7 +4,7 @@ import type { AdjustmentDecisions } from '../../books/entries/adjustment-decisio
 import { RuleError, type Violation } from '../../domain/violation';
 import { FEEDBACK_TEXT } from '../../text/common';
 import { describeViolation } from '../../text/violations';
-import { useCurrency, usePorts } from './services';
+import { useBooks, useCurrency, usePorts } from './services';
 
 export interface CommandFailure {
   message: string;
@@ -34,11 +34,15 @@ interface CommandOptions<Input, Result> {
   showFieldError?: (field: string, message: string) => boolean;
 }
 
-/** Runs a write on behalf of a control. `run` is ignored while a previous call is in progress. */
+/**
+ * Runs a write on behalf of a control. `run` is ignored while a previous call is in progress.
+ * The success vibration means "saved", so it is omitted if `execute` resolves without a commit.
+ */
 export function useCommand<Input = void, Result = unknown>(
   options: CommandOptions<Input, Result>,
 ): CommandState<Input> {
   const { execute, onSuccess, isSingleUse = false, showFieldError } = options;
+  const books = useBooks();
   const currency = useCurrency();
   const { haptics } = usePorts();
   const statusRef = useRef<'idle' | 'running' | 'succeeded'>('idle');
@@ -55,6 +59,8 @@ export function useCommand<Input = void, Result = unknown>(
     setIsRunning(true);
     setFailure(undefined);
 
+    let commitCount = 0;
+    const unsubscribe = books.subscribe(() => commitCount++);
     let result: Result;
     try {
       result = await execute(input, decisions);
@@ -67,10 +73,11 @@ export function useCommand<Input = void, Result = unknown>(
         setFailure({ error, input, decisions });
       return;
     } finally {
+      unsubscribe();
       setIsRunning(false);
     }
     statusRef.current = 'succeeded';
-    haptics.playFeedback('success');
+    if (commitCount > 0) haptics.playFeedback('success');
     onSuccess?.(result);
   }
 
