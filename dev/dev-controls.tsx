@@ -1,5 +1,5 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useState, useSyncExternalStore } from 'react';
 import { MS_PER_DAY } from '../src/domain/date';
 import type { Routes } from '../src/screens/navigation';
 import { type DevDevice, storedIsOnline } from './dev-device';
@@ -12,6 +12,13 @@ const CLOCK_STEPS = {
   '+1 day': MS_PER_DAY,
   '+7 days': 7 * MS_PER_DAY,
 };
+
+const WIDE_WINDOW = matchMedia('(min-width: 760px)');
+
+function subscribeToWindowWidth(onChange: () => void): () => void {
+  WIDE_WINDOW.addEventListener('change', onChange);
+  return () => WIDE_WINDOW.removeEventListener('change', onChange);
+}
 
 function ClockControls({ device: { clock, lifecycle } }: { device: DevDevice }): ReactNode {
   const [time, setTime] = useState(() => clock.getTime());
@@ -43,6 +50,8 @@ interface DevControlsProps {
 }
 
 export function DevControls({ device, navigationRef, children }: DevControlsProps): ReactNode {
+  const isWide = useSyncExternalStore(subscribeToWindowWidth, () => WIDE_WINDOW.matches);
+
   /** Follows Android's order: an open modal, then the app's handlers, then the navigator. */
   function pressSystemBack(): void {
     if (document.querySelector('[aria-modal]')) document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
@@ -51,7 +60,7 @@ export function DevControls({ device, navigationRef, children }: DevControlsProp
   }
 
   return (
-    <details open={matchMedia('(min-width: 760px)').matches}>
+    <details open={isWide}>
       <summary>Dev controls</summary>
       <fieldset>
         <legend>Books (both erase this phone)</legend>

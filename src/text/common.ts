@@ -28,6 +28,7 @@ export const COMMON_TEXT = {
   weekdayInitials: ['M', 'T', 'W', 'T', 'F', 'S', 'S'],
   phone: 'Phone',
   countryCode: 'Country code',
+  hideKeypad: 'Hide keypad',
   keyLabels: { backspace: 'Delete last digit', '.': 'Decimal point', '+': 'Plus', '×': 'Times', next: 'Next field' },
   describeValue: (label: string, value: string): string => `${label}: ${value}`,
 };

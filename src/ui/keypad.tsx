@@ -1,10 +1,12 @@
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Delete from 'lucide-react-native/icons/delete';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMMON_TEXT } from '../text/common';
+import { IconButton } from './button';
 import { Text } from './text';
-import { RADIUS, useColors } from './theme';
+import { RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 
 /** Rows of keys. A key is a character, "backspace" or "next"; null leaves a gap. */
@@ -61,9 +63,19 @@ export const Keypad = memo(function Keypad({
   );
 });
 
+/** On a small screen, the keypad and the warnings above it can leave no room for the form. */
+export function HideKeypadButton({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <View style={styles.hideButton}>
+      <IconButton icon={KeyboardOff} tone="muted" label={COMMON_TEXT.hideKeypad} onPress={onPress} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   keypad: { gap: 5 },
   row: { flexDirection: 'row', gap: 5 },
   key: { flex: 1, alignItems: 'center', borderRadius: RADIUS.control },
+  hideButton: { marginVertical: -6, marginHorizontal: -SPACING.sm },
   character: { fontWeight: '400' },
 });

@@ -2,8 +2,14 @@ import { createContext, type ReactNode, useCallback, useContext, useEffect, useR
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { SPACING } from './theme';
 
+interface ScrollTarget {
+  view: View;
+  /** The edge that stays visible if the view is taller than the viewport. */
+  edge: 'top' | 'bottom';
+}
+
 /** Scrolls to `target`, and again on each resize of the viewport until the returned function is called. */
-type KeepVisible = (target: View) => () => void;
+type KeepVisible = (target: ScrollTarget) => () => void;
 
 export const ScrollAreaContext = createContext<KeepVisible | null>(null);
 
@@ -17,15 +23,20 @@ interface ScrollAreaProps {
 export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): ReactNode {
   const viewportRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
-  const targetRef = useRef<View>(null);
+  const targetRef = useRef<ScrollTarget>(null);
   const offsetRef = useRef(0);
 
   const scrollToTarget = useCallback(() => {
+    const target = targetRef.current;
+    if (!target) return;
     viewportRef.current?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
-      targetRef.current?.measureInWindow((_targetX, top, _targetWidth, height) => {
+      target.view.measureInWindow((_targetX, top, _targetWidth, height) => {
         const spaceAbove = top - viewportTop;
         const overflowBelow = spaceAbove + height + SPACING.xs - viewportHeight;
-        const delta = Math.min(spaceAbove, Math.max(overflowBelow, 0));
+        const delta =
+          target.edge === 'top'
+            ? Math.min(spaceAbove, Math.max(overflowBelow, 0))
+            : Math.max(overflowBelow, Math.min(spaceAbove, 0));
         if (Math.abs(delta) >= 1) scrollRef.current?.scrollTo({ y: offsetRef.current + delta, animated: false });
       });
     });
@@ -62,16 +73,17 @@ interface ScrollIntoViewProps {
   isEnabled?: boolean;
   /** A change of this value scrolls again. */
   trigger?: unknown;
+  edge?: ScrollTarget['edge'];
   children: ReactNode;
 }
 
 /** Scrolls the enclosing `ScrollArea` by the least amount that makes `children` visible. */
-export function ScrollIntoView({ isEnabled = true, trigger, children }: ScrollIntoViewProps): ReactNode {
+export function ScrollIntoView({ isEnabled = true, trigger, edge = 'top', children }: ScrollIntoViewProps): ReactNode {
   const keepVisible = useContext(ScrollAreaContext);
   const viewRef = useRef<View>(null);
   useEffect(
-    () => (isEnabled && viewRef.current ? keepVisible?.(viewRef.current) : undefined),
-    [isEnabled, trigger, keepVisible],
+    () => (isEnabled && viewRef.current ? keepVisible?.({ view: viewRef.current, edge }) : undefined),
+    [isEnabled, trigger, edge, keepVisible],
   );
   return (
     <View ref={viewRef} collapsable={false}>

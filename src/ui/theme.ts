@@ -60,8 +60,9 @@ export const TYPOGRAPHY = StyleSheet.create({
   strong: { fontSize: 16, fontWeight: '500', fontVariant: ['tabular-nums'] },
   body: { fontSize: 15, fontVariant: ['tabular-nums'] },
   label: { fontSize: 13, fontWeight: '500' },
-  /** For the fixed header and footer. */
+  // The bar variants are for the fixed header and footer.
   barCaption: { fontSize: 13.5, fontVariant: ['tabular-nums'] },
+  barAction: { fontSize: 16.5, fontWeight: '500' },
   caption: { fontSize: 13, fontVariant: ['tabular-nums'] },
 });
 

@@ -3,6 +3,7 @@ import { formatShortDate } from '../../src/text/format-date';
 import {
   expectText,
   fillField,
+  getScreen,
   openMenuItem,
   openTab,
   pressButton,
@@ -55,4 +56,15 @@ test('sales and payments survive a reload', async ({ page }) => {
   await page.reload();
 
   await expectText(page, /Total outstanding\s+₹300/);
+});
+
+test('an error scrolls into view on a small screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await addCustomer(page, 'Anchor Hotel');
+  await pressButton(page, 'New sale');
+  await pressButton(page, 'Discount');
+  await pressButton(page, 'Paid now');
+  await selectChip(page, 'UPI / transfer');
+  await pressButton(page, 'Save sale');
+  await expect(getScreen(page).getByText('Choose a fish and type its quantity.')).toBeInViewport();
 });

@@ -52,6 +52,15 @@ test('a weighing that ends in + continues after a visit to another field', async
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3+5');
 });
 
+test('a hidden keypad returns when an amount field gets focus', async () => {
+  await startSale('2');
+  await pressControl('Hide keypad');
+  expect(screen.queryByRole('button', { name: '7' })).toBeNull();
+  fireEvent(screen.getByLabelText('Rate'), 'focus');
+  await pressControl('7');
+  expect(screen.getByLabelText('Rate')).toHaveDisplayValue('7');
+});
+
 test('the operator keys are disabled outside the quantity', async () => {
   await startSale('2');
   await pressControl('Next field');

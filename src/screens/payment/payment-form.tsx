@@ -9,9 +9,9 @@ import { describeBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { EDIT_TEXT } from '../../text/selling';
 import { FormChipGroup, FormDateField, FormFieldError } from '../../ui/fields/form-fields';
-import { Keypad } from '../../ui/keypad';
+import { HideKeypadButton, Keypad } from '../../ui/keypad';
 import { LAYOUT, Row } from '../../ui/layout';
-import { Caption, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { EditFields } from '../shared/edit-fields';
 import { FormScreen } from '../shared/form-containers';
 import { MoneyField } from '../shared/money-field';
@@ -57,11 +57,14 @@ export function PaymentForm({ form, command, context, editedPayment }: PaymentFo
           editedPaymentId={editedPayment?.id}
         />
       )}
-      <Row accessible>
-        <Caption style={LAYOUT.fill}>
-          {preview.newBalance < 0 ? PAYMENT_TEXT.willHaveAdvance : PAYMENT_TEXT.willOwe}
-        </Caption>
-        <Text variant="figure">{formatMoney(Math.abs(preview.newBalance), currency)}</Text>
+      <Row>
+        {keypad.activeField !== null && <HideKeypadButton onPress={keypad.hideKeypad} />}
+        <Row accessible style={LAYOUT.fill}>
+          <Text variant="barCaption" tone="muted" style={LAYOUT.fill}>
+            {preview.newBalance < 0 ? PAYMENT_TEXT.willHaveAdvance : PAYMENT_TEXT.willOwe}
+          </Text>
+          <Text variant="figure">{formatMoney(Math.abs(preview.newBalance), currency)}</Text>
+        </Row>
       </Row>
       {keypad.activeField !== null && <Keypad layout={KEYS} onKeyPress={keypad.pressKey} />}
     </>

@@ -14,6 +14,8 @@ import { joinDetails } from '../../text/format-text';
 import { EDIT_TEXT, SALE_TEXT } from '../../text/selling';
 import { BlankScreen } from '../../ui/blank-screen';
 import { FormDateField, FormFieldError } from '../../ui/fields/form-fields';
+import { HideKeypadButton } from '../../ui/keypad';
+import { Row } from '../../ui/layout';
 import { CashLimitWarning } from '../payment/payment-warnings';
 import { EditFields } from '../shared/edit-fields';
 import { FormScreen } from '../shared/form-containers';
@@ -71,7 +73,10 @@ export function SaleForm({ form, command, account, editedSale }: SaleFormScreenP
           <CreditLimitWarning account={account} newBalance={previewBalance(account, total - paidAmount, editedSale)} />
           {paidNow?.method === 'cash' && <CashLimitWarning customerId={customerId} date={date} amount={paidAmount} />}
           {editedSale && <UnmovedPaymentWarning sale={editedSale} values={values} />}
-          <SaleTotalRow totals={totals} />
+          <Row>
+            {keypad.activeField !== null && <HideKeypadButton onPress={keypad.hideKeypad} />}
+            <SaleTotalRow totals={totals} />
+          </Row>
           <SaleKeypad {...formProps} />
         </>
       }

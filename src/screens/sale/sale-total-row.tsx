@@ -15,7 +15,7 @@ export function SaleTotalRow({ totals }: { totals: SaleTotals | null }): ReactNo
   ];
   if (roundOff !== 0) captions.push(SALE_TEXT.describeRoundOff(formatMoney(roundOff, currency, { showsPlus: true })));
   return (
-    <Row accessible>
+    <Row accessible style={LAYOUT.fill}>
       <Text variant="barCaption" tone="muted" style={LAYOUT.fill}>
         {captions.join('\n')}
       </Text>

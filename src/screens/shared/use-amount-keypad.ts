@@ -5,7 +5,7 @@ import type { TextFieldProps } from '../../ui/fields/text-field';
 import { usePorts } from './services';
 
 export interface AmountKeypad<Field> {
-  /** Null while a text field has the system keyboard, when the keypad must be hidden. */
+  /** Null while the keypad is hidden, as it must be when a text field has the system keyboard. */
   activeField: Field | null;
   /** The next digit replaces the field's value, as it would with the text selected, unless it ends in an operator. */
   activateField: (field: Field) => void;

@@ -1,11 +1,14 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { addDays, type IsoDate } from '../../domain/date';
 import { COMMON_TEXT } from '../../text/common';
 import { formatRelativeDate } from '../../text/format-date';
-import { Button } from '../button';
 import { ChipGroup } from '../chips';
 import { Sheet } from '../sheet';
+import { Text } from '../text';
+import { SPACING } from '../theme';
+import { Touchable } from '../touchable';
 import { Calendar, type CalendarProps, isSelectable } from './calendar';
 import type { FieldMessages } from './field-frame';
 import { SelectField } from './select-field';
@@ -50,12 +53,11 @@ export function DateField({ error, hint, isCompact = false, ...picker }: DateFie
   return (
     <>
       {isCompact ? (
-        <Button
-          variant="link"
-          label={text}
-          accessibilityLabel={COMMON_TEXT.describeValue(picker.label, text)}
-          onPress={openSheet}
-        />
+        <Touchable aria-label={COMMON_TEXT.describeValue(picker.label, text)} onPress={openSheet} style={styles.link}>
+          <Text variant="barAction" tone="primary">
+            {text}
+          </Text>
+        </Touchable>
       ) : (
         <SelectField
           label={picker.label}
@@ -70,3 +72,5 @@ export function DateField({ error, hint, isCompact = false, ...picker }: DateFie
     </>
   );
 }
+
+const styles = StyleSheet.create({ link: { paddingHorizontal: SPACING.sm } });

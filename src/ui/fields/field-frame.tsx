@@ -42,7 +42,11 @@ export function FieldFrame({ error, hint, isActive = false, scrollTrigger, child
   const validColor = isActive ? colors.primary : colors.fieldBorder;
   const borderColor = error === undefined ? validColor : colors.danger;
   return (
-    <ScrollIntoView isEnabled={isActive || error !== undefined} trigger={`${isActive} ${error} ${scrollTrigger}`}>
+    <ScrollIntoView
+      edge="bottom"
+      isEnabled={isActive || error !== undefined}
+      trigger={`${isActive} ${error} ${scrollTrigger}`}
+    >
       <Column gap="xs">
         <View style={[styles.frame, isActive && styles.active, { borderColor, backgroundColor: colors.card }]}>
           {children}
