@@ -1,0 +1,35 @@
+import { NavigationContext } from '@react-navigation/native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { getLedgerPage } from '../../src/books/ledger/ledger-page';
+import { PAGE_SIZE } from '../../src/books/page';
+import { TodayContext } from '../../src/screens/shared/services';
+import { usePagedQuery } from '../../src/screens/shared/use-books-query';
+import { BooksProvider } from '../../src/shell/books-provider';
+import { createTestBooks, TODAY } from '../support/test-books';
+
+test('a hidden list that asks for its next page still refreshes when it regains focus', async () => {
+  const fixture = await createTestBooks();
+  const customerId = await fixture.addCustomer();
+  for (let count = 0; count <= PAGE_SIZE; count++) await fixture.addSale(customerId, TODAY, 100);
+  let isFocused = true;
+  const navigation = { isFocused: () => isFocused, addListener: () => () => {} };
+  const { result, rerender } = renderHook(() => usePagedQuery(getLedgerPage, { customerId, includesVoid: true }), {
+    wrapper: ({ children }) => (
+      <BooksProvider books={fixture.books}>
+        <TodayContext value={TODAY}>
+          <NavigationContext value={navigation}>{children}</NavigationContext>
+        </TodayContext>
+      </BooksProvider>
+    ),
+  });
+  await waitFor(() => expect(result.current.rows).toHaveLength(PAGE_SIZE));
+
+  isFocused = false;
+  rerender({});
+  const saleId = await fixture.addSale(customerId, TODAY, 777);
+  await act(async () => result.current.loadNextPage());
+  isFocused = true;
+  rerender({});
+
+  await waitFor(() => expect(result.current.rows[0].id).toBe(saleId));
+});
