@@ -8,6 +8,7 @@ import { trimRecoveries } from '../adjustments/recoveries';
 import type { Transaction } from '../books';
 import { type AdjustmentDecisions, listForgivingAdjustments, selectAdjustmentsToVoid } from './adjustment-decisions';
 import { releaseAllocations } from './allocations';
+import { requireEditableEntry } from './change-preconditions';
 import { type EntryChange, listChildEntries, updateEntry } from './entry-store';
 import { requireMutableEntry, requireOpenDay } from './guards';
 import { settleCorrection } from './settle-correction';
@@ -59,7 +60,7 @@ export async function editEntry(tx: Transaction, edit: EntryEdit): Promise<void>
   const { before, changes, related, decisions } = edit;
   const after = { ...before, ...changes };
   const reason = parseReason(edit.reason);
-  await requireMutableEntry(tx, before);
+  await requireEditableEntry(tx, before);
   await requireOpenDay(tx, after.date);
 
   const children = (await listChildEntries(tx, before.id)).filter(isAdjustment);

@@ -117,7 +117,6 @@ export async function editPayment(
 ): Promise<void> {
   const { customerId, reason, decisions } = request;
   const before = await getActivePayment(tx, paymentId);
-  if (before.chequeStatus === 'bounced') throw new RuleError({ code: 'chequeBounced' });
   const fields = parsePayment(request);
   await requireValidChoices(tx, request, paymentId);
 
