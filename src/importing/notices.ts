@@ -6,7 +6,7 @@ import type { SheetRow } from './file/sheet';
 import type { ImportPlan } from './plan/plan-import';
 import { isSkipping } from './plan/questions';
 import { CONFIRMED_AFTER_DAYS } from './records/payments';
-import { listCategoryColumns } from './table/category-columns';
+import { listCategoryColumns, listExtraTransferColumns } from './table/part-columns';
 import { listUsedColumns } from './table/layout';
 import type { Table } from './table/table';
 
@@ -14,7 +14,7 @@ import type { Table } from './table/table';
 export function listTableNotices(table: Table): RowMessage[] {
   const { headers, mapping, captionRows, inheritedDateRows, swappedDateRows } = table;
   const categoryColumns = listCategoryColumns(table);
-  const usedColumns = [...Object.values(mapping), ...categoryColumns];
+  const usedColumns = [...Object.values(mapping), ...categoryColumns, ...listExtraTransferColumns(table)];
   const getName = (columnIndex: number): string => getColumnName(headers, columnIndex);
   const ignoredNames = listUsedColumns(table)
     .filter((columnIndex) => !usedColumns.includes(columnIndex))

@@ -77,17 +77,21 @@ export interface RowMessage {
 
 /** "Row 57, Rate" and its cause. */
 export function describeRowError(
-  { row, rows, field, cause }: RowError,
+  { row, rows, field, columnIndex, cause }: RowError,
   source: Layout & { currency: Currency },
 ): RowMessage {
-  const cell = field === null ? '' : String(row.cells[source.mapping[field] ?? -1] ?? '');
+  const mapping = field === null || columnIndex === undefined ? source.mapping : { [field]: columnIndex };
+  const cell = field === null ? '' : String(row.cells[mapping[field] ?? -1] ?? '');
   const quoted = `“${cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell}”`;
   const reason =
     typeof cause === 'string'
       ? CELL_MESSAGES[cause](quoted, field === null ? undefined : KEYWORD_HINTS[field])
       : (cell === '' ? '' : `${quoted}: `) + describeViolation(cause, source.currency);
   return {
-    title: field === null ? `Row ${row.rowNumber}` : `Row ${row.rowNumber}, ${getFieldColumnName(source, field)}`,
+    title:
+      field === null
+        ? `Row ${row.rowNumber}`
+        : `Row ${row.rowNumber}, ${getFieldColumnName({ ...source, mapping }, field)}`,
     message: rows.length > 1 ? `${reason} All ${rows.length} rows of this bill are skipped.` : reason,
   };
 }

@@ -39,6 +39,16 @@ describe('payments', () => {
     ]);
   });
 
+  test('each payment app can have its own column', async () => {
+    await testBooks.importSheet('payments', ['Date,Party,Cash,PhonePe,GPay', '1 Apr 26,Ravi,100,200,300']);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: -600 });
+  });
+
+  test('an error in a further transfer column names that column', async () => {
+    const plan = await testBooks.importSheet('payments', ['Date,Party,Cash,PhonePe,GPay', '1 Apr 26,Ravi,100,two,300']);
+    expect(listErrors(plan)).toEqual([expect.stringContaining('Row 2, PhonePe: “two”')]);
+  });
+
   test('method amounts that differ from the total are an error', async () => {
     const plan = await testBooks.importSheet('payments', ['Date,Party,Cash,GPay,Total', '1 Apr 26,Ravi,500,2000,2600']);
     expect(listErrors(plan)).toEqual([expect.stringContaining('do not add up')]);

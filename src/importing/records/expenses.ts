@@ -3,8 +3,8 @@ import { sumBy } from '../../domain/collections';
 import type { Money } from '../../domain/money';
 import { METHOD_WORDS } from '../cells/keywords';
 import type { SheetRow } from '../file/sheet';
-import { listCategoryColumns } from '../table/category-columns';
-import { createKeywordReader, createMoneyReader, createTextReader } from '../table/columns';
+import { listCategoryColumns } from '../table/part-columns';
+import { createKeywordReader, createMoneyReader, createPartReader, createTextReader } from '../table/columns';
 import { CellError, requireValue } from '../table/row-error';
 import { getNameKey } from './party';
 import type { ExpenseRecord } from './record';
@@ -18,22 +18,15 @@ function createCategoryAmountReader(source: Source): (row: SheetRow) => { catego
   const readTotal = createMoneyReader(source, 'amount', 'debit');
   const columns = listCategoryColumns(source).map((columnIndex) => ({
     category: source.headers[columnIndex] ?? '',
-    readAmount: createMoneyReader({ ...source, mapping: { amount: columnIndex } }, 'amount', 'debit'),
+    readAmount: createPartReader(source, 'amount', columnIndex, 'debit'),
   }));
-
-  function readParts(row: SheetRow): { category: string; amount: Money }[] {
-    try {
-      return columns.map(({ category, readAmount }) => ({ category, amount: readAmount(row) ?? 0 }));
-    } catch (error) {
-      // The reader's own error would name and quote the total column.
-      throw error instanceof CellError ? new CellError('partsMismatch', 'amount') : error;
-    }
-  }
 
   return (row) => {
     const total = requireValue(readTotal(row), 'amount');
     if (columns.length === 0) return [{ category: readCategory(row) ?? '', amount: total }];
-    const parts = readParts(row).filter(({ amount }) => amount !== 0);
+    const parts = columns
+      .map(({ category, readAmount }) => ({ category, amount: readAmount(row) ?? 0 }))
+      .filter(({ amount }) => amount !== 0);
     if (sumBy(parts, ({ amount }) => amount) !== total) throw new CellError('partsMismatch', 'amount');
     return parts;
   };

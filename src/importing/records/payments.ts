@@ -11,8 +11,10 @@ import {
   createIdentifierReader,
   createKeywordReader,
   createMoneyReader,
+  createPartReader,
   createTextReader,
 } from '../table/columns';
+import { listExtraTransferColumns } from '../table/part-columns';
 import { createMarkFinder } from '../table/row-checks';
 import { CellError, requireValue } from '../table/row-error';
 import { getCell, getHeader } from '../table/table';
@@ -36,6 +38,9 @@ function createMethodAmountReader(source: Source): (row: SheetRow) => MethodAmou
     method,
     readAmount: createMoneyReader(source, `${method}Amount`, 'credit'),
   }));
+  for (const columnIndex of listExtraTransferColumns(source)) {
+    columns.push({ method: 'transfer', readAmount: createPartReader(source, 'transferAmount', columnIndex, 'credit') });
+  }
   return (row) => {
     const parts = columns
       .map(({ method, readAmount }) => ({ method, amount: readAmount(row) ?? 0 }))

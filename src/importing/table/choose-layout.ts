@@ -1,7 +1,7 @@
 import type { ReadContext, Transaction } from '../../books/books';
 import { defineDeviceSetting, type DeviceSetting } from '../../books/device-settings';
 import type { Sheet } from '../file/sheet';
-import { listCategoryColumns } from './category-columns';
+import { listCategoryColumns } from './part-columns';
 import { type Field, normalizeHeader, type SheetType } from './headers';
 import { type Layout, suggestLayout } from './layout';
 

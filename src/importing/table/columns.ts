@@ -96,6 +96,23 @@ export function createMoneyReader(table: TypedTable, field: Field, positiveSide:
   };
 }
 
+/** Reads the amounts of an unmapped column, in the format of `field`. */
+export function createPartReader(
+  table: TypedTable,
+  field: Field,
+  columnIndex: number,
+  positiveSide: Side,
+): ColumnReader<Money> {
+  const readAmount = createMoneyReader({ ...table, mapping: { [field]: columnIndex } }, field, positiveSide);
+  return (row) => {
+    try {
+      return readAmount(row);
+    } catch (error) {
+      throw error instanceof CellError ? new CellError(error.problem, field, columnIndex) : error;
+    }
+  };
+}
+
 /** Reads E.164. Of several numbers in one cell, it takes the first. */
 export function createPhoneReader(table: TypedTable): ColumnReader<string> {
   return createReader(table, 'phone', 'notPhone', (cell) => {

@@ -21,11 +21,14 @@ export class CellError extends Error {
   override readonly name = 'CellError';
   readonly problem: CellProblem;
   readonly field: Field | null;
+  /** Set for a column that is read without being mapped to `field`. */
+  readonly columnIndex: number | undefined;
 
-  constructor(problem: CellProblem, field: Field | null) {
+  constructor(problem: CellProblem, field: Field | null, columnIndex?: number) {
     super(`${problem} (field: ${field})`);
     this.problem = problem;
     this.field = field;
+    this.columnIndex = columnIndex;
   }
 }
 
@@ -35,6 +38,7 @@ export interface RowError {
   /** Every row that is skipped because of it: all the lines of a bill. */
   rows: SheetRow[];
   field: Field | null;
+  columnIndex?: number | undefined;
   cause: CellProblem | Violation;
 }
 
@@ -48,7 +52,8 @@ const PARSER_FIELDS: Record<string, Field> = {
 
 /** Converts an error from a cell reader or a form parser. Any other error is a bug, and is rethrown. */
 export function convertToRowError(error: unknown, row: SheetRow, rows = [row]): RowError {
-  if (error instanceof CellError) return { row, rows, field: error.field, cause: error.problem };
+  if (error instanceof CellError)
+    return { row, rows, field: error.field, columnIndex: error.columnIndex, cause: error.problem };
   if (!(error instanceof RuleError)) throw error;
   const field = error.field === undefined ? null : (PARSER_FIELDS[error.field] ?? (error.field as Field));
   return { row, rows, field, cause: error.violation.code === 'required' ? 'empty' : error.violation };

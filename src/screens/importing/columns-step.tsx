@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { listCategoryColumns } from '../../importing/table/category-columns';
+import { listCategoryColumns, listExtraTransferColumns } from '../../importing/table/part-columns';
 import { listMissingFields } from '../../importing/table/choose-layout';
 import { type Field, HEADER_SEARCH_ROW_COUNT, listFields, type SheetType } from '../../importing/table/headers';
 import { assignColumn, listSampleCells, listUsedColumns, suggestLayout } from '../../importing/table/layout';
@@ -56,6 +56,7 @@ export function ColumnsStep<Type extends SheetType>(
   const fields = listFields(sheetType);
   const missingFields = listMissingFields(layout);
   const categoryColumns = listCategoryColumns(layout);
+  const transferColumns = listExtraTransferColumns(layout);
   const fieldOptions: Option<Field | 'none'>[] = [
     { key: 'none', title: IMPORT_TEXT.notUsed, value: '' },
     ...fields.map((field) => ({
@@ -66,10 +67,14 @@ export function ColumnsStep<Type extends SheetType>(
     })),
   ];
 
+  function findField(columnIndex: number): Field | undefined {
+    if (categoryColumns.includes(columnIndex)) return 'category';
+    if (transferColumns.includes(columnIndex)) return 'transferAmount';
+    return fields.find((field) => mapping[field] === columnIndex);
+  }
+
   function renderColumn(columnIndex: number): ReactNode {
-    const field = categoryColumns.includes(columnIndex)
-      ? 'category'
-      : fields.find((candidate) => mapping[candidate] === columnIndex);
+    const field = findField(columnIndex);
     const samples = [...new Set(listSampleCells(layout, columnIndex))].slice(0, SHOWN_SAMPLE_COUNT);
     return (
       <ListRow

@@ -1,8 +1,9 @@
 import { cleanText } from '../cells/text';
-import { isKnownHeader } from './headers';
+import { isKnownHeader, normalizeHeader } from './headers';
 import { type Layout, listSampleCells } from './layout';
 
 const NON_CATEGORY_HEADER = /^$|\b(s?no|sl|sr|serial|number|id|day|total|balance)\b|#/i;
+const PAYMENT_APP_KEY = /^(gpay|googlepay|phonepe|paytm|neft)$/;
 
 /**
  * Returns the indexes of the columns of an expense sheet that has one amount column for each category, as in
@@ -17,4 +18,12 @@ export function listCategoryColumns(layout: Layout): number[] {
     return texts.every((text) => text === '' || /\d/.test(text)) ? [index] : [];
   });
   return columnIndexes.length > 1 ? columnIndexes : [];
+}
+
+/** Returns the indexes of further transfer columns beside the mapped one, as in "Cash, GPay, PhonePe". */
+export function listExtraTransferColumns({ headers, mapping }: Layout): number[] {
+  if (!('transferAmount' in mapping)) return [];
+  return headers.flatMap((header, index) =>
+    !Object.values(mapping).includes(index) && PAYMENT_APP_KEY.test(normalizeHeader(header)) ? [index] : [],
+  );
 }
