@@ -7,6 +7,7 @@ import type { ArchiveKey } from './archive/keys';
 import { type BackupContext, startStep } from './backup-context';
 import { BackupError } from './backup-error';
 import type { BackupInfo } from './drive/drive-backups';
+import { quarantineCorruptScratchFiles } from './scratch-files';
 
 interface ArchivedBooks extends BackupInfo {
   archive: Bytes;
@@ -19,8 +20,9 @@ interface ArchivedBooks extends BackupInfo {
  * Encrypts the books as they are now, after a trial restore has shown that they can be restored.
  * Changes made while it runs are not included.
  */
-export function archiveBooks(context: BackupContext, key: ArchiveKey): Promise<ArchivedBooks> {
+export async function archiveBooks(context: BackupContext, key: ArchiveKey): Promise<ArchivedBooks> {
   const { books, ports } = context;
+  await quarantineCorruptScratchFiles(context);
   return withSnapshot(books, (snapshot) =>
     withStagedDump(snapshot, { ...ports, onProgress: startStep(context, 'checking') }, async (isConsistent) => {
       const { createdAt, summary, version } = snapshot;

@@ -60,8 +60,7 @@ export const RECOVERY_TEXT = {
   },
   corrupt: {
     title: 'Part of the books cannot be read',
-    message:
-      'Their file on this phone is damaged, and your last step did not finish. Restore a backup to repair it. The damaged file is set aside, not erased.',
+    message: 'Your last step did not finish. Restore a backup. The damaged books stay on this phone.',
   },
   postpone: 'Not now',
   startNew: 'Start new books instead',

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readBackupFile } from '../../src/backup/backup-file';
 import { listLocalSources } from '../../src/backup/restore/local-copies';
@@ -131,6 +131,26 @@ describe('a database with a corrupt page', () => {
     await app.service.backUpNow();
     await app.restoreBackup();
     expect(await readBusinessTables(app.books)).toEqual(app.changedTables);
+  });
+});
+
+describe.each(['snapshot.db', 'staging.db'])('a corrupt %s', (fileName) => {
+  async function launchWithCorruptFile() {
+    const app = await launchChangedPhone();
+    writeFileSync(join(app.phone.directory, fileName), 'not a database '.repeat(100));
+    return app;
+  }
+
+  test('does not prevent a backup', async () => {
+    const app = await launchWithCorruptFile();
+    await app.service.backUpNow();
+    expect(await app.getStatus()).toMatchObject({ failure: null, isPending: false });
+  });
+
+  test('does not prevent a restore', async () => {
+    const app = await launchWithCorruptFile();
+    await app.restoreBackup();
+    expect(await readBusinessTables(app.books)).toEqual(app.backedUpTables);
   });
 });
 

@@ -6,6 +6,7 @@ import { InvalidDumpError, withStagedDump } from '../../books/snapshot/staging';
 import { type BackupContext, startStep } from '../backup-context';
 import { BackupError, type RestoreWarning } from '../backup-error';
 import { BACKUP_STATE, updateBackupState } from '../backup-state';
+import { quarantineCorruptScratchFiles } from '../scratch-files';
 import type { BooksFile } from './books-file';
 import { createLocalCopy, deleteUnregisteredCopy } from './local-copies';
 import { type LocalCopy, registerLocalCopy, synchronizeLocalCopyIndex } from './local-copy-index';
@@ -88,6 +89,7 @@ export async function restoreBooks(
 ): Promise<void> {
   const { books, ports } = context;
   const dump = await source.openDump(context);
+  await quarantineCorruptScratchFiles(context);
   try {
     await withStagedDump(dump, { ...ports, onProgress: startStep(context, 'checking') }, (isConsistent) =>
       commitRestore(context, { source, acceptedWarnings, isConsistent }),

@@ -19,7 +19,7 @@ export function isConstraintError(error: unknown): boolean {
 }
 
 /** Reads every page. SQLite otherwise detects a corrupt page only when a statement needs it. */
-export async function isDatabaseIntact({ driver }: ReadContext): Promise<boolean> {
+export async function isDatabaseIntact({ driver }: Pick<ReadContext, 'driver'>): Promise<boolean> {
   try {
     const [row] = await driver.query('PRAGMA main.quick_check(1)');
     return row?.quick_check === 'ok';

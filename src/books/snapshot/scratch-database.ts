@@ -3,7 +3,9 @@ import type { Books, ReadContext } from '../books';
 import { runInTransaction } from '../transaction';
 import { quoteIdentifier } from './business-tables';
 
-type ScratchName = 'snapshot' | 'staging';
+export const SCRATCH_NAMES = ['snapshot', 'staging'] as const;
+
+type ScratchName = (typeof SCRATCH_NAMES)[number];
 
 export function getScratchFileName(name: ScratchName): string {
   return `${name}.db`;

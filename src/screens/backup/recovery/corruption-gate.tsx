@@ -35,26 +35,15 @@ export function CorruptionGate({ children }: { children: ReactNode }): ReactNode
 
   if (status === 'idle') return <BooksContext value={observedBooks}>{children}</BooksContext>;
   if (status === 'restored') return <RestoredScreen onDone={() => setStatus('idle')} />;
-
-  const footer = (
-    <>
+  return (
+    <RecoveryScreen notice={RECOVERY_TEXT.corrupt} confirmOwner={confirmOwner} onRestored={() => setStatus('restored')}>
       <Button
         variant="outline"
         label={BACKUP_FILE_TEXT.title}
         onPress={() => void confirmOwner().then(setIsSavingFile)}
       />
       <Button variant="link" label={RECOVERY_TEXT.postpone} onPress={() => setStatus('idle')} />
-    </>
-  );
-  return (
-    <>
-      <RecoveryScreen
-        notice={RECOVERY_TEXT.corrupt}
-        confirmOwner={confirmOwner}
-        onRestored={() => setStatus('restored')}
-        footer={footer}
-      />
       {isSavingFile && <SaveFileSheet onClose={() => setIsSavingFile(false)} />}
-    </>
+    </RecoveryScreen>
   );
 }

@@ -16,6 +16,9 @@ export function RecoveryGate({ children }: { children: ReactNode }): ReactNode {
   const [isDismissed, setIsDismissed] = useState(false);
   if (isOnboarded || isDismissed || !quarantine.hasDatabase()) return children;
 
-  const footer = <Button variant="link" label={RECOVERY_TEXT.startNew} onPress={() => setIsDismissed(true)} />;
-  return <RecoveryScreen notice={RECOVERY_TEXT.quarantined} confirmOwner={skipOwnerConfirmation} footer={footer} />;
+  return (
+    <RecoveryScreen notice={RECOVERY_TEXT.quarantined} confirmOwner={skipOwnerConfirmation}>
+      <Button variant="link" label={RECOVERY_TEXT.startNew} onPress={() => setIsDismissed(true)} />
+    </RecoveryScreen>
+  );
 }

@@ -12,7 +12,8 @@ import { RestoreFlow, type RestoreFlowProps, type RestoreOrigin } from '../resto
 
 interface RecoveryScreenProps extends Pick<RestoreFlowProps, 'confirmOwner' | 'onRestored'> {
   notice: { title: string; message: string };
-  footer: ReactNode;
+  /** The alternatives to a restore, shown under it. */
+  children: ReactNode;
 }
 
 function RecoveryRestore(props: RestoreFlowProps): ReactNode {
@@ -21,17 +22,18 @@ function RecoveryRestore(props: RestoreFlowProps): ReactNode {
 }
 
 /** Offers Restore without the navigator, whose screens need readable books. */
-export function RecoveryScreen({ notice, footer, ...flowProps }: RecoveryScreenProps): ReactNode {
+export function RecoveryScreen({ notice, children, ...flowProps }: RecoveryScreenProps): ReactNode {
   const [origin, setOrigin] = useState<RestoreOrigin | null>(null);
   if (origin !== null) return <RecoveryRestore {...flowProps} origin={origin} onBack={() => setOrigin(null)} />;
 
   return (
-    <Screen title={RECOVERY_TEXT.restoreTitle} leading={null} footer={footer}>
+    <Screen title={RECOVERY_TEXT.restoreTitle} leading={null}>
       <Banner tone="warning" {...notice} />
       <RowGroup>
         <ListRow icon={CloudDownload} title={RESTORE_TEXT.titles.drive} onPress={() => setOrigin('drive')} />
         <ListRow icon={FileUp} title={RESTORE_TEXT.titles.file} onPress={() => setOrigin('file')} />
       </RowGroup>
+      {children}
     </Screen>
   );
 }
