@@ -18,6 +18,12 @@ html {
   overflow: hidden;
 }
 
+/* As on a phone, an inactive screen keeps its size. Without one, its virtualized list would render every row. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .page-message {
   margin: auto;
   padding: 24px;

@@ -1,9 +1,8 @@
+import { removeDatabaseFiles } from './database-files';
+
 const PHONE_KEY_PREFIX = 'phone:';
 const PENDING_RESET_KEY = 'pendingReset';
-/** The OPFS directory of op-sqlite's databases. */
-const DATABASE_DIRECTORY = '.opsqlite-opfs-sahpool';
 const TAB_LOCK_TIMEOUT_MS = 2000;
-const MAX_REMOVE_ATTEMPTS = 50;
 
 type Reset = 'newPhone' | 'sampleBooks';
 
@@ -43,24 +42,10 @@ export function requestReset(reset: Reset): void {
   location.reload();
 }
 
-async function removeDatabases(): Promise<void> {
-  const root = await navigator.storage.getDirectory();
-  await root.getDirectoryHandle(DATABASE_DIRECTORY, { create: true });
-  for (let attempt = 1; ; attempt++) {
-    try {
-      return await root.removeEntry(DATABASE_DIRECTORY, { recursive: true });
-    } catch (error) {
-      // The previous page's worker releases its file handles shortly after the reload.
-      if (attempt === MAX_REMOVE_ATTEMPTS) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 100));
-    }
-  }
-}
-
 export async function applyPendingReset(): Promise<Reset | null> {
   const reset = sessionStorage.getItem(PENDING_RESET_KEY) as Reset | null;
   if (reset === null) return null;
-  await removeDatabases();
+  await removeDatabaseFiles();
   for (const key of Object.keys(localStorage)) {
     if (key.startsWith(PHONE_KEY_PREFIX)) localStorage.removeItem(key);
   }

@@ -6,6 +6,7 @@ import type { Ports } from '../src/ports/ports';
 import type { Routes } from '../src/screens/navigation';
 import { App } from '../src/shell/app';
 import { createDevBackup } from './backup/dev-backup';
+import { waitForDatabaseFiles } from './database-files';
 import { DevControls } from './dev-controls';
 import { createDevDevice } from './dev-device';
 import { devPickers } from './dev-pickers';
@@ -28,6 +29,7 @@ export async function startDevApp(): Promise<void> {
     showMessage('Fish Ledger is already open in another tab. Close that tab, then reload this one.');
     return;
   }
+  await waitForDatabaseFiles();
   const reset = await applyPendingReset();
   const device = createDevDevice();
   if (reset === 'sampleBooks') {
