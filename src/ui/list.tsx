@@ -49,6 +49,7 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={cells}
       keyExtractor={(cell) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item)))}
       getItemType={(cell) => cell.type}

@@ -58,6 +58,7 @@ export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): 
     <View ref={viewportRef} collapsable={false} onLayout={scrollToTarget} style={style}>
       <ScrollView
         ref={scrollRef}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
         scrollEventThrottle={16}

@@ -1,5 +1,5 @@
 import { getBusiness } from '../../src/books/business/business';
-import { getSlip, type SavedEntryIds } from '../../src/books/ledger/slip';
+import { getSlip } from '../../src/books/ledger/slip';
 import { listOpenDebits } from '../../src/books/payments/payment-queries';
 import { recordCounterSale } from '../../src/books/sales/counter-sale';
 import { offerMessage } from '../../src/screens/shared/contact';
@@ -16,8 +16,8 @@ beforeEach(async () => {
   firstSaleId = await fixture.addSale(customerId, '2026-03-01', 1000);
 });
 
-async function buildSlip(entryIds: SavedEntryIds) {
-  return buildSlipMessage(await fixture.books.read(getSlip, entryIds), await fixture.books.read(getBusiness));
+async function buildSlip(entryId: number) {
+  return buildSlipMessage(await fixture.books.read(getSlip, entryId), await fixture.books.read(getBusiness));
 }
 
 async function buildReminder(name = 'Neela') {
@@ -29,7 +29,7 @@ test('a slip shows old balance + this bill − paid = new balance', async () => 
   const paidNow = { method: 'cash', amount: toPaise(200) } as const;
   const { entries } = await fixture.books.write(recordCounterSale, buildSale(customerId, TODAY, 500), paidNow);
 
-  expect((await buildSlip([entries[0].id])).split('\n')).toEqual([
+  expect((await buildSlip(entries[0].id)).split('\n')).toEqual([
     'Harbour Fresh Fish',
     'Bill 2 · 10 Apr 2026',
     'Neela',
@@ -50,17 +50,17 @@ test("a bill's slip omits a payment that was saved separately", async () => {
   const saleId = await fixture.addSale(customerId, TODAY, 500);
   fixture.clock.advanceTime(1000);
   await fixture.addPayment(customerId, TODAY, 200);
-  expect(await buildSlip([saleId])).toContain('+ This bill ₹500\n= New balance ₹1,500');
+  expect(await buildSlip(saleId)).toContain('+ This bill ₹500\n= New balance ₹1,500');
 });
 
 test("a payment's slip includes its waiver", async () => {
   const paymentId = await fixture.addPayment(customerId, TODAY, 950, { waivedAmount: toPaise(50) });
-  expect(await buildSlip([paymentId])).toContain('− Paid ₹950 (Cash)\n− Waiver ₹50\n= New balance ₹0');
+  expect(await buildSlip(paymentId)).toContain('− Paid ₹950 (Cash)\n− Waiver ₹50\n= New balance ₹0');
 });
 
 test("an earlier bill's slip also gives the current balance", async () => {
   await fixture.addPayment(customerId, TODAY, 1200);
-  expect(await buildSlip([firstSaleId])).toContain(
+  expect(await buildSlip(firstSaleId)).toContain(
     '= New balance ₹1,000\nBalance now, after later entries: ₹200 advance',
   );
 });

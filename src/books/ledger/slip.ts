@@ -21,10 +21,7 @@ export interface Slip {
   newBalance: Money;
 }
 
-/** The ids of a sale or payment and, for a sale with "paid now", of its payment. */
-export type SavedEntryIds = [number] | [number, number];
-
-export async function getSlip(context: ReadContext, [entryId]: SavedEntryIds): Promise<Slip> {
+export async function getSlip(context: ReadContext, entryId: number): Promise<Slip> {
   const entry = await getActiveEntry(context, entryId);
   const paidNow = await findPaidNowPayment(context, entry);
   const children = await listChildEntries(context, (paidNow ?? entry).id);

@@ -26,6 +26,7 @@ import { ReasonField } from '../shared/reason-field';
 import { useBooks, useCurrency, useToday } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
 import { useFormCommand } from '../shared/use-command';
+import { useDateRollover } from '../shared/use-date-rollover';
 
 type Kind = AdjustmentRequest['kind'];
 
@@ -51,6 +52,7 @@ function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
   const form = useForm<AdjustmentValues>({
     defaultValues: { kind: kinds[0], amount: '', method: 'cash', date: useToday(), note: '' },
   });
+  useDateRollover(form);
   const { value: kind, onChange: selectKind } = useFormField<AdjustmentValues, Kind>({ form, name: 'kind' });
   const command = useFormCommand(form, {
     execute(values) {

@@ -15,7 +15,7 @@ export function EntryShareActions({ entry }: { entry: Sale | Payment }): ReactNo
   return (
     <>
       <ButtonRow>
-        <Button variant="outline" icon={Send} label={SAVED_TEXT.sendSlip} onPress={() => sendSlip([entry.id])} />
+        <Button variant="outline" icon={Send} label={SAVED_TEXT.sendSlip} onPress={() => sendSlip(entry.id)} />
         {entry.kind === 'sale' && (
           <Button
             variant="outline"

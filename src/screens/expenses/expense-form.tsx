@@ -20,6 +20,7 @@ import { ReasonField } from '../shared/reason-field';
 import { useBooks, useCurrency, useToday } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
 import { useFormCommand } from '../shared/use-command';
+import { useDateRollover } from '../shared/use-date-rollover';
 
 function VoidExpenseButton({ expenseId }: { expenseId: number }): ReactNode {
   const books = useBooks();
@@ -66,6 +67,7 @@ export function ExpenseForm({ expense, date, children }: ExpenseFormProps): Reac
       reason: '',
     },
   });
+  useDateRollover(form, !expense && date === undefined);
   const command = useFormCommand(form, {
     async execute(values) {
       const knownCategory = categories.find((name) => normalizeName(name) === normalizeName(values.category));

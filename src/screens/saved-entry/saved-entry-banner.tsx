@@ -3,7 +3,6 @@ import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useState } from 'react';
 import { undoEntries } from '../../books/entries/undo-entries';
-import type { SavedEntryIds } from '../../books/ledger/slip';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { getDocumentTitle } from '../../text/messages';
@@ -22,7 +21,7 @@ function Confirmation({ entries: [entry, paidNow], customerName, balance }: Save
   const setSavedEntry = useSetSavedEntry();
   const { sendSlip, failureBanner } = useSendSlip();
   const [isUndone, setIsUndone] = useState(false);
-  const entryIds: SavedEntryIds = paidNow ? [entry.id, paidNow.id] : [entry.id];
+  const entryIds = paidNow ? [entry.id, paidNow.id] : [entry.id];
   const undo = useCommand({
     isSingleUse: true,
     execute: (_: void, decisions) => books.write(undoEntries, entryIds, { reason: SAVED_TEXT.undoReason, decisions }),
@@ -45,7 +44,7 @@ function Confirmation({ entries: [entry, paidNow], customerName, balance }: Save
       )}
     >
       <ButtonRow>
-        <Button variant="outline" icon={Send} label={SAVED_TEXT.sendSlip} onPress={() => sendSlip(entryIds)} />
+        <Button variant="outline" icon={Send} label={SAVED_TEXT.sendSlip} onPress={() => sendSlip(entry.id)} />
         <Button variant="outline" icon={Undo2} label={SAVED_TEXT.undo} onPress={undo.run} />
       </ButtonRow>
       {failureBanner}

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
-import { getSlip, type SavedEntryIds } from '../../books/ledger/slip';
+import { getSlip } from '../../books/ledger/slip';
 import { buildSlipMessage } from '../../text/messages';
 import { offerMessage } from '../shared/contact';
 import { useBooks, useBusiness } from '../shared/services';
 import { useShare } from '../shared/use-share';
 
-export function useSendSlip(): { sendSlip: (entryIds: SavedEntryIds) => void; failureBanner: ReactNode } {
+export function useSendSlip(): { sendSlip: (entryId: number) => void; failureBanner: ReactNode } {
   const books = useBooks();
   const business = useBusiness();
   const { share, failureBanner } = useShare();
   return {
     failureBanner,
-    sendSlip: (entryIds) =>
+    sendSlip: (entryId) =>
       share(async (sharing) => {
-        const slip = await books.read(getSlip, entryIds);
+        const slip = await books.read(getSlip, entryId);
         return offerMessage(sharing, slip.customer.phone, buildSlipMessage(slip, business));
       }),
   };

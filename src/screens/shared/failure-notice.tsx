@@ -6,9 +6,9 @@ import type { IsoDate } from '../../domain/date';
 import { FEEDBACK_TEXT } from '../../text/common';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { DecisionSheet } from './decision-sheet';
+import { DraftSheet } from './draft-sheet';
 import { ReasonField } from './reason-field';
 import { useBooks } from './services';
 import { type CommandFailure, useFormCommand } from './use-command';
@@ -59,7 +59,8 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
   });
   const variant = props.isDestructive ? 'danger' : 'primary';
   return (
-    <Sheet
+    <DraftSheet
+      form={form}
       title={title}
       onClose={onClose}
       footer={<Button variant={variant} label={confirmLabel} onPress={command.run} />}
@@ -67,7 +68,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
       {message !== undefined && <Text>{message}</Text>}
       <ReasonField form={form} name="reason" suggestions={suggestions} />
       <FailureNotice failure={command.failure} />
-    </Sheet>
+    </DraftSheet>
   );
 }
 

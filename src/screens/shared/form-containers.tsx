@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Button } from '../../ui/button';
 import { Screen, type ScreenProps } from '../../ui/screen';
-import { Sheet, type SheetProps } from '../../ui/sheet';
+import type { SheetProps } from '../../ui/sheet';
+import { DraftSheet } from './draft-sheet';
 import { FailureNotice } from './failure-notice';
-import { DiscardSheet, LeaveGuard } from './leave-guard';
+import { LeaveGuard } from './leave-guard';
 import type { CommandState } from './use-command';
 
 interface FormProps<Values extends FieldValues> {
@@ -38,12 +39,5 @@ export function FormScreen<Values extends FieldValues>(props: FormProps<Values> 
 
 /** `FormScreen` as a sheet. */
 export function FormSheet<Values extends FieldValues>(props: FormProps<Values> & SheetProps): ReactNode {
-  const { isDirty } = useFormState({ control: props.form.control });
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <Sheet {...props} footer={renderFooter(props)} onClose={isDirty ? () => setIsConfirming(true) : props.onClose}>
-      {props.children}
-      {isConfirming && <DiscardSheet onConfirm={props.onClose} onClose={() => setIsConfirming(false)} />}
-    </Sheet>
-  );
+  return <DraftSheet {...props} footer={renderFooter(props)} />;
 }

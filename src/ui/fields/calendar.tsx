@@ -63,9 +63,11 @@ export function Calendar(props: CalendarProps): ReactNode {
       <View style={styles.week}>
         {renderStepButton(ChevronsLeft, COMMON_TEXT.previousYear, -12)}
         {renderStepButton(ChevronLeft, COMMON_TEXT.previousMonth, -1)}
-        <Text variant="strong" align="center" aria-live="polite" style={LAYOUT.fill}>
-          {formatMonth(firstDate)}
-        </Text>
+        <View aria-live="polite" style={LAYOUT.fill}>
+          <Text variant="strong" align="center">
+            {formatMonth(firstDate)}
+          </Text>
+        </View>
         {renderStepButton(ChevronRight, COMMON_TEXT.nextMonth, 1)}
         {renderStepButton(ChevronsRight, COMMON_TEXT.nextYear, 12)}
       </View>

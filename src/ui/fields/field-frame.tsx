@@ -13,9 +13,9 @@ export interface FieldMessages {
 
 function ErrorCaption({ error }: { error: string }): ReactNode {
   return (
-    <Caption role="alert" aria-live="polite" tone="danger">
-      {error}
-    </Caption>
+    <View role="alert" aria-live="polite">
+      <Caption tone="danger">{error}</Caption>
+    </View>
   );
 }
 
