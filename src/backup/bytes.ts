@@ -12,16 +12,6 @@ export function decodeText(bytes: Uint8Array): string {
   return new TextDecoder().decode(bytes);
 }
 
-export function concatBytes(chunks: readonly Uint8Array[]): Bytes {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
 /** Returns the SHA-256 digest in lower-case hex, as Drive reports it. */
 export async function calculateChecksum(crypto: WebCrypto, bytes: Bytes): Promise<string> {
   return hex.encode(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)));

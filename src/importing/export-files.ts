@@ -1,5 +1,7 @@
-import writeXlsxFile, { type CellObject } from 'write-excel-file/universal-single-thread';
 import type { ImportType } from '../books/imports/tables';
+import { WORKBOOK_MIME_TYPE } from '../domain/xlsx/package-parts';
+import { type RowStyle, type SheetRow as OutputRow, TEXT_FORMAT } from '../domain/xlsx/workbook';
+import { writeWorkbook } from '../domain/xlsx/write-workbook';
 import type { OutgoingFile } from '../ports/files';
 import {
   getColumnName,
@@ -17,8 +19,7 @@ import { DATE_FIELDS, NUMBER_FIELDS } from './table/column-formats';
 import type { TypedTable } from './table/columns';
 import type { Field } from './table/headers';
 
-type OutputRow = (Cell | CellObject)[];
-
+const HEADER_STYLE: RowStyle = { isBold: true };
 const COLUMN_WIDTH = 18;
 const TEMPLATE_ROW_COUNT = 500;
 const EXPORT_DECIMALS = 6;
@@ -26,33 +27,40 @@ const EXPORT_DECIMALS = 6;
 const IDENTIFIER_FIELDS: Field[] = ['phone', 'billNumber', 'chequeNumber', 'reference'];
 
 async function buildWorkbookFile(
-  name: string,
-  sheets: Record<string, OutputRow[]>,
+  baseName: string,
+  rowsBySheetName: Record<string, OutputRow[]>,
   columnCount: number,
 ): Promise<OutgoingFile> {
-  const columns = Array.from({ length: columnCount }, () => ({ width: COLUMN_WIDTH }));
-  const workbook = writeXlsxFile(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data, columns })));
-  const mimeType = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-  return { fileName: `${name}.xlsx`, mimeType, bytes: new Uint8Array(await workbook.toArrayBuffer()) };
+  const columnWidths = Array<number>(columnCount).fill(COLUMN_WIDTH);
+  const sheets = Object.entries(rowsBySheetName).map(([name, rows]) => ({
+    name,
+    columnWidths,
+    rowCount: rows.length,
+    rows,
+  }));
+  return { fileName: `${baseName}.xlsx`, mimeType: WORKBOOK_MIME_TYPE, bytes: await writeWorkbook({ sheets }) };
 }
 
-function buildHeaderRow(labels: string[]): CellObject[] {
-  return labels.map((value) => ({ value, fontWeight: 'bold' }));
+function buildRow(values: Cell[], style?: RowStyle): OutputRow {
+  return { cells: values.map((value) => ({ value })), style };
 }
 
 /** The examples have a sheet of their own, so that they are not imported along with the owner's rows. */
 export function buildTemplateFile(sheetType: ImportType): Promise<OutgoingFile> {
   const examples = TEMPLATE_EXAMPLES[sheetType];
   const fields = [...new Set(examples.flatMap((example) => Object.keys(example) as Field[]))];
-  const headerRow = buildHeaderRow(fields.map((field) => getFieldLabel(sheetType, field)));
-  const blankRow = fields.map((field): CellObject =>
-    IDENTIFIER_FIELDS.includes(field) ? { type: String, format: '@' } : {},
+  const headerRow = buildRow(
+    fields.map((field) => getFieldLabel(sheetType, field)),
+    HEADER_STYLE,
   );
+  const blankRow = {
+    cells: fields.map((field) => (IDENTIFIER_FIELDS.includes(field) ? { format: TEXT_FORMAT } : null)),
+  };
   const sheets = {
     [SHEET_TYPE_LABELS[sheetType]]: [headerRow, ...Array<OutputRow>(TEMPLATE_ROW_COUNT).fill(blankRow)],
     [IMPORT_FILE_TEXT.exampleSheetName]: [
       headerRow,
-      ...examples.map((example) => fields.map((field) => example[field] ?? '')),
+      ...examples.map((example) => buildRow(fields.map((field) => example[field] ?? ''))),
     ],
   };
   return buildWorkbookFile(IMPORT_FILE_TEXT.getTemplateName(sheetType), sheets, fields.length);
@@ -93,9 +101,12 @@ export function buildSkippedRowsFile(plan: ImportPlan): Promise<OutgoingFile> {
     // A row that holds several records is listed once for each.
     .filter(({ row }, index, sorted) => row !== sorted[index - 1]?.row);
   const rows = [
-    ...sheet.rows.slice(0, Math.max(headerIndex, 0)).map((row) => row.cells),
-    buildHeaderRow([IMPORT_FILE_TEXT.reasonHeader, ...headers.map((_, index) => getColumnName(headers, index))]),
-    ...skipped.map(({ row, reason }) => [reason, ...resolveCells(source, row)]),
+    ...sheet.rows.slice(0, Math.max(headerIndex, 0)).map((row) => buildRow(row.cells)),
+    buildRow(
+      [IMPORT_FILE_TEXT.reasonHeader, ...headers.map((_, index) => getColumnName(headers, index))],
+      HEADER_STYLE,
+    ),
+    ...skipped.map(({ row, reason }) => buildRow([reason, ...resolveCells(source, row)])),
   ];
   return buildWorkbookFile(
     IMPORT_FILE_TEXT.skippedRowsName,

@@ -1,12 +1,13 @@
 import { deflateSync, inflateSync } from 'fflate';
 import { z, type ZodType } from 'zod';
+import { concatBytes } from '../../domain/concat-bytes';
 import { SCHEMA_VERSION } from '../../books/migrations/migrate';
 import type { TablePage } from '../../books/snapshot/business-tables';
 import type { BooksDump } from '../../books/snapshot/snapshot';
 import type { Bytes } from '../../ports/backup';
 import type { WebCrypto } from '../../ports/device';
 import { BackupError } from '../backup-error';
-import { concatBytes, createRandomId, decodeText, encodeText } from '../bytes';
+import { createRandomId, decodeText, encodeText } from '../bytes';
 import { parseJson } from '../parse-json';
 import { encodePreamble, encodeUint32, joinFrames, splitFrames } from './frames';
 import type { ArchiveKey } from './keys';

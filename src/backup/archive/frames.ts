@@ -1,6 +1,7 @@
+import { concatBytes } from '../../domain/concat-bytes';
 import type { Bytes } from '../../ports/backup';
 import { BackupError } from '../backup-error';
-import { concatBytes, decodeText, encodeText } from '../bytes';
+import { decodeText, encodeText } from '../bytes';
 
 const MAGIC = 'FISHBOOK';
 const FORMAT_VERSION = 1;

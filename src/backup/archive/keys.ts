@@ -1,6 +1,7 @@
+import { concatBytes } from '../../domain/concat-bytes';
 import type { Bytes } from '../../ports/backup';
 import type { WebCrypto } from '../../ports/device';
-import { calculateChecksum, concatBytes, encodeText } from '../bytes';
+import { calculateChecksum, encodeText } from '../bytes';
 import { BackupError } from '../backup-error';
 
 export const KEY_BYTES = 32;

@@ -1,6 +1,7 @@
+import { concatBytes } from '../../domain/concat-bytes';
 import type { Bytes } from '../../ports/backup';
 import { BackupError, hasFailure } from '../backup-error';
-import { concatBytes, encodeText } from '../bytes';
+import { encodeText } from '../bytes';
 import { type DriveResponse, FILE_FIELDS, HTTP_STATUS } from './drive-response';
 import { buildDriveUrl, type DriveRequest, type DriveTransport } from './drive-transport';
 
