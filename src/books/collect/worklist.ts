@@ -5,6 +5,7 @@ import { normalizeName } from '../../domain/strings';
 import { updateRow } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
 import { getCustomer } from '../customers/customer-store';
+import { queryJsonRows } from '../query-json';
 
 interface WorklistColumns {
   customerId: number;
@@ -35,6 +36,18 @@ function buildOpenSum(dueDateCondition: string): string {
     WHERE customerId = customer.id AND openAmount <> 0 AND ${dueDateCondition})`;
 }
 
+const WORKLIST_COLUMNS = [
+  'customerId',
+  'name',
+  'area',
+  'phone',
+  'balance',
+  'oldestDueDate',
+  'overdueAmount',
+  'dueTodayAmount',
+  'promisedDate',
+] as const;
+
 const WORKLIST = `
   SELECT id AS customerId, name, area, phone, balance, oldestDueDate,
     ${buildOpenSum('dueDate < ?')} AS overdueAmount,
@@ -63,7 +76,7 @@ async function queryCustomerIds({ driver }: ReadContext, statement: string): Pro
 /** Returns overdue customers by days overdue and then amount, followed by those who are only due today. */
 export async function listWorklist(context: ReadContext): Promise<WorklistRow[]> {
   const { driver, today } = context;
-  const rows = await driver.query<WorklistColumns>(WORKLIST, [today, today, today]);
+  const rows = await queryJsonRows<WorklistColumns>(context, WORKLIST_COLUMNS, WORKLIST, [today, today, today]);
   const payments = await driver.query<{ customerId: number; amount: Money }>(PAID_ON_DATE, [today]);
   const paidAmounts = new Map(payments.map(({ customerId, amount }) => [customerId, amount]));
   const disputedIds = await queryCustomerIds(context, WITH_OPEN_DISPUTE);

@@ -1,20 +1,18 @@
 import { addDays } from '../../domain/date';
 import type { ReadContext } from '../books';
+import { queryJsonRows } from '../query-json';
 import type { Customer } from '../tables';
 
-export type CustomerListItem = Pick<
-  Customer,
-  'id' | 'name' | 'area' | 'phone' | 'balance' | 'oldestDueDate' | 'archivedAt'
->;
+const LIST_COLUMNS = ['id', 'name', 'area', 'phone', 'balance', 'oldestDueDate', 'archivedAt'] as const;
+
+export type CustomerListItem = Pick<Customer, (typeof LIST_COLUMNS)[number]>;
 
 /** A customer counts as a regular with a sale in this many past days. */
 const REGULAR_WINDOW_DAYS = 14;
 
 /** Returns every customer, archived ones included, in name order. */
-export function listCustomers({ driver }: ReadContext): Promise<CustomerListItem[]> {
-  return driver.query(
-    'SELECT id, name, area, phone, balance, oldestDueDate, archivedAt FROM customer ORDER BY nameKey',
-  );
+export function listCustomers(context: ReadContext): Promise<CustomerListItem[]> {
+  return queryJsonRows(context, LIST_COLUMNS, 'SELECT * FROM customer ORDER BY nameKey');
 }
 
 /** Returns the ids of regulars who have no sale today, most frequent buyer first. */

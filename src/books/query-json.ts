@@ -1,0 +1,22 @@
+import type { SqlValue } from '../ports/sql';
+import type { ReadContext } from './books';
+import { queryOneRow } from './query-one-row';
+
+/** Returns SQL for a JSON object with one property for each of `columns`. */
+function buildJsonObject(columns: readonly string[]): string {
+  return `json_object(${columns.map((column) => `'${column}', ${column}`).join(', ')})`;
+}
+
+/**
+ * Returns `columns` of the rows of `statement`, in its order. They cross from SQLite as one JSON string, which for
+ * a long list is about twice as fast as a native call for each cell.
+ */
+export async function queryJsonRows<Row>(
+  context: ReadContext,
+  columns: readonly (keyof Row & string)[],
+  statement: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<Row[]> {
+  const aggregate = `SELECT json_group_array(${buildJsonObject(columns)}) AS json FROM (${statement})`;
+  return JSON.parse((await queryOneRow<{ json: string }>(context, aggregate, parameters)).json) as Row[];
+}
