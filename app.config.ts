@@ -47,6 +47,7 @@ export default function createConfig(): ExpoConfig {
     platforms: ['android', 'ios'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    experiments: { reactCompiler: true },
     primaryColor: BRAND_COLOR,
     icon: './assets/icon.png',
     android: {

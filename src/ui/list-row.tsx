@@ -33,17 +33,24 @@ export function ListRow(props: ListRowProps): ReactNode {
   const colors = useColors();
   const hasActions = actions !== undefined;
   const style = [styles.row, hasActions && styles.rowBeforeActions];
+  const titleText = (
+    <Text variant="strong" style={LAYOUT.shrink}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {Icon ? <Icon size={22} color={colors[iconTone]} /> : props.leading}
       <View style={styles.body}>
         <View style={styles.labels}>
-          <View style={styles.titleLine}>
-            <Text variant="strong" style={LAYOUT.shrink}>
-              {title}
-            </Text>
-            {badge && <Badge {...badge} />}
-          </View>
+          {badge ? (
+            <View style={styles.titleLine}>
+              {titleText}
+              <Badge {...badge} />
+            </View>
+          ) : (
+            titleText
+          )}
           {(subtitle ?? '') !== '' && <Caption tone={props.subtitleTone}>{subtitle}</Caption>}
         </View>
         {value !== undefined && (
@@ -58,16 +65,18 @@ export function ListRow(props: ListRowProps): ReactNode {
       {onPress && value === undefined && !hasActions && <ChevronRight size={20} color={colors.muted} />}
     </>
   );
+  const row = onPress ? (
+    <Touchable onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (!hasActions) return row;
   return (
     <View style={styles.container}>
-      {onPress ? (
-        <Touchable onPress={onPress} style={style}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={style}>{content}</View>
-      )}
-      {hasActions && <View style={styles.actions}>{actions}</View>}
+      {row}
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 }
@@ -97,7 +106,6 @@ export function ValueRow({ label, value, tone, isTotal = false }: ValueRowProps)
 const styles = StyleSheet.create({
   container: { flexDirection: 'row' },
   row: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -105,7 +113,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  rowBeforeActions: { paddingRight: 0 },
+  rowBeforeActions: { flex: 1, paddingRight: 0 },
   // The value moves under the labels when both do not fit.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   labels: { flexGrow: 1000, flexBasis: '50%', gap: 2 },

@@ -23,7 +23,16 @@ interface ListProps<Item> {
   scrollResetKey?: string | number;
 }
 
-type Cell<Item> = { type: 'title'; title: string } | { type: 'item'; item: Item; isFirst: boolean; isLast: boolean };
+/** How far beyond the viewport rows are rendered in advance: about three rows. */
+const DRAW_DISTANCE = 180;
+
+interface ItemPosition<Item> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+type Cell<Item> = { type: 'title'; title: string } | ({ type: 'item' } & ItemPosition<Item>);
 
 function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Item>[] {
   const cells: Cell<Item>[] = [];
@@ -36,10 +45,25 @@ function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Ite
   return cells;
 }
 
+/** Its own component, so that a row whose item is unchanged is not rendered again when the list is. */
+function ItemCell<Item>({
+  item,
+  isFirst,
+  isLast,
+  renderItem,
+}: ItemPosition<Item> & Pick<ListProps<Item>, 'renderItem'>): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[{ backgroundColor: colors.card }, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider />}
+      {renderItem(item)}
+    </View>
+  );
+}
+
 /** A virtualized list that draws each non-empty section as one card. Use it in a `Screen` with `scrolls={false}`. */
 export function SectionList<Item>(props: ListProps<Item> & { sections: readonly ListSection<Item>[] }): ReactNode {
   const { sections, getKey, renderItem, header, footer, empty, onEndReached, scrollResetKey } = props;
-  const colors = useColors();
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
   useEffect(() => {
@@ -50,6 +74,7 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
     <FlashList
       ref={listRef}
       tabIndex={0}
+      drawDistance={DRAW_DISTANCE}
       data={cells}
       keyExtractor={(cell) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item)))}
       getItemType={(cell) => cell.type}
@@ -59,10 +84,7 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
             <SectionTitle>{cell.title}</SectionTitle>
           </View>
         ) : (
-          <View style={[{ backgroundColor: colors.card }, cell.isFirst && styles.first, cell.isLast && styles.last]}>
-            {!cell.isFirst && <Divider />}
-            {renderItem(cell.item)}
-          </View>
+          <ItemCell {...cell} renderItem={renderItem} />
         )
       }
       ListHeaderComponent={
