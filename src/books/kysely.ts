@@ -2,4 +2,4 @@
 // eslint-disable-next-line @typescript-eslint/no-require-imports
 const kysely = require('kysely') as typeof import('kysely');
 
-export const { Kysely, sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } = kysely;
+export const { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } = kysely;

@@ -21,7 +21,7 @@ export const ADJUSTMENT_KINDS = [
   'recovery',
   'refund',
 ] as const;
-export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
+type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 
 export type EntryKind = 'sale' | 'payment' | 'bounce' | 'reversal' | AdjustmentKind;
 
@@ -97,7 +97,7 @@ export interface Adjustment extends EntryColumns {
 }
 
 /** Cancels its parent from its own date on: a `bounce` cancels a cheque, a `reversal` an adjustment tied to it. */
-export interface Reversal extends EntryColumns {
+interface Reversal extends EntryColumns {
   kind: 'bounce' | 'reversal';
   parentId: number;
 }

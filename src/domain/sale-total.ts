@@ -14,7 +14,7 @@ export interface MeasuredLineInput {
 }
 
 /** A line without a quantity, such as ice or transport. */
-export interface AmountLineInput {
+interface AmountLineInput {
   item: string;
   unit: null;
   amount: Money;

@@ -1,7 +1,7 @@
 import { RuleError } from './violation';
 
 export const MAX_NAME_LENGTH = 120;
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 1000;
 
 /** Trims `text`, and returns null if nothing remains. */
 export function parseOptionalText(

@@ -9,7 +9,7 @@ const LOCKOUT_MS = 30_000;
 
 const FAILED_ATTEMPTS_SETTING = defineDeviceSetting('failedAttemptCount', 0);
 
-export type AttemptResult = 'accepted' | 'rejected' | 'lockedOut';
+type AttemptResult = 'accepted' | 'rejected' | 'lockedOut';
 
 export interface Authenticator {
   /** Rejects without checking `secret` if the attempt cannot be stored. */

@@ -11,7 +11,7 @@ export interface AppSwitcher {
   setPreviewHidden(isHidden: boolean): void;
 }
 
-export type LicenceStatus = 'free' | 'licensed';
+type LicenceStatus = 'free' | 'licensed';
 
 export type PurchaseResult = { status: 'licensed'; file: Uint8Array } | { status: 'cancelled' | 'notFound' };
 

@@ -20,9 +20,9 @@ export function BackupStatusCard({ status, headline }: { status: BackupStatus; h
       <Row gap="md">
         <Icon size={28} color={colors[iconTone]} />
         <View style={LAYOUT.fill}>
-          <Text variant="strong" aria-live="polite">
-            {title}
-          </Text>
+          <View aria-live="polite">
+            <Text variant="strong">{title}</Text>
+          </View>
           <Caption>{progress ? describeProgress(progress) : subtitle}</Caption>
         </View>
       </Row>

@@ -2,9 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
-import { findLogo } from '../../books/business/logo';
 import { CUSTOMER_VIEW_TEXT } from '../../text/lock';
-import { LogoMark } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, Toolbar } from '../../ui/screen';
@@ -12,8 +10,8 @@ import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useLockState } from '../lock/lock-context';
 import { useSystemBack } from '../lock/use-system-back';
+import { BusinessLogo } from '../shared/business-logo';
 import { useBusiness } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
 import { CustomerLedger } from './customer-ledger';
 
 const LONG_PRESS_MS = 1000;
@@ -22,7 +20,6 @@ export function CustomerViewScreen({ customerId, onLeave }: { customerId: number
   const { lock, confirmOwner } = useLockState();
   const business = useBusiness();
   const colors = useColors();
-  const logo = useBooksQuery(findLogo);
   const [showsHint, setShowsHint] = useState(false);
 
   async function confirmAndLeave(): Promise<void> {
@@ -49,7 +46,7 @@ export function CustomerViewScreen({ customerId, onLeave }: { customerId: number
   );
 
   return (
-    <Screen title={business.name} leading={<LogoMark logo={logo ?? null} />} actions={leaveButton} scrolls={false}>
+    <Screen title={business.name} leading={<BusinessLogo />} actions={leaveButton} scrolls={false}>
       {showsHint && (
         <Toolbar>
           <Banner tone="primary" message={CUSTOMER_VIEW_TEXT.holdToLeave} />

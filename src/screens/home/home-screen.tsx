@@ -2,15 +2,14 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { findLogo } from '../../books/business/logo';
 import { getHomeSummary } from '../../books/home/home-summary';
 import { formatWeekdayDate } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
 import { HOME_TEXT } from '../../text/home';
-import { LogoMark } from '../../ui/avatar';
 import { Button, ButtonRow } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { useAppNavigation } from '../navigation';
+import { BusinessLogo } from '../shared/business-logo';
 import { useBusiness, useToday } from '../shared/services';
 import { useBooksQuery } from '../shared/use-books-query';
 import { NeedsYou } from './needs-you';
@@ -22,7 +21,6 @@ export function HomeScreen(): ReactNode {
   const business = useBusiness();
   const today = useToday();
   const summary = useBooksQuery(getHomeSummary);
-  const logo = useBooksQuery(findLogo);
 
   const footer = (
     <ButtonRow>
@@ -44,7 +42,7 @@ export function HomeScreen(): ReactNode {
     <Screen
       title={business.name}
       subtitle={joinDetails(formatWeekdayDate(today), summary?.isTodayClosed && HOME_TEXT.dayClosed)}
-      leading={<LogoMark logo={logo ?? null} />}
+      leading={<BusinessLogo />}
       footer={footer}
     >
       {summary && (

@@ -73,7 +73,7 @@ export function selectDraft(
   return { ...draft, finishedLines: lines.filter((other) => other !== line), draftIndex: index };
 }
 
-export function isDraftEmpty({ item, quantity, amount }: DraftLine): boolean {
+function isDraftEmpty({ item, quantity, amount }: DraftLine): boolean {
   return item === '' && quantity === '' && amount === '';
 }
 

@@ -9,7 +9,7 @@ export function getRelativeDate(dayOffset: number) {
 }
 
 /** Picks a date in the field named `label`, which must show a date of the current month. */
-export async function pickDate(page: Page, label: string, dayOffset: number) {
+async function pickDate(page: Page, label: string, dayOffset: number) {
   const [today, date] = [getRelativeDate(0), getRelativeDate(dayOffset)];
   const getMonthIndex = (isoDate: string) => Number(isoDate.slice(0, 4)) * 12 + Number(isoDate.slice(5, 7));
   await pressButton(page, new RegExp(`^${label}: `));
