@@ -11,21 +11,8 @@ import {
   startWithSampleBooks,
   test,
 } from './support/app';
+import { connectDrive, restoreNewestBackup } from './support/drive';
 import { addCustomer, addSale, openLedger } from './support/trading';
-
-async function connectDrive(page: Page) {
-  await openMenuItem(page, 'Backup');
-  await pressButton(page, 'Sign in to Google');
-  await expectText(page, 'Everything is safe on Google Drive');
-}
-
-async function restoreNewestBackup(page: Page) {
-  await pressButton(page, 'Restore from Drive');
-  await pressButton(page, 'Sign in to Google');
-  await pressButton(page, /Newest/);
-  await pressButton(page, 'Restore');
-  await expectText(page, 'Total outstanding');
-}
 
 async function readCustomerList(page: Page) {
   await openTab(page, 'Customers');

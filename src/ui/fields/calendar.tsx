@@ -64,7 +64,7 @@ export function Calendar(props: CalendarProps): ReactNode {
         {renderStepButton(ChevronsLeft, COMMON_TEXT.previousYear, -12)}
         {renderStepButton(ChevronLeft, COMMON_TEXT.previousMonth, -1)}
         <View aria-live="polite" style={LAYOUT.fill}>
-          <Text variant="strong" align="center">
+          <Text variant="barAction" align="center">
             {formatMonth(firstDate)}
           </Text>
         </View>
