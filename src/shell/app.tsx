@@ -5,7 +5,7 @@ import type { Ports } from '../ports/ports';
 import { CorruptionGate } from '../screens/backup/recovery/corruption-gate';
 import { RecoveryGate } from '../screens/backup/recovery/recovery-gate';
 import type { Routes } from '../screens/navigation';
-import { PortsContext } from '../screens/shared/services';
+import { PortsContext } from '../screens/common/services';
 import { BooksLoader } from './books-loader';
 import { BusinessProvider } from './business-provider';
 import { CrashBoundary } from './crash-boundary';

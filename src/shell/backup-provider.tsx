@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { createBackupService } from '../backup/backup-service';
 import type { BooksFile } from '../backup/restore/books-file';
 import { BackupServiceContext } from '../screens/backup/backup-services';
-import { usePorts } from '../screens/shared/services';
+import { usePorts } from '../screens/common/services';
 
 export function BackupProvider({ booksFile, children }: { booksFile: BooksFile; children: ReactNode }): ReactNode {
   const ports = usePorts();

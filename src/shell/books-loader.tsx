@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { type BooksFile, openBooksFile } from '../backup/restore/books-file';
 import { OpenFailureScreen } from '../screens/backup/recovery/open-failure-screen';
-import { usePorts } from '../screens/shared/services';
+import { usePorts } from '../screens/common/services';
 import { BlankScreen } from '../ui/blank-screen';
 import { BackupProvider } from './backup-provider';
 import { BooksProvider } from './books-provider';

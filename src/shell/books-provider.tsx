@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import type { Books } from '../books/books';
-import { BooksContext } from '../screens/shared/services';
+import { BooksContext } from '../screens/common/services';
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 import { DEFAULT_BUSINESS, findBusiness } from '../books/business/business';
 import { getCurrency } from '../domain/currency';
-import { BusinessContext } from '../screens/shared/services';
-import { useBooksQuery } from '../screens/shared/use-books-query';
+import { BusinessContext } from '../screens/common/services';
+import { useBooksQuery } from '../screens/common/use-books-query';
 import { BlankScreen } from '../ui/blank-screen';
 import { ThemeProvider } from './theme-provider';
 

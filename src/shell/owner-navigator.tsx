@@ -15,7 +15,7 @@ import { REPORT_SCREENS } from '../screens/routes/report-routes';
 import { SECURITY_SCREENS } from '../screens/routes/security-routes';
 import { TRADING_SCREENS } from '../screens/routes/trading-routes';
 import { SavedEntryProvider } from '../screens/saved-entry/saved-entry-context';
-import { useBusinessState } from '../screens/shared/services';
+import { useBusinessState } from '../screens/common/services';
 import { useColors } from '../ui/theme';
 import { CrashBoundary } from './crash-boundary';
 import { TabNavigator } from './tab-navigator';

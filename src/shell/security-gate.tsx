@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { findLock, SHOWN_CUSTOMER_SETTING } from '../lock/lock-settings';
 import { CustomerViewGate, type RenderOwnerScreens } from '../screens/customer-view/customer-view-gate';
 import { LockGate } from '../screens/lock/lock-gate';
-import { useBooksQuery } from '../screens/shared/use-books-query';
+import { useBooksQuery } from '../screens/common/use-books-query';
 import { BlankScreen } from '../ui/blank-screen';
 
 /** Chooses between the lock, show-to-customer mode and the owner's screens, and renders none until it knows which. */

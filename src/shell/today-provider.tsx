@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { getLocalDate } from '../domain/date';
-import { TodayContext, usePorts } from '../screens/shared/services';
+import { TodayContext, usePorts } from '../screens/common/services';
 
 const MS_PER_MINUTE = 60_000;
 

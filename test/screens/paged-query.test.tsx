@@ -2,8 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { getLedgerPage } from '../../src/books/ledger/ledger-page';
 import { PAGE_SIZE } from '../../src/books/page';
-import { TodayContext } from '../../src/screens/shared/services';
-import { usePagedQuery } from '../../src/screens/shared/use-books-query';
+import { TodayContext } from '../../src/screens/common/services';
+import { usePagedQuery } from '../../src/screens/common/use-books-query';
 import { BooksProvider } from '../../src/shell/books-provider';
 import { createTestBooks, TODAY } from '../support/test-books';
 

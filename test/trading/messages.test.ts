@@ -2,7 +2,7 @@ import { getBusiness } from '../../src/books/business/business';
 import { getSlip } from '../../src/books/ledger/slip';
 import { listOpenDebits } from '../../src/books/payments/payment-queries';
 import { recordCounterSale } from '../../src/books/sales/counter-sale';
-import { offerMessage } from '../../src/screens/shared/contact';
+import { offerMessage } from '../../src/screens/common/contact';
 import { buildReminderMessage, buildSlipMessage } from '../../src/text/messages';
 import { createFakeSharing } from '../fakes/files';
 import { buildSale, createTestBooks, type TestBooks, TODAY, toPaise } from '../support/test-books';

@@ -20,13 +20,13 @@ import { useFormField } from '../../ui/fields/use-form-field';
 import { Text } from '../../ui/text';
 import { EntryDateField } from '../entry/entry-date-field';
 import { type RouteProps, useAppNavigation } from '../navigation';
-import { FormScreen } from '../shared/form-containers';
-import { MoneyField } from '../shared/money-field';
-import { ReasonField } from '../shared/reason-field';
-import { useBooks, useCurrency, useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useFormCommand } from '../shared/use-command';
-import { useDateRollover } from '../shared/use-date-rollover';
+import { FormScreen } from '../common/form-containers';
+import { MoneyField } from '../common/money-field';
+import { ReasonField } from '../common/reason-field';
+import { useBooks, useCurrency, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useFormCommand } from '../common/use-command';
+import { useDateRollover } from '../common/use-date-rollover';
 
 type Kind = AdjustmentRequest['kind'];
 

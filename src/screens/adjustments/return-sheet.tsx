@@ -14,11 +14,11 @@ import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { EntryDateField } from '../entry/entry-date-field';
-import { FormSheet } from '../shared/form-containers';
-import { MoneyField } from '../shared/money-field';
-import { ReasonField } from '../shared/reason-field';
-import { useBooks, useCurrency, useToday } from '../shared/services';
-import { useFormCommand } from '../shared/use-command';
+import { FormSheet } from '../common/form-containers';
+import { MoneyField } from '../common/money-field';
+import { ReasonField } from '../common/reason-field';
+import { useBooks, useCurrency, useToday } from '../common/services';
+import { useFormCommand } from '../common/use-command';
 
 interface ReturnValues {
   mode: keyof typeof RETURN_TEXT.modes;

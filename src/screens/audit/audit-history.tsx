@@ -4,7 +4,7 @@ import { AUDIT_TEXT, describeAuditChanges, getAuditActionLabel } from '../../tex
 import { formatDateTime } from '../../text/format-date';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { useCurrency, useToday } from '../shared/services';
+import { useCurrency, useToday } from '../common/services';
 
 /** The audit entries of one record. */
 export function AuditHistory({ records }: { records: AuditRecord[] }): ReactNode {

@@ -11,8 +11,8 @@ import { FilterTabs } from '../../ui/filter-tabs';
 import { Row } from '../../ui/layout';
 import { type ListSection, SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import { useToday } from '../shared/services';
-import { usePagedQuery } from '../shared/use-books-query';
+import { useToday } from '../common/services';
+import { usePagedQuery } from '../common/use-books-query';
 import { AuditRow } from './audit-row';
 import { DateFilter } from './date-filter';
 

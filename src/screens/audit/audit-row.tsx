@@ -7,7 +7,7 @@ import { joinDetails } from '../../text/format-text';
 import { ListRow } from '../../ui/list-row';
 import type { Tone } from '../../ui/theme';
 import { useAppNavigation } from '../navigation';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 /** Corrections stand out from routine actions, which are muted. */
 const ACTION_TONES: Partial<Record<AuditAction, Tone>> = {

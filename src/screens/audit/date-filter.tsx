@@ -8,7 +8,7 @@ import { Button } from '../../ui/button';
 import { DateSheet } from '../../ui/fields/date-field';
 import { SelectField } from '../../ui/fields/select-field';
 import { LAYOUT } from '../../ui/layout';
-import { useToday } from '../shared/services';
+import { useToday } from '../common/services';
 
 interface DateFilterProps {
   label: string;

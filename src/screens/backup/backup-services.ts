@@ -1,7 +1,7 @@
 import { createContext, useSyncExternalStore } from 'react';
 import type { BackupProgress } from '../../backup/backup-context';
 import type { BackupOperation, BackupService } from '../../backup/backup-service';
-import { useRequiredContext } from '../shared/services';
+import { useRequiredContext } from '../common/services';
 
 export const BackupServiceContext = createContext<BackupService | null>(null);
 

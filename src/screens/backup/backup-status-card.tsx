@@ -6,7 +6,7 @@ import { Card, LAYOUT, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Caption, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { useToday } from '../shared/services';
+import { useToday } from '../common/services';
 import { useBackupProgress } from './backup-services';
 import type { BackupHeadline } from './use-backup-headline';
 

@@ -8,8 +8,8 @@ import { isCorruptionError } from '../../books/snapshot/database-health';
 import { COMPARISON_TEXT, describeCounts } from '../../text/backup';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { useBusinessState, useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useBusinessState, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
 
 async function findReadableSummary(context: ReadContext): Promise<BooksSummary | null> {
   try {

@@ -6,7 +6,7 @@ import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SwitchRow } from '../../ui/toggle-row';
 import { useAppNavigation } from '../navigation';
-import { useBooks, usePorts } from '../shared/services';
+import { useBooks, usePorts } from '../common/services';
 import { BackupFailureBanner } from './backup-failure-banner';
 import { useBackupService } from './backup-services';
 import { ConfirmButton } from './confirm-button';

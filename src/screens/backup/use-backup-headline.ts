@@ -9,7 +9,7 @@ import type { IsoDate } from '../../domain/date';
 import { BACKUP_STATUS_TEXT as TEXT } from '../../text/backup';
 import { BACKUP_FAILURE_MESSAGES } from '../../text/backup-failures';
 import type { Tone } from '../../ui/theme';
-import { usePorts, useToday } from '../shared/services';
+import { usePorts, useToday } from '../common/services';
 import { useIsRunning } from './backup-services';
 
 export interface BackupHeadline {

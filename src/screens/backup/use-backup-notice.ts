@@ -1,7 +1,7 @@
 import { getBackupStatus } from '../../backup/backup-state';
 import type { ListRowProps } from '../../ui/list-row';
 import { useAppNavigation } from '../navigation';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useBooksQuery } from '../common/use-books-query';
 import { useBackupHeadline } from './use-backup-headline';
 
 /** Home's line about the backup. Null when Drive holds the current books. */

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { CHECK_NAMES, type CheckFailure, countViolations } from '../../books/check/check-books';
-import { useBooks } from '../shared/services';
+import { useBooks } from '../common/services';
 
 type CheckState =
   { status: 'running'; fraction: number } | { status: 'finished'; failures: CheckFailure[] } | { status: 'aborted' };

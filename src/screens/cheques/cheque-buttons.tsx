@@ -3,7 +3,7 @@ import { isPostDated } from '../../domain/cheque';
 import type { Payment } from '../../domain/entry';
 import { CHEQUE_TEXT } from '../../text/bank';
 import { Button, ButtonRow } from '../../ui/button';
-import { useToday } from '../shared/services';
+import { useToday } from '../common/services';
 
 export type ChequeAction = keyof typeof CHEQUE_TEXT.actions;
 

@@ -9,12 +9,12 @@ import { ENTRY_FIELD_LABELS } from '../../text/entry-details';
 import { Text } from '../../ui/text';
 import { EntryCard } from '../entry/entry-card';
 import { EntryDateField } from '../entry/entry-date-field';
-import { ReasonSheet } from '../shared/failure-notice';
-import { FormSheet } from '../shared/form-containers';
-import { MoneyField } from '../shared/money-field';
-import { ReasonField } from '../shared/reason-field';
-import { useBooks, useCurrency, useToday } from '../shared/services';
-import { useFormCommand } from '../shared/use-command';
+import { ReasonSheet } from '../common/failure-notice';
+import { FormSheet } from '../common/form-containers';
+import { MoneyField } from '../common/money-field';
+import { ReasonField } from '../common/reason-field';
+import { useBooks, useCurrency, useToday } from '../common/services';
+import { useFormCommand } from '../common/use-command';
 import type { ChequeAction } from './cheque-buttons';
 
 interface ChequeSheetProps {

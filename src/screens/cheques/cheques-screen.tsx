@@ -18,8 +18,8 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
 import { useAppNavigation } from '../navigation';
-import { useCurrency, useToday } from '../shared/services';
-import { useBooksQuery, usePagedQuery } from '../shared/use-books-query';
+import { useCurrency, useToday } from '../common/services';
+import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
 import { type ChequeAction, ChequeButtons } from './cheque-buttons';
 import { ChequeSheet } from './cheque-sheets';
 

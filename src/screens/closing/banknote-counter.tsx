@@ -11,9 +11,9 @@ import { formatMoney, getCurrencyPrefix } from '../../text/format-money';
 import { RowGroup } from '../../ui/layout';
 import { ValueRow } from '../../ui/list-row';
 import { SheetButton } from '../../ui/sheet-button';
-import { FormSheet } from '../shared/form-containers';
-import { useCurrency } from '../shared/services';
-import { useFormCommand } from '../shared/use-command';
+import { FormSheet } from '../common/form-containers';
+import { useCurrency } from '../common/services';
+import { useFormCommand } from '../common/use-command';
 import { InputRow } from './input-row';
 
 /** The typed count of each denomination by `getFieldName`, and the amount of `coins`. */

@@ -7,7 +7,7 @@ import { Card, LAYOUT, Row, RowGroup } from '../../ui/layout';
 import { ValueRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { type Tone, useColors } from '../../ui/theme';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 interface CashBreakdownProps {
   totals: DayTotals;

@@ -8,7 +8,7 @@ import { formatMoney } from '../../text/format-money';
 import { Card } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 const METHODS = ['cash', 'cheque', 'transfer', 'total'] as const;
 const PLACES = ['field', 'office', 'total'] as const;

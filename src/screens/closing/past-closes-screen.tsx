@@ -10,8 +10,8 @@ import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SheetButton } from '../../ui/sheet-button';
 import { useAppNavigation } from '../navigation';
-import { useToday } from '../shared/services';
-import { usePagedQuery } from '../shared/use-books-query';
+import { useToday } from '../common/services';
+import { usePagedQuery } from '../common/use-books-query';
 import { CloseRow } from './stored-close';
 
 export function PastClosesScreen(): ReactNode {

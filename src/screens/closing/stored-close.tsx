@@ -10,7 +10,7 @@ import { Badge } from '../../ui/badge';
 import { RowGroup, Section } from '../../ui/layout';
 import { ListRow, ValueRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { useCurrency, useToday } from '../shared/services';
+import { useCurrency, useToday } from '../common/services';
 import { CashBreakdown, DifferenceCard, getDifferenceTone } from './cash-breakdown';
 import { HandoverTable } from './handover-table';
 

@@ -19,10 +19,10 @@ import { Screen, Toolbar } from '../../ui/screen';
 import { useAppNavigation } from '../navigation';
 import { useExport } from '../reports/use-export';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
-import { offerMessage } from '../shared/contact';
-import { useBooks, useBusinessState, useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useShare } from '../shared/use-share';
+import { offerMessage } from '../common/contact';
+import { useBooks, useBusinessState, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useShare } from '../common/use-share';
 import { WorklistMenu } from './worklist-menu';
 import { WorklistItem } from './worklist-row';
 

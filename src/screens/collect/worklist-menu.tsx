@@ -12,11 +12,11 @@ import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { useAppNavigation } from '../navigation';
-import { offerCall } from '../shared/contact';
-import { FailureNotice } from '../shared/failure-notice';
-import { useBooks, useToday } from '../shared/services';
-import { useCommand } from '../shared/use-command';
-import { useShare } from '../shared/use-share';
+import { offerCall } from '../common/contact';
+import { FailureNotice } from '../common/failure-notice';
+import { useBooks, useToday } from '../common/services';
+import { useCommand } from '../common/use-command';
+import { useShare } from '../common/use-share';
 
 interface WorklistMenuProps {
   row: WorklistRow;

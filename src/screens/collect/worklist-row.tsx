@@ -10,7 +10,7 @@ import { joinDetails } from '../../text/format-text';
 import { Badge, type BadgeProps } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
-import { useCurrency, useToday } from '../shared/services';
+import { useCurrency, useToday } from '../common/services';
 
 interface WorklistItemProps {
   row: WorklistRow;

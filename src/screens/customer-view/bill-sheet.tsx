@@ -7,7 +7,7 @@ import { CUSTOMER_VIEW_TEXT } from '../../text/lock';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SaleBreakdown } from '../entry/entry-fields';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useBooksQuery } from '../common/use-books-query';
 
 export function BillSheet({ saleId, onClose }: { saleId: number; onClose: () => void }): ReactNode {
   const sale = useBooksQuery(getActiveSale, saleId);

@@ -7,9 +7,9 @@ import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { BalanceCard } from '../ledger/balance-card';
-import { EntryRow } from '../shared/entry-row';
-import { UpiCard } from '../shared/upi-card';
-import { useBooksQuery, usePagedQuery } from '../shared/use-books-query';
+import { EntryRow } from '../common/entry-row';
+import { UpiCard } from '../common/upi-card';
+import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
 import { BillSheet } from './bill-sheet';
 
 /** Leaves out notes, the credit limit, voided entries and every typed reason. */

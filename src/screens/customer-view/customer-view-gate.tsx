@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { SHOWN_CUSTOMER_SETTING } from '../../lock/lock-settings';
-import { useBooks } from '../shared/services';
+import { useBooks } from '../common/services';
 import { CustomerViewScreen } from './customer-view-screen';
 import { CustomerViewContext } from './use-customer-view';
 

@@ -10,8 +10,8 @@ import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useLockState } from '../lock/lock-context';
 import { useSystemBack } from '../lock/use-system-back';
-import { BusinessLogo } from '../shared/business-logo';
-import { useBusiness } from '../shared/services';
+import { BusinessLogo } from '../common/business-logo';
+import { useBusiness } from '../common/services';
 import { CustomerLedger } from './customer-ledger';
 
 const LONG_PRESS_MS = 1000;

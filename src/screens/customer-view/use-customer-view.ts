@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useRequiredContext } from '../shared/services';
+import { useRequiredContext } from '../common/services';
 
 type ShowCustomer = (customerId: number) => void;
 

@@ -7,10 +7,10 @@ import { Disclosure } from '../../ui/disclosure';
 import { DateField } from '../../ui/fields/date-field';
 import { FormChipGroup, FormDateField, FormTextField } from '../../ui/fields/form-fields';
 import { FormPhoneField } from '../../ui/fields/phone-field';
-import { MoneyField } from '../shared/money-field';
-import { ReasonField } from '../shared/reason-field';
-import { useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
+import { MoneyField } from '../common/money-field';
+import { ReasonField } from '../common/reason-field';
+import { useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
 import { type CustomerFormValues, getOwingSince, type StoredCustomer } from './customer-form-values';
 
 interface CustomerFieldsProps extends Partial<StoredCustomer> {

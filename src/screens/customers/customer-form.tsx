@@ -5,10 +5,10 @@ import { findOpeningBalance } from '../../books/customers/opening-balance';
 import { CUSTOMER_TEXT } from '../../text/customers';
 import { BlankScreen } from '../../ui/blank-screen';
 import { type RouteProps, useAppNavigation } from '../navigation';
-import { FormScreen, FormSheet } from '../shared/form-containers';
-import { useBooks, useBusinessState, useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { type CommandState, useFormCommand } from '../shared/use-command';
+import { FormScreen, FormSheet } from '../common/form-containers';
+import { useBooks, useBusinessState, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { type CommandState, useFormCommand } from '../common/use-command';
 import { CustomerFields } from './customer-fields';
 import {
   buildCustomerFormValues,

@@ -10,7 +10,7 @@ import { Screen } from '../../ui/screen';
 import type { RouteProps } from '../navigation';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { useSavedEntry } from '../saved-entry/saved-entry-context';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useBooksQuery } from '../common/use-books-query';
 import { NewCustomerSheet } from './customer-form';
 import { CustomerList } from './customer-list';
 

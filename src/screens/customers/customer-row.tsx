@@ -7,7 +7,7 @@ import { formatMoney } from '../../text/format-money';
 import { Avatar } from '../../ui/avatar';
 import { ListRow } from '../../ui/list-row';
 import { Caption } from '../../ui/text';
-import { useCurrency, useToday } from '../shared/services';
+import { useCurrency, useToday } from '../common/services';
 
 export function CustomerRow({ customer, onPress }: { customer: CustomerListItem; onPress: () => void }): ReactNode {
   const currency = useCurrency();

@@ -3,7 +3,7 @@ import { type CustomerListItem, listCustomers } from '../../books/customers/cust
 import { CUSTOMER_TEXT } from '../../text/customers';
 import { SelectField } from '../../ui/fields/select-field';
 import { Sheet } from '../../ui/sheet';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useBooksQuery } from '../common/use-books-query';
 import { CustomerList } from './customer-list';
 
 export function CustomerSheet(props: {

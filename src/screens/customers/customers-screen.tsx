@@ -6,7 +6,7 @@ import { TAB_LABELS } from '../../text/home';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { useAppNavigation } from '../navigation';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useBooksQuery } from '../common/use-books-query';
 import { CustomerList } from './customer-list';
 
 export function CustomersScreen(): ReactNode {

@@ -6,10 +6,10 @@ import { CUSTOMER_TEXT } from '../../text/customers';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { useAppNavigation } from '../navigation';
-import { FailureNotice } from '../shared/failure-notice';
-import { useBooks } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useCommand } from '../shared/use-command';
+import { FailureNotice } from '../common/failure-notice';
+import { useBooks } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useCommand } from '../common/use-command';
 
 /** Deletes a customer without entries, and archives one with entries. `onConfirm` runs first. */
 export function RemoveCustomerButton({

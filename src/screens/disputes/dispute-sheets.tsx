@@ -10,11 +10,11 @@ import { BALANCE_DIRECTION_LABELS } from '../../text/entry-details';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { Text } from '../../ui/text';
 import { EntryCard } from '../entry/entry-card';
-import { ReasonSheet } from '../shared/failure-notice';
-import { FormSheet } from '../shared/form-containers';
-import { MoneyField } from '../shared/money-field';
-import { useBooks, useCurrency } from '../shared/services';
-import { useFormCommand } from '../shared/use-command';
+import { ReasonSheet } from '../common/failure-notice';
+import { FormSheet } from '../common/form-containers';
+import { MoneyField } from '../common/money-field';
+import { useBooks, useCurrency } from '../common/services';
+import { useFormCommand } from '../common/use-command';
 
 export function RaiseDisputeSheet({ entry, onClose }: { entry: Sale | Payment; onClose: () => void }): ReactNode {
   const books = useBooks();

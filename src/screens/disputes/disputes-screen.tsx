@@ -11,8 +11,8 @@ import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { useAppNavigation } from '../navigation';
-import { useCurrency, useToday } from '../shared/services';
-import { usePagedQuery } from '../shared/use-books-query';
+import { useCurrency, useToday } from '../common/services';
+import { usePagedQuery } from '../common/use-books-query';
 
 function DisputeRow({ dispute }: { dispute: DisputeListItem }): ReactNode {
   const navigation = useAppNavigation();

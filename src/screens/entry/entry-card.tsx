@@ -6,7 +6,7 @@ import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { useCurrency, useToday } from '../shared/services';
+import { useCurrency, useToday } from '../common/services';
 
 type CardFields = 'kind' | 'number' | 'method' | 'chequeNumber' | 'customerName' | 'date' | 'amount';
 

@@ -4,7 +4,7 @@ import type { IsoDate } from '../../domain/date';
 import { COMMON_TEXT } from '../../text/common';
 import { FormDateField } from '../../ui/fields/form-fields';
 import type { FormFieldProps } from '../../ui/fields/use-form-field';
-import { useToday } from '../shared/services';
+import { useToday } from '../common/services';
 
 /** A date field that offers no future date. */
 export function EntryDateField<Values extends FieldValues>(

@@ -8,7 +8,7 @@ import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SheetButton } from '../../ui/sheet-button';
 import { ResolveDisputeSheet } from '../disputes/dispute-sheets';
-import { useCurrency, useToday } from '../shared/services';
+import { useCurrency, useToday } from '../common/services';
 
 export function OpenDisputeBanner({ details: { entry, disputes } }: { details: EntryDetails }): ReactNode {
   const dispute = disputes.find(({ status }) => status === 'open');

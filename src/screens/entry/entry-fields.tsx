@@ -17,7 +17,7 @@ import { formatMoney } from '../../text/format-money';
 import { formatQuantity, joinDetails } from '../../text/format-text';
 import { RowGroup } from '../../ui/layout';
 import { ListRow, ValueRow } from '../../ui/list-row';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 export function SaleBreakdown({ sale, lines }: { sale: Sale; lines: SaleLine[] }): ReactNode {
   const currency = useCurrency();

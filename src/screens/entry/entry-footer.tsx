@@ -9,8 +9,8 @@ import { getEntryTitle } from '../../text/entries';
 import { ENTRY_TEXT } from '../../text/entry-details';
 import { ButtonRow } from '../../ui/button';
 import { useAppNavigation } from '../navigation';
-import { ReasonSheet } from '../shared/failure-notice';
-import { useBooks } from '../shared/services';
+import { ReasonSheet } from '../common/failure-notice';
+import { useBooks } from '../common/services';
 import { GuardedButton } from './guarded-button';
 
 function EditButton({ entry }: { entry: Entry }): ReactNode {

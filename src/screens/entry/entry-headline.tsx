@@ -10,8 +10,8 @@ import { Card, LAYOUT, Row, RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Text } from '../../ui/text';
 import { useAppNavigation } from '../navigation';
-import { getEntryBadge } from '../shared/entry-row';
-import { useCurrency, useToday } from '../shared/services';
+import { getEntryBadge } from '../common/entry-row';
+import { useCurrency, useToday } from '../common/services';
 
 function getAmountLabel({ kind, amount }: EntrySummary): string {
   if (kind === 'sale') return COMMON_TEXT.total;

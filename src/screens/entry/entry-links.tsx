@@ -9,8 +9,8 @@ import { joinDetails } from '../../text/format-text';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useAppNavigation } from '../navigation';
-import { EntryRow } from '../shared/entry-row';
-import { useCurrency, useToday } from '../shared/services';
+import { EntryRow } from '../common/entry-row';
+import { useCurrency, useToday } from '../common/services';
 
 function AllocationRow({ allocation, onPress }: { allocation: AllocationDetails; onPress: () => void }): ReactNode {
   const currency = useCurrency();

@@ -10,7 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { AuditHistory } from '../audit/audit-history';
 import type { RouteProps } from '../navigation';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useBooksQuery } from '../common/use-books-query';
 import { EntryActions } from './entry-actions';
 import { DisputeTrail, OpenDisputeBanner } from './entry-disputes';
 import { EntryFields, SaleBreakdown } from './entry-fields';

@@ -7,8 +7,8 @@ import { ENTRY_TEXT } from '../../text/entry-details';
 import { describeViolation } from '../../text/violations';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
-import { FailureNotice } from '../shared/failure-notice';
-import { useBooks, useCurrency } from '../shared/services';
+import { FailureNotice } from '../common/failure-notice';
+import { useBooks, useCurrency } from '../common/services';
 
 interface GuardedButtonProps extends ButtonProps {
   entry: Entry;

@@ -13,7 +13,7 @@ import { Screen } from '../../ui/screen';
 import { AuditHistory } from '../audit/audit-history';
 import { ReopenButton } from '../closing/reopen-button';
 import type { RouteProps } from '../navigation';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useBooksQuery } from '../common/use-books-query';
 import { ExpenseForm } from './expense-form';
 import { ExpenseRow } from './expense-row';
 

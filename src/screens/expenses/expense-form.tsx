@@ -13,14 +13,14 @@ import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { SheetButton } from '../../ui/sheet-button';
 import { EntryDateField } from '../entry/entry-date-field';
 import { useAppNavigation } from '../navigation';
-import { ReasonSheet } from '../shared/failure-notice';
-import { FormScreen } from '../shared/form-containers';
-import { MoneyField } from '../shared/money-field';
-import { ReasonField } from '../shared/reason-field';
-import { useBooks, useCurrency, useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useFormCommand } from '../shared/use-command';
-import { useDateRollover } from '../shared/use-date-rollover';
+import { ReasonSheet } from '../common/failure-notice';
+import { FormScreen } from '../common/form-containers';
+import { MoneyField } from '../common/money-field';
+import { ReasonField } from '../common/reason-field';
+import { useBooks, useCurrency, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useFormCommand } from '../common/use-command';
+import { useDateRollover } from '../common/use-date-rollover';
 
 function VoidExpenseButton({ expenseId }: { expenseId: number }): ReactNode {
   const books = useBooks();

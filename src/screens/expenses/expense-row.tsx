@@ -6,7 +6,7 @@ import { EXPENSE_TEXT } from '../../text/expenses';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { ListRow } from '../../ui/list-row';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 export function ExpenseRow({ expense, onPress }: { expense: Expense; onPress?: () => void }): ReactNode {
   const currency = useCurrency();

@@ -14,8 +14,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { type ListSection, SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { useAppNavigation } from '../navigation';
-import { useCurrency, useToday } from '../shared/services';
-import { useBooksQuery, usePagedQuery } from '../shared/use-books-query';
+import { useCurrency, useToday } from '../common/services';
+import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
 import { ExpenseRow } from './expense-row';
 
 function buildDaySections(

@@ -10,9 +10,9 @@ import { DateField } from '../../ui/fields/date-field';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import type { RouteProps } from '../navigation';
-import { EntryRow } from '../shared/entry-row';
-import { useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
+import { EntryRow } from '../common/entry-row';
+import { useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
 import { TradeTotalCards } from './trade-total-cards';
 
 export function DayBookScreen({ navigation, route }: RouteProps<'DayBook'>): ReactNode {

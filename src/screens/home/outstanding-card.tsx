@@ -8,7 +8,7 @@ import { AgingBar } from '../../ui/aging-bar';
 import { Card, LAYOUT, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 export function OutstandingCard({ summary, onPress }: { summary: HomeSummary; onPress: () => void }): ReactNode {
   const currency = useCurrency();

@@ -6,7 +6,7 @@ import { HOME_TEXT } from '../../text/home';
 import { Card, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 interface TradeTotalCardsProps {
   totals: TradeTotals;

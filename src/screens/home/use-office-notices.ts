@@ -9,8 +9,8 @@ import { formatMoney } from '../../text/format-money';
 import { OFFICE_NOTICE_TEXT } from '../../text/office-notices';
 import type { ListRowProps } from '../../ui/list-row';
 import { useAppNavigation } from '../navigation';
-import { useCurrency, useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useCurrency, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
 
 /** Rows for cheques ready to deposit, open disputes and days to close. Their titles are unique. */
 export function useOfficeNotices(): ListRowProps[] {

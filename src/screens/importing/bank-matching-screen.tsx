@@ -4,7 +4,7 @@ import { listMissingFields, saveMapping } from '../../importing/table/choose-lay
 import { BANK_MATCHING_TEXT } from '../../text/bank-matching';
 import { BlankScreen } from '../../ui/blank-screen';
 import { EmptyState } from '../../ui/empty-state';
-import { useBooks } from '../shared/services';
+import { useBooks } from '../common/services';
 import { ColumnsStep } from './columns-step';
 import { FileStep, type PickedFile } from './file-step';
 import { MatchesStep } from './matches-step';

@@ -9,7 +9,7 @@ import { Card, RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Text } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
-import { useCurrency, useToday } from '../shared/services';
+import { useCurrency, useToday } from '../common/services';
 import { renderOptionRows } from './option-rows';
 import type { OptionsState } from './use-reading';
 

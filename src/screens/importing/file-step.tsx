@@ -9,7 +9,7 @@ import { IMPORT_TEXT } from '../../text/import-wizard';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen, type ScreenProps } from '../../ui/screen';
-import { usePorts } from '../shared/services';
+import { usePorts } from '../common/services';
 import { LabelledProgress } from './step-screen';
 
 export interface PickedFile {

@@ -7,7 +7,7 @@ import { IMPORT_TEXT } from '../../text/import-wizard';
 import { Button, ButtonRow } from '../../ui/button';
 import { Card, Column, SectionTitle } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useShare } from '../shared/use-share';
+import { useShare } from '../common/use-share';
 import { FileStep, type PickedFile } from './file-step';
 import { ImportWizard } from './import-wizard';
 import { PastImports } from './past-imports';

@@ -13,7 +13,7 @@ import { ChipGroup } from '../../ui/chips';
 import { DateSheet } from '../../ui/fields/date-field';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { useToday } from '../shared/services';
+import { useToday } from '../common/services';
 import type { OptionsState } from './use-reading';
 
 const DEFAULT_CHOICES = {

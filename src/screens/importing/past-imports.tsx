@@ -13,11 +13,11 @@ import { Button } from '../../ui/button';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { FormSheet } from '../shared/form-containers';
-import { ReasonField } from '../shared/reason-field';
-import { useBooks, useCurrency, useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useFormCommand } from '../shared/use-command';
+import { FormSheet } from '../common/form-containers';
+import { ReasonField } from '../common/reason-field';
+import { useBooks, useCurrency, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useFormCommand } from '../common/use-command';
 import { LabelledProgress } from './step-screen';
 
 function UndoSheet({ batch, onClose }: { batch: ImportBatch; onClose: () => void }): ReactNode {

@@ -7,7 +7,7 @@ import type { RowError } from '../../importing/table/row-error';
 import { describeRowError } from '../../text/import-problems';
 import { PREVIEW_TEXT } from '../../text/import-wizard';
 import { SectionList } from '../../ui/list';
-import { ReopenSheet } from '../shared/failure-notice';
+import { ReopenSheet } from '../common/failure-notice';
 import { ErrorRow } from './error-row';
 import { PlanSummary } from './plan-summary';
 import { QuestionRow, QuestionSheet } from './question-sheet';

@@ -14,7 +14,7 @@ import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Caption, Text } from '../../ui/text';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 import { renderNoticeRows, renderOptionRows } from './option-rows';
 import type { OptionsState } from './use-reading';
 

@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 export function QuestionRow({ question, onPress }: { question: Question; onPress: () => void }): ReactNode {
   const currency = useCurrency();

@@ -4,7 +4,7 @@ import { buildSkippedRowsFile } from '../../importing/export-files';
 import type { ImportPlan } from '../../importing/plan/plan-import';
 import { PREVIEW_TEXT } from '../../text/import-wizard';
 import { Button } from '../../ui/button';
-import { useShare } from '../shared/use-share';
+import { useShare } from '../common/use-share';
 
 export function SkippedRowsButton({ plan }: { plan: ImportPlan }): ReactNode {
   const { share, isSharing, failureBanner } = useShare();

@@ -11,7 +11,7 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { CustomerSheet } from '../customers/customer-sheet';
-import { useCurrency, useToday } from '../shared/services';
+import { useCurrency, useToday } from '../common/services';
 
 /** Records the owner's choice, and returns the message that confirms it. */
 export type CreditResolution = Command<[], string>;

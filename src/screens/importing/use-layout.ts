@@ -4,7 +4,7 @@ import { applySavedMapping, chooseLayout } from '../../importing/table/choose-la
 import type { SheetType } from '../../importing/table/headers';
 import type { Layout } from '../../importing/table/layout';
 import type { Mapping } from '../../importing/table/suggest-mapping';
-import { useBooks } from '../shared/services';
+import { useBooks } from '../common/services';
 import { useJob } from './use-job';
 
 export interface LayoutState<Type extends SheetType> {

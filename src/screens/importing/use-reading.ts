@@ -3,7 +3,7 @@ import type { ProgressListener } from '../../importing/progress';
 import { type ReadOptions, suggestOptions } from '../../importing/records/options';
 import type { ReadSettings } from '../../importing/records/source';
 import type { Layout } from '../../importing/table/layout';
-import { useBusiness, useToday } from '../shared/services';
+import { useBusiness, useToday } from '../common/services';
 import { type JobState, useJob } from './use-job';
 
 export interface OptionsState {

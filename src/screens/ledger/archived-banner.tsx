@@ -3,9 +3,9 @@ import { setCustomerArchived } from '../../books/customers/customer-store';
 import { LEDGER_TEXT } from '../../text/customers';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { FailureNotice } from '../shared/failure-notice';
-import { useBooks } from '../shared/services';
-import { useCommand } from '../shared/use-command';
+import { FailureNotice } from '../common/failure-notice';
+import { useBooks } from '../common/services';
+import { useCommand } from '../common/use-command';
 
 export function ArchivedBanner({ customerId }: { customerId: number }): ReactNode {
   const books = useBooks();

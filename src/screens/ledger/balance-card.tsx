@@ -6,7 +6,7 @@ import { formatMoney, getBalanceLabel } from '../../text/format-money';
 import { Badge } from '../../ui/badge';
 import { Card, LAYOUT, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 export function BalanceCard({ account }: { account: Account }): ReactNode {
   const currency = useCurrency();

@@ -19,9 +19,9 @@ import { Card, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
-import { useBooks, usePorts } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useShare } from '../shared/use-share';
+import { useBooks, usePorts } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useShare } from '../common/use-share';
 
 function StatusCard({ licence }: { licence: InstalledLicence | null }): ReactNode {
   return (

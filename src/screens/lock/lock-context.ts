@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import type { Authenticator } from '../../lock/authenticator';
 import type { Lock } from '../../lock/lock-settings';
-import { useRequiredContext } from '../shared/services';
+import { useRequiredContext } from '../common/services';
 
 interface LockState {
   /** Null when no PIN is set. */

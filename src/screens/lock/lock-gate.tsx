@@ -4,7 +4,7 @@ import { createAuthenticator } from '../../lock/authenticator';
 import { subscribeToBackgroundTimeout } from '../../lock/background-timeout';
 import type { Lock } from '../../lock/lock-settings';
 import { PIN_PROMPT_TEXT } from '../../text/lock';
-import { useBooks, usePorts } from '../shared/services';
+import { useBooks, usePorts } from '../common/services';
 import { LockContext } from './lock-context';
 import { OwnerPrompt } from './owner-prompt';
 import { ScreenCover } from './screen-cover';

@@ -7,7 +7,7 @@ import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
-import { usePorts } from '../shared/services';
+import { usePorts } from '../common/services';
 
 const PIN_LAYOUT: KeypadLayout = [
   ['1', '2', '3'],

@@ -8,9 +8,9 @@ import { Card, RowGroup } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
-import { FailureNotice } from '../shared/failure-notice';
-import { useBooks, usePorts } from '../shared/services';
-import { useCommand } from '../shared/use-command';
+import { FailureNotice } from '../common/failure-notice';
+import { useBooks, usePorts } from '../common/services';
+import { useCommand } from '../common/use-command';
 
 interface RecoveryCodeScreenProps {
   pin: string;

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../ui/layout';
 import { CoveredContext } from '../../ui/sheet';
 import { useColors } from '../../ui/theme';
-import { usePorts } from '../shared/services';
+import { usePorts } from '../common/services';
 
 interface ScreenCoverProps {
   /** Shown in place of `children`, which stay mounted but cannot be seen, focused or read aloud. Null shows them. */

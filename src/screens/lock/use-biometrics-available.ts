@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { usePorts } from '../shared/services';
+import { usePorts } from '../common/services';
 
 /** Undefined until known. It is checked again on resume, since the user enrols a finger in the phone's settings. */
 export function useBiometricsAvailable(): boolean | undefined {

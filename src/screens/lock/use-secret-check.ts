@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { SecretKind } from '../../lock/lock-settings';
 import { PIN_PROMPT_TEXT } from '../../text/lock';
-import { usePorts } from '../shared/services';
+import { usePorts } from '../common/services';
 import { useLockState } from './lock-context';
 
 const COUNTDOWN_INTERVAL_MS = 250;

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { usePorts } from '../shared/services';
+import { usePorts } from '../common/services';
 
 /** Consumes system back while mounted. It subscribes only once, so the component mounted last has priority. */
 export function useSystemBack(onBack: (() => void) | undefined): void {

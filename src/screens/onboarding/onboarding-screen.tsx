@@ -13,9 +13,9 @@ import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import type { RouteProps } from '../navigation';
 import { BusinessUseField, CurrencyField, LogoField, UnitsField } from '../settings/business-fields';
-import { FormScreen } from '../shared/form-containers';
-import { useBooks, useBusiness } from '../shared/services';
-import { useFormCommand } from '../shared/use-command';
+import { FormScreen } from '../common/form-containers';
+import { useBooks, useBusiness } from '../common/services';
+import { useFormCommand } from '../common/use-command';
 
 export function OnboardingScreen({ navigation }: RouteProps<'Onboarding'>): ReactNode {
   const books = useBooks();

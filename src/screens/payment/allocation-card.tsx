@@ -7,7 +7,7 @@ import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { CheckRow } from '../../ui/toggle-row';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 import { ChooseBillsSheet } from './choose-bills-sheet';
 import type { ChoiceInput, PaymentFormPreview, PaymentFormValues } from './payment-form-values';
 

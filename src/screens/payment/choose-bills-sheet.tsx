@@ -17,7 +17,7 @@ import { Toolbar } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Caption } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
-import { useCurrency, useToday } from '../shared/services';
+import { useCurrency, useToday } from '../common/services';
 import type { ChoiceInput, PaymentFormValues } from './payment-form-values';
 
 interface ChooseBillsSheetProps {

@@ -5,8 +5,8 @@ import { PAYMENT_TEXT } from '../../text/collecting';
 import { DateField } from '../../ui/fields/date-field';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { ScrollIntoView } from '../../ui/scroll-area';
-import { useToday } from '../shared/services';
-import { UpiCard } from '../shared/upi-card';
+import { useToday } from '../common/services';
+import { UpiCard } from '../common/upi-card';
 import type { PaymentFormValues } from './payment-form-values';
 import { ReusedReferenceWarning } from './payment-warnings';
 

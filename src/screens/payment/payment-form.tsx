@@ -12,12 +12,12 @@ import { FormChipGroup, FormDateField, FormFieldError } from '../../ui/fields/fo
 import { HideKeypadButton, Keypad } from '../../ui/keypad';
 import { LAYOUT, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { EditFields } from '../shared/edit-fields';
-import { FormScreen } from '../shared/form-containers';
-import { MoneyField } from '../shared/money-field';
-import { useCurrency, useToday } from '../shared/services';
-import { useAmountKeypad } from '../shared/use-amount-keypad';
-import type { CommandState } from '../shared/use-command';
+import { EditFields } from '../common/edit-fields';
+import { FormScreen } from '../common/form-containers';
+import { MoneyField } from '../common/money-field';
+import { useCurrency, useToday } from '../common/services';
+import { useAmountKeypad } from '../common/use-amount-keypad';
+import type { CommandState } from '../common/use-command';
 import { AllocationCard } from './allocation-card';
 import { MethodFields } from './method-fields';
 import { type PaymentFormValues, previewPaymentForm } from './payment-form-values';

@@ -7,10 +7,10 @@ import type { Payment } from '../../domain/entry';
 import { BlankScreen } from '../../ui/blank-screen';
 import { type RouteProps, useAppNavigation } from '../navigation';
 import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
-import { useBooks, useCurrency, useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useFormCommand } from '../shared/use-command';
-import { useDateRollover } from '../shared/use-date-rollover';
+import { useBooks, useCurrency, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useFormCommand } from '../common/use-command';
+import { useDateRollover } from '../common/use-date-rollover';
 import { PaymentForm } from './payment-form';
 import {
   buildEditPaymentValues,

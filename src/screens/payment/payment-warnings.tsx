@@ -7,8 +7,8 @@ import { PAYMENT_TEXT } from '../../text/collecting';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { InlineWarning } from '../../ui/banner';
-import { useCurrency } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useCurrency } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
 
 interface CashLimitWarningProps {
   customerId: number;

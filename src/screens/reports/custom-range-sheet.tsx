@@ -4,7 +4,7 @@ import { REPORTS_TEXT } from '../../text/reports';
 import { Button } from '../../ui/button';
 import { DateField } from '../../ui/fields/date-field';
 import { Sheet } from '../../ui/sheet';
-import { useToday } from '../shared/services';
+import { useToday } from '../common/services';
 
 interface CustomRangeSheetProps {
   initialRange: DateRange;

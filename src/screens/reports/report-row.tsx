@@ -8,7 +8,7 @@ import { Caption } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAppNavigation } from '../navigation';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 import { arrangeRow } from './arrange-row';
 
 export function ReportRow({ columns, row }: { columns: Column[]; row: TableRow }): ReactNode {

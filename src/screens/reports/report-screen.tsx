@@ -9,7 +9,7 @@ import { REPORT_GROUP_TEXT, REPORT_VIEW_LABELS, REPORTS_TEXT } from '../../text/
 import { ChipGroup } from '../../ui/chips';
 import { Screen, Toolbar } from '../../ui/screen';
 import type { RouteProps } from '../navigation';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useBooksQuery } from '../common/use-books-query';
 import { ExportButtons } from './export-buttons';
 import { ReportView } from './report-view';
 import { RowLimitBanner } from './row-limit-banner';

@@ -6,7 +6,7 @@ import { AgingBar } from '../../ui/aging-bar';
 import { Card, LAYOUT, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 import { Swatch } from './swatch';
 
 export function SummaryCard({ report: { headline, figures, aging } }: { report: Report }): ReactNode {

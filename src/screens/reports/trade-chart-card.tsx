@@ -6,7 +6,7 @@ import { formatAxisLabel, REPORTS_TEXT } from '../../text/reports';
 import { Card, LAYOUT, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 import { Swatch } from './swatch';
 
 const SERIES = ['sales', 'collections'] as const;

@@ -8,8 +8,8 @@ import { catchRowLimit, RowLimitError } from '../../reports/row-limits';
 import { EXPORT_TEXT } from '../../text/reports';
 import { Banner } from '../../ui/banner';
 import { ProgressBar } from '../../ui/progress-bar';
-import { useBooks } from '../shared/services';
-import { useShare } from '../shared/use-share';
+import { useBooks } from '../common/services';
+import { useShare } from '../common/use-share';
 import { RowLimitBanner } from './row-limit-banner';
 import { useWaitUntilUncovered } from './use-wait-until-uncovered';
 

@@ -10,8 +10,8 @@ import { formatQuantity } from '../../text/format-text';
 import { SALE_TEXT } from '../../text/selling';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { LAYOUT, Row } from '../../ui/layout';
-import { MoneyField } from '../shared/money-field';
-import { useCurrency, useToday } from '../shared/services';
+import { MoneyField } from '../common/money-field';
+import { useCurrency, useToday } from '../common/services';
 import { listRecentLines } from './line-warnings';
 import type { SaleFormProps } from './sale-form-values';
 

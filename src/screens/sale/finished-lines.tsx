@@ -9,7 +9,7 @@ import { SALE_TEXT } from '../../text/selling';
 import { IconButton } from '../../ui/button';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 import { findLineWarning } from './line-warnings';
 import type { SaleFormProps } from './sale-form-values';
 import { useLineActions } from './use-line-actions';

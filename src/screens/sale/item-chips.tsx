@@ -9,7 +9,7 @@ import { Button, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { FieldError } from '../../ui/fields/field-frame';
 import { Column, LAYOUT, Row } from '../../ui/layout';
-import { useBusiness } from '../shared/services';
+import { useBusiness } from '../common/services';
 import { getItemKey, ItemSheet } from './item-sheet';
 import type { ItemChoice, SaleFormProps } from './sale-form-values';
 import { useLineActions } from './use-line-actions';

@@ -8,7 +8,7 @@ import { type ListSection, SectionList } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Toolbar } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
-import { useBusiness } from '../shared/services';
+import { useBusiness } from '../common/services';
 import type { ItemChoice } from './sale-form-values';
 
 type ItemOption = ItemChoice & { isNew?: boolean };

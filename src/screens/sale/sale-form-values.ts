@@ -18,7 +18,7 @@ import { tryParse } from '../../domain/try-parse';
 import { RuleError } from '../../domain/violation';
 import { parseWeighings } from '../../domain/weighings';
 import { formatMoneyInput } from '../../text/format-money';
-import type { AmountKeypad } from '../shared/use-amount-keypad';
+import type { AmountKeypad } from '../common/use-amount-keypad';
 
 /** The line being typed. With a null `unit` it has an `amount` instead of a quantity and rate. */
 interface DraftLine {

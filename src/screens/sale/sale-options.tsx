@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { SALE_TEXT } from '../../text/selling';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
-import { MoneyField } from '../shared/money-field';
+import { MoneyField } from '../common/money-field';
 import type { SaleFormProps } from './sale-form-values';
 import { useLineActions } from './use-line-actions';
 

@@ -11,10 +11,10 @@ import { formatMoneyInput } from '../../text/format-money';
 import { BlankScreen } from '../../ui/blank-screen';
 import { type RouteProps, useAppNavigation } from '../navigation';
 import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
-import { useBooks, useBusinessState, useCurrency, useToday } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useFormCommand } from '../shared/use-command';
-import { useDateRollover } from '../shared/use-date-rollover';
+import { useBooks, useBusinessState, useCurrency, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useFormCommand } from '../common/use-command';
+import { useDateRollover } from '../common/use-date-rollover';
 import { SaleForm } from './sale-form';
 import { parsePaidNow, parseSaleRequest, type SaleFormValues, selectDraft } from './sale-form-values';
 

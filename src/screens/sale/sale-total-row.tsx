@@ -5,7 +5,7 @@ import { formatMoney } from '../../text/format-money';
 import { SALE_TEXT } from '../../text/selling';
 import { LAYOUT, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useCurrency } from '../shared/services';
+import { useCurrency } from '../common/services';
 
 export function SaleTotalRow({ totals }: { totals: SaleTotals | null }): ReactNode {
   const currency = useCurrency();

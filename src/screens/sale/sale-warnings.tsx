@@ -9,8 +9,8 @@ import { formatMoney } from '../../text/format-money';
 import { getDocumentTitle } from '../../text/messages';
 import { EDIT_TEXT, SALE_TEXT } from '../../text/selling';
 import { InlineWarning } from '../../ui/banner';
-import { useCurrency } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
+import { useCurrency } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
 import { findLineWarning } from './line-warnings';
 import { parseDraft, type SaleFormValues } from './sale-form-values';
 

@@ -4,7 +4,7 @@ import type { SaleLine } from '../../domain/sale-total';
 import { RuleError } from '../../domain/violation';
 import { formatMoneyInput } from '../../text/format-money';
 import { describeViolation } from '../../text/violations';
-import { useBusinessState } from '../shared/services';
+import { useBusinessState } from '../common/services';
 import { type ItemChoice, parseLines, type SaleFormProps, type SaleFormValues, selectDraft } from './sale-form-values';
 
 interface LineActions {

@@ -9,9 +9,9 @@ import { getDocumentTitle } from '../../text/messages';
 import { SAVED_TEXT } from '../../text/selling';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
-import { FailureNotice } from '../shared/failure-notice';
-import { useBooks, useCurrency } from '../shared/services';
-import { useCommand } from '../shared/use-command';
+import { FailureNotice } from '../common/failure-notice';
+import { useBooks, useCurrency } from '../common/services';
+import { useCommand } from '../common/use-command';
 import { type SavedEntry, useSavedEntry, useSetSavedEntry } from './saved-entry-context';
 import { useSendSlip } from './use-send-slip';
 

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import type { Payment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import { useRequiredContext } from '../shared/services';
+import { useRequiredContext } from '../common/services';
 
 export interface SavedEntry {
   entries: [Sale] | [Payment] | [Sale, Payment];

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { getSlip } from '../../books/ledger/slip';
 import { buildSlipMessage } from '../../text/messages';
-import { offerMessage } from '../shared/contact';
-import { useBooks, useBusiness } from '../shared/services';
-import { useShare } from '../shared/use-share';
+import { offerMessage } from '../common/contact';
+import { useBooks, useBusiness } from '../common/services';
+import { useShare } from '../common/use-share';
 
 export function useSendSlip(): { sendSlip: (entryId: number) => void; failureBanner: ReactNode } {
   const books = useBooks();

@@ -9,10 +9,10 @@ import { BlankScreen } from '../../ui/blank-screen';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { FormPhoneField } from '../../ui/fields/phone-field';
 import { useAppNavigation } from '../navigation';
-import { FormScreen } from '../shared/form-containers';
-import { useBooks, useBusiness } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useFormCommand } from '../shared/use-command';
+import { FormScreen } from '../common/form-containers';
+import { useBooks, useBusiness } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useFormCommand } from '../common/use-command';
 import { BusinessUseField, LogoField } from './business-fields';
 
 function BusinessDetailsForm({ storedLogo }: { storedLogo: Logo | null }): ReactNode {

@@ -11,7 +11,7 @@ import { OptionSheet } from '../../ui/fields/option-sheet';
 import { SelectField } from '../../ui/fields/select-field';
 import { Column, Row, RowGroup, SectionTitle } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { usePorts } from '../shared/services';
+import { usePorts } from '../common/services';
 
 interface FieldProps<Value> {
   value: Value;

@@ -5,10 +5,10 @@ import { convertToMinorUnits } from '../../domain/money';
 import { formatMoney } from '../../text/format-money';
 import { SETTINGS_TEXT } from '../../text/settings';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { FailureNotice } from '../shared/failure-notice';
-import { useBooks, useCurrency } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useCommand } from '../shared/use-command';
+import { FailureNotice } from '../common/failure-notice';
+import { useBooks, useCurrency } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useCommand } from '../common/use-command';
 import { CurrencyField } from './business-fields';
 
 function formatExample(currency: Currency): string {

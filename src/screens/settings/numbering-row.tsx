@@ -8,10 +8,10 @@ import { SETTINGS_TEXT } from '../../text/settings';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { FormSheet } from '../shared/form-containers';
-import { useBooks } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useFormCommand } from '../shared/use-command';
+import { FormSheet } from '../common/form-containers';
+import { useBooks } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useFormCommand } from '../common/use-command';
 
 function NumberingSheet({ bill, receipt, onClose }: { bill: number; receipt: number; onClose: () => void }): ReactNode {
   const books = useBooks();

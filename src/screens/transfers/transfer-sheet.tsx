@@ -11,11 +11,11 @@ import { InlineWarning } from '../../ui/banner';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { EntryCard } from '../entry/entry-card';
-import { FailureNotice } from '../shared/failure-notice';
-import { FormSheet } from '../shared/form-containers';
-import { useBooks, useCurrency } from '../shared/services';
-import { useBooksQuery } from '../shared/use-books-query';
-import { useCommand, useFormCommand } from '../shared/use-command';
+import { FailureNotice } from '../common/failure-notice';
+import { FormSheet } from '../common/form-containers';
+import { useBooks, useCurrency } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useCommand, useFormCommand } from '../common/use-command';
 
 interface TransferSheetProps {
   transfer: CustomerPayment;

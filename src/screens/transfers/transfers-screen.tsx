@@ -23,8 +23,8 @@ import { Screen } from '../../ui/screen';
 import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAppNavigation } from '../navigation';
-import { useCurrency, useToday } from '../shared/services';
-import { useBooksQuery, usePagedQuery } from '../shared/use-books-query';
+import { useCurrency, useToday } from '../common/services';
+import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
 import { TransferSheet } from './transfer-sheet';
 
 function TransferRow({ transfer, onToggle }: { transfer: CustomerPayment; onToggle: () => void }): ReactNode {

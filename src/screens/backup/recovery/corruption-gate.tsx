@@ -5,7 +5,7 @@ import { BACKUP_FILE_TEXT } from '../../../text/backup';
 import { RECOVERY_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
 import { useOwnerConfirmation } from '../../lock/use-owner-confirmation';
-import { BooksContext, useBooks } from '../../shared/services';
+import { BooksContext, useBooks } from '../../common/services';
 import { RestoredScreen } from '../restore/restored-screen';
 import { SaveFileSheet } from '../save-file-sheet';
 import { RecoveryScreen } from './recovery-screen';

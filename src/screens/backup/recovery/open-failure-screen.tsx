@@ -8,7 +8,7 @@ import { RECOVERY_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Screen } from '../../../ui/screen';
-import { usePorts } from '../../shared/services';
+import { usePorts } from '../../common/services';
 import { BackupFailureBanner } from '../backup-failure-banner';
 import { ConfirmButton } from '../confirm-button';
 import { useBackupTask } from '../use-backup-task';

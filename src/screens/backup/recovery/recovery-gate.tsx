@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { RECOVERY_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
-import { useBusinessState, usePorts } from '../../shared/services';
+import { useBusinessState, usePorts } from '../../common/services';
 import { RecoveryScreen } from './recovery-screen';
 
 /** The lock was in the quarantined database. A fresh Google sign-in or the file's password takes its place. */

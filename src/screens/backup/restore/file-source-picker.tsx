@@ -10,7 +10,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { RowGroup } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
-import { usePorts } from '../../shared/services';
+import { usePorts } from '../../common/services';
 import { BackupFailureBanner } from '../backup-failure-banner';
 import { PasswordField } from '../password-field';
 import { useBackupTask } from '../use-backup-task';

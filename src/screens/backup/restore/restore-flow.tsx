@@ -3,7 +3,7 @@ import { listLocalSources } from '../../../backup/restore/local-copies';
 import { RESTORE_TEXT } from '../../../text/restore';
 import { Screen } from '../../../ui/screen';
 import { Caption } from '../../../ui/text';
-import { useBooksQuery } from '../../shared/use-books-query';
+import { useBooksQuery } from '../../common/use-books-query';
 import { useBackupService } from '../backup-services';
 import { ProgressCard } from '../progress-card';
 import { useBackupTask } from '../use-backup-task';

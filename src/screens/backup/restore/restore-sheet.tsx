@@ -4,7 +4,7 @@ import { RESTORE_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { useBusinessState } from '../../shared/services';
+import { useBusinessState } from '../../common/services';
 import { BackupFailureBanner } from '../backup-failure-banner';
 import { BooksComparison } from '../books-comparison';
 import type { RestoreChoice } from './source-section';

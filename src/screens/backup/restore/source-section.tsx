@@ -6,7 +6,7 @@ import { formatDateTime } from '../../../text/format-date';
 import { RESTORE_TEXT } from '../../../text/restore';
 import { Section } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
-import { useToday } from '../../shared/services';
+import { useToday } from '../../common/services';
 
 export interface RestoreChoice {
   source: RestoreSource;
