@@ -2,10 +2,9 @@ import type { ReadContext } from '../../books/books';
 import { getDayClose, listActiveExpenses } from '../../books/reporting/office-records';
 import { listRegisterReceipts } from '../../books/reporting/registers';
 import type { DayClose } from '../../books/tables';
-import { sumBy } from '../../domain/collections';
 import type { IsoDate } from '../../domain/date';
-import { calculateExpectedCash } from '../../domain/day-close';
-import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
+import { buildHandover, calculateExpectedCash, type Handover } from '../../domain/day-close';
+import { PAYMENT_METHODS } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { CLOSING_TEXT } from '../../text/closing';
 import { DOCUMENT_TEXT } from '../../text/documents';
@@ -21,24 +20,20 @@ import type { Figure, Report, Table } from '../report';
 /** The terms of the expected cash, with their signs. Opening cash has no total over several days. */
 export const CASH_FLOW_LINES: { label: string; total?: null; getValue: (close: DayClose) => Money }[] = [
   { label: CLOSING_TEXT.openingCash, total: null, getValue: (close) => close.openingCash },
-  { label: CLOSING_TEXT.cashReceived, getValue: (close) => close.cashField + close.cashOffice },
+  { label: CLOSING_TEXT.cashReceived, getValue: (close) => buildHandover(close).cash.total },
   { label: CLOSING_TEXT.cashExpenses, getValue: (close) => -close.cashExpenses },
   { label: CLOSING_TEXT.cashRefunds, getValue: (close) => -close.cashRefunds },
   { label: CLOSING_TEXT.bankedCash, getValue: (close) => -close.bankedCash },
 ];
 
-function getMethodTotal(close: DayClose, method: PaymentMethod): Money {
-  return close[`${method}Field`] + close[`${method}Office`];
-}
-
-function buildHandoverTable(close: DayClose): Table {
+function buildHandoverTable(handover: Handover): Table {
   return buildTable(PAYMENT_METHODS, {
     title: CLOSING_TEXT.handover,
     columns: [
       { label: LABELS.method, kind: 'text', getValue: (method) => METHOD_LABELS[method] },
-      { label: PLACE_LABELS.field, kind: 'money', getValue: (method) => close[`${method}Field`] },
-      { label: PLACE_LABELS.office, kind: 'money', getValue: (method) => close[`${method}Office`] },
-      { label: LABELS.total, kind: 'money', getValue: (method) => getMethodTotal(close, method) },
+      { label: PLACE_LABELS.field, kind: 'money', getValue: (method) => handover[method].field },
+      { label: PLACE_LABELS.office, kind: 'money', getValue: (method) => handover[method].office },
+      { label: LABELS.total, kind: 'money', getValue: (method) => handover[method].total },
     ],
   });
 }
@@ -71,18 +66,18 @@ export async function buildClosingSheet(context: ReadContext, closeId: number): 
   const close = await getDayClose(context, closeId);
   const isReopened = close.reopenedAt !== null;
   const entryTables = isReopened ? [] : await buildEntryTables(context, close.date);
-  const handoverTotal = sumBy(PAYMENT_METHODS, (method) => getMethodTotal(close, method));
+  const handover = buildHandover(close);
   return {
     title: isReopened ? DOCUMENT_TEXT.markReopened(TITLES.closingSheet) : TITLES.closingSheet,
     period: formatDate(close.date),
-    headline: createMoneyFigure(LABELS.handoverTotal, handoverTotal),
+    headline: createMoneyFigure(LABELS.handoverTotal, handover.total.total),
     figures: [
       createMoneyFigure(CLOSING_TEXT.expectedCash, calculateExpectedCash(close)),
       createMoneyFigure(CLOSING_TEXT.countedCash, close.countedCash),
       createDifferenceFigure(close.difference),
       ...omitZeroFigures([createMoneyFigure(CLOSING_TEXT.retainedCash, close.retainedCash)]),
     ],
-    tables: [buildHandoverTable(close), buildCashTable(close), ...entryTables],
+    tables: [buildHandoverTable(handover), buildCashTable(close), ...entryTables],
     signatureLabels: DOCUMENT_TEXT.closingSignatures,
   };
 }
