@@ -17,6 +17,13 @@ const REFRESH_OPEN_AMOUNTS = `
     WHERE (debitId = entry.id OR creditId = entry.id) AND endDate IS NULL)
   WHERE id IN (SELECT value FROM json_each(?))`;
 
+export type AllocationColumn = 'creditId' | 'debitId';
+
+/** Returns the SQL expression for `OpenItem.availableFrom` of the current `entry` row. */
+export function buildAvailableFromSql(allocationColumn: AllocationColumn): string {
+  return `ifnull((SELECT max(endDate) FROM allocation WHERE ${allocationColumn} = entry.id), date)`;
+}
+
 function collectEntryIds(allocations: readonly AllocationPreference[]): number[] {
   return allocations.flatMap(({ creditId, debitId }) => [creditId, debitId]);
 }

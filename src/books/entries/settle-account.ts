@@ -1,17 +1,17 @@
 import { allocateCredits, type AllocationPreference, type OpenItem } from '../../domain/allocation';
 import type { Money } from '../../domain/money';
 import type { Transaction } from '../books';
-import { insertAllocations } from './allocations';
+import { type AllocationColumn, buildAvailableFromSql, insertAllocations } from './allocations';
 import { queryOneRow } from '../query-one-row';
 
 interface OpenEntry extends OpenItem {
   parentId: number | null;
 }
 
-function buildOpenEntriesQuery(sideCondition: string, allocationColumn: string): string {
+function buildOpenEntriesQuery(sideCondition: string, allocationColumn: AllocationColumn): string {
   return `
     SELECT id, parentId, abs(openAmount) AS remaining,
-      ifnull((SELECT max(endDate) FROM allocation WHERE ${allocationColumn} = entry.id), date) AS availableFrom
+      ${buildAvailableFromSql(allocationColumn)} AS availableFrom
     FROM entry INDEXED BY entry_open
     WHERE customerId = ? AND openAmount <> 0 AND ${sideCondition}
     ORDER BY date, id`;

@@ -2,6 +2,7 @@ import { allocateCredits, type NewAllocation, type OpenItem } from '../../domain
 import { getLaterDate, type IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext, Transaction } from '../books';
+import { buildAvailableFromSql } from '../entries/allocations';
 import { queryOneRow } from '../query-one-row';
 
 export interface AllocatedItem extends OpenItem {
@@ -18,7 +19,7 @@ export interface BulkAllocation {
 // One JSON value crosses from SQLite to JavaScript far faster than a row for each debit.
 const OPEN_DEBITS = `
   SELECT json_group_array(json_array(id, openAmount,
-      ifnull((SELECT max(endDate) FROM allocation WHERE debitId = entry.id), date),
+      ${buildAvailableFromSql('debitId')},
       iif(openAmount = amount, '', (SELECT max(startDate) FROM allocation WHERE debitId = entry.id AND endDate IS NULL))
     ) ORDER BY date, id) AS json
   FROM entry INDEXED BY entry_open WHERE customerId = ? AND openAmount <> 0 AND dueDate IS NOT NULL`;
