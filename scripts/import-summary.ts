@@ -1,9 +1,9 @@
 import { listAccountAging } from '../src/books/aging/account-aging';
 import type { ReadContext } from '../src/books/books';
-import { queryOneRow } from '../src/books/query-one-row';
+import { queryOneRow } from '../src/books/sql/query-rows';
 import { countDaysOverdue, sumOverdue } from '../src/domain/aging';
-import { sumBy } from '../src/domain/collections';
 import type { IsoDate } from '../src/domain/date';
+import { sumBy } from '../src/lib/collections';
 
 const COUNTS = `
   SELECT (SELECT count(*) FROM customer) AS customers,

@@ -1,6 +1,6 @@
 import type { CustomerInput } from '../../src/books/customers/customer-store';
-import { sumBy } from '../../src/domain/collections';
 import type { Money } from '../../src/domain/money';
+import { sumBy } from '../../src/lib/collections';
 import { type MarketRate, roundToStep } from './generate-bill';
 import { RUPEE } from './market';
 import type { Random } from './random';

@@ -1,6 +1,6 @@
-import { sumBy } from '../../src/domain/collections';
 import type { Money } from '../../src/domain/money';
 import type { MeasuredLineInput, SaleLineInput } from '../../src/domain/sale-total';
+import { sumBy } from '../../src/lib/collections';
 import { FISH, type Fish, RUPEE } from './market';
 import type { Random } from './random';
 

@@ -1,7 +1,7 @@
+import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { BOOKS_FILE_NAME, openBooks, type Transaction } from '../../src/books/books';
 import { saveBusinessWithLogo } from '../../src/books/business/logo';
 import { createCustomer } from '../../src/books/customers/customer-store';
-import { setOpeningBalance } from '../../src/books/customers/opening-balance';
 import { addDays, getLocalDate, type Timestamp } from '../../src/domain/date';
 import type { OpenDatabase } from '../../src/ports/sql';
 import { generateTrading } from './generate-trading';

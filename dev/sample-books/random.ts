@@ -1,4 +1,4 @@
-import { sumBy } from '../../src/domain/collections';
+import { sumBy } from '../../src/lib/collections';
 
 export interface Random {
   /** Returns a number in [0, 1). */

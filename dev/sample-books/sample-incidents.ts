@@ -2,13 +2,13 @@ import { recordAdjustment } from '../../src/books/adjustments/adjustment-command
 import { recordReturn } from '../../src/books/adjustments/record-return';
 import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import type { Transaction } from '../../src/books/books';
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import { setCustomerArchived } from '../../src/books/customers/customer-store';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
-import { voidEntry } from '../../src/books/entries/void-entry';
 import { type NewPaymentRequest, recordPayment } from '../../src/books/payments/payment-commands';
-import { queryOneRow } from '../../src/books/query-one-row';
 import { editSale, recordSale } from '../../src/books/sales/sale-commands';
 import { listSaleLines } from '../../src/books/sales/sale-lines';
+import { queryOneRow } from '../../src/books/sql/query-rows';
 import type { Customer } from '../../src/books/tables';
 import { addDays } from '../../src/domain/date';
 import type { Sale } from '../../src/domain/entry';

@@ -1,4 +1,4 @@
-import { isCorruptionError } from '../books/snapshot/database-health';
+import { isCorruptionError } from '../books/database-health';
 
 /** Stops a restore until the owner accepts it. */
 export type RestoreWarning = 'inconsistent' | 'copyImpossible';

@@ -4,14 +4,6 @@ import type { WebCrypto } from '../ports/device';
 
 const RANDOM_ID_BYTES = 16;
 
-export function encodeText(text: string): Bytes {
-  return new TextEncoder().encode(text);
-}
-
-export function decodeText(bytes: Uint8Array): string {
-  return new TextDecoder().decode(bytes);
-}
-
 /** Returns the SHA-256 digest in lower-case hex, as Drive reports it. */
 export async function calculateChecksum(crypto: WebCrypto, bytes: Bytes): Promise<string> {
   return hex.encode(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)));

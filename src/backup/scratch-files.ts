@@ -1,4 +1,4 @@
-import { isDatabaseIntact } from '../books/snapshot/database-health';
+import { isDatabaseIntact } from '../books/database-health';
 import { getScratchFileName, SCRATCH_NAMES } from '../books/snapshot/scratch-database';
 import type { BackupContext } from './backup-context';
 

@@ -3,8 +3,8 @@ import { getLocalDate, type IsoDate, type Timestamp } from '../domain/date';
 import type { Clock, Unsubscribe } from '../ports/device';
 import type { SqlDriver } from '../ports/sql';
 import { migrateDatabase } from './migrations/migrate';
-import { createQueryBuilder, type QueryBuilder } from './query-builder';
-import { runInTransaction } from './transaction';
+import { createQueryBuilder, type QueryBuilder } from './sql/query-builder';
+import { runInTransaction } from './sql/transaction';
 
 /** Exclusive use of the connection, with the clock read once. */
 export interface ReadContext {

@@ -5,7 +5,7 @@ import type { DayTotals } from '../domain/day-close';
 import type { EntryColumns } from '../domain/entry';
 import type { Money } from '../domain/money';
 import type { Thousandths, Unit } from '../domain/quantity';
-import type { ImportTables } from './imports/tables';
+import type { ImportTables } from './import-tables';
 
 interface CustomerTable {
   id: Generated<number>;

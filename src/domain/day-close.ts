@@ -1,4 +1,4 @@
-import { sumBy } from './collections';
+import { sumBy } from '../lib/collections';
 import type { CollectionPlace, PaymentMethod } from './entry';
 import type { Money } from './money';
 

@@ -1,5 +1,5 @@
+import { sumBy } from '../lib/collections';
 import { allocateCredits } from './allocation';
-import { sumBy } from './collections';
 import type { Entry } from './entry';
 import type { Money } from './money';
 import { calculateRecovery } from './payment';

@@ -1,3 +1,4 @@
+import type { Currency } from './currency';
 import { type IsoDate, requireValidDate } from './date';
 import type { CollectionPlace, Payment, PaymentMethod } from './entry';
 import { type Money, requirePositiveAmount } from './money';
@@ -42,4 +43,15 @@ export function parsePayment(input: PaymentInput): Pick<Payment, keyof PaymentIn
 export function calculateRecovery(paymentAmount: Money, balanceBefore: Money, writtenOff: Money): Money {
   const excess = paymentAmount - Math.max(balanceBefore, 0);
   return Math.max(Math.min(excess, writtenOff), 0);
+}
+
+export function isPostDated({ chequeDate }: { chequeDate: IsoDate | null }, today: IsoDate): boolean {
+  return chequeDate !== null && chequeDate > today;
+}
+
+/** Indian income tax law bars receiving ₹2,00,000 or more in cash from one person in one day. */
+export const INR_DAILY_CASH_LIMIT: Money = 200_000_00;
+
+export function reachesDailyCashLimit(cashReceived: Money, currency: Currency): boolean {
+  return currency.code === 'INR' && cashReceived >= INR_DAILY_CASH_LIMIT;
 }

@@ -1,4 +1,4 @@
-import { sumBy } from './collections';
+import { sumBy } from '../lib/collections';
 import { type Money, requireNonNegativeAmount, requirePositiveAmount, roundToMultiple } from './money';
 import { requireQuantity, type Thousandths, type Unit } from './quantity';
 import { parseNote, parseRequiredText } from './strings';

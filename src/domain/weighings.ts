@@ -1,4 +1,4 @@
-import { sumBy } from './collections';
+import { sumBy } from '../lib/collections';
 import { parseQuantity, QUANTITY_DECIMALS, requireQuantity, type Thousandths } from './quantity';
 import { RuleError } from './violation';
 

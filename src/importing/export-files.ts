@@ -1,7 +1,7 @@
-import type { ImportType } from '../books/imports/tables';
-import { WORKBOOK_MIME_TYPE } from '../domain/xlsx/package-parts';
-import { type RowStyle, type SheetRow as OutputRow, TEXT_FORMAT } from '../domain/xlsx/workbook';
-import { writeWorkbook } from '../domain/xlsx/write-workbook';
+import type { ImportType } from '../books/import-tables';
+import { WORKBOOK_MIME_TYPE } from '../lib/xlsx/package-parts';
+import { type RowStyle, type SheetRow as OutputRow, TEXT_FORMAT } from '../lib/xlsx/workbook';
+import { writeWorkbook } from '../lib/xlsx/write-workbook';
 import type { OutgoingFile } from '../ports/files';
 import {
   getColumnName,

@@ -4,7 +4,7 @@ import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 import { MS_PER_DAY } from '../domain/date';
-import { A4_PAGE } from '../domain/paper';
+import { A4_PAGE } from '../lib/paper';
 import type { ShareResult, Sharing } from '../ports/files';
 
 /** In the cache. Each shared file has its own subdirectory, named by its creation time, so none is overwritten. */

@@ -1,4 +1,4 @@
-import { sumBy } from '../domain/collections';
+import { sumBy } from '../lib/collections';
 import { COMMON_TEXT } from '../text/common';
 import type { Cell, CellKind, Cells, CellValues, ColumnRole, Quantity, RowLink, Table } from './report';
 

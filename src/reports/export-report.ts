@@ -1,7 +1,7 @@
 import type { Books, Query } from '../books/books';
-import { sumBy } from '../domain/collections';
-import { WORKBOOK_MIME_TYPE } from '../domain/xlsx/package-parts';
-import type { WriteProgressListener } from '../domain/xlsx/write-workbook';
+import { sumBy } from '../lib/collections';
+import { WORKBOOK_MIME_TYPE } from '../lib/xlsx/package-parts';
+import type { WriteProgressListener } from '../lib/xlsx/write-workbook';
 import type { OutgoingFile } from '../ports/files';
 import { buildFileName } from './file-name';
 import { renderDocument } from './html/render-document';

@@ -1,6 +1,7 @@
 import type { ReadContext } from '../books/books';
 import { getBusiness } from '../books/business/business';
 import { findLogo } from '../books/business/logo';
+import type { Customer } from '../books/tables';
 import type { Business, Logo } from '../domain/business';
 import { type Currency, getCurrency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
@@ -35,4 +36,8 @@ export async function getLetterhead(context: ReadContext): Promise<Letterhead> {
     currency: getCurrency(business.currencyCode),
     preparedOn: context.today,
   };
+}
+
+export function describeContact({ area, phone }: Pick<Customer, 'area' | 'phone'>): string {
+  return joinDetails(area, phone !== null && formatPhoneNumber(phone));
 }

@@ -1,8 +1,8 @@
 import type { AgingBucket, AgingTotals } from '../domain/aging';
-import { sumBy } from '../domain/collections';
 import type { IsoDate } from '../domain/date';
 import type { Money } from '../domain/money';
 import type { Thousandths, Unit } from '../domain/quantity';
+import { sumBy } from '../lib/collections';
 
 export interface Quantity {
   thousandths: Thousandths;

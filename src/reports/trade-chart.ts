@@ -1,8 +1,8 @@
 import type { ReadContext } from '../books/books';
 import { type DailyMovements, listDailyMovements } from '../books/reporting/movements';
-import { groupBy, sumBy } from '../domain/collections';
 import { addDays, countDaysBetween, type DateRange, type IsoDate } from '../domain/date';
 import type { Money } from '../domain/money';
+import { groupBy, sumBy } from '../lib/collections';
 import { getMonthStart } from './date-ranges';
 
 export type ChartInterval = 'day' | 'month' | 'year';

@@ -1,4 +1,4 @@
-import type { DisputeSummary, EntrySummary } from '../books/ledger/entry-summary';
+import type { DisputeSummary, EntrySummary } from '../books/entries/entry-summary';
 import type { Currency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
 import type { ChequeStatus, CollectionPlace, EntryKind, PaymentMethod, SaleStatus } from '../domain/entry';

@@ -1,4 +1,4 @@
-import type { ImportType } from '../books/imports/tables';
+import type { ImportType } from '../books/import-tables';
 import type { Field, SheetType } from '../importing/table/headers';
 
 /** Words that an import writes into the books or into a file. */

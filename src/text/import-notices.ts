@@ -1,4 +1,4 @@
-import type { ImportType } from '../books/imports/tables';
+import type { ImportType } from '../books/import-tables';
 import type { Currency } from '../domain/currency';
 import type { Defaults } from '../importing/records/options';
 import type { TotalCheck } from '../importing/records/total-check';

@@ -1,11 +1,11 @@
 import type { Slip } from '../books/ledger/slip';
 import type { OpenDebit } from '../books/payments/payment-queries';
 import type { Business } from '../domain/business';
-import { sumBy } from '../domain/collections';
 import { type Currency, getCurrency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
 import type { Entry } from '../domain/entry';
 import { getActiveUpiId } from '../domain/upi';
+import { sumBy } from '../lib/collections';
 import { describeLineQuantity, getEntryTitle } from './entries';
 import { formatDate, formatShortDate } from './format-date';
 import { formatBalance, formatMoney } from './format-money';

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { buildQrPath } from '../domain/qr-code';
+import { buildQrPath } from '../lib/qr-code';
 
 /** Black on white in both themes, as scanners require. */
 export function QrCode({ content, label, width }: { content: string; label: string; width: number }): ReactNode {

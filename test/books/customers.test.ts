@@ -1,6 +1,6 @@
+import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { listWorklist } from '../../src/books/collect/worklist';
 import { deleteCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
-import { setOpeningBalance } from '../../src/books/customers/opening-balance';
 import { getHomeSummary } from '../../src/books/home/home-summary';
 import { expectViolation } from '../support/expect-violation';
 import { TODAY, toPaise } from '../support/test-books';

@@ -1,5 +1,5 @@
+import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { listWorklist } from '../../src/books/collect/worklist';
-import { setOpeningBalance } from '../../src/books/customers/opening-balance';
 import { getTradeTotals } from '../../src/books/home/home-summary';
 import { getLedgerPage } from '../../src/books/ledger/ledger-page';
 import { TODAY } from '../support/test-books';

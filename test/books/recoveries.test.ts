@@ -1,4 +1,4 @@
-import { getWrittenOffAmount } from '../../src/books/adjustments/adjustment-limits';
+import { getWrittenOffAmount } from '../../src/books/entries/adjustment-limits';
 import { TODAY } from '../support/test-books';
 import { type AccountFixture, createAccountFixture } from './account-fixture';
 

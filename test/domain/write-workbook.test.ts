@@ -1,8 +1,8 @@
 import { posix } from 'node:path';
 import * as XLSX from '@e965/xlsx';
 import { strFromU8, unzipSync } from 'fflate';
-import { TEXT_FORMAT } from '../../src/domain/xlsx/workbook';
-import { writeWorkbook } from '../../src/domain/xlsx/write-workbook';
+import { TEXT_FORMAT } from '../../src/lib/xlsx/workbook';
+import { writeWorkbook } from '../../src/lib/xlsx/write-workbook';
 
 const LONG_ROWS = Array.from({ length: 5000 }, (_, index) => [`மீன் 🐟 ${index}`, index / 100]);
 

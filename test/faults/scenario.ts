@@ -1,5 +1,5 @@
+import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { getDayTotals } from '../../src/books/closing/day-totals';
-import { setOpeningBalance } from '../../src/books/customers/opening-balance';
 import { recordExpense } from '../../src/books/expenses/expense-commands';
 import type { SqlDriver } from '../../src/ports/sql';
 import { createAccountFixture } from '../books/account-fixture';

@@ -1,3 +1,4 @@
+import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { recordReturn } from '../../src/books/adjustments/record-return';
 import { clearCheque, presentChequeAgain } from '../../src/books/bank/cheque-commands';
 import { reconcileTransfer, unreconcileTransfer } from '../../src/books/bank/transfer-commands';
@@ -5,10 +6,9 @@ import { saveBusinessWithLogo } from '../../src/books/business/logo';
 import { raiseNextNumber } from '../../src/books/business/sequences';
 import { closeDay, reopenDay } from '../../src/books/closing/close-commands';
 import { setPromisedDate } from '../../src/books/collect/worklist';
+import { undoEntries } from '../../src/books/corrections/void-entry';
 import { deleteCustomer, editCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
-import { setOpeningBalance } from '../../src/books/customers/opening-balance';
 import { acceptDispute, rejectDispute } from '../../src/books/disputes/dispute-commands';
-import { undoEntries } from '../../src/books/entries/undo-entries';
 import { editExpense, recordExpense, voidExpense } from '../../src/books/expenses/expense-commands';
 import { editPayment } from '../../src/books/payments/payment-commands';
 import { recordCounterSale } from '../../src/books/sales/counter-sale';

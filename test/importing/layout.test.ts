@@ -1,4 +1,4 @@
-import { IMPORT_TYPES } from '../../src/books/imports/tables';
+import { IMPORT_TYPES } from '../../src/books/import-tables';
 import { readSheets } from '../../src/importing/file/read-file';
 import { listTableNotices } from '../../src/importing/notices';
 import {

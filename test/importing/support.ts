@@ -1,8 +1,8 @@
 import { getBusiness } from '../../src/books/business/business';
 import { checkBooks } from '../../src/books/check/check-books';
-import type { ImportType } from '../../src/books/imports/tables';
-import { readSheets } from '../../src/importing/file/read-file';
+import type { ImportType } from '../../src/books/import-tables';
 import { commitImport } from '../../src/importing/commit/commit-import';
+import { readSheets } from '../../src/importing/file/read-file';
 import { type ImportPlan, planImport } from '../../src/importing/plan/plan-import';
 import type { Answer } from '../../src/importing/plan/questions';
 import { type ReadOptions, suggestOptions } from '../../src/importing/records/options';

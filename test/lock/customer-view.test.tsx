@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import { raiseDispute } from '../../src/books/disputes/dispute-commands';
-import { voidEntry } from '../../src/books/entries/void-entry';
 import { removeLock, SHOWN_CUSTOMER_SETTING } from '../../src/lock/lock-settings';
 import { pressControl, pressHardwareBack, renderApp } from '../support/render-app';
 import { TODAY, toPaise } from '../support/test-books';

@@ -1,14 +1,14 @@
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { type AuditFilter, getAuditPage } from '../../src/books/audit/audit-page';
-import { type AuditEvent, recordAudit } from '../../src/books/audit/record-audit';
 import { saveBusiness } from '../../src/books/business/business';
 import { setPromisedDate } from '../../src/books/collect/worklist';
 import { deleteCustomer, editCustomer } from '../../src/books/customers/customer-store';
-import { setOpeningBalance } from '../../src/books/customers/opening-balance';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
 import { insertImportBatch } from '../../src/books/imports/import-history';
 import { undoImport } from '../../src/books/imports/undo-import';
 import { PAGE_SIZE } from '../../src/books/page';
+import { type AuditEvent, recordAudit } from '../../src/books/record-audit';
 import { editSale } from '../../src/books/sales/sale-commands';
 import { getCurrency } from '../../src/domain/currency';
 import { describeAuditChanges, describeAuditSubject, getAuditActionLabel } from '../../src/text/audit';

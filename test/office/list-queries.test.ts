@@ -1,9 +1,9 @@
 import { getChequePage, getDepositableChequeTotal, getTransferPage } from '../../src/books/bank/bank-queries';
 import { clearCheque } from '../../src/books/bank/cheque-commands';
 import { reconcileTransfer } from '../../src/books/bank/transfer-commands';
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import { raiseDispute, rejectDispute } from '../../src/books/disputes/dispute-commands';
 import { countOpenDisputes, getDisputePage } from '../../src/books/disputes/dispute-queries';
-import { voidEntry } from '../../src/books/entries/void-entry';
 import { recordExpense, voidExpense } from '../../src/books/expenses/expense-commands';
 import {
   getExpensePage,

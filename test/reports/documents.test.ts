@@ -1,5 +1,5 @@
 import { reopenDay } from '../../src/books/closing/close-commands';
-import { voidEntry } from '../../src/books/entries/void-entry';
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import { recordExpense } from '../../src/books/expenses/expense-commands';
 import { buildAccountsWorkbook } from '../../src/reports/documents/accounts-workbook';
 import { buildBill } from '../../src/reports/documents/bill';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { getHomeSummary } from '../../src/books/home/home-summary';
 import { sumOverdue } from '../../src/domain/aging';
-import { sumBy } from '../../src/domain/collections';
 import { addDays } from '../../src/domain/date';
 import { ADJUSTMENT_KINDS } from '../../src/domain/entry';
+import { sumBy } from '../../src/lib/collections';
 import { REPORT_BUILDERS } from '../../src/reports/catalog';
 import { buildStatement } from '../../src/reports/documents/statement';
 import { listFigures } from '../../src/reports/figures';

@@ -1,8 +1,8 @@
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { recordReturn } from '../../src/books/adjustments/record-return';
 import { bounceCheque } from '../../src/books/bank/cheque-commands';
-import { setOpeningBalance } from '../../src/books/customers/opening-balance';
-import { voidEntry } from '../../src/books/entries/void-entry';
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import { recordExpense } from '../../src/books/expenses/expense-commands';
 import type { SaleLineInput } from '../../src/domain/sale-total';
 import { type TestBooks, toPaise } from '../support/test-books';

@@ -1,6 +1,6 @@
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
 import { bounceCheque, revertCheque } from '../../src/books/bank/cheque-commands';
-import { voidEntry } from '../../src/books/entries/void-entry';
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import { recordExpense, voidExpense } from '../../src/books/expenses/expense-commands';
 import { REPORT_BUILDERS, type ReportName } from '../../src/reports/catalog';
 import { createTestBooks, toPaise } from '../support/test-books';

@@ -1,7 +1,7 @@
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
 import { clearCheque } from '../../src/books/bank/cheque-commands';
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
-import { voidEntry } from '../../src/books/entries/void-entry';
 import { MS_PER_DAY } from '../../src/domain/date';
 import { buildStatement, getDefaultStatementRange } from '../../src/reports/documents/statement';
 import { preparePdf } from '../../src/reports/export-report';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { findOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { listCustomers } from '../../src/books/customers/customer-list';
 import { setCustomerArchived } from '../../src/books/customers/customer-store';
-import { findOpeningBalance } from '../../src/books/customers/opening-balance';
 import { enterPin, simulateBackground } from '../lock/lock-actions';
 import { createLockedPhone, PIN } from '../lock/locked-phone';
 import { fillField, pressControl, renderApp } from '../support/render-app';

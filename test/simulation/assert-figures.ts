@@ -7,7 +7,7 @@ import { getAccount } from '../../src/books/customers/account';
 import { getHomeSummary } from '../../src/books/home/home-summary';
 import { getLedgerPage } from '../../src/books/ledger/ledger-page';
 import { sumOverdue } from '../../src/domain/aging';
-import { sumBy } from '../../src/domain/collections';
+import { sumBy } from '../../src/lib/collections';
 import { assertSameValue } from './assert-state';
 import { getAging, getBalance, getUnrecoveredAmount } from './model/account';
 import { getRow, listEntries, type Model, sumAmounts } from './model/state';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { ReadContext } from '../../src/books/books';
-import { queryOneRow } from '../../src/books/query-one-row';
+import { queryOneRow } from '../../src/books/sql/query-rows';
 import type { AuditEntry } from '../../src/books/tables';
 import { getBalance, getRemaining, listOpenEntries } from './model/account';
 import { ENTRY_COLUMNS, type Model } from './model/state';

@@ -1,5 +1,5 @@
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import { listPickerCustomers } from '../../src/books/customers/customer-list';
-import { voidEntry } from '../../src/books/entries/void-entry';
 import { getPaymentContext } from '../../src/books/payments/payment-queries';
 import { recordCounterSale } from '../../src/books/sales/counter-sale';
 import { listItemSuggestions } from '../../src/books/sales/item-suggestions';

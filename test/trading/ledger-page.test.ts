@@ -1,4 +1,4 @@
-import { voidEntry } from '../../src/books/entries/void-entry';
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import { getLedgerPage } from '../../src/books/ledger/ledger-page';
 import { createTestBooks, TODAY, toPaise } from '../support/test-books';
 

@@ -1,14 +1,14 @@
 import { deflateSync, inflateSync } from 'fflate';
 import { z, type ZodType } from 'zod';
-import { concatBytes } from '../../domain/concat-bytes';
 import { SCHEMA_VERSION } from '../../books/migrations/migrate';
 import type { TablePage } from '../../books/snapshot/business-tables';
 import type { BooksDump } from '../../books/snapshot/snapshot';
+import { concatBytes, decodeText, encodeText } from '../../lib/bytes';
+import { parseJson } from '../../lib/parse-json';
 import type { Bytes } from '../../ports/backup';
 import type { WebCrypto } from '../../ports/device';
 import { BackupError } from '../backup-error';
-import { createRandomId, decodeText, encodeText } from '../bytes';
-import { parseJson } from '../parse-json';
+import { createRandomId } from '../bytes';
 import { encodePreamble, encodeUint32, joinFrames, splitFrames } from './frames';
 import type { ArchiveKey } from './keys';
 

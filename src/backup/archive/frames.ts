@@ -1,7 +1,6 @@
-import { concatBytes } from '../../domain/concat-bytes';
+import { concatBytes, decodeText, encodeText } from '../../lib/bytes';
 import type { Bytes } from '../../ports/backup';
 import { BackupError } from '../backup-error';
-import { decodeText, encodeText } from '../bytes';
 
 const MAGIC = 'FISHBOOK';
 const FORMAT_VERSION = 1;

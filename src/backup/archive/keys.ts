@@ -1,8 +1,8 @@
-import { concatBytes } from '../../domain/concat-bytes';
+import { concatBytes, encodeText } from '../../lib/bytes';
 import type { Bytes } from '../../ports/backup';
 import type { WebCrypto } from '../../ports/device';
-import { calculateChecksum, encodeText } from '../bytes';
 import { BackupError } from '../backup-error';
+import { calculateChecksum } from '../bytes';
 
 export const KEY_BYTES = 32;
 const KEY_ID_LENGTH = 32;

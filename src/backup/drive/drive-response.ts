@@ -1,8 +1,8 @@
 import { z, type ZodType } from 'zod';
+import { decodeText } from '../../lib/bytes';
+import { parseJson } from '../../lib/parse-json';
 import type { Bytes } from '../../ports/backup';
 import { BackupError, type BackupFailure } from '../backup-error';
-import { decodeText } from '../bytes';
-import { parseJson } from '../parse-json';
 
 export const HTTP_STATUS = {
   ok: 200,

@@ -1,7 +1,6 @@
-import { concatBytes } from '../../domain/concat-bytes';
+import { concatBytes, encodeText } from '../../lib/bytes';
 import type { Bytes } from '../../ports/backup';
 import { BackupError, hasFailure } from '../backup-error';
-import { encodeText } from '../bytes';
 import { type DriveResponse, FILE_FIELDS, HTTP_STATUS } from './drive-response';
 import { buildDriveUrl, type DriveRequest, type DriveTransport } from './drive-transport';
 

@@ -1,8 +1,8 @@
 import type { ReadContext, Transaction } from '../../books/books';
 import { defineDeviceSetting } from '../../books/device-settings';
-import { queryOneRow } from '../../books/query-one-row';
+import { queryOneRow } from '../../books/sql/query-rows';
+import { decodeText, encodeText } from '../../lib/bytes';
 import type { PrivateFiles } from '../../ports/backup';
-import { decodeText, encodeText } from '../bytes';
 import type { BackupInfo } from '../drive/drive-backups';
 
 /** An archive, on this phone, of books that a restore replaced. */

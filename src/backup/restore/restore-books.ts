@@ -1,6 +1,6 @@
 import type { Transaction } from '../../books/books';
+import { isCorruptionError, isDatabaseIntact } from '../../books/database-health';
 import { getBooksVersion } from '../../books/snapshot/books-summary';
-import { isCorruptionError, isDatabaseIntact } from '../../books/snapshot/database-health';
 import { replaceBooks, type Replacement } from '../../books/snapshot/replace-books';
 import { InvalidDumpError, withStagedDump } from '../../books/snapshot/staging';
 import { type BackupContext, startStep } from '../backup-context';

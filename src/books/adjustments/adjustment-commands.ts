@@ -5,10 +5,10 @@ import { parseNote } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
 import type { Transaction } from '../books';
 import { getCustomer } from '../customers/customer-store';
+import { requireWithinBalance } from '../entries/adjustment-limits';
 import { insertEntry } from '../entries/entry-store';
 import { requireOpenDay, requireTodayOrOpenDay } from '../entries/guards';
 import { settleAccount } from '../entries/settle-account';
-import { requireWithinBalance } from './adjustment-limits';
 
 export interface AdjustmentRequest {
   kind: 'waiver' | 'writeOff' | 'charge' | 'refund';

@@ -6,12 +6,12 @@ import { calculateLineAmount } from '../../domain/sale-total';
 import { parseNote } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../books';
+import { settleCorrection } from '../corrections/apply-correction';
 import type { AdjustmentDecisions } from '../entries/adjustment-decisions';
+import { getCreditableAmount, requireWithinSaleTotal } from '../entries/adjustment-limits';
 import { getActiveSale, insertEntry } from '../entries/entry-store';
 import { requireTodayOrOpenDay } from '../entries/guards';
-import { settleCorrection } from '../entries/settle-correction';
-import { getCreditableAmount, requireWithinSaleTotal } from './adjustment-limits';
-import { queryOneRow } from '../query-one-row';
+import { queryOneRow } from '../sql/query-rows';
 
 interface ReturnedWeight {
   lineIndex: number;

@@ -1,7 +1,7 @@
 import { type AgingTotals, calculateAging } from '../../domain/aging';
-import { groupBy, sumBy } from '../../domain/collections';
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
+import { groupBy, sumBy } from '../../lib/collections';
 import type { ReadContext } from '../books';
 
 export interface AccountAging {

@@ -1,7 +1,6 @@
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../books';
-import { getEntrySummariesById } from '../ledger/attach-entry-summaries';
-import type { EntrySummary } from '../ledger/entry-summary';
+import { type EntrySummary, getEntrySummariesById } from '../entries/entry-summary';
 import type { AuditEntity, AuditEntry } from '../tables';
 
 type AuditValues = Record<string, unknown>;

@@ -2,8 +2,8 @@ import type { IsoDate } from '../../domain/date';
 import type { ChequeStatus, Payment } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../books';
-import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE, type Page } from '../page';
-import { queryOneRow } from '../query-one-row';
+import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
+import { queryOneRow } from '../sql/query-rows';
 
 export interface CustomerPayment extends Payment {
   customerName: string;

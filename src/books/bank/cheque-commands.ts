@@ -3,14 +3,14 @@ import { type CollectionPlace, type Entry, isAdjustment, type Payment } from '..
 import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { parseNote, parseOptionalText, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import { trimRecoveries } from '../adjustments/recoveries';
 import type { ReadContext, Transaction } from '../books';
+import { settleCorrection } from '../corrections/apply-correction';
 import { closeDisputeAfterBounce } from '../disputes/dispute-commands';
 import type { AdjustmentDecisions } from '../entries/adjustment-decisions';
 import { endAllocations, insertAllocations, releaseAllocations } from '../entries/allocations';
 import { getActivePayment, insertEntry, listChildEntries, updateEntry } from '../entries/entry-store';
 import { requireNotPresentedAgain, requireTodayOrOpenDay } from '../entries/guards';
-import { settleCorrection } from '../entries/settle-correction';
+import { trimRecoveries } from '../entries/recoveries';
 import { voidWithChildren } from '../entries/void-with-children';
 import { type RecordedPayment, recordPayment } from '../payments/payment-commands';
 

@@ -4,8 +4,8 @@ import { parsePhoneNumber } from '../../domain/phone-number';
 import type { Unit } from '../../domain/quantity';
 import { parseNote, parseOptionalText, parseRequiredText } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import { recordAudit } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
+import { recordAudit } from '../record-audit';
 import type { Tables } from '../tables';
 
 export const DEFAULT_BUSINESS: Business = {

@@ -1,6 +1,6 @@
 import type { Business, Logo } from '../../domain/business';
-import { recordAudit } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
+import { recordAudit } from '../record-audit';
 import { saveBusiness } from './business';
 
 export async function findLogo({ db }: ReadContext): Promise<Logo | null> {

@@ -1,8 +1,8 @@
 import { requireIntegerInRange } from '../../domain/decimal';
-import { recordAudit } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
+import { recordAudit } from '../record-audit';
+import { queryOneRow } from '../sql/query-rows';
 import type { SequenceName } from '../tables';
-import { queryOneRow } from '../query-one-row';
 
 export const MAX_SEQUENCE_NUMBER = 999_999_999_999;
 const FIELD_NAMES = { bill: 'nextBillNumber', receipt: 'nextReceiptNumber' } as const;

@@ -1,7 +1,7 @@
 import { areDayTotalsEqual, calculateCashDifference } from '../../domain/day-close';
 import type { ReadContext } from '../books';
 import { getDayTotals } from '../closing/day-totals';
-import { queryOneRow } from '../query-one-row';
+import { queryOneRow } from '../sql/query-rows';
 
 /** Each query selects the rows that break one invariant. */
 const VIOLATION_QUERIES = {

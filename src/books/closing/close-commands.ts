@@ -3,8 +3,8 @@ import { areDayTotalsEqual, calculateCashDifference, type DayTotals } from '../.
 import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { parseNote, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import { recordAudit, updateRow } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
+import { recordAudit, updateRow } from '../record-audit';
 import type { DayClose } from '../tables';
 import { getDayTotals } from './day-totals';
 

@@ -2,7 +2,7 @@ import type { IsoDate } from '../../domain/date';
 import type { DayTotals } from '../../domain/day-close';
 import type { CollectionPlace, PaymentMethod } from '../../domain/entry';
 import type { ReadContext } from '../books';
-import { queryOneRow } from '../query-one-row';
+import { queryOneRow } from '../sql/query-rows';
 
 function buildReceivedSum(method: PaymentMethod, place: CollectionPlace): string {
   return `ifnull(sum(-amount) FILTER (WHERE kind = 'payment' AND method = '${method}' AND place = '${place}'), 0)`;

@@ -2,10 +2,10 @@ import { countDaysOverdue } from '../../domain/aging';
 import { type IsoDate, requireOnOrAfter, requireValidDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { normalizeName } from '../../domain/strings';
-import { updateRow } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
 import { getCustomer } from '../customers/customer-store';
-import { queryJsonRows } from '../query-json';
+import { updateRow } from '../record-audit';
+import { queryJsonRows } from '../sql/query-rows';
 
 interface WorklistColumns {
   customerId: number;

@@ -1,7 +1,7 @@
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../books';
+import { queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
-import { queryOneRow } from '../query-one-row';
 
 export interface Account extends Customer {
   overdueAmount: Money;

@@ -1,6 +1,6 @@
 import { addDays } from '../../domain/date';
 import type { ReadContext } from '../books';
-import { queryJsonRows } from '../query-json';
+import { queryJsonRows } from '../sql/query-rows';
 import type { Customer } from '../tables';
 
 const LIST_COLUMNS = ['id', 'name', 'area', 'phone', 'balance', 'oldestDueDate', 'archivedAt'] as const;

@@ -3,11 +3,11 @@ import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { type CountryCode, parsePhoneNumber } from '../../domain/phone-number';
 import { normalizeName, parseNote, parseOptionalText, parseRequiredText } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import { recordAudit, updateRow } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
 import { getBusiness } from '../business/business';
+import { recordAudit, updateRow } from '../record-audit';
+import { queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
-import { queryOneRow } from '../query-one-row';
 
 export const DEFAULT_CREDIT_DAYS = 7;
 const CREDIT_DAYS_RANGE = { min: 0, max: 180 };

@@ -2,13 +2,13 @@ import { getLaterDate } from '../../domain/date';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parseNote, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import { recordAudit, updateRow } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
-import { requireWithinSaleTotal } from '../adjustments/adjustment-limits';
+import { settleCorrection } from '../corrections/apply-correction';
 import type { AdjustmentDecisions } from '../entries/adjustment-decisions';
+import { requireWithinSaleTotal } from '../entries/adjustment-limits';
 import { getActiveEntry, insertEntry } from '../entries/entry-store';
 import { findOpenDispute, requireNoOpenDispute, requireTodayOrOpenDay } from '../entries/guards';
-import { settleCorrection } from '../entries/settle-correction';
+import { recordAudit, updateRow } from '../record-audit';
 import type { Dispute } from '../tables';
 
 interface Decision {

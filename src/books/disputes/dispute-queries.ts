@@ -1,8 +1,7 @@
 import type { ReadContext } from '../books';
-import { attachEntrySummaries } from '../ledger/attach-entry-summaries';
-import type { DisputeSummary, EntrySummary } from '../ledger/entry-summary';
-import { buildPage, PAGE_SIZE, type Page } from '../page';
-import { queryOneRow } from '../query-one-row';
+import { attachEntrySummaries, type DisputeSummary, type EntrySummary } from '../entries/entry-summary';
+import { buildPage, type Page, PAGE_SIZE } from '../page';
+import { queryOneRow } from '../sql/query-rows';
 import type { Dispute } from '../tables';
 
 export type DisputeDetails = Dispute & DisputeSummary;

@@ -1,7 +1,7 @@
 import type { AllocationPreference, NewAllocation } from '../../domain/allocation';
 import type { IsoDate } from '../../domain/date';
 import type { Transaction } from '../books';
-import { insertRows } from '../insert-rows';
+import { insertRows } from '../sql/insert-rows';
 
 interface StoredAllocation extends NewAllocation {
   id: number;

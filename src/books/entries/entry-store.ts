@@ -1,9 +1,9 @@
 import { type Entry, type EntryColumns, type EntryKind, isVoid, type Payment, type Sale } from '../../domain/entry';
 import { RuleError } from '../../domain/violation';
-import { recordAudit, type RowChange } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
+import { recordAudit, type RowChange } from '../record-audit';
+import { queryOneRow } from '../sql/query-rows';
 import type { AuditEntity } from '../tables';
-import { queryOneRow } from '../query-one-row';
 
 export type NewEntry = Pick<EntryColumns, 'customerId' | 'kind' | 'date' | 'amount'> &
   Partial<Omit<EntryColumns, 'id' | 'openAmount' | 'settledOn' | 'voidReason' | 'createdAt'>>;

@@ -3,6 +3,7 @@ import type { Entry } from '../../domain/entry';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext } from '../books';
 import type { Dispute } from '../tables';
+import { listChildEntries } from './entry-store';
 
 export async function isDayClosed({ driver }: ReadContext, date: IsoDate): Promise<boolean> {
   const rows = await driver.query('SELECT 1 FROM dayClose WHERE date = ? AND reopenedAt IS NULL', [date]);
@@ -52,4 +53,17 @@ export async function requireMutableEntry(context: ReadContext, entry: Entry): P
   if (await isDayClosed(context, entry.date)) {
     throw new RuleError({ code: 'dayClosed', date: entry.date, blockingEntry: entry });
   }
+}
+
+/** Throws the violation that any edit of `entry` would meet, whatever its input. */
+export async function requireEditableEntry(context: ReadContext, entry: Entry): Promise<void> {
+  if (entry.chequeStatus === 'bounced') throw new RuleError({ code: 'chequeBounced' });
+  await requireMutableEntry(context, entry);
+}
+
+/** Throws the violation that a void of `entry` and its tied entries would meet, whatever its reason. */
+export async function requireVoidableEntry(context: ReadContext, entry: Entry): Promise<void> {
+  await requireMutableEntry(context, entry);
+  if (entry.chequeStatus === 'bounced') await requireNotPresentedAgain(context, entry.id);
+  for (const child of await listChildEntries(context, entry.id)) await requireVoidableEntry(context, child);
 }

@@ -1,8 +1,8 @@
 import { allocateCredits, type AllocationPreference, type OpenItem } from '../../domain/allocation';
 import type { Money } from '../../domain/money';
 import type { Transaction } from '../books';
+import { queryOneRow } from '../sql/query-rows';
 import { type AllocationColumn, buildAvailableFromSql, insertAllocations } from './allocations';
-import { queryOneRow } from '../query-one-row';
 
 interface OpenEntry extends OpenItem {
   parentId: number | null;

@@ -1,8 +1,8 @@
 import type { Entry } from '../../domain/entry';
 import type { Transaction } from '../books';
 import { releaseAllocations } from './allocations';
-import { requireVoidableEntry } from './change-preconditions';
 import { listChildEntries, updateEntry } from './entry-store';
+import { requireVoidableEntry } from './guards';
 
 /** Voids `entry` and everything tied to it. The caller must then call `settleAccount`. */
 export async function voidWithChildren(tx: Transaction, entry: Entry, reason: string): Promise<void> {

@@ -3,9 +3,9 @@ import { isVoid } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parseNote, parseReason, parseRequiredText } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import { recordAudit, updateRow } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
 import { requireDayNotClosed, requireOpenDay } from '../entries/guards';
+import { recordAudit, updateRow } from '../record-audit';
 import type { Expense } from '../tables';
 
 export interface ExpenseInput {

@@ -1,9 +1,9 @@
-import { groupBy } from '../../domain/collections';
 import type { Money } from '../../domain/money';
 import { normalizeName } from '../../domain/strings';
+import { groupBy } from '../../lib/collections';
 import type { ReadContext } from '../books';
-import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE, type Page } from '../page';
-import { queryOneRow } from '../query-one-row';
+import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
+import { queryOneRow } from '../sql/query-rows';
 import type { Expense } from '../tables';
 
 /** Categories are learned from this many of the latest expenses, so that disused ones drop out. */

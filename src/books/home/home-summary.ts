@@ -3,7 +3,7 @@ import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../books';
 import { isDayClosed } from '../entries/guards';
-import { queryOneRow } from '../query-one-row';
+import { queryOneRow } from '../sql/query-rows';
 
 export interface TradeTotals {
   sales: Money;

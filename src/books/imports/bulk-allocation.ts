@@ -3,7 +3,7 @@ import { getLaterDate, type IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext, Transaction } from '../books';
 import { buildAvailableFromSql } from '../entries/allocations';
-import { queryOneRow } from '../query-one-row';
+import { queryOneRow } from '../sql/query-rows';
 
 export interface AllocatedItem extends OpenItem {
   /** The latest start date among its allocations; '' while it has none. */

@@ -1,7 +1,7 @@
 import { normalizeName } from '../../domain/strings';
 import type { Transaction } from '../books';
 import { type CustomerInput, DEFAULT_CREDIT_DAYS } from '../customers/customer-store';
-import { insertRows } from '../insert-rows';
+import { insertRows } from '../sql/insert-rows';
 
 /** The fields that an import may fill in for an existing customer, with the value that counts as blank. */
 export const BLANK_CUSTOMER_FIELDS = {

@@ -1,13 +1,13 @@
-import { groupBy } from '../../domain/collections';
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { calculateRecovery } from '../../domain/payment';
-import { getWrittenOffAmount } from '../adjustments/adjustment-limits';
-import { insertRecovery } from '../adjustments/recoveries';
+import { groupBy } from '../../lib/collections';
 import type { ReadContext, Transaction } from '../books';
 import { getNextNumber, MAX_SEQUENCE_NUMBER, reserveNumbers } from '../business/sequences';
 import { getCustomer } from '../customers/customer-store';
-import { queryOneRow } from '../query-one-row';
+import { getWrittenOffAmount } from '../entries/adjustment-limits';
+import { insertRecovery } from '../entries/recoveries';
+import { queryOneRow } from '../sql/query-rows';
 
 /** Bulk inserts assign their own consecutive ids, so that dependent rows need no round trip. */
 export async function getNextId(context: ReadContext, table: 'entry' | 'expense'): Promise<number> {

@@ -1,9 +1,9 @@
-import { groupBy } from '../../domain/collections';
 import type { DateRange, IsoDate } from '../../domain/date';
-import { recordAudit } from '../audit/record-audit';
+import { groupBy } from '../../lib/collections';
 import type { ReadContext, Transaction } from '../books';
-import { insertRows } from '../insert-rows';
-import type { ImportBatch, ImportType } from './tables';
+import type { ImportBatch, ImportType } from '../import-tables';
+import { recordAudit } from '../record-audit';
+import { insertRows } from '../sql/insert-rows';
 
 export interface ImportedRecord {
   date: IsoDate;

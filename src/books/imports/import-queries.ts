@@ -2,8 +2,8 @@ import type { DateRange, IsoDate } from '../../domain/date';
 import type { PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../books';
+import type { ImportType } from '../import-tables';
 import type { Customer } from '../tables';
-import type { ImportType } from './tables';
 
 export interface KnownCustomer extends Pick<
   Customer,

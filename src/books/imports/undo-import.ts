@@ -1,17 +1,17 @@
-import { groupBy } from '../../domain/collections';
 import type { IsoDate } from '../../domain/date';
 import { type Adjustment, type Entry, isVoid } from '../../domain/entry';
 import { parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import { trimRecoveries } from '../adjustments/recoveries';
-import { recordAudit } from '../audit/record-audit';
+import { groupBy } from '../../lib/collections';
 import type { ReadContext, Transaction } from '../books';
+import { settleCorrection } from '../corrections/apply-correction';
 import { type AdjustmentDecisions, selectAdjustmentsToVoid } from '../entries/adjustment-decisions';
 import { releaseAllocations } from '../entries/allocations';
 import { getEntry } from '../entries/entry-store';
-import { settleCorrection } from '../entries/settle-correction';
+import { trimRecoveries } from '../entries/recoveries';
 import { voidWithChildren } from '../entries/void-with-children';
 import { voidExpense } from '../expenses/expense-commands';
+import { recordAudit } from '../record-audit';
 import { revertCustomers } from './import-customers';
 
 export interface UndoRequest {

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../domain/date';
 import type { ReadContext } from '../books';
+import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { getTradeTotals, type TradeTotals } from '../home/home-summary';
-import { type EntrySummary, listEntrySummaries } from './entry-summary';
 
 export interface DayBook {
   totals: TradeTotals;

@@ -2,8 +2,8 @@ import { isVoid } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../books';
 import { getCustomer } from '../customers/customer-store';
+import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
-import { type EntrySummary, listEntrySummaries } from './entry-summary';
 
 export interface LedgerRow extends EntrySummary {
   /** The running balance after this entry. */

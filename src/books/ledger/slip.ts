@@ -1,13 +1,13 @@
-import { sumBy } from '../../domain/collections';
 import type { Entry } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { SaleLine } from '../../domain/sale-total';
+import { sumBy } from '../../lib/collections';
 import type { ReadContext } from '../books';
 import { getCustomer } from '../customers/customer-store';
 import { getActiveEntry, listChildEntries } from '../entries/entry-store';
-import { queryOneRow } from '../query-one-row';
 import { findPaidNowPayment } from '../sales/counter-sale';
 import { listSaleLines } from '../sales/sale-lines';
+import { queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
 
 /** `oldBalance` plus the amounts of `entry` and `companions` is `newBalance`. */

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
-import { recordAudit } from '../audit/record-audit';
 import type { ReadContext, Transaction } from '../books';
+import { recordAudit } from '../record-audit';
 
 export async function findLicenceFile({ db }: ReadContext): Promise<Uint8Array | null> {
   const row = await db.selectFrom('licence').select('fileBase64').executeTakeFirst();

@@ -1,5 +1,5 @@
 import type { SqlDriver } from '../../ports/sql';
-import { runInTransaction } from '../transaction';
+import { runInTransaction } from '../sql/transaction';
 import { ACCOUNT_SCHEMA } from './v1/accounts';
 import { BUSINESS_SCHEMA } from './v1/business';
 import { IMPORT_SCHEMA } from './v1/imports';

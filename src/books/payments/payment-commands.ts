@@ -1,16 +1,16 @@
-import { groupBy, sumBy } from '../../domain/collections';
 import type { Payment } from '../../domain/entry';
 import { type Money, requireNonNegativeAmount, requirePositiveAmount } from '../../domain/money';
 import { calculateRecovery, parsePayment, type PaymentInput } from '../../domain/payment';
 import { RuleError } from '../../domain/violation';
-import { getWrittenOffAmount, requireWithinBalance } from '../adjustments/adjustment-limits';
-import { insertRecovery } from '../adjustments/recoveries';
+import { groupBy, sumBy } from '../../lib/collections';
 import type { Transaction } from '../books';
 import { reserveNumbers } from '../business/sequences';
+import { editEntry, type EditOptions } from '../corrections/edit-entry';
 import { getCustomer } from '../customers/customer-store';
-import { editEntry, type EditOptions } from '../entries/edit-entry';
+import { getWrittenOffAmount, requireWithinBalance } from '../entries/adjustment-limits';
 import { getActivePayment, insertEntry } from '../entries/entry-store';
 import { requireOpenDay } from '../entries/guards';
+import { insertRecovery } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
 
 /** The part of a payment that the owner assigns to one bill. */

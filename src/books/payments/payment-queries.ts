@@ -1,11 +1,11 @@
 import type { IsoDate } from '../../domain/date';
 import type { CollectionPlace, Entry, PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import { getWrittenOffAmount } from '../adjustments/adjustment-limits';
 import type { ReadContext } from '../books';
 import { type Account, getAccount } from '../customers/account';
-import { type EntrySummary, listEntrySummaries } from '../ledger/entry-summary';
-import { queryOneRow } from '../query-one-row';
+import { getWrittenOffAmount } from '../entries/adjustment-limits';
+import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
+import { queryOneRow } from '../sql/query-rows';
 
 export type OpenDebit = Pick<Entry, 'id' | 'kind' | 'number' | 'method' | 'chequeNumber' | 'date' | 'openAmount'> & {
   dueDate: IsoDate;

@@ -2,8 +2,8 @@ import type { DateRange, IsoDate } from '../../domain/date';
 import type { Payment } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../books';
-import { type EntrySummary, listEntrySummaries } from '../ledger/entry-summary';
-import { queryOneRow } from '../query-one-row';
+import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
+import { queryOneRow } from '../sql/query-rows';
 import type { Collection } from './collection-totals';
 
 /** Registers include void bills and receipts, which keep their numbers, so that the numbering shows no gap. */

@@ -2,7 +2,7 @@ import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { Thousandths, Unit } from '../../domain/quantity';
 import type { ReadContext } from '../books';
-import { queryOneRow } from '../query-one-row';
+import { queryOneRow } from '../sql/query-rows';
 import type { NamedCustomer } from './customer-names';
 
 export interface SalesTotal {

@@ -1,11 +1,11 @@
-import { groupBy } from '../../domain/collections';
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { Entry } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { SaleLine } from '../../domain/sale-total';
+import { groupBy } from '../../lib/collections';
 import type { ReadContext } from '../books';
-import type { DisputeSummary, EntrySummary } from '../ledger/entry-summary';
-import { queryOneRow } from '../query-one-row';
+import type { DisputeSummary, EntrySummary } from '../entries/entry-summary';
+import { queryOneRow } from '../sql/query-rows';
 
 type EntryIdentity = Pick<Entry, 'id' | 'kind' | 'number' | 'method' | 'chequeNumber'>;
 

@@ -2,7 +2,7 @@ import type { Unit } from '../../domain/quantity';
 import type { SaleLine } from '../../domain/sale-total';
 import { normalizeName } from '../../domain/strings';
 import type { ReadContext, Transaction } from '../books';
-import { insertRows } from '../insert-rows';
+import { insertRows } from '../sql/insert-rows';
 
 /** Returns the id of the item with this name and unit, creating it on first use. The first spelling is kept. */
 export async function resolveItemId(tx: Transaction, name: string, unit: Unit | null): Promise<number> {

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../domain/date';
 import type { ReadContext } from '../books';
-import { queryOneRow } from '../query-one-row';
+import { queryOneRow } from '../sql/query-rows';
 
 /** What the owner compares before choosing between two sets of books. */
 export interface BooksSummary {

@@ -11,10 +11,6 @@ export interface TablePage extends TableSchema {
   rowsJson: string;
 }
 
-export function quoteIdentifier(name: string): string {
-  return `"${name.replaceAll('"', '""')}"`;
-}
-
 /** Lists the tables that a backup holds. `sqlite_sequence` is last because inserts into other tables change it. */
 export async function listBusinessTables(driver: SqlDriver): Promise<TableSchema[]> {
   const rows = await driver.query<{ name: string; columnsJson: string }>(`

@@ -1,9 +1,9 @@
 import type { Timestamp } from '../../domain/date';
-import { recordAudit } from '../audit/record-audit';
 import type { Books, ReadContext, Transaction } from '../books';
+import { recordAudit } from '../record-audit';
+import { quoteIdentifier, withoutSchemaObjects } from '../sql/schema';
 import { getBooksVersion } from './books-summary';
-import { listBusinessTables, quoteIdentifier } from './business-tables';
-import { withoutSchemaObjects } from './schema-objects';
+import { listBusinessTables } from './business-tables';
 import { withAttachedDatabase } from './scratch-database';
 
 export interface Replacement {

@@ -1,7 +1,7 @@
 import type { SqlDriver } from '../../ports/sql';
 import type { Books, ReadContext } from '../books';
-import { runInTransaction } from '../transaction';
-import { quoteIdentifier } from './business-tables';
+import { quoteIdentifier } from '../sql/schema';
+import { runInTransaction } from '../sql/transaction';
 
 export const SCRATCH_NAMES = ['snapshot', 'staging'] as const;
 

@@ -1,10 +1,11 @@
 import type { Timestamp } from '../../domain/date';
 import type { Books, ReadContext } from '../books';
 import { SCHEMA_VERSION } from '../migrations/migrate';
-import { queryOneRow } from '../query-one-row';
-import { runInTransaction } from '../transaction';
+import { queryOneRow } from '../sql/query-rows';
+import { quoteIdentifier } from '../sql/schema';
+import { runInTransaction } from '../sql/transaction';
 import { type BooksSummary, type BooksVersion, getBooksSummary, getBooksVersion } from './books-summary';
-import { listBusinessTables, quoteIdentifier, type TablePage, type TableSchema } from './business-tables';
+import { listBusinessTables, type TablePage, type TableSchema } from './business-tables';
 import { clearScratchDatabase, withAttachedDatabase } from './scratch-database';
 
 /** The stored size of the rows in one page, on average. It bounds memory and the time that a page blocks the screen. */

@@ -2,12 +2,12 @@ import { getLocalDate } from '../../domain/date';
 import type { Clock } from '../../ports/device';
 import type { OpenDatabase, SqlDriver } from '../../ports/sql';
 import { checkBooks } from '../check/check-books';
+import { isConstraintError } from '../database-health';
 import { migrateDatabase, MIGRATIONS, type Migrations } from '../migrations/migrate';
-import { createQueryBuilder } from '../query-builder';
-import { runInTransaction } from '../transaction';
-import { listBusinessTables, quoteIdentifier, type TablePage } from './business-tables';
-import { isConstraintError } from './database-health';
-import { withoutSchemaObjects } from './schema-objects';
+import { createQueryBuilder } from '../sql/query-builder';
+import { quoteIdentifier, withoutSchemaObjects } from '../sql/schema';
+import { runInTransaction } from '../sql/transaction';
+import { listBusinessTables, type TablePage } from './business-tables';
 import { clearScratchDatabase, getScratchFileName } from './scratch-database';
 import type { BooksDump } from './snapshot';
 

@@ -1,9 +1,9 @@
 import type { ReadContext } from '../../books/books';
 import { type BankPayment, listBankPayments } from '../../books/imports/bank-matches';
-import { groupBy } from '../../domain/collections';
 import { addDays } from '../../domain/date';
+import { groupBy } from '../../lib/collections';
 import { getDateRange } from '../plan/duplicates';
-import { type Pair, listPairsByDate, listPairsByReference } from './pairs';
+import { listPairsByDate, listPairsByReference, type Pair } from './pairs';
 import type { BankCredit } from './read-credits';
 
 interface MatchedCredit extends Pair {

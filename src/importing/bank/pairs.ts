@@ -1,8 +1,8 @@
 import type { BankPayment } from '../../books/imports/bank-matches';
-import { groupBy } from '../../domain/collections';
 import { addDays, countDaysBetween, getLaterDate, type IsoDate } from '../../domain/date';
+import { groupBy } from '../../lib/collections';
+import { memoize } from '../../lib/memoize';
 import { normalizeReference } from '../cells/text';
-import { memoize } from '../memoize';
 import type { BankCredit } from './read-credits';
 
 /** A credit and a payment of the same amount that could be the same money. */

@@ -1,10 +1,10 @@
 import type { StatementCredit } from '../../books/imports/bank-matches';
-import { sumBy } from '../../domain/collections';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { MAX_NAME_LENGTH } from '../../domain/strings';
+import { sumBy } from '../../lib/collections';
+import type { ProgressListener } from '../../lib/progress';
 import { parseIdentifier } from '../cells/text';
 import type { SheetRow } from '../file/sheet';
-import type { ProgressListener } from '../progress';
 import {
   createEntryDateReader,
   createSource,

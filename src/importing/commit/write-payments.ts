@@ -10,10 +10,10 @@ import {
 } from '../../books/imports/bulk-allocation';
 import { recoverWriteOffs } from '../../books/imports/import-entries';
 import { runWithIndexRebuild } from '../../books/imports/rebuild-indexes';
-import { insertRows } from '../../books/insert-rows';
+import { insertRows } from '../../books/sql/insert-rows';
 import type { Tables } from '../../books/tables';
-import { groupBy } from '../../domain/collections';
-import { processInBatches, scaleProgress } from '../progress';
+import { groupBy } from '../../lib/collections';
+import { processInBatches, scaleProgress } from '../../lib/progress';
 import type { PaymentRecord } from '../records/record';
 import type { WriteRequest } from './write-request';
 

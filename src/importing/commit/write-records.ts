@@ -1,7 +1,7 @@
 import type { Transaction } from '../../books/books';
-import type { ImportType } from '../../books/imports/tables';
-import { insertRows } from '../../books/insert-rows';
-import { processInBatches } from '../progress';
+import type { ImportType } from '../../books/import-tables';
+import { insertRows } from '../../books/sql/insert-rows';
+import { processInBatches } from '../../lib/progress';
 import type { CustomerRecord, ExpenseRecord, ImportRecord } from '../records/record';
 import { writePayments } from './write-payments';
 import type { WriteRequest } from './write-request';

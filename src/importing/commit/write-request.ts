@@ -1,4 +1,4 @@
-import type { ProgressListener } from '../progress';
+import type { ProgressListener } from '../../lib/progress';
 import type { ImportRecord } from '../records/record';
 
 /** An accepted record with the ids under which it is stored. */

@@ -2,13 +2,13 @@ import type { Insertable } from 'kysely';
 import type { Transaction } from '../../books/books';
 import { reserveBillNumbers } from '../../books/imports/import-entries';
 import { runWithIndexRebuild } from '../../books/imports/rebuild-indexes';
-import { insertRows } from '../../books/insert-rows';
 import { resolveItemId } from '../../books/sales/sale-lines';
+import { insertRows } from '../../books/sql/insert-rows';
 import type { Tables } from '../../books/tables';
 import { addDays, type IsoDate } from '../../domain/date';
 import type { Unit } from '../../domain/quantity';
-import { memoize } from '../memoize';
-import { processInBatches } from '../progress';
+import { memoize } from '../../lib/memoize';
+import { processInBatches } from '../../lib/progress';
 import type { SaleRecord } from '../records/record';
 import type { StoredRecord, WriteRequest } from './write-request';
 

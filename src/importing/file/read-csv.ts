@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { type ProgressListener, reportProgress } from '../progress';
+import { type ProgressListener, reportProgress } from '../../lib/progress';
 import { HEADER_SEARCH_ROW_COUNT, isKnownHeader } from '../table/headers';
 import { FileError } from './file-error';
 import { isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from './sheet';

@@ -1,5 +1,5 @@
+import { type ProgressListener, reportProgress } from '../../lib/progress';
 import type { IncomingFile } from '../../ports/files';
-import { type ProgressListener, reportProgress } from '../progress';
 import { DEFAULT_LIMITS, FileError, type ImportLimits } from './file-error';
 import { readCsv } from './read-csv';
 import { extractWorkbookStream, readWorkbook } from './read-workbook';

@@ -1,8 +1,8 @@
 import { ROUNDING_OPTIONS } from '../../domain/business';
-import { sumBy } from '../../domain/collections';
 import type { Currency } from '../../domain/currency';
 import { convertToMinorUnits, type Money, requirePositiveAmount, roundToMultiple } from '../../domain/money';
 import { calculateSaleTotals, parseSaleLine, type SaleLine } from '../../domain/sale-total';
+import { sumBy } from '../../lib/collections';
 import { IMPORT_FILE_TEXT } from '../../text/import-files';
 import type { Bill, SaleRecord } from './record';
 import type { SaleRow } from './sale-rows';

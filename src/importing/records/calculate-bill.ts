@@ -1,5 +1,5 @@
-import { sumBy } from '../../domain/collections';
 import type { Currency } from '../../domain/currency';
+import { sumBy } from '../../lib/collections';
 import { IMPORT_FILE_TEXT } from '../../text/import-files';
 import { type BillReading, buildAmountLine, isRepeated, isRoundingOf, reconcileBill } from './bill-totals';
 import type { SaleRow } from './sale-rows';

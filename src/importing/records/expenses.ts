@@ -1,10 +1,10 @@
 import { parseExpense } from '../../books/expenses/expense-commands';
-import { sumBy } from '../../domain/collections';
 import type { Money } from '../../domain/money';
+import { sumBy } from '../../lib/collections';
 import { METHOD_WORDS } from '../cells/keywords';
 import type { SheetRow } from '../file/sheet';
-import { listCategoryColumns } from '../table/part-columns';
 import { createKeywordReader, createMoneyReader, createPartReader, createTextReader } from '../table/columns';
+import { listCategoryColumns } from '../table/part-columns';
 import { CellError, requireValue } from '../table/row-error';
 import { getNameKey } from './party';
 import type { ExpenseRecord } from './record';

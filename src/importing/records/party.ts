@@ -1,6 +1,6 @@
 import { normalizeName, parseOptionalText } from '../../domain/strings';
+import { memoize } from '../../lib/memoize';
 import type { SheetRow } from '../file/sheet';
-import { memoize } from '../memoize';
 import { createPhoneReader, createTextReader, type TypedTable } from '../table/columns';
 import { CellError } from '../table/row-error';
 

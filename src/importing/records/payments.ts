@@ -1,8 +1,8 @@
-import { sumBy } from '../../domain/collections';
 import { addDays, getLaterDate, type IsoDate } from '../../domain/date';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { parsePayment } from '../../domain/payment';
+import { sumBy } from '../../lib/collections';
 import { METHOD_WORDS, PLACE_WORDS } from '../cells/keywords';
 import { normalizeReference } from '../cells/text';
 import type { SheetRow } from '../file/sheet';

@@ -1,5 +1,5 @@
-import type { ImportType } from '../../books/imports/tables';
-import { type ProgressListener, scaleProgress } from '../progress';
+import type { ImportType } from '../../books/import-tables';
+import { type ProgressListener, scaleProgress } from '../../lib/progress';
 import type { Layout } from '../table/layout';
 import { createCustomerParser } from './customers';
 import { createExpenseParser } from './expenses';

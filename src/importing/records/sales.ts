@@ -1,6 +1,6 @@
 import { type IsoDate, requireOnOrAfter } from '../../domain/date';
 import { parseNote } from '../../domain/strings';
-import { processInBatches, type ProgressListener, scaleProgress } from '../progress';
+import { processInBatches, type ProgressListener, scaleProgress } from '../../lib/progress';
 import { createDateReader, createTextReader } from '../table/columns';
 import { convertToRowError } from '../table/row-error';
 import { getHeader } from '../table/table';

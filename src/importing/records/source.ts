@@ -1,9 +1,9 @@
 import type { Business } from '../../domain/business';
 import { getCurrency } from '../../domain/currency';
 import { type IsoDate, requirePastOrToday } from '../../domain/date';
+import { memoize } from '../../lib/memoize';
+import { processInBatches, type ProgressListener } from '../../lib/progress';
 import type { SheetRow } from '../file/sheet';
-import { memoize } from '../memoize';
-import { processInBatches, type ProgressListener } from '../progress';
 import { decideColumnFormats, type FormatAssumption } from '../table/column-formats';
 import { createDateReader, type TypedTable } from '../table/columns';
 import { inheritDates } from '../table/inherited-dates';

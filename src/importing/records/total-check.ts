@@ -1,5 +1,5 @@
-import { sumBy } from '../../domain/collections';
 import type { Money } from '../../domain/money';
+import { sumBy } from '../../lib/collections';
 import { isFilled, type SheetRow } from '../file/sheet';
 import { NUMBER_FIELDS } from '../table/column-formats';
 import { createMoneyReader } from '../table/columns';

@@ -1,8 +1,8 @@
+import { memoize } from '../../lib/memoize';
 import type { DateOrder } from '../cells/dates';
 import { parseKeyword, VOUCHER_WORDS } from '../cells/keywords';
 import type { DecimalMark } from '../cells/numbers';
 import { type Cell, isFilled, type Sheet, type SheetRow } from '../file/sheet';
-import { memoize } from '../memoize';
 import { listHeaders } from './header-rows';
 import {
   type Field,

@@ -1,8 +1,8 @@
+import { memoize } from '../../lib/memoize';
+import { processInBatches, type ProgressListener } from '../../lib/progress';
 import { isDateCell } from '../cells/dates';
 import { foldText } from '../cells/text';
 import { type Cell, isFilled, type SheetRow } from '../file/sheet';
-import { memoize } from '../memoize';
-import { processInBatches, type ProgressListener } from '../progress';
 import { isSubheaderRow } from './header-rows';
 import { type Field, normalizeHeader } from './headers';
 import type { Layout } from './layout';

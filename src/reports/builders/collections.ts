@@ -1,9 +1,9 @@
 import type { ReadContext } from '../../books/books';
 import { type Collection, listCollectionTotals } from '../../books/reporting/collection-totals';
-import { groupBy } from '../../domain/collections';
 import type { DateRange } from '../../domain/date';
 import { type CollectionPlace, PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
+import { groupBy } from '../../lib/collections';
 import { formatDateRange } from '../../text/documents';
 import { METHOD_LABELS, PLACE_LABELS } from '../../text/entries';
 import { LABELS, TITLES } from '../../text/report-labels';

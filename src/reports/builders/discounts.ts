@@ -1,8 +1,8 @@
 import type { ReadContext } from '../../books/books';
 import { type DiscountTotals, listDiscountsByCustomer } from '../../books/reporting/discount-totals';
-import { sumBy } from '../../domain/collections';
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
+import { sumBy } from '../../lib/collections';
 import { formatDateRange } from '../../text/documents';
 import { LABELS, TITLES } from '../../text/report-labels';
 import { buildTable } from '../build-table';

@@ -5,8 +5,8 @@ import {
   listExpensesByCategory,
 } from '../../books/reporting/office-records';
 import type { Expense } from '../../books/tables';
-import { sumBy } from '../../domain/collections';
 import type { DateRange } from '../../domain/date';
+import { sumBy } from '../../lib/collections';
 import { formatDateRange } from '../../text/documents';
 import { EXPENSE_TEXT } from '../../text/expenses';
 import { LABELS, TITLES } from '../../text/report-labels';

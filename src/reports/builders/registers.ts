@@ -6,9 +6,9 @@ import {
   type RegisterEntry,
   type RegisterReceipt,
 } from '../../books/reporting/registers';
-import { sumBy } from '../../domain/collections';
 import type { DateRange } from '../../domain/date';
 import { isVoid } from '../../domain/entry';
+import { sumBy } from '../../lib/collections';
 import { DOCUMENT_TEXT, formatDateRange } from '../../text/documents';
 import { ENTRY_KIND_LABELS, getEntryTitle, METHOD_LABELS, PLACE_LABELS } from '../../text/entries';
 import { joinDetails } from '../../text/format-text';

@@ -7,10 +7,10 @@ import {
   listSalesByItem,
   type SalesTotal,
 } from '../../books/reporting/sales-totals';
-import { sumBy } from '../../domain/collections';
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { UNITS } from '../../domain/quantity';
+import { sumBy } from '../../lib/collections';
 import { formatDateRange } from '../../text/documents';
 import { LABELS, QUANTITY_SOLD_LABELS, TITLES } from '../../text/report-labels';
 import { buildTable } from '../build-table';

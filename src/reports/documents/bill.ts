@@ -11,8 +11,8 @@ import { LABELS, TITLES } from '../../text/report-labels';
 import { buildTable } from '../build-table';
 import { getLineQuantity } from '../common-columns';
 import { createMoneyFigure, omitZeroFigures } from '../figures';
+import { describeContact } from '../letterhead';
 import type { Report, Table } from '../report';
-import { describeContact } from './customer-details';
 
 /** "Sardine", or "Sardine (12.5+13.2)" with its weighings. */
 export function describeLineItem({ item, weighings }: SaleLine): string {

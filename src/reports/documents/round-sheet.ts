@@ -1,7 +1,7 @@
 import type { ReadContext } from '../../books/books';
 import { filterByArea, listWorklist, type WorklistRow } from '../../books/collect/worklist';
-import { sumBy } from '../../domain/collections';
 import type { Money } from '../../domain/money';
+import { sumBy } from '../../lib/collections';
 import { DOCUMENT_TEXT } from '../../text/documents';
 import { ENTRY_BADGE_TEXT, ENTRY_KIND_LABELS } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
@@ -9,8 +9,8 @@ import { joinDetails } from '../../text/format-text';
 import { LABELS, TITLES } from '../../text/report-labels';
 import { buildTable } from '../build-table';
 import { createCountFigure, createMoneyFigure } from '../figures';
+import { describeContact } from '../letterhead';
 import type { Report } from '../report';
-import { describeContact } from './customer-details';
 
 function describeCustomer(row: WorklistRow): string {
   const remarks = joinDetails(

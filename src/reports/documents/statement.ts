@@ -7,16 +7,16 @@ import {
   type StatementEntry,
 } from '../../books/reporting/statement-records';
 import { AGING_BUCKETS, type AgingTotals, calculateAging, sumOverdue } from '../../domain/aging';
-import { sumBy } from '../../domain/collections';
 import type { DateRange } from '../../domain/date';
 import { ADJUSTMENT_KINDS, type EntryKind } from '../../domain/entry';
 import type { Money } from '../../domain/money';
+import { sumBy } from '../../lib/collections';
 import { DOCUMENT_TEXT, formatDateRange } from '../../text/documents';
 import { AGING_LABELS, LABELS } from '../../text/report-labels';
 import { getMonthStart } from '../date-ranges';
 import { createBalanceFigure, createMoneyFigure, omitZeroFigures } from '../figures';
+import { describeContact } from '../letterhead';
 import type { Figure, Report } from '../report';
-import { describeContact } from './customer-details';
 import { buildDisputeTable, buildEntryTable } from './statement-tables';
 
 /** Runs up to today from the month of the oldest unpaid bill, so that every bill behind the balance is listed. */

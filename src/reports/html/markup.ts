@@ -1,4 +1,4 @@
-import { escapeMarkup } from '../../domain/escape-markup';
+import { escapeMarkup } from '../../lib/escape-markup';
 
 /** HTML that is safe to insert as it is. */
 export interface Markup {

@@ -1,8 +1,8 @@
 import { getLogoDataUri } from '../../domain/business';
 import type { Currency } from '../../domain/currency';
 import type { Money } from '../../domain/money';
-import { buildQrPath } from '../../domain/qr-code';
 import { buildUpiUri } from '../../domain/upi';
+import { buildQrPath } from '../../lib/qr-code';
 import { UPI_TEXT } from '../../text/common';
 import { DOCUMENT_TEXT } from '../../text/documents';
 import { joinDetails } from '../../text/format-text';

@@ -1,4 +1,4 @@
-import { A4_PAGE } from '../../domain/paper';
+import { A4_PAGE } from '../../lib/paper';
 import { DOCUMENT_TEXT } from '../../text/documents';
 import { markup } from './markup';
 

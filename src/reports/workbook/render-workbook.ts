@@ -1,7 +1,7 @@
 import { base64 } from '@scure/base';
 import type { Logo } from '../../domain/business';
-import type { RowStyle, SheetCell, SheetImage, SheetRow, Worksheet } from '../../domain/xlsx/workbook';
-import { type WriteProgressListener, writeWorkbook } from '../../domain/xlsx/write-workbook';
+import type { RowStyle, SheetCell, SheetImage, SheetRow, Worksheet } from '../../lib/xlsx/workbook';
+import { type WriteProgressListener, writeWorkbook } from '../../lib/xlsx/write-workbook';
 import { DOCUMENT_TEXT } from '../../text/documents';
 import { joinDetails } from '../../text/format-text';
 import { listFigures } from '../figures';

@@ -1,6 +1,6 @@
 import type { Currency } from '../../domain/currency';
 import { MS_PER_DAY } from '../../domain/date';
-import { type SheetCell, TEXT_FORMAT } from '../../domain/xlsx/workbook';
+import { type SheetCell, TEXT_FORMAT } from '../../lib/xlsx/workbook';
 import { LABELS } from '../../text/report-labels';
 import type { Cell } from '../report';
 

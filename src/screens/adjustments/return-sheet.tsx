@@ -6,19 +6,19 @@ import type { Sale } from '../../domain/entry';
 import { parseMoney } from '../../domain/money';
 import { parseQuantity } from '../../domain/quantity';
 import { calculateLineAmount, type SaleLine } from '../../domain/sale-total';
-import { tryParse } from '../../domain/try-parse';
+import { tryParse } from '../../domain/violation';
 import { RETURN_TEXT } from '../../text/adjustments';
 import { COMMON_TEXT } from '../../text/common';
 import { describeLineQuantity } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
-import { EntryDateField } from '../entry/entry-date-field';
 import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { ReasonField } from '../common/reason-field';
 import { useBooks, useCurrency, useToday } from '../common/services';
 import { useFormCommand } from '../common/use-command';
+import { EntryDateField } from '../entry/entry-date-field';
 
 interface ReturnValues {
   mode: keyof typeof RETURN_TEXT.modes;

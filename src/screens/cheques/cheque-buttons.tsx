@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { isPostDated } from '../../domain/cheque';
 import type { Payment } from '../../domain/entry';
+import { isPostDated } from '../../domain/payment';
 import { CHEQUE_TEXT } from '../../text/bank';
 import { Button, ButtonRow } from '../../ui/button';
 import { useToday } from '../common/services';

@@ -4,7 +4,7 @@ import type { Currency } from '../../domain/currency';
 import { type BanknoteCount, RUPEE_DENOMINATIONS, sumCash } from '../../domain/day-close';
 import { parseDecimal, requireIntegerInRange } from '../../domain/decimal';
 import { type Money, parseOptionalMoney } from '../../domain/money';
-import { tryParse } from '../../domain/try-parse';
+import { tryParse } from '../../domain/violation';
 import { CLOSING_TEXT } from '../../text/closing';
 import { COMMON_TEXT } from '../../text/common';
 import { formatMoney, getCurrencyPrefix } from '../../text/format-money';

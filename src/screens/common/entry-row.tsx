@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import type { EntrySummary } from '../../books/ledger/entry-summary';
+import type { EntrySummary } from '../../books/entries/entry-summary';
 import { countDaysOverdue } from '../../domain/aging';
-import { isPostDated } from '../../domain/cheque';
 import type { IsoDate } from '../../domain/date';
 import { isVoid } from '../../domain/entry';
 import type { Money } from '../../domain/money';
+import { isPostDated } from '../../domain/payment';
 import {
   CHEQUE_STATUS_LABELS,
   describeAmountLeft,

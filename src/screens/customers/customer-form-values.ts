@@ -1,6 +1,6 @@
+import { setOpeningBalance } from '../../books/adjustments/opening-balance';
 import type { Transaction } from '../../books/books';
 import { createCustomer, DEFAULT_CREDIT_DAYS, editCustomer } from '../../books/customers/customer-store';
-import { setOpeningBalance } from '../../books/customers/opening-balance';
 import type { AdjustmentDecisions } from '../../books/entries/adjustment-decisions';
 import type { Customer } from '../../books/tables';
 import type { Currency } from '../../domain/currency';

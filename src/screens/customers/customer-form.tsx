@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { findOpeningBalance } from '../../books/adjustments/opening-balance';
 import { getCustomer } from '../../books/customers/customer-store';
-import { findOpeningBalance } from '../../books/customers/opening-balance';
 import { CUSTOMER_TEXT } from '../../text/customers';
 import { BlankScreen } from '../../ui/blank-screen';
-import { type RouteProps, useAppNavigation } from '../navigation';
 import { FormScreen, FormSheet } from '../common/form-containers';
 import { useBooks, useBusinessState, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import { type CommandState, useFormCommand } from '../common/use-command';
+import { type RouteProps, useAppNavigation } from '../navigation';
 import { CustomerFields } from './customer-fields';
 import {
   buildCustomerFormValues,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { acceptDispute, raiseDispute, rejectDispute } from '../../books/disputes/dispute-commands';
-import type { EntrySummary } from '../../books/ledger/entry-summary';
+import type { EntrySummary } from '../../books/entries/entry-summary';
 import type { Payment, Sale } from '../../domain/entry';
 import { parseMoney } from '../../domain/money';
 import { COMMON_TEXT } from '../../text/common';
@@ -9,12 +9,12 @@ import { DISPUTE_TEXT } from '../../text/disputes';
 import { BALANCE_DIRECTION_LABELS } from '../../text/entry-details';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { Text } from '../../ui/text';
-import { EntryCard } from '../entry/entry-card';
 import { ReasonSheet } from '../common/failure-notice';
 import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { useBooks, useCurrency } from '../common/services';
 import { useFormCommand } from '../common/use-command';
+import { EntryCard } from '../entry/entry-card';
 
 export function RaiseDisputeSheet({ entry, onClose }: { entry: Sale | Payment; onClose: () => void }): ReactNode {
   const books = useBooks();

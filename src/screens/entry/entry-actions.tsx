@@ -2,7 +2,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import type { CustomerPayment } from '../../books/bank/bank-queries';
-import type { EntryDetails } from '../../books/entries/entry-details';
+import type { EntryDetails } from '../../books/ledger/entry-details';
 import { isVoid } from '../../domain/entry';
 import { RETURN_TEXT } from '../../text/adjustments';
 import { TRANSFER_TEXT } from '../../text/bank';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { EntrySummary } from '../../books/ledger/entry-summary';
+import type { EntrySummary } from '../../books/entries/entry-summary';
 import { getEntryTitle } from '../../text/entries';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { EntryDetails } from '../../books/entries/entry-details';
+import type { EntryDetails } from '../../books/ledger/entry-details';
 import { DISPUTE_TEXT } from '../../text/disputes';
 import { describeDispute } from '../../text/entries';
 import { joinDetails } from '../../text/format-text';
@@ -7,8 +7,8 @@ import { Banner } from '../../ui/banner';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SheetButton } from '../../ui/sheet-button';
-import { ResolveDisputeSheet } from '../disputes/dispute-sheets';
 import { useCurrency, useToday } from '../common/services';
+import { ResolveDisputeSheet } from '../disputes/dispute-sheets';
 
 export function OpenDisputeBanner({ details: { entry, disputes } }: { details: EntryDetails }): ReactNode {
   const dispute = disputes.find(({ status }) => status === 'open');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { EntryDetails } from '../../books/entries/entry-details';
+import type { EntryDetails } from '../../books/ledger/entry-details';
 import type { Currency } from '../../domain/currency';
 import { getSaleStatus, isVoid, type Sale } from '../../domain/entry';
 import type { SaleLine } from '../../domain/sale-total';

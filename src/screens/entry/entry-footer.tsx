@@ -1,16 +1,16 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
-import { requireEditableEntry, requireVoidableEntry } from '../../books/entries/change-preconditions';
-import type { EntryDetails } from '../../books/entries/entry-details';
-import { voidEntry } from '../../books/entries/void-entry';
+import { voidEntry } from '../../books/corrections/void-entry';
+import { requireEditableEntry, requireVoidableEntry } from '../../books/entries/guards';
+import type { EntryDetails } from '../../books/ledger/entry-details';
 import { type Entry, isAdjustment, isVoid } from '../../domain/entry';
 import { COMMON_TEXT } from '../../text/common';
 import { getEntryTitle } from '../../text/entries';
 import { ENTRY_TEXT } from '../../text/entry-details';
 import { ButtonRow } from '../../ui/button';
-import { useAppNavigation } from '../navigation';
 import { ReasonSheet } from '../common/failure-notice';
 import { useBooks } from '../common/services';
+import { useAppNavigation } from '../navigation';
 import { GuardedButton } from './guarded-button';
 
 function EditButton({ entry }: { entry: Entry }): ReactNode {

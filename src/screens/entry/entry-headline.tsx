@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { EntrySummary } from '../../books/ledger/entry-summary';
+import type { EntrySummary } from '../../books/entries/entry-summary';
 import { isVoid } from '../../domain/entry';
 import { COMMON_TEXT } from '../../text/common';
 import { BALANCE_DIRECTION_LABELS, ENTRY_TEXT } from '../../text/entry-details';
@@ -9,9 +9,9 @@ import { Badge } from '../../ui/badge';
 import { Card, LAYOUT, Row, RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Text } from '../../ui/text';
-import { useAppNavigation } from '../navigation';
 import { getEntryBadge } from '../common/entry-row';
 import { useCurrency, useToday } from '../common/services';
+import { useAppNavigation } from '../navigation';
 
 function getAmountLabel({ kind, amount }: EntrySummary): string {
   if (kind === 'sale') return COMMON_TEXT.total;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { AllocationDetails, EntryDetails } from '../../books/entries/entry-details';
-import type { EntrySummary } from '../../books/ledger/entry-summary';
+import type { EntrySummary } from '../../books/entries/entry-summary';
+import type { AllocationDetails, EntryDetails } from '../../books/ledger/entry-details';
 import { getEntryTitle } from '../../text/entries';
 import { ENTRY_TEXT } from '../../text/entry-details';
 import { formatInlineDate, formatRelativeDate } from '../../text/format-date';
@@ -8,9 +8,9 @@ import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { useAppNavigation } from '../navigation';
 import { EntryRow } from '../common/entry-row';
 import { useCurrency, useToday } from '../common/services';
+import { useAppNavigation } from '../navigation';
 
 function AllocationRow({ allocation, onPress }: { allocation: AllocationDetails; onPress: () => void }): ReactNode {
   const currency = useCurrency();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { getEntryDetails } from '../../books/entries/entry-details';
+import { getEntryDetails } from '../../books/ledger/entry-details';
 import { getEntryTitle } from '../../text/entries';
 import { ENTRY_TEXT } from '../../text/entry-details';
 import { formatDate } from '../../text/format-date';
@@ -9,8 +9,8 @@ import { BlankScreen } from '../../ui/blank-screen';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { AuditHistory } from '../audit/audit-history';
-import type { RouteProps } from '../navigation';
 import { useBooksQuery } from '../common/use-books-query';
+import type { RouteProps } from '../navigation';
 import { EntryActions } from './entry-actions';
 import { DisputeTrail, OpenDisputeBanner } from './entry-disputes';
 import { EntryFields, SaleBreakdown } from './entry-fields';

@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { type ExpenseListItem, getExpensePage, sumCurrentMonthExpenses } from '../../books/expenses/expense-queries';
-import { groupBy } from '../../domain/collections';
 import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
+import { groupBy } from '../../lib/collections';
 import { EXPENSE_TEXT } from '../../text/expenses';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
@@ -13,9 +13,9 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { type ListSection, SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import { useAppNavigation } from '../navigation';
 import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
+import { useAppNavigation } from '../navigation';
 import { ExpenseRow } from './expense-row';
 
 function buildDaySections(

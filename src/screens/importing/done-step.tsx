@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
-import { sumBy } from '../../domain/collections';
 import { listSkippedRows } from '../../importing/notices';
 import type { ImportPlan } from '../../importing/plan/plan-import';
+import { sumBy } from '../../lib/collections';
 import { COMMON_TEXT } from '../../text/common';
 import { formatRecordCount } from '../../text/import-notices';
 import { PREVIEW_TEXT } from '../../text/import-wizard';

@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
-import { IMPORT_TYPES } from '../../books/imports/tables';
+import { IMPORT_TYPES } from '../../books/import-tables';
 import { buildTemplateFile } from '../../importing/export-files';
 import { IMPORT_FILE_TEXT, SHEET_TYPE_LABELS } from '../../text/import-files';
 import { IMPORT_TEXT } from '../../text/import-wizard';

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { IMPORT_TYPES, type ImportType } from '../../books/imports/tables';
+import { IMPORT_TYPES, type ImportType } from '../../books/import-tables';
 import type { ImportPlan } from '../../importing/plan/plan-import';
 import { joinDetails } from '../../text/format-text';
 import { SHEET_TYPE_LABELS } from '../../text/import-files';

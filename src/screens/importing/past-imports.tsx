@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import type { ImportBatch } from '../../books/import-tables';
 import { listImports } from '../../books/imports/import-history';
-import type { ImportBatch } from '../../books/imports/tables';
 import { undoImport } from '../../books/imports/undo-import';
-import { reportProgress } from '../../importing/progress';
+import { reportProgress } from '../../lib/progress';
 import { formatDateTime } from '../../text/format-date';
 import { formatBalance } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';

@@ -1,9 +1,9 @@
 import { type Dispatch, memo, type ReactNode, type SetStateAction, useState } from 'react';
-import { sumBy } from '../../domain/collections';
 import type { IsoDate } from '../../domain/date';
 import type { ImportPlan } from '../../importing/plan/plan-import';
 import { type Answers, countOpenQuestions, isSkipping, type Question } from '../../importing/plan/questions';
 import type { RowError } from '../../importing/table/row-error';
+import { sumBy } from '../../lib/collections';
 import { describeRowError } from '../../text/import-problems';
 import { PREVIEW_TEXT } from '../../text/import-wizard';
 import { SectionList } from '../../ui/list';

@@ -1,11 +1,11 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import type { ImportType } from '../../books/imports/tables';
+import type { ImportType } from '../../books/import-tables';
 import { commitImport } from '../../importing/commit/commit-import';
 import { type ImportPlan, planImport } from '../../importing/plan/plan-import';
 import type { Answers } from '../../importing/plan/questions';
-import type { ProgressListener } from '../../importing/progress';
 import { type Reading, readRecords } from '../../importing/records/read-records';
 import type { Layout } from '../../importing/table/layout';
+import type { ProgressListener } from '../../lib/progress';
 import { formatRecordCount } from '../../text/import-notices';
 import { PREVIEW_TEXT } from '../../text/import-wizard';
 import { Button } from '../../ui/button';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { IMPORT_TYPES, type ImportType } from '../../books/imports/tables';
+import { IMPORT_TYPES, type ImportType } from '../../books/import-tables';
 import type { Sheet } from '../../importing/file/sheet';
 import { chooseLayout } from '../../importing/table/choose-layout';
 import { suggestLayout } from '../../importing/table/layout';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { ProgressListener } from '../../importing/progress';
+import type { ProgressListener } from '../../lib/progress';
 import type { Unsubscribe } from '../../ports/device';
 
 export interface JobState<Result> {

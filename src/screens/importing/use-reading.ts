@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
-import type { ProgressListener } from '../../importing/progress';
 import { type ReadOptions, suggestOptions } from '../../importing/records/options';
 import type { ReadSettings } from '../../importing/records/source';
 import type { Layout } from '../../importing/table/layout';
+import type { ProgressListener } from '../../lib/progress';
 import { useBusiness, useToday } from '../common/services';
 import { type JobState, useJob } from './use-job';
 

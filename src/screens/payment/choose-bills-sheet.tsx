@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { OpenDebit } from '../../books/payments/payment-queries';
-import { sumBy } from '../../domain/collections';
 import { type Money, parseMoney } from '../../domain/money';
-import { tryParse } from '../../domain/try-parse';
+import { tryParse } from '../../domain/violation';
+import { sumBy } from '../../lib/collections';
 import { PAYMENT_TEXT } from '../../text/collecting';
 import { COMMON_TEXT } from '../../text/common';
 import { describeAmountLeft, getEntryTitle } from '../../text/entries';

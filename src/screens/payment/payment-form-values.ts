@@ -1,12 +1,12 @@
 import type { AllocationChoice, PaymentRequest } from '../../books/payments/payment-commands';
 import type { OpenDebit, PaymentContext } from '../../books/payments/payment-queries';
-import { sumBy } from '../../domain/collections';
 import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
 import type { CollectionPlace, Payment, PaymentMethod } from '../../domain/entry';
 import { type PaymentPreview, previewBalance, previewPayment } from '../../domain/entry-preview';
 import { type Money, parseMoney } from '../../domain/money';
-import { tryParse } from '../../domain/try-parse';
+import { tryParse } from '../../domain/violation';
+import { sumBy } from '../../lib/collections';
 import { formatMoneyInput } from '../../text/format-money';
 
 export interface ChoiceInput {

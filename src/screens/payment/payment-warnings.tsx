@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { findPaymentByReference, sumCashReceived } from '../../books/payments/payment-queries';
-import { INR_DAILY_CASH_LIMIT, reachesDailyCashLimit } from '../../domain/cash-limit';
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
+import { INR_DAILY_CASH_LIMIT, reachesDailyCashLimit } from '../../domain/payment';
 import { PAYMENT_TEXT } from '../../text/collecting';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';

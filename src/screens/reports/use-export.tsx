@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { Query } from '../../books/books';
-import { reportProgress } from '../../importing/progress';
+import { reportProgress } from '../../lib/progress';
 import type { ShareResult, Sharing } from '../../ports/files';
 import { preparePdf, prepareWorkbook } from '../../reports/export-report';
 import type { Report } from '../../reports/report';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
-import { tryParse } from '../../domain/try-parse';
+import { tryParse } from '../../domain/violation';
 import { parseWeighings } from '../../domain/weighings';
 import { COMMON_TEXT } from '../../text/common';
 import { formatMoneyInput } from '../../text/format-money';

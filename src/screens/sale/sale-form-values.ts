@@ -14,8 +14,7 @@ import {
   type SaleLine,
   type SaleTotals,
 } from '../../domain/sale-total';
-import { tryParse } from '../../domain/try-parse';
-import { RuleError } from '../../domain/violation';
+import { RuleError, tryParse } from '../../domain/violation';
 import { parseWeighings } from '../../domain/weighings';
 import { formatMoneyInput } from '../../text/format-money';
 import type { AmountKeypad } from '../common/use-amount-keypad';

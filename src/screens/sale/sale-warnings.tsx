@@ -4,7 +4,7 @@ import { findPaidNowPayment } from '../../books/sales/counter-sale';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
 import type { Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import { tryParse } from '../../domain/try-parse';
+import { tryParse } from '../../domain/violation';
 import { formatMoney } from '../../text/format-money';
 import { getDocumentTitle } from '../../text/messages';
 import { EDIT_TEXT, SALE_TEXT } from '../../text/selling';

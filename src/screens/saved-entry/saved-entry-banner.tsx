@@ -2,7 +2,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useState } from 'react';
-import { undoEntries } from '../../books/entries/undo-entries';
+import { undoEntries } from '../../books/corrections/void-entry';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { getDocumentTitle } from '../../text/messages';

@@ -1,4 +1,4 @@
-import { encodeText } from '../../../src/backup/bytes';
+import { encodeText } from '../../../src/lib/bytes';
 import type { Bytes } from '../../../src/ports/backup';
 import { ApiError } from './protocol';
 

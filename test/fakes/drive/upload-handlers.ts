@@ -1,4 +1,4 @@
-import { decodeText } from '../../../src/backup/bytes';
+import { decodeText } from '../../../src/lib/bytes';
 import type { Bytes } from '../../../src/ports/backup';
 import { type FakeDriveFile, type FileStore, saveFile, type UploadTarget, validateUpload } from './file-store';
 import { ApiError, type FakeRequest, parseMultipart } from './protocol';

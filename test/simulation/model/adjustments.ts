@@ -1,5 +1,5 @@
 import type { AdjustmentRequest } from '../../../src/books/adjustments/adjustment-commands';
-import type { OpeningBalanceRequest } from '../../../src/books/customers/opening-balance';
+import type { OpeningBalanceRequest } from '../../../src/books/adjustments/opening-balance';
 import { applySpareCredit, getBalance } from './account';
 import { editEntry, voidEntry } from './corrections';
 import { checkEventDate, checkPositive, checkTradeDate } from './rules';

@@ -1,5 +1,5 @@
 import type { BounceRequest } from '../../../src/books/bank/cheque-commands';
-import type { EditOptions } from '../../../src/books/entries/edit-entry';
+import type { EditOptions } from '../../../src/books/corrections/edit-entry';
 import { getBalance, listAllocations, removeAllocations } from './account';
 import { finishChange, voidTree } from './corrections';
 import { closeDispute } from './disputes';

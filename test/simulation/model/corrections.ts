@@ -1,5 +1,5 @@
-import type { EditOptions } from '../../../src/books/entries/edit-entry';
-import type { VoidRequest } from '../../../src/books/entries/void-entry';
+import type { EditOptions } from '../../../src/books/corrections/edit-entry';
+import type { VoidRequest } from '../../../src/books/corrections/void-entry';
 import {
   applySpareCredit,
   getBalance,

@@ -1,4 +1,4 @@
-import type { EditOptions } from '../../../src/books/entries/edit-entry';
+import type { EditOptions } from '../../../src/books/corrections/edit-entry';
 import type { NewPaymentRequest, PaymentRequest } from '../../../src/books/payments/payment-commands';
 import {
   applySpareCredit,

@@ -1,5 +1,5 @@
 import type { ReturnRequest } from '../../../src/books/adjustments/record-return';
-import type { EditOptions } from '../../../src/books/entries/edit-entry';
+import type { EditOptions } from '../../../src/books/corrections/edit-entry';
 import type { SaleRequest } from '../../../src/books/sales/sale-commands';
 import { applySpareCredit, getBalance } from './account';
 import { editEntry, finishChange } from './corrections';

@@ -1,6 +1,6 @@
 import { recordAdjustment } from '../../../src/books/adjustments/adjustment-commands';
+import { setOpeningBalance } from '../../../src/books/adjustments/opening-balance';
 import { recordReturn } from '../../../src/books/adjustments/record-return';
-import { setOpeningBalance } from '../../../src/books/customers/opening-balance';
 import { acceptDispute, raiseDispute, rejectDispute } from '../../../src/books/disputes/dispute-commands';
 import { getBalance, MAX_DATE } from '../model/account';
 import * as adjustmentModel from '../model/adjustments';

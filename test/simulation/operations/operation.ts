@@ -1,5 +1,5 @@
 import type { Command, Transaction } from '../../../src/books/books';
-import type { EditOptions } from '../../../src/books/entries/edit-entry';
+import type { EditOptions } from '../../../src/books/corrections/edit-entry';
 import { listEntries, type Model, type ModelEntry, shiftDate } from '../model/state';
 
 /**

@@ -1,4 +1,4 @@
-import { voidEntry } from '../../../src/books/entries/void-entry';
+import { voidEntry } from '../../../src/books/corrections/void-entry';
 import {
   type AllocationChoice,
   editPayment,

@@ -1,11 +1,11 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import type { Books } from '../../../books/books';
-import { isCorruptionError } from '../../../books/snapshot/database-health';
+import { isCorruptionError } from '../../../books/database-health';
 import { BACKUP_FILE_TEXT } from '../../../text/backup';
 import { RECOVERY_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
-import { useOwnerConfirmation } from '../../lock/use-owner-confirmation';
 import { BooksContext, useBooks } from '../../common/services';
+import { useOwnerConfirmation } from '../../lock/use-owner-confirmation';
 import { RestoredScreen } from '../restore/restored-screen';
 import { SaveFileSheet } from '../save-file-sheet';
 import { RecoveryScreen } from './recovery-screen';

@@ -1,8 +1,8 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { BOOKS_FILE_NAME } from '../../../books/books';
+import { isStorageError } from '../../../books/database-health';
 import { NewerSchemaError } from '../../../books/migrations/migrate';
-import { isStorageError } from '../../../books/snapshot/database-health';
 import { COMMON_TEXT } from '../../../text/common';
 import { RECOVERY_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';

@@ -3,11 +3,11 @@ import type { Adjustment } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../books';
-import { editEntry, type EditOptions } from '../entries/edit-entry';
+import { editEntry, type EditOptions } from '../corrections/edit-entry';
+import { voidEntry } from '../corrections/void-entry';
 import { insertEntry } from '../entries/entry-store';
 import { requireTodayOrOpenDay } from '../entries/guards';
 import { settleAccount } from '../entries/settle-account';
-import { voidEntry } from '../entries/void-entry';
 
 export interface OpeningBalanceRequest extends Partial<EditOptions> {
   customerId: number;

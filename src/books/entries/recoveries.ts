@@ -1,11 +1,11 @@
-import { sumBy } from '../../domain/collections';
 import type { Adjustment, Payment } from '../../domain/entry';
 import type { Money } from '../../domain/money';
+import { sumBy } from '../../lib/collections';
 import type { ReadContext, Transaction } from '../books';
-import { releaseAllocations } from '../entries/allocations';
-import { insertEntry, updateEntry } from '../entries/entry-store';
-import { requireMutableEntry, requireTodayOrOpenDay } from '../entries/guards';
 import { listWriteOffsAndRecoveries } from './adjustment-limits';
+import { releaseAllocations } from './allocations';
+import { insertEntry, updateEntry } from './entry-store';
+import { requireMutableEntry, requireTodayOrOpenDay } from './guards';
 
 /** Returns the customer's write-offs, or none if recoveries have taken all of them back. */
 export async function listUnrecoveredWriteOffs(context: ReadContext, customerId: number): Promise<Adjustment[]> {

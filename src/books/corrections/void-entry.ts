@@ -1,11 +1,16 @@
 import { parseReason } from '../../domain/strings';
-import { trimRecoveries } from '../adjustments/recoveries';
 import type { Transaction } from '../books';
-import { type AdjustmentDecisions, listForgivingAdjustments, selectAdjustmentsToVoid } from './adjustment-decisions';
-import { getActiveEntry } from './entry-store';
-import { requireMutableEntry } from './guards';
-import { settleCorrection } from './settle-correction';
-import { voidWithChildren } from './void-with-children';
+import {
+  type AdjustmentDecisions,
+  listForgivingAdjustments,
+  selectAdjustmentsToVoid,
+} from '../entries/adjustment-decisions';
+import { getActiveEntry } from '../entries/entry-store';
+import { requireMutableEntry } from '../entries/guards';
+import { trimRecoveries } from '../entries/recoveries';
+import { voidWithChildren } from '../entries/void-with-children';
+import { settleCorrection } from './apply-correction';
+import type { EditOptions } from './edit-entry';
 
 export interface VoidRequest {
   entryId: number;
@@ -30,4 +35,9 @@ export async function voidEntry(tx: Transaction, request: VoidRequest): Promise<
   }
   await trimRecoveries(tx, customerId, reason);
   await settleCorrection(tx, { customerId, entryId, questioned, decisions, reason });
+}
+
+/** Voids entries that were saved together, last first. */
+export async function undoEntries(tx: Transaction, entryIds: number[], options: EditOptions): Promise<void> {
+  for (const entryId of [...entryIds].reverse()) await voidEntry(tx, { entryId, ...options });
 }

@@ -1,12 +1,12 @@
 import type { AllocationPreference } from '../../domain/allocation';
 import type { Adjustment } from '../../domain/entry';
 import { parseReason } from '../../domain/strings';
-import { listUnrecoveredWriteOffs, trimRecoveries } from '../adjustments/recoveries';
 import type { ReadContext, Transaction } from '../books';
 import { getCustomer } from '../customers/customer-store';
-import { type AdjustmentDecisions, selectAdjustmentsToVoid } from './adjustment-decisions';
-import { settleAccount } from './settle-account';
-import { voidWithChildren } from './void-with-children';
+import { type AdjustmentDecisions, selectAdjustmentsToVoid } from '../entries/adjustment-decisions';
+import { listUnrecoveredWriteOffs, trimRecoveries } from '../entries/recoveries';
+import { settleAccount } from '../entries/settle-account';
+import { voidWithChildren } from '../entries/void-with-children';
 
 interface Correction {
   customerId: number;

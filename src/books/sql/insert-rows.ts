@@ -1,7 +1,7 @@
 import type { Insertable } from 'kysely';
-import type { SqlValue } from '../ports/sql';
-import type { Transaction } from './books';
-import type { Tables } from './tables';
+import type { SqlValue } from '../../ports/sql';
+import type { Transaction } from '../books';
+import type { Tables } from '../tables';
 
 /**
  * Rows per statement, largest first. SQLite journals every index page that a statement touches, so large statements

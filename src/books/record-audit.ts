@@ -1,6 +1,6 @@
-import type { Transaction } from '../books';
-import { insertRows } from '../insert-rows';
-import type { AuditAction, AuditEntity } from '../tables';
+import type { Transaction } from './books';
+import { insertRows } from './sql/insert-rows';
+import type { AuditAction, AuditEntity } from './tables';
 
 export interface AuditEvent {
   entity: AuditEntity;

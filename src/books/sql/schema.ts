@@ -1,5 +1,4 @@
 import type { SqlDriver } from '../../ports/sql';
-import { quoteIdentifier } from './business-tables';
 
 /** Drops the objects of `types`, runs `work` and recreates them. Call it in a transaction, whose rollback restores them. */
 export async function withoutSchemaObjects(
@@ -14,4 +13,8 @@ export async function withoutSchemaObjects(
   for (const { type, name } of objects) await driver.query(`DROP ${type} main.${quoteIdentifier(name)}`);
   await work();
   for (const { sql } of objects) await driver.query(sql);
+}
+
+export function quoteIdentifier(name: string): string {
+  return `"${name.replaceAll('"', '""')}"`;
 }

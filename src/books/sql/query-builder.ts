@@ -1,7 +1,7 @@
 import type { DatabaseConnection, Driver, Kysely as KyselyInstance } from 'kysely';
-import type { SqlDriver, SqlValue } from '../ports/sql';
+import type { SqlDriver, SqlValue } from '../../ports/sql';
+import type { Tables } from '../tables';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from './kysely';
-import type { Tables } from './tables';
 
 export type QueryBuilder = KyselyInstance<Tables>;
 

@@ -1,6 +1,6 @@
 import type { Generated, Selectable } from 'kysely';
-import type { IsoDate, Timestamp } from '../../domain/date';
-import type { Money } from '../../domain/money';
+import type { IsoDate, Timestamp } from '../domain/date';
+import type { Money } from '../domain/money';
 
 export const IMPORT_TYPES = ['customers', 'sales', 'payments', 'expenses'] as const;
 export type ImportType = (typeof IMPORT_TYPES)[number];

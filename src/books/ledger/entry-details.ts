@@ -6,10 +6,9 @@ import type { SaleLine } from '../../domain/sale-total';
 import { type AuditRecord, listAuditHistory } from '../audit/audit-records';
 import type { ReadContext } from '../books';
 import { type DisputeDetails, listEntryDisputes } from '../disputes/dispute-queries';
-import { type EntrySummary, listEntrySummaries } from '../ledger/entry-summary';
-import { attachEntrySummaries } from '../ledger/attach-entry-summaries';
+import { getAuditEntity, getEntry } from '../entries/entry-store';
+import { attachEntrySummaries, type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { listSaleLines } from '../sales/sale-lines';
-import { getAuditEntity, getEntry } from './entry-store';
 
 export interface AllocationDetails {
   id: number;

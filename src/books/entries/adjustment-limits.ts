@@ -1,11 +1,11 @@
-import { sumBy } from '../../domain/collections';
 import type { IsoDate } from '../../domain/date';
 import type { Adjustment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
+import { sumBy } from '../../lib/collections';
 import type { ReadContext } from '../books';
-import { listChildEntries } from '../entries/entry-store';
-import { queryOneRow } from '../query-one-row';
+import { queryOneRow } from '../sql/query-rows';
+import { listChildEntries } from './entry-store';
 
 interface Forgiveness {
   customerId: number;

@@ -1,6 +1,6 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { concatBytes } from '../bytes';
 import { sumBy } from '../collections';
-import { concatBytes } from '../concat-bytes';
 import { buildPackageParts, PART_PATHS } from './package-parts';
 import { createStyleTable } from './style-table';
 import { createValueTable } from './value-table';

@@ -1,4 +1,4 @@
-import type { SqlDriver } from '../ports/sql';
+import type { SqlDriver } from '../../ports/sql';
 
 export async function runInTransaction<Result>(driver: SqlDriver, work: () => Promise<Result>): Promise<Result> {
   try {

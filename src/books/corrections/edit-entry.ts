@@ -1,18 +1,21 @@
 import type { AllocationPreference } from '../../domain/allocation';
-import { sumBy } from '../../domain/collections';
 import type { IsoDate } from '../../domain/date';
 import { type Adjustment, type Entry, type EntryColumns, isAdjustment } from '../../domain/entry';
 import { parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import { trimRecoveries } from '../adjustments/recoveries';
+import { sumBy } from '../../lib/collections';
 import type { Transaction } from '../books';
-import { type AdjustmentDecisions, listForgivingAdjustments, selectAdjustmentsToVoid } from './adjustment-decisions';
-import { releaseAllocations } from './allocations';
-import { requireEditableEntry } from './change-preconditions';
-import { type EntryChange, listChildEntries, updateEntry } from './entry-store';
-import { requireMutableEntry, requireOpenDay } from './guards';
-import { settleCorrection } from './settle-correction';
-import { voidWithChildren } from './void-with-children';
+import {
+  type AdjustmentDecisions,
+  listForgivingAdjustments,
+  selectAdjustmentsToVoid,
+} from '../entries/adjustment-decisions';
+import { releaseAllocations } from '../entries/allocations';
+import { type EntryChange, listChildEntries, updateEntry } from '../entries/entry-store';
+import { requireEditableEntry, requireMutableEntry, requireOpenDay } from '../entries/guards';
+import { trimRecoveries } from '../entries/recoveries';
+import { voidWithChildren } from '../entries/void-with-children';
+import { settleCorrection } from './apply-correction';
 
 export interface EditOptions {
   reason: string;
