@@ -1,5 +1,5 @@
 import { listAccountAging } from '../src/books/aging/account-aging';
-import type { ReadContext } from '../src/books/books';
+import type { ReadContext } from '../src/books/context';
 import { queryOneRow } from '../src/books/sql/query-rows';
 import { countDaysOverdue, sumOverdue } from '../src/domain/aging';
 import type { IsoDate } from '../src/domain/date';

@@ -1,6 +1,7 @@
 import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
-import { BOOKS_FILE_NAME, openBooks, type Transaction } from '../../src/books/books';
+import { BOOKS_FILE_NAME, openBooks } from '../../src/books/books';
 import { saveBusinessWithLogo } from '../../src/books/business/logo';
+import type { Transaction } from '../../src/books/context';
 import { createCustomer } from '../../src/books/customers/customer-store';
 import { addDays, getLocalDate, type Timestamp } from '../../src/domain/date';
 import type { OpenDatabase } from '../../src/ports/sql';

@@ -1,7 +1,7 @@
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
 import { recordReturn } from '../../src/books/adjustments/record-return';
 import { bounceCheque } from '../../src/books/bank/cheque-commands';
-import type { Transaction } from '../../src/books/books';
+import type { Transaction } from '../../src/books/context';
 import { voidEntry } from '../../src/books/corrections/void-entry';
 import { setCustomerArchived } from '../../src/books/customers/customer-store';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';

@@ -1,8 +1,8 @@
 import { clearCheque } from '../../src/books/bank/cheque-commands';
 import { reconcileTransfer } from '../../src/books/bank/transfer-commands';
-import type { Transaction } from '../../src/books/books';
 import { closeDay } from '../../src/books/closing/close-commands';
 import { getDayTotals } from '../../src/books/closing/day-totals';
+import type { Transaction } from '../../src/books/context';
 import { recordExpense } from '../../src/books/expenses/expense-commands';
 import { recordPayment } from '../../src/books/payments/payment-commands';
 import { recordSale } from '../../src/books/sales/sale-commands';

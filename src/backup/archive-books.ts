@@ -1,4 +1,4 @@
-import type { BooksVersion } from '../books/snapshot/books-summary';
+import type { BooksVersion } from '../books/dump/books-summary';
 import { withSnapshot } from '../books/snapshot/snapshot';
 import { InvalidDumpError, withStagedDump } from '../books/snapshot/staging';
 import type { Bytes } from '../ports/backup';

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import type { BooksFile } from '../books/snapshot/books-file';
 import type { Unsubscribe } from '../ports/device';
 import type { OutgoingFile } from '../ports/files';
 import type { Ports } from '../ports/ports';
@@ -9,7 +10,6 @@ import { createBackupFile } from './backup-file';
 import { type BackupState, updateBackupState } from './backup-state';
 import { type BackupEvent, createBackupTrigger } from './backup-trigger';
 import { connectDrive, disconnectDrive } from './drive-account';
-import type { BooksFile } from './restore/books-file';
 import { restoreBooks } from './restore/restore-books';
 import type { RestoreSource } from './restore/restore-source';
 

@@ -1,6 +1,6 @@
-import type { ReadContext, Transaction } from '../books/books';
+import type { ReadContext, Transaction } from '../books/context';
 import { defineDeviceSetting } from '../books/device-settings';
-import { type BooksVersion, getBooksVersion } from '../books/snapshot/books-summary';
+import { type BooksVersion, getBooksVersion } from '../books/dump/books-summary';
 import { MS_PER_DAY, type Timestamp } from '../domain/date';
 import type { BackupFailure } from './backup-error';
 import type { BackupInfo } from './drive/drive-backups';

@@ -1,4 +1,4 @@
-import type { Transaction } from '../books/books';
+import type { Transaction } from '../books/context';
 import { type BackupContext, openDrive, requireGoogleAuth } from './backup-context';
 import { BackupError } from './backup-error';
 import { BACKUP_STATE, updateBackupState } from './backup-state';

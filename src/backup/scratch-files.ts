@@ -1,5 +1,5 @@
 import { isDatabaseIntact } from '../books/database-health';
-import { getScratchFileName, SCRATCH_NAMES } from '../books/snapshot/scratch-database';
+import { getScratchFileName, SCRATCH_NAMES } from '../books/dump/scratch-database';
 import type { BackupContext } from './backup-context';
 
 /** SQL cannot clear a corrupt scratch database, so one left in place would fail every later backup and restore. */

@@ -1,34 +1,34 @@
 import { Mutex } from 'async-mutex';
-import { getLocalDate, type IsoDate, type Timestamp } from '../domain/date';
+import { getLocalDate, type Timestamp } from '../domain/date';
+import type { Money } from '../domain/money';
+import type { ProgressListener } from '../lib/progress';
 import type { Clock, Unsubscribe } from '../ports/device';
 import type { SqlDriver } from '../ports/sql';
-import { migrateDatabase } from './migrations/migrate';
-import { createQueryBuilder, type QueryBuilder } from './sql/query-builder';
-import { runInTransaction } from './sql/transaction';
+import type { Command, MaintenanceTask, Query, ReadContext, Transaction } from './context';
+import { getChangedBalances, settleChangedAccounts } from './entries/settle-account';
+import { upgradeBooks } from './migrations/upgrade-books';
+import { createQueryBuilder } from './sql/query-builder';
+import { createReadOnlyDriver, runAndRollBack, runInTransaction } from './sql/transaction';
 
-/** Exclusive use of the connection, with the clock read once. */
-export interface ReadContext {
-  db: QueryBuilder;
-  driver: SqlDriver;
-  now: Timestamp;
-  today: IsoDate;
+export interface Preview<Result> {
+  result: Result;
+  /** The resulting balance of each account that the command changes, by customer id. */
+  balances: Record<number, Money>;
 }
-
-export interface Transaction extends ReadContext {
-  isTransaction: true;
-}
-
-export type Query<Args extends unknown[], Result> = (context: ReadContext, ...args: Args) => Promise<Result>;
-export type Command<Args extends unknown[], Result> = (tx: Transaction, ...args: Args) => Promise<Result>;
 
 /**
- * The only access to the database. Reads and writes share one queue, so a query never sees half of a command.
- * Inside a query or command, call other ones directly with the context: a nested `read` or `write` deadlocks.
+ * The only access to the database. All calls share one queue, so a query never sees half of a command.
+ * Inside a query or command, call other ones directly with the context: a nested call of these methods deadlocks.
  */
 export interface Books {
+  /** Any statement of `query` other than a SELECT throws. */
   read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result>;
   /** Runs `command` in one durable transaction, which any error rolls back. */
   write<Args extends unknown[], Result>(command: Command<Args, Result>, ...args: Args): Promise<Result>;
+  /** Runs `command` exactly as `write` does, then rolls it back. */
+  preview<Args extends unknown[], Result>(command: Command<Args, Result>, ...args: Args): Promise<Preview<Result>>;
+  /** For work on files and scratch databases that changes no record. */
+  maintain<Args extends unknown[], Result>(task: MaintenanceTask<Args, Result>, ...args: Args): Promise<Result>;
   /** Calls `listener` after each commit. */
   subscribe(listener: () => void): Unsubscribe;
   close(): Promise<void>;
@@ -47,17 +47,45 @@ const CONNECTION_PRAGMAS = [
   'temp_store = MEMORY',
 ];
 
-export async function openBooks(driver: SqlDriver, clock: Pick<Clock, 'getTime'>): Promise<Books> {
+/** Configures a new connection, and creates or upgrades its schema. `onUpgradeProgress` is called only by an upgrade. */
+export async function prepareConnection(
+  driver: SqlDriver,
+  now: Timestamp,
+  onUpgradeProgress?: ProgressListener,
+): Promise<void> {
   for (const pragma of CONNECTION_PRAGMAS) await driver.query(`PRAGMA ${pragma}`);
-  await migrateDatabase(driver);
+  await upgradeBooks(driver, now, onUpgradeProgress);
+}
 
-  const db = createQueryBuilder(driver);
+async function runCommand<Args extends unknown[], Result>(
+  tx: Transaction,
+  command: Command<Args, Result>,
+  args: Args,
+): Promise<Result> {
+  const result = await command(tx, ...args);
+  await settleChangedAccounts(tx);
+  return result;
+}
+
+export async function openBooks(
+  driver: SqlDriver,
+  clock: Pick<Clock, 'getTime'>,
+  onUpgradeProgress?: ProgressListener,
+): Promise<Books> {
+  await prepareConnection(driver, clock.getTime(), onUpgradeProgress);
+  const readOnlyDriver = createReadOnlyDriver(driver);
+  const reader = { driver: readOnlyDriver, db: createQueryBuilder(readOnlyDriver) };
+  const writer = { driver, db: createQueryBuilder(driver) };
   const mutex = new Mutex();
   const listeners = new Set<() => void>();
 
-  function createContext(): ReadContext {
+  function createContext(connection: Pick<ReadContext, 'db' | 'driver'>): ReadContext {
     const now = clock.getTime();
-    return { db, driver, now, today: getLocalDate(now) };
+    return { ...connection, now, today: getLocalDate(now) };
+  }
+
+  function createTransaction(): Transaction {
+    return { ...createContext(writer), changedAccounts: new Map() };
   }
 
   /** A listener's error must not reject `write`: the command has committed, and a retry would repeat it. */
@@ -72,14 +100,23 @@ export async function openBooks(driver: SqlDriver, clock: Pick<Clock, 'getTime'>
   }
 
   return {
-    read: (query, ...args) => mutex.runExclusive(() => query(createContext(), ...args)),
+    read: (query, ...args) => mutex.runExclusive(() => query(createContext(reader), ...args)),
     async write(command, ...args) {
       const result = await mutex.runExclusive(() =>
-        runInTransaction(driver, () => command({ ...createContext(), isTransaction: true }, ...args)),
+        runInTransaction(driver, () => runCommand(createTransaction(), command, args)),
       );
       notifyListeners();
       return result;
     },
+    preview: (command, ...args) =>
+      mutex.runExclusive(() =>
+        runAndRollBack(driver, async () => {
+          const tx = createTransaction();
+          return { result: await runCommand(tx, command, args), balances: await getChangedBalances(tx) };
+        }),
+      ),
+    maintain: (task, ...args) =>
+      mutex.runExclusive(() => task({ ...createContext(writer), isMaintenance: true }, ...args)),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,4 +1,4 @@
-import type { ReadContext } from './books';
+import type { ReadContext } from './context';
 
 // Drivers differ in how they expose result codes, but each one includes SQLite's own text in the message.
 const CORRUPTION_PATTERN = /database disk image is malformed|malformed database schema|file is not a database/;

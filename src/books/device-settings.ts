@@ -1,4 +1,5 @@
-import type { ReadContext, Transaction } from './books';
+import type { ReadContext, Transaction } from './context';
+import type { Tables } from './tables';
 
 /** A JSON value that belongs to this phone: it is not audited, backed up or replaced by a restore. */
 export interface DeviceSetting<Value> {
@@ -6,11 +7,18 @@ export interface DeviceSetting<Value> {
   setValue: (tx: Transaction, value: Value) => Promise<void>;
 }
 
+function isPlainObject(value: unknown): value is object {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** A stored object gains the properties of `defaultValue` that it lacks, as one from an earlier version can. */
 export function defineDeviceSetting<Value>(key: string, defaultValue: Value): DeviceSetting<Value> {
   return {
     async getValue({ db }) {
       const row = await db.selectFrom('deviceSetting').select('value').where('key', '=', key).executeTakeFirst();
-      return row ? (JSON.parse(row.value) as Value) : defaultValue;
+      if (!row) return defaultValue;
+      const stored = JSON.parse(row.value) as Value;
+      return isPlainObject(stored) && isPlainObject(defaultValue) ? { ...defaultValue, ...stored } : stored;
     },
     async setValue({ db }, value) {
       await db
@@ -19,4 +27,8 @@ export function defineDeviceSetting<Value>(key: string, defaultValue: Value): De
         .execute();
     },
   };
+}
+
+export function listDeviceSettings({ db }: ReadContext): Promise<Tables['deviceSetting'][]> {
+  return db.selectFrom('deviceSetting').selectAll().execute();
 }

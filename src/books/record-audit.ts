@@ -1,4 +1,4 @@
-import type { Transaction } from './books';
+import type { Transaction } from './context';
 import { insertRows } from './sql/insert-rows';
 import type { AuditAction, AuditEntity } from './tables';
 

@@ -1,4 +1,4 @@
-import { normalizeName } from './strings';
+import { normalizeName } from './names';
 
 interface Searchable {
   name: string;

@@ -25,11 +25,10 @@ type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 
 export type EntryKind = 'sale' | 'payment' | 'bounce' | 'reversal' | AdjustmentKind;
 
-/** One dated row of a customer's account. Columns that do not apply to its kind are null. */
-export interface EntryColumns {
+/** One dated row of a customer's account. */
+interface EntryBase {
   id: number;
   customerId: number;
-  kind: EntryKind;
   date: IsoDate;
   /** The effect on the balance: positive for a debit (owes more), negative for a credit (owes less). */
   amount: Money;
@@ -39,70 +38,94 @@ export interface EntryColumns {
   dueDate: IsoDate | null;
   /** The first date from which the entry is fully allocated. Null while it is open or void. */
   settledOn: IsoDate | null;
-  /** The bill or receipt number. */
-  number: string | null;
-  /** The entry that this one is tied to, and is voided, bounced or moved with. */
-  parentId: number | null;
   /** The owner's note, or the reason for an adjustment. Never shown to the customer. */
   note: string | null;
   /** Non-null if and only if the entry is void. */
   voidReason: string | null;
   importId: number | null;
   createdAt: Timestamp;
-
-  subtotal: Money | null;
-  discount: Money | null;
-  roundOff: Money | null;
-  roundingStep: Money | null;
-
-  /** Set on payments and refunds. */
-  method: PaymentMethod | null;
-  place: CollectionPlace | null;
-  chequeNumber: string | null;
-  bank: string | null;
-  chequeDate: IsoDate | null;
-  chequeStatus: ChequeStatus | null;
-  /** The bounced cheque that this payment presents again. */
-  presentedFromId: number | null;
-  transferReference: string | null;
-  /** The date on which a cheque cleared or a transfer was reconciled. */
-  confirmedOn: IsoDate | null;
-  /** The bank statement's reference for a cleared cheque or a reconciled transfer. */
-  bankReference: string | null;
-
-  /** Set on a return by weight. */
-  returnedItemId: number | null;
-  returnedThousandths: Thousandths | null;
 }
 
-export interface Sale extends EntryColumns {
-  kind: 'sale';
+interface SaleFields {
+  /** The bill number. */
   number: string;
-  dueDate: IsoDate;
   subtotal: Money;
   discount: Money;
   roundOff: Money;
   roundingStep: Money;
 }
 
-export interface Payment extends EntryColumns {
-  kind: 'payment';
+interface PaymentFields {
+  /** The receipt number. */
   number: string;
   method: PaymentMethod;
   place: CollectionPlace;
+  /** The bill with which this payment was taken, as "Paid now". */
+  paidWithSaleId: number | null;
+  /** The bounced cheque that this payment presents again. */
+  presentedFromId: number | null;
 }
 
-export interface Adjustment extends EntryColumns {
-  kind: AdjustmentKind;
+interface BankConfirmation {
+  /** The date on which the cheque cleared or the transfer was reconciled. */
+  confirmedOn: IsoDate | null;
+  /** The bank statement's reference. */
+  bankReference: string | null;
 }
 
-/** Cancels its parent from its own date on: a `bounce` cancels a cheque, a `reversal` an adjustment tied to it. */
-interface Reversal extends EntryColumns {
-  kind: 'bounce' | 'reversal';
+interface ChequeFields extends BankConfirmation {
+  chequeNumber: string;
+  bank: string | null;
+  chequeDate: IsoDate;
+  chequeStatus: ChequeStatus;
+}
+
+interface TransferFields extends BankConfirmation {
+  transferReference: string | null;
+}
+
+interface TiedFields {
+  /** The entry that this one is voided, bounced or moved with. */
   parentId: number;
 }
 
+/** Both are set on a return by weight. */
+interface ReturnFields extends TiedFields {
+  returnedItemId: number | null;
+  returnedThousandths: Thousandths | null;
+}
+
+export type Sale = EntryBase & SaleFields & { kind: 'sale'; dueDate: IsoDate };
+
+type PaymentBase = EntryBase & PaymentFields & { kind: 'payment'; dueDate: null };
+export type ChequePayment = PaymentBase & ChequeFields & { method: 'cheque' };
+export type TransferPayment = PaymentBase & TransferFields & { method: 'transfer' };
+export type Payment = (PaymentBase & { method: 'cash' }) | ChequePayment | TransferPayment;
+
+export type Adjustment = EntryBase &
+  (
+    | { kind: 'opening' }
+    | ({ kind: 'dispute' } & TiedFields)
+    | ({ kind: 'return'; dueDate: null } & ReturnFields)
+    | { kind: 'waiver'; dueDate: null; parentId: number | null }
+    | { kind: 'writeOff'; dueDate: null }
+    // `chequeNumber` is set on the charge for a bounce.
+    | { kind: 'charge'; dueDate: IsoDate; chequeNumber: string | null }
+    | ({ kind: 'recovery'; dueDate: IsoDate } & TiedFields)
+    | { kind: 'refund'; dueDate: IsoDate; method: PaymentMethod }
+  );
+
+/** Cancels its parent from its own date on: a `bounce` cancels a cheque, a `reversal` an adjustment tied to it. */
+type Reversal = EntryBase & TiedFields & ({ kind: 'bounce'; dueDate: IsoDate } | { kind: 'reversal' });
+
 export type Entry = Sale | Payment | Adjustment | Reversal;
+
+type KindFields = SaleFields & PaymentFields & ChequeFields & TransferFields & ReturnFields;
+
+/** A row of the `entry` table, for inserts, updates and projections. Columns of other kinds are null. */
+export type EntryColumns = EntryBase & { kind: EntryKind } & {
+  [Column in keyof KindFields]: KindFields[Column] | null;
+};
 
 export type SaleStatus = 'open' | 'partlyPaid' | 'paid' | 'void';
 
@@ -112,6 +135,14 @@ export function isVoid(record: { voidReason: string | null }): boolean {
 
 export function isAdjustment(entry: Entry): entry is Adjustment {
   return (ADJUSTMENT_KINDS as readonly string[]).includes(entry.kind);
+}
+
+export function isCheque(entry: Entry): entry is ChequePayment {
+  return entry.kind === 'payment' && entry.method === 'cheque';
+}
+
+export function isBouncedCheque(entry: Entry): boolean {
+  return isCheque(entry) && entry.chequeStatus === 'bounced';
 }
 
 export function getSaleStatus(sale: Pick<Sale, 'amount' | 'openAmount' | 'voidReason'>): SaleStatus {

@@ -1,6 +1,6 @@
 import type { Currency } from './currency';
 import { type IsoDate, requireValidDate } from './date';
-import type { CollectionPlace, Payment, PaymentMethod } from './entry';
+import type { CollectionPlace, EntryColumns, PaymentMethod } from './entry';
 import { type Money, requirePositiveAmount } from './money';
 import { parseNote, parseOptionalText } from './strings';
 import { RuleError } from './violation';
@@ -20,7 +20,7 @@ export interface PaymentInput {
 }
 
 /** Returns entry columns: `amount` is negated, and the fields of other methods are null. */
-export function parsePayment(input: PaymentInput): Pick<Payment, keyof PaymentInput> {
+export function parsePayment(input: PaymentInput): Pick<EntryColumns, keyof PaymentInput> {
   const { date, method, place } = input;
   const amount = -requirePositiveAmount(input.amount, 'amount');
   const isCheque = method === 'cheque';

@@ -29,8 +29,3 @@ export function parseReason(text: string | null | undefined, field = 'reason'): 
   if (reason === null) throw new RuleError({ code: 'reasonRequired' }, field);
   return reason;
 }
-
-/** Returns the key by which names are compared: independent of case, spacing and Unicode form. */
-export function normalizeName(name: string): string {
-  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
-}

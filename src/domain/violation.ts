@@ -61,12 +61,17 @@ export class RuleError extends Error {
   }
 }
 
+/** An error handler that returns null for a `RuleError`, and rethrows any other error. */
+export function ignoreViolation(error: unknown): null {
+  if (error instanceof RuleError) return null;
+  throw error;
+}
+
 /** Returns null where `parse` throws a `RuleError`. For previews of input that is still being typed. */
 export function tryParse<Value>(parse: () => Value): Value | null {
   try {
     return parse();
   } catch (error) {
-    if (error instanceof RuleError) return null;
-    throw error;
+    return ignoreViolation(error);
   }
 }

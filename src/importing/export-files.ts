@@ -12,9 +12,9 @@ import {
 } from '../text/import-files';
 import { parseDate } from './cells/dates';
 import { parseNumber } from './cells/numbers';
-import { type Cell, getMergedCell, type SheetRow } from './file/sheet';
 import { listSkippedRows } from './notices';
 import type { ImportPlan } from './plan/plan-import';
+import { type Cell, getMergedCell, type SheetRow } from './sheet';
 import { DATE_FIELDS, NUMBER_FIELDS } from './table/column-formats';
 import type { TypedTable } from './table/columns';
 import type { Field } from './table/headers';

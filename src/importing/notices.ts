@@ -2,12 +2,12 @@ import { getColumnName } from '../text/import-files';
 import { NOTICE_TEXT } from '../text/import-notices';
 import { describeRowError, type RowMessage } from '../text/import-problems';
 import { describeQuestion, describeRows } from '../text/import-questions';
-import type { SheetRow } from './file/sheet';
 import type { ImportPlan } from './plan/plan-import';
 import { isSkipping } from './plan/questions';
 import { CONFIRMED_AFTER_DAYS } from './records/payments';
-import { listCategoryColumns, listExtraTransferColumns } from './table/part-columns';
+import type { SheetRow } from './sheet';
 import { listUsedColumns } from './table/layout';
+import { listCategoryColumns, listExtraTransferColumns } from './table/part-columns';
 import type { Table } from './table/table';
 
 /** Says which parts of the sheet were not read. */

@@ -1,4 +1,5 @@
-import type { Books, ReadContext } from '../books/books';
+import type { Books } from '../books/books';
+import type { ReadContext } from '../books/context';
 import { findLicenceFile, saveLicenceFile } from '../books/licence/licence-store';
 import type { Ports } from '../ports/ports';
 import type { LicenceProvider, PurchaseResult } from '../ports/security';

@@ -1,4 +1,5 @@
-import type { Books, ReadContext, Transaction } from '../books/books';
+import type { Books } from '../books/books';
+import type { ReadContext, Transaction } from '../books/context';
 import { defineDeviceSetting } from '../books/device-settings';
 import type { Ports } from '../ports/ports';
 import { getLock, type SecretKind } from './lock-settings';

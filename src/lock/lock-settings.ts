@@ -1,4 +1,4 @@
-import type { ReadContext, Transaction } from '../books/books';
+import type { ReadContext, Transaction } from '../books/context';
 import { defineDeviceSetting } from '../books/device-settings';
 import type { WebCrypto } from '../ports/device';
 import { hashSecret, type SecretHash } from './secret-hash';

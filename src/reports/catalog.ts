@@ -1,4 +1,4 @@
-import type { Query } from '../books/books';
+import type { Query } from '../books/context';
 import type { DateRange } from '../domain/date';
 import { buildCollectionsByDay, buildCollectionsByMethod } from './builders/collections';
 import { buildDiscounts } from './builders/discounts';

@@ -1,4 +1,5 @@
-import type { Books, Query } from '../books/books';
+import type { Books } from '../books/books';
+import type { Query } from '../books/context';
 import { sumBy } from '../lib/collections';
 import { WORKBOOK_MIME_TYPE } from '../lib/xlsx/package-parts';
 import type { WriteProgressListener } from '../lib/xlsx/write-workbook';

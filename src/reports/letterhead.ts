@@ -1,6 +1,6 @@
-import type { ReadContext } from '../books/books';
 import { getBusiness } from '../books/business/business';
 import { findLogo } from '../books/business/logo';
+import type { ReadContext } from '../books/context';
 import type { Customer } from '../books/tables';
 import type { Business, Logo } from '../domain/business';
 import { type Currency, getCurrency } from '../domain/currency';

@@ -1,4 +1,4 @@
-import type { ReadContext } from '../books/books';
+import type { ReadContext } from '../books/context';
 import { type DailyMovements, listDailyMovements } from '../books/reporting/movements';
 import { addDays, countDaysBetween, type DateRange, type IsoDate } from '../domain/date';
 import type { Money } from '../domain/money';

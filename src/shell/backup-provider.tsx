@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { createBackupService } from '../backup/backup-service';
-import type { BooksFile } from '../backup/restore/books-file';
+import type { BooksFile } from '../books/snapshot/books-file';
 import { BackupServiceContext } from '../screens/backup/backup-services';
 import { usePorts } from '../screens/common/services';
 

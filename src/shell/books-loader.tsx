@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { type BooksFile, openBooksFile } from '../backup/restore/books-file';
+import { type BooksFile, openBooksFile } from '../books/snapshot/books-file';
 import { OpenFailureScreen } from '../screens/backup/recovery/open-failure-screen';
 import { usePorts } from '../screens/common/services';
 import { BlankScreen } from '../ui/blank-screen';

@@ -1,5 +1,5 @@
 import type { BackupProgress, BackupStep } from '../backup/backup-context';
-import type { BooksSummary } from '../books/snapshot/books-summary';
+import type { BooksSummary } from '../books/dump/books-summary';
 import { getLocalDate, type IsoDate, type Timestamp } from '../domain/date';
 import { formatInlineDate, formatTime } from './format-date';
 import { formatCount, joinDetails } from './format-text';

@@ -25,6 +25,7 @@ export const CHECK_LABELS: Record<CheckName, string> = {
   overAllocation: 'Bills and payments on past days',
   unappliedCredit: 'Advances against open bills',
   tiedEntries: 'Returns and other adjustments',
+  paidNowLinks: 'Payments taken with a bill',
   chequeStatuses: 'Bounced cheques',
   auditTrail: 'The audit log',
   closedDays: 'Closed days',

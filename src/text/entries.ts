@@ -1,7 +1,14 @@
-import type { DisputeSummary, EntrySummary } from '../books/entries/entry-summary';
+import type { DisputeSummary } from '../books/entries/entry-summary';
 import type { Currency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
-import type { ChequeStatus, CollectionPlace, EntryKind, PaymentMethod, SaleStatus } from '../domain/entry';
+import type {
+  ChequeStatus,
+  CollectionPlace,
+  EntryColumns,
+  EntryKind,
+  PaymentMethod,
+  SaleStatus,
+} from '../domain/entry';
 import type { SaleLine } from '../domain/sale-total';
 import { formatShortDate } from './format-date';
 import { formatMoney } from './format-money';
@@ -41,15 +48,27 @@ export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
 
 export const ENTRY_BADGE_TEXT = { void: 'Void', disputed: 'Disputed', postDated: 'Post-dated' };
 
-type TitleFields = Pick<EntrySummary, 'kind' | 'number' | 'method' | 'chequeNumber'> &
-  Partial<Pick<EntrySummary, 'parentKind' | 'parentNumber' | 'parentChequeNumber'>>;
+/** An `Entry` or an `EntrySummary`. Only the latter knows its parent's number. */
+export interface TitleFields extends Partial<Pick<EntryColumns, 'number' | 'method' | 'chequeNumber'>> {
+  kind: EntryKind;
+  parentKind?: EntryKind | null;
+  parentNumber?: string | null;
+  parentChequeNumber?: string | null;
+}
 
 /** "Bill 1042", "Cheque 004417", "Return on bill 712". Safe to show to the customer. */
 export function getEntryTitle(entry: TitleFields): string {
-  const { kind, chequeNumber, parentKind = null, parentNumber, parentChequeNumber = null } = entry;
+  const {
+    kind,
+    method = null,
+    chequeNumber = null,
+    parentKind = null,
+    parentNumber,
+    parentChequeNumber = null,
+  } = entry;
   if (kind === 'sale') return `Bill ${entry.number}`;
-  if (kind === 'payment' && entry.method !== null) {
-    return chequeNumber === null ? METHOD_LABELS[entry.method] : `Cheque ${chequeNumber}`;
+  if (kind === 'payment' && method !== null) {
+    return chequeNumber === null ? METHOD_LABELS[method] : `Cheque ${chequeNumber}`;
   }
   if (kind === 'bounce' && parentChequeNumber !== null) return `Cheque ${parentChequeNumber} bounced`;
   if (kind === 'charge' && chequeNumber !== null) return `Charge for cheque ${chequeNumber}`;

@@ -1,9 +1,9 @@
 import type { KnownCustomer } from '../books/imports/import-queries';
 import type { Currency } from '../domain/currency';
 import { formatPhoneNumber } from '../domain/phone-number';
-import type { SheetRow } from '../importing/file/sheet';
 import type { Answer, Question } from '../importing/plan/questions';
 import type { ImportRecord } from '../importing/records/record';
+import type { SheetRow } from '../importing/sheet';
 import { getEntryTitle } from './entries';
 import { formatDate } from './format-date';
 import { formatMoney } from './format-money';

@@ -1,5 +1,5 @@
 import type { DateRange } from '../domain/date';
-import type { Cell } from '../importing/file/sheet';
+import type { Cell } from '../importing/sheet';
 import { formatDate } from './format-date';
 import { formatCount, joinDetails } from './format-text';
 

@@ -3,7 +3,7 @@ import type { OpenDebit } from '../books/payments/payment-queries';
 import type { Business } from '../domain/business';
 import { type Currency, getCurrency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
-import type { Entry } from '../domain/entry';
+import type { Entry, Payment, Sale } from '../domain/entry';
 import { getActiveUpiId } from '../domain/upi';
 import { sumBy } from '../lib/collections';
 import { describeLineQuantity, getEntryTitle } from './entries';
@@ -30,7 +30,7 @@ function describeUpi(business: Business): Paragraph {
 }
 
 /** "Bill 1042" or "Receipt 318" */
-export function getDocumentTitle(entry: Entry): string {
+export function getDocumentTitle(entry: Sale | Payment): string {
   return `${entry.kind === 'sale' ? 'Bill' : 'Receipt'} ${entry.number}`;
 }
 

@@ -2,10 +2,10 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFile
 import { join } from 'node:path';
 import { createBackupService } from '../../src/backup/backup-service';
 import { getBackupStatus } from '../../src/backup/backup-state';
-import { openBooksFile } from '../../src/backup/restore/books-file';
 import { listDriveSources } from '../../src/backup/restore/drive-sources';
 import { type Books, BOOKS_FILE_NAME } from '../../src/books/books';
 import { saveBusiness } from '../../src/books/business/business';
+import { openBooksFile } from '../../src/books/snapshot/books-file';
 import { createFakeBackupPorts } from '../fakes/backup-ports';
 import { createFakeDrive, type FakeDrive } from '../fakes/drive/fake-drive';
 import { createBookHelpers, TODAY } from '../support/test-books';

@@ -5,7 +5,7 @@ import { bounceCheque, revertCheque } from '../../src/books/bank/cheque-commands
 import { checkBooks } from '../../src/books/check/check-books';
 import { voidEntry } from '../../src/books/corrections/void-entry';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
-import { getActivePayment, getEntry, listChildEntries } from '../../src/books/entries/entry-store';
+import { getActivePayment, getEntry, listChildEntries } from '../../src/books/entries/entry-queries';
 import { editPayment } from '../../src/books/payments/payment-commands';
 import { editSale } from '../../src/books/sales/sale-commands';
 import { AGING_BUCKETS } from '../../src/domain/aging';

@@ -2,7 +2,7 @@ import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import { checkBooks } from '../../src/books/check/check-books';
 import { voidEntry } from '../../src/books/corrections/void-entry';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
-import { getEntry } from '../../src/books/entries/entry-store';
+import { getEntry } from '../../src/books/entries/entry-queries';
 import { editPayment } from '../../src/books/payments/payment-commands';
 import { editSale } from '../../src/books/sales/sale-commands';
 import { expectViolation } from '../support/expect-violation';

@@ -15,6 +15,7 @@ const CORRUPTIONS: Record<CheckName, string[]> = {
   overAllocation: [`UPDATE allocation SET endDate = '2026-04-01' WHERE endDate IS NOT NULL`],
   unappliedCredit: [`UPDATE entry SET openAmount = amount WHERE kind = 'return'`],
   tiedEntries: [`UPDATE entry SET voidReason = 'Mistake' WHERE kind = 'sale'`],
+  paidNowLinks: [`UPDATE entry SET paidWithSaleId = id WHERE kind = 'payment'`],
   chequeStatuses: [`UPDATE entry SET chequeStatus = 'pending' WHERE kind = 'payment'`],
   auditTrail: ['DROP TRIGGER audit_permanent', `DELETE FROM audit WHERE entity = 'sale'`],
   closedDays: [`UPDATE entry SET place = 'office' WHERE kind = 'payment'`],

@@ -10,9 +10,18 @@ interface Fault {
   rollsBack?: boolean;
 }
 
+/** Returns the schema, its version and the rows of every table, as JSON. */
+export async function dumpDatabase(driver: SqlDriver) {
+  const tables = await driver.query<{ name: string }>(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
+  const dump: Record<string, string> = {};
+  for (const name of ['sqlite_schema', 'pragma_user_version', ...tables.map((table) => table.name)]) {
+    dump[name] = JSON.stringify(await driver.query(`SELECT * FROM ${name}`));
+  }
+  return dump;
+}
+
 /** Real SQLite, on which chosen statements fail instead of running. */
-export function createFaultyDriver() {
-  const sqlite = openNodeSqlite();
+export function createFaultyDriver(sqlite = openNodeSqlite()) {
   let fault: Fault = { statementIndexes: [] };
   let statements: string[] = [];
 
@@ -33,15 +42,6 @@ export function createFaultyDriver() {
     },
     /** Returns the statements since the last `injectFault`. */
     listStatements: () => [...statements],
-    /** Returns the rows of every table as JSON. */
-    async dumpDatabase() {
-      const dump: Record<string, string> = {};
-      for (const { name } of await sqlite.query<{ name: string }>(
-        `SELECT name FROM sqlite_schema WHERE type = 'table'`,
-      )) {
-        dump[name] = JSON.stringify(await sqlite.query(`SELECT * FROM ${name}`));
-      }
-      return dump;
-    },
+    dumpDatabase: () => dumpDatabase(sqlite),
   };
 }

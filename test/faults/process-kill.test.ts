@@ -1,41 +1,24 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buildSync } from 'esbuild';
 import { checkBooks } from '../../src/books/check/check-books';
 import { openNodeSqlite } from '../support/node-sqlite';
 import { createTestBooks } from '../support/test-books';
+import { createProcessSpawner } from './child-process';
 
 /** The 100 kills are spread over databases that are written in parallel, because starting Node dominates the time. */
 const DATABASE_COUNT = 4;
 const KILLS_PER_DATABASE = 25;
 const TEST_TIMEOUT_MS = 180_000;
-let directory: string;
-let writerPath: string;
-
-beforeAll(() => {
-  directory = mkdtempSync(join(tmpdir(), 'process-kill-'));
-  writerPath = join(directory, 'writer.cjs');
-  buildSync({
-    entryPoints: [join(__dirname, 'writer-process.ts')],
-    outfile: writerPath,
-    bundle: true,
-    minify: true,
-    platform: 'node',
-    external: ['@photostructure/sqlite'],
-  });
-});
+const directory = mkdtempSync(join(tmpdir(), 'process-kill-'));
+const spawnWriter = createProcessSpawner('writer-process.ts');
 
 afterAll(() => rmSync(directory, { recursive: true }));
 
 /** Kills a writer `delayMs` after its first save, and returns the ids that it reported as saved. */
 async function runAndKillWriter(databasePath: string, delayMs: number) {
-  const writer = spawn(process.execPath, [writerPath, databasePath], {
-    env: { ...process.env, NODE_PATH: join(__dirname, '../../node_modules') },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const writer = spawnWriter(databasePath);
   let output = '';
   writer.stdout.on('data', (chunk) => (output += chunk));
   writer.stdout.once('data', () => setTimeout(() => writer.kill('SIGKILL'), delayMs));

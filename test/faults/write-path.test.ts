@@ -1,4 +1,9 @@
-import { createTestBooks, TODAY, type TestBooks } from '../support/test-books';
+import { checkBooks } from '../../src/books/check/check-books';
+import { createCustomer } from '../../src/books/customers/customer-store';
+import { getEntry } from '../../src/books/entries/entry-queries';
+import { insertEntry, updateEntry } from '../../src/books/entries/entry-writes';
+import { recordSale } from '../../src/books/sales/sale-commands';
+import { buildSale, createTestBooks, type TestBooks, TODAY } from '../support/test-books';
 import { createFaultyDriver, FAULT_MESSAGE } from './faulty-driver';
 
 let database: ReturnType<typeof createFaultyDriver>;
@@ -51,4 +56,37 @@ test('writes recover after a failed ROLLBACK leaves a transaction open', async (
 
   await addSale();
   expect(await fixture.getBalance(customerId)).toBe(500);
+});
+
+test('a command that does not settle its account still commits the right balance', async () => {
+  await addSale();
+  await fixture.books.write(insertEntry, { kind: 'waiver', customerId, date: TODAY, amount: -200_00 });
+  expect(await fixture.getBalance(customerId)).toBe(300);
+});
+
+test('a command that only updates an entry still commits consistent books', async () => {
+  const saleId = await addSale();
+  await fixture.addPayment(customerId, TODAY, 200);
+  const changes = { customerId: await fixture.addCustomer('Tara Hotel') };
+  await fixture.books.write(updateEntry, {
+    action: 'edit',
+    before: await fixture.books.read(getEntry, saleId),
+    changes,
+  });
+  expect(await fixture.books.read(checkBooks)).toEqual([]);
+});
+
+test('a read cannot write', async () => {
+  await expect(fixture.books.read(createCustomer, { name: 'Tara Hotel' })).rejects.toThrow('only SELECT');
+});
+
+test('a preview returns the balances that its command would store', async () => {
+  const { balances } = await fixture.books.preview(recordSale, buildSale(customerId, TODAY, 500));
+  expect(balances).toEqual({ [customerId]: 500_00 });
+});
+
+test('a preview stores nothing', async () => {
+  const expectedDump = await database.dumpDatabase();
+  await fixture.books.preview(recordSale, buildSale(customerId, TODAY, 500));
+  expect(await database.dumpDatabase()).toEqual(expectedDump);
 });

@@ -1,23 +1,13 @@
-// The files in fixtures/formats were written by released versions. They are never regenerated.
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { readBackupFile } from '../../src/backup/backup-file';
-import { BOOKS_FILE_NAME } from '../../src/books/books';
 import { checkBooks } from '../../src/books/check/check-books';
 import { listCustomers } from '../../src/books/customers/customer-list';
-import { getEntry } from '../../src/books/entries/entry-store';
-import { createBackupPhone, launchApp, readBusinessTables } from '../backup/backup-phone';
+import { getEntry } from '../../src/books/entries/entry-queries';
+import { launchApp, readBusinessTables } from '../backup/backup-phone';
 import { TODAY } from '../support/test-books';
+import { createVersion1Phone, readFixture } from './fixtures';
 
-function readFixture(fileName: string) {
-  return readFileSync(join('test/fixtures/formats/v1', fileName));
-}
-
-function openSampleDatabase() {
-  const phone = createBackupPhone();
-  writeFileSync(join(phone.directory, BOOKS_FILE_NAME), gunzipSync(readFixture('books.db.gz')));
-  return launchApp(phone);
+async function openSampleDatabase() {
+  return launchApp(await createVersion1Phone());
 }
 
 async function restoreSampleBackup() {
@@ -37,7 +27,10 @@ describe.each([
   });
 
   test('has every stored value', async () => {
-    expect(await readBusinessTables(app.books)).toMatchObject(JSON.parse(readFixture('tables.json').toString()));
+    const expectedTables = JSON.parse(readFixture('tables.json').toString());
+    // Version 2 derives a name's key with each chillu as a consonant and a virama.
+    expectedTables.customer[1].nameKey = 'കട\u0d32\u0d4d ഫിഷ്';
+    expect(await readBusinessTables(app.books)).toMatchObject(expectedTables);
   });
 
   test('passes the recount', async () => {

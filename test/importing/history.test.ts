@@ -1,7 +1,7 @@
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
 import { checkBooks } from '../../src/books/check/check-books';
+import type { AdjustmentDecisions } from '../../src/books/corrections/apply-correction';
 import { raiseDispute } from '../../src/books/disputes/dispute-commands';
-import type { AdjustmentDecisions } from '../../src/books/entries/adjustment-decisions';
 import { undoImport } from '../../src/books/imports/undo-import';
 import { editPayment } from '../../src/books/payments/payment-commands';
 import { expectViolation } from '../support/expect-violation';

@@ -1,7 +1,7 @@
 import { getBusiness } from '../../src/books/business/business';
 import { checkBooks } from '../../src/books/check/check-books';
 import type { ImportType } from '../../src/books/import-tables';
-import { commitImport } from '../../src/importing/commit/commit-import';
+import { commitImport } from '../../src/importing/commit-import';
 import { readSheets } from '../../src/importing/file/read-file';
 import { type ImportPlan, planImport } from '../../src/importing/plan/plan-import';
 import type { Answer } from '../../src/importing/plan/questions';

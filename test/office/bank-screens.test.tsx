@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { bounceCheque, clearCheque } from '../../src/books/bank/cheque-commands';
 import { reconcileTransfer } from '../../src/books/bank/transfer-commands';
-import { getEntry } from '../../src/books/entries/entry-store';
+import { getEntry } from '../../src/books/entries/entry-queries';
 import type { NewPaymentRequest } from '../../src/books/payments/payment-commands';
 import { fillField, pressControl } from '../support/render-app';
 import { TODAY } from '../support/test-books';

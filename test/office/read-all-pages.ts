@@ -1,4 +1,5 @@
-import type { Books, Query } from '../../src/books/books';
+import type { Books } from '../../src/books/books';
+import type { Query } from '../../src/books/context';
 import type { Page } from '../../src/books/page';
 
 export async function readAllPages<Filter, Row, Cursor>(

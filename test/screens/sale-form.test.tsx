@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { editCustomer } from '../../src/books/customers/customer-store';
-import { getEntry } from '../../src/books/entries/entry-store';
+import { getEntry } from '../../src/books/entries/entry-queries';
 import { recordCounterSale } from '../../src/books/sales/counter-sale';
 import { listSaleLines } from '../../src/books/sales/sale-lines';
 import { fillField, pressControl, pressHardwareBack, renderApp } from '../support/render-app';

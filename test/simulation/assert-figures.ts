@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { type AccountAging, listAccountAging } from '../../src/books/aging/account-aging';
-import type { ReadContext } from '../../src/books/books';
 import { checkBooks } from '../../src/books/check/check-books';
 import { listWorklist } from '../../src/books/collect/worklist';
+import type { ReadContext } from '../../src/books/context';
 import { getAccount } from '../../src/books/customers/account';
 import { getHomeSummary } from '../../src/books/home/home-summary';
 import { getLedgerPage } from '../../src/books/ledger/ledger-page';

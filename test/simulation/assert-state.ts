@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { ReadContext } from '../../src/books/books';
+import type { ReadContext } from '../../src/books/context';
 import { queryOneRow } from '../../src/books/sql/query-rows';
 import type { AuditEntry } from '../../src/books/tables';
 import { getBalance, getRemaining, listOpenEntries } from './model/account';

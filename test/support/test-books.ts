@@ -3,7 +3,7 @@ import { saveBusiness } from '../../src/books/business/business';
 import { closeDay, type CloseRequest } from '../../src/books/closing/close-commands';
 import { getDayTotals } from '../../src/books/closing/day-totals';
 import { createCustomer, type CustomerInput, getCustomer } from '../../src/books/customers/customer-store';
-import { getEntry } from '../../src/books/entries/entry-store';
+import { getEntry } from '../../src/books/entries/entry-queries';
 import { type NewPaymentRequest, recordPayment } from '../../src/books/payments/payment-commands';
 import { recordSale, type SaleRequest } from '../../src/books/sales/sale-commands';
 import type { Business } from '../../src/domain/business';

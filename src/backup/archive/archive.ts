@@ -1,8 +1,7 @@
 import { deflateSync, inflateSync } from 'fflate';
 import { z, type ZodType } from 'zod';
+import type { BooksDump, TablePage } from '../../books/dump/books-dump';
 import { SCHEMA_VERSION } from '../../books/migrations/migrate';
-import type { TablePage } from '../../books/snapshot/business-tables';
-import type { BooksDump } from '../../books/snapshot/snapshot';
 import { concatBytes, decodeText, encodeText } from '../../lib/bytes';
 import { parseJson } from '../../lib/parse-json';
 import type { Bytes } from '../../ports/backup';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { BooksSummary } from '../../books/snapshot/books-summary';
+import type { BooksSummary } from '../../books/dump/books-summary';
 import { getLocalDate, type Timestamp } from '../../domain/date';
 import type { DriveFile } from './drive-response';
 

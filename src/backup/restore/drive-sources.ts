@@ -1,4 +1,4 @@
-import type { BooksDump } from '../../books/snapshot/snapshot';
+import type { BooksDump } from '../../books/dump/books-dump';
 import { openArchive } from '../archive/archive';
 import { type BackupContext, openDrive, startStep } from '../backup-context';
 import { BackupError } from '../backup-error';

@@ -1,6 +1,8 @@
 import { hex } from '@scure/base';
-import type { ReadContext } from '../../books/books';
-import { type BooksDump, withSnapshot } from '../../books/snapshot/snapshot';
+import type { ReadContext } from '../../books/context';
+import type { BooksDump } from '../../books/dump/books-dump';
+import { UPGRADE_COPY } from '../../books/migrations/upgrade-books';
+import { openUpgradeCopy, withSnapshot } from '../../books/snapshot/snapshot';
 import { openArchive, writeArchive } from '../archive/archive';
 import { generateKeyBytes, importArchiveKey } from '../archive/keys';
 import { type BackupContext, startStep } from '../backup-context';
@@ -38,10 +40,17 @@ async function openLocalCopy({ ports }: BackupContext, { fileName, keyHex }: Loc
   return openArchive(await ports.backup.files.readFile(fileName), [key]);
 }
 
+/** Lists the books that a restore or an upgrade replaced, newest first. */
 export async function listLocalSources(context: ReadContext): Promise<RestoreSource[]> {
-  return (await LOCAL_COPIES.getValue(context)).map((copy) => ({
+  const sources = (await LOCAL_COPIES.getValue(context)).map((copy): RestoreSource => ({
     createdAt: copy.createdAt,
     summary: copy.summary,
     openDump: (restoreContext) => openLocalCopy(restoreContext, copy),
   }));
+  const upgradeCopy = await UPGRADE_COPY.getValue(context);
+  if (!upgradeCopy) return sources;
+
+  const { createdAt, summary } = upgradeCopy;
+  sources.push({ createdAt, summary, openDump: async ({ books }) => openUpgradeCopy(books, upgradeCopy) });
+  return sources.sort((first, second) => second.createdAt - first.createdAt);
 }

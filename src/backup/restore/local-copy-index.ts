@@ -1,4 +1,4 @@
-import type { ReadContext, Transaction } from '../../books/books';
+import type { ReadContext, Transaction } from '../../books/context';
 import { defineDeviceSetting } from '../../books/device-settings';
 import { queryOneRow } from '../../books/sql/query-rows';
 import { decodeText, encodeText } from '../../lib/bytes';

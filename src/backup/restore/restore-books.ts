@@ -1,16 +1,15 @@
-import type { Transaction } from '../../books/books';
+import type { Transaction } from '../../books/context';
 import { isCorruptionError, isDatabaseIntact } from '../../books/database-health';
-import { getBooksVersion } from '../../books/snapshot/books-summary';
-import { replaceBooks, type Replacement } from '../../books/snapshot/replace-books';
+import { getBooksVersion } from '../../books/dump/books-summary';
+import type { BooksFile } from '../../books/snapshot/books-file';
+import { replaceBooks, replaceCorruptBooks, type Replacement } from '../../books/snapshot/replace-books';
 import { InvalidDumpError, withStagedDump } from '../../books/snapshot/staging';
 import { type BackupContext, startStep } from '../backup-context';
 import { BackupError, type RestoreWarning } from '../backup-error';
 import { BACKUP_STATE, updateBackupState } from '../backup-state';
 import { quarantineCorruptScratchFiles } from '../scratch-files';
-import type { BooksFile } from './books-file';
 import { createLocalCopy, deleteUnregisteredCopy } from './local-copies';
 import { type LocalCopy, registerLocalCopy, synchronizeLocalCopyIndex } from './local-copy-index';
-import { replaceCorruptBooks } from './replace-corrupt-books';
 import type { RestoreSource } from './restore-source';
 
 type RestoreContext = BackupContext & BooksFile;
@@ -68,7 +67,7 @@ async function commitRestore(context: RestoreContext, restore: StagedRestore): P
 
   startStep(context, 'replacing');
   try {
-    const isReplaced = (await context.books.read(isDatabaseIntact))
+    const isReplaced = (await context.books.maintain(isDatabaseIntact))
       ? await replaceBooks(context.books, replacement)
       : await replaceCorruptBooks(context, replacement);
     if (!isReplaced) throw new BackupError('booksChanged');

@@ -1,4 +1,4 @@
-import type { BooksDump } from '../../books/snapshot/snapshot';
+import type { BooksDump } from '../../books/dump/books-dump';
 import type { BackupContext } from '../backup-context';
 import type { BackupInfo } from '../drive/drive-backups';
 

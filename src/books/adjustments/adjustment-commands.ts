@@ -3,10 +3,10 @@ import type { PaymentMethod } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parseNote } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import type { Transaction } from '../books';
+import type { Transaction } from '../context';
 import { getCustomer } from '../customers/customer-store';
 import { requireWithinBalance } from '../entries/adjustment-limits';
-import { insertEntry } from '../entries/entry-store';
+import { insertEntry } from '../entries/entry-writes';
 import { requireOpenDay, requireTodayOrOpenDay } from '../entries/guards';
 import { settleAccount } from '../entries/settle-account';
 

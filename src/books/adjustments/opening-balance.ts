@@ -2,10 +2,12 @@ import { type IsoDate, requireValidDate } from '../../domain/date';
 import type { Adjustment } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
+import type { AdjustmentDecisions } from '../corrections/apply-correction';
 import { editEntry, type EditOptions } from '../corrections/edit-entry';
 import { voidEntry } from '../corrections/void-entry';
-import { insertEntry } from '../entries/entry-store';
+import { createCustomer, type CustomerInput, editCustomer } from '../customers/customer-store';
+import { insertEntry } from '../entries/entry-writes';
 import { requireTodayOrOpenDay } from '../entries/guards';
 import { settleAccount } from '../entries/settle-account';
 
@@ -47,4 +49,21 @@ export async function setOpeningBalance(tx: Transaction, request: OpeningBalance
   } else if (before.amount !== amount || before.date !== date || before.dueDate !== dueDate) {
     await editEntry(tx, { before, changes: { amount, date, dueDate }, reason, decisions });
   }
+}
+
+export interface CustomerWithBalance {
+  customer: CustomerInput;
+  openingBalance: Omit<OpeningBalanceRequest, 'customerId' | 'decisions'>;
+  /** Without it, a customer is created. */
+  editedId?: number;
+  decisions?: AdjustmentDecisions;
+}
+
+/** Saves a customer and the opening balance together, and returns the customer's id. */
+export async function saveCustomerWithBalance(tx: Transaction, request: CustomerWithBalance): Promise<number> {
+  const { customer, openingBalance, editedId, decisions } = request;
+  if (editedId !== undefined) await editCustomer(tx, editedId, customer);
+  const customerId = editedId ?? (await createCustomer(tx, customer));
+  await setOpeningBalance(tx, { ...openingBalance, customerId, decisions });
+  return customerId;
 }

@@ -4,12 +4,12 @@ import { type Money, requirePositiveAmount } from '../../domain/money';
 import { requireQuantity, type Thousandths } from '../../domain/quantity';
 import { calculateLineAmount } from '../../domain/sale-total';
 import { parseNote } from '../../domain/strings';
-import { RuleError } from '../../domain/violation';
-import type { ReadContext, Transaction } from '../books';
-import { settleCorrection } from '../corrections/apply-correction';
-import type { AdjustmentDecisions } from '../entries/adjustment-decisions';
+import { ignoreViolation, RuleError } from '../../domain/violation';
+import type { ReadContext, Transaction } from '../context';
+import { type AdjustmentDecisions, applyCorrection } from '../corrections/apply-correction';
 import { getCreditableAmount, requireWithinSaleTotal } from '../entries/adjustment-limits';
-import { getActiveSale, insertEntry } from '../entries/entry-store';
+import { getActiveSale } from '../entries/entry-queries';
+import { insertEntry } from '../entries/entry-writes';
 import { requireTodayOrOpenDay } from '../entries/guards';
 import { queryOneRow } from '../sql/query-rows';
 
@@ -58,6 +58,16 @@ async function priceReturnedWeight(context: ReadContext, sale: Sale, weight: Ret
   return { amount, returnedItemId: line.itemId, returnedThousandths: quantity };
 }
 
+/** Returns what `recordReturn` would credit for `weight`, or null if it would reject it. */
+export async function findReturnAmount(
+  context: ReadContext,
+  saleId: number,
+  weight: ReturnedWeight,
+): Promise<Money | null> {
+  const sale = await getActiveSale(context, saleId);
+  return priceReturnedWeight(context, sale, weight).then(({ amount }) => amount, ignoreViolation);
+}
+
 /** Records a return or short weight against a sale, and returns its id. */
 export async function recordReturn(tx: Transaction, request: ReturnRequest): Promise<number> {
   const sale = await getActiveSale(tx, request.saleId);
@@ -74,9 +84,8 @@ export async function recordReturn(tx: Transaction, request: ReturnRequest): Pro
     amount: -priced.amount,
     note: parseNote(request.note),
   });
-  await settleCorrection(tx, {
-    customerId: sale.customerId,
-    entryId: sale.id,
+  await applyCorrection(tx, {
+    targets: [sale],
     decisions: request.decisions,
     reason: request.note,
     reasonField: 'note',

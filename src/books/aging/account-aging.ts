@@ -2,7 +2,7 @@ import { type AgingTotals, calculateAging } from '../../domain/aging';
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { groupBy, sumBy } from '../../lib/collections';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 
 export interface AccountAging {
   customerId: number;

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { addDays, type IsoDate, type Timestamp } from '../../domain/date';
-import type { ReadContext } from '../books';
-import { buildPage, PAGE_SIZE, type Page } from '../page';
+import type { ReadContext } from '../context';
+import { buildPage, type Page, PAGE_SIZE } from '../page';
 import type { AuditEntity } from '../tables';
 import { type AuditRecord, listAuditRecords } from './audit-records';
 

@@ -1,5 +1,5 @@
 import type { SqlValue } from '../../ports/sql';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { type EntrySummary, getEntrySummariesById } from '../entries/entry-summary';
 import type { AuditEntity, AuditEntry } from '../tables';
 

@@ -1,16 +1,13 @@
 import type { IsoDate } from '../../domain/date';
-import type { ChequeStatus, Payment } from '../../domain/entry';
+import type { ChequePayment, ChequeStatus, Payment, TransferPayment } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import { queryOneRow } from '../sql/query-rows';
 
-export interface CustomerPayment extends Payment {
-  customerName: string;
-}
+export type CustomerPayment<Method extends Payment = Payment> = Method & { customerName: string };
 
-export interface Cheque extends CustomerPayment {
-  chequeDate: IsoDate;
+export interface Cheque extends CustomerPayment<ChequePayment> {
   bouncedOn: IsoDate | null;
   presentedAgainOn: IsoDate | null;
 }
@@ -61,8 +58,8 @@ export async function getTransferPage(
   { driver }: ReadContext,
   filter: TransferFilter,
   cursor: DateCursor | null = null,
-): Promise<Page<CustomerPayment, DateCursor>> {
-  const transfers = await driver.query<CustomerPayment>(
+): Promise<Page<CustomerPayment<TransferPayment>, DateCursor>> {
+  const transfers = await driver.query<CustomerPayment<TransferPayment>>(
     `SELECT ${PAYMENT_COLUMNS} FROM entry ${TRANSFER_CLAUSES[filter]} AND (date, id) < (?, ?)
      ORDER BY date DESC, id DESC LIMIT ${PAGE_SIZE}`,
     cursor ?? MAX_DATE_CURSOR,

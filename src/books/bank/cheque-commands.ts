@@ -1,17 +1,16 @@
+import type { AllocationPreference } from '../../domain/allocation';
 import { getLaterDate, type IsoDate, requireOnOrAfter } from '../../domain/date';
-import { type CollectionPlace, type Entry, isAdjustment, type Payment } from '../../domain/entry';
+import { type ChequePayment, type CollectionPlace, type Entry, isAdjustment } from '../../domain/entry';
 import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { parseNote, parseOptionalText, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import type { ReadContext, Transaction } from '../books';
-import { settleCorrection } from '../corrections/apply-correction';
+import type { ReadContext, Transaction } from '../context';
+import { type AdjustmentDecisions, applyCorrection, voidWithChildren } from '../corrections/apply-correction';
 import { closeDisputeAfterBounce } from '../disputes/dispute-commands';
-import type { AdjustmentDecisions } from '../entries/adjustment-decisions';
 import { endAllocations, insertAllocations, releaseAllocations } from '../entries/allocations';
-import { getActivePayment, insertEntry, listChildEntries, updateEntry } from '../entries/entry-store';
+import { getActivePayment, listChildEntries, listTiedAdjustments } from '../entries/entry-queries';
+import { insertEntry, updateEntry } from '../entries/entry-writes';
 import { requireNotPresentedAgain, requireTodayOrOpenDay } from '../entries/guards';
-import { trimRecoveries } from '../entries/recoveries';
-import { voidWithChildren } from '../entries/void-with-children';
 import { type RecordedPayment, recordPayment } from '../payments/payment-commands';
 
 interface ChequeEvent {
@@ -19,7 +18,7 @@ interface ChequeEvent {
   date: IsoDate;
 }
 
-async function getActiveCheque(context: ReadContext, paymentId: number): Promise<Payment> {
+async function getActiveCheque(context: ReadContext, paymentId: number): Promise<ChequePayment> {
   const payment = await getActivePayment(context, paymentId);
   if (payment.method !== 'cheque') {
     throw new Error(`Payment ${paymentId} has method "${payment.method}", expected "cheque"`);
@@ -27,7 +26,7 @@ async function getActiveCheque(context: ReadContext, paymentId: number): Promise
   return payment;
 }
 
-async function getPendingCheque(context: ReadContext, paymentId: number): Promise<Payment> {
+async function getPendingCheque(context: ReadContext, paymentId: number): Promise<ChequePayment> {
   const cheque = await getActiveCheque(context, paymentId);
   if (cheque.chequeStatus !== 'pending') throw new RuleError({ code: 'chequeNotPending' });
   return cheque;
@@ -35,7 +34,7 @@ async function getPendingCheque(context: ReadContext, paymentId: number): Promis
 
 export async function clearCheque(tx: Transaction, request: ChequeEvent & { bankReference?: string }): Promise<void> {
   const cheque = await getPendingCheque(tx, request.paymentId);
-  requireOnOrAfter(request.date, getLaterDate(cheque.date, cheque.chequeDate ?? cheque.date));
+  requireOnOrAfter(request.date, getLaterDate(cheque.date, cheque.chequeDate));
   await requireTodayOrOpenDay(tx, request.date);
   const bankReference = parseOptionalText(request.bankReference, 'bankReference');
   await updateEntry(tx, {
@@ -75,7 +74,7 @@ export async function bounceCheque(tx: Transaction, request: BounceRequest): Pro
   await closeDisputeAfterBounce(tx, paymentId);
   const { customerId, chequeNumber } = cheque;
   if (charge > 0) await insertEntry(tx, { kind: 'charge', customerId, date, amount: charge, chequeNumber });
-  await settleCorrection(tx, { customerId, entryId: paymentId, decisions, reason: note, reasonField: 'note' });
+  await applyCorrection(tx, { targets: [cheque], decisions, reason: note, reasonField: 'note' });
 }
 
 interface RevertRequest {
@@ -84,17 +83,17 @@ interface RevertRequest {
   decisions?: AdjustmentDecisions;
 }
 
-async function undoBounce(tx: Transaction, cheque: Payment, { reason, decisions }: RevertRequest): Promise<void> {
+/** Voids the bounce and its reversals, and returns the allocations that the bounce had ended. */
+async function voidBounce(tx: Transaction, cheque: ChequePayment, reason: string): Promise<AllocationPreference[]> {
   await requireNotPresentedAgain(tx, cheque.id);
   const preferences = [];
-  for (const entry of [cheque, ...(await listChildEntries(tx, cheque.id)).filter(isAdjustment)]) {
+  for (const entry of [cheque, ...(await listTiedAdjustments(tx, cheque.id))]) {
     for (const child of await listChildEntries(tx, entry.id)) {
       if (!isAdjustment(child)) await voidWithChildren(tx, child, reason);
     }
     preferences.push(...(await releaseAllocations(tx, entry.id)));
   }
-  await trimRecoveries(tx, cheque.customerId, reason);
-  await settleCorrection(tx, { customerId: cheque.customerId, entryId: cheque.id, preferences, decisions, reason });
+  return preferences;
 }
 
 /** Puts a cheque that was wrongly marked cleared or bounced back to pending. */
@@ -102,7 +101,14 @@ export async function revertCheque(tx: Transaction, request: RevertRequest): Pro
   const reason = parseReason(request.reason);
   const cheque = await getActiveCheque(tx, request.paymentId);
   if (cheque.chequeStatus === 'pending') throw new RuleError({ code: 'chequeAlreadyPending' });
-  if (cheque.chequeStatus === 'bounced') await undoBounce(tx, cheque, { ...request, reason });
+  if (cheque.chequeStatus === 'bounced') {
+    await applyCorrection(tx, {
+      targets: [cheque],
+      decisions: request.decisions,
+      reason,
+      applyChange: () => voidBounce(tx, cheque, reason),
+    });
+  }
   await updateEntry(tx, {
     action: 'revert',
     before: cheque,

@@ -1,10 +1,11 @@
 import { getLaterDate } from '../../domain/date';
-import type { Payment } from '../../domain/entry';
+import type { TransferPayment } from '../../domain/entry';
 import { parseOptionalText } from '../../domain/strings';
-import type { ReadContext, Transaction } from '../books';
-import { getActivePayment, updateEntry } from '../entries/entry-store';
+import type { ReadContext, Transaction } from '../context';
+import { getActivePayment } from '../entries/entry-queries';
+import { updateEntry } from '../entries/entry-writes';
 
-async function getActiveTransfer(context: ReadContext, paymentId: number): Promise<Payment> {
+async function getActiveTransfer(context: ReadContext, paymentId: number): Promise<TransferPayment> {
   const payment = await getActivePayment(context, paymentId);
   if (payment.method !== 'transfer') {
     throw new Error(`Payment ${paymentId} has method "${payment.method}", expected "transfer"`);

@@ -4,7 +4,7 @@ import { parsePhoneNumber } from '../../domain/phone-number';
 import type { Unit } from '../../domain/quantity';
 import { parseNote, parseOptionalText, parseRequiredText } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { recordAudit } from '../record-audit';
 import type { Tables } from '../tables';
 

@@ -1,5 +1,5 @@
 import type { Business, Logo } from '../../domain/business';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { recordAudit } from '../record-audit';
 import { saveBusiness } from './business';
 

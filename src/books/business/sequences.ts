@@ -1,5 +1,5 @@
 import { requireIntegerInRange } from '../../domain/decimal';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { recordAudit } from '../record-audit';
 import { queryOneRow } from '../sql/query-rows';
 import type { SequenceName } from '../tables';
@@ -37,4 +37,9 @@ export async function raiseNextNumber(tx: Transaction, name: SequenceName, nextN
     before: { [field]: current },
     after: { [field]: nextNumber },
   });
+}
+
+export async function raiseNextNumbers(tx: Transaction, nextNumbers: Record<SequenceName, number>): Promise<void> {
+  await raiseNextNumber(tx, 'bill', nextNumbers.bill);
+  await raiseNextNumber(tx, 'receipt', nextNumbers.receipt);
 }

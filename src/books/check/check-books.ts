@@ -1,6 +1,6 @@
 import { areDayTotalsEqual, calculateCashDifference } from '../../domain/day-close';
-import type { ReadContext } from '../books';
 import { getDayTotals } from '../closing/day-totals';
+import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 
 /** Each query selects the rows that break one invariant. */
@@ -49,6 +49,10 @@ const VIOLATION_QUERIES = {
     WHERE child.parentId IS NOT NULL AND child.voidReason IS NULL GROUP BY child.parentId
     HAVING parent.voidReason IS NOT NULL OR max(child.customerId <> parent.customerId)
       OR (parent.kind = 'sale' AND sum(max(-child.amount, 0)) > parent.amount)`,
+
+  paidNowLinks: `
+    SELECT 1 FROM entry payment JOIN entry sale ON sale.id = payment.paidWithSaleId
+    WHERE payment.paidWithSaleId IS NOT NULL AND sale.kind <> 'sale'`,
 
   chequeStatuses: `
     SELECT 1 FROM entry cheque WHERE chequeStatus IS NOT NULL AND voidReason IS NULL

@@ -3,7 +3,7 @@ import { areDayTotalsEqual, calculateCashDifference, type DayTotals } from '../.
 import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { parseNote, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { recordAudit, updateRow } from '../record-audit';
 import type { DayClose } from '../tables';
 import { getDayTotals } from './day-totals';

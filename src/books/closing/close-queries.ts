@@ -1,7 +1,7 @@
 import { addDays, type IsoDate } from '../../domain/date';
 import type { DayTotals } from '../../domain/day-close';
-import type { ReadContext } from '../books';
-import { buildPage, type DateCursor, MAX_DATE_CURSOR, PAGE_SIZE, type Page } from '../page';
+import type { ReadContext } from '../context';
+import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import type { DayClose } from '../tables';
 import { getDayTotals } from './day-totals';
 

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../domain/date';
 import type { DayTotals } from '../../domain/day-close';
 import type { CollectionPlace, PaymentMethod } from '../../domain/entry';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 
 function buildReceivedSum(method: PaymentMethod, place: CollectionPlace): string {

@@ -1,8 +1,8 @@
 import { countDaysOverdue } from '../../domain/aging';
 import { type IsoDate, requireOnOrAfter, requireValidDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
-import { normalizeName } from '../../domain/strings';
-import type { ReadContext, Transaction } from '../books';
+import { normalizeName } from '../../domain/names';
+import type { ReadContext, Transaction } from '../context';
 import { getCustomer } from '../customers/customer-store';
 import { updateRow } from '../record-audit';
 import { queryJsonRows } from '../sql/query-rows';

@@ -1,26 +1,45 @@
 import type { AllocationPreference } from '../../domain/allocation';
-import type { Adjustment } from '../../domain/entry';
+import type { Adjustment, Entry } from '../../domain/entry';
+import type { Money } from '../../domain/money';
 import { parseReason } from '../../domain/strings';
-import type { ReadContext, Transaction } from '../books';
+import { RuleError } from '../../domain/violation';
+import type { ReadContext, Transaction } from '../context';
 import { getCustomer } from '../customers/customer-store';
-import { type AdjustmentDecisions, selectAdjustmentsToVoid } from '../entries/adjustment-decisions';
+import { listChildEntries } from '../entries/entry-queries';
+import { updateEntry } from '../entries/entry-writes';
+import { requireVoidableEntry } from '../entries/guards';
 import { listUnrecoveredWriteOffs, trimRecoveries } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
-import { voidWithChildren } from '../entries/void-with-children';
 
-interface Correction {
-  customerId: number;
-  /** The entry whose effect on the balance has changed. */
-  entryId: number;
-  preferences?: readonly AllocationPreference[];
-  /** What the command has asked about so far. A further question repeats these, so that one answer covers all. */
-  questioned?: Adjustment[];
-  decisions: AdjustmentDecisions | undefined;
-  /** Required only if `decisions` voids an adjustment. */
-  reason: string | null | undefined;
-  /** The request property that holds `reason`, if it has another name. */
-  reasonField?: string;
+/** The owner's answer, by entry id, for each adjustment that an edit or void calls into question. */
+export type AdjustmentDecisions = Record<number, 'keep' | 'void'>;
+
+/** Returns the waivers and write-offs allocated to a debit. Without that debit they would become an advance. */
+export function listForgivingAdjustments({ driver }: ReadContext, debitId: number): Promise<Adjustment[]> {
+  return driver.query<Adjustment>(
+    `SELECT * FROM entry WHERE kind IN ('waiver', 'writeOff')
+       AND id IN (SELECT creditId FROM allocation WHERE debitId = ? AND endDate IS NULL)`,
+    [debitId],
+  );
 }
+
+/** Throws `adjustmentDecisionRequired` unless `decisions` covers every one of `adjustments`. */
+function selectAdjustmentsToVoid(adjustments: Adjustment[], decisions: AdjustmentDecisions = {}): Adjustment[] {
+  if (adjustments.some(({ id }) => decisions[id] === undefined)) {
+    throw new RuleError({ code: 'adjustmentDecisionRequired', adjustments });
+  }
+  return adjustments.filter(({ id }) => decisions[id] === 'void');
+}
+
+/** Voids `entry` and everything tied to it. Call it from `Correction.applyChange`. */
+export async function voidWithChildren(tx: Transaction, entry: Entry, reason: string): Promise<void> {
+  await requireVoidableEntry(tx, entry);
+  for (const child of await listChildEntries(tx, entry.id)) await voidWithChildren(tx, child, reason);
+  await updateEntry(tx, { action: 'void', before: entry, changes: { voidReason: reason }, reason });
+}
+
+/** A corrected entry, and an account that it is or was in. */
+type CorrectionTarget = Pick<Entry, 'id' | 'customerId'>;
 
 const FORGIVEN_ADJUSTMENTS = `
   SELECT * FROM entry WHERE kind IN ('waiver', 'writeOff') AND id IN (
@@ -35,8 +54,11 @@ const FORGIVEN_ADJUSTMENTS = `
  * Returns the forgiven money behind an advance: unrecovered write-offs, and the waivers and write-offs that are
  * unallocated, or allocated to the corrected entry or to a debit that it pays or paid.
  */
-async function listForgivenAdjustments(context: ReadContext, correction: Correction): Promise<Adjustment[]> {
-  const { customerId, entryId, preferences = [] } = correction;
+async function listForgivenAdjustments(
+  context: ReadContext,
+  { id: entryId, customerId }: CorrectionTarget,
+  preferences: readonly AllocationPreference[],
+): Promise<Adjustment[]> {
   const writeOffIds = (await listUnrecoveredWriteOffs(context, customerId)).map(({ id }) => id);
   const debitIds = [entryId, ...preferences.map(({ debitId }) => debitId)];
   const parameters = [JSON.stringify(writeOffIds), customerId, JSON.stringify(debitIds), entryId];
@@ -45,27 +67,53 @@ async function listForgivenAdjustments(context: ReadContext, correction: Correct
   return adjustments.filter((adjustment) => adjustment.customerId === customerId);
 }
 
-/**
- * `settleAccount` for a command that changes what an earlier entry is worth. If the advance grows, it requires a
- * decision on each waiver and write-off behind it. Returns every adjustment asked about, `questioned` included.
- */
-export async function settleCorrection(tx: Transaction, correction: Correction): Promise<Adjustment[]> {
-  const { customerId, questioned = [] } = correction;
-  const { balance: previousBalance } = await getCustomer(tx, customerId);
-  const balance = await settleAccount(tx, customerId, correction.preferences);
-  if (balance >= Math.min(previousBalance, 0)) return questioned;
+interface Correction {
+  /** One for each affected account. */
+  targets: readonly CorrectionTarget[];
+  /** The adjustments that the change calls into question, whatever balance results. */
+  dependents?: Adjustment[];
+  decisions: AdjustmentDecisions | undefined;
+  /** Required only if an adjustment is voided or lowered. */
+  reason: string | null | undefined;
+  /** The request property that holds `reason`, if it has another name. */
+  reasonField?: string;
+  /**
+   * Changes existing entries, and may return allocations to make again before the rest is allocated oldest first.
+   * A command that only inserts an entry does that beforehand.
+   */
+  applyChange?: () => Promise<AllocationPreference[] | void>;
+}
 
-  const questionedIds = new Set(questioned.map(({ id }) => id));
-  const forgiven = (await listForgivenAdjustments(tx, correction)).filter(({ id }) => !questionedIds.has(id));
-  const allQuestioned = [...questioned, ...forgiven];
-  const voided = selectAdjustmentsToVoid(allQuestioned, correction.decisions).filter(
-    ({ id }) => !questionedIds.has(id),
-  );
-  if (voided.length > 0) {
-    const reason = parseReason(correction.reason, correction.reasonField);
-    for (const adjustment of voided) await voidWithChildren(tx, adjustment, reason);
-    await trimRecoveries(tx, customerId, reason);
-    await settleAccount(tx, customerId);
+/**
+ * Runs a change to what an earlier entry is worth: an edit, void, return, bounce or dispute. It voids the dependents
+ * that the owner chose to void, applies the change, trims recoveries and settles each account. If an advance grows, it
+ * also requires a decision on each waiver and write-off behind it.
+ */
+export async function applyCorrection(tx: Transaction, correction: Correction): Promise<void> {
+  const getReason = (): string => parseReason(correction.reason, correction.reasonField);
+  const questioned: Adjustment[] = [];
+
+  /** A missing decision throws with every adjustment questioned so far, so that one answer covers them all. */
+  async function applyDecisions(candidates: Adjustment[]): Promise<number> {
+    const added = candidates.filter((candidate) => !questioned.some(({ id }) => id === candidate.id));
+    questioned.push(...added);
+    const voided = selectAdjustmentsToVoid(questioned, correction.decisions).filter((entry) => added.includes(entry));
+    for (const adjustment of voided) await voidWithChildren(tx, adjustment, getReason());
+    return voided.length;
   }
-  return allQuestioned;
+
+  async function trimAndSettle(customerId: number, preferences: AllocationPreference[]): Promise<Money> {
+    await trimRecoveries(tx, customerId, getReason);
+    return settleAccount(tx, customerId, preferences);
+  }
+
+  await applyDecisions(correction.dependents ?? []);
+  const preferences = (await correction.applyChange?.()) ?? [];
+  for (const target of correction.targets) {
+    const { balance: previousBalance } = await getCustomer(tx, target.customerId);
+    const balance = await trimAndSettle(target.customerId, preferences);
+    if (balance >= Math.min(previousBalance, 0)) continue;
+    const voidedCount = await applyDecisions(await listForgivenAdjustments(tx, target, preferences));
+    if (voidedCount > 0) await trimAndSettle(target.customerId, []);
+  }
 }

@@ -1,21 +1,15 @@
 import type { AllocationPreference } from '../../domain/allocation';
 import type { IsoDate } from '../../domain/date';
-import { type Adjustment, type Entry, type EntryColumns, isAdjustment } from '../../domain/entry';
+import type { Adjustment, Entry, EntryColumns } from '../../domain/entry';
 import { parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
 import { sumBy } from '../../lib/collections';
-import type { Transaction } from '../books';
-import {
-  type AdjustmentDecisions,
-  listForgivingAdjustments,
-  selectAdjustmentsToVoid,
-} from '../entries/adjustment-decisions';
+import type { Transaction } from '../context';
 import { releaseAllocations } from '../entries/allocations';
-import { type EntryChange, listChildEntries, updateEntry } from '../entries/entry-store';
+import { listTiedAdjustments } from '../entries/entry-queries';
+import { type EntryChange, updateEntry } from '../entries/entry-writes';
 import { requireEditableEntry, requireMutableEntry, requireOpenDay } from '../entries/guards';
-import { trimRecoveries } from '../entries/recoveries';
-import { voidWithChildren } from '../entries/void-with-children';
-import { settleCorrection } from './apply-correction';
+import { type AdjustmentDecisions, applyCorrection, listForgivingAdjustments } from './apply-correction';
 
 export interface EditOptions {
   reason: string;
@@ -28,21 +22,18 @@ interface EntryEdit extends EditOptions, Pick<EntryChange, 'changes' | 'related'
   preferences?: AllocationPreference[];
 }
 
-async function listQuestionedAdjustments(
-  tx: Transaction,
-  before: Entry,
-  after: EntryColumns,
-  children: Adjustment[],
-): Promise<Adjustment[]> {
+type EditedEntry = Pick<EntryColumns, 'customerId' | 'date' | 'dueDate' | 'amount'>;
+
+async function listDependents(tx: Transaction, before: Entry, after: EditedEntry): Promise<Adjustment[]> {
   const isMoved = after.customerId !== before.customerId;
   const forgiving = isMoved || after.amount < before.amount ? await listForgivingAdjustments(tx, before.id) : [];
-  return after.amount === before.amount ? forgiving : [...children, ...forgiving];
+  return after.amount === before.amount ? forgiving : [...(await listTiedAdjustments(tx, before.id)), ...forgiving];
 }
 
 function getChildChanges(
   child: Adjustment,
   previousParentDate: IsoDate,
-  parent: EntryColumns,
+  parent: EditedEntry,
 ): Pick<Entry, 'customerId' | 'date' | 'dueDate'> {
   const isPartOfPayment = (child.kind === 'waiver' || child.kind === 'recovery') && child.date === previousParentDate;
   const date = isPartOfPayment ? parent.date : child.date;
@@ -50,50 +41,39 @@ function getChildChanges(
   return { customerId: parent.customerId, date, dueDate: child.amount > 0 ? (parent.dueDate ?? date) : null };
 }
 
-function hasChanged(before: EntryColumns, changes: Partial<EntryColumns>, keys: (keyof EntryColumns)[]): boolean {
-  return keys.some((key) => key in changes && changes[key] !== before[key]);
-}
+/** Updates the entry, moves its tied adjustments with it, and returns the allocations to make again. */
+async function applyEdit(tx: Transaction, edit: EntryEdit, reason: string): Promise<AllocationPreference[]> {
+  const { before, changes, related } = edit;
+  const after = { ...before, ...changes };
+  const children = await listTiedAdjustments(tx, before.id);
+  if (before.kind === 'sale' && sumBy(children, (child) => Math.max(-child.amount, 0)) > after.amount) {
+    throw new RuleError({ code: 'exceedsSaleTotal', maxAmount: after.amount });
+  }
 
-async function releaseAsPreferences(tx: Transaction, entryId: number): Promise<AllocationPreference[]> {
-  return (await releaseAllocations(tx, entryId)).filter((allocation) => allocation.endDate === null);
+  if (edit.preferences) await releaseAllocations(tx, before.id);
+  const released = await updateEntry(tx, { action: 'edit', before, changes, related, reason });
+  const preferences = [...(edit.preferences ?? released)];
+  for (const child of children) {
+    const moved = getChildChanges(child, before.date, after);
+    if (moved.customerId === child.customerId && moved.date === child.date && moved.dueDate === child.dueDate) continue;
+    await requireMutableEntry(tx, child);
+    preferences.push(...(await updateEntry(tx, { action: 'edit', before: child, changes: moved, reason })));
+  }
+  return preferences;
 }
 
 /** The steps common to every edit: guards, tied adjustments, audit and reallocation. */
 export async function editEntry(tx: Transaction, edit: EntryEdit): Promise<void> {
-  const { before, changes, related, decisions } = edit;
-  const after = { ...before, ...changes };
+  const { before, decisions } = edit;
+  const after = { ...before, ...edit.changes };
   const reason = parseReason(edit.reason);
   await requireEditableEntry(tx, before);
   await requireOpenDay(tx, after.date);
-
-  const children = (await listChildEntries(tx, before.id)).filter(isAdjustment);
-  let questioned = await listQuestionedAdjustments(tx, before, after, children);
-  const voided = selectAdjustmentsToVoid(questioned, decisions);
-  const keptChildren = children.filter((child) => !voided.includes(child));
-  const tiedCredit = sumBy(keptChildren, (child) => Math.max(-child.amount, 0));
-  if (before.kind === 'sale' && tiedCredit > after.amount) {
-    throw new RuleError({ code: 'exceedsSaleTotal', maxAmount: after.amount });
-  }
-
-  for (const adjustment of voided) await voidWithChildren(tx, adjustment, reason);
-  await updateEntry(tx, { action: 'edit', before, changes, related, reason });
-
-  const preferences: AllocationPreference[] = [];
-  if (edit.preferences || hasChanged(before, changes, ['customerId', 'date', 'amount'])) {
-    const previous = await releaseAsPreferences(tx, before.id);
-    preferences.push(...(edit.preferences ?? previous));
-  }
-  for (const child of keptChildren) {
-    const childChanges = getChildChanges(child, before.date, after);
-    if (!hasChanged(child, childChanges, ['customerId', 'date', 'dueDate'])) continue;
-    await requireMutableEntry(tx, child);
-    await updateEntry(tx, { action: 'edit', before: child, changes: childChanges, reason });
-    preferences.push(...(await releaseAsPreferences(tx, child.id)));
-  }
-
-  for (const customerId of new Set([before.customerId, after.customerId])) {
-    await trimRecoveries(tx, customerId, reason);
-    const correction = { customerId, entryId: before.id, preferences, questioned, decisions, reason };
-    questioned = await settleCorrection(tx, correction);
-  }
+  await applyCorrection(tx, {
+    targets: [...new Set([before.customerId, after.customerId])].map((customerId) => ({ id: before.id, customerId })),
+    dependents: await listDependents(tx, before, after),
+    decisions,
+    reason,
+    applyChange: () => applyEdit(tx, edit, reason),
+  });
 }

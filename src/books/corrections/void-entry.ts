@@ -1,15 +1,13 @@
 import { parseReason } from '../../domain/strings';
-import type { Transaction } from '../books';
+import type { Transaction } from '../context';
+import { getActiveEntry } from '../entries/entry-queries';
+import { requireMutableEntry } from '../entries/guards';
 import {
   type AdjustmentDecisions,
+  applyCorrection,
   listForgivingAdjustments,
-  selectAdjustmentsToVoid,
-} from '../entries/adjustment-decisions';
-import { getActiveEntry } from '../entries/entry-store';
-import { requireMutableEntry } from '../entries/guards';
-import { trimRecoveries } from '../entries/recoveries';
-import { voidWithChildren } from '../entries/void-with-children';
-import { settleCorrection } from './apply-correction';
+  voidWithChildren,
+} from './apply-correction';
 import type { EditOptions } from './edit-entry';
 
 export interface VoidRequest {
@@ -27,14 +25,13 @@ export async function voidEntry(tx: Transaction, request: VoidRequest): Promise<
   }
   await requireMutableEntry(tx, entry);
 
-  const { id: entryId, customerId } = entry;
-  const { decisions } = request;
-  const questioned = await listForgivingAdjustments(tx, entryId);
-  for (const target of [...selectAdjustmentsToVoid(questioned, decisions), entry]) {
-    await voidWithChildren(tx, target, reason);
-  }
-  await trimRecoveries(tx, customerId, reason);
-  await settleCorrection(tx, { customerId, entryId, questioned, decisions, reason });
+  await applyCorrection(tx, {
+    targets: [entry],
+    dependents: await listForgivingAdjustments(tx, entry.id),
+    decisions: request.decisions,
+    reason,
+    applyChange: () => voidWithChildren(tx, entry, reason),
+  });
 }
 
 /** Voids entries that were saved together, last first. */

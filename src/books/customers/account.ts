@@ -1,5 +1,5 @@
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
 

@@ -1,5 +1,5 @@
 import { addDays } from '../../domain/date';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { queryJsonRows } from '../sql/query-rows';
 import type { Customer } from '../tables';
 

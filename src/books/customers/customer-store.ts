@@ -1,10 +1,11 @@
 import { requireIntegerInRange } from '../../domain/decimal';
 import { type Money, requireNonNegativeAmount } from '../../domain/money';
+import { normalizeName } from '../../domain/names';
 import { type CountryCode, parsePhoneNumber } from '../../domain/phone-number';
-import { normalizeName, parseNote, parseOptionalText, parseRequiredText } from '../../domain/strings';
+import { parseNote, parseOptionalText, parseRequiredText } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import type { ReadContext, Transaction } from '../books';
 import { getBusiness } from '../business/business';
+import type { ReadContext, Transaction } from '../context';
 import { recordAudit, updateRow } from '../record-audit';
 import { queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';

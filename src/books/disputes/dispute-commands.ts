@@ -1,12 +1,13 @@
 import { getLaterDate } from '../../domain/date';
+import { isBouncedCheque } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parseNote, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import type { ReadContext, Transaction } from '../books';
-import { settleCorrection } from '../corrections/apply-correction';
-import type { AdjustmentDecisions } from '../entries/adjustment-decisions';
+import type { ReadContext, Transaction } from '../context';
+import { type AdjustmentDecisions, applyCorrection } from '../corrections/apply-correction';
 import { requireWithinSaleTotal } from '../entries/adjustment-limits';
-import { getActiveEntry, insertEntry } from '../entries/entry-store';
+import { getActiveEntry, getActiveSaleOrPayment } from '../entries/entry-queries';
+import { insertEntry } from '../entries/entry-writes';
 import { findOpenDispute, requireNoOpenDispute, requireTodayOrOpenDay } from '../entries/guards';
 import { recordAudit, updateRow } from '../record-audit';
 import type { Dispute } from '../tables';
@@ -19,11 +20,8 @@ interface Decision {
 /** Opens a dispute on a sale or payment, and returns its id. The balance does not change. */
 export async function raiseDispute(tx: Transaction, request: { entryId: number; reason: string }): Promise<number> {
   const reason = parseReason(request.reason);
-  const entry = await getActiveEntry(tx, request.entryId);
-  if (entry.kind !== 'sale' && entry.kind !== 'payment') {
-    throw new Error(`Entry ${entry.id} has kind "${entry.kind}", expected "sale" or "payment"`);
-  }
-  if (entry.chequeStatus === 'bounced') throw new RuleError({ code: 'chequeBounced' });
+  const entry = await getActiveSaleOrPayment(tx, request.entryId);
+  if (isBouncedCheque(entry)) throw new RuleError({ code: 'chequeBounced' });
   await requireNoOpenDispute(tx, entry);
 
   const { id } = await tx.db
@@ -72,13 +70,7 @@ export async function acceptDispute(tx: Transaction, request: Acceptance): Promi
     amount,
   });
   await closeDispute(tx, dispute, { status: 'accepted', adjustmentId, resolution });
-  await settleCorrection(tx, {
-    customerId: parent.customerId,
-    entryId: parent.id,
-    decisions,
-    reason: resolution,
-    reasonField: 'resolution',
-  });
+  await applyCorrection(tx, { targets: [parent], decisions, reason: resolution, reasonField: 'resolution' });
 }
 
 export async function rejectDispute(tx: Transaction, { disputeId, resolution }: Decision): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { attachEntrySummaries, type DisputeSummary, type EntrySummary } from '../entries/entry-summary';
 import { buildPage, type Page, PAGE_SIZE } from '../page';
 import { queryOneRow } from '../sql/query-rows';

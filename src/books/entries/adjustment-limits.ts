@@ -3,9 +3,9 @@ import type { Adjustment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
 import { sumBy } from '../../lib/collections';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
-import { listChildEntries } from './entry-store';
+import { listChildEntries } from './entry-queries';
 
 interface Forgiveness {
   customerId: number;

@@ -1,6 +1,6 @@
 import type { AllocationPreference, NewAllocation } from '../../domain/allocation';
 import type { IsoDate } from '../../domain/date';
-import type { Transaction } from '../books';
+import { markAccountsChanged, type Transaction } from '../context';
 import { insertRows } from '../sql/insert-rows';
 
 interface StoredAllocation extends NewAllocation {
@@ -15,7 +15,8 @@ const REFRESH_OPEN_AMOUNTS = `
       iif(sum(allocation.amount) = abs(entry.amount), max(allocation.startDate), NULL)
     FROM allocation
     WHERE (debitId = entry.id OR creditId = entry.id) AND endDate IS NULL)
-  WHERE id IN (SELECT value FROM json_each(?))`;
+  WHERE id IN (SELECT value FROM json_each(?))
+  RETURNING customerId`;
 
 export type AllocationColumn = 'creditId' | 'debitId';
 
@@ -29,7 +30,9 @@ function collectEntryIds(allocations: readonly AllocationPreference[]): number[]
 }
 
 async function refreshOpenAmounts(tx: Transaction, entryIds: number[]): Promise<void> {
-  if (entryIds.length > 0) await tx.driver.query(REFRESH_OPEN_AMOUNTS, [JSON.stringify(entryIds)]);
+  if (entryIds.length === 0) return;
+  const entries = await tx.driver.query<{ customerId: number }>(REFRESH_OPEN_AMOUNTS, [JSON.stringify(entryIds)]);
+  markAccountsChanged(tx, entries);
 }
 
 export async function insertAllocations(tx: Transaction, allocations: readonly NewAllocation[]): Promise<void> {
@@ -59,4 +62,9 @@ export async function endAllocations(tx: Transaction, entryId: number, date: Iso
     [date, entryId, entryId, date],
   );
   await refreshOpenAmounts(tx, collectEntryIds(ended));
+}
+
+/** Releases an entry's allocations, and returns those that no bounce had ended. */
+export async function releaseAsPreferences(tx: Transaction, entryId: number): Promise<AllocationPreference[]> {
+  return (await releaseAllocations(tx, entryId)).filter((allocation) => allocation.endDate === null);
 }

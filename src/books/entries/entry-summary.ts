@@ -1,6 +1,6 @@
-import type { Entry, EntryKind } from '../../domain/entry';
+import type { EntryColumns, EntryKind } from '../../domain/entry';
 import type { SqlValue } from '../../ports/sql';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import type { Dispute } from '../tables';
 
 const OWN_COLUMNS = [
@@ -24,13 +24,12 @@ const OWN_COLUMNS = [
 export type DisputeSummary = Pick<Dispute, 'status' | 'openedOn' | 'closedOn'> & { adjustmentAmount: number | null };
 
 /** What a list shows of an entry. Apart from `voidReason` it holds no typed note or reason. */
-export interface EntrySummary extends Pick<Entry, (typeof OWN_COLUMNS)[number]> {
+export interface EntrySummary extends Pick<EntryColumns, (typeof OWN_COLUMNS)[number]> {
   customerName: string;
   parentKind: EntryKind | null;
   parentNumber: string | null;
   parentChequeNumber: string | null;
-  /** A sale's item names, separated by commas. */
-  itemNames: string | null;
+  itemNames: string[];
   disputes: DisputeSummary[];
 }
 
@@ -38,7 +37,7 @@ const SELECT_SUMMARIES = `
   SELECT ${OWN_COLUMNS.map((column) => `entry.${column}`).join(', ')},
     (SELECT name FROM customer WHERE id = entry.customerId) AS customerName,
     parent.kind AS parentKind, parent.number AS parentNumber, parent.chequeNumber AS parentChequeNumber,
-    (SELECT group_concat(name, ', ') FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id) AS itemNames,
+    (SELECT json_group_array(name) FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id) AS itemNames,
     (SELECT json_group_array(json_object('status', status, 'openedOn', openedOn, 'closedOn', closedOn,
         'adjustmentAmount', (SELECT amount FROM entry WHERE id = adjustmentId AND voidReason IS NULL)))
       FROM dispute WHERE entryId = entry.id) AS disputes
@@ -50,9 +49,13 @@ export async function listEntrySummaries(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<EntrySummary[]> {
-  type Row = Omit<EntrySummary, 'disputes'> & { disputes: string };
+  type Row = Omit<EntrySummary, 'itemNames' | 'disputes'> & Record<'itemNames' | 'disputes', string>;
   const rows = await driver.query<Row>(`${SELECT_SUMMARIES} ${clauses}`, parameters);
-  return rows.map((row) => ({ ...row, disputes: JSON.parse(row.disputes) as DisputeSummary[] }));
+  return rows.map((row) => ({
+    ...row,
+    itemNames: JSON.parse(row.itemNames) as string[],
+    disputes: JSON.parse(row.disputes) as DisputeSummary[],
+  }));
 }
 
 export async function getEntrySummariesById(

@@ -1,9 +1,10 @@
-import { type IsoDate, requirePastOrToday } from '../../domain/date';
-import type { Entry } from '../../domain/entry';
+import { type ClosedDays, requireOpenDate, requireTodayOrOpenDate } from '../../domain/closed-days';
+import { type IsoDate, requireValidDate } from '../../domain/date';
+import { type Entry, isBouncedCheque } from '../../domain/entry';
 import { RuleError } from '../../domain/violation';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import type { Dispute } from '../tables';
-import { listChildEntries } from './entry-store';
+import { listChildEntries } from './entry-queries';
 
 export async function isDayClosed({ driver }: ReadContext, date: IsoDate): Promise<boolean> {
   const rows = await driver.query('SELECT 1 FROM dayClose WHERE date = ? AND reopenedAt IS NULL', [date]);
@@ -14,23 +15,25 @@ export async function requireDayNotClosed(context: ReadContext, date: IsoDate): 
   if (await isDayClosed(context, date)) throw new RuleError({ code: 'dayClosed', date });
 }
 
-/** The date rule for sales, payments, expenses and refunds: not in the future, and not closed. */
+/** Returns what the date rules need for checking `onlyDate` or, without it, any date. */
+export async function getClosedDays({ driver, today }: ReadContext, onlyDate?: IsoDate): Promise<ClosedDays> {
+  const selectDates = 'SELECT date FROM dayClose WHERE reopenedAt IS NULL';
+  const rows = await (onlyDate === undefined
+    ? driver.query<{ date: IsoDate }>(selectDates)
+    : driver.query<{ date: IsoDate }>(`${selectDates} AND date = ? UNION ALL ${selectDates} AND date > ?`, [
+        onlyDate,
+        today,
+      ]));
+  const dates = rows.map(({ date }) => date);
+  return { today, closedDates: new Set(dates), hasFutureClose: dates.some((date) => date > today) };
+}
+
 export async function requireOpenDay(context: ReadContext, date: IsoDate): Promise<void> {
-  requirePastOrToday(date, context.today);
-  await requireDayNotClosed(context, date);
+  requireOpenDate(await getClosedDays(context, requireValidDate(date, 'date')), date);
 }
 
-async function isLaterDayClosed({ driver }: ReadContext, date: IsoDate): Promise<boolean> {
-  const rows = await driver.query('SELECT 1 FROM dayClose WHERE date > ? AND reopenedAt IS NULL LIMIT 1', [date]);
-  return rows.length > 0;
-}
-
-/**
- * The date rule for events that leave a day's totals alone: they may be dated today even after its close.
- * A close of a later day shows that the clock was set back, and then today is a closed day like any other.
- */
 export async function requireTodayOrOpenDay(context: ReadContext, date: IsoDate): Promise<void> {
-  if (date !== context.today || (await isLaterDayClosed(context, date))) await requireOpenDay(context, date);
+  requireTodayOrOpenDate(await getClosedDays(context, requireValidDate(date, 'date')), date);
 }
 
 export async function requireNotPresentedAgain({ driver }: ReadContext, paymentId: number): Promise<void> {
@@ -57,13 +60,13 @@ export async function requireMutableEntry(context: ReadContext, entry: Entry): P
 
 /** Throws the violation that any edit of `entry` would meet, whatever its input. */
 export async function requireEditableEntry(context: ReadContext, entry: Entry): Promise<void> {
-  if (entry.chequeStatus === 'bounced') throw new RuleError({ code: 'chequeBounced' });
+  if (isBouncedCheque(entry)) throw new RuleError({ code: 'chequeBounced' });
   await requireMutableEntry(context, entry);
 }
 
 /** Throws the violation that a void of `entry` and its tied entries would meet, whatever its reason. */
 export async function requireVoidableEntry(context: ReadContext, entry: Entry): Promise<void> {
   await requireMutableEntry(context, entry);
-  if (entry.chequeStatus === 'bounced') await requireNotPresentedAgain(context, entry.id);
+  if (isBouncedCheque(entry)) await requireNotPresentedAgain(context, entry.id);
   for (const child of await listChildEntries(context, entry.id)) await requireVoidableEntry(context, child);
 }

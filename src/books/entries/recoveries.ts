@@ -1,10 +1,9 @@
 import type { Adjustment, Payment } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { listWriteOffsAndRecoveries } from './adjustment-limits';
-import { releaseAllocations } from './allocations';
-import { insertEntry, updateEntry } from './entry-store';
+import { insertEntry, updateEntry } from './entry-writes';
 import { requireMutableEntry, requireTodayOrOpenDay } from './guards';
 
 /** Returns the customer's write-offs, or none if recoveries have taken all of them back. */
@@ -31,20 +30,20 @@ export async function insertRecovery(
 
 /**
  * Lowers or voids recoveries, newest first, until they no longer exceed the write-offs. Otherwise the customer
- * would be charged for a write-off that does not exist. The caller must then call `settleAccount`.
+ * would be charged for a write-off that does not exist.
  */
-export async function trimRecoveries(tx: Transaction, customerId: number, reason: string): Promise<void> {
+export async function trimRecoveries(tx: Transaction, customerId: number, getReason: () => string): Promise<void> {
   const adjustments = await listWriteOffsAndRecoveries(tx, customerId);
   let excess = sumBy(adjustments, ({ amount }) => amount);
   for (const before of adjustments.filter(({ kind }) => kind === 'recovery').reverse()) {
     if (excess <= 0) return;
     await requireMutableEntry(tx, before);
+    const reason = getReason();
     if (before.amount > excess) {
       await updateEntry(tx, { action: 'edit', before, changes: { amount: before.amount - excess }, reason });
     } else {
       await updateEntry(tx, { action: 'void', before, changes: { voidReason: reason }, reason });
     }
-    await releaseAllocations(tx, before.id);
     excess -= before.amount;
   }
 }

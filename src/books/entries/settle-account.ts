@@ -1,6 +1,7 @@
 import { allocateCredits, type AllocationPreference, type OpenItem } from '../../domain/allocation';
 import type { Money } from '../../domain/money';
-import type { Transaction } from '../books';
+import { type ProgressListener, reportProgress } from '../../lib/progress';
+import type { Transaction } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 import { type AllocationColumn, buildAvailableFromSql, insertAllocations } from './allocations';
 
@@ -33,8 +34,8 @@ function listParentPreferences(credits: OpenEntry[]): AllocationPreference[] {
 }
 
 /**
- * Applies a customer's unallocated credit, then stores and returns the balance. Every command that changes an
- * account ends with it. A credit goes to the sale that it is tied to, then by `preferences`, then oldest first.
+ * Applies a customer's unallocated credit, then stores and returns the balance. A credit goes to the sale that it is
+ * tied to, then by `preferences`, then oldest first.
  */
 export async function settleAccount(
   tx: Transaction,
@@ -46,5 +47,25 @@ export async function settleAccount(
     const debits = await tx.driver.query<OpenEntry>(OPEN_DEBITS, [customerId]);
     await insertAllocations(tx, allocateCredits(credits, debits, [...listParentPreferences(credits), ...preferences]));
   }
+  tx.changedAccounts.set(customerId, 'settled');
   return (await queryOneRow<{ balance: Money }>(tx, REFRESH_BALANCE, [customerId])).balance;
+}
+
+const ACCOUNTS_PER_PROGRESS_STEP = 20;
+
+export async function settleChangedAccounts(tx: Transaction, onProgress?: ProgressListener): Promise<void> {
+  const unsettled = [...tx.changedAccounts].filter(([, state]) => state === 'unsettled');
+  for (const [index, [customerId]] of unsettled.entries()) {
+    if (index % ACCOUNTS_PER_PROGRESS_STEP === 0) await reportProgress(onProgress, index / unsettled.length);
+    await settleAccount(tx, customerId);
+  }
+}
+
+/** Returns the stored balance of each account that `tx` has changed, by customer id. */
+export async function getChangedBalances(tx: Transaction): Promise<Record<number, Money>> {
+  const customers = await tx.driver.query<{ id: number; balance: Money }>(
+    'SELECT id, balance FROM customer WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify([...tx.changedAccounts.keys()])],
+  );
+  return Object.fromEntries(customers.map(({ id, balance }) => [id, balance]));
 }

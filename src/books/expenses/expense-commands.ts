@@ -3,7 +3,7 @@ import { isVoid } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parseNote, parseReason, parseRequiredText } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { requireDayNotClosed, requireOpenDay } from '../entries/guards';
 import { recordAudit, updateRow } from '../record-audit';
 import type { Expense } from '../tables';

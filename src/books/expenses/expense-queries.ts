@@ -1,7 +1,7 @@
 import type { Money } from '../../domain/money';
-import { normalizeName } from '../../domain/strings';
+import { getLabelKey } from '../../domain/presets';
 import { groupBy } from '../../lib/collections';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import { queryOneRow } from '../sql/query-rows';
 import type { Expense } from '../tables';
@@ -47,5 +47,5 @@ export async function listExpenseCategories({ driver }: ReadContext, defaultCate
      GROUP BY category ORDER BY count(*) DESC, max(id) DESC`,
   );
   const categories = [...rows.map((row) => row.category), ...defaultCategories];
-  return [...groupBy(categories, normalizeName).values()].flatMap((spellings) => spellings.slice(0, 1));
+  return [...groupBy(categories, getLabelKey).values()].flatMap((spellings) => spellings.slice(0, 1));
 }

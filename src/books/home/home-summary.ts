@@ -1,7 +1,7 @@
 import { type AgingTotals, calculateAging } from '../../domain/aging';
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { isDayClosed } from '../entries/guards';
 import { queryOneRow } from '../sql/query-rows';
 

@@ -1,10 +1,10 @@
 import { type DateRange, getLaterDate, type IsoDate } from '../../domain/date';
-import type { Payment } from '../../domain/entry';
+import type { EntryColumns } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { clearCheque } from '../bank/cheque-commands';
 import { reconcileTransfer } from '../bank/transfer-commands';
-import type { ReadContext, Transaction } from '../books';
-import { getActivePayment } from '../entries/entry-store';
+import type { ReadContext, Transaction } from '../context';
+import { getActivePayment } from '../entries/entry-queries';
 import { isDayClosed } from '../entries/guards';
 import { recordPayment } from '../payments/payment-commands';
 
@@ -18,7 +18,7 @@ export interface StatementCredit {
 }
 
 export interface BankPayment extends Pick<
-  Payment,
+  EntryColumns,
   | 'id'
   | 'kind'
   | 'number'
@@ -64,7 +64,7 @@ export async function confirmBankMatches(
     const payment = await getActivePayment(tx, paymentId);
     const bankReference = credit.reference ?? undefined;
     if (payment.method === 'cheque') {
-      const clearedOn = [credit.date, payment.date, payment.chequeDate ?? payment.date].reduce(getLaterDate);
+      const clearedOn = [credit.date, payment.date, payment.chequeDate].reduce(getLaterDate);
       // Clearing cannot be dated into a closed day, and is no reason to reopen one.
       const date = (await isDayClosed(tx, clearedOn)) ? tx.today : clearedOn;
       await clearCheque(tx, { paymentId, date, bankReference });

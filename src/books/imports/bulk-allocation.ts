@@ -1,7 +1,7 @@
 import { allocateCredits, type NewAllocation, type OpenItem } from '../../domain/allocation';
 import { getLaterDate, type IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { buildAvailableFromSql } from '../entries/allocations';
 import { queryOneRow } from '../sql/query-rows';
 

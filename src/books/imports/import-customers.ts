@@ -1,5 +1,5 @@
-import { normalizeName } from '../../domain/strings';
-import type { Transaction } from '../books';
+import { normalizeName } from '../../domain/names';
+import type { Transaction } from '../context';
 import { type CustomerInput, DEFAULT_CREDIT_DAYS } from '../customers/customer-store';
 import { insertRows } from '../sql/insert-rows';
 

@@ -1,6 +1,6 @@
 import type { DateRange, IsoDate } from '../../domain/date';
 import { groupBy } from '../../lib/collections';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import type { ImportBatch, ImportType } from '../import-tables';
 import { recordAudit } from '../record-audit';
 import { insertRows } from '../sql/insert-rows';

@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import type { ImportType } from '../import-tables';
 import type { Customer } from '../tables';
 
@@ -63,9 +63,4 @@ export async function listExistingRecords(
   range: DateRange,
 ): Promise<ExistingRecord[]> {
   return sheetType === 'customers' ? [] : driver.query(EXISTING_RECORDS[sheetType], [range.from, range.to]);
-}
-
-export async function getClosedDates({ db }: ReadContext): Promise<Set<IsoDate>> {
-  const rows = await db.selectFrom('dayClose').select('date').where('reopenedAt', 'is', null).execute();
-  return new Set(rows.map((row) => row.date));
 }

@@ -1,4 +1,4 @@
-import type { Transaction } from '../books';
+import type { Transaction } from '../context';
 
 /** Rows in date order land all over these indexes, so that each statement rewrites most of their pages. */
 const SCATTERED_INDEXES = {

@@ -3,13 +3,10 @@ import { type Adjustment, type Entry, isVoid } from '../../domain/entry';
 import { parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
 import { groupBy } from '../../lib/collections';
-import type { ReadContext, Transaction } from '../books';
-import { settleCorrection } from '../corrections/apply-correction';
-import { type AdjustmentDecisions, selectAdjustmentsToVoid } from '../entries/adjustment-decisions';
+import { markAccountsChanged, type ReadContext, type Transaction } from '../context';
+import { type AdjustmentDecisions, applyCorrection, voidWithChildren } from '../corrections/apply-correction';
 import { releaseAllocations } from '../entries/allocations';
-import { getEntry } from '../entries/entry-store';
-import { trimRecoveries } from '../entries/recoveries';
-import { voidWithChildren } from '../entries/void-with-children';
+import { getEntry } from '../entries/entry-queries';
 import { voidExpense } from '../expenses/expense-commands';
 import { recordAudit } from '../record-audit';
 import { revertCustomers } from './import-customers';
@@ -54,6 +51,7 @@ async function requireNoClosedDay({ driver }: ReadContext, importId: number): Pr
 
 /** An entry that was edited, bounced, disputed or the like is voided, which keeps that trail. The rest are deleted. */
 async function removeEntries(tx: Transaction, entries: ImportedEntry[], reason: string): Promise<void> {
+  markAccountsChanged(tx, entries);
   const deletedIds: number[] = [];
   for (const { id, isAllocated, hasHistory } of entries) {
     if (hasHistory === 1) {
@@ -84,28 +82,37 @@ async function removeExpenses(tx: Transaction, importId: number, reason: string)
   for (const { id } of await edited.execute()) await voidExpense(tx, { expenseId: id, reason });
 }
 
+async function removeImportedEntries(
+  tx: Transaction,
+  { importId, reason, decisions, onProgress }: UndoRequest,
+): Promise<void> {
+  const entries = await tx.driver.query<ImportedEntry>(IMPORTED_ENTRIES, [importId]);
+  const accounts = [...groupBy(entries, (entry) => entry.customerId).values()];
+  await applyCorrection(tx, {
+    targets: accounts.flatMap((accountEntries) => accountEntries.slice(0, 1)),
+    dependents: await tx.driver.query<Adjustment>(FORGIVING_ADJUSTMENTS, [importId]),
+    decisions,
+    reason,
+    async applyChange() {
+      let removedCount = 0;
+      for (const accountEntries of accounts) {
+        await removeEntries(tx, accountEntries, reason);
+        removedCount += accountEntries.length;
+        await onProgress?.(removedCount / entries.length);
+      }
+    },
+  });
+}
+
 /** Takes back everything that an import added and forgets its rows, so that the file can be imported afresh. */
 export async function undoImport(tx: Transaction, request: UndoRequest): Promise<void> {
-  const { importId, decisions, onProgress } = request;
+  const { importId } = request;
   const reason = parseReason(request.reason);
   const batch = await tx.db.selectFrom('importBatch').selectAll().where('id', '=', importId).executeTakeFirstOrThrow();
   if (batch.undoneAt !== null) throw new RuleError({ code: 'alreadyVoid' });
   await requireNoClosedDay(tx, importId);
 
-  let questioned = await tx.driver.query<Adjustment>(FORGIVING_ADJUSTMENTS, [importId]);
-  for (const adjustment of selectAdjustmentsToVoid(questioned, decisions))
-    await voidWithChildren(tx, adjustment, reason);
-
-  const entries = await tx.driver.query<ImportedEntry>(IMPORTED_ENTRIES, [importId]);
-  let removedCount = 0;
-  for (const [customerId, accountEntries] of groupBy(entries, (entry) => entry.customerId)) {
-    await removeEntries(tx, accountEntries, reason);
-    await trimRecoveries(tx, customerId, reason);
-    const entryId = accountEntries[0]?.id ?? 0;
-    questioned = await settleCorrection(tx, { customerId, entryId, questioned, decisions, reason });
-    removedCount += accountEntries.length;
-    await onProgress?.(removedCount / entries.length);
-  }
+  await removeImportedEntries(tx, { ...request, reason });
   await removeExpenses(tx, importId, reason);
   await revertCustomers(tx, importId);
 

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../domain/date';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { getTradeTotals, type TradeTotals } from '../home/home-summary';
 

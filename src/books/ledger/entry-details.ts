@@ -4,10 +4,11 @@ import type { Money } from '../../domain/money';
 import type { Thousandths, Unit } from '../../domain/quantity';
 import type { SaleLine } from '../../domain/sale-total';
 import { type AuditRecord, listAuditHistory } from '../audit/audit-records';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { type DisputeDetails, listEntryDisputes } from '../disputes/dispute-queries';
-import { getAuditEntity, getEntry } from '../entries/entry-store';
+import { getEntry } from '../entries/entry-queries';
 import { attachEntrySummaries, type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
+import { getAuditEntity } from '../entries/entry-writes';
 import { listSaleLines } from '../sales/sale-lines';
 
 export interface AllocationDetails {
@@ -48,6 +49,13 @@ const RETURNED_ITEM = `
   SELECT name, unit, returnedThousandths AS quantityThousandths
   FROM entry JOIN item ON item.id = returnedItemId WHERE entry.id = ?`;
 
+const TIED_ENTRY_CLAUSES = `
+  WHERE entry.id IN (
+    SELECT parentId FROM entry WHERE id = ?
+    UNION ALL SELECT presentedFromId FROM entry WHERE id = ?
+    UNION ALL SELECT id FROM entry WHERE parentId = ?)
+  ORDER BY entry.id`;
+
 async function listAllocations(context: ReadContext, entryId: number): Promise<AllocationDetails[]> {
   type Row = Omit<AllocationDetails, 'entry'> & { entryId: number };
   return attachEntrySummaries(context, await context.driver.query<Row>(ALLOCATIONS, [entryId, entryId, entryId]));
@@ -57,11 +65,7 @@ export async function getEntryDetails(context: ReadContext, entryId: number): Pr
   const entry = await getEntry(context, entryId);
   const [summary] = await listEntrySummaries(context, 'WHERE entry.id = ?', [entryId]);
   const [returnedItem = null] = await context.driver.query<ReturnedItem>(RETURNED_ITEM, [entryId]);
-  const tiedEntries = await listEntrySummaries(
-    context,
-    'WHERE entry.id IN (?, ?) OR entry.parentId = ? ORDER BY entry.id',
-    [entry.parentId, entry.presentedFromId, entryId],
-  );
+  const tiedEntries = await listEntrySummaries(context, TIED_ENTRY_CLAUSES, [entryId, entryId, entryId]);
   const presentations = await listEntrySummaries(context, 'WHERE entry.presentedFromId = ?', [entryId]);
   return {
     entry: Object.assign(entry, summary),

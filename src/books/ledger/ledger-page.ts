@@ -1,6 +1,6 @@
 import { isVoid } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { getCustomer } from '../customers/customer-store';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';

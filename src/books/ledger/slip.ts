@@ -1,10 +1,10 @@
-import type { Entry } from '../../domain/entry';
+import type { Entry, Payment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { SaleLine } from '../../domain/sale-total';
 import { sumBy } from '../../lib/collections';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { getCustomer } from '../customers/customer-store';
-import { getActiveEntry, listChildEntries } from '../entries/entry-store';
+import { getActiveSaleOrPayment, listChildEntries } from '../entries/entry-queries';
 import { findPaidNowPayment } from '../sales/counter-sale';
 import { listSaleLines } from '../sales/sale-lines';
 import { queryOneRow } from '../sql/query-rows';
@@ -13,7 +13,7 @@ import type { Customer } from '../tables';
 /** `oldBalance` plus the amounts of `entry` and `companions` is `newBalance`. */
 export interface Slip {
   customer: Pick<Customer, 'name' | 'phone' | 'balance'>;
-  entry: Entry;
+  entry: Sale | Payment;
   lines: SaleLine[];
   /** What was saved together with `entry`: a "paid now" payment, a waiver or a recovery. */
   companions: Entry[];
@@ -22,7 +22,7 @@ export interface Slip {
 }
 
 export async function getSlip(context: ReadContext, entryId: number): Promise<Slip> {
-  const entry = await getActiveEntry(context, entryId);
+  const entry = await getActiveSaleOrPayment(context, entryId);
   const paidNow = await findPaidNowPayment(context, entry);
   const children = await listChildEntries(context, (paidNow ?? entry).id);
   const adjustments = children.filter(({ kind }) => kind === 'waiver' || kind === 'recovery');

@@ -1,5 +1,5 @@
 import { base64 } from '@scure/base';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { recordAudit } from '../record-audit';
 
 export async function findLicenceFile({ db }: ReadContext): Promise<Uint8Array | null> {

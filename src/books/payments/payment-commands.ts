@@ -1,14 +1,15 @@
-import type { Payment } from '../../domain/entry';
+import type { EntryColumns, Payment } from '../../domain/entry';
 import { type Money, requireNonNegativeAmount, requirePositiveAmount } from '../../domain/money';
 import { calculateRecovery, parsePayment, type PaymentInput } from '../../domain/payment';
 import { RuleError } from '../../domain/violation';
 import { groupBy, sumBy } from '../../lib/collections';
-import type { Transaction } from '../books';
 import { reserveNumbers } from '../business/sequences';
+import type { Transaction } from '../context';
 import { editEntry, type EditOptions } from '../corrections/edit-entry';
 import { getCustomer } from '../customers/customer-store';
 import { getWrittenOffAmount, requireWithinBalance } from '../entries/adjustment-limits';
-import { getActivePayment, insertEntry } from '../entries/entry-store';
+import { getActivePayment } from '../entries/entry-queries';
+import { insertEntry } from '../entries/entry-writes';
 import { requireOpenDay } from '../entries/guards';
 import { insertRecovery } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
@@ -32,6 +33,8 @@ export interface NewPaymentRequest extends PaymentRequest {
   recoversWriteOff?: boolean;
   /** Set by `presentChequeAgain`. */
   presentedFromId?: number;
+  /** Set by `recordCounterSale`. */
+  paidWithSaleId?: number;
 }
 
 export interface RecordedPayment {
@@ -80,6 +83,7 @@ export async function recordPayment(tx: Transaction, request: NewPaymentRequest)
     number: String(await reserveNumbers(tx, 'receipt')),
     chequeStatus: fields.method === 'cheque' ? 'pending' : null,
     presentedFromId: request.presentedFromId,
+    paidWithSaleId: request.paidWithSaleId,
   });
   const preferences = choices.map((choice) => ({ ...choice, creditId: paymentId }));
   if (recovery > 0) await insertRecovery(tx, { id: paymentId, customerId, date }, recovery);
@@ -99,8 +103,9 @@ export async function recordPayment(tx: Transaction, request: NewPaymentRequest)
 }
 
 /** The bank's confirmation no longer applies once the edit changes what the bank confirmed. */
-function isConfirmationValid(before: Payment, after: Pick<Payment, keyof PaymentInput>): boolean {
+function isConfirmationValid(before: Payment, after: Pick<EntryColumns, keyof PaymentInput>): boolean {
   return (
+    before.method !== 'cash' &&
     before.confirmedOn !== null &&
     before.method === after.method &&
     before.amount === after.amount &&
@@ -120,7 +125,7 @@ export async function editPayment(
   const fields = parsePayment(request);
   await requireValidChoices(tx, request, paymentId);
 
-  const confirmation: Partial<Payment> = isConfirmationValid(before, fields)
+  const confirmation: Partial<EntryColumns> = isConfirmationValid(before, fields)
     ? {}
     : { confirmedOn: null, bankReference: null, chequeStatus: fields.method === 'cheque' ? 'pending' : null };
   await editEntry(tx, {

@@ -1,13 +1,16 @@
 import type { IsoDate } from '../../domain/date';
-import type { CollectionPlace, Entry, PaymentMethod } from '../../domain/entry';
+import type { CollectionPlace, EntryColumns, PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { type Account, getAccount } from '../customers/account';
 import { getWrittenOffAmount } from '../entries/adjustment-limits';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { queryOneRow } from '../sql/query-rows';
 
-export type OpenDebit = Pick<Entry, 'id' | 'kind' | 'number' | 'method' | 'chequeNumber' | 'date' | 'openAmount'> & {
+export type OpenDebit = Pick<
+  EntryColumns,
+  'id' | 'kind' | 'number' | 'method' | 'chequeNumber' | 'date' | 'openAmount'
+> & {
   dueDate: IsoDate;
 };
 
@@ -34,9 +37,9 @@ const PAYMENT_HABITS = `
   SELECT
     (SELECT method FROM entry WHERE customerId = ? AND kind = 'payment' AND voidReason IS NULL
      ORDER BY date DESC, id DESC LIMIT 1) AS lastMethod,
-    (SELECT place FROM entry payment WHERE kind = 'payment' AND voidReason IS NULL
+    (SELECT place FROM entry WHERE kind = 'payment' AND voidReason IS NULL
        AND id > (SELECT max(id) - 1000 FROM entry)
-       AND NOT EXISTS (SELECT 1 FROM entry WHERE id = payment.id - 1 AND kind = 'sale' AND createdAt = payment.createdAt)
+       AND paidWithSaleId IS NULL
      ORDER BY id DESC LIMIT 1) AS lastPlace`;
 
 /** Returns the customer's open debits, oldest first. What `editedPaymentId` has paid counts as open. */

@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { CollectionPlace, PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 
 export interface Collection {
   date: IsoDate;

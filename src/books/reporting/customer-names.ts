@@ -1,4 +1,4 @@
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 
 export interface NamedCustomer {
   customerId: number;

@@ -1,6 +1,6 @@
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import type { NamedCustomer } from './customer-names';
 
 /** `roundOff` is positive when bills were rounded up. The others are positive when the customer owes less. */

@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { EntryKind } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 
 /** The balance changes by `billed - received + bounced + adjusted`. */
 export type Movements = Record<'billed' | 'received' | 'bounced' | 'adjusted', Money>;

@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate } from '../../domain/date';
-import type { Payment } from '../../domain/entry';
+import type { EntryColumns } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { queryOneRow } from '../sql/query-rows';
 import type { Collection } from './collection-totals';
@@ -20,7 +20,9 @@ export interface RegisterBill extends RegisterEntry, Record<'subtotal' | 'discou
 }
 
 /** A bounce has the receipt number, cheque number and bank of its cheque. */
-export type RegisterReceipt = RegisterEntry & Collection & Pick<Payment, 'chequeNumber' | 'bank' | 'transferReference'>;
+export type RegisterReceipt = RegisterEntry &
+  Collection &
+  Pick<EntryColumns, 'chequeNumber' | 'bank' | 'transferReference'>;
 
 const BILLS = `
   SELECT entry.id, date, number, name AS customerName, voidReason, dueDate, subtotal, discount, roundOff, amount

@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { Thousandths, Unit } from '../../domain/quantity';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 import type { NamedCustomer } from './customer-names';
 

@@ -1,16 +1,16 @@
 import type { DateRange, IsoDate } from '../../domain/date';
-import type { Entry } from '../../domain/entry';
+import type { EntryColumns } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { SaleLine } from '../../domain/sale-total';
 import { groupBy } from '../../lib/collections';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import type { DisputeSummary, EntrySummary } from '../entries/entry-summary';
 import { queryOneRow } from '../sql/query-rows';
 
-type EntryIdentity = Pick<Entry, 'id' | 'kind' | 'number' | 'method' | 'chequeNumber'>;
+type EntryIdentity = Pick<EntryColumns, 'id' | 'kind' | 'number' | 'method' | 'chequeNumber'>;
 
 export type StatementEntry = EntryIdentity &
-  Pick<Entry, 'date' | 'dueDate' | 'amount' | 'discount' | 'roundOff' | 'transferReference'> &
+  Pick<EntryColumns, 'date' | 'dueDate' | 'amount' | 'discount' | 'roundOff' | 'transferReference'> &
   Pick<EntrySummary, 'parentKind' | 'parentNumber' | 'parentChequeNumber'>;
 
 export type StatementDispute = EntryIdentity & DisputeSummary;

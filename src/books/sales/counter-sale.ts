@@ -1,6 +1,6 @@
 import type { Entry, Payment, Sale } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { recordPayment } from '../payments/payment-commands';
 import { recordSale, type SaleRequest } from './sale-commands';
 
@@ -26,6 +26,7 @@ export async function recordCounterSale(
     amount,
     method: paidNow.method,
     place: 'office',
+    paidWithSaleId: sale.id,
     choices: sale.openAmount > 0 ? [{ debitId: sale.id, amount: Math.min(amount, sale.openAmount) }] : [],
   });
   return { entries: [sale, paid.payment], balance: paid.balance };
@@ -35,9 +36,8 @@ export async function recordCounterSale(
 export async function findPaidNowPayment({ driver }: ReadContext, entry: Entry): Promise<Payment | null> {
   if (entry.kind !== 'sale') return null;
   const [payment] = await driver.query<Payment>(
-    `SELECT * FROM entry WHERE id = ? AND createdAt = ? AND customerId = ? AND date = ?
-       AND kind = 'payment' AND voidReason IS NULL AND importId IS NULL`,
-    [entry.id + 1, entry.createdAt, entry.customerId, entry.date],
+    'SELECT * FROM entry WHERE paidWithSaleId = ? AND customerId = ? AND date = ? AND voidReason IS NULL',
+    [entry.id, entry.customerId, entry.date],
   );
   return payment ?? null;
 }

@@ -1,7 +1,7 @@
 import type { IsoDate, Timestamp } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { Thousandths, Unit } from '../../domain/quantity';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 
 const RECENT_LINE_COUNT = 12;
 const RECENT_CUSTOMER_ENTRY_COUNT = 60;

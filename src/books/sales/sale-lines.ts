@@ -1,12 +1,12 @@
+import { getLabelKey } from '../../domain/presets';
 import type { Unit } from '../../domain/quantity';
 import type { SaleLine } from '../../domain/sale-total';
-import { normalizeName } from '../../domain/strings';
-import type { ReadContext, Transaction } from '../books';
+import type { ReadContext, Transaction } from '../context';
 import { insertRows } from '../sql/insert-rows';
 
 /** Returns the id of the item with this name and unit, creating it on first use. The first spelling is kept. */
 export async function resolveItemId(tx: Transaction, name: string, unit: Unit | null): Promise<number> {
-  const nameKey = normalizeName(name);
+  const nameKey = getLabelKey(name);
   const [existing] = await tx.driver.query<{ id: number }>('SELECT id FROM item WHERE nameKey = ? AND unit IS ?', [
     nameKey,
     unit,

@@ -1,10 +1,13 @@
 import type { Timestamp } from '../../domain/date';
-import type { Books, ReadContext, Transaction } from '../books';
+import type { Books } from '../books';
+import type { MaintenanceContext, Transaction } from '../context';
+import { listDeviceSettings } from '../device-settings';
+import { listBusinessTables } from '../dump/books-dump';
+import { getBooksVersion } from '../dump/books-summary';
 import { recordAudit } from '../record-audit';
 import { quoteIdentifier, withoutSchemaObjects } from '../sql/schema';
-import { getBooksVersion } from './books-summary';
-import { listBusinessTables } from './business-tables';
-import { withAttachedDatabase } from './scratch-database';
+import type { BooksFile } from './books-file';
+import { withAttachedDatabase } from './snapshot';
 
 export interface Replacement {
   backupCreatedAt: Timestamp;
@@ -14,7 +17,7 @@ export interface Replacement {
   onReplaced: (tx: Transaction) => Promise<void>;
 }
 
-async function setForeignKeys({ driver }: ReadContext, mode: 'ON' | 'OFF'): Promise<void> {
+async function setForeignKeys({ driver }: MaintenanceContext, mode: 'ON' | 'OFF'): Promise<void> {
   await driver.query(`PRAGMA foreign_keys = ${mode}`);
 }
 
@@ -44,10 +47,34 @@ export function replaceBooks(books: Books, replacement: Replacement): Promise<bo
     // With foreign keys on, each deleted row would scan every unindexed referencing column. The pragma has no effect
     // inside a transaction, so the three steps are queued together, which lets no other command run between them.
     const [, isReplaced] = await Promise.all([
-      books.read(setForeignKeys, 'OFF'),
+      books.maintain(setForeignKeys, 'OFF'),
       books.write(applyReplacement, replacement),
-      books.read(setForeignKeys, 'ON'),
+      books.maintain(setForeignKeys, 'ON'),
     ]);
     return isReplaced;
   });
+}
+
+/** `replaceBooks` for a corrupt file, which SQL cannot repair. A new file receives the backup and the device settings. */
+export async function replaceCorruptBooks(
+  { books, quarantineDatabase }: BooksFile,
+  { backupCreatedAt, onReplaced }: Replacement,
+): Promise<boolean> {
+  const deviceSettings = await books.read(listDeviceSettings);
+  await quarantineDatabase();
+  try {
+    return await replaceBooks(books, {
+      backupCreatedAt,
+      expectedRevision: 0,
+      async onReplaced(tx) {
+        // Empty books must never inherit the backup state, which would let them rotate out this phone's backups.
+        for (const setting of deviceSettings) await tx.db.replaceInto('deviceSetting').values(setting).execute();
+        await onReplaced(tx);
+      },
+    });
+  } catch (error) {
+    // An empty commit notifies the screens, which find the books empty and offer Restore again.
+    await books.write(async () => {});
+    throw error;
+  }
 }

@@ -3,13 +3,12 @@ import type { Clock } from '../../ports/device';
 import type { OpenDatabase, SqlDriver } from '../../ports/sql';
 import { checkBooks } from '../check/check-books';
 import { isConstraintError } from '../database-health';
+import { type BooksDump, listBusinessTables, type TablePage } from '../dump/books-dump';
+import { clearScratchDatabase, getScratchFileName } from '../dump/scratch-database';
 import { migrateDatabase, MIGRATIONS, type Migrations } from '../migrations/migrate';
 import { createQueryBuilder } from '../sql/query-builder';
 import { quoteIdentifier, withoutSchemaObjects } from '../sql/schema';
 import { runInTransaction } from '../sql/transaction';
-import { listBusinessTables, type TablePage } from './business-tables';
-import { clearScratchDatabase, getScratchFileName } from './scratch-database';
-import type { BooksDump } from './snapshot';
 
 /** The share of the progress that loading takes. Checking takes the rest. */
 const LOAD_SHARE = 0.6;
@@ -35,7 +34,7 @@ async function withEmptyStaging<Result>(
   try {
     // SQLite may find no writable directory for temporary files on Android.
     await driver.query('PRAGMA temp_store = MEMORY');
-    await clearScratchDatabase(driver, 'main');
+    await clearScratchDatabase({ driver }, 'main');
     return await work(driver);
   } finally {
     await driver.close();

@@ -1,6 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { SqlValue } from '../../ports/sql';
-import type { Transaction } from '../books';
+import { markAccountsChanged, type Transaction } from '../context';
 import type { Tables } from '../tables';
 
 /**
@@ -15,6 +15,7 @@ export async function insertRows<Table extends keyof Tables>(
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
+  if (table === 'entry') markAccountsChanged(tx, rows as readonly Insertable<Tables['entry']>[]);
   const columns = Object.keys(rows[0] ?? {});
   const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
 

@@ -3,14 +3,12 @@ import type { SqlDriver, SqlValue } from '../../ports/sql';
 import type { Tables } from '../tables';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from './kysely';
 
-export type QueryBuilder = KyselyInstance<Tables>;
-
 function throwUnsupported(): never {
   throw new Error('Kysely streams and transactions are not supported: use Books.write');
 }
 
 /** The driver reports rows only, so `insertId` and `numUpdatedRows` are unavailable: use `returning`. */
-export function createQueryBuilder(sqlDriver: SqlDriver): QueryBuilder {
+export function createQueryBuilder(sqlDriver: SqlDriver): KyselyInstance<Tables> {
   const connection: DatabaseConnection = {
     executeQuery: async (query) => ({ rows: await sqlDriver.query(query.sql, query.parameters as SqlValue[]) }),
     streamQuery: throwUnsupported,

@@ -1,9 +1,9 @@
 import type { SqlValue } from '../../ports/sql';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 
 /** Runs a statement that must return a row, such as an aggregate or a lookup by id. */
 export async function queryOneRow<Row>(
-  { driver }: ReadContext,
+  { driver }: Pick<ReadContext, 'driver'>,
   statement: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<Row> {

@@ -1,4 +1,4 @@
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import { type BankPayment, listBankPayments } from '../../books/imports/bank-matches';
 import { addDays } from '../../domain/date';
 import { groupBy } from '../../lib/collections';

@@ -4,7 +4,6 @@ import { MAX_NAME_LENGTH } from '../../domain/strings';
 import { sumBy } from '../../lib/collections';
 import type { ProgressListener } from '../../lib/progress';
 import { parseIdentifier } from '../cells/text';
-import type { SheetRow } from '../file/sheet';
 import {
   createEntryDateReader,
   createSource,
@@ -13,6 +12,7 @@ import {
   type ReadSettings,
   type Source,
 } from '../records/source';
+import type { SheetRow } from '../sheet';
 import { createMoneyReader, createTextReader } from '../table/columns';
 import type { Layout } from '../table/layout';
 import { CellError } from '../table/row-error';

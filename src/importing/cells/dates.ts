@@ -1,6 +1,6 @@
 import { addDays, type IsoDate, isValidDate } from '../../domain/date';
 import type { CountryCode } from '../../domain/phone-number';
-import type { Cell } from '../file/sheet';
+import type { Cell } from '../sheet';
 import { foldText } from './text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';

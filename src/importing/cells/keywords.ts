@@ -1,6 +1,6 @@
 import type { CollectionPlace, PaymentMethod } from '../../domain/entry';
 import type { Unit } from '../../domain/quantity';
-import type { Cell } from '../file/sheet';
+import type { Cell } from '../sheet';
 import { foldText } from './text';
 
 /** For each value, the pattern of its spellings in folded text without full stops. */

@@ -1,5 +1,5 @@
 import type { Currency } from '../../domain/currency';
-import type { Cell } from '../file/sheet';
+import type { Cell } from '../sheet';
 import { foldText } from './text';
 
 export type DecimalMark = '.' | ',';

@@ -1,4 +1,4 @@
-import type { Cell } from '../file/sheet';
+import type { Cell } from '../sheet';
 
 /** Arabic, Persian, and the Indian scripts from Devanagari to Malayalam. */
 const NATIVE_DIGIT = /[٠-٩۰-۹०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { type ProgressListener, reportProgress } from '../../lib/progress';
+import { isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from '../sheet';
 import { HEADER_SEARCH_ROW_COUNT, isKnownHeader } from '../table/headers';
 import { FileError } from './file-error';
-import { isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 256 * 1024;

@@ -1,10 +1,10 @@
 import { type ProgressListener, reportProgress } from '../../lib/progress';
 import type { IncomingFile } from '../../ports/files';
+import type { Sheet } from '../sheet';
 import { DEFAULT_LIMITS, FileError, type ImportLimits } from './file-error';
 import { readCsv } from './read-csv';
 import { extractWorkbookStream, readWorkbook } from './read-workbook';
 import { repackWorkbook } from './repack-workbook';
-import type { Sheet } from './sheet';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of .xls files, and of .xlsx files that have a password. */

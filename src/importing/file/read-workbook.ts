@@ -2,9 +2,9 @@ import type * as SheetJs from '@e965/xlsx';
 import { memoize } from '../../lib/memoize';
 import { convertSerialDate } from '../cells/dates';
 import { parseKeyword, SIDE_WORDS, UNIT_WORDS } from '../cells/keywords';
+import { type Cell, isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from '../sheet';
 import { checkCompoundFile } from './check-compound-file';
 import { FileError } from './file-error';
-import { type Cell, isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from './sheet';
 import { stripBiffRecords } from './strip-biff-records';
 
 type CellConverter = (cell: SheetJs.CellObject | undefined) => Cell;

@@ -1,5 +1,5 @@
 import type { KnownCustomer } from '../../books/imports/import-queries';
-import { normalizeName } from '../../domain/strings';
+import { normalizeName } from '../../domain/names';
 import { getNameKey } from '../records/party';
 
 export interface CustomerIndex {

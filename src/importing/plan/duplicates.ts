@@ -1,12 +1,13 @@
-import type { ReadContext } from '../../books/books';
 import { getBusiness } from '../../books/business/business';
+import type { ReadContext } from '../../books/context';
+import { getFingerprintDate } from '../../books/imports/import-content';
 import { listImportedRecords } from '../../books/imports/import-history';
 import { type ExistingRecord, listExistingRecords } from '../../books/imports/import-queries';
 import type { DateRange, IsoDate } from '../../domain/date';
 import { convertToMinorUnits, type Money } from '../../domain/money';
 import { groupBy } from '../../lib/collections';
 import { normalizeReference } from '../cells/text';
-import { getNameKey } from '../records/party';
+import { getCompactLabelKey } from '../records/party';
 import type { Reading } from '../records/read-records';
 import type { CustomerRecord, ImportRecord } from '../records/record';
 
@@ -17,11 +18,6 @@ export interface DuplicateFinder {
   repeatedRecords: Set<ImportRecord>;
   /** Returns an entry in the books that `record` may duplicate. No entry is returned twice. */
   claimSimilarRecord(record: DatedRecord, customerId?: number): ExistingRecord | undefined;
-}
-
-/** An opening balance's date is often a default, so it is no part of a customer's identity. */
-export function getFingerprintDate(record: ImportRecord): IsoDate {
-  return record.kind === 'customer' ? '' : record.date;
 }
 
 /** Both ends are '' if `dates` is empty. */
@@ -43,7 +39,9 @@ function hasSameNumber(record: DatedRecord, existing: ExistingRecord): boolean {
 function hasSimilarAmount(record: DatedRecord, existing: ExistingRecord, roundingStep: Money): boolean {
   const difference = Math.abs(record.amount - existing.amount);
   if (record.kind === 'expense') {
-    return difference === 0 && getNameKey(record.fields.category) === getNameKey(existing.category ?? '');
+    return (
+      difference === 0 && getCompactLabelKey(record.fields.category) === getCompactLabelKey(existing.category ?? '')
+    );
   }
   if (existing.importId === null) return difference <= Math.max(existing.roundingStep ?? 0, roundingStep);
   // Another sheet's row is the same entry only if nothing that both sheets state tells them apart.

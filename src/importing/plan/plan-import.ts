@@ -1,7 +1,8 @@
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
+import { getClosedDays } from '../../books/entries/guards';
 import type { PartyLink } from '../../books/imports/import-customers';
 import { getImportedParties } from '../../books/imports/import-history';
-import { getClosedDates, type KnownCustomer, listKnownCustomers } from '../../books/imports/import-queries';
+import { type KnownCustomer, listKnownCustomers } from '../../books/imports/import-queries';
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
@@ -50,8 +51,7 @@ export async function planImport(
     ...(await createDuplicateFinder(context, reading)),
     askQuestion,
     findMark: createMarkFinder(reading.source),
-    closedDates: await getClosedDates(context),
-    today: context.today,
+    ...(await getClosedDays(context)),
   };
 
   const accepted: PlannedRecord[] = [];

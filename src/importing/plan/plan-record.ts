@@ -1,19 +1,16 @@
 import { BLANK_CUSTOMER_FIELDS, type FillableField, type PartyLink } from '../../books/imports/import-customers';
 import type { KnownCustomer } from '../../books/imports/import-queries';
-import type { IsoDate } from '../../domain/date';
-import { RuleError } from '../../domain/violation';
-import type { SheetRow } from '../file/sheet';
+import { type ClosedDays, requireOpenDate, requireTodayOrOpenDate } from '../../domain/closed-days';
 import type { CustomerRecord, ExpenseRecord, ImportRecord, PaymentRecord, SaleRecord } from '../records/record';
+import type { SheetRow } from '../sheet';
 import { CellError } from '../table/row-error';
 import type { CustomerMatcher } from './customer-matcher';
 import type { DuplicateFinder } from './duplicates';
 import type { AskQuestion } from './questions';
 
-export interface Planner extends CustomerMatcher, DuplicateFinder {
+export interface Planner extends CustomerMatcher, DuplicateFinder, ClosedDays {
   askQuestion: AskQuestion;
   findMark: (row: SheetRow) => string | null;
-  closedDates: Set<IsoDate>;
-  today: IsoDate;
 }
 
 export type PlannedRecord =
@@ -22,10 +19,6 @@ export type PlannedRecord =
 
 /** `skipped` is the result of a question, whether open or answered. */
 type Outcome = PlannedRecord | 'repeated' | 'skipped';
-
-function requireOpenDate({ closedDates }: Planner, date: IsoDate): void {
-  if (closedDates.has(date)) throw new RuleError({ code: 'dayClosed', date }, 'date');
-}
 
 function isSkippedAsDuplicate(
   planner: Planner,
@@ -51,7 +44,7 @@ function planCustomer(planner: Planner, record: CustomerRecord): Outcome {
 
   let amount = record.amount === customer.openingAmount ? 0 : record.amount;
   if (amount !== 0 && customer.openingAmount !== null) throw new CellError('openingBalanceExists', 'balance');
-  if (amount !== 0 && record.date !== planner.today) requireOpenDate(planner, record.date);
+  if (amount !== 0) requireTodayOrOpenDate(planner, record.date);
   if (amount !== 0 && customer.firstEntryDate !== null && customer.firstEntryDate < record.date) {
     const answer = planner.askQuestion(record, { code: 'afterEntries', openingDate: record.date });
     if (answer === 'skip') return 'skipped';

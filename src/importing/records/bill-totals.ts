@@ -1,10 +1,11 @@
+import type { Bill } from '../../books/imports/import-content';
 import { ROUNDING_OPTIONS } from '../../domain/business';
 import type { Currency } from '../../domain/currency';
 import { convertToMinorUnits, type Money, requirePositiveAmount, roundToMultiple } from '../../domain/money';
 import { calculateSaleTotals, parseSaleLine, type SaleLine } from '../../domain/sale-total';
 import { sumBy } from '../../lib/collections';
 import { IMPORT_FILE_TEXT } from '../../text/import-files';
-import type { Bill, SaleRecord } from './record';
+import type { SaleRecord } from './record';
 import type { SaleRow } from './sale-rows';
 
 export type BillReading = Pick<SaleRecord, 'bill' | 'ambiguity'>;

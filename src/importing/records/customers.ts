@@ -2,7 +2,7 @@ import { parseCustomer } from '../../books/customers/customer-store';
 import { requirePastOrToday } from '../../domain/date';
 import { requireNonNegativeAmount } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
-import type { SheetRow } from '../file/sheet';
+import type { SheetRow } from '../sheet';
 import { createDateReader, createMoneyReader, createNumberReader, createTextReader } from '../table/columns';
 import { CellError } from '../table/row-error';
 import { getCell } from '../table/table';

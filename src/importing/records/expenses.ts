@@ -2,11 +2,11 @@ import { parseExpense } from '../../books/expenses/expense-commands';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
 import { METHOD_WORDS } from '../cells/keywords';
-import type { SheetRow } from '../file/sheet';
+import type { SheetRow } from '../sheet';
 import { createKeywordReader, createMoneyReader, createPartReader, createTextReader } from '../table/columns';
 import { listCategoryColumns } from '../table/part-columns';
 import { CellError, requireValue } from '../table/row-error';
-import { getNameKey } from './party';
+import { getCompactLabelKey } from './party';
 import type { ExpenseRecord } from './record';
 import { applyDefault, createEntryDateReader, type Source } from './source';
 
@@ -50,7 +50,7 @@ export function createExpenseParser(source: Source): (row: SheetRow) => ExpenseR
         rows: [row],
         date,
         amount,
-        fingerprint: `${getNameKey(fields.category)}|${amount}`,
+        fingerprint: `${getCompactLabelKey(fields.category)}|${amount}`,
         fields,
       };
     });

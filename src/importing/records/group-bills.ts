@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../domain/date';
 import { parseOptionalText } from '../../domain/strings';
 import { processInBatches, type ProgressListener } from '../../lib/progress';
-import { isFilled, type SheetRow } from '../file/sheet';
+import { isFilled, type SheetRow } from '../sheet';
 import { createIdentifierReader } from '../table/columns';
 import type { Field } from '../table/headers';
 import { createRowValidator } from '../table/row-checks';

@@ -1,6 +1,8 @@
-import { normalizeName, parseOptionalText } from '../../domain/strings';
+import { normalizeName } from '../../domain/names';
+import { getLabelKey } from '../../domain/presets';
+import { parseOptionalText } from '../../domain/strings';
 import { memoize } from '../../lib/memoize';
-import type { SheetRow } from '../file/sheet';
+import type { SheetRow } from '../sheet';
 import { createPhoneReader, createTextReader, type TypedTable } from '../table/columns';
 import { CellError } from '../table/row-error';
 
@@ -13,9 +15,14 @@ export interface Party {
   key: string;
 }
 
-/** Unlike `normalizeName`, it drops spaces and joiners altogether: "Sea Foods" is "Seafoods". */
+/** Unlike `normalizeName`, it drops spaces altogether: "Sea Foods" is "Seafoods". */
 export function getNameKey(name: string): string {
-  return normalizeName(name).replace(/\s|\u200c|\u200d/g, '');
+  return normalizeName(name).replaceAll(' ', '');
+}
+
+/** `getNameKey` for an item or a category, either of which may be a preset. */
+export function getCompactLabelKey(label: string): string {
+  return getLabelKey(label).replaceAll(' ', '');
 }
 
 export function createPartyReader(table: TypedTable): (row: SheetRow) => Party {

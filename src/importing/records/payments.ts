@@ -5,7 +5,7 @@ import { parsePayment } from '../../domain/payment';
 import { sumBy } from '../../lib/collections';
 import { METHOD_WORDS, PLACE_WORDS } from '../cells/keywords';
 import { normalizeReference } from '../cells/text';
-import type { SheetRow } from '../file/sheet';
+import type { SheetRow } from '../sheet';
 import {
   createDateReader,
   createIdentifierReader,

@@ -5,7 +5,7 @@ import { RuleError } from '../../domain/violation';
 import { IMPORT_FILE_TEXT } from '../../text/import-files';
 import { parseKeyword, UNIT_WORDS } from '../cells/keywords';
 import type { ParsedNumber } from '../cells/numbers';
-import type { SheetRow } from '../file/sheet';
+import type { SheetRow } from '../sheet';
 import { createKeywordReader, createMoneyReader, createNumberReader, createTextReader } from '../table/columns';
 import type { Field } from '../table/headers';
 import { CellError } from '../table/row-error';

@@ -1,4 +1,5 @@
 import { type IsoDate, requireOnOrAfter } from '../../domain/date';
+import { normalizeName } from '../../domain/names';
 import { parseNote } from '../../domain/strings';
 import { processInBatches, type ProgressListener, scaleProgress } from '../../lib/progress';
 import { createDateReader, createTextReader } from '../table/columns';
@@ -6,7 +7,7 @@ import { convertToRowError } from '../table/row-error';
 import { getHeader } from '../table/table';
 import { calculateBill } from './calculate-bill';
 import { type BillRows, groupBillRows } from './group-bills';
-import { getNameKey } from './party';
+import { getCompactLabelKey } from './party';
 import type { SaleRecord } from './record';
 import { createSaleRowParser, type SaleRow } from './sale-rows';
 import type { ParseResult, Source } from './source';
@@ -36,7 +37,8 @@ export async function parseSales(source: Source, onProgress?: ProgressListener):
       currentRow = rows[0];
       const { bill, ambiguity } = calculateBill(saleRows, source.currency, hasBillTotalHeader);
       const amount = bill.total;
-      const fingerprint = `${party.key}|${amount}|${billNumber?.toLowerCase() ?? getNameKey(bill.lines[0]?.item ?? '')}`;
+      const identity = billNumber === null ? getCompactLabelKey(bill.lines[0]?.item ?? '') : normalizeName(billNumber);
+      const fingerprint = `${party.key}|${amount}|${identity}`;
       records.push({
         kind: 'sale',
         rows,

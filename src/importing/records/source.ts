@@ -3,7 +3,7 @@ import { getCurrency } from '../../domain/currency';
 import { type IsoDate, requirePastOrToday } from '../../domain/date';
 import { memoize } from '../../lib/memoize';
 import { processInBatches, type ProgressListener } from '../../lib/progress';
-import type { SheetRow } from '../file/sheet';
+import type { SheetRow } from '../sheet';
 import { decideColumnFormats, type FormatAssumption } from '../table/column-formats';
 import { createDateReader, type TypedTable } from '../table/columns';
 import { inheritDates } from '../table/inherited-dates';

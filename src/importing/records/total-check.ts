@@ -1,6 +1,6 @@
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
-import { isFilled, type SheetRow } from '../file/sheet';
+import { isFilled, type SheetRow } from '../sheet';
 import { NUMBER_FIELDS } from '../table/column-formats';
 import { createMoneyReader } from '../table/columns';
 import { type Field, listFields } from '../table/headers';

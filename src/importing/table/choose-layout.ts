@@ -1,9 +1,9 @@
-import type { ReadContext, Transaction } from '../../books/books';
+import type { ReadContext, Transaction } from '../../books/context';
 import { defineDeviceSetting, type DeviceSetting } from '../../books/device-settings';
-import type { Sheet } from '../file/sheet';
-import { listCategoryColumns } from './part-columns';
+import type { Sheet } from '../sheet';
 import { type Field, normalizeHeader, type SheetType } from './headers';
 import { type Layout, suggestLayout } from './layout';
+import { listCategoryColumns } from './part-columns';
 
 const TITLE_WORDS: Record<SheetType, RegExp> = {
   customers: /customer|part(y|ies)|debtor|contact/i,

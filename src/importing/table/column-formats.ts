@@ -4,7 +4,7 @@ import type { CountryCode } from '../../domain/phone-number';
 import { QUANTITY_DECIMALS } from '../../domain/quantity';
 import { type DateOrder, detectDateOrder, getCountryDateOrder, parseDate } from '../cells/dates';
 import { type DecimalMark, detectDecimalMark } from '../cells/numbers';
-import type { Cell } from '../file/sheet';
+import type { Cell } from '../sheet';
 import type { Field } from './headers';
 import type { ColumnFormats } from './layout';
 import type { Table } from './table';

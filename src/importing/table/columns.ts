@@ -7,7 +7,7 @@ import { parseDate } from '../cells/dates';
 import { parseKeyword, type Side, SIDE_WORDS, type Vocabulary } from '../cells/keywords';
 import { type ParsedNumber, parseNumber } from '../cells/numbers';
 import { cleanText, parseIdentifier } from '../cells/text';
-import { type Cell, getMergedCell, type SheetRow } from '../file/sheet';
+import { type Cell, getMergedCell, type SheetRow } from '../sheet';
 import { getFieldDecimals, NUMBER_FIELDS } from './column-formats';
 import type { Field } from './headers';
 import type { ColumnFormats } from './layout';

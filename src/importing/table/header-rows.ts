@@ -1,5 +1,5 @@
 import { cleanText } from '../cells/text';
-import { type Cell, isFilled, type Sheet, type SheetRow } from '../file/sheet';
+import { type Cell, isFilled, type Sheet, type SheetRow } from '../sheet';
 import { isKnownHeader } from './headers';
 
 const MAX_UPPER_ROW_COUNT = 3;

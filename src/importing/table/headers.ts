@@ -1,4 +1,4 @@
-import type { Cell } from '../file/sheet';
+import type { Cell } from '../sheet';
 import { HEADER_LISTS } from './header-lists';
 
 export const HEADER_SEARCH_ROW_COUNT = 100;

@@ -1,5 +1,5 @@
 import { isDateCell } from '../cells/dates';
-import { type Cell, getMergedCell, isFilled, replaceCell, type SheetRow } from '../file/sheet';
+import { type Cell, getMergedCell, isFilled, replaceCell, type SheetRow } from '../sheet';
 import type { Field } from './headers';
 import { getCell, type Table } from './table';
 

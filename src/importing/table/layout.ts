@@ -2,7 +2,7 @@ import { memoize } from '../../lib/memoize';
 import type { DateOrder } from '../cells/dates';
 import { parseKeyword, VOUCHER_WORDS } from '../cells/keywords';
 import type { DecimalMark } from '../cells/numbers';
-import { type Cell, isFilled, type Sheet, type SheetRow } from '../file/sheet';
+import { type Cell, isFilled, type Sheet, type SheetRow } from '../sheet';
 import { listHeaders } from './header-rows';
 import {
   type Field,

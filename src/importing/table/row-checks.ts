@@ -1,7 +1,7 @@
 import { memoize } from '../../lib/memoize';
 import { IMPORT_FILE_TEXT } from '../../text/import-files';
 import { parseKeyword, VOUCHER_WORDS } from '../cells/keywords';
-import { type Cell, isFilled, type SheetRow } from '../file/sheet';
+import { type Cell, isFilled, type SheetRow } from '../sheet';
 import { DATE_FIELDS, NUMBER_FIELDS } from './column-formats';
 import { CellError } from './row-error';
 import { getCell, getHeader, type Table } from './table';

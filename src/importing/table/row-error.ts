@@ -1,5 +1,5 @@
 import { RuleError, type Violation } from '../../domain/violation';
-import type { SheetRow } from '../file/sheet';
+import type { SheetRow } from '../sheet';
 import type { Field } from './headers';
 
 export type CellProblem =
@@ -55,6 +55,7 @@ export function convertToRowError(error: unknown, row: SheetRow, rows = [row]): 
   if (error instanceof CellError)
     return { row, rows, field: error.field, columnIndex: error.columnIndex, cause: error.problem };
   if (!(error instanceof RuleError)) throw error;
+  if (error.violation.code === 'dayClosed') return { row, rows, field: 'date', cause: error.violation };
   const field = error.field === undefined ? null : (PARSER_FIELDS[error.field] ?? (error.field as Field));
   return { row, rows, field, cause: error.violation.code === 'required' ? 'empty' : error.violation };
 }

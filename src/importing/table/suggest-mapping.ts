@@ -1,6 +1,6 @@
 import { parseDate } from '../cells/dates';
 import { METHOD_WORDS, parseKeyword, PLACE_WORDS, SIDE_WORDS, VOUCHER_WORDS } from '../cells/keywords';
-import type { Cell } from '../file/sheet';
+import type { Cell } from '../sheet';
 import { type Field, listFields, listHeaderKeys, normalizeHeader, type SheetType } from './headers';
 
 /** The column index of each field. */

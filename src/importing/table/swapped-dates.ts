@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../domain/date';
 import { detectDateOrder, parseDate } from '../cells/dates';
-import { type Cell, getMergedCell, replaceCell } from '../file/sheet';
+import { type Cell, getMergedCell, replaceCell } from '../sheet';
 import type { Table } from './table';
 
 const WORKBOOK_DATE = /^(\d{4})-(\d{2})-(\d{2})$/;

@@ -2,7 +2,7 @@ import { memoize } from '../../lib/memoize';
 import { processInBatches, type ProgressListener } from '../../lib/progress';
 import { isDateCell } from '../cells/dates';
 import { foldText } from '../cells/text';
-import { type Cell, isFilled, type SheetRow } from '../file/sheet';
+import { type Cell, isFilled, type SheetRow } from '../sheet';
 import { isSubheaderRow } from './header-rows';
 import { type Field, normalizeHeader } from './headers';
 import type { Layout } from './layout';

@@ -1,4 +1,4 @@
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import { type Collection, listCollectionTotals } from '../../books/reporting/collection-totals';
 import type { DateRange } from '../../domain/date';
 import { type CollectionPlace, PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';

@@ -1,4 +1,4 @@
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import { type DiscountTotals, listDiscountsByCustomer } from '../../books/reporting/discount-totals';
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';

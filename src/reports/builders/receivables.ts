@@ -1,5 +1,5 @@
 import { type AccountAging, listAccountAging } from '../../books/aging/account-aging';
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import { listCustomerNames } from '../../books/reporting/customer-names';
 import { listCustomerMovements, type Movements } from '../../books/reporting/movements';
 import { AGING_BUCKETS, type AgingBucket, type AgingTotals } from '../../domain/aging';

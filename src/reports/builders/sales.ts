@@ -1,4 +1,4 @@
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import {
   getSalesBreakdown,
   type ItemSales,

@@ -1,4 +1,4 @@
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import { listActiveCloses } from '../../books/reporting/office-records';
 import type { DayClose } from '../../books/tables';
 import type { DateRange } from '../../domain/date';

@@ -1,6 +1,6 @@
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import { getCustomer } from '../../books/customers/customer-store';
-import { getEntry } from '../../books/entries/entry-store';
+import { getEntry } from '../../books/entries/entry-queries';
 import { listSaleLines } from '../../books/sales/sale-lines';
 import { isVoid, type Sale } from '../../domain/entry';
 import type { SaleLine } from '../../domain/sale-total';

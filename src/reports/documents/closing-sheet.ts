@@ -1,4 +1,4 @@
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import { getDayClose, listActiveExpenses } from '../../books/reporting/office-records';
 import { listRegisterReceipts } from '../../books/reporting/registers';
 import type { DayClose } from '../../books/tables';

@@ -1,5 +1,5 @@
-import type { ReadContext } from '../../books/books';
 import { filterByArea, listWorklist, type WorklistRow } from '../../books/collect/worklist';
+import type { ReadContext } from '../../books/context';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
 import { DOCUMENT_TEXT } from '../../text/documents';

@@ -1,5 +1,5 @@
 import { listAccountAging } from '../../books/aging/account-aging';
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import { getCustomer } from '../../books/customers/customer-store';
 import {
   getOldestRelevantDate,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Payment } from '../../domain/entry';
+import type { ChequePayment } from '../../domain/entry';
 import { isPostDated } from '../../domain/payment';
 import { CHEQUE_TEXT } from '../../text/bank';
 import { Button, ButtonRow } from '../../ui/button';
@@ -7,14 +7,14 @@ import { useToday } from '../common/services';
 
 export type ChequeAction = keyof typeof CHEQUE_TEXT.actions;
 
-function listChequeActions(cheque: Payment): ChequeAction[] {
+function listChequeActions(cheque: ChequePayment): ChequeAction[] {
   if (cheque.chequeStatus === 'cleared') return ['revert'];
   if (cheque.chequeStatus === 'bounced') return ['present', 'revert'];
   return ['clear', 'bounce'];
 }
 
 interface ChequeButtonsProps {
-  cheque: Payment;
+  cheque: ChequePayment;
   onSelect: (action: ChequeAction) => void;
 }
 

@@ -3,22 +3,23 @@ import { useForm } from 'react-hook-form';
 import type { CustomerPayment } from '../../books/bank/bank-queries';
 import { bounceCheque, clearCheque, presentChequeAgain, revertCheque } from '../../books/bank/cheque-commands';
 import { getLaterDate } from '../../domain/date';
+import type { ChequePayment } from '../../domain/entry';
 import { parseOptionalMoney } from '../../domain/money';
 import { CHEQUE_TEXT } from '../../text/bank';
 import { ENTRY_FIELD_LABELS } from '../../text/entry-details';
 import { Text } from '../../ui/text';
-import { EntryCard } from '../entry/entry-card';
-import { EntryDateField } from '../entry/entry-date-field';
 import { ReasonSheet } from '../common/failure-notice';
 import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { ReasonField } from '../common/reason-field';
 import { useBooks, useCurrency, useToday } from '../common/services';
 import { useFormCommand } from '../common/use-command';
+import { EntryCard } from '../entry/entry-card';
+import { EntryDateField } from '../entry/entry-date-field';
 import type { ChequeAction } from './cheque-buttons';
 
 interface ChequeSheetProps {
-  cheque: CustomerPayment;
+  cheque: CustomerPayment<ChequePayment>;
   /** The sheet's title and the label of its submit button. */
   label: string;
   onClose: () => void;
@@ -31,7 +32,7 @@ function ClearSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
     execute: ({ date }) => books.write(clearCheque, { paymentId: cheque.id, date }),
     onSuccess: onClose,
   });
-  const minDate = getLaterDate(cheque.date, cheque.chequeDate ?? cheque.date);
+  const minDate = getLaterDate(cheque.date, cheque.chequeDate);
   return (
     <FormSheet title={label} submitLabel={label} form={form} command={command} onClose={onClose}>
       <EntryCard entry={cheque} />

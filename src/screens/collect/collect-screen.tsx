@@ -3,7 +3,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useMemo, useState } from 'react';
 import { filterByArea, listWorklist, type WorklistRow } from '../../books/collect/worklist';
 import { listOpenDebits } from '../../books/payments/payment-queries';
-import { normalizeName } from '../../domain/strings';
+import { normalizeName } from '../../domain/names';
 import { sumBy } from '../../lib/collections';
 import { buildRoundSheet } from '../../reports/documents/round-sheet';
 import { COLLECT_TEXT } from '../../text/collecting';

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import type { AdjustmentDecisions } from '../../books/entries/adjustment-decisions';
+import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import type { Adjustment } from '../../domain/entry';
 import { COMMON_TEXT, FEEDBACK_TEXT } from '../../text/common';
 import { getEntryTitle } from '../../text/entries';

@@ -54,7 +54,7 @@ export function EntryRow({ entry, showsCustomer = false, onPress }: EntryRowProp
   const details = joinDetails(
     showsCustomer && getEntryTitle(entry),
     formatRelativeDate(entry.date, today),
-    entry.itemNames,
+    entry.itemNames.join(', '),
     entry.place !== null && PLACE_LABELS[entry.place],
     isPartlyPaid && describeAmountLeft(formatMoney(entry.openAmount, currency)),
   );

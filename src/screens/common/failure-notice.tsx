@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { reopenDay } from '../../books/closing/close-commands';
-import type { AdjustmentDecisions } from '../../books/entries/adjustment-decisions';
+import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import type { IsoDate } from '../../domain/date';
 import { FEEDBACK_TEXT } from '../../text/common';
 import { Banner } from '../../ui/banner';

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback, useContext, useId, useMemo, useSyncExternalStore } from 'react';
-import type { Query } from '../../books/books';
+import type { Query } from '../../books/context';
 import type { Page } from '../../books/page';
 import { useBooks, useToday } from './services';
 

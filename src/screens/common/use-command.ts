@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import type { AdjustmentDecisions } from '../../books/entries/adjustment-decisions';
+import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import { RuleError, type Violation } from '../../domain/violation';
 import { FEEDBACK_TEXT } from '../../text/common';
 import { describeViolation } from '../../text/violations';

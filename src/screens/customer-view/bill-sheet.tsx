@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { getActiveSale } from '../../books/entries/entry-store';
+import { getActiveSale } from '../../books/entries/entry-queries';
 import { listSaleLines } from '../../books/sales/sale-lines';
 import { getEntryTitle } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
 import { CUSTOMER_VIEW_TEXT } from '../../text/lock';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { SaleBreakdown } from '../entry/entry-fields';
 import { useBooksQuery } from '../common/use-books-query';
+import { SaleBreakdown } from '../entry/entry-fields';
 
 export function BillSheet({ saleId, onClose }: { saleId: number; onClose: () => void }): ReactNode {
   const sale = useBooksQuery(getActiveSale, saleId);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { isNameTaken, listAreas } from '../../books/customers/customer-list';
-import { normalizeName } from '../../domain/strings';
+import { normalizeName } from '../../domain/names';
 import { CUSTOMER_TEXT } from '../../text/customers';
 import { Disclosure } from '../../ui/disclosure';
 import { DateField } from '../../ui/fields/date-field';

@@ -1,7 +1,5 @@
-import { setOpeningBalance } from '../../books/adjustments/opening-balance';
-import type { Transaction } from '../../books/books';
-import { createCustomer, DEFAULT_CREDIT_DAYS, editCustomer } from '../../books/customers/customer-store';
-import type { AdjustmentDecisions } from '../../books/entries/adjustment-decisions';
+import type { CustomerWithBalance } from '../../books/adjustments/opening-balance';
+import { DEFAULT_CREDIT_DAYS } from '../../books/customers/customer-store';
 import type { Customer } from '../../books/tables';
 import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
@@ -55,14 +53,9 @@ export function getOwingSince({ date, owingSince }: Pick<CustomerFormValues, 'da
   return owingSince > date ? date : owingSince;
 }
 
-/** Saves the customer and the opening balance together, and returns the customer's id. */
-export async function saveCustomerForm(
-  tx: Transaction,
-  values: CustomerFormValues,
-  { editedId, currency, decisions }: { editedId?: number; currency: Currency; decisions?: AdjustmentDecisions },
-): Promise<number> {
+export function parseCustomerForm(values: CustomerFormValues, currency: Currency): CustomerWithBalance {
   const { name, area, notes, date, reason } = values;
-  const input = {
+  const customer = {
     name,
     area,
     notes,
@@ -72,9 +65,5 @@ export async function saveCustomerForm(
   };
   const openingAmount = parseOptionalMoney(values.amount, currency, 'amount') ?? 0;
   const amount = values.direction === 'owes' ? openingAmount : -openingAmount;
-
-  if (editedId !== undefined) await editCustomer(tx, editedId, input);
-  const customerId = editedId ?? (await createCustomer(tx, input));
-  await setOpeningBalance(tx, { customerId, amount, date, owingSince: getOwingSince(values), reason, decisions });
-  return customerId;
+  return { customer, openingBalance: { amount, date, owingSince: getOwingSince(values), reason } };
 }

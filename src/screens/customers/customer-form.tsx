@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { findOpeningBalance } from '../../books/adjustments/opening-balance';
+import { findOpeningBalance, saveCustomerWithBalance } from '../../books/adjustments/opening-balance';
 import { getCustomer } from '../../books/customers/customer-store';
 import { CUSTOMER_TEXT } from '../../text/customers';
 import { BlankScreen } from '../../ui/blank-screen';
@@ -13,7 +13,7 @@ import { CustomerFields } from './customer-fields';
 import {
   buildCustomerFormValues,
   type CustomerFormValues,
-  saveCustomerForm,
+  parseCustomerForm,
   type StoredCustomer,
 } from './customer-form-values';
 import { RemoveCustomerButton } from './remove-customer-button';
@@ -34,7 +34,11 @@ function useCustomerForm(options: CustomerFormOptions): {
   const form = useForm({ defaultValues: { ...values, name: options.name ?? values.name } });
   const command = useFormCommand(form, {
     execute: (submitted, decisions) =>
-      books.write(saveCustomerForm, submitted, { editedId: options.customer?.id, currency, decisions }),
+      books.write(saveCustomerWithBalance, {
+        ...parseCustomerForm(submitted, currency),
+        editedId: options.customer?.id,
+        decisions,
+      }),
     onSuccess: options.onSuccess,
   });
   return { form, command };

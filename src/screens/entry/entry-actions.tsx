@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import type { CustomerPayment } from '../../books/bank/bank-queries';
 import type { EntryDetails } from '../../books/ledger/entry-details';
-import { isVoid } from '../../domain/entry';
+import { type ChequePayment, isVoid } from '../../domain/entry';
 import { RETURN_TEXT } from '../../text/adjustments';
 import { TRANSFER_TEXT } from '../../text/bank';
 import { DISPUTE_TEXT } from '../../text/disputes';
@@ -17,7 +17,7 @@ import { RaiseDisputeSheet } from '../disputes/dispute-sheets';
 import { TransferSheet } from '../transfers/transfer-sheet';
 import { EntryShareActions } from './entry-share-actions';
 
-function ChequeActions({ cheque }: { cheque: CustomerPayment }): ReactNode {
+function ChequeActions({ cheque }: { cheque: CustomerPayment<ChequePayment> }): ReactNode {
   const [action, setAction] = useState<ChequeAction | null>(null);
   return (
     <>

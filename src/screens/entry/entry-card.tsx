@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { EntrySummary } from '../../books/entries/entry-summary';
-import { getEntryTitle } from '../../text/entries';
+import { getEntryTitle, type TitleFields } from '../../text/entries';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -8,10 +8,12 @@ import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useCurrency, useToday } from '../common/services';
 
-type CardFields = 'kind' | 'number' | 'method' | 'chequeNumber' | 'customerName' | 'date' | 'amount';
-
 /** Identifies the entry that a sheet acts on. */
-export function EntryCard({ entry }: { entry: Pick<EntrySummary, CardFields> }): ReactNode {
+export function EntryCard({
+  entry,
+}: {
+  entry: TitleFields & Pick<EntrySummary, 'customerName' | 'date' | 'amount'>;
+}): ReactNode {
   const currency = useCurrency();
   const today = useToday();
   return (

@@ -50,7 +50,9 @@ function listFields(
   { entry, returnedItem }: EntryDetails,
   currency: Currency,
 ): [label: string, value: string | false][] {
-  const { dueDate, method, place, chequeDate, chequeStatus, confirmedOn, openAmount } = entry;
+  const { dueDate, method, place, chequeDate, chequeStatus, openAmount } = entry;
+  const bankPayment = entry.kind === 'payment' && entry.method !== 'cash' ? entry : null;
+  const confirmedOn = bankPayment?.confirmedOn ?? null;
   return [
     [LABELS.dueDate, dueDate !== null && (entry.kind === 'sale' || openAmount > 0) && formatDate(dueDate)],
     [LABELS.status, entry.kind === 'sale' && SALE_STATUS_LABELS[getSaleStatus(entry)]],
@@ -63,12 +65,12 @@ function listFields(
     ],
     [LABELS.method, method !== null && METHOD_LABELS[method]],
     [LABELS.place, place !== null && PLACE_LABELS[place]],
-    [LABELS.bank, entry.bank ?? false],
+    [LABELS.bank, bankPayment?.method === 'cheque' && (bankPayment.bank ?? false)],
     [LABELS.chequeDate, chequeDate !== null && formatDate(chequeDate)],
     [LABELS.status, chequeStatus !== null && !isVoid(entry) && CHEQUE_STATUS_LABELS[chequeStatus]],
-    [LABELS.transferReference, entry.transferReference ?? false],
+    [LABELS.transferReference, bankPayment?.method === 'transfer' && (bankPayment.transferReference ?? false)],
     [method === 'cheque' ? LABELS.clearedOn : LABELS.reconciledOn, confirmedOn !== null && formatDate(confirmedOn)],
-    [LABELS.bankReference, entry.bankReference ?? false],
+    [LABELS.bankReference, bankPayment?.bankReference ?? false],
     [LABELS.note, entry.note ?? false],
   ];
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import type { Query } from '../../books/books';
+import type { Query } from '../../books/context';
 import type { Entry } from '../../domain/entry';
 import { RuleError } from '../../domain/violation';
 import { ENTRY_TEXT } from '../../text/entry-details';

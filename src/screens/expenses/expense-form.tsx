@@ -5,14 +5,12 @@ import { listExpenseCategories } from '../../books/expenses/expense-queries';
 import type { Expense } from '../../books/tables';
 import type { IsoDate } from '../../domain/date';
 import { parseMoney } from '../../domain/money';
-import { normalizeName } from '../../domain/strings';
+import { normalizeName } from '../../domain/names';
 import { COMMON_TEXT } from '../../text/common';
 import { EXPENSE_TEXT } from '../../text/expenses';
 import { formatMoneyInput } from '../../text/format-money';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { SheetButton } from '../../ui/sheet-button';
-import { EntryDateField } from '../entry/entry-date-field';
-import { useAppNavigation } from '../navigation';
 import { ReasonSheet } from '../common/failure-notice';
 import { FormScreen } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
@@ -21,6 +19,8 @@ import { useBooks, useCurrency, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import { useFormCommand } from '../common/use-command';
 import { useDateRollover } from '../common/use-date-rollover';
+import { EntryDateField } from '../entry/entry-date-field';
+import { useAppNavigation } from '../navigation';
 
 function VoidExpenseButton({ expenseId }: { expenseId: number }): ReactNode {
   const books = useBooks();

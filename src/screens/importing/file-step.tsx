@@ -2,7 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { DEFAULT_LIMITS, FileError, type FileProblem, getMaxFileBytes } from '../../importing/file/file-error';
 import { readSheets } from '../../importing/file/read-file';
-import type { Sheet } from '../../importing/file/sheet';
+import type { Sheet } from '../../importing/sheet';
 import type { IncomingFile, Pickers } from '../../ports/files';
 import { describeFileProblem } from '../../text/import-problems';
 import { IMPORT_TEXT } from '../../text/import-wizard';

@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import type { ImportType } from '../../books/import-tables';
-import { commitImport } from '../../importing/commit/commit-import';
+import { commitImport } from '../../importing/commit-import';
 import { type ImportPlan, planImport } from '../../importing/plan/plan-import';
 import type { Answers } from '../../importing/plan/questions';
 import { type Reading, readRecords } from '../../importing/records/read-records';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { IMPORT_TYPES, type ImportType } from '../../books/import-tables';
-import type { Sheet } from '../../importing/file/sheet';
+import type { Sheet } from '../../importing/sheet';
 import { chooseLayout } from '../../importing/table/choose-layout';
 import { suggestLayout } from '../../importing/table/layout';
 import { COMMON_TEXT } from '../../text/common';

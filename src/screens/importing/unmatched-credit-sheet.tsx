@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import type { Command } from '../../books/books';
+import type { Command } from '../../books/context';
 import { confirmBankMatches, recordBankCredit } from '../../books/imports/bank-matches';
 import type { UnmatchedCredit } from '../../importing/bank/match-credits';
 import { BANK_MATCHING_TEXT, describeBankPayment } from '../../text/bank-matching';
@@ -10,8 +10,8 @@ import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { CustomerSheet } from '../customers/customer-sheet';
 import { useCurrency, useToday } from '../common/services';
+import { CustomerSheet } from '../customers/customer-sheet';
 
 /** Records the owner's choice, and returns the message that confirms it. */
 export type CreditResolution = Command<[], string>;

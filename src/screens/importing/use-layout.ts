@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import type { Sheet } from '../../importing/file/sheet';
+import type { Sheet } from '../../importing/sheet';
 import { applySavedMapping, chooseLayout } from '../../importing/table/choose-layout';
 import type { SheetType } from '../../importing/table/headers';
 import type { Layout } from '../../importing/table/layout';

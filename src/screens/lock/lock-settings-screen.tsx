@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactNode, useState } from 'react';
-import type { Command } from '../../books/books';
+import type { Command } from '../../books/context';
 import { type Lock, removeLock, setUsesBiometrics } from '../../lock/lock-settings';
 import { LOCK_SETTINGS_TEXT } from '../../text/lock';
 import { Banner } from '../../ui/banner';

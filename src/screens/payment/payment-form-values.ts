@@ -2,7 +2,7 @@ import type { AllocationChoice, PaymentRequest } from '../../books/payments/paym
 import type { OpenDebit, PaymentContext } from '../../books/payments/payment-queries';
 import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
-import type { CollectionPlace, Payment, PaymentMethod } from '../../domain/entry';
+import { type CollectionPlace, isCheque, type Payment, type PaymentMethod } from '../../domain/entry';
 import { type PaymentPreview, previewBalance, previewPayment } from '../../domain/entry-preview';
 import { type Money, parseMoney } from '../../domain/money';
 import { tryParse } from '../../domain/violation';
@@ -57,7 +57,8 @@ export function buildNewPaymentValues(context: PaymentContext, currency: Currenc
 }
 
 export function buildEditPaymentValues(payment: Payment, currency: Currency): PaymentFormValues {
-  const { customerId, date, method, place, chequeDate } = payment;
+  const { customerId, date, method, place } = payment;
+  const cheque = isCheque(payment) ? payment : null;
   return {
     ...BLANK_VALUES,
     customerId,
@@ -65,10 +66,10 @@ export function buildEditPaymentValues(payment: Payment, currency: Currency): Pa
     amount: formatMoneyInput(payment.amount, currency),
     method,
     place,
-    chequeNumber: payment.chequeNumber ?? '',
-    bank: payment.bank ?? '',
-    chequeDate,
-    transferReference: payment.transferReference ?? '',
+    chequeNumber: cheque?.chequeNumber ?? '',
+    bank: cheque?.bank ?? '',
+    chequeDate: cheque?.chequeDate ?? null,
+    transferReference: payment.method === 'transfer' ? (payment.transferReference ?? '') : '',
   };
 }
 

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { getActivePayment } from '../../books/entries/entry-store';
+import { getActivePayment } from '../../books/entries/entry-queries';
 import { editPayment, recordPayment } from '../../books/payments/payment-commands';
 import { getPaymentContext, type PaymentContext } from '../../books/payments/payment-queries';
 import type { Payment } from '../../domain/entry';
 import { BlankScreen } from '../../ui/blank-screen';
-import { type RouteProps, useAppNavigation } from '../navigation';
-import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { useBooks, useCurrency, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import { useFormCommand } from '../common/use-command';
 import { useDateRollover } from '../common/use-date-rollover';
+import { type RouteProps, useAppNavigation } from '../navigation';
+import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { PaymentForm } from './payment-form';
 import {
   buildEditPaymentValues,

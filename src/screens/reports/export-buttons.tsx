@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Query } from '../../books/books';
+import type { Query } from '../../books/context';
 import type { Report } from '../../reports/report';
 import { EXPORT_TEXT } from '../../text/reports';
 import { Button, ButtonRow } from '../../ui/button';

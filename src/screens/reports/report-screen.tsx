@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import type { ReadContext } from '../../books/books';
+import type { ReadContext } from '../../books/context';
 import type { DateRange } from '../../domain/date';
 import { REPORT_BUILDERS, REPORT_GROUPS, type ReportName } from '../../reports/catalog';
 import type { Report } from '../../reports/report';
@@ -8,8 +8,8 @@ import { formatDateRange } from '../../text/documents';
 import { REPORT_GROUP_TEXT, REPORT_VIEW_LABELS, REPORTS_TEXT } from '../../text/reports';
 import { ChipGroup } from '../../ui/chips';
 import { Screen, Toolbar } from '../../ui/screen';
-import type { RouteProps } from '../navigation';
 import { useBooksQuery } from '../common/use-books-query';
+import type { RouteProps } from '../navigation';
 import { ExportButtons } from './export-buttons';
 import { ReportView } from './report-view';
 import { RowLimitBanner } from './row-limit-banner';

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import type { Query } from '../../books/books';
+import type { Query } from '../../books/context';
 import { reportProgress } from '../../lib/progress';
 import type { ShareResult, Sharing } from '../../ports/files';
 import { preparePdf, prepareWorkbook } from '../../reports/export-report';

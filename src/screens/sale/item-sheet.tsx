@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
+import { normalizeName } from '../../domain/names';
 import type { Unit } from '../../domain/quantity';
-import { normalizeName } from '../../domain/strings';
 import { SALE_TEXT } from '../../text/selling';
 import { SearchField } from '../../ui/fields/search-field';
 import { type ListSection, SectionList } from '../../ui/list';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { getAccount } from '../../books/customers/account';
-import { getActiveSale } from '../../books/entries/entry-store';
+import { getActiveSale } from '../../books/entries/entry-queries';
 import { recordCounterSale } from '../../books/sales/counter-sale';
 import { editSale } from '../../books/sales/sale-commands';
 import { listSaleLines } from '../../books/sales/sale-lines';
@@ -9,12 +9,12 @@ import type { Sale } from '../../domain/entry';
 import type { SaleLine } from '../../domain/sale-total';
 import { formatMoneyInput } from '../../text/format-money';
 import { BlankScreen } from '../../ui/blank-screen';
-import { type RouteProps, useAppNavigation } from '../navigation';
-import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { useBooks, useBusinessState, useCurrency, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import { useFormCommand } from '../common/use-command';
 import { useDateRollover } from '../common/use-date-rollover';
+import { type RouteProps, useAppNavigation } from '../navigation';
+import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { SaleForm } from './sale-form';
 import { parsePaidNow, parseSaleRequest, type SaleFormValues, selectDraft } from './sale-form-values';
 

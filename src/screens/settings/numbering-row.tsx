@@ -1,7 +1,7 @@
 import Hash from 'lucide-react-native/icons/hash';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { getNextNumber, raiseNextNumber } from '../../books/business/sequences';
+import { getNextNumber, raiseNextNumbers } from '../../books/business/sequences';
 import { parseDecimal } from '../../domain/decimal';
 import { COMMON_TEXT } from '../../text/common';
 import { SETTINGS_TEXT } from '../../text/settings';
@@ -18,9 +18,9 @@ function NumberingSheet({ bill, receipt, onClose }: { bill: number; receipt: num
   const form = useForm({ defaultValues: { nextBillNumber: String(bill), nextReceiptNumber: String(receipt) } });
   const command = useFormCommand(form, {
     execute: (values) =>
-      books.write(async (tx) => {
-        await raiseNextNumber(tx, 'bill', parseDecimal(values.nextBillNumber, 0, 'nextBillNumber'));
-        await raiseNextNumber(tx, 'receipt', parseDecimal(values.nextReceiptNumber, 0, 'nextReceiptNumber'));
+      books.write(raiseNextNumbers, {
+        bill: parseDecimal(values.nextBillNumber, 0, 'nextBillNumber'),
+        receipt: parseDecimal(values.nextReceiptNumber, 0, 'nextReceiptNumber'),
       }),
     onSuccess: onClose,
   });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { type CustomerPayment, findPaymentByBankReference } from '../../books/bank/bank-queries';
 import { reconcileTransfer, unreconcileTransfer } from '../../books/bank/transfer-commands';
+import type { TransferPayment } from '../../domain/entry';
 import { TRANSFER_TEXT } from '../../text/bank';
 import { PAYMENT_TEXT } from '../../text/collecting';
 import { ENTRY_FIELD_LABELS } from '../../text/entry-details';
@@ -10,15 +11,15 @@ import { formatMoney } from '../../text/format-money';
 import { InlineWarning } from '../../ui/banner';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { FormTextField } from '../../ui/fields/form-fields';
-import { EntryCard } from '../entry/entry-card';
 import { FailureNotice } from '../common/failure-notice';
 import { FormSheet } from '../common/form-containers';
 import { useBooks, useCurrency } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import { useCommand, useFormCommand } from '../common/use-command';
+import { EntryCard } from '../entry/entry-card';
 
 interface TransferSheetProps {
-  transfer: CustomerPayment;
+  transfer: CustomerPayment<TransferPayment>;
   onClose: () => void;
 }
 

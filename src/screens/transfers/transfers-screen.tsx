@@ -10,6 +10,7 @@ import {
   getUnreconciledTotal,
   type TransferFilter,
 } from '../../books/bank/bank-queries';
+import type { TransferPayment } from '../../domain/entry';
 import { BANK_TEXT, TRANSFER_TEXT } from '../../text/bank';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
@@ -22,12 +23,18 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useAppNavigation } from '../navigation';
 import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
+import { useAppNavigation } from '../navigation';
 import { TransferSheet } from './transfer-sheet';
 
-function TransferRow({ transfer, onToggle }: { transfer: CustomerPayment; onToggle: () => void }): ReactNode {
+function TransferRow({
+  transfer,
+  onToggle,
+}: {
+  transfer: CustomerPayment<TransferPayment>;
+  onToggle: () => void;
+}): ReactNode {
   const navigation = useAppNavigation();
   const colors = useColors();
   const today = useToday();
@@ -62,7 +69,7 @@ export function TransfersScreen(): ReactNode {
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const [filter, setFilter] = useState<TransferFilter>('unreconciled');
-  const [selectedTransfer, setSelectedTransfer] = useState<CustomerPayment | null>(null);
+  const [selectedTransfer, setSelectedTransfer] = useState<CustomerPayment<TransferPayment> | null>(null);
   const { rows, loadNextPage } = usePagedQuery(getTransferPage, filter);
   const total = useBooksQuery(getUnreconciledTotal);
   const receivePayment = (): void => navigation.navigate('CustomerPicker', { target: 'NewPayment' });

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
-import { normalizeName } from '../../domain/strings';
+import { normalizeName } from '../../domain/names';
 import { COMMON_TEXT } from '../../text/common';
 import { EmptyState } from '../empty-state';
 import { List } from '../list';

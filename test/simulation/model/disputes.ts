@@ -1,4 +1,4 @@
-import type { AdjustmentDecisions } from '../../../src/books/entries/adjustment-decisions';
+import type { AdjustmentDecisions } from '../../../src/books/corrections/apply-correction';
 import { getBalance } from './account';
 import { finishChange } from './corrections';
 import { checkEventDate, checkNotDisputed, checkNotVoid, checkPositive, checkReason, checkTiedCredits } from './rules';

@@ -1,4 +1,4 @@
-import type { Command, Transaction } from '../../../src/books/books';
+import type { Command, Transaction } from '../../../src/books/context';
 import type { EditOptions } from '../../../src/books/corrections/edit-entry';
 import { listEntries, type Model, type ModelEntry, shiftDate } from '../model/state';
 

@@ -2,7 +2,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { BOOKS_FILE_NAME } from '../../../books/books';
 import { isStorageError } from '../../../books/database-health';
-import { NewerSchemaError } from '../../../books/migrations/migrate';
+import { NewerSchemaError } from '../../../books/migrations/upgrade-books';
 import { COMMON_TEXT } from '../../../text/common';
 import { RECOVERY_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';

@@ -1,18 +1,19 @@
-import type { SqlDriver } from '../../ports/sql';
-import type { Books, ReadContext } from '../books';
+import type { MaintenanceContext } from '../context';
 import { quoteIdentifier } from '../sql/schema';
 import { runInTransaction } from '../sql/transaction';
 
-export const SCRATCH_NAMES = ['snapshot', 'staging'] as const;
-
-type ScratchName = (typeof SCRATCH_NAMES)[number];
+export const SCRATCH_NAMES = ['snapshot', 'staging', 'upgrade'] as const;
+export type ScratchName = (typeof SCRATCH_NAMES)[number];
 
 export function getScratchFileName(name: ScratchName): string {
   return `${name}.db`;
 }
 
 /** Empties and shrinks a scratch database by SQL, because `SqlDriver` cannot delete a file. */
-export async function clearScratchDatabase(driver: SqlDriver, schema: string): Promise<void> {
+export async function clearScratchDatabase(
+  { driver }: Pick<MaintenanceContext, 'driver'>,
+  schema: string,
+): Promise<void> {
   const objects = await driver.query<{ type: string; name: string }>(
     `SELECT type, name FROM ${schema}.sqlite_schema WHERE type IN ('table', 'view') AND name NOT GLOB 'sqlite_*'`,
   );
@@ -23,7 +24,7 @@ export async function clearScratchDatabase(driver: SqlDriver, schema: string): P
   await driver.query(`VACUUM ${schema}`);
 }
 
-async function attachDatabase({ driver }: ReadContext, name: ScratchName): Promise<void> {
+export async function attachDatabase({ driver }: MaintenanceContext, name: ScratchName): Promise<void> {
   const databases = await driver.query<{ name: string; file: string }>('SELECT name, file FROM pragma_database_list');
   if (databases.some((database) => database.name === name)) return;
   // ATTACH resolves a bare file name against the working directory, which is not writable on a phone.
@@ -32,17 +33,7 @@ async function attachDatabase({ driver }: ReadContext, name: ScratchName): Promi
   await driver.query(`ATTACH ? AS ${name}`, [path]);
 }
 
-/** Runs `work` while the scratch database beside the books is attached to their connection as schema `name`. */
-export async function withAttachedDatabase<Result>(
-  books: Books,
-  name: ScratchName,
-  work: () => Promise<Result>,
-): Promise<Result> {
-  await books.read(attachDatabase, name);
-  try {
-    return await work();
-  } finally {
-    // A failed cleanup must not change the outcome of `work`. The next call reuses the attachment.
-    await books.read(({ driver }) => driver.query(`DETACH ${name}`)).catch(() => {});
-  }
+/** A failed cleanup must not change the outcome of the work before it. `attachDatabase` then reuses the attachment. */
+export async function detachDatabase({ driver }: MaintenanceContext, name: ScratchName): Promise<void> {
+  await driver.query(`DETACH ${name}`).catch(() => {});
 }

@@ -1,4 +1,6 @@
+import type { Timestamp } from '../../domain/date';
 import type { SqlDriver } from '../../ports/sql';
+import type { BooksSummary } from './books-summary';
 
 export interface TableSchema {
   table: string;
@@ -19,4 +21,13 @@ export async function listBusinessTables(driver: SqlDriver): Promise<TableSchema
     WHERE type = 'table' AND name <> 'deviceSetting' AND name NOT GLOB 'sqlite_stat*'
     ORDER BY name = 'sqlite_sequence', name`);
   return rows.map(({ name, columnsJson }) => ({ table: name, columns: JSON.parse(columnsJson) as string[] }));
+}
+
+/** The business tables at one moment. The pages of a table are consecutive, and an empty table has one empty page. */
+export interface BooksDump {
+  createdAt: Timestamp;
+  schemaVersion: number;
+  summary: BooksSummary;
+  pageCount: number;
+  readPage(pageIndex: number): Promise<TablePage>;
 }

@@ -1,30 +1,29 @@
 import type { Insertable } from 'kysely';
-import type { Transaction } from '../../books/books';
-import { reserveNumbers } from '../../books/business/sequences';
+import { groupBy } from '../../lib/collections';
+import { processInBatches, scaleProgress } from '../../lib/progress';
+import { reserveNumbers } from '../business/sequences';
+import type { Transaction } from '../context';
+import { insertRows } from '../sql/insert-rows';
+import type { Tables } from '../tables';
 import {
   type AllocatedItem,
   allocateNewCredits,
   type BulkAllocation,
   getSettledOn,
   updateDebits,
-} from '../../books/imports/bulk-allocation';
-import { recoverWriteOffs } from '../../books/imports/import-entries';
-import { runWithIndexRebuild } from '../../books/imports/rebuild-indexes';
-import { insertRows } from '../../books/sql/insert-rows';
-import type { Tables } from '../../books/tables';
-import { groupBy } from '../../lib/collections';
-import { processInBatches, scaleProgress } from '../../lib/progress';
-import type { PaymentRecord } from '../records/record';
-import type { WriteRequest } from './write-request';
+} from './bulk-allocation';
+import type { PaymentValues, WriteRequest } from './import-content';
+import { recoverWriteOffs } from './import-entries';
+import { runWithIndexRebuild } from './rebuild-indexes';
 
 interface NewPayment extends AllocatedItem {
   customerId: number;
-  record: PaymentRecord;
+  record: PaymentValues;
 }
 
 export async function writePayments(
   tx: Transaction,
-  { importId, records, onProgress }: WriteRequest<PaymentRecord>,
+  { importId, records, onProgress }: WriteRequest<PaymentValues>,
 ): Promise<void> {
   let nextNumber = await reserveNumbers(tx, 'receipt', records.length);
 

@@ -1,20 +1,19 @@
 import type { Insertable } from 'kysely';
-import type { Transaction } from '../../books/books';
-import { reserveBillNumbers } from '../../books/imports/import-entries';
-import { runWithIndexRebuild } from '../../books/imports/rebuild-indexes';
-import { resolveItemId } from '../../books/sales/sale-lines';
-import { insertRows } from '../../books/sql/insert-rows';
-import type { Tables } from '../../books/tables';
 import { addDays, type IsoDate } from '../../domain/date';
 import type { Unit } from '../../domain/quantity';
 import { memoize } from '../../lib/memoize';
 import { processInBatches } from '../../lib/progress';
-import type { SaleRecord } from '../records/record';
-import type { StoredRecord, WriteRequest } from './write-request';
+import type { Transaction } from '../context';
+import { resolveItemId } from '../sales/sale-lines';
+import { insertRows } from '../sql/insert-rows';
+import type { Tables } from '../tables';
+import type { SaleValues, StoredRecord, WriteRequest } from './import-content';
+import { reserveBillNumbers } from './import-entries';
+import { runWithIndexRebuild } from './rebuild-indexes';
 
 export async function writeSales(
   tx: Transaction,
-  { importId, records, onProgress }: WriteRequest<SaleRecord>,
+  { importId, records, onProgress }: WriteRequest<SaleValues>,
 ): Promise<void> {
   let nextNumber = await reserveBillNumbers(
     tx,
@@ -23,7 +22,7 @@ export async function writeSales(
   const getDueDate = memoize((creditDays: number) => memoize((date: IsoDate) => addDays(date, creditDays)));
   const getItemIds = memoize<Unit | null, Map<string, number>>(() => new Map());
 
-  function buildEntry({ id, record, customerId, creditDays }: StoredRecord<SaleRecord>): Insertable<Tables['entry']> {
+  function buildEntry({ id, record, customerId, creditDays }: StoredRecord<SaleValues>): Insertable<Tables['entry']> {
     const { date, amount, note, bill } = record;
     return {
       id,
@@ -45,7 +44,7 @@ export async function writeSales(
     };
   }
 
-  async function writeBatch(batch: StoredRecord<SaleRecord>[]): Promise<void> {
+  async function writeBatch(batch: StoredRecord<SaleValues>[]): Promise<void> {
     const lines: Insertable<Tables['saleLine']>[] = [];
     for (const { id: saleId, record } of batch) {
       for (const [lineIndex, { item, unit, quantityThousandths, rate, amount }] of record.bill.lines.entries()) {

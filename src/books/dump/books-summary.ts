@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../domain/date';
-import type { ReadContext } from '../books';
+import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 
 /** What the owner compares before choosing between two sets of books. */

@@ -1,0 +1,5 @@
+import type { MigrationStep } from '../migration-steps';
+import { NAME_KEY_STEPS } from './name-keys';
+import { PAID_NOW_STEPS } from './paid-now';
+
+export const V2_STEPS: readonly MigrationStep[] = [...PAID_NOW_STEPS, ...NAME_KEY_STEPS];
