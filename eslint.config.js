@@ -1,36 +1,53 @@
+const path = require('node:path');
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
+const { createNoImportCycleRule } = require('./scripts/lint/no-import-cycle');
 
 const FEATURES = ['reports', 'importing', 'backup', 'lock', 'licence'];
 
-/** For each directory of src/, the other directories that it may import. */
+/** For each directory of src/, the directories that it may import besides lib. */
 const ALLOWED_IMPORTS = {
+  lib: [],
   domain: [],
   ports: ['domain'],
-  text: ['domain', 'ports', 'books', ...FEATURES],
+  text: ['domain'],
   books: ['domain', 'ports'],
   ...Object.fromEntries(FEATURES.map((feature) => [feature, ['domain', 'ports', 'books', 'text']])),
-  ui: ['domain', 'text'],
+  ui: ['domain', 'ports', 'text'],
   screens: ['domain', 'ports', 'books', 'text', 'ui', ...FEATURES],
   shell: ['domain', 'ports', 'books', 'text', 'ui', 'screens', ...FEATURES],
-  phone: ['domain', 'ports', 'text'],
+  phone: ['domain', 'ports'],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
   target: `./src/${layer}`,
   from: './src',
-  except: [layer, ...allowed].map((directory) => `./${directory}`),
+  except: [...new Set([layer, 'lib', ...allowed])].map((directory) => `./${directory}`),
 }));
 
 const RESTRICTED_PACKAGES = [
-  { name: 'kysely', allowTypeImports: true, message: 'Import values from src/books/kysely.ts.' },
+  { name: 'kysely', allowTypeImports: true, message: 'Import values from src/books/sql/kysely.ts.' },
+  { name: 'react-native', importNames: ['Modal'], message: 'Use Sheet: nested modals can freeze iOS.' },
   { name: 'date-fns', message: 'Import by path, such as date-fns/format: Metro does not tree-shake.' },
   { name: 'lucide-react-native', allowTypeImports: true, message: 'Import lucide-react-native/icons/<name>.' },
 ];
 const DEVICE_MODULES = {
   group: ['expo-*', '!expo-status-bar', '@op-engineering/*', 'react-native-quick-*', 'react-native-nitro-*'],
   message: 'Only src/phone imports device modules. Use a port.',
+};
+
+const DATABASE_ACCESS = [
+  'MemberExpression[property.name=/^(db|driver|query)$/]',
+  'ObjectPattern > Property[key.name=/^(db|driver)$/]',
+].map((selector) => ({ selector, message: 'Only src/books runs SQL. Add a query or a command there.' }));
+
+/** The parts of src/books that write rows without checking the rules. */
+const BOOKS_INTERNALS = ['sql', 'record-audit.ts', 'entries/entry-writes.ts', 'entries/allocations.ts'];
+const booksInternalsZone = {
+  target: Object.keys(ALLOWED_IMPORTS).flatMap((layer) => (layer === 'books' ? [] : `./src/${layer}`)),
+  from: BOOKS_INTERNALS.map((name) => `./src/books/${name}`),
+  message: 'Only src/books writes rows. Add a command there.',
 };
 
 module.exports = defineConfig([
@@ -65,10 +82,18 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**/*.{ts,tsx}'],
+    plugins: { local: { rules: { 'no-import-cycle': createNoImportCycleRule(path.join(__dirname, 'src')) } } },
     rules: {
+      'local/no-import-cycle': 'error',
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: './src', from: ['./dev', './test', './bench', './scripts'] }] },
+        {
+          zones: [
+            ...layerZones,
+            booksInternalsZone,
+            { target: './src', from: ['./dev', './test', './bench', './scripts'] },
+          ],
+        },
       ],
       '@typescript-eslint/no-restricted-imports': ['error', { paths: RESTRICTED_PACKAGES, patterns: [DEVICE_MODULES] }],
       'react/jsx-no-literals': 'error',
@@ -76,6 +101,11 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', 'crypto', 'Buffer', 'WebAssembly', 'document', 'window', 'localStorage'],
       'no-restricted-properties': ['error', { property: 'toSorted' }],
     },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/books/**'],
+    rules: { 'no-restricted-syntax': ['error', ...DATABASE_ACCESS] },
   },
   {
     files: ['src/phone/**'],

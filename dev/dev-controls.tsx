@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { type ReactNode, useState, useSyncExternalStore } from 'react';
 import { MS_PER_DAY } from '../src/domain/date';
-import type { Routes } from '../src/screens/navigation';
+import type { Routes } from '../src/screens/routes';
 import { type DevDevice, storedIsOnline } from './dev-device';
 import { setLargeText } from './large-text';
 import { requestReset } from './phone-storage';
@@ -46,17 +46,16 @@ function ClockControls({ device: { clock, lifecycle } }: { device: DevDevice }):
 interface DevControlsProps {
   device: DevDevice;
   navigationRef: NavigationContainerRef<Routes>;
+  onPseudoLanguageChange: (isEnabled: boolean) => void;
   children: ReactNode;
 }
 
-export function DevControls({ device, navigationRef, children }: DevControlsProps): ReactNode {
+export function DevControls({ device, navigationRef, onPseudoLanguageChange, children }: DevControlsProps): ReactNode {
   const isWide = useSyncExternalStore(subscribeToWindowWidth, () => WIDE_WINDOW.matches);
 
-  /** Follows Android's order: an open modal, then the app's handlers, then the navigator. */
+  /** Follows Android's order: the app's handlers, then the navigator. */
   function pressSystemBack(): void {
-    if (document.querySelector('[aria-modal]')) document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
-    else if (!device.backButton.emitPress() && navigationRef.isReady() && navigationRef.canGoBack())
-      navigationRef.goBack();
+    if (!device.backButton.emitPress() && navigationRef.isReady() && navigationRef.canGoBack()) navigationRef.goBack();
   }
 
   return (
@@ -81,6 +80,10 @@ export function DevControls({ device, navigationRef, children }: DevControlsProp
         <label>
           <input type="checkbox" onChange={(event) => setLargeText(event.target.checked)} />
           Large text
+        </label>
+        <label>
+          <input type="checkbox" onChange={(event) => onPseudoLanguageChange(event.target.checked)} />
+          Pseudo-language
         </label>
         <button onClick={pressSystemBack}>Press system back</button>
       </fieldset>

@@ -3,14 +3,16 @@ import { createRoot, type Root } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { openOpSqlite } from '../src/phone/op-sqlite';
 import type { Ports } from '../src/ports/ports';
-import type { Routes } from '../src/screens/navigation';
+import type { Routes } from '../src/screens/routes';
 import { App } from '../src/shell/app';
+import { createEnglishTranslator } from '../src/text/translator';
 import { createDevBackup } from './backup/dev-backup';
 import { waitForDatabaseFiles } from './database-files';
 import { DevControls } from './dev-controls';
 import { createDevDevice } from './dev-device';
 import { devPickers } from './dev-pickers';
 import { acquireTabLock, applyPendingReset } from './phone-storage';
+import { createPseudoTranslator } from './pseudo-language';
 import { loadSampleBooks } from './sample-books/load-sample-books';
 import { createDevSecurity } from './security/dev-security';
 import { createDevSharing } from './sharing/dev-sharing';
@@ -54,9 +56,15 @@ export async function startDevApp(): Promise<void> {
   // Off by default in a browser. As on a phone, it takes inactive tabs out of the layout and the focus order.
   enableScreens();
   const navigationRef = createNavigationContainerRef<Routes>();
-  appRoot.render(<App ports={ports} navigationRef={navigationRef} />);
+
+  function renderApp(usesPseudoLanguage: boolean): void {
+    const translator = usesPseudoLanguage ? createPseudoTranslator() : createEnglishTranslator();
+    appRoot.render(<App ports={ports} translator={translator} navigationRef={navigationRef} />);
+  }
+
+  renderApp(false);
   createRootById('dev-controls').render(
-    <DevControls device={device} navigationRef={navigationRef}>
+    <DevControls device={device} onPseudoLanguageChange={renderApp} navigationRef={navigationRef}>
       {sharing.controls}
       {backup.controls}
       {security.controls}

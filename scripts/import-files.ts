@@ -9,15 +9,18 @@ import { readStatement, type Statement } from '../src/importing/bank/read-credit
 import { commitImport } from '../src/importing/commit-import';
 import { DEFAULT_LIMITS, FileError, getMaxFileBytes, type ImportLimits } from '../src/importing/file/file-error';
 import { readSheets } from '../src/importing/file/read-file';
+import type { SheetType } from '../src/importing/headers/headers';
 import type { ImportPlan } from '../src/importing/plan/plan-import';
 import { suggestOptions } from '../src/importing/records/options';
 import { readRecords } from '../src/importing/records/read-records';
 import type { ReadSettings } from '../src/importing/records/source';
 import type { Sheet } from '../src/importing/sheet';
 import { chooseLayout, listMissingFields } from '../src/importing/table/choose-layout';
-import type { SheetType } from '../src/importing/table/headers';
 import type { Layout } from '../src/importing/table/layout';
-import { describeFileProblem, describeMissingFields } from '../src/text/import-problems';
+import { describeFileProblem, describeMissingFields } from '../src/importing/wording/problems';
+import { createEnglishTranslator } from '../src/text/translator';
+
+const t = createEnglishTranslator();
 
 export interface SheetFile {
   sheetType: SheetType;
@@ -49,7 +52,7 @@ async function loadSheets(path: string, limits: ImportLimits): Promise<Sheet[]> 
     if (stats.size > maxBytes) throw new FileError({ code: 'tooLarge', maxBytes: getMaxFileBytes(limits, path) });
     return await readSheets({ fileName: basename(path), bytes: readFileSync(path) }, { limits });
   } catch (error) {
-    throw error instanceof FileError ? new RefusedFileError(path, describeFileProblem(error.problem)) : error;
+    throw error instanceof FileError ? new RefusedFileError(path, describeFileProblem(t, error.problem)) : error;
   }
 }
 
@@ -67,7 +70,7 @@ async function importFile(
 ): Promise<FileResult> {
   const layout = chooseLayout(await loadSheets(path, options.limits ?? DEFAULT_LIMITS), [sheetType]);
   const missingFields = listMissingFields(layout);
-  if (missingFields.length > 0) throw new RefusedFileError(path, describeMissingFields(layout, missingFields));
+  if (missingFields.length > 0) throw new RefusedFileError(path, describeMissingFields(t, layout, missingFields));
 
   const settings = await books.read(async (context): Promise<ReadSettings> => {
     const business = await getBusiness(context);

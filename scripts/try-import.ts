@@ -3,24 +3,34 @@ import { parseArgs } from 'node:util';
 import { openBooks } from '../src/books/books';
 import { saveBusiness } from '../src/books/business/business';
 import { getLocalDate, type IsoDate, isValidDate } from '../src/domain/date';
-import { listPlanNotices, listSkippedRows, listTableNotices } from '../src/importing/notices';
+import type { SheetType } from '../src/importing/headers/headers';
 import { isSkipping } from '../src/importing/plan/questions';
 import type { Source } from '../src/importing/records/source';
-import type { SheetType } from '../src/importing/table/headers';
-import { SHEET_TYPE_LABELS } from '../src/text/import-files';
-import { describeAssumption, describeDefault, describeTotalCheck, formatRecordCount } from '../src/text/import-notices';
-import { describeRowError, type RowMessage } from '../src/text/import-problems';
-import { describeQuestion } from '../src/text/import-questions';
+import {
+  describeAssumption,
+  describeDefault,
+  describeTotalCheck,
+  formatRecordCount,
+  listPlanNotices,
+  listSkippedRows,
+  listTableNotices,
+} from '../src/importing/wording/notices';
+import { describeRowError, type RowMessage } from '../src/importing/wording/problems';
+import { describeQuestion } from '../src/importing/wording/questions';
+import { ENGLISH_CATALOG } from '../src/text/en/catalog';
+import { createEnglishTranslator } from '../src/text/translator';
 import { openNodeSqlite } from '../test/support/node-sqlite';
 import { type FileResult, importFiles, RefusedFileError, type SheetFile } from './import-files';
 import { summarizeBooks } from './import-summary';
 
+const t = createEnglishTranslator();
+
 const USAGE = `Usage: npm run -s try-import -- [--as-of YYYY-MM-DD] TYPE=FILE ...
-TYPE is one of: ${Object.keys(SHEET_TYPE_LABELS).join(', ')}`;
+TYPE is one of: ${Object.keys(ENGLISH_CATALOG.sheetTypes).join(', ')}`;
 
 function parseFileArgument(argument: string): SheetFile {
   const [, sheetType = '', path = ''] = /^(\w+)=(.+)$/.exec(argument) ?? [];
-  if (!Object.hasOwn(SHEET_TYPE_LABELS, sheetType)) throw new Error(`Expected TYPE=FILE, got "${argument}"`);
+  if (!Object.hasOwn(ENGLISH_CATALOG.sheetTypes, sheetType)) throw new Error(`Expected TYPE=FILE, got "${argument}"`);
   // npm runs scripts in the project root, and passes the caller's directory as INIT_CWD.
   return { sheetType: sheetType as SheetType, path: resolve(process.env.INIT_CWD ?? '', path) };
 }
@@ -44,31 +54,31 @@ function formatMessages(prefix: string, messages: RowMessage[]): string[] {
 
 function describeSource(source: Source): string[] {
   return formatMessages('note', [
-    ...source.assumptions.map((assumption) => describeAssumption(assumption, source)),
-    ...[...source.usedDefaults].map((name) => describeDefault(name, source.options)),
-    ...listTableNotices(source),
+    ...source.assumptions.map((assumption) => describeAssumption(t, assumption, source)),
+    ...[...source.usedDefaults].map((name) => describeDefault(t, name, source.options)),
+    ...listTableNotices(t, source),
   ]);
 }
 
 function describeResult(result: FileResult): string[] {
   if ('statement' in result) {
     const { source, records, errors } = result.statement;
-    const skipped = errors.map((error) => describeRowError(error, source));
+    const skipped = errors.map((error) => describeRowError(t, error, source));
     return [`credits read: ${records.length}`, ...describeSource(source), ...formatMessages('skipped', skipped)];
   }
   const { plan } = result;
   const { source, sheetType, totalCheck } = plan.reading;
   const suggestions = plan.questions.filter((question) => !isSkipping(question));
   return [
-    `imported ${formatRecordCount(plan.accepted.length, sheetType)} from “${source.sheet.name}”; ${plan.repeated.length} already in the books`,
+    `imported ${formatRecordCount(t, plan.accepted.length, sheetType)} from “${source.sheet.name}”; ${plan.repeated.length} already in the books`,
     ...describeSource(source),
-    ...formatMessages('note', listPlanNotices(plan)),
+    ...formatMessages('note', listPlanNotices(t, plan)),
     ...formatMessages(
       'note',
-      suggestions.map((question) => describeQuestion(question, source.currency)),
+      suggestions.map((question) => describeQuestion(t, question, source.currency)),
     ),
-    ...formatMessages('skipped', listSkippedRows(plan)),
-    ...(totalCheck ? [describeTotalCheck(totalCheck, source.currency)] : []),
+    ...formatMessages('skipped', listSkippedRows(t, plan)),
+    ...(totalCheck ? [describeTotalCheck(t, totalCheck, source.currency)] : []),
   ];
 }
 

@@ -7,7 +7,7 @@
     <title>Fish Ledger</title>
   </head>
   <body>
-    <div id="root"></div>
+    <main id="root"></main>
     <aside id="dev-controls" aria-label="Dev controls"></aside>
   </body>
 </html>

@@ -3,7 +3,7 @@ import { isCorruptionError } from '../books/database-health';
 /** Stops a restore until the owner accepts it. */
 export type RestoreWarning = 'inconsistent' | 'copyImpossible';
 
-/** `src/text/backup-failures.ts` has the message for each code. */
+/** `src/text/en/backup-failures.ts` has the message for each code. */
 export type BackupFailure =
   | RestoreWarning
   | 'offline'
@@ -61,10 +61,15 @@ export function isUnusableBackup(failure: BackupFailure | null): boolean {
   return UNUSABLE_BACKUP_FAILURES.some((candidate) => candidate === failure);
 }
 
-/** An unexpected error is a full disk or a bug, and is logged. */
-export function classifyError(error: unknown): BackupFailure {
+/** An unexpected error is a full disk or a bug. */
+export function getBackupFailure(error: unknown): BackupFailure {
   if (error instanceof BackupError) return error.failure;
-  if (isCorruptionError(error)) return 'booksDamaged';
-  console.error(error);
-  return 'localFailure';
+  return isCorruptionError(error) ? 'booksDamaged' : 'localFailure';
+}
+
+/** `getBackupFailure` that also logs an unexpected error. */
+export function classifyError(error: unknown): BackupFailure {
+  const failure = getBackupFailure(error);
+  if (failure === 'localFailure') console.error(error);
+  return failure;
 }

@@ -2,7 +2,7 @@ import type { Generated, Selectable } from 'kysely';
 import type { Business, Logo } from '../domain/business';
 import type { IsoDate, Timestamp } from '../domain/date';
 import type { DayTotals } from '../domain/day-close';
-import type { EntryColumns } from '../domain/entry';
+import type { DisputeStatus, EntryColumns } from '../domain/entry';
 import type { Money } from '../domain/money';
 import type { Thousandths, Unit } from '../domain/quantity';
 import type { ImportTables } from './import-tables';
@@ -61,8 +61,7 @@ interface DisputeTable {
   id: Generated<number>;
   entryId: number;
   reason: string;
-  /** `bounced`: closed without an adjustment because the disputed cheque bounced. */
-  status: 'open' | 'accepted' | 'rejected' | 'bounced';
+  status: DisputeStatus;
   resolution: string | null;
   adjustmentId: number | null;
   openedOn: IsoDate;

@@ -8,7 +8,7 @@ export type BusinessUse = (typeof BUSINESS_USES)[number];
 
 /** In major units. 0 disables rounding. */
 export const ROUNDING_OPTIONS = [0, 5, 10] as const;
-export type Rounding = (typeof ROUNDING_OPTIONS)[number];
+type Rounding = (typeof ROUNDING_OPTIONS)[number];
 
 export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];

@@ -129,6 +129,18 @@ export type EntryColumns = EntryBase & { kind: EntryKind } & {
 
 export type SaleStatus = 'open' | 'partlyPaid' | 'paid' | 'void';
 
+/** `bounced`: closed without an adjustment because the disputed cheque bounced. */
+export type DisputeStatus = 'open' | 'accepted' | 'rejected' | 'bounced';
+
+/** A dispute without its typed reason and resolution. */
+export interface DisputeSummary {
+  status: DisputeStatus;
+  openedOn: IsoDate;
+  closedOn: IsoDate | null;
+  /** Set while the dispute's adjustment stands. */
+  adjustmentAmount: Money | null;
+}
+
 export function isVoid(record: { voidReason: string | null }): boolean {
   return record.voidReason !== null;
 }

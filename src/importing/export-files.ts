@@ -3,21 +3,17 @@ import { WORKBOOK_MIME_TYPE } from '../lib/xlsx/package-parts';
 import { type RowStyle, type SheetRow as OutputRow, TEXT_FORMAT } from '../lib/xlsx/workbook';
 import { writeWorkbook } from '../lib/xlsx/write-workbook';
 import type { OutgoingFile } from '../ports/files';
-import {
-  getColumnName,
-  getFieldLabel,
-  IMPORT_FILE_TEXT,
-  SHEET_TYPE_LABELS,
-  TEMPLATE_EXAMPLES,
-} from '../text/import-files';
+import type { Translator } from '../text/translator';
 import { parseDate } from './cells/dates';
 import { parseNumber } from './cells/numbers';
-import { listSkippedRows } from './notices';
+import type { Field } from './headers/headers';
 import type { ImportPlan } from './plan/plan-import';
 import { type Cell, getMergedCell, type SheetRow } from './sheet';
 import { DATE_FIELDS, NUMBER_FIELDS } from './table/column-formats';
 import type { TypedTable } from './table/columns';
-import type { Field } from './table/headers';
+import { getColumnName, getFieldLabel } from './wording/columns';
+import { listSkippedRows } from './wording/notices';
+import { getTemplateExamples } from './wording/template-examples';
 
 const HEADER_STYLE: RowStyle = { isBold: true };
 const COLUMN_WIDTH = 18;
@@ -46,24 +42,24 @@ function buildRow(values: Cell[], style?: RowStyle): OutputRow {
 }
 
 /** The examples have a sheet of their own, so that they are not imported along with the owner's rows. */
-export function buildTemplateFile(sheetType: ImportType): Promise<OutgoingFile> {
-  const examples = TEMPLATE_EXAMPLES[sheetType];
+export function buildTemplateFile(t: Translator, sheetType: ImportType): Promise<OutgoingFile> {
+  const examples = getTemplateExamples(t)[sheetType];
   const fields = [...new Set(examples.flatMap((example) => Object.keys(example) as Field[]))];
   const headerRow = buildRow(
-    fields.map((field) => getFieldLabel(sheetType, field)),
+    fields.map((field) => getFieldLabel(t, sheetType, field)),
     HEADER_STYLE,
   );
   const blankRow = {
     cells: fields.map((field) => (IDENTIFIER_FIELDS.includes(field) ? { format: TEXT_FORMAT } : null)),
   };
   const sheets = {
-    [SHEET_TYPE_LABELS[sheetType]]: [headerRow, ...Array<OutputRow>(TEMPLATE_ROW_COUNT).fill(blankRow)],
-    [IMPORT_FILE_TEXT.exampleSheetName]: [
+    [t(`sheetTypes.${sheetType}`)]: [headerRow, ...Array<OutputRow>(TEMPLATE_ROW_COUNT).fill(blankRow)],
+    [t('importFiles.exampleSheetName')]: [
       headerRow,
       ...examples.map((example) => buildRow(fields.map((field) => example[field] ?? ''))),
     ],
   };
-  return buildWorkbookFile(IMPORT_FILE_TEXT.getTemplateName(sheetType), sheets, fields.length);
+  return buildWorkbookFile(t(`importFiles.templateNames.${sheetType}`), sheets, fields.length);
 }
 
 /** Spells dates and numbers unambiguously: the few skipped rows may not show the formats that the whole sheet did. */
@@ -92,10 +88,10 @@ function resolveCells(table: TypedTable, row: SheetRow): Cell[] {
 }
 
 /** Returns the skipped rows under the sheet's own title and header, each after its reason, ready to mend and import. */
-export function buildSkippedRowsFile(plan: ImportPlan): Promise<OutgoingFile> {
+export function buildSkippedRowsFile(t: Translator, plan: ImportPlan): Promise<OutgoingFile> {
   const { source } = plan.reading;
   const { sheet, headerIndex, headers } = source;
-  const skipped = listSkippedRows(plan)
+  const skipped = listSkippedRows(t, plan)
     .flatMap(({ title, message, rows }) => rows.map((row) => ({ row, reason: `${title}: ${message}` })))
     .sort((first, second) => first.row.rowNumber - second.row.rowNumber)
     // A row that holds several records is listed once for each.
@@ -103,14 +99,14 @@ export function buildSkippedRowsFile(plan: ImportPlan): Promise<OutgoingFile> {
   const rows = [
     ...sheet.rows.slice(0, Math.max(headerIndex, 0)).map((row) => buildRow(row.cells)),
     buildRow(
-      [IMPORT_FILE_TEXT.reasonHeader, ...headers.map((_, index) => getColumnName(headers, index))],
+      [t('importFiles.reasonHeader'), ...headers.map((_, index) => getColumnName(t, headers, index))],
       HEADER_STYLE,
     ),
     ...skipped.map(({ row, reason }) => buildRow([reason, ...resolveCells(source, row)])),
   ];
   return buildWorkbookFile(
-    IMPORT_FILE_TEXT.skippedRowsName,
-    { [SHEET_TYPE_LABELS[source.sheetType]]: rows },
+    t('importFiles.skippedRowsName'),
+    { [t(`sheetTypes.${source.sheetType}`)]: rows },
     headers.length + 1,
   );
 }

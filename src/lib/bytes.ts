@@ -17,3 +17,5 @@ export function encodeText(text: string): Uint8Array<ArrayBuffer> {
 export function decodeText(bytes: Uint8Array): string {
   return new TextDecoder().decode(bytes);
 }
+
+export const BYTES_PER_MEGABYTE = 1_000_000;

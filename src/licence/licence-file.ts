@@ -4,6 +4,7 @@ import type { WebCrypto } from '../ports/device';
 
 export const LICENCE_FORMAT = 'fish-ledger-licence-v1';
 export const LICENCE_ALGORITHM = { name: 'Ed25519' } as const;
+export const LICENCE_FILE_NAME = 'fish-ledger.licence';
 export const MAX_LICENCE_BYTES = 4096;
 
 /** `<format>.<payload>.<signature>`. The signature covers everything before the last dot. */

@@ -2,6 +2,7 @@ import type { Books } from '../books/books';
 import type { ReadContext, Transaction } from '../books/context';
 import { defineDeviceSetting } from '../books/device-settings';
 import type { Ports } from '../ports/ports';
+import type { Translator } from '../text/translator';
 import { getLock, type SecretKind } from './lock-settings';
 import { matchesHash } from './secret-hash';
 
@@ -16,7 +17,7 @@ export interface Authenticator {
   /** Rejects without checking `secret` if the attempt cannot be stored. */
   verifySecret(kind: SecretKind, secret: string): Promise<AttemptResult>;
   /** Works during a lockout, since the system limits these attempts itself. */
-  verifyBiometrics(): Promise<boolean>;
+  verifyBiometrics(t: Translator): Promise<boolean>;
   getRemainingLockoutMs(): Promise<number>;
 }
 
@@ -53,9 +54,10 @@ export function createAuthenticator(books: Books, ports: Pick<Ports, 'clock' | '
       await resetFailedAttempts();
       return 'accepted';
     },
-    async verifyBiometrics() {
+    async verifyBiometrics(t) {
       const { usesBiometrics } = await books.read(getLock);
-      const isAccepted = usesBiometrics && (await security.biometrics.authenticate());
+      const prompt = { message: t('pinPrompt.fingerprintPrompt'), cancelLabel: t('pinPrompt.usePin') };
+      const isAccepted = usesBiometrics && (await security.biometrics.authenticate(prompt));
       if (isAccepted) await resetFailedAttempts();
       return isAccepted;
     },

@@ -1,9 +1,14 @@
+interface BiometricPrompt {
+  message: string;
+  cancelLabel: string;
+}
+
 /** Strong biometrics only. The phone's own passcode is never accepted. */
 export interface Biometrics {
   /** False without a sensor, without an enrolled finger or face, or when the permission is denied. */
   isAvailable(): Promise<boolean>;
   /** Shows the system prompt. Resolves to false on a cancel and on every failure; it never rejects. */
-  authenticate(): Promise<boolean>;
+  authenticate(prompt: BiometricPrompt): Promise<boolean>;
 }
 
 export interface AppSwitcher {

@@ -1,5 +1,5 @@
 import { sumBy } from '../lib/collections';
-import { COMMON_TEXT } from '../text/common';
+import type { Translator } from '../text/translator';
 import type { Cell, CellKind, Cells, CellValues, ColumnRole, Quantity, RowLink, Table } from './report';
 
 type ValueSource<Item> = {
@@ -52,8 +52,12 @@ function buildTotal<Item>(column: ColumnDefinition<Item>, items: readonly Item[]
 }
 
 /** Builds one row for each item, and a totals row that sums the numeric columns. */
-export function buildTable<Item>(items: readonly Item[], definition: TableDefinition<NoInfer<Item>>): Table {
-  const { title, columns, totalLabel = COMMON_TEXT.total, getLink, getDetails } = definition;
+export function buildTable<Item>(
+  t: Translator,
+  items: readonly Item[],
+  definition: TableDefinition<NoInfer<Item>>,
+): Table {
+  const { title, columns, totalLabel = t('common.total'), getLink, getDetails } = definition;
   const totals = columns.slice(1).map((column) => buildTotal(column, items));
   return {
     title,

@@ -1,4 +1,3 @@
-import type { Query } from '../books/context';
 import type { DateRange } from '../domain/date';
 import { buildCollectionsByDay, buildCollectionsByMethod } from './builders/collections';
 import { buildDiscounts } from './builders/discounts';
@@ -6,7 +5,7 @@ import { buildExpenseRegister, buildExpensesByCategory } from './builders/expens
 import { buildAging, buildBalances } from './builders/receivables';
 import { buildAdjustmentRegister, buildBillRegister, buildReceiptRegister } from './builders/registers';
 import { buildSalesByCustomer, buildSalesByDay, buildSalesByItem } from './builders/sales';
-import type { Report } from './report';
+import type { ReportBuilder } from './report';
 
 export const REPORT_BUILDERS = {
   salesByDay: buildSalesByDay,
@@ -22,7 +21,7 @@ export const REPORT_BUILDERS = {
   adjustmentRegister: buildAdjustmentRegister,
   expensesByCategory: buildExpensesByCategory,
   expenseRegister: buildExpenseRegister,
-} satisfies Record<string, Query<[DateRange], Report>>;
+} satisfies Record<string, ReportBuilder<[DateRange]>>;
 
 export type ReportName = keyof typeof REPORT_BUILDERS;
 

@@ -1,22 +1,16 @@
 import type { IsoDate } from '../domain/date';
 import type { Thousandths, Unit } from '../domain/quantity';
-import { LABELS } from '../text/report-labels';
+import type { Translator } from '../text/translator';
 import type { ColumnDefinition } from './build-table';
 import type { Quantity, RowLink } from './report';
 
-export const CUSTOMER_COLUMN: ColumnDefinition<{ customerName: string }> = {
-  label: LABELS.customer,
-  kind: 'text',
-  role: 'title',
-  getValue: (item) => item.customerName,
-};
+export function defineCustomerColumn(t: Translator): ColumnDefinition<{ customerName: string }> {
+  return { label: t('reportLabels.customer'), kind: 'text', role: 'title', getValue: (item) => item.customerName };
+}
 
-export const DATE_COLUMN: ColumnDefinition<{ date?: IsoDate }> = {
-  label: LABELS.date,
-  kind: 'date',
-  role: 'caption',
-  getValue: (item) => item.date,
-};
+export function defineDateColumn(t: Translator): ColumnDefinition<{ date?: IsoDate }> {
+  return { label: t('reportLabels.date'), kind: 'date', role: 'caption', getValue: (item) => item.date };
+}
 
 export function getCustomerLink({ customerId }: { customerId: number }): RowLink {
   return { kind: 'customer', customerId };

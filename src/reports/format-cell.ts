@@ -2,6 +2,7 @@ import type { Currency } from '../domain/currency';
 import { formatDate } from '../text/format-date';
 import { formatBalance, formatMoney } from '../text/format-money';
 import { formatQuantity } from '../text/format-text';
+import type { Translator } from '../text/translator';
 import type { Cell } from './report';
 
 const MONEY_FORMATS = {
@@ -10,19 +11,19 @@ const MONEY_FORMATS = {
   documentTable: { keepsZeroFraction: true, omitsSymbol: true },
 };
 
-export function formatCell(cell: Cell, currency: Currency, target: keyof typeof MONEY_FORMATS): string {
+export function formatCell(t: Translator, cell: Cell, currency: Currency, target: keyof typeof MONEY_FORMATS): string {
   switch (cell.kind) {
     case 'text':
       return cell.value;
     case 'date':
-      return formatDate(cell.value);
+      return formatDate(t, cell.value);
     case 'count':
       return String(cell.value);
     case 'quantity':
-      return formatQuantity(cell.value.thousandths, cell.value.unit);
+      return formatQuantity(t, cell.value.thousandths, cell.value.unit);
     case 'money':
       return formatMoney(cell.value, currency, MONEY_FORMATS[target]);
     case 'balance':
-      return formatBalance(cell.value, currency, MONEY_FORMATS[target]);
+      return formatBalance(t, cell.value, currency, MONEY_FORMATS[target]);
   }
 }

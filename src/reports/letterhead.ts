@@ -6,8 +6,8 @@ import type { Business, Logo } from '../domain/business';
 import { type Currency, getCurrency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
 import { formatPhoneNumber } from '../domain/phone-number';
-import { DOCUMENT_TEXT } from '../text/documents';
 import { joinDetails } from '../text/format-text';
+import type { Translator } from '../text/translator';
 
 /** What every exported file says about its sender. */
 export interface Letterhead {
@@ -19,14 +19,14 @@ export interface Letterhead {
   preparedOn: IsoDate;
 }
 
-export async function getLetterhead(context: ReadContext): Promise<Letterhead> {
+export async function getLetterhead(context: ReadContext, t: Translator): Promise<Letterhead> {
   const business = await getBusiness(context);
   const { address, phone, taxNumber } = business;
   const detailLines = [
     (address ?? '').replace(/,?\s*\n\s*/g, ', '),
     joinDetails(
       phone !== null && formatPhoneNumber(phone),
-      taxNumber !== null && DOCUMENT_TEXT.describeTaxNumber(taxNumber),
+      taxNumber !== null && t('document.taxNumber', { taxNumber }),
     ),
   ];
   return {

@@ -1,8 +1,10 @@
+import type { Query } from '../books/context';
 import type { AgingBucket, AgingTotals } from '../domain/aging';
 import type { IsoDate } from '../domain/date';
 import type { Money } from '../domain/money';
 import type { Thousandths, Unit } from '../domain/quantity';
 import { sumBy } from '../lib/collections';
+import type { Translator } from '../text/translator';
 
 export interface Quantity {
   thousandths: Thousandths;
@@ -84,6 +86,8 @@ export interface Report {
   payableAmount?: Money;
   signatureLabels?: string[];
 }
+
+export type ReportBuilder<Args extends unknown[] = []> = Query<[t: Translator, ...args: Args], Report>;
 
 /** Counts the rows and their details. */
 export function countTableRows({ rows }: Table): number {

@@ -1,6 +1,7 @@
 import type { ReadContext } from '../books/context';
 import { countRecords } from '../books/reporting/registers';
 import type { DateRange } from '../domain/date';
+import type { Translator } from '../text/translator';
 
 /** The rows of a register and the layout of a PDF are each held in memory whole. */
 export const ROW_LIMITS = { pdf: 10_000, register: 120_000 };
@@ -33,4 +34,8 @@ export async function catchRowLimit<Result>(work: Promise<Result>): Promise<Resu
     if (error instanceof RowLimitError) return error;
     throw error;
   }
+}
+
+export function describeRowLimit(t: Translator, { limitName }: RowLimitError): string {
+  return t(`reports.rowLimits.${limitName}`, { count: ROW_LIMITS[limitName] });
 }

@@ -5,7 +5,7 @@ import type { Money } from '../domain/money';
 import { groupBy, sumBy } from '../lib/collections';
 import { getMonthStart } from './date-ranges';
 
-export type ChartInterval = 'day' | 'month' | 'year';
+type ChartInterval = 'day' | 'month' | 'year';
 
 interface TradeSums {
   sales: Money;

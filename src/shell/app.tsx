@@ -4,8 +4,10 @@ import { initialWindowMetrics, type Metrics, SafeAreaProvider } from 'react-nati
 import type { Ports } from '../ports/ports';
 import { CorruptionGate } from '../screens/backup/recovery/corruption-gate';
 import { RecoveryGate } from '../screens/backup/recovery/recovery-gate';
-import type { Routes } from '../screens/navigation';
 import { PortsContext } from '../screens/common/services';
+import type { Routes } from '../screens/routes';
+import type { Translator } from '../text/translator';
+import { TranslatorContext } from '../ui/use-translator';
 import { BooksLoader } from './books-loader';
 import { BusinessProvider } from './business-provider';
 import { CrashBoundary } from './crash-boundary';
@@ -16,34 +18,37 @@ import { TodayProvider } from './today-provider';
 
 interface AppProps {
   ports: Ports;
+  translator: Translator;
   navigationRef?: Ref<NavigationContainerRef<Routes>>;
   initialMetrics?: Metrics | null;
 }
 
-export function App({ ports, navigationRef, initialMetrics = initialWindowMetrics }: AppProps): ReactNode {
+export function App({ ports, translator, navigationRef, initialMetrics = initialWindowMetrics }: AppProps): ReactNode {
   return (
     <PortsContext value={ports}>
-      <SafeAreaProvider initialMetrics={initialMetrics}>
-        <ThemeProvider preference="system">
-          <CrashBoundary>
-            <TodayProvider>
-              <BooksLoader>
-                <BusinessProvider>
-                  <RecoveryGate>
-                    <SecurityGate>
-                      {(customerId) => (
-                        <CorruptionGate>
-                          <OwnerNavigator navigationRef={navigationRef} initialCustomerId={customerId} />
-                        </CorruptionGate>
-                      )}
-                    </SecurityGate>
-                  </RecoveryGate>
-                </BusinessProvider>
-              </BooksLoader>
-            </TodayProvider>
-          </CrashBoundary>
-        </ThemeProvider>
-      </SafeAreaProvider>
+      <TranslatorContext value={translator}>
+        <SafeAreaProvider initialMetrics={initialMetrics}>
+          <ThemeProvider preference="system">
+            <CrashBoundary>
+              <TodayProvider>
+                <BooksLoader>
+                  <BusinessProvider>
+                    <RecoveryGate>
+                      <SecurityGate>
+                        {(customerId) => (
+                          <CorruptionGate>
+                            <OwnerNavigator navigationRef={navigationRef} initialCustomerId={customerId} />
+                          </CorruptionGate>
+                        )}
+                      </SecurityGate>
+                    </RecoveryGate>
+                  </BusinessProvider>
+                </BooksLoader>
+              </TodayProvider>
+            </CrashBoundary>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </TranslatorContext>
     </PortsContext>
   );
 }

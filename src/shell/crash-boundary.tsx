@@ -1,16 +1,17 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { FEEDBACK_TEXT } from '../text/common';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
+import { useTranslator } from '../ui/use-translator';
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
-  const footer = <Button label={FEEDBACK_TEXT.crashAction} onPress={resetErrorBoundary} />;
+  const t = useTranslator();
+  const footer = <Button label={t('feedback.crashAction')} onPress={resetErrorBoundary} />;
   return (
-    <Screen title={FEEDBACK_TEXT.crashTitle} leading={null} footer={footer}>
-      <EmptyState icon={LifeBuoy} title={FEEDBACK_TEXT.crashMessage} />
+    <Screen title={t('feedback.crashTitle')} leading={null} footer={footer}>
+      <EmptyState icon={LifeBuoy} title={t('feedback.crashMessage')} />
     </Screen>
   );
 }

@@ -1,20 +1,19 @@
-import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CollectScreen } from '../screens/collect/collect-screen';
 import { CustomersScreen } from '../screens/customers/customers-screen';
 import { HomeScreen } from '../screens/home/home-screen';
 import { MoreScreen } from '../screens/more/more-screen';
-import type { TabRoutes } from '../screens/navigation';
 import { ReportsScreen } from '../screens/reports/reports-screen';
-import { TAB_LABELS } from '../text/home';
+import type { TabRoutes } from '../screens/routes';
 import { useColors } from '../ui/theme';
+import { useTranslator } from '../ui/use-translator';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -28,15 +27,11 @@ const TABS = [
 ] as const;
 
 export function TabNavigator(): ReactNode {
+  const t = useTranslator();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      tabBar={(props) => (
-        <View role="navigation">
-          <BottomTabBar {...props} />
-        </View>
-      )}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
@@ -52,7 +47,7 @@ export function TabNavigator(): ReactNode {
           name={name}
           component={component}
           options={{
-            title: TAB_LABELS[name],
+            title: t(`tabs.${name}`),
             tabBarIcon: ({ color, focused }) => <Icon size={22} color={color} strokeWidth={focused ? 2.6 : 1.8} />,
           }}
         />

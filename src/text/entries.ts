@@ -1,52 +1,11 @@
-import type { DisputeSummary } from '../books/entries/entry-summary';
 import type { Currency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
-import type {
-  ChequeStatus,
-  CollectionPlace,
-  EntryColumns,
-  EntryKind,
-  PaymentMethod,
-  SaleStatus,
-} from '../domain/entry';
+import type { DisputeSummary, EntryColumns, EntryKind, Payment, Sale } from '../domain/entry';
 import type { SaleLine } from '../domain/sale-total';
 import { formatShortDate } from './format-date';
 import { formatMoney } from './format-money';
-import { formatCount, formatQuantity, joinDetails } from './format-text';
-
-export const METHOD_LABELS: Record<PaymentMethod, string> = { cash: 'Cash', transfer: 'Transfer', cheque: 'Cheque' };
-
-export const PLACE_LABELS: Record<CollectionPlace, string> = { field: 'Field', office: 'Office' };
-
-export const CHEQUE_STATUS_LABELS: Record<ChequeStatus, string> = {
-  pending: 'Pending',
-  cleared: 'Cleared',
-  bounced: 'Bounced',
-};
-
-export const SALE_STATUS_LABELS: Record<SaleStatus, string> = {
-  open: 'Open',
-  partlyPaid: 'Partly paid',
-  paid: 'Paid',
-  void: 'Void',
-};
-
-export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
-  sale: 'Sale',
-  payment: 'Payment',
-  bounce: 'Bounced cheque',
-  reversal: 'Reversal',
-  opening: 'Opening balance',
-  dispute: 'Dispute adjustment',
-  return: 'Return',
-  waiver: 'Waiver',
-  writeOff: 'Write-off',
-  charge: 'Charge',
-  recovery: 'Write-off recovered',
-  refund: 'Refund',
-};
-
-export const ENTRY_BADGE_TEXT = { void: 'Void', disputed: 'Disputed', postDated: 'Post-dated' };
+import { formatQuantity, joinDetails } from './format-text';
+import type { Translator } from './translator';
 
 /** An `Entry` or an `EntrySummary`. Only the latter knows its parent's number. */
 export interface TitleFields extends Partial<Pick<EntryColumns, 'number' | 'method' | 'chequeNumber'>> {
@@ -57,53 +16,41 @@ export interface TitleFields extends Partial<Pick<EntryColumns, 'number' | 'meth
 }
 
 /** "Bill 1042", "Cheque 004417", "Return on bill 712". Safe to show to the customer. */
-export function getEntryTitle(entry: TitleFields): string {
-  const {
-    kind,
-    method = null,
-    chequeNumber = null,
-    parentKind = null,
-    parentNumber,
-    parentChequeNumber = null,
-  } = entry;
-  if (kind === 'sale') return `Bill ${entry.number}`;
+export function getEntryTitle(t: Translator, entry: TitleFields): string {
+  const { kind, method = null, chequeNumber = null, parentKind = null, parentChequeNumber = null } = entry;
+  if (kind === 'sale') return t('entryTitles.bill', { number: entry.number ?? '' });
   if (kind === 'payment' && method !== null) {
-    return chequeNumber === null ? METHOD_LABELS[method] : `Cheque ${chequeNumber}`;
+    return chequeNumber === null ? t(`methods.${method}`) : t('entryTitles.cheque', { number: chequeNumber });
   }
-  if (kind === 'bounce' && parentChequeNumber !== null) return `Cheque ${parentChequeNumber} bounced`;
-  if (kind === 'charge' && chequeNumber !== null) return `Charge for cheque ${chequeNumber}`;
-  if (kind === 'reversal' && parentKind !== null) return `${ENTRY_KIND_LABELS[parentKind]} reversed`;
-  if (parentKind === null) return ENTRY_KIND_LABELS[kind];
-  return `${ENTRY_KIND_LABELS[kind]} on ${parentKind === 'sale' ? 'bill' : 'receipt'} ${parentNumber}`;
+  if (kind === 'bounce' && parentChequeNumber !== null) return t('entryTitles.bounce', { number: parentChequeNumber });
+  if (kind === 'charge' && chequeNumber !== null) return t('entryTitles.bounceCharge', { number: chequeNumber });
+  if (parentKind === null) return t(`entryKinds.${kind}`);
+  if (kind === 'reversal') return t('entryTitles.reversal', { kind: t(`entryKinds.${parentKind}`) });
+  const values = { kind: t(`entryKinds.${kind}`), number: entry.parentNumber ?? '' };
+  return t(parentKind === 'sale' ? 'entryTitles.onBill' : 'entryTitles.onReceipt', values);
+}
+
+/** "Bill 1042" or "Receipt 318" */
+export function getDocumentTitle(t: Translator, { kind, number }: Sale | Payment): string {
+  return t(kind === 'sale' ? 'entryTitles.bill' : 'entryTitles.receipt', { number });
 }
 
 /** "12.5 kg × ₹222", or an empty string for an amount-only line. */
-export function describeLineQuantity(line: SaleLine, currency: Currency): string {
+export function describeLineQuantity(t: Translator, line: SaleLine, currency: Currency): string {
   if (line.unit === null) return '';
   const weighings = line.weighings === null ? '' : ` (${line.weighings})`;
-  return `${formatQuantity(line.quantityThousandths, line.unit)}${weighings} × ${formatMoney(line.rate, currency)}`;
+  return `${formatQuantity(t, line.quantityThousandths, line.unit)}${weighings} × ${formatMoney(line.rate, currency)}`;
 }
-
-const DISPUTE_OUTCOMES = { open: 'still open', accepted: 'accepted', rejected: 'rejected', bounced: 'closed' };
 
 /** "Disputed 4 Jan · accepted 6 Jan · ₹200 less". Safe to show to the customer. */
-export function describeDispute(dispute: DisputeSummary, currency: Currency, today: IsoDate): string {
+export function describeDispute(t: Translator, dispute: DisputeSummary, currency: Currency, today: IsoDate): string {
   const { status, openedOn, closedOn, adjustmentAmount: amount } = dispute;
   return joinDetails(
-    `Disputed ${formatShortDate(openedOn, today)}`,
-    closedOn === null ? DISPUTE_OUTCOMES.open : `${DISPUTE_OUTCOMES[status]} ${formatShortDate(closedOn, today)}`,
-    amount !== null && `${formatMoney(Math.abs(amount), currency)} ${amount < 0 ? 'less' : 'more'}`,
+    t('disputeTrail.raised', { date: formatShortDate(t, openedOn, today) }),
+    status === 'open' || closedOn === null
+      ? t('disputeTrail.open')
+      : t(`disputeTrail.${status}`, { date: formatShortDate(t, closedOn, today) }),
+    amount !== null &&
+      t(amount < 0 ? 'disputeTrail.less' : 'disputeTrail.more', { amount: formatMoney(Math.abs(amount), currency) }),
   );
-}
-
-export function describeDaysOverdue(dayCount: number): string {
-  return `${formatCount(dayCount, 'day')} overdue`;
-}
-
-export function describeAmountLeft(amount: string): string {
-  return `${amount} left`;
-}
-
-export function describeAmountOverdue(amount: string): string {
-  return `${amount} overdue`;
 }

@@ -1,6 +1,7 @@
 import type { Currency } from '../domain/currency';
 import { formatDecimal, splitDecimal } from '../domain/decimal';
 import type { Money } from '../domain/money';
+import type { Translator } from './translator';
 
 interface MoneyFormat {
   /** Keeps ".00", as documents do. */
@@ -38,16 +39,23 @@ export function formatMoneyInput(amount: Money | null, currency: Currency): stri
 }
 
 /** A balance as a figure: "₹500" when owed, "₹500 advance" otherwise. */
-export function formatBalance(balance: Money, currency: Currency, format?: MoneyFormat): string {
+export function formatBalance(t: Translator, balance: Money, currency: Currency, format?: MoneyFormat): string {
   const amount = formatMoney(Math.abs(balance), currency, format);
-  return balance < 0 ? `${amount} advance` : amount;
+  return balance < 0 ? t('balance.advanceFigure', { amount }) : amount;
 }
 
-export function getBalanceLabel(balance: Money): string {
-  return balance < 0 ? 'Advance' : 'Owes';
+export function getBalanceLabel(t: Translator, balance: Money): string {
+  return t(balance < 0 ? 'balance.advanceLabel' : 'balance.owesLabel');
 }
 
 /** A balance as a phrase: "Owes ₹500" or "Advance ₹500". */
-export function describeBalance(balance: Money, currency: Currency): string {
-  return balance === 0 ? 'Owes nothing' : `${getBalanceLabel(balance)} ${formatMoney(Math.abs(balance), currency)}`;
+export function describeBalance(t: Translator, balance: Money, currency: Currency): string {
+  if (balance === 0) return t('balance.settled');
+  return t(balance < 0 ? 'balance.advance' : 'balance.owes', { amount: formatMoney(Math.abs(balance), currency) });
+}
+
+/** "₹50 short", "₹20 over" or "Exact" */
+export function describeCashDifference(t: Translator, difference: Money, currency: Currency): string {
+  if (difference === 0) return t('closing.exact');
+  return t(difference < 0 ? 'closing.short' : 'closing.over', { amount: formatMoney(Math.abs(difference), currency) });
 }

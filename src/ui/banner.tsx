@@ -5,11 +5,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COMMON_TEXT } from '../text/common';
 import { IconButton } from './button';
 import { Column, LAYOUT, Row } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACING, type Tone, useColors } from './theme';
+import { useTranslator } from './use-translator';
 
 const ICONS = { muted: Info, primary: Info, danger: CircleAlert, success: CircleCheck, warning: TriangleAlert };
 
@@ -23,6 +23,7 @@ interface BannerProps {
 }
 
 export function Banner({ tone, title, message, children, onDismiss }: BannerProps): ReactNode {
+  const t = useTranslator();
   const colors = useColors();
   const Icon = ICONS[tone];
   return (
@@ -35,7 +36,7 @@ export function Banner({ tone, title, message, children, onDismiss }: BannerProp
         </View>
         {onDismiss && (
           <View style={styles.dismiss}>
-            <IconButton icon={X} tone="muted" label={COMMON_TEXT.dismiss} onPress={onDismiss} />
+            <IconButton icon={X} tone="muted" label={t('common.dismiss')} onPress={onDismiss} />
           </View>
         )}
       </Row>

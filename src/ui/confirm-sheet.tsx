@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { COMMON_TEXT } from '../text/common';
 import { Button, ButtonRow } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { useTranslator } from './use-translator';
 
 interface ConfirmSheetProps {
   title: string;
@@ -16,7 +16,9 @@ interface ConfirmSheetProps {
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
-  const { title, message, confirmLabel, cancelLabel = COMMON_TEXT.cancel, onConfirm, onClose } = props;
+  const t = useTranslator();
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), onConfirm, onClose } = props;
+
   const footer = (
     <ButtonRow>
       <Button variant="secondary" label={cancelLabel} onPress={onClose} />

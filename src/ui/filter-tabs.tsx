@@ -5,18 +5,18 @@ import { Toolbar } from './screen';
 interface FilterTabsProps<Value extends string> {
   /** The group's name for screen readers. */
   label: string;
-  /** The options, in order, with their labels. */
-  labels: Record<Value, string>;
-  value: Value;
-  onChange: (value: Value) => void;
+  options: readonly Value[];
+  getLabel: (option: Value) => string;
+  value: NoInfer<Value>;
+  onChange: (value: NoInfer<Value>) => void;
   scrolls?: boolean;
 }
 
 /** Chips that stay above a `List` and choose what it shows. */
-export function FilterTabs<Value extends string>({ labels, ...props }: FilterTabsProps<Value>): ReactNode {
+export function FilterTabs<Value extends string>(props: FilterTabsProps<Value>): ReactNode {
   return (
     <Toolbar>
-      <ChipGroup options={Object.keys(labels) as Value[]} getLabel={(option) => labels[option]} {...props} />
+      <ChipGroup {...props} />
     </Toolbar>
   );
 }

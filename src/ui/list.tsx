@@ -73,7 +73,7 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   return (
     <FlashList
       ref={listRef}
-      tabIndex={0}
+
       drawDistance={DRAW_DISTANCE}
       data={cells}
       keyExtractor={(cell) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item)))}

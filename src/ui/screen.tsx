@@ -4,12 +4,12 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON_TEXT } from '../text/common';
 import { IconButton } from './button';
 import { Column, LAYOUT } from './layout';
 import { ScrollArea } from './scroll-area';
 import { Text } from './text';
 import { SPACING, useColors } from './theme';
+import { useTranslator } from './use-translator';
 
 export interface ScreenProps {
   title: string;
@@ -28,10 +28,11 @@ export interface ScreenProps {
 }
 
 function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>): ReactNode {
+  const t = useTranslator();
   const navigation = useContext(NavigationContext);
   return (
     <View style={styles.backButton}>
-      <IconButton icon={ArrowLeft} label={COMMON_TEXT.back} onPress={onBack ?? (() => navigation?.goBack())} />
+      <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack ?? (() => navigation?.goBack())} />
     </View>
   );
 }
@@ -51,7 +52,7 @@ export function Screen(props: ScreenProps): ReactNode {
   return (
     // An edge-to-edge Android window does not shrink for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={[LAYOUT.fill, { backgroundColor: colors.background }]}>
-      <View role="main" style={[LAYOUT.fill, insetStyle]}>
+      <View testID="screen" style={[LAYOUT.fill, insetStyle]}>
         <View style={styles.header}>
           {leading === undefined && !isTab ? <BackButton onBack={props.onBack} /> : leading}
           <View style={LAYOUT.fill}>

@@ -11,7 +11,7 @@ interface ScrollTarget {
 /** Scrolls to `target`, and again on each resize of the viewport until the returned function is called. */
 type KeepVisible = (target: ScrollTarget) => () => void;
 
-export const ScrollAreaContext = createContext<KeepVisible | null>(null);
+const ScrollAreaContext = createContext<KeepVisible | null>(null);
 
 interface ScrollAreaProps {
   style: StyleProp<ViewStyle>;
@@ -58,7 +58,7 @@ export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): 
     <View ref={viewportRef} collapsable={false} onLayout={scrollToTarget} style={style}>
       <ScrollView
         ref={scrollRef}
-        tabIndex={0}
+
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
         scrollEventThrottle={16}

@@ -212,5 +212,6 @@ test.each([
 
   await waitFor(() => expect(phone.sharing.shareFile).toHaveBeenCalled());
   await waitFor(() => expect(screen.queryAllByText('Making the file…').length).toBe(0));
+  if (result !== 'offered') await pressControl('Close');
   await expectVisibleText(expectedStatus);
 });

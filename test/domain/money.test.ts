@@ -3,6 +3,7 @@ import { getCurrency, listCurrencies } from '../../src/domain/currency';
 import { MAX_AMOUNT, parseMoney, parseOptionalMoney, requirePositiveAmount } from '../../src/domain/money';
 import { parseQuantity } from '../../src/domain/quantity';
 import { formatBalance, formatMoney, formatMoneyInput } from '../../src/text/format-money';
+import { t } from '../support/translator';
 
 const INR = getCurrency('INR');
 
@@ -79,7 +80,7 @@ describe('formatting', () => {
   });
 
   test('a negative balance is an advance', () => {
-    expect(formatBalance(-200_00, INR)).toBe('₹200 advance');
+    expect(formatBalance(t, -200_00, INR)).toBe('₹200 advance');
   });
 
   test('a formatted amount parses back to itself in every currency', () => {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { formatShortDate } from '../../src/text/format-date';
+import { t } from '../support/translator';
 import {
   expectText,
   fillField,
@@ -25,7 +26,7 @@ test('acceptance 1: a sale of 3 × 333 rounds to 1,000 and is due in 7 days', as
   await fillField(page, 'Rate', '333');
 
   await expectText(page, 'Round off +₹1');
-  await expectText(page, `due ${formatShortDate(getRelativeDate(7), getRelativeDate(0))}`);
+  await expectText(page, `due ${formatShortDate(t, getRelativeDate(7), getRelativeDate(0))}`);
   await pressButton(page, 'Save sale');
   await expect(getRow(page, 'Bill 1')).toContainText('₹1,000');
 });

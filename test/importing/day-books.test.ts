@@ -1,5 +1,6 @@
-import { listTableNotices } from '../../src/importing/notices';
 import type { ImportPlan } from '../../src/importing/plan/plan-import';
+import { listTableNotices } from '../../src/importing/wording/notices';
+import { t } from '../support/translator';
 import { buildWorkbook } from './files';
 import { createImportBooks, type ImportBooks, listErrors } from './support';
 
@@ -23,7 +24,7 @@ describe('a date written once a day', () => {
 
   test('is reported in the preview', async () => {
     const plan = await testBooks.importSheet('sales', [HEADER, '15/01/2026,Ravi,1', ',Tara,2', ',Mani,3']);
-    expect(listTableNotices(plan.reading.source)).toEqual([
+    expect(listTableNotices(t, plan.reading.source)).toEqual([
       { title: '2 rows given the date above', message: 'Rows 3, 4' },
     ]);
   });

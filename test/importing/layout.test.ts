@@ -1,6 +1,5 @@
 import { IMPORT_TYPES } from '../../src/books/import-tables';
 import { readSheets } from '../../src/importing/file/read-file';
-import { listTableNotices } from '../../src/importing/notices';
 import {
   applySavedMapping,
   chooseLayout,
@@ -8,6 +7,8 @@ import {
   saveMapping,
 } from '../../src/importing/table/choose-layout';
 import { assignColumn } from '../../src/importing/table/layout';
+import { listTableNotices } from '../../src/importing/wording/notices';
+import { t } from '../support/translator';
 import { buildFile, buildWorkbook } from './files';
 import { createImportBooks, type ImportBooks, listErrors } from './support';
 
@@ -66,7 +67,9 @@ test('a mapping is remembered for the same headers', async () => {
 
 test('ignored columns are listed', async () => {
   const plan = await testBooks.importSheet('payments', [`${HEADER},Driver,`, `${ROWS[0]},Ali,x`]);
-  expect(listTableNotices(plan.reading.source)).toEqual([{ title: '2 columns not used', message: 'Driver, Column E' }]);
+  expect(listTableNotices(t, plan.reading.source)).toEqual([
+    { title: '2 columns not used', message: 'Driver, Column E' },
+  ]);
 });
 
 test('a Place column of towns is not read as field or office', async () => {

@@ -3,19 +3,20 @@ import { checkBooks } from '../../src/books/check/check-books';
 import type { ImportType } from '../../src/books/import-tables';
 import { commitImport } from '../../src/importing/commit-import';
 import { readSheets } from '../../src/importing/file/read-file';
+import type { SheetType } from '../../src/importing/headers/headers';
 import { type ImportPlan, planImport } from '../../src/importing/plan/plan-import';
 import type { Answer } from '../../src/importing/plan/questions';
 import { type ReadOptions, suggestOptions } from '../../src/importing/records/options';
 import { readRecords } from '../../src/importing/records/read-records';
 import { chooseLayout } from '../../src/importing/table/choose-layout';
-import type { SheetType } from '../../src/importing/table/headers';
-import { describeRowError } from '../../src/text/import-problems';
+import { describeRowError } from '../../src/importing/wording/problems';
 import { createTestBooks, TODAY } from '../support/test-books';
+import { t } from '../support/translator';
 import { buildFile, type Content } from './files';
 
 export function listErrors({ errors, reading }: ImportPlan) {
   return errors
-    .map((error) => describeRowError(error, reading.source))
+    .map((error) => describeRowError(t, error, reading.source))
     .map(({ title, message }) => `${title}: ${message}`);
 }
 

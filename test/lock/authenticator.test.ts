@@ -1,5 +1,6 @@
 import { createAuthenticator } from '../../src/lock/authenticator';
 import { getLock, removeLock, setPin, setUsesBiometrics } from '../../src/lock/lock-settings';
+import { t } from '../support/translator';
 import { createLockedPhone, PIN, RECOVERY_CODE, WRONG_PIN } from './locked-phone';
 
 async function createWithFailedAttempts(attemptCount: number, options = {}) {
@@ -129,7 +130,7 @@ describe('biometrics', () => {
     const { authenticator, phone } = await createWithFailedAttempts(5, { usesBiometrics: true });
     phone.security.biometrics.response = 'accept';
 
-    expect(await authenticator.verifyBiometrics()).toBe(true);
+    expect(await authenticator.verifyBiometrics(t)).toBe(true);
     expect(await authenticator.getRemainingLockoutMs()).toBe(0);
   });
 
@@ -137,7 +138,7 @@ describe('biometrics', () => {
     const { authenticator, phone } = await createWithFailedAttempts(0);
     phone.security.biometrics.response = 'accept';
 
-    expect(await authenticator.verifyBiometrics()).toBe(false);
+    expect(await authenticator.verifyBiometrics(t)).toBe(false);
   });
 
   test('they cannot be enabled without a PIN', async () => {

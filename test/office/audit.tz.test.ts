@@ -11,9 +11,10 @@ import { PAGE_SIZE } from '../../src/books/page';
 import { type AuditEvent, recordAudit } from '../../src/books/record-audit';
 import { editSale } from '../../src/books/sales/sale-commands';
 import { getCurrency } from '../../src/domain/currency';
-import { describeAuditChanges, describeAuditSubject, getAuditActionLabel } from '../../src/text/audit';
-import { AUDIT_FIELDS } from '../../src/text/audit-fields';
+import { AUDIT_FIELDS } from '../../src/screens/audit/audit-fields';
+import { describeAuditChanges, describeAuditSubject, getAuditActionLabel } from '../../src/screens/audit/audit-wording';
 import { buildSale, createTestBooks, type TestBooks, TODAY } from '../support/test-books';
+import { t } from '../support/translator';
 import { readAllPages } from './read-all-pages';
 
 let fixture: TestBooks;
@@ -32,7 +33,7 @@ const listRecords = (filter: Partial<AuditFilter> = {}) =>
 /** Returns the subject of the newest audit entry, followed by its changes. */
 async function describeLatestRecord() {
   const [record] = await listRecords();
-  return [describeAuditSubject(record), ...describeAuditChanges(record, getCurrency('INR'))];
+  return [describeAuditSubject(t, record), ...describeAuditChanges(t, record, getCurrency('INR'))];
 }
 
 describe('filters', () => {
@@ -71,7 +72,7 @@ describe('descriptions', () => {
     await books.write(deleteCustomer, customerId);
 
     const [record] = await listRecords({ entity: 'sale' });
-    expect(describeAuditChanges(record, getCurrency('INR'))).toContain(
+    expect(describeAuditChanges(t, record, getCurrency('INR'))).toContain(
       'Customer: was Neela Fish Stall, now Tara Hotel',
     );
   });
@@ -102,7 +103,10 @@ describe('descriptions', () => {
     const batch = { fileName: 'March.xlsx', sheetType: 'sales', recordCount: 8, amount: 900 };
     await books.write(undoImport, { importId: await books.write(insertImportBatch, batch), reason: 'Wrong file' });
 
-    expect((await listRecords({ entity: 'import' })).map(getAuditActionLabel)).toEqual(['Import undone', 'Imported']);
+    expect((await listRecords({ entity: 'import' })).map((record) => getAuditActionLabel(t, record))).toEqual([
+      'Import undone',
+      'Imported',
+    ]);
     expect(await describeLatestRecord()).toEqual([
       'Spreadsheet',
       'File: March.xlsx',

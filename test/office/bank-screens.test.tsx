@@ -5,7 +5,7 @@ import { getEntry } from '../../src/books/entries/entry-queries';
 import type { NewPaymentRequest } from '../../src/books/payments/payment-commands';
 import { fillField, pressControl } from '../support/render-app';
 import { TODAY } from '../support/test-books';
-import { createOfficeApp, pressSheetButton } from './office-app';
+import { createOfficeApp } from './office-app';
 
 const CHEQUE = { method: 'cheque', chequeNumber: '004417' } as const;
 
@@ -20,7 +20,7 @@ test('Mark cleared removes a cheque from the pending list', async () => {
   const { openRoute, getPayment } = await createAppWithPayment(CHEQUE);
   await openRoute('Cheques');
   await pressControl('Mark cleared');
-  await pressSheetButton('Mark cleared');
+  await pressControl('Mark cleared');
 
   await screen.findByText('No cheques are pending.');
   expect(await getPayment()).toMatchObject({ chequeStatus: 'cleared', confirmedOn: TODAY });
@@ -31,7 +31,7 @@ test('Mark bounced adds the cheque and the charge to the balance', async () => {
   await openRoute('Cheques');
   await pressControl('Mark bounced');
   await fillField('Charge to the customer', '150');
-  await pressSheetButton('Mark bounced');
+  await pressControl('Mark bounced');
 
   await screen.findByText('No cheques are pending.');
   expect(await getBalance(customerId)).toBe(650);
@@ -50,7 +50,7 @@ test('a cheque that was presented again has no further actions', async () => {
   await openRoute('Cheques');
   await pressControl('Bounced', 'radio');
   await pressControl('Present again');
-  await pressSheetButton('Present again');
+  await pressControl('Present again');
 
   expect(await screen.findByText('Presented again')).toBeOnTheScreen();
   expect(screen.queryByText('Back to pending')).toBeNull();
@@ -62,7 +62,7 @@ test('a cleared cheque goes back to pending from its entry', async () => {
   await openRoute('Entry', { entryId: paymentId });
   await pressControl('Back to pending');
   await pressControl('Wrong cheque', 'radio');
-  await pressSheetButton('Back to pending');
+  await pressControl('Back to pending');
 
   expect(await screen.findByText(/Cheque: was Cleared, now Pending/)).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import { raiseDispute } from '../../src/books/disputes/dispute-commands';
 import { fillField, pressControl } from '../support/render-app';
 import { TODAY, toPaise } from '../support/test-books';
-import { createOfficeApp, pressSheetButton } from './office-app';
+import { createOfficeApp } from './office-app';
 
 async function createAppWithSale() {
   const app = await createOfficeApp({ rounding: 10 });
@@ -39,7 +39,7 @@ test('a void appears in the history with before and after', async () => {
   await (await createAppWithSale()).openSale();
   await pressControl('Void');
   await fillField('Reason', 'Entered twice');
-  await pressSheetButton('Void');
+  await pressControl('Void');
 
   expect(await screen.findByText(/Status: was Active, now Void\s+Reason: Entered twice/)).toBeOnTheScreen();
 });

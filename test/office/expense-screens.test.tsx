@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getExpense, recordExpense } from '../../src/books/expenses/expense-commands';
 import { fillField, pressControl } from '../support/render-app';
 import { TODAY, toPaise } from '../support/test-books';
-import { createOfficeApp, pressSheetButton } from './office-app';
+import { createOfficeApp } from './office-app';
 
 async function createAppWithExpense() {
   const app = await createOfficeApp();
@@ -46,7 +46,7 @@ test('a voided expense becomes read-only', async () => {
   await openRoute('ExpenseForm', { expenseId });
   await pressControl('Void');
   await pressControl('Entered twice', 'radio');
-  await pressSheetButton('Void');
+  await pressControl('Void');
 
   expect(await screen.findByText('Void: it no longer counts')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Amount')).toBeNull();

@@ -1,7 +1,5 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 import type { Business } from '../../src/domain/business';
-import type { Routes } from '../../src/screens/navigation';
+import type { Routes } from '../../src/screens/routes';
 import { renderApp } from '../support/render-app';
 import { createTestPhone, openPhoneBooks } from '../support/test-phone';
 
@@ -13,10 +11,4 @@ export async function createOfficeApp(business?: Partial<Business>) {
   const openRoute = <Name extends keyof Routes>(name: Name, params?: Routes[Name]) =>
     renderApp(phone).navigateTo(name, params);
   return { ...testBooks, phone, customerId, openRoute };
-}
-
-/** For a button in the open sheet that has the same name as one on the screen behind it. */
-export async function pressSheetButton(name: string) {
-  const button = within(screen.UNSAFE_getByType(Modal)).getByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }

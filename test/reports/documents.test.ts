@@ -6,6 +6,7 @@ import { buildBill } from '../../src/reports/documents/bill';
 import { buildClosingSheet } from '../../src/reports/documents/closing-sheet';
 import { buildRoundSheet } from '../../src/reports/documents/round-sheet';
 import { createTestBooks, TODAY, toPaise } from '../support/test-books';
+import { t } from '../support/translator';
 import { exportWorkbook, parseWorkbook, readFigures, readRows, readSheetRows, readTotals } from './read-report';
 import { addFullBooks, MARCH, MIXED_LINES } from './report-books';
 
@@ -20,7 +21,7 @@ describe('a bill', () => {
 
   test('adds up from its subtotal to its total', async () => {
     const { books, saleId } = await createFixture();
-    expect(readTotals(await books.read(buildBill, saleId))).toEqual([
+    expect(readTotals(await books.read(buildBill, t, saleId))).toEqual([
       ['Subtotal', null, null, 6415],
       ['Discount', null, null, -18],
       ['Round-off', null, null, 3],
@@ -30,20 +31,20 @@ describe('a bill', () => {
 
   test('asks for what is left to pay', async () => {
     const { books, saleId } = await createFixture();
-    const bill = await books.read(buildBill, saleId);
+    const bill = await books.read(buildBill, t, saleId);
     expect(readFigures(bill)).toMatchObject({ 'Due date': '2026-04-17', 'Left to pay': 6000 });
     expect(bill.payableAmount).toBe(toPaise(6000));
   });
 
   test('leaves out its note', async () => {
     const { books, saleId } = await createFixture();
-    expect(JSON.stringify(await books.read(buildBill, saleId))).not.toContain('private');
+    expect(JSON.stringify(await books.read(buildBill, t, saleId))).not.toContain('private');
   });
 
   test('once void says so and asks for nothing', async () => {
     const { books, saleId } = await createFixture();
     await books.write(voidEntry, { entryId: saleId, reason: 'Typed twice' });
-    const { title, payableAmount } = await books.read(buildBill, saleId);
+    const { title, payableAmount } = await books.read(buildBill, t, saleId);
     expect([title, payableAmount]).toEqual(['Bill 1 (void)', undefined]);
   });
 });
@@ -61,7 +62,7 @@ describe('a closing sheet', () => {
 
   test('splits the handover by method and place', async () => {
     const { books, closeId } = await createFixture();
-    expect(readRows(await books.read(buildClosingSheet, closeId))).toEqual([
+    expect(readRows(await books.read(buildClosingSheet, t, closeId))).toEqual([
       ['Cash', 20_000, 0, 20_000],
       ['Transfer', 0, 0, 0],
       ['Cheque', 0, 3000, 3000],
@@ -70,7 +71,7 @@ describe('a closing sheet', () => {
 
   test('works from the expected cash to the shortage', async () => {
     const { books, closeId } = await createFixture();
-    const sheet = await books.read(buildClosingSheet, closeId);
+    const sheet = await books.read(buildClosingSheet, t, closeId);
     expect(readTotals(sheet, 1)).toEqual([['Expected cash', 11_200]]);
     expect(readFigures(sheet)).toMatchObject({ 'Expected cash': 11_200, 'Counted cash': 11_150, 'Cash short': 50 });
   });
@@ -78,7 +79,7 @@ describe('a closing sheet', () => {
   test('of a reopened day says so and lists no entries', async () => {
     const { books, closeId } = await createFixture();
     await books.write(reopenDay, { date: TODAY, reason: 'Missed an entry' });
-    const { title, tables } = await books.read(buildClosingSheet, closeId);
+    const { title, tables } = await books.read(buildClosingSheet, t, closeId);
     expect([title, ...tables.map((table) => table.title)]).toEqual([
       'Closing sheet (reopened)',
       'Handover',
@@ -147,7 +148,7 @@ describe('a round sheet', () => {
 
   test('lists who is due, the longest overdue first, beside blank columns', async () => {
     const books = await createBooks();
-    expect(readRows(await books.read(buildRoundSheet))).toEqual([
+    expect(readRows(await books.read(buildRoundSheet, t))).toEqual([
       ['Usha\nAroor', 33, 100, 100, null, null, null],
       ['Neela\nKaloor · +91 90000 12345', 3, 770, 700, null, null, null],
     ]);
@@ -155,7 +156,7 @@ describe('a round sheet', () => {
 
   test('covers one area when asked', async () => {
     const books = await createBooks();
-    expect(readFigures(await books.read(buildRoundSheet, 'Kaloor'))).toEqual({
+    expect(readFigures(await books.read(buildRoundSheet, t, 'Kaloor'))).toEqual({
       'To collect': 700,
       Customers: 1,
       Overdue: 500,

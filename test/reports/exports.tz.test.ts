@@ -11,6 +11,7 @@ import { formatCell } from '../../src/reports/format-cell';
 import { ROW_LIMITS } from '../../src/reports/row-limits';
 import { convertCell } from '../../src/reports/workbook/sheet-cells';
 import { createTestBooks, TODAY } from '../support/test-books';
+import { t } from '../support/translator';
 import {
   exportWorkbook,
   listTableLines,
@@ -27,7 +28,7 @@ const HEADER_ROW_INDEX = 4;
 const FIRST_CUSTOMER_ID = 1;
 const BUILDERS = Object.entries({
   ...REPORT_BUILDERS,
-  statement: (context, range) => buildStatement(context, FIRST_CUSTOMER_ID, range),
+  statement: (context, t, range) => buildStatement(context, t, FIRST_CUSTOMER_ID, range),
 });
 
 async function exportFirstSheet(books, buildReport, ...args) {
@@ -47,22 +48,22 @@ describe.each([
   });
 
   test.each(BUILDERS)('the PDF of %s holds every cell and figure', async (_, buildReport) => {
-    const report = await books.read(buildReport, BOTH_MONTHS);
-    const { html } = await preparePdf(books, buildReport, BOTH_MONTHS);
+    const report = await books.read(buildReport, t, BOTH_MONTHS);
+    const { html } = await preparePdf(books, t, buildReport, BOTH_MONTHS);
     const [table] = report.tables;
     expect(readHtmlRows(html).filter((row) => row.length === table.columns.length)).toEqual([
       table.columns.map((column) => column.label),
       ...listTableLines(table).map((cells) =>
-        cells.map((cell) => (cell ? formatCell(cell, INR, 'documentTable') : '')),
+        cells.map((cell) => (cell ? formatCell(t, cell, INR, 'documentTable') : '')),
       ),
     ]);
     const text = html.replace(/(<[^>]+>)+/g, '|');
     for (const { label, cell } of listFigures(report))
-      expect(text).toContain(`|${label}|${formatCell(cell, INR, 'document')}|`);
+      expect(text).toContain(`|${label}|${formatCell(t, cell, INR, 'document')}|`);
   });
 
   test.each(BUILDERS)('the workbook of %s holds every cell and figure', async (_, buildReport) => {
-    const report = await books.read(buildReport, BOTH_MONTHS);
+    const report = await books.read(buildReport, t, BOTH_MONTHS);
     const [table] = report.tables;
     const lines = listTableLines(table).map((cells) => cells.map(readCell));
     const sheet = await exportFirstSheet(books, buildReport, BOTH_MONTHS);
@@ -90,10 +91,10 @@ describe.each([
 
   test('is text in a PDF', async () => {
     const books = await createBooks();
-    expect((await preparePdf(books, buildStatement, FIRST_CUSTOMER_ID)).html).toContain(
+    expect((await preparePdf(books, t, buildStatement, FIRST_CUSTOMER_ID)).html).toContain(
       `<strong>${expectedHtml}</strong>`,
     );
-    expect(readHtmlRows((await preparePdf(books, REPORT_BUILDERS.balances, APRIL)).html)[1][0]).toBe(expectedHtml);
+    expect(readHtmlRows((await preparePdf(books, t, REPORT_BUILDERS.balances, APRIL)).html)[1][0]).toBe(expectedHtml);
   });
 
   test('is text in a workbook', async () => {
@@ -161,7 +162,7 @@ describe('a workbook', () => {
     ['money', '-1,23,456.00'],
     ['balance', '1,23,456.00 advance'],
   ])('shows negative %s as %s', (kind, expected) => {
-    const { value, format } = convertCell({ kind, value: -12_345_600 }, INR);
+    const { value, format } = convertCell(t, { kind, value: -12_345_600 }, INR);
     expect(SSF.format(format, value)).toBe(expected);
   });
 });
@@ -175,7 +176,9 @@ describe('row limits', () => {
 
   test('a PDF above its limit is refused', async () => {
     const books = await createBooksWithExpenses(ROW_LIMITS.pdf + 1);
-    await expect(preparePdf(books, REPORT_BUILDERS.expenseRegister, APRIL)).rejects.toMatchObject({ limitName: 'pdf' });
+    await expect(preparePdf(books, t, REPORT_BUILDERS.expenseRegister, APRIL)).rejects.toMatchObject({
+      limitName: 'pdf',
+    });
   });
 
   test('a workbook above the register limit is refused', async () => {

@@ -2,6 +2,7 @@ import * as XLSX from '@e965/xlsx';
 import { prepareWorkbook } from '../../src/reports/export-report';
 import { listFigures } from '../../src/reports/figures';
 import type { Cell, Report, Table } from '../../src/reports/report';
+import { t } from '../support/translator';
 
 /** Money is in rupees and a quantity in whole units. */
 export function readCell(cell: Cell | null) {
@@ -34,7 +35,7 @@ function readSheetCell(cell: XLSX.CellObject | undefined) {
 }
 
 export function exportWorkbook(books, buildReport, ...args) {
-  return prepareWorkbook(books, (context) => buildReport(context, ...args));
+  return prepareWorkbook(books, t, (context) => buildReport(context, t, ...args));
 }
 
 export function parseWorkbook(bytes: Uint8Array) {

@@ -8,12 +8,12 @@ import { REPORT_BUILDERS } from '../../src/reports/catalog';
 import { buildStatement } from '../../src/reports/documents/statement';
 import { listFigures } from '../../src/reports/figures';
 import { buildTradeChart } from '../../src/reports/trade-chart';
-import { LABELS } from '../../src/text/report-labels';
 import { operationArbitrary } from '../simulation/arbitraries';
 import { getLatestDate } from '../simulation/assert-figures';
 import { createCustomer } from '../simulation/model/settings';
 import { copyModel, createModel, getRow, listEntries, sumAmounts } from '../simulation/model/state';
 import { createTestBooks, TODAY } from '../support/test-books';
+import { t } from '../support/translator';
 
 const SEED = 1;
 const OPERATION_COUNT = 900;
@@ -53,10 +53,10 @@ test('the random books hold every kind of entry', () => {
 });
 
 test("today's aging equals Home", async () => {
-  const report = await books.read(REPORT_BUILDERS.aging, { from: today, to: today });
+  const report = await books.read(REPORT_BUILDERS.aging, t, { from: today, to: today });
   expect(await books.read(getHomeSummary)).toMatchObject({
-    outstanding: getFigure(report, LABELS.totalOutstanding),
-    advances: getFigure(report, LABELS.advancesHeld),
+    outstanding: getFigure(report, t('reportLabels.totalOutstanding')),
+    advances: getFigure(report, t('reportLabels.advancesHeld')),
     aging: report.aging,
   });
 });
@@ -66,7 +66,7 @@ describe.each([
   [30, 10],
 ])('from %d to %d days ago', (startDaysAgo, endDaysAgo) => {
   const getRange = () => ({ from: addDays(today, -startDaysAgo), to: addDays(today, -endDaysAgo) });
-  const buildReport = (name) => books.read(REPORT_BUILDERS[name], getRange());
+  const buildReport = (name) => books.read(REPORT_BUILDERS[name], t, getRange());
 
   /** A reversal counts under the kind of its parent. */
   function sumKinds(...kinds) {
@@ -78,52 +78,59 @@ describe.each([
   }
 
   test.each([
-    ['salesByDay', LABELS.sales, ['sale']],
-    ['salesByCustomer', LABELS.sales, ['sale']],
-    ['billRegister', LABELS.sales, ['sale']],
-    ['balances', LABELS.billed, ['sale']],
-    ['balances', LABELS.adjustments, ADJUSTMENT_KINDS],
-    ['adjustmentRegister', LABELS.netAdjustments, ADJUSTMENT_KINDS],
+    ['salesByDay', t('reportLabels.sales'), ['sale']],
+    ['salesByCustomer', t('reportLabels.sales'), ['sale']],
+    ['billRegister', t('reportLabels.sales'), ['sale']],
+    ['balances', t('reportLabels.billed'), ['sale']],
+    ['balances', t('reportLabels.adjustments'), ADJUSTMENT_KINDS],
+    ['adjustmentRegister', t('reportLabels.netAdjustments'), ADJUSTMENT_KINDS],
   ])('%s: "%s" is the net debit of its entries', async (name, label, kinds) => {
     expect(getFigure(await buildReport(name), label)).toBe(sumKinds(...kinds));
   });
 
   test.each([
-    ['collectionsByMethod', LABELS.netCollections, ['payment', 'bounce']],
-    ['collectionsByDay', LABELS.netCollections, ['payment', 'bounce']],
-    ['receiptRegister', LABELS.netCollections, ['payment', 'bounce']],
-    ['balances', LABELS.netPaid, ['payment', 'bounce']],
-    ['discounts', LABELS.waived, ['waiver']],
-    ['discounts', LABELS.returns, ['return']],
-    ['discounts', LABELS.netWrittenOff, ['writeOff', 'recovery']],
+    ['collectionsByMethod', t('reportLabels.netCollections'), ['payment', 'bounce']],
+    ['collectionsByDay', t('reportLabels.netCollections'), ['payment', 'bounce']],
+    ['receiptRegister', t('reportLabels.netCollections'), ['payment', 'bounce']],
+    ['balances', t('reportLabels.netPaid'), ['payment', 'bounce']],
+    ['discounts', t('reportLabels.waived'), ['waiver']],
+    ['discounts', t('reportLabels.returns'), ['return']],
+    ['discounts', t('reportLabels.netWrittenOff'), ['writeOff', 'recovery']],
   ])('%s: "%s" is the net credit of its entries', async (name, label, kinds) => {
     expect(getFigure(await buildReport(name), label) + sumKinds(...kinds)).toBe(0);
   });
 
   test('fish, other charges, discount and round-off add up to sales', async () => {
     const report = await buildReport('salesByItem');
-    const labels = [LABELS.fish, LABELS.otherCharges, LABELS.discount, LABELS.roundOff];
+    const labels = [
+      t('reportLabels.fish'),
+      t('reportLabels.otherCharges'),
+      t('reportLabels.discount'),
+      t('reportLabels.roundOff'),
+    ];
     expect(sumBy(labels, (label) => getFigure(report, label))).toBe(sumKinds('sale'));
   });
 
   test('the chart equals the balances report', async () => {
     const report = await buildReport('balances');
     expect(await books.read(buildTradeChart, getRange())).toMatchObject({
-      sales: getFigure(report, LABELS.billed),
-      collections: getFigure(report, LABELS.netPaid),
+      sales: getFigure(report, t('reportLabels.billed')),
+      collections: getFigure(report, t('reportLabels.netPaid')),
     });
   });
 
   test('the statements add up to the balances and aging reports', async () => {
-    const statements = await Promise.all(model.customers.map(({ id }) => books.read(buildStatement, id, getRange())));
+    const statements = await Promise.all(
+      model.customers.map(({ id }) => books.read(buildStatement, t, id, getRange())),
+    );
     const balances = await buildReport('balances');
     expect({
-      opening: sumBy(statements, (statement) => getFigure(statement, LABELS.broughtForward)),
+      opening: sumBy(statements, (statement) => getFigure(statement, t('reportLabels.broughtForward'))),
       closing: sumBy(statements, (statement) => statement.tables[0].rows.at(-1).cells.at(-1).value),
-      overdue: sumBy(statements, (statement) => getFigure(statement, LABELS.overdue)),
+      overdue: sumBy(statements, (statement) => getFigure(statement, t('reportLabels.overdue'))),
     }).toEqual({
-      opening: getFigure(balances, LABELS.opening),
-      closing: getFigure(balances, LABELS.netClosing),
+      opening: getFigure(balances, t('reportLabels.opening')),
+      closing: getFigure(balances, t('reportLabels.netClosing')),
       overdue: sumOverdue((await buildReport('aging')).aging),
     });
   });

@@ -4,12 +4,13 @@ import { voidEntry } from '../../src/books/corrections/void-entry';
 import { recordExpense, voidExpense } from '../../src/books/expenses/expense-commands';
 import { REPORT_BUILDERS, type ReportName } from '../../src/reports/catalog';
 import { createTestBooks, toPaise } from '../support/test-books';
+import { t } from '../support/translator';
 import { readFigures, readRows, readTotals } from './read-report';
 import { APRIL, MARCH, MIXED_LINES } from './report-books';
 
 async function createFixture(business = {}) {
   const testBooks = await createTestBooks({ business });
-  const buildReport = (name: ReportName, range = MARCH) => testBooks.books.read(REPORT_BUILDERS[name], range);
+  const buildReport = (name: ReportName, range = MARCH) => testBooks.books.read(REPORT_BUILDERS[name], t, range);
   return { ...testBooks, buildReport, customerId: await testBooks.addCustomer('Neela') };
 }
 

@@ -4,9 +4,9 @@ import { REPORT_BUILDERS, REPORT_GROUPS } from '../../src/reports/catalog';
 import { listFigures } from '../../src/reports/figures';
 import { formatCell } from '../../src/reports/format-cell';
 import { ROW_LIMITS } from '../../src/reports/row-limits';
-import { REPORT_VIEW_LABELS } from '../../src/text/reports';
 import { pressControl, renderApp } from '../support/render-app';
 import { createTestPhone, openPhoneBooks } from '../support/test-phone';
+import { t } from '../support/translator';
 import { addFullBooks, APRIL, insertExpenses, MARCH } from './report-books';
 
 async function startApp(seedBooks = addFullBooks) {
@@ -23,7 +23,7 @@ function listVisibleTexts(report) {
     cells.filter((cell, index) => cell?.value && columns[index].role !== 'hidden'),
   );
   const figureCells = listFigures(report).map((figure) => figure.cell);
-  return [...figureCells, ...rowCells].map((cell) => formatCell(cell, getCurrency('INR'), 'screen'));
+  return [...figureCells, ...rowCells].map((cell) => formatCell(t, cell, getCurrency('INR'), 'screen'));
 }
 
 describe.each([
@@ -34,8 +34,8 @@ describe.each([
     const { books, navigateTo } = await startApp(seedBooks);
     await navigateTo('Report', { groupName, range: MARCH });
     for (const name of names) {
-      if (names.length > 1) await pressControl(REPORT_VIEW_LABELS[name], 'radio');
-      const texts = listVisibleTexts(await books.read(REPORT_BUILDERS[name], MARCH));
+      if (names.length > 1) await pressControl(t(`reports.views.${name}`), 'radio');
+      const texts = listVisibleTexts(await books.read(REPORT_BUILDERS[name], t, MARCH));
       const isMissing = (text) => screen.queryAllByText(text, { exact: false }).length === 0;
       await waitFor(() => expect(texts.filter(isMissing)).toEqual([]));
     }

@@ -6,6 +6,7 @@ import { MS_PER_DAY } from '../../src/domain/date';
 import { buildStatement, getDefaultStatementRange } from '../../src/reports/documents/statement';
 import { preparePdf } from '../../src/reports/export-report';
 import { createTestBooks, TODAY, toPaise } from '../support/test-books';
+import { t } from '../support/translator';
 import { readCell, readFigures, readRows } from './read-report';
 import { addWorkedMonth, APRIL, BOTH_MONTHS, MARCH, MIXED_LINES } from './report-books';
 
@@ -16,7 +17,7 @@ async function createFixture(business = {}) {
 
 test('the summary explains the balance and what is overdue', async () => {
   const { books, customerId } = await createFixture();
-  const statement = await books.read(buildStatement, customerId, { from: '2026-03-02', to: '2026-03-31' });
+  const statement = await books.read(buildStatement, t, customerId, { from: '2026-03-02', to: '2026-03-31' });
   expect(readFigures(statement)).toEqual({
     'Brought forward': 10_000,
     Billed: 15_000,
@@ -33,7 +34,7 @@ test('the summary explains the balance and what is overdue', async () => {
 test('a bill shows its lines, discount and round-off', async () => {
   const { books, addSale, customerId } = await createFixture({ rounding: 10 });
   await addSale(customerId, TODAY, 0, { lines: MIXED_LINES, discount: toPaise(18) });
-  const { details } = (await books.read(buildStatement, customerId, APRIL)).tables[0].rows[1];
+  const { details } = (await books.read(buildStatement, t, customerId, APRIL)).tables[0].rows[1];
   expect(details.map((cells) => cells.slice(1, 5).map(readCell))).toEqual([
     ['Mackerel (6+6.5)', 12.5, 222, 2775],
     ['Anchovy', 2, 1800, 3600],
@@ -50,9 +51,9 @@ test.each([
   ['a sale', ({ addSale, customerId }) => addSale(customerId, TODAY, 100)],
 ])('%s in April leaves the March statement unchanged', async (_, applyEvent) => {
   const fixture = await createFixture();
-  const before = await fixture.books.read(buildStatement, fixture.customerId, MARCH);
+  const before = await fixture.books.read(buildStatement, t, fixture.customerId, MARCH);
   await applyEvent(fixture);
-  expect(await fixture.books.read(buildStatement, fixture.customerId, MARCH)).toEqual(before);
+  expect(await fixture.books.read(buildStatement, t, fixture.customerId, MARCH)).toEqual(before);
 });
 
 test.each([
@@ -63,7 +64,7 @@ test.each([
   const disputeId = await books.write(raiseDispute, { entryId: saleId, reason: 'Short weight' });
   clock.advanceTime(MS_PER_DAY);
   await books.write(acceptDispute, { disputeId, amount: toPaise(-200) });
-  expect(readRows(await books.read(buildStatement, customerId, { from: APRIL.from, to }), 1)).toEqual([expected]);
+  expect(readRows(await books.read(buildStatement, t, customerId, { from: APRIL.from, to }), 1)).toEqual([expected]);
 });
 
 test('notes, the credit limit, void entries and typed reasons are left out', async () => {
@@ -75,7 +76,7 @@ test('notes, the credit limit, void entries and typed reasons are left out', asy
   await books.write(recordAdjustment, { kind: 'charge', customerId, date: TODAY, amount: 100, note: 'private' });
   const disputeId = await books.write(raiseDispute, { entryId: saleId, reason: 'private' });
   await books.write(acceptDispute, { disputeId, amount: -100, resolution: 'private' });
-  const statement = await books.read(buildStatement, customerId);
+  const statement = await books.read(buildStatement, t, customerId);
   expect(readRows(statement)).toHaveLength(5);
   expect(JSON.stringify(statement)).not.toMatch(/private|31337|Bill 2/);
 });
@@ -110,13 +111,13 @@ describe('the UPI QR code', () => {
     [{}, false],
   ])('with business %j is printed: %s', async (business, expected) => {
     const { books, customerId } = await createFixture(business);
-    const { html } = await preparePdf(books, buildStatement, customerId, BOTH_MONTHS);
+    const { html } = await preparePdf(books, t, buildStatement, customerId, BOTH_MONTHS);
     expect(html.includes('UPI QR code')).toBe(expected);
   });
 
   test('is left off a past statement whose balance has been paid since', async () => {
     const { books, addPayment, customerId } = await createFixture({ upiId: 'harbour@okbank' });
     await addPayment(customerId, TODAY, 10_400);
-    expect((await preparePdf(books, buildStatement, customerId, MARCH)).html).not.toContain('UPI QR code');
+    expect((await preparePdf(books, t, buildStatement, customerId, MARCH)).html).not.toContain('UPI QR code');
   });
 });

@@ -5,7 +5,9 @@ import { PAGE_SIZE } from '../../src/books/page';
 import { TodayContext } from '../../src/screens/common/services';
 import { usePagedQuery } from '../../src/screens/common/use-books-query';
 import { BooksProvider } from '../../src/shell/books-provider';
+import { TranslatorContext } from '../../src/ui/use-translator';
 import { createTestBooks, TODAY } from '../support/test-books';
+import { t } from '../support/translator';
 
 test('a hidden list that asks for its next page still refreshes when it regains focus', async () => {
   const fixture = await createTestBooks();
@@ -15,11 +17,13 @@ test('a hidden list that asks for its next page still refreshes when it regains 
   const navigation = { isFocused: () => isFocused, addListener: () => () => {} };
   const { result, rerender } = renderHook(() => usePagedQuery(getLedgerPage, { customerId, includesVoid: true }), {
     wrapper: ({ children }) => (
-      <BooksProvider books={fixture.books}>
-        <TodayContext value={TODAY}>
-          <NavigationContext value={navigation}>{children}</NavigationContext>
-        </TodayContext>
-      </BooksProvider>
+      <TranslatorContext value={t}>
+        <BooksProvider books={fixture.books}>
+          <TodayContext value={TODAY}>
+            <NavigationContext value={navigation}>{children}</NavigationContext>
+          </TodayContext>
+        </BooksProvider>
+      </TranslatorContext>
     ),
   });
   await waitFor(() => expect(result.current.rows).toHaveLength(PAGE_SIZE));

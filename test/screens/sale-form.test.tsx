@@ -97,7 +97,7 @@ test('ice is an amount-only line', async () => {
   await saveSale();
   expect(await fixture.books.read(listSaleLines, firstSaleId + 1)).toMatchObject([
     { item: 'Sardine', amount: toPaise(400) },
-    { item: 'Ice', unit: null, amount: toPaise(60) },
+    { item: 'preset:ice', unit: null, amount: toPaise(60) },
   ]);
 });
 
@@ -158,7 +158,7 @@ test('Undo takes back the bill and its "Paid now"', async () => {
 
   await screen.findByText('Bill 2 undone');
   const voided = await fixture.driver.query(
-    `SELECT kind FROM entry WHERE voidReason = 'Undone right after saving' ORDER BY id`,
+    `SELECT kind FROM entry WHERE voidReason = 'preset:undoneAfterSaving' ORDER BY id`,
   );
   expect(voided).toEqual([{ kind: 'sale' }, { kind: 'payment' }]);
 });

@@ -3,8 +3,9 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 import type { BackButton } from '../../src/ports/device';
 import type { Ports } from '../../src/ports/ports';
-import type { Routes } from '../../src/screens/navigation';
+import type { Routes } from '../../src/screens/routes';
 import { App } from '../../src/shell/app';
+import { t } from './translator';
 
 const METRICS = { frame: { x: 0, y: 0, width: 360, height: 740 }, insets: { top: 24, right: 0, bottom: 24, left: 0 } };
 
@@ -16,7 +17,9 @@ const hardwareBackButton: BackButton = {
 export function renderApp(ports: Ports) {
   const navigationRef = createNavigationContainerRef<Routes>();
   const appPorts = { ...ports, backButton: hardwareBackButton };
-  const { unmount } = render(<App ports={appPorts} navigationRef={navigationRef} initialMetrics={METRICS} />);
+  const { unmount } = render(
+    <App ports={appPorts} translator={t} navigationRef={navigationRef} initialMetrics={METRICS} />,
+  );
 
   async function navigateTo<Name extends keyof Routes>(name: Name, params?: Routes[Name]) {
     await waitFor(() => expect(navigationRef.isReady()).toBe(true));

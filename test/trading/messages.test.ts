@@ -2,10 +2,11 @@ import { getBusiness } from '../../src/books/business/business';
 import { getSlip } from '../../src/books/ledger/slip';
 import { listOpenDebits } from '../../src/books/payments/payment-queries';
 import { recordCounterSale } from '../../src/books/sales/counter-sale';
-import { offerMessage } from '../../src/screens/common/contact';
-import { buildReminderMessage, buildSlipMessage } from '../../src/text/messages';
+import { buildReminderMessage, buildSlipMessage } from '../../src/reports/messages';
+import { offerMessage } from '../../src/screens/common/use-share';
 import { createFakeSharing } from '../fakes/files';
 import { buildSale, createTestBooks, type TestBooks, TODAY, toPaise } from '../support/test-books';
+import { t } from '../support/translator';
 
 let fixture: TestBooks;
 let customerId: number, firstSaleId: number;
@@ -17,12 +18,12 @@ beforeEach(async () => {
 });
 
 async function buildSlip(entryId: number) {
-  return buildSlipMessage(await fixture.books.read(getSlip, entryId), await fixture.books.read(getBusiness));
+  return buildSlipMessage(t, await fixture.books.read(getSlip, entryId), await fixture.books.read(getBusiness));
 }
 
 async function buildReminder(name = 'Neela') {
   const debits = await fixture.books.read(listOpenDebits, customerId);
-  return buildReminderMessage(name, debits, await fixture.books.read(getBusiness), TODAY);
+  return buildReminderMessage(t, name, debits, await fixture.books.read(getBusiness), TODAY);
 }
 
 test('a slip shows old balance + this bill − paid = new balance', async () => {

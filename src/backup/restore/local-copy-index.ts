@@ -1,6 +1,6 @@
 import type { ReadContext, Transaction } from '../../books/context';
 import { defineDeviceSetting } from '../../books/device-settings';
-import { queryOneRow } from '../../books/sql/query-rows';
+import { getBooksIdentity } from '../../books/dump/books-summary';
 import { decodeText, encodeText } from '../../lib/bytes';
 import type { PrivateFiles } from '../../ports/backup';
 import type { BackupInfo } from '../drive/drive-backups';
@@ -19,10 +19,8 @@ export async function registerLocalCopy(tx: Transaction, copy: LocalCopy): Promi
   await LOCAL_COPIES.setValue(tx, [copy, ...(await LOCAL_COPIES.getValue(tx))]);
 }
 
-/** Every backup of one business starts with the same audit entry, so its time identifies the business. */
 async function getIndexFileName(context: ReadContext): Promise<string> {
-  const { at } = await queryOneRow<{ at: number }>(context, 'SELECT at FROM audit ORDER BY id LIMIT 1');
-  return `local-copies-${at}.json`;
+  return `local-copies-${await getBooksIdentity(context)}.json`;
 }
 
 /** Returns an empty array if the file is missing or was only partly written. */

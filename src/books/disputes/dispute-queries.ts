@@ -1,5 +1,6 @@
+import type { DisputeSummary } from '../../domain/entry';
 import type { ReadContext } from '../context';
-import { attachEntrySummaries, type DisputeSummary, type EntrySummary } from '../entries/entry-summary';
+import { attachEntrySummaries, type EntrySummary } from '../entries/entry-summary';
 import { buildPage, type Page, PAGE_SIZE } from '../page';
 import { queryOneRow } from '../sql/query-rows';
 import type { Dispute } from '../tables';

@@ -1,4 +1,4 @@
-import type { IsoDate } from '../../domain/date';
+import type { IsoDate, Timestamp } from '../../domain/date';
 import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 
@@ -35,4 +35,9 @@ export function getBooksVersion(context: ReadContext): Promise<BooksVersion> {
       SELECT id FROM dayClose latest WHERE id = (SELECT min(id) FROM dayClose WHERE date = latest.date)
       ORDER BY id DESC LIMIT 1), 0) AS firstCloseId`,
   );
+}
+
+/** Every backup of one business starts with the same audit entry, so its time identifies the business. */
+export async function getBooksIdentity(context: ReadContext): Promise<Timestamp> {
+  return (await queryOneRow<{ at: Timestamp }>(context, 'SELECT at FROM audit ORDER BY id LIMIT 1')).at;
 }

@@ -1,7 +1,6 @@
-import type { EntryColumns, EntryKind } from '../../domain/entry';
+import type { DisputeSummary, EntryColumns, EntryKind } from '../../domain/entry';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
-import type { Dispute } from '../tables';
 
 const OWN_COLUMNS = [
   'id',
@@ -19,9 +18,6 @@ const OWN_COLUMNS = [
   'chequeDate',
   'chequeStatus',
 ] as const;
-
-/** A dispute without its typed reason and resolution. `adjustmentAmount` is set while its adjustment stands. */
-export type DisputeSummary = Pick<Dispute, 'status' | 'openedOn' | 'closedOn'> & { adjustmentAmount: number | null };
 
 /** What a list shows of an entry. Apart from `voidReason` it holds no typed note or reason. */
 export interface EntrySummary extends Pick<EntryColumns, (typeof OWN_COLUMNS)[number]> {

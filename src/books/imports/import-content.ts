@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
-import { parsePayment } from '../../domain/payment';
+import type { parsePayment } from '../../domain/payment';
 import type { SaleLine, SaleTotals } from '../../domain/sale-total';
 import type { ProgressListener } from '../../lib/progress';
 import type { ExpenseInput } from '../expenses/expense-commands';

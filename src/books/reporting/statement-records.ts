@@ -1,10 +1,10 @@
 import type { DateRange, IsoDate } from '../../domain/date';
-import type { EntryColumns } from '../../domain/entry';
+import type { DisputeSummary, EntryColumns } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { SaleLine } from '../../domain/sale-total';
 import { groupBy } from '../../lib/collections';
 import type { ReadContext } from '../context';
-import type { DisputeSummary, EntrySummary } from '../entries/entry-summary';
+import type { EntrySummary } from '../entries/entry-summary';
 import { queryOneRow } from '../sql/query-rows';
 
 type EntryIdentity = Pick<EntryColumns, 'id' | 'kind' | 'number' | 'method' | 'chequeNumber'>;

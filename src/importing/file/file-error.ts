@@ -1,4 +1,4 @@
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+import { BYTES_PER_MEGABYTE } from '../../lib/bytes';
 
 export interface ImportLimits {
   maxCsvBytes: number;

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { type ProgressListener, reportProgress } from '../../lib/progress';
+import { HEADER_SEARCH_ROW_COUNT, isKnownHeader } from '../headers/headers';
 import { isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from '../sheet';
-import { HEADER_SEARCH_ROW_COUNT, isKnownHeader } from '../table/headers';
 import { FileError } from './file-error';
 
 const DELIMITERS = [',', ';', '\t', '|'];

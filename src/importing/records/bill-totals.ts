@@ -2,9 +2,9 @@ import type { Bill } from '../../books/imports/import-content';
 import { ROUNDING_OPTIONS } from '../../domain/business';
 import type { Currency } from '../../domain/currency';
 import { convertToMinorUnits, type Money, requirePositiveAmount, roundToMultiple } from '../../domain/money';
+import { OTHER_CHARGES } from '../../domain/presets';
 import { calculateSaleTotals, parseSaleLine, type SaleLine } from '../../domain/sale-total';
 import { sumBy } from '../../lib/collections';
-import { IMPORT_FILE_TEXT } from '../../text/import-files';
 import type { SaleRecord } from './record';
 import type { SaleRow } from './sale-rows';
 
@@ -80,7 +80,7 @@ function buildMismatchedBill(calculated: Bill, statedAmounts: Money[]): BillRead
   const excess = total - (subtotal - discount);
   const bill =
     excess > 0
-      ? buildBill([...lines, buildAmountLine(IMPORT_FILE_TEXT.otherChargesItem, excess)], discount)
+      ? buildBill([...lines, buildAmountLine(OTHER_CHARGES, excess)], discount)
       : buildBill(lines, subtotal - total);
   return {
     bill,

@@ -1,12 +1,12 @@
 import type { Currency } from '../../domain/currency';
+import { UNNAMED_FISH } from '../../domain/presets';
 import { sumBy } from '../../lib/collections';
-import { IMPORT_FILE_TEXT } from '../../text/import-files';
 import { type BillReading, buildAmountLine, isRepeated, isRoundingOf, reconcileBill } from './bill-totals';
 import type { SaleRow } from './sale-rows';
 
 /** A last row with no item, whose amount is the sum of the lines above it, states the total and is no line. */
 function mergeTotalRow(rows: SaleRow[], currency: Currency): SaleRow[] {
-  const isBareAmount = ({ line }: SaleRow): boolean => line.unit === null && line.item === IMPORT_FILE_TEXT.defaultItem;
+  const isBareAmount = ({ line }: SaleRow): boolean => line.unit === null && line.item === UNNAMED_FISH;
   const lastRow = rows.at(-1);
   if (!lastRow || !isBareAmount(lastRow) || rows.every(isBareAmount)) return rows;
   const lineRows = rows.slice(0, -1);
@@ -44,7 +44,7 @@ export function calculateBill(sheetRows: SaleRow[], currency: Currency, hasBillT
 
   const hasOneFigure = rows.every((row) => !row.isCalculated && (row.amount === null || row.total === null));
   if (hasOneFigure && isRepeated(rows.map((row) => row.amount ?? row.total ?? 0))) {
-    const line = buildAmountLine(IMPORT_FILE_TEXT.defaultItem, first.line.amount);
+    const line = buildAmountLine(UNNAMED_FISH, first.line.amount);
     const { bill } = reconcileBill([{ ...first, line }], first.discount, currency);
     const isCertain = hasBillTotalHeader && first.total !== null;
     return { bill, ambiguity: isCertain ? null : { code: 'repeatedAmount', alternative: perLine.bill } };

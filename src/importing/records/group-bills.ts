@@ -1,9 +1,9 @@
 import type { IsoDate } from '../../domain/date';
 import { parseOptionalText } from '../../domain/strings';
 import { processInBatches, type ProgressListener } from '../../lib/progress';
+import type { Field } from '../headers/headers';
 import { isFilled, type SheetRow } from '../sheet';
 import { createIdentifierReader } from '../table/columns';
-import type { Field } from '../table/headers';
 import { createRowValidator } from '../table/row-checks';
 import { convertToRowError, type RowError } from '../table/row-error';
 import { getCell } from '../table/table';

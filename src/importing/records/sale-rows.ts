@@ -1,13 +1,13 @@
 import { type Money, requireNonNegativeAmount, requirePositiveAmount } from '../../domain/money';
+import { UNNAMED_FISH } from '../../domain/presets';
 import { QUANTITY_DECIMALS, requireQuantity, type Unit } from '../../domain/quantity';
 import { calculateLineAmount, parseSaleLine, type SaleLine } from '../../domain/sale-total';
 import { RuleError } from '../../domain/violation';
-import { IMPORT_FILE_TEXT } from '../../text/import-files';
 import { parseKeyword, UNIT_WORDS } from '../cells/keywords';
 import type { ParsedNumber } from '../cells/numbers';
+import type { Field } from '../headers/headers';
 import type { SheetRow } from '../sheet';
 import { createKeywordReader, createMoneyReader, createNumberReader, createTextReader } from '../table/columns';
-import type { Field } from '../table/headers';
 import { CellError } from '../table/row-error';
 import { getCell, getHeader } from '../table/table';
 import { applyDefault, type Source } from './source';
@@ -83,7 +83,7 @@ export function createSaleRowParser(source: Source): (row: SheetRow) => SaleRow 
   const headerUnit = parseKeyword(getHeader(source, 'quantity').replace(/weight|wt/i, 'kg'), UNIT_WORDS);
 
   return (row) => {
-    const item = readItem(row) ?? IMPORT_FILE_TEXT.defaultItem;
+    const item = readItem(row) ?? UNNAMED_FISH;
     const quantity = readQuantity(row);
     const statedRate = readRate(row);
     const amount = readAmount(row);

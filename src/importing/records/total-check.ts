@@ -1,9 +1,9 @@
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
+import { type Field, listFields } from '../headers/headers';
 import { isFilled, type SheetRow } from '../sheet';
 import { NUMBER_FIELDS } from '../table/column-formats';
 import { createMoneyReader } from '../table/columns';
-import { type Field, listFields } from '../table/headers';
 import { CellError } from '../table/row-error';
 import { getCell } from '../table/table';
 import type { ImportRecord } from './record';

@@ -1,7 +1,7 @@
 import type { ReadContext, Transaction } from '../../books/context';
 import { defineDeviceSetting, type DeviceSetting } from '../../books/device-settings';
+import { type Field, normalizeHeader, type SheetType } from '../headers/headers';
 import type { Sheet } from '../sheet';
-import { type Field, normalizeHeader, type SheetType } from './headers';
 import { type Layout, suggestLayout } from './layout';
 import { listCategoryColumns } from './part-columns';
 

@@ -4,8 +4,8 @@ import type { CountryCode } from '../../domain/phone-number';
 import { QUANTITY_DECIMALS } from '../../domain/quantity';
 import { type DateOrder, detectDateOrder, getCountryDateOrder, parseDate } from '../cells/dates';
 import { type DecimalMark, detectDecimalMark } from '../cells/numbers';
+import type { Field } from '../headers/headers';
 import type { Cell } from '../sheet';
-import type { Field } from './headers';
 import type { ColumnFormats } from './layout';
 import type { Table } from './table';
 

@@ -1,6 +1,6 @@
 import { cleanText } from '../cells/text';
+import { isKnownHeader } from '../headers/headers';
 import { type Cell, isFilled, type Sheet, type SheetRow } from '../sheet';
-import { isKnownHeader } from './headers';
 
 const MAX_UPPER_ROW_COUNT = 3;
 const SUBHEADER = /^(amount|balance|debit|credit|dr|cr|by days|(in|out)wards qty)\.?$/i;

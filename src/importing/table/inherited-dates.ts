@@ -1,6 +1,6 @@
 import { isDateCell } from '../cells/dates';
+import type { Field } from '../headers/headers';
 import { type Cell, getMergedCell, isFilled, replaceCell, type SheetRow } from '../sheet';
-import type { Field } from './headers';
 import { getCell, type Table } from './table';
 
 /** A row that lacks one of these, unlike the dated row above it, is a detail of that entry and no entry itself. */

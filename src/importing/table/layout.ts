@@ -2,8 +2,6 @@ import { memoize } from '../../lib/memoize';
 import type { DateOrder } from '../cells/dates';
 import { parseKeyword, VOUCHER_WORDS } from '../cells/keywords';
 import type { DecimalMark } from '../cells/numbers';
-import { type Cell, isFilled, type Sheet, type SheetRow } from '../sheet';
-import { listHeaders } from './header-rows';
 import {
   type Field,
   HEADER_SEARCH_ROW_COUNT,
@@ -11,7 +9,9 @@ import {
   listHeaderKeys,
   normalizeHeader,
   type SheetType,
-} from './headers';
+} from '../headers/headers';
+import { type Cell, isFilled, type Sheet, type SheetRow } from '../sheet';
+import { listHeaders } from './header-rows';
 import { type Mapping, suggestMapping } from './suggest-mapping';
 
 export interface ColumnFormats {

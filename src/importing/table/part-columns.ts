@@ -1,5 +1,5 @@
 import { cleanText } from '../cells/text';
-import { isKnownHeader, normalizeHeader } from './headers';
+import { isKnownHeader, normalizeHeader } from '../headers/headers';
 import { type Layout, listSampleCells } from './layout';
 
 const NON_CATEGORY_HEADER = /^$|\b(s?no|sl|sr|serial|number|id|day|total|balance)\b|#/i;

@@ -1,5 +1,5 @@
 import { memoize } from '../../lib/memoize';
-import { IMPORT_FILE_TEXT } from '../../text/import-files';
+import { ENGLISH_CATALOG } from '../../text/en/catalog';
 import { parseKeyword, VOUCHER_WORDS } from '../cells/keywords';
 import { type Cell, isFilled, type SheetRow } from '../sheet';
 import { DATE_FIELDS, NUMBER_FIELDS } from './column-formats';
@@ -16,7 +16,7 @@ export function createMarkFinder({ headers, mapping }: Table): (row: SheetRow) =
   // A word in a date or number is an error already. The reason in a file of skipped rows only quotes an earlier mark.
   const parsedIndexes = [...DATE_FIELDS, ...NUMBER_FIELDS].map((field) => mapping[field]);
   const isExempt = headers.map(
-    (header, index) => parsedIndexes.includes(index) || header === IMPORT_FILE_TEXT.reasonHeader,
+    (header, index) => parsedIndexes.includes(index) || header === ENGLISH_CATALOG.importFiles.reasonHeader,
   );
   const isMarkColumn = headers.map((header) => STATUS_MARK.test(header));
 

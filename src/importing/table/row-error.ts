@@ -1,6 +1,6 @@
 import { RuleError, type Violation } from '../../domain/violation';
+import type { Field } from '../headers/headers';
 import type { SheetRow } from '../sheet';
-import type { Field } from './headers';
 
 export type CellProblem =
   | 'empty'

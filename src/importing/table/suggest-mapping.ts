@@ -1,7 +1,7 @@
 import { parseDate } from '../cells/dates';
 import { METHOD_WORDS, parseKeyword, PLACE_WORDS, SIDE_WORDS, VOUCHER_WORDS } from '../cells/keywords';
+import { type Field, listFields, listHeaderKeys, normalizeHeader, type SheetType } from '../headers/headers';
 import type { Cell } from '../sheet';
-import { type Field, listFields, listHeaderKeys, normalizeHeader, type SheetType } from './headers';
 
 /** The column index of each field. */
 export type Mapping = Partial<Record<Field, number>>;

@@ -2,9 +2,9 @@ import { memoize } from '../../lib/memoize';
 import { processInBatches, type ProgressListener } from '../../lib/progress';
 import { isDateCell } from '../cells/dates';
 import { foldText } from '../cells/text';
+import { type Field, normalizeHeader } from '../headers/headers';
 import { type Cell, isFilled, type SheetRow } from '../sheet';
 import { isSubheaderRow } from './header-rows';
-import { type Field, normalizeHeader } from './headers';
 import type { Layout } from './layout';
 
 /** The rows below the header, by role. Repeated headers and ruled lines are in none of the lists. */

@@ -1,6 +1,5 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import type { Biometrics } from '../../ports/security';
-import { PIN_PROMPT_TEXT } from '../../text/lock';
 
 function reportFailure(error: unknown): false {
   console.error(error);
@@ -10,10 +9,10 @@ function reportFailure(error: unknown): false {
 export const biometrics: Biometrics = {
   // isEnrolledAsync also counts Android's weak face unlock, which the prompt does not accept.
   isAvailable: () => getEnrolledLevelAsync().then((level) => level === SecurityLevel.BIOMETRIC_STRONG, reportFailure),
-  authenticate: () =>
+  authenticate: ({ message, cancelLabel }) =>
     authenticateAsync({
-      promptMessage: PIN_PROMPT_TEXT.fingerprintPrompt,
-      cancelLabel: PIN_PROMPT_TEXT.usePin,
+      promptMessage: message,
+      cancelLabel,
       biometricsSecurityLevel: 'strong',
       disableDeviceFallback: true,
       // An empty label hides the passcode button on iOS.

@@ -7,66 +7,76 @@ import {
 import type { Expense } from '../../books/tables';
 import type { DateRange } from '../../domain/date';
 import { sumBy } from '../../lib/collections';
-import { formatDateRange } from '../../text/documents';
-import { EXPENSE_TEXT } from '../../text/expenses';
-import { LABELS, TITLES } from '../../text/report-labels';
+import { formatDateRange } from '../../text/format-date';
+import { formatLabel } from '../../text/presets';
+import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
-import { DATE_COLUMN } from '../common-columns';
+import { defineDateColumn } from '../common-columns';
 import { createMoneyFigure } from '../figures';
 import type { Report, Table } from '../report';
 import { requireListableRange } from '../row-limits';
 
-function createExpensesReport(range: DateRange, categories: CategoryExpenses[], table: Table): Report {
+function createExpensesReport(t: Translator, range: DateRange, categories: CategoryExpenses[], table: Table): Report {
   const cash = sumBy(categories, (category) => category.cash);
   const bank = sumBy(categories, (category) => category.bank);
   return {
     title: table.title,
-    period: formatDateRange(range),
-    headline: createMoneyFigure(LABELS.expenses, cash + bank),
+    period: formatDateRange(t, range),
+    headline: createMoneyFigure(t('reportLabels.expenses'), cash + bank),
     figures: [
-      createMoneyFigure(EXPENSE_TEXT.paidByLabels.cash, cash),
-      createMoneyFigure(EXPENSE_TEXT.paidByLabels.bank, bank),
+      createMoneyFigure(t('expenses.paidByLabels.cash'), cash),
+      createMoneyFigure(t('expenses.paidByLabels.bank'), bank),
     ],
     tables: [table],
   };
 }
 
-export async function buildExpensesByCategory(context: ReadContext, range: DateRange): Promise<Report> {
+export async function buildExpensesByCategory(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   const categories = await listExpensesByCategory(context, range);
-  const table = buildTable(categories, {
-    title: TITLES.expensesByCategory,
+  const table = buildTable(t, categories, {
+    title: t('reportTitles.expensesByCategory'),
     columns: [
-      { label: LABELS.category, kind: 'text', role: 'title', getValue: (row) => row.category },
-      { label: LABELS.entries, kind: 'count', getValue: (row) => row.expenseCount },
-      { label: EXPENSE_TEXT.paidByLabels.cash, kind: 'money', getValue: (row) => row.cash },
-      { label: EXPENSE_TEXT.paidByLabels.bank, kind: 'money', getValue: (row) => row.bank },
-      { label: LABELS.total, kind: 'money', role: 'value', getValue: (row) => row.amount },
+      {
+        label: t('reportLabels.category'),
+        kind: 'text',
+        role: 'title',
+        getValue: (row) => formatLabel(t, row.category),
+      },
+      { label: t('reportLabels.entries'), kind: 'count', getValue: (row) => row.expenseCount },
+      { label: t('expenses.paidByLabels.cash'), kind: 'money', getValue: (row) => row.cash },
+      { label: t('expenses.paidByLabels.bank'), kind: 'money', getValue: (row) => row.bank },
+      { label: t('reportLabels.total'), kind: 'money', role: 'value', getValue: (row) => row.amount },
     ],
   });
-  return createExpensesReport(range, categories, table);
+  return createExpensesReport(t, range, categories, table);
 }
 
-export function buildExpenseTable(expenses: Expense[]): Table {
-  return buildTable(expenses, {
-    title: TITLES.expenseRegister,
+export function buildExpenseTable(t: Translator, expenses: Expense[]): Table {
+  return buildTable(t, expenses, {
+    title: t('reportTitles.expenseRegister'),
     columns: [
-      DATE_COLUMN,
-      { label: LABELS.category, kind: 'text', role: 'title', getValue: (expense) => expense.category },
+      defineDateColumn(t),
       {
-        label: LABELS.paidBy,
+        label: t('reportLabels.category'),
+        kind: 'text',
+        role: 'title',
+        getValue: (expense) => formatLabel(t, expense.category),
+      },
+      {
+        label: t('reportLabels.paidBy'),
         kind: 'text',
         role: 'caption',
-        getValue: (expense) => EXPENSE_TEXT.paidByLabels[expense.paidBy],
+        getValue: (expense) => t(`expenses.paidByLabels.${expense.paidBy}`),
       },
-      { label: LABELS.note, kind: 'text', role: 'caption', getValue: (expense) => expense.note },
-      { label: LABELS.amount, kind: 'money', role: 'value', getValue: (expense) => expense.amount },
+      { label: t('reportLabels.note'), kind: 'text', role: 'caption', getValue: (expense) => expense.note },
+      { label: t('reportLabels.amount'), kind: 'money', role: 'value', getValue: (expense) => expense.amount },
     ],
     getLink: ({ id }) => ({ kind: 'expense', expenseId: id }),
   });
 }
 
-export async function buildExpenseRegister(context: ReadContext, range: DateRange): Promise<Report> {
+export async function buildExpenseRegister(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   await requireListableRange(context, range);
-  const table = buildExpenseTable(await listActiveExpenses(context, range));
-  return createExpensesReport(range, await listExpensesByCategory(context, range), table);
+  const table = buildExpenseTable(t, await listActiveExpenses(context, range));
+  return createExpensesReport(t, range, await listExpensesByCategory(context, range), table);
 }

@@ -6,10 +6,10 @@ import { AGING_BUCKETS, type AgingBucket, type AgingTotals } from '../../domain/
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
-import { DOCUMENT_TEXT, formatDateRange } from '../../text/documents';
-import { AGING_LABELS, LABELS, TITLES } from '../../text/report-labels';
+import { formatDate, formatDateRange } from '../../text/format-date';
+import type { Translator } from '../../text/translator';
 import { buildTable, type ColumnDefinition } from '../build-table';
-import { CUSTOMER_COLUMN, getCustomerLink } from '../common-columns';
+import { defineCustomerColumn, getCustomerLink } from '../common-columns';
 import { createBalanceFigure, createMoneyFigure } from '../figures';
 import type { Report } from '../report';
 
@@ -40,39 +40,39 @@ function sumAging(accounts: AccountAging[]): AgingTotals {
   return Object.fromEntries(totals) as AgingTotals;
 }
 
-function defineBucketColumn(bucket: AgingBucket): ColumnDefinition<AccountAging> {
+function defineBucketColumn(t: Translator, bucket: AgingBucket): ColumnDefinition<AccountAging> {
   return {
-    label: AGING_LABELS[bucket],
+    label: t(`agingBuckets.${bucket}`),
     kind: 'money',
     role: 'breakdown',
     getValue: (account) => account.aging[bucket],
   };
 }
 
-export async function buildAging(context: ReadContext, { to }: DateRange): Promise<Report> {
+export async function buildAging(context: ReadContext, t: Translator, { to }: DateRange): Promise<Report> {
   const accountsById = indexByCustomer(await listAccountAging(context, to));
   const accounts = (await listCustomerNames(context)).flatMap(({ customerId, customerName }) => {
     const account = accountsById.get(customerId);
     return account ? { ...account, customerName } : [];
   });
   const aging = sumAging(accounts);
-  const table = buildTable(accounts.sort(compareAging), {
-    title: TITLES.agingByCustomer,
+  const table = buildTable(t, accounts.sort(compareAging), {
+    title: t('reportTitles.agingByCustomer'),
     columns: [
-      CUSTOMER_COLUMN,
-      ...AGING_BUCKETS.map(defineBucketColumn),
-      { label: LABELS.outstanding, kind: 'money', role: 'value', getValue: getOutstanding },
-      { label: LABELS.advance, kind: 'money', role: 'breakdown', getValue: getAdvance },
+      defineCustomerColumn(t),
+      ...AGING_BUCKETS.map((bucket) => defineBucketColumn(t, bucket)),
+      { label: t('reportLabels.outstanding'), kind: 'money', role: 'value', getValue: getOutstanding },
+      { label: t('reportLabels.advance'), kind: 'money', role: 'breakdown', getValue: getAdvance },
     ],
     getLink: getCustomerLink,
   });
   return {
-    title: TITLES.aging,
-    period: DOCUMENT_TEXT.describeAsOf(to),
-    headline: createMoneyFigure(LABELS.totalOutstanding, sumBy(accounts, getOutstanding)),
+    title: t('reportTitles.aging'),
+    period: t('document.asOf', { date: formatDate(t, to) }),
+    headline: createMoneyFigure(t('reportLabels.totalOutstanding'), sumBy(accounts, getOutstanding)),
     figures: [
-      ...AGING_BUCKETS.map((bucket) => ({ ...createMoneyFigure(AGING_LABELS[bucket], aging[bucket]), bucket })),
-      createMoneyFigure(LABELS.advancesHeld, sumBy(accounts, getAdvance)),
+      ...AGING_BUCKETS.map((bucket) => ({ ...createMoneyFigure(t(`agingBuckets.${bucket}`), aging[bucket]), bucket })),
+      createMoneyFigure(t('reportLabels.advancesHeld'), sumBy(accounts, getAdvance)),
     ],
     aging,
     tables: [table],
@@ -85,7 +85,7 @@ function calculateRollForward(closing: Money, { billed, received, bounced, adjus
   return { opening: closing - billed + paid - adjusted, billed, paid, adjusted, closing };
 }
 
-export async function buildBalances(context: ReadContext, range: DateRange): Promise<Report> {
+export async function buildBalances(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   const accounts = await listAccountAging(context, range.to);
   const accountsById = indexByCustomer(accounts);
   const movementsById = indexByCustomer(await listCustomerMovements(context, range));
@@ -96,29 +96,29 @@ export async function buildBalances(context: ReadContext, range: DateRange): Pro
       return { ...customer, ...calculateRollForward(closing, movementsById.get(customer.customerId) ?? NO_MOVEMENTS) };
     });
   const sumColumn = (key: keyof RollForward): Money => sumBy(rows, (row) => row[key]);
-  const table = buildTable(rows, {
-    title: TITLES.balancesByCustomer,
+  const table = buildTable(t, rows, {
+    title: t('reportTitles.balancesByCustomer'),
     columns: [
-      CUSTOMER_COLUMN,
-      { label: LABELS.opening, kind: 'balance', role: 'breakdown', getValue: (row) => row.opening },
-      { label: LABELS.billed, kind: 'money', role: 'breakdown', getValue: (row) => row.billed },
-      { label: LABELS.paid, kind: 'money', role: 'breakdown', getValue: (row) => row.paid },
-      { label: LABELS.adjustments, kind: 'money', role: 'breakdown', getValue: (row) => row.adjusted },
-      { label: LABELS.closing, kind: 'balance', role: 'value', getValue: (row) => row.closing },
+      defineCustomerColumn(t),
+      { label: t('reportLabels.opening'), kind: 'balance', role: 'breakdown', getValue: (row) => row.opening },
+      { label: t('reportLabels.billed'), kind: 'money', role: 'breakdown', getValue: (row) => row.billed },
+      { label: t('reportLabels.paid'), kind: 'money', role: 'breakdown', getValue: (row) => row.paid },
+      { label: t('reportLabels.adjustments'), kind: 'money', role: 'breakdown', getValue: (row) => row.adjusted },
+      { label: t('reportLabels.closing'), kind: 'balance', role: 'value', getValue: (row) => row.closing },
     ],
     getLink: getCustomerLink,
   });
   return {
-    title: TITLES.balances,
-    period: formatDateRange(range),
-    headline: createMoneyFigure(LABELS.totalOutstanding, sumBy(accounts, getOutstanding)),
+    title: t('reportTitles.balances'),
+    period: formatDateRange(t, range),
+    headline: createMoneyFigure(t('reportLabels.totalOutstanding'), sumBy(accounts, getOutstanding)),
     figures: [
-      createBalanceFigure(LABELS.opening, sumColumn('opening')),
-      createMoneyFigure(LABELS.billed, sumColumn('billed')),
-      createMoneyFigure(LABELS.netPaid, sumColumn('paid')),
-      createMoneyFigure(LABELS.adjustments, sumColumn('adjusted')),
-      createBalanceFigure(LABELS.netClosing, sumColumn('closing')),
-      createMoneyFigure(LABELS.advancesHeld, sumBy(accounts, getAdvance)),
+      createBalanceFigure(t('reportLabels.opening'), sumColumn('opening')),
+      createMoneyFigure(t('reportLabels.billed'), sumColumn('billed')),
+      createMoneyFigure(t('reportLabels.netPaid'), sumColumn('paid')),
+      createMoneyFigure(t('reportLabels.adjustments'), sumColumn('adjusted')),
+      createBalanceFigure(t('reportLabels.netClosing'), sumColumn('closing')),
+      createMoneyFigure(t('reportLabels.advancesHeld'), sumBy(accounts, getAdvance)),
     ],
     tables: [table],
   };

@@ -9,103 +9,126 @@ import {
 import type { DateRange } from '../../domain/date';
 import { isVoid } from '../../domain/entry';
 import { sumBy } from '../../lib/collections';
-import { DOCUMENT_TEXT, formatDateRange } from '../../text/documents';
-import { ENTRY_KIND_LABELS, getEntryTitle, METHOD_LABELS, PLACE_LABELS } from '../../text/entries';
+import { getEntryTitle } from '../../text/entries';
+import { formatDateRange } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
-import { LABELS, TITLES } from '../../text/report-labels';
+import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
-import { CUSTOMER_COLUMN, DATE_COLUMN, getEntryLink } from '../common-columns';
+import { defineCustomerColumn, defineDateColumn, getEntryLink } from '../common-columns';
 import { createMoneyFigure } from '../figures';
 import type { Report, Table } from '../report';
 import { requireListableRange } from '../row-limits';
 import { createCollectionsReport } from './collections';
 import { createSalesReport } from './sales';
 
-function describeNumber(entry: RegisterEntry): string {
-  return isVoid(entry) ? DOCUMENT_TEXT.markVoid(entry.number) : entry.number;
+function describeNumber(t: Translator, entry: RegisterEntry): string {
+  return isVoid(entry) ? t('document.markVoid', { title: entry.number }) : entry.number;
 }
 
 function omitIfVoid<Value>(entry: RegisterEntry, value: Value): Value | null {
   return isVoid(entry) ? null : value;
 }
 
-export async function buildBillRegister(context: ReadContext, range: DateRange): Promise<Report> {
+export async function buildBillRegister(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   await requireListableRange(context, range);
   const bills = await listRegisterBills(context, range);
-  const table = buildTable(bills, {
-    title: TITLES.billRegister,
+  const table = buildTable(t, bills, {
+    title: t('reportTitles.billRegister'),
     columns: [
-      DATE_COLUMN,
-      { label: LABELS.billNumber, kind: 'text', getValue: describeNumber },
-      CUSTOMER_COLUMN,
-      { label: LABELS.due, kind: 'date', role: 'hidden', getValue: (bill) => omitIfVoid(bill, bill.dueDate) },
-      { label: LABELS.subtotal, kind: 'money', role: 'hidden', getValue: (bill) => omitIfVoid(bill, bill.subtotal) },
-      { label: LABELS.discount, kind: 'money', getValue: (bill) => omitIfVoid(bill, bill.discount) },
-      { label: LABELS.roundOff, kind: 'money', getValue: (bill) => omitIfVoid(bill, bill.roundOff) },
-      { label: LABELS.total, kind: 'money', role: 'value', getValue: (bill) => omitIfVoid(bill, bill.amount) },
+      defineDateColumn(t),
+      { label: t('reportLabels.billNumber'), kind: 'text', getValue: (row) => describeNumber(t, row) },
+      defineCustomerColumn(t),
+      {
+        label: t('reportLabels.due'),
+        kind: 'date',
+        role: 'hidden',
+        getValue: (bill) => omitIfVoid(bill, bill.dueDate),
+      },
+      {
+        label: t('reportLabels.subtotal'),
+        kind: 'money',
+        role: 'hidden',
+        getValue: (bill) => omitIfVoid(bill, bill.subtotal),
+      },
+      { label: t('reportLabels.discount'), kind: 'money', getValue: (bill) => omitIfVoid(bill, bill.discount) },
+      { label: t('reportLabels.roundOff'), kind: 'money', getValue: (bill) => omitIfVoid(bill, bill.roundOff) },
+      {
+        label: t('reportLabels.total'),
+        kind: 'money',
+        role: 'value',
+        getValue: (bill) => omitIfVoid(bill, bill.amount),
+      },
     ],
     getLink: getEntryLink,
   });
   const activeBills = bills.filter((bill) => !isVoid(bill));
   const total = { billCount: activeBills.length, amount: sumBy(activeBills, (bill) => bill.amount) };
-  return createSalesReport(range, [total], table);
+  return createSalesReport(t, range, [total], table);
 }
 
-function describeMethod({ kind, method }: RegisterReceipt): string {
-  return kind === 'bounce' ? ENTRY_KIND_LABELS.bounce : METHOD_LABELS[method];
+function describeMethod(t: Translator, { kind, method }: RegisterReceipt): string {
+  return kind === 'bounce' ? t('entryKinds.bounce') : t(`methods.${method}`);
 }
 
-function describePlace({ place }: RegisterReceipt): string | null {
-  return place === null ? null : PLACE_LABELS[place];
+function describePlace(t: Translator, { place }: RegisterReceipt): string | null {
+  return place === null ? null : t(`places.${place}`);
 }
 
 function describeReference({ chequeNumber, bank, transferReference }: RegisterReceipt): string | null {
   return chequeNumber === null ? transferReference : joinDetails(chequeNumber, bank);
 }
 
-export function buildReceiptTable(receipts: RegisterReceipt[]): Table {
-  return buildTable(receipts, {
-    title: TITLES.receiptRegister,
+export function buildReceiptTable(t: Translator, receipts: RegisterReceipt[]): Table {
+  return buildTable(t, receipts, {
+    title: t('reportTitles.receiptRegister'),
     columns: [
-      DATE_COLUMN,
-      { label: LABELS.receiptNumber, kind: 'text', getValue: describeNumber },
-      CUSTOMER_COLUMN,
-      { label: LABELS.method, kind: 'text', role: 'caption', getValue: describeMethod },
-      { label: LABELS.reference, kind: 'text', role: 'caption', getValue: describeReference },
-      { label: LABELS.place, kind: 'text', role: 'caption', getValue: describePlace },
-      { label: LABELS.amount, kind: 'money', role: 'value', getValue: (entry) => omitIfVoid(entry, entry.amount) },
+      defineDateColumn(t),
+      { label: t('reportLabels.receiptNumber'), kind: 'text', getValue: (row) => describeNumber(t, row) },
+      defineCustomerColumn(t),
+      { label: t('reportLabels.method'), kind: 'text', role: 'caption', getValue: (row) => describeMethod(t, row) },
+      { label: t('reportLabels.reference'), kind: 'text', role: 'caption', getValue: describeReference },
+      { label: t('reportLabels.place'), kind: 'text', role: 'caption', getValue: (row) => describePlace(t, row) },
+      {
+        label: t('reportLabels.amount'),
+        kind: 'money',
+        role: 'value',
+        getValue: (entry) => omitIfVoid(entry, entry.amount),
+      },
     ],
     getLink: getEntryLink,
   });
 }
 
-export async function buildReceiptRegister(context: ReadContext, range: DateRange): Promise<Report> {
+export async function buildReceiptRegister(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   await requireListableRange(context, range);
   const receipts = await listRegisterReceipts(context, range);
   const activeReceipts = receipts.filter((receipt) => !isVoid(receipt));
-  return createCollectionsReport(range, activeReceipts, buildReceiptTable(receipts));
+  return createCollectionsReport(t, range, activeReceipts, buildReceiptTable(t, receipts));
 }
 
-export async function buildAdjustmentRegister(context: ReadContext, range: DateRange): Promise<Report> {
+export async function buildAdjustmentRegister(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   await requireListableRange(context, range);
   const entries = await listRegisterAdjustments(context, range);
   const debitTotal = sumBy(entries, (entry) => Math.max(entry.amount, 0));
   const creditTotal = sumBy(entries, (entry) => Math.max(-entry.amount, 0));
-  const table = buildTable(entries, {
-    title: TITLES.adjustmentRegister,
+  const table = buildTable(t, entries, {
+    title: t('reportTitles.adjustmentRegister'),
     columns: [
-      DATE_COLUMN,
-      CUSTOMER_COLUMN,
-      { label: LABELS.particulars, kind: 'text', role: 'caption', getValue: getEntryTitle },
-      { label: LABELS.amount, kind: 'money', role: 'value', getValue: (entry) => entry.amount },
+      defineDateColumn(t),
+      defineCustomerColumn(t),
+      { label: t('reportLabels.particulars'), kind: 'text', role: 'caption', getValue: (row) => getEntryTitle(t, row) },
+      { label: t('reportLabels.amount'), kind: 'money', role: 'value', getValue: (entry) => entry.amount },
     ],
     getLink: getEntryLink,
   });
   return {
     title: table.title,
-    period: formatDateRange(range),
-    headline: createMoneyFigure(LABELS.netAdjustments, debitTotal - creditTotal),
-    figures: [createMoneyFigure(LABELS.owesMore, debitTotal), createMoneyFigure(LABELS.owesLess, creditTotal)],
+    period: formatDateRange(t, range),
+    headline: createMoneyFigure(t('reportLabels.netAdjustments'), debitTotal - creditTotal),
+    figures: [
+      createMoneyFigure(t('reportLabels.owesMore'), debitTotal),
+      createMoneyFigure(t('reportLabels.owesLess'), creditTotal),
+    ],
     tables: [table],
   };
 }

@@ -11,52 +11,53 @@ import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { UNITS } from '../../domain/quantity';
 import { sumBy } from '../../lib/collections';
-import { formatDateRange } from '../../text/documents';
-import { LABELS, QUANTITY_SOLD_LABELS, TITLES } from '../../text/report-labels';
+import { formatDateRange } from '../../text/format-date';
+import { formatLabel } from '../../text/presets';
+import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
-import { CUSTOMER_COLUMN, DATE_COLUMN, getCustomerLink, getLineQuantity } from '../common-columns';
+import { defineCustomerColumn, defineDateColumn, getCustomerLink, getLineQuantity } from '../common-columns';
 import { createCountFigure, createMoneyFigure } from '../figures';
 import type { Figure, Report, Table } from '../report';
 
-export function createSalesReport(range: DateRange, totals: SalesTotal[], table: Table): Report {
+export function createSalesReport(t: Translator, range: DateRange, totals: SalesTotal[], table: Table): Report {
   const amount = sumBy(totals, (total) => total.amount);
   const billCount = sumBy(totals, (total) => total.billCount);
   return {
     title: table.title,
-    period: formatDateRange(range),
-    headline: createMoneyFigure(LABELS.sales, amount),
-    figures: [createCountFigure(LABELS.bills, billCount)],
+    period: formatDateRange(t, range),
+    headline: createMoneyFigure(t('reportLabels.sales'), amount),
+    figures: [createCountFigure(t('reportLabels.bills'), billCount)],
     tables: [table],
   };
 }
 
-export async function buildSalesByDay(context: ReadContext, range: DateRange): Promise<Report> {
+export async function buildSalesByDay(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   const days = await listSalesByDay(context, range);
-  const table = buildTable(days, {
-    title: TITLES.salesByDay,
+  const table = buildTable(t, days, {
+    title: t('reportTitles.salesByDay'),
     columns: [
-      { ...DATE_COLUMN, role: 'title' },
-      { label: LABELS.bills, kind: 'count', getValue: (day) => day.billCount },
-      { label: LABELS.discount, kind: 'money', getValue: (day) => day.discount },
-      { label: LABELS.sales, kind: 'money', role: 'value', getValue: (day) => day.amount },
+      { ...defineDateColumn(t), role: 'title' },
+      { label: t('reportLabels.bills'), kind: 'count', getValue: (day) => day.billCount },
+      { label: t('reportLabels.discount'), kind: 'money', getValue: (day) => day.discount },
+      { label: t('reportLabels.sales'), kind: 'money', role: 'value', getValue: (day) => day.amount },
     ],
     getLink: ({ date }) => ({ kind: 'day', date, filter: 'sale' }),
   });
-  return createSalesReport(range, days, table);
+  return createSalesReport(t, range, days, table);
 }
 
-export async function buildSalesByCustomer(context: ReadContext, range: DateRange): Promise<Report> {
+export async function buildSalesByCustomer(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   const customers = await listSalesByCustomer(context, range);
-  const table = buildTable(customers, {
-    title: TITLES.salesByCustomer,
+  const table = buildTable(t, customers, {
+    title: t('reportTitles.salesByCustomer'),
     columns: [
-      CUSTOMER_COLUMN,
-      { label: LABELS.bills, kind: 'count', getValue: (customer) => customer.billCount },
-      { label: LABELS.sales, kind: 'money', role: 'value', getValue: (customer) => customer.amount },
+      defineCustomerColumn(t),
+      { label: t('reportLabels.bills'), kind: 'count', getValue: (customer) => customer.billCount },
+      { label: t('reportLabels.sales'), kind: 'money', role: 'value', getValue: (customer) => customer.amount },
     ],
     getLink: getCustomerLink,
   });
-  return createSalesReport(range, customers, table);
+  return createSalesReport(t, range, customers, table);
 }
 
 /** Weighted by quantity, and rounded half up to a minor unit. */
@@ -64,38 +65,38 @@ function calculateAverageRate(item: ItemSales): Money | null {
   return item.unit === null ? null : Math.round((item.amount * 1000) / item.quantityThousandths);
 }
 
-function listQuantityFigures(items: ItemSales[]): Figure[] {
+function listQuantityFigures(t: Translator, items: ItemSales[]): Figure[] {
   return UNITS.flatMap((unit): Figure[] => {
     const thousandths = sumBy(items, (item) => (item.unit === unit ? item.quantityThousandths : 0));
     if (thousandths === 0) return [];
-    return [{ label: QUANTITY_SOLD_LABELS[unit], cell: { kind: 'quantity', value: { thousandths, unit } } }];
+    return [{ label: t(`quantitySold.${unit}`), cell: { kind: 'quantity', value: { thousandths, unit } } }];
   });
 }
 
-export async function buildSalesByItem(context: ReadContext, range: DateRange): Promise<Report> {
+export async function buildSalesByItem(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   const items = await listSalesByItem(context, range);
   const { discount, roundOff, amount } = await getSalesBreakdown(context, range);
   const fishAmount = sumBy(items, (item) => (item.unit === null ? 0 : item.amount));
   const otherAmount = sumBy(items, (item) => (item.unit === null ? item.amount : 0));
-  const table = buildTable(items, {
-    title: TITLES.salesByItem,
+  const table = buildTable(t, items, {
+    title: t('reportTitles.salesByItem'),
     columns: [
-      { label: LABELS.item, kind: 'text', role: 'title', getValue: ({ item }) => item },
-      { label: LABELS.quantity, kind: 'quantity', role: 'caption', getValue: getLineQuantity },
-      { label: LABELS.averageRate, kind: 'money', total: null, getValue: calculateAverageRate },
-      { label: LABELS.amount, kind: 'money', role: 'value', getValue: (item) => item.amount },
+      { label: t('reportLabels.item'), kind: 'text', role: 'title', getValue: ({ item }) => formatLabel(t, item) },
+      { label: t('reportLabels.quantity'), kind: 'quantity', role: 'caption', getValue: getLineQuantity },
+      { label: t('reportLabels.averageRate'), kind: 'money', total: null, getValue: calculateAverageRate },
+      { label: t('reportLabels.amount'), kind: 'money', role: 'value', getValue: (item) => item.amount },
     ],
   });
   return {
     title: table.title,
-    period: formatDateRange(range),
-    headline: createMoneyFigure(LABELS.sales, amount),
+    period: formatDateRange(t, range),
+    headline: createMoneyFigure(t('reportLabels.sales'), amount),
     figures: [
-      createMoneyFigure(LABELS.fish, fishAmount),
-      createMoneyFigure(LABELS.otherCharges, otherAmount),
-      createMoneyFigure(LABELS.discount, -discount),
-      createMoneyFigure(LABELS.roundOff, roundOff),
-      ...listQuantityFigures(items),
+      createMoneyFigure(t('reportLabels.fish'), fishAmount),
+      createMoneyFigure(t('reportLabels.otherCharges'), otherAmount),
+      createMoneyFigure(t('reportLabels.discount'), -discount),
+      createMoneyFigure(t('reportLabels.roundOff'), roundOff),
+      ...listQuantityFigures(t, items),
     ],
     tables: [table],
   };

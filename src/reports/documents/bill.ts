@@ -4,10 +4,10 @@ import { getEntry } from '../../books/entries/entry-queries';
 import { listSaleLines } from '../../books/sales/sale-lines';
 import { isVoid, type Sale } from '../../domain/entry';
 import type { SaleLine } from '../../domain/sale-total';
-import { DOCUMENT_TEXT } from '../../text/documents';
 import { getEntryTitle } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
-import { LABELS, TITLES } from '../../text/report-labels';
+import { formatLabel } from '../../text/presets';
+import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
 import { getLineQuantity } from '../common-columns';
 import { createMoneyFigure, omitZeroFigures } from '../figures';
@@ -15,48 +15,50 @@ import { describeContact } from '../letterhead';
 import type { Report, Table } from '../report';
 
 /** "Sardine", or "Sardine (12.5+13.2)" with its weighings. */
-export function describeLineItem({ item, weighings }: SaleLine): string {
-  return weighings === null ? item : `${item} (${weighings})`;
+export function describeLineItem(t: Translator, { item, weighings }: SaleLine): string {
+  const name = formatLabel(t, item);
+  return weighings === null ? name : `${name} (${weighings})`;
 }
 
-function buildLineTable(sale: Sale, lines: SaleLine[]): Table {
-  const table = buildTable(lines, {
-    title: TITLES.items,
+function buildLineTable(t: Translator, sale: Sale, lines: SaleLine[]): Table {
+  const table = buildTable(t, lines, {
+    title: t('reportTitles.items'),
     columns: [
-      { label: LABELS.item, kind: 'text', getValue: describeLineItem },
-      { label: LABELS.quantity, kind: 'quantity', getValue: getLineQuantity },
-      { label: LABELS.rate, kind: 'money', getValue: (line) => line.rate },
-      { label: LABELS.amount, kind: 'money', getValue: (line) => line.amount },
+      { label: t('reportLabels.item'), kind: 'text', getValue: (line) => describeLineItem(t, line) },
+      { label: t('reportLabels.quantity'), kind: 'quantity', getValue: getLineQuantity },
+      { label: t('reportLabels.rate'), kind: 'money', getValue: (line) => line.rate },
+      { label: t('reportLabels.amount'), kind: 'money', getValue: (line) => line.amount },
     ],
   });
   const changes = omitZeroFigures([
-    createMoneyFigure(LABELS.discount, -sale.discount),
-    createMoneyFigure(LABELS.roundOff, sale.roundOff),
+    createMoneyFigure(t('reportLabels.discount'), -sale.discount),
+    createMoneyFigure(t('reportLabels.roundOff'), sale.roundOff),
   ]);
-  const subtotal = changes.length === 0 ? [] : [createMoneyFigure(LABELS.subtotal, sale.subtotal)];
-  const totals = [...subtotal, ...changes, createMoneyFigure(LABELS.total, sale.amount)];
+  const subtotal = changes.length === 0 ? [] : [createMoneyFigure(t('reportLabels.subtotal'), sale.subtotal)];
+  const totals = [...subtotal, ...changes, createMoneyFigure(t('reportLabels.total'), sale.amount)];
   return { ...table, totals: totals.map(({ label, cell }) => [{ kind: 'text', value: label }, null, null, cell]) };
 }
 
 /** One bill, with what is left of it today. A void bill is marked so in its title and asks for no payment. */
-export async function buildBill(context: ReadContext, saleId: number): Promise<Report> {
+export async function buildBill(context: ReadContext, t: Translator, saleId: number): Promise<Report> {
   const sale = await getEntry(context, saleId);
   if (sale.kind !== 'sale') throw new Error(`Entry ${saleId} has kind "${sale.kind}", expected "sale"`);
   const customer = await getCustomer(context, sale.customerId);
   const content = {
-    period: formatDate(sale.date),
+    period: formatDate(t, sale.date),
     subject: { name: customer.name, details: describeContact(customer) },
-    tables: [buildLineTable(sale, await listSaleLines(context, saleId))],
+    tables: [buildLineTable(t, sale, await listSaleLines(context, saleId))],
   };
-  if (isVoid(sale)) return { ...content, title: DOCUMENT_TEXT.markVoid(getEntryTitle(sale)), figures: [] };
+  if (isVoid(sale))
+    return { ...content, title: t('document.markVoid', { title: getEntryTitle(t, sale) }), figures: [] };
   return {
     ...content,
-    title: getEntryTitle(sale),
-    headline: createMoneyFigure(LABELS.billTotal, sale.amount),
+    title: getEntryTitle(t, sale),
+    headline: createMoneyFigure(t('reportLabels.billTotal'), sale.amount),
     figures: [
-      { label: LABELS.dueDate, cell: { kind: 'date', value: sale.dueDate } },
-      createMoneyFigure(LABELS.settled, sale.amount - sale.openAmount),
-      createMoneyFigure(LABELS.leftToPay, sale.openAmount),
+      { label: t('reportLabels.dueDate'), cell: { kind: 'date', value: sale.dueDate } },
+      createMoneyFigure(t('reportLabels.settled'), sale.amount - sale.openAmount),
+      createMoneyFigure(t('reportLabels.leftToPay'), sale.openAmount),
     ],
     payableAmount: sale.openAmount,
   };

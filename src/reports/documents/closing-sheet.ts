@@ -6,11 +6,8 @@ import type { IsoDate } from '../../domain/date';
 import { buildHandover, calculateExpectedCash, type Handover } from '../../domain/day-close';
 import { PAYMENT_METHODS } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import { CLOSING_TEXT } from '../../text/closing';
-import { DOCUMENT_TEXT } from '../../text/documents';
-import { METHOD_LABELS, PLACE_LABELS } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
-import { LABELS, TITLES } from '../../text/report-labels';
+import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
 import { buildExpenseTable } from '../builders/expenses';
 import { buildReceiptTable } from '../builders/registers';
@@ -18,66 +15,75 @@ import { createMoneyFigure, omitZeroFigures } from '../figures';
 import type { Figure, Report, Table } from '../report';
 
 /** The terms of the expected cash, with their signs. Opening cash has no total over several days. */
-export const CASH_FLOW_LINES: { label: string; total?: null; getValue: (close: DayClose) => Money }[] = [
-  { label: CLOSING_TEXT.openingCash, total: null, getValue: (close) => close.openingCash },
-  { label: CLOSING_TEXT.cashReceived, getValue: (close) => buildHandover(close).cash.total },
-  { label: CLOSING_TEXT.cashExpenses, getValue: (close) => -close.cashExpenses },
-  { label: CLOSING_TEXT.cashRefunds, getValue: (close) => -close.cashRefunds },
-  { label: CLOSING_TEXT.bankedCash, getValue: (close) => -close.bankedCash },
-];
+export function defineCashFlowLines(
+  t: Translator,
+): { label: string; total?: null; getValue: (close: DayClose) => Money }[] {
+  return [
+    { label: t('closing.openingCash'), total: null, getValue: (close) => close.openingCash },
+    { label: t('closing.cashReceived'), getValue: (close) => buildHandover(close).cash.total },
+    { label: t('closing.cashExpenses'), getValue: (close) => -close.cashExpenses },
+    { label: t('closing.cashRefunds'), getValue: (close) => -close.cashRefunds },
+    { label: t('closing.bankedCash'), getValue: (close) => -close.bankedCash },
+  ];
+}
 
-function buildHandoverTable(handover: Handover): Table {
-  return buildTable(PAYMENT_METHODS, {
-    title: CLOSING_TEXT.handover,
+function buildHandoverTable(t: Translator, handover: Handover): Table {
+  return buildTable(t, PAYMENT_METHODS, {
+    title: t('closing.handover'),
     columns: [
-      { label: LABELS.method, kind: 'text', getValue: (method) => METHOD_LABELS[method] },
-      { label: PLACE_LABELS.field, kind: 'money', getValue: (method) => handover[method].field },
-      { label: PLACE_LABELS.office, kind: 'money', getValue: (method) => handover[method].office },
-      { label: LABELS.total, kind: 'money', getValue: (method) => handover[method].total },
+      { label: t('reportLabels.method'), kind: 'text', getValue: (method) => t(`methods.${method}`) },
+      { label: t('places.field'), kind: 'money', getValue: (method) => handover[method].field },
+      { label: t('places.office'), kind: 'money', getValue: (method) => handover[method].office },
+      { label: t('reportLabels.total'), kind: 'money', getValue: (method) => handover[method].total },
     ],
   });
 }
 
-function buildCashTable(close: DayClose): Table {
-  return buildTable(CASH_FLOW_LINES, {
-    title: TITLES.cashCount,
-    totalLabel: CLOSING_TEXT.expectedCash,
+function buildCashTable(t: Translator, close: DayClose): Table {
+  return buildTable(t, defineCashFlowLines(t), {
+    title: t('reportTitles.cashCount'),
+    totalLabel: t('closing.expectedCash'),
     columns: [
-      { label: LABELS.particulars, kind: 'text', getValue: (line) => line.label },
-      { label: LABELS.amount, kind: 'money', getValue: (line) => line.getValue(close) },
+      { label: t('reportLabels.particulars'), kind: 'text', getValue: (line) => line.label },
+      { label: t('reportLabels.amount'), kind: 'money', getValue: (line) => line.getValue(close) },
     ],
   });
 }
 
-function createDifferenceFigure(difference: Money): Figure {
-  if (difference === 0) return createMoneyFigure(CLOSING_TEXT.difference, 0);
-  return createMoneyFigure(difference < 0 ? LABELS.cashShort : LABELS.cashOver, Math.abs(difference));
+function createDifferenceFigure(t: Translator, difference: Money): Figure {
+  if (difference === 0) return createMoneyFigure(t('closing.difference'), 0);
+  return createMoneyFigure(
+    difference < 0 ? t('reportLabels.cashShort') : t('reportLabels.cashOver'),
+    Math.abs(difference),
+  );
 }
 
-async function buildEntryTables(context: ReadContext, date: IsoDate): Promise<Table[]> {
+async function buildEntryTables(context: ReadContext, t: Translator, date: IsoDate): Promise<Table[]> {
   const range = { from: date, to: date };
   const payments = (await listRegisterReceipts(context, range)).filter((receipt) => receipt.kind === 'payment');
-  const tables = [buildReceiptTable(payments), buildExpenseTable(await listActiveExpenses(context, range))];
+  const tables = [buildReceiptTable(t, payments), buildExpenseTable(t, await listActiveExpenses(context, range))];
   return tables.filter((table) => table.rows.length > 0);
 }
 
 /** A reopened close shows its stored totals only, because the entries of its day may have changed since. */
-export async function buildClosingSheet(context: ReadContext, closeId: number): Promise<Report> {
+export async function buildClosingSheet(context: ReadContext, t: Translator, closeId: number): Promise<Report> {
   const close = await getDayClose(context, closeId);
   const isReopened = close.reopenedAt !== null;
-  const entryTables = isReopened ? [] : await buildEntryTables(context, close.date);
+  const entryTables = isReopened ? [] : await buildEntryTables(context, t, close.date);
   const handover = buildHandover(close);
   return {
-    title: isReopened ? DOCUMENT_TEXT.markReopened(TITLES.closingSheet) : TITLES.closingSheet,
-    period: formatDate(close.date),
-    headline: createMoneyFigure(LABELS.handoverTotal, handover.total.total),
+    title: isReopened
+      ? t('document.markReopened', { title: t('reportTitles.closingSheet') })
+      : t('reportTitles.closingSheet'),
+    period: formatDate(t, close.date),
+    headline: createMoneyFigure(t('reportLabels.handoverTotal'), handover.total.total),
     figures: [
-      createMoneyFigure(CLOSING_TEXT.expectedCash, calculateExpectedCash(close)),
-      createMoneyFigure(CLOSING_TEXT.countedCash, close.countedCash),
-      createDifferenceFigure(close.difference),
-      ...omitZeroFigures([createMoneyFigure(CLOSING_TEXT.retainedCash, close.retainedCash)]),
+      createMoneyFigure(t('closing.expectedCash'), calculateExpectedCash(close)),
+      createMoneyFigure(t('closing.countedCash'), close.countedCash),
+      createDifferenceFigure(t, close.difference),
+      ...omitZeroFigures([createMoneyFigure(t('closing.retainedCash'), close.retainedCash)]),
     ],
-    tables: [buildHandoverTable(handover), buildCashTable(close), ...entryTables],
-    signatureLabels: DOCUMENT_TEXT.closingSignatures,
+    tables: [buildHandoverTable(t, handover), buildCashTable(t, close), ...entryTables],
+    signatureLabels: [t('document.handedOverBy'), t('document.receivedBy')],
   };
 }

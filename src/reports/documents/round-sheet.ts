@@ -2,21 +2,19 @@ import { filterByArea, listWorklist, type WorklistRow } from '../../books/collec
 import type { ReadContext } from '../../books/context';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
-import { DOCUMENT_TEXT } from '../../text/documents';
-import { ENTRY_BADGE_TEXT, ENTRY_KIND_LABELS } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
-import { LABELS, TITLES } from '../../text/report-labels';
+import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
 import { createCountFigure, createMoneyFigure } from '../figures';
 import { describeContact } from '../letterhead';
 import type { Report } from '../report';
 
-function describeCustomer(row: WorklistRow): string {
+function describeCustomer(t: Translator, row: WorklistRow): string {
   const remarks = joinDetails(
-    row.promisedDate !== null && DOCUMENT_TEXT.describePromise(row.promisedDate),
-    row.hasOpenDispute && ENTRY_BADGE_TEXT.disputed,
-    row.hasBouncedCheque && ENTRY_KIND_LABELS.bounce,
+    row.promisedDate !== null && t('document.promise', { date: formatDate(t, row.promisedDate) }),
+    row.hasOpenDispute && t('entryBadges.disputed'),
+    row.hasBouncedCheque && t('entryKinds.bounce'),
   );
   return [row.name, describeContact(row), remarks].filter((line) => line !== '').join('\n');
 }
@@ -26,33 +24,37 @@ function getAmountDue(row: WorklistRow): Money {
 }
 
 /** Today's worklist in the order of Collect, with blank columns for a collector. A null `area` covers every area. */
-export async function buildRoundSheet(context: ReadContext, area: string | null = null): Promise<Report> {
+export async function buildRoundSheet(
+  context: ReadContext,
+  t: Translator,
+  area: string | null = null,
+): Promise<Report> {
   const rows = filterByArea(await listWorklist(context), area);
   const overdueTotal = sumBy(rows, (row) => row.overdueAmount);
   const dueTodayTotal = sumBy(rows, (row) => row.dueTodayAmount);
-  const table = buildTable(rows, {
-    title: TITLES.round,
+  const table = buildTable(t, rows, {
+    title: t('reportTitles.round'),
     columns: [
-      { label: LABELS.customer, kind: 'text', getValue: describeCustomer },
-      { label: LABELS.daysOverdue, kind: 'count', total: null, getValue: (row) => row.daysOverdue },
-      { label: LABELS.balance, kind: 'balance', getValue: (row) => row.balance },
-      { label: LABELS.toCollect, kind: 'money', getValue: getAmountDue },
-      { label: LABELS.received, kind: 'blank' },
-      { label: LABELS.chequeOrReference, kind: 'blank' },
-      { label: LABELS.signature, kind: 'blank' },
+      { label: t('reportLabels.customer'), kind: 'text', getValue: (row) => describeCustomer(t, row) },
+      { label: t('reportLabels.daysOverdue'), kind: 'count', total: null, getValue: (row) => row.daysOverdue },
+      { label: t('reportLabels.balance'), kind: 'balance', getValue: (row) => row.balance },
+      { label: t('reportLabels.toCollect'), kind: 'money', getValue: getAmountDue },
+      { label: t('reportLabels.received'), kind: 'blank' },
+      { label: t('reportLabels.chequeOrReference'), kind: 'blank' },
+      { label: t('reportLabels.signature'), kind: 'blank' },
     ],
   });
   return {
     title: table.title,
-    period: formatDate(context.today),
+    period: formatDate(t, context.today),
     subject: area === null ? undefined : { name: area, details: '' },
-    headline: createMoneyFigure(LABELS.toCollect, overdueTotal + dueTodayTotal),
+    headline: createMoneyFigure(t('reportLabels.toCollect'), overdueTotal + dueTodayTotal),
     figures: [
-      createCountFigure(LABELS.customers, rows.length),
-      createMoneyFigure(LABELS.overdue, overdueTotal),
-      createMoneyFigure(LABELS.dueToday, dueTodayTotal),
+      createCountFigure(t('reportLabels.customers'), rows.length),
+      createMoneyFigure(t('reportLabels.overdue'), overdueTotal),
+      createMoneyFigure(t('reportLabels.dueToday'), dueTodayTotal),
     ],
     tables: [table],
-    signatureLabels: DOCUMENT_TEXT.roundSignatures,
+    signatureLabels: [t('document.collectedBy'), t('document.checkedBy')],
   };
 }

@@ -2,13 +2,12 @@ import type { StatementDispute, StatementEntry, StatementRecords } from '../../b
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { SaleLine } from '../../domain/sale-total';
-import { DISPUTE_STATUS_LABELS } from '../../text/disputes';
-import { DOCUMENT_TEXT } from '../../text/documents';
 import { getEntryTitle } from '../../text/entries';
+import { formatDate } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
-import { LABELS, TITLES } from '../../text/report-labels';
+import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
-import { DATE_COLUMN, getEntryLink, getLineQuantity } from '../common-columns';
+import { defineDateColumn, getEntryLink, getLineQuantity } from '../common-columns';
 import type { Quantity, RowLink, Table } from '../report';
 import { describeLineItem } from './bill';
 
@@ -25,57 +24,73 @@ interface StatementLine {
   link?: RowLink;
 }
 
-function describeEntry(entry: StatementEntry): string {
+function describeEntry(t: Translator, entry: StatementEntry): string {
   const { kind, date, dueDate, number, transferReference } = entry;
   return joinDetails(
-    getEntryTitle(entry),
+    getEntryTitle(t, entry),
     transferReference,
-    kind === 'payment' && DOCUMENT_TEXT.describeReceipt(number),
-    dueDate !== null && dueDate !== date && DOCUMENT_TEXT.describeDueDate(dueDate),
+    kind === 'payment' && t('document.receipt', { number: number ?? '' }),
+    dueDate !== null && dueDate !== date && t('document.dueDate', { date: formatDate(t, dueDate) }),
   );
 }
 
-function listBillDetails({ discount, roundOff }: StatementEntry, saleLines: SaleLine[]): StatementLine[] {
+function listBillDetails(
+  t: Translator,
+  { discount, roundOff }: StatementEntry,
+  saleLines: SaleLine[],
+): StatementLine[] {
   const items = saleLines.map((line) => ({
-    particulars: describeLineItem(line),
+    particulars: describeLineItem(t, line),
     quantity: getLineQuantity(line),
     rate: line.rate,
     lineAmount: line.amount,
   }));
   const changes = [
-    { particulars: LABELS.discount, lineAmount: -(discount ?? 0) },
-    { particulars: LABELS.roundOff, lineAmount: roundOff ?? 0 },
+    { particulars: t('reportLabels.discount'), lineAmount: -(discount ?? 0) },
+    { particulars: t('reportLabels.roundOff'), lineAmount: roundOff ?? 0 },
   ];
   return [...items, ...changes.filter((change) => change.lineAmount !== 0)];
 }
 
-export function buildEntryTable(records: StatementRecords, startDate: IsoDate): Table {
+export function buildEntryTable(t: Translator, records: StatementRecords, startDate: IsoDate): Table {
   let balance = records.broughtForward;
-  const lines: StatementLine[] = [{ date: startDate, particulars: LABELS.broughtForward, balance }];
+  const lines: StatementLine[] = [{ date: startDate, particulars: t('reportLabels.broughtForward'), balance }];
   for (const entry of records.entries) {
     balance += entry.amount;
     lines.push({
       date: entry.date,
-      particulars: describeEntry(entry),
+      particulars: describeEntry(t, entry),
       debit: entry.amount > 0 ? entry.amount : null,
       credit: entry.amount < 0 ? -entry.amount : null,
       balance,
-      details: listBillDetails(entry, records.linesBySaleId.get(entry.id) ?? []),
+      details: listBillDetails(t, entry, records.linesBySaleId.get(entry.id) ?? []),
       link: getEntryLink(entry),
     });
   }
-  return buildTable(lines, {
-    title: TITLES.statement,
+  return buildTable(t, lines, {
+    title: t('reportTitles.statement'),
     columns: [
-      DATE_COLUMN,
-      { label: LABELS.particulars, kind: 'text', role: 'title', getValue: (line) => line.particulars },
-      { label: LABELS.quantity, kind: 'quantity', role: 'caption', total: null, getValue: (line) => line.quantity },
-      { label: LABELS.rate, kind: 'money', total: null, getValue: (line) => line.rate },
-      { label: LABELS.amount, kind: 'money', role: 'value', total: null, getValue: (line) => line.lineAmount },
-      { label: LABELS.charged, kind: 'money', role: 'value', getValue: (line) => line.debit },
-      { label: LABELS.credited, kind: 'money', role: 'deduction', getValue: (line) => line.credit },
+      defineDateColumn(t),
+      { label: t('reportLabels.particulars'), kind: 'text', role: 'title', getValue: (line) => line.particulars },
       {
-        label: LABELS.balance,
+        label: t('reportLabels.quantity'),
+        kind: 'quantity',
+        role: 'caption',
+        total: null,
+        getValue: (line) => line.quantity,
+      },
+      { label: t('reportLabels.rate'), kind: 'money', total: null, getValue: (line) => line.rate },
+      {
+        label: t('reportLabels.amount'),
+        kind: 'money',
+        role: 'value',
+        total: null,
+        getValue: (line) => line.lineAmount,
+      },
+      { label: t('reportLabels.charged'), kind: 'money', role: 'value', getValue: (line) => line.debit },
+      { label: t('reportLabels.credited'), kind: 'money', role: 'deduction', getValue: (line) => line.credit },
+      {
+        label: t('reportLabels.balance'),
         kind: 'balance',
         role: 'valueCaption',
         total: { kind: 'balance', value: balance },
@@ -87,15 +102,20 @@ export function buildEntryTable(records: StatementRecords, startDate: IsoDate): 
   });
 }
 
-export function buildDisputeTable(disputes: StatementDispute[]): Table {
-  const table = buildTable(disputes, {
-    title: TITLES.disputes,
+export function buildDisputeTable(t: Translator, disputes: StatementDispute[]): Table {
+  const table = buildTable(t, disputes, {
+    title: t('reportTitles.disputes'),
     columns: [
-      { label: LABELS.particulars, kind: 'text', role: 'title', getValue: getEntryTitle },
-      { label: LABELS.raised, kind: 'date', getValue: (dispute) => dispute.openedOn },
-      { label: LABELS.status, kind: 'text', role: 'value', getValue: ({ status }) => DISPUTE_STATUS_LABELS[status] },
-      { label: LABELS.decided, kind: 'date', getValue: (dispute) => dispute.closedOn },
-      { label: LABELS.adjustment, kind: 'money', getValue: (dispute) => dispute.adjustmentAmount },
+      { label: t('reportLabels.particulars'), kind: 'text', role: 'title', getValue: (row) => getEntryTitle(t, row) },
+      { label: t('reportLabels.raised'), kind: 'date', getValue: (dispute) => dispute.openedOn },
+      {
+        label: t('reportLabels.status'),
+        kind: 'text',
+        role: 'value',
+        getValue: ({ status }) => t(`disputes.statuses.${status}`),
+      },
+      { label: t('reportLabels.decided'), kind: 'date', getValue: (dispute) => dispute.closedOn },
+      { label: t('reportLabels.adjustment'), kind: 'money', getValue: (dispute) => dispute.adjustmentAmount },
     ],
     getLink: getEntryLink,
   });

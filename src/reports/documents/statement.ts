@@ -11,8 +11,8 @@ import type { DateRange } from '../../domain/date';
 import { ADJUSTMENT_KINDS, type EntryKind } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
-import { DOCUMENT_TEXT, formatDateRange } from '../../text/documents';
-import { AGING_LABELS, LABELS } from '../../text/report-labels';
+import { formatDateRange } from '../../text/format-date';
+import type { Translator } from '../../text/translator';
 import { getMonthStart } from '../date-ranges';
 import { createBalanceFigure, createMoneyFigure, omitZeroFigures } from '../figures';
 import { describeContact } from '../letterhead';
@@ -25,47 +25,55 @@ export async function getDefaultStatementRange(context: ReadContext, customerId:
   return { from: getMonthStart(oldestDate < context.today ? oldestDate : context.today), to: context.today };
 }
 
-function listMovementFigures(entries: StatementEntry[]): Figure[] {
+function listMovementFigures(t: Translator, entries: StatementEntry[]): Figure[] {
   const sumKinds = (...kinds: EntryKind[]): Money =>
     sumBy(entries, (entry) => (kinds.includes(entry.kind) ? entry.amount : 0));
   return [
-    createMoneyFigure(LABELS.billed, sumKinds('sale')),
-    createMoneyFigure(LABELS.paid, Math.abs(sumKinds('payment'))),
+    createMoneyFigure(t('reportLabels.billed'), sumKinds('sale')),
+    createMoneyFigure(t('reportLabels.paid'), Math.abs(sumKinds('payment'))),
     ...omitZeroFigures([
-      createMoneyFigure(LABELS.chequesBounced, sumKinds('bounce')),
-      createMoneyFigure(LABELS.adjustments, sumKinds('reversal', ...ADJUSTMENT_KINDS)),
+      createMoneyFigure(t('reportLabels.chequesBounced'), sumKinds('bounce')),
+      createMoneyFigure(t('reportLabels.adjustments'), sumKinds('reversal', ...ADJUSTMENT_KINDS)),
     ]),
   ];
 }
 
-function listOverdueFigures(aging: AgingTotals): Figure[] {
+function listOverdueFigures(t: Translator, aging: AgingTotals): Figure[] {
   const buckets = AGING_BUCKETS.filter((bucket) => bucket !== 'notYetDue').map((bucket) =>
-    createMoneyFigure(DOCUMENT_TEXT.describeOverdueBucket(AGING_LABELS[bucket]), aging[bucket]),
+    createMoneyFigure(t('document.overdueBucket', { bucketLabel: t(`agingBuckets.${bucket}`) }), aging[bucket]),
   );
-  return [createMoneyFigure(LABELS.overdue, sumOverdue(aging)), ...omitZeroFigures(buckets)];
+  return [createMoneyFigure(t('reportLabels.overdue'), sumOverdue(aging)), ...omitZeroFigures(buckets)];
 }
 
 /** A customer's account as it stood at the end of `range`, which defaults to `getDefaultStatementRange`. */
-export async function buildStatement(context: ReadContext, customerId: number, range?: DateRange): Promise<Report> {
+export async function buildStatement(
+  context: ReadContext,
+  t: Translator,
+  customerId: number,
+  range?: DateRange,
+): Promise<Report> {
   const { from, to } = range ?? (await getDefaultStatementRange(context, customerId));
   const customer = await getCustomer(context, customerId);
   const records = await getStatementRecords(context, customerId, { from, to });
   const { broughtForward, entries, disputes, unclearedAmount } = records;
   const [account] = await listAccountAging(context, to, customerId);
   const balance = broughtForward + sumBy(entries, (entry) => entry.amount);
-  const entryTable = buildEntryTable(records, from);
+  const entryTable = buildEntryTable(t, records, from);
   return {
     title: entryTable.title,
-    period: formatDateRange({ from, to }),
+    period: formatDateRange(t, { from, to }),
     subject: { name: customer.name, details: describeContact(customer) },
-    headline: createMoneyFigure(balance < 0 ? LABELS.advance : LABELS.balanceDue, Math.abs(balance)),
+    headline: createMoneyFigure(
+      balance < 0 ? t('reportLabels.advance') : t('reportLabels.balanceDue'),
+      Math.abs(balance),
+    ),
     figures: [
-      createBalanceFigure(LABELS.broughtForward, broughtForward),
-      ...listMovementFigures(entries),
-      ...listOverdueFigures(account?.aging ?? calculateAging([], to)),
-      ...omitZeroFigures([createMoneyFigure(LABELS.uncleared, unclearedAmount)]),
+      createBalanceFigure(t('reportLabels.broughtForward'), broughtForward),
+      ...listMovementFigures(t, entries),
+      ...listOverdueFigures(t, account?.aging ?? calculateAging([], to)),
+      ...omitZeroFigures([createMoneyFigure(t('reportLabels.uncleared'), unclearedAmount)]),
     ],
-    tables: disputes.length === 0 ? [entryTable] : [entryTable, buildDisputeTable(disputes)],
+    tables: disputes.length === 0 ? [entryTable] : [entryTable, buildDisputeTable(t, disputes)],
     // The QR code of a past statement must not ask for more than the customer owes now.
     payableAmount: Math.min(balance, customer.balance),
   };

@@ -3,15 +3,15 @@ import type { Currency } from '../../domain/currency';
 import type { Money } from '../../domain/money';
 import { buildUpiUri } from '../../domain/upi';
 import { buildQrPath } from '../../lib/qr-code';
-import { UPI_TEXT } from '../../text/common';
-import { DOCUMENT_TEXT } from '../../text/documents';
+import { formatDate } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
+import type { Translator } from '../../text/translator';
 import { formatCell } from '../format-cell';
 import type { Letterhead } from '../letterhead';
 import type { Figure, Report } from '../report';
 import { type Markup, markup } from './markup';
 import { renderTable } from './render-table';
-import { STYLESHEET } from './stylesheet';
+import { renderPageNumberStyle, STYLESHEET } from './stylesheet';
 
 function renderHeader({ title, period }: Report, { business, detailLines, logo }: Letterhead): Markup {
   return markup`<header>
@@ -21,8 +21,8 @@ function renderHeader({ title, period }: Report, { business, detailLines, logo }
   </header>`;
 }
 
-function renderSummary({ subject, headline, figures }: Report, currency: Currency): Markup {
-  const formatFigure = ({ cell }: Figure): string => formatCell(cell, currency, 'document');
+function renderSummary(t: Translator, { subject, headline, figures }: Report, currency: Currency): Markup {
+  const formatFigure = ({ cell }: Figure): string => formatCell(t, cell, currency, 'document');
   return markup`<section class="summary">
     <div>
       ${subject ? markup`<div class="subject"><strong>${subject.name}</strong><p>${subject.details}</p></div>` : null}
@@ -32,17 +32,17 @@ function renderSummary({ subject, headline, figures }: Report, currency: Currenc
   </section>`;
 }
 
-function renderUpiPayment(amount: Money, { business, currency }: Letterhead): Markup | null {
+function renderUpiPayment(t: Translator, amount: Money, { business, currency }: Letterhead): Markup | null {
   const uri = buildUpiUri(business, amount);
   if (uri === null || amount <= 0) return null;
   const { path, size } = buildQrPath(uri);
   return markup`<section class="payment">
-    <svg role="img" aria-label="${UPI_TEXT.qrCode}" viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges">
+    <svg role="img" aria-label="${t('upi.qrCode')}" viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges">
       <path d="${path}"/>
     </svg>
     <div>
-      <p>${UPI_TEXT.scanToPay}</p>
-      <strong>${formatCell({ kind: 'money', value: amount }, currency, 'document')}</strong>
+      <p>${t('upi.scanToPay')}</p>
+      <strong>${formatCell(t, { kind: 'money', value: amount }, currency, 'document')}</strong>
       <p>${business.upiId}</p>
     </div>
   </section>`;
@@ -53,28 +53,29 @@ function renderSignatures(labels: string[]): Markup {
 }
 
 /** Returns a self-contained A4 document: it has no script and loads nothing. */
-export function renderDocument(report: Report, letterhead: Letterhead): string {
+export function renderDocument(t: Translator, report: Report, letterhead: Letterhead): string {
   const { title, subject, period, payableAmount = 0, signatureLabels } = report;
   const { currency, preparedOn } = letterhead;
   const tables = report.tables.map((table) => [
     report.tables.length > 1 && table.title !== title ? markup`<h2>${table.title}</h2>` : null,
-    renderTable(table, currency),
+    renderTable(t, table, currency),
   ]);
   return markup`<!DOCTYPE html>
-<html lang="en">
+<html lang="${t.language}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${joinDetails(title, subject?.name, period)}</title>
   ${STYLESHEET}
+${renderPageNumberStyle(t)}
 </head>
 <body>
   ${renderHeader(report, letterhead)}
-  ${renderSummary(report, currency)}
+  ${renderSummary(t, report, currency)}
   ${tables}
-  ${renderUpiPayment(payableAmount, letterhead)}
+  ${renderUpiPayment(t, payableAmount, letterhead)}
   ${signatureLabels ? renderSignatures(signatureLabels) : null}
-  <footer>${joinDetails(DOCUMENT_TEXT.describeCurrency(currency), DOCUMENT_TEXT.describePreparation(preparedOn))}</footer>
+  <footer>${joinDetails(t('document.currency', { code: currency.code }), t('document.preparation', { date: formatDate(t, preparedOn) }))}</footer>
 </body>
 </html>`.source;
 }

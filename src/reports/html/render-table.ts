@@ -1,16 +1,16 @@
 import type { Currency } from '../../domain/currency';
-import { DOCUMENT_TEXT } from '../../text/documents';
+import type { Translator } from '../../text/translator';
 import { formatCell } from '../format-cell';
 import { type Cells, isNumericKind, type Row, type Table } from '../report';
 import { type Markup, markup } from './markup';
 
-export function renderTable({ columns, rows, totals }: Table, currency: Currency): Markup {
+export function renderTable(t: Translator, { columns, rows, totals }: Table, currency: Currency): Markup {
   const classNames = columns.map(({ kind }) => (isNumericKind(kind) ? `numeric ${kind}` : kind));
 
   function renderCells(cells: Cells): Markup[] {
     return classNames.map((className, index) => {
       const cell = cells[index];
-      const text = cell ? formatCell(cell, currency, 'documentTable') : null;
+      const text = cell ? formatCell(t, cell, currency, 'documentTable') : null;
       return markup`<td class="${cell?.value === 0 ? `${className} zero` : className}">${text}</td>`;
     });
   }
@@ -22,7 +22,7 @@ export function renderTable({ columns, rows, totals }: Table, currency: Currency
   }
 
   const headers = columns.map(({ label }, index) => markup`<th class="${classNames[index] ?? null}">${label}</th>`);
-  const emptyRow = markup`<tbody><tr><td class="empty" colspan="${columns.length}">${DOCUMENT_TEXT.noRows}</td></tr></tbody>`;
+  const emptyRow = markup`<tbody><tr><td class="empty" colspan="${columns.length}">${t('document.noRows')}</td></tr></tbody>`;
   // The totals are not in a <tfoot>, which would repeat on every page.
   return markup`<table>
     <thead><tr>${headers}</tr></thead>

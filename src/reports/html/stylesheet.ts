@@ -1,6 +1,6 @@
 import { A4_PAGE } from '../../lib/paper';
-import { DOCUMENT_TEXT } from '../../text/documents';
-import { markup } from './markup';
+import type { Translator } from '../../text/translator';
+import { markup, type Markup } from './markup';
 
 // Only system fonts are used: they cover Indic scripts, and a linked font can print blank.
 export const STYLESHEET = markup`<style>
@@ -8,7 +8,6 @@ export const STYLESHEET = markup`<style>
   size: A4;
   margin: ${A4_PAGE.margin}pt;
   @bottom-right {
-    content: "${DOCUMENT_TEXT.page} " counter(page) " ${DOCUMENT_TEXT.pageOf} " counter(pages);
     font: 8pt Roboto, sans-serif;
     color: #52666d;
   }
@@ -70,3 +69,13 @@ td.text { white-space: pre-line; }
 .signatures p { width: 38%; padding-top: 3pt; border-top: 0.5pt solid var(--muted); }
 footer { margin-top: 10pt; font-size: 8pt; color: var(--muted); break-before: avoid; }
 </style>`;
+
+const PAGE_COUNTER = /(counter\(pages?\))/;
+
+/** The page number is a CSS value, in which the message's text is quoted and its counters are not. */
+export function renderPageNumberStyle(t: Translator): Markup {
+  const content = t('document.pageNumber', { page: 'counter(page)', pageCount: 'counter(pages)' })
+    .split(PAGE_COUNTER)
+    .map((part) => (PAGE_COUNTER.test(part) ? part : JSON.stringify(part)));
+  return { source: `<style>@page { @bottom-right { content: ${content.join(' ')}; } }</style>` };
+}

@@ -1,11 +1,11 @@
+import type { Translator } from '../../text/translator';
 import type { Cell, Cells, Table } from '../report';
-import { ADVANCE_SUFFIX } from './sheet-cells';
 
 /** In characters. */
 const COLUMN_WIDTH = { min: 10, max: 48, padding: 2 };
 
 /** An upper bound on the number of characters displayed, which is much cheaper than formatting every cell. */
-function estimateCellLength(cell: Cell): number {
+function estimateCellLength(t: Translator, cell: Cell): number {
   switch (cell.kind) {
     case 'text':
       return cell.value.length;
@@ -16,18 +16,20 @@ function estimateCellLength(cell: Cell): number {
     default: {
       // There is at most one separator for every two digits.
       const length = Math.ceil(String(cell.value).length * 1.5);
-      return cell.kind === 'balance' && cell.value < 0 ? length + ADVANCE_SUFFIX.length : length;
+      return cell.kind === 'balance' && cell.value < 0
+        ? length + t('balance.advanceFigure', { amount: '' }).length
+        : length;
     }
   }
 }
 
-export function calculateColumnWidths({ columns, rows, totals }: Table, figureRows: Cells[]): number[] {
+export function calculateColumnWidths(t: Translator, { columns, rows, totals }: Table, figureRows: Cells[]): number[] {
   const allRows = [...rows.flatMap(({ cells, details = [] }) => [cells, ...details]), ...totals, ...figureRows];
   return columns.map(({ label }, columnIndex) => {
     let maxLength = label.length;
     for (const cells of allRows) {
       const cell = cells[columnIndex];
-      if (cell) maxLength = Math.max(maxLength, estimateCellLength(cell));
+      if (cell) maxLength = Math.max(maxLength, estimateCellLength(t, cell));
     }
     return Math.min(Math.max(maxLength + COLUMN_WIDTH.padding, COLUMN_WIDTH.min), COLUMN_WIDTH.max);
   });

@@ -2,8 +2,8 @@ import { base64 } from '@scure/base';
 import type { Logo } from '../../domain/business';
 import type { RowStyle, SheetCell, SheetImage, SheetRow, Worksheet } from '../../lib/xlsx/workbook';
 import { type WriteProgressListener, writeWorkbook } from '../../lib/xlsx/write-workbook';
-import { DOCUMENT_TEXT } from '../../text/documents';
 import { joinDetails } from '../../text/format-text';
+import type { Translator } from '../../text/translator';
 import { listFigures } from '../figures';
 import type { Letterhead } from '../letterhead';
 import { type Cells, countTableRows, type Figure, isNumericKind, type Report, type Table } from '../report';
@@ -29,11 +29,21 @@ function buildLogoImage({ pngBase64, width, height }: Logo): SheetImage {
   return { pngBytes: base64.decode(pngBase64), width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
 }
 
-function buildHeadingRows(report: Report, table: Table, letterhead: Letterhead, logo?: SheetImage): SheetRow[] {
+function buildHeadingRows(
+  t: Translator,
+  report: Report,
+  table: Table,
+  letterhead: Letterhead,
+  logo?: SheetImage,
+): SheetRow[] {
   const { business, detailLines, currency } = letterhead;
   const { subject, period } = report;
   const indent = logo ? Math.ceil(logo.width / PIXELS_PER_INDENT) + 1 : 0;
-  const subtitle = joinDetails(table.period ?? period, subject?.details, DOCUMENT_TEXT.describeCurrency(currency));
+  const subtitle = joinDetails(
+    table.period ?? period,
+    subject?.details,
+    t('document.currency', { code: currency.code }),
+  );
   return [
     { cells: [{ value: business.name, align: 'left' }], style: { ...STYLES.businessName, indent } },
     { cells: [{ value: joinDetails(...detailLines), align: 'left' }], style: { ...STYLES.businessDetails, indent } },
@@ -53,13 +63,14 @@ function buildFigureCells({ label, cell }: Figure, columnCount: number): Cells {
 
 /** Writes one worksheet for each table. The figures follow the first table, to keep them out of its frozen rows. */
 export function renderWorkbook(
+  t: Translator,
   report: Report,
   letterhead: Letterhead,
   onProgress?: WriteProgressListener,
 ): Promise<Uint8Array> {
   const logo = letterhead.logo ? buildLogoImage(letterhead.logo) : undefined;
   const convertCells = (cells: Cells): (SheetCell | null)[] =>
-    cells.map((cell) => cell && convertCell(cell, letterhead.currency));
+    cells.map((cell) => cell && convertCell(t, cell, letterhead.currency));
 
   function* generateRows({ rows, totals }: Table, headingRows: SheetRow[], figureRows: Cells[]): Generator<SheetRow> {
     yield* headingRows;
@@ -74,11 +85,11 @@ export function renderWorkbook(
   }
 
   function buildSheet(table: Table, figures: Figure[]): Worksheet {
-    const headingRows = buildHeadingRows(report, table, letterhead, logo);
+    const headingRows = buildHeadingRows(t, report, table, letterhead, logo);
     const figureRows = figures.map((figure) => buildFigureCells(figure, table.columns.length));
     return {
       name: table.title,
-      columnWidths: calculateColumnWidths(table, figureRows),
+      columnWidths: calculateColumnWidths(t, table, figureRows),
       frozenRowCount: headingRows.length,
       rowCount: headingRows.length + countTableRows(table) + table.totals.length + 1 + figureRows.length,
       rows: generateRows(table, headingRows, figureRows),

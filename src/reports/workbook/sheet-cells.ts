@@ -1,14 +1,13 @@
 import type { Currency } from '../../domain/currency';
 import { MS_PER_DAY } from '../../domain/date';
 import { type SheetCell, TEXT_FORMAT } from '../../lib/xlsx/workbook';
-import { LABELS } from '../../text/report-labels';
+import type { Translator } from '../../text/translator';
 import type { Cell } from '../report';
 
 const LAKH = 100_000;
 const CRORE = 10_000_000;
 /** A spreadsheet stores a date as the number of days since 30 Dec 1899. */
 const UNIX_EPOCH_SERIAL = 25_569;
-export const ADVANCE_SUFFIX = ` ${LABELS.advance.toLowerCase()}`;
 
 /**
  * Spreadsheets have no portable lakh grouping, so its commas are literals chosen by magnitude. The usual alternative,
@@ -22,7 +21,7 @@ function getMoneyFormat(majorUnits: number, { code, decimals }: Currency): strin
 }
 
 /** Converts to a real number or date with a number format. */
-export function convertCell(cell: Cell, currency: Currency): SheetCell {
+export function convertCell(t: Translator, cell: Cell, currency: Currency): SheetCell {
   switch (cell.kind) {
     case 'text':
       return { value: cell.value, format: TEXT_FORMAT };
@@ -32,12 +31,15 @@ export function convertCell(cell: Cell, currency: Currency): SheetCell {
     case 'count':
       return { value: cell.value };
     case 'quantity':
-      return { value: cell.value.thousandths / 1000, format: `General" ${cell.value.unit}"` };
+      return { value: cell.value.thousandths / 1000, format: `General" ${t(`units.${cell.value.unit}`)}"` };
     case 'money':
     case 'balance': {
       const value = cell.value / 10 ** currency.decimals;
       const format = getMoneyFormat(value, currency);
-      return { value, format: cell.kind === 'balance' ? `${format};${format}"${ADVANCE_SUFFIX}"` : format };
+      if (cell.kind === 'money') return { value, format };
+      // The negative section quotes the message's text on both sides of the number.
+      const advanceFormat = `"${t('balance.advanceFigure', { amount: `"${format}"` })}"`.replaceAll('""', '');
+      return { value, format: `${format};${advanceFormat}` };
     }
   }
 }

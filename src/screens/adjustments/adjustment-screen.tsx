@@ -4,13 +4,10 @@ import { type AdjustmentRequest, recordAdjustment } from '../../books/adjustment
 import { getCustomer } from '../../books/customers/customer-store';
 import type { Customer } from '../../books/tables';
 import type { IsoDate } from '../../domain/date';
-import type { PaymentMethod } from '../../domain/entry';
+import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import { type Money, parseMoney } from '../../domain/money';
-import { ADJUSTMENT_KIND_TEXT, ADJUSTMENT_TEXT } from '../../text/adjustments';
-import { COMMON_TEXT } from '../../text/common';
-import { ENTRY_KIND_LABELS, METHOD_LABELS } from '../../text/entries';
-import { ENTRY_FIELD_LABELS } from '../../text/entry-details';
 import { describeBalance, formatMoneyInput } from '../../text/format-money';
+import type { ReasonCode } from '../../text/presets';
 import { BlankScreen } from '../../ui/blank-screen';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
@@ -18,15 +15,16 @@ import { FieldWithAction } from '../../ui/fields/field-with-action';
 import { FormChipGroup } from '../../ui/fields/form-fields';
 import { useFormField } from '../../ui/fields/use-form-field';
 import { Text } from '../../ui/text';
-import { EntryDateField } from '../entry/entry-date-field';
-import { type RouteProps, useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
+import { EntryDateField } from '../common/entry-date-field';
 import { FormScreen } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { ReasonField } from '../common/reason-field';
 import { useBooks, useCurrency, useToday } from '../common/services';
+import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useFormCommand } from '../common/use-command';
 import { useDateRollover } from '../common/use-date-rollover';
+import { type RouteProps, useAppNavigation } from '../routes';
 
 type Kind = AdjustmentRequest['kind'];
 
@@ -38,6 +36,13 @@ interface AdjustmentValues {
   note: string;
 }
 
+const REASONS: Record<Kind, ReasonCode[]> = {
+  waiver: ['roundedDown', 'goodwill'],
+  writeOff: ['shopClosed', 'cannotBeReached', 'willNotPay'],
+  charge: ['bankCharge', 'cratesNotReturned', 'transport'],
+  refund: ['paidTooMuch', 'accountClosed'],
+};
+
 /** The first kind is the default. */
 function listAvailableKinds(balance: Money): [Kind, ...Kind[]] {
   if (balance === 0) return ['charge'];
@@ -45,6 +50,7 @@ function listAvailableKinds(balance: Money): [Kind, ...Kind[]] {
 }
 
 function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const books = useBooks();
   const currency = useCurrency();
@@ -54,14 +60,13 @@ function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
   });
   useDateRollover(form);
   const { value: kind, onChange: selectKind } = useFormField<AdjustmentValues, Kind>({ form, name: 'kind' });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute(values) {
       const amount = parseMoney(values.amount, currency, 'amount');
       return books.write(recordAdjustment, { ...values, customerId: customer.id, amount });
     },
     onSuccess: navigation.goBack,
   });
-  const kindText = ADJUSTMENT_KIND_TEXT[kind];
 
   function fillBalance(): void {
     form.clearErrors('amount');
@@ -71,30 +76,36 @@ function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
   return (
     <FormScreen
       title={customer.name}
-      subtitle={describeBalance(customer.balance, currency)}
+      subtitle={describeBalance(t, customer.balance, currency)}
       form={form}
-      command={command}
-      submitLabel={kindText.save}
+      action={action}
+      submitLabel={t(`adjustment.kinds.${kind}.save`)}
     >
       <ChipGroup
-        label={ADJUSTMENT_TEXT.kind}
+        label={t('adjustment.kind')}
         options={kinds}
         value={kind}
-        getLabel={(option) => ENTRY_KIND_LABELS[option]}
+        getLabel={(option) => t(`entryKinds.${option}`)}
         onChange={selectKind}
       />
-      <Text tone="muted">{kindText.hint}</Text>
+      <Text tone="muted">{t(`adjustment.kinds.${kind}.hint`)}</Text>
       <FieldWithAction
         action={
-          kind !== 'charge' && <Button variant="link" label={ADJUSTMENT_TEXT.fillBalance} onPress={fillBalance} />
+          kind !== 'charge' && <Button variant="link" label={t('adjustment.fillBalance')} onPress={fillBalance} />
         }
       >
-        <MoneyField form={form} name="amount" label={COMMON_TEXT.amount} variant="display" />
+        <MoneyField form={form} name="amount" label={t('common.amount')} variant="display" />
       </FieldWithAction>
       {kind === 'refund' && (
-        <FormChipGroup form={form} name="method" label={ENTRY_FIELD_LABELS.method} labels={METHOD_LABELS} />
+        <FormChipGroup
+          form={form}
+          name="method"
+          label={t('entry.fields.method')}
+          options={PAYMENT_METHODS}
+          getLabel={(option) => t(`methods.${option}`)}
+        />
       )}
-      <ReasonField form={form} name="note" suggestions={kindText.reasons} />
+      <ReasonField form={form} name="note" suggestions={REASONS[kind]} />
       <EntryDateField form={form} name="date" />
     </FormScreen>
   );

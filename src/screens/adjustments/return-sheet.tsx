@@ -1,27 +1,28 @@
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { recordReturn } from '../../books/adjustments/record-return';
+import { findReturnAmount, recordReturn } from '../../books/adjustments/record-return';
 import type { IsoDate } from '../../domain/date';
 import type { Sale } from '../../domain/entry';
 import { parseMoney } from '../../domain/money';
 import { parseQuantity } from '../../domain/quantity';
-import { calculateLineAmount, type SaleLine } from '../../domain/sale-total';
+import type { SaleLine } from '../../domain/sale-total';
 import { tryParse } from '../../domain/violation';
-import { RETURN_TEXT } from '../../text/adjustments';
-import { COMMON_TEXT } from '../../text/common';
 import { describeLineQuantity } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
+import { formatLabel } from '../../text/presets';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
+import { useTranslator } from '../../ui/use-translator';
+import { EntryDateField } from '../common/entry-date-field';
 import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { ReasonField } from '../common/reason-field';
 import { useBooks, useCurrency, useToday } from '../common/services';
-import { useFormCommand } from '../common/use-command';
-import { EntryDateField } from '../entry/entry-date-field';
+import { useFormAction } from '../common/use-action';
+import { useBooksQuery } from '../common/use-books-query';
 
 interface ReturnValues {
-  mode: keyof typeof RETURN_TEXT.modes;
+  mode: 'weight' | 'amount';
   lineIndex: string;
   quantity: string;
   amount: string;
@@ -29,29 +30,39 @@ interface ReturnValues {
   note: string;
 }
 
-/** Returns the item name of each line that has a quantity, by line index. */
-function getMeasuredLineLabels(lines: SaleLine[]): Record<string, string> {
-  return Object.fromEntries(lines.flatMap((line, index) => (line.unit === null ? [] : [[index, line.item]])));
+interface QuantityFieldsProps {
+  form: UseFormReturn<ReturnValues>;
+  saleId: number;
+  lines: SaleLine[];
 }
 
-function QuantityFields({ form, lines }: { form: UseFormReturn<ReturnValues>; lines: SaleLine[] }): ReactNode {
+function QuantityFields({ form, saleId, lines }: QuantityFieldsProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const [lineIndex, quantityText] = useWatch({ control: form.control, name: ['lineIndex', 'quantity'] });
+  const quantityThousandths = tryParse(() => parseQuantity(quantityText, 'quantity')) ?? 0;
+  const amount = useBooksQuery(findReturnAmount, saleId, { lineIndex: Number(lineIndex), quantityThousandths }) ?? null;
   const line = lines[Number(lineIndex)];
   if (!line || line.unit === null) return null;
-  const amount = tryParse(() => calculateLineAmount(parseQuantity(quantityText, 'quantity'), line.rate));
+
   const hint = joinDetails(
-    RETURN_TEXT.describeSold(describeLineQuantity(line, currency)),
-    amount !== null && RETURN_TEXT.describeWorth(formatMoney(amount, currency)),
+    t('returns.sold', { quantityAndRate: describeLineQuantity(t, line, currency) }),
+    amount !== null && t('returns.worth', { amount: formatMoney(amount, currency) }),
   );
   return (
     <>
-      <FormChipGroup form={form} name="lineIndex" label={RETURN_TEXT.line} labels={getMeasuredLineLabels(lines)} />
+      <FormChipGroup
+        form={form}
+        name="lineIndex"
+        label={t('returns.line')}
+        options={lines.flatMap(({ unit }, index) => (unit === null ? [] : String(index)))}
+        getLabel={(index) => formatLabel(t, lines[Number(index)]?.item ?? '')}
+      />
       <FormTextField
         form={form}
         name="quantity"
-        label={RETURN_TEXT.quantity}
-        labelDetail={line.unit}
+        label={t('returns.quantity')}
+        labelDetail={t(`units.${line.unit}`)}
         hint={hint}
         inputMode="decimal"
         variant="figure"
@@ -67,6 +78,7 @@ interface ReturnSheetProps {
 }
 
 export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const currency = useCurrency();
   const firstMeasuredIndex = lines.findIndex((line) => line.unit !== null);
@@ -82,7 +94,7 @@ export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNo
     },
   });
   const mode = useWatch({ control: form.control, name: 'mode' });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute({ date, note, ...values }, decisions) {
       const returned =
         values.mode === 'weight'
@@ -94,14 +106,22 @@ export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNo
   });
 
   return (
-    <FormSheet title={RETURN_TEXT.title} submitLabel={RETURN_TEXT.save} form={form} command={command} onClose={onClose}>
-      {hasMeasuredLine && <FormChipGroup form={form} name="mode" label={RETURN_TEXT.mode} labels={RETURN_TEXT.modes} />}
-      {mode === 'weight' ? (
-        <QuantityFields form={form} lines={lines} />
-      ) : (
-        <MoneyField form={form} name="amount" label={COMMON_TEXT.amount} variant="figure" />
+    <FormSheet title={t('returns.title')} submitLabel={t('returns.save')} form={form} action={action} onClose={onClose}>
+      {hasMeasuredLine && (
+        <FormChipGroup
+          form={form}
+          name="mode"
+          label={t('returns.mode')}
+          options={['weight', 'amount']}
+          getLabel={(option) => t(`returns.modes.${option}`)}
+        />
       )}
-      <ReasonField form={form} name="note" suggestions={RETURN_TEXT.reasons} />
+      {mode === 'weight' ? (
+        <QuantityFields form={form} saleId={sale.id} lines={lines} />
+      ) : (
+        <MoneyField form={form} name="amount" label={t('common.amount')} variant="figure" />
+      )}
+      <ReasonField form={form} name="note" suggestions={['shortWeight', 'spoiled', 'returnedUnsold']} />
       <EntryDateField form={form} name="date" minDate={sale.date} />
     </FormSheet>
   );

@@ -4,13 +4,14 @@ import { type AuditFilter, getAuditPage } from '../../books/audit/audit-page';
 import type { AuditRecord } from '../../books/audit/audit-records';
 import { getLocalDate, type IsoDate } from '../../domain/date';
 import { groupBy } from '../../lib/collections';
-import { AUDIT_FILTER_LABELS, AUDIT_TEXT } from '../../text/audit';
 import { formatRelativeDate } from '../../text/format-date';
+import type { Translator } from '../../text/translator';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterTabs } from '../../ui/filter-tabs';
 import { Row } from '../../ui/layout';
 import { type ListSection, SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
+import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { usePagedQuery } from '../common/use-books-query';
 import { AuditRow } from './audit-row';
@@ -18,12 +19,13 @@ import { DateFilter } from './date-filter';
 
 const NO_FILTER: AuditFilter = { entity: 'all', from: null, to: null };
 
-function groupRecordsByDate(records: AuditRecord[], today: IsoDate): ListSection<AuditRecord>[] {
+function groupRecordsByDate(t: Translator, records: AuditRecord[], today: IsoDate): ListSection<AuditRecord>[] {
   const recordsByDate = groupBy(records, (record) => getLocalDate(record.at));
-  return [...recordsByDate].map(([date, items]) => ({ title: formatRelativeDate(date, today), items }));
+  return [...recordsByDate].map(([date, items]) => ({ title: formatRelativeDate(t, date, today), items }));
 }
 
 export function AuditLogScreen(): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   const [filter, setFilter] = useState(NO_FILTER);
   const { rows, loadNextPage } = usePagedQuery(getAuditPage, filter);
@@ -31,13 +33,13 @@ export function AuditLogScreen(): ReactNode {
   const dateFilters = (
     <Row wraps>
       <DateFilter
-        label={AUDIT_TEXT.fromDate}
+        label={t('audit.fromDate')}
         value={filter.from}
         maxDate={filter.to ?? today}
         onChange={(from) => setFilter({ ...filter, from })}
       />
       <DateFilter
-        label={AUDIT_TEXT.toDate}
+        label={t('audit.toDate')}
         value={filter.to}
         minDate={filter.from ?? undefined}
         maxDate={today}
@@ -45,14 +47,28 @@ export function AuditLogScreen(): ReactNode {
       />
     </Row>
   );
-  const clearAction = { label: AUDIT_TEXT.clearFilters, onPress: () => setFilter(NO_FILTER) };
+  const clearAction = { label: t('audit.clearFilters'), onPress: () => setFilter(NO_FILTER) };
 
   return (
-    <Screen title={AUDIT_TEXT.title} scrolls={false}>
+    <Screen title={t('audit.title')} scrolls={false}>
       <FilterTabs
         scrolls
-        label={AUDIT_TEXT.entityFilter}
-        labels={AUDIT_FILTER_LABELS}
+        label={t('audit.entityFilter')}
+        options={[
+          'all',
+          'sale',
+          'payment',
+          'adjustment',
+          'dispute',
+          'expense',
+          'dayClose',
+          'customer',
+          'business',
+          'import',
+          'backup',
+          'licence',
+        ]}
+        getLabel={(option) => t(`audit.filters.${option}`)}
         value={filter.entity}
         onChange={(entity) => setFilter({ ...filter, entity })}
       />
@@ -60,11 +76,11 @@ export function AuditLogScreen(): ReactNode {
         <SectionList
           scrollResetKey={filter.entity}
           header={dateFilters}
-          sections={groupRecordsByDate(rows, today)}
+          sections={groupRecordsByDate(t, rows, today)}
           getKey={(record) => record.id}
           renderItem={(record) => <AuditRow record={record} />}
           onEndReached={loadNextPage}
-          empty={<EmptyState icon={ScrollText} title={AUDIT_TEXT.empty} action={clearAction} />}
+          empty={<EmptyState icon={ScrollText} title={t('audit.empty')} action={clearAction} />}
         />
       )}
     </Screen>

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import type { AuditRecord } from '../../books/audit/audit-records';
 import type { AuditAction } from '../../books/tables';
-import { describeAuditChanges, describeAuditSubject, getAuditActionLabel } from '../../text/audit';
 import { formatTime } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
 import { ListRow } from '../../ui/list-row';
 import type { Tone } from '../../ui/theme';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
+import { useAppNavigation } from '../routes';
+import { describeAuditChanges, describeAuditSubject, getAuditActionLabel } from './audit-wording';
 
 /** Corrections stand out from routine actions, which are muted. */
 const ACTION_TONES: Partial<Record<AuditAction, Tone>> = {
@@ -32,14 +33,15 @@ function useOpenSubject({ entity, entityId, entry, subject }: AuditRecord): (() 
 }
 
 export function AuditRow({ record }: { record: AuditRecord }): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const openSubject = useOpenSubject(record);
-  const firstLine = joinDetails(formatTime(record.at), record.entry?.customerName);
+  const firstLine = joinDetails(formatTime(t, record.at), record.entry?.customerName);
   return (
     <ListRow
-      title={describeAuditSubject(record)}
-      badge={{ label: getAuditActionLabel(record), tone: ACTION_TONES[record.action] ?? 'muted' }}
-      subtitle={[firstLine, ...describeAuditChanges(record, currency)].join('\n')}
+      title={describeAuditSubject(t, record)}
+      badge={{ label: getAuditActionLabel(t, record), tone: ACTION_TONES[record.action] ?? 'muted' }}
+      subtitle={[firstLine, ...describeAuditChanges(t, record, currency)].join('\n')}
       onPress={openSubject}
     />
   );

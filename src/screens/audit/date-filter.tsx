@@ -2,12 +2,12 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { IsoDate } from '../../domain/date';
-import { AUDIT_TEXT } from '../../text/audit';
 import { formatRelativeDate } from '../../text/format-date';
 import { Button } from '../../ui/button';
 import { DateSheet } from '../../ui/fields/date-field';
 import { SelectField } from '../../ui/fields/select-field';
 import { LAYOUT } from '../../ui/layout';
+import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 
 interface DateFilterProps {
@@ -20,6 +20,7 @@ interface DateFilterProps {
 
 /** One end of a date range. Null is unbounded. */
 export function DateFilter({ label, value, minDate, maxDate, onChange }: DateFilterProps): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -32,7 +33,7 @@ export function DateFilter({ label, value, minDate, maxDate, onChange }: DateFil
     <View style={LAYOUT.grow}>
       <SelectField
         label={label}
-        value={value === null ? AUDIT_TEXT.anyDate : formatRelativeDate(value, today)}
+        value={value === null ? t('audit.anyDate') : formatRelativeDate(t, value, today)}
         icon={CalendarIcon}
         onPress={() => setIsOpen(true)}
       />
@@ -45,7 +46,7 @@ export function DateFilter({ label, value, minDate, maxDate, onChange }: DateFil
           maxDate={maxDate}
           onChange={selectDate}
           onClose={() => setIsOpen(false)}
-          footer={<Button variant="outline" label={AUDIT_TEXT.anyDate} onPress={() => selectDate(null)} />}
+          footer={<Button variant="outline" label={t('audit.anyDate')} onPress={() => selectDate(null)} />}
         />
       )}
     </View>

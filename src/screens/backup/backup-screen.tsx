@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { getBackupStatus } from '../../backup/backup-state';
-import { BACKUP_FILE_TEXT, BACKUP_TEXT, CONFLICT_TEXT } from '../../text/backup';
 import { Column, Section, SectionTitle } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { useOwnerConfirmation } from '../lock/use-owner-confirmation';
-import type { RouteProps } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { usePorts } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useOwnerConfirmation } from '../lock/lock-context';
+import type { RouteProps } from '../routes';
 import { BackupStatusCard } from './backup-status-card';
 import { BooksComparison } from './books-comparison';
 import { DriveActions } from './drive-actions';
@@ -16,31 +16,32 @@ import { SaveFileSheet } from './save-file-sheet';
 import { useBackupHeadline } from './use-backup-headline';
 
 export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactNode {
+  const t = useTranslator();
   const { googleAuth } = usePorts().backup;
   const confirmOwner = useOwnerConfirmation();
   const status = useBooksQuery(getBackupStatus);
   const headline = useBackupHeadline(status);
   const [isSavingFile, setIsSavingFile] = useState(false);
-  if (!status || !headline) return <Screen title={BACKUP_TEXT.title} />;
+  if (!status || !headline) return <Screen title={t('backup.title')} />;
 
   return (
-    <Screen title={BACKUP_TEXT.title} footer={googleAuth ? <DriveActions status={status} /> : undefined}>
+    <Screen title={t('backup.title')} footer={googleAuth ? <DriveActions status={status} /> : undefined}>
       <BackupStatusCard status={status} headline={headline} />
       {status.conflict && (
         <Column>
-          <SectionTitle>{CONFLICT_TEXT.title}</SectionTitle>
+          <SectionTitle>{t('backupConflict.title')}</SectionTitle>
           <BooksComparison backup={status.conflict} />
         </Column>
       )}
       <DriveSection status={status} />
-      <Section title={BACKUP_TEXT.withoutGoogle}>
+      <Section title={t('backup.withoutGoogle')}>
         <ListRow
-          title={BACKUP_FILE_TEXT.title}
-          subtitle={BACKUP_FILE_TEXT.hint}
+          title={t('backupFile.title')}
+          subtitle={t('backupFile.hint')}
           onPress={() => void confirmOwner().then(setIsSavingFile)}
         />
         <ListRow
-          title={BACKUP_TEXT.restoreFromFile}
+          title={t('backup.restoreFromFile')}
           onPress={() => navigation.navigate('Restore', { source: 'file' })}
         />
       </Section>

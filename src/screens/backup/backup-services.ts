@@ -1,7 +1,8 @@
 import { createContext, useSyncExternalStore } from 'react';
 import type { BackupProgress } from '../../backup/backup-context';
 import type { BackupOperation, BackupService } from '../../backup/backup-service';
-import { useRequiredContext } from '../common/services';
+import { useRequiredContext } from '../../ui/use-required-context';
+import { type ActionState, useAction } from '../common/use-action';
 
 export const BackupServiceContext = createContext<BackupService | null>(null);
 
@@ -19,4 +20,8 @@ export function useBackupProgress(operation: BackupOperation): BackupProgress | 
 export function useIsRunning(operation: BackupOperation): boolean {
   const service = useBackupService();
   return useSyncExternalStore(service.subscribeToProgress, () => service.getProgress(operation) !== null);
+}
+
+export function useBackupAction(): ActionState<() => Promise<unknown>> {
+  return useAction({ kind: 'backup', execute: (work: () => Promise<unknown>) => work() });
 }

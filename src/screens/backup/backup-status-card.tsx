@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { BackupStatus } from '../../backup/backup-state';
-import { BACKUP_STATUS_TEXT, describeProgress } from '../../text/backup';
+import { describeProgress } from '../../backup/backup-wording';
+import { formatInlineDateTime } from '../../text/format-date';
 import { Card, LAYOUT, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Caption, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { useBackupProgress } from './backup-services';
 import type { BackupHeadline } from './use-backup-headline';
 
 export function BackupStatusCard({ status, headline }: { status: BackupStatus; headline: BackupHeadline }): ReactNode {
+  const t = useTranslator();
   const { icon: Icon, iconTone, title, subtitle } = headline;
   const colors = useColors();
   const today = useToday();
@@ -23,14 +26,14 @@ export function BackupStatusCard({ status, headline }: { status: BackupStatus; h
           <View aria-live="polite">
             <Text variant="strong">{title}</Text>
           </View>
-          <Caption>{progress ? describeProgress(progress) : subtitle}</Caption>
+          <Caption>{progress ? describeProgress(t, progress) : subtitle}</Caption>
         </View>
       </Row>
       {progress && <ProgressBar label={title} fraction={progress.fraction} />}
       <Caption>
         {status.lastBackup
-          ? BACKUP_STATUS_TEXT.describeLastBackup(status.lastBackup.createdAt, today)
-          : BACKUP_STATUS_TEXT.neverBackedUp}
+          ? t('backupStatus.lastBackup', { time: formatInlineDateTime(t, status.lastBackup.createdAt, today) })
+          : t('backupStatus.neverBackedUp')}
       </Caption>
     </Card>
   );

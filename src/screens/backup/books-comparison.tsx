@@ -1,13 +1,15 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
+import { describeCounts } from '../../backup/backup-wording';
 import type { BackupInfo } from '../../backup/drive/drive-backups';
 import type { ReadContext } from '../../books/context';
 import { isCorruptionError } from '../../books/database-health';
 import { type BooksSummary, getBooksSummary } from '../../books/dump/books-summary';
-import { COMPARISON_TEXT, describeCounts } from '../../text/backup';
+import { formatInlineDate, formatInlineDateTime } from '../../text/format-date';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { useTranslator } from '../../ui/use-translator';
 import { useBusinessState, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 
@@ -22,13 +24,19 @@ async function findReadableSummary(context: ReadContext): Promise<BooksSummary |
 
 /** The dates and counts of `backup`, above those of the books on this phone. */
 export function BooksComparison({ backup }: { backup: BackupInfo }): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   const { isOnboarded } = useBusinessState();
   const localSummary = useBooksQuery(findReadableSummary);
 
   function describeSummary(summary: BooksSummary | null): string {
-    if (summary === null) return COMPARISON_TEXT.unreadable;
-    return `${describeCounts(summary)}\n${COMPARISON_TEXT.describeLastEntry(summary.lastEntryDate, today)}`;
+    if (summary === null) return t('backupComparison.unreadable');
+    const { lastEntryDate } = summary;
+    const lastEntry =
+      lastEntryDate === null
+        ? t('backupComparison.noEntries')
+        : t('backupComparison.lastEntry', { date: formatInlineDate(t, lastEntryDate, today) });
+    return `${describeCounts(t, summary)}\n${lastEntry}`;
   }
 
   const localDescription = localSummary === undefined ? undefined : describeSummary(localSummary);
@@ -36,13 +44,13 @@ export function BooksComparison({ backup }: { backup: BackupInfo }): ReactNode {
     <RowGroup>
       <ListRow
         icon={Archive}
-        title={COMPARISON_TEXT.describeBackup(backup.createdAt, today)}
+        title={t('backupComparison.backup', { time: formatInlineDateTime(t, backup.createdAt, today) })}
         subtitle={describeSummary(backup.summary)}
       />
       <ListRow
         icon={Smartphone}
-        title={COMPARISON_TEXT.thisPhone}
-        subtitle={isOnboarded ? localDescription : COMPARISON_TEXT.noBooks}
+        title={t('backupComparison.thisPhone')}
+        subtitle={isOnboarded ? localDescription : t('backupComparison.noBooks')}
       />
     </RowGroup>
   );

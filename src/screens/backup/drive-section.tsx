@@ -1,56 +1,64 @@
 import type { ReactNode } from 'react';
 import { type BackupStatus, updateBackupState } from '../../backup/backup-state';
-import { BACKUP_TEXT } from '../../text/backup';
-import { BACKUP_FAILURE_MESSAGES } from '../../text/backup-failures';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SwitchRow } from '../../ui/toggle-row';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
+import { FailureNotice } from '../common/failure-notice';
 import { useBooks, usePorts } from '../common/services';
-import { BackupFailureBanner } from './backup-failure-banner';
-import { useBackupService } from './backup-services';
+import { useAppNavigation } from '../routes';
+import { useBackupAction, useBackupService } from './backup-services';
 import { ConfirmButton } from './confirm-button';
-import { useBackupTask } from './use-backup-task';
 
 export function DriveSection({ status: { isSignedIn, isAutomatic, account } }: { status: BackupStatus }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const books = useBooks();
   const service = useBackupService();
-  const task = useBackupTask();
+  const action = useBackupAction();
 
   if (!usePorts().backup.googleAuth) {
     return (
-      <Section title={BACKUP_TEXT.drive}>
-        <ListRow title={BACKUP_TEXT.unavailable} subtitle={BACKUP_FAILURE_MESSAGES.notConfigured} />
+      <Section title={t('backup.drive')}>
+        <ListRow title={t('backup.unavailable')} subtitle={t('backupFailures.notConfigured')} />
       </Section>
     );
   }
   return (
     <>
-      <Section title={BACKUP_TEXT.drive}>
+      <Section title={t('backup.drive')}>
         {isSignedIn ? (
-          <ListRow title={account?.emailAddress ?? BACKUP_TEXT.unnamedAccount} subtitle={BACKUP_TEXT.accountHint} />
+          <ListRow title={account?.emailAddress ?? t('backup.unnamedAccount')} subtitle={t('backup.accountHint')} />
         ) : (
-          <ListRow title={BACKUP_TEXT.signedOut} subtitle={BACKUP_TEXT.signedOutHint} />
+          <ListRow title={t('backup.signedOut')} subtitle={t('backup.signedOutHint')} />
         )}
         {isSignedIn && (
           <SwitchRow
-            title={BACKUP_TEXT.automatic}
-            subtitle={BACKUP_TEXT.automaticHint}
+            title={t('backup.automatic')}
+            subtitle={t('backup.automaticHint')}
             value={isAutomatic}
-            onChange={(value) => task.run(() => books.write(updateBackupState, { isAutomatic: value }))}
+            onChange={(value) => action.run(() => books.write(updateBackupState, { isAutomatic: value }))}
           />
         )}
         <ListRow
-          title={BACKUP_TEXT.restore}
-          subtitle={BACKUP_TEXT.restoreHint}
+          title={t('backup.restore')}
+          subtitle={t('backup.restoreHint')}
           onPress={() => navigation.navigate('Restore', { source: 'drive' })}
         />
         {isSignedIn && (
-          <ConfirmButton variant="link" {...BACKUP_TEXT.signOut} onConfirm={() => task.run(service.disconnectDrive)} />
+          <ConfirmButton
+            variant="link"
+            label={t('backup.signOut.label')}
+            question={{
+              title: t('backup.signOut.question.title'),
+              message: t('backup.signOut.question.message'),
+              confirmLabel: t('backup.signOut.question.confirmLabel'),
+            }}
+            onConfirm={() => action.run(service.disconnectDrive)}
+          />
         )}
       </Section>
-      <BackupFailureBanner failure={task.failure} />
+      <FailureNotice failure={action.failure} />
     </>
   );
 }

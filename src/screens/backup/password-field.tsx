@@ -2,17 +2,18 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { BACKUP_FILE_TEXT } from '../../text/backup';
 import { IconButton } from '../../ui/button';
 import { FormTextField, type FormTextFieldProps } from '../../ui/fields/form-fields';
+import { useTranslator } from '../../ui/use-translator';
 
 export function PasswordField<Values extends FieldValues>(props: FormTextFieldProps<Values>): ReactNode {
+  const t = useTranslator();
   const [isHidden, setIsHidden] = useState(true);
   const toggle = (
     <IconButton
       icon={isHidden ? Eye : EyeOff}
       tone="muted"
-      label={isHidden ? BACKUP_FILE_TEXT.showPassword : BACKUP_FILE_TEXT.hidePassword}
+      label={isHidden ? t('backupFile.showPassword') : t('backupFile.hidePassword')}
       onPress={() => setIsHidden(!isHidden)}
     />
   );

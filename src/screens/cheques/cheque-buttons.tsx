@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { ChequePayment } from '../../domain/entry';
 import { isPostDated } from '../../domain/payment';
-import { CHEQUE_TEXT } from '../../text/bank';
 import { Button, ButtonRow } from '../../ui/button';
+import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 
-export type ChequeAction = keyof typeof CHEQUE_TEXT.actions;
+export type ChequeAction = 'clear' | 'bounce' | 'present' | 'revert';
 
 function listChequeActions(cheque: ChequePayment): ChequeAction[] {
   if (cheque.chequeStatus === 'cleared') return ['revert'];
@@ -19,6 +19,7 @@ interface ChequeButtonsProps {
 }
 
 export function ChequeButtons({ cheque, onSelect }: ChequeButtonsProps): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   return (
     <ButtonRow>
@@ -26,7 +27,7 @@ export function ChequeButtons({ cheque, onSelect }: ChequeButtonsProps): ReactNo
         <Button
           key={action}
           variant="outline"
-          label={CHEQUE_TEXT.actions[action]}
+          label={t(`cheques.actions.${action}`)}
           disabled={action === 'clear' && isPostDated(cheque, today)}
           onPress={() => onSelect(action)}
         />

@@ -5,17 +5,16 @@ import { bounceCheque, clearCheque, presentChequeAgain, revertCheque } from '../
 import { getLaterDate } from '../../domain/date';
 import type { ChequePayment } from '../../domain/entry';
 import { parseOptionalMoney } from '../../domain/money';
-import { CHEQUE_TEXT } from '../../text/bank';
-import { ENTRY_FIELD_LABELS } from '../../text/entry-details';
 import { Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
+import { EntryCard } from '../common/entry-card';
+import { EntryDateField } from '../common/entry-date-field';
 import { ReasonSheet } from '../common/failure-notice';
 import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { ReasonField } from '../common/reason-field';
 import { useBooks, useCurrency, useToday } from '../common/services';
-import { useFormCommand } from '../common/use-command';
-import { EntryCard } from '../entry/entry-card';
-import { EntryDateField } from '../entry/entry-date-field';
+import { useFormAction } from '../common/use-action';
 import type { ChequeAction } from './cheque-buttons';
 
 interface ChequeSheetProps {
@@ -26,26 +25,28 @@ interface ChequeSheetProps {
 }
 
 function ClearSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const form = useForm({ defaultValues: { date: useToday() } });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: ({ date }) => books.write(clearCheque, { paymentId: cheque.id, date }),
     onSuccess: onClose,
   });
   const minDate = getLaterDate(cheque.date, cheque.chequeDate);
   return (
-    <FormSheet title={label} submitLabel={label} form={form} command={command} onClose={onClose}>
+    <FormSheet title={label} submitLabel={label} form={form} action={action} onClose={onClose}>
       <EntryCard entry={cheque} />
-      <EntryDateField form={form} name="date" label={ENTRY_FIELD_LABELS.clearedOn} minDate={minDate} />
+      <EntryDateField form={form} name="date" label={t('entry.fields.clearedOn')} minDate={minDate} />
     </FormSheet>
   );
 }
 
 function BounceSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const currency = useCurrency();
   const form = useForm({ defaultValues: { date: useToday(), charge: '', note: '' } });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute(values, decisions) {
       const charge = parseOptionalMoney(values.charge, currency, 'charge') ?? 0;
       return books.write(bounceCheque, { ...values, paymentId: cheque.id, charge, decisions });
@@ -53,40 +54,44 @@ function BounceSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
     onSuccess: onClose,
   });
   return (
-    <FormSheet title={label} submitLabel={label} form={form} command={command} onClose={onClose}>
+    <FormSheet title={label} submitLabel={label} form={form} action={action} onClose={onClose}>
       <EntryCard entry={cheque} />
-      <Text>{CHEQUE_TEXT.bounceMessage}</Text>
-      <EntryDateField form={form} name="date" label={CHEQUE_TEXT.bouncedOn} minDate={cheque.date} />
-      <MoneyField form={form} name="charge" label={CHEQUE_TEXT.charge} hint={CHEQUE_TEXT.chargeHint} />
-      <ReasonField form={form} name="note" suggestions={CHEQUE_TEXT.bounceReasons} />
+      <Text>{t('cheques.bounceMessage')}</Text>
+      <EntryDateField form={form} name="date" label={t('cheques.bouncedOn')} minDate={cheque.date} />
+      <MoneyField form={form} name="charge" label={t('cheques.charge')} hint={t('cheques.chargeHint')} />
+      <ReasonField form={form} name="note" suggestions={['notEnoughFunds', 'signatureDiffers', 'paymentStopped']} />
     </FormSheet>
   );
 }
 
 function PresentSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const form = useForm({ defaultValues: { date: useToday() } });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: ({ date }) => books.write(presentChequeAgain, { paymentId: cheque.id, date }),
     onSuccess: onClose,
   });
   return (
-    <FormSheet title={label} submitLabel={label} form={form} command={command} onClose={onClose}>
+    <FormSheet title={label} submitLabel={label} form={form} action={action} onClose={onClose}>
       <EntryCard entry={cheque} />
-      <Text>{CHEQUE_TEXT.presentMessage}</Text>
-      <EntryDateField form={form} name="date" label={CHEQUE_TEXT.presentedOn} minDate={cheque.date} />
+      <Text>{t('cheques.presentMessage')}</Text>
+      <EntryDateField form={form} name="date" label={t('cheques.presentedOn')} minDate={cheque.date} />
     </FormSheet>
   );
 }
 
 function RevertSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   return (
     <ReasonSheet
       title={label}
-      message={cheque.chequeStatus === 'bounced' ? CHEQUE_TEXT.revertBouncedMessage : CHEQUE_TEXT.revertClearedMessage}
+      message={
+        cheque.chequeStatus === 'bounced' ? t('cheques.revertBouncedMessage') : t('cheques.revertClearedMessage')
+      }
       confirmLabel={label}
-      suggestions={CHEQUE_TEXT.revertReasons}
+      suggestions={['markedByMistake', 'wrongCheque', 'theBankCorrectedIt']}
       execute={(reason, decisions) => books.write(revertCheque, { paymentId: cheque.id, reason, decisions })}
       onClose={onClose}
     />
@@ -104,6 +109,7 @@ export function ChequeSheet({
   action,
   ...props
 }: Omit<ChequeSheetProps, 'label'> & { action: ChequeAction }): ReactNode {
+  const t = useTranslator();
   const ActionSheet = SHEETS[action];
-  return <ActionSheet label={CHEQUE_TEXT.actions[action]} {...props} />;
+  return <ActionSheet label={t(`cheques.actions.${action}`)} {...props} />;
 }

@@ -5,11 +5,11 @@ import { type Cheque, getChequePage, getPendingChequeTotal } from '../../books/b
 import type { IsoDate } from '../../domain/date';
 import type { ChequeStatus } from '../../domain/entry';
 import { isPostDated } from '../../domain/payment';
-import { BANK_TEXT, CHEQUE_TEXT } from '../../text/bank';
-import { CHEQUE_STATUS_LABELS, ENTRY_BADGE_TEXT, getEntryTitle } from '../../text/entries';
+import { getEntryTitle } from '../../text/entries';
 import { formatInlineDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
+import type { Translator } from '../../text/translator';
 import type { BadgeProps } from '../../ui/badge';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterTabs } from '../../ui/filter-tabs';
@@ -17,34 +17,36 @@ import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
-import { useAppNavigation } from '../navigation';
+import { useAppNavigation } from '../routes';
 import { type ChequeAction, ChequeButtons } from './cheque-buttons';
 import { ChequeSheet } from './cheque-sheets';
 
-function getChequeBadge(cheque: Cheque, today: IsoDate): BadgeProps | null {
-  if (cheque.presentedAgainOn !== null) return { label: CHEQUE_TEXT.presentedAgain, tone: 'muted' };
+function getChequeBadge(t: Translator, cheque: Cheque, today: IsoDate): BadgeProps | null {
+  if (cheque.presentedAgainOn !== null) return { label: t('cheques.presentedAgain'), tone: 'muted' };
   const isWaiting = cheque.chequeStatus === 'pending' && isPostDated(cheque, today);
-  return isWaiting ? { label: ENTRY_BADGE_TEXT.postDated, tone: 'warning' } : null;
+  return isWaiting ? { label: t('entryBadges.postDated'), tone: 'warning' } : null;
 }
 
 function ChequeRow({ cheque, onSelect }: { cheque: Cheque; onSelect: (action: ChequeAction) => void }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const today = useToday();
   const { chequeDate, confirmedOn, bouncedOn } = cheque;
   const dates = joinDetails(
-    CHEQUE_TEXT.describeChequeDate(formatInlineDate(chequeDate, today)),
-    confirmedOn !== null && CHEQUE_TEXT.describeClearance(formatInlineDate(confirmedOn, today)),
-    bouncedOn !== null && CHEQUE_TEXT.describeBounce(formatInlineDate(bouncedOn, today)),
+    t('cheques.chequeDate', { date: formatInlineDate(t, chequeDate, today) }),
+    confirmedOn !== null && t('cheques.clearance', { date: formatInlineDate(t, confirmedOn, today) }),
+    bouncedOn !== null && t('cheques.bounce', { date: formatInlineDate(t, bouncedOn, today) }),
   );
   return (
     <>
       <ListRow
         title={cheque.customerName}
-        subtitle={`${joinDetails(getEntryTitle(cheque), cheque.bank)}\n${dates}`}
-        badge={getChequeBadge(cheque, today)}
+        subtitle={`${joinDetails(getEntryTitle(t, cheque), cheque.bank)}\n${dates}`}
+        badge={getChequeBadge(t, cheque, today)}
         value={formatMoney(Math.abs(cheque.amount), currency)}
         onPress={() => navigation.navigate('Entry', { entryId: cheque.id })}
       />
@@ -58,6 +60,7 @@ function ChequeRow({ cheque, onSelect }: { cheque: Cheque; onSelect: (action: Ch
 }
 
 export function ChequesScreen(): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const [status, setStatus] = useState<ChequeStatus>('pending');
@@ -68,11 +71,20 @@ export function ChequesScreen(): ReactNode {
 
   return (
     <Screen
-      title={CHEQUE_TEXT.title}
-      subtitle={pending && CHEQUE_TEXT.describePending(pending.paymentCount, formatMoney(pending.amount, currency))}
+      title={t('cheques.title')}
+      subtitle={
+        pending &&
+        t('cheques.pendingTotal', { count: pending.paymentCount, amount: formatMoney(pending.amount, currency) })
+      }
       scrolls={false}
     >
-      <FilterTabs label={CHEQUE_TEXT.title} labels={CHEQUE_STATUS_LABELS} value={status} onChange={setStatus} />
+      <FilterTabs
+        label={t('cheques.title')}
+        options={['pending', 'cleared', 'bounced']}
+        getLabel={(option) => t(`chequeStatuses.${option}`)}
+        value={status}
+        onChange={setStatus}
+      />
       {rows && (
         <List
           scrollResetKey={status}
@@ -83,8 +95,8 @@ export function ChequesScreen(): ReactNode {
           empty={
             <EmptyState
               icon={Landmark}
-              title={CHEQUE_TEXT.empty[status]}
-              action={{ label: BANK_TEXT.receivePayment, onPress: receivePayment }}
+              title={t(`cheques.empty.${status}`)}
+              action={{ label: t('bank.receivePayment'), onPress: receivePayment }}
             />
           }
         />

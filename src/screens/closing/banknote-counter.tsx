@@ -5,15 +5,14 @@ import { type BanknoteCount, RUPEE_DENOMINATIONS, sumCash } from '../../domain/d
 import { parseDecimal, requireIntegerInRange } from '../../domain/decimal';
 import { type Money, parseOptionalMoney } from '../../domain/money';
 import { tryParse } from '../../domain/violation';
-import { CLOSING_TEXT } from '../../text/closing';
-import { COMMON_TEXT } from '../../text/common';
 import { formatMoney, getCurrencyPrefix } from '../../text/format-money';
 import { RowGroup } from '../../ui/layout';
 import { ValueRow } from '../../ui/list-row';
 import { SheetButton } from '../../ui/sheet-button';
+import { useTranslator } from '../../ui/use-translator';
 import { FormSheet } from '../common/form-containers';
 import { useCurrency } from '../common/services';
-import { useFormCommand } from '../common/use-command';
+import { useFormAction } from '../common/use-action';
 import { InputRow } from './input-row';
 
 /** The typed count of each denomination by `getFieldName`, and the amount of `coins`. */
@@ -47,10 +46,12 @@ interface CounterSheetProps {
 }
 
 function CounterSheet({ defaultValues, onSubmit, onClose }: CounterSheetProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const form = useForm({ defaultValues });
   const typedValues = useWatch({ control: form.control });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
+    kind: 'check',
     execute: async (values) => onSubmit(values, parseTotal(values, currency)),
     onSuccess: onClose,
   });
@@ -58,11 +59,11 @@ function CounterSheet({ defaultValues, onSubmit, onClose }: CounterSheetProps): 
 
   return (
     <FormSheet
-      title={CLOSING_TEXT.countNotes}
-      submitLabel={CLOSING_TEXT.useCount}
-      footer={<ValueRow isTotal label={COMMON_TEXT.total} value={totalText ?? CLOSING_TEXT.invalidAmounts} />}
+      title={t('closing.countNotes')}
+      submitLabel={t('closing.useCount')}
+      footer={<ValueRow isTotal label={t('common.total')} value={totalText ?? t('closing.invalidAmounts')} />}
       form={form}
-      command={command}
+      action={action}
       onClose={onClose}
     >
       <RowGroup>
@@ -73,7 +74,7 @@ function CounterSheet({ defaultValues, onSubmit, onClose }: CounterSheetProps): 
               key={denomination}
               form={form}
               name={getFieldName(denomination)}
-              label={CLOSING_TEXT.describeDenomination(formatMoney(denomination, currency))}
+              label={t('closing.denomination', { amount: formatMoney(denomination, currency) })}
               detail={amount > 0 ? formatMoney(amount, currency) : undefined}
               prefix="×"
               inputMode="numeric"
@@ -83,7 +84,7 @@ function CounterSheet({ defaultValues, onSubmit, onClose }: CounterSheetProps): 
         <InputRow
           form={form}
           name="coins"
-          label={CLOSING_TEXT.coins}
+          label={t('closing.coins')}
           prefix={getCurrencyPrefix(currency)}
           inputMode="decimal"
         />
@@ -94,6 +95,7 @@ function CounterSheet({ defaultValues, onSubmit, onClose }: CounterSheetProps): 
 
 /** A button that adds up rupee notes. It keeps the counts, so that a recount corrects only one denomination. */
 export function BanknoteCounter({ onCount }: { onCount: (total: Money) => void }): ReactNode {
+  const t = useTranslator();
   const [storedValues, setStoredValues] = useState(BLANK_VALUES);
 
   function submitCount(values: CounterValues, total: Money): void {
@@ -104,7 +106,7 @@ export function BanknoteCounter({ onCount }: { onCount: (total: Money) => void }
   return (
     <SheetButton
       variant="link"
-      label={CLOSING_TEXT.countNotes}
+      label={t('closing.countNotes')}
       renderSheet={(onClose) => <CounterSheet defaultValues={storedValues} onSubmit={submitCount} onClose={onClose} />}
     />
   );

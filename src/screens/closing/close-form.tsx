@@ -6,25 +6,25 @@ import type { CloseState } from '../../books/closing/close-queries';
 import { calculateCashDifference, calculateExpectedCash } from '../../domain/day-close';
 import { type Money, parseMoney, parseOptionalMoney } from '../../domain/money';
 import { tryParse } from '../../domain/violation';
-import { CLOSING_TEXT, describeCashDifference } from '../../text/closing';
-import { COMMON_TEXT } from '../../text/common';
-import { formatMoneyInput, getCurrencyPrefix } from '../../text/format-money';
+import { describeCashDifference, formatMoneyInput, getCurrencyPrefix } from '../../text/format-money';
 import { Button } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
 import { FieldWithAction } from '../../ui/fields/field-with-action';
 import { FormTextField } from '../../ui/fields/form-fields';
 import type { ScreenProps } from '../../ui/screen';
+import { useTranslator } from '../../ui/use-translator';
 import { FormScreen } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { useBooks, useCurrency } from '../common/services';
-import { useFormCommand } from '../common/use-command';
-import { useAppNavigation } from '../navigation';
+import { useFormAction } from '../common/use-action';
+import { useAppNavigation } from '../routes';
 import { BanknoteCounter } from './banknote-counter';
 import { CashBreakdown, DifferenceCard } from './cash-breakdown';
 import { HandoverTable } from './handover-table';
 import { InputRow } from './input-row';
 
 export function CloseForm({ state, children, ...screenProps }: ScreenProps & { state: CloseState }): ReactNode {
+  const t = useTranslator();
   const { date, totals, defaults } = state;
   const navigation = useAppNavigation();
   const books = useBooks();
@@ -42,7 +42,7 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
       note: '',
     },
   });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: (values) =>
       books.write(closeDay, {
         date,
@@ -67,7 +67,7 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
   const countedCash = tryParse(() => parseMoney(countedText, currency, 'countedCash'));
   const difference = movements && countedCash !== null ? calculateCashDifference(movements, countedCash) : null;
   // The keyboard can cover the card below the field, so the field's label repeats the difference.
-  const countLabelDetail = difference === null ? undefined : describeCashDifference(difference, currency);
+  const countLabelDetail = difference === null ? undefined : describeCashDifference(t, difference, currency);
 
   function fillCountedCash(total: Money): void {
     form.clearErrors('countedCash');
@@ -75,7 +75,7 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
   }
 
   return (
-    <FormScreen {...screenProps} form={form} command={command} submitLabel={CLOSING_TEXT.closeDay}>
+    <FormScreen {...screenProps} form={form} action={action} submitLabel={t('closing.closeDay')}>
       <HandoverTable totals={totals} />
       <CashBreakdown
         totals={totals}
@@ -83,7 +83,7 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
           <InputRow
             form={form}
             name="openingCash"
-            label={CLOSING_TEXT.openingCash}
+            label={t('closing.openingCash')}
             prefix={symbol}
             inputMode="decimal"
           />
@@ -92,7 +92,7 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
           <InputRow
             form={form}
             name="bankedCash"
-            label={CLOSING_TEXT.bankedCash}
+            label={t('closing.bankedCash')}
             prefix={`−${symbol}`}
             inputMode="decimal"
           />
@@ -103,25 +103,25 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
         <MoneyField
           form={form}
           name="countedCash"
-          label={CLOSING_TEXT.countedCash}
+          label={t('closing.countedCash')}
           labelDetail={countLabelDetail}
           variant="display"
         />
       </FieldWithAction>
       {difference !== null && <DifferenceCard difference={difference} />}
-      <Disclosure label={CLOSING_TEXT.moreFields} isInitiallyOpen={defaults.retainedCash > 0}>
+      <Disclosure label={t('closing.moreFields')} isInitiallyOpen={defaults.retainedCash > 0}>
         <MoneyField
           form={form}
           name="retainedCash"
-          label={CLOSING_TEXT.retainedCash}
-          hint={CLOSING_TEXT.retainedCashHint}
+          label={t('closing.retainedCash')}
+          hint={t('closing.retainedCashHint')}
         />
-        <FormTextField form={form} name="note" label={COMMON_TEXT.note} />
+        <FormTextField form={form} name="note" label={t('common.note')} />
       </Disclosure>
       <Button
         variant="outline"
         icon={Wallet}
-        label={CLOSING_TEXT.addExpense}
+        label={t('closing.addExpense')}
         onPress={() => navigation.navigate('ExpenseForm', { date })}
       />
       {children}

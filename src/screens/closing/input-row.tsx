@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ControlledInput } from '../../ui/fields/controlled-input';
 import { FieldError, FieldFrame } from '../../ui/fields/field-frame';
 import { INPUT_STYLES } from '../../ui/fields/text-field';
 import { type FormFieldProps, useFormField } from '../../ui/fields/use-form-field';
@@ -34,7 +35,7 @@ export function InputRow<Values extends FieldValues>(props: InputRowProps<Values
           <FieldFrame isActive={isFocused}>
             <Row gap="xs" style={styles.inputLine}>
               <Text tone="muted">{prefix}</Text>
-              <TextInput
+              <ControlledInput
                 ref={ref}
                 aria-label={label}
                 inputMode={inputMode}

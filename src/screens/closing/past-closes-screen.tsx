@@ -2,19 +2,20 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { getClosePage } from '../../books/closing/close-queries';
 import type { IsoDate } from '../../domain/date';
-import { CLOSING_TEXT } from '../../text/closing';
 import { formatRelativeDate } from '../../text/format-date';
 import { EmptyState } from '../../ui/empty-state';
 import { DateSheet } from '../../ui/fields/date-field';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SheetButton } from '../../ui/sheet-button';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { usePagedQuery } from '../common/use-books-query';
+import { useAppNavigation } from '../routes';
 import { CloseRow } from './stored-close';
 
 export function PastClosesScreen(): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const today = useToday();
   const { rows, loadNextPage } = usePagedQuery(getClosePage, null);
@@ -22,7 +23,7 @@ export function PastClosesScreen(): ReactNode {
 
   const renderDateSheet = (onClose: () => void): ReactNode => (
     <DateSheet
-      label={CLOSING_TEXT.chooseDay}
+      label={t('closing.chooseDay')}
       value={today}
       today={today}
       maxDate={today}
@@ -36,11 +37,11 @@ export function PastClosesScreen(): ReactNode {
 
   return (
     <Screen
-      title={CLOSING_TEXT.pastCloses}
-      subtitle={CLOSING_TEXT.pastClosesHint}
+      title={t('closing.pastCloses')}
+      subtitle={t('closing.pastClosesHint')}
       scrolls={false}
       footer={
-        <SheetButton variant="secondary" icon={Moon} label={CLOSING_TEXT.chooseDay} renderSheet={renderDateSheet} />
+        <SheetButton variant="secondary" icon={Moon} label={t('closing.chooseDay')} renderSheet={renderDateSheet} />
       }
     >
       {rows && (
@@ -50,12 +51,12 @@ export function PastClosesScreen(): ReactNode {
           renderItem={(close) => (
             <CloseRow
               close={close}
-              title={formatRelativeDate(close.date, today)}
+              title={formatRelativeDate(t, close.date, today)}
               onPress={() => openDate(close.date)}
             />
           )}
           onEndReached={loadNextPage}
-          empty={<EmptyState icon={Moon} title={CLOSING_TEXT.noCloses} message={CLOSING_TEXT.noClosesMessage} />}
+          empty={<EmptyState icon={Moon} title={t('closing.noCloses')} message={t('closing.noClosesMessage')} />}
         />
       )}
     </Screen>

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import type { IsoDate } from '../../domain/date';
-import { FEEDBACK_TEXT } from '../../text/common';
 import { SheetButton } from '../../ui/sheet-button';
+import { useTranslator } from '../../ui/use-translator';
 import { ReopenSheet } from '../common/failure-notice';
 
 export function ReopenButton({ date }: { date: IsoDate }): ReactNode {
+  const t = useTranslator();
   return (
     <SheetButton
       variant="secondary"
-      label={FEEDBACK_TEXT.reopenDay}
+      label={t('feedback.reopenDay')}
       renderSheet={(onClose) => <ReopenSheet date={date} onClose={onClose} />}
     />
   );

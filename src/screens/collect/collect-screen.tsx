@@ -6,22 +6,21 @@ import { listOpenDebits } from '../../books/payments/payment-queries';
 import { normalizeName } from '../../domain/names';
 import { sumBy } from '../../lib/collections';
 import { buildRoundSheet } from '../../reports/documents/round-sheet';
-import { COLLECT_TEXT } from '../../text/collecting';
+import { buildReminderMessage } from '../../reports/messages';
 import { formatMoney } from '../../text/format-money';
-import { TAB_LABELS } from '../../text/home';
-import { buildReminderMessage } from '../../text/messages';
 import { BlankScreen } from '../../ui/blank-screen';
 import { IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
 import { SectionList } from '../../ui/list';
 import { Screen, Toolbar } from '../../ui/screen';
-import { offerMessage } from '../common/contact';
+import { useTranslator } from '../../ui/use-translator';
+import { FailureNotice } from '../common/failure-notice';
 import { useBooks, useBusinessState, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
-import { useShare } from '../common/use-share';
-import { useAppNavigation } from '../navigation';
+import { offerMessage, useShare } from '../common/use-share';
 import { useExport } from '../reports/use-export';
+import { useAppNavigation } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { WorklistMenu } from './worklist-menu';
 import { WorklistItem } from './worklist-row';
@@ -35,11 +34,12 @@ function listDistinctAreas(rows: WorklistRow[]): string[] {
 }
 
 function Worklist({ allRows }: { allRows: WorklistRow[] }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const books = useBooks();
   const { business, currency } = useBusinessState();
   const today = useToday();
-  const { share, failureBanner } = useShare();
+  const share = useShare();
   const { exportPdf, exportBanner } = useExport();
   const [selectedArea, setSelectedArea] = useState(ALL_AREAS);
   const [menuRow, setMenuRow] = useState<WorklistRow | null>(null);
@@ -50,9 +50,9 @@ function Worklist({ allRows }: { allRows: WorklistRow[] }): ReactNode {
     const rows = filterByArea(allRows, area);
     return [
       { items: rows.filter((row) => row.daysOverdue > 0) },
-      { title: COLLECT_TEXT.dueToday, items: rows.filter((row) => row.daysOverdue === 0) },
+      { title: t('collect.dueToday'), items: rows.filter((row) => row.daysOverdue === 0) },
     ] as const;
-  }, [allRows, area]);
+  }, [t, allRows, area]);
   const overdueRows = sections[0].items;
   const overdueAmount = formatMoney(
     sumBy(overdueRows, (row) => row.overdueAmount),
@@ -60,34 +60,36 @@ function Worklist({ allRows }: { allRows: WorklistRow[] }): ReactNode {
   );
 
   function sendReminder({ customerId, name, phone }: WorklistRow): void {
-    share(async (sharing) => {
+    share.run(async (sharing) => {
       const debits = await books.read(listOpenDebits, customerId);
-      return offerMessage(sharing, phone, buildReminderMessage(name, debits, business, today));
+      return offerMessage(sharing, phone, buildReminderMessage(t, name, debits, business, today));
     });
   }
 
   return (
     <Screen
-      title={TAB_LABELS.Collect}
-      subtitle={overdueRows.length > 0 ? COLLECT_TEXT.describeSummary(overdueAmount, overdueRows.length) : undefined}
+      title={t('tabs.Collect')}
+      subtitle={
+        overdueRows.length > 0 ? t('collect.summary', { amount: overdueAmount, count: overdueRows.length }) : undefined
+      }
       actions={
         allRows.length > 0 && (
-          <IconButton icon={Printer} label={COLLECT_TEXT.printRound} onPress={() => exportPdf(buildRoundSheet, area)} />
+          <IconButton icon={Printer} label={t('collect.printRound')} onPress={() => exportPdf(buildRoundSheet, area)} />
         )
       }
       scrolls={false}
     >
       <Toolbar>
         <SavedEntryBanner />
-        {failureBanner}
+        <FailureNotice failure={share.failure} />
         {exportBanner}
         {areas.length > 0 && (
           <ChipGroup
             scrolls
-            label={COLLECT_TEXT.area}
+            label={t('collect.area')}
             options={[ALL_AREAS, ...areas]}
             value={area ?? ALL_AREAS}
-            getLabel={(option) => (option === ALL_AREAS ? COLLECT_TEXT.allAreas : option)}
+            getLabel={(option) => (option === ALL_AREAS ? t('collect.allAreas') : option)}
             onChange={setSelectedArea}
           />
         )}
@@ -107,9 +109,9 @@ function Worklist({ allRows }: { allRows: WorklistRow[] }): ReactNode {
         empty={
           <EmptyState
             icon={CircleCheck}
-            title={COLLECT_TEXT.empty}
+            title={t('collect.empty')}
             action={{
-              label: COLLECT_TEXT.seeCustomers,
+              label: t('collect.seeCustomers'),
               onPress: () => navigation.navigate('Tabs', { screen: 'Customers' }),
             }}
           />

@@ -5,18 +5,18 @@ import { type ReactNode, useState } from 'react';
 import { setPromisedDate, type WorklistRow } from '../../books/collect/worklist';
 import { getLaterDate, type IsoDate } from '../../domain/date';
 import { formatPhoneNumber } from '../../domain/phone-number';
-import { COLLECT_TEXT } from '../../text/collecting';
 import { Button } from '../../ui/button';
 import { DateSheet } from '../../ui/fields/date-field';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { useAppNavigation } from '../navigation';
-import { offerCall } from '../common/contact';
+import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks, useToday } from '../common/services';
-import { useCommand } from '../common/use-command';
-import { useShare } from '../common/use-share';
+import { useAction } from '../common/use-action';
+import { offerCall, useShare } from '../common/use-share';
+import { useAppNavigation } from '../routes';
+import { describePromise } from './worklist-row';
 
 interface WorklistMenuProps {
   row: WorklistRow;
@@ -24,27 +24,28 @@ interface WorklistMenuProps {
 }
 
 function PromiseSheet({ row: { customerId, promisedDate }, onClose }: WorklistMenuProps): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const today = useToday();
-  const command = useCommand({
+  const action = useAction({
     execute: (date: IsoDate | null) => books.write(setPromisedDate, customerId, date),
     onSuccess: onClose,
   });
   const footer = (
     <>
-      <FailureNotice failure={command.failure} />
+      <FailureNotice failure={action.failure} />
       {promisedDate !== null && (
-        <Button variant="outline" label={COLLECT_TEXT.removePromise} onPress={() => command.run(null)} />
+        <Button variant="outline" label={t('collect.removePromise')} onPress={() => action.run(null)} />
       )}
     </>
   );
   return (
     <DateSheet
-      label={COLLECT_TEXT.promise}
+      label={t('collect.promise')}
       today={today}
       minDate={today}
       value={getLaterDate(promisedDate ?? today, today)}
-      onChange={command.run}
+      onChange={action.run}
       onClose={onClose}
       footer={footer}
     />
@@ -52,9 +53,10 @@ function PromiseSheet({ row: { customerId, promisedDate }, onClose }: WorklistMe
 }
 
 export function WorklistMenu({ row, onClose }: WorklistMenuProps): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const today = useToday();
-  const { share, failureBanner } = useShare();
+  const share = useShare();
   const [isPromising, setIsPromising] = useState(false);
   const { customerId, phone, promisedDate } = row;
 
@@ -69,22 +71,20 @@ export function WorklistMenu({ row, onClose }: WorklistMenuProps): ReactNode {
         {phone !== null && (
           <ListRow
             icon={Phone}
-            title={COLLECT_TEXT.call}
+            title={t('collect.call')}
             subtitle={formatPhoneNumber(phone)}
-            onPress={() => share((sharing) => offerCall(sharing, phone))}
+            onPress={() => share.run((sharing) => offerCall(sharing, phone))}
           />
         )}
         <ListRow
           icon={CalendarClock}
-          title={COLLECT_TEXT.promise}
-          subtitle={
-            promisedDate === null ? COLLECT_TEXT.promiseHint : COLLECT_TEXT.describePromise(promisedDate, today)
-          }
+          title={t('collect.promise')}
+          subtitle={promisedDate === null ? t('collect.promiseHint') : describePromise(t, promisedDate, today)}
           onPress={() => setIsPromising(true)}
         />
-        <ListRow icon={BookOpen} title={COLLECT_TEXT.openLedger} onPress={openLedger} />
+        <ListRow icon={BookOpen} title={t('collect.openLedger')} onPress={openLedger} />
       </RowGroup>
-      {failureBanner}
+      <FailureNotice failure={share.failure} />
       {isPromising && <PromiseSheet row={row} onClose={onClose} />}
     </Sheet>
   );

@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import type { WorklistRow } from '../../books/collect/worklist';
 import { getAgingBucket } from '../../domain/aging';
 import type { IsoDate } from '../../domain/date';
-import { COLLECT_TEXT } from '../../text/collecting';
+import { formatInlineDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
+import type { Translator } from '../../text/translator';
 import { Badge, type BadgeProps } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 
 interface WorklistItemProps {
@@ -19,48 +21,48 @@ interface WorklistItemProps {
   onOpenMenu: () => void;
 }
 
+export function describePromise(t: Translator, date: IsoDate, today: IsoDate): string {
+  return t(date < today ? 'collect.missedPromise' : 'collect.promised', { date: formatInlineDate(t, date, today) });
+}
+
 /** A promise stands out on its day and once it is missed. */
-function getPromiseBadge(promisedDate: IsoDate | null, today: IsoDate): BadgeProps | null {
+function getPromiseBadge(t: Translator, promisedDate: IsoDate | null, today: IsoDate): BadgeProps | null {
   if (promisedDate === null || promisedDate > today) return null;
   return {
-    label: COLLECT_TEXT.describePromise(promisedDate, today),
+    label: describePromise(t, promisedDate, today),
     tone: promisedDate < today ? 'danger' : 'primary',
   };
 }
 
 export function WorklistItem({ row, onPress, onRemind, onOpenMenu }: WorklistItemProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   const { name, daysOverdue, paidToday, promisedDate } = row;
   const status = joinDetails(
-    paidToday > 0 && COLLECT_TEXT.describePaidToday(formatMoney(paidToday, currency)),
-    promisedDate !== null && promisedDate > today && COLLECT_TEXT.describePromise(promisedDate, today),
-    row.hasBouncedCheque && COLLECT_TEXT.chequeBounced,
-    row.hasOpenDispute && COLLECT_TEXT.disputed,
+    paidToday > 0 && t('collect.paidToday', { amount: formatMoney(paidToday, currency) }),
+    promisedDate !== null && promisedDate > today && describePromise(t, promisedDate, today),
+    row.hasBouncedCheque && t('collect.chequeBounced'),
+    row.hasOpenDispute && t('collect.disputed'),
   );
   const daysTone = getAgingBucket(daysOverdue) === 'upTo7' ? 'warning' : 'danger';
 
   return (
     <ListRow
       title={name}
-      badge={getPromiseBadge(promisedDate, today)}
+      badge={getPromiseBadge(t, promisedDate, today)}
       subtitle={status === '' ? row.area : status}
       subtitleTone={paidToday > 0 ? 'success' : 'muted'}
       value={formatMoney(daysOverdue > 0 ? row.overdueAmount : row.dueTodayAmount, currency)}
-      detail={daysOverdue > 0 && <Badge tone={daysTone} label={COLLECT_TEXT.describeDays(daysOverdue)} />}
+      detail={daysOverdue > 0 && <Badge tone={daysTone} label={t('collect.days', { count: daysOverdue })} />}
       onPress={onPress}
       actions={
         <>
-          <IconButton
-            icon={MessageCircle}
-            tone="primary"
-            label={COLLECT_TEXT.describeReminder(name)}
-            onPress={onRemind}
-          />
+          <IconButton icon={MessageCircle} tone="primary" label={t('collect.reminder', { name })} onPress={onRemind} />
           <IconButton
             icon={EllipsisVertical}
             tone="muted"
-            label={COLLECT_TEXT.describeMoreActions(name)}
+            label={t('collect.moreActions', { name })}
             onPress={onOpenMenu}
           />
         </>

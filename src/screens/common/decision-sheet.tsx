@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import type { Adjustment } from '../../domain/entry';
-import { COMMON_TEXT, FEEDBACK_TEXT } from '../../text/common';
 import { getEntryTitle } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
@@ -11,6 +10,7 @@ import { ChipGroup } from '../../ui/chips';
 import { Card } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from './services';
 
 interface DecisionSheetProps {
@@ -21,17 +21,22 @@ interface DecisionSheetProps {
 
 /** Asks whether to keep or void each adjustment. There is no default answer. */
 export function DecisionSheet({ adjustments, onConfirm, onClose }: DecisionSheetProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const [decisions, setDecisions] = useState<AdjustmentDecisions>({});
   const isComplete = adjustments.every(({ id }) => id in decisions);
-  const footer = <Button label={COMMON_TEXT.continue} disabled={!isComplete} onPress={() => onConfirm(decisions)} />;
+  const footer = <Button label={t('common.continue')} disabled={!isComplete} onPress={() => onConfirm(decisions)} />;
 
   return (
-    <Sheet title={FEEDBACK_TEXT.decisionTitle} onClose={onClose} footer={footer}>
-      <Text>{FEEDBACK_TEXT.decisionMessage}</Text>
+    <Sheet title={t('feedback.decisionTitle')} onClose={onClose} footer={footer}>
+      <Text>{t('feedback.decisionMessage')}</Text>
       {adjustments.map((adjustment) => {
         const { id, amount, date } = adjustment;
-        const label = joinDetails(getEntryTitle(adjustment), formatMoney(Math.abs(amount), currency), formatDate(date));
+        const label = joinDetails(
+          getEntryTitle(t, adjustment),
+          formatMoney(Math.abs(amount), currency),
+          formatDate(t, date),
+        );
         return (
           <Card key={id}>
             <Text variant="strong">{label}</Text>
@@ -39,7 +44,7 @@ export function DecisionSheet({ adjustments, onConfirm, onClose }: DecisionSheet
               label={label}
               options={['keep', 'void'] as const}
               value={decisions[id] ?? null}
-              getLabel={(decision) => FEEDBACK_TEXT.decisions[decision]}
+              getLabel={(decision) => t(`feedback.decisions.${decision}`)}
               onChange={(decision) => setDecisions({ ...decisions, [id]: decision })}
             />
           </Card>

@@ -3,24 +3,28 @@ import { useForm } from 'react-hook-form';
 import { reopenDay } from '../../books/closing/close-commands';
 import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import type { IsoDate } from '../../domain/date';
-import { FEEDBACK_TEXT } from '../../text/common';
+import { RuleError } from '../../domain/violation';
+import type { ReasonCode } from '../../text/presets';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { DecisionSheet } from './decision-sheet';
-import { DraftSheet } from './draft-sheet';
+import { DraftSheet } from './leave-guard';
 import { ReasonField } from './reason-field';
 import { useBooks } from './services';
-import { type CommandFailure, useFormCommand } from './use-command';
+import { type Failure, useFormAction } from './use-action';
 
 // These components share a module because they are mutually recursive: a failure can ask for a reason (to reopen
 // a day), and submitting a reason can fail.
 
-/** Shows why a command failed, and offers the remedy where there is one. */
-export function FailureNotice({ failure }: { failure: CommandFailure | null }): ReactNode {
+/** Shows why an action failed, and offers the remedy where there is one. */
+export function FailureNotice({ failure }: { failure: Failure | null }): ReactNode {
+  const t = useTranslator();
   const [isReopening, setIsReopening] = useState(false);
   if (!failure) return null;
-  const { violation, message, retry, dismiss } = failure;
+  const { error, message, retry, dismiss } = failure;
+  const violation = error instanceof RuleError ? error.violation : null;
 
   if (violation?.code === 'adjustmentDecisionRequired') {
     return <DecisionSheet adjustments={violation.adjustments} onConfirm={retry} onClose={dismiss} />;
@@ -28,7 +32,7 @@ export function FailureNotice({ failure }: { failure: CommandFailure | null }): 
   if (violation?.code !== 'dayClosed') return <Banner tone="danger" message={message} />;
   return (
     <Banner tone="danger" message={message}>
-      <Button variant="outline" label={FEEDBACK_TEXT.reopenDay} onPress={() => setIsReopening(true)} />
+      <Button variant="outline" label={t('feedback.reopenDay')} onPress={() => setIsReopening(true)} />
       {isReopening && <ReopenSheet date={violation.date} onSuccess={dismiss} onClose={() => setIsReopening(false)} />}
     </Banner>
   );
@@ -39,7 +43,7 @@ interface ReasonSheetProps {
   message?: string;
   confirmLabel: string;
   isDestructive?: boolean;
-  suggestions: readonly string[];
+  suggestions: readonly ReasonCode[];
   execute: (reason: string, decisions?: AdjustmentDecisions) => Promise<unknown>;
   /** Called after `onClose`. */
   onSuccess?: () => void;
@@ -50,7 +54,7 @@ interface ReasonSheetProps {
 export function ReasonSheet(props: ReasonSheetProps): ReactNode {
   const { title, message, confirmLabel, suggestions, execute, onSuccess, onClose } = props;
   const form = useForm({ defaultValues: { reason: '' } });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: ({ reason }, decisions) => execute(reason, decisions),
     onSuccess() {
       onClose();
@@ -63,24 +67,25 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
       form={form}
       title={title}
       onClose={onClose}
-      footer={<Button variant={variant} label={confirmLabel} onPress={command.run} />}
+      footer={<Button variant={variant} label={confirmLabel} onPress={action.run} />}
     >
       {message !== undefined && <Text>{message}</Text>}
       <ReasonField form={form} name="reason" suggestions={suggestions} />
-      <FailureNotice failure={command.failure} />
+      <FailureNotice failure={action.failure} />
     </DraftSheet>
   );
 }
 
 export function ReopenSheet(props: { date: IsoDate } & Pick<ReasonSheetProps, 'onSuccess' | 'onClose'>): ReactNode {
   const { date, ...callbacks } = props;
+  const t = useTranslator();
   const books = useBooks();
   return (
     <ReasonSheet
-      title={FEEDBACK_TEXT.reopenDay}
-      message={FEEDBACK_TEXT.reopenMessage}
-      confirmLabel={FEEDBACK_TEXT.reopen}
-      suggestions={FEEDBACK_TEXT.reopenReasons}
+      title={t('feedback.reopenDay')}
+      message={t('feedback.reopenMessage')}
+      confirmLabel={t('feedback.reopen')}
+      suggestions={['missedAnEntry', 'wrongEntry', 'cashRecounted']}
       execute={(reason) => books.write(reopenDay, { date, reason })}
       {...callbacks}
     />

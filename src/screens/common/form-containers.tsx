@@ -3,25 +3,24 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 import { Button } from '../../ui/button';
 import { Screen, type ScreenProps } from '../../ui/screen';
 import type { SheetProps } from '../../ui/sheet';
-import { DraftSheet } from './draft-sheet';
 import { FailureNotice } from './failure-notice';
-import { LeaveGuard } from './leave-guard';
-import type { CommandState } from './use-command';
+import { DraftSheet, LeaveGuard } from './leave-guard';
+import type { ActionState } from './use-action';
 
 interface FormProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
-  command: CommandState;
+  action: ActionState;
   submitLabel: string;
   /** Shown above the submit button. */
   footer?: ReactNode;
 }
 
-function renderFooter<Values extends FieldValues>({ command, submitLabel, footer }: FormProps<Values>): ReactNode {
+function renderFooter<Values extends FieldValues>({ action, submitLabel, footer }: FormProps<Values>): ReactNode {
   return (
     <>
-      <FailureNotice failure={command.failure} />
+      <FailureNotice failure={action.failure} />
       {footer}
-      <Button label={submitLabel} onPress={command.run} />
+      <Button label={submitLabel} onPress={action.run} />
     </>
   );
 }
@@ -32,7 +31,7 @@ export function FormScreen<Values extends FieldValues>(props: FormProps<Values> 
   return (
     <>
       <Screen {...props} footer={renderFooter(props)} />
-      <LeaveGuard isDirty={isDirty} isSaved={props.command.hasSucceeded} />
+      <LeaveGuard isDirty={isDirty} isSaved={props.action.hasSucceeded} />
     </>
   );
 }

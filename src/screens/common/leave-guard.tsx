@@ -1,16 +1,19 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { FEEDBACK_TEXT } from '../../text/common';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { Sheet, type SheetProps } from '../../ui/sheet';
+import { useTranslator } from '../../ui/use-translator';
 
-export function DiscardSheet(props: { onConfirm: () => void; onClose: () => void }): ReactNode {
+function DiscardSheet(props: { onConfirm: () => void; onClose: () => void }): ReactNode {
+  const t = useTranslator();
   return (
     <ConfirmSheet
       isDestructive
-      title={FEEDBACK_TEXT.discardTitle}
-      message={FEEDBACK_TEXT.discardMessage}
-      confirmLabel={FEEDBACK_TEXT.discard}
-      cancelLabel={FEEDBACK_TEXT.keepEditing}
+      title={t('feedback.discardTitle')}
+      message={t('feedback.discardMessage')}
+      confirmLabel={t('feedback.discard')}
+      cancelLabel={t('feedback.keepEditing')}
       {...props}
     />
   );
@@ -27,4 +30,16 @@ export function LeaveGuard({ isDirty, isSaved }: { isDirty: boolean; isSaved: ()
 
   if (!blockedAction) return null;
   return <DiscardSheet onConfirm={() => navigation.dispatch(blockedAction)} onClose={() => setBlockedAction(null)} />;
+}
+
+/** A sheet that asks before it is closed with unsaved input in `form`. */
+export function DraftSheet<Values extends FieldValues>(props: SheetProps & { form: UseFormReturn<Values> }): ReactNode {
+  const { isDirty } = useFormState({ control: props.form.control });
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Sheet {...props} onClose={isDirty ? () => setIsConfirming(true) : props.onClose}>
+      {props.children}
+      {isConfirming && <DiscardSheet onConfirm={props.onClose} onClose={() => setIsConfirming(false)} />}
+    </Sheet>
+  );
 }

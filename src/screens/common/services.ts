@@ -1,9 +1,10 @@
-import { type Context, createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { Books } from '../../books/books';
 import type { Business } from '../../domain/business';
 import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
 import type { Ports } from '../../ports/ports';
+import { useRequiredContext } from '../../ui/use-required-context';
 
 export interface BusinessState {
   /** `DEFAULT_BUSINESS` until onboarding is complete. */
@@ -16,12 +17,6 @@ export const PortsContext = createContext<Ports | null>(null);
 export const BooksContext = createContext<Books | null>(null);
 export const BusinessContext = createContext<BusinessState | null>(null);
 export const TodayContext = createContext<IsoDate | null>(null);
-
-export function useRequiredContext<Value>(context: Context<Value | null>, name: string): Value {
-  const value = useContext(context);
-  if (value === null) throw new Error(`${name} has no provider above this component`);
-  return value;
-}
 
 export function usePorts(): Ports {
   return useRequiredContext(PortsContext, 'PortsContext');

@@ -2,11 +2,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useState } from 'react';
 import { getAccount } from '../../books/customers/account';
 import { getLedgerPage } from '../../books/ledger/ledger-page';
-import { CUSTOMER_VIEW_TEXT } from '../../text/lock';
 import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { Text } from '../../ui/text';
-import { BalanceCard } from '../ledger/balance-card';
+import { useTranslator } from '../../ui/use-translator';
+import { BalanceCard } from '../common/balance-card';
 import { EntryRow } from '../common/entry-row';
 import { UpiCard } from '../common/upi-card';
 import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
@@ -14,6 +14,7 @@ import { BillSheet } from './bill-sheet';
 
 /** Leaves out notes, the credit limit, voided entries and every typed reason. */
 export function CustomerLedger({ customerId }: { customerId: number }): ReactNode {
+  const t = useTranslator();
   const account = useBooksQuery(getAccount, customerId);
   const { rows, loadNextPage } = usePagedQuery(getLedgerPage, { customerId, includesVoid: false });
   const [openSaleId, setOpenSaleId] = useState<number | null>(null);
@@ -37,7 +38,7 @@ export function CustomerLedger({ customerId }: { customerId: number }): ReactNod
           <EntryRow entry={row} onPress={row.kind === 'sale' ? () => setOpenSaleId(row.id) : undefined} />
         )}
         header={header}
-        empty={<EmptyState icon={ReceiptText} title={CUSTOMER_VIEW_TEXT.empty} />}
+        empty={<EmptyState icon={ReceiptText} title={t('customerView.empty')} />}
         onEndReached={loadNextPage}
       />
       {openSaleId !== null && <BillSheet saleId={openSaleId} onClose={() => setOpenSaleId(null)} />}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { isNameTaken, listAreas } from '../../books/customers/customer-list';
 import { normalizeName } from '../../domain/names';
-import { CUSTOMER_TEXT } from '../../text/customers';
 import { Disclosure } from '../../ui/disclosure';
 import { DateField } from '../../ui/fields/date-field';
 import { FormChipGroup, FormDateField, FormTextField } from '../../ui/fields/form-fields';
 import { FormPhoneField } from '../../ui/fields/phone-field';
+import { useTranslator } from '../../ui/use-translator';
 import { MoneyField } from '../common/money-field';
 import { ReasonField } from '../common/reason-field';
 import { useToday } from '../common/services';
@@ -18,52 +18,57 @@ interface CustomerFieldsProps extends Partial<StoredCustomer> {
 }
 
 function NameField({ form, customer }: CustomerFieldsProps): ReactNode {
+  const t = useTranslator();
   const name = useWatch({ control: form.control, name: 'name' });
   const isTaken = useBooksQuery(isNameTaken, normalizeName(name), customer?.id ?? null);
   return (
     <FormTextField
       form={form}
       name="name"
-      label={CUSTOMER_TEXT.name}
-      hint={isTaken ? CUSTOMER_TEXT.nameTaken : undefined}
+      label={t('customers.name')}
+      hint={isTaken ? t('customers.nameTaken') : undefined}
       autoCapitalize="words"
     />
   );
 }
 
 function OpeningBalanceFields({ form, opening }: CustomerFieldsProps): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   const [direction, date, owingSince] = useWatch({ control: form.control, name: ['direction', 'date', 'owingSince'] });
   const { dirtyFields } = useFormState({ control: form.control });
   const isChanged = (['amount', 'direction', 'date', 'owingSince'] as const).some((name) => dirtyFields[name]);
   return (
     <>
-      <MoneyField form={form} name="amount" label={CUSTOMER_TEXT.openingBalance} />
+      <MoneyField form={form} name="amount" label={t('customers.openingBalance')} />
       <FormChipGroup
         form={form}
         name="direction"
-        label={CUSTOMER_TEXT.openingDirection}
-        labels={CUSTOMER_TEXT.openingDirections}
+        label={t('customers.openingDirection')}
+        options={['owes', 'advance']}
+        getLabel={(option) => t(`customers.openingDirections.${option}`)}
       />
-      <FormDateField form={form} name="date" label={CUSTOMER_TEXT.openingDate} today={today} maxDate={today} />
+      <FormDateField form={form} name="date" label={t('customers.openingDate')} today={today} maxDate={today} />
       {direction === 'owes' && (
         <DateField
-          label={CUSTOMER_TEXT.owingSince}
+          label={t('customers.owingSince')}
           today={today}
           maxDate={date}
           value={getOwingSince({ date, owingSince })}
           onChange={(value) => form.setValue('owingSince', value, { shouldDirty: true })}
         />
       )}
-      {opening && isChanged && <ReasonField form={form} name="reason" suggestions={CUSTOMER_TEXT.openingReasons} />}
+      {opening && isChanged && (
+        <ReasonField form={form} name="reason" suggestions={['wrongAmount', 'agreedWithCustomer']} />
+      )}
     </>
   );
 }
 
 export function CustomerFields(props: CustomerFieldsProps): ReactNode {
-  const { form, customer } = props;
-  // In a sheet these fields remount after the lock, and what was typed must not fold away.
-  const { creditLimit, notes, amount } = form.getValues();
+  const { form, customer, opening } = props;
+  const t = useTranslator();
+
   const areas = useBooksQuery(listAreas) ?? [];
   return (
     <>
@@ -72,24 +77,27 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
       <FormTextField
         form={form}
         name="area"
-        label={CUSTOMER_TEXT.area}
+        label={t('customers.area')}
         autoCapitalize="words"
-        suggestions={{ label: CUSTOMER_TEXT.knownAreas, values: areas }}
+        suggestions={{ label: t('customers.knownAreas'), values: areas }}
       />
-      <FormTextField form={form} name="creditDays" label={CUSTOMER_TEXT.creditDays} inputMode="numeric" />
-      <Disclosure
-        label={CUSTOMER_TEXT.moreDetails}
-        isInitiallyOpen={customer !== undefined || creditLimit !== '' || notes !== ''}
-      >
+      <FormTextField form={form} name="creditDays" label={t('customers.creditDays')} inputMode="numeric" />
+      <Disclosure label={t('customers.moreDetails')} isInitiallyOpen={customer !== undefined}>
         <MoneyField
           form={form}
           name="creditLimit"
-          label={CUSTOMER_TEXT.creditLimit}
-          hint={CUSTOMER_TEXT.creditLimitHint}
+          label={t('customers.creditLimit')}
+          hint={t('customers.creditLimitHint')}
         />
-        <FormTextField form={form} name="notes" label={CUSTOMER_TEXT.notes} hint={CUSTOMER_TEXT.notesHint} multiline />
+        <FormTextField
+          form={form}
+          name="notes"
+          label={t('customers.notes')}
+          hint={t('customers.notesHint')}
+          multiline
+        />
       </Disclosure>
-      <Disclosure label={CUSTOMER_TEXT.openingBalance} isInitiallyOpen={amount !== ''}>
+      <Disclosure label={t('customers.openingBalance')} isInitiallyOpen={Boolean(opening)}>
         <OpeningBalanceFields {...props} />
       </Disclosure>
     </>

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { findOpeningBalance, saveCustomerWithBalance } from '../../books/adjustments/opening-balance';
 import { getCustomer } from '../../books/customers/customer-store';
-import { CUSTOMER_TEXT } from '../../text/customers';
 import { BlankScreen } from '../../ui/blank-screen';
+import { useTranslator } from '../../ui/use-translator';
 import { FormScreen, FormSheet } from '../common/form-containers';
 import { useBooks, useBusinessState, useToday } from '../common/services';
+import { type ActionState, useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { type CommandState, useFormCommand } from '../common/use-command';
-import { type RouteProps, useAppNavigation } from '../navigation';
+import { type RouteProps, useAppNavigation } from '../routes';
 import { CustomerFields } from './customer-fields';
 import {
   buildCustomerFormValues,
@@ -26,13 +26,13 @@ interface CustomerFormOptions extends Partial<StoredCustomer> {
 
 function useCustomerForm(options: CustomerFormOptions): {
   form: UseFormReturn<CustomerFormValues>;
-  command: CommandState;
+  action: ActionState;
 } {
   const books = useBooks();
   const { business, currency } = useBusinessState();
   const values = buildCustomerFormValues(options, { country: business.country, currency, today: useToday() });
   const form = useForm({ defaultValues: { ...values, name: options.name ?? values.name } });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: (submitted, decisions) =>
       books.write(saveCustomerWithBalance, {
         ...parseCustomerForm(submitted, currency),
@@ -41,17 +41,18 @@ function useCustomerForm(options: CustomerFormOptions): {
       }),
     onSuccess: options.onSuccess,
   });
-  return { form, command };
+  return { form, action };
 }
 
 export function NewCustomerSheet(props: CustomerFormOptions & { onClose: () => void }): ReactNode {
-  const { form, command } = useCustomerForm(props);
+  const t = useTranslator();
+  const { form, action } = useCustomerForm(props);
   return (
     <FormSheet
-      title={CUSTOMER_TEXT.newCustomer}
+      title={t('customers.newCustomer')}
       form={form}
-      command={command}
-      submitLabel={CUSTOMER_TEXT.saveCustomer}
+      action={action}
+      submitLabel={t('customers.saveCustomer')}
       onClose={props.onClose}
     >
       <CustomerFields form={form} />
@@ -60,15 +61,16 @@ export function NewCustomerSheet(props: CustomerFormOptions & { onClose: () => v
 }
 
 function CustomerForm(stored: Partial<StoredCustomer>): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const { customer } = stored;
-  const { form, command } = useCustomerForm({
+  const { form, action } = useCustomerForm({
     ...stored,
     onSuccess: (customerId) => (customer ? navigation.goBack() : navigation.replace('Ledger', { customerId })),
   });
-  const title = customer ? CUSTOMER_TEXT.editCustomer : CUSTOMER_TEXT.newCustomer;
+  const title = customer ? t('customers.editCustomer') : t('customers.newCustomer');
   return (
-    <FormScreen title={title} form={form} command={command} submitLabel={CUSTOMER_TEXT.saveCustomer}>
+    <FormScreen title={title} form={form} action={action} submitLabel={t('customers.saveCustomer')}>
       <CustomerFields form={form} {...stored} />
       {customer?.archivedAt === null && (
         <RemoveCustomerButton customerId={customer.id} onConfirm={() => form.reset()} />

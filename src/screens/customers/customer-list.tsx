@@ -3,12 +3,12 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useMemo } from 'react';
 import type { CustomerListItem } from '../../books/customers/customer-list';
 import { createCustomerSearch } from '../../domain/customer-search';
-import { COMMON_TEXT } from '../../text/common';
-import { CUSTOMER_TEXT } from '../../text/customers';
+import type { Translator } from '../../text/translator';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchField } from '../../ui/fields/search-field';
 import { type ListSection, SectionList } from '../../ui/list';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
+import { useAppNavigation } from '../routes';
 import { CustomerRow } from './customer-row';
 
 interface CustomerListProps {
@@ -25,32 +25,38 @@ interface CustomerListProps {
   offersImport?: boolean;
 }
 
-function buildSections(customers: CustomerListItem[], regularIds: number[] = []): ListSection<CustomerListItem>[] {
+function buildSections(
+  t: Translator,
+  customers: CustomerListItem[],
+  regularIds: number[] = [],
+): ListSection<CustomerListItem>[] {
   const active = new Map(customers.filter(({ archivedAt }) => archivedAt === null).map((item) => [item.id, item]));
   const regulars = regularIds.flatMap((id) => active.get(id) ?? []);
   for (const id of regularIds) active.delete(id);
   return [
-    { title: CUSTOMER_TEXT.regulars, items: regulars },
-    { title: regulars.length > 0 ? CUSTOMER_TEXT.others : undefined, items: [...active.values()] },
-    { title: CUSTOMER_TEXT.archivedSection, items: customers.filter(({ archivedAt }) => archivedAt !== null) },
+    { title: t('customers.regulars'), items: regulars },
+    { title: regulars.length > 0 ? t('customers.others') : undefined, items: [...active.values()] },
+    { title: t('customers.archivedSection'), items: customers.filter(({ archivedAt }) => archivedAt !== null) },
   ];
 }
 
 function NoCustomers({ offersImport = true }: Pick<CustomerListProps, 'offersImport'>): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   if (!offersImport)
-    return <EmptyState icon={Users} title={CUSTOMER_TEXT.empty} message={CUSTOMER_TEXT.emptySheetHint} />;
-  const action = { label: CUSTOMER_TEXT.importCustomers, onPress: () => navigation.navigate('Import') };
-  return <EmptyState icon={Users} title={CUSTOMER_TEXT.empty} message={CUSTOMER_TEXT.emptyHint} action={action} />;
+    return <EmptyState icon={Users} title={t('customers.empty')} message={t('customers.emptySheetHint')} />;
+  const action = { label: t('customers.importCustomers'), onPress: () => navigation.navigate('Import') };
+  return <EmptyState icon={Users} title={t('customers.empty')} message={t('customers.emptyHint')} action={action} />;
 }
 
 export function CustomerList(props: CustomerListProps): ReactNode {
   const { customers, regularIds, searchText, onSearchTextChange, onSelect, header } = props;
+  const t = useTranslator();
   const isSearching = searchText.trim() !== '';
   const search = useMemo(() => (isSearching ? createCustomerSearch(customers) : null), [customers, isSearching]);
   const sections = useMemo(
-    () => (search ? buildSections(search(searchText)) : buildSections(customers, regularIds)),
-    [customers, regularIds, search, searchText],
+    () => (search ? buildSections(t, search(searchText)) : buildSections(t, customers, regularIds)),
+    [t, customers, regularIds, search, searchText],
   );
 
   return (
@@ -62,14 +68,14 @@ export function CustomerList(props: CustomerListProps): ReactNode {
       header={
         <>
           {header}
-          <SearchField label={CUSTOMER_TEXT.search} value={searchText} onChangeText={onSearchTextChange} />
+          <SearchField label={t('customers.search')} value={searchText} onChangeText={onSearchTextChange} />
         </>
       }
       empty={
         customers.length === 0 ? (
           <NoCustomers offersImport={props.offersImport} />
         ) : (
-          <EmptyState icon={SearchX} title={COMMON_TEXT.noMatches} />
+          <EmptyState icon={SearchX} title={t('common.noMatches')} />
         )
       }
     />

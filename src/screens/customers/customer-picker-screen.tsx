@@ -2,20 +2,19 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { listPickerCustomers } from '../../books/customers/customer-list';
-import { PAYMENT_TEXT } from '../../text/collecting';
-import { CUSTOMER_TEXT } from '../../text/customers';
-import { SALE_TEXT } from '../../text/selling';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import type { RouteProps } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
+import { useBooksQuery } from '../common/use-books-query';
+import type { RouteProps } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { useSavedEntry } from '../saved-entry/saved-entry-context';
-import { useBooksQuery } from '../common/use-books-query';
 import { NewCustomerSheet } from './customer-form';
 import { CustomerList } from './customer-list';
 
 /** The first step of a sale or payment. Its form returns here after saving, ready for the next customer. */
 export function CustomerPickerScreen({ navigation, route }: RouteProps<'CustomerPicker'>): ReactNode {
+  const t = useTranslator();
   const { target } = route.params;
   const isSelling = target === 'NewSale';
   const data = useBooksQuery(listPickerCustomers);
@@ -32,13 +31,13 @@ export function CustomerPickerScreen({ navigation, route }: RouteProps<'Customer
 
   return (
     <Screen
-      title={isSelling ? SALE_TEXT.title : PAYMENT_TEXT.title}
+      title={isSelling ? t('sale.title') : t('payment.title')}
       scrolls={false}
       footer={
         <Button
           variant="secondary"
           icon={UserPlus}
-          label={CUSTOMER_TEXT.newCustomer}
+          label={t('customers.newCustomer')}
           onPress={() => setIsAdding(true)}
         />
       }

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import type { CustomerListItem } from '../../books/customers/customer-list';
 import { countDaysOverdue } from '../../domain/aging';
-import { CUSTOMER_TEXT } from '../../text/customers';
-import { describeDaysOverdue } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
 import { Avatar } from '../../ui/avatar';
 import { ListRow } from '../../ui/list-row';
 import { Caption } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 
 export function CustomerRow({ customer, onPress }: { customer: CustomerListItem; onPress: () => void }): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const daysOverdue = countDaysOverdue(customer.oldestDueDate, useToday());
   const hasAdvance = customer.balance < 0;
@@ -22,8 +22,8 @@ export function CustomerRow({ customer, onPress }: { customer: CustomerListItem;
       valueTone={hasAdvance ? 'success' : 'text'}
       detail={
         hasAdvance
-          ? CUSTOMER_TEXT.advance
-          : daysOverdue > 0 && <Caption tone="danger">{describeDaysOverdue(daysOverdue)}</Caption>
+          ? t('customers.advance')
+          : daysOverdue > 0 && <Caption tone="danger">{t('balance.daysOverdue', { count: daysOverdue })}</Caption>
       }
       onPress={onPress}
     />

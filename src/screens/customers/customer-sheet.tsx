@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { type CustomerListItem, listCustomers } from '../../books/customers/customer-list';
-import { CUSTOMER_TEXT } from '../../text/customers';
 import { SelectField } from '../../ui/fields/select-field';
 import { Sheet } from '../../ui/sheet';
+import { useTranslator } from '../../ui/use-translator';
 import { useBooksQuery } from '../common/use-books-query';
 import { CustomerList } from './customer-list';
 
@@ -10,10 +10,11 @@ export function CustomerSheet(props: {
   onSelect: (customer: CustomerListItem) => void;
   onClose: () => void;
 }): ReactNode {
+  const t = useTranslator();
   const customers = useBooksQuery(listCustomers);
   const [searchText, setSearchText] = useState('');
   return (
-    <Sheet title={CUSTOMER_TEXT.customer} scrolls={false} onClose={props.onClose}>
+    <Sheet title={t('customers.customer')} scrolls={false} onClose={props.onClose}>
       {customers && (
         <CustomerList
           customers={customers}
@@ -28,6 +29,7 @@ export function CustomerSheet(props: {
 }
 
 export function CustomerField({ name, onChange }: { name: string; onChange: (customerId: number) => void }): ReactNode {
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectCustomer({ id }: CustomerListItem): void {
@@ -37,7 +39,7 @@ export function CustomerField({ name, onChange }: { name: string; onChange: (cus
 
   return (
     <>
-      <SelectField label={CUSTOMER_TEXT.customer} value={name} onPress={() => setIsOpen(true)} />
+      <SelectField label={t('customers.customer')} value={name} onPress={() => setIsOpen(true)} />
       {isOpen && <CustomerSheet onSelect={selectCustomer} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,24 +1,24 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { listCustomers } from '../../books/customers/customer-list';
-import { CUSTOMER_TEXT } from '../../text/customers';
-import { TAB_LABELS } from '../../text/home';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { useBooksQuery } from '../common/use-books-query';
+import { useAppNavigation } from '../routes';
 import { CustomerList } from './customer-list';
 
 export function CustomersScreen(): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const customers = useBooksQuery(listCustomers);
   const [searchText, setSearchText] = useState('');
   const footer = (
-    <Button icon={UserPlus} label={CUSTOMER_TEXT.newCustomer} onPress={() => navigation.navigate('CustomerForm')} />
+    <Button icon={UserPlus} label={t('customers.newCustomer')} onPress={() => navigation.navigate('CustomerForm')} />
   );
 
   return (
-    <Screen title={TAB_LABELS.Customers} scrolls={false} footer={footer}>
+    <Screen title={t('tabs.Customers')} scrolls={false} footer={footer}>
       {customers && (
         <CustomerList
           customers={customers}

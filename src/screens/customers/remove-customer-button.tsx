@@ -2,14 +2,14 @@ import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { deleteCustomer, hasEntries, setCustomerArchived } from '../../books/customers/customer-store';
-import { CUSTOMER_TEXT } from '../../text/customers';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks } from '../common/services';
+import { useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useCommand } from '../common/use-command';
+import { useAppNavigation } from '../routes';
 
 /** Deletes a customer without entries, and archives one with entries. `onConfirm` runs first. */
 export function RemoveCustomerButton({
@@ -19,11 +19,12 @@ export function RemoveCustomerButton({
   customerId: number;
   onConfirm: () => void;
 }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const books = useBooks();
   const mustArchive = useBooksQuery(hasEntries, customerId);
   const [isConfirming, setIsConfirming] = useState(false);
-  const command = useCommand({
+  const action = useAction({
     isSingleUse: true,
     execute() {
       onConfirm();
@@ -33,7 +34,7 @@ export function RemoveCustomerButton({
   });
 
   if (mustArchive === undefined) return null;
-  const title = mustArchive ? CUSTOMER_TEXT.archiveCustomer : CUSTOMER_TEXT.deleteCustomer;
+  const title = mustArchive ? t('customers.archiveCustomer') : t('customers.deleteCustomer');
   return (
     <>
       <Button
@@ -46,12 +47,12 @@ export function RemoveCustomerButton({
         <ConfirmSheet
           isDestructive
           title={title}
-          message={mustArchive ? CUSTOMER_TEXT.archiveMessage : CUSTOMER_TEXT.deleteMessage}
-          confirmLabel={mustArchive ? CUSTOMER_TEXT.archive : CUSTOMER_TEXT.delete}
-          onConfirm={command.run}
+          message={mustArchive ? t('customers.archiveMessage') : t('customers.deleteMessage')}
+          confirmLabel={mustArchive ? t('customers.archive') : t('customers.delete')}
+          onConfirm={action.run}
           onClose={() => setIsConfirming(false)}
         >
-          <FailureNotice failure={command.failure} />
+          <FailureNotice failure={action.failure} />
         </ConfirmSheet>
       )}
     </>

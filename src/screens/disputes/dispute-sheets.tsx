@@ -4,26 +4,31 @@ import { acceptDispute, raiseDispute, rejectDispute } from '../../books/disputes
 import type { EntrySummary } from '../../books/entries/entry-summary';
 import type { Payment, Sale } from '../../domain/entry';
 import { parseMoney } from '../../domain/money';
-import { COMMON_TEXT } from '../../text/common';
-import { DISPUTE_TEXT } from '../../text/disputes';
-import { BALANCE_DIRECTION_LABELS } from '../../text/entry-details';
+import type { ReasonCode } from '../../text/presets';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
+import { EntryCard } from '../common/entry-card';
 import { ReasonSheet } from '../common/failure-notice';
 import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { useBooks, useCurrency } from '../common/services';
-import { useFormCommand } from '../common/use-command';
-import { EntryCard } from '../entry/entry-card';
+import { useFormAction } from '../common/use-action';
+
+const REASONS: Record<'sale' | 'payment', ReasonCode[]> = {
+  sale: ['shortWeight', 'wrongRate', 'poorQuality', 'notDelivered'],
+  payment: ['saysTheyPaidMore', 'wrongAmount', 'notInTheBank'],
+};
 
 export function RaiseDisputeSheet({ entry, onClose }: { entry: Sale | Payment; onClose: () => void }): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   return (
     <ReasonSheet
-      title={DISPUTE_TEXT.raise}
-      message={DISPUTE_TEXT.raiseMessage}
-      confirmLabel={DISPUTE_TEXT.raiseConfirm}
-      suggestions={DISPUTE_TEXT.reasons[entry.kind]}
+      title={t('disputes.raise')}
+      message={t('disputes.raiseMessage')}
+      confirmLabel={t('disputes.raiseConfirm')}
+      suggestions={REASONS[entry.kind]}
       execute={(reason) => books.write(raiseDispute, { entryId: entry.id, reason })}
       onClose={onClose}
     />
@@ -31,8 +36,8 @@ export function RaiseDisputeSheet({ entry, onClose }: { entry: Sale | Payment; o
 }
 
 interface ResolutionValues {
-  outcome: keyof typeof DISPUTE_TEXT.outcomes;
-  direction: keyof typeof BALANCE_DIRECTION_LABELS;
+  outcome: 'accept' | 'reject';
+  direction: 'less' | 'more';
   amount: string;
   resolution: string;
 }
@@ -44,13 +49,14 @@ interface ResolveDisputeSheetProps {
 }
 
 export function ResolveDisputeSheet({ disputeId, entry, onClose }: ResolveDisputeSheetProps): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const currency = useCurrency();
   const form = useForm<ResolutionValues>({
     defaultValues: { outcome: 'accept', direction: 'less', amount: '', resolution: '' },
   });
   const outcome = useWatch({ control: form.control, name: 'outcome' });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute({ direction, resolution, ...values }, decisions) {
       if (values.outcome === 'reject') return books.write(rejectDispute, { disputeId, resolution });
       const magnitude = parseMoney(values.amount, currency, 'amount');
@@ -62,34 +68,41 @@ export function ResolveDisputeSheet({ disputeId, entry, onClose }: ResolveDisput
 
   return (
     <FormSheet
-      title={DISPUTE_TEXT.decide}
-      submitLabel={DISPUTE_TEXT.submitLabels[outcome]}
+      title={t('disputes.decide')}
+      submitLabel={t(`disputes.submitLabels.${outcome}`)}
       form={form}
-      command={command}
+      action={action}
       onClose={onClose}
     >
       <EntryCard entry={entry} />
-      <FormChipGroup form={form} name="outcome" label={DISPUTE_TEXT.outcome} labels={DISPUTE_TEXT.outcomes} />
+      <FormChipGroup
+        form={form}
+        name="outcome"
+        label={t('disputes.outcome')}
+        options={['accept', 'reject']}
+        getLabel={(option) => t(`disputes.outcomes.${option}`)}
+      />
       {outcome === 'accept' ? (
         <>
           <FormChipGroup
             form={form}
             name="direction"
-            label={DISPUTE_TEXT.direction}
-            labels={BALANCE_DIRECTION_LABELS}
+            label={t('disputes.direction')}
+            options={['less', 'more']}
+            getLabel={(option) => t(`entry.directions.${option}`)}
           />
           <MoneyField
             form={form}
             name="amount"
-            label={COMMON_TEXT.amount}
+            label={t('common.amount')}
             variant="figure"
-            hint={DISPUTE_TEXT.acceptHint}
+            hint={t('disputes.acceptHint')}
           />
         </>
       ) : (
-        <Text>{DISPUTE_TEXT.rejectHint}</Text>
+        <Text>{t('disputes.rejectHint')}</Text>
       )}
-      <FormTextField form={form} name="resolution" label={COMMON_TEXT.note} />
+      <FormTextField form={form} name="resolution" label={t('common.note')} />
     </FormSheet>
   );
 }

@@ -1,20 +1,22 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useState } from 'react';
 import { type DisputeFilter, type DisputeListItem, getDisputePage } from '../../books/disputes/dispute-queries';
-import { DISPUTE_TEXT } from '../../text/disputes';
 import { describeDispute, getEntryTitle } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
+import { formatReason } from '../../text/presets';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterTabs } from '../../ui/filter-tabs';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { usePagedQuery } from '../common/use-books-query';
+import { useAppNavigation } from '../routes';
 
 function DisputeRow({ dispute }: { dispute: DisputeListItem }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const today = useToday();
@@ -22,7 +24,7 @@ function DisputeRow({ dispute }: { dispute: DisputeListItem }): ReactNode {
   return (
     <ListRow
       title={entry.customerName}
-      subtitle={`${joinDetails(getEntryTitle(entry), dispute.reason)}\n${describeDispute(dispute, currency, today)}`}
+      subtitle={`${joinDetails(getEntryTitle(t, entry), formatReason(t, dispute.reason))}\n${describeDispute(t, dispute, currency, today)}`}
       value={formatMoney(Math.abs(entry.amount), currency)}
       onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
     />
@@ -30,21 +32,28 @@ function DisputeRow({ dispute }: { dispute: DisputeListItem }): ReactNode {
 }
 
 export function DisputesScreen(): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState<DisputeFilter>('open');
   const { rows, loadNextPage } = usePagedQuery(getDisputePage, filter);
   const emptyState = (
     <EmptyState
       icon={Scale}
-      title={DISPUTE_TEXT.empty[filter]}
-      message={DISPUTE_TEXT.emptyMessage}
-      action={{ label: DISPUTE_TEXT.openCustomers, onPress: () => navigation.popTo('Tabs', { screen: 'Customers' }) }}
+      title={t(`disputes.empty.${filter}`)}
+      message={t('disputes.emptyMessage')}
+      action={{ label: t('disputes.openCustomers'), onPress: () => navigation.popTo('Tabs', { screen: 'Customers' }) }}
     />
   );
 
   return (
-    <Screen title={DISPUTE_TEXT.title} scrolls={false}>
-      <FilterTabs label={DISPUTE_TEXT.title} labels={DISPUTE_TEXT.filters} value={filter} onChange={setFilter} />
+    <Screen title={t('disputes.title')} scrolls={false}>
+      <FilterTabs
+        label={t('disputes.title')}
+        options={['open', 'decided']}
+        getLabel={(option) => t(`disputes.filters.${option}`)}
+        value={filter}
+        onChange={setFilter}
+      />
       {rows && (
         <List
           scrollResetKey={filter}

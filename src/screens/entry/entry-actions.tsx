@@ -4,12 +4,10 @@ import { type ReactNode, useState } from 'react';
 import type { CustomerPayment } from '../../books/bank/bank-queries';
 import type { EntryDetails } from '../../books/ledger/entry-details';
 import { type ChequePayment, isVoid } from '../../domain/entry';
-import { RETURN_TEXT } from '../../text/adjustments';
-import { TRANSFER_TEXT } from '../../text/bank';
-import { DISPUTE_TEXT } from '../../text/disputes';
 import { ButtonRow } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { SheetButton } from '../../ui/sheet-button';
+import { useTranslator } from '../../ui/use-translator';
 import { ReturnSheet } from '../adjustments/return-sheet';
 import { type ChequeAction, ChequeButtons } from '../cheques/cheque-buttons';
 import { ChequeSheet } from '../cheques/cheque-sheets';
@@ -29,6 +27,7 @@ function ChequeActions({ cheque }: { cheque: CustomerPayment<ChequePayment> }): 
 
 /** The actions on a sale or payment that is not void, apart from edit and void. */
 export function EntryActions({ details }: { details: EntryDetails }): ReactNode {
+  const t = useTranslator();
   const { entry, lines, disputes, isPresentedAgain } = details;
   if (isVoid(entry) || (entry.kind !== 'sale' && entry.kind !== 'payment')) return null;
   const isDisputable = entry.chequeStatus !== 'bounced' && disputes.every(({ status }) => status !== 'open');
@@ -40,21 +39,21 @@ export function EntryActions({ details }: { details: EntryDetails }): ReactNode 
       <ButtonRow>
         {entry.kind === 'payment' && entry.method === 'transfer' && (
           <SheetButton
-            label={entry.confirmedOn === null ? TRANSFER_TEXT.reconcile : TRANSFER_TEXT.untick}
+            label={entry.confirmedOn === null ? t('transfers.reconcile') : t('transfers.untick')}
             renderSheet={(onClose) => <TransferSheet transfer={entry} onClose={onClose} />}
           />
         )}
         {entry.kind === 'sale' && (
           <SheetButton
             icon={Undo2}
-            label={RETURN_TEXT.title}
+            label={t('returns.title')}
             renderSheet={(onClose) => <ReturnSheet sale={entry} lines={lines} onClose={onClose} />}
           />
         )}
         {isDisputable && (
           <SheetButton
             icon={Scale}
-            label={DISPUTE_TEXT.raise}
+            label={t('disputes.raise')}
             renderSheet={(onClose) => <RaiseDisputeSheet entry={entry} onClose={onClose} />}
           />
         )}

@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
 import type { EntryDetails } from '../../books/ledger/entry-details';
-import { DISPUTE_TEXT } from '../../text/disputes';
 import { describeDispute } from '../../text/entries';
 import { joinDetails } from '../../text/format-text';
+import { formatReason } from '../../text/presets';
 import { Banner } from '../../ui/banner';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SheetButton } from '../../ui/sheet-button';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { ResolveDisputeSheet } from '../disputes/dispute-sheets';
 
 export function OpenDisputeBanner({ details: { entry, disputes } }: { details: EntryDetails }): ReactNode {
+  const t = useTranslator();
   const dispute = disputes.find(({ status }) => status === 'open');
   if (!dispute) return null;
   return (
-    <Banner tone="warning" title={DISPUTE_TEXT.openTitle} message={dispute.reason}>
+    <Banner tone="warning" title={t('disputes.openTitle')} message={formatReason(t, dispute.reason)}>
       <SheetButton
-        label={DISPUTE_TEXT.decide}
+        label={t('disputes.decide')}
         renderSheet={(onClose) => <ResolveDisputeSheet disputeId={dispute.id} entry={entry} onClose={onClose} />}
       />
     </Banner>
@@ -24,15 +26,16 @@ export function OpenDisputeBanner({ details: { entry, disputes } }: { details: E
 }
 
 export function DisputeTrail({ details: { disputes } }: { details: EntryDetails }): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   return (
-    <Section title={DISPUTE_TEXT.title}>
+    <Section title={t('disputes.title')}>
       {disputes.map((dispute) => (
         <ListRow
           key={dispute.id}
-          title={dispute.reason}
-          subtitle={joinDetails(describeDispute(dispute, currency, today), dispute.resolution)}
+          title={formatReason(t, dispute.reason)}
+          subtitle={joinDetails(describeDispute(t, dispute, currency, today), dispute.resolution)}
         />
       ))}
     </Section>

@@ -3,23 +3,19 @@ import type { EntryDetails } from '../../books/ledger/entry-details';
 import type { Currency } from '../../domain/currency';
 import { getSaleStatus, isVoid, type Sale } from '../../domain/entry';
 import type { SaleLine } from '../../domain/sale-total';
-import { COMMON_TEXT } from '../../text/common';
-import {
-  CHEQUE_STATUS_LABELS,
-  describeLineQuantity,
-  METHOD_LABELS,
-  PLACE_LABELS,
-  SALE_STATUS_LABELS,
-} from '../../text/entries';
-import { ENTRY_FIELD_LABELS as LABELS } from '../../text/entry-details';
+import { describeLineQuantity } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { formatQuantity, joinDetails } from '../../text/format-text';
+import { formatLabel, formatReason } from '../../text/presets';
+import type { Translator } from '../../text/translator';
 import { RowGroup } from '../../ui/layout';
 import { ListRow, ValueRow } from '../../ui/list-row';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 
 export function SaleBreakdown({ sale, lines }: { sale: Sale; lines: SaleLine[] }): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const { subtotal, discount, roundOff, amount } = sale;
   const hasSubtotal = discount !== 0 || roundOff !== 0;
@@ -28,18 +24,18 @@ export function SaleBreakdown({ sale, lines }: { sale: Sale; lines: SaleLine[] }
       {lines.map((line, index) => (
         <ListRow
           key={index}
-          title={line.item}
-          subtitle={describeLineQuantity(line, currency)}
+          title={formatLabel(t, line.item)}
+          subtitle={describeLineQuantity(t, line, currency)}
           value={formatMoney(line.amount, currency)}
         />
       ))}
-      {hasSubtotal && <ValueRow label={LABELS.subtotal} value={formatMoney(subtotal, currency)} />}
-      {discount !== 0 && <ValueRow label={LABELS.discount} value={formatMoney(-discount, currency)} />}
+      {hasSubtotal && <ValueRow label={t('entry.fields.subtotal')} value={formatMoney(subtotal, currency)} />}
+      {discount !== 0 && <ValueRow label={t('entry.fields.discount')} value={formatMoney(-discount, currency)} />}
       {roundOff !== 0 && (
-        <ValueRow label={LABELS.roundOff} value={formatMoney(roundOff, currency, { showsPlus: true })} />
+        <ValueRow label={t('entry.fields.roundOff')} value={formatMoney(roundOff, currency, { showsPlus: true })} />
       )}
       {(hasSubtotal || lines.length > 1) && (
-        <ValueRow isTotal label={COMMON_TEXT.total} value={formatMoney(amount, currency)} />
+        <ValueRow isTotal label={t('common.total')} value={formatMoney(amount, currency)} />
       )}
     </RowGroup>
   );
@@ -47,6 +43,7 @@ export function SaleBreakdown({ sale, lines }: { sale: Sale; lines: SaleLine[] }
 
 /** The value is false for a field that does not apply to the entry. */
 function listFields(
+  t: Translator,
   { entry, returnedItem }: EntryDetails,
   currency: Currency,
 ): [label: string, value: string | false][] {
@@ -54,29 +51,42 @@ function listFields(
   const bankPayment = entry.kind === 'payment' && entry.method !== 'cash' ? entry : null;
   const confirmedOn = bankPayment?.confirmedOn ?? null;
   return [
-    [LABELS.dueDate, dueDate !== null && (entry.kind === 'sale' || openAmount > 0) && formatDate(dueDate)],
-    [LABELS.status, entry.kind === 'sale' && SALE_STATUS_LABELS[getSaleStatus(entry)]],
-    [LABELS.unpaidAmount, openAmount > 0 && formatMoney(openAmount, currency)],
-    [LABELS.advanceAmount, openAmount < 0 && formatMoney(-openAmount, currency)],
     [
-      LABELS.returned,
-      returnedItem !== null &&
-        joinDetails(returnedItem.name, formatQuantity(returnedItem.quantityThousandths, returnedItem.unit)),
+      t('entry.fields.dueDate'),
+      dueDate !== null && (entry.kind === 'sale' || openAmount > 0) && formatDate(t, dueDate),
     ],
-    [LABELS.method, method !== null && METHOD_LABELS[method]],
-    [LABELS.place, place !== null && PLACE_LABELS[place]],
-    [LABELS.bank, bankPayment?.method === 'cheque' && (bankPayment.bank ?? false)],
-    [LABELS.chequeDate, chequeDate !== null && formatDate(chequeDate)],
-    [LABELS.status, chequeStatus !== null && !isVoid(entry) && CHEQUE_STATUS_LABELS[chequeStatus]],
-    [LABELS.transferReference, bankPayment?.method === 'transfer' && (bankPayment.transferReference ?? false)],
-    [method === 'cheque' ? LABELS.clearedOn : LABELS.reconciledOn, confirmedOn !== null && formatDate(confirmedOn)],
-    [LABELS.bankReference, bankPayment?.bankReference ?? false],
-    [LABELS.note, entry.note ?? false],
+    [t('entry.fields.status'), entry.kind === 'sale' && t(`saleStatuses.${getSaleStatus(entry)}`)],
+    [t('entry.fields.unpaidAmount'), openAmount > 0 && formatMoney(openAmount, currency)],
+    [t('entry.fields.advanceAmount'), openAmount < 0 && formatMoney(-openAmount, currency)],
+    [
+      t('entry.fields.returned'),
+      returnedItem !== null &&
+        joinDetails(
+          formatLabel(t, returnedItem.name),
+          formatQuantity(t, returnedItem.quantityThousandths, returnedItem.unit),
+        ),
+    ],
+    [t('entry.fields.method'), method !== null && t(`methods.${method}`)],
+    [t('entry.fields.place'), place !== null && t(`places.${place}`)],
+    [t('entry.fields.bank'), bankPayment?.method === 'cheque' && (bankPayment.bank ?? false)],
+    [t('entry.fields.chequeDate'), chequeDate !== null && formatDate(t, chequeDate)],
+    [t('entry.fields.status'), chequeStatus !== null && !isVoid(entry) && t(`chequeStatuses.${chequeStatus}`)],
+    [
+      t('entry.fields.transferReference'),
+      bankPayment?.method === 'transfer' && (bankPayment.transferReference ?? false),
+    ],
+    [
+      method === 'cheque' ? t('entry.fields.clearedOn') : t('entry.fields.reconciledOn'),
+      confirmedOn !== null && formatDate(t, confirmedOn),
+    ],
+    [t('entry.fields.bankReference'), bankPayment?.bankReference ?? false],
+    [t('entry.fields.note'), entry.note !== null && formatReason(t, entry.note)],
   ];
 }
 
 export function EntryFields({ details }: { details: EntryDetails }): ReactNode {
-  const fields = listFields(details, useCurrency());
+  const t = useTranslator();
+  const fields = listFields(t, details, useCurrency());
   return (
     <RowGroup>
       {fields.map(([label, value]) => value !== false && <ValueRow key={label} label={label} value={value} />)}

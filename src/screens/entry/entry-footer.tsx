@@ -4,16 +4,16 @@ import { voidEntry } from '../../books/corrections/void-entry';
 import { requireEditableEntry, requireVoidableEntry } from '../../books/entries/guards';
 import type { EntryDetails } from '../../books/ledger/entry-details';
 import { type Entry, isAdjustment, isVoid } from '../../domain/entry';
-import { COMMON_TEXT } from '../../text/common';
 import { getEntryTitle } from '../../text/entries';
-import { ENTRY_TEXT } from '../../text/entry-details';
 import { ButtonRow } from '../../ui/button';
+import { useTranslator } from '../../ui/use-translator';
 import { ReasonSheet } from '../common/failure-notice';
 import { useBooks } from '../common/services';
-import { useAppNavigation } from '../navigation';
+import { useAppNavigation } from '../routes';
 import { GuardedButton } from './guarded-button';
 
 function EditButton({ entry }: { entry: Entry }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
 
   function openForm(): void {
@@ -24,7 +24,7 @@ function EditButton({ entry }: { entry: Entry }): ReactNode {
   return (
     <GuardedButton
       icon={Pencil}
-      label={COMMON_TEXT.edit}
+      label={t('common.edit')}
       entry={entry}
       guard={requireEditableEntry}
       onPress={openForm}
@@ -33,6 +33,7 @@ function EditButton({ entry }: { entry: Entry }): ReactNode {
 }
 
 function VoidButton({ details: { entry, linkedEntries } }: { details: EntryDetails }): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const [isOpen, setIsOpen] = useState(false);
   const hasChildren = linkedEntries.some((linked) => linked.parentKind === entry.kind && !isVoid(linked));
@@ -40,7 +41,7 @@ function VoidButton({ details: { entry, linkedEntries } }: { details: EntryDetai
     <>
       <GuardedButton
         variant="danger"
-        label={COMMON_TEXT.void}
+        label={t('common.void')}
         entry={entry}
         guard={requireVoidableEntry}
         onPress={() => setIsOpen(true)}
@@ -48,10 +49,10 @@ function VoidButton({ details: { entry, linkedEntries } }: { details: EntryDetai
       {isOpen && (
         <ReasonSheet
           isDestructive
-          title={ENTRY_TEXT.describeVoid(getEntryTitle(entry))}
-          message={hasChildren ? `${ENTRY_TEXT.voidMessage} ${ENTRY_TEXT.voidTiedMessage}` : ENTRY_TEXT.voidMessage}
-          confirmLabel={COMMON_TEXT.void}
-          suggestions={ENTRY_TEXT.voidReasons}
+          title={t('entry.voidQuestion', { title: getEntryTitle(t, entry) })}
+          message={hasChildren ? `${t('entry.voidMessage')} ${t('entry.voidTiedMessage')}` : t('entry.voidMessage')}
+          confirmLabel={t('common.void')}
+          suggestions={['enteredTwice', 'wrongCustomer', 'enteredByMistake', 'cancelled']}
           execute={(reason, decisions) => books.write(voidEntry, { entryId: entry.id, reason, decisions })}
           onClose={() => setIsOpen(false)}
         />

@@ -2,33 +2,34 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { EntrySummary } from '../../books/entries/entry-summary';
 import { isVoid } from '../../domain/entry';
-import { COMMON_TEXT } from '../../text/common';
-import { BALANCE_DIRECTION_LABELS, ENTRY_TEXT } from '../../text/entry-details';
 import { formatMoney } from '../../text/format-money';
+import type { Translator } from '../../text/translator';
 import { Badge } from '../../ui/badge';
 import { Card, LAYOUT, Row, RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { getEntryBadge } from '../common/entry-row';
 import { useCurrency, useToday } from '../common/services';
-import { useAppNavigation } from '../navigation';
+import { useAppNavigation } from '../routes';
 
-function getAmountLabel({ kind, amount }: EntrySummary): string {
-  if (kind === 'sale') return COMMON_TEXT.total;
-  if (kind === 'payment') return ENTRY_TEXT.received;
-  if (kind === 'refund') return ENTRY_TEXT.refunded;
-  return amount < 0 ? BALANCE_DIRECTION_LABELS.less : BALANCE_DIRECTION_LABELS.more;
+function getAmountLabel(t: Translator, { kind, amount }: EntrySummary): string {
+  if (kind === 'sale') return t('common.total');
+  if (kind === 'payment') return t('entry.received');
+  if (kind === 'refund') return t('entry.refunded');
+  return amount < 0 ? t('entry.directions.less') : t('entry.directions.more');
 }
 
 /** The amount and state of an entry, and a link to its customer's ledger. */
 export function EntryHeadline({ entry }: { entry: EntrySummary }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
-  const badge = getEntryBadge(entry, useToday());
+  const badge = getEntryBadge(t, entry, useToday());
   return (
     <RowGroup>
       <Card gap="xs">
-        <Caption>{getAmountLabel(entry)}</Caption>
+        <Caption>{getAmountLabel(t, entry)}</Caption>
         <Row wraps>
           <Text
             variant="display"
@@ -42,7 +43,7 @@ export function EntryHeadline({ entry }: { entry: EntrySummary }): ReactNode {
       </Card>
       <ListRow
         title={entry.customerName}
-        subtitle={ENTRY_TEXT.openLedger}
+        subtitle={t('entry.openLedger')}
         onPress={() => navigation.navigate('Ledger', { customerId: entry.customerId })}
       />
     </RowGroup>

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { getEntryDetails } from '../../books/ledger/entry-details';
 import { getEntryTitle } from '../../text/entries';
-import { ENTRY_TEXT } from '../../text/entry-details';
 import { formatDate } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
+import { formatReason } from '../../text/presets';
 import { Banner } from '../../ui/banner';
 import { BlankScreen } from '../../ui/blank-screen';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { AuditHistory } from '../audit/audit-history';
 import { useBooksQuery } from '../common/use-books-query';
-import type { RouteProps } from '../navigation';
+import type { RouteProps } from '../routes';
 import { EntryActions } from './entry-actions';
 import { DisputeTrail, OpenDisputeBanner } from './entry-disputes';
 import { EntryFields, SaleBreakdown } from './entry-fields';
@@ -19,20 +20,23 @@ import { EntryHeadline } from './entry-headline';
 import { EntryLinks } from './entry-links';
 
 export function EntryScreen({ route }: RouteProps<'Entry'>): ReactNode {
+  const t = useTranslator();
   const details = useBooksQuery(getEntryDetails, route.params.entryId);
   if (!details) return <BlankScreen />;
   const { entry } = details;
 
   return (
     <Screen
-      title={getEntryTitle(entry)}
+      title={getEntryTitle(t, entry)}
       subtitle={joinDetails(
-        entry.kind === 'payment' && ENTRY_TEXT.describeReceipt(entry.number),
-        formatDate(entry.date),
+        entry.kind === 'payment' && t('entry.receipt', { number: entry.number }),
+        formatDate(t, entry.date),
       )}
       footer={<EntryFooter details={details} />}
     >
-      {entry.voidReason !== null && <Banner tone="muted" title={ENTRY_TEXT.voidTitle} message={entry.voidReason} />}
+      {entry.voidReason !== null && (
+        <Banner tone="muted" title={t('entry.voidTitle')} message={formatReason(t, entry.voidReason)} />
+      )}
       <EntryHeadline entry={entry} />
       <OpenDisputeBanner details={details} />
       {entry.kind === 'sale' && <SaleBreakdown sale={entry} lines={details.lines} />}
@@ -41,7 +45,7 @@ export function EntryScreen({ route }: RouteProps<'Entry'>): ReactNode {
       <EntryLinks details={details} />
       <DisputeTrail details={details} />
       <AuditHistory records={details.history} />
-      {entry.importId !== null && <Caption>{ENTRY_TEXT.imported}</Caption>}
+      {entry.importId !== null && <Caption>{t('entry.imported')}</Caption>}
     </Screen>
   );
 }

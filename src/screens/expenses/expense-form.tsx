@@ -5,36 +5,37 @@ import { listExpenseCategories } from '../../books/expenses/expense-queries';
 import type { Expense } from '../../books/tables';
 import type { IsoDate } from '../../domain/date';
 import { parseMoney } from '../../domain/money';
-import { normalizeName } from '../../domain/names';
-import { COMMON_TEXT } from '../../text/common';
-import { EXPENSE_TEXT } from '../../text/expenses';
+import { PRESET_CATEGORIES } from '../../domain/presets';
 import { formatMoneyInput } from '../../text/format-money';
+import { formatLabel, resolveLabel } from '../../text/presets';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { SheetButton } from '../../ui/sheet-button';
+import { useTranslator } from '../../ui/use-translator';
+import { EntryDateField } from '../common/entry-date-field';
 import { ReasonSheet } from '../common/failure-notice';
 import { FormScreen } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
-import { ReasonField } from '../common/reason-field';
+import { PresetField, ReasonField } from '../common/reason-field';
 import { useBooks, useCurrency, useToday } from '../common/services';
+import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useFormCommand } from '../common/use-command';
 import { useDateRollover } from '../common/use-date-rollover';
-import { EntryDateField } from '../entry/entry-date-field';
-import { useAppNavigation } from '../navigation';
+import { useAppNavigation } from '../routes';
 
 function VoidExpenseButton({ expenseId }: { expenseId: number }): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   return (
     <SheetButton
       variant="link"
-      label={COMMON_TEXT.void}
+      label={t('common.void')}
       renderSheet={(onClose) => (
         <ReasonSheet
           isDestructive
-          title={EXPENSE_TEXT.voidTitle}
-          message={EXPENSE_TEXT.voidMessage}
-          confirmLabel={COMMON_TEXT.void}
-          suggestions={EXPENSE_TEXT.voidReasons}
+          title={t('expenses.voidTitle')}
+          message={t('expenses.voidMessage')}
+          confirmLabel={t('common.void')}
+          suggestions={['enteredTwice', 'enteredByMistake']}
           execute={(reason) => books.write(voidExpense, { expenseId, reason })}
           onClose={onClose}
         />
@@ -52,15 +53,16 @@ interface ExpenseFormProps {
 }
 
 export function ExpenseForm({ expense, date, children }: ExpenseFormProps): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const books = useBooks();
   const currency = useCurrency();
   const today = useToday();
-  const categories = useBooksQuery(listExpenseCategories, EXPENSE_TEXT.defaultCategories) ?? [];
+  const categories = useBooksQuery(listExpenseCategories, PRESET_CATEGORIES) ?? [];
   const form = useForm({
     defaultValues: {
       amount: formatMoneyInput(expense?.amount ?? null, currency),
-      category: expense?.category ?? '',
+      category: expense ? formatLabel(t, expense.category) : '',
       paidBy: expense?.paidBy ?? 'cash',
       date: expense?.date ?? date ?? today,
       note: expense?.note ?? '',
@@ -68,11 +70,10 @@ export function ExpenseForm({ expense, date, children }: ExpenseFormProps): Reac
     },
   });
   useDateRollover(form, !expense && date === undefined);
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     async execute(values) {
-      const knownCategory = categories.find((name) => normalizeName(name) === normalizeName(values.category));
       const amount = parseMoney(values.amount, currency, 'amount');
-      const request = { ...values, amount, category: knownCategory ?? values.category };
+      const request = { ...values, amount, category: resolveLabel(t, values.category, categories) };
       if (expense) await books.write(editExpense, expense.id, request);
       else await books.write(recordExpense, request);
     },
@@ -81,23 +82,30 @@ export function ExpenseForm({ expense, date, children }: ExpenseFormProps): Reac
 
   return (
     <FormScreen
-      title={expense ? EXPENSE_TEXT.editExpense : EXPENSE_TEXT.newExpense}
+      title={expense ? t('expenses.editExpense') : t('expenses.newExpense')}
       actions={expense && <VoidExpenseButton expenseId={expense.id} />}
       form={form}
-      command={command}
-      submitLabel={EXPENSE_TEXT.save}
+      action={action}
+      submitLabel={t('expenses.save')}
     >
-      <MoneyField form={form} name="amount" label={COMMON_TEXT.amount} variant="display" autoFocus={!expense} />
-      <FormTextField
+      <MoneyField form={form} name="amount" label={t('common.amount')} variant="display" autoFocus={!expense} />
+      <PresetField
         form={form}
         name="category"
-        label={EXPENSE_TEXT.category}
-        suggestions={{ label: EXPENSE_TEXT.usualCategories, values: categories }}
+        formatValue={formatLabel}
+        label={t('expenses.category')}
+        suggestions={{ label: t('expenses.usualCategories'), values: categories }}
       />
-      <FormChipGroup form={form} name="paidBy" label={EXPENSE_TEXT.paidBy} labels={EXPENSE_TEXT.paidByOptions} />
+      <FormChipGroup
+        form={form}
+        name="paidBy"
+        label={t('expenses.paidBy')}
+        options={['cash', 'bank']}
+        getLabel={(option) => t(`expenses.paidByOptions.${option}`)}
+      />
       <EntryDateField form={form} name="date" />
-      <FormTextField form={form} name="note" label={COMMON_TEXT.note} />
-      {expense && <ReasonField form={form} name="reason" suggestions={EXPENSE_TEXT.editReasons} />}
+      <FormTextField form={form} name="note" label={t('common.note')} />
+      {expense && <ReasonField form={form} name="reason" suggestions={['wrongAmount', 'wrongCategory', 'wrongDate']} />}
       {children}
     </FormScreen>
   );

@@ -5,31 +5,34 @@ import { type ExpenseListItem, getExpensePage, sumCurrentMonthExpenses } from '.
 import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
 import { groupBy } from '../../lib/collections';
-import { EXPENSE_TEXT } from '../../text/expenses';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
+import type { Translator } from '../../text/translator';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { type ListSection, SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
-import { useAppNavigation } from '../navigation';
+import { useAppNavigation } from '../routes';
 import { ExpenseRow } from './expense-row';
 
 function buildDaySections(
+  t: Translator,
   expenses: ExpenseListItem[],
   currency: Currency,
   today: IsoDate,
 ): ListSection<ExpenseListItem>[] {
   return [...groupBy(expenses, (expense) => expense.date)].map(([date, items]) => ({
-    title: joinDetails(formatRelativeDate(date, today), formatMoney(items[0]?.dayTotal ?? 0, currency)),
+    title: joinDetails(formatRelativeDate(t, date, today), formatMoney(items[0]?.dayTotal ?? 0, currency)),
     items,
   }));
 }
 
 export function ExpensesScreen(): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const today = useToday();
@@ -38,14 +41,16 @@ export function ExpensesScreen(): ReactNode {
 
   return (
     <Screen
-      title={EXPENSE_TEXT.title}
-      subtitle={monthTotal === undefined ? '' : EXPENSE_TEXT.describeMonthTotal(formatMoney(monthTotal, currency))}
+      title={t('expenses.title')}
+      subtitle={monthTotal === undefined ? '' : t('expenses.monthTotal', { amount: formatMoney(monthTotal, currency) })}
       scrolls={false}
-      footer={<Button icon={Plus} label={EXPENSE_TEXT.newExpense} onPress={() => navigation.navigate('ExpenseForm')} />}
+      footer={
+        <Button icon={Plus} label={t('expenses.newExpense')} onPress={() => navigation.navigate('ExpenseForm')} />
+      }
     >
       {rows && (
         <SectionList
-          sections={buildDaySections(rows, currency, today)}
+          sections={buildDaySections(t, rows, currency, today)}
           getKey={(expense) => expense.id}
           renderItem={(expense) => (
             <ExpenseRow
@@ -54,7 +59,7 @@ export function ExpensesScreen(): ReactNode {
             />
           )}
           onEndReached={loadNextPage}
-          empty={<EmptyState icon={Wallet} title={EXPENSE_TEXT.empty} message={EXPENSE_TEXT.emptyMessage} />}
+          empty={<EmptyState icon={Wallet} title={t('expenses.empty')} message={t('expenses.emptyMessage')} />}
         />
       )}
     </Screen>

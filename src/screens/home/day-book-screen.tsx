@@ -1,21 +1,21 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { type ReactNode, useMemo } from 'react';
 import { getDayBook } from '../../books/ledger/day-book';
-import { COMMON_TEXT } from '../../text/common';
 import { formatWeekdayDate } from '../../text/format-date';
-import { DAY_BOOK_TEXT, HOME_TEXT } from '../../text/home';
 import { ChipGroup } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
 import { DateField } from '../../ui/fields/date-field';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import type { RouteProps } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { EntryRow } from '../common/entry-row';
 import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import type { RouteProps } from '../routes';
 import { TradeTotalCards } from './trade-total-cards';
 
 export function DayBookScreen({ navigation, route }: RouteProps<'DayBook'>): ReactNode {
+  const t = useTranslator();
   const { date, filter } = route.params;
   const today = useToday();
   const dayBook = useBooksQuery(getDayBook, date);
@@ -29,7 +29,7 @@ export function DayBookScreen({ navigation, route }: RouteProps<'DayBook'>): Rea
   const dateField = (
     <DateField
       isCompact
-      label={COMMON_TEXT.date}
+      label={t('common.date')}
       value={date}
       today={today}
       maxDate={today}
@@ -37,7 +37,7 @@ export function DayBookScreen({ navigation, route }: RouteProps<'DayBook'>): Rea
     />
   );
   return (
-    <Screen title={DAY_BOOK_TEXT.title} subtitle={formatWeekdayDate(date)} actions={dateField} scrolls={false}>
+    <Screen title={t('dayBook.title')} subtitle={formatWeekdayDate(t, date)} actions={dateField} scrolls={false}>
       {dayBook && (
         <List
           items={entries}
@@ -47,12 +47,16 @@ export function DayBookScreen({ navigation, route }: RouteProps<'DayBook'>): Rea
           )}
           header={
             <>
-              <TradeTotalCards totals={dayBook.totals} labels={DAY_BOOK_TEXT.filters} onPress={setFilter} />
+              <TradeTotalCards
+                totals={dayBook.totals}
+                labels={{ sale: t('dayBook.filters.sale'), payment: t('dayBook.filters.payment') }}
+                onPress={setFilter}
+              />
               <ChipGroup
-                label={DAY_BOOK_TEXT.filter}
+                label={t('dayBook.filter')}
                 options={['all', 'sale', 'payment'] as const}
                 value={filter}
-                getLabel={(option) => DAY_BOOK_TEXT.filters[option]}
+                getLabel={(option) => t(`dayBook.filters.${option}`)}
                 onChange={setFilter}
               />
             </>
@@ -60,8 +64,8 @@ export function DayBookScreen({ navigation, route }: RouteProps<'DayBook'>): Rea
           empty={
             <EmptyState
               icon={BookOpen}
-              title={DAY_BOOK_TEXT.empty}
-              action={{ label: HOME_TEXT.newSale, onPress: startSale }}
+              title={t('dayBook.empty')}
+              action={{ label: t('home.newSale'), onPress: startSale }}
             />
           }
         />

@@ -5,18 +5,19 @@ import type { ReactNode } from 'react';
 import { getHomeSummary } from '../../books/home/home-summary';
 import { formatWeekdayDate } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
-import { HOME_TEXT } from '../../text/home';
 import { Button, ButtonRow } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { BusinessLogo } from '../common/business-logo';
 import { useBusiness, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useAppNavigation } from '../routes';
 import { NeedsYou } from './needs-you';
 import { OutstandingCard } from './outstanding-card';
 import { TradeTotalCards } from './trade-total-cards';
 
 export function HomeScreen(): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const business = useBusiness();
   const today = useToday();
@@ -27,12 +28,12 @@ export function HomeScreen(): ReactNode {
       <Button
         variant="secondary"
         icon={ArrowDownLeft}
-        label={HOME_TEXT.payment}
+        label={t('home.payment')}
         onPress={() => navigation.navigate('CustomerPicker', { target: 'NewPayment' })}
       />
       <Button
         icon={Plus}
-        label={HOME_TEXT.newSale}
+        label={t('home.newSale')}
         onPress={() => navigation.navigate('CustomerPicker', { target: 'NewSale' })}
       />
     </ButtonRow>
@@ -41,7 +42,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       title={business.name}
-      subtitle={joinDetails(formatWeekdayDate(today), summary?.isTodayClosed && HOME_TEXT.dayClosed)}
+      subtitle={joinDetails(formatWeekdayDate(t, today), summary?.isTodayClosed && t('home.dayClosed'))}
       leading={<BusinessLogo />}
       footer={footer}
     >
@@ -50,14 +51,14 @@ export function HomeScreen(): ReactNode {
           <OutstandingCard summary={summary} onPress={() => navigation.navigate('Tabs', { screen: 'Collect' })} />
           <TradeTotalCards
             totals={summary}
-            labels={{ sale: HOME_TEXT.todaysSales, payment: HOME_TEXT.todaysCollections }}
+            labels={{ sale: t('home.todaysSales'), payment: t('home.todaysCollections') }}
             onPress={(filter) => navigation.navigate('DayBook', { date: today, filter })}
           />
           <NeedsYou />
           <Button
             variant="secondary"
             icon={Moon}
-            label={HOME_TEXT.endOfDay}
+            label={t('home.endOfDay')}
             onPress={() => navigation.navigate('EndOfDay', { date: today })}
           />
         </>

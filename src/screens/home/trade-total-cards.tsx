@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TradeTotals } from '../../books/home/home-summary';
 import { formatMoney } from '../../text/format-money';
-import { HOME_TEXT } from '../../text/home';
 import { Card, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 
 interface TradeTotalCardsProps {
@@ -15,11 +15,12 @@ interface TradeTotalCardsProps {
 }
 
 export function TradeTotalCards({ totals, labels, onPress }: TradeTotalCardsProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const { sales, billCount, collections, paymentCount } = totals;
   const cards = [
-    { kind: 'sale', tone: 'text', amount: sales, count: HOME_TEXT.describeBillCount(billCount) },
-    { kind: 'payment', tone: 'success', amount: collections, count: HOME_TEXT.describePaymentCount(paymentCount) },
+    { kind: 'sale', tone: 'text', amount: sales, count: t('home.billCount', { count: billCount }) },
+    { kind: 'payment', tone: 'success', amount: collections, count: t('home.paymentCount', { count: paymentCount }) },
   ] as const;
   return (
     <Row wraps gap="md">

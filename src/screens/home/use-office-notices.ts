@@ -6,14 +6,15 @@ import { listDatesToClose } from '../../books/closing/close-queries';
 import { countOpenDisputes } from '../../books/disputes/dispute-queries';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
-import { OFFICE_NOTICE_TEXT } from '../../text/office-notices';
 import type { ListRowProps } from '../../ui/list-row';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useAppNavigation } from '../routes';
 
 /** Rows for cheques ready to deposit, open disputes and days to close. Their titles are unique. */
 export function useOfficeNotices(): ListRowProps[] {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const today = useToday();
@@ -23,14 +24,14 @@ export function useOfficeNotices(): ListRowProps[] {
 
   const notices: ListRowProps[] = datesToClose.map((date) => ({
     icon: Moon,
-    title: OFFICE_NOTICE_TEXT.describeUnclosedDay(formatRelativeDate(date, today)),
-    subtitle: OFFICE_NOTICE_TEXT.unclosedDayHint,
+    title: t('home.notices.unclosedDay', { date: formatRelativeDate(t, date, today) }),
+    subtitle: t('home.notices.unclosedDayHint'),
     onPress: () => navigation.navigate('EndOfDay', { date }),
   }));
   if (cheques && cheques.paymentCount > 0) {
     notices.push({
       icon: Landmark,
-      title: OFFICE_NOTICE_TEXT.describeCheques(cheques.paymentCount),
+      title: t('home.notices.cheques', { count: cheques.paymentCount }),
       subtitle: formatMoney(cheques.amount, currency),
       onPress: () => navigation.navigate('Cheques'),
     });
@@ -38,8 +39,8 @@ export function useOfficeNotices(): ListRowProps[] {
   if (disputeCount > 0) {
     notices.push({
       icon: Scale,
-      title: OFFICE_NOTICE_TEXT.describeDisputes(disputeCount),
-      subtitle: OFFICE_NOTICE_TEXT.disputesHint,
+      title: t('home.notices.disputes', { count: disputeCount }),
+      subtitle: t('home.notices.disputesHint'),
       onPress: () => navigation.navigate('Disputes'),
     });
   }

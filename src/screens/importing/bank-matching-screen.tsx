@@ -1,9 +1,9 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
 import { listMissingFields, saveMapping } from '../../importing/table/choose-layout';
-import { BANK_MATCHING_TEXT } from '../../text/bank-matching';
 import { BlankScreen } from '../../ui/blank-screen';
 import { EmptyState } from '../../ui/empty-state';
+import { useTranslator } from '../../ui/use-translator';
 import { useBooks } from '../common/services';
 import { ColumnsStep } from './columns-step';
 import { FileStep, type PickedFile } from './file-step';
@@ -38,11 +38,12 @@ function StatementWizard(props: StatementProps): ReactNode {
 }
 
 export function BankMatchingScreen(): ReactNode {
+  const t = useTranslator();
   const [file, setFile] = useState<PickedFile | null>(null);
   if (file) return <StatementWizard file={file} onClose={() => setFile(null)} />;
   return (
-    <FileStep title={BANK_MATCHING_TEXT.title} onRead={setFile}>
-      <EmptyState icon={Landmark} title={BANK_MATCHING_TEXT.introTitle} message={BANK_MATCHING_TEXT.intro} />
+    <FileStep title={t('bankMatching.title')} onRead={setFile}>
+      <EmptyState icon={Landmark} title={t('bankMatching.introTitle')} message={t('bankMatching.intro')} />
     </FileStep>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { CreditMatch } from '../../importing/bank/match-credits';
 import type { Statement } from '../../importing/bank/read-credits';
-import { BANK_MATCHING_TEXT, describeBankPayment } from '../../text/bank-matching';
+import { describeBankPayment } from '../../importing/wording/questions';
 import { formatShortDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -9,22 +9,24 @@ import { Card, RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Text } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { renderOptionRows } from './option-rows';
 import type { OptionsState } from './use-reading';
 
 export function StatementSummary({ statement, ...optionsState }: OptionsState & { statement: Statement }): ReactNode {
+  const t = useTranslator();
   const { source, records, amount } = statement;
   return (
     <>
       <Card gap="xs">
-        <Caption>{BANK_MATCHING_TEXT.summary}</Caption>
+        <Caption>{t('bankMatching.summary')}</Caption>
         <Text variant="figure">
-          {joinDetails(BANK_MATCHING_TEXT.describeCredits(records.length), formatMoney(amount, source.currency))}
+          {joinDetails(t('bankMatching.credits', { count: records.length }), formatMoney(amount, source.currency))}
         </Text>
-        {records.length === 0 && <Caption>{BANK_MATCHING_TEXT.noCreditsHint}</Caption>}
+        {records.length === 0 && <Caption>{t('bankMatching.noCreditsHint')}</Caption>}
       </Card>
-      <RowGroup>{renderOptionRows(source, optionsState)}</RowGroup>
+      <RowGroup>{renderOptionRows(t, source, optionsState)}</RowGroup>
     </>
   );
 }
@@ -37,13 +39,14 @@ interface CreditRowProps {
 }
 
 export function CreditRow({ match, isTicked, onPress }: CreditRowProps): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   const { narration } = match.credit;
   const amount = formatMoney(match.credit.amount, useCurrency());
-  const date = formatShortDate(match.credit.date, today);
+  const date = formatShortDate(t, match.credit.date, today);
 
   if (match.status === 'unmatched') {
-    const action = match.candidates.length === 0 ? BANK_MATCHING_TEXT.addPayment : BANK_MATCHING_TEXT.choosePayment;
+    const action = match.candidates.length === 0 ? t('bankMatching.addPayment') : t('bankMatching.choosePayment');
     const detail = (
       <Text variant="label" tone="primary" align="right">
         {action}
@@ -53,10 +56,10 @@ export function CreditRow({ match, isTicked, onPress }: CreditRowProps): ReactNo
   }
 
   const { payment, basis, status } = match;
-  const details = `${describeBankPayment(payment, today)}\n${BANK_MATCHING_TEXT.describeBankLine(joinDetails(date, narration))}`;
+  const details = `${describeBankPayment(t, payment, today)}\n${t('bankMatching.bankLine', { details: joinDetails(date, narration) })}`;
   if (status === 'recorded')
     return <ListRow title={payment.customerName} subtitle={details} value={amount} valueTone="muted" />;
-  const subtitle = `${details}\n${BANK_MATCHING_TEXT.bases[basis]}`;
+  const subtitle = `${details}\n${t(`bankMatching.bases.${basis}`)}`;
   return (
     <CheckRow
       title={joinDetails(amount, payment.customerName)}

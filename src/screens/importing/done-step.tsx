@@ -1,28 +1,31 @@
 import { type ReactNode, useMemo } from 'react';
-import { listSkippedRows } from '../../importing/notices';
 import type { ImportPlan } from '../../importing/plan/plan-import';
+import { listSkippedRows } from '../../importing/wording/notices';
 import { sumBy } from '../../lib/collections';
-import { COMMON_TEXT } from '../../text/common';
-import { formatRecordCount } from '../../text/import-notices';
-import { PREVIEW_TEXT } from '../../text/import-wizard';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { List } from '../../ui/list';
+import { useTranslator } from '../../ui/use-translator';
 import { ErrorRow } from './error-row';
 import { SkippedRowsButton } from './skipped-rows-button';
 import { type StepProps, StepScreen } from './step-screen';
 
 export function DoneStep({ subtitle, plan, onBack }: StepProps & { plan: ImportPlan }): ReactNode {
-  const skipped = useMemo(() => listSkippedRows(plan), [plan]);
-  const records = formatRecordCount(plan.accepted.length, plan.reading.sheetType);
+  const t = useTranslator();
+  const skipped = useMemo(() => listSkippedRows(t, plan), [t, plan]);
+
   const header = (
     <>
-      <Banner tone="success" title={PREVIEW_TEXT.describeAdded(records)} message={PREVIEW_TEXT.undoHint} />
+      <Banner
+        tone="success"
+        title={t(`importPreview.importedCounts.${plan.reading.sheetType}`, { count: plan.accepted.length })}
+        message={t('importPreview.undoHint')}
+      />
       {skipped.length > 0 && (
         <Banner
           tone="warning"
-          title={PREVIEW_TEXT.describeSkipped(sumBy(skipped, ({ rows }) => rows.length))}
-          message={PREVIEW_TEXT.mendHint}
+          title={t('importPreview.skippedRowCount', { count: sumBy(skipped, ({ rows }) => rows.length) })}
+          message={t('importPreview.mendHint')}
         >
           <SkippedRowsButton plan={plan} />
         </Banner>
@@ -31,11 +34,11 @@ export function DoneStep({ subtitle, plan, onBack }: StepProps & { plan: ImportP
   );
   return (
     <StepScreen
-      title={PREVIEW_TEXT.doneTitle}
+      title={t('importPreview.doneTitle')}
       subtitle={subtitle}
       onBack={onBack}
       scrolls={false}
-      footer={<Button label={COMMON_TEXT.done} onPress={onBack} />}
+      footer={<Button label={t('common.done')} onPress={onBack} />}
     >
       <List
         header={header}

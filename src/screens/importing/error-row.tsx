@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import type { RowMessage } from '../../text/import-problems';
+import type { RowMessage } from '../../importing/wording/problems';
 import { ListRow } from '../../ui/list-row';
 
 export function ErrorRow({ title, message, onPress }: RowMessage & { onPress?: () => void }): ReactNode {

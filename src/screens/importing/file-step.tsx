@@ -1,15 +1,15 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { DEFAULT_LIMITS, FileError, type FileProblem, getMaxFileBytes } from '../../importing/file/file-error';
+import { DEFAULT_LIMITS, FileError, getMaxFileBytes } from '../../importing/file/file-error';
 import { readSheets } from '../../importing/file/read-file';
 import type { Sheet } from '../../importing/sheet';
 import type { IncomingFile, Pickers } from '../../ports/files';
-import { describeFileProblem } from '../../text/import-problems';
-import { IMPORT_TEXT } from '../../text/import-wizard';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen, type ScreenProps } from '../../ui/screen';
+import { useTranslator } from '../../ui/use-translator';
+import { FailureNotice } from '../common/failure-notice';
 import { usePorts } from '../common/services';
+import { useAction } from '../common/use-action';
 import { LabelledProgress } from './step-screen';
 
 export interface PickedFile {
@@ -34,10 +34,10 @@ interface FileStepProps extends ScreenProps {
 
 /** A screen whose main action picks and reads a spreadsheet. It shows the progress, or why the file is refused. */
 export function FileStep({ onRead, children, ...screenProps }: FileStepProps): ReactNode {
+  const t = useTranslator();
   const { pickers } = usePorts();
-  const isBusyRef = useRef(false);
+
   const [fraction, setFraction] = useState<number | null>(null);
-  const [problem, setProblem] = useState<FileProblem | null>(null);
 
   const onProgressShownRef = useRef<() => void>(undefined);
   const isReading = fraction !== null;
@@ -54,38 +54,24 @@ export function FileStep({ onRead, children, ...screenProps }: FileStepProps): R
   }
 
   async function chooseFile(): Promise<void> {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
-    setProblem(null);
-    try {
-      const file = await pickFile(pickers);
-      if (file) {
-        await showProgress();
-        await onRead({ fileName: file.fileName, sheets: await readSheets(file, { onProgress: setFraction }) });
-      }
-    } catch (error) {
-      if (!(error instanceof FileError)) console.error(error);
-      setProblem(error instanceof FileError ? error.problem : { code: 'unreadable' });
-    }
-    setFraction(null);
-    isBusyRef.current = false;
+    const file = await pickFile(pickers);
+    if (!file) return;
+    await showProgress();
+    await onRead({ fileName: file.fileName, sheets: await readSheets(file, { onProgress: setFraction }) });
   }
+
+  const action = useAction({ kind: 'readFile', execute: () => chooseFile().finally(() => setFraction(null)) });
 
   const footer = (
     <>
-      {isReading && <LabelledProgress label={IMPORT_TEXT.reading} fraction={fraction} />}
-      <Button
-        icon={FileSpreadsheet}
-        label={IMPORT_TEXT.chooseFile}
-        disabled={isReading}
-        onPress={() => void chooseFile()}
-      />
+      {isReading && <LabelledProgress label={t('importing.reading')} fraction={fraction} />}
+      <Button icon={FileSpreadsheet} label={t('importing.chooseFile')} disabled={isReading} onPress={action.run} />
     </>
   );
   return (
     // A new key resets the scroll position, which brings the banner into view.
-    <Screen key={problem?.code} {...screenProps} footer={footer}>
-      {problem && <Banner tone="danger" message={describeFileProblem(problem)} />}
+    <Screen key={action.failure?.message} {...screenProps} footer={footer}>
+      <FailureNotice failure={action.failure} />
       {children}
     </Screen>
   );

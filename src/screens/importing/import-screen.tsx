@@ -2,46 +2,49 @@ import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 import { IMPORT_TYPES } from '../../books/import-tables';
 import { buildTemplateFile } from '../../importing/export-files';
-import { IMPORT_FILE_TEXT, SHEET_TYPE_LABELS } from '../../text/import-files';
-import { IMPORT_TEXT } from '../../text/import-wizard';
 import { Button, ButtonRow } from '../../ui/button';
 import { Card, Column, SectionTitle } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
+import { FailureNotice } from '../common/failure-notice';
 import { useShare } from '../common/use-share';
 import { FileStep, type PickedFile } from './file-step';
 import { ImportWizard } from './import-wizard';
 import { PastImports } from './past-imports';
+import { describeStep } from './step-screen';
 
 function TemplateButtons(): ReactNode {
-  const { share, failureBanner } = useShare();
+  const t = useTranslator();
+  const share = useShare();
   return (
     <Column>
-      <SectionTitle>{IMPORT_TEXT.templates}</SectionTitle>
+      <SectionTitle>{t('importing.templates')}</SectionTitle>
       <ButtonRow>
         {IMPORT_TYPES.map((sheetType) => (
           <Button
             key={sheetType}
             variant="outline"
             icon={Download}
-            label={SHEET_TYPE_LABELS[sheetType]}
-            accessibilityLabel={IMPORT_FILE_TEXT.getTemplateName(sheetType)}
-            onPress={() => share(async (sharing) => sharing.shareFile(await buildTemplateFile(sheetType)))}
+            label={t(`sheetTypes.${sheetType}`)}
+            accessibilityLabel={t(`importFiles.templateNames.${sheetType}`)}
+            onPress={() => share.run(async (sharing) => sharing.shareFile(await buildTemplateFile(t, sheetType)))}
           />
         ))}
       </ButtonRow>
-      {failureBanner}
+      <FailureNotice failure={share.failure} />
     </Column>
   );
 }
 
 export function ImportScreen(): ReactNode {
+  const t = useTranslator();
   const [file, setFile] = useState<PickedFile | null>(null);
   if (file) return <ImportWizard file={file} onClose={() => setFile(null)} />;
   return (
-    <FileStep title={IMPORT_TEXT.title} subtitle={IMPORT_TEXT.describeStep(1)} onRead={setFile}>
+    <FileStep title={t('importing.title')} subtitle={describeStep(t, 1)} onRead={setFile}>
       <Card>
-        <Text variant="strong">{IMPORT_TEXT.introTitle}</Text>
-        <Text tone="muted">{IMPORT_TEXT.intro}</Text>
+        <Text variant="strong">{t('importing.introTitle')}</Text>
+        <Text tone="muted">{t('importing.intro')}</Text>
       </Card>
       <TemplateButtons />
       <PastImports />

@@ -2,19 +2,20 @@ import { type ReactNode, useState } from 'react';
 import { IMPORT_TYPES, type ImportType } from '../../books/import-tables';
 import type { ImportPlan } from '../../importing/plan/plan-import';
 import { joinDetails } from '../../text/format-text';
-import { SHEET_TYPE_LABELS } from '../../text/import-files';
-import { IMPORT_TEXT } from '../../text/import-wizard';
 import { BlankScreen } from '../../ui/blank-screen';
+import { useTranslator } from '../../ui/use-translator';
 import { ColumnsStep } from './columns-step';
 import { DoneStep } from './done-step';
 import type { PickedFile } from './file-step';
 import { PreviewStep } from './preview-step';
 import { SheetStep } from './sheet-step';
+import { describeStep } from './step-screen';
 import { useLayout } from './use-layout';
 
 const STEP_NUMBERS = { sheet: 2, columns: 3, preview: 4 };
 
 export function ImportWizard({ file, onClose }: { file: PickedFile; onClose: () => void }): ReactNode {
+  const t = useTranslator();
   const { fileName, sheets } = file;
   const layoutState = useLayout<ImportType>(sheets, IMPORT_TYPES);
   const [step, setStep] = useState<keyof typeof STEP_NUMBERS>('sheet');
@@ -24,9 +25,9 @@ export function ImportWizard({ file, onClose }: { file: PickedFile; onClose: () 
 
   const { layout } = layoutState;
   const subtitle = joinDetails(
-    IMPORT_TEXT.describeStep(STEP_NUMBERS[step]),
+    describeStep(t, STEP_NUMBERS[step]),
     fileName,
-    step !== 'sheet' && SHEET_TYPE_LABELS[layout.sheetType],
+    step !== 'sheet' && t(`sheetTypes.${layout.sheetType}`),
   );
   switch (step) {
     case 'sheet':

@@ -9,17 +9,16 @@ import {
 import { readStatement } from '../../importing/bank/read-credits';
 import type { Layout } from '../../importing/table/layout';
 import type { RowError } from '../../importing/table/row-error';
-import { BANK_MATCHING_TEXT } from '../../text/bank-matching';
-import { COMMON_TEXT } from '../../text/common';
-import { describeRowError } from '../../text/import-problems';
+import { describeRowError } from '../../importing/wording/problems';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks } from '../common/services';
-import { useCommand } from '../common/use-command';
+import { useAction } from '../common/use-action';
+import { useAppNavigation } from '../routes';
 import { CreditRow, StatementSummary } from './credit-rows';
 import { ErrorRow } from './error-row';
 import { LabelledProgress } from './step-screen';
@@ -34,6 +33,7 @@ interface MatchesStepProps {
 }
 
 export function MatchesStep({ subtitle, layout, onChangeColumns }: MatchesStepProps): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const navigation = useAppNavigation();
   const [isRejectedByRow, setIsRejectedByRow] = useState<Record<number, boolean>>({});
@@ -47,13 +47,13 @@ export function MatchesStep({ subtitle, layout, onChangeColumns }: MatchesStepPr
   const { result: matches, fraction: matchFraction } = useJob(matchJob, books.subscribe);
 
   const ticked = listProposedMatches(matches ?? []).filter(({ credit }) => !isRejectedByRow[credit.rowNumber]);
-  const confirmCommand = useCommand({ execute: () => books.write(confirmBankMatches, ticked) });
-  const resolveCommand = useCommand({
+  const confirmAction = useAction({ execute: () => books.write(confirmBankMatches, ticked) });
+  const resolveAction = useAction({
     execute: (resolution: CreditResolution) => books.write(resolution),
     onSuccess: setSuccessMessage,
   });
   // Until the list is matched again, a credit that was just recorded still looks unmatched.
-  const isStale = (readFraction ?? matchFraction) !== null || confirmCommand.isRunning || resolveCommand.isRunning;
+  const isStale = (readFraction ?? matchFraction) !== null || confirmAction.isRunning || resolveAction.isRunning;
 
   function selectMatch(match: CreditMatch): void {
     const { rowNumber } = match.credit;
@@ -65,32 +65,32 @@ export function MatchesStep({ subtitle, layout, onChangeColumns }: MatchesStepPr
 
   const footer = (
     <>
-      <FailureNotice failure={confirmCommand.failure ?? resolveCommand.failure} />
+      <FailureNotice failure={confirmAction.failure ?? resolveAction.failure} />
       {successMessage !== null && <Banner tone="success" message={successMessage} />}
-      {!matches && <LabelledProgress label={BANK_MATCHING_TEXT.matching} fraction={readFraction ?? 1} />}
+      {!matches && <LabelledProgress label={t('bankMatching.matching')} fraction={readFraction ?? 1} />}
       {ticked.length > 0 ? (
         <Button
-          label={BANK_MATCHING_TEXT.getConfirmLabel(ticked.length)}
+          label={t('bankMatching.confirm', { count: ticked.length })}
           disabled={isStale}
-          onPress={confirmCommand.run}
+          onPress={confirmAction.run}
         />
       ) : (
-        <Button variant="secondary" label={COMMON_TEXT.done} onPress={() => navigation.goBack()} />
+        <Button variant="secondary" label={t('common.done')} onPress={() => navigation.goBack()} />
       )}
     </>
   );
 
   return (
-    <Screen title={BANK_MATCHING_TEXT.title} subtitle={subtitle} scrolls={false} footer={footer}>
+    <Screen title={t('bankMatching.title')} subtitle={subtitle} scrolls={false} footer={footer}>
       {statement && matches && (
         <SectionList<CreditMatch | RowError>
           header={<StatementSummary statement={statement} {...optionsState} />}
           sections={[
             ...(['proposed', 'unmatched', 'recorded'] as const).map((status) => ({
-              title: BANK_MATCHING_TEXT.sections[status],
+              title: t(`bankMatching.sections.${status}`),
               items: matches.filter((match) => match.status === status),
             })),
-            { title: BANK_MATCHING_TEXT.sections.errors, items: statement.errors },
+            { title: t('bankMatching.sections.errors'), items: statement.errors },
           ]}
           getKey={(item) => ('credit' in item ? item.credit : item.row).rowNumber}
           renderItem={(item) =>
@@ -101,14 +101,14 @@ export function MatchesStep({ subtitle, layout, onChangeColumns }: MatchesStepPr
                 onPress={() => selectMatch(item)}
               />
             ) : (
-              <ErrorRow {...describeRowError(item, statement.source)} />
+              <ErrorRow {...describeRowError(t, item, statement.source)} />
             )
           }
-          footer={<Button variant="outline" label={BANK_MATCHING_TEXT.changeColumns} onPress={onChangeColumns} />}
+          footer={<Button variant="outline" label={t('bankMatching.changeColumns')} onPress={onChangeColumns} />}
         />
       )}
       {openMatch && (
-        <UnmatchedCreditSheet match={openMatch} onResolve={resolveCommand.run} onClose={() => setOpenMatch(null)} />
+        <UnmatchedCreditSheet match={openMatch} onResolve={resolveAction.run} onClose={() => setOpenMatch(null)} />
       )}
     </Screen>
   );

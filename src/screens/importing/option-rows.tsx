@@ -4,15 +4,15 @@ import { UNITS } from '../../domain/quantity';
 import type { Defaults, ReadOptions } from '../../importing/records/options';
 import type { Source } from '../../importing/records/source';
 import type { FormatAssumption } from '../../importing/table/column-formats';
-import { COMMON_TEXT } from '../../text/common';
-import { DEFAULT_LABELS, DEFAULT_VALUE_LABELS, describeAssumption, describeDefault } from '../../text/import-notices';
-import type { RowMessage } from '../../text/import-problems';
-import { PREVIEW_TEXT } from '../../text/import-wizard';
+import { describeAssumption, describeDefault } from '../../importing/wording/notices';
+import type { RowMessage } from '../../importing/wording/problems';
+import type { Translator } from '../../text/translator';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { DateSheet } from '../../ui/fields/date-field';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
+import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import type { OptionsState } from './use-reading';
 
@@ -24,11 +24,12 @@ const DEFAULT_CHOICES = {
 } as const;
 
 function ChangeRow({ title, message, onPress }: RowMessage & { onPress: () => void }): ReactNode {
+  const t = useTranslator();
   const button = (
     <Button
       variant="link"
-      label={COMMON_TEXT.change}
-      accessibilityLabel={PREVIEW_TEXT.getChangeLabel(title)}
+      label={t('common.change')}
+      accessibilityLabel={t('importPreview.change', { subject: title })}
       onPress={onPress}
     />
   );
@@ -47,9 +48,10 @@ function invertAssumption(options: ReadOptions, assumption: FormatAssumption): R
 }
 
 function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: keyof Defaults }): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const label = DEFAULT_LABELS[name];
+  const label = t(`importDefaults.names.${name}`);
   const closeSheet = (): void => setIsOpen(false);
 
   function selectValue(value: string): void {
@@ -59,7 +61,7 @@ function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: k
 
   return (
     <>
-      <ChangeRow {...describeDefault(name, options)} onPress={() => setIsOpen(true)} />
+      <ChangeRow {...describeDefault(t, name, options)} onPress={() => setIsOpen(true)} />
       {isOpen && name === 'balanceDate' && (
         <DateSheet
           label={label}
@@ -76,7 +78,7 @@ function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: k
             label={label}
             options={DEFAULT_CHOICES[name]}
             value={options[name]}
-            getLabel={(value) => DEFAULT_VALUE_LABELS[value]}
+            getLabel={(value) => t(`importDefaults.values.${value}`)}
             onChange={selectValue}
           />
         </Sheet>
@@ -86,12 +88,16 @@ function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: k
 }
 
 /** Returns a row for each format and default that the reading assumed, as children for a `RowGroup`. */
-export function renderOptionRows(source: Source, { options, onOptionsChange }: OptionsState): ReactNode[] {
+export function renderOptionRows(
+  t: Translator,
+  source: Source,
+  { options, onOptionsChange }: OptionsState,
+): ReactNode[] {
   return [
     ...source.assumptions.map((assumption) => (
       <ChangeRow
         key={assumption.field}
-        {...describeAssumption(assumption, source)}
+        {...describeAssumption(t, assumption, source)}
         onPress={() => onOptionsChange(invertAssumption(options, assumption))}
       />
     )),

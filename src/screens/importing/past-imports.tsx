@@ -3,48 +3,53 @@ import { useForm } from 'react-hook-form';
 import type { ImportBatch } from '../../books/import-tables';
 import { listImports } from '../../books/imports/import-history';
 import { undoImport } from '../../books/imports/undo-import';
+import { formatRecordCount } from '../../importing/wording/notices';
 import { reportProgress } from '../../lib/progress';
 import { formatDateTime } from '../../text/format-date';
 import { formatBalance } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
-import { formatRecordCount } from '../../text/import-notices';
-import { IMPORT_TEXT } from '../../text/import-wizard';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { FormSheet } from '../common/form-containers';
 import { ReasonField } from '../common/reason-field';
 import { useBooks, useCurrency, useToday } from '../common/services';
+import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useFormCommand } from '../common/use-command';
 import { LabelledProgress } from './step-screen';
 
 function UndoSheet({ batch, onClose }: { batch: ImportBatch; onClose: () => void }): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const [fraction, setFraction] = useState(0);
   const form = useForm({ defaultValues: { reason: '' } });
   const onProgress = (value: number): Promise<void> => reportProgress(setFraction, value);
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: ({ reason }, decisions) => books.write(undoImport, { importId: batch.id, reason, decisions, onProgress }),
     onSuccess: onClose,
   });
   return (
     <FormSheet
-      title={IMPORT_TEXT.undoTitle}
+      title={t('importing.undoTitle')}
       form={form}
-      command={command}
-      submitLabel={IMPORT_TEXT.undoConfirm}
-      footer={command.isRunning && <LabelledProgress label={IMPORT_TEXT.undoing} fraction={fraction} />}
+      action={action}
+      submitLabel={t('importing.undoConfirm')}
+      footer={action.isRunning && <LabelledProgress label={t('importing.undoing')} fraction={fraction} />}
       onClose={onClose}
     >
-      <Text>{IMPORT_TEXT.describeUndo(formatRecordCount(batch.recordCount, batch.sheetType), batch.fileName)}</Text>
-      <ReasonField form={form} name="reason" suggestions={IMPORT_TEXT.undoReasons} />
+      <Text>
+        {t(`importing.undoMessages.${batch.sheetType}`, { count: batch.recordCount, fileName: batch.fileName })}
+      </Text>
+      <Text>{t('importing.undoEffects')}</Text>
+      <ReasonField form={form} name="reason" suggestions={['wrongFile', 'wrongColumns', 'willImportAgain']} />
     </FormSheet>
   );
 }
 
 export function PastImports(): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   const batches = useBooksQuery(listImports);
@@ -55,17 +60,20 @@ export function PastImports(): ReactNode {
     const undoButton = (
       <Button
         variant="link"
-        label={IMPORT_TEXT.undo}
-        accessibilityLabel={IMPORT_TEXT.getUndoLabel(fileName)}
+        label={t('importing.undo')}
+        accessibilityLabel={t('importing.undoFile', { fileName })}
         onPress={() => setBatchToUndo(batch)}
       />
     );
     return (
       <ListRow
         key={id}
-        title={joinDetails(formatRecordCount(recordCount, sheetType), amount !== 0 && formatBalance(amount, currency))}
-        subtitle={joinDetails(fileName, formatDateTime(importedAt, today))}
-        badge={undoneAt === null ? null : { label: IMPORT_TEXT.undone, tone: 'muted' }}
+        title={joinDetails(
+          formatRecordCount(t, recordCount, sheetType),
+          amount !== 0 && formatBalance(t, amount, currency),
+        )}
+        subtitle={joinDetails(fileName, formatDateTime(t, importedAt, today))}
+        badge={undoneAt === null ? null : { label: t('importing.undone'), tone: 'muted' }}
         actions={undoneAt === null ? undoButton : undefined}
       />
     );
@@ -73,7 +81,7 @@ export function PastImports(): ReactNode {
 
   return (
     <>
-      <Section title={IMPORT_TEXT.pastImports}>{batches?.map(renderBatch)}</Section>
+      <Section title={t('importing.pastImports')}>{batches?.map(renderBatch)}</Section>
       {batchToUndo && <UndoSheet batch={batchToUndo} onClose={() => setBatchToUndo(null)} />}
     </>
   );

@@ -3,10 +3,10 @@ import type { IsoDate } from '../../domain/date';
 import type { ImportPlan } from '../../importing/plan/plan-import';
 import { type Answers, countOpenQuestions, isSkipping, type Question } from '../../importing/plan/questions';
 import type { RowError } from '../../importing/table/row-error';
+import { describeRowError } from '../../importing/wording/problems';
 import { sumBy } from '../../lib/collections';
-import { describeRowError } from '../../text/import-problems';
-import { PREVIEW_TEXT } from '../../text/import-wizard';
 import { SectionList } from '../../ui/list';
+import { useTranslator } from '../../ui/use-translator';
 import { ReopenSheet } from '../common/failure-notice';
 import { ErrorRow } from './error-row';
 import { PlanSummary } from './plan-summary';
@@ -21,19 +21,20 @@ interface PlanReviewProps extends OptionsState {
 
 /** Memoized because it walks the whole plan, and its parent renders on every progress step. */
 export const PlanReview = memo(function PlanReview({ plan, setAnswers, ...optionsState }: PlanReviewProps): ReactNode {
+  const t = useTranslator();
   const { reading, questions, errors } = plan;
   const [openQuestion, setOpenQuestion] = useState<Question | null>(null);
   const [dateToReopen, setDateToReopen] = useState<IsoDate | null>(null);
 
   function renderItem(item: Question | RowError): ReactNode {
     if ('key' in item) return <QuestionRow question={item} onPress={() => setOpenQuestion(item)} />;
-    const { title, message } = describeRowError(item, reading.source);
+    const { title, message } = describeRowError(t, item, reading.source);
     const { cause } = item;
     if (typeof cause === 'string' || cause.code !== 'dayClosed') return <ErrorRow title={title} message={message} />;
     return (
       <ErrorRow
         title={title}
-        message={`${message} ${PREVIEW_TEXT.reopenHint}`}
+        message={`${message} ${t('importPreview.reopenHint')}`}
         onPress={() => setDateToReopen(cause.date)}
       />
     );
@@ -45,10 +46,10 @@ export const PlanReview = memo(function PlanReview({ plan, setAnswers, ...option
         header={<PlanSummary plan={plan} {...optionsState} />}
         sections={[
           {
-            title: PREVIEW_TEXT.describeQuestions(countOpenQuestions(questions)),
+            title: t('importPreview.questionCount', { count: countOpenQuestions(questions) }),
             items: questions,
           },
-          { title: PREVIEW_TEXT.describeErrors(sumBy(errors, ({ rows }) => rows.length)), items: errors },
+          { title: t('importPreview.errors', { count: sumBy(errors, ({ rows }) => rows.length) }), items: errors },
         ]}
         getKey={(item) => ('key' in item ? item.key : item.row.rowNumber)}
         renderItem={renderItem}

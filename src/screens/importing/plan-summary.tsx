@@ -1,19 +1,24 @@
 import { type ReactNode, useState } from 'react';
 import { DEFAULT_CREDIT_DAYS } from '../../books/customers/customer-store';
-import { listPlanNotices, listTableNotices } from '../../importing/notices';
 import type { ImportPlan } from '../../importing/plan/plan-import';
 import { countOpenQuestions } from '../../importing/plan/questions';
 import type { ImportRecord } from '../../importing/records/record';
+import {
+  describeTotalCheck,
+  formatRecordCount,
+  listPlanNotices,
+  listTableNotices,
+} from '../../importing/wording/notices';
+import { describeRecord, getRecordName } from '../../importing/wording/questions';
+import { formatDateRange } from '../../text/format-date';
 import { formatBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
-import { describeTotalCheck, formatRecordCount } from '../../text/import-notices';
-import { describeRecord, getRecordName } from '../../text/import-questions';
-import { PREVIEW_TEXT } from '../../text/import-wizard';
 import { Card, RowGroup } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Caption, Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { renderNoticeRows, renderOptionRows } from './option-rows';
 import type { OptionsState } from './use-reading';
@@ -42,6 +47,7 @@ function ListSheetRow({
 }
 
 function RecordList({ records }: { records: ImportRecord[] }): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   return (
     <List
@@ -49,9 +55,9 @@ function RecordList({ records }: { records: ImportRecord[] }): ReactNode {
       getKey={(record) => record.rows[0].rowNumber}
       renderItem={(record) => (
         <ListRow
-          title={getRecordName(record)}
-          subtitle={describeRecord(record)}
-          value={formatBalance(record.amount, currency)}
+          title={getRecordName(t, record)}
+          subtitle={describeRecord(t, record)}
+          value={formatBalance(t, record.amount, currency)}
         />
       )}
     />
@@ -59,28 +65,29 @@ function RecordList({ records }: { records: ImportRecord[] }): ReactNode {
 }
 
 function TotalsCard({ plan }: { plan: ImportPlan }): ReactNode {
+  const t = useTranslator();
   const { reading, accepted, amount, advances, dateRange } = plan;
   const { sheetType, totalCheck } = reading;
   const currency = useCurrency();
   const openCount = countOpenQuestions(plan.questions);
   const hasEntries = sheetType !== 'customers' && accepted.length > 0;
   const details = hasEntries
-    ? PREVIEW_TEXT.describeRange(dateRange)
+    ? formatDateRange(t, dateRange)
     : joinDetails(
-        amount > 0 && PREVIEW_TEXT.describeOwed(formatMoney(amount, currency)),
-        advances > 0 && PREVIEW_TEXT.describeAdvances(formatMoney(advances, currency)),
+        amount > 0 && t('importPreview.owed', { amount: formatMoney(amount, currency) }),
+        advances > 0 && t('importPreview.advances', { amount: formatMoney(advances, currency) }),
       );
   return (
     <Card gap="xs">
-      <Caption>{PREVIEW_TEXT.ready}</Caption>
+      <Caption>{t('importPreview.ready')}</Caption>
       <Text variant="figure">
-        {joinDetails(formatRecordCount(accepted.length, sheetType), hasEntries && formatMoney(amount, currency))}
+        {joinDetails(formatRecordCount(t, accepted.length, sheetType), hasEntries && formatMoney(amount, currency))}
       </Text>
       {details !== '' && <Caption>{details}</Caption>}
-      {openCount > 0 && <Caption tone="warning">{PREVIEW_TEXT.describeQuestions(openCount)}</Caption>}
+      {openCount > 0 && <Caption tone="warning">{t('importPreview.questionCount', { count: openCount })}</Caption>}
       {totalCheck && (
         <Caption tone={totalCheck.difference === 0 ? 'success' : 'warning'}>
-          {describeTotalCheck(totalCheck, currency)}
+          {describeTotalCheck(t, totalCheck, currency)}
         </Caption>
       )}
     </Card>
@@ -88,6 +95,7 @@ function TotalsCard({ plan }: { plan: ImportPlan }): ReactNode {
 }
 
 export function PlanSummary({ plan, ...optionsState }: OptionsState & { plan: ImportPlan }): ReactNode {
+  const t = useTranslator();
   const { reading, accepted, newCustomers, repeated, questions } = plan;
   const similarCount = questions.filter(
     ({ detail, answer }) => detail.code === 'similarName' && answer === 'newCustomer',
@@ -96,19 +104,19 @@ export function PlanSummary({ plan, ...optionsState }: OptionsState & { plan: Im
     <>
       <TotalsCard plan={plan} />
       <RowGroup>
-        {renderOptionRows(reading.source, optionsState)}
+        {renderOptionRows(t, reading.source, optionsState)}
         {accepted.length > 0 && (
           <ListSheetRow
-            title={PREVIEW_TEXT.acceptedList}
+            title={t('importPreview.acceptedList')}
             renderList={() => <RecordList records={accepted.map(({ record }) => record)} />}
           />
         )}
         {reading.sheetType !== 'customers' && newCustomers.length > 0 && (
           <ListSheetRow
-            title={PREVIEW_TEXT.describeNewCustomers(newCustomers.length)}
+            title={t('importPreview.newCustomers', { count: newCustomers.length })}
             subtitle={joinDetails(
-              PREVIEW_TEXT.describeTerms(DEFAULT_CREDIT_DAYS),
-              similarCount > 0 && PREVIEW_TEXT.describeSimilar(similarCount),
+              t('importPreview.terms', { count: DEFAULT_CREDIT_DAYS }),
+              similarCount > 0 && t('importPreview.similarCount', { count: similarCount }),
             )}
             renderList={() => (
               <List items={newCustomers} getKey={({ id }) => id} renderItem={({ name }) => <ListRow title={name} />} />
@@ -117,12 +125,12 @@ export function PlanSummary({ plan, ...optionsState }: OptionsState & { plan: Im
         )}
         {repeated.length > 0 && (
           <ListSheetRow
-            title={PREVIEW_TEXT.describeRepeated(repeated.length)}
-            subtitle={PREVIEW_TEXT.skipped}
+            title={t('importPreview.repeated', { count: repeated.length })}
+            subtitle={t('importPreview.skipped')}
             renderList={() => <RecordList records={repeated} />}
           />
         )}
-        {renderNoticeRows([...listPlanNotices(plan), ...listTableNotices(reading.source)])}
+        {renderNoticeRows([...listPlanNotices(t, plan), ...listTableNotices(t, reading.source)])}
       </RowGroup>
     </>
   );

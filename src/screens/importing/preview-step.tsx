@@ -6,12 +6,11 @@ import type { Answers } from '../../importing/plan/questions';
 import { type Reading, readRecords } from '../../importing/records/read-records';
 import type { Layout } from '../../importing/table/layout';
 import type { ProgressListener } from '../../lib/progress';
-import { formatRecordCount } from '../../text/import-notices';
-import { PREVIEW_TEXT } from '../../text/import-wizard';
 import { Button } from '../../ui/button';
+import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks } from '../common/services';
-import { useCommand } from '../common/use-command';
+import { useAction } from '../common/use-action';
 import { PlanReview } from './plan-review';
 import { LabelledProgress, type StepProps, StepScreen } from './step-screen';
 import { useJob } from './use-job';
@@ -24,6 +23,7 @@ interface PreviewStepProps extends StepProps {
 }
 
 export function PreviewStep({ subtitle, fileName, layout, onBack, onCommit }: PreviewStepProps): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const [answers, setAnswers] = useState<Answers>({});
   const [commitFraction, setCommitFraction] = useState(0);
@@ -33,7 +33,7 @@ export function PreviewStep({ subtitle, fileName, layout, onBack, onCommit }: Pr
     [books, reading, answers],
   );
   const { result: plan, fraction: planFraction } = useJob(planJob, books.subscribe);
-  const command = useCommand({
+  const action = useAction({
     isSingleUse: true,
     execute: (confirmed: Reading) =>
       books.write(commitImport, { fileName, reading: confirmed, answers, onProgress: setCommitFraction }),
@@ -44,30 +44,30 @@ export function PreviewStep({ subtitle, fileName, layout, onBack, onCommit }: Pr
   const recordCount = plan?.accepted.length ?? 0;
   const footer = (
     <>
-      <FailureNotice failure={command.failure} />
-      {checkFraction !== null && <LabelledProgress label={PREVIEW_TEXT.checking} fraction={checkFraction} />}
-      {command.isRunning && <LabelledProgress label={PREVIEW_TEXT.importing} fraction={commitFraction} />}
+      <FailureNotice failure={action.failure} />
+      {checkFraction !== null && <LabelledProgress label={t('importPreview.checking')} fraction={checkFraction} />}
+      {action.isRunning && <LabelledProgress label={t('importPreview.importing')} fraction={commitFraction} />}
       {plan && (
         <Button
           label={
             recordCount === 0
-              ? PREVIEW_TEXT.nothingNew
-              : PREVIEW_TEXT.getImportLabel(formatRecordCount(recordCount, layout.sheetType))
+              ? t('importPreview.nothingNew')
+              : t(`importPreview.importButtons.${layout.sheetType}`, { count: recordCount })
           }
-          disabled={recordCount === 0 || checkFraction !== null || command.isRunning}
-          onPress={() => command.run(plan.reading)}
+          disabled={recordCount === 0 || checkFraction !== null || action.isRunning}
+          onPress={() => action.run(plan.reading)}
         />
       )}
     </>
   );
 
   function goBackUnlessCommitting(): void {
-    if (!command.isRunning) onBack();
+    if (!action.isRunning) onBack();
   }
 
   return (
     <StepScreen
-      title={PREVIEW_TEXT.title}
+      title={t('importPreview.title')}
       subtitle={subtitle}
       onBack={goBackUnlessCommitting}
       scrolls={false}

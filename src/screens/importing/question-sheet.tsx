@@ -1,8 +1,8 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { type ReactNode, useState } from 'react';
 import { type Answer, type Answers, listSimilarQuestions, type Question } from '../../importing/plan/questions';
-import { describeAnswer, describeQuestion, describeRows, getRecordName } from '../../text/import-questions';
-import { PREVIEW_TEXT } from '../../text/import-wizard';
+import { describeRows } from '../../importing/wording/problems';
+import { describeAnswer, describeQuestion, getRecordName } from '../../importing/wording/questions';
 import type { BadgeProps } from '../../ui/badge';
 import { ChipGroup } from '../../ui/chips';
 import { RowGroup } from '../../ui/layout';
@@ -10,15 +10,17 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 
 export function QuestionRow({ question, onPress }: { question: Question; onPress: () => void }): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
-  const { title, message } = describeQuestion(question, currency);
+  const { title, message } = describeQuestion(t, question, currency);
   const badge: BadgeProps =
     question.answer === null
-      ? { label: PREVIEW_TEXT.unanswered, tone: 'warning' }
-      : { label: describeAnswer(question, question.answer, currency), tone: 'primary' };
+      ? { label: t('importPreview.unanswered'), tone: 'warning' }
+      : { label: describeAnswer(t, question, question.answer, currency), tone: 'primary' };
   return (
     <ListRow
       icon={CircleQuestionMark}
@@ -39,9 +41,10 @@ interface QuestionSheetProps {
 }
 
 export function QuestionSheet({ question, allQuestions, onAnswer, onClose }: QuestionSheetProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const [appliesToOthers, setAppliesToOthers] = useState(false);
-  const { message } = describeQuestion(question, currency);
+  const { message } = describeQuestion(t, question, currency);
   const others = listSimilarQuestions(question, allQuestions);
 
   function selectAnswer(answer: Answer): void {
@@ -51,23 +54,29 @@ export function QuestionSheet({ question, allQuestions, onAnswer, onClose }: Que
   }
 
   return (
-    <Sheet title={describeRows(question.records.flatMap((record) => record.rows))} onClose={onClose}>
-      <Text variant="strong">{getRecordName(question.records[0])}</Text>
+    <Sheet
+      title={describeRows(
+        t,
+        question.records.flatMap((record) => record.rows),
+      )}
+      onClose={onClose}
+    >
+      <Text variant="strong">{getRecordName(t, question.records[0])}</Text>
       <Text>{message}</Text>
       {others.length > 0 && (
         <RowGroup>
           <CheckRow
-            title={PREVIEW_TEXT.getApplyToOthersLabel(others.length)}
+            title={t('importPreview.applyToOthers', { count: others.length })}
             value={appliesToOthers}
             onChange={setAppliesToOthers}
           />
         </RowGroup>
       )}
       <ChipGroup
-        label={PREVIEW_TEXT.answer}
+        label={t('importPreview.answer')}
         options={question.choices}
         value={question.answer}
-        getLabel={(answer) => describeAnswer(question, answer, currency)}
+        getLabel={(answer) => describeAnswer(t, question, answer, currency)}
         onChange={selectAnswer}
       />
     </Sheet>

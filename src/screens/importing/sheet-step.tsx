@@ -3,14 +3,13 @@ import { IMPORT_TYPES, type ImportType } from '../../books/import-tables';
 import type { Sheet } from '../../importing/sheet';
 import { chooseLayout } from '../../importing/table/choose-layout';
 import { suggestLayout } from '../../importing/table/layout';
-import { COMMON_TEXT } from '../../text/common';
-import { SHEET_TYPE_LABELS } from '../../text/import-files';
-import { describeRows } from '../../text/import-questions';
-import { describeCells, IMPORT_TEXT } from '../../text/import-wizard';
+import { describeCells } from '../../importing/wording/columns';
+import { describeRows } from '../../importing/wording/problems';
 import { Button } from '../../ui/button';
 import { TitledChipGroup } from '../../ui/chips';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { useTranslator } from '../../ui/use-translator';
 import { type StepProps, StepScreen } from './step-screen';
 import type { LayoutState } from './use-layout';
 
@@ -29,18 +28,19 @@ export function SheetStep({
   onBack,
   onContinue,
 }: SheetStepProps): ReactNode {
+  const t = useTranslator();
   const { sheet, sheetType, headerIndex } = layout;
   const firstIndex = Math.max(headerIndex, 0);
   return (
     <StepScreen
-      title={IMPORT_TEXT.sheetTitle}
+      title={t('importing.sheetTitle')}
       subtitle={subtitle}
       onBack={onBack}
-      footer={<Button label={COMMON_TEXT.continue} onPress={onContinue} />}
+      footer={<Button label={t('common.continue')} onPress={onContinue} />}
     >
       {sheets.length > 1 && (
         <TitledChipGroup
-          label={IMPORT_TEXT.sheet}
+          label={t('importing.sheet')}
           options={sheets.map(({ name }) => name)}
           value={sheet.name}
           getLabel={String}
@@ -55,15 +55,15 @@ export function SheetStep({
         />
       )}
       <TitledChipGroup
-        label={IMPORT_TEXT.sheetType}
+        label={t('importing.sheetType')}
         options={IMPORT_TYPES}
         value={sheetType}
-        getLabel={(type) => SHEET_TYPE_LABELS[type]}
+        getLabel={(type) => t(`sheetTypes.${type}`)}
         onChange={(type) => onSuggestionChange(suggestLayout(sheet, type))}
       />
-      <Section title={IMPORT_TEXT.describeFirstRows(sheet.rows.length)}>
+      <Section title={t('importing.firstRows', { count: sheet.rows.length })}>
         {sheet.rows.slice(firstIndex, firstIndex + SHOWN_ROW_COUNT).map((row) => (
-          <ListRow key={row.rowNumber} title={describeRows([row])} subtitle={describeCells(row.cells)} />
+          <ListRow key={row.rowNumber} title={describeRows(t, [row])} subtitle={describeCells(row.cells)} />
         ))}
       </Section>
     </StepScreen>

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import type { Translator } from '../../text/translator';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen, type ScreenProps } from '../../ui/screen';
@@ -30,4 +31,10 @@ export function LabelledProgress({ label, fraction }: { label: string; fraction:
       <ProgressBar label={label} fraction={fraction} />
     </Column>
   );
+}
+
+const STEP_COUNT = 4;
+
+export function describeStep(t: Translator, step: number): string {
+  return t('importing.step', { step: String(step), stepCount: String(STEP_COUNT) });
 }

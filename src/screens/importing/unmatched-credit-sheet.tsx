@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { Command } from '../../books/context';
 import { confirmBankMatches, recordBankCredit } from '../../books/imports/bank-matches';
 import type { UnmatchedCredit } from '../../importing/bank/match-credits';
-import { BANK_MATCHING_TEXT, describeBankPayment } from '../../text/bank-matching';
+import { describeBankPayment } from '../../importing/wording/questions';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { Button } from '../../ui/button';
@@ -10,6 +10,7 @@ import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { CustomerSheet } from '../customers/customer-sheet';
 
@@ -24,13 +25,14 @@ interface UnmatchedCreditSheetProps {
 
 /** Asks which of several payments a credit is or, if it is none, which customer paid it. */
 export function UnmatchedCreditSheet({ match, onResolve, onClose }: UnmatchedCreditSheetProps): ReactNode {
+  const t = useTranslator();
   const { credit, candidates } = match;
   const today = useToday();
   const amount = formatMoney(credit.amount, useCurrency());
   const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);
 
   function resolveCredit(customerName: string, command: Command<[], void>): void {
-    onResolve((tx) => command(tx).then(() => BANK_MATCHING_TEXT.describeAdded(amount, customerName)));
+    onResolve((tx) => command(tx).then(() => t('bankMatching.added', { amount, customerName })));
     onClose();
   }
 
@@ -42,21 +44,21 @@ export function UnmatchedCreditSheet({ match, onResolve, onClose }: UnmatchedCre
   );
   if (candidates.length === 0) return customerSheet;
   return (
-    <Sheet title={BANK_MATCHING_TEXT.candidatesTitle} onClose={onClose}>
+    <Sheet title={t('bankMatching.candidatesTitle')} onClose={onClose}>
       <Text>{joinDetails(amount, credit.narration)}</Text>
       <RowGroup>
         {candidates.map((payment) => (
           <ListRow
             key={payment.id}
             title={payment.customerName}
-            subtitle={describeBankPayment(payment, today)}
+            subtitle={describeBankPayment(t, payment, today)}
             onPress={() =>
               resolveCredit(payment.customerName, (tx) => confirmBankMatches(tx, [{ paymentId: payment.id, credit }]))
             }
           />
         ))}
       </RowGroup>
-      <Button variant="outline" label={BANK_MATCHING_TEXT.noCandidate} onPress={() => setIsChoosingCustomer(true)} />
+      <Button variant="outline" label={t('bankMatching.noCandidate')} onPress={() => setIsChoosingCustomer(true)} />
       {isChoosingCustomer && customerSheet}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
+import type { SheetType } from '../../importing/headers/headers';
 import type { Sheet } from '../../importing/sheet';
 import { applySavedMapping, chooseLayout } from '../../importing/table/choose-layout';
-import type { SheetType } from '../../importing/table/headers';
 import type { Layout } from '../../importing/table/layout';
 import type { Mapping } from '../../importing/table/suggest-mapping';
 import { useBooks } from '../common/services';

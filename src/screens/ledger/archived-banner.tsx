@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { setCustomerArchived } from '../../books/customers/customer-store';
-import { LEDGER_TEXT } from '../../text/customers';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks } from '../common/services';
-import { useCommand } from '../common/use-command';
+import { useAction } from '../common/use-action';
 
 export function ArchivedBanner({ customerId }: { customerId: number }): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
-  const command = useCommand({ execute: () => books.write(setCustomerArchived, customerId, false) });
+  const action = useAction({ execute: () => books.write(setCustomerArchived, customerId, false) });
   return (
-    <Banner tone="muted" message={LEDGER_TEXT.archived}>
-      <Button variant="outline" label={LEDGER_TEXT.unarchive} onPress={command.run} />
-      <FailureNotice failure={command.failure} />
+    <Banner tone="muted" message={t('ledger.archived')}>
+      <Button variant="outline" label={t('ledger.unarchive')} onPress={action.run} />
+      <FailureNotice failure={action.failure} />
     </Banner>
   );
 }

@@ -1,13 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { buildStatement } from '../../reports/documents/statement';
-import { LEDGER_TEXT } from '../../text/customers';
-import { EXPORT_TEXT } from '../../text/reports';
 import { Button, ButtonRow } from '../../ui/button';
-import { useCustomerView } from '../customer-view/use-customer-view';
+import { useTranslator } from '../../ui/use-translator';
+import { useCustomerView } from '../customer-view/customer-view-gate';
 import { useExport } from '../reports/use-export';
 
 export function LedgerActions({ customerId }: { customerId: number }): ReactNode {
+  const t = useTranslator();
   const { exportPdf, exportWorkbook, exportBanner } = useExport();
   const showToCustomer = useCustomerView();
   return (
@@ -15,20 +15,20 @@ export function LedgerActions({ customerId }: { customerId: number }): ReactNode
       <ButtonRow>
         <Button
           variant="outline"
-          label={LEDGER_TEXT.pdf}
-          accessibilityLabel={EXPORT_TEXT.pdf}
+          label={t('ledger.pdf')}
+          accessibilityLabel={t('exporting.pdf')}
           onPress={() => exportPdf(buildStatement, customerId)}
         />
         <Button
           variant="outline"
-          label={LEDGER_TEXT.excel}
-          accessibilityLabel={EXPORT_TEXT.workbook}
+          label={t('ledger.excel')}
+          accessibilityLabel={t('exporting.workbook')}
           onPress={() => exportWorkbook(buildStatement, customerId)}
         />
         <Button
           variant="outline"
           icon={Eye}
-          label={LEDGER_TEXT.showToCustomer}
+          label={t('ledger.showToCustomer')}
           onPress={() => showToCustomer(customerId)}
         />
       </ButtonRow>

@@ -4,14 +4,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useState } from 'react';
 import type { Customer } from '../../books/tables';
-import { CUSTOMER_TEXT, LEDGER_TEXT } from '../../text/customers';
 import { IconButton } from '../../ui/button';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
+import { useAppNavigation } from '../routes';
 
 export function LedgerMenu({ customer }: { customer: Customer }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -22,25 +23,25 @@ export function LedgerMenu({ customer }: { customer: Customer }): ReactNode {
 
   return (
     <>
-      <IconButton icon={EllipsisVertical} label={LEDGER_TEXT.moreActions} onPress={() => setIsOpen(true)} />
+      <IconButton icon={EllipsisVertical} label={t('ledger.moreActions')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={customer.name} onClose={() => setIsOpen(false)}>
           <RowGroup>
             <ListRow
               icon={FileText}
-              title={LEDGER_TEXT.statement}
-              subtitle={LEDGER_TEXT.statementHint}
+              title={t('ledger.statement')}
+              subtitle={t('ledger.statementHint')}
               onPress={() => openRoute('Statement')}
             />
             <ListRow
               icon={Scale}
-              title={LEDGER_TEXT.adjust}
-              subtitle={LEDGER_TEXT.adjustHint}
+              title={t('ledger.adjust')}
+              subtitle={t('ledger.adjustHint')}
               onPress={() => openRoute('Adjustment')}
             />
             <ListRow
               icon={Pencil}
-              title={CUSTOMER_TEXT.editCustomer}
+              title={t('customers.editCustomer')}
               subtitle={customer.notes}
               onPress={() => openRoute('CustomerForm')}
             />

@@ -4,31 +4,32 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { getAccount } from '../../books/customers/account';
 import { getLedgerPage } from '../../books/ledger/ledger-page';
-import { LEDGER_TEXT } from '../../text/customers';
 import { joinDetails } from '../../text/format-text';
 import { BlankScreen } from '../../ui/blank-screen';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import type { RouteProps } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
+import { BalanceCard } from '../common/balance-card';
+import { EntryRow } from '../common/entry-row';
+import { FailureNotice } from '../common/failure-notice';
+import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
+import { offerCall, useShare } from '../common/use-share';
+import type { RouteProps } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { useSavedEntry } from '../saved-entry/saved-entry-context';
-import { offerCall } from '../common/contact';
-import { EntryRow } from '../common/entry-row';
-import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
-import { useShare } from '../common/use-share';
 import { ArchivedBanner } from './archived-banner';
-import { BalanceCard } from './balance-card';
 import { LedgerActions } from './ledger-actions';
 import { LedgerMenu } from './ledger-menu';
 
 export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): ReactNode {
+  const t = useTranslator();
   const { customerId } = route.params;
   const account = useBooksQuery(getAccount, customerId);
   const { rows, loadNextPage } = usePagedQuery(getLedgerPage, { customerId, includesVoid: true });
   const savedEntry = useSavedEntry();
-  const { share, failureBanner } = useShare();
+  const share = useShare();
   if (!account || !rows) return <BlankScreen />;
   const { phone } = account;
 
@@ -37,8 +38,8 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
       {phone !== null && (
         <IconButton
           icon={Phone}
-          label={LEDGER_TEXT.call}
-          onPress={() => share((sharing) => offerCall(sharing, phone))}
+          label={t('ledger.call')}
+          onPress={() => share.run((sharing) => offerCall(sharing, phone))}
         />
       )}
       <LedgerMenu customer={account} />
@@ -46,16 +47,16 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
   );
   const footer = (
     <>
-      {failureBanner}
+      <FailureNotice failure={share.failure} />
       <ButtonRow>
         <Button
           variant="secondary"
-          label={LEDGER_TEXT.receivePayment}
+          label={t('ledger.receivePayment')}
           onPress={() => navigation.navigate('NewPayment', { customerId })}
         />
         <Button
           icon={Plus}
-          label={LEDGER_TEXT.newSale}
+          label={t('ledger.newSale')}
           onPress={() => navigation.navigate('NewSale', { customerId })}
         />
       </ButtonRow>
@@ -65,7 +66,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
   return (
     <Screen
       title={account.name}
-      subtitle={joinDetails(account.area, LEDGER_TEXT.describeTerms(account.creditDays))}
+      subtitle={joinDetails(account.area, t('ledger.terms', { count: account.creditDays }))}
       actions={actions}
       footer={footer}
       scrolls={false}
@@ -84,7 +85,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
             <LedgerActions customerId={customerId} />
           </>
         }
-        empty={<EmptyState icon={BookOpen} title={LEDGER_TEXT.empty} message={LEDGER_TEXT.emptyHint} />}
+        empty={<EmptyState icon={BookOpen} title={t('ledger.empty')} message={t('ledger.emptyHint')} />}
       />
     </Screen>
   );

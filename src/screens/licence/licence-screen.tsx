@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { LICENCE_FILE_NAME } from '../../licence/licence-file';
 import {
   buyLicence,
   findInstalledLicence,
@@ -10,28 +10,31 @@ import {
   type InstallResult,
   restorePurchase,
 } from '../../licence/licensing';
-import { FEEDBACK_TEXT } from '../../text/common';
 import { formatDate } from '../../text/format-date';
-import { INSTALL_RESULT_MESSAGES, LICENCE_TEXT } from '../../text/licence';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { Card, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
+import { FailureNotice } from '../common/failure-notice';
+import { ExpectedError } from '../common/failures';
 import { useBooks, usePorts } from '../common/services';
+import { useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
 import { useShare } from '../common/use-share';
 
 function StatusCard({ licence }: { licence: InstalledLicence | null }): ReactNode {
+  const t = useTranslator();
   return (
     <Card accessible gap="xs">
-      <Caption>{LICENCE_TEXT.status}</Caption>
+      <Caption>{t('licence.status')}</Caption>
       <Text variant="display" tone={licence ? 'success' : 'text'}>
-        {licence ? LICENCE_TEXT.licensed : LICENCE_TEXT.free}
+        {licence ? t('licence.licensed') : t('licence.free')}
       </Text>
-      <Text>{licence ? licence.licensee : LICENCE_TEXT.freeMessage}</Text>
-      {licence && <Caption>{LICENCE_TEXT.describeIssueDate(formatDate(licence.issuedOn))}</Caption>}
+      <Text>{licence ? licence.licensee : t('licence.freeMessage')}</Text>
+      {licence && <Caption>{t('licence.issueDate', { date: formatDate(t, licence.issuedOn) })}</Caption>}
     </Card>
   );
 }
@@ -39,52 +42,51 @@ function StatusCard({ licence }: { licence: InstalledLicence | null }): ReactNod
 type InstallLicence = () => Promise<InstallResult>;
 
 export function LicenceScreen(): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const ports = usePorts();
   const { licenceProvider: provider, licencePublicKey } = ports.security;
   const licence = useBooksQuery((context) => findInstalledLicence(context, ports));
-  const { share, failureBanner } = useShare();
-  // Not `useCommand`, which would report a cancel or a refused file as a success.
-  const installation = useMutation({
-    mutationFn: (installLicence: InstallLicence) => installLicence(),
-    onError: (error) => console.error(error),
-    onSettled(result) {
-      if (result !== 'cancelled') ports.haptics.playFeedback(result === 'installed' ? 'success' : 'error');
+  const share = useShare();
+  const [isInstalled, setIsInstalled] = useState(false);
+  const installation = useAction({
+    // A cancelled installation succeeds without saving anything.
+    kind: 'check',
+    async execute(installLicence: InstallLicence) {
+      setIsInstalled(false);
+      const result = await installLicence();
+      if (result === 'cancelled') return;
+      if (result !== 'installed') throw new ExpectedError(result, (t) => t(`licence.results.${result}`));
+      ports.haptics.playFeedback('success');
+      setIsInstalled(true);
     },
   });
-  const { data: result, isPending, isError } = installation;
-
-  function requestInstall(installLicence: InstallLicence): void {
-    if (!isPending) installation.mutate(installLicence);
-  }
 
   function exportFile(bytes: Uint8Array): void {
-    share((sharing) =>
-      sharing.shareFile({ fileName: LICENCE_TEXT.fileName, mimeType: 'application/octet-stream', bytes }),
+    share.run((sharing) =>
+      sharing.shareFile({ fileName: LICENCE_FILE_NAME, mimeType: 'application/octet-stream', bytes }),
     );
   }
 
-  if (licence === undefined) return <Screen title={LICENCE_TEXT.title} />;
+  if (licence === undefined) return <Screen title={t('licence.title')} />;
 
   const footer = (
     <>
-      {result !== undefined && result !== 'cancelled' && (
-        <Banner tone={result === 'installed' ? 'success' : 'danger'} message={INSTALL_RESULT_MESSAGES[result]} />
-      )}
-      {isError && <Banner tone="danger" message={FEEDBACK_TEXT.notSaved} />}
-      {failureBanner}
+      {isInstalled && <Banner tone="success" message={t('licence.results.installed')} />}
+      <FailureNotice failure={installation.failure} />
+      <FailureNotice failure={share.failure} />
       {provider && !licence && (
         <ButtonRow>
           <Button
             variant="secondary"
-            label={LICENCE_TEXT.restore}
-            disabled={isPending}
-            onPress={() => requestInstall(() => restorePurchase(books, ports, provider))}
+            label={t('licence.restore')}
+            disabled={installation.isRunning}
+            onPress={() => installation.run(() => restorePurchase(books, ports, provider))}
           />
           <Button
-            label={LICENCE_TEXT.buy}
-            disabled={isPending}
-            onPress={() => requestInstall(() => buyLicence(books, ports, provider))}
+            label={t('licence.buy')}
+            disabled={installation.isRunning}
+            onPress={() => installation.run(() => buyLicence(books, ports, provider))}
           />
         </ButtonRow>
       )}
@@ -92,23 +94,23 @@ export function LicenceScreen(): ReactNode {
   );
 
   return (
-    <Screen title={LICENCE_TEXT.title} footer={footer}>
+    <Screen title={t('licence.title')} footer={footer}>
       <StatusCard licence={licence} />
-      <Section title={LICENCE_TEXT.moveTitle}>
+      <Section title={t('licence.moveTitle')}>
         {licence && (
           <ListRow
             icon={Share2}
-            title={LICENCE_TEXT.export}
-            subtitle={LICENCE_TEXT.exportHint}
+            title={t('licence.export')}
+            subtitle={t('licence.exportHint')}
             onPress={() => exportFile(licence.file)}
           />
         )}
         {licencePublicKey !== null && (
           <ListRow
             icon={FileDown}
-            title={LICENCE_TEXT.import}
-            subtitle={LICENCE_TEXT.importHint}
-            onPress={() => requestInstall(() => importLicence(books, ports))}
+            title={t('licence.import')}
+            subtitle={t('licence.importHint')}
+            onPress={() => installation.run(() => importLicence(books, ports))}
           />
         )}
       </Section>

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import type { Authenticator } from '../../lock/authenticator';
 import type { Lock } from '../../lock/lock-settings';
-import { useRequiredContext } from '../common/services';
+import { useRequiredContext } from '../../ui/use-required-context';
 
 interface LockState {
   /** Null when no PIN is set. */
@@ -14,4 +14,12 @@ export const LockContext = createContext<LockState | null>(null);
 
 export function useLockState(): LockState {
   return useRequiredContext(LockContext, 'LockContext');
+}
+
+/**
+ * Returns a function that asks for the PIN or fingerprint. It resolves to false on a cancel, and to true at once
+ * when no lock is set.
+ */
+export function useOwnerConfirmation(): () => Promise<boolean> {
+  return useLockState().confirmOwner;
 }

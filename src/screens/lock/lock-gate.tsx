@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { createAuthenticator } from '../../lock/authenticator';
 import { subscribeToBackgroundTimeout } from '../../lock/background-timeout';
 import type { Lock } from '../../lock/lock-settings';
-import { PIN_PROMPT_TEXT } from '../../text/lock';
+import { useTranslator } from '../../ui/use-translator';
 import { useBooks, usePorts } from '../common/services';
 import { LockContext } from './lock-context';
 import { OwnerPrompt } from './owner-prompt';
@@ -13,6 +13,7 @@ type GateStatus = 'lockedAtLaunch' | 'locked' | 'unlocked';
 
 /** Mounts `children` on the first unlock, and covers them during later locks and owner confirmations. */
 export function LockGate({ lock, children }: { lock: Lock | null; children: ReactNode }): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const ports = usePorts();
   const hasLock = lock !== null;
@@ -46,7 +47,7 @@ export function LockGate({ lock, children }: { lock: Lock | null; children: Reac
           // The key discards a PIN reset that was abandoned after its recovery code was accepted.
           key={timeoutCount}
           lock={lock}
-          title={PIN_PROMPT_TEXT.lockedTitle}
+          title={t('pinPrompt.lockedTitle')}
           onAccepted={() => setStatus('unlocked')}
         />
       );
@@ -55,7 +56,7 @@ export function LockGate({ lock, children }: { lock: Lock | null; children: Reac
     return (
       <OwnerPrompt
         lock={lock}
-        title={PIN_PROMPT_TEXT.confirmTitle}
+        title={t('pinPrompt.confirmTitle')}
         onAccepted={() => confirmation.resolve(true)}
         onCancel={() => confirmation.resolve(false)}
       />

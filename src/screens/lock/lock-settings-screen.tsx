@@ -3,7 +3,6 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactNode, useState } from 'react';
 import type { Command } from '../../books/context';
 import { type Lock, removeLock, setUsesBiometrics } from '../../lock/lock-settings';
-import { LOCK_SETTINGS_TEXT } from '../../text/lock';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -11,19 +10,20 @@ import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { SwitchRow } from '../../ui/toggle-row';
+import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks } from '../common/services';
-import { useCommand } from '../common/use-command';
-import { useLockState } from './lock-context';
+import { useAction } from '../common/use-action';
+import { useLockState, useOwnerConfirmation } from './lock-context';
 import { PinSetup } from './pin-setup';
 import { useBiometricsAvailable } from './use-biometrics-available';
-import { useOwnerConfirmation } from './use-owner-confirmation';
 
 function FingerprintRow({ value, onChange }: { value: boolean; onChange: (value: boolean) => void }): ReactNode {
+  const t = useTranslator();
   const isUnavailable = useBiometricsAvailable() === false;
   const labels = {
-    title: LOCK_SETTINGS_TEXT.fingerprint,
-    subtitle: isUnavailable ? LOCK_SETTINGS_TEXT.fingerprintUnavailable : LOCK_SETTINGS_TEXT.fingerprintHint,
+    title: t('lockSettings.fingerprint'),
+    subtitle: isUnavailable ? t('lockSettings.fingerprintUnavailable') : t('lockSettings.fingerprintHint'),
   };
   return isUnavailable && !value ? (
     <ListRow {...labels} />
@@ -33,12 +33,13 @@ function FingerprintRow({ value, onChange }: { value: boolean; onChange: (value:
 }
 
 function LockOptionsScreen({ lock, onChangePin }: { lock: Lock; onChangePin: () => void }): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const confirmOwner = useOwnerConfirmation();
-  const command = useCommand({ execute: (change: Command<[], void>) => books.write(change) });
+  const action = useAction({ execute: (change: Command<[], void>) => books.write(change) });
 
   async function requestChange(change: Command<[], void>): Promise<void> {
-    if (await confirmOwner()) command.run(change);
+    if (await confirmOwner()) action.run(change);
   }
 
   async function requestNewPin(): Promise<void> {
@@ -46,8 +47,8 @@ function LockOptionsScreen({ lock, onChangePin }: { lock: Lock; onChangePin: () 
   }
 
   return (
-    <Screen title={LOCK_SETTINGS_TEXT.title} footer={<FailureNotice failure={command.failure} />}>
-      <Banner tone="success" title={LOCK_SETTINGS_TEXT.onTitle} message={LOCK_SETTINGS_TEXT.onMessage} />
+    <Screen title={t('lockSettings.title')} footer={<FailureNotice failure={action.failure} />}>
+      <Banner tone="success" title={t('lockSettings.onTitle')} message={t('lockSettings.onMessage')} />
       <RowGroup>
         <FingerprintRow
           value={lock.usesBiometrics}
@@ -57,14 +58,14 @@ function LockOptionsScreen({ lock, onChangePin }: { lock: Lock; onChangePin: () 
       <RowGroup>
         <ListRow
           icon={KeyRound}
-          title={LOCK_SETTINGS_TEXT.changePin}
-          subtitle={LOCK_SETTINGS_TEXT.changePinHint}
+          title={t('lockSettings.changePin')}
+          subtitle={t('lockSettings.changePinHint')}
           onPress={() => void requestNewPin()}
         />
         <ListRow
           icon={LockOpen}
           iconTone="danger"
-          title={LOCK_SETTINGS_TEXT.removeLock}
+          title={t('lockSettings.removeLock')}
           onPress={() => void requestChange(removeLock)}
         />
       </RowGroup>
@@ -73,6 +74,7 @@ function LockOptionsScreen({ lock, onChangePin }: { lock: Lock; onChangePin: () 
 }
 
 export function LockSettingsScreen(): ReactNode {
+  const t = useTranslator();
   const { lock } = useLockState();
   const [isSettingPin, setIsSettingPin] = useState(false);
   const openSetup = (): void => setIsSettingPin(true);
@@ -81,8 +83,8 @@ export function LockSettingsScreen(): ReactNode {
   if (isSettingPin) return <PinSetup onSaved={closeSetup} onCancel={closeSetup} />;
   if (lock) return <LockOptionsScreen lock={lock} onChangePin={openSetup} />;
   return (
-    <Screen title={LOCK_SETTINGS_TEXT.title} footer={<Button label={LOCK_SETTINGS_TEXT.setPin} onPress={openSetup} />}>
-      <EmptyState icon={LockOpen} title={LOCK_SETTINGS_TEXT.offTitle} message={LOCK_SETTINGS_TEXT.offMessage} />
+    <Screen title={t('lockSettings.title')} footer={<Button label={t('lockSettings.setPin')} onPress={openSetup} />}>
+      <EmptyState icon={LockOpen} title={t('lockSettings.offTitle')} message={t('lockSettings.offMessage')} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { Lock } from '../../lock/lock-settings';
-import { PIN_PROMPT_TEXT } from '../../text/lock';
 import { Button } from '../../ui/button';
+import { useTranslator } from '../../ui/use-translator';
 import { useLockState } from './lock-context';
 import { PinScreen } from './pin-screen';
 import { useBiometricsAvailable } from './use-biometrics-available';
@@ -19,14 +19,16 @@ export interface PinPromptProps {
 
 export function PinPrompt(props: PinPromptProps & { onForgotPin: () => void }): ReactNode {
   const { lock, title, onAccepted, onCancel, onForgotPin } = props;
+  const t = useTranslator();
   const { authenticator } = useLockState();
-  const { submitSecret, isDisabled, error } = useSecretCheck('pin', onAccepted);
-  const offersBiometrics = useBiometricsAvailable() === true && lock.usesBiometrics;
   const [pin, setPin] = useState('');
+  const { submitSecret, isDisabled, error } = useSecretCheck('pin', onAccepted, () => setPin(''));
+  const offersBiometrics = useBiometricsAvailable() === true && lock.usesBiometrics;
+
   useSystemBack(onCancel);
 
   async function requestBiometrics(): Promise<void> {
-    if (await authenticator.verifyBiometrics()) onAccepted();
+    if (await authenticator.verifyBiometrics(t)) onAccepted();
   }
 
   const handleBiometricsOffered = useEffectEvent(requestBiometrics);
@@ -34,19 +36,17 @@ export function PinPrompt(props: PinPromptProps & { onForgotPin: () => void }): 
     if (offersBiometrics) void handleBiometricsOffered();
   }, [offersBiometrics]);
 
-  async function handleChange(value: string): Promise<void> {
+  function handleChange(value: string): void {
     setPin(value);
-    if (value.length < lock.pinLength) return;
-    await submitSecret(value);
-    setPin('');
+    if (value.length === lock.pinLength) submitSecret(value);
   }
 
   return (
     <PinScreen
       title={title}
-      instruction={PIN_PROMPT_TEXT.instruction}
+      instruction={t('pinPrompt.instruction')}
       value={pin}
-      onChange={(value) => void handleChange(value)}
+      onChange={handleChange}
       minLength={lock.pinLength}
       maxLength={lock.pinLength}
       error={error}
@@ -57,11 +57,11 @@ export function PinPrompt(props: PinPromptProps & { onForgotPin: () => void }): 
         <Button
           variant="link"
           icon={FingerprintPattern}
-          label={PIN_PROMPT_TEXT.useFingerprint}
+          label={t('pinPrompt.useFingerprint')}
           onPress={() => void requestBiometrics()}
         />
       )}
-      <Button variant="link" label={PIN_PROMPT_TEXT.forgotPin} onPress={onForgotPin} />
+      <Button variant="link" label={t('pinPrompt.forgotPin')} onPress={onForgotPin} />
     </PinScreen>
   );
 }

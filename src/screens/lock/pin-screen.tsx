@@ -1,12 +1,12 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
-import { PIN_PROMPT_TEXT } from '../../text/lock';
 import { Keypad, type KeypadLayout } from '../../ui/keypad';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { usePorts } from '../common/services';
 
 const PIN_LAYOUT: KeypadLayout = [
@@ -17,9 +17,10 @@ const PIN_LAYOUT: KeypadLayout = [
 ];
 
 function PinDots({ filledCount, totalCount }: { filledCount: number; totalCount: number }): ReactNode {
+  const t = useTranslator();
   const { primary } = useColors();
   return (
-    <Row gap="lg" accessible role="img" aria-label={PIN_PROMPT_TEXT.describeDigitCount(filledCount)}>
+    <Row gap="lg" accessible role="img" aria-label={t('pinPrompt.digitCount', { count: filledCount })}>
       {Array.from({ length: totalCount }, (_, index) => (
         <View
           key={index}
@@ -47,6 +48,7 @@ interface PinScreenProps {
 
 export function PinScreen(props: PinScreenProps): ReactNode {
   const { title, instruction, value, onChange, minLength, maxLength, error, disabled = false, onBack } = props;
+  const t = useTranslator();
   const colors = useColors();
   const { haptics } = usePorts();
 
@@ -76,7 +78,7 @@ export function PinScreen(props: PinScreenProps): ReactNode {
               autoFocus
               secureTextEntry
               contextMenuHidden
-              aria-label={PIN_PROMPT_TEXT.pin}
+              aria-label={t('pinPrompt.pin')}
               autoComplete="off"
               inputMode="none"
               value={value}

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../lock/lock-settings';
-import { COMMON_TEXT } from '../../text/common';
-import { PIN_SETUP_TEXT } from '../../text/lock';
 import { Button } from '../../ui/button';
+import { useTranslator } from '../../ui/use-translator';
 import { PinScreen } from './pin-screen';
 import { RecoveryCodeScreen } from './recovery-code-screen';
 import { useSystemBack } from './use-system-back';
@@ -11,6 +10,7 @@ type Step = { name: 'choose'; error?: string } | { name: 'repeat' | 'recoveryCod
 
 /** Takes a new PIN twice, then shows its recovery code. */
 export function PinSetup({ onSaved, onCancel }: { onSaved: () => void; onCancel: () => void }): ReactNode {
+  const t = useTranslator();
   const [step, setStep] = useState<Step>({ name: 'choose' });
   const [value, setValue] = useState('');
   useSystemBack(onCancel);
@@ -18,7 +18,7 @@ export function PinSetup({ onSaved, onCancel }: { onSaved: () => void; onCancel:
   function submitValue(): void {
     if (step.name === 'choose') setStep({ name: 'repeat', pin: value });
     else if (value === step.pin) setStep({ name: 'recoveryCode', pin: value });
-    else setStep({ name: 'choose', error: PIN_SETUP_TEXT.mismatch });
+    else setStep({ name: 'choose', error: t('pinSetup.mismatch') });
     setValue('');
   }
 
@@ -26,8 +26,12 @@ export function PinSetup({ onSaved, onCancel }: { onSaved: () => void; onCancel:
   return (
     <PinScreen
       key={step.name}
-      title={PIN_SETUP_TEXT.title}
-      instruction={PIN_SETUP_TEXT[step.name]}
+      title={t('pinSetup.title')}
+      instruction={
+        step.name === 'choose'
+          ? t('pinSetup.choose', { min: String(MIN_PIN_LENGTH), max: String(MAX_PIN_LENGTH) })
+          : t('pinSetup.repeat')
+      }
       value={value}
       onChange={setValue}
       minLength={MIN_PIN_LENGTH}
@@ -35,7 +39,7 @@ export function PinSetup({ onSaved, onCancel }: { onSaved: () => void; onCancel:
       error={step.name === 'choose' ? step.error : undefined}
       onBack={onCancel}
     >
-      <Button label={COMMON_TEXT.continue} disabled={value.length < MIN_PIN_LENGTH} onPress={submitValue} />
+      <Button label={t('common.continue')} disabled={value.length < MIN_PIN_LENGTH} onPress={submitValue} />
     </PinScreen>
   );
 }

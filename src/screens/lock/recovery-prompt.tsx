@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { parseRecoveryCode } from '../../lock/recovery-code';
-import { COMMON_TEXT } from '../../text/common';
-import { RECOVERY_TEXT } from '../../text/lock';
+import { parseRecoveryCode, RECOVERY_CODE_LENGTH } from '../../lock/recovery-code';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/fields/text-field';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { useSecretCheck } from './use-secret-check';
 import { useSystemBack } from './use-system-back';
 
 export function RecoveryPrompt({ onAccepted, onCancel }: { onAccepted: () => void; onCancel: () => void }): ReactNode {
+  const t = useTranslator();
   const { submitSecret, isDisabled, error } = useSecretCheck('recoveryCode', onAccepted);
   const [text, setText] = useState('');
   const [hasWrongLength, setHasWrongLength] = useState(false);
@@ -23,19 +23,19 @@ export function RecoveryPrompt({ onAccepted, onCancel }: { onAccepted: () => voi
 
   return (
     <Screen
-      title={RECOVERY_TEXT.forgotTitle}
+      title={t('recoveryCode.forgotTitle')}
       onBack={onCancel}
-      footer={<Button label={COMMON_TEXT.continue} disabled={isDisabled} onPress={submitCode} />}
+      footer={<Button label={t('common.continue')} disabled={isDisabled} onPress={submitCode} />}
     >
-      <Text>{RECOVERY_TEXT.instruction}</Text>
+      <Text>{t('recoveryCode.instruction')}</Text>
       <TextField
         autoFocus
-        label={RECOVERY_TEXT.code}
+        label={t('recoveryCode.code')}
         variant="figure"
         inputMode="numeric"
         value={text}
         onChangeText={setText}
-        error={hasWrongLength ? RECOVERY_TEXT.wrongLength : error}
+        error={hasWrongLength ? t('recoveryCode.wrongLength', { count: RECOVERY_CODE_LENGTH }) : error}
       />
     </Screen>
   );

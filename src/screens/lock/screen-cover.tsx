@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../ui/layout';
-import { CoveredContext } from '../../ui/sheet';
+import { CoveredContext } from '../../ui/overlay';
 import { useColors } from '../../ui/theme';
 import { usePorts } from '../common/services';
 

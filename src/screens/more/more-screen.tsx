@@ -11,34 +11,60 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { MORE_TEXT, TAB_LABELS } from '../../text/home';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
+import { useAppNavigation } from '../routes';
 
-function MenuLink({ route, icon }: { route: keyof typeof MORE_TEXT.links; icon: LucideIcon }): ReactNode {
+function MenuLink({
+  route,
+  icon,
+}: {
+  route:
+    | 'Cheques'
+    | 'Transfers'
+    | 'Disputes'
+    | 'Expenses'
+    | 'PastCloses'
+    | 'Backup'
+    | 'Import'
+    | 'AuditLog'
+    | 'CheckBooks'
+    | 'Settings'
+    | 'Licence';
+  icon: LucideIcon;
+}): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
-  return <ListRow {...MORE_TEXT.links[route]} icon={icon} onPress={() => navigation.navigate(route)} />;
+  return (
+    <ListRow
+      title={t(`more.links.${route}.title`)}
+      subtitle={t(`more.links.${route}.subtitle`)}
+      icon={icon}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
 }
 
 export function MoreScreen(): ReactNode {
+  const t = useTranslator();
   return (
-    <Screen title={TAB_LABELS.More}>
-      <Section title={MORE_TEXT.sections.money}>
+    <Screen title={t('tabs.More')}>
+      <Section title={t('more.sections.money')}>
         <MenuLink route="Cheques" icon={Landmark} />
         <MenuLink route="Transfers" icon={ArrowLeftRight} />
         <MenuLink route="Disputes" icon={Scale} />
         <MenuLink route="Expenses" icon={Wallet} />
         <MenuLink route="PastCloses" icon={Moon} />
       </Section>
-      <Section title={MORE_TEXT.sections.books}>
+      <Section title={t('more.sections.books')}>
         <MenuLink route="Backup" icon={CloudUpload} />
         <MenuLink route="Import" icon={FileSpreadsheet} />
         <MenuLink route="AuditLog" icon={ScrollText} />
         <MenuLink route="CheckBooks" icon={ListChecks} />
       </Section>
-      <Section title={MORE_TEXT.sections.app}>
+      <Section title={t('more.sections.app')}>
         <MenuLink route="Settings" icon={Settings} />
         <MenuLink route="Licence" icon={BadgeCheck} />
       </Section>

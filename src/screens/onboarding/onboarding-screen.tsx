@@ -5,19 +5,20 @@ import { Controller, useForm } from 'react-hook-form';
 import { saveBusinessWithLogo } from '../../books/business/logo';
 import type { Logo } from '../../domain/business';
 import { splitPhoneNumber } from '../../domain/phone-number';
-import { BUSINESS_TEXT, ONBOARDING_TEXT } from '../../text/settings';
 import { LogoMark } from '../../ui/avatar';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { FormPhoneField } from '../../ui/fields/phone-field';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import type { RouteProps } from '../navigation';
-import { BusinessUseField, CurrencyField, LogoField, UnitsField } from '../settings/business-fields';
+import { useTranslator } from '../../ui/use-translator';
 import { FormScreen } from '../common/form-containers';
 import { useBooks, useBusiness } from '../common/services';
-import { useFormCommand } from '../common/use-command';
+import { useFormAction } from '../common/use-action';
+import type { RouteProps } from '../routes';
+import { BusinessUseField, CurrencyField, LogoField, UnitsField } from '../settings/business-fields';
 
 export function OnboardingScreen({ navigation }: RouteProps<'Onboarding'>): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const { name, country, currencyCode, units, useFor } = useBusiness();
   const form = useForm({
@@ -30,7 +31,7 @@ export function OnboardingScreen({ navigation }: RouteProps<'Onboarding'>): Reac
       logo: null as Logo | null,
     },
   });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: ({ logo, phone, ...fields }) =>
       books.write(saveBusinessWithLogo, { ...fields, country: phone.country, phone: phone.nationalNumber }, logo),
   });
@@ -38,28 +39,28 @@ export function OnboardingScreen({ navigation }: RouteProps<'Onboarding'>): Reac
 
   return (
     <FormScreen
-      title={ONBOARDING_TEXT.title}
-      subtitle={ONBOARDING_TEXT.subtitle}
+      title={t('onboarding.title')}
+      subtitle={t('onboarding.subtitle')}
       leading={<LogoMark logo={null} />}
       form={form}
-      command={command}
-      submitLabel={ONBOARDING_TEXT.start}
+      action={action}
+      submitLabel={t('onboarding.start')}
     >
-      <FormTextField form={form} name="name" label={BUSINESS_TEXT.name} autoCapitalize="words" />
+      <FormTextField form={form} name="name" label={t('business.name')} autoCapitalize="words" />
       <FormPhoneField form={form} name="phone" />
       <Controller control={control} name="currencyCode" render={({ field }) => <CurrencyField {...field} />} />
       <Controller control={control} name="units" render={({ field }) => <UnitsField {...field} />} />
       <Controller control={control} name="useFor" render={({ field }) => <BusinessUseField {...field} />} />
       <Controller control={control} name="logo" render={({ field }) => <LogoField {...field} />} />
-      <Section title={ONBOARDING_TEXT.restoreTitle}>
+      <Section title={t('onboarding.restoreTitle')}>
         <ListRow
           icon={CloudDownload}
-          title={ONBOARDING_TEXT.restoreFromDrive}
+          title={t('onboarding.restoreFromDrive')}
           onPress={() => navigation.navigate('Restore', { source: 'drive' })}
         />
         <ListRow
           icon={FileUp}
-          title={ONBOARDING_TEXT.restoreFromFile}
+          title={t('onboarding.restoreFromFile')}
           onPress={() => navigation.navigate('Restore', { source: 'file' })}
         />
       </Section>

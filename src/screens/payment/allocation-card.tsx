@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import type { OpenDebit } from '../../books/payments/payment-queries';
-import { PAYMENT_TEXT } from '../../text/collecting';
+import { getEntryTitle } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
+import type { Translator } from '../../text/translator';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { CheckRow } from '../../ui/toggle-row';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { ChooseBillsSheet } from './choose-bills-sheet';
 import type { ChoiceInput, PaymentFormPreview, PaymentFormValues } from './payment-form-values';
@@ -18,15 +20,27 @@ interface AllocationCardProps {
   isEditing: boolean;
 }
 
-function describeAllocation(paidDebits: OpenDebit[], choices: ChoiceInput[]): { title: string; subtitle: string } {
+const MAX_NAMED_DEBITS = 3;
+
+function describePaidDebits(t: Translator, debits: OpenDebit[]): string {
+  if (debits.length > MAX_NAMED_DEBITS) return t('payment.paysMany', { count: debits.length });
+  return t('payment.pays', { titles: debits.map((debit) => getEntryTitle(t, debit)).join(', ') });
+}
+
+function describeAllocation(
+  t: Translator,
+  paidDebits: OpenDebit[],
+  choices: ChoiceInput[],
+): { title: string; subtitle: string } {
   return {
-    title: paidDebits.length === 0 ? PAYMENT_TEXT.paysNothing : PAYMENT_TEXT.describePaidDebits(paidDebits),
-    subtitle: choices.length === 0 ? PAYMENT_TEXT.oldestFirst : PAYMENT_TEXT.chosen,
+    title: paidDebits.length === 0 ? t('payment.paysNothing') : describePaidDebits(t, paidDebits),
+    subtitle: choices.length === 0 ? t('payment.oldestFirst') : t('payment.chosen'),
   };
 }
 
 /** What the payment pays, with the offers to waive a shortfall or recover a write-off. */
 export function AllocationCard({ form, debits, preview, isEditing }: AllocationCardProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const [choices, recoversWriteOff] = useWatch({ control: form.control, name: ['choices', 'recoversWriteOff'] });
   const { dirtyFields } = useFormState({ control: form.control, name: 'amount' });
@@ -40,23 +54,23 @@ export function AllocationCard({ form, debits, preview, isEditing }: AllocationC
         {debits.length > 0 && (
           <ListRow
             {...(isEditing && !choices
-              ? { title: PAYMENT_TEXT.unchanged }
-              : describeAllocation(paidDebits, choices ?? []))}
-            actions={<Button variant="link" label={PAYMENT_TEXT.choose} onPress={() => setIsChoosing(true)} />}
+              ? { title: t('payment.unchanged') }
+              : describeAllocation(t, paidDebits, choices ?? []))}
+            actions={<Button variant="link" label={t('payment.choose')} onPress={() => setIsChoosing(true)} />}
           />
         )}
         {waivableAmount > 0 && (
           <CheckRow
-            title={PAYMENT_TEXT.describeWaiver(formatMoney(waivableAmount, currency))}
-            subtitle={PAYMENT_TEXT.waiveHint}
+            title={t('payment.waiver', { amount: formatMoney(waivableAmount, currency) })}
+            subtitle={t('payment.waiveHint')}
             value={waivedAmount > 0}
             onChange={(isWaived) => form.setValue('agreedWaiver', isWaived ? waivableAmount : 0)}
           />
         )}
         {recoverableAmount > 0 && (
           <CheckRow
-            title={PAYMENT_TEXT.describeRecovery(formatMoney(recoverableAmount, currency))}
-            subtitle={PAYMENT_TEXT.recoverHint}
+            title={t('payment.recovery', { amount: formatMoney(recoverableAmount, currency) })}
+            subtitle={t('payment.recoverHint')}
             value={recoversWriteOff}
             onChange={(value) => form.setValue('recoversWriteOff', value)}
           />

@@ -4,9 +4,7 @@ import type { OpenDebit } from '../../books/payments/payment-queries';
 import { type Money, parseMoney } from '../../domain/money';
 import { tryParse } from '../../domain/violation';
 import { sumBy } from '../../lib/collections';
-import { PAYMENT_TEXT } from '../../text/collecting';
-import { COMMON_TEXT } from '../../text/common';
-import { describeAmountLeft, getEntryTitle } from '../../text/entries';
+import { getEntryTitle } from '../../text/entries';
 import { formatShortDate } from '../../text/format-date';
 import { formatMoney, formatMoneyInput, getCurrencyPrefix } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -17,6 +15,7 @@ import { Toolbar } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Caption } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import type { ChoiceInput, PaymentFormValues } from './payment-form-values';
 
@@ -29,6 +28,7 @@ interface ChooseBillsSheetProps {
 }
 
 export function ChooseBillsSheet({ form, debits, isAmountSuggested, onClose }: ChooseBillsSheetProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   const choices = useWatch({ control: form.control, name: 'choices' }) ?? [];
@@ -69,10 +69,10 @@ export function ChooseBillsSheet({ form, debits, isAmountSuggested, onClose }: C
     return (
       <>
         <CheckRow
-          title={getEntryTitle(debit)}
+          title={getEntryTitle(t, debit)}
           subtitle={joinDetails(
-            formatShortDate(debit.date, today),
-            describeAmountLeft(formatMoney(debit.openAmount, currency)),
+            formatShortDate(t, debit.date, today),
+            t('balance.amountLeft', { amount: formatMoney(debit.openAmount, currency) }),
           )}
           value={choice !== undefined}
           onChange={(isChosen) => setChoice(debit.id, isChosen ? getInitialAmount(debit) : null)}
@@ -80,7 +80,7 @@ export function ChooseBillsSheet({ form, debits, isAmountSuggested, onClose }: C
         {choice && (
           <Toolbar>
             <TextField
-              label={PAYMENT_TEXT.describeChoice(getEntryTitle(debit))}
+              label={t('payment.choice', { title: getEntryTitle(t, debit) })}
               prefix={getCurrencyPrefix(currency)}
               inputMode="decimal"
               value={choice.amount}
@@ -94,17 +94,17 @@ export function ChooseBillsSheet({ form, debits, isAmountSuggested, onClose }: C
 
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label={PAYMENT_TEXT.oldestFirst} onPress={selectOldestFirst} />
-      <Button label={COMMON_TEXT.done} onPress={onClose} />
+      <Button variant="secondary" label={t('payment.oldestFirst')} onPress={selectOldestFirst} />
+      <Button label={t('common.done')} onPress={onClose} />
     </ButtonRow>
   );
   return (
-    <Sheet title={PAYMENT_TEXT.chooseTitle} scrolls={false} footer={footer} onClose={onClose}>
+    <Sheet title={t('payment.chooseTitle')} scrolls={false} footer={footer} onClose={onClose}>
       <List
         items={debits}
         getKey={(debit) => debit.id}
         renderItem={renderDebit}
-        header={<Caption>{PAYMENT_TEXT.chooseHint}</Caption>}
+        header={<Caption>{t('payment.chooseHint')}</Caption>}
       />
     </Sheet>
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { Money } from '../../domain/money';
-import { PAYMENT_TEXT } from '../../text/collecting';
 import { DateField } from '../../ui/fields/date-field';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { ScrollIntoView } from '../../ui/scroll-area';
+import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { UpiCard } from '../common/upi-card';
 import type { PaymentFormValues } from './payment-form-values';
@@ -21,6 +21,7 @@ interface MethodFieldsProps {
 type FieldGroupProps = MethodFieldsProps & { isRevealed: boolean };
 
 function ChequeFields({ form, editedPaymentId, onFocus, isRevealed }: FieldGroupProps): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   const [chequeNumber, chequeDate, date] = useWatch({
     control: form.control,
@@ -32,15 +33,15 @@ function ChequeFields({ form, editedPaymentId, onFocus, isRevealed }: FieldGroup
         <FormTextField
           form={form}
           name="chequeNumber"
-          label={PAYMENT_TEXT.chequeNumber}
+          label={t('payment.chequeNumber')}
           inputMode="numeric"
           onFocus={onFocus}
         />
       </ScrollIntoView>
       <ReusedReferenceWarning method="cheque" reference={chequeNumber} editedPaymentId={editedPaymentId} />
-      <FormTextField form={form} name="bank" label={PAYMENT_TEXT.bank} autoCapitalize="words" onFocus={onFocus} />
+      <FormTextField form={form} name="bank" label={t('payment.bank')} autoCapitalize="words" onFocus={onFocus} />
       <DateField
-        label={PAYMENT_TEXT.chequeDate}
+        label={t('payment.chequeDate')}
         today={today}
         value={chequeDate ?? date}
         onChange={(value) => form.setValue('chequeDate', value, { shouldDirty: true })}
@@ -50,6 +51,7 @@ function ChequeFields({ form, editedPaymentId, onFocus, isRevealed }: FieldGroup
 }
 
 function TransferFields({ form, amount, editedPaymentId, onFocus, isRevealed }: FieldGroupProps): ReactNode {
+  const t = useTranslator();
   const reference = useWatch({ control: form.control, name: 'transferReference' });
   return (
     <>
@@ -61,7 +63,7 @@ function TransferFields({ form, amount, editedPaymentId, onFocus, isRevealed }: 
       <FormTextField
         form={form}
         name="transferReference"
-        label={PAYMENT_TEXT.reference}
+        label={t('payment.reference')}
         autoCapitalize="characters"
         onFocus={onFocus}
       />

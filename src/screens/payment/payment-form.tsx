@@ -1,23 +1,21 @@
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { PaymentContext } from '../../books/payments/payment-queries';
-import type { Payment } from '../../domain/entry';
-import { PAYMENT_TEXT } from '../../text/collecting';
-import { COMMON_TEXT } from '../../text/common';
-import { describeAmountOverdue, PLACE_LABELS } from '../../text/entries';
+import { COLLECTION_PLACES, type Payment, PAYMENT_METHODS } from '../../domain/entry';
+import type { Money } from '../../domain/money';
 import { describeBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
-import { EDIT_TEXT } from '../../text/selling';
 import { FormChipGroup, FormDateField, FormFieldError } from '../../ui/fields/form-fields';
 import { HideKeypadButton, Keypad } from '../../ui/keypad';
 import { LAYOUT, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { EditFields } from '../common/edit-fields';
+import { useTranslator } from '../../ui/use-translator';
 import { FormScreen } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { useCurrency, useToday } from '../common/services';
+import type { ActionState } from '../common/use-action';
 import { useAmountKeypad } from '../common/use-amount-keypad';
-import type { CommandState } from '../common/use-command';
+import { EditFields } from '../customers/edit-fields';
 import { AllocationCard } from './allocation-card';
 import { MethodFields } from './method-fields';
 import { type PaymentFormValues, previewPaymentForm } from './payment-form-values';
@@ -32,19 +30,23 @@ const KEYS = [
 
 interface PaymentFormProps {
   form: UseFormReturn<PaymentFormValues>;
-  command: CommandState;
+  action: ActionState;
   context: PaymentContext;
   editedPayment?: Payment;
+  /** The balance that the edit would leave, once it is valid. */
+  editedBalance?: Money;
 }
 
-export function PaymentForm({ form, command, context, editedPayment }: PaymentFormProps): ReactNode {
+export function PaymentForm({ form, action, context, editedPayment, editedBalance }: PaymentFormProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   const keypad = useAmountKeypad<PaymentFormValues, 'amount'>(form, editedPayment ? null : 'amount');
   const values = useWatch({ control: form.control }) as PaymentFormValues;
   const preview = previewPaymentForm(values, context, { currency, editedPayment });
+  const newBalance = editedBalance ?? preview.newBalance;
   const { name, balance, overdueAmount } = context.account;
-  const overdueText = overdueAmount > 0 && describeAmountOverdue(formatMoney(overdueAmount, currency));
+  const overdueText = overdueAmount > 0 && t('balance.amountOverdue', { amount: formatMoney(overdueAmount, currency) });
 
   const footer = (
     <>
@@ -61,9 +63,9 @@ export function PaymentForm({ form, command, context, editedPayment }: PaymentFo
         {keypad.activeField !== null && <HideKeypadButton onPress={keypad.hideKeypad} />}
         <Row accessible style={LAYOUT.fill}>
           <Text variant="barCaption" tone="muted" style={LAYOUT.fill}>
-            {preview.newBalance < 0 ? PAYMENT_TEXT.willHaveAdvance : PAYMENT_TEXT.willOwe}
+            {newBalance < 0 ? t('payment.willHaveAdvance') : t('payment.willOwe')}
           </Text>
-          <Text variant="figure">{formatMoney(Math.abs(preview.newBalance), currency)}</Text>
+          <Text variant="figure">{formatMoney(Math.abs(newBalance), currency)}</Text>
         </Row>
       </Row>
       {keypad.activeField !== null && <Keypad layout={KEYS} onKeyPress={keypad.pressKey} />}
@@ -72,20 +74,32 @@ export function PaymentForm({ form, command, context, editedPayment }: PaymentFo
 
   return (
     <FormScreen
-      title={editedPayment ? EDIT_TEXT.describePayment(editedPayment.number) : name}
-      subtitle={joinDetails(describeBalance(balance, currency), overdueText)}
+      title={editedPayment ? t('editing.paymentTitle', { number: editedPayment.number }) : name}
+      subtitle={joinDetails(describeBalance(t, balance, currency), overdueText)}
       actions={
-        <FormDateField isCompact form={form} name="date" label={COMMON_TEXT.date} today={today} maxDate={today} />
+        <FormDateField isCompact form={form} name="date" label={t('common.date')} today={today} maxDate={today} />
       }
       form={form}
-      command={command}
-      submitLabel={editedPayment ? EDIT_TEXT.save : PAYMENT_TEXT.save}
+      action={action}
+      submitLabel={editedPayment ? t('editing.save') : t('payment.save')}
       footer={footer}
     >
       <FormFieldError form={form} name="date" />
-      <MoneyField form={form} label={PAYMENT_TEXT.amount} variant="display" {...keypad.getFieldProps('amount')} />
-      <FormChipGroup form={form} name="method" label={PAYMENT_TEXT.method} labels={PAYMENT_TEXT.methods} />
-      <FormChipGroup form={form} name="place" label={PAYMENT_TEXT.place} labels={PLACE_LABELS} />
+      <MoneyField form={form} label={t('payment.amount')} variant="display" {...keypad.getFieldProps('amount')} />
+      <FormChipGroup
+        form={form}
+        name="method"
+        label={t('payment.method')}
+        options={PAYMENT_METHODS}
+        getLabel={(option) => t(`payment.methods.${option}`)}
+      />
+      <FormChipGroup
+        form={form}
+        name="place"
+        label={t('payment.place')}
+        options={COLLECTION_PLACES}
+        getLabel={(option) => t(`places.${option}`)}
+      />
       <MethodFields
         form={form}
         amount={preview.amount}
@@ -97,7 +111,7 @@ export function PaymentForm({ form, command, context, editedPayment }: PaymentFo
         <EditFields
           form={form}
           customerName={name}
-          reasons={EDIT_TEXT.paymentReasons}
+          reasons={['wrongAmount', 'wrongMethod', 'wrongCustomer', 'wrongDate']}
           onFocus={keypad.hideKeypad}
           onCustomerChange={() => form.setValue('choices', [])}
         />

@@ -4,18 +4,20 @@ import { getActivePayment } from '../../books/entries/entry-queries';
 import { editPayment, recordPayment } from '../../books/payments/payment-commands';
 import { getPaymentContext, type PaymentContext } from '../../books/payments/payment-queries';
 import type { Payment } from '../../domain/entry';
+import { tryParse } from '../../domain/violation';
 import { BlankScreen } from '../../ui/blank-screen';
 import { useBooks, useCurrency, useToday } from '../common/services';
-import { useBooksQuery } from '../common/use-books-query';
-import { useFormCommand } from '../common/use-command';
+import { useFormAction } from '../common/use-action';
+import { useBooksQuery, useEditPreview } from '../common/use-books-query';
 import { useDateRollover } from '../common/use-date-rollover';
-import { type RouteProps, useAppNavigation } from '../navigation';
+import { type RouteProps, useAppNavigation } from '../routes';
 import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { PaymentForm } from './payment-form';
 import {
   buildEditPaymentValues,
   buildNewPaymentValues,
   parsePaymentRequest,
+  type PaymentFormValues,
   previewPaymentForm,
 } from './payment-form-values';
 
@@ -26,7 +28,7 @@ function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
   const setSavedEntry = useSetSavedEntry();
   const form = useForm({ defaultValues: buildNewPaymentValues(context, currency, useToday()) });
   useDateRollover(form);
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: (values) =>
       books.write(recordPayment, {
         ...parsePaymentRequest(values, currency),
@@ -38,7 +40,7 @@ function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
       navigation.goBack();
     },
   });
-  return <PaymentForm form={form} command={command} context={context} />;
+  return <PaymentForm form={form} action={action} context={context} />;
 }
 
 export function NewPaymentScreen({ route }: RouteProps<'NewPayment'>): ReactNode {
@@ -52,7 +54,13 @@ function EditPaymentForm({ payment }: { payment: Payment }): ReactNode {
   const currency = useCurrency();
   const form = useForm({ defaultValues: buildEditPaymentValues(payment, currency) });
   const context = useBooksQuery(getPaymentContext, useWatch({ control: form.control, name: 'customerId' }), payment.id);
-  const command = useFormCommand(form, {
+  const typedValues = useWatch({ control: form.control }) as PaymentFormValues;
+  const balances = useEditPreview(
+    editPayment,
+    payment.id,
+    tryParse(() => parsePaymentRequest(typedValues, currency)),
+  );
+  const action = useFormAction(form, {
     execute(values, decisions) {
       const request = {
         ...parsePaymentRequest(values, currency),
@@ -65,7 +73,13 @@ function EditPaymentForm({ payment }: { payment: Payment }): ReactNode {
     onSuccess: navigation.goBack,
   });
   return context ? (
-    <PaymentForm form={form} command={command} context={context} editedPayment={payment} />
+    <PaymentForm
+      form={form}
+      action={action}
+      context={context}
+      editedPayment={payment}
+      editedBalance={balances?.[typedValues.customerId]}
+    />
   ) : (
     <BlankScreen />
   );

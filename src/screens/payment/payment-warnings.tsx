@@ -3,10 +3,10 @@ import { findPaymentByReference, sumCashReceived } from '../../books/payments/pa
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { INR_DAILY_CASH_LIMIT, reachesDailyCashLimit } from '../../domain/payment';
-import { PAYMENT_TEXT } from '../../text/collecting';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { InlineWarning } from '../../ui/banner';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 
@@ -23,24 +23,26 @@ export function CashLimitWarning({
   amount,
   editedPaymentId = null,
 }: CashLimitWarningProps): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const total = amount + (useBooksQuery(sumCashReceived, { customerId, date, editedPaymentId }) ?? 0);
   if (!reachesDailyCashLimit(total, currency)) return null;
-  const message = PAYMENT_TEXT.describeCashLimit(
-    formatMoney(total, currency),
-    formatMoney(INR_DAILY_CASH_LIMIT, currency),
-  );
+  const message = t('payment.cashLimit', {
+    total: formatMoney(total, currency),
+    limit: formatMoney(INR_DAILY_CASH_LIMIT, currency),
+  });
   return <InlineWarning message={message} />;
 }
 
 export function ReusedReferenceWarning(request: Parameters<typeof findPaymentByReference>[1]): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const payment = useBooksQuery(findPaymentByReference, request);
   if (!payment) return null;
-  const message = PAYMENT_TEXT.describeReuse(
-    payment.customerName,
-    formatMoney(-payment.amount, currency),
-    formatDate(payment.date),
-  );
+  const message = t('payment.reuse', {
+    name: payment.customerName,
+    amount: formatMoney(-payment.amount, currency),
+    date: formatDate(t, payment.date),
+  });
   return <InlineWarning message={message} />;
 }

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { type DateRange, getLaterDate } from '../../domain/date';
-import { REPORTS_TEXT } from '../../text/reports';
 import { Button } from '../../ui/button';
 import { DateField } from '../../ui/fields/date-field';
 import { Sheet } from '../../ui/sheet';
+import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 
 interface CustomRangeSheetProps {
@@ -14,23 +14,24 @@ interface CustomRangeSheetProps {
 
 /** Moving one end past the other moves both, so the range is never inverted. */
 export function CustomRangeSheet({ initialRange, onApply, onClose }: CustomRangeSheetProps): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   const [range, setRange] = useState(initialRange);
   return (
     <Sheet
-      title={REPORTS_TEXT.chooseDates}
+      title={t('reports.chooseDates')}
       onClose={onClose}
-      footer={<Button label={REPORTS_TEXT.applyDates} onPress={() => onApply(range)} />}
+      footer={<Button label={t('reports.applyDates')} onPress={() => onApply(range)} />}
     >
       <DateField
-        label={REPORTS_TEXT.from}
+        label={t('reports.from')}
         value={range.from}
         today={today}
         maxDate={today}
         onChange={(from) => setRange({ from, to: getLaterDate(from, range.to) })}
       />
       <DateField
-        label={REPORTS_TEXT.to}
+        label={t('reports.to')}
         value={range.to}
         today={today}
         maxDate={today}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import type { Query } from '../../books/context';
-import type { Report } from '../../reports/report';
-import { EXPORT_TEXT } from '../../text/reports';
+import type { ReportBuilder } from '../../reports/report';
 import { Button, ButtonRow } from '../../ui/button';
+import { useTranslator } from '../../ui/use-translator';
 import { useExport } from './use-export';
 
 /** Export PDF and Export Excel, under a banner for their progress or failure. */
-export function ExportButtons({ buildReport }: { buildReport: Query<[], Report> }): ReactNode {
+export function ExportButtons({ buildReport }: { buildReport: ReportBuilder }): ReactNode {
+  const t = useTranslator();
   const { exportPdf, exportWorkbook, isExporting, exportBanner } = useExport();
   return (
     <>
@@ -14,13 +14,13 @@ export function ExportButtons({ buildReport }: { buildReport: Query<[], Report> 
       <ButtonRow>
         <Button
           variant="secondary"
-          label={EXPORT_TEXT.pdf}
+          label={t('exporting.pdf')}
           disabled={isExporting}
           onPress={() => exportPdf(buildReport)}
         />
         <Button
           variant="secondary"
-          label={EXPORT_TEXT.workbook}
+          label={t('exporting.workbook')}
           disabled={isExporting}
           onPress={() => exportWorkbook(buildReport)}
         />

@@ -7,16 +7,18 @@ import { ListRow } from '../../ui/list-row';
 import { Caption } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
+import { useAppNavigation } from '../routes';
 import { arrangeRow } from './arrange-row';
 
 export function ReportRow({ columns, row }: { columns: Column[]; row: TableRow }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const { cells, details = [], link } = row;
-  const { main, breakdown } = arrangeRow(columns, cells, currency);
-  const lines = [...breakdown, ...details.map((detail) => arrangeRow(columns, detail, currency).main)];
+  const { main, breakdown } = arrangeRow(t, columns, cells, currency);
+  const lines = [...breakdown, ...details.map((detail) => arrangeRow(t, columns, detail, currency).main)];
 
   function openLink(target: RowLink): void {
     switch (target.kind) {

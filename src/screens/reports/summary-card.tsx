@@ -6,10 +6,12 @@ import { AgingBar } from '../../ui/aging-bar';
 import { Card, LAYOUT, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { Swatch } from './swatch';
 
 export function SummaryCard({ report: { headline, figures, aging } }: { report: Report }): ReactNode {
+  const t = useTranslator();
   const colors = useColors();
   const currency = useCurrency();
   return (
@@ -17,7 +19,7 @@ export function SummaryCard({ report: { headline, figures, aging } }: { report: 
       {headline && (
         <View accessible>
           <Caption>{headline.label}</Caption>
-          <Text variant="display">{formatCell(headline.cell, currency, 'screen')}</Text>
+          <Text variant="display">{formatCell(t, headline.cell, currency, 'screen')}</Text>
         </View>
       )}
       {aging && <AgingBar aging={aging} />}
@@ -28,7 +30,7 @@ export function SummaryCard({ report: { headline, figures, aging } }: { report: 
             {bucket !== undefined && <Swatch style={{ backgroundColor: colors.aging[bucket] }} />}
             <Text style={LAYOUT.shrink}>{label}</Text>
             <Text align="right" style={LAYOUT.grow}>
-              {formatCell(cell, currency, 'screen')}
+              {formatCell(t, cell, currency, 'screen')}
             </Text>
           </Row>
         </Fragment>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { TradeChart } from '../../reports/trade-chart';
+import { formatDatePart } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
-import { formatAxisLabel, REPORTS_TEXT } from '../../text/reports';
 import { Card, LAYOUT, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { Swatch } from './swatch';
 
@@ -37,6 +38,7 @@ function Bars({ chart }: { chart: TradeChart }): ReactNode {
 }
 
 function AxisLabels({ chart: { periods, interval } }: { chart: TradeChart }): ReactNode {
+  const t = useTranslator();
   const labelStep = Math.ceil(periods.length / MAX_LABEL_COUNT);
   return (
     <View style={styles.axis}>
@@ -44,7 +46,7 @@ function AxisLabels({ chart: { periods, interval } }: { chart: TradeChart }): Re
         <View key={startDate} style={styles.tick}>
           {index % labelStep === 0 && (
             <Caption align="center" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE} style={styles.tickLabel}>
-              {formatAxisLabel(startDate, interval)}
+              {formatDatePart(t, startDate, interval)}
             </Caption>
           )}
         </View>
@@ -54,6 +56,7 @@ function AxisLabels({ chart: { periods, interval } }: { chart: TradeChart }): Re
 }
 
 export function TradeChartCard({ chart }: { chart: TradeChart }): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const seriesStyles = useSeriesStyles();
   return (
@@ -63,15 +66,15 @@ export function TradeChartCard({ chart }: { chart: TradeChart }): ReactNode {
           <View key={series} accessible style={LAYOUT.grow}>
             <Row gap="xs">
               <Swatch style={seriesStyles[series]} />
-              <Caption>{REPORTS_TEXT[series]}</Caption>
+              <Caption>{t(`reports.${series}`)}</Caption>
             </Row>
             <Text variant="figure">{formatMoney(chart[series], currency)}</Text>
           </View>
         ))}
       </Row>
-      {chart.bounced > 0 && <Caption>{REPORTS_TEXT.describeBounced(formatMoney(chart.bounced, currency))}</Caption>}
+      {chart.bounced > 0 && <Caption>{t('reports.bounced', { amount: formatMoney(chart.bounced, currency) })}</Caption>}
       {chart.maxAmount > 0 && (
-        <View accessible role="img" aria-label={REPORTS_TEXT.chart}>
+        <View accessible role="img" aria-label={t('reports.chart')}>
           <Caption align="right" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
             {formatMoney(chart.maxAmount, currency)}
           </Caption>

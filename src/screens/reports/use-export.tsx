@@ -1,19 +1,18 @@
-import { type ReactNode, useState } from 'react';
-import type { Query } from '../../books/context';
+import { Semaphore } from 'async-mutex';
+import { type ReactNode, useContext, useLayoutEffect, useState } from 'react';
 import { reportProgress } from '../../lib/progress';
 import type { ShareResult, Sharing } from '../../ports/files';
 import { preparePdf, prepareWorkbook } from '../../reports/export-report';
-import type { Report } from '../../reports/report';
-import { catchRowLimit, RowLimitError } from '../../reports/row-limits';
-import { EXPORT_TEXT } from '../../text/reports';
+import type { ReportBuilder } from '../../reports/report';
 import { Banner } from '../../ui/banner';
+import { CoveredContext } from '../../ui/overlay';
 import { ProgressBar } from '../../ui/progress-bar';
+import { useTranslator } from '../../ui/use-translator';
+import { FailureNotice } from '../common/failure-notice';
 import { useBooks } from '../common/services';
 import { useShare } from '../common/use-share';
-import { RowLimitBanner } from './row-limit-banner';
-import { useWaitUntilUncovered } from './use-wait-until-uncovered';
 
-type ExportReport = <Args extends unknown[]>(buildReport: Query<Args, Report>, ...args: Args) => void;
+type ExportReport = <Args extends unknown[]>(buildReport: ReportBuilder<Args>, ...args: Args) => void;
 
 interface ExportState {
   exportPdf: ExportReport;
@@ -29,24 +28,20 @@ interface ExportState {
  * the customer's view.
  */
 export function useExport(): ExportState {
+  const t = useTranslator();
   const books = useBooks();
-  const { share, isSharing, failureBanner } = useShare();
+  const share = useShare();
   const waitUntilUncovered = useWaitUntilUncovered();
-  const [limitError, setLimitError] = useState<RowLimitError | null>(null);
+
   const [fraction, setFraction] = useState<number | null>(null);
 
   function startExport<File>(
     prepareFile: () => Promise<File>,
     shareFile: (sharing: Sharing, file: File) => Promise<ShareResult>,
   ): void {
-    share(async (sharing) => {
-      setLimitError(null);
+    share.run(async (sharing) => {
       setFraction(null);
-      const file = await catchRowLimit(prepareFile());
-      if (file instanceof RowLimitError) {
-        setLimitError(file);
-        return 'sharingFailed';
-      }
+      const file = await prepareFile();
       await waitUntilUncovered();
       return shareFile(sharing, file);
     });
@@ -58,23 +53,34 @@ export function useExport(): ExportState {
   }
 
   const progressBanner = (
-    <Banner tone="primary" message={EXPORT_TEXT.preparing}>
-      {fraction !== null && <ProgressBar label={EXPORT_TEXT.preparing} fraction={fraction} />}
+    <Banner tone="primary" message={t('exporting.preparing')}>
+      {fraction !== null && <ProgressBar label={t('exporting.preparing')} fraction={fraction} />}
     </Banner>
   );
-  const errorBanner = limitError ? <RowLimitBanner error={limitError} /> : failureBanner;
+  const errorBanner = share.failure && <FailureNotice failure={share.failure} />;
   return {
     exportPdf: (buildReport, ...args) =>
       startExport(
-        () => preparePdf(books, buildReport, ...args),
+        () => preparePdf(books, t, buildReport, ...args),
         (sharing, pdf) => sharing.sharePdf(pdf),
       ),
     exportWorkbook: (buildReport, ...args) =>
       startExport(
-        () => prepareWorkbook(books, (context) => buildReport(context, ...args), handleProgress),
+        () => prepareWorkbook(books, t, (context) => buildReport(context, t, ...args), handleProgress),
         (sharing, workbook) => sharing.shareFile(workbook),
       ),
-    isExporting: isSharing,
-    exportBanner: isSharing ? progressBanner : errorBanner,
+    isExporting: share.isRunning,
+    exportBanner: share.isRunning ? progressBanner : errorBanner,
   };
+}
+
+/** Returns a function that resolves once the lock does not cover the screens. After an unmount it never resolves. */
+function useWaitUntilUncovered(): () => Promise<void> {
+  const isCovered = useContext(CoveredContext);
+  const [semaphore] = useState(() => new Semaphore(0));
+  useLayoutEffect(() => {
+    semaphore.setValue(isCovered ? 0 : 1);
+    return () => semaphore.setValue(0);
+  }, [semaphore, isCovered]);
+  return () => semaphore.waitForUnlock();
 }

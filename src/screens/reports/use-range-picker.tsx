@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import type { DateRange } from '../../domain/date';
 import type { RangeName } from '../../reports/date-ranges';
-import { RANGE_LABELS, REPORTS_TEXT } from '../../text/reports';
 import { ChipGroup } from '../../ui/chips';
+import { useTranslator } from '../../ui/use-translator';
 import { CustomRangeSheet } from './custom-range-sheet';
 
 /** Offers `presets` and a custom range. A preset is kept by name, so it follows the date past midnight. */
@@ -10,6 +10,7 @@ export function useRangePicker<Name extends Exclude<RangeName, 'custom'>>(
   presets: Record<Name, DateRange>,
   initialName: NoInfer<Name>,
 ): { range: DateRange; rangePicker: ReactNode } {
+  const t = useTranslator();
   const [presetName, setPresetName] = useState(initialName);
   const [customRange, setCustomRange] = useState<DateRange | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -33,10 +34,10 @@ export function useRangePicker<Name extends Exclude<RangeName, 'custom'>>(
     <>
       <ChipGroup<Name | 'custom'>
         scrolls
-        label={REPORTS_TEXT.dates}
+        label={t('reports.dates')}
         options={[...(Object.keys(presets) as Name[]), 'custom']}
         value={customRange ? 'custom' : presetName}
-        getLabel={(name) => RANGE_LABELS[name]}
+        getLabel={(name: RangeName) => t(`reports.ranges.${name}`)}
         onChange={selectRange}
       />
       {isSheetOpen && (

@@ -1,26 +1,35 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { ItemSuggestion } from '../../books/sales/item-suggestions';
+import type { ItemSuggestion, RecentLine } from '../../books/sales/item-suggestions';
+import { countDaysBetween, type IsoDate } from '../../domain/date';
 import { tryParse } from '../../domain/violation';
 import { parseWeighings } from '../../domain/weighings';
-import { COMMON_TEXT } from '../../text/common';
+import { formatTime } from '../../text/format-date';
 import { formatMoneyInput } from '../../text/format-money';
 import { formatQuantity } from '../../text/format-text';
-import { SALE_TEXT } from '../../text/selling';
+import type { Translator } from '../../text/translator';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { LAYOUT, Row } from '../../ui/layout';
+import { useTranslator } from '../../ui/use-translator';
 import { MoneyField } from '../common/money-field';
 import { useCurrency, useToday } from '../common/services';
 import { listRecentLines } from './line-warnings';
 import type { SaleFormProps } from './sale-form-values';
 
+function describeRateAge(t: Translator, { date, createdAt }: RecentLine, today: IsoDate): string {
+  const count = countDaysBetween(date, today);
+  if (count <= 0) return t('sale.rateTime', { time: formatTime(t, createdAt) });
+  return count === 1 ? t('date.inline.yesterday') : t('sale.rateAge', { count });
+}
+
 export function DraftLineFields({ form, keypad, items }: SaleFormProps & { items: ItemSuggestion[] }): ReactNode {
+  const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   const [item, unit, quantity, rate] = useWatch({ control: form.control, name: ['item', 'unit', 'quantity', 'rate'] });
   if (unit === null) {
-    return <MoneyField form={form} label={COMMON_TEXT.amount} variant="figure" {...keypad.getFieldProps('amount')} />;
+    return <MoneyField form={form} label={t('common.amount')} variant="figure" {...keypad.getFieldProps('amount')} />;
   }
 
   const parsed = tryParse(() => parseWeighings(quantity));
@@ -32,12 +41,15 @@ export function DraftLineFields({ form, keypad, items }: SaleFormProps & { items
       <View style={LAYOUT.fill}>
         <FormTextField
           form={form}
-          label={SALE_TEXT.quantity}
-          labelDetail={unit}
+          label={t('sale.quantity')}
+          labelDetail={t(`units.${unit}`)}
           variant="figure"
           hint={
             parsed && parsed.weighings !== null
-              ? SALE_TEXT.describeWeighings(parsed.weighings, formatQuantity(parsed.quantityThousandths, unit))
+              ? t('sale.weighings', {
+                  weighings: parsed.weighings.replaceAll('+', ' + '),
+                  total: formatQuantity(t, parsed.quantityThousandths, unit),
+                })
               : undefined
           }
           {...keypad.getFieldProps('quantity')}
@@ -46,8 +58,8 @@ export function DraftLineFields({ form, keypad, items }: SaleFormProps & { items
       <View style={LAYOUT.fill}>
         <MoneyField
           form={form}
-          label={SALE_TEXT.rate}
-          labelDetail={isLastRate ? SALE_TEXT.describeRateAge(lastLine, today) : undefined}
+          label={t('sale.rate')}
+          labelDetail={isLastRate ? describeRateAge(t, lastLine, today) : undefined}
           variant="figure"
           {...keypad.getFieldProps('rate')}
         />

@@ -4,11 +4,12 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
 import { joinDetails } from '../../text/format-text';
-import { SALE_TEXT } from '../../text/selling';
+import { formatLabel } from '../../text/presets';
 import { Button, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { FieldError } from '../../ui/fields/field-frame';
 import { Column, LAYOUT, Row } from '../../ui/layout';
+import { useTranslator } from '../../ui/use-translator';
 import { useBusiness } from '../common/services';
 import { getItemKey, ItemSheet } from './item-sheet';
 import type { ItemChoice, SaleFormProps } from './sale-form-values';
@@ -18,6 +19,7 @@ const MAX_CHIP_COUNT = 8;
 
 /** The customer's usual fish, and a search for any other. */
 export function ItemChips({ items, ...props }: SaleFormProps & { items: ItemSuggestion[] }): ReactNode {
+  const t = useTranslator();
   const { control } = props.form;
   const [defaultUnit] = useBusiness().units;
   const [name, unit] = useWatch({ control, name: ['item', 'unit'] });
@@ -40,26 +42,30 @@ export function ItemChips({ items, ...props }: SaleFormProps & { items: ItemSugg
 
   function getChipLabel(key: string): string {
     const item = itemsByKey[key];
-    return joinDetails(item?.name, item?.unit !== defaultUnit && item?.unit);
+    if (!item) return '';
+    return joinDetails(
+      formatLabel(t, item.name),
+      item.unit !== defaultUnit && item.unit !== null && t(`units.${item.unit}`),
+    );
   }
 
   return (
     <Column gap="xs">
       {chips.length === 0 ? (
-        <Button variant="outline" icon={Search} label={SALE_TEXT.chooseFish} onPress={() => setIsSearching(true)} />
+        <Button variant="outline" icon={Search} label={t('sale.chooseFish')} onPress={() => setIsSearching(true)} />
       ) : (
         <Row gap="xs">
           <View style={LAYOUT.fill}>
             <ChipGroup
               scrolls
-              label={SALE_TEXT.fish}
+              label={t('sale.fish')}
               options={Object.keys(itemsByKey)}
               value={selectedKey}
               getLabel={getChipLabel}
               onChange={(key) => chooseItem(itemsByKey[key])}
             />
           </View>
-          <IconButton icon={Search} tone="primary" label={SALE_TEXT.chooseFish} onPress={() => setIsSearching(true)} />
+          <IconButton icon={Search} tone="primary" label={t('sale.chooseFish')} onPress={() => setIsSearching(true)} />
         </Row>
       )}
       <FieldError error={errors.item?.message} />

@@ -1,20 +1,23 @@
 import { type ReactNode, useState } from 'react';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
 import { normalizeName } from '../../domain/names';
+import { getLabelKey, PRESET_CHARGES } from '../../domain/presets';
 import type { Unit } from '../../domain/quantity';
-import { SALE_TEXT } from '../../text/selling';
+import { formatLabel, resolveLabel } from '../../text/presets';
+import type { Translator } from '../../text/translator';
 import { SearchField } from '../../ui/fields/search-field';
 import { type ListSection, SectionList } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Toolbar } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
+import { useTranslator } from '../../ui/use-translator';
 import { useBusiness } from '../common/services';
 import type { ItemChoice } from './sale-form-values';
 
 type ItemOption = ItemChoice & { isNew?: boolean };
 
 export function getItemKey({ name, unit }: ItemChoice): string {
-  return `${unit}:${normalizeName(name)}`;
+  return `${unit}:${getLabelKey(name)}`;
 }
 
 function excludeKnown(candidates: ItemOption[], known: ItemChoice[]): ItemOption[] {
@@ -22,15 +25,23 @@ function excludeKnown(candidates: ItemOption[], known: ItemChoice[]): ItemOption
   return candidates.filter((candidate) => !knownKeys.has(getItemKey(candidate)));
 }
 
-function buildSections(items: ItemSuggestion[], units: Unit[], name: string): ListSection<ItemOption>[] {
-  const standardCharges = SALE_TEXT.chargeNames.map((chargeName) => ({ name: chargeName, unit: null }));
+function buildSections(
+  t: Translator,
+  items: ItemSuggestion[],
+  units: Unit[],
+  searchText: string,
+): ListSection<ItemOption>[] {
+  const standardCharges = PRESET_CHARGES.map((chargeName) => ({ name: chargeName, unit: null }));
   const known = [...items, ...excludeKnown(standardCharges, items)];
-  const matches = known.filter((item) => normalizeName(item.name).includes(normalizeName(name)));
+  const matches = known.filter((item) =>
+    `${normalizeName(formatLabel(t, item.name))}\n${getLabelKey(item.name)}`.includes(normalizeName(searchText)),
+  );
+  const name = resolveLabel(t, searchText, PRESET_CHARGES);
   const newItems = name === '' ? [] : [...units, null].map((unit) => ({ name, unit, isNew: true }));
   return [
     { items: matches.filter(({ unit }) => unit !== null) },
-    { title: SALE_TEXT.chargeSection, items: matches.filter(({ unit }) => unit === null) },
-    { title: SALE_TEXT.newItemSection, items: excludeKnown(newItems, known) },
+    { title: t('sale.chargeSection'), items: matches.filter(({ unit }) => unit === null) },
+    { title: t('sale.newItemSection'), items: excludeKnown(newItems, known) },
   ];
 }
 
@@ -42,9 +53,10 @@ interface ItemSheetProps {
 
 /** Finds a fish or a charge, or adds a new one under the typed name. */
 export function ItemSheet({ items, onSelect, onClose }: ItemSheetProps): ReactNode {
+  const t = useTranslator();
   const { units } = useBusiness();
   const [searchText, setSearchText] = useState('');
-  const sections = buildSections(items, units, searchText.trim());
+  const sections = buildSections(t, items, units, searchText.trim());
 
   function selectFirstItem(): void {
     const [first] = sections.flatMap((section) => section.items);
@@ -52,11 +64,11 @@ export function ItemSheet({ items, onSelect, onClose }: ItemSheetProps): ReactNo
   }
 
   return (
-    <Sheet title={SALE_TEXT.chooseFish} scrolls={false} onClose={onClose}>
+    <Sheet title={t('sale.chooseFish')} scrolls={false} onClose={onClose}>
       <Toolbar>
         <SearchField
           autoFocus
-          label={SALE_TEXT.fishName}
+          label={t('sale.fishName')}
           value={searchText}
           onChangeText={setSearchText}
           onSubmitEditing={selectFirstItem}
@@ -67,8 +79,8 @@ export function ItemSheet({ items, onSelect, onClose }: ItemSheetProps): ReactNo
         getKey={getItemKey}
         renderItem={(item) => (
           <ListRow
-            title={item.isNew ? SALE_TEXT.describeNewItem(item.name) : item.name}
-            subtitle={item.unit === null ? SALE_TEXT.amountOnly : SALE_TEXT.describeUnit(item.unit)}
+            title={item.isNew ? t('sale.newItem', { name: formatLabel(t, item.name) }) : formatLabel(t, item.name)}
+            subtitle={item.unit === null ? t('sale.amountOnly') : t(`sale.units.${item.unit}`)}
             onPress={() => onSelect(item)}
           />
         )}

@@ -7,21 +7,20 @@ import type { Sale } from '../../domain/entry';
 import { previewBalance } from '../../domain/entry-preview';
 import { convertToMinorUnits } from '../../domain/money';
 import { tryParse } from '../../domain/violation';
-import { COMMON_TEXT } from '../../text/common';
 import { formatInlineDate } from '../../text/format-date';
 import { describeBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
-import { EDIT_TEXT, SALE_TEXT } from '../../text/selling';
 import { BlankScreen } from '../../ui/blank-screen';
 import { FormDateField, FormFieldError } from '../../ui/fields/form-fields';
 import { HideKeypadButton } from '../../ui/keypad';
 import { Row } from '../../ui/layout';
-import { EditFields } from '../common/edit-fields';
+import { useTranslator } from '../../ui/use-translator';
 import { FormScreen } from '../common/form-containers';
 import { useBusinessState, useToday } from '../common/services';
+import type { ActionState } from '../common/use-action';
 import { useAmountKeypad } from '../common/use-amount-keypad';
 import { useBooksQuery } from '../common/use-books-query';
-import type { CommandState } from '../common/use-command';
+import { EditFields } from '../customers/edit-fields';
 import { CashLimitWarning } from '../payment/payment-warnings';
 import { DraftLineFields } from './draft-line-fields';
 import { FinishedLines } from './finished-lines';
@@ -34,12 +33,13 @@ import { CreditLimitWarning, DraftLineWarning, UnmovedPaymentWarning } from './s
 
 interface SaleFormScreenProps {
   form: UseFormReturn<SaleFormValues>;
-  command: CommandState;
+  action: ActionState;
   account: Account | undefined;
   editedSale?: Sale;
 }
 
-export function SaleForm({ form, command, account, editedSale }: SaleFormScreenProps): ReactNode {
+export function SaleForm({ form, action, account, editedSale }: SaleFormScreenProps): ReactNode {
+  const t = useTranslator();
   const { business, currency } = useBusinessState();
   const today = useToday();
   const values = useWatch({ control: form.control }) as SaleFormValues;
@@ -54,19 +54,19 @@ export function SaleForm({ form, command, account, editedSale }: SaleFormScreenP
   const paidNow = tryParse(() => parsePaidNow(values, currency));
   const paidAmount = paidNow ? (paidNow.amount ?? total) : 0;
   const creditDays = editedSale ? countDaysBetween(editedSale.date, editedSale.dueDate) : account.creditDays;
-  const dueText = SALE_TEXT.describeDueDate(formatInlineDate(addDays(date, creditDays), today));
+  const dueText = t('sale.dueDate', { date: formatInlineDate(t, addDays(date, creditDays), today) });
   const formProps = { form, keypad };
 
   return (
     <FormScreen
-      title={editedSale ? EDIT_TEXT.describeSale(editedSale.number) : account.name}
-      subtitle={joinDetails(describeBalance(account.balance, currency), dueText)}
+      title={editedSale ? t('editing.saleTitle', { number: editedSale.number }) : account.name}
+      subtitle={joinDetails(describeBalance(t, account.balance, currency), dueText)}
       actions={
-        <FormDateField isCompact form={form} name="date" label={COMMON_TEXT.date} today={today} maxDate={today} />
+        <FormDateField isCompact form={form} name="date" label={t('common.date')} today={today} maxDate={today} />
       }
       form={form}
-      command={command}
-      submitLabel={editedSale ? EDIT_TEXT.save : SALE_TEXT.save}
+      action={action}
+      submitLabel={editedSale ? t('editing.save') : t('sale.save')}
       footer={
         <>
           <DraftLineWarning values={values} items={items} />
@@ -94,7 +94,7 @@ export function SaleForm({ form, command, account, editedSale }: SaleFormScreenP
         <EditFields
           form={form}
           customerName={account.name}
-          reasons={EDIT_TEXT.saleReasons}
+          reasons={['wrongWeight', 'wrongRate', 'wrongCustomer', 'wrongDate']}
           onFocus={keypad.hideKeypad}
         />
       )}

@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { SALE_TEXT } from '../../text/selling';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
+import { useTranslator } from '../../ui/use-translator';
 import { MoneyField } from '../common/money-field';
 import type { SaleFormProps } from './sale-form-values';
 import { useLineActions } from './use-line-actions';
@@ -16,6 +16,7 @@ interface SaleOptionsProps extends SaleFormProps {
 }
 
 function PaidNowFields({ form, keypad, payableText }: SaleOptionsProps): ReactNode {
+  const t = useTranslator();
   const [paidMethod, paidAmount] = useWatch({ control: form.control, name: ['paidMethod', 'paidAmount'] });
 
   function removePaidNow(): void {
@@ -28,18 +29,18 @@ function PaidNowFields({ form, keypad, payableText }: SaleOptionsProps): ReactNo
     <>
       <MoneyField
         form={form}
-        label={SALE_TEXT.paidNow}
-        labelDetail={paidAmount === '' ? SALE_TEXT.paidInFull : undefined}
+        label={t('sale.paidNow')}
+        labelDetail={paidAmount === '' ? t('sale.paidInFull') : undefined}
         placeholder={payableText ?? undefined}
         variant="figure"
-        trailing={<IconButton icon={X} tone="muted" label={SALE_TEXT.removePaidNow} onPress={removePaidNow} />}
+        trailing={<IconButton icon={X} tone="muted" label={t('sale.removePaidNow')} onPress={removePaidNow} />}
         {...keypad.getFieldProps('paidAmount')}
       />
       <ChipGroup
-        label={SALE_TEXT.paidMethod}
+        label={t('sale.paidMethod')}
         options={['cash', 'transfer'] as const}
         value={paidMethod}
-        getLabel={(method) => SALE_TEXT.paidMethods[method]}
+        getLabel={(method) => t(`sale.paidMethods.${method}`)}
         onChange={(method) => form.setValue('paidMethod', method)}
       />
     </>
@@ -49,6 +50,7 @@ function PaidNowFields({ form, keypad, payableText }: SaleOptionsProps): ReactNo
 /** The buttons under the draft line, and the fields that they unfold. */
 export function SaleOptions(props: SaleOptionsProps): ReactNode {
   const { form, keypad, payableText } = props;
+  const t = useTranslator();
   const [item, finishedLines, paidMethod] = useWatch({
     control: form.control,
     name: ['item', 'finishedLines', 'paidMethod'],
@@ -72,20 +74,20 @@ export function SaleOptions(props: SaleOptionsProps): ReactNode {
         <Button
           variant="outline"
           icon={Plus}
-          label={SALE_TEXT.addLine}
-          accessibilityLabel={SALE_TEXT.addLineLabel}
+          label={t('sale.addLine')}
+          accessibilityLabel={t('sale.addLineLabel')}
           onPress={addLine}
         />
-        {!hasDiscount && <Button variant="outline" label={SALE_TEXT.discount} onPress={showDiscount} />}
+        {!hasDiscount && <Button variant="outline" label={t('sale.discount')} onPress={showDiscount} />}
         {payableText !== null && paidMethod === null && (
-          <Button variant="outline" label={SALE_TEXT.paidNow} onPress={showPaidNow} />
+          <Button variant="outline" label={t('sale.paidNow')} onPress={showPaidNow} />
         )}
         {item !== '' && finishedLines.length > 0 && (
-          <IconButton icon={Trash} tone="muted" label={SALE_TEXT.removeLine} onPress={discardDraft} />
+          <IconButton icon={Trash} tone="muted" label={t('sale.removeLine')} onPress={discardDraft} />
         )}
       </ButtonRow>
       {hasDiscount && (
-        <MoneyField form={form} label={SALE_TEXT.discount} variant="figure" {...keypad.getFieldProps('discount')} />
+        <MoneyField form={form} label={t('sale.discount')} variant="figure" {...keypad.getFieldProps('discount')} />
       )}
       {paidMethod !== null && <PaidNowFields {...props} />}
     </>

@@ -10,10 +10,10 @@ import type { SaleLine } from '../../domain/sale-total';
 import { formatMoneyInput } from '../../text/format-money';
 import { BlankScreen } from '../../ui/blank-screen';
 import { useBooks, useBusinessState, useCurrency, useToday } from '../common/services';
+import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useFormCommand } from '../common/use-command';
 import { useDateRollover } from '../common/use-date-rollover';
-import { type RouteProps, useAppNavigation } from '../navigation';
+import { type RouteProps, useAppNavigation } from '../routes';
 import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { SaleForm } from './sale-form';
 import { parsePaidNow, parseSaleRequest, type SaleFormValues, selectDraft } from './sale-form-values';
@@ -29,7 +29,7 @@ export function NewSaleScreen({ navigation, route }: RouteProps<'NewSale'>): Rea
   const draft = selectDraft([], 0, { currency, unit: business.units[0] });
   const form = useForm<SaleFormValues>({ defaultValues: { ...BLANK_VALUES, ...draft, customerId, date: useToday() } });
   useDateRollover(form);
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: (values) =>
       books.write(recordCounterSale, parseSaleRequest(values, currency), parsePaidNow(values, currency)),
     onSuccess(result) {
@@ -37,7 +37,7 @@ export function NewSaleScreen({ navigation, route }: RouteProps<'NewSale'>): Rea
       navigation.goBack();
     },
   });
-  return <SaleForm form={form} command={command} account={account} />;
+  return <SaleForm form={form} action={action} account={account} />;
 }
 
 function EditSaleForm({ sale, lines }: { sale: Sale; lines: SaleLine[] }): ReactNode {
@@ -54,14 +54,14 @@ function EditSaleForm({ sale, lines }: { sale: Sale; lines: SaleLine[] }): React
     },
   });
   const account = useBooksQuery(getAccount, useWatch({ control: form.control, name: 'customerId' }));
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute(values, decisions) {
       const request = { ...parseSaleRequest(values, currency), note: sale.note, reason: values.reason, decisions };
       return books.write(editSale, sale.id, request);
     },
     onSuccess: navigation.goBack,
   });
-  return <SaleForm form={form} command={command} account={account} editedSale={sale} />;
+  return <SaleForm form={form} action={action} account={account} editedSale={sale} />;
 }
 
 export function EditSaleScreen({ route }: RouteProps<'EditSale'>): ReactNode {

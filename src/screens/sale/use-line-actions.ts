@@ -4,6 +4,7 @@ import type { SaleLine } from '../../domain/sale-total';
 import { RuleError } from '../../domain/violation';
 import { formatMoneyInput } from '../../text/format-money';
 import { describeViolation } from '../../text/violations';
+import { useTranslator } from '../../ui/use-translator';
 import { useBusinessState } from '../common/services';
 import { type ItemChoice, parseLines, type SaleFormProps, type SaleFormValues, selectDraft } from './sale-form-values';
 
@@ -17,6 +18,7 @@ interface LineActions {
 }
 
 export function useLineActions({ form, keypad }: SaleFormProps): LineActions {
+  const t = useTranslator();
   const { business, currency } = useBusinessState();
 
   function updateDraft(changes: Partial<SaleFormValues>): void {
@@ -37,7 +39,7 @@ export function useLineActions({ form, keypad }: SaleFormProps): LineActions {
       return parseLines(form.getValues(), currency);
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
-      const message = describeViolation(error.violation, currency);
+      const message = describeViolation(t, error.violation, currency);
       form.setError(error.field as Path<SaleFormValues>, { message }, { shouldFocus: true });
       return null;
     }

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import type { Payment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import { useRequiredContext } from '../common/services';
+import { useRequiredContext } from '../../ui/use-required-context';
 
 export interface SavedEntry {
   entries: [Sale] | [Payment] | [Sale, Payment];

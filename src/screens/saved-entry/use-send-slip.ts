@@ -1,20 +1,20 @@
-import type { ReactNode } from 'react';
 import { getSlip } from '../../books/ledger/slip';
-import { buildSlipMessage } from '../../text/messages';
-import { offerMessage } from '../common/contact';
-import { useBooks, useBusiness } from '../common/services';
-import { useShare } from '../common/use-share';
+import { buildSlipMessage } from '../../reports/messages';
+import { useTranslator } from '../../ui/use-translator';
+import { useBooks, useBusiness, usePorts } from '../common/services';
+import { type ActionState, useAction } from '../common/use-action';
+import { offerMessage, requireOffered } from '../common/use-share';
 
-export function useSendSlip(): { sendSlip: (entryId: number) => void; failureBanner: ReactNode } {
+export function useSendSlip(): ActionState<number> {
+  const t = useTranslator();
   const books = useBooks();
   const business = useBusiness();
-  const { share, failureBanner } = useShare();
-  return {
-    failureBanner,
-    sendSlip: (entryId) =>
-      share(async (sharing) => {
-        const slip = await books.read(getSlip, entryId);
-        return offerMessage(sharing, slip.customer.phone, buildSlipMessage(slip, business));
-      }),
-  };
+  const { sharing } = usePorts();
+  return useAction({
+    kind: 'share',
+    async execute(entryId: number) {
+      const slip = await books.read(getSlip, entryId);
+      requireOffered(await offerMessage(sharing, slip.customer.phone, buildSlipMessage(t, slip, business)));
+    },
+  });
 }

@@ -3,19 +3,19 @@ import { Controller, useForm } from 'react-hook-form';
 import { findLogo, saveBusinessWithLogo } from '../../books/business/logo';
 import type { Logo } from '../../domain/business';
 import { splitPhoneNumber } from '../../domain/phone-number';
-import { COMMON_TEXT } from '../../text/common';
-import { BUSINESS_TEXT } from '../../text/settings';
 import { BlankScreen } from '../../ui/blank-screen';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { FormPhoneField } from '../../ui/fields/phone-field';
-import { useAppNavigation } from '../navigation';
+import { useTranslator } from '../../ui/use-translator';
 import { FormScreen } from '../common/form-containers';
 import { useBooks, useBusiness } from '../common/services';
+import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useFormCommand } from '../common/use-command';
+import { useAppNavigation } from '../routes';
 import { BusinessUseField, LogoField } from './business-fields';
 
 function BusinessDetailsForm({ storedLogo }: { storedLogo: Logo | null }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const books = useBooks();
   const business = useBusiness();
@@ -30,24 +30,24 @@ function BusinessDetailsForm({ storedLogo }: { storedLogo: Logo | null }): React
       logo: storedLogo,
     },
   });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: ({ logo, phone, ...fields }) =>
       books.write(saveBusinessWithLogo, { ...fields, country: phone.country, phone: phone.nationalNumber }, logo),
     onSuccess: navigation.goBack,
   });
 
   return (
-    <FormScreen title={BUSINESS_TEXT.title} form={form} command={command} submitLabel={COMMON_TEXT.save}>
-      <FormTextField form={form} name="name" label={BUSINESS_TEXT.name} autoCapitalize="words" />
+    <FormScreen title={t('business.title')} form={form} action={action} submitLabel={t('common.save')}>
+      <FormTextField form={form} name="name" label={t('business.name')} autoCapitalize="words" />
       <FormPhoneField form={form} name="phone" />
-      <FormTextField form={form} name="address" label={BUSINESS_TEXT.address} multiline />
-      <FormTextField form={form} name="taxNumber" label={BUSINESS_TEXT.taxNumber} autoCapitalize="characters" />
+      <FormTextField form={form} name="address" label={t('business.address')} multiline />
+      <FormTextField form={form} name="taxNumber" label={t('business.taxNumber')} autoCapitalize="characters" />
       {business.currencyCode === 'INR' && (
         <FormTextField
           form={form}
           name="upiId"
-          label={BUSINESS_TEXT.upiId}
-          hint={BUSINESS_TEXT.upiHint}
+          label={t('business.upiId')}
+          hint={t('business.upiHint')}
           inputMode="email"
           autoCapitalize="none"
         />

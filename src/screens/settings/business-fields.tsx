@@ -2,8 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { BUSINESS_USES, type BusinessUse, type Logo } from '../../domain/business';
 import { getCurrency, listCurrencies } from '../../domain/currency';
 import { type Unit, UNITS } from '../../domain/quantity';
-import { COMMON_TEXT } from '../../text/common';
-import { BUSINESS_TEXT, BUSINESS_USE_LABELS } from '../../text/settings';
 import { LogoMark } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Chip, TitledChipGroup } from '../../ui/chips';
@@ -11,6 +9,7 @@ import { OptionSheet } from '../../ui/fields/option-sheet';
 import { SelectField } from '../../ui/fields/select-field';
 import { Column, Row, RowGroup, SectionTitle } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { useTranslator } from '../../ui/use-translator';
 import { usePorts } from '../common/services';
 
 interface FieldProps<Value> {
@@ -19,17 +18,19 @@ interface FieldProps<Value> {
 }
 
 export function CurrencyField({ value, onChange }: FieldProps<string>): ReactNode {
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
+  const currency = getCurrency(value);
   return (
     <>
       <SelectField
-        label={BUSINESS_TEXT.currency}
-        value={BUSINESS_TEXT.describeCurrency(getCurrency(value))}
+        label={t('business.currency')}
+        value={t('business.currencyName', { name: currency.name, symbol: currency.symbol })}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet
-          title={BUSINESS_TEXT.currency}
+          title={t('business.currency')}
           options={listCurrencies().map(({ code, name }) => ({ key: code, title: name, value: code }))}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
@@ -41,19 +42,20 @@ export function CurrencyField({ value, onChange }: FieldProps<string>): ReactNod
 
 /** The last selected unit cannot be deselected. */
 export function UnitsField({ value, onChange }: FieldProps<Unit[]>): ReactNode {
+  const t = useTranslator();
   function toggleUnit(unit: Unit): void {
     const units = value.includes(unit) ? value.filter((other) => other !== unit) : [...value, unit];
     if (units.length > 0) onChange(units);
   }
   return (
     <Column>
-      <SectionTitle>{BUSINESS_TEXT.units}</SectionTitle>
+      <SectionTitle>{t('business.units')}</SectionTitle>
       <Row wraps>
         {UNITS.map((unit) => (
           <Chip
             key={unit}
             role="checkbox"
-            label={unit}
+            label={t(`units.${unit}`)}
             isSelected={value.includes(unit)}
             onPress={() => toggleUnit(unit)}
           />
@@ -64,17 +66,19 @@ export function UnitsField({ value, onChange }: FieldProps<Unit[]>): ReactNode {
 }
 
 export function BusinessUseField(props: FieldProps<BusinessUse>): ReactNode {
+  const t = useTranslator();
   return (
     <TitledChipGroup
-      label={BUSINESS_TEXT.useFor}
+      label={t('business.useFor')}
       options={BUSINESS_USES}
-      getLabel={(use) => BUSINESS_USE_LABELS[use]}
+      getLabel={(use) => t(`business.uses.${use}`)}
       {...props}
     />
   );
 }
 
 export function LogoField({ value, onChange }: FieldProps<Logo | null>): ReactNode {
+  const t = useTranslator();
   const { pickers } = usePorts();
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -87,19 +91,19 @@ export function LogoField({ value, onChange }: FieldProps<Logo | null>): ReactNo
   const action = value ? (
     <Button
       variant="link"
-      label={COMMON_TEXT.remove}
-      accessibilityLabel={BUSINESS_TEXT.removeLogo}
+      label={t('common.remove')}
+      accessibilityLabel={t('business.removeLogo')}
       onPress={() => onChange(null)}
     />
   ) : (
-    <Button variant="link" label={BUSINESS_TEXT.addLogo} onPress={() => void pickLogo()} />
+    <Button variant="link" label={t('business.addLogo')} onPress={() => void pickLogo()} />
   );
   return (
     <RowGroup>
       <ListRow
         leading={<LogoMark logo={value} />}
-        title={BUSINESS_TEXT.logo}
-        subtitle={hasFailed ? BUSINESS_TEXT.logoFailed : BUSINESS_TEXT.logoHint}
+        title={t('business.logo')}
+        subtitle={hasFailed ? t('business.logoFailed') : t('business.logoHint')}
         subtitleTone={hasFailed ? 'danger' : 'muted'}
         actions={action}
       />

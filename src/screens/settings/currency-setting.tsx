@@ -3,12 +3,12 @@ import { hasStoredAmounts, saveBusiness } from '../../books/business/business';
 import { type Currency, getCurrency } from '../../domain/currency';
 import { convertToMinorUnits } from '../../domain/money';
 import { formatMoney } from '../../text/format-money';
-import { SETTINGS_TEXT } from '../../text/settings';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks, useCurrency } from '../common/services';
+import { useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useCommand } from '../common/use-command';
 import { CurrencyField } from './business-fields';
 
 function formatExample(currency: Currency): string {
@@ -16,11 +16,12 @@ function formatExample(currency: Currency): string {
 }
 
 export function CurrencySetting(): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const currency = useCurrency();
   const hasAmounts = useBooksQuery(hasStoredAmounts) ?? true;
   const [unconfirmed, setUnconfirmed] = useState<Currency | null>(null);
-  const command = useCommand({
+  const action = useAction({
     execute(currencyCode: string) {
       setUnconfirmed(null);
       return books.write(saveBusiness, { currencyCode });
@@ -31,19 +32,19 @@ export function CurrencySetting(): ReactNode {
     const selected = getCurrency(code);
     // With different decimals there is nothing to confirm: saveBusiness rejects the change and says why.
     if (hasAmounts && code !== currency.code && selected.decimals === currency.decimals) setUnconfirmed(selected);
-    else command.run(code);
+    else action.run(code);
   }
 
   return (
     <>
       <CurrencyField value={currency.code} onChange={selectCurrency} />
-      <FailureNotice failure={command.failure} />
+      <FailureNotice failure={action.failure} />
       {unconfirmed && (
         <ConfirmSheet
-          title={SETTINGS_TEXT.changeCurrency}
-          message={SETTINGS_TEXT.describeCurrencyChange(formatExample(currency), formatExample(unconfirmed))}
-          confirmLabel={SETTINGS_TEXT.changeCurrency}
-          onConfirm={() => command.run(unconfirmed.code)}
+          title={t('settings.changeCurrency')}
+          message={t('settings.currencyChange', { before: formatExample(currency), after: formatExample(unconfirmed) })}
+          confirmLabel={t('settings.changeCurrency')}
+          onConfirm={() => action.run(unconfirmed.code)}
           onClose={() => setUnconfirmed(null)}
         />
       )}

@@ -3,20 +3,20 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { getNextNumber, raiseNextNumbers } from '../../books/business/sequences';
 import { parseDecimal } from '../../domain/decimal';
-import { COMMON_TEXT } from '../../text/common';
-import { SETTINGS_TEXT } from '../../text/settings';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
 import { FormSheet } from '../common/form-containers';
 import { useBooks } from '../common/services';
+import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useFormCommand } from '../common/use-command';
 
 function NumberingSheet({ bill, receipt, onClose }: { bill: number; receipt: number; onClose: () => void }): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const form = useForm({ defaultValues: { nextBillNumber: String(bill), nextReceiptNumber: String(receipt) } });
-  const command = useFormCommand(form, {
+  const action = useFormAction(form, {
     execute: (values) =>
       books.write(raiseNextNumbers, {
         bill: parseDecimal(values.nextBillNumber, 0, 'nextBillNumber'),
@@ -26,20 +26,21 @@ function NumberingSheet({ bill, receipt, onClose }: { bill: number; receipt: num
   });
   return (
     <FormSheet
-      title={SETTINGS_TEXT.numbering}
+      title={t('settings.numbering')}
       form={form}
-      command={command}
-      submitLabel={COMMON_TEXT.save}
+      action={action}
+      submitLabel={t('common.save')}
       onClose={onClose}
     >
-      <Text>{SETTINGS_TEXT.numberingHint}</Text>
-      <FormTextField form={form} name="nextBillNumber" label={SETTINGS_TEXT.nextBillNumber} inputMode="numeric" />
-      <FormTextField form={form} name="nextReceiptNumber" label={SETTINGS_TEXT.nextReceiptNumber} inputMode="numeric" />
+      <Text>{t('settings.numberingHint')}</Text>
+      <FormTextField form={form} name="nextBillNumber" label={t('settings.nextBillNumber')} inputMode="numeric" />
+      <FormTextField form={form} name="nextReceiptNumber" label={t('settings.nextReceiptNumber')} inputMode="numeric" />
     </FormSheet>
   );
 }
 
 export function NumberingRow(): ReactNode {
+  const t = useTranslator();
   const bill = useBooksQuery(getNextNumber, 'bill');
   const receipt = useBooksQuery(getNextNumber, 'receipt');
   const [isOpen, setIsOpen] = useState(false);
@@ -48,8 +49,8 @@ export function NumberingRow(): ReactNode {
     <>
       <ListRow
         icon={Hash}
-        title={SETTINGS_TEXT.numbering}
-        subtitle={isLoaded ? SETTINGS_TEXT.describeNumbers(bill, receipt) : null}
+        title={t('settings.numbering')}
+        subtitle={isLoaded ? t('settings.numbers', { bill: String(bill), receipt: String(receipt) }) : null}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && isLoaded && <NumberingSheet bill={bill} receipt={receipt} onClose={() => setIsOpen(false)} />}

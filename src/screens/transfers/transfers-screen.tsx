@@ -11,7 +11,6 @@ import {
   type TransferFilter,
 } from '../../books/bank/bank-queries';
 import type { TransferPayment } from '../../domain/entry';
-import { BANK_TEXT, TRANSFER_TEXT } from '../../text/bank';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -23,9 +22,10 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
-import { useAppNavigation } from '../navigation';
+import { useAppNavigation } from '../routes';
 import { TransferSheet } from './transfer-sheet';
 
 function TransferRow({
@@ -35,6 +35,7 @@ function TransferRow({
   transfer: CustomerPayment<TransferPayment>;
   onToggle: () => void;
 }): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const colors = useColors();
   const today = useToday();
@@ -45,7 +46,7 @@ function TransferRow({
     <ListRow
       title={transfer.customerName}
       subtitle={joinDetails(
-        formatRelativeDate(transfer.date, today),
+        formatRelativeDate(t, transfer.date, today),
         transfer.bankReference ?? transfer.transferReference,
       )}
       value={amount}
@@ -54,7 +55,7 @@ function TransferRow({
         <Touchable
           role="checkbox"
           aria-checked={isReconciled}
-          aria-label={TRANSFER_TEXT.describeTick(joinDetails(transfer.customerName, amount))}
+          aria-label={t('transfers.tick', { transfer: joinDetails(transfer.customerName, amount) })}
           onPress={onToggle}
           style={styles.checkbox}
         >
@@ -66,6 +67,7 @@ function TransferRow({
 }
 
 export function TransfersScreen(): ReactNode {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const [filter, setFilter] = useState<TransferFilter>('unreconciled');
@@ -76,19 +78,28 @@ export function TransfersScreen(): ReactNode {
 
   return (
     <Screen
-      title={TRANSFER_TEXT.title}
-      subtitle={total && TRANSFER_TEXT.describeUnreconciled(total.paymentCount, formatMoney(total.amount, currency))}
+      title={t('transfers.title')}
+      subtitle={
+        total &&
+        t('transfers.unreconciledTotal', { count: total.paymentCount, amount: formatMoney(total.amount, currency) })
+      }
       scrolls={false}
       footer={
         <Button
           variant="secondary"
           icon={FileSpreadsheet}
-          label={TRANSFER_TEXT.matchStatement}
+          label={t('transfers.matchStatement')}
           onPress={() => navigation.navigate('BankMatching')}
         />
       }
     >
-      <FilterTabs label={TRANSFER_TEXT.title} labels={TRANSFER_TEXT.filters} value={filter} onChange={setFilter} />
+      <FilterTabs
+        label={t('transfers.title')}
+        options={['unreconciled', 'reconciled']}
+        getLabel={(option) => t(`transfers.filters.${option}`)}
+        value={filter}
+        onChange={setFilter}
+      />
       {rows && (
         <List
           scrollResetKey={filter}
@@ -99,8 +110,8 @@ export function TransfersScreen(): ReactNode {
           empty={
             <EmptyState
               icon={ArrowLeftRight}
-              title={TRANSFER_TEXT.empty[filter]}
-              action={{ label: BANK_TEXT.receivePayment, onPress: receivePayment }}
+              title={t(`transfers.empty.${filter}`)}
+              action={{ label: t('bank.receivePayment'), onPress: receivePayment }}
             />
           }
         />

@@ -11,13 +11,13 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays, getLocalDate, type IsoDate } from '../../domain/date';
-import { COMMON_TEXT } from '../../text/common';
-import { formatDate, formatMonth } from '../../text/format-date';
+import { formatDate, formatMonth, WEEKDAYS } from '../../text/format-date';
 import { IconButton } from '../button';
 import { LAYOUT } from '../layout';
 import { Caption, Text } from '../text';
 import { RADIUS, SPACING, useColors } from '../theme';
 import { Touchable } from '../touchable';
+import { useTranslator } from '../use-translator';
 
 export interface CalendarProps {
   value: IsoDate;
@@ -31,12 +31,13 @@ export function isSelectable(date: IsoDate, { minDate = date, maxDate = date }: 
 }
 
 function DayButton({ date, calendar }: { date: IsoDate; calendar: CalendarProps }): ReactNode {
+  const t = useTranslator();
   const colors = useColors();
   const isSelected = date === calendar.value;
   return (
     <Touchable
       role="radio"
-      aria-label={formatDate(date)}
+      aria-label={formatDate(t, date)}
       aria-checked={isSelected}
       disabled={!isSelectable(date, calendar)}
       onPress={() => calendar.onChange(date)}
@@ -50,6 +51,7 @@ function DayButton({ date, calendar }: { date: IsoDate; calendar: CalendarProps 
 }
 
 export function Calendar(props: CalendarProps): ReactNode {
+  const t = useTranslator();
   const [month, setMonth] = useState(() => startOfMonth(parseISO(props.value)));
   const [firstDate, lastDate] = [getLocalDate(month), getLocalDate(endOfMonth(month))];
   const mondays = eachWeekOfInterval({ start: month, end: endOfMonth(month) }, { weekStartsOn: 1 }).map(getLocalDate);
@@ -61,26 +63,26 @@ export function Calendar(props: CalendarProps): ReactNode {
   return (
     <View style={styles.calendar}>
       <View style={styles.week}>
-        {renderStepButton(ChevronsLeft, COMMON_TEXT.previousYear, -12)}
-        {renderStepButton(ChevronLeft, COMMON_TEXT.previousMonth, -1)}
+        {renderStepButton(ChevronsLeft, t('common.previousYear'), -12)}
+        {renderStepButton(ChevronLeft, t('common.previousMonth'), -1)}
         <View aria-live="polite" style={LAYOUT.fill}>
           <Text variant="barAction" align="center">
-            {formatMonth(firstDate)}
+            {formatMonth(t, firstDate)}
           </Text>
         </View>
-        {renderStepButton(ChevronRight, COMMON_TEXT.nextMonth, 1)}
-        {renderStepButton(ChevronsRight, COMMON_TEXT.nextYear, 12)}
+        {renderStepButton(ChevronRight, t('common.nextMonth'), 1)}
+        {renderStepButton(ChevronsRight, t('common.nextYear'), 12)}
       </View>
       <View aria-hidden style={styles.week}>
-        {COMMON_TEXT.weekdayInitials.map((initial, index) => (
-          <Caption key={index} align="center" style={LAYOUT.fill}>
-            {initial}
+        {WEEKDAYS.map((weekday) => (
+          <Caption key={weekday} align="center" style={LAYOUT.fill}>
+            {t(`date.weekdayInitials.${weekday}`)}
           </Caption>
         ))}
       </View>
       {mondays.map((monday) => (
         <View key={monday} style={styles.week}>
-          {COMMON_TEXT.weekdayInitials.map((_, index) => {
+          {WEEKDAYS.map((_, index) => {
             const date = addDays(monday, index);
             const isInMonth = date >= firstDate && date <= lastDate;
             return isInMonth ? (

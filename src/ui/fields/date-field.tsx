@@ -2,13 +2,13 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { addDays, type IsoDate } from '../../domain/date';
-import { COMMON_TEXT } from '../../text/common';
 import { formatRelativeDate } from '../../text/format-date';
 import { ChipGroup } from '../chips';
 import { Sheet } from '../sheet';
 import { Text } from '../text';
 import { SPACING } from '../theme';
 import { Touchable } from '../touchable';
+import { useTranslator } from '../use-translator';
 import { Calendar, type CalendarProps, isSelectable } from './calendar';
 import type { FieldMessages } from './field-frame';
 import { SelectField } from './select-field';
@@ -20,6 +20,7 @@ interface DatePickerProps extends CalendarProps {
 
 export function DateSheet(props: DatePickerProps & { onClose: () => void; footer?: ReactNode }): ReactNode {
   const { label, today, onClose, footer, ...calendar } = props;
+  const t = useTranslator();
   const nearbyDates = [today, addDays(today, -1), addDays(today, 1)].filter((date) => isSelectable(date, calendar));
   return (
     <Sheet title={label} onClose={onClose} footer={footer}>
@@ -27,7 +28,7 @@ export function DateSheet(props: DatePickerProps & { onClose: () => void; footer
         label={label}
         options={nearbyDates}
         value={calendar.value}
-        getLabel={(date) => formatRelativeDate(date, today)}
+        getLabel={(date) => formatRelativeDate(t, date, today)}
         onChange={calendar.onChange}
       />
       <Calendar {...calendar} />
@@ -41,8 +42,9 @@ export interface DateFieldProps extends DatePickerProps, FieldMessages {
 }
 
 export function DateField({ error, hint, isCompact = false, ...picker }: DateFieldProps): ReactNode {
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
-  const text = formatRelativeDate(picker.value, picker.today);
+  const text = formatRelativeDate(t, picker.value, picker.today);
   const openSheet = (): void => setIsOpen(true);
 
   function selectDate(date: IsoDate): void {
@@ -53,7 +55,11 @@ export function DateField({ error, hint, isCompact = false, ...picker }: DateFie
   return (
     <>
       {isCompact ? (
-        <Touchable aria-label={COMMON_TEXT.describeValue(picker.label, text)} onPress={openSheet} style={styles.link}>
+        <Touchable
+          aria-label={t('common.labelledValue', { label: picker.label, value: text })}
+          onPress={openSheet}
+          style={styles.link}
+        >
           <Text variant="barAction" tone="primary">
             {text}
           </Text>

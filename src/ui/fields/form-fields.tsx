@@ -33,7 +33,7 @@ export function FormTextField<Values extends FieldValues>(props: FormTextFieldPr
           label={suggestions.label}
           options={suggestions.values}
           value={value}
-          getLabel={String}
+          getLabel={mask?.format ?? String}
           onChange={onChange}
         />
       )}
@@ -52,24 +52,16 @@ export function FormDateField<Values extends FieldValues>(props: FormDateFieldPr
 
 interface FormChipGroupProps<Values extends FieldValues, Value extends string> extends FormFieldProps<Values, Value> {
   label: string;
-  /** The options, in order, with their labels. */
-  labels: Record<Value, string>;
+  options: readonly Value[];
+  getLabel: (option: Value) => string;
 }
 
 export function FormChipGroup<Values extends FieldValues, Value extends string>(
   props: FormChipGroupProps<Values, Value>,
 ): ReactNode {
-  const { form, name, label, labels } = props;
+  const { form, name, ...groupProps } = props;
   const { value, onChange } = useFormField<Values, Value>({ form, name });
-  return (
-    <ChipGroup<Value>
-      label={label}
-      options={Object.keys(labels) as Value[]}
-      value={value}
-      getLabel={(option) => labels[option]}
-      onChange={onChange}
-    />
-  );
+  return <ChipGroup<Value> {...groupProps} value={value} onChange={onChange} />;
 }
 
 /** The error of a field that has no room for it, such as a date in the header. */

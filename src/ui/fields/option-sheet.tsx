@@ -1,12 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { normalizeName } from '../../domain/names';
-import { COMMON_TEXT } from '../../text/common';
 import { EmptyState } from '../empty-state';
 import { List } from '../list';
 import { ListRow } from '../list-row';
 import { Toolbar } from '../screen';
 import { Sheet } from '../sheet';
+import { useTranslator } from '../use-translator';
 import { SearchField } from './search-field';
 
 export interface Option<Key> {
@@ -26,6 +26,7 @@ interface OptionSheetProps<Key> {
 /** A searchable single choice from a long list. Selecting an option also closes the sheet. */
 export function OptionSheet<Key extends string | number>(props: OptionSheetProps<Key>): ReactNode {
   const { title, options, onSelect, onClose } = props;
+  const t = useTranslator();
   const [searchText, setSearchText] = useState('');
   const searchKey = normalizeName(searchText);
   const matches = options.filter((option) =>
@@ -40,13 +41,13 @@ export function OptionSheet<Key extends string | number>(props: OptionSheetProps
   return (
     <Sheet title={title} onClose={onClose} scrolls={false}>
       <Toolbar>
-        <SearchField label={COMMON_TEXT.search} value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
       </Toolbar>
       <List
         items={matches}
         getKey={(option) => option.key}
         renderItem={({ key, ...option }) => <ListRow {...option} onPress={() => selectOption(key)} />}
-        empty={<EmptyState icon={SearchX} title={COMMON_TEXT.noMatches} />}
+        empty={<EmptyState icon={SearchX} title={t('common.noMatches')} />}
       />
     </Sheet>
   );

@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { CountryCode, PhoneInput } from '../../domain/phone-number';
-import { COMMON_TEXT } from '../../text/common';
 import { Row } from '../layout';
+import { useTranslator } from '../use-translator';
 import { type Option, OptionSheet } from './option-sheet';
 import { SelectField } from './select-field';
 import { TextField } from './text-field';
@@ -19,20 +19,21 @@ function listCountryOptions(): Option<CountryCode>[] {
 }
 
 export function FormPhoneField<Values extends FieldValues>(props: FormFieldProps<Values, PhoneInput>): ReactNode {
+  const t = useTranslator();
   const { ref, value: phone, onChange, error } = useFormField<Values, PhoneInput>(props);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <Row wraps style={styles.row}>
       <SelectField
-        label={COMMON_TEXT.countryCode}
+        label={t('common.countryCode')}
         value={`${phone.country} +${getCountryCallingCode(phone.country)}`}
         onPress={() => setIsPickerOpen(true)}
       />
       <View style={styles.number}>
         <TextField
           ref={ref}
-          label={COMMON_TEXT.phone}
+          label={t('common.phone')}
           inputMode="tel"
           value={phone.nationalNumber}
           onChangeText={(nationalNumber) => onChange({ ...phone, nationalNumber })}
@@ -41,7 +42,7 @@ export function FormPhoneField<Values extends FieldValues>(props: FormFieldProps
       </View>
       {isPickerOpen && (
         <OptionSheet
-          title={COMMON_TEXT.countryCode}
+          title={t('common.countryCode')}
           options={listCountryOptions()}
           onSelect={(country) => onChange({ ...phone, country })}
           onClose={() => setIsPickerOpen(false)}

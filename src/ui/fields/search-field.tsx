@@ -1,11 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import { COMMON_TEXT } from '../../text/common';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../button';
 import { Row } from '../layout';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY, useColors } from '../theme';
+import { useTranslator } from '../use-translator';
+import { ControlledInput } from './controlled-input';
 import { FieldFrame } from './field-frame';
 import { INPUT_STYLES } from './text-field';
 
@@ -18,13 +19,14 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+  const t = useTranslator();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame isActive={isFocused}>
       <Row style={styles.row}>
         <Search size={20} color={colors.muted} />
-        <TextInput
+        <ControlledInput
           aria-label={label}
           placeholder={label}
           placeholderTextColor={colors.muted}
@@ -36,7 +38,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
           {...inputProps}
         />
         {inputProps.value !== '' && (
-          <IconButton icon={X} label={COMMON_TEXT.clearSearch} onPress={() => inputProps.onChangeText('')} />
+          <IconButton icon={X} label={t('common.clearSearch')} onPress={() => inputProps.onChangeText('')} />
         )}
       </Row>
     </FieldFrame>

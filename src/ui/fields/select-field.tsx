@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { COMMON_TEXT } from '../../text/common';
 import { LAYOUT, Row } from '../layout';
 import { Caption, Text } from '../text';
 import { SPACING, useColors } from '../theme';
 import { Touchable } from '../touchable';
+import { useTranslator } from '../use-translator';
 import { FieldFrame, type FieldMessages } from './field-frame';
 
 interface SelectFieldProps extends FieldMessages {
@@ -24,10 +24,11 @@ export function SelectField({
   onPress,
   ...messages
 }: SelectFieldProps): ReactNode {
+  const t = useTranslator();
   const colors = useColors();
   return (
     <FieldFrame {...messages}>
-      <Touchable aria-label={COMMON_TEXT.describeValue(label, value)} onPress={onPress} style={styles.target}>
+      <Touchable aria-label={t('common.labelledValue', { label, value })} onPress={onPress} style={styles.target}>
         <Caption>{label}</Caption>
         <Row style={styles.value}>
           <Text variant="strong" style={LAYOUT.grow}>

@@ -1,7 +1,8 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Pressable, StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
 import { Caption, MAX_FONT_SCALES, Text, type TextVariant } from '../text';
 import { SPACING, TYPOGRAPHY, useColors } from '../theme';
+import { ControlledInput } from './controlled-input';
 import { FieldFrame, type FieldMessages } from './field-frame';
 
 export interface FieldHandle {
@@ -41,13 +42,13 @@ export function TextField(props: TextFieldProps): ReactNode {
       scrollTrigger={isActive ? props.value : undefined}
     >
       <View style={styles.line}>
-        <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()} style={styles.target}>
+        <Pressable accessible={false} focusable={false} onPress={() => inputRef.current?.focus()} style={styles.target}>
           <Caption aria-hidden={labelDetail === undefined}>
             {labelDetail === undefined ? label : `${label} · ${labelDetail}`}
           </Caption>
           <View style={styles.line}>
             {prefix !== undefined && <Text variant={variant}>{prefix}</Text>}
-            <TextInput
+            <ControlledInput
               ref={inputRef}
               aria-label={label}
               autoComplete="off"

@@ -18,7 +18,7 @@ type Name = string | RegExp;
 
 /** The top sheet if one is open, and otherwise the visible screen. */
 export function getScreen(page: Page): Locator {
-  return page.getByRole('main').or(page.getByRole('dialog')).last();
+  return page.getByTestId('screen').filter({ visible: true }).or(page.getByRole('dialog')).last();
 }
 
 export function getButton(page: Page, name: Name) {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addDays } from '../../../src/domain/date';
 import { formatDate } from '../../../src/text/format-date';
+import { t } from '../../support/translator';
 import { expectText, fillField, getField, getScreen, openTab, pressButton, selectChip } from './app';
 
 /** A date relative to today in the browser's time zone. */
@@ -16,7 +17,7 @@ async function pickDate(page: Page, label: string, dayOffset: number) {
   for (let step = 0; step < Math.abs(getMonthIndex(date) - getMonthIndex(today)); step++) {
     await pressButton(page, dayOffset < 0 ? 'Previous month' : 'Next month');
   }
-  await selectChip(page, formatDate(date));
+  await selectChip(page, formatDate(t, date));
 }
 
 /** The first pressable row that has `text` as one of its lines. */

@@ -1,11 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import type { Books } from '../../../books/books';
 import { isCorruptionError } from '../../../books/database-health';
-import { BACKUP_FILE_TEXT } from '../../../text/backup';
-import { RECOVERY_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
+import { useTranslator } from '../../../ui/use-translator';
 import { BooksContext, useBooks } from '../../common/services';
-import { useOwnerConfirmation } from '../../lock/use-owner-confirmation';
+import { useOwnerConfirmation } from '../../lock/lock-context';
 import { RestoredScreen } from '../restore/restored-screen';
 import { SaveFileSheet } from '../save-file-sheet';
 import { RecoveryScreen } from './recovery-screen';
@@ -18,7 +17,7 @@ function observeCorruption(books: Books, onCorruption: () => void): Books {
   return {
     ...books,
     read: (query, ...args) => books.read(query, ...args).catch(reportError),
-    write: (command, ...args) => books.write(command, ...args).catch(reportError),
+    write: (action, ...args) => books.write(action, ...args).catch(reportError),
   };
 }
 
@@ -27,6 +26,7 @@ function observeCorruption(books: Books, onCorruption: () => void): Books {
  * A backup that meets one only reports its failure, so that it never interrupts a sale.
  */
 export function CorruptionGate({ children }: { children: ReactNode }): ReactNode {
+  const t = useTranslator();
   const books = useBooks();
   const confirmOwner = useOwnerConfirmation();
   const [status, setStatus] = useState<'idle' | 'corrupt' | 'restored'>('idle');
@@ -36,13 +36,13 @@ export function CorruptionGate({ children }: { children: ReactNode }): ReactNode
   if (status === 'idle') return <BooksContext value={observedBooks}>{children}</BooksContext>;
   if (status === 'restored') return <RestoredScreen onDone={() => setStatus('idle')} />;
   return (
-    <RecoveryScreen notice={RECOVERY_TEXT.corrupt} confirmOwner={confirmOwner} onRestored={() => setStatus('restored')}>
+    <RecoveryScreen notice="corrupt" confirmOwner={confirmOwner} onRestored={() => setStatus('restored')}>
       <Button
         variant="outline"
-        label={BACKUP_FILE_TEXT.title}
+        label={t('backupFile.title')}
         onPress={() => void confirmOwner().then(setIsSavingFile)}
       />
-      <Button variant="link" label={RECOVERY_TEXT.postpone} onPress={() => setStatus('idle')} />
+      <Button variant="link" label={t('recovery.postpone')} onPress={() => setStatus('idle')} />
       {isSavingFile && <SaveFileSheet onClose={() => setIsSavingFile(false)} />}
     </RecoveryScreen>
   );

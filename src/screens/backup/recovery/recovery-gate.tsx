@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { RECOVERY_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
+import { useTranslator } from '../../../ui/use-translator';
 import { useBusinessState, usePorts } from '../../common/services';
 import { RecoveryScreen } from './recovery-screen';
 
@@ -11,14 +11,15 @@ async function skipOwnerConfirmation(): Promise<boolean> {
 
 /** Offers Restore in place of onboarding while the books are empty because their database was quarantined. */
 export function RecoveryGate({ children }: { children: ReactNode }): ReactNode {
+  const t = useTranslator();
   const { quarantine } = usePorts().backup;
   const { isOnboarded } = useBusinessState();
   const [isDismissed, setIsDismissed] = useState(false);
   if (isOnboarded || isDismissed || !quarantine.hasDatabase()) return children;
 
   return (
-    <RecoveryScreen notice={RECOVERY_TEXT.quarantined} confirmOwner={skipOwnerConfirmation}>
-      <Button variant="link" label={RECOVERY_TEXT.startNew} onPress={() => setIsDismissed(true)} />
+    <RecoveryScreen notice="quarantined" confirmOwner={skipOwnerConfirmation}>
+      <Button variant="link" label={t('recovery.startNew')} onPress={() => setIsDismissed(true)} />
     </RecoveryScreen>
   );
 }

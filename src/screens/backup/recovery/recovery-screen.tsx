@@ -1,17 +1,19 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
-import { RECOVERY_TEXT, RESTORE_TEXT } from '../../../text/restore';
 import { Banner } from '../../../ui/banner';
 import { RowGroup } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { OverlayHost } from '../../../ui/overlay';
 import { Screen } from '../../../ui/screen';
+import { useTranslator } from '../../../ui/use-translator';
+import { usePorts } from '../../common/services';
 import { useSystemBack } from '../../lock/use-system-back';
 import { useIsRunning } from '../backup-services';
 import { RestoreFlow, type RestoreFlowProps, type RestoreOrigin } from '../restore/restore-flow';
 
 interface RecoveryScreenProps extends Pick<RestoreFlowProps, 'confirmOwner' | 'onRestored'> {
-  notice: { title: string; message: string };
+  notice: 'corrupt' | 'quarantined';
   /** The alternatives to a restore, shown under it. */
   children: ReactNode;
 }
@@ -21,19 +23,28 @@ function RecoveryRestore(props: RestoreFlowProps): ReactNode {
   return <RestoreFlow {...props} />;
 }
 
-/** Offers Restore without the navigator, whose screens need readable books. */
-export function RecoveryScreen({ notice, children, ...flowProps }: RecoveryScreenProps): ReactNode {
+function RecoverySteps({ notice, children, ...flowProps }: RecoveryScreenProps): ReactNode {
+  const t = useTranslator();
   const [origin, setOrigin] = useState<RestoreOrigin | null>(null);
   if (origin !== null) return <RecoveryRestore {...flowProps} origin={origin} onBack={() => setOrigin(null)} />;
 
   return (
-    <Screen title={RECOVERY_TEXT.restoreTitle} leading={null}>
-      <Banner tone="warning" {...notice} />
+    <Screen title={t('recovery.restoreTitle')} leading={null}>
+      <Banner tone="warning" title={t(`recovery.${notice}.title`)} message={t(`recovery.${notice}.message`)} />
       <RowGroup>
-        <ListRow icon={CloudDownload} title={RESTORE_TEXT.titles.drive} onPress={() => setOrigin('drive')} />
-        <ListRow icon={FileUp} title={RESTORE_TEXT.titles.file} onPress={() => setOrigin('file')} />
+        <ListRow icon={CloudDownload} title={t('restore.titles.drive')} onPress={() => setOrigin('drive')} />
+        <ListRow icon={FileUp} title={t('restore.titles.file')} onPress={() => setOrigin('file')} />
       </RowGroup>
       {children}
     </Screen>
+  );
+}
+
+/** Offers Restore without the navigator, whose screens need readable books. */
+export function RecoveryScreen(props: RecoveryScreenProps): ReactNode {
+  return (
+    <OverlayHost backButton={usePorts().backButton}>
+      <RecoverySteps {...props} />
+    </OverlayHost>
   );
 }

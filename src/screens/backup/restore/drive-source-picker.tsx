@@ -4,19 +4,17 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { classifyError, needsSignIn } from '../../../backup/backup-error';
 import { BACKUP_STATE } from '../../../backup/backup-state';
+import { describeBackupFailure } from '../../../backup/backup-wording';
 import { listDriveSources } from '../../../backup/restore/drive-sources';
-import { BACKUP_TEXT } from '../../../text/backup';
-import { BACKUP_FAILURE_MESSAGES } from '../../../text/backup-failures';
-import { COMMON_TEXT } from '../../../text/common';
-import { RESTORE_TEXT } from '../../../text/restore';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Screen } from '../../../ui/screen';
+import { useTranslator } from '../../../ui/use-translator';
+import { FailureNotice } from '../../common/failure-notice';
 import { useBooks, usePorts } from '../../common/services';
 import { useBooksQuery } from '../../common/use-books-query';
-import { BackupFailureBanner } from '../backup-failure-banner';
-import { useBackupService } from '../backup-services';
-import { useBackupTask } from '../use-backup-task';
+import { useBackupAction, useBackupService } from '../backup-services';
 import { type SourcePickerProps, SourceSection } from './source-section';
 
 interface DriveSourceListProps extends Pick<SourcePickerProps, 'onChoose'> {
@@ -24,6 +22,7 @@ interface DriveSourceListProps extends Pick<SourcePickerProps, 'onChoose'> {
 }
 
 function DriveSourceList({ onChoose, onSignIn }: DriveSourceListProps): ReactNode {
+  const t = useTranslator();
   const context = { books: useBooks(), ports: usePorts() };
   const {
     data: result,
@@ -35,39 +34,40 @@ function DriveSourceList({ onChoose, onSignIn }: DriveSourceListProps): ReactNod
   });
 
   if (Array.isArray(result) && result.length > 0) {
-    return <SourceSection title={RESTORE_TEXT.onDrive} sources={result} onChoose={onChoose} />;
+    return <SourceSection title={t('restore.onDrive')} sources={result} onChoose={onChoose} />;
   }
-  if (isFetching || result === undefined) return <EmptyState icon={CloudDownload} title={RESTORE_TEXT.searching} />;
+  if (isFetching || result === undefined) return <EmptyState icon={CloudDownload} title={t('restore.searching')} />;
   if (Array.isArray(result)) {
-    return <EmptyState icon={CloudOff} title={RESTORE_TEXT.noBackups} message={RESTORE_TEXT.noBackupsHint} />;
+    return <EmptyState icon={CloudOff} title={t('restore.noBackups')} message={t('restore.noBackupsHint')} />;
   }
   return (
-    <BackupFailureBanner failure={result}>
+    <Banner tone="danger" message={describeBackupFailure(t, result)}>
       {needsSignIn(result) ? (
-        <Button variant="outline" label={BACKUP_TEXT.signInAgain} onPress={onSignIn} />
+        <Button variant="outline" label={t('backup.signInAgain')} onPress={onSignIn} />
       ) : (
-        <Button variant="outline" label={COMMON_TEXT.retry} onPress={() => void refetch()} />
+        <Button variant="outline" label={t('common.retry')} onPress={() => void refetch()} />
       )}
-    </BackupFailureBanner>
+    </Banner>
   );
 }
 
 export function DriveSourcePicker(props: SourcePickerProps & { confirmOwner: () => Promise<boolean> }): ReactNode {
   const { confirmOwner, onChoose, onBack, children } = props;
+  const t = useTranslator();
   const { googleAuth } = usePorts().backup;
   const service = useBackupService();
-  const task = useBackupTask();
+  const action = useBackupAction();
   const state = useBooksQuery(BACKUP_STATE.getValue);
-  const title = RESTORE_TEXT.titles.drive;
+  const title = t('restore.titles.drive');
 
   function signIn(): void {
-    task.run(async () => (await confirmOwner()) && service.connectDrive());
+    action.run(async () => (await confirmOwner()) && service.connectDrive());
   }
 
   if (!googleAuth || !state) {
     return (
       <Screen title={title} onBack={onBack}>
-        {!googleAuth && <EmptyState icon={CloudOff} title={BACKUP_FAILURE_MESSAGES.notConfigured} />}
+        {!googleAuth && <EmptyState icon={CloudOff} title={t('backupFailures.notConfigured')} />}
       </Screen>
     );
   }
@@ -75,21 +75,21 @@ export function DriveSourcePicker(props: SourcePickerProps & { confirmOwner: () 
   const { isSignedIn, account } = state;
   const footer = (
     <>
-      <BackupFailureBanner failure={task.failure} />
+      <FailureNotice failure={action.failure} />
       <Button
         variant={isSignedIn ? 'outline' : 'primary'}
-        label={isSignedIn ? RESTORE_TEXT.switchAccount : BACKUP_TEXT.signIn}
-        disabled={task.isRunning}
+        label={isSignedIn ? t('restore.switchAccount') : t('backup.signIn')}
+        disabled={action.isRunning}
         onPress={signIn}
       />
     </>
   );
   return (
     <Screen title={title} subtitle={isSignedIn ? account?.emailAddress : undefined} onBack={onBack} footer={footer}>
-      {isSignedIn && !task.isRunning ? (
+      {isSignedIn && !action.isRunning ? (
         <DriveSourceList onChoose={onChoose} onSignIn={signIn} />
       ) : (
-        <EmptyState icon={CloudDownload} title={RESTORE_TEXT.signInTitle} message={RESTORE_TEXT.signInMessage} />
+        <EmptyState icon={CloudDownload} title={t('restore.signInTitle')} message={t('restore.signInMessage')} />
       )}
       {children}
     </Screen>

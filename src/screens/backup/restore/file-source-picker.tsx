@@ -2,68 +2,67 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { type LockedBackupFile, pickBackupFile } from '../../../backup/backup-file';
-import { BACKUP_FILE_TEXT } from '../../../text/backup';
-import { COMMON_TEXT } from '../../../text/common';
-import { RESTORE_TEXT } from '../../../text/restore';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { RowGroup } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
+import { useTranslator } from '../../../ui/use-translator';
+import { FailureNotice } from '../../common/failure-notice';
 import { usePorts } from '../../common/services';
-import { BackupFailureBanner } from '../backup-failure-banner';
+import { useBackupAction } from '../backup-services';
 import { PasswordField } from '../password-field';
-import { useBackupTask } from '../use-backup-task';
 import type { SourcePickerProps } from './source-section';
 
 export function FileSourcePicker({ onChoose, onBack, children }: SourcePickerProps): ReactNode {
+  const t = useTranslator();
   const ports = usePorts();
-  const task = useBackupTask();
+  const action = useBackupAction();
   const form = useForm({ defaultValues: { password: '' } });
   const [file, setFile] = useState<LockedBackupFile | null>(null);
 
   function chooseFile(): void {
-    task.run(async () => setFile((await pickBackupFile(ports)) ?? file));
+    action.run(async () => setFile((await pickBackupFile(ports)) ?? file));
   }
 
   function unlockFile(): void {
-    task.run(async () => {
+    action.run(async () => {
       form.clearErrors();
       const source = await file?.unlock(form.getValues('password'));
       if (source) onChoose({ source, olderSources: [] });
-      else form.setError('password', { message: RESTORE_TEXT.wrongPassword }, { shouldFocus: true });
+      else form.setError('password', { message: t('restore.wrongPassword') }, { shouldFocus: true });
     });
   }
 
-  const action = file
-    ? { label: RESTORE_TEXT.unlock, onPress: unlockFile }
-    : { label: RESTORE_TEXT.chooseFile, onPress: chooseFile };
+  const buttonProps = file
+    ? { label: t('restore.unlock'), onPress: unlockFile }
+    : { label: t('restore.chooseFile'), onPress: chooseFile };
   const footer = (
     <>
-      <BackupFailureBanner failure={task.failure} />
-      <Button {...action} disabled={task.isRunning} />
+      <FailureNotice failure={action.failure} />
+      <Button {...buttonProps} disabled={action.isRunning} />
     </>
   );
   return (
-    <Screen title={RESTORE_TEXT.titles.file} onBack={onBack} footer={footer}>
+    <Screen title={t('restore.titles.file')} onBack={onBack} footer={footer}>
       {file ? (
         <>
           <RowGroup>
             <ListRow
               title={file.fileName}
-              actions={<Button variant="link" label={COMMON_TEXT.change} onPress={chooseFile} />}
+              actions={<Button variant="link" label={t('common.change')} onPress={chooseFile} />}
             />
           </RowGroup>
           <PasswordField
             form={form}
             name="password"
-            label={BACKUP_FILE_TEXT.password}
+            label={t('backupFile.password')}
             autoFocus
             onSubmitEditing={unlockFile}
           />
         </>
       ) : (
-        <EmptyState icon={FileUp} title={RESTORE_TEXT.fileTitle} message={RESTORE_TEXT.fileMessage} />
+        <EmptyState icon={FileUp} title={t('restore.fileTitle')} message={t('restore.fileMessage')} />
       )}
       {children}
     </Screen>

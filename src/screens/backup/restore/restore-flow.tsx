@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
+import { getBackupFailure } from '../../../backup/backup-error';
 import { listLocalSources } from '../../../backup/restore/local-copies';
-import { RESTORE_TEXT } from '../../../text/restore';
 import { Screen } from '../../../ui/screen';
 import { Caption } from '../../../ui/text';
+import { useTranslator } from '../../../ui/use-translator';
 import { useBooksQuery } from '../../common/use-books-query';
-import { useBackupService } from '../backup-services';
+import { useBackupAction, useBackupService } from '../backup-services';
 import { ProgressCard } from '../progress-card';
-import { useBackupTask } from '../use-backup-task';
 import { DriveSourcePicker } from './drive-source-picker';
 import { FileSourcePicker } from './file-source-picker';
 import { RestoreSheet } from './restore-sheet';
@@ -23,8 +23,9 @@ export interface RestoreFlowProps {
 
 /** Choose, compare, confirm, restore. It needs no navigator, so recovery can show it too. */
 export function RestoreFlow({ origin, confirmOwner, onBack, onRestored }: RestoreFlowProps): ReactNode {
+  const t = useTranslator();
   const service = useBackupService();
-  const task = useBackupTask();
+  const action = useBackupAction();
   const localSources = useBooksQuery(listLocalSources) ?? [];
   const [choice, setChoice] = useState<RestoreChoice | null>(null);
   const [attemptedChoice, setAttemptedChoice] = useState<RestoreChoice | null>(null);
@@ -33,18 +34,18 @@ export function RestoreFlow({ origin, confirmOwner, onBack, onRestored }: Restor
     if (!(await confirmOwner())) return;
     setChoice(confirmedChoice);
     setAttemptedChoice(confirmedChoice);
-    task.run(async () => {
+    action.run(async () => {
       await service.restoreBooks(confirmedChoice.source, confirmedChoice.acceptedWarnings);
       setChoice(null);
       onRestored?.();
     });
   }
 
-  if (task.isRunning) {
+  if (action.isRunning) {
     return (
-      <Screen title={RESTORE_TEXT.titles[origin]} leading={null}>
-        <ProgressCard title={RESTORE_TEXT.running} operation="restore" />
-        <Caption>{RESTORE_TEXT.runningHint}</Caption>
+      <Screen title={t(`restore.titles.${origin}`)} leading={null}>
+        <ProgressCard title={t('restore.running')} operation="restore" />
+        <Caption>{t('restore.runningHint')}</Caption>
       </Screen>
     );
   }
@@ -52,11 +53,11 @@ export function RestoreFlow({ origin, confirmOwner, onBack, onRestored }: Restor
   const SourcePicker = origin === 'drive' ? DriveSourcePicker : FileSourcePicker;
   return (
     <SourcePicker confirmOwner={confirmOwner} onChoose={setChoice} onBack={onBack}>
-      <SourceSection title={RESTORE_TEXT.onPhone} sources={localSources} onChoose={setChoice} />
+      <SourceSection title={t('restore.onPhone')} sources={localSources} onChoose={setChoice} />
       {choice && (
         <RestoreSheet
           choice={choice}
-          failure={choice === attemptedChoice ? task.failure : null}
+          failure={choice === attemptedChoice && action.failure ? getBackupFailure(action.failure.error) : null}
           onConfirm={(confirmedChoice) => void restoreChoice(confirmedChoice)}
           onChoose={setChoice}
         />

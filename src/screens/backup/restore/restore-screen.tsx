@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useOwnerConfirmation } from '../../lock/use-owner-confirmation';
-import type { RouteProps } from '../../navigation';
+import { useOwnerConfirmation } from '../../lock/lock-context';
+import type { RouteProps } from '../../routes';
 import { useIsRunning } from '../backup-services';
 import { RestoreFlow } from './restore-flow';
 import { RestoredScreen } from './restored-screen';

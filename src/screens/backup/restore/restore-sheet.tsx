@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { type BackupFailure, isRestoreWarning, isUnusableBackup } from '../../../backup/backup-error';
-import { RESTORE_TEXT } from '../../../text/restore';
+import { describeBackupFailure } from '../../../backup/backup-wording';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
+import { useTranslator } from '../../../ui/use-translator';
 import { useBusinessState } from '../../common/services';
-import { BackupFailureBanner } from '../backup-failure-banner';
 import { BooksComparison } from '../books-comparison';
 import type { RestoreChoice } from './source-section';
 
@@ -20,6 +21,7 @@ interface RestoreSheetProps {
 
 /** Shows both sides before a restore, and the way forward after a failed one. */
 export function RestoreSheet({ choice, failure, onConfirm, onChoose }: RestoreSheetProps): ReactNode {
+  const t = useTranslator();
   const { isOnboarded } = useBusinessState();
   const [previousSource, ...olderSources] = choice.olderSources;
   const { acceptedWarnings = [] } = choice;
@@ -28,19 +30,19 @@ export function RestoreSheet({ choice, failure, onConfirm, onChoose }: RestoreSh
   const footer = (
     <>
       {previousSource && (isUnusableBackup(failure) || failure === 'inconsistent') && (
-        <Button label={RESTORE_TEXT.tryPrevious} onPress={() => onChoose({ source: previousSource, olderSources })} />
+        <Button label={t('restore.tryPrevious')} onPress={() => onChoose({ source: previousSource, olderSources })} />
       )}
       {isRestoreWarning(failure) && (
         <Button
           variant="danger"
-          label={RESTORE_TEXT.acceptWarning}
+          label={t('restore.acceptWarning')}
           onPress={() => onConfirm({ ...choice, acceptedWarnings: [...acceptedWarnings, failure] })}
         />
       )}
       {isRestorable && (
         <Button
           variant={isOnboarded ? 'danger' : 'primary'}
-          label={isOnboarded ? RESTORE_TEXT.confirmReplace : RESTORE_TEXT.confirm}
+          label={isOnboarded ? t('restore.confirmReplace') : t('restore.confirm')}
           onPress={() => onConfirm(choice)}
         />
       )}
@@ -48,13 +50,15 @@ export function RestoreSheet({ choice, failure, onConfirm, onChoose }: RestoreSh
   );
   return (
     <Sheet
-      title={failure === null ? RESTORE_TEXT.confirmTitle : RESTORE_TEXT.failed}
+      title={failure === null ? t('restore.confirmTitle') : t('restore.failed')}
       onClose={() => onChoose(null)}
       footer={footer}
     >
-      <BackupFailureBanner title={RESTORE_TEXT.nothingChanged} failure={failure} />
+      {failure !== null && (
+        <Banner tone="danger" title={t('restore.nothingChanged')} message={describeBackupFailure(t, failure)} />
+      )}
       <BooksComparison backup={choice.source} />
-      {isOnboarded && isRestorable && <Text>{RESTORE_TEXT.replaceWarning}</Text>}
+      {isOnboarded && isRestorable && <Text>{t('restore.replaceWarning')}</Text>}
     </Sheet>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { RestoreWarning } from '../../../backup/backup-error';
+import { describeCounts } from '../../../backup/backup-wording';
 import type { RestoreSource } from '../../../backup/restore/restore-source';
-import { describeCounts } from '../../../text/backup';
 import { formatDateTime } from '../../../text/format-date';
-import { RESTORE_TEXT } from '../../../text/restore';
 import { Section } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { useTranslator } from '../../../ui/use-translator';
 import { useToday } from '../../common/services';
 
 export interface RestoreChoice {
@@ -29,15 +29,16 @@ interface SourceSectionProps extends Pick<SourcePickerProps, 'onChoose'> {
 }
 
 export function SourceSection({ title, sources, onChoose }: SourceSectionProps): ReactNode {
+  const t = useTranslator();
   const today = useToday();
   return (
     <Section title={title}>
       {sources.map((source, index) => (
         <ListRow
           key={index}
-          title={formatDateTime(source.createdAt, today)}
-          subtitle={describeCounts(source.summary)}
-          badge={source.drive?.isNewest ? { label: RESTORE_TEXT.newest, tone: 'success' } : null}
+          title={formatDateTime(t, source.createdAt, today)}
+          subtitle={describeCounts(t, source.summary)}
+          badge={source.drive?.isNewest ? { label: t('restore.newest'), tone: 'success' } : null}
           onPress={() => onChoose({ source, olderSources: sources.slice(index + 1) })}
         />
       ))}

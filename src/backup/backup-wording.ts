@@ -1,0 +1,30 @@
+import type { BooksSummary } from '../books/dump/books-summary';
+import { BYTES_PER_MEGABYTE } from '../lib/bytes';
+import { joinDetails } from '../text/format-text';
+import type { Translator } from '../text/translator';
+import type { BackupProgress } from './backup-context';
+import type { BackupFailure } from './backup-error';
+import { MAX_BACKUP_FILE_BYTES } from './backup-file';
+
+/** "1.8 of 2.9 MB" */
+function formatTransfer(t: Translator, fraction: number, byteCount: number): string {
+  const megabytes = Math.max(byteCount / BYTES_PER_MEGABYTE, 0.1);
+  return t('backup.transferred', { done: (fraction * megabytes).toFixed(1), total: megabytes.toFixed(1) });
+}
+
+export function describeProgress(t: Translator, { step, fraction, byteCount }: BackupProgress): string {
+  return joinDetails(t(`backup.steps.${step}`), byteCount !== undefined && formatTransfer(t, fraction, byteCount));
+}
+
+export function describeCounts(t: Translator, { customerCount, saleCount, paymentCount }: BooksSummary): string {
+  return joinDetails(
+    t('home.billCount', { count: saleCount }),
+    t('home.paymentCount', { count: paymentCount }),
+    t('home.customerCount', { count: customerCount }),
+  );
+}
+
+export function describeBackupFailure(t: Translator, failure: BackupFailure): string {
+  if (failure !== 'fileTooLarge') return t(`backupFailures.${failure}`);
+  return t('backupFailures.fileTooLarge', { megabytes: String(MAX_BACKUP_FILE_BYTES / BYTES_PER_MEGABYTE) });
+}

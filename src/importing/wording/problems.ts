@@ -1,0 +1,84 @@
+import type { Currency } from '../../domain/currency';
+import { BYTES_PER_MEGABYTE } from '../../lib/bytes';
+import type { Translator } from '../../text/translator';
+import { describeViolation } from '../../text/violations';
+import type { FileProblem } from '../file/file-error';
+import type { Field } from '../headers/headers';
+import type { SheetRow } from '../sheet';
+import type { Layout } from '../table/layout';
+import type { RowError } from '../table/row-error';
+import { getColumnName, getFieldLabel } from './columns';
+
+const MAX_QUOTED_LENGTH = 40;
+
+export function describeFileProblem(t: Translator, problem: FileProblem): string {
+  switch (problem.code) {
+    case 'tooLarge':
+    case 'tooLargeUnpacked':
+      return t(`fileProblems.${problem.code}`, { megabytes: String(problem.maxBytes / BYTES_PER_MEGABYTE) });
+    case 'unbalancedQuote':
+      return t('fileProblems.unbalancedQuote', { rowNumber: String(problem.rowNumber) });
+    default:
+      return t(`fileProblems.${problem.code}`);
+  }
+}
+
+export function describeMissingFields(t: Translator, { sheetType }: Layout, fields: readonly Field[]): string {
+  const labels = fields.map((field) =>
+    sheetType === 'sales' && field === 'amount'
+      ? t('importFieldVariants.amountOrRate')
+      : getFieldLabel(t, sheetType, field),
+  );
+  return t('fileProblems.missingColumns', { labels: labels.join(', ') });
+}
+
+/** Returns the sheet's own name for the column of `field`. */
+export function getFieldColumnName(t: Translator, { sheetType, headers, mapping }: Layout, field: Field): string {
+  const columnIndex = mapping[field];
+  return columnIndex === undefined ? getFieldLabel(t, sheetType, field) : getColumnName(t, headers, columnIndex);
+}
+
+const KEYWORD_FIELDS = ['method', 'place', 'unit', 'quantity', 'rate', 'side'] as const;
+
+function describeCause(t: Translator, { cause, field }: RowError, cell: string, currency: Currency): string {
+  if (typeof cause !== 'string') {
+    const message = describeViolation(t, cause, currency);
+    return cell === '' ? message : t('cellProblems.violation', { cell, message });
+  }
+  if (cause !== 'unknownKeyword') return t(`cellProblems.${cause}`, { cell });
+  return t(`cellProblems.unknownKeywords.${KEYWORD_FIELDS.find((name) => name === field) ?? 'other'}`, { cell });
+}
+
+export interface RowMessage {
+  title: string;
+  message: string;
+}
+
+/** "Row 57, Rate" and its cause. */
+export function describeRowError(t: Translator, error: RowError, source: Layout & { currency: Currency }): RowMessage {
+  const { row, rows, field, columnIndex } = error;
+  const mapping = field === null || columnIndex === undefined ? source.mapping : { [field]: columnIndex };
+  const cell = field === null ? '' : String(row.cells[mapping[field] ?? -1] ?? '');
+  const shortCell = cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell;
+  const reason = describeCause(t, error, shortCell, source.currency);
+  const rowName = describeRows(t, [row]);
+  return {
+    title:
+      field === null
+        ? rowName
+        : t('importRows.withSubject', { rows: rowName, subject: getFieldColumnName(t, { ...source, mapping }, field) }),
+    message: rows.length > 1 ? t('cellProblems.billSkipped', { reason, count: rows.length }) : reason,
+  };
+}
+
+const MAX_LISTED_ROW_COUNT = 5;
+
+/** "Row 4", "Rows 4, 5" or "Rows 4, 5, 6, 7, 8 and 12 more" */
+export function describeRows(t: Translator, rows: readonly SheetRow[]): string {
+  const listed = rows.slice(0, MAX_LISTED_ROW_COUNT).map((row) => row.rowNumber);
+  const numbers = listed.join(', ');
+  const unlistedCount = rows.length - listed.length;
+  return unlistedCount === 0
+    ? t('importRows.numbers', { numbers, count: rows.length })
+    : t('importRows.numbersAndMore', { numbers, count: unlistedCount });
+}

@@ -1,0 +1,105 @@
+import type { Slip } from '../books/ledger/slip';
+import type { OpenDebit } from '../books/payments/payment-queries';
+import type { Business } from '../domain/business';
+import { type Currency, getCurrency } from '../domain/currency';
+import type { IsoDate } from '../domain/date';
+import type { Entry } from '../domain/entry';
+import { getActiveUpiId } from '../domain/upi';
+import { sumBy } from '../lib/collections';
+import { describeLineQuantity, getDocumentTitle, getEntryTitle } from '../text/entries';
+import { formatDate, formatShortDate } from '../text/format-date';
+import { formatBalance, formatMoney } from '../text/format-money';
+import { joinDetails } from '../text/format-text';
+import { formatLabel } from '../text/presets';
+import type { Translator } from '../text/translator';
+
+// Messages that the owner sends to a customer. None contains a note or a typed reason.
+
+const MAX_REMINDER_LINES = 10;
+
+type Paragraph = (string | false)[];
+
+function joinParagraphs(...paragraphs: Paragraph[]): string {
+  return paragraphs
+    .map((lines) => lines.filter((line) => line !== false).join('\n'))
+    .filter((paragraph) => paragraph !== '')
+    .join('\n\n');
+}
+
+function describeUpi(t: Translator, business: Business): Paragraph {
+  const upiId = getActiveUpiId(business);
+  return [upiId !== null && t('slip.payByUpi', { upiId })];
+}
+
+function describeBill(t: Translator, { entry, lines }: Slip, currency: Currency): Paragraph {
+  if (entry.kind !== 'sale') return [];
+  return [
+    ...lines.map(
+      (line) =>
+        `${`${formatLabel(t, line.item)} ${describeLineQuantity(t, line, currency)}`.trim()} = ${formatMoney(line.amount, currency)}`,
+    ),
+    entry.discount > 0 && t('slip.discount', { amount: formatMoney(-entry.discount, currency) }),
+    entry.roundOff !== 0 && t('slip.roundOff', { amount: formatMoney(entry.roundOff, currency, { showsPlus: true }) }),
+    entry.openAmount > 0 && t('slip.due', { date: formatDate(t, entry.dueDate) }),
+  ];
+}
+
+function describeMovement(t: Translator, entry: Entry, currency: Currency): string {
+  const amount = formatMoney(Math.abs(entry.amount), currency);
+  if (entry.kind === 'sale') return t('slip.thisBill', { amount });
+  if (entry.kind === 'payment') return t('slip.paid', { amount, method: getEntryTitle(t, entry) });
+  return t(entry.amount < 0 ? 'slip.credit' : 'slip.debit', { title: getEntryTitle(t, entry), amount });
+}
+
+export function buildSlipMessage(t: Translator, slip: Slip, business: Business): string {
+  const { customer, entry, companions, oldBalance, newBalance } = slip;
+  const currency = getCurrency(business.currencyCode);
+  return joinParagraphs(
+    [business.name, joinDetails(getDocumentTitle(t, entry), formatDate(t, entry.date)), customer.name],
+    describeBill(t, slip, currency),
+    [
+      t('slip.oldBalance', { balance: formatBalance(t, oldBalance, currency) }),
+      ...[entry, ...companions].map((movement) => describeMovement(t, movement, currency)),
+      t('slip.newBalance', { balance: formatBalance(t, newBalance, currency) }),
+      customer.balance !== newBalance &&
+        t('slip.balanceNow', { balance: formatBalance(t, customer.balance, currency) }),
+    ],
+    describeUpi(t, business),
+  );
+}
+
+/** Names the overdue debits or, where there are none, those due today. */
+export function buildReminderMessage(
+  t: Translator,
+  name: string,
+  debits: OpenDebit[],
+  business: Business,
+  today: IsoDate,
+): string {
+  const currency = getCurrency(business.currencyCode);
+  const overdue = debits.filter(({ dueDate }) => dueDate < today);
+  const due = overdue.length > 0 ? overdue : debits.filter(({ dueDate }) => dueDate === today);
+  const unnamed = due.slice(MAX_REMINDER_LINES);
+  const formatSum = (items: OpenDebit[]): string =>
+    formatMoney(
+      sumBy(items, (debit) => debit.openAmount),
+      currency,
+    );
+
+  return joinParagraphs(
+    [t('reminder.greeting', { name })],
+    [
+      t(overdue.length > 0 ? 'reminder.overdue' : 'reminder.dueToday', { amount: formatSum(due) }),
+      ...due.slice(0, MAX_REMINDER_LINES).map((debit) =>
+        t('reminder.debit', {
+          title: getEntryTitle(t, debit),
+          date: formatShortDate(t, debit.date, today),
+          amount: formatSum([debit]),
+        }),
+      ),
+      unnamed.length > 0 && t('reminder.moreDebits', { count: unnamed.length, amount: formatSum(unnamed) }),
+    ],
+    describeUpi(t, business),
+    [t('reminder.closing'), business.name],
+  );
+}

@@ -1,0 +1,142 @@
+import countryNames from 'countries-list/minimal/countries.en.min.json';
+import type { AuditRecord } from '../../books/audit/audit-records';
+import type { Dispute } from '../../books/tables';
+import { type Currency, getCurrency } from '../../domain/currency';
+import { getLocalDate, type Timestamp } from '../../domain/date';
+import type { Money } from '../../domain/money';
+import { type CountryCode, formatPhoneNumber } from '../../domain/phone-number';
+import type { Unit } from '../../domain/quantity';
+import type { SaleLine } from '../../domain/sale-total';
+import { describeLineQuantity } from '../../text/entries';
+import { formatDate, formatTime } from '../../text/format-date';
+import { describeCashDifference, formatBalance, formatMoney } from '../../text/format-money';
+import { joinList } from '../../text/format-text';
+import { formatLabel, formatReason } from '../../text/presets';
+import type { Translator } from '../../text/translator';
+
+export interface FormatContext {
+  record: AuditRecord;
+  currency: Currency;
+}
+
+export interface AuditField {
+  label: string;
+  /** Receives a non-null value. Defaults to `String`. */
+  format?(t: Translator, value: unknown, context: FormatContext): string;
+  /** Stands for null. Defaults to "none". */
+  nullText?: string;
+}
+
+function formatAmount(_t: Translator, amount: Money, { currency }: FormatContext): string {
+  return formatMoney(amount, currency);
+}
+
+/** The sign of a sale, payment or refund is implied by its kind; that of any other adjustment is not. */
+function formatEntryAmount(
+  t: Translator,
+  amount: Money,
+  { record: { entity, entry }, currency }: FormatContext,
+): string {
+  if (entity === 'import' || entry?.kind === 'opening') return formatBalance(t, amount, currency);
+  const text = formatMoney(Math.abs(amount), currency);
+  if (entity !== 'adjustment' || entry?.kind === 'refund') return text;
+  return t(amount < 0 ? 'audit.lessOwed' : 'audit.moreOwed', { amount: text });
+}
+
+function formatLines(t: Translator, lines: SaleLine[], { currency }: FormatContext): string {
+  const describePrice = (line: SaleLine): string =>
+    line.unit === null ? formatMoney(line.amount, currency) : describeLineQuantity(t, line, currency);
+  return lines.map((line) => `${formatLabel(t, line.item)} ${describePrice(line)}`).join(' + ');
+}
+
+function formatTimestamp(t: Translator, timestamp: Timestamp): string {
+  return t('date.withTime', { date: formatDate(t, getLocalDate(timestamp)), time: formatTime(t, timestamp) });
+}
+
+/** `group` is the catalog's key for the labels of the values. */
+function defineEnumField(label: string, group: string): AuditField {
+  return { label, format: (t, value: string) => t.findMessage(`${group}.${value}`) ?? t('audit.values.other') };
+}
+
+/** The allowlist of audited fields that are displayed, in display order. */
+export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
+  voidReason: (t) => ({
+    label: t('entry.fields.status'),
+    format: () => t('audit.values.void'),
+    nullText: t('audit.values.active'),
+  }),
+  archivedAt: (t) => ({
+    label: t('entry.fields.status'),
+    format: () => t('audit.values.archived'),
+    nullText: t('audit.values.active'),
+  }),
+  reopenedAt: (t) => ({
+    label: t('entry.fields.status'),
+    format: () => t('audit.values.open'),
+    nullText: t('audit.values.closed'),
+  }),
+  status: (t) => ({
+    label: t('entry.fields.status'),
+    format: (_t, status: Dispute['status'] | 'licensed') =>
+      status === 'licensed' ? t('licence.licensed') : t(`disputes.statuses.${status}`),
+  }),
+  chequeStatus: (t) => defineEnumField(t('methods.cheque'), 'chequeStatuses'),
+
+  customerName: (t) => ({ label: t('customers.customer'), nullText: t('audit.values.deletedCustomer') }),
+  fileName: (t) => ({ label: t('audit.fields.file') }),
+  rowCount: (t) => ({ label: t('audit.fields.records') }),
+  date: (t) => ({ label: t('entry.fields.date'), format: formatDate }),
+  dueDate: (t) => ({ label: t('entry.fields.dueDate'), format: formatDate }),
+  category: (t) => ({ label: t('expenses.category'), format: formatLabel }),
+  lines: (t) => ({ label: t('audit.fields.items'), format: formatLines }),
+  discount: (t) => ({ label: t('entry.fields.discount'), format: formatAmount }),
+  roundOff: (t) => ({ label: t('entry.fields.roundOff'), format: formatAmount }),
+  amount: (t) => ({ label: t('common.amount'), format: formatEntryAmount }),
+  method: (t) => defineEnumField(t('entry.fields.method'), 'methods'),
+  paidBy: (t) => defineEnumField(t('expenses.paidBy'), 'expenses.paidByLabels'),
+  place: (t) => defineEnumField(t('entry.fields.place'), 'places'),
+  chequeNumber: (t) => ({ label: t('payment.chequeNumber') }),
+  bank: (t) => ({ label: t('entry.fields.bank') }),
+  chequeDate: (t) => ({ label: t('entry.fields.chequeDate'), format: formatDate }),
+  transferReference: (t) => ({ label: t('entry.fields.transferReference') }),
+  confirmedOn: (t) => ({ label: t('audit.fields.bankConfirmation'), format: formatDate }),
+  bankReference: (t) => ({ label: t('entry.fields.bankReference') }),
+  note: (t) => ({ label: t('entry.fields.note'), format: formatReason }),
+
+  countedCash: (t) => ({ label: t('closing.countedCash'), format: formatAmount }),
+  difference: (t) => ({
+    label: t('closing.difference'),
+    format: (_t, amount: Money, { currency }) => describeCashDifference(t, amount, currency),
+  }),
+
+  name: (t) => ({ label: t('customers.name') }),
+  phone: (t) => ({ label: t('common.phone'), format: (_t, phone: string) => formatPhoneNumber(phone) }),
+  area: (t) => ({ label: t('customers.area') }),
+  creditDays: (t) => ({ label: t('customers.creditDays') }),
+  creditLimit: (t) => ({ label: t('customers.creditLimit'), format: formatAmount }),
+  promisedDate: (t) => ({ label: t('audit.fields.promisedDate'), format: formatDate }),
+  notes: (t) => ({ label: t('customers.notes') }),
+
+  country: (t) => ({ label: t('audit.fields.country'), format: (_t, country: CountryCode) => countryNames[country] }),
+  address: (t) => ({ label: t('business.address') }),
+  taxNumber: (t) => ({ label: t('business.taxNumber') }),
+  upiId: (t) => ({ label: t('business.upiId') }),
+  useFor: (t) => defineEnumField(t('business.useFor'), 'business.uses'),
+  currencyCode: (t) => ({ label: t('business.currency'), format: (_t, code: string) => getCurrency(code).name }),
+  units: (t) => ({
+    label: t('business.units'),
+    format: (_t, units: Unit[]) =>
+      joinList(
+        t,
+        units.map((unit) => t(`units.${unit}`)),
+        'and',
+      ),
+  }),
+  logo: (t) => defineEnumField(t('business.logo'), 'audit.logoChanges'),
+  rounding: (t) => defineEnumField(t('settings.rounding'), 'settings.roundings'),
+  theme: (t) => defineEnumField(t('settings.theme'), 'settings.themes'),
+  nextBillNumber: (t) => ({ label: t('settings.nextBillNumber') }),
+  nextReceiptNumber: (t) => ({ label: t('settings.nextReceiptNumber') }),
+
+  backupCreatedAt: (t) => ({ label: t('audit.fields.backupCreatedAt'), format: formatTimestamp }),
+};

@@ -1,0 +1,120 @@
+import { useContext, useRef, useState } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { DEFAULT_BUSINESS } from '../../books/business/business';
+import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
+import { getCurrency } from '../../domain/currency';
+import { RuleError } from '../../domain/violation';
+import { useTranslator } from '../../ui/use-translator';
+import { type ActionKind, describeExpectedError, describeUnexpectedError } from './failures';
+import { BusinessContext, usePorts } from './services';
+
+export interface Failure {
+  error: unknown;
+  message: string;
+  /** Runs the action again with the same input. */
+  retry: (decisions?: AdjustmentDecisions) => void;
+  dismiss: () => void;
+}
+
+export interface ActionState<Input = void> {
+  run: (input: Input) => void;
+  isRunning: boolean;
+  /** Render it with `FailureNotice`. */
+  failure: Failure | null;
+  /** Current even before the next render. */
+  hasSucceeded: () => boolean;
+}
+
+interface ActionOptions<Input, Result> {
+  /** Defaults to `save`, the only kind whose success vibrates. */
+  kind?: ActionKind;
+  /** Fails by throwing. `decisions` is the owner's answer to `adjustmentDecisionRequired`. */
+  execute: (input: Input, decisions?: AdjustmentDecisions) => Promise<Result>;
+  onSuccess?: (result: Result) => void;
+  /** Ignores `run` after the first success, so that a second tap on Save cannot create a second entry. */
+  isSingleUse?: boolean;
+  /** Returns true if it displays the message beside `field`, in which case `failure` stays null. */
+  showFieldError?: (field: string, message: string) => boolean;
+}
+
+interface FailedAttempt<Input> {
+  error: unknown;
+  input: Input;
+  decisions: AdjustmentDecisions | undefined;
+}
+
+/** Runs whatever a control starts and can fail. `run` is ignored while a previous call is in progress. */
+export function useAction<Input = void, Result = unknown>(options: ActionOptions<Input, Result>): ActionState<Input> {
+  const { kind = 'save', execute, onSuccess, isSingleUse = false, showFieldError } = options;
+  const t = useTranslator();
+  const { haptics } = usePorts();
+  // The screen for books that do not open has no business.
+  const currency = useContext(BusinessContext)?.currency ?? getCurrency(DEFAULT_BUSINESS.currencyCode);
+  const statusRef = useRef<'idle' | 'running' | 'succeeded'>('idle');
+  const [isRunning, setIsRunning] = useState(false);
+  const [failedAttempt, setFailedAttempt] = useState<FailedAttempt<Input> | null>(null);
+
+  function reportFailure(attempt: FailedAttempt<Input>): void {
+    const { error } = attempt;
+    const message = describeExpectedError(t, error, currency);
+    const field = error instanceof RuleError ? error.field : undefined;
+    haptics.playFeedback('error');
+    if (message === null) console.error(error);
+    if (message === null || field === undefined || !showFieldError?.(field, message)) setFailedAttempt(attempt);
+  }
+
+  async function runAction(input: Input, decisions?: AdjustmentDecisions): Promise<void> {
+    if (statusRef.current === 'running' || (isSingleUse && statusRef.current === 'succeeded')) return;
+    statusRef.current = 'running';
+    setIsRunning(true);
+    setFailedAttempt(null);
+    let result: Result;
+    try {
+      result = await execute(input, decisions);
+    } catch (error) {
+      statusRef.current = 'idle';
+      setIsRunning(false);
+      reportFailure({ error, input, decisions });
+      return;
+    }
+    statusRef.current = 'succeeded';
+    setIsRunning(false);
+    if (kind === 'save') haptics.playFeedback('success');
+    onSuccess?.(result);
+  }
+
+  return {
+    run: (input) => void runAction(input),
+    isRunning,
+    hasSucceeded: () => statusRef.current === 'succeeded',
+    failure: failedAttempt && {
+      error: failedAttempt.error,
+      message:
+        describeExpectedError(t, failedAttempt.error, currency) ??
+        describeUnexpectedError(t, failedAttempt.error, kind),
+      retry: (decisions) => void runAction(failedAttempt.input, decisions ?? failedAttempt.decisions),
+      dismiss: () => setFailedAttempt(null),
+    },
+  };
+}
+
+/** A single-use action that submits `form`. A violation whose `field` is a form field is shown beside it. */
+export function useFormAction<Values extends FieldValues, Result>(
+  form: UseFormReturn<Values>,
+  { kind, execute, onSuccess }: Pick<ActionOptions<Values, Result>, 'kind' | 'execute' | 'onSuccess'>,
+): ActionState {
+  return useAction<void, Result>({
+    kind,
+    isSingleUse: true,
+    onSuccess,
+    execute(_, decisions) {
+      form.clearErrors();
+      return execute(form.getValues(), decisions);
+    },
+    showFieldError(field, message) {
+      const isFormField = field in form.getValues();
+      if (isFormField) form.setError(field as Path<Values>, { message }, { shouldFocus: true });
+      return isFormField;
+    },
+  });
+}

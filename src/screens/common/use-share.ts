@@ -1,0 +1,26 @@
+import type { ShareResult, Sharing } from '../../ports/files';
+import { ExpectedError } from './failures';
+import { usePorts } from './services';
+import { type ActionState, useAction } from './use-action';
+
+type ShareAction = (sharing: Sharing) => Promise<ShareResult>;
+
+/** An action that hands something to another app. Android rejects overlapping print and share calls. */
+export function useShare(): ActionState<ShareAction> {
+  const { sharing } = usePorts();
+  return useAction({ kind: 'share', execute: async (offer: ShareAction) => requireOffered(await offer(sharing)) });
+}
+
+export function requireOffered(result: ShareResult): void {
+  if (result !== 'offered') throw new ExpectedError(result, (t) => t(`feedback.shareFailures.${result}`));
+}
+
+/** Opens WhatsApp with `text` ready for the owner to send or, without a phone number, the share sheet. */
+export function offerMessage(sharing: Sharing, e164Phone: string | null, text: string): Promise<ShareResult> {
+  if (e164Phone === null) return sharing.shareText(text);
+  return sharing.openUrl(`https://wa.me/${e164Phone.replace('+', '')}?text=${encodeURIComponent(text)}`);
+}
+
+export function offerCall(sharing: Sharing, e164Phone: string): Promise<ShareResult> {
+  return sharing.openUrl(`tel:${e164Phone}`);
+}

@@ -1,0 +1,53 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DateRange, IsoDate } from '../domain/date';
+import type { ReportGroupName } from '../reports/catalog';
+
+export type TabRoutes = Record<'Home' | 'Collect' | 'Customers' | 'Reports' | 'More', undefined>;
+
+/** Every route with its parameters. `src/shell/screen-table.ts` gives each its component. */
+export type Routes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  CustomerPicker: { target: 'NewSale' | 'NewPayment' };
+  NewSale: { customerId: number };
+  EditSale: { entryId: number };
+  NewPayment: { customerId: number };
+  EditPayment: { entryId: number };
+  Entry: { entryId: number };
+  DayBook: { date: IsoDate; filter: 'all' | 'sale' | 'payment' };
+
+  CustomerForm: { customerId: number } | undefined;
+  Ledger: { customerId: number };
+  Adjustment: { customerId: number };
+  Statement: { customerId: number };
+
+  Cheques: undefined;
+  Transfers: undefined;
+  Disputes: undefined;
+  Expenses: undefined;
+  ExpenseForm: { expenseId: number } | { date: IsoDate } | undefined;
+  EndOfDay: { date: IsoDate };
+  PastCloses: undefined;
+  Report: { groupName: ReportGroupName; range: DateRange };
+  AuditLog: undefined;
+  CheckBooks: undefined;
+
+  Import: undefined;
+  BankMatching: undefined;
+
+  Backup: undefined;
+  Restore: { source: 'drive' | 'file' };
+
+  Settings: undefined;
+  BusinessDetails: undefined;
+  LockSettings: undefined;
+  Licence: undefined;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation();
+}

@@ -1,0 +1,20 @@
+export const DOCUMENTS_MESSAGES = {
+  document: {
+    noRows: 'Nothing to show for these dates.',
+    asOf: 'As of {date}',
+    dueDate: 'due {date}',
+    promise: 'Promised {date}',
+    overdueBucket: 'Overdue {bucketLabel}',
+    taxNumber: 'Tax number {taxNumber}',
+    preparation: 'Prepared on {date}',
+    markVoid: '{title} (void)',
+    markReopened: '{title} (reopened)',
+    receipt: 'receipt {number}',
+    currency: 'Amounts in {code}',
+    pageNumber: 'Page {page} of {pageCount}',
+    handedOverBy: 'Handed over by',
+    receivedBy: 'Received by',
+    collectedBy: 'Collected by',
+    checkedBy: 'Checked by',
+  },
+} as const;

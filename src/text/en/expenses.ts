@@ -1,0 +1,20 @@
+export const EXPENSES_MESSAGES = {
+  expenses: {
+    title: 'Expenses',
+    empty: 'No expenses yet.',
+    emptyMessage: 'Write down ice, labour and transport here, so that the cash adds up at the end of the day.',
+    expense: 'Expense',
+    newExpense: 'New expense',
+    editExpense: 'Edit expense',
+    save: 'Save expense',
+    category: 'Category',
+    usualCategories: 'Usual categories',
+    paidBy: 'Paid by',
+    paidByLabels: { cash: 'Cash', bank: 'Bank' },
+    paidByOptions: { cash: 'Paid in cash', bank: 'Paid by bank' },
+    voidTitle: 'Void this expense?',
+    voidMessage: 'It stays in the list, struck out, and no longer counts. This cannot be undone.',
+    closedDay: '{date} is closed, so this expense cannot be changed.',
+    monthTotal: '{amount} this month',
+  },
+} as const;

@@ -1,0 +1,46 @@
+export const IMPORT_NOTICES_MESSAGES = {
+  importDefaults: {
+    names: { method: 'Method', place: 'Collected in', paidBy: 'Paid by', unit: 'Unit', balanceDate: 'Balances as on' },
+    values: {
+      bank: 'Bank',
+      kg: 'Kg',
+      crate: 'Crate',
+      piece: 'Piece',
+      cash: 'Cash',
+      transfer: 'Transfer',
+      cheque: 'Cheque',
+      field: 'Field',
+      office: 'Office',
+    },
+    balanceDateHint: 'The day on which the opening balances stood',
+    hint: 'For rows that do not say',
+  },
+  importNotices: {
+    ignoredColumns: '{count, plural, one {{n} column not used} other {{n} columns not used}}',
+    captionRows:
+      '{count, plural, one {{n} row read as a heading or a balance} other {{n} rows read as a heading or a balance}}',
+    categoryColumns: '{count, plural, one {{n} column read as categories} other {{n} columns read as categories}}',
+    inheritedDates: '{count, plural, one {{n} row given the date above} other {{n} rows given the date above}}',
+    swappedDates: '{count, plural, one {{n} date put right} other {{n} dates put right}}',
+    swappedDatesMessage: 'Excel had swapped the day and the month. {rows}',
+    confirmed:
+      '{count, plural, one {{n} payment marked cleared or reconciled} other {{n} payments marked cleared or reconciled}}',
+    confirmedMessage:
+      '{count, plural, one {Cheques and transfers older than {n} day} other {Cheques and transfers older than {n} days}}',
+    rounded: '{count, plural, one {{n} bill with a round off} other {{n} bills with a round off}}',
+    roundedMessage: 'The sheet’s own total is kept',
+    updated: '{count, plural, one {{n} customer you already have} other {{n} customers you already have}}',
+    updatedMessage: 'Only missing details and opening balances are added',
+    dayFirst: 'Dates read day first',
+    monthFirst: 'Dates read month first',
+    decimalDot: 'Decimals read after the dot',
+    decimalComma: 'Decimals read after the comma',
+    example: '{column}: {example} is {meaning}',
+    decimalExample: '{column}: {example} is {whole} point {fraction}',
+    totalAgrees: 'Agrees with the sheet’s own total row',
+    totalIsMore: 'The sheet’s total row says {total}, which is {difference} more than the rows read.',
+    totalIsLess: 'The sheet’s total row says {total}, which is {difference} less than the rows read.',
+    totalExplained: 'The rows with errors explain it.',
+    totalUnexplained: 'Check the sheet and its columns.',
+  },
+} as const;

@@ -1,0 +1,44 @@
+export const IMPORT_PROBLEMS_MESSAGES = {
+  fileProblems: {
+    empty: 'This file has no rows. Choose another one.',
+    notUtf8:
+      'This file is not UTF-8 text. Open it in Excel, choose Save As, and save it as “CSV UTF-8” or as an Excel workbook (.xlsx).',
+    notSpreadsheet:
+      'This file is not a spreadsheet, or it is damaged. Save it as an Excel workbook (.xlsx) or as “CSV UTF-8”, then try again.',
+    passwordProtected:
+      'This file has a password. Open it in Excel, remove the password under File, Info, Protect Workbook, and save it again.',
+    unreadable: 'The phone could not open this file. Copy it to the phone, then try again.',
+    tooLarge: 'This file is larger than {megabytes} MB. Split it, such as by year, and import each part.',
+    tooLargeUnpacked:
+      'This workbook unpacks to more than {megabytes} MB. Save the sheet you need as “CSV UTF-8”, or split it.',
+    unbalancedQuote:
+      'Row {rowNumber} has a stray quotation mark ("), so the rows after it cannot be told apart. Remove it, then try again.',
+    missingColumns: 'A column is needed for: {labels}.',
+  },
+  cellProblems: {
+    empty: 'The cell is empty.',
+    errorValue: '“{cell}” is a spreadsheet error. Type the value itself.',
+    notNumber: '“{cell}” is not a number, or has a comma or dot out of place.',
+    otherCurrency: '“{cell}” is not in the currency of these books.',
+    notDate: '“{cell}” is not a real date with a day, month and year.',
+    notPhone: '“{cell}” is not a phone number.',
+    unknownPhone: 'No customer has the number “{cell}”, and the row has no name.',
+    lostDigits: '“{cell}” has lost its last digits. Set the column to Text and type it again.',
+    otherVoucherType: '“{cell}” is another kind of entry.',
+    partsMismatch: 'The other amounts in the row do not add up to “{cell}”.',
+    extraCells: 'The row has more cells than the header. Put quotation marks around a name or amount with a comma.',
+    openingBalanceExists: 'This customer already has a different opening balance. Change it in their ledger.',
+    unknownKeywords: {
+      method: '“{cell}” is not cash, cheque or transfer.',
+      place: '“{cell}” is not field or office.',
+      unit: '“{cell}” is not kg, crate or piece.',
+      quantity: '“{cell}” is not in kg, crates or pieces.',
+      rate: '“{cell}” is not a rate for a kg, crate or piece.',
+      side: '“{cell}” is not Dr or Cr.',
+      other: '“{cell}” could not be understood.',
+    },
+    violation: '“{cell}”: {message}',
+    billSkipped:
+      '{count, plural, one {{reason} The {n} row of this bill is skipped.} other {{reason} All {n} rows of this bill are skipped.}}',
+  },
+} as const;

@@ -1,0 +1,3 @@
+import { createEnglishTranslator } from '../../src/text/translator';
+
+export const t = createEnglishTranslator();
