@@ -1,10 +1,8 @@
-import type { BankPayment } from '../../books/imports/bank-matches';
 import type { KnownCustomer } from '../../books/imports/import-queries';
 import type { Currency } from '../../domain/currency';
-import type { IsoDate } from '../../domain/date';
 import { formatPhoneNumber } from '../../domain/phone-number';
 import { getEntryTitle } from '../../text/entries';
-import { formatDate, formatShortDate } from '../../text/format-date';
+import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails, joinList } from '../../text/format-text';
 import { formatLabel } from '../../text/presets';
@@ -98,9 +96,4 @@ export function describeAnswer(
     return t(`importAnswers.${detail.code === 'amountMismatch' ? 'mismatch' : 'repetition'}.${answer}`, { total });
   }
   return answer === 'alternative' ? '' : t(`importAnswers.${answer}`);
-}
-
-export function describeBankPayment(t: Translator, payment: BankPayment, today: IsoDate): string {
-  const status = payment.chequeStatus === 'bounced' && t('chequeStatuses.bounced');
-  return joinDetails(getEntryTitle(t, payment), formatShortDate(t, payment.date, today), status);
 }

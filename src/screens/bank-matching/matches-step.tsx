@@ -18,13 +18,13 @@ import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks } from '../common/services';
 import { useAction } from '../common/use-action';
+import { ErrorRow } from '../importing/error-row';
+import { LabelledProgress } from '../importing/step-screen';
+import { useJob } from '../importing/use-job';
+import { useReading } from '../importing/use-reading';
 import { useAppNavigation } from '../routes';
 import { CreditRow, StatementSummary } from './credit-rows';
-import { ErrorRow } from './error-row';
-import { LabelledProgress } from './step-screen';
 import { type CreditResolution, UnmatchedCreditSheet } from './unmatched-credit-sheet';
-import { useJob } from './use-job';
-import { useReading } from './use-reading';
 
 interface MatchesStepProps {
   subtitle: string;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { CreditMatch } from '../../importing/bank/match-credits';
 import type { Statement } from '../../importing/bank/read-credits';
-import { describeBankPayment } from '../../importing/wording/questions';
 import { formatShortDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -11,8 +10,9 @@ import { Caption, Text } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
-import { renderOptionRows } from './option-rows';
-import type { OptionsState } from './use-reading';
+import { renderOptionRows } from '../importing/option-rows';
+import type { OptionsState } from '../importing/use-reading';
+import { describeBankPayment } from './match-wording';
 
 export function StatementSummary({ statement, ...optionsState }: OptionsState & { statement: Statement }): ReactNode {
   const t = useTranslator();

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import type { Command } from '../../books/context';
 import { confirmBankMatches, recordBankCredit } from '../../books/imports/bank-matches';
 import type { UnmatchedCredit } from '../../importing/bank/match-credits';
-import { describeBankPayment } from '../../importing/wording/questions';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { Button } from '../../ui/button';
@@ -13,6 +12,7 @@ import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { CustomerSheet } from '../customers/customer-sheet';
+import { describeBankPayment } from './match-wording';
 
 /** Records the owner's choice, and returns the message that confirms it. */
 export type CreditResolution = Command<[], string>;

@@ -5,10 +5,10 @@ import { BlankScreen } from '../../ui/blank-screen';
 import { EmptyState } from '../../ui/empty-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useBooks } from '../common/services';
-import { ColumnsStep } from './columns-step';
-import { FileStep, type PickedFile } from './file-step';
+import { ColumnsStep } from '../importing/columns-step';
+import { FileStep, type PickedFile } from '../importing/file-step';
+import { type LayoutState, useLayout } from '../importing/use-layout';
 import { MatchesStep } from './matches-step';
-import { type LayoutState, useLayout } from './use-layout';
 
 interface StatementProps {
   file: PickedFile;
