@@ -1,6 +1,7 @@
-import type { Clock, Haptics } from '../src/ports/device';
+import type { Clock, Haptics, KeepAwake } from '../src/ports/device';
 import {
   createFakeBackButton,
+  createFakeKeepAwake,
   createFakeLifecycle,
   createFakeNetwork,
   type FakeBackButton,
@@ -23,6 +24,7 @@ export interface DevDevice {
   network: FakeNetwork;
   backButton: FakeBackButton;
   haptics: Haptics;
+  keepAwake: KeepAwake;
 }
 
 export const storedIsOnline = createStoredValue('phone', 'isOnline', true);
@@ -59,5 +61,6 @@ export function createDevDevice(): DevDevice {
     network,
     backButton: createFakeBackButton(),
     haptics: { playFeedback() {} },
+    keepAwake: createFakeKeepAwake(),
   };
 }

@@ -1,8 +1,10 @@
+import * as ExpoKeepAwake from 'expo-keep-awake';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { WebCrypto } from '../ports/device';
 import type { Ports } from '../ports/ports';
 import { createBackupPorts } from './backup/backup-ports';
 import { backButton, clock, haptics, lifecycle, network } from './device';
+import { createKeepAwake } from './keep-awake';
 import { openOpSqlite } from './op-sqlite';
 import { pickers } from './pickers';
 import { createSecurityPorts } from './security/security-ports';
@@ -16,6 +18,7 @@ export function createPhonePorts(): Ports {
     network,
     backButton,
     haptics,
+    keepAwake: createKeepAwake(ExpoKeepAwake),
     // The library implements WebCrypto but declares its own key and algorithm types.
     crypto: QuickCrypto as unknown as WebCrypto,
     sharing: createSharing(),

@@ -30,6 +30,12 @@ export interface Haptics {
   playFeedback(kind: 'keyPress' | 'success' | 'error'): void;
 }
 
+/** Android runs no timers while the screen is off, which stalls any work that yields between its slices. */
+export interface KeepAwake {
+  /** Keeps the screen on, and returns a function to call once to release the lock. Locks may overlap. */
+  acquireLock(): () => void;
+}
+
 /** The subset of WebCrypto that the phone, browsers and Node all provide. */
 export interface WebCrypto {
   subtle: SubtleCrypto;

@@ -1,5 +1,5 @@
 import type { BackupPorts } from './backup';
-import type { BackButton, Clock, Haptics, Lifecycle, Network, WebCrypto } from './device';
+import type { BackButton, Clock, Haptics, KeepAwake, Lifecycle, Network, WebCrypto } from './device';
 import type { Pickers, Sharing } from './files';
 import type { SecurityPorts } from './security';
 import type { OpenDatabase } from './sql';
@@ -12,6 +12,7 @@ export interface Ports {
   network: Network;
   backButton: BackButton;
   haptics: Haptics;
+  keepAwake: KeepAwake;
   crypto: WebCrypto;
   sharing: Sharing;
   pickers: Pickers;

@@ -1,4 +1,12 @@
-import type { BackButton, Clock, Lifecycle, LifecycleState, Network, Unsubscribe } from '../../src/ports/device';
+import type {
+  BackButton,
+  Clock,
+  KeepAwake,
+  Lifecycle,
+  LifecycleState,
+  Network,
+  Unsubscribe,
+} from '../../src/ports/device';
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
   listeners.add(listener);
@@ -68,4 +76,13 @@ export function createFakeBackButton(): FakeBackButton {
     subscribe: (handler) => addListener(handlers, handler),
     emitPress: () => [...handlers].reverse().some((handler) => handler()),
   };
+}
+
+export interface FakeKeepAwake extends KeepAwake {
+  isScreenKeptOn(): boolean;
+}
+
+export function createFakeKeepAwake(): FakeKeepAwake {
+  const locks = new Set<symbol>();
+  return { acquireLock: () => addListener(locks, Symbol()), isScreenKeptOn: () => locks.size > 0 };
 }

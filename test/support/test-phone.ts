@@ -7,7 +7,13 @@ import type { Business } from '../../src/domain/business';
 import type { WebCrypto } from '../../src/ports/device';
 import type { Ports } from '../../src/ports/ports';
 import { createFakeBackupPorts } from '../fakes/backup-ports';
-import { createFakeBackButton, createFakeClock, createFakeLifecycle, createFakeNetwork } from '../fakes/device';
+import {
+  createFakeBackButton,
+  createFakeClock,
+  createFakeKeepAwake,
+  createFakeLifecycle,
+  createFakeNetwork,
+} from '../fakes/device';
 import { createFakePickers, createFakeSharing } from '../fakes/files';
 import { createFakeSecurityPorts } from '../fakes/security-ports';
 import { openNodeSqlite } from './node-sqlite';
@@ -26,6 +32,7 @@ export function createTestPhone() {
     network: createFakeNetwork(),
     backButton: createFakeBackButton(),
     haptics: { playFeedback() {} },
+    keepAwake: createFakeKeepAwake(),
     crypto: webcrypto as unknown as WebCrypto,
     sharing: createFakeSharing(),
     pickers: createFakePickers(),
