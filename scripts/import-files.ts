@@ -2,12 +2,15 @@ import { readFileSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
 import type { Books } from '../src/books/books';
 import { getBusiness } from '../src/books/business/business';
-import { confirmBankMatches } from '../src/books/imports/bank-matches';
 import type { IsoDate } from '../src/domain/date';
-import { type CreditMatch, listProposedMatches, matchCredits } from '../src/importing/bank/match-credits';
-import { readStatement, type Statement } from '../src/importing/bank/read-credits';
 import { commitImport } from '../src/importing/commit-import';
-import { DEFAULT_LIMITS, FileError, getMaxFileBytes, type ImportLimits } from '../src/importing/file/file-error';
+import {
+  DEFAULT_LIMITS,
+  describeFileProblem,
+  FileError,
+  getMaxFileBytes,
+  type ImportLimits,
+} from '../src/importing/file/file-error';
 import { readSheets } from '../src/importing/file/read-file';
 import type { SheetType } from '../src/importing/headers/headers';
 import type { ImportPlan } from '../src/importing/plan/plan-import';
@@ -16,9 +19,9 @@ import { readRecords } from '../src/importing/records/read-records';
 import type { ReadSettings } from '../src/importing/records/source';
 import type { Sheet } from '../src/importing/sheet';
 import { chooseLayout, listMissingFields } from '../src/importing/table/choose-layout';
-import type { Layout } from '../src/importing/table/layout';
-import { describeFileProblem, describeMissingFields } from '../src/importing/wording/problems';
+import { describeMissingFields } from '../src/importing/wording/problems';
 import { createEnglishTranslator } from '../src/text/translator';
+import { applyStatement, type StatementResult } from './apply-statement';
 
 const t = createEnglishTranslator();
 
@@ -27,7 +30,7 @@ export interface SheetFile {
   path: string;
 }
 
-export type FileResult = { plan: ImportPlan } | { statement: Statement; matches: CreditMatch[] };
+export type FileResult = { plan: ImportPlan } | StatementResult;
 
 export interface ImportFilesOptions {
   limits?: ImportLimits;
@@ -56,13 +59,6 @@ async function loadSheets(path: string, limits: ImportLimits): Promise<Sheet[]> 
   }
 }
 
-async function matchStatement(books: Books, layout: Layout<'bank'>, settings: ReadSettings): Promise<FileResult> {
-  const statement = await readStatement(layout, settings);
-  const matches = await books.read(matchCredits, statement.records);
-  await books.write(confirmBankMatches, listProposedMatches(matches));
-  return { statement, matches };
-}
-
 async function importFile(
   books: Books,
   { sheetType, path }: SheetFile,
@@ -80,7 +76,7 @@ async function importFile(
       options: suggestOptions(layout, business, options.balanceDate ?? context.today),
     };
   });
-  if (sheetType === 'bank') return matchStatement(books, { ...layout, sheetType }, settings);
+  if (sheetType === 'bank') return applyStatement(books, { ...layout, sheetType }, settings);
   const reading = await readRecords({ ...layout, sheetType }, settings);
   return { plan: await books.write(commitImport, { fileName: basename(path), reading, answers: {} }) };
 }

@@ -20,6 +20,7 @@ import { describeQuestion } from '../src/importing/wording/questions';
 import { ENGLISH_CATALOG } from '../src/text/en/catalog';
 import { createEnglishTranslator } from '../src/text/translator';
 import { openNodeSqlite } from '../test/support/node-sqlite';
+import { type CreditSummary, describeStatement, summarizeCredits } from './apply-statement';
 import { type FileResult, importFiles, RefusedFileError, type SheetFile } from './import-files';
 import { summarizeBooks } from './import-summary';
 
@@ -62,9 +63,9 @@ function describeSource(source: Source): string[] {
 
 function describeResult(result: FileResult): string[] {
   if ('statement' in result) {
-    const { source, records, errors } = result.statement;
+    const { source, errors } = result.statement;
     const skipped = errors.map((error) => describeRowError(t, error, source));
-    return [`credits read: ${records.length}`, ...describeSource(source), ...formatMessages('skipped', skipped)];
+    return [...describeStatement(result), ...describeSource(source), ...formatMessages('skipped', skipped)];
   }
   const { plan } = result;
   const { source, sheetType, totalCheck } = plan.reading;
@@ -88,7 +89,7 @@ async function main(): Promise<void> {
   const books = await openBooks(openNodeSqlite(), { getTime: () => now });
   await books.write(saveBusiness, { name: 'Trial books' });
 
-  const bankCredits: { date: IsoDate; paise: number; matched: boolean }[] = [];
+  const bankCredits: CreditSummary[][] = [];
   await importFiles(books, files, {
     balanceDate: asOf,
     onResult({ path }, result) {
@@ -97,12 +98,12 @@ async function main(): Promise<void> {
           .map((line) => `${basename(path)}: ${line}`)
           .join('\n'),
       );
-      for (const { credit, status } of 'matches' in result ? result.matches : []) {
-        bankCredits.push({ date: credit.date, paise: credit.amount, matched: status !== 'unmatched' });
-      }
+      if ('statement' in result) bankCredits.push(summarizeCredits(result));
     },
   });
-  console.log(JSON.stringify({ ...(await books.read(summarizeBooks, asOf)), bankCredits }, null, 2));
+  console.log(
+    JSON.stringify({ ...(await books.read(summarizeBooks, asOf)), bankCredits: bankCredits.flat() }, null, 2),
+  );
 }
 
 main().catch((error: unknown) => {

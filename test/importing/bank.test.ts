@@ -1,7 +1,7 @@
 import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import { confirmBankMatches, recordBankCredit } from '../../src/books/imports/bank-matches';
 import { listProposedMatches, matchCredits } from '../../src/importing/bank/match-credits';
-import { readStatement } from '../../src/importing/bank/read-credits';
+import { readStatement } from '../../src/importing/bank/read-statement';
 import { TODAY } from '../support/test-books';
 import { createImportBooks, type ImportBooks } from './support';
 

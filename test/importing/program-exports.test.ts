@@ -1,4 +1,4 @@
-import { readStatement } from '../../src/importing/bank/read-credits';
+import { readStatement } from '../../src/importing/bank/read-statement';
 import { METHOD_WORDS, parseKeyword } from '../../src/importing/cells/keywords';
 import { createImportBooks, type ImportBooks } from './support';
 

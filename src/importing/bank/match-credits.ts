@@ -4,7 +4,7 @@ import { addDays } from '../../domain/date';
 import { groupBy } from '../../lib/collections';
 import { getDateRange } from '../plan/duplicates';
 import { listPairsByDate, listPairsByReference, type Pair } from './pairs';
-import type { BankCredit } from './read-credits';
+import type { BankCredit } from './read-statement';
 
 interface MatchedCredit extends Pair {
   /** `proposed` awaits the owner's confirmation. The payment of `recorded` is cleared, reconciled or bounced. */

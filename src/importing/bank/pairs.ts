@@ -3,7 +3,7 @@ import { addDays, countDaysBetween, getLaterDate, type IsoDate } from '../../dom
 import { groupBy } from '../../lib/collections';
 import { memoize } from '../../lib/memoize';
 import { normalizeReference } from '../cells/text';
-import type { BankCredit } from './read-credits';
+import type { BankCredit } from './read-statement';
 
 /** A credit and a payment of the same amount that could be the same money. */
 export interface Pair {

@@ -1,4 +1,5 @@
 import { BYTES_PER_MEGABYTE } from '../../lib/bytes';
+import type { Translator } from '../../text/translator';
 
 export interface ImportLimits {
   maxCsvBytes: number;
@@ -30,5 +31,17 @@ export class FileError extends Error {
   constructor(problem: FileProblem) {
     super(problem.code);
     this.problem = problem;
+  }
+}
+
+export function describeFileProblem(t: Translator, problem: FileProblem): string {
+  switch (problem.code) {
+    case 'tooLarge':
+    case 'tooLargeUnpacked':
+      return t(`fileProblems.${problem.code}`, { megabytes: String(problem.maxBytes / BYTES_PER_MEGABYTE) });
+    case 'unbalancedQuote':
+      return t('fileProblems.unbalancedQuote', { rowNumber: String(problem.rowNumber) });
+    default:
+      return t(`fileProblems.${problem.code}`);
   }
 }

@@ -107,5 +107,6 @@ export const HEADER_LISTS = {
       withdrawal dr, money out, paid out`,
     amount: 'amount, transaction amount, txn amount, withdrawal dr deposit',
     side: `${SIDE}, type, transaction type, txn type`,
+    balance: 'closing balance, running balance, balance, balance amount, available balance, account balance',
   },
 };

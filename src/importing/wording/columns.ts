@@ -7,7 +7,7 @@ const LABEL_VARIANTS: Partial<Record<SheetType, Partial<Record<Field, keyof Engl
   {
     customers: { customer: 'name', credit: 'advance', date: 'balanceDate', dueDate: 'owingSince' },
     expenses: { method: 'cashOrBank' },
-    bank: { note: 'narration' },
+    bank: { note: 'narration', balance: 'runningBalance' },
   };
 
 export function getFieldLabel(t: Translator, sheetType: SheetType, field: Field): string {

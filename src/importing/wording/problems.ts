@@ -1,8 +1,6 @@
 import type { Currency } from '../../domain/currency';
-import { BYTES_PER_MEGABYTE } from '../../lib/bytes';
 import type { Translator } from '../../text/translator';
 import { describeViolation } from '../../text/violations';
-import type { FileProblem } from '../file/file-error';
 import type { Field } from '../headers/headers';
 import type { SheetRow } from '../sheet';
 import type { Layout } from '../table/layout';
@@ -10,18 +8,6 @@ import type { RowError } from '../table/row-error';
 import { getColumnName, getFieldLabel } from './columns';
 
 const MAX_QUOTED_LENGTH = 40;
-
-export function describeFileProblem(t: Translator, problem: FileProblem): string {
-  switch (problem.code) {
-    case 'tooLarge':
-    case 'tooLargeUnpacked':
-      return t(`fileProblems.${problem.code}`, { megabytes: String(problem.maxBytes / BYTES_PER_MEGABYTE) });
-    case 'unbalancedQuote':
-      return t('fileProblems.unbalancedQuote', { rowNumber: String(problem.rowNumber) });
-    default:
-      return t(`fileProblems.${problem.code}`);
-  }
-}
 
 export function describeMissingFields(t: Translator, { sheetType }: Layout, fields: readonly Field[]): string {
   const labels = fields.map((field) =>

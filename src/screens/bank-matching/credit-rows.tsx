@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { CreditMatch } from '../../importing/bank/match-credits';
-import type { Statement } from '../../importing/bank/read-credits';
+import type { Statement } from '../../importing/bank/read-statement';
 import { formatShortDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';

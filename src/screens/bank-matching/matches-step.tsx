@@ -6,7 +6,7 @@ import {
   matchCredits,
   type UnmatchedCredit,
 } from '../../importing/bank/match-credits';
-import { readStatement } from '../../importing/bank/read-credits';
+import { readStatement } from '../../importing/bank/read-statement';
 import type { Layout } from '../../importing/table/layout';
 import type { RowError } from '../../importing/table/row-error';
 import { describeRowError } from '../../importing/wording/problems';

@@ -14,6 +14,7 @@ import { DOCUMENTS_MESSAGES } from './documents';
 import { ENTRIES_MESSAGES } from './entries';
 import { ENTRY_DETAILS_MESSAGES } from './entry-details';
 import { EXPENSES_MESSAGES } from './expenses';
+import { FILE_PROBLEMS_MESSAGES } from './file-problems';
 import { FORMATS_MESSAGES } from './formats';
 import { HOME_MESSAGES } from './home';
 import { IMPORT_FILES_MESSAGES } from './import-files';
@@ -49,6 +50,7 @@ export const ENGLISH_CATALOG = {
   ...ENTRIES_MESSAGES,
   ...ENTRY_DETAILS_MESSAGES,
   ...EXPENSES_MESSAGES,
+  ...FILE_PROBLEMS_MESSAGES,
   ...FORMATS_MESSAGES,
   ...HOME_MESSAGES,
   ...IMPORT_FILES_MESSAGES,

@@ -63,6 +63,7 @@ export const IMPORT_FILES_MESSAGES = {
     owingSince: 'Owing since',
     cashOrBank: 'Cash / bank',
     narration: 'Narration',
+    runningBalance: 'Balance',
     amountOrRate: 'Amount (or Quantity and Rate)',
   },
   recordCounts: {
