@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { Column, LAYOUT, Row } from './layout';
 import { Text } from './text';
-import { RADIUS, SPACING, type Tone, useColors } from './theme';
+import { ColorsContext, RADIUS, SPACING, type Tone, useColors } from './theme';
 import { useTranslator } from './use-translator';
 
 const ICONS = { muted: Info, primary: Info, danger: CircleAlert, success: CircleCheck, warning: TriangleAlert };
@@ -40,7 +40,8 @@ export function Banner({ tone, title, message, children, onDismiss }: BannerProp
           </View>
         )}
       </Row>
-      {children}
+      {/* A soft button would merge with the banner's soft background. */}
+      <ColorsContext value={{ ...colors, primarySoft: colors.card, dangerSoft: colors.card }}>{children}</ColorsContext>
     </Column>
   );
 }

@@ -11,7 +11,7 @@ type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'danger' | 'link';
 const VARIANT_COLORS: Record<ButtonVariant, { tone: TextTone; background?: Exclude<keyof Colors, 'aging'> }> = {
   primary: { tone: 'onPrimary', background: 'primary' },
   secondary: { tone: 'primary', background: 'primarySoft' },
-  outline: { tone: 'text', background: 'card' },
+  outline: { tone: 'primary', background: 'primarySoft' },
   danger: { tone: 'danger', background: 'dangerSoft' },
   link: { tone: 'primary' },
 };
@@ -37,13 +37,9 @@ export function Button({
   const { tone, background } = VARIANT_COLORS[variant];
   const backgroundColor = background === undefined ? undefined : colors[background];
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      style={[styles.button, styles[variant], { backgroundColor, borderColor: colors.line }]}
-      {...props}
-    >
+    <Touchable aria-label={accessibilityLabel} style={[styles.button, styles[variant], { backgroundColor }]} {...props}>
       {Icon && <Icon size={20} color={colors[tone]} />}
-      <Text variant={variant === 'outline' ? 'body' : 'strong'} tone={tone} align="center" style={LAYOUT.shrink}>
+      <Text variant="strong" tone={tone} align="center" style={LAYOUT.shrink}>
         {label}
       </Text>
     </Touchable>
@@ -52,7 +48,11 @@ export function Button({
 
 /** Lays buttons out side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  return <Row wraps>{children}</Row>;
+  return (
+    <Row wraps style={styles.row}>
+      {children}
+    </Row>
+  );
 }
 
 interface IconButtonProps {
@@ -82,10 +82,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  primary: { flexGrow: 1, minHeight: 54 },
-  secondary: { flexGrow: 1, minHeight: 54 },
-  danger: { flexGrow: 1, minHeight: 54 },
-  outline: { flexGrow: 1, borderWidth: 1 },
+  primary: { flexGrow: 1, minHeight: 52 },
+  secondary: { flexGrow: 1 },
+  outline: { flexGrow: 1 },
+  danger: { flexGrow: 1 },
   link: { paddingHorizontal: SPACING.sm },
+  row: { alignItems: 'stretch' },
   iconButton: { alignItems: 'center' },
 });

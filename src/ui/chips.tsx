@@ -1,8 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
-import { Column, LAYOUT, Row, SectionTitle } from './layout';
-import { Text } from './text';
-import { RADIUS, SPACING, useColors } from './theme';
+import { Column, Row, SectionTitle } from './layout';
+import { Caption, Text } from './text';
+import { MIN_TOUCH_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 
 /** How much of the line stays visible before a chip that is scrolled into view. */
@@ -10,28 +10,33 @@ const SCROLL_LEAD = 120;
 
 interface ChipProps {
   label: string;
-  isSelected: boolean;
+  /** A smaller second line. */
+  detail?: string;
+  /** Without it the chip is a button, such as one that fills in a field or opens more choices. */
+  isSelected?: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function Chip({ label, isSelected, onPress, onLayout, role = 'radio' }: ChipProps): ReactNode {
+export function Chip({ label, detail, isSelected, onPress, onLayout, role = 'radio' }: ChipProps): ReactNode {
   const colors = useColors();
-  const colorStyle = isSelected
-    ? { backgroundColor: colors.primarySoft, borderColor: colors.primary }
-    : { backgroundColor: colors.card, borderColor: colors.line };
   return (
     <Touchable
-      role={role}
+      role={isSelected === undefined ? 'button' : role}
       aria-checked={isSelected}
       onPress={onPress}
       onLayout={onLayout}
-      style={[LAYOUT.grow, styles.chip, isSelected && styles.selected, colorStyle]}
+      style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.chip }]}
     >
-      <Text tone={isSelected ? 'primary' : 'text'} align="center">
+      <Text variant={detail === undefined ? 'body' : 'strong'} tone={isSelected ? 'onPrimary' : 'text'} align="center">
         {label}
       </Text>
+      {detail !== undefined && (
+        <Caption tone={isSelected ? 'onPrimary' : 'muted'} align="center">
+          {detail}
+        </Caption>
+      )}
     </Touchable>
   );
 }
@@ -42,14 +47,15 @@ interface ChipGroupProps<Value> {
   options: readonly Value[];
   value: Value | null;
   getLabel: (option: Value) => string;
+  getDetail?: (option: Value) => string | undefined;
   onChange: (option: Value) => void;
-  /** One horizontally scrolling line, instead of wrapping lines that fill the width. */
+  /** One horizontally scrolling line, instead of wrapping lines. */
   scrolls?: boolean;
 }
 
 /** A single choice among a few options. */
 export function ChipGroup<Value extends string | number>(props: ChipGroupProps<Value>): ReactNode {
-  const { label, options, value, getLabel, onChange, scrolls = false } = props;
+  const { label, options, value, getLabel, getDetail, onChange, scrolls = false } = props;
   const scrollRef = useRef<ScrollView>(null);
   const [initialValue] = useState(value);
 
@@ -63,6 +69,7 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
         <Chip
           key={option}
           label={getLabel(option)}
+          detail={getDetail?.(option)}
           isSelected={option === value}
           onPress={() => onChange(option)}
           onLayout={scrolls && option === initialValue && option === value ? scrollToChip : undefined}
@@ -91,6 +98,5 @@ export function TitledChipGroup<Value extends string | number>(props: ChipGroupP
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: RADIUS.control, borderWidth: 1, paddingHorizontal: SPACING.md + 1 },
-  selected: { borderWidth: 2, paddingHorizontal: SPACING.md },
+  chip: { maxWidth: '100%', borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: 14, paddingVertical: 2 },
 });

@@ -11,5 +11,5 @@ interface DisclosureProps {
 /** Hides rarely used fields behind a button. It never collapses again, so no typed value or error is hidden. */
 export function Disclosure({ label, isInitiallyOpen = false, children }: DisclosureProps): ReactNode {
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
-  return isOpen ? children : <Button variant="outline" icon={Plus} label={label} onPress={() => setIsOpen(true)} />;
+  return isOpen ? children : <Button variant="secondary" icon={Plus} label={label} onPress={() => setIsOpen(true)} />;
 }

@@ -28,7 +28,7 @@ export function EmptyState({ icon: Icon, title, message, action }: EmptyStatePro
           {message}
         </Text>
       )}
-      {action && <Button variant="outline" {...action} />}
+      {action && <Button variant="secondary" {...action} />}
     </Column>
   );
 }

@@ -1,19 +1,25 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, LAYOUT } from './layout';
+import { CoveredContext } from './overlay';
 import { ScrollArea } from './scroll-area';
 import { Text } from './text';
-import { SPACING, useColors } from './theme';
+import { ColorsContext, HERO_COLORS, SPACING, useColors } from './theme';
+import { useIsVisible } from './use-is-visible';
 import { useTranslator } from './use-translator';
 
 export interface ScreenProps {
   title: string;
-  subtitle?: string;
+  /** A string, or nested `Text` for a part in another tone. */
+  subtitle?: ReactNode;
+  /** Draws the header in the hero colour. The content, or its `List` header, must then start with a `Hero`. */
+  hasHero?: boolean;
   /** Replaces the back button. Null shows nothing. A tab has no back button. */
   leading?: ReactNode;
   /** Replaces the back button's default action. */
@@ -27,6 +33,10 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
+function useIsTab(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>): ReactNode {
   const t = useTranslator();
   const navigation = useContext(NavigationContext);
@@ -37,35 +47,52 @@ function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>): ReactNode {
   );
 }
 
+function Header({ title, subtitle = '', leading, onBack, actions }: ScreenProps): ReactNode {
+  const isTab = useIsTab();
+  return (
+    <View style={styles.header}>
+      {leading === undefined && !isTab ? <BackButton onBack={onBack} /> : leading}
+      <View style={LAYOUT.fill}>
+        <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== '' && (
+          <Text variant="barCaption" tone="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+/** The last `StatusBar` to mount sets the style, and hidden screens stay mounted. */
+function HeroStatusBar(): ReactNode {
+  const isVisible = useIsVisible();
+  const isCovered = useContext(CoveredContext);
+  return isVisible && !isCovered && <StatusBar style="light" />;
+}
+
 export function Screen(props: ScreenProps): ReactNode {
-  const { title, subtitle = '', leading, actions, footer, scrolls = true, children } = props;
+  const { hasHero = false, footer, scrolls = true, children, ...headerProps } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const insetStyle = {
-    paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingBottom: useIsTab() ? 0 : insets.bottom,
   };
 
   return (
     // An edge-to-edge Android window does not shrink for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={[LAYOUT.fill, { backgroundColor: colors.background }]}>
       <View testID="screen" style={[LAYOUT.fill, insetStyle]}>
-        <View style={styles.header}>
-          {leading === undefined && !isTab ? <BackButton onBack={props.onBack} /> : leading}
-          <View style={LAYOUT.fill}>
-            <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle !== '' && (
-              <Text variant="barCaption" tone="muted">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          <View style={styles.actions}>{actions}</View>
+        <View style={[{ paddingTop: insets.top }, hasHero && { backgroundColor: colors.hero }]}>
+          {hasHero && <HeroStatusBar />}
+          <ColorsContext value={hasHero ? HERO_COLORS : colors}>
+            <Header {...headerProps} />
+          </ColorsContext>
         </View>
         {scrolls ? (
           <ScrollArea style={LAYOUT.fill} contentStyle={styles.content}>

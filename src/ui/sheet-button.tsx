@@ -10,7 +10,7 @@ export function SheetButton({ renderSheet, ...buttonProps }: SheetButtonProps): 
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button variant="outline" {...buttonProps} onPress={() => setIsOpen(true)} />
+      <Button variant="secondary" {...buttonProps} onPress={() => setIsOpen(true)} />
       {isOpen && renderSheet(() => setIsOpen(false))}
     </>
   );

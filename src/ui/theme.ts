@@ -7,6 +7,8 @@ export const LIGHT_COLORS = {
   line: '#DAE3E6',
   fieldBorder: '#7F939A',
   backdrop: '#10242B99',
+  chip: '#E0E8EA',
+  hero: '#0A5866',
   text: '#10242B',
   muted: '#52666D',
   mutedSoft: '#E8EEF0',
@@ -30,6 +32,8 @@ export const DARK_COLORS: Colors = {
   line: '#273A41',
   fieldBorder: '#62787F',
   backdrop: '#000000B3',
+  chip: '#273A41',
+  hero: '#0B434E',
   text: '#E9F1F3',
   muted: '#9DB1B8',
   mutedSoft: '#22343B',
@@ -43,6 +47,24 @@ export const DARK_COLORS: Colors = {
   warning: '#F2C566',
   warningSoft: '#382C0E',
   aging: { notYetDue: '#5E8E98', upTo7: '#F2C566', upTo30: '#EE9A4D', upTo60: '#EE7355', over60: '#D9432F' },
+};
+
+/** The palette of whatever is drawn on the `hero` colour, which is dark in both themes. */
+export const HERO_COLORS: Colors = {
+  ...DARK_COLORS,
+  card: '#FFFFFF1F',
+  line: '#FFFFFF33',
+  chip: '#FFFFFF24',
+  text: '#FFFFFF',
+  muted: '#CDE5EA',
+  primary: '#FFFFFF',
+  onPrimary: '#0A5866',
+  primarySoft: '#FFFFFF24',
+  danger: '#FFCDC0',
+  dangerSoft: '#8C1D10',
+  success: '#A9EBC5',
+  warning: '#FFDF99',
+  aging: { notYetDue: '#A9D3DA', upTo7: '#FFDF80', upTo30: '#FFAE57', upTo60: '#FF8266', over60: '#F2503C' },
 };
 
 /** A colour with a matching `<tone>Soft` background. */

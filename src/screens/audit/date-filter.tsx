@@ -46,7 +46,7 @@ export function DateFilter({ label, value, minDate, maxDate, onChange }: DateFil
           maxDate={maxDate}
           onChange={selectDate}
           onClose={() => setIsOpen(false)}
-          footer={<Button variant="outline" label={t('audit.anyDate')} onPress={() => selectDate(null)} />}
+          footer={<Button variant="secondary" label={t('audit.anyDate')} onPress={() => selectDate(null)} />}
         />
       )}
     </View>

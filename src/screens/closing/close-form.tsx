@@ -119,7 +119,7 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
         <FormTextField form={form} name="note" label={t('common.note')} />
       </Disclosure>
       <Button
-        variant="outline"
+        variant="secondary"
         icon={Wallet}
         label={t('closing.addExpense')}
         onPress={() => navigation.navigate('ExpenseForm', { date })}

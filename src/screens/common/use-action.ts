@@ -98,14 +98,14 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
   };
 }
 
-/** A single-use action that submits `form`. A violation whose `field` is a form field is shown beside it. */
+/** An action that submits `form`, single-use by default. A violation of a form field is shown beside that field. */
 export function useFormAction<Values extends FieldValues, Result>(
   form: UseFormReturn<Values>,
-  { kind, execute, onSuccess }: Pick<ActionOptions<Values, Result>, 'kind' | 'execute' | 'onSuccess'>,
+  { kind, execute, onSuccess, isSingleUse = true }: Omit<ActionOptions<Values, Result>, 'showFieldError'>,
 ): ActionState {
   return useAction<void, Result>({
     kind,
-    isSingleUse: true,
+    isSingleUse,
     onSuccess,
     execute(_, decisions) {
       form.clearErrors();

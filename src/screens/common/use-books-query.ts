@@ -1,26 +1,13 @@
-import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useCallback, useContext, useId, useMemo, useSyncExternalStore } from 'react';
+import { useId, useMemo } from 'react';
 import type { Preview } from '../../books/books';
 import type { Command, Query } from '../../books/context';
 import type { EditOptions } from '../../books/corrections/edit-entry';
 import type { Page } from '../../books/page';
 import { ignoreViolation, RuleError } from '../../domain/violation';
+import { useIsVisible } from '../../ui/use-is-visible';
 import { useTranslator } from '../../ui/use-translator';
 import { useBooks, useToday } from './services';
-
-/** Like React Navigation's `useIsFocused`, but true outside a navigator instead of throwing. */
-function useIsVisible(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const removers = [navigation?.addListener('focus', onChange), navigation?.addListener('blur', onChange)];
-      return () => removers.forEach((removeListener) => removeListener?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
 
 /**
  * Runs `query`, and again on each commit or new day; a hidden screen catches up when it regains focus. Returns undefined

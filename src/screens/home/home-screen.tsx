@@ -41,6 +41,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen
+      hasHero
       title={business.name}
       subtitle={joinDetails(formatWeekdayDate(t, today), summary?.isTodayClosed && t('home.dayClosed'))}
       leading={<BusinessLogo />}

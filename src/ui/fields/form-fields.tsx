@@ -54,6 +54,7 @@ interface FormChipGroupProps<Values extends FieldValues, Value extends string> e
   label: string;
   options: readonly Value[];
   getLabel: (option: Value) => string;
+  getDetail?: (option: Value) => string | undefined;
 }
 
 export function FormChipGroup<Values extends FieldValues, Value extends string>(
