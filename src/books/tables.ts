@@ -9,12 +9,16 @@ import type { ImportTables } from './import-tables';
 
 interface CustomerTable {
   id: Generated<number>;
+  /** Short, unique and changeable. Null only for the account of cash sales. */
+  customerNumber: number | null;
   name: string;
   /** `normalizeName(name)`. */
   nameKey: string;
   /** E.164. */
   phone: string | null;
   area: string | null;
+  address: string | null;
+  taxNumber: string | null;
   creditDays: number;
   creditLimit: Money | null;
   notes: string | null;
@@ -29,12 +33,22 @@ interface CustomerTable {
   oldestDueDate: IsoDate | null;
 }
 
+/** A customer who was merged into `customerId`. `id` is the id that they had, which audit entries still hold. */
+interface MergedCustomerTable {
+  id: number;
+  customerId: number;
+  name: string;
+  phone: string | null;
+}
+
 /** A fish in one unit or, with a null unit, the name of an amount-only line. */
 interface ItemTable {
   id: Generated<number>;
   name: string;
   nameKey: string;
   unit: Unit | null;
+  /** A hidden item is no longer offered. Its lines stay in bills and reports. */
+  hiddenAt: Timestamp | null;
 }
 
 interface SaleLineTable {
@@ -150,6 +164,7 @@ export interface Tables extends ImportTables {
   /** State of this phone. It is the only table that backups exclude. */
   deviceSetting: { key: string; value: string };
   customer: CustomerTable;
+  mergedCustomer: MergedCustomerTable;
   entry: Omit<EntryColumns, 'id'> & { id: Generated<number> };
   item: ItemTable;
   saleLine: SaleLineTable;

@@ -40,6 +40,7 @@ export type Violation =
   | { code: 'exceedsPastBalance'; maxAmount: Money; date: IsoDate }
   | { code: 'exceedsSoldQuantity'; maxThousandths: number }
   | { code: 'tooManyDecimals'; maxDecimals: number }
+  | { code: 'customerNumberTaken'; name: string }
   | { code: 'tooLong'; maxLength: number }
   | { code: 'outOfRange'; min: number; max: number }
   | { code: 'dateTooEarly' | 'clockBehind'; minDate: IsoDate }

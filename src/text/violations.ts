@@ -25,6 +25,8 @@ export function describeViolation(t: Translator, violation: Violation, currency:
       return t('violations.tooManyDecimals', { count: violation.maxDecimals });
     case 'tooLong':
       return t('violations.tooLong', { count: violation.maxLength });
+    case 'customerNumberTaken':
+      return t('violations.customerNumberTaken', { name: violation.name });
     case 'outOfRange':
       return t('violations.outOfRange', { min: String(violation.min), max: String(violation.max) });
     case 'dateTooEarly':

@@ -2,30 +2,9 @@ import Fish from 'lucide-react-native/icons/fish';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { getLogoDataUri, type Logo } from '../domain/business';
-import { Text } from './text';
 import { RADIUS, useColors } from './theme';
 
 const AVATAR_SIZE = 40;
-
-function getInitials(name: string): string {
-  const words = name.split(/\s+/).filter((word) => word !== '&');
-  return words
-    .slice(0, 2)
-    .map(([firstCharacter]) => firstCharacter)
-    .join('')
-    .toUpperCase();
-}
-
-export function Avatar({ name }: { name: string }): ReactNode {
-  const colors = useColors();
-  return (
-    <View aria-hidden style={[styles.circle, { backgroundColor: colors.primarySoft }]}>
-      <Text variant="label" tone="primary" allowFontScaling={false}>
-        {getInitials(name)}
-      </Text>
-    </View>
-  );
-}
 
 /** The business's logo, or a fish where it has none. */
 export function LogoMark({ logo }: { logo: Logo | null }): ReactNode {

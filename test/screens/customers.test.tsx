@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { findOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { listCustomers } from '../../src/books/customers/customer-list';
-import { setCustomerArchived } from '../../src/books/customers/customer-store';
+import { getCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
 import { enterPin, simulateBackground } from '../lock/lock-actions';
 import { createLockedPhone, PIN } from '../lock/locked-phone';
 import { fillField, pressControl, renderApp } from '../support/render-app';
@@ -102,4 +102,41 @@ test('an archived customer is unarchived from the ledger', async () => {
   await renderApp(phone).navigateTo('Ledger', { customerId });
   await pressControl('Unarchive');
   expect(await listStored()).toMatchObject([{ archivedAt: null }]);
+});
+
+test('archiving saves a note that was just typed', async () => {
+  const customerId = await fixture.addCustomer();
+  await fixture.addSale(customerId, TODAY, 500);
+  await renderApp(phone).navigateTo('CustomerForm', { customerId });
+  await fillField('Notes', 'Shop closed');
+  await pressControl('Archive customer');
+  await pressControl('Archive');
+  await screen.findByText('Total outstanding');
+  expect(await fixture.books.read(getCustomer, customerId)).toMatchObject({ notes: 'Shop closed' });
+});
+
+test.each([
+  ['Name', 'Nila Fish Stal', 'No. 1, Neela Fish Stall, has a name like this one.'],
+  ['Phone', '090000 12345', 'No. 1, Neela Fish Stall, already has this phone number.'],
+])('a repeated %s is pointed out', async (label, text, expectedWarning) => {
+  await fixture.addCustomer('Neela Fish Stall', { phone: '9000012345' });
+  await renderApp(phone).navigateTo('CustomerForm');
+  await fillField(label, text);
+  expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
+});
+
+test("a number typed on the picker's keypad opens that customer's bill", async () => {
+  await fixture.addCustomer('Neela', { customerNumber: 120 });
+  await fixture.addCustomer('Tara Hotel', { customerNumber: 12 });
+  await renderApp(phone).navigateTo('CustomerPicker', { target: 'NewSale' });
+  for (const name of ['Type a customer number', '1', '2', 'Next field']) await pressControl(name);
+  await screen.findByText('Save sale');
+  expect(screen.getByRole('heading', { name: 'Tara Hotel' })).toBeOnTheScreen();
+});
+
+test('a phone number that found nobody becomes the phone of a new customer', async () => {
+  await renderApp(phone).navigateTo('CustomerPicker', { target: 'NewSale' });
+  await fillField('Name, area or phone', '98471 11222');
+  await pressControl('New customer');
+  expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('98471 11222');
 });

@@ -1,20 +1,40 @@
 import { createCustomerSearch } from '../../src/domain/customer-search';
 
+function buildCustomer(customerNumber: number, name: string, overrides = {}) {
+  return { customerNumber, name, area: null, phone: null, aliases: [], ...overrides };
+}
+
 const searchCustomers = createCustomerSearch([
-  { name: 'Neela Fish Stall', area: 'North Market', phone: '+919000012345' },
-  { name: 'Tara Hotel 100%', area: 'Beach Road', phone: null },
-  { name: 'കടൽ ഫിഷ്', area: null, phone: null },
+  buildCustomer(120, 'Neela Fish Stall', { area: 'North Market', phone: '+919000012345' }),
+  buildCustomer(12, 'Tara Hotel 100%', { area: 'Harbour Road' }),
+  buildCustomer(3, 'കടൽ ഫിഷ്', { aliases: [{ name: 'Ocean Mart', phone: '+919000067890' }] }),
+  buildCustomer(4, 'Ravi', { phone: '+919847111222' }),
+  buildCustomer(5, 'Ravi'),
 ]);
 
+const listNumbers = (text: string) => searchCustomers(text).map((customer) => customer.customerNumber);
+
 test.each([
-  ['NEELA', 'Neela Fish Stall'],
-  ['beach', 'Tara Hotel 100%'],
-  ['stall north', 'Neela Fish Stall'],
-  ['2345', 'Neela Fish Stall'],
-  ['090000-12345', 'Neela Fish Stall'],
-  ['+91 90000 12345', 'Neela Fish Stall'],
-  ['%', 'Tara Hotel 100%'],
-  ['കടൽ', 'കടൽ ഫിഷ്'],
-])('"%s" finds only %s', (text, name) => {
-  expect(searchCustomers(text).map((customer) => customer.name)).toEqual([name]);
+  ['NEELA', 120],
+  ['harbour', 12],
+  ['stall north', 120],
+  ['2345', 120],
+  ['090000-12345', 120],
+  ['+91 90000 12345', 120],
+  ['+91-98471-11222', 4],
+  ['(0091) 98471.11222', 4],
+  ['९८४७१', 4],
+  ['neela 2345', 120],
+  ['Ravi #5', 5],
+  ['%', 12],
+  ['100', 12],
+  ['കടൽ', 3],
+  ['ocean', 3],
+  ['67890', 3],
+])('"%s" finds only customer %i', (text, customerNumber) => {
+  expect(listNumbers(text)).toEqual([customerNumber]);
+});
+
+test('the exact customer number comes before those that start with it', () => {
+  expect(listNumbers('12')).toEqual([12, 120]);
 });

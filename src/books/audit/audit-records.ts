@@ -1,5 +1,6 @@
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
+import { DISTINCT_NAME } from '../customers/customer-names';
 import { type EntrySummary, getEntrySummariesById } from '../entries/entry-summary';
 import type { AuditEntity, AuditEntry } from '../tables';
 
@@ -18,7 +19,8 @@ export interface AuditRecord extends Omit<AuditEntry, 'before' | 'after'> {
 /** A deleted customer's name survives only in the audit entry of the deletion. */
 function buildCustomerName(idExpression: string): string {
   return `coalesce(
-    (SELECT name FROM customer WHERE id = ${idExpression}),
+    (SELECT ${DISTINCT_NAME} FROM customer WHERE id = ${idExpression}),
+    (SELECT name FROM mergedCustomer WHERE id = ${idExpression}),
     (SELECT deletion.before ->> 'name' FROM audit deletion
      WHERE deletion.entity = 'customer' AND deletion.entityId = ${idExpression} AND deletion.action = 'delete'))`;
 }

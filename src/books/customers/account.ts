@@ -2,8 +2,11 @@ import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
+import { DISTINCT_NAME } from './customer-names';
 
 export interface Account extends Customer {
+  /** For the owner's screens: see `DISTINCT_NAME`. */
+  distinctName: string;
   overdueAmount: Money;
   /** Pending cheques, which already count towards the balance. */
   unclearedAmount: Money;
@@ -11,7 +14,7 @@ export interface Account extends Customer {
 }
 
 const ACCOUNT = `
-  SELECT *,
+  SELECT *, ${DISTINCT_NAME} AS distinctName,
     (SELECT ifnull(sum(openAmount), 0) FROM entry INDEXED BY entry_open
      WHERE customerId = customer.id AND openAmount <> 0 AND dueDate < ?) AS overdueAmount,
     (SELECT ifnull(sum(-amount), 0) FROM entry

@@ -1,34 +1,87 @@
-import { addDays } from '../../domain/date';
+import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
+import type { CustomerAlias } from '../../domain/customer-search';
+import { addDays, type IsoDate } from '../../domain/date';
+import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
-import { queryJsonRows } from '../sql/query-rows';
+import { queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
+import { ALIASES_JSON } from './customer-names';
 
-const LIST_COLUMNS = ['id', 'name', 'area', 'phone', 'balance', 'oldestDueDate', 'archivedAt'] as const;
+const LIST_COLUMNS = [
+  'id',
+  'customerNumber',
+  'name',
+  'area',
+  'phone',
+  'balance',
+  'oldestDueDate',
+  'archivedAt',
+] as const;
 
-export type CustomerListItem = Pick<Customer, (typeof LIST_COLUMNS)[number]>;
+export interface CustomerListItem extends Pick<Customer, (typeof LIST_COLUMNS)[number]> {
+  aliases: CustomerAlias[];
+  /** Set only in the order `stoppedBuying`. */
+  lastSaleDate?: IsoDate | null;
+}
 
-/** A customer counts as a regular with a sale in this many past days. */
+export interface PickerCustomer extends CustomerListItem {
+  /** Has a sale in the past `REGULAR_WINDOW_DAYS`. Today does not count, so the picker's rows stay in place all day. */
+  isRegular: 0 | 1;
+  isBilledToday: 0 | 1;
+}
+
+export const CUSTOMER_ORDERS = ['name', 'owesMost', 'longestOverdue', 'stoppedBuying'] as const;
+export type CustomerOrder = (typeof CUSTOMER_ORDERS)[number];
+
 const REGULAR_WINDOW_DAYS = 14;
 
-/** Returns every customer, archived ones included, in name order. */
-export function listCustomers(context: ReadContext): Promise<CustomerListItem[]> {
-  return queryJsonRows(context, LIST_COLUMNS, 'SELECT * FROM customer ORDER BY nameKey');
+interface ListQuery {
+  orderBy: string;
+  /** The SQL expression for each further column. */
+  columns?: Record<string, string>;
+  parameters?: SqlValue[];
 }
 
-/** Returns the ids of regulars who have no sale today, most frequent buyer first. */
-async function listUnbilledRegularIds({ driver, today }: ReadContext): Promise<number[]> {
-  const rows = await driver.query<{ customerId: number }>(
-    `SELECT customerId FROM entry INDEXED BY entry_date WHERE date >= ? AND kind = 'sale' AND voidReason IS NULL
-     GROUP BY customerId HAVING max(date) < ? ORDER BY count(*) DESC, customerId`,
-    [addDays(today, -REGULAR_WINDOW_DAYS), today],
-  );
-  return rows.map((row) => row.customerId);
+const IS_ACTIVE_SALE = `kind = 'sale' AND voidReason IS NULL`;
+
+const LAST_SALE_DATE = `(
+  SELECT date FROM entry INDEXED BY entry_customer
+  WHERE customerId = customer.id AND ${IS_ACTIVE_SALE} ORDER BY date DESC LIMIT 1)`;
+
+const QUERIES_BY_ORDER: Record<CustomerOrder, ListQuery> = {
+  name: { orderBy: 'nameKey' },
+  owesMost: { orderBy: 'balance DESC, nameKey' },
+  longestOverdue: { orderBy: 'oldestDueDate NULLS LAST, balance DESC, nameKey' },
+  stoppedBuying: { orderBy: 'lastSaleDate NULLS LAST, nameKey', columns: { lastSaleDate: LAST_SALE_DATE } },
+};
+
+/** Returns every customer, archived ones included. As with `queryJsonRows`, they cross from SQLite as one string. */
+async function queryCustomers<Row>(context: ReadContext, query: ListQuery): Promise<Row[]> {
+  const { orderBy, columns = {}, parameters } = query;
+  const selection = [...LIST_COLUMNS, ...Object.entries(columns).map(([name, sql]) => `${sql} AS ${name}`)];
+  const properties = [...LIST_COLUMNS, ...Object.keys(columns)].map((name) => `'${name}', ${name}`);
+  const statement = `
+    SELECT json_group_array(json_object(${properties.join(', ')}, 'aliases', json(${ALIASES_JSON}))) AS json
+    FROM (SELECT ${selection.join(', ')} FROM customer WHERE id <> ${CASH_ACCOUNT_ID} ORDER BY ${orderBy}) AS customer`;
+  return JSON.parse((await queryOneRow<{ json: string }>(context, statement, parameters)).json) as Row[];
 }
 
-export async function listPickerCustomers(
-  context: ReadContext,
-): Promise<{ customers: CustomerListItem[]; regularIds: number[] }> {
-  return { customers: await listCustomers(context), regularIds: await listUnbilledRegularIds(context) };
+export function listCustomers(context: ReadContext, order: CustomerOrder = 'name'): Promise<CustomerListItem[]> {
+  return queryCustomers(context, QUERIES_BY_ORDER[order]);
+}
+
+/** In number order. */
+export function listPickerCustomers(context: ReadContext): Promise<PickerCustomer[]> {
+  const { today } = context;
+  const buyers = `SELECT customerId FROM entry INDEXED BY entry_date WHERE ${IS_ACTIVE_SALE}`;
+  return queryCustomers(context, {
+    orderBy: 'customerNumber',
+    columns: {
+      isRegular: `id IN (${buyers} AND date >= ? AND date < ?)`,
+      isBilledToday: `id IN (${buyers} AND date = ?)`,
+    },
+    parameters: [addDays(today, -REGULAR_WINDOW_DAYS), today, today],
+  });
 }
 
 /** Returns the areas in use, the most common first. */
@@ -37,10 +90,4 @@ export async function listAreas({ driver }: ReadContext): Promise<string[]> {
     'SELECT area FROM customer WHERE area IS NOT NULL GROUP BY area COLLATE NOCASE ORDER BY count(*) DESC LIMIT 12',
   );
   return rows.map((row) => row.area);
-}
-
-export async function isNameTaken({ driver }: ReadContext, nameKey: string, exceptId: number | null): Promise<boolean> {
-  return (
-    (await driver.query('SELECT 1 FROM customer WHERE nameKey = ? AND id IS NOT ?', [nameKey, exceptId])).length > 0
-  );
 }

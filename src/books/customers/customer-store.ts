@@ -9,27 +9,35 @@ import type { ReadContext, Transaction } from '../context';
 import { recordAudit, updateRow } from '../record-audit';
 import { queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
+import { getNextCustomerNumber, requireUnusedCustomerNumber } from './customer-numbers';
 
 export const DEFAULT_CREDIT_DAYS = 7;
 const CREDIT_DAYS_RANGE = { min: 0, max: 180 };
+const MAX_ADDRESS_LENGTH = 300;
 
 export interface CustomerInput {
+  /** Defaults to the next in order. */
+  customerNumber?: number | null;
   name: string;
   phone?: string | null;
   area?: string | null;
+  address?: string | null;
+  taxNumber?: string | null;
   creditDays?: number;
   creditLimit?: Money | null;
   notes?: string | null;
 }
 
-type CustomerFields = Required<CustomerInput>;
+export type ParsedCustomer = Required<Omit<CustomerInput, 'customerNumber'>>;
 
-export function parseCustomer(input: CustomerInput, country: CountryCode): CustomerFields {
+export function parseCustomer(input: CustomerInput, country: CountryCode): ParsedCustomer {
   const { creditDays = DEFAULT_CREDIT_DAYS, creditLimit = null } = input;
   return {
     name: parseRequiredText(input.name, 'name'),
     phone: parsePhoneNumber(input.phone ?? '', country),
     area: parseOptionalText(input.area, 'area'),
+    address: parseOptionalText(input.address, 'address', MAX_ADDRESS_LENGTH),
+    taxNumber: parseOptionalText(input.taxNumber, 'taxNumber'),
     creditDays: requireIntegerInRange(creditDays, CREDIT_DAYS_RANGE, 'creditDays'),
     creditLimit: creditLimit === null ? null : requireNonNegativeAmount(creditLimit, 'creditLimit'),
     notes: parseNote(input.notes, 'notes'),
@@ -48,21 +56,29 @@ export async function hasEntries({ driver }: ReadContext, customerId: number): P
 /** Returns the new customer's id. */
 export async function createCustomer(tx: Transaction, input: CustomerInput): Promise<number> {
   const fields = parseCustomer(input, (await getBusiness(tx)).country);
+  const typedNumber = input.customerNumber ?? null;
+  const customerNumber = await (typedNumber === null
+    ? getNextCustomerNumber(tx)
+    : requireUnusedCustomerNumber(tx, typedNumber));
   const { id } = await tx.db
     .insertInto('customer')
-    .values({ ...fields, nameKey: normalizeName(fields.name), createdAt: tx.now })
+    .values({ ...fields, customerNumber, nameKey: normalizeName(fields.name), createdAt: tx.now })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await recordAudit(tx, { entity: 'customer', entityId: id, action: 'create', after: fields });
+  await recordAudit(tx, { entity: 'customer', entityId: id, action: 'create', after: { ...fields, customerNumber } });
   return id;
 }
 
 export async function editCustomer(tx: Transaction, customerId: number, input: Partial<CustomerInput>): Promise<void> {
   const before = await getCustomer(tx, customerId);
   const fields = parseCustomer({ ...before, ...input }, (await getBusiness(tx)).country);
-  if (Object.entries(fields).every(([key, value]) => before[key as keyof CustomerFields] === value)) return;
+  const customerNumber = input.customerNumber ?? before.customerNumber;
+  if (customerNumber !== null && customerNumber !== before.customerNumber) {
+    await requireUnusedCustomerNumber(tx, customerNumber);
+  }
 
-  const changes = { ...fields, nameKey: normalizeName(fields.name) };
+  const changes = { ...fields, customerNumber, nameKey: normalizeName(fields.name) };
+  if (Object.entries(changes).every(([key, value]) => before[key as keyof Customer] === value)) return;
   await updateRow(tx, 'customer', { action: 'edit', before, changes });
 }
 

@@ -1,6 +1,7 @@
 import type { DisputeSummary, EntryColumns, EntryKind } from '../../domain/entry';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
+import { DISTINCT_NAME } from '../customers/customer-names';
 
 const OWN_COLUMNS = [
   'id',
@@ -31,7 +32,7 @@ export interface EntrySummary extends Pick<EntryColumns, (typeof OWN_COLUMNS)[nu
 
 const SELECT_SUMMARIES = `
   SELECT ${OWN_COLUMNS.map((column) => `entry.${column}`).join(', ')},
-    (SELECT name FROM customer WHERE id = entry.customerId) AS customerName,
+    (SELECT ${DISTINCT_NAME} FROM customer WHERE id = entry.customerId) AS customerName,
     parent.kind AS parentKind, parent.number AS parentNumber, parent.chequeNumber AS parentChequeNumber,
     (SELECT json_group_array(name) FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id) AS itemNames,
     (SELECT json_group_array(json_object('status', status, 'openedOn', openedOn, 'closedOn', closedOn,

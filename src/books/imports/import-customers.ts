@@ -1,12 +1,15 @@
 import { normalizeName } from '../../domain/names';
 import type { Transaction } from '../context';
-import { type CustomerInput, DEFAULT_CREDIT_DAYS } from '../customers/customer-store';
+import { listNextCustomerNumbers } from '../customers/customer-numbers';
+import { type ParsedCustomer, type CustomerInput, DEFAULT_CREDIT_DAYS } from '../customers/customer-store';
 import { insertRows } from '../sql/insert-rows';
 
 /** The fields that an import may fill in for an existing customer, with the value that counts as blank. */
 export const BLANK_CUSTOMER_FIELDS = {
   phone: null,
   area: null,
+  address: null,
+  taxNumber: null,
   creditDays: DEFAULT_CREDIT_DAYS,
   creditLimit: null,
   notes: null,
@@ -23,11 +26,12 @@ export interface PartyLink {
 export async function insertCustomers(
   tx: Transaction,
   importId: number,
-  customers: Required<CustomerInput>[],
+  customers: ParsedCustomer[],
 ): Promise<number[]> {
-  const rows = customers.map(({ name, phone, area, creditDays, creditLimit, notes }) => {
-    const nameKey = normalizeName(name);
-    return { name, nameKey, phone, area, creditDays, creditLimit, notes, importId, createdAt: tx.now };
+  const customerNumbers = await listNextCustomerNumbers(tx, customers.length);
+  const rows = customers.map(({ name, phone, area, address, taxNumber, creditDays, creditLimit, notes }, index) => {
+    const generated = { customerNumber: customerNumbers[index], nameKey: normalizeName(name), createdAt: tx.now };
+    return { name, phone, area, address, taxNumber, creditDays, creditLimit, notes, importId, ...generated };
   });
   await insertRows(tx, 'customer', rows);
   const inserted = await tx.db

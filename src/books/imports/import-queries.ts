@@ -1,16 +1,19 @@
+import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
+import type { CustomerAlias } from '../../domain/customer-search';
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
+import { ALIASES_JSON } from '../customers/customer-names';
+import type { ParsedCustomer } from '../customers/customer-store';
 import type { ImportType } from '../import-tables';
-import type { Customer } from '../tables';
 
-export interface KnownCustomer extends Pick<
-  Customer,
-  'id' | 'name' | 'phone' | 'area' | 'creditDays' | 'creditLimit' | 'notes'
-> {
+export interface KnownCustomer extends ParsedCustomer {
+  id: number;
+  aliases: CustomerAlias[];
   /** The type of the import that created the customer, if one did. */
   createdBy: ImportType | null;
+  /** A merged account can have several opening balances. These describe the latest. */
   openingDate: IsoDate | null;
   openingAmount: Money | null;
   firstEntryDate: IsoDate | null;
@@ -32,14 +35,16 @@ export interface ExistingRecord {
 }
 
 const KNOWN_CUSTOMERS = `
-  SELECT customer.id, name, phone, area, creditDays, creditLimit, notes, sheetType AS createdBy,
-    opening.date AS openingDate, opening.amount AS openingAmount,
+  SELECT customer.id, name, phone, area, address, taxNumber, creditDays, creditLimit, notes, sheetType AS createdBy,
+    ${ALIASES_JSON} AS aliases, opening.date AS openingDate, opening.amount AS openingAmount,
     (SELECT date FROM entry INDEXED BY entry_customer
      WHERE customerId = customer.id AND voidReason IS NULL ORDER BY date LIMIT 1) AS firstEntryDate
   FROM customer
   LEFT JOIN importBatch ON importBatch.id = customer.importId
-  LEFT JOIN entry opening INDEXED BY entry_opening
-    ON opening.customerId = customer.id AND opening.kind = 'opening' AND opening.voidReason IS NULL`;
+  LEFT JOIN entry opening ON opening.id = (
+    SELECT id FROM entry INDEXED BY entry_opening
+    WHERE customerId = customer.id AND kind = 'opening' AND voidReason IS NULL ORDER BY date DESC LIMIT 1)
+  WHERE customer.id <> ${CASH_ACCOUNT_ID}`;
 
 const EXISTING_ENTRIES = `
   SELECT id, date, abs(amount) AS amount, importId, customerId, roundingStep, method,
@@ -53,8 +58,9 @@ const EXISTING_RECORDS = {
     'SELECT id, date, amount, importId, category FROM expense WHERE date BETWEEN ? AND ? AND voidReason IS NULL',
 };
 
-export function listKnownCustomers({ driver }: ReadContext): Promise<KnownCustomer[]> {
-  return driver.query(KNOWN_CUSTOMERS);
+export async function listKnownCustomers({ driver }: ReadContext): Promise<KnownCustomer[]> {
+  const rows = await driver.query<Omit<KnownCustomer, 'aliases'> & { aliases: string }>(KNOWN_CUSTOMERS);
+  return rows.map((row) => ({ ...row, aliases: JSON.parse(row.aliases) as CustomerAlias[] }));
 }
 
 export async function listExistingRecords(

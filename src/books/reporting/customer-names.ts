@@ -1,4 +1,5 @@
 import type { ReadContext } from '../context';
+import { DISTINCT_NAME } from '../customers/customer-names';
 
 export interface NamedCustomer {
   customerId: number;
@@ -7,5 +8,5 @@ export interface NamedCustomer {
 
 /** Returns every customer, archived ones included, in name order. */
 export function listCustomerNames({ driver }: ReadContext): Promise<NamedCustomer[]> {
-  return driver.query('SELECT id AS customerId, name AS customerName FROM customer ORDER BY nameKey');
+  return driver.query(`SELECT id AS customerId, ${DISTINCT_NAME} AS customerName FROM customer ORDER BY nameKey`);
 }

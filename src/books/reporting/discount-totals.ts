@@ -1,6 +1,7 @@
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
+import { DISTINCT_NAME } from '../customers/customer-names';
 import type { NamedCustomer } from './customer-names';
 
 /** `roundOff` is positive when bills were rounded up. The others are positive when the customer owes less. */
@@ -14,7 +15,7 @@ const DISCOUNTS_BY_CUSTOMER = `
     FROM entry INDEXED BY entry_date
     WHERE date BETWEEN ? AND ? AND voidReason IS NULL AND kind <> 'payment'
       AND (kind <> 'sale' OR discount <> 0 OR roundOff <> 0))
-  SELECT customerId, name AS customerName,
+  SELECT customerId, ${DISTINCT_NAME} AS customerName,
     ifnull(sum(discount), 0) AS onBills,
     ifnull(sum(-amount) FILTER (WHERE kind = 'waiver'), 0) AS waived,
     ifnull(sum(roundOff), 0) AS roundOff,

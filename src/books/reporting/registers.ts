@@ -2,6 +2,7 @@ import type { DateRange, IsoDate } from '../../domain/date';
 import type { EntryColumns } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
+import { DISTINCT_NAME } from '../customers/customer-names';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { queryOneRow } from '../sql/query-rows';
 import type { Collection } from './collection-totals';
@@ -25,12 +26,12 @@ export type RegisterReceipt = RegisterEntry &
   Pick<EntryColumns, 'chequeNumber' | 'bank' | 'transferReference'>;
 
 const BILLS = `
-  SELECT entry.id, date, number, name AS customerName, voidReason, dueDate, subtotal, discount, roundOff, amount
+  SELECT entry.id, date, number, ${DISTINCT_NAME} AS customerName, voidReason, dueDate, subtotal, discount, roundOff, amount
   FROM entry CROSS JOIN customer ON customer.id = customerId
   WHERE date BETWEEN ? AND ? AND kind = 'sale' ORDER BY date, entry.id`;
 
 const RECEIPTS = `
-  SELECT entry.id, entry.date, entry.kind, entry.voidReason, entry.place, -entry.amount AS amount, name AS customerName,
+  SELECT entry.id, entry.date, entry.kind, entry.voidReason, entry.place, -entry.amount AS amount, ${DISTINCT_NAME} AS customerName,
     payment.number, payment.method, payment.chequeNumber, payment.bank, payment.transferReference
   FROM entry CROSS JOIN entry payment ON payment.id = ifnull(entry.parentId, entry.id)
   CROSS JOIN customer ON customer.id = entry.customerId

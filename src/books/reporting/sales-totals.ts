@@ -2,6 +2,7 @@ import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { Thousandths, Unit } from '../../domain/quantity';
 import type { ReadContext } from '../context';
+import { DISTINCT_NAME } from '../customers/customer-names';
 import { queryOneRow } from '../sql/query-rows';
 import type { NamedCustomer } from './customer-names';
 
@@ -28,7 +29,7 @@ const SALES_BY_DAY = `
   FROM entry WHERE ${IS_SALE_IN_RANGE} GROUP BY date ORDER BY date`;
 
 const SALES_BY_CUSTOMER = `
-  SELECT customerId, name AS customerName, billCount, amount
+  SELECT customerId, ${DISTINCT_NAME} AS customerName, billCount, amount
   FROM (SELECT customerId, count(*) AS billCount, sum(amount) AS amount
         FROM entry INDEXED BY entry_date WHERE ${IS_SALE_IN_RANGE} GROUP BY customerId)
   JOIN customer ON customer.id = customerId ORDER BY amount DESC, nameKey`;

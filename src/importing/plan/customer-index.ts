@@ -1,5 +1,5 @@
 import type { KnownCustomer } from '../../books/imports/import-queries';
-import { normalizeName } from '../../domain/names';
+import { listPhoneticKeys } from '../../domain/similar-names';
 import { getNameKey } from '../records/party';
 
 export interface CustomerIndex {
@@ -17,22 +17,7 @@ const MAX_GROUP_SIZE = 20;
 
 function appendToGroup<Key>(groups: Map<Key, KnownCustomer[]>, key: Key, customer: KnownCustomer): void {
   const group = groups.get(key) ?? [];
-  if (group.length < MAX_GROUP_SIZE) groups.set(key, [...group, customer]);
-}
-
-/** Returns a phonetic key for each leading run of words, shortest first: "Neela Fish" gives "nl" and "nlf". */
-function listPhoneticKeys(name: string): string[] {
-  const words = normalizeName(name)
-    .replace(/^m\/s\b|\band\b/g, '')
-    .split(/[\s!-/:-@]+/)
-    .filter((word) => word !== '')
-    .map((word) => word.replace(/(?!^)[aeiouyh]/g, '').replace(/([a-z])\1+/g, '$1'));
-  return words.map((_, index) =>
-    words
-      .slice(0, index + 1)
-      .join('')
-      .replace(/(..)s$/, '$1'),
-  );
+  if (group.length < MAX_GROUP_SIZE && !group.includes(customer)) groups.set(key, [...group, customer]);
 }
 
 export function createCustomerIndex(customers: readonly KnownCustomer[]): CustomerIndex {
@@ -43,12 +28,14 @@ export function createCustomerIndex(customers: readonly KnownCustomer[]): Custom
   const byPhoneticPrefix = new Map<string | undefined, KnownCustomer[]>();
 
   function addCustomer(customer: KnownCustomer): void {
-    const phoneticKeys = listPhoneticKeys(customer.name);
     byId.set(customer.id, customer);
-    appendToGroup(byName, getNameKey(customer.name), customer);
-    if (customer.phone !== null) appendToGroup(byPhone, customer.phone, customer);
-    appendToGroup(byPhoneticKey, phoneticKeys.pop(), customer);
-    for (const prefix of phoneticKeys) appendToGroup(byPhoneticPrefix, prefix, customer);
+    for (const { name, phone } of [customer, ...customer.aliases]) {
+      const phoneticKeys = listPhoneticKeys(name);
+      appendToGroup(byName, getNameKey(name), customer);
+      if (phone !== null) appendToGroup(byPhone, phone, customer);
+      appendToGroup(byPhoneticKey, phoneticKeys.pop(), customer);
+      for (const prefix of phoneticKeys) appendToGroup(byPhoneticPrefix, prefix, customer);
+    }
   }
 
   customers.forEach(addCustomer);

@@ -21,8 +21,12 @@ function buildNewCustomer(record: PartyRecord): KnownCustomer {
   const { name, phone } = record.party;
   if (name === '') throw new CellError('unknownPhone', 'phone');
   const fields = record.kind === 'customer' ? record.fields : { ...BLANK_CUSTOMER_FIELDS, name, phone };
-  const history = { createdBy: null, openingDate: null, openingAmount: null, firstEntryDate: null };
+  const history = { aliases: [], createdBy: null, openingDate: null, openingAmount: null, firstEntryDate: null };
   return { ...fields, ...history, id: -record.rows[0].rowNumber };
+}
+
+function hasName(customer: KnownCustomer, name: string): boolean {
+  return [customer, ...customer.aliases].some((alias) => getNameKey(alias.name) === getNameKey(name));
 }
 
 /** `importedParties` holds the customer ids that party keys stood for in earlier imports. */
@@ -64,7 +68,7 @@ export function createCustomerMatcher(
     const sameName = index.listByName(name);
     const exact =
       samePhone.length > 0
-        ? samePhone.filter((customer) => name === '' || getNameKey(customer.name) === getNameKey(name))
+        ? samePhone.filter((customer) => name === '' || hasName(customer, name))
         : sameName.filter((customer) => phone === null || customer.phone === null);
     if (exact.length > 1) return askWhichCustomer(record, 'sameName', exact);
 

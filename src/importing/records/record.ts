@@ -1,4 +1,4 @@
-import type { CustomerInput } from '../../books/customers/customer-store';
+import type { ParsedCustomer } from '../../books/customers/customer-store';
 import type {
   Bill,
   ExpenseValues,
@@ -17,7 +17,7 @@ interface RecordBase {
 
 export interface CustomerRecord extends RecordBase, OpeningBalanceValues {
   party: Party;
-  fields: Required<CustomerInput>;
+  fields: ParsedCustomer;
 }
 
 /** Figures that can be read in two ways, between which the owner chooses. */

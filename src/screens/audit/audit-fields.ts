@@ -109,6 +109,7 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
     format: (_t, amount: Money, { currency }) => describeCashDifference(t, amount, currency),
   }),
 
+  customerNumber: (t) => ({ label: t('customers.customerNumber') }),
   name: (t) => ({ label: t('customers.name') }),
   phone: (t) => ({ label: t('common.phone'), format: (_t, phone: string) => formatPhoneNumber(phone) }),
   area: (t) => ({ label: t('customers.area') }),

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
-import { isNameTaken, listAreas } from '../../books/customers/customer-list';
-import { normalizeName } from '../../domain/names';
+import { listAreas, listCustomers } from '../../books/customers/customer-list';
+import { parsePhoneNumber } from '../../domain/phone-number';
+import { createDuplicateCustomerFinder } from '../../domain/similar-names';
+import { tryParse } from '../../domain/violation';
 import { Disclosure } from '../../ui/disclosure';
 import { DateField } from '../../ui/fields/date-field';
 import { FormChipGroup, FormDateField, FormTextField } from '../../ui/fields/form-fields';
@@ -12,23 +14,30 @@ import { ReasonField } from '../common/reason-field';
 import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import { type CustomerFormValues, getOwingSince, type StoredCustomer } from './customer-form-values';
+import { DuplicateWarning } from './duplicate-warning';
 
 interface CustomerFieldsProps extends Partial<StoredCustomer> {
   form: UseFormReturn<CustomerFormValues>;
 }
 
-function NameField({ form, customer }: CustomerFieldsProps): ReactNode {
+/** The name and phone fields, each of which points out a customer that it may repeat. */
+function IdentityFields({ form, customer }: CustomerFieldsProps): ReactNode {
   const t = useTranslator();
-  const name = useWatch({ control: form.control, name: 'name' });
-  const isTaken = useBooksQuery(isNameTaken, normalizeName(name), customer?.id ?? null);
+  const [name, phone] = useWatch({ control: form.control, name: ['name', 'phone'] });
+  const customers = useBooksQuery(listCustomers);
+  const editedId = customer?.id;
+  const finder = useMemo(
+    () => createDuplicateCustomerFinder((customers ?? []).filter(({ id }) => id !== editedId)),
+    [customers, editedId],
+  );
+  const phoneNumber = tryParse(() => parsePhoneNumber(phone.nationalNumber, phone.country));
   return (
-    <FormTextField
-      form={form}
-      name="name"
-      label={t('customers.name')}
-      hint={isTaken ? t('customers.nameTaken') : undefined}
-      autoCapitalize="words"
-    />
+    <>
+      <FormTextField form={form} name="name" label={t('customers.name')} autoCapitalize="words" />
+      {name !== customer?.name && <DuplicateWarning duplicate={finder.findByName(name)} />}
+      <FormPhoneField form={form} name="phone" />
+      {phoneNumber !== customer?.phone && <DuplicateWarning duplicate={finder.findByPhone(phoneNumber)} />}
+    </>
   );
 }
 
@@ -72,8 +81,7 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
   const areas = useBooksQuery(listAreas) ?? [];
   return (
     <>
-      <NameField {...props} />
-      <FormPhoneField form={form} name="phone" />
+      <IdentityFields {...props} />
       <FormTextField
         form={form}
         name="area"
@@ -82,6 +90,13 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
         suggestions={{ label: t('customers.knownAreas'), values: areas }}
       />
       <FormTextField form={form} name="creditDays" label={t('customers.creditDays')} inputMode="numeric" />
+      <FormTextField
+        form={form}
+        name="customerNumber"
+        label={t('customers.customerNumber')}
+        hint={customer ? undefined : t('customers.customerNumberHint')}
+        inputMode="numeric"
+      />
       <Disclosure label={t('customers.moreDetails')} isInitiallyOpen={customer !== undefined}>
         <MoneyField
           form={form}
@@ -96,6 +111,19 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
           hint={t('customers.notesHint')}
           multiline
         />
+      </Disclosure>
+      <Disclosure
+        label={t('customers.billingDetails')}
+        isInitiallyOpen={Boolean(customer?.address ?? customer?.taxNumber)}
+      >
+        <FormTextField
+          form={form}
+          name="address"
+          label={t('business.address')}
+          hint={t('customers.billingHint')}
+          multiline
+        />
+        <FormTextField form={form} name="taxNumber" label={t('business.taxNumber')} autoCapitalize="characters" />
       </Disclosure>
       <Disclosure label={t('customers.openingBalance')} isInitiallyOpen={Boolean(opening)}>
         <OpeningBalanceFields {...props} />

@@ -1,7 +1,9 @@
 import type { CustomerWithBalance } from '../../books/adjustments/opening-balance';
+import { MAX_CUSTOMER_NUMBER } from '../../books/customers/customer-numbers';
 import { DEFAULT_CREDIT_DAYS } from '../../books/customers/customer-store';
 import type { Customer } from '../../books/tables';
 import type { Currency } from '../../domain/currency';
+import { readSearchDigits } from '../../domain/customer-search';
 import type { IsoDate } from '../../domain/date';
 import { parseDecimal } from '../../domain/decimal';
 import type { Adjustment } from '../../domain/entry';
@@ -16,9 +18,13 @@ export interface StoredCustomer {
 
 /** `amount`, `direction`, `date`, `owingSince` and `reason` belong to the opening balance. */
 export interface CustomerFormValues {
+  /** Blank for the next in order. */
+  customerNumber: string;
   name: string;
   phone: PhoneInput;
   area: string;
+  address: string;
+  taxNumber: string;
   creditDays: string;
   creditLimit: string;
   notes: string;
@@ -34,9 +40,12 @@ export function buildCustomerFormValues(
   { country, currency, today }: { country: CountryCode; currency: Currency; today: IsoDate },
 ): CustomerFormValues {
   return {
+    customerNumber: String(customer?.customerNumber ?? ''),
     name: customer?.name ?? '',
     phone: splitPhoneNumber(customer?.phone ?? null, country),
     area: customer?.area ?? '',
+    address: customer?.address ?? '',
+    taxNumber: customer?.taxNumber ?? '',
     creditDays: String(customer?.creditDays ?? DEFAULT_CREDIT_DAYS),
     creditLimit: formatMoneyInput(customer?.creditLimit ?? null, currency),
     notes: customer?.notes ?? '',
@@ -48,16 +57,28 @@ export function buildCustomerFormValues(
   };
 }
 
+/** Puts the text of a search that found nobody into the field that it was meant for. */
+export function applySearchText(values: CustomerFormValues, searchText: string): CustomerFormValues {
+  const digits = readSearchDigits(searchText);
+  if (digits === null) return { ...values, name: searchText };
+  return Number(digits) <= MAX_CUSTOMER_NUMBER
+    ? { ...values, customerNumber: digits }
+    : { ...values, phone: { ...values.phone, nationalNumber: searchText } };
+}
+
 /** A debt cannot start after the date on which it stood, so `owingSince` follows an earlier `date`. */
 export function getOwingSince({ date, owingSince }: Pick<CustomerFormValues, 'date' | 'owingSince'>): IsoDate {
   return owingSince > date ? date : owingSince;
 }
 
 export function parseCustomerForm(values: CustomerFormValues, currency: Currency): CustomerWithBalance {
-  const { name, area, notes, date, reason } = values;
+  const { customerNumber, name, area, address, taxNumber, notes, date, reason } = values;
   const customer = {
+    customerNumber: customerNumber.trim() === '' ? null : parseDecimal(customerNumber, 0, 'customerNumber'),
     name,
     area,
+    address,
+    taxNumber,
     notes,
     phone: parsePhoneNumber(values.phone.nationalNumber, values.phone.country),
     creditDays: parseDecimal(values.creditDays, 0, 'creditDays'),

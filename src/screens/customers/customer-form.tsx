@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { findOpeningBalance, saveCustomerWithBalance } from '../../books/adjustments/opening-balance';
-import { getCustomer } from '../../books/customers/customer-store';
+import type { ReadContext } from '../../books/context';
+import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
+import { deleteCustomer, getCustomer, hasEntries, setCustomerArchived } from '../../books/customers/customer-store';
 import { BlankScreen } from '../../ui/blank-screen';
 import { useTranslator } from '../../ui/use-translator';
 import { FormScreen, FormSheet } from '../common/form-containers';
 import { useBooks, useBusinessState, useToday } from '../common/services';
-import { type ActionState, useFormAction } from '../common/use-action';
+import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
 import { type RouteProps, useAppNavigation } from '../routes';
 import { CustomerFields } from './customer-fields';
 import {
+  applySearchText,
   buildCustomerFormValues,
   type CustomerFormValues,
   parseCustomerForm,
@@ -18,73 +21,123 @@ import {
 } from './customer-form-values';
 import { RemoveCustomerButton } from './remove-customer-button';
 
-interface CustomerFormOptions extends Partial<StoredCustomer> {
-  /** The initial name of a new customer. */
-  name?: string;
-  onSuccess: (customerId: number) => void;
+interface CustomerFormState {
+  form: UseFormReturn<CustomerFormValues>;
+  /** Returns the customer's id. */
+  saveCustomer: (values: CustomerFormValues, decisions?: AdjustmentDecisions) => Promise<number>;
 }
 
-function useCustomerForm(options: CustomerFormOptions): {
-  form: UseFormReturn<CustomerFormValues>;
-  action: ActionState;
-} {
+function useCustomerForm(stored: Partial<StoredCustomer>, searchText?: string): CustomerFormState {
   const books = useBooks();
   const { business, currency } = useBusinessState();
-  const values = buildCustomerFormValues(options, { country: business.country, currency, today: useToday() });
-  const form = useForm({ defaultValues: { ...values, name: options.name ?? values.name } });
-  const action = useFormAction(form, {
-    execute: (submitted, decisions) =>
+  const values = buildCustomerFormValues(stored, { country: business.country, currency, today: useToday() });
+  const form = useForm({ defaultValues: searchText === undefined ? values : applySearchText(values, searchText) });
+  return {
+    form,
+    saveCustomer: (submitted, decisions) =>
       books.write(saveCustomerWithBalance, {
         ...parseCustomerForm(submitted, currency),
-        editedId: options.customer?.id,
+        editedId: stored.customer?.id,
         decisions,
       }),
-    onSuccess: options.onSuccess,
-  });
-  return { form, action };
+  };
 }
 
-export function NewCustomerSheet(props: CustomerFormOptions & { onClose: () => void }): ReactNode {
+interface NewCustomerSheetProps {
+  searchText: string;
+  onSuccess: (customerId: number) => void;
+  onClose: () => void;
+}
+
+export function NewCustomerSheet({ searchText, onSuccess, onClose }: NewCustomerSheetProps): ReactNode {
   const t = useTranslator();
-  const { form, action } = useCustomerForm(props);
+  const { form, saveCustomer } = useCustomerForm({}, searchText);
+  const action = useFormAction(form, { execute: saveCustomer, onSuccess });
   return (
     <FormSheet
       title={t('customers.newCustomer')}
       form={form}
       action={action}
       submitLabel={t('customers.saveCustomer')}
-      onClose={props.onClose}
+      onClose={onClose}
     >
       <CustomerFields form={form} />
     </FormSheet>
   );
 }
 
-function CustomerForm(stored: Partial<StoredCustomer>): ReactNode {
+function NewCustomerForm(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const { customer } = stored;
-  const { form, action } = useCustomerForm({
-    ...stored,
-    onSuccess: (customerId) => (customer ? navigation.goBack() : navigation.replace('Ledger', { customerId })),
+  const { form, saveCustomer } = useCustomerForm({});
+  const action = useFormAction(form, {
+    execute: saveCustomer,
+    onSuccess: (customerId) => navigation.replace('Ledger', { customerId }),
   });
-  const title = customer ? t('customers.editCustomer') : t('customers.newCustomer');
   return (
-    <FormScreen title={title} form={form} action={action} submitLabel={t('customers.saveCustomer')}>
-      <CustomerFields form={form} {...stored} />
-      {customer?.archivedAt === null && (
-        <RemoveCustomerButton customerId={customer.id} onConfirm={() => form.reset()} />
-      )}
+    <FormScreen
+      title={t('customers.newCustomer')}
+      form={form}
+      action={action}
+      submitLabel={t('customers.saveCustomer')}
+    >
+      <CustomerFields form={form} />
     </FormScreen>
   );
 }
 
-function StoredCustomerForm({ customerId }: { customerId: number }): ReactNode {
-  const customer = useBooksQuery(getCustomer, customerId);
-  const opening = useBooksQuery(findOpeningBalance, customerId);
-  return customer && opening !== undefined ? <CustomerForm customer={customer} opening={opening} /> : <BlankScreen />;
+interface EditedCustomer extends StoredCustomer {
+  /** A customer with entries cannot be deleted. */
+  mustArchive: boolean;
+}
+
+async function getEditedCustomer(context: ReadContext, customerId: number): Promise<EditedCustomer> {
+  return {
+    customer: await getCustomer(context, customerId),
+    opening: await findOpeningBalance(context, customerId),
+    mustArchive: await hasEntries(context, customerId),
+  };
+}
+
+function EditCustomerForm({ mustArchive, ...stored }: EditedCustomer): ReactNode {
+  const t = useTranslator();
+  const books = useBooks();
+  const navigation = useAppNavigation();
+  const { id, archivedAt } = stored.customer;
+  const { form, saveCustomer } = useCustomerForm(stored);
+  const save = useFormAction(form, { execute: saveCustomer, onSuccess: () => navigation.goBack() });
+  const removal = useFormAction(form, {
+    async execute(values, decisions) {
+      if (!mustArchive) return books.write(deleteCustomer, id);
+      await saveCustomer(values, decisions);
+      await books.write(setCustomerArchived, id, true);
+    },
+    onSuccess: () => navigation.popToTop(),
+  });
+  const action = {
+    ...save,
+    failure: save.failure ?? removal.failure,
+    hasSucceeded: () => save.hasSucceeded() || removal.hasSucceeded(),
+  };
+
+  return (
+    <FormScreen
+      title={t('customers.editCustomer')}
+      form={form}
+      action={action}
+      submitLabel={t('customers.saveCustomer')}
+    >
+      <CustomerFields form={form} {...stored} />
+      {archivedAt === null && <RemoveCustomerButton mustArchive={mustArchive} onConfirm={removal.run} />}
+    </FormScreen>
+  );
+}
+
+function EditCustomerLoader({ customerId }: { customerId: number }): ReactNode {
+  const edited = useBooksQuery(getEditedCustomer, customerId);
+  return edited ? <EditCustomerForm {...edited} /> : <BlankScreen />;
 }
 
 export function CustomerFormScreen({ route }: RouteProps<'CustomerForm'>): ReactNode {
-  return route.params ? <StoredCustomerForm customerId={route.params.customerId} /> : <CustomerForm />;
+  return route.params ? <EditCustomerLoader customerId={route.params.customerId} /> : <NewCustomerForm />;
 }

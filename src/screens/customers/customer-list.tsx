@@ -5,79 +5,65 @@ import type { CustomerListItem } from '../../books/customers/customer-list';
 import { createCustomerSearch } from '../../domain/customer-search';
 import type { Translator } from '../../text/translator';
 import { EmptyState } from '../../ui/empty-state';
-import { SearchField } from '../../ui/fields/search-field';
 import { type ListSection, SectionList } from '../../ui/list';
 import { useTranslator } from '../../ui/use-translator';
 import { useAppNavigation } from '../routes';
-import { CustomerRow } from './customer-row';
 
-interface CustomerListProps {
-  customers: CustomerListItem[];
-  /** These customers come first, in this order and in a section of their own. */
-  regularIds?: number[];
+interface CustomerListProps<Item extends CustomerListItem> {
+  customers: Item[];
   searchText: string;
-  onSearchTextChange: (text: string) => void;
-  onSelect: (customer: CustomerListItem) => void;
-  /** Shown above the search field. */
+  /** These customers come first, in a section of their own. */
+  isRegular?: (customer: Item) => boolean;
+  /** Its identity must be stable, or every row renders again with the list. */
+  renderCustomer: (customer: Item) => ReactNode;
   header?: ReactNode;
-  scrollResetKey?: number;
-  /** Whether an empty list links to Import. A sheet cannot: it would stay on top of that screen. */
-  offersImport?: boolean;
+  /** Shown when the books have no customer. */
+  empty: ReactNode;
 }
 
-function buildSections(
+function buildSections<Item extends CustomerListItem>(
   t: Translator,
-  customers: CustomerListItem[],
-  regularIds: number[] = [],
-): ListSection<CustomerListItem>[] {
-  const active = new Map(customers.filter(({ archivedAt }) => archivedAt === null).map((item) => [item.id, item]));
-  const regulars = regularIds.flatMap((id) => active.get(id) ?? []);
-  for (const id of regularIds) active.delete(id);
+  customers: Item[],
+  isRegular: (customer: Item) => boolean = () => false,
+): ListSection<Item>[] {
+  const active = customers.filter(({ archivedAt }) => archivedAt === null);
+  const regulars = active.filter(isRegular);
   return [
     { title: t('customers.regulars'), items: regulars },
-    { title: regulars.length > 0 ? t('customers.others') : undefined, items: [...active.values()] },
+    {
+      title: regulars.length > 0 ? t('customers.others') : undefined,
+      items: active.filter((item) => !isRegular(item)),
+    },
     { title: t('customers.archivedSection'), items: customers.filter(({ archivedAt }) => archivedAt !== null) },
   ];
 }
 
-function NoCustomers({ offersImport = true }: Pick<CustomerListProps, 'offersImport'>): ReactNode {
+/** For a screen. It cannot be used in a sheet, which would stay on top of the screen that it opens. */
+export function NoCustomers(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  if (!offersImport)
-    return <EmptyState icon={Users} title={t('customers.empty')} message={t('customers.emptySheetHint')} />;
   const action = { label: t('customers.importCustomers'), onPress: () => navigation.navigate('Import') };
   return <EmptyState icon={Users} title={t('customers.empty')} message={t('customers.emptyHint')} action={action} />;
 }
 
-export function CustomerList(props: CustomerListProps): ReactNode {
-  const { customers, regularIds, searchText, onSearchTextChange, onSelect, header } = props;
+export function CustomerList<Item extends CustomerListItem>(props: CustomerListProps<Item>): ReactNode {
+  const { customers, searchText, isRegular } = props;
   const t = useTranslator();
   const isSearching = searchText.trim() !== '';
   const search = useMemo(() => (isSearching ? createCustomerSearch(customers) : null), [customers, isSearching]);
   const sections = useMemo(
-    () => (search ? buildSections(t, search(searchText)) : buildSections(t, customers, regularIds)),
-    [t, customers, regularIds, search, searchText],
+    () => (search ? buildSections(t, search(searchText)) : buildSections(t, customers, isRegular)),
+    [t, customers, isRegular, search, searchText],
   );
 
   return (
     <SectionList
       sections={sections}
-      scrollResetKey={props.scrollResetKey}
+      scrollResetKey={searchText}
       getKey={(customer) => customer.id}
-      renderItem={(customer) => <CustomerRow customer={customer} onPress={() => onSelect(customer)} />}
-      header={
-        <>
-          {header}
-          <SearchField label={t('customers.search')} value={searchText} onChangeText={onSearchTextChange} />
-        </>
-      }
-      empty={
-        customers.length === 0 ? (
-          <NoCustomers offersImport={props.offersImport} />
-        ) : (
-          <EmptyState icon={SearchX} title={t('common.noMatches')} />
-        )
-      }
+      renderItem={props.renderCustomer}
+      header={props.header}
+      empty={customers.length === 0 ? props.empty : <EmptyState icon={SearchX} title={t('common.noMatches')} />}
     />
   );
 }

@@ -1,26 +1,31 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { listPickerCustomers } from '../../books/customers/customer-list';
-import { Button } from '../../ui/button';
+import { Keyboard, View } from 'react-native';
+import { listPickerCustomers, type PickerCustomer } from '../../books/customers/customer-list';
+import { findCustomerByNumber } from '../../domain/customer-search';
+import { Button, ButtonRow } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { useBooksQuery } from '../common/use-books-query';
 import type { RouteProps } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
-import { useSavedEntry } from '../saved-entry/saved-entry-context';
 import { NewCustomerSheet } from './customer-form';
-import { CustomerList } from './customer-list';
+import { CustomerList, NoCustomers } from './customer-list';
+import { CustomerRow } from './customer-row';
+import { PickerSearch } from './picker-search';
+
+function isRegular(customer: PickerCustomer): boolean {
+  return customer.isRegular === 1;
+}
 
 /** The first step of a sale or payment. Its form returns here after saving, ready for the next customer. */
 export function CustomerPickerScreen({ navigation, route }: RouteProps<'CustomerPicker'>): ReactNode {
   const t = useTranslator();
   const { target } = route.params;
   const isSelling = target === 'NewSale';
-  const data = useBooksQuery(listPickerCustomers);
-  const savedEntry = useSavedEntry();
+  const customers = useBooksQuery(listPickerCustomers);
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
+  const numberedCustomer = customers && findCustomerByNumber(customers, searchText);
 
   function openForm(customerId: number): void {
     Keyboard.dismiss();
@@ -29,31 +34,40 @@ export function CustomerPickerScreen({ navigation, route }: RouteProps<'Customer
     navigation.navigate(target, { customerId });
   }
 
+  function renderCustomer(customer: PickerCustomer): ReactNode {
+    const isBilledToday = isSelling && customer.isBilledToday === 1;
+    return <CustomerRow customer={customer} isBilledToday={isBilledToday} onSelect={({ id }) => openForm(id)} />;
+  }
+
+  const footer = (
+    <>
+      {/* It makes room for the matches of a search, but stays mounted so that Undo is not lost. */}
+      <View style={{ display: searchText === '' ? 'flex' : 'none' }}>
+        <SavedEntryBanner />
+      </View>
+      <PickerSearch
+        text={searchText}
+        onChangeText={setSearchText}
+        onSubmit={numberedCustomer && (() => openForm(numberedCustomer.id))}
+      />
+      <ButtonRow>
+        <Button variant="secondary" label={t('customers.newCustomer')} onPress={() => setIsAdding(true)} />
+      </ButtonRow>
+    </>
+  );
+
   return (
-    <Screen
-      title={isSelling ? t('sale.title') : t('payment.title')}
-      scrolls={false}
-      footer={
-        <Button
-          variant="secondary"
-          icon={UserPlus}
-          label={t('customers.newCustomer')}
-          onPress={() => setIsAdding(true)}
-        />
-      }
-    >
-      {data && (
+    <Screen title={isSelling ? t('sale.title') : t('payment.title')} scrolls={false} footer={footer}>
+      {customers && (
         <CustomerList
-          customers={data.customers}
-          regularIds={isSelling ? data.regularIds : undefined}
+          customers={customers}
           searchText={searchText}
-          onSearchTextChange={setSearchText}
-          onSelect={({ id }) => openForm(id)}
-          header={<SavedEntryBanner />}
-          scrollResetKey={savedEntry?.entries[0].id}
+          isRegular={isSelling ? isRegular : undefined}
+          renderCustomer={renderCustomer}
+          empty={<NoCustomers />}
         />
       )}
-      {isAdding && <NewCustomerSheet name={searchText} onSuccess={openForm} onClose={() => setIsAdding(false)} />}
+      {isAdding && <NewCustomerSheet searchText={searchText} onSuccess={openForm} onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

@@ -2,30 +2,44 @@ import type { ReactNode } from 'react';
 import type { CustomerListItem } from '../../books/customers/customer-list';
 import { countDaysOverdue } from '../../domain/aging';
 import { formatMoney } from '../../text/format-money';
-import { Avatar } from '../../ui/avatar';
 import { ListRow } from '../../ui/list-row';
+import { NumberTile } from '../../ui/number-tile';
 import { Caption } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 
-export function CustomerRow({ customer, onPress }: { customer: CustomerListItem; onPress: () => void }): ReactNode {
+interface CustomerRowProps {
+  customer: CustomerListItem;
+  /** Defaults to the area. */
+  subtitle?: string;
+  isBilledToday?: boolean;
+  onSelect?: (customer: CustomerListItem) => void;
+}
+
+export function CustomerRow({ customer, subtitle, isBilledToday, onSelect }: CustomerRowProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
+  const { balance } = customer;
   const daysOverdue = countDaysOverdue(customer.oldestDueDate, useToday());
-  const hasAdvance = customer.balance < 0;
+  const amountTone = balance < 0 ? 'success' : 'text';
   return (
     <ListRow
-      leading={<Avatar name={customer.name} />}
+      leading={
+        <NumberTile
+          number={customer.customerNumber}
+          checkLabel={isBilledToday ? t('customers.billedToday') : undefined}
+        />
+      }
       title={customer.name}
-      subtitle={customer.area}
-      value={formatMoney(Math.abs(customer.balance), currency)}
-      valueTone={hasAdvance ? 'success' : 'text'}
+      subtitle={subtitle ?? customer.area}
+      value={formatMoney(Math.abs(balance), currency)}
+      valueTone={balance === 0 ? 'muted' : amountTone}
       detail={
-        hasAdvance
+        balance < 0
           ? t('customers.advance')
           : daysOverdue > 0 && <Caption tone="danger">{t('balance.daysOverdue', { count: daysOverdue })}</Caption>
       }
-      onPress={onPress}
+      onPress={onSelect && (() => onSelect(customer))}
     />
   );
 }

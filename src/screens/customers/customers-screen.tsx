@@ -1,18 +1,67 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
-import { listCustomers } from '../../books/customers/customer-list';
+import {
+  CUSTOMER_ORDERS,
+  type CustomerListItem,
+  type CustomerOrder,
+  listCustomers,
+} from '../../books/customers/customer-list';
+import type { IsoDate } from '../../domain/date';
+import { formatInlineDate } from '../../text/format-date';
 import { Button } from '../../ui/button';
+import { ChipGroup } from '../../ui/chips';
+import { SearchField } from '../../ui/fields/search-field';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
+import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import { useAppNavigation } from '../routes';
-import { CustomerList } from './customer-list';
+import { CustomerList, NoCustomers } from './customer-list';
+import { CustomerRow } from './customer-row';
+
+function LedgerLink({ customer }: { customer: CustomerListItem }): ReactNode {
+  const t = useTranslator();
+  const today = useToday();
+  const navigation = useAppNavigation();
+  const { lastSaleDate } = customer;
+
+  function describeLastSale(date: IsoDate | null): string {
+    return date === null
+      ? t('customers.neverBought')
+      : t('customers.lastBought', { date: formatInlineDate(t, date, today) });
+  }
+
+  return (
+    <CustomerRow
+      customer={customer}
+      subtitle={lastSaleDate === undefined ? undefined : describeLastSale(lastSaleDate)}
+      onSelect={({ id }) => navigation.navigate('Ledger', { customerId: id })}
+    />
+  );
+}
 
 export function CustomersScreen(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const customers = useBooksQuery(listCustomers);
+  const [order, setOrder] = useState<CustomerOrder>('name');
   const [searchText, setSearchText] = useState('');
+  const customers = useBooksQuery(listCustomers, order);
+
+  const header = (
+    <>
+      <SearchField label={t('customers.search')} value={searchText} onChangeText={setSearchText} />
+      {searchText === '' && (
+        <ChipGroup
+          scrolls
+          label={t('customers.order')}
+          options={CUSTOMER_ORDERS}
+          value={order}
+          getLabel={(option) => t(`customers.orders.${option}`)}
+          onChange={setOrder}
+        />
+      )}
+    </>
+  );
   const footer = (
     <Button icon={UserPlus} label={t('customers.newCustomer')} onPress={() => navigation.navigate('CustomerForm')} />
   );
@@ -23,8 +72,9 @@ export function CustomersScreen(): ReactNode {
         <CustomerList
           customers={customers}
           searchText={searchText}
-          onSearchTextChange={setSearchText}
-          onSelect={({ id }) => navigation.navigate('Ledger', { customerId: id })}
+          renderCustomer={(customer) => <LedgerLink customer={customer} />}
+          header={customers.length > 0 ? header : undefined}
+          empty={<NoCustomers />}
         />
       )}
     </Screen>

@@ -17,6 +17,7 @@ export const VIOLATIONS_MESSAGES = {
     choicesExceedPayment: 'The chosen amounts add up to more than the payment. Lower one of them.',
     currencyDecimalsDiffer: 'The books already hold amounts. Choose a currency with the same number of decimals.',
     customerHasEntries: 'This customer has entries. Archive them instead.',
+    customerNumberTaken: '{name} has this number. Choose another.',
     alreadyVoid: 'This entry is already void.',
     chequeBounced: 'This cheque has bounced. Put it back to pending first.',
     chequeNotPending: 'This cheque is no longer pending. Put it back to pending first.',

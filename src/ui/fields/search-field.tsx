@@ -15,10 +15,11 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   onSubmitEditing?: () => void;
+  onFocus?: () => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({ label, onFocus, ...inputProps }: SearchFieldProps): ReactNode {
   const t = useTranslator();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -32,7 +33,10 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
           placeholderTextColor={colors.muted}
           autoCorrect={false}
           autoComplete="off"
-          onFocus={() => setIsFocused(true)}
+          onFocus={() => {
+ setIsFocused(true);
+ onFocus?.();
+}}
           onBlur={() => setIsFocused(false)}
           style={[TYPOGRAPHY.body, INPUT_STYLES.bare, styles.input, { color: colors.text }]}
           {...inputProps}

@@ -1,0 +1,49 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { SPACING, useColors } from './theme';
+
+interface NumberTileProps {
+  number: number | null;
+  /** Adds a check mark, which takes no room, and names it for screen readers. */
+  checkLabel?: string;
+}
+
+/** A short number at the start of a row. */
+export function NumberTile({ number, checkLabel }: NumberTileProps): ReactNode {
+  const colors = useColors();
+  const tone = checkLabel === undefined ? 'primary' : 'success';
+  const tile = (
+    <Text
+      variant="barAction"
+      tone={tone}
+      align="center"
+      style={[styles.tile, { backgroundColor: colors[`${tone}Soft`] }]}
+    >
+      {number}
+    </Text>
+  );
+  if (checkLabel === undefined) return tile;
+  return (
+    <View>
+      {tile}
+      <View role="img" aria-label={checkLabel} style={styles.check}>
+        <CircleCheck size={20} color={colors.card} fill={colors.success} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 40,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 9,
+    borderRadius: 10,
+    overflow: 'hidden',
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+  },
+  check: { position: 'absolute', top: -7, right: -7 },
+});
