@@ -31,3 +31,14 @@ test.each(CHECK_NAMES)('the %s check detects its corruption', async (check) => {
   for (const statement of CORRUPTIONS[check]) await fixture.driver.query(statement);
   expect((await fixture.books.read(checkBooks)).map((failure) => failure.check)).toContain(check);
 });
+
+test('a bill that is paid twice between a later payment and a bounce is over-allocated', async () => {
+  const fixture = await createAccountFixture();
+  await fixture.addSale(fixture.customerId, '2026-03-01', 500);
+  await fixture.bounceCheque(await fixture.addCheque(fixture.customerId, '2026-03-05', 500), '2026-03-10');
+  const paymentId = await fixture.addPayment(fixture.customerId, '2026-03-09', 500);
+  expect(await fixture.books.read(checkBooks)).toEqual([]);
+
+  await fixture.driver.query(`UPDATE allocation SET startDate = '2026-03-09' WHERE creditId = ?`, [paymentId]);
+  expect(await fixture.books.read(checkBooks)).toContainEqual({ check: 'overAllocation', rowCount: 1 });
+});

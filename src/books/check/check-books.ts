@@ -33,13 +33,18 @@ const VIOLATION_QUERIES = {
 
   // Without an ended allocation, an entry's allocated sum only grows with time, and openAmounts covers its peak.
   overAllocation: `
-    SELECT 1 FROM entry JOIN allocation started ON started.debitId = entry.id OR started.creditId = entry.id
-    WHERE entry.id IN (
-        SELECT debitId FROM allocation WHERE endDate IS NOT NULL
-        UNION SELECT creditId FROM allocation WHERE endDate IS NOT NULL)
-      AND abs(entry.amount) < (
-        SELECT sum(amount) FROM allocation WHERE (debitId = entry.id OR creditId = entry.id)
-          AND startDate <= started.startDate AND (endDate IS NULL OR endDate > started.startDate))`,
+    WITH side AS (
+      SELECT debitId AS entryId, amount, startDate, endDate FROM allocation
+      WHERE debitId IN (SELECT debitId FROM allocation WHERE endDate IS NOT NULL)
+      UNION ALL SELECT creditId, amount, startDate, endDate FROM allocation
+      WHERE creditId IN (SELECT creditId FROM allocation WHERE endDate IS NOT NULL)),
+    delta AS (
+      SELECT entryId, startDate AS date, amount FROM side
+      UNION ALL SELECT entryId, endDate, -amount FROM side WHERE endDate IS NOT NULL)
+    SELECT DISTINCT entryId FROM (
+      SELECT entryId, sum(sum(amount)) OVER (PARTITION BY entryId ORDER BY date) AS allocated
+      FROM delta GROUP BY entryId, date)
+    WHERE allocated > (SELECT abs(amount) FROM entry WHERE id = entryId)`,
 
   unappliedCredit: `
     SELECT 1 FROM entry WHERE openAmount <> 0 GROUP BY customerId HAVING min(openAmount) < 0 AND max(openAmount) > 0`,
