@@ -25,6 +25,8 @@ export interface Books {
   read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result>;
   /** Runs `command` in one durable transaction, which any error rolls back. */
   write<Args extends unknown[], Result>(command: Command<Args, Result>, ...args: Args): Promise<Result>;
+  /** `write` that calls no listener, for a device setting that no screen or backup depends on. */
+  writeSilently<Args extends unknown[], Result>(command: Command<Args, Result>, ...args: Args): Promise<Result>;
   /** Runs `command` exactly as `write` does, then rolls it back. */
   preview<Args extends unknown[], Result>(command: Command<Args, Result>, ...args: Args): Promise<Preview<Result>>;
   /** For work on files and scratch databases that changes no record. */
@@ -99,15 +101,17 @@ export async function openBooks(
     }
   }
 
+  const writeSilently: Books['write'] = (command, ...args) =>
+    mutex.runExclusive(() => runInTransaction(driver, () => runCommand(createTransaction(), command, args)));
+
   return {
     read: (query, ...args) => mutex.runExclusive(() => query(createContext(reader), ...args)),
     async write(command, ...args) {
-      const result = await mutex.runExclusive(() =>
-        runInTransaction(driver, () => runCommand(createTransaction(), command, args)),
-      );
+      const result = await writeSilently(command, ...args);
       notifyListeners();
       return result;
     },
+    writeSilently,
     preview: (command, ...args) =>
       mutex.runExclusive(() =>
         runAndRollBack(driver, async () => {

@@ -7,16 +7,21 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, type Ref, useMemo } from 'react';
 import { useBusinessState, usePorts } from '../screens/common/services';
+import { DraftStoreContext } from '../screens/common/use-draft';
 import type { Routes } from '../screens/routes';
 import { SavedEntryProvider } from '../screens/saved-entry/saved-entry-context';
+import { BlankScreen } from '../ui/blank-screen';
 import { OverlayHost } from '../ui/overlay';
 import { useColors } from '../ui/theme';
 import { CrashBoundary } from './crash-boundary';
 import { listRouteNames, SCREENS } from './screen-table';
+import { useDraftStore } from './use-draft-store';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-function buildLedgerState(customerId: number): InitialState {
+function buildInitialState(draftRoutes: InitialState['routes'], customerId: number | null): InitialState | undefined {
+  if (draftRoutes.length > 0) return { routes: draftRoutes };
+  if (customerId === null) return undefined;
   return {
     routes: [
       { name: 'Tabs', state: { routes: [{ name: 'Customers' }] } },
@@ -27,7 +32,7 @@ function buildLedgerState(customerId: number): InitialState {
 
 interface OwnerNavigatorProps {
   navigationRef?: Ref<NavigationContainerRef<Routes>>;
-  /** The navigator starts on this customer's ledger, or on Home if it is null. */
+  /** Without a draft to reopen, the navigator starts on this customer's ledger, or on Home if it is null. */
   initialCustomerId: number | null;
 }
 
@@ -39,30 +44,35 @@ export function OwnerNavigator({ navigationRef, initialCustomerId }: OwnerNaviga
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background, card, text, primary, border: line } }),
     [background, card, text, primary, line],
   );
+  const drafts = useDraftStore();
+  if (!drafts) return <BlankScreen />;
 
   return (
     // The key discards the onboarding stack, including any restore screen, once the business exists.
     <NavigationContainer
       key={String(isOnboarded)}
       ref={navigationRef}
-      initialState={initialCustomerId === null ? undefined : buildLedgerState(initialCustomerId)}
+      initialState={buildInitialState(drafts.routes, initialCustomerId)}
+      onStateChange={(state) => state && drafts.store.setRoutes(state.routes)}
       theme={theme}
     >
-      <SavedEntryProvider>
-        <OverlayHost backButton={backButton}>
-          <Stack.Navigator
-            // A transition would add its duration twice to each of a morning's hundred bills.
-            screenOptions={{ headerShown: false, animation: 'none' }}
-            screenLayout={({ navigation, children }) => (
-              <CrashBoundary onReset={() => navigation.canGoBack() && navigation.goBack()}>{children}</CrashBoundary>
-            )}
-          >
-            {listRouteNames(isOnboarded).map((name) => (
-              <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
-            ))}
-          </Stack.Navigator>
-        </OverlayHost>
-      </SavedEntryProvider>
+      <DraftStoreContext value={drafts.store}>
+        <SavedEntryProvider>
+          <OverlayHost backButton={backButton}>
+            <Stack.Navigator
+              // A transition would add its duration twice to each of a morning's hundred bills.
+              screenOptions={{ headerShown: false, animation: 'none' }}
+              screenLayout={({ navigation, children }) => (
+                <CrashBoundary onReset={() => navigation.canGoBack() && navigation.goBack()}>{children}</CrashBoundary>
+              )}
+            >
+              {listRouteNames(isOnboarded).map((name) => (
+                <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
+              ))}
+            </Stack.Navigator>
+          </OverlayHost>
+        </SavedEntryProvider>
+      </DraftStoreContext>
     </NavigationContainer>
   );
 }

@@ -15,8 +15,9 @@ import type { ScreenProps } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { FormScreen } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
-import { useBooks, useCurrency } from '../common/services';
+import { useCurrency } from '../common/services';
 import { useFormAction } from '../common/use-action';
+import { useFormDraft } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
 import { BanknoteCounter } from './banknote-counter';
 import { CashBreakdown, DifferenceCard } from './cash-breakdown';
@@ -27,7 +28,6 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
   const t = useTranslator();
   const { date, totals, defaults } = state;
   const navigation = useAppNavigation();
-  const books = useBooks();
   const currency = useCurrency();
   const symbol = getCurrencyPrefix(currency);
   const formatDefault = (amount: Money): string => (amount === 0 ? '' : formatMoneyInput(amount, currency));
@@ -42,9 +42,10 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
       note: '',
     },
   });
+  const draft = useFormDraft(form);
   const action = useFormAction(form, {
     execute: (values) =>
-      books.write(closeDay, {
+      draft.write(closeDay, {
         date,
         confirmedTotals: totals,
         openingCash: parseOrZero(values.openingCash, 'openingCash'),

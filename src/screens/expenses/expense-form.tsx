@@ -20,6 +20,7 @@ import { useBooks, useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
 import { useDateRollover } from '../common/use-date-rollover';
+import { useFormDraft } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
 
 function VoidExpenseButton({ expenseId }: { expenseId: number }): ReactNode {
@@ -55,7 +56,6 @@ interface ExpenseFormProps {
 export function ExpenseForm({ expense, date, children }: ExpenseFormProps): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const books = useBooks();
   const currency = useCurrency();
   const today = useToday();
   const categories = useBooksQuery(listExpenseCategories, PRESET_CATEGORIES) ?? [];
@@ -70,12 +70,13 @@ export function ExpenseForm({ expense, date, children }: ExpenseFormProps): Reac
     },
   });
   useDateRollover(form, !expense && date === undefined);
+  const draft = useFormDraft(form);
   const action = useFormAction(form, {
     async execute(values) {
       const amount = parseMoney(values.amount, currency, 'amount');
       const request = { ...values, amount, category: resolveLabel(t, values.category, categories) };
-      if (expense) await books.write(editExpense, expense.id, request);
-      else await books.write(recordExpense, request);
+      if (expense) await draft.write(editExpense, expense.id, request);
+      else await draft.write(recordExpense, request);
     },
     onSuccess: navigation.goBack,
   });
