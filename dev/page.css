@@ -96,6 +96,11 @@ html {
     transform: translateZ(0);
   }
 
+  /* A phone reports touches relative to the app. A browser reports them relative to the page, so the frame's offset is taken off. */
+  [data-testid='tap-shield'] {
+    translate: calc(346px - 50vw) min(370px - 50vh, 0px);
+  }
+
   #dev-controls details {
     left: calc(100% + 32px);
     translate: none;

@@ -7,6 +7,7 @@ import { RecoveryGate } from '../screens/backup/recovery/recovery-gate';
 import { PortsContext } from '../screens/common/services';
 import type { Routes } from '../screens/routes';
 import type { Translator } from '../text/translator';
+import { TapGuard } from '../ui/tap-guard';
 import { TranslatorContext } from '../ui/use-translator';
 import { BooksLoader } from './books-loader';
 import { BusinessProvider } from './business-provider';
@@ -25,30 +26,32 @@ interface AppProps {
 
 export function App({ ports, translator, navigationRef, initialMetrics = initialWindowMetrics }: AppProps): ReactNode {
   return (
-    <PortsContext value={ports}>
-      <TranslatorContext value={translator}>
-        <SafeAreaProvider initialMetrics={initialMetrics}>
-          <ThemeProvider preference="system">
-            <CrashBoundary>
-              <TodayProvider>
-                <BooksLoader>
-                  <BusinessProvider>
-                    <RecoveryGate>
-                      <SecurityGate>
-                        {(customerId) => (
-                          <CorruptionGate>
-                            <OwnerNavigator navigationRef={navigationRef} initialCustomerId={customerId} />
-                          </CorruptionGate>
-                        )}
-                      </SecurityGate>
-                    </RecoveryGate>
-                  </BusinessProvider>
-                </BooksLoader>
-              </TodayProvider>
-            </CrashBoundary>
-          </ThemeProvider>
-        </SafeAreaProvider>
-      </TranslatorContext>
-    </PortsContext>
+    <TapGuard>
+      <PortsContext value={ports}>
+        <TranslatorContext value={translator}>
+          <SafeAreaProvider initialMetrics={initialMetrics}>
+            <ThemeProvider preference="system">
+              <CrashBoundary>
+                <TodayProvider>
+                  <BooksLoader>
+                    <BusinessProvider>
+                      <RecoveryGate>
+                        <SecurityGate>
+                          {(customerId) => (
+                            <CorruptionGate>
+                              <OwnerNavigator navigationRef={navigationRef} initialCustomerId={customerId} />
+                            </CorruptionGate>
+                          )}
+                        </SecurityGate>
+                      </RecoveryGate>
+                    </BusinessProvider>
+                  </BooksLoader>
+                </TodayProvider>
+              </CrashBoundary>
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </TranslatorContext>
+      </PortsContext>
+    </TapGuard>
   );
 }

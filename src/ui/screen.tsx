@@ -9,6 +9,7 @@ import { IconButton } from './button';
 import { Column, LAYOUT } from './layout';
 import { CoveredContext } from './overlay';
 import { ScrollArea } from './scroll-area';
+import { useTapGuard } from './tap-guard';
 import { Text } from './text';
 import { ColorsContext, HERO_COLORS, SPACING, useColors } from './theme';
 import { useIsVisible } from './use-is-visible';
@@ -78,6 +79,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const { hasHero = false, footer, scrolls = true, children, ...headerProps } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useTapGuard(props.title);
   const insetStyle = {
     paddingLeft: insets.left,
     paddingRight: insets.right,

@@ -6,6 +6,7 @@ import { IconButton } from './button';
 import { Column, LAYOUT, Row } from './layout';
 import { Overlay } from './overlay';
 import { ScrollArea } from './scroll-area';
+import { useTapGuard } from './tap-guard';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
 import { useTranslator } from './use-translator';
@@ -24,6 +25,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Shee
   const t = useTranslator();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useTapGuard(title);
 
   return (
     <Overlay onBack={onClose}>
