@@ -19,23 +19,32 @@ export interface Letterhead {
   preparedOn: IsoDate;
 }
 
-export async function getLetterhead(context: ReadContext, t: Translator): Promise<Letterhead> {
-  const business = await getBusiness(context);
-  const { address, phone, taxNumber } = business;
-  const detailLines = [
+type PartyDetails = Pick<Business | Customer, 'address' | 'phone' | 'taxNumber'>;
+
+function listDetailLines(t: Translator, { address, phone, taxNumber }: PartyDetails): string[] {
+  return [
     (address ?? '').replace(/,?\s*\n\s*/g, ', '),
     joinDetails(
       phone !== null && formatPhoneNumber(phone),
       taxNumber !== null && t('document.taxNumber', { taxNumber }),
     ),
-  ];
+  ].filter((line) => line !== '');
+}
+
+export async function getLetterhead(context: ReadContext, t: Translator): Promise<Letterhead> {
+  const business = await getBusiness(context);
   return {
     business,
-    detailLines: detailLines.filter((line) => line !== ''),
+    detailLines: listDetailLines(t, business),
     logo: await findLogo(context),
     currency: getCurrency(business.currencyCode),
     preparedOn: context.today,
   };
+}
+
+/** What a bill or statement prints under the customer's name. The area stands in for a missing address. */
+export function describeRecipient(t: Translator, customer: Customer): string {
+  return joinDetails(...listDetailLines(t, { ...customer, address: customer.address ?? customer.area }));
 }
 
 export function describeContact({ area, phone }: Pick<Customer, 'area' | 'phone'>): string {

@@ -1,6 +1,6 @@
-import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
+import { findOpeningBalance, setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { listWorklist } from '../../src/books/collect/worklist';
-import { deleteCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
+import { deleteCustomer, editCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
 import { getHomeSummary } from '../../src/books/home/home-summary';
 import { expectViolation } from '../support/expect-violation';
 import { TODAY, toPaise } from '../support/test-books';
@@ -87,6 +87,18 @@ describe('an opening balance', () => {
 
   test('cannot be owing since a later date than its own', async () => {
     await expectViolation(setOpening(1000, { owingSince: '2026-03-02' }), 'dateTooLate', 'owingSince');
+  });
+
+  test("that is not due yet falls due after the customer's credit days", async () => {
+    await setOpening(1000, { owingSince: null });
+    expect(await fixture.books.read(findOpeningBalance, customerId)).toMatchObject({ dueDate: '2026-03-08' });
+  });
+
+  test("keeps its due date when the customer's credit days change", async () => {
+    await setOpening(1000, { owingSince: null });
+    await fixture.books.write(editCustomer, customerId, { creditDays: 30 });
+    await setOpening(1000, { owingSince: null });
+    expect(await fixture.books.read(findOpeningBalance, customerId)).toMatchObject({ dueDate: '2026-03-08' });
   });
 
   test('that is an advance pays later sales', async () => {

@@ -1,4 +1,4 @@
-import { type IsoDate, requireValidDate } from '../../domain/date';
+import { addDays, countDaysBetween, type IsoDate, requireValidDate } from '../../domain/date';
 import type { Adjustment } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
@@ -6,7 +6,7 @@ import type { ReadContext, Transaction } from '../context';
 import type { AdjustmentDecisions } from '../corrections/apply-correction';
 import { editEntry, type EditOptions } from '../corrections/edit-entry';
 import { voidEntry } from '../corrections/void-entry';
-import { createCustomer, type CustomerInput, editCustomer } from '../customers/customer-store';
+import { createCustomer, type CustomerInput, editCustomer, getCustomer } from '../customers/customer-store';
 import { insertEntry } from '../entries/entry-writes';
 import { requireTodayOrOpenDay } from '../entries/guards';
 import { settleAccount } from '../entries/settle-account';
@@ -17,30 +17,46 @@ export interface OpeningBalanceRequest extends Partial<EditOptions> {
   amount: Money;
   /** The date on which the balance stood. */
   date: IsoDate;
-  /** The due date of a positive balance. Defaults to `date`. */
-  owingSince?: IsoDate;
+  /** The due date of a positive balance, or null if it is not due yet. Defaults to `date`. */
+  owingSince?: IsoDate | null;
+  /** Which opening balance to change, in a merged account that has several. Defaults to the latest. */
+  entryId?: number;
 }
 
-export async function findOpeningBalance({ driver }: ReadContext, customerId: number): Promise<Adjustment | null> {
+/** A merged account can have several opening balances. Without `entryId`, this returns the latest. */
+export async function findOpeningBalance(
+  { driver }: ReadContext,
+  customerId: number,
+  entryId?: number,
+): Promise<Adjustment | null> {
   const [entry] = await driver.query<Adjustment>(
-    `SELECT * FROM entry WHERE customerId = ? AND kind = 'opening' AND voidReason IS NULL`,
-    [customerId],
+    `SELECT * FROM entry WHERE customerId = ? AND kind = 'opening' AND voidReason IS NULL AND id = ifnull(?, id)
+     ORDER BY date DESC, id DESC LIMIT 1`,
+    [customerId, entryId ?? null],
   );
   return entry ?? null;
 }
 
-/** Creates, edits or voids the customer's single opening balance. An edit or void requires `reason`. */
+/** As with a bill, an opening balance that was given credit days keeps them when the customer's own change. */
+async function getCreditDays(context: ReadContext, customerId: number, before: Adjustment | null): Promise<number> {
+  const storedDays = before ? countDaysBetween(before.date, before.dueDate ?? before.date) : 0;
+  return storedDays > 0 ? storedDays : (await getCustomer(context, customerId)).creditDays;
+}
+
+/** Creates, edits or voids the customer's opening balance. An edit or void requires `reason`. */
 export async function setOpeningBalance(tx: Transaction, request: OpeningBalanceRequest): Promise<void> {
   const { customerId, amount, date, owingSince = date, reason = '', decisions } = request;
-  const before = await findOpeningBalance(tx, customerId);
+  const before = await findOpeningBalance(tx, customerId, request.entryId);
   if (amount === 0) {
     if (before) await voidEntry(tx, { entryId: before.id, reason, decisions });
     return;
   }
 
   requirePositiveAmount(Math.abs(amount), 'amount');
-  const dueDate = amount > 0 ? requireValidDate(owingSince, 'owingSince') : null;
-  if (dueDate !== null && dueDate > date) throw new RuleError({ code: 'dateTooLate', maxDate: date }, 'owingSince');
+  if (amount > 0 && owingSince !== null && requireValidDate(owingSince, 'owingSince') > date) {
+    throw new RuleError({ code: 'dateTooLate', maxDate: date }, 'owingSince');
+  }
+  const dueDate = amount < 0 ? null : (owingSince ?? addDays(date, await getCreditDays(tx, customerId, before)));
 
   if (!before) {
     await requireTodayOrOpenDay(tx, date);

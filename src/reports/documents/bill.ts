@@ -11,7 +11,7 @@ import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
 import { getLineQuantity } from '../common-columns';
 import { createMoneyFigure, omitZeroFigures } from '../figures';
-import { describeContact } from '../letterhead';
+import { describeRecipient } from '../letterhead';
 import type { Report, Table } from '../report';
 
 /** "Sardine", or "Sardine (12.5+13.2)" with its weighings. */
@@ -46,7 +46,7 @@ export async function buildBill(context: ReadContext, t: Translator, saleId: num
   const customer = await getCustomer(context, sale.customerId);
   const content = {
     period: formatDate(t, sale.date),
-    subject: { name: customer.name, details: describeContact(customer) },
+    subject: { name: customer.name, details: describeRecipient(t, customer) },
     tables: [buildLineTable(t, sale, await listSaleLines(context, saleId))],
   };
   if (isVoid(sale))

@@ -15,7 +15,7 @@ import { formatDateRange } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { getMonthStart } from '../date-ranges';
 import { createBalanceFigure, createMoneyFigure, omitZeroFigures } from '../figures';
-import { describeContact } from '../letterhead';
+import { describeRecipient } from '../letterhead';
 import type { Figure, Report } from '../report';
 import { buildDisputeTable, buildEntryTable } from './statement-tables';
 
@@ -62,7 +62,7 @@ export async function buildStatement(
   return {
     title: entryTable.title,
     period: formatDateRange(t, { from, to }),
-    subject: { name: customer.name, details: describeContact(customer) },
+    subject: { name: customer.name, details: describeRecipient(t, customer) },
     headline: createMoneyFigure(
       balance < 0 ? t('reportLabels.advance') : t('reportLabels.balanceDue'),
       Math.abs(balance),

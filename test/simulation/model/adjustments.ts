@@ -3,7 +3,7 @@ import type { OpeningBalanceRequest } from '../../../src/books/adjustments/openi
 import { applySpareCredit, getBalance } from './account';
 import { editEntry, voidEntry } from './corrections';
 import { checkEventDate, checkPositive, checkTradeDate } from './rules';
-import { addEntry, addViolationIf, listEntries, type Model } from './state';
+import { addEntry, addViolationIf, getRow, listEntries, type Model, type ModelEntry, shiftDate } from './state';
 
 export function checkForgivable(model: Model, { customerId, date, amount }: Omit<AdjustmentRequest, 'kind'>): void {
   addViolationIf(model, amount > getBalance(model, customerId), 'exceedsBalance');
@@ -25,11 +25,18 @@ export function recordAdjustment(model: Model, request: AdjustmentRequest): void
   applySpareCredit(model, customerId);
 }
 
+function getOpeningCreditDays(model: Model, customerId: number, opening: ModelEntry | undefined): number {
+  if (!opening?.dueDate || opening.dueDate <= opening.date) return getRow(model.customers, customerId).creditDays;
+  return (Date.parse(opening.dueDate) - Date.parse(opening.date)) / 86_400_000;
+}
+
 export function setOpeningBalance(model: Model, request: OpeningBalanceRequest): void {
   const { customerId, date, amount, owingSince = date, reason = '', decisions } = request;
-  const [opening] = listEntries(model, (entry) => entry.customerId === customerId && entry.kind === 'opening');
-  const dueDate = amount > 0 ? owingSince : null;
-  addViolationIf(model, amount > 0 && owingSince > date, 'dateTooLate');
+  const opening = listEntries(model, (entry) => entry.customerId === customerId && entry.kind === 'opening')
+    .sort((first, second) => first.date.localeCompare(second.date))
+    .at(-1);
+  const dueDate = amount > 0 ? (owingSince ?? shiftDate(date, getOpeningCreditDays(model, customerId, opening))) : null;
+  addViolationIf(model, amount > 0 && owingSince !== null && owingSince > date, 'dateTooLate');
 
   if (amount === 0) {
     if (opening) voidEntry(model, { entryId: opening.id, reason, decisions });

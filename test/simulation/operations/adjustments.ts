@@ -60,7 +60,7 @@ export const ADJUSTMENT_OPERATIONS: Record<string, Operation> = {
         customerId: selectCustomerId(model, input),
         date,
         amount: input.amount * selectItem([1, 1, -1, 0], input.variantIndex),
-        owingSince: shiftDate(date, input.isInvalid ? 1 : -10 * input.targetIndex),
+        owingSince: input.targetIndex === 1 ? null : shiftDate(date, input.isInvalid ? 1 : -10 * input.targetIndex),
         ...buildEditOptions(model, input),
       };
       return createStep(setOpeningBalance, adjustmentModel.setOpeningBalance, [request], null);
