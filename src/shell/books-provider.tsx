@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import type { Books } from '../books/books';
+import { addClockCheck } from '../books/clock-check';
 import { BooksContext } from '../screens/common/services';
 
 function createQueryClient(): QueryClient {
@@ -21,9 +22,10 @@ function refreshQueries(queryClient: QueryClient): void {
 
 export function BooksProvider({ books, children }: { books: Books; children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  const checkedBooks = useMemo(() => addClockCheck(books), [books]);
   useEffect(() => books.subscribe(() => refreshQueries(queryClient)), [books, queryClient]);
   return (
-    <BooksContext value={books}>
+    <BooksContext value={checkedBooks}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </BooksContext>
   );

@@ -1,22 +1,47 @@
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { confirmPhoneDate, UnconfirmedDateError } from '../../books/clock-check';
 import { reopenDay } from '../../books/closing/close-commands';
 import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import type { IsoDate } from '../../domain/date';
 import { RuleError } from '../../domain/violation';
+import { formatDate } from '../../text/format-date';
 import type { ReasonCode } from '../../text/presets';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { DecisionSheet } from './decision-sheet';
 import { DraftSheet } from './leave-guard';
 import { ReasonField } from './reason-field';
 import { useBooks } from './services';
-import { type Failure, useFormAction } from './use-action';
+import { type Failure, useAction, useFormAction } from './use-action';
 
 // These components share a module because they are mutually recursive: a failure can ask for a reason (to reopen
 // a day), and submitting a reason can fail.
+
+function PhoneDateSheet({ phoneDate, failure }: { phoneDate: IsoDate; failure: Failure }): ReactNode {
+  const t = useTranslator();
+  const books = useBooks();
+  const action = useAction({
+    kind: 'check',
+    execute: () => books.writeSilently(confirmPhoneDate, phoneDate),
+    onSuccess: () => failure.retry(),
+  });
+  return (
+    <ConfirmSheet
+      title={t('phoneDate.title', { date: formatDate(t, phoneDate) })}
+      message={failure.message}
+      confirmLabel={t('phoneDate.confirm')}
+      cancelLabel={t('phoneDate.deny')}
+      onConfirm={action.run}
+      onClose={failure.dismiss}
+    >
+      <FailureNotice failure={action.failure} />
+    </ConfirmSheet>
+  );
+}
 
 /** Shows why an action failed, and offers the remedy where there is one. */
 export function FailureNotice({ failure }: { failure: Failure | null }): ReactNode {
@@ -24,6 +49,7 @@ export function FailureNotice({ failure }: { failure: Failure | null }): ReactNo
   const [isReopening, setIsReopening] = useState(false);
   if (!failure) return null;
   const { error, message, retry, dismiss } = failure;
+  if (error instanceof UnconfirmedDateError) return <PhoneDateSheet phoneDate={error.phoneDate} failure={failure} />;
   const violation = error instanceof RuleError ? error.violation : null;
 
   if (violation?.code === 'adjustmentDecisionRequired') {

@@ -1,10 +1,12 @@
 import { BackupError } from '../../backup/backup-error';
 import { describeBackupFailure } from '../../backup/backup-wording';
+import { UnconfirmedDateError } from '../../books/clock-check';
 import { isCorruptionError } from '../../books/database-health';
 import type { Currency } from '../../domain/currency';
 import { RuleError } from '../../domain/violation';
 import { describeFileProblem, FileError } from '../../importing/file/file-error';
 import { describeRowLimit, RowLimitError } from '../../reports/row-limits';
+import { formatDate } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { describeViolation } from '../../text/violations';
 
@@ -34,6 +36,8 @@ export type ActionKind = keyof typeof UNEXPECTED_ERROR_KEYS;
 /** Returns null for an unexpected error. */
 export function describeExpectedError(t: Translator, error: unknown, currency: Currency): string | null {
   if (error instanceof RuleError) return describeViolation(t, error.violation, currency);
+  if (error instanceof UnconfirmedDateError)
+    return t('phoneDate.message', { date: formatDate(t, error.lastEntryDate) });
   if (error instanceof ExpectedError) return error.describeError(t);
   if (error instanceof BackupError) return describeBackupFailure(t, error.failure);
   if (error instanceof FileError) return describeFileProblem(t, error.problem);

@@ -35,4 +35,11 @@ export const CLOSING_MESSAGES = {
     short: '{amount} short',
     over: '{amount} over',
   },
+  phoneDate: {
+    title: 'Is today {date}?',
+    message:
+      'Your last entry was made on {date}. If the date on this phone is wrong, correct it in the settings of the phone, then save again.',
+    confirm: 'Yes, save',
+    deny: 'No, the date is wrong',
+  },
 } as const;
