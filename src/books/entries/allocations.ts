@@ -29,7 +29,7 @@ function collectEntryIds(allocations: readonly AllocationPreference[]): number[]
   return allocations.flatMap(({ creditId, debitId }) => [creditId, debitId]);
 }
 
-async function refreshOpenAmounts(tx: Transaction, entryIds: number[]): Promise<void> {
+export async function refreshOpenAmounts(tx: Transaction, entryIds: number[]): Promise<void> {
   if (entryIds.length === 0) return;
   const entries = await tx.driver.query<{ customerId: number }>(REFRESH_OPEN_AMOUNTS, [JSON.stringify(entryIds)]);
   markAccountsChanged(tx, entries);

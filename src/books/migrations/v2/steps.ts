@@ -1,6 +1,12 @@
 import type { MigrationStep } from '../migration-steps';
 import { CUSTOMER_STEPS } from './customers';
+import { IMPORT_STEPS } from './imports';
 import { NAME_KEY_STEPS } from './name-keys';
 import { PAID_NOW_STEPS } from './paid-now';
 
-export const V2_STEPS: readonly MigrationStep[] = [...PAID_NOW_STEPS, ...NAME_KEY_STEPS, ...CUSTOMER_STEPS];
+export const V2_STEPS: readonly MigrationStep[] = [
+  ...PAID_NOW_STEPS,
+  ...NAME_KEY_STEPS,
+  ...CUSTOMER_STEPS,
+  ...IMPORT_STEPS,
+];
