@@ -1,3 +1,4 @@
+import { normalizeDigits } from './digits';
 import { RuleError } from './violation';
 
 const PLAIN_NUMBER = /^(\d*)(?:\.(\d*))?$/;
@@ -8,7 +9,7 @@ const GROUPED_NUMBER = /^[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?:\.\d*)?$/;
  * A comma is a group separator where it can be one ("1,25,000"), and otherwise the decimal mark ("12,5").
  */
 export function parseDecimal(text: string, decimals: number, field: string): number {
-  const trimmed = text.trim();
+  const trimmed = normalizeDigits(text).trim();
   if (trimmed === '') throw new RuleError({ code: 'required' }, field);
 
   const plain = GROUPED_NUMBER.test(trimmed) ? trimmed.replaceAll(',', '') : trimmed.replace(',', '.');

@@ -1,4 +1,5 @@
 import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { normalizeDigits } from './digits';
 import { RuleError } from './violation';
 
 export type { CountryCode };
@@ -6,7 +7,7 @@ export type { CountryCode };
 /** Returns the number in E.164 form, or null for blank text. `country` applies when `text` has no calling code. */
 export function parsePhoneNumber(text: string, country: CountryCode, field = 'phone'): string | null {
   if (text.trim() === '') return null;
-  const phoneNumber = parsePhoneNumberFromString(text, country);
+  const phoneNumber = parsePhoneNumberFromString(normalizeDigits(text), country);
   if (!phoneNumber?.isPossible()) throw new RuleError({ code: 'invalidPhone' }, field);
   return phoneNumber.number;
 }

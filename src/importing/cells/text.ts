@@ -1,19 +1,11 @@
+import { normalizeDigits } from '../../domain/digits';
 import type { Cell } from '../sheet';
 
-/** Arabic, Persian, and the Indian scripts from Devanagari to Malayalam. */
-const NATIVE_DIGIT = /[٠-٩۰-۹०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
-const FIRST_INDIC_CODE_POINT = 0x900;
 /** Zero-width space, direction marks and the byte-order mark. Joiners stay: Indian scripts need them. */
 const INVISIBLE_CHARACTER = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 /** Printable ASCII that ends in a digit, as most numbers, dates and bill numbers are. It needs no cleaning. */
 const CLEAN_TEXT = /^[\w.,/-]*\d$/;
 const BLANK_PLACEHOLDER = /^([-–—.]+|nil|n\/a|n\.?a\.?|null|none)$/i;
-
-function convertDigit(digit: string): string {
-  const codePoint = digit.charCodeAt(0);
-  // Zero is at offset 0 of a row of 16 code points in the Arabic block, and at offset 6 in the Indic blocks.
-  return String((codePoint % 16) - (codePoint < FIRST_INDIC_CODE_POINT ? 0 : 6));
-}
 
 /** Returns a cell as one line of text. A placeholder such as "-" is blank, and `="007"` is unwrapped. */
 export function cleanText(cell: Cell): string {
@@ -29,7 +21,7 @@ export function cleanText(cell: Cell): string {
 
 function convertToAscii(text: string): string {
   if (CLEAN_TEXT.test(text)) return text;
-  return text.normalize('NFKC').replace(NATIVE_DIGIT, convertDigit).replace(/[−–—]/g, '-').replace(/^'/, '');
+  return normalizeDigits(text.normalize('NFKC')).replace(/[−–—]/g, '-').replace(/^'/, '');
 }
 
 /** Returns the form in which numbers, dates and keywords are parsed: lower case, with ASCII digits and hyphens. */

@@ -1,6 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { normalizeDigits } from '../../domain/digits';
 import { Keypad, type KeypadLayout } from '../../ui/keypad';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -53,7 +54,7 @@ export function PinScreen(props: PinScreenProps): ReactNode {
   const { haptics } = usePorts();
 
   function handleText(text: string): void {
-    if (!disabled) onChange(text.replace(/\D/g, '').slice(0, maxLength));
+    if (!disabled) onChange(normalizeDigits(text).replace(/\D/g, '').slice(0, maxLength));
   }
 
   function handleKeyPress(key: string): void {
