@@ -21,16 +21,22 @@ function serializeChangedFields(values: object | undefined, other: object = {}):
   return JSON.stringify(Object.fromEntries(changedFields));
 }
 
-/** Appends an audit entry. When both are given, `before` and `after` must have the same keys. */
+/**
+ * Appends an audit entry, unless it is for an edit that changes nothing. When both are given, `before` and `after`
+ * must have the same keys.
+ */
 export async function recordAudit(tx: Transaction, event: AuditEvent): Promise<void> {
+  const before = serializeChangedFields(event.before, event.after);
+  const after = serializeChangedFields(event.after, event.before);
+  if (event.action === 'edit' && before === '{}' && after === '{}') return;
   await insertRows(tx, 'audit', [
     {
       at: tx.now,
       entity: event.entity,
       entityId: event.entityId,
       action: event.action,
-      before: serializeChangedFields(event.before, event.after),
-      after: serializeChangedFields(event.after, event.before),
+      before,
+      after,
       reason: event.reason ?? null,
     },
   ]);

@@ -1,6 +1,6 @@
 import type { Currency } from './currency';
-import { type IsoDate, requireValidDate } from './date';
-import type { CollectionPlace, EntryColumns, PaymentMethod } from './entry';
+import { getLaterDate, type IsoDate, requireValidDate } from './date';
+import type { ChequePayment, CollectionPlace, EntryColumns, Payment, PaymentMethod } from './entry';
 import { type Money, requirePositiveAmount } from './money';
 import { parseNote, parseOptionalText } from './strings';
 import { RuleError } from './violation';
@@ -39,10 +39,31 @@ export function parsePayment(input: PaymentInput): Pick<EntryColumns, keyof Paym
   };
 }
 
+/** Returns the columns that take back the bank's confirmation, if the edit changes what the bank confirmed. */
+export function getConfirmationChanges(
+  before: Payment,
+  after: Pick<EntryColumns, 'date' | 'amount' | 'method'> & { chequeDate?: IsoDate | null },
+): Partial<EntryColumns> {
+  const staysConfirmed =
+    before.method !== 'cash' &&
+    before.confirmedOn !== null &&
+    before.method === after.method &&
+    before.amount === after.amount &&
+    before.confirmedOn >= after.date &&
+    before.confirmedOn >= (after.chequeDate ?? after.date);
+  if (staysConfirmed) return {};
+  return { confirmedOn: null, bankReference: null, chequeStatus: after.method === 'cheque' ? 'pending' : null };
+}
+
 /** Returns the part of a payment that would become an advance although `writtenOff` was forgiven earlier. */
 export function calculateRecovery(paymentAmount: Money, balanceBefore: Money, writtenOff: Money): Money {
   const excess = paymentAmount - Math.max(balanceBefore, 0);
   return Math.max(Math.min(excess, writtenOff), 0);
+}
+
+/** A cheque can neither clear nor bounce before it was received, or before the date written on it. */
+export function getEarliestBankDate(cheque: Pick<ChequePayment, 'date' | 'chequeDate'>): IsoDate {
+  return getLaterDate(cheque.date, cheque.chequeDate);
 }
 
 export function isPostDated({ chequeDate }: { chequeDate: IsoDate | null }, today: IsoDate): boolean {

@@ -1,5 +1,6 @@
 import type { IsoDate } from './date';
-import type { Adjustment, Entry } from './entry';
+import type { EntryQuestion } from './decisions';
+import type { Entry } from './entry';
 import type { Money } from './money';
 
 type SimpleViolationCode =
@@ -17,7 +18,8 @@ type SimpleViolationCode =
   | 'lineRequired'
   | 'discountTooLarge'
   | 'chequeNumberRequired'
-  | 'choicesExceedPayment'
+  | 'directionRequired'
+  | 'insideOpeningBalance'
   | 'currencyDecimalsDiffer'
   | 'customerHasEntries'
   | 'alreadyVoid'
@@ -31,13 +33,14 @@ type SimpleViolationCode =
   | 'dayNotClosed'
   | 'dayTotalsChanged';
 
-type AmountLimitCode = 'exceedsOpenAmount' | 'exceedsSaleTotal' | 'exceedsBalance' | 'exceedsAdvance' | 'exceedsCount';
+type AmountLimitCode =
+  'exceedsOpenAmount' | 'exceedsSaleTotal' | 'exceedsBalance' | 'exceedsAdvance' | 'exceedsPayment' | 'exceedsCount';
 
 /** A business rule that a request breaks. `src/text/violations.ts` has the message for each code. */
 export type Violation =
   | { code: SimpleViolationCode }
   | { code: AmountLimitCode; maxAmount: Money }
-  | { code: 'exceedsPastBalance'; maxAmount: Money; date: IsoDate }
+  | { code: 'exceedsPastBalance' | 'exceedsPastAdvance'; maxAmount: Money; date: IsoDate }
   | { code: 'exceedsSoldQuantity'; maxThousandths: number }
   | { code: 'tooManyDecimals'; maxDecimals: number }
   | { code: 'customerNumberTaken'; name: string }
@@ -47,7 +50,7 @@ export type Violation =
   | { code: 'dateTooLate'; maxDate: IsoDate }
   | { code: 'dayClosed'; date: IsoDate; blockingEntry?: Entry }
   | { code: 'disputeOpen'; blockingEntry: Entry }
-  | { code: 'adjustmentDecisionRequired'; adjustments: Adjustment[] };
+  | { code: 'decisionRequired'; questions: EntryQuestion[] };
 
 /** Thrown by parsers and commands. `field` is the name of the request property at fault, if there is one. */
 export class RuleError extends Error {

@@ -12,10 +12,12 @@ export function describeViolation(t: Translator, violation: Violation, currency:
     case 'exceedsSaleTotal':
     case 'exceedsBalance':
     case 'exceedsAdvance':
+    case 'exceedsPayment':
     case 'exceedsCount':
       return t(`violations.${violation.code}`, { amount: formatMoney(violation.maxAmount, currency) });
     case 'exceedsPastBalance':
-      return t('violations.exceedsPastBalance', {
+    case 'exceedsPastAdvance':
+      return t(`violations.${violation.code}`, {
         amount: formatMoney(violation.maxAmount, currency),
         date: formatDate(t, violation.date),
       });

@@ -90,7 +90,7 @@ describe('a return of 600', () => {
   });
 
   test("requires a decision when the sale's amount changes", async () => {
-    await expectViolation(fixture.editSale(saleId, 6000), 'adjustmentDecisionRequired');
+    await expectViolation(fixture.editSale(saleId, 6000), 'decisionRequired');
   });
 
   test.each([
@@ -139,6 +139,6 @@ describe('a waiver tied to a cheque', () => {
   });
 
   test("requires a decision when the cheque's amount changes", async () => {
-    await expectViolation(fixture.editPayment(chequeId, 4900), 'adjustmentDecisionRequired');
+    await expectViolation(fixture.editPayment(chequeId, 4900), 'decisionRequired');
   });
 });

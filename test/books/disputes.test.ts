@@ -77,3 +77,34 @@ test('a bounce closes the dispute on its cheque without an adjustment', async ()
   const disputes = await fixture.driver.query('SELECT * FROM dispute WHERE entryId = ?', [chequeId]);
   expect(disputes).toMatchObject([{ status: 'bounced', adjustmentId: null, closedOn: TODAY }]);
 });
+
+describe('a dispute on a payment of 1,000', () => {
+  let paymentId: number;
+
+  beforeEach(async () => {
+    paymentId = await fixture.addPayment(customerId, TODAY, 1000, { method: 'transfer' });
+  });
+
+  test('can take back all of it', async () => {
+    await fixture.addAcceptedDispute(paymentId, 1000);
+    expect(await fixture.getBalance(customerId)).toBe(500);
+  });
+
+  test('cannot take back more', async () => {
+    await expectViolation(fixture.addAcceptedDispute(paymentId, 1000.01), 'exceedsPayment', 'amount');
+  });
+
+  test('shares that limit with earlier disputes', async () => {
+    await fixture.addAcceptedDispute(paymentId, 600);
+    await expectViolation(fixture.addAcceptedDispute(paymentId, 500), 'exceedsPayment', 'amount');
+  });
+
+  test('cannot be kept when the payment is lowered below it', async () => {
+    await fixture.addAcceptedDispute(paymentId, 600);
+    const [adjustment] = await fixture.listChildEntries(paymentId);
+    await expectViolation(
+      fixture.editPayment(paymentId, 500, { decisions: { [adjustment.id]: 'keep' } }),
+      'exceedsPayment',
+    );
+  });
+});

@@ -14,7 +14,7 @@ beforeEach(async () => {
 afterEach(() => fixture.expectConsistentBooks());
 
 async function expectQuestion(command: Promise<unknown>, adjustmentIds: number[]) {
-  const violation = { code: 'adjustmentDecisionRequired', adjustments: adjustmentIds.map((id) => ({ id })) };
+  const violation = { code: 'decisionRequired', questions: adjustmentIds.map((id) => ({ entry: { id } })) };
   await expect(command).rejects.toMatchObject({ violation });
 }
 

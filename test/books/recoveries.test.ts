@@ -31,6 +31,17 @@ test('a payment becomes an advance if the owner declines the recovery', async ()
   expect(await fixture.getBalance(customerId)).toBe(-8000);
 });
 
+test('an edit leaves a declined recovery declined', async () => {
+  await fixture.editPayment(await fixture.addPayment(customerId, TODAY, 8000, { recoversWriteOff: false }), 800);
+  expect(await fixture.getBalance(customerId)).toBe(-800);
+});
+
+test('a payment that an edit raises beyond the balance gains a recovery', async () => {
+  await fixture.addSale(customerId, TODAY, 3000);
+  await fixture.editPayment(await fixture.addPayment(customerId, TODAY, 800), 8000);
+  expect(await fixture.getBalance(customerId)).toBe(0);
+});
+
 test('a payment back-dated to before the write-offs lowers the balance from its own date', async () => {
   await fixture.addPayment(customerId, '2026-03-05', 8000);
   expect(await fixture.getAging('2026-03-05')).toEqual([12_000, 0, 0, 0, 0]);
@@ -49,6 +60,29 @@ describe('after a cheque of 8,000', () => {
 
   test('12,000 remains written off', async () => {
     expect(await fixture.books.read(getWrittenOffAmount, customerId)).toBe(12_000_00);
+  });
+
+  test.each([
+    [800, 0],
+    [18_000, 0],
+    [21_000, -1000],
+  ])('editing it to %i leaves a balance of %i', async (rupees, expected) => {
+    await fixture.editPayment(chequeId, rupees);
+    expect(await fixture.getBalance(customerId)).toBe(expected);
+  });
+
+  test('editing it leaves a later bill unpaid', async () => {
+    await fixture.addSale(customerId, TODAY, 1000);
+    await fixture.editPayment(chequeId, 9000);
+    expect(await fixture.getBalance(customerId)).toBe(1000);
+  });
+
+  test("moving the cheque pays the other customer's bills before their write-off", async () => {
+    const otherId = await fixture.addCustomer('Tara Hotel');
+    await fixture.addSale(otherId, '2026-03-25', 13_000);
+    await fixture.addAdjustment('writeOff', '2026-03-26', 5000, { customerId: otherId });
+    await fixture.editPayment(chequeId, 8000, { customerId: otherId });
+    expect(await fixture.getBalance(otherId)).toBe(0);
   });
 
   test('a bounce restores the whole write-off', async () => {

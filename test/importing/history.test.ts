@@ -160,7 +160,7 @@ describe('undo', () => {
   test('asks about a waiver that would become an advance', async () => {
     await testBooks.importSheet('sales', [HEADER, ROW]);
     await testBooks.books.write(recordAdjustment, { customerId: 1, kind: 'waiver', date: '2026-04-02', amount: 5000 });
-    await expectViolation(undoFirstImport(), 'adjustmentDecisionRequired');
+    await expectViolation(undoFirstImport(), 'decisionRequired');
     await undoFirstImport({ 2: 'void' });
     expect(await testBooks.getBalances()).toEqual({ Ravi: 0 });
   });

@@ -50,6 +50,7 @@ test('a cheque that was presented again has no further actions', async () => {
   await openRoute('Cheques');
   await pressControl('Bounced', 'radio');
   await pressControl('Present again');
+  await screen.findByText('What will change');
   await pressControl('Present again');
 
   expect(await screen.findByText('Presented again')).toBeOnTheScreen();

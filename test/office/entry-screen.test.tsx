@@ -104,9 +104,8 @@ test('a return that would turn a waiver into an advance asks whether to void the
   await pressControl('By amount', 'radio');
   await fillField('Amount', '50');
   await pressControl('Spoiled', 'radio');
-  await pressControl('Save return');
   await pressControl('Void', 'radio');
-  await pressControl('Continue');
+  await pressControl('Save return');
 
   await screen.findAllByText('Return on bill 1');
   expect(await getBalance(customerId)).toBe(0);

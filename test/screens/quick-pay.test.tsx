@@ -127,10 +127,9 @@ test('lowering a payment asks about its waiver', async () => {
   const entryId = await fixture.addPayment(customerId, TODAY, 4950, { waivedAmount: toPaise(50) });
   await renderApp(phone).navigateTo('EditPayment', { entryId });
   await fillField('Amount received', '4000');
-  await pressControl('Wrong amount', 'radio');
   await pressControl('Save changes');
   await pressControl('Void', 'radio');
-  await pressControl('Continue');
+  await pressControl('Confirm changes');
   expect(await getOpenAmounts()).toEqual([1000, 700]);
 });
 
@@ -143,7 +142,7 @@ test('moving a payment to another customer drops the bills chosen for it', async
   await pressControl('Done');
   await pressControl('Customer: Neela');
   await pressControl(/Tara/);
-  await pressControl('Wrong customer', 'radio');
   await pressControl('Save changes');
+  await pressControl('Confirm changes');
   expect(await fixture.getBalance(otherId)).toBe(-700);
 });

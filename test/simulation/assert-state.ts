@@ -61,19 +61,15 @@ function indexAuditedRecords(model: Model): Map<string, object> {
   return records;
 }
 
-function haveSameValues(first: object = {}, second: object = {}): boolean {
-  const [firstValues, secondValues] = [Object.values(first), Object.values(second)];
-  return (
-    firstValues.length === secondValues.length && firstValues.every((value, index) => value === secondValues[index])
-  );
-}
-
 /** Asserts that `newAuditEntries` covers every record that differs between `before` and `after`. */
 export function assertChangesAudited(before: Model, after: Model, newAuditEntries: AuditEntry[]): void {
   const auditedKeys = newAuditEntries.map(({ entity, entityId }) => `${entity} ${entityId}`);
   const [previousRecords, records] = [indexAuditedRecords(before), indexAuditedRecords(after)];
   for (const key of new Set([...previousRecords.keys(), ...records.keys()])) {
     if (auditedKeys.includes(key)) continue;
-    assert.ok(haveSameValues(previousRecords.get(key), records.get(key)), `${key} changed without an audit entry`);
+    assert.ok(
+      JSON.stringify(previousRecords.get(key)) === JSON.stringify(records.get(key)),
+      `${key} changed without an audit entry`,
+    );
   }
 }

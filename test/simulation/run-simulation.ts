@@ -6,6 +6,7 @@ import { RuleError } from '../../src/domain/violation';
 import { createTestBooks, type TestBooks, TODAY } from '../support/test-books';
 import { operationArbitrary, type RandomOperation } from './arbitraries';
 import { assertAgingMatchesBalances, assertAllFigures, getLatestDate, listSortedAging } from './assert-figures';
+import { assertPreviewStored, previewStep } from './assert-previews';
 import { assertChangesAudited, assertSameValue, assertStoredState } from './assert-state';
 import { MAX_DATE } from './model/account';
 import { createCustomer } from './model/settings';
@@ -58,6 +59,7 @@ async function runStep(sequence: Sequence, step: Step, lookbackDays: number): Pr
   const asOf = shiftDate(isDated ? String(step.eventDate) : shiftDate(getLatestDate(before), 1), -lookbackDays);
   const agingBefore = await fixture.books.read(listSortedAging, asOf);
 
+  const preview = predicted.violations.length === 0 ? await previewStep(fixture.books, step) : null;
   const code = await applyToBooks(fixture, step);
   const expectedCodes: (string | null)[] = predicted.violations.length > 0 ? predicted.violations : [null];
   assert.ok(expectedCodes.includes(code), `Violation is ${code}, expected one of ${JSON.stringify(expectedCodes)}`);
@@ -69,6 +71,7 @@ async function runStep(sequence: Sequence, step: Step, lookbackDays: number): Pr
   const newAuditEntries = await listAuditEntries(fixture, sequence.auditEntries.length);
   if (code === null) assertChangesAudited(before, after, newAuditEntries);
   else assertSameValue(newAuditEntries, [], 'audit entries of a refused command');
+  assertPreviewStored(preview, before, after, newAuditEntries);
   sequence.auditEntries.push(...newAuditEntries);
 
   const agingAfter = await fixture.books.read(listSortedAging, asOf);

@@ -1,9 +1,12 @@
 import type { AllocationPreference } from '../../domain/allocation';
-import { getLaterDate, type IsoDate, requireOnOrAfter } from '../../domain/date';
-import { type ChequePayment, type CollectionPlace, type Entry, isAdjustment } from '../../domain/entry';
+import { type IsoDate, requireOnOrAfter } from '../../domain/date';
+import { type ChequePayment, type Entry, isAdjustment } from '../../domain/entry';
 import { type Money, requireNonNegativeAmount } from '../../domain/money';
+import { getEarliestBankDate } from '../../domain/payment';
+import type { PaymentOptions } from '../../domain/payment-plan';
 import { parseNote, parseOptionalText, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
+import { sumBy } from '../../lib/collections';
 import type { ReadContext, Transaction } from '../context';
 import { type AdjustmentDecisions, applyCorrection, voidWithChildren } from '../corrections/apply-correction';
 import { closeDisputeAfterBounce } from '../disputes/dispute-commands';
@@ -11,7 +14,9 @@ import { endAllocations, insertAllocations, releaseAllocations } from '../entrie
 import { getActivePayment, listChildEntries, listTiedAdjustments } from '../entries/entry-queries';
 import { insertEntry, updateEntry } from '../entries/entry-writes';
 import { requireNotPresentedAgain, requireTodayOrOpenDay } from '../entries/guards';
+import { hasDeclinedRecovery } from '../entries/recoveries';
 import { type RecordedPayment, recordPayment } from '../payments/payment-commands';
+import { listOpenDebits, listPaidParts } from '../payments/payment-queries';
 
 interface ChequeEvent {
   paymentId: number;
@@ -34,7 +39,7 @@ async function getPendingCheque(context: ReadContext, paymentId: number): Promis
 
 export async function clearCheque(tx: Transaction, request: ChequeEvent & { bankReference?: string }): Promise<void> {
   const cheque = await getPendingCheque(tx, request.paymentId);
-  requireOnOrAfter(request.date, getLaterDate(cheque.date, cheque.chequeDate));
+  requireOnOrAfter(request.date, getEarliestBankDate(cheque));
   await requireTodayOrOpenDay(tx, request.date);
   const bankReference = parseOptionalText(request.bankReference, 'bankReference');
   await updateEntry(tx, {
@@ -67,7 +72,7 @@ export async function bounceCheque(tx: Transaction, request: BounceRequest): Pro
   const cheque = await getPendingCheque(tx, paymentId);
   const charge = requireNonNegativeAmount(request.charge ?? 0, 'charge');
   const note = parseNote(request.note);
-  await requireTodayOrOpenDay(tx, date);
+  await requireTodayOrOpenDay(tx, requireOnOrAfter(date, getEarliestBankDate(cheque)));
 
   for (const entry of [cheque, ...(await listChildEntries(tx, paymentId))]) await reverseEntry(tx, entry, date, note);
   await updateEntry(tx, { action: 'bounce', before: cheque, changes: { chequeStatus: 'bounced' }, reason: note });
@@ -117,17 +122,43 @@ export async function revertCheque(tx: Transaction, request: RevertRequest): Pro
   });
 }
 
+/** Returns the bills, waiver and recovery of a bounced cheque, as far as they still apply. */
+async function getRepeatedOptions(context: ReadContext, cheque: ChequePayment): Promise<PaymentOptions> {
+  const debits = await listOpenDebits(context, cheque.customerId);
+  const openAmounts = new Map(debits.map(({ id, openAmount }) => [id, openAmount]));
+  const waiver = (await listChildEntries(context, cheque.id)).find(({ kind }) => kind === 'waiver');
+  const paidParts = await listPaidParts(context, cheque.id, true);
+  const waivedParts = waiver ? await listPaidParts(context, waiver.id, true) : [];
+  const settledIds = new Set([...paidParts, ...waivedParts].map(({ debitId }) => debitId));
+  const shortfall = sumBy([...settledIds], (debitId) => openAmounts.get(debitId) ?? 0) + cheque.amount;
+  return {
+    choices: paidParts
+      .map(({ debitId, amount }) => ({ debitId, amount: Math.min(amount, openAmounts.get(debitId) ?? 0) }))
+      .filter(({ amount }) => amount > 0),
+    waivedAmount: waiver ? Math.max(Math.min(-waiver.amount, shortfall), 0) : 0,
+    recoversWriteOff: !(await hasDeclinedRecovery(context, cheque)),
+  };
+}
+
 /** Records a bounced cheque as a new pending payment. */
-export async function presentChequeAgain(
-  tx: Transaction,
-  { paymentId, date, place = 'office' }: ChequeEvent & { place?: CollectionPlace },
-): Promise<RecordedPayment> {
-  const { customerId, amount, chequeNumber, bank, chequeDate } = await getActiveCheque(tx, paymentId);
+export async function presentChequeAgain(tx: Transaction, { paymentId, date }: ChequeEvent): Promise<RecordedPayment> {
+  const cheque = await getActiveCheque(tx, paymentId);
   const bounce = (await listChildEntries(tx, paymentId)).find((child) => child.kind === 'bounce');
   if (!bounce) throw new RuleError({ code: 'chequeNotBounced' });
   await requireNotPresentedAgain(tx, paymentId);
   requireOnOrAfter(date, bounce.date);
 
-  const cheque = { method: 'cheque', chequeNumber, bank, chequeDate } as const;
-  return recordPayment(tx, { customerId, date, amount: -amount, place, ...cheque, presentedFromId: paymentId });
+  const { customerId, method, place, chequeNumber, bank, chequeDate } = cheque;
+  return recordPayment(tx, {
+    customerId,
+    method,
+    place,
+    chequeNumber,
+    bank,
+    chequeDate,
+    ...(await getRepeatedOptions(tx, cheque)),
+    date,
+    amount: -cheque.amount,
+    presentedFromId: paymentId,
+  });
 }

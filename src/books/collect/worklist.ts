@@ -25,7 +25,7 @@ export interface WorklistRow extends WorklistColumns {
   daysOverdue: number;
   paidToday: Money;
   hasOpenDispute: boolean;
-  /** Whether a bounce has reopened one of the customer's open bills. */
+  /** Whether a bounce has reopened one of the customer's open bills, and its cheque was not presented again. */
   hasBouncedCheque: boolean;
 }
 
@@ -67,7 +67,8 @@ const WITH_OPEN_DISPUTE = `SELECT customerId FROM dispute CROSS JOIN entry ON en
 const WITH_BOUNCED_CHEQUE = `
   SELECT cheque.customerId FROM entry cheque
   CROSS JOIN allocation ON creditId = cheque.id CROSS JOIN entry debit ON debit.id = debitId
-  WHERE cheque.chequeStatus = 'bounced' AND debit.openAmount > 0`;
+  WHERE cheque.chequeStatus = 'bounced' AND debit.openAmount > 0
+    AND NOT EXISTS (SELECT 1 FROM entry WHERE presentedFromId = cheque.id AND voidReason IS NULL)`;
 
 async function queryCustomerIds({ driver }: ReadContext, statement: string): Promise<Set<number>> {
   return new Set((await driver.query<{ customerId: number }>(statement)).map((row) => row.customerId));

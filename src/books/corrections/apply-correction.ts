@@ -1,18 +1,18 @@
 import type { AllocationPreference } from '../../domain/allocation';
-import type { Adjustment, Entry } from '../../domain/entry';
+import { isCashAccount } from '../../domain/cash-sale';
+import { type Decisions, type EntryQuestion, findAnswer } from '../../domain/decisions';
+import { type Adjustment, type Entry, isBouncedCheque } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { parseReason } from '../../domain/strings';
-import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../context';
 import { getCustomer } from '../customers/customer-store';
-import { listChildEntries } from '../entries/entry-queries';
+import { findPaidNowPayment, listChildEntries } from '../entries/entry-queries';
 import { updateEntry } from '../entries/entry-writes';
-import { requireVoidableEntry } from '../entries/guards';
+import { requireAnswers, requireVoidableEntry } from '../entries/guards';
 import { listUnrecoveredWriteOffs, trimRecoveries } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
 
-/** The owner's answer, by entry id, for each adjustment that an edit or void calls into question. */
-export type AdjustmentDecisions = Record<number, 'keep' | 'void'>;
+export type AdjustmentDecisions = Decisions;
 
 /** Returns the waivers and write-offs allocated to a debit. Without that debit they would become an advance. */
 export function listForgivingAdjustments({ driver }: ReadContext, debitId: number): Promise<Adjustment[]> {
@@ -23,12 +23,14 @@ export function listForgivingAdjustments({ driver }: ReadContext, debitId: numbe
   );
 }
 
-/** Throws `adjustmentDecisionRequired` unless `decisions` covers every one of `adjustments`. */
-function selectAdjustmentsToVoid(adjustments: Adjustment[], decisions: AdjustmentDecisions = {}): Adjustment[] {
-  if (adjustments.some(({ id }) => decisions[id] === undefined)) {
-    throw new RuleError({ code: 'adjustmentDecisionRequired', adjustments });
-  }
-  return adjustments.filter(({ id }) => decisions[id] === 'void');
+/** Returns the question about the money that was paid with `entry`, if it is a customer's bill and there is any. */
+export async function listPaidNowQuestions(
+  context: ReadContext,
+  entry: Entry,
+  topic: 'paymentOfVoidSale' | 'paymentOfMovedSale',
+): Promise<EntryQuestion[]> {
+  const payment = isCashAccount(entry.customerId) ? null : await findPaidNowPayment(context, entry);
+  return payment && !isBouncedCheque(payment) ? [{ topic, entry: payment }] : [];
 }
 
 /** Voids `entry` and everything tied to it. Call it from `Correction.applyChange`. */
@@ -67,12 +69,18 @@ async function listForgivenAdjustments(
   return adjustments.filter((adjustment) => adjustment.customerId === customerId);
 }
 
+function createAdjustmentQuestions(adjustments: Adjustment[]): EntryQuestion[] {
+  return adjustments.map((entry) => ({ topic: 'adjustment', entry }));
+}
+
 interface Correction {
   /** One for each affected account. */
   targets: readonly CorrectionTarget[];
   /** The adjustments that the change calls into question, whatever balance results. */
   dependents?: Adjustment[];
-  decisions: AdjustmentDecisions | undefined;
+  /** Other questions. An entry whose answer is `void` is voided here, and `applyChange` acts on any other answer. */
+  questions?: EntryQuestion[];
+  decisions: Decisions | undefined;
   /** Required only if an adjustment is voided or lowered. */
   reason: string | null | undefined;
   /** The request property that holds `reason`, if it has another name. */
@@ -91,15 +99,20 @@ interface Correction {
  */
 export async function applyCorrection(tx: Transaction, correction: Correction): Promise<void> {
   const getReason = (): string => parseReason(correction.reason, correction.reasonField);
-  const questioned: Adjustment[] = [];
+  const askedQuestions = new Map<number, EntryQuestion>();
 
-  /** A missing decision throws with every adjustment questioned so far, so that one answer covers them all. */
-  async function applyDecisions(candidates: Adjustment[]): Promise<number> {
-    const added = candidates.filter((candidate) => !questioned.some(({ id }) => id === candidate.id));
-    questioned.push(...added);
-    const voided = selectAdjustmentsToVoid(questioned, correction.decisions).filter((entry) => added.includes(entry));
-    for (const adjustment of voided) await voidWithChildren(tx, adjustment, getReason());
-    return voided.length;
+  /** A missing answer throws with every question so far, so that one reply covers them all. */
+  async function applyDecisions(questions: EntryQuestion[]): Promise<number> {
+    const voidedEntries: Entry[] = [];
+    for (const question of questions) {
+      const { entry } = question;
+      if (!askedQuestions.has(entry.id) && findAnswer(question, correction.decisions) === 'void')
+        voidedEntries.push(entry);
+      askedQuestions.set(entry.id, question);
+    }
+    requireAnswers([...askedQuestions.values()], correction.decisions);
+    for (const entry of voidedEntries) await voidWithChildren(tx, entry, getReason());
+    return voidedEntries.length;
   }
 
   async function trimAndSettle(customerId: number, preferences: AllocationPreference[]): Promise<Money> {
@@ -107,13 +120,14 @@ export async function applyCorrection(tx: Transaction, correction: Correction): 
     return settleAccount(tx, customerId, preferences);
   }
 
-  await applyDecisions(correction.dependents ?? []);
+  await applyDecisions([...(correction.questions ?? []), ...createAdjustmentQuestions(correction.dependents ?? [])]);
   const preferences = (await correction.applyChange?.()) ?? [];
   for (const target of correction.targets) {
     const { balance: previousBalance } = await getCustomer(tx, target.customerId);
     const balance = await trimAndSettle(target.customerId, preferences);
     if (balance >= Math.min(previousBalance, 0)) continue;
-    const voidedCount = await applyDecisions(await listForgivenAdjustments(tx, target, preferences));
+    const forgiven = await listForgivenAdjustments(tx, target, preferences);
+    const voidedCount = await applyDecisions(createAdjustmentQuestions(forgiven));
     if (voidedCount > 0) await trimAndSettle(target.customerId, []);
   }
 }

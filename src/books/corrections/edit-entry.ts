@@ -1,22 +1,26 @@
 import type { AllocationPreference } from '../../domain/allocation';
 import type { IsoDate } from '../../domain/date';
+import { type Decisions, findAnswer } from '../../domain/decisions';
 import type { Adjustment, Entry, EntryColumns } from '../../domain/entry';
+import { getConfirmationChanges } from '../../domain/payment';
 import { parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
 import { sumBy } from '../../lib/collections';
 import type { Transaction } from '../context';
+import { sumDisputedAmount } from '../entries/adjustment-limits';
 import { releaseAllocations } from '../entries/allocations';
-import { listTiedAdjustments } from '../entries/entry-queries';
+import { getActivePayment, listTiedAdjustments } from '../entries/entry-queries';
 import { type EntryChange, updateEntry } from '../entries/entry-writes';
 import { requireEditableEntry, requireMutableEntry, requireOpenDay } from '../entries/guards';
-import { type AdjustmentDecisions, applyCorrection, listForgivingAdjustments } from './apply-correction';
+import { updateRecovery } from '../entries/recoveries';
+import { applyCorrection, listForgivingAdjustments, listPaidNowQuestions } from './apply-correction';
 
 export interface EditOptions {
   reason: string;
-  decisions?: AdjustmentDecisions;
+  decisions?: Decisions;
 }
 
-interface EntryEdit extends EditOptions, Pick<EntryChange, 'changes' | 'related'> {
+interface EntryEdit extends Pick<EntryChange, 'changes' | 'related'> {
   before: Entry;
   /** Replaces the entry's allocations. By default they are kept as far as the new amount allows. */
   preferences?: AllocationPreference[];
@@ -24,10 +28,14 @@ interface EntryEdit extends EditOptions, Pick<EntryChange, 'changes' | 'related'
 
 type EditedEntry = Pick<EntryColumns, 'customerId' | 'date' | 'dueDate' | 'amount'>;
 
+/** A recovery is never in question: it follows its payment. */
 async function listDependents(tx: Transaction, before: Entry, after: EditedEntry): Promise<Adjustment[]> {
   const isMoved = after.customerId !== before.customerId;
+  const tied = (await listTiedAdjustments(tx, before.id)).filter(
+    ({ kind }) => kind !== 'recovery' && (after.amount !== before.amount || (isMoved && kind === 'waiver')),
+  );
   const forgiving = isMoved || after.amount < before.amount ? await listForgivingAdjustments(tx, before.id) : [];
-  return after.amount === before.amount ? forgiving : [...(await listTiedAdjustments(tx, before.id)), ...forgiving];
+  return [...tied, ...forgiving];
 }
 
 function getChildChanges(
@@ -49,6 +57,9 @@ async function applyEdit(tx: Transaction, edit: EntryEdit, reason: string): Prom
   if (before.kind === 'sale' && sumBy(children, (child) => Math.max(-child.amount, 0)) > after.amount) {
     throw new RuleError({ code: 'exceedsSaleTotal', maxAmount: after.amount });
   }
+  if (before.kind === 'payment' && after.amount > before.amount && sumDisputedAmount(children) > -after.amount) {
+    throw new RuleError({ code: 'exceedsPayment', maxAmount: -after.amount });
+  }
 
   if (edit.preferences) await releaseAllocations(tx, before.id);
   const released = await updateEntry(tx, { action: 'edit', before, changes, related, reason });
@@ -59,21 +70,44 @@ async function applyEdit(tx: Transaction, edit: EntryEdit, reason: string): Prom
     await requireMutableEntry(tx, child);
     preferences.push(...(await updateEntry(tx, { action: 'edit', before: child, changes: moved, reason })));
   }
+  if (before.kind === 'payment') await updateRecovery(tx, before, after, reason);
   return preferences;
 }
 
+/** Gives a bill's "Paid now" payment the bill's new customer and date, and returns the allocations to make again. */
+async function movePayment(
+  tx: Transaction,
+  paymentId: number,
+  { customerId, date }: EditedEntry,
+  reason: string,
+): Promise<AllocationPreference[]> {
+  const before = await getActivePayment(tx, paymentId);
+  await requireEditableEntry(tx, before);
+  const changes = { customerId, date, ...getConfirmationChanges(before, { ...before, date }) };
+  return applyEdit(tx, { before, changes }, reason);
+}
+
 /** The steps common to every edit: guards, tied adjustments, audit and reallocation. */
-export async function editEntry(tx: Transaction, edit: EntryEdit): Promise<void> {
+export async function editEntry(tx: Transaction, edit: EntryEdit & EditOptions): Promise<void> {
   const { before, decisions } = edit;
   const after = { ...before, ...edit.changes };
   const reason = parseReason(edit.reason);
   await requireEditableEntry(tx, before);
   await requireOpenDay(tx, after.date);
+  const isMoved = after.customerId !== before.customerId || after.date !== before.date;
+  const questions = isMoved ? await listPaidNowQuestions(tx, before, 'paymentOfMovedSale') : [];
   await applyCorrection(tx, {
     targets: [...new Set([before.customerId, after.customerId])].map((customerId) => ({ id: before.id, customerId })),
     dependents: await listDependents(tx, before, after),
+    questions,
     decisions,
     reason,
-    applyChange: () => applyEdit(tx, edit, reason),
+    async applyChange() {
+      const preferences = await applyEdit(tx, edit, reason);
+      for (const { entry } of questions.filter((question) => findAnswer(question, decisions) === 'move')) {
+        preferences.push(...(await movePayment(tx, entry.id, after, reason)));
+      }
+      return preferences;
+    },
   });
 }

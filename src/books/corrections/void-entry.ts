@@ -1,19 +1,15 @@
+import type { Decisions } from '../../domain/decisions';
 import { parseReason } from '../../domain/strings';
 import type { Transaction } from '../context';
 import { getActiveEntry } from '../entries/entry-queries';
 import { requireMutableEntry } from '../entries/guards';
-import {
-  type AdjustmentDecisions,
-  applyCorrection,
-  listForgivingAdjustments,
-  voidWithChildren,
-} from './apply-correction';
+import { applyCorrection, listForgivingAdjustments, listPaidNowQuestions, voidWithChildren } from './apply-correction';
 import type { EditOptions } from './edit-entry';
 
 export interface VoidRequest {
   entryId: number;
   reason: string;
-  decisions?: AdjustmentDecisions;
+  decisions?: Decisions;
 }
 
 /** Voids a sale, a payment or an adjustment. */
@@ -28,6 +24,7 @@ export async function voidEntry(tx: Transaction, request: VoidRequest): Promise<
   await applyCorrection(tx, {
     targets: [entry],
     dependents: await listForgivingAdjustments(tx, entry.id),
+    questions: await listPaidNowQuestions(tx, entry, 'paymentOfVoidSale'),
     decisions: request.decisions,
     reason,
     applyChange: () => voidWithChildren(tx, entry, reason),

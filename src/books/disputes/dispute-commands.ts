@@ -5,7 +5,7 @@ import { parseNote, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../context';
 import { type AdjustmentDecisions, applyCorrection } from '../corrections/apply-correction';
-import { requireWithinSaleTotal } from '../entries/adjustment-limits';
+import { requireWithinPayment, requireWithinSaleTotal } from '../entries/adjustment-limits';
 import { getActiveEntry, getActiveSaleOrPayment } from '../entries/entry-queries';
 import { insertEntry } from '../entries/entry-writes';
 import { findOpenDispute, requireNoOpenDispute, requireTodayOrOpenDay } from '../entries/guards';
@@ -58,6 +58,7 @@ export async function acceptDispute(tx: Transaction, request: Acceptance): Promi
   const dispute = await getOpenDispute(tx, request.disputeId);
   const parent = await getActiveEntry(tx, dispute.entryId);
   if (parent.kind === 'sale' && amount < 0) await requireWithinSaleTotal(tx, parent, -amount);
+  if (parent.kind === 'payment' && amount > 0) await requireWithinPayment(tx, parent, amount);
   if (tx.today < parent.date) throw new RuleError({ code: 'clockBehind', minDate: parent.date });
   await requireTodayOrOpenDay(tx, tx.today);
 

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../domain/date';
-import type { Adjustment, Sale } from '../../domain/entry';
+import type { Adjustment, Entry, Payment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
 import { sumBy } from '../../lib/collections';
@@ -42,6 +42,16 @@ export async function getCreditableAmount(context: ReadContext, sale: Sale): Pro
 export async function requireWithinSaleTotal(context: ReadContext, sale: Sale, creditAmount: Money): Promise<void> {
   const maxAmount = await getCreditableAmount(context, sale);
   if (creditAmount > maxAmount) throw new RuleError({ code: 'exceedsSaleTotal', maxAmount }, 'amount');
+}
+
+/** Returns how much of a payment its accepted disputes have taken back. */
+export function sumDisputedAmount(children: readonly Entry[]): Money {
+  return sumBy(children, ({ kind, amount }) => (kind === 'dispute' ? amount : 0));
+}
+
+export async function requireWithinPayment(context: ReadContext, payment: Payment, debitAmount: Money): Promise<void> {
+  const maxAmount = Math.max(-payment.amount - sumDisputedAmount(await listChildEntries(context, payment.id)), 0);
+  if (debitAmount > maxAmount) throw new RuleError({ code: 'exceedsPayment', maxAmount }, 'amount');
 }
 
 /** Returns the customer's write-offs, and the recoveries that no bounce has reversed, in order of entry. */

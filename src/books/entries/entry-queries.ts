@@ -42,3 +42,13 @@ export function listChildEntries({ driver }: ReadContext, parentId: number): Pro
 export async function listTiedAdjustments(context: ReadContext, parentId: number): Promise<Adjustment[]> {
   return (await listChildEntries(context, parentId)).filter(isAdjustment);
 }
+
+/** Returns the payment that was saved with `entry` as "Paid now", while the two have the same customer and date. */
+export async function findPaidNowPayment({ driver }: ReadContext, entry: Entry): Promise<Payment | null> {
+  if (entry.kind !== 'sale') return null;
+  const [payment] = await driver.query<Payment>(
+    'SELECT * FROM entry WHERE paidWithSaleId = ? AND customerId = ? AND date = ? AND voidReason IS NULL',
+    [entry.id, entry.customerId, entry.date],
+  );
+  return payment ?? null;
+}

@@ -27,7 +27,9 @@ export async function insertEntry(tx: Transaction, fields: NewEntry): Promise<nu
 
   markAccountsChanged(tx, [fields]);
   const after = { customerId, date, amount, method };
-  await recordAudit(tx, { entity: getAuditEntity(kind), entityId: entry.id, action: 'create', after });
+  const entity = getAuditEntity(kind);
+  const reason = entity === 'adjustment' ? fields.note : null;
+  await recordAudit(tx, { entity, entityId: entry.id, action: 'create', after, reason });
   return entry.id;
 }
 

@@ -1,5 +1,6 @@
 import { type ClosedDays, requireOpenDate, requireTodayOrOpenDate } from '../../domain/closed-days';
 import { type IsoDate, requireValidDate } from '../../domain/date';
+import { type Decisions, type EntryQuestion, findAnswer } from '../../domain/decisions';
 import { type Entry, isBouncedCheque } from '../../domain/entry';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext } from '../context';
@@ -69,4 +70,11 @@ export async function requireVoidableEntry(context: ReadContext, entry: Entry): 
   await requireMutableEntry(context, entry);
   if (isBouncedCheque(entry)) await requireNotPresentedAgain(context, entry.id);
   for (const child of await listChildEntries(context, entry.id)) await requireVoidableEntry(context, child);
+}
+
+/** Throws `decisionRequired`, with all of `questions`, unless each has its answer. */
+export function requireAnswers(questions: EntryQuestion[], decisions: Decisions | undefined): void {
+  if (questions.some((question) => findAnswer(question, decisions) === null)) {
+    throw new RuleError({ code: 'decisionRequired', questions });
+  }
 }

@@ -1,10 +1,18 @@
-import type { EntryColumns, Payment } from '../../domain/entry';
+import type { AllocationPreference } from '../../domain/allocation';
+import type { Payment } from '../../domain/entry';
 import { type Money, requireNonNegativeAmount, requirePositiveAmount } from '../../domain/money';
-import { calculateRecovery, parsePayment, type PaymentInput } from '../../domain/payment';
+import { getConfirmationChanges, parsePayment, type PaymentInput } from '../../domain/payment';
+import {
+  allocatePayment,
+  type AllocationChoice,
+  type PayerAccount,
+  type PaymentOptions,
+  planPayment,
+} from '../../domain/payment-plan';
 import { RuleError } from '../../domain/violation';
 import { groupBy, sumBy } from '../../lib/collections';
 import { reserveNumbers } from '../business/sequences';
-import type { Transaction } from '../context';
+import type { ReadContext, Transaction } from '../context';
 import { editEntry, type EditOptions } from '../corrections/edit-entry';
 import { getCustomer } from '../customers/customer-store';
 import { getWrittenOffAmount, requireWithinBalance } from '../entries/adjustment-limits';
@@ -13,24 +21,13 @@ import { insertEntry } from '../entries/entry-writes';
 import { requireOpenDay } from '../entries/guards';
 import { insertRecovery } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
+import { listOpenDebits, listPaidParts, type OpenDebit } from './payment-queries';
 
-/** The part of a payment that the owner assigns to one bill. */
-export interface AllocationChoice {
-  debitId: number;
-  amount: Money;
-}
-
-export interface PaymentRequest extends PaymentInput {
+export interface PaymentRequest extends PaymentInput, Pick<PaymentOptions, 'choices'> {
   customerId: number;
-  /** Whatever is not chosen is allocated oldest first. */
-  choices?: AllocationChoice[];
 }
 
-export interface NewPaymentRequest extends PaymentRequest {
-  /** "Waive the rest": recorded as a waiver tied to the payment. */
-  waivedAmount?: Money;
-  /** Whether an excess recovers earlier write-offs instead of becoming an advance. Defaults to true. */
-  recoversWriteOff?: boolean;
+export interface NewPaymentRequest extends PaymentRequest, PaymentOptions {
   /** Set by `presentChequeAgain`. */
   presentedFromId?: number;
   /** Set by `recordCounterSale`. */
@@ -43,38 +40,40 @@ export interface RecordedPayment {
   balance: Money;
 }
 
-/** In an edit, what `editedPaymentId` already pays of a bill counts as open. */
-async function requireValidChoices(tx: Transaction, request: PaymentRequest, editedPaymentId?: number): Promise<void> {
-  const { choices = [], customerId } = request;
+async function getPayerAccount(context: ReadContext, customerId: number, amount: Money): Promise<PayerAccount> {
+  const { balance } = await getCustomer(context, customerId);
+  return {
+    balance,
+    debits: await listOpenDebits(context, customerId),
+    // Write-offs matter only to a payment beyond the balance.
+    writtenOffAmount: amount > balance ? await getWrittenOffAmount(context, customerId) : 0,
+  };
+}
+
+function requireValidChoices(debits: PayerAccount['debits'], { choices = [] }: PaymentRequest): void {
   for (const [debitId, group] of groupBy(choices, (choice) => choice.debitId)) {
-    const [debit] = await tx.driver.query<{ available: Money }>(
-      `SELECT openAmount + (SELECT ifnull(sum(amount), 0) FROM allocation
-         WHERE debitId = entry.id AND creditId = ? AND endDate IS NULL) AS available
-       FROM entry WHERE id = ? AND customerId = ? AND amount > 0`,
-      [editedPaymentId ?? null, debitId, customerId],
-    );
-    const maxAmount = debit?.available ?? 0;
+    const maxAmount = debits.find(({ id }) => id === debitId)?.openAmount ?? 0;
     if (sumBy(group, (choice) => requirePositiveAmount(choice.amount, 'choices')) > maxAmount) {
       throw new RuleError({ code: 'exceedsOpenAmount', maxAmount }, 'choices');
     }
   }
-  if (sumBy(choices, (choice) => choice.amount) > request.amount) {
-    throw new RuleError({ code: 'choicesExceedPayment' }, 'choices');
-  }
+}
+
+function createPreferences(creditId: number, parts: readonly AllocationChoice[]): AllocationPreference[] {
+  return parts.map((part) => ({ ...part, creditId }));
 }
 
 export async function recordPayment(tx: Transaction, request: NewPaymentRequest): Promise<RecordedPayment> {
-  const { customerId, date, choices = [], waivedAmount = 0, recoversWriteOff = true } = request;
+  const { customerId, date, amount, waivedAmount = 0 } = request;
   const fields = parsePayment(request);
   await requireOpenDay(tx, date);
-  await requireValidChoices(tx, request);
-  const customer = await getCustomer(tx, customerId);
-  const remainder = customer.balance - request.amount;
+  const account = await getPayerAccount(tx, customerId, amount);
+  requireValidChoices(account.debits, request);
   if (requireNonNegativeAmount(waivedAmount, 'waivedAmount') > 0) {
-    await requireWithinBalance(tx, { customerId, date, amount: waivedAmount, balance: remainder }, 'waivedAmount');
+    const balance = account.balance - amount;
+    await requireWithinBalance(tx, { customerId, date, amount: waivedAmount, balance }, 'waivedAmount');
   }
-  const writtenOff = recoversWriteOff && remainder < 0 ? await getWrittenOffAmount(tx, customerId) : 0;
-  const recovery = calculateRecovery(request.amount, customer.balance, writtenOff);
+  const plan = planPayment(account, amount, request);
 
   const paymentId = await insertEntry(tx, {
     kind: 'payment',
@@ -85,8 +84,8 @@ export async function recordPayment(tx: Transaction, request: NewPaymentRequest)
     presentedFromId: request.presentedFromId,
     paidWithSaleId: request.paidWithSaleId,
   });
-  const preferences = choices.map((choice) => ({ ...choice, creditId: paymentId }));
-  if (recovery > 0) await insertRecovery(tx, { id: paymentId, customerId, date }, recovery);
+  const preferences = createPreferences(paymentId, plan.paidParts);
+  if (plan.recoveredAmount > 0) await insertRecovery(tx, { id: paymentId, customerId, date }, plan.recoveredAmount);
   if (waivedAmount > 0) {
     const waiverId = await insertEntry(tx, {
       kind: 'waiver',
@@ -95,23 +94,22 @@ export async function recordPayment(tx: Transaction, request: NewPaymentRequest)
       date,
       amount: -waivedAmount,
     });
-    preferences.push(...choices.map(({ debitId }) => ({ debitId, creditId: waiverId, amount: waivedAmount })));
+    preferences.push(...createPreferences(waiverId, plan.waivedParts));
   }
 
   const balance = await settleAccount(tx, customerId, preferences);
   return { payment: await getActivePayment(tx, paymentId), balance };
 }
 
-/** The bank's confirmation no longer applies once the edit changes what the bank confirmed. */
-function isConfirmationValid(before: Payment, after: Pick<EntryColumns, keyof PaymentInput>): boolean {
-  return (
-    before.method !== 'cash' &&
-    before.confirmedOn !== null &&
-    before.method === after.method &&
-    before.amount === after.amount &&
-    before.confirmedOn >= after.date &&
-    before.confirmedOn >= (after.chequeDate ?? after.date)
-  );
+/** What the audit log keeps of the debits that a payment pays. */
+export type PaidBill = Pick<OpenDebit, 'kind' | 'number'> & { amount: Money };
+
+function listPaidBills(debits: OpenDebit[], parts: readonly AllocationChoice[]): PaidBill[] {
+  const amounts = new Map(parts.map(({ debitId, amount }) => [debitId, amount]));
+  return debits.flatMap(({ id, kind, number }) => {
+    const amount = amounts.get(id);
+    return amount === undefined ? [] : { kind, number, amount };
+  });
 }
 
 /** Without `choices` the payment keeps its allocations; an empty array reallocates it oldest first. */
@@ -120,19 +118,28 @@ export async function editPayment(
   paymentId: number,
   request: PaymentRequest & EditOptions,
 ): Promise<void> {
-  const { customerId, reason, decisions } = request;
+  const { customerId, choices, reason, decisions } = request;
   const before = await getActivePayment(tx, paymentId);
   const fields = parsePayment(request);
-  await requireValidChoices(tx, request, paymentId);
-
-  const confirmation: Partial<EntryColumns> = isConfirmationValid(before, fields)
-    ? {}
-    : { confirmedOn: null, bankReference: null, chequeStatus: fields.method === 'cheque' ? 'pending' : null };
-  await editEntry(tx, {
+  const edit = {
     before,
-    changes: { customerId, ...fields, ...confirmation },
-    preferences: request.choices?.map((choice) => ({ ...choice, creditId: paymentId })),
+    changes: { customerId, ...fields, ...getConfirmationChanges(before, fields) },
     reason,
     decisions,
-  });
+  };
+  if (!choices) return editEntry(tx, edit);
+
+  const debits = await listOpenDebits(tx, customerId, paymentId);
+  requireValidChoices(debits, request);
+  const { paidParts } = allocatePayment(debits, request.amount, { choices });
+  const related = {
+    before: {
+      paidBills: listPaidBills(
+        await listOpenDebits(tx, before.customerId, paymentId),
+        await listPaidParts(tx, paymentId),
+      ),
+    },
+    after: { paidBills: listPaidBills(debits, paidParts) },
+  };
+  await editEntry(tx, { ...edit, related, preferences: createPreferences(paymentId, choices) });
 }

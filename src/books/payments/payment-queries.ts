@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../domain/date';
 import type { CollectionPlace, EntryColumns, PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
+import type { AllocationChoice } from '../../domain/payment-plan';
 import type { ReadContext } from '../context';
 import { type Account, getAccount } from '../customers/account';
 import { getWrittenOffAmount } from '../entries/adjustment-limits';
@@ -32,14 +33,15 @@ const OPEN_DEBITS = `
     UNION ALL SELECT debitId, amount FROM allocation WHERE creditId = ? AND endDate IS NULL)
   CROSS JOIN entry USING (id) WHERE customerId = ? GROUP BY id ORDER BY date, id`;
 
-// A payment saved together with its bill is taken at the counter, and says nothing about where the round is.
+// A payment saved together with its bill is taken at the counter, and says nothing about where the round is. A cheque
+// that is presented again is no new collection at all.
 const PAYMENT_HABITS = `
   SELECT
-    (SELECT method FROM entry WHERE customerId = ? AND kind = 'payment' AND voidReason IS NULL
+    (SELECT method FROM entry WHERE customerId = ? AND kind = 'payment' AND voidReason IS NULL AND presentedFromId IS NULL
      ORDER BY date DESC, id DESC LIMIT 1) AS lastMethod,
     (SELECT place FROM entry WHERE kind = 'payment' AND voidReason IS NULL
        AND id > (SELECT max(id) - 1000 FROM entry)
-       AND paidWithSaleId IS NULL
+       AND paidWithSaleId IS NULL AND presentedFromId IS NULL
      ORDER BY id DESC LIMIT 1) AS lastPlace`;
 
 /** Returns the customer's open debits, oldest first. What `editedPaymentId` has paid counts as open. */
@@ -49,6 +51,19 @@ export function listOpenDebits(
   editedPaymentId: number | null = null,
 ): Promise<OpenDebit[]> {
   return driver.query(OPEN_DEBITS, [customerId, editedPaymentId, customerId]);
+}
+
+/** Returns what a credit pays of each debit or, with `hasBounced`, what it paid until its cheque bounced. */
+export function listPaidParts(
+  { driver }: ReadContext,
+  creditId: number,
+  hasBounced = false,
+): Promise<AllocationChoice[]> {
+  return driver.query(
+    `SELECT debitId, sum(amount) AS amount FROM allocation WHERE creditId = ? AND (endDate IS NOT NULL) = ?
+     GROUP BY debitId ORDER BY min(id)`,
+    [creditId, Number(hasBounced)],
+  );
 }
 
 export async function getPaymentContext(

@@ -1,6 +1,6 @@
-import type { Entry, Payment, Sale } from '../../domain/entry';
+import type { Payment, Sale } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
-import type { ReadContext, Transaction } from '../context';
+import type { Transaction } from '../context';
 import { recordPayment } from '../payments/payment-commands';
 import { recordSale, type SaleRequest } from './sale-commands';
 
@@ -30,14 +30,4 @@ export async function recordCounterSale(
     choices: sale.openAmount > 0 ? [{ debitId: sale.id, amount: Math.min(amount, sale.openAmount) }] : [],
   });
   return { entries: [sale, paid.payment], balance: paid.balance };
-}
-
-/** Returns the payment that `recordCounterSale` saved with `entry`, while the two have the same customer and date. */
-export async function findPaidNowPayment({ driver }: ReadContext, entry: Entry): Promise<Payment | null> {
-  if (entry.kind !== 'sale') return null;
-  const [payment] = await driver.query<Payment>(
-    'SELECT * FROM entry WHERE paidWithSaleId = ? AND customerId = ? AND date = ? AND voidReason IS NULL',
-    [entry.id, entry.customerId, entry.date],
-  );
-  return payment ?? null;
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { findReturnAmount, recordReturn } from '../../books/adjustments/record-return';
+import type { Transaction } from '../../books/context';
 import type { IsoDate } from '../../domain/date';
+import type { Decisions } from '../../domain/decisions';
 import type { Sale } from '../../domain/entry';
 import { parseMoney } from '../../domain/money';
 import { parseQuantity } from '../../domain/quantity';
@@ -14,12 +16,11 @@ import { formatLabel } from '../../text/presets';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { useTranslator } from '../../ui/use-translator';
 import { EntryDateField } from '../common/entry-date-field';
-import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
-import { ReasonField } from '../common/reason-field';
-import { useBooks, useCurrency, useToday } from '../common/services';
-import { useFormAction } from '../common/use-action';
+import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useDateRollover } from '../common/use-date-rollover';
+import { CorrectionSheet } from '../corrections/correction-sheet';
 
 interface ReturnValues {
   mode: 'weight' | 'amount';
@@ -79,7 +80,6 @@ interface ReturnSheetProps {
 
 export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const currency = useCurrency();
   const firstMeasuredIndex = lines.findIndex((line) => line.unit !== null);
   const hasMeasuredLine = firstMeasuredIndex >= 0;
@@ -94,19 +94,25 @@ export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNo
     },
   });
   const mode = useWatch({ control: form.control, name: 'mode' });
-  const action = useFormAction(form, {
-    execute({ date, note, ...values }, decisions) {
-      const returned =
-        values.mode === 'weight'
-          ? { lineIndex: Number(values.lineIndex), quantityThousandths: parseQuantity(values.quantity, 'quantity') }
-          : { amount: parseMoney(values.amount, currency, 'amount') };
-      return books.write(recordReturn, { saleId: sale.id, date, note, decisions, ...returned });
-    },
-    onSuccess: onClose,
-  });
+  useDateRollover(form);
+
+  function saveReturn(tx: Transaction, { date, note, ...values }: ReturnValues, decisions: Decisions): Promise<number> {
+    const returned =
+      values.mode === 'weight'
+        ? { lineIndex: Number(values.lineIndex), quantityThousandths: parseQuantity(values.quantity, 'quantity') }
+        : { amount: parseMoney(values.amount, currency, 'amount') };
+    return recordReturn(tx, { saleId: sale.id, date, note, decisions, ...returned });
+  }
 
   return (
-    <FormSheet title={t('returns.title')} submitLabel={t('returns.save')} form={form} action={action} onClose={onClose}>
+    <CorrectionSheet
+      title={t('returns.title')}
+      submitLabel={t('returns.save')}
+      form={form}
+      command={saveReturn}
+      reason={{ name: 'note', suggestions: ['shortWeight', 'spoiled', 'returnedUnsold'] }}
+      onClose={onClose}
+    >
       {hasMeasuredLine && (
         <FormChipGroup
           form={form}
@@ -121,8 +127,7 @@ export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNo
       ) : (
         <MoneyField form={form} name="amount" label={t('common.amount')} variant="figure" />
       )}
-      <ReasonField form={form} name="note" suggestions={['shortWeight', 'spoiled', 'returnedUnsold']} />
       <EntryDateField form={form} name="date" minDate={sale.date} />
-    </FormSheet>
+    </CorrectionSheet>
   );
 }

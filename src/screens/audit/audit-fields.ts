@@ -1,5 +1,6 @@
 import countryNames from 'countries-list/minimal/countries.en.min.json';
 import type { AuditRecord } from '../../books/audit/audit-records';
+import type { PaidBill } from '../../books/payments/payment-commands';
 import type { Dispute } from '../../books/tables';
 import { type Currency, getCurrency } from '../../domain/currency';
 import { getLocalDate, type Timestamp } from '../../domain/date';
@@ -7,7 +8,7 @@ import type { Money } from '../../domain/money';
 import { type CountryCode, formatPhoneNumber } from '../../domain/phone-number';
 import type { Unit } from '../../domain/quantity';
 import type { SaleLine } from '../../domain/sale-total';
-import { describeLineQuantity } from '../../text/entries';
+import { describeLineQuantity, getEntryTitle } from '../../text/entries';
 import { formatDate, formatTime } from '../../text/format-date';
 import { describeCashDifference, formatBalance, formatMoney } from '../../text/format-money';
 import { joinList } from '../../text/format-text';
@@ -47,6 +48,11 @@ function formatLines(t: Translator, lines: SaleLine[], { currency }: FormatConte
   const describePrice = (line: SaleLine): string =>
     line.unit === null ? formatMoney(line.amount, currency) : describeLineQuantity(t, line, currency);
   return lines.map((line) => `${formatLabel(t, line.item)} ${describePrice(line)}`).join(' + ');
+}
+
+function formatPaidBills(t: Translator, bills: PaidBill[], { currency }: FormatContext): string {
+  const parts = bills.map((bill) => `${getEntryTitle(t, bill)} (${formatMoney(bill.amount, currency)})`);
+  return parts.length === 0 ? t('audit.values.none') : parts.join(' + ');
 }
 
 function formatTimestamp(t: Translator, timestamp: Timestamp): string {
@@ -95,6 +101,7 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
   method: (t) => defineEnumField(t('entry.fields.method'), 'methods'),
   paidBy: (t) => defineEnumField(t('expenses.paidBy'), 'expenses.paidByLabels'),
   place: (t) => defineEnumField(t('entry.fields.place'), 'places'),
+  paidBills: (t) => ({ label: t('entry.pays'), format: formatPaidBills }),
   chequeNumber: (t) => ({ label: t('payment.chequeNumber') }),
   bank: (t) => ({ label: t('entry.fields.bank') }),
   chequeDate: (t) => ({ label: t('entry.fields.chequeDate'), format: formatDate }),

@@ -28,7 +28,7 @@ export function ChequeButtons({ cheque, onSelect }: ChequeButtonsProps): ReactNo
           key={action}
           variant="outline"
           label={t(`cheques.actions.${action}`)}
-          disabled={action === 'clear' && isPostDated(cheque, today)}
+          disabled={cheque.chequeStatus === 'pending' && isPostDated(cheque, today)}
           onPress={() => onSelect(action)}
         />
       ))}

@@ -2,19 +2,19 @@ import type { ComponentType, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { CustomerPayment } from '../../books/bank/bank-queries';
 import { bounceCheque, clearCheque, presentChequeAgain, revertCheque } from '../../books/bank/cheque-commands';
-import { getLaterDate } from '../../domain/date';
 import type { ChequePayment } from '../../domain/entry';
 import { parseOptionalMoney } from '../../domain/money';
+import { getEarliestBankDate } from '../../domain/payment';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { EntryCard } from '../common/entry-card';
 import { EntryDateField } from '../common/entry-date-field';
-import { ReasonSheet } from '../common/failure-notice';
 import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
-import { ReasonField } from '../common/reason-field';
 import { useBooks, useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
+import { useDateRollover } from '../common/use-date-rollover';
+import { CorrectionSheet, ReviewSheet } from '../corrections/correction-sheet';
 import type { ChequeAction } from './cheque-buttons';
 
 interface ChequeSheetProps {
@@ -28,73 +28,82 @@ function ClearSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
   const t = useTranslator();
   const books = useBooks();
   const form = useForm({ defaultValues: { date: useToday() } });
+  useDateRollover(form);
   const action = useFormAction(form, {
     execute: ({ date }) => books.write(clearCheque, { paymentId: cheque.id, date }),
     onSuccess: onClose,
   });
-  const minDate = getLaterDate(cheque.date, cheque.chequeDate);
   return (
     <FormSheet title={label} submitLabel={label} form={form} action={action} onClose={onClose}>
       <EntryCard entry={cheque} />
-      <EntryDateField form={form} name="date" label={t('entry.fields.clearedOn')} minDate={minDate} />
+      <EntryDateField
+        form={form}
+        name="date"
+        label={t('entry.fields.clearedOn')}
+        minDate={getEarliestBankDate(cheque)}
+      />
     </FormSheet>
   );
 }
 
 function BounceSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const currency = useCurrency();
   const form = useForm({ defaultValues: { date: useToday(), charge: '', note: '' } });
-  const action = useFormAction(form, {
-    execute(values, decisions) {
-      const charge = parseOptionalMoney(values.charge, currency, 'charge') ?? 0;
-      return books.write(bounceCheque, { ...values, paymentId: cheque.id, charge, decisions });
-    },
-    onSuccess: onClose,
-  });
+  useDateRollover(form);
   return (
-    <FormSheet title={label} submitLabel={label} form={form} action={action} onClose={onClose}>
+    <CorrectionSheet
+      title={label}
+      submitLabel={label}
+      form={form}
+      command={(tx, values, decisions) => {
+        const charge = parseOptionalMoney(values.charge, currency, 'charge') ?? 0;
+        return bounceCheque(tx, { ...values, paymentId: cheque.id, charge, decisions });
+      }}
+      reason={{ name: 'note', suggestions: ['notEnoughFunds', 'signatureDiffers', 'paymentStopped'] }}
+      onClose={onClose}
+    >
       <EntryCard entry={cheque} />
-      <Text>{t('cheques.bounceMessage')}</Text>
-      <EntryDateField form={form} name="date" label={t('cheques.bouncedOn')} minDate={cheque.date} />
+      <EntryDateField form={form} name="date" label={t('cheques.bouncedOn')} minDate={getEarliestBankDate(cheque)} />
       <MoneyField form={form} name="charge" label={t('cheques.charge')} hint={t('cheques.chargeHint')} />
-      <ReasonField form={form} name="note" suggestions={['notEnoughFunds', 'signatureDiffers', 'paymentStopped']} />
-    </FormSheet>
+    </CorrectionSheet>
   );
 }
 
 function PresentSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const form = useForm({ defaultValues: { date: useToday() } });
-  const action = useFormAction(form, {
-    execute: ({ date }) => books.write(presentChequeAgain, { paymentId: cheque.id, date }),
-    onSuccess: onClose,
-  });
+  useDateRollover(form);
   return (
-    <FormSheet title={label} submitLabel={label} form={form} action={action} onClose={onClose}>
+    <CorrectionSheet
+      title={label}
+      submitLabel={label}
+      form={form}
+      command={(tx, { date }) => presentChequeAgain(tx, { paymentId: cheque.id, date })}
+      onClose={onClose}
+    >
       <EntryCard entry={cheque} />
       <Text>{t('cheques.presentMessage')}</Text>
       <EntryDateField form={form} name="date" label={t('cheques.presentedOn')} minDate={cheque.date} />
-    </FormSheet>
+    </CorrectionSheet>
   );
 }
 
 function RevertSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   return (
-    <ReasonSheet
+    <ReviewSheet
       title={label}
-      message={
-        cheque.chequeStatus === 'bounced' ? t('cheques.revertBouncedMessage') : t('cheques.revertClearedMessage')
-      }
-      confirmLabel={label}
-      suggestions={['markedByMistake', 'wrongCheque', 'theBankCorrectedIt']}
-      execute={(reason, decisions) => books.write(revertCheque, { paymentId: cheque.id, reason, decisions })}
+      submitLabel={label}
+      reasons={['markedByMistake', 'wrongCheque', 'theBankCorrectedIt']}
+      command={(tx, options) => revertCheque(tx, { paymentId: cheque.id, ...options })}
       onClose={onClose}
-    />
+    >
+      <EntryCard entry={cheque} />
+      <Text>
+        {t(cheque.chequeStatus === 'bounced' ? 'cheques.revertBouncedMessage' : 'cheques.revertClearedMessage')}
+      </Text>
+    </ReviewSheet>
   );
 }
 

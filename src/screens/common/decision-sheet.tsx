@@ -1,10 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
-import type { Adjustment } from '../../domain/entry';
-import { getEntryTitle } from '../../text/entries';
+import {
+  type Decision,
+  type Decisions,
+  type EntryQuestion,
+  findAnswer,
+  QUESTION_OPTIONS,
+} from '../../domain/decisions';
+import { getDocumentTitle, getEntryTitle } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
+import type { Translator } from '../../text/translator';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { Card } from '../../ui/layout';
@@ -13,43 +19,60 @@ import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from './services';
 
+interface QuestionCardsProps {
+  questions: EntryQuestion[];
+  decisions: Decisions;
+  onChange: (decisions: Decisions) => void;
+}
+
+function getOptionLabel(t: Translator, { topic }: EntryQuestion, option: Decision): string {
+  const isKept = option === 'keep';
+  return t(`questions.${topic}.${isKept ? 'keep' : 'change'}`);
+}
+
+/** One card for each question. No answer is preselected. */
+export function QuestionCards({ questions, decisions, onChange }: QuestionCardsProps): ReactNode {
+  const t = useTranslator();
+  const currency = useCurrency();
+  return questions.map((question) => {
+    const { topic, entry } = question;
+    const label = joinDetails(
+      entry.kind === 'payment' && getDocumentTitle(t, entry),
+      getEntryTitle(t, entry),
+      formatMoney(Math.abs(entry.amount), currency),
+      formatDate(t, entry.date),
+    );
+    return (
+      <Card key={entry.id}>
+        <Text variant="strong">{label}</Text>
+        <Text tone="muted">{t(`questions.${topic}.message`)}</Text>
+        <ChipGroup<Decision>
+          label={label}
+          options={QUESTION_OPTIONS[topic]}
+          value={findAnswer(question, decisions)}
+          getLabel={(option) => getOptionLabel(t, question, option)}
+          onChange={(decision) => onChange({ ...decisions, [entry.id]: decision })}
+        />
+      </Card>
+    );
+  });
+}
+
 interface DecisionSheetProps {
-  adjustments: Adjustment[];
-  onConfirm: (decisions: AdjustmentDecisions) => void;
+  questions: EntryQuestion[];
+  onConfirm: (decisions: Decisions) => void;
   onClose: () => void;
 }
 
-/** Asks whether to keep or void each adjustment. There is no default answer. */
-export function DecisionSheet({ adjustments, onConfirm, onClose }: DecisionSheetProps): ReactNode {
+/** Asks the questions of a command that was started without a review. */
+export function DecisionSheet({ questions, onConfirm, onClose }: DecisionSheetProps): ReactNode {
   const t = useTranslator();
-  const currency = useCurrency();
-  const [decisions, setDecisions] = useState<AdjustmentDecisions>({});
-  const isComplete = adjustments.every(({ id }) => id in decisions);
+  const [decisions, setDecisions] = useState<Decisions>({});
+  const isComplete = questions.every((question) => findAnswer(question, decisions) !== null);
   const footer = <Button label={t('common.continue')} disabled={!isComplete} onPress={() => onConfirm(decisions)} />;
-
   return (
-    <Sheet title={t('feedback.decisionTitle')} onClose={onClose} footer={footer}>
-      <Text>{t('feedback.decisionMessage')}</Text>
-      {adjustments.map((adjustment) => {
-        const { id, amount, date } = adjustment;
-        const label = joinDetails(
-          getEntryTitle(t, adjustment),
-          formatMoney(Math.abs(amount), currency),
-          formatDate(t, date),
-        );
-        return (
-          <Card key={id}>
-            <Text variant="strong">{label}</Text>
-            <ChipGroup
-              label={label}
-              options={['keep', 'void'] as const}
-              value={decisions[id] ?? null}
-              getLabel={(decision) => t(`feedback.decisions.${decision}`)}
-              onChange={(decision) => setDecisions({ ...decisions, [id]: decision })}
-            />
-          </Card>
-        );
-      })}
+    <Sheet title={t('questions.title')} onClose={onClose} footer={footer}>
+      <QuestionCards questions={questions} decisions={decisions} onChange={setDecisions} />
     </Sheet>
   );
 }

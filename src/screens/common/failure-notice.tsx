@@ -52,8 +52,8 @@ export function FailureNotice({ failure }: { failure: Failure | null }): ReactNo
   if (error instanceof UnconfirmedDateError) return <PhoneDateSheet phoneDate={error.phoneDate} failure={failure} />;
   const violation = error instanceof RuleError ? error.violation : null;
 
-  if (violation?.code === 'adjustmentDecisionRequired') {
-    return <DecisionSheet adjustments={violation.adjustments} onConfirm={retry} onClose={dismiss} />;
+  if (violation?.code === 'decisionRequired') {
+    return <DecisionSheet questions={violation.questions} onConfirm={retry} onClose={dismiss} />;
   }
   if (violation?.code !== 'dayClosed') return <Banner tone="danger" message={message} />;
   return (

@@ -1,10 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useId, useMemo } from 'react';
-import type { Preview } from '../../books/books';
-import type { Command, Query } from '../../books/context';
-import type { EditOptions } from '../../books/corrections/edit-entry';
+import type { Query } from '../../books/context';
 import type { Page } from '../../books/page';
-import { ignoreViolation, RuleError } from '../../domain/violation';
 import { useIsVisible } from '../../ui/use-is-visible';
 import { useTranslator } from '../../ui/use-translator';
 import { useBooks, useToday } from './services';
@@ -55,35 +52,4 @@ export function usePagedQuery<Filter, Row, Cursor>(
       if (isVisible && hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
   };
-}
-
-/** Stands for the reason of a previewed correction, which the owner may not have typed yet. */
-const PREVIEW_REASON = 'Preview';
-
-/**
- * Returns the balances that `editCommand` would leave, by running it and rolling it back. An adjustment that it would
- * ask about counts as kept. Returns null while `request` is null or would be rejected.
- */
-export function useEditPreview<Request>(
-  editCommand: Command<[entryId: number, request: Request & EditOptions], void>,
-  entryId: number,
-  request: Request | null,
-): Preview<void>['balances'] | null {
-  const books = useBooks();
-
-  function previewEdit(edit: Request & EditOptions): Promise<Preview<void> | null> {
-    return books.preview(editCommand, entryId, edit).catch((error: unknown) => {
-      if (!(error instanceof RuleError) || error.violation.code !== 'adjustmentDecisionRequired')
-        return ignoreViolation(error);
-      const decisions = Object.fromEntries(error.violation.adjustments.map(({ id }) => [id, 'keep' as const]));
-      return previewEdit({ ...edit, decisions });
-    });
-  }
-
-  const { data } = useQuery({
-    queryKey: [useId(), entryId, request],
-    queryFn: () => (request === null ? null : previewEdit({ ...request, reason: PREVIEW_REASON })),
-    placeholderData: keepPreviousData,
-  });
-  return data?.balances ?? null;
 }

@@ -1,19 +1,24 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import type { Transaction } from '../../books/context';
 import { acceptDispute, raiseDispute, rejectDispute } from '../../books/disputes/dispute-commands';
 import type { EntrySummary } from '../../books/entries/entry-summary';
+import type { Decisions } from '../../domain/decisions';
 import type { Payment, Sale } from '../../domain/entry';
 import { parseMoney } from '../../domain/money';
+import { RuleError } from '../../domain/violation';
 import type { ReasonCode } from '../../text/presets';
-import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
+import { TitledChipGroup } from '../../ui/chips';
+import { FieldError } from '../../ui/fields/field-frame';
+import { FormChipGroup } from '../../ui/fields/form-fields';
+import { useFormField } from '../../ui/fields/use-form-field';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { EntryCard } from '../common/entry-card';
 import { ReasonSheet } from '../common/failure-notice';
-import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { useBooks, useCurrency } from '../common/services';
-import { useFormAction } from '../common/use-action';
+import { CorrectionSheet } from '../corrections/correction-sheet';
 
 const REASONS: Record<'sale' | 'payment', ReasonCode[]> = {
   sale: ['shortWeight', 'wrongRate', 'poorQuality', 'notDelivered'],
@@ -35,9 +40,11 @@ export function RaiseDisputeSheet({ entry, onClose }: { entry: Sale | Payment; o
   );
 }
 
+type Direction = 'less' | 'more';
+
 interface ResolutionValues {
   outcome: 'accept' | 'reject';
-  direction: 'less' | 'more';
+  direction: Direction | null;
   amount: string;
   resolution: string;
 }
@@ -50,28 +57,29 @@ interface ResolveDisputeSheetProps {
 
 export function ResolveDisputeSheet({ disputeId, entry, onClose }: ResolveDisputeSheetProps): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const currency = useCurrency();
   const form = useForm<ResolutionValues>({
-    defaultValues: { outcome: 'accept', direction: 'less', amount: '', resolution: '' },
+    defaultValues: { outcome: 'accept', direction: null, amount: '', resolution: '' },
   });
   const outcome = useWatch({ control: form.control, name: 'outcome' });
-  const action = useFormAction(form, {
-    execute({ direction, resolution, ...values }, decisions) {
-      if (values.outcome === 'reject') return books.write(rejectDispute, { disputeId, resolution });
-      const magnitude = parseMoney(values.amount, currency, 'amount');
-      const amount = direction === 'less' ? -magnitude : magnitude;
-      return books.write(acceptDispute, { disputeId, resolution, amount, decisions });
-    },
-    onSuccess: onClose,
-  });
+  const direction = useFormField<ResolutionValues, Direction | null>({ form, name: 'direction' });
+
+  function decideDispute(tx: Transaction, values: ResolutionValues, decisions: Decisions): Promise<void> {
+    const { resolution } = values;
+    if (values.outcome === 'reject') return rejectDispute(tx, { disputeId, resolution });
+    if (values.direction === null) throw new RuleError({ code: 'directionRequired' }, 'direction');
+    const magnitude = parseMoney(values.amount, currency, 'amount');
+    const amount = values.direction === 'less' ? -magnitude : magnitude;
+    return acceptDispute(tx, { disputeId, resolution, amount, decisions });
+  }
 
   return (
-    <FormSheet
+    <CorrectionSheet
       title={t('disputes.decide')}
       submitLabel={t(`disputes.submitLabels.${outcome}`)}
       form={form}
-      action={action}
+      command={decideDispute}
+      reason={{ name: 'resolution', suggestions: ['agreedWithCustomer'] }}
       onClose={onClose}
     >
       <EntryCard entry={entry} />
@@ -84,13 +92,14 @@ export function ResolveDisputeSheet({ disputeId, entry, onClose }: ResolveDisput
       />
       {outcome === 'accept' ? (
         <>
-          <FormChipGroup
-            form={form}
-            name="direction"
+          <TitledChipGroup<Direction>
             label={t('disputes.direction')}
             options={['less', 'more']}
+            value={direction.value}
             getLabel={(option) => t(`entry.directions.${option}`)}
+            onChange={direction.onChange}
           />
+          <FieldError error={direction.error} />
           <MoneyField
             form={form}
             name="amount"
@@ -102,7 +111,6 @@ export function ResolveDisputeSheet({ disputeId, entry, onClose }: ResolveDisput
       ) : (
         <Text>{t('disputes.rejectHint')}</Text>
       )}
-      <FormTextField form={form} name="resolution" label={t('common.note')} />
-    </FormSheet>
+    </CorrectionSheet>
   );
 }

@@ -6,9 +6,9 @@ import type { EntryDetails } from '../../books/ledger/entry-details';
 import { type Entry, isAdjustment, isVoid } from '../../domain/entry';
 import { getEntryTitle } from '../../text/entries';
 import { ButtonRow } from '../../ui/button';
+import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
-import { ReasonSheet } from '../common/failure-notice';
-import { useBooks } from '../common/services';
+import { ReviewSheet } from '../corrections/correction-sheet';
 import { useAppNavigation } from '../routes';
 import { GuardedButton } from './guarded-button';
 
@@ -32,11 +32,9 @@ function EditButton({ entry }: { entry: Entry }): ReactNode {
   );
 }
 
-function VoidButton({ details: { entry, linkedEntries } }: { details: EntryDetails }): ReactNode {
+function VoidButton({ details: { entry } }: { details: EntryDetails }): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const [isOpen, setIsOpen] = useState(false);
-  const hasChildren = linkedEntries.some((linked) => linked.parentKind === entry.kind && !isVoid(linked));
   return (
     <>
       <GuardedButton
@@ -47,15 +45,16 @@ function VoidButton({ details: { entry, linkedEntries } }: { details: EntryDetai
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ReasonSheet
+        <ReviewSheet
           isDestructive
           title={t('entry.voidQuestion', { title: getEntryTitle(t, entry) })}
-          message={hasChildren ? `${t('entry.voidMessage')} ${t('entry.voidTiedMessage')}` : t('entry.voidMessage')}
-          confirmLabel={t('common.void')}
-          suggestions={['enteredTwice', 'wrongCustomer', 'enteredByMistake', 'cancelled']}
-          execute={(reason, decisions) => books.write(voidEntry, { entryId: entry.id, reason, decisions })}
+          submitLabel={t('common.void')}
+          reasons={['enteredTwice', 'wrongCustomer', 'enteredByMistake', 'cancelled']}
+          command={(tx, options) => voidEntry(tx, { entryId: entry.id, ...options })}
           onClose={() => setIsOpen(false)}
-        />
+        >
+          <Text>{t('entry.voidMessage')}</Text>
+        </ReviewSheet>
       )}
     </>
   );

@@ -11,12 +11,12 @@ import { CheckRow } from '../../ui/toggle-row';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { ChooseBillsSheet } from './choose-bills-sheet';
-import type { ChoiceInput, PaymentFormPreview, PaymentFormValues } from './payment-form-values';
+import type { ChoiceInput, PaymentFormPlan, PaymentFormValues } from './payment-form-values';
 
 interface AllocationCardProps {
   form: UseFormReturn<PaymentFormValues>;
   debits: OpenDebit[];
-  preview: PaymentFormPreview;
+  preview: PaymentFormPlan;
   isEditing: boolean;
 }
 
@@ -46,7 +46,8 @@ export function AllocationCard({ form, debits, preview, isEditing }: AllocationC
   const { dirtyFields } = useFormState({ control: form.control, name: 'amount' });
   const [isChoosing, setIsChoosing] = useState(false);
   const isAmountSuggested = !isEditing && !dirtyFields.amount;
-  const { paidDebits, waivableAmount, waivedAmount, recoverableAmount } = preview;
+  const { paidParts, waivableAmount, waivedAmount, recoverableAmount } = preview;
+  const paidDebits = debits.filter(({ id }) => paidParts.some(({ debitId }) => debitId === id));
 
   return (
     <>
@@ -59,7 +60,7 @@ export function AllocationCard({ form, debits, preview, isEditing }: AllocationC
             actions={<Button variant="link" label={t('payment.choose')} onPress={() => setIsChoosing(true)} />}
           />
         )}
-        {waivableAmount > 0 && (
+        {!isEditing && waivableAmount > 0 && (
           <CheckRow
             title={t('payment.waiver', { amount: formatMoney(waivableAmount, currency) })}
             subtitle={t('payment.waiveHint')}
@@ -67,7 +68,7 @@ export function AllocationCard({ form, debits, preview, isEditing }: AllocationC
             onChange={(isWaived) => form.setValue('agreedWaiver', isWaived ? waivableAmount : 0)}
           />
         )}
-        {recoverableAmount > 0 && (
+        {!isEditing && recoverableAmount > 0 && (
           <CheckRow
             title={t('payment.recovery', { amount: formatMoney(recoverableAmount, currency) })}
             subtitle={t('payment.recoverHint')}

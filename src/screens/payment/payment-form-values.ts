@@ -1,10 +1,10 @@
-import type { AllocationChoice, PaymentRequest } from '../../books/payments/payment-commands';
-import type { OpenDebit, PaymentContext } from '../../books/payments/payment-queries';
+import type { PaymentRequest } from '../../books/payments/payment-commands';
+import type { PaymentContext } from '../../books/payments/payment-queries';
 import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
 import { type CollectionPlace, isCheque, type Payment, type PaymentMethod } from '../../domain/entry';
-import { type PaymentPreview, previewBalance, previewPayment } from '../../domain/entry-preview';
 import { type Money, parseMoney } from '../../domain/money';
+import { type AllocationChoice, type PaymentPlan, planPayment } from '../../domain/payment-plan';
 import { tryParse } from '../../domain/violation';
 import { sumBy } from '../../lib/collections';
 import { formatMoneyInput } from '../../text/format-money';
@@ -30,10 +30,9 @@ export interface PaymentFormValues {
   /** The amount that the owner agreed to waive. It applies only while it is still the waivable amount. */
   agreedWaiver: Money;
   recoversWriteOff: boolean;
-  reason: string;
 }
 
-const BLANK_VALUES = { choices: null, agreedWaiver: 0, recoversWriteOff: true, reason: '' };
+const BLANK_VALUES = { choices: null, agreedWaiver: 0, recoversWriteOff: true };
 
 /** What is overdue or, failing that, due today or, failing that, owed. */
 function getSuggestedAmount({ account, debits }: PaymentContext, today: IsoDate): Money | null {
@@ -78,7 +77,7 @@ function parseChoices(choices: ChoiceInput[], currency: Currency): AllocationCho
 }
 
 export function parsePaymentRequest(values: PaymentFormValues, currency: Currency): PaymentRequest {
-  const { amount, choices, agreedWaiver, recoversWriteOff, reason, ...fields } = values;
+  const { amount, choices, agreedWaiver, recoversWriteOff, ...fields } = values;
   return {
     ...fields,
     amount: parseMoney(amount, currency, 'amount'),
@@ -86,26 +85,23 @@ export function parsePaymentRequest(values: PaymentFormValues, currency: Currenc
   };
 }
 
-export interface PaymentFormPreview extends PaymentPreview<OpenDebit> {
+export interface PaymentFormPlan extends PaymentPlan {
   amount: Money;
   waivedAmount: Money;
-  newBalance: Money;
 }
 
-/** Invalid input counts as absent. An edit never adds a waiver or a recovery. */
-export function previewPaymentForm(
+/** Invalid input counts as absent. */
+export function planPaymentForm(
   values: PaymentFormValues,
-  { account, debits, writtenOffAmount }: PaymentContext,
-  { currency, editedPayment }: { currency: Currency; editedPayment?: Payment },
-): PaymentFormPreview {
+  { account: { balance }, debits, writtenOffAmount }: PaymentContext,
+  currency: Currency,
+): PaymentFormPlan {
+  const account = { balance, debits, writtenOffAmount };
   const amount = tryParse(() => parseMoney(values.amount, currency, 'amount')) ?? 0;
   const choices = tryParse(() => parseChoices(values.choices ?? [], currency)) ?? [];
-  const preview = {
-    ...previewPayment({ amount, choices, debits, writtenOffAmount, balance: account.balance }),
-    ...(editedPayment && { waivableAmount: 0, recoverableAmount: 0 }),
-  };
-  const waivedAmount = values.agreedWaiver === preview.waivableAmount ? values.agreedWaiver : 0;
-  const recoveredAmount = values.recoversWriteOff ? preview.recoverableAmount : 0;
-  const newBalance = previewBalance(account, recoveredAmount - amount - waivedAmount, editedPayment);
-  return { ...preview, amount, waivedAmount, newBalance };
+  const options = { choices, recoversWriteOff: values.recoversWriteOff };
+  const plan = planPayment(account, amount, options);
+  if (values.agreedWaiver !== plan.waivableAmount) return { ...plan, amount, waivedAmount: 0 };
+  const waivedAmount = values.agreedWaiver;
+  return { ...planPayment(account, amount, { ...options, waivedAmount }), amount, waivedAmount };
 }

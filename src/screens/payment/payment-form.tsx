@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { PaymentContext } from '../../books/payments/payment-queries';
 import { COLLECTION_PLACES, type Payment, PAYMENT_METHODS } from '../../domain/entry';
-import type { Money } from '../../domain/money';
 import { describeBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { FormChipGroup, FormDateField, FormFieldError } from '../../ui/fields/form-fields';
@@ -15,10 +14,10 @@ import { MoneyField } from '../common/money-field';
 import { useCurrency, useToday } from '../common/services';
 import type { ActionState } from '../common/use-action';
 import { useAmountKeypad } from '../common/use-amount-keypad';
-import { EditFields } from '../customers/edit-fields';
+import { CustomerField } from '../customers/customer-sheet';
 import { AllocationCard } from './allocation-card';
 import { MethodFields } from './method-fields';
-import { type PaymentFormValues, previewPaymentForm } from './payment-form-values';
+import { type PaymentFormValues, planPaymentForm } from './payment-form-values';
 import { CashLimitWarning } from './payment-warnings';
 
 const KEYS = [
@@ -33,18 +32,16 @@ interface PaymentFormProps {
   action: ActionState;
   context: PaymentContext;
   editedPayment?: Payment;
-  /** The balance that the edit would leave, once it is valid. */
-  editedBalance?: Money;
 }
 
-export function PaymentForm({ form, action, context, editedPayment, editedBalance }: PaymentFormProps): ReactNode {
+export function PaymentForm({ form, action, context, editedPayment }: PaymentFormProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   const keypad = useAmountKeypad<PaymentFormValues, 'amount'>(form, editedPayment ? null : 'amount');
   const values = useWatch({ control: form.control }) as PaymentFormValues;
-  const preview = previewPaymentForm(values, context, { currency, editedPayment });
-  const newBalance = editedBalance ?? preview.newBalance;
+  const preview = planPaymentForm(values, context, currency);
+  const { newBalance } = preview;
   const { name, balance, overdueAmount } = context.account;
   const overdueText = overdueAmount > 0 && t('balance.amountOverdue', { amount: formatMoney(overdueAmount, currency) });
 
@@ -61,12 +58,14 @@ export function PaymentForm({ form, action, context, editedPayment, editedBalanc
       )}
       <Row>
         {keypad.activeField !== null && <HideKeypadButton onPress={keypad.hideKeypad} />}
-        <Row accessible style={LAYOUT.fill}>
-          <Text variant="barCaption" tone="muted" style={LAYOUT.fill}>
-            {newBalance < 0 ? t('payment.willHaveAdvance') : t('payment.willOwe')}
-          </Text>
-          <Text variant="figure">{formatMoney(Math.abs(newBalance), currency)}</Text>
-        </Row>
+        {!editedPayment && (
+          <Row accessible style={LAYOUT.fill}>
+            <Text variant="barCaption" tone="muted" style={LAYOUT.fill}>
+              {newBalance < 0 ? t('payment.willHaveAdvance') : t('payment.willOwe')}
+            </Text>
+            <Text variant="figure">{formatMoney(Math.abs(newBalance), currency)}</Text>
+          </Row>
+        )}
       </Row>
       {keypad.activeField !== null && <Keypad layout={KEYS} onKeyPress={keypad.pressKey} />}
     </>
@@ -108,12 +107,13 @@ export function PaymentForm({ form, action, context, editedPayment, editedBalanc
       />
       <AllocationCard form={form} debits={context.debits} preview={preview} isEditing={editedPayment !== undefined} />
       {editedPayment && (
-        <EditFields
-          form={form}
-          customerName={name}
-          reasons={['wrongAmount', 'wrongMethod', 'wrongCustomer', 'wrongDate']}
-          onFocus={keypad.hideKeypad}
-          onCustomerChange={() => form.setValue('choices', [])}
+        <CustomerField
+          name={name}
+          onChange={(customerId) => {
+            if (customerId === values.customerId) return;
+            form.setValue('customerId', customerId, { shouldDirty: true });
+            form.setValue('choices', null);
+          }}
         />
       )}
     </FormScreen>

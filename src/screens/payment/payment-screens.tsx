@@ -4,12 +4,12 @@ import { getActivePayment } from '../../books/entries/entry-queries';
 import { editPayment, recordPayment } from '../../books/payments/payment-commands';
 import { getPaymentContext, type PaymentContext } from '../../books/payments/payment-queries';
 import type { Payment } from '../../domain/entry';
-import { tryParse } from '../../domain/violation';
 import { BlankScreen } from '../../ui/blank-screen';
 import { useBooks, useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
-import { useBooksQuery, useEditPreview } from '../common/use-books-query';
+import { useBooksQuery } from '../common/use-books-query';
 import { useDateRollover } from '../common/use-date-rollover';
+import { useEditReview } from '../corrections/use-edit-review';
 import { type RouteProps, useAppNavigation } from '../routes';
 import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { PaymentForm } from './payment-form';
@@ -17,8 +17,7 @@ import {
   buildEditPaymentValues,
   buildNewPaymentValues,
   parsePaymentRequest,
-  type PaymentFormValues,
-  previewPaymentForm,
+  planPaymentForm,
 } from './payment-form-values';
 
 function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
@@ -32,7 +31,7 @@ function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
     execute: (values) =>
       books.write(recordPayment, {
         ...parsePaymentRequest(values, currency),
-        waivedAmount: previewPaymentForm(values, context, { currency }).waivedAmount,
+        waivedAmount: planPaymentForm(values, context, currency).waivedAmount,
         recoversWriteOff: values.recoversWriteOff,
       }),
     onSuccess({ payment, balance }) {
@@ -50,38 +49,29 @@ export function NewPaymentScreen({ route }: RouteProps<'NewPayment'>): ReactNode
 
 function EditPaymentForm({ payment }: { payment: Payment }): ReactNode {
   const navigation = useAppNavigation();
-  const books = useBooks();
   const currency = useCurrency();
   const form = useForm({ defaultValues: buildEditPaymentValues(payment, currency) });
   const context = useBooksQuery(getPaymentContext, useWatch({ control: form.control, name: 'customerId' }), payment.id);
-  const typedValues = useWatch({ control: form.control }) as PaymentFormValues;
-  const balances = useEditPreview(
-    editPayment,
-    payment.id,
-    tryParse(() => parsePaymentRequest(typedValues, currency)),
-  );
+  const review = useEditReview(navigation.goBack);
   const action = useFormAction(form, {
-    execute(values, decisions) {
-      const request = {
-        ...parsePaymentRequest(values, currency),
-        note: payment.note,
-        reason: values.reason,
-        decisions,
-      };
-      return books.write(editPayment, payment.id, request);
+    kind: 'check',
+    isSingleUse: false,
+    execute(values) {
+      const request = { ...parsePaymentRequest(values, currency), note: payment.note };
+      return review.open((tx, options) => editPayment(tx, payment.id, { ...request, ...options }));
     },
-    onSuccess: navigation.goBack,
   });
-  return context ? (
-    <PaymentForm
-      form={form}
-      action={action}
-      context={context}
-      editedPayment={payment}
-      editedBalance={balances?.[typedValues.customerId]}
-    />
-  ) : (
-    <BlankScreen />
+  if (!context) return <BlankScreen />;
+  return (
+    <>
+      <PaymentForm
+        form={form}
+        action={{ ...action, hasSucceeded: review.isSaved }}
+        context={context}
+        editedPayment={payment}
+      />
+      {review.sheet}
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import type { Account } from '../../books/customers/account';
-import { findPaidNowPayment } from '../../books/sales/counter-sale';
+import { findPaidNowPayment } from '../../books/entries/entry-queries';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
 import type { Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';

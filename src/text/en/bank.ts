@@ -8,7 +8,6 @@ export const BANK_MESSAGES = {
     presentedOn: 'Presented on',
     charge: 'Charge to the customer',
     chargeHint: 'Optional. Added to what they owe.',
-    bounceMessage: 'The customer owes this amount again, and the bills that it paid reopen.',
     presentMessage: 'This makes a new pending payment. The bounce stays in the ledger.',
     revertClearedMessage: 'The balance stays as it is.',
     revertBouncedMessage: 'The cheque counts as paid again. A charge for the bounce stays until you void it.',

@@ -44,10 +44,6 @@ export const COMMON_MESSAGES = {
     reopenDay: 'Reopen the day',
     reopen: 'Reopen',
     reopenMessage: 'You will need to close this day again afterwards.',
-    decisionTitle: 'Keep these too?',
-    decisionMessage:
-      'They were made for the entry as it stood. One that you keep can leave the customer with an advance.',
-    decisions: { keep: 'Keep', void: 'Void' },
     shareFailures: {
       storageFailed: 'The file could not be saved. Free some space on the phone, then try again.',
       sharingFailed: 'The phone could not share or open this. Try again.',

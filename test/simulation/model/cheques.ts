@@ -1,11 +1,11 @@
 import type { BounceRequest } from '../../../src/books/bank/cheque-commands';
 import type { EditOptions } from '../../../src/books/corrections/edit-entry';
-import { getBalance, listAllocations, removeAllocations } from './account';
-import { finishChange, voidTree } from './corrections';
+import { getBalance, getRemaining, listAllocations, removeAllocations } from './account';
+import { finishChange, hasDeclinedRecovery, voidTree } from './corrections';
 import { closeDispute } from './disputes';
 import { recordPayment } from './payments';
 import { checkEventDate, checkNotPresentedAgain, checkNotVoid, checkReason } from './rules';
-import { addEntry, addViolationIf, getRow, listChildren, type Model, type ModelEntry } from './state';
+import { addEntry, addViolationIf, getRow, listChildren, type Model, type ModelEntry, sumAmounts } from './state';
 
 type ChequeEvent = Pick<BounceRequest, 'paymentId' | 'date'>;
 
@@ -48,6 +48,7 @@ export function bounceCheque(model: Model, { paymentId, date, charge = 0, note, 
   const { customerId } = cheque;
   const previousBalance = getBalance(model, customerId);
   addViolationIf(model, cheque.chequeStatus !== 'pending', 'chequeNotPending');
+  addViolationIf(model, date < (cheque.chequeDate ?? ''), 'dateTooEarly');
   checkEventDate(model, date);
 
   for (const entry of [cheque, ...listChildren(model, cheque)]) addReversal(model, entry, date);
@@ -83,13 +84,29 @@ export function presentChequeAgain(model: Model, { paymentId, date }: ChequeEven
   addViolationIf(model, date < (bounce?.date ?? ''), 'dateTooEarly');
   checkNotPresentedAgain(model, cheque);
 
+  const waivers = listChildren(model, cheque).filter(({ kind }) => kind === 'waiver');
+  const endedAllocations = model.allocations.filter(
+    ({ creditId, isEnded }) => isEnded && [cheque, ...waivers].some(({ id }) => id === creditId),
+  );
+  const reopened = [...new Set(endedAllocations.map(({ debitId }) => debitId))].map((debitId) => ({
+    debitId,
+    amount: getRemaining(model, getRow(model.entries, debitId)),
+  }));
+  const choices = reopened.map(({ debitId, amount }) => {
+    const paid = endedAllocations.filter((ended) => ended.creditId === paymentId && ended.debitId === debitId);
+    return { debitId, amount: Math.min(amount, sumAmounts(paid)) };
+  });
+
   const { customerId, amount, chequeDate } = cheque;
   recordPayment(model, {
     customerId,
     date,
     amount: -amount,
     method: 'cheque',
-    place: 'office',
+    place: cheque.place ?? 'office',
+    choices: choices.filter((choice) => choice.amount > 0),
+    waivedAmount: Math.max(Math.min(-sumAmounts(waivers), sumAmounts(reopened) + amount), 0),
+    recoversWriteOff: !hasDeclinedRecovery(model, cheque),
     chequeDate,
     presentedFromId: paymentId,
   });

@@ -1,7 +1,15 @@
-import type { AdjustmentDecisions } from '../../../src/books/corrections/apply-correction';
+import type { Decisions } from '../../../src/domain/decisions';
 import { getBalance } from './account';
 import { finishChange } from './corrections';
-import { checkEventDate, checkNotDisputed, checkNotVoid, checkPositive, checkReason, checkTiedCredits } from './rules';
+import {
+  checkDisputedAmount,
+  checkEventDate,
+  checkNotDisputed,
+  checkNotVoid,
+  checkPositive,
+  checkReason,
+  checkTiedCredits,
+} from './rules';
 import { addEntry, addViolationIf, getRow, type Model } from './state';
 
 export function raiseDispute(model: Model, { entryId, reason }: { entryId: number; reason: string }): void {
@@ -27,7 +35,7 @@ export function rejectDispute(model: Model, { disputeId }: { disputeId: number }
 
 export function acceptDispute(
   model: Model,
-  request: { disputeId: number; amount: number; resolution?: string | null; decisions?: AdjustmentDecisions },
+  request: { disputeId: number; amount: number; resolution?: string | null; decisions?: Decisions },
 ): void {
   const { disputeId, amount, decisions } = request;
   const entry = getRow(model.entries, getRow(model.disputes, disputeId).entryId);
@@ -40,5 +48,6 @@ export function acceptDispute(
   closeDispute(model, disputeId, 'accepted');
   addEntry(model, { kind: 'dispute', customerId, parentId: entry.id, date: model.today, dueDate, amount });
   checkTiedCredits(model, entry);
+  if (amount > 0) checkDisputedAmount(model, entry);
   finishChange(model, { entry, previousBalance, decisions, reason: request.resolution ?? '' });
 }

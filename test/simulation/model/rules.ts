@@ -55,3 +55,8 @@ export function sumTiedCredits(model: Model, sale: ModelEntry): number {
 export function checkTiedCredits(model: Model, parent: ModelEntry): void {
   addViolationIf(model, parent.kind === 'sale' && sumTiedCredits(model, parent) > parent.amount, 'exceedsSaleTotal');
 }
+
+export function checkDisputedAmount(model: Model, parent: ModelEntry): void {
+  const disputed = sumAmounts(listChildren(model, parent).filter(({ kind }) => kind === 'dispute'));
+  addViolationIf(model, parent.kind === 'payment' && disputed > -parent.amount, 'exceedsPayment');
+}

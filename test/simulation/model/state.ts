@@ -114,7 +114,7 @@ export function listChildren(model: Model, parent: ModelEntry): ModelEntry[] {
   return listEntries(model, (entry) => entry.parentId === parent.id);
 }
 
-export function sumAmounts(rows: { amount: number }[]): number {
+export function sumAmounts(rows: readonly { amount: number }[]): number {
   return rows.reduce((total, row) => total + row.amount, 0);
 }
 

@@ -1,5 +1,6 @@
 import type { Command, Transaction } from '../../../src/books/context';
 import type { EditOptions } from '../../../src/books/corrections/edit-entry';
+import type { NewPaymentRequest } from '../../../src/books/payments/payment-commands';
 import { listEntries, type Model, type ModelEntry, shiftDate } from '../model/state';
 
 /**
@@ -33,6 +34,8 @@ export interface Step {
   applyToModel: (model: Model) => void;
   /** The first date whose figures the step may change. Null for a correction, which may change any. */
   eventDate: string | null;
+  /** Set for a new payment, which Quick pay previews without running the command. */
+  paymentRequest?: NewPaymentRequest;
 }
 
 export interface Operation {

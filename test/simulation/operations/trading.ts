@@ -1,11 +1,7 @@
 import { voidEntry } from '../../../src/books/corrections/void-entry';
-import {
-  type AllocationChoice,
-  editPayment,
-  type PaymentRequest,
-  recordPayment,
-} from '../../../src/books/payments/payment-commands';
+import { editPayment, type PaymentRequest, recordPayment } from '../../../src/books/payments/payment-commands';
 import { editSale, recordSale, type SaleRequest } from '../../../src/books/sales/sale-commands';
+import type { AllocationChoice } from '../../../src/domain/payment-plan';
 import { getBalance, getRemaining, listOpenEntries } from '../model/account';
 import * as correctionModel from '../model/corrections';
 import * as paymentModel from '../model/payments';
@@ -95,7 +91,10 @@ export const TRADING_OPERATIONS: Record<string, Operation> = {
         { amount: payment.amount + remainder + input.secondAmount },
       ];
       const request = { ...payment, ...selectItem(variants, input.variantIndex) };
-      return createStep(recordPayment, paymentModel.recordPayment, [request], request.date);
+      return {
+        ...createStep(recordPayment, paymentModel.recordPayment, [request], request.date),
+        paymentRequest: request,
+      };
     },
   },
   editSale: {

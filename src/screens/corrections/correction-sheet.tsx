@@ -1,0 +1,122 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { type ReactNode, useId, useState } from 'react';
+import { type FieldPathByValue, type FieldValues, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import type { Transaction } from '../../books/context';
+import type { EditOptions } from '../../books/corrections/edit-entry';
+import { type CorrectionPreview, previewCorrection } from '../../books/previews/preview-correction';
+import { type Decisions, findAnswer } from '../../domain/decisions';
+import { ignoreViolation } from '../../domain/violation';
+import { encodeReason, type ReasonCode } from '../../text/presets';
+import { InlineWarning } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { useTranslator } from '../../ui/use-translator';
+import { QuestionCards } from '../common/decision-sheet';
+import { FailureNotice } from '../common/failure-notice';
+import { DraftSheet } from '../common/leave-guard';
+import { ReasonField } from '../common/reason-field';
+import { useBooks, useToday } from '../common/services';
+import { useFormAction } from '../common/use-action';
+import { CorrectionEffects, ResultingBalance } from './correction-effects';
+
+/** Stands for the reason in a preview, so that one is shown before the owner has given a reason. */
+export const PREVIEW_REASON = 'Preview';
+
+export interface CorrectionSheetProps<Values extends FieldValues> {
+  title: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  form: UseFormReturn<Values>;
+  /** Previewed on each change of `form`, and written on submit. */
+  command: (tx: Transaction, values: Values, decisions: Decisions) => Promise<unknown>;
+  reason?: { name: FieldPathByValue<Values, string>; suggestions: readonly ReasonCode[] };
+  /** Called after `onClose`. */
+  onSuccess?: () => void;
+  onClose: () => void;
+  /** The fields of `form`, apart from the reason. */
+  children?: ReactNode;
+}
+
+/** Returns undefined until the first result, and null while the books would refuse the values of `form`. */
+function usePreview<Values extends FieldValues>(
+  { form, command, reason }: CorrectionSheetProps<Values>,
+  answers: Decisions,
+): CorrectionPreview | null | undefined {
+  const books = useBooks();
+  const values = { ...useWatch({ control: form.control }), ...(reason && { [reason.name]: PREVIEW_REASON }) } as Values;
+  return useQuery({
+    queryKey: [useId(), useToday(), values, answers],
+    queryFn: () =>
+      previewCorrection(books, (tx, decisions) => command(tx, values, decisions), answers).catch(ignoreViolation),
+    placeholderData: keepPreviousData,
+  }).data;
+}
+
+/**
+ * The form of a correction. While the owner fills it in, it shows the command's questions, all that it changes and the
+ * resulting balances, by running the command that the submit button runs and rolling it back.
+ */
+export function CorrectionSheet<Values extends FieldValues>(props: CorrectionSheetProps<Values>): ReactNode {
+  const { title, submitLabel, form, command, reason, onSuccess, onClose, children } = props;
+  const t = useTranslator();
+  const books = useBooks();
+  const [decisions, setDecisions] = useState<Decisions>({});
+  const preview = usePreview(props, decisions);
+  const action = useFormAction(form, {
+    execute: (values, lateDecisions) => books.write(command, values, { ...decisions, ...lateDecisions }),
+    onSuccess() {
+      onClose();
+      onSuccess?.();
+    },
+  });
+  // The sheet opens complete, so that nothing moves under a finger.
+  if (preview === undefined) return null;
+
+  const questions = preview?.questions ?? [];
+  const hasOpenQuestion = questions.some((question) => findAnswer(question, decisions) === null);
+  const footer = (
+    <>
+      <FailureNotice failure={action.failure} />
+      {hasOpenQuestion ? (
+        <InlineWarning message={t('violations.decisionRequired')} />
+      ) : (
+        preview?.accounts.map((account) => <ResultingBalance key={account.customerId} account={account} />)
+      )}
+      <Button
+        variant={props.isDestructive ? 'danger' : 'primary'}
+        label={submitLabel}
+        disabled={hasOpenQuestion}
+        onPress={action.run}
+      />
+    </>
+  );
+  return (
+    <DraftSheet form={form} title={title} onClose={onClose} footer={footer}>
+      {children}
+      <QuestionCards questions={questions} decisions={decisions} onChange={setDecisions} />
+      {preview && <CorrectionEffects preview={preview} />}
+      {reason && <ReasonField form={form} {...reason} />}
+    </DraftSheet>
+  );
+}
+
+/** A command that takes only a reason and the answers to its questions. */
+export type ReasonedCommand = (tx: Transaction, options: EditOptions) => Promise<unknown>;
+
+interface ReviewSheetProps extends Omit<CorrectionSheetProps<FieldValues>, 'form' | 'command' | 'reason'> {
+  command: ReasonedCommand;
+  reasons: readonly ReasonCode[];
+  initialReason?: ReasonCode;
+}
+
+/** A `CorrectionSheet` whose only field is the reason. */
+export function ReviewSheet({ command, reasons, initialReason, ...props }: ReviewSheetProps): ReactNode {
+  const form = useForm({ defaultValues: { reason: initialReason === undefined ? '' : encodeReason(initialReason) } });
+  return (
+    <CorrectionSheet
+      {...props}
+      form={form}
+      command={(tx, { reason }, decisions) => command(tx, { reason, decisions })}
+      reason={{ name: 'reason', suggestions: reasons }}
+    />
+  );
+}
