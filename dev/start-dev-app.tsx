@@ -51,6 +51,7 @@ export async function startDevApp(): Promise<void> {
     sharing: sharing.port,
     backup: backup.ports,
     security: security.ports,
+    privacyPolicyUrl: 'https://example.com/privacy',
   };
 
   // Off by default in a browser. As on a phone, it takes inactive tabs out of the layout and the focus order.

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { BackupPorts } from '../../src/ports/backup';
+import { sleep, startTimer } from '../../src/phone/backup/timers';
 import { createFakeGoogleAuth } from '../../test/fakes/backup-ports';
 import type { DriveFault, FakeDrive } from '../../test/fakes/drive/fake-drive';
 import type { DevDevice } from '../dev-device';
@@ -7,6 +8,7 @@ import { applyRequestedDamage, devQuarantine, requestDatabaseDamage } from './de
 import { clearDevDrive, loadDevDrive, loadDevPrivateFiles } from './dev-storage';
 
 const LATENCY_MS = 120;
+const SLOW_BITS_PER_SECOND = 128_000;
 
 const FAULTS: Record<string, DriveFault | undefined> = {
   Works: undefined,
@@ -16,12 +18,9 @@ const FAULTS: Record<string, DriveFault | undefined> = {
   'Sign-in is revoked': { status: 401, reason: 'authError' },
   'Scope is not granted': { status: 403, reason: 'insufficientPermissions' },
   'Responses are lost': 'responseLost',
+  'Responses are cut short': 'bodyCut',
   'No response': 'hang',
 };
-
-function sleep(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
-}
 
 async function damageNewestFile(drive: FakeDrive): Promise<void> {
   const [file] = [...drive.files.values()].sort((first, second) =>
@@ -37,7 +36,7 @@ export async function createDevBackup(device: DevDevice): Promise<{ ports: Backu
   const drive = await loadDevDrive();
   const googleAuth = createFakeGoogleAuth(drive);
   // A session outlives a reload. The app's own state decides whether it has signed in.
-  googleAuth.isSignedIn = true;
+  googleAuth.session = drive;
 
   const ports: BackupPorts = {
     googleAuth,
@@ -47,6 +46,7 @@ export async function createDevBackup(device: DevDevice): Promise<{ ports: Backu
       return drive.fetch(url, init);
     },
     sleep,
+    startTimer,
     getDeviceId: async () => 'browser',
     files: await loadDevPrivateFiles(),
     quarantine: devQuarantine,
@@ -54,6 +54,10 @@ export async function createDevBackup(device: DevDevice): Promise<{ ports: Backu
 
   function selectFault(label: string): void {
     drive.getFault = () => FAULTS[label];
+  }
+
+  function setSlow(isSlow: boolean): void {
+    drive.connection = isSlow ? { bitsPerSecond: SLOW_BITS_PER_SECOND, wait: sleep } : null;
   }
 
   const controls = (
@@ -64,6 +68,9 @@ export async function createDevBackup(device: DevDevice): Promise<{ ports: Backu
           <option key={label}>{label}</option>
         ))}
       </select>
+      <label>
+        <input type="checkbox" onChange={(event) => setSlow(event.target.checked)} /> Slow data
+      </label>
       <button onClick={() => void clearDevDrive(drive)}>Empty the Drive</button>
       <button onClick={() => void damageNewestFile(drive)}>Damage the newest backup</button>
       <button onClick={() => requestDatabaseDamage('schema')}>Damage the database</button>

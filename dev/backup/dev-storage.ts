@@ -18,6 +18,7 @@ export async function loadDevDrive(): Promise<FakeDrive> {
     const response = new Response(content, { headers: { Metadata: JSON.stringify(metadata) } });
     await (await caches.open(DRIVE_CACHE)).put(metadata.id, response);
   };
+  drive.onFileDeleted = async ({ id }) => (await caches.open(DRIVE_CACHE)).delete(id);
   return drive;
 }
 

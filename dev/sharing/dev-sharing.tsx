@@ -29,6 +29,7 @@ function showShareDialog(title: string, content: ReactNode): Promise<void> {
 
 export function createDevSharing(): { port: Sharing; controls: ReactNode } {
   let result: ShareResult = 'offered';
+  let hasWhatsApp = true;
 
   async function offerContent(title: string, content: ReactNode): Promise<ShareResult> {
     if (result === 'offered') await showShareDialog(title, content);
@@ -52,6 +53,7 @@ export function createDevSharing(): { port: Sharing; controls: ReactNode } {
     shareText: (text) => offerContent('Share text', <pre>{text}</pre>),
     // The URL is displayed, never opened: the sample books' phone numbers are invented.
     openUrl: (url) => offerContent(url.replace(/\?.*/, ''), <pre>{new URL(url).searchParams.get('text')}</pre>),
+    hasWhatsApp: async () => hasWhatsApp,
   };
 
   const controls = (
@@ -62,6 +64,9 @@ export function createDevSharing(): { port: Sharing; controls: ReactNode } {
         <option value="storageFailed">Storage is refused</option>
         <option value="sharingFailed">Sharing is refused</option>
       </select>
+      <label>
+        <input type="checkbox" onChange={(event) => (hasWhatsApp = !event.target.checked)} /> No WhatsApp
+      </label>
     </fieldset>
   );
   return { port, controls };

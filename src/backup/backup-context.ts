@@ -4,7 +4,7 @@ import type { Ports } from '../ports/ports';
 import { BackupError } from './backup-error';
 import { createDriveClient, type DriveClient } from './drive/drive-client';
 
-export type BackupStep = 'encrypting' | 'uploading' | 'downloading' | 'checking' | 'copying' | 'replacing';
+export type BackupStep = 'waiting' | 'encrypting' | 'uploading' | 'downloading' | 'checking' | 'copying' | 'replacing';
 
 export interface BackupProgress {
   step: BackupStep;
@@ -18,16 +18,22 @@ export interface BackupContext {
   books: Books;
   ports: Pick<Ports, 'backup' | 'clock' | 'crypto' | 'network' | 'openDatabase'>;
   onProgress?: (progress: BackupProgress) => void;
+  /** Aborting it fails the work as `cancelled`, at its next request or progress report. */
+  signal?: AbortSignal;
 }
 
 /** Reports the start of `step`, and returns a listener for its progress. */
 export function startStep(
-  { onProgress }: BackupContext,
+  { onProgress, signal }: BackupContext,
   step: BackupStep,
   byteCount?: number,
 ): (fraction: number) => void {
-  onProgress?.({ step, fraction: 0, byteCount });
-  return (fraction) => onProgress?.({ step, fraction, byteCount });
+  function reportFraction(fraction: number): void {
+    if (signal?.aborted) throw new BackupError('cancelled');
+    onProgress?.({ step, fraction, byteCount });
+  }
+  reportFraction(0);
+  return reportFraction;
 }
 
 export function requireGoogleAuth({ ports }: BackupContext): GoogleAuth {
@@ -37,5 +43,5 @@ export function requireGoogleAuth({ ports }: BackupContext): GoogleAuth {
 
 export function openDrive(context: BackupContext): DriveClient {
   const { backup, network } = context.ports;
-  return createDriveClient({ ...backup, network, googleAuth: requireGoogleAuth(context) });
+  return createDriveClient({ ...backup, network, signal: context.signal, googleAuth: requireGoogleAuth(context) });
 }

@@ -6,12 +6,14 @@ export type RestoreWarning = 'inconsistent' | 'copyImpossible';
 /** `src/text/en/backup-failures.ts` has the message for each code. */
 export type BackupFailure =
   | RestoreWarning
+  | 'cancelled'
   | 'offline'
   | 'unreachable'
   | 'timeout'
   | 'notConfigured'
   | 'signInFailed'
   | 'signInRequired'
+  | 'wrongAccount'
   | 'tokenUnavailable'
   | 'scopeNotGranted'
   | 'driveFull'
@@ -21,6 +23,7 @@ export type BackupFailure =
   | 'notFound'
   | 'unexpectedResponse'
   | 'checksumMismatch'
+  | 'backupsChanged'
   | 'fileTooLarge'
   | 'fileUnreadable'
   | 'notAnArchive'
@@ -49,7 +52,17 @@ export function hasFailure(error: unknown, ...failures: BackupFailure[]): boolea
 }
 
 export function needsSignIn(failure: BackupFailure | null): boolean {
-  return failure === 'signInRequired' || failure === 'scopeNotGranted';
+  return failure === 'signInRequired' || failure === 'wrongAccount' || failure === 'scopeNotGranted';
+}
+
+/** True if Google does not let this phone into the Drive, as opposed to being out of reach for a while. */
+export function isAccessFailure(failure: BackupFailure | null): boolean {
+  return (
+    needsSignIn(failure) ||
+    failure === 'tokenUnavailable' ||
+    failure === 'driveDisabled' ||
+    failure === 'blockedByAdmin'
+  );
 }
 
 export function isRestoreWarning(failure: BackupFailure | null): failure is RestoreWarning {

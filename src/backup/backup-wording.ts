@@ -6,9 +6,14 @@ import type { BackupProgress } from './backup-context';
 import type { BackupFailure } from './backup-error';
 import { MAX_BACKUP_FILE_BYTES } from './backup-file';
 
+/** At least 0.1, so that nothing shows as 0.0 MB. */
+export function toMegabytes(byteCount: number): number {
+  return Math.max(byteCount / BYTES_PER_MEGABYTE, 0.1);
+}
+
 /** "1.8 of 2.9 MB" */
 function formatTransfer(t: Translator, fraction: number, byteCount: number): string {
-  const megabytes = Math.max(byteCount / BYTES_PER_MEGABYTE, 0.1);
+  const megabytes = toMegabytes(byteCount);
   return t('backup.transferred', { done: (fraction * megabytes).toFixed(1), total: megabytes.toFixed(1) });
 }
 
@@ -22,6 +27,12 @@ export function describeCounts(t: Translator, { customerCount, saleCount, paymen
     t('home.paymentCount', { count: paymentCount }),
     t('home.customerCount', { count: customerCount }),
   );
+}
+
+/** The business's name, where it is known, on a line above the counts. */
+export function describeBooks(t: Translator, summary: BooksSummary): string {
+  const { businessName = '' } = summary;
+  return businessName === '' ? describeCounts(t, summary) : `${businessName}\n${describeCounts(t, summary)}`;
 }
 
 export function describeBackupFailure(t: Translator, failure: BackupFailure): string {

@@ -40,6 +40,8 @@ export const BOOKS_FILE_NAME = 'books.db';
 
 const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',
+  // Without a limit, the log stays as large as the largest import or restore. Ordinary work fills 4 MiB at most.
+  `journal_size_limit = ${4 * 2 ** 20}`,
   'synchronous = FULL',
   // On iOS a plain fsync does not flush the storage's own cache.
   'fullfsync = ON',

@@ -9,6 +9,12 @@ export function isCorruptionError(error: unknown): boolean {
   return CORRUPTION_PATTERN.test(String(error));
 }
 
+/** A rejection handler that turns a corrupt page into null. */
+export function ignoreCorruption(error: unknown): null {
+  if (isCorruptionError(error)) return null;
+  throw error;
+}
+
 /** True if the file system refused an operation, which says nothing about the content of the database. */
 export function isStorageError(error: unknown): boolean {
   return STORAGE_PATTERN.test(String(error));

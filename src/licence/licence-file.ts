@@ -25,7 +25,8 @@ export async function verifyLicenceFile(
   file: Uint8Array,
 ): Promise<Licence | null> {
   const key = await subtle.importKey('raw', new Uint8Array(hex.decode(publicKey)), LICENCE_ALGORITHM, true, ['verify']);
-  const [, payload, signature] = FILE_PATTERN.exec(new TextDecoder().decode(file)) ?? [];
+  // Editors and mail programs add and wrap lines. The format itself has no white space.
+  const [, payload, signature] = FILE_PATTERN.exec(new TextDecoder().decode(file).replace(/\s/g, '')) ?? [];
   if (payload === undefined || signature === undefined) return null;
 
   try {

@@ -1,7 +1,7 @@
 import type { Logo } from '../domain/business';
 
 /** `offered` means only that the share sheet or app opened: the platform does not report what the user did there. */
-export type ShareResult = 'offered' | 'storageFailed' | 'sharingFailed';
+export type ShareResult = 'offered' | 'storageFailed' | 'printFailed' | 'sharingFailed';
 
 export interface OutgoingFile {
   /** With its extension, and already safe as a file name. */
@@ -17,6 +17,7 @@ export interface Sharing {
   shareText(text: string): Promise<ShareResult>;
   /** Hands a tel: or https: URL to the app that handles it. */
   openUrl(url: string): Promise<ShareResult>;
+  hasWhatsApp(): Promise<boolean>;
 }
 
 export type PickResult<Value> = { status: 'picked'; value: Value } | { status: 'cancelled' } | { status: 'failed' };

@@ -18,4 +18,6 @@ export interface Ports {
   pickers: Pickers;
   backup: BackupPorts;
   security: SecurityPorts;
+  /** Null in a build without one. */
+  privacyPolicyUrl: string | null;
 }

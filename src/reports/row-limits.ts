@@ -4,7 +4,7 @@ import type { DateRange } from '../domain/date';
 import type { Translator } from '../text/translator';
 
 /** The rows of a register and the layout of a PDF are each held in memory whole. */
-export const ROW_LIMITS = { pdf: 10_000, register: 120_000 };
+export const ROW_LIMITS = { pdf: 3000, register: 120_000 };
 
 export type RowLimitName = keyof typeof ROW_LIMITS;
 

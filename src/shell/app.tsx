@@ -4,6 +4,7 @@ import { initialWindowMetrics, type Metrics, SafeAreaProvider } from 'react-nati
 import type { Ports } from '../ports/ports';
 import { CorruptionGate } from '../screens/backup/recovery/corruption-gate';
 import { RecoveryGate } from '../screens/backup/recovery/recovery-gate';
+import { RestoreReviewGate } from '../screens/backup/restore/restore-review-gate';
 import { PortsContext } from '../screens/common/services';
 import type { Routes } from '../screens/routes';
 import type { Translator } from '../text/translator';
@@ -38,9 +39,11 @@ export function App({ ports, translator, navigationRef, initialMetrics = initial
                       <RecoveryGate>
                         <SecurityGate>
                           {(customerId) => (
-                            <CorruptionGate>
-                              <OwnerNavigator navigationRef={navigationRef} initialCustomerId={customerId} />
-                            </CorruptionGate>
+                            <RestoreReviewGate>
+                              <CorruptionGate>
+                                <OwnerNavigator navigationRef={navigationRef} initialCustomerId={customerId} />
+                              </CorruptionGate>
+                            </RestoreReviewGate>
                           )}
                         </SecurityGate>
                       </RecoveryGate>

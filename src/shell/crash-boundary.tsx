@@ -1,13 +1,16 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { isCorruptionError } from '../books/database-health';
+import { UnreadableScreen } from '../screens/backup/recovery/corruption-gate';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 import { useTranslator } from '../ui/use-translator';
 
-function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   const t = useTranslator();
+  if (isCorruptionError(error)) return <UnreadableScreen />;
   const footer = <Button label={t('feedback.crashAction')} onPress={resetErrorBoundary} />;
   return (
     <Screen title={t('feedback.crashTitle')} leading={null} footer={footer}>

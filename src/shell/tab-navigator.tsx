@@ -14,6 +14,7 @@ import { ReportsScreen } from '../screens/reports/reports-screen';
 import type { TabRoutes } from '../screens/routes';
 import { useColors } from '../ui/theme';
 import { useTranslator } from '../ui/use-translator';
+import { CrashBoundary } from './crash-boundary';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -32,6 +33,7 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,

@@ -1,23 +1,31 @@
+import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildBackupHeadline } from '../../src/backup/backup-headline';
 import { createBackupService } from '../../src/backup/backup-service';
-import { getBackupStatus } from '../../src/backup/backup-state';
-import { listDriveSources } from '../../src/backup/restore/drive-sources';
+import { getBackupOverview } from '../../src/backup/backup-status';
+import { getDriveContents } from '../../src/backup/restore/drive-sources';
+import { listLocalSources } from '../../src/backup/restore/local-copies';
 import { type Books, BOOKS_FILE_NAME } from '../../src/books/books';
 import { saveBusiness } from '../../src/books/business/business';
 import { openBooksFile } from '../../src/books/snapshot/books-file';
+import { getLocalDate, MS_PER_DAY } from '../../src/domain/date';
+import { findInstalledLicence } from '../../src/licence/licensing';
 import { createFakeBackupPorts } from '../fakes/backup-ports';
 import { createFakeDrive, type FakeDrive } from '../fakes/drive/fake-drive';
 import { createBookHelpers, TODAY } from '../support/test-books';
 import { createTestPhone } from '../support/test-phone';
+import { t } from '../support/translator';
 
 /** A test phone that uses `drive`, cannot fetch while offline, and can quarantine its database. */
 export function createBackupPhone(drive = createFakeDrive()) {
-  const phone = { ...createTestPhone(), backup: createFakeBackupPorts(drive) };
+  const testPhone = createTestPhone();
+  const phone = { ...testPhone, backup: createFakeBackupPorts(drive, testPhone.clock) };
   const quarantineDirectory = join(phone.directory, 'quarantine');
+  const { fetch } = phone.backup;
   phone.backup.fetch = async (url, init) => {
     if (!(await phone.network.isOnline())) throw new TypeError('fetch failed');
-    return drive.fetch(url, init);
+    return fetch(url, init);
   };
   phone.backup.quarantine = {
     hasDatabase: () => existsSync(quarantineDirectory),
@@ -37,8 +45,8 @@ export async function launchApp(phone = createBackupPhone()) {
   const openDatabase = jest.fn(phone.openDatabase).mockResolvedValueOnce(driver);
   const booksFile = await openBooksFile({ ...phone, openDatabase });
   const { books } = booksFile;
-  const service = createBackupService(booksFile, phone);
-  const listBackups = () => listDriveSources({ books, ports: phone });
+  const service = createBackupService(booksFile, phone, (context) => findInstalledLicence(context, phone));
+  const listBackups = async () => (await getDriveContents({ books, ports: phone })).sources;
   return {
     ...createBookHelpers(books),
     phone,
@@ -47,9 +55,10 @@ export async function launchApp(phone = createBackupPhone()) {
     service,
     drive: phone.backup.drive,
     listBackups,
-    getStatus: () => books.read(getBackupStatus),
+    getStatus: () => books.read(getBackupOverview),
     restoreBackup: async (index = 0, acceptedWarnings?) =>
-      service.restoreBooks((await listBackups())[index], acceptedWarnings),
+      service.restoreBooks((await listBackups())[index], { acceptedWarnings }),
+    undoRestore: async () => service.restoreBooks((await books.read(listLocalSources))[0]),
   };
 }
 
@@ -70,13 +79,44 @@ export async function launchTradingPhone(drive?: FakeDrive) {
   return { ...app, customerId, sellFish };
 }
 
-/** A phone with one backup, and a second sale that the backup lacks. */
+/** A phone with one backup, and a second sale that the backup lacks. The tables are those of `readRecordTables`. */
 export async function launchChangedPhone() {
   const app = await launchTradingPhone();
   await app.service.backUpNow();
-  const backedUpTables = await readBusinessTables(app.books);
+  const backedUpTables = await readRecordTables(app.books);
   await app.sellFish();
-  return { ...app, backedUpTables, changedTables: await readBusinessTables(app.books) };
+  return { ...app, backedUpTables, changedTables: await readRecordTables(app.books) };
+}
+
+/** Makes one backup after each interval, given in days. */
+export async function backUpAtIntervals({ phone, service }, intervals: number[]) {
+  for (const dayCount of intervals) {
+    phone.clock.advanceTime(dayCount * MS_PER_DAY);
+    await service.backUpNow();
+  }
+}
+
+/** Makes the archive at least `byteCount` bytes larger, since random bytes do not compress. */
+export async function storeRandomLogo({ driver }, byteCount: number) {
+  await driver.query('INSERT INTO logo VALUES (1, ?, 1, 1)', [randomBytes(byteCount).toString('base64')]);
+}
+
+/** Resolves once a backup is waiting for a response that never comes. Later requests work. */
+export function startHangingBackup({ drive, service }) {
+  return new Promise<void>((resolve) => {
+    drive.getFault = () => {
+      drive.getFault = () => undefined;
+      resolve();
+      return 'hang';
+    };
+    void service.backUpNow();
+  });
+}
+
+export async function getStatusText({ phone, getStatus }) {
+  const context = { isOnline: await phone.network.isOnline(), today: getLocalDate(phone.clock.getTime()) };
+  const { title, subtitle } = buildBackupHeadline(t, await getStatus(), context);
+  return `${title}: ${subtitle}`;
 }
 
 /** Closes the books and overwrites the root page of a table or index. Returns the content of the damaged file. */
@@ -109,11 +149,17 @@ export function readBusinessTables(books: Books) {
   });
 }
 
-/** Returns the tables that a clean install gets from the backup at `index`, newest first. */
+/** `readBusinessTables` without the next numbers, which a restore over the same business does not lower. */
+export async function readRecordTables(books: Books) {
+  const { sequence, audit, ...tables } = await readBusinessTables(books);
+  return { ...tables, audit: audit.filter(({ after }) => !/"next(Bill|Receipt)Number"/.test(after)) };
+}
+
+/** Returns the records that a clean install gets from the backup at `index`, newest first. */
 export async function restoreOnNewPhone(drive: FakeDrive, index = 0) {
   const newPhone = await launchNewPhone(drive);
   await newPhone.restoreBackup(index);
-  const tables = await readBusinessTables(newPhone.books);
+  const tables = await readRecordTables(newPhone.books);
   await newPhone.books.close();
   return tables;
 }

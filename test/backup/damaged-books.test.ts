@@ -6,15 +6,15 @@ import { BOOKS_FILE_NAME } from '../../src/books/books';
 import { saveBusiness } from '../../src/books/business/business';
 import { checkBooks } from '../../src/books/check/check-books';
 import { defineDeviceSetting } from '../../src/books/device-settings';
-import { MS_PER_DAY } from '../../src/domain/date';
 import {
+  backUpAtIntervals,
   corruptRootPage,
   expectFailure,
   launchApp,
   launchChangedPhone,
   launchNewPhone,
   listDriveFiles,
-  readBusinessTables,
+  readRecordTables,
   restoreOnNewPhone,
 } from './backup-phone';
 
@@ -38,23 +38,20 @@ describe('books that fail the recount', () => {
     await app.restoreBackup(1);
 
     await expectFailure(app.restoreBackup(), 'inconsistent');
-    expect(await readBusinessTables(app.books)).toEqual(app.backedUpTables);
+    expect(await readRecordTables(app.books)).toEqual(app.backedUpTables);
   });
 
   test('are restored exactly once the owner accepts the warning', async () => {
     const app = await launchInconsistentPhone();
     const newPhone = await launchNewPhone(app.drive);
     await newPhone.restoreBackup(0, ['inconsistent']);
-    expect(await readBusinessTables(newPhone.books)).toEqual(await readBusinessTables(app.books));
+    expect(await readRecordTables(newPhone.books)).toEqual(await readRecordTables(app.books));
   });
 
   test('never rotate out the newest consistent backup', async () => {
     const app = await launchInconsistentPhone();
-    for (let dayIndex = 0; dayIndex < 8; dayIndex++) {
-      app.phone.clock.advanceTime(MS_PER_DAY);
-      await app.service.backUpNow();
-    }
-    expect(await restoreOnNewPhone(app.drive, 6)).toEqual(app.backedUpTables);
+    await backUpAtIntervals(app, Array(4).fill(0));
+    expect(await restoreOnNewPhone(app.drive, 2)).toEqual(app.backedUpTables);
   });
 });
 
@@ -99,7 +96,7 @@ describe('a database with a corrupt page', () => {
     const app = await launchCorruptPhone(objectName);
     await app.restoreBackup(0, ['copyImpossible']);
 
-    expect(await readBusinessTables(app.books)).toEqual(app.backedUpTables);
+    expect(await readRecordTables(app.books)).toEqual(app.backedUpTables);
     expect(await app.books.read(checkBooks)).toEqual([]);
   });
 
@@ -130,7 +127,7 @@ describe('a database with a corrupt page', () => {
     const app = await launchCorruptPhone(objectName);
     await app.service.backUpNow();
     await app.restoreBackup();
-    expect(await readBusinessTables(app.books)).toEqual(app.changedTables);
+    expect(await readRecordTables(app.books)).toEqual(app.changedTables);
   });
 });
 
@@ -150,7 +147,7 @@ describe.each(['snapshot.db', 'staging.db'])('a corrupt %s', (fileName) => {
   test('does not prevent a restore', async () => {
     const app = await launchWithCorruptFile();
     await app.restoreBackup();
-    expect(await readBusinessTables(app.books)).toEqual(app.backedUpTables);
+    expect(await readRecordTables(app.books)).toEqual(app.backedUpTables);
   });
 });
 
@@ -169,7 +166,7 @@ describe('after a database that does not open is quarantined, earlier local copi
     await app.restoreBackup();
 
     await app.service.restoreBooks((await app.books.read(listLocalSources))[0]);
-    expect(await readBusinessTables(app.books)).toEqual(app.changedTables);
+    expect(await readRecordTables(app.books)).toEqual(app.changedTables);
   });
 
   test('are not offered to someone who restores another business', async () => {

@@ -1,19 +1,28 @@
 import { randomBytes } from 'node:crypto';
 import { createDriveClient } from '../../src/backup/drive/drive-client';
 import { createFakeGoogleAuth } from '../fakes/backup-ports';
-import { createFakeNetwork } from '../fakes/device';
+import { createFakeClock, createFakeNetwork } from '../fakes/device';
 import { createFakeDrive } from '../fakes/drive/fake-drive';
 import { expectFailure } from './backup-phone';
 
-const LARGE_CONTENT = new Uint8Array(randomBytes(5_000_001));
+const LARGE_CONTENT = new Uint8Array(randomBytes(9 * 262_144 + 1));
 
 async function createClient() {
   const drive = createFakeDrive();
   const googleAuth = createFakeGoogleAuth(drive);
-  await googleAuth.signIn();
+  googleAuth.session = drive;
+  const clock = createFakeClock(0);
+  const controller = new AbortController();
   const network = createFakeNetwork();
   const sleep = jest.fn(async () => {});
-  const client = createDriveClient({ fetch: drive.fetch, sleep, googleAuth, network });
+  const client = createDriveClient({
+    fetch: drive.fetch,
+    sleep,
+    startTimer: clock.startTimer,
+    googleAuth,
+    network,
+    signal: controller.signal,
+  });
   const createFile = (content = new Uint8Array([1, 2, 3])) =>
     client.createFile({ metadata: { name: 'file.bin' }, content });
   const hasLargeContent = (file) => Buffer.compare(drive.files.get(file.id).content, LARGE_CONTENT) === 0;
@@ -23,7 +32,7 @@ async function createClient() {
     let matchCount = 0;
     drive.getFault = (requestLine) => (pattern.test(requestLine) && ++matchCount === ordinal ? fault : undefined);
   }
-  return { drive, googleAuth, network, sleep, client, createFile, hasLargeContent, failRequest };
+  return { clock, controller, drive, googleAuth, network, sleep, client, createFile, hasLargeContent, failRequest };
 }
 
 describe('requests', () => {
@@ -40,8 +49,8 @@ describe('requests', () => {
   });
 
   test.each([
-    [5_000_000, 'multipart'],
-    [5_000_001, 'resumable'],
+    [262_144, 'multipart'],
+    [262_145, 'resumable'],
   ])('%i bytes survive a %s upload and a download', async (byteCount, uploadType) => {
     const { client, drive, createFile } = await createClient();
     const content = LARGE_CONTENT.slice(0, byteCount);
@@ -51,11 +60,26 @@ describe('requests', () => {
     expect(Buffer.compare(await client.downloadFile(file), content)).toBe(0);
   });
 
-  test.each([10, 5_000_001])('replacing a file with %i bytes keeps its id', async (byteCount) => {
+  test.each([10, 262_145])('replacing a file with %i bytes keeps its id', async (byteCount) => {
     const { client, createFile } = await createClient();
     const { id } = await createFile();
     await client.replaceFile(id, { metadata: { name: 'file.bin' }, content: LARGE_CONTENT.slice(0, byteCount) });
     expect(await client.listFiles()).toMatchObject([{ id, size: byteCount }]);
+  });
+
+  test('a listing that was cut short is requested again', async () => {
+    const { client, createFile, failRequest } = await createClient();
+    await createFile();
+    failRequest(/^GET/, 1, 'bodyCut');
+    expect(await client.listFiles()).toHaveLength(1);
+  });
+
+  test('a delete whose response was lost succeeds', async () => {
+    const { client, drive, createFile, failRequest } = await createClient();
+    const { id } = await createFile();
+    failRequest(/^DELETE/, 1, 'responseLost');
+    await client.deleteFile(id);
+    expect(drive.files.size).toBe(0);
   });
 
   test('retrying a create whose response was lost makes no second file', async () => {
@@ -72,6 +96,7 @@ describe('a resumable upload', () => {
     [3, 'responseLost'],
     [3, { status: 503, reason: 'backendError' }],
     [10, 'responseLost'],
+    [10, 'bodyCut'],
   ])('continues in the same session when chunk %i fails with %j', async (chunkNumber, fault) => {
     const { drive, createFile, hasLargeContent, failRequest } = await createClient();
     failRequest(/^PUT/, chunkNumber, fault);
@@ -101,6 +126,31 @@ describe('a resumable upload', () => {
   });
 });
 
+describe('a download', () => {
+  test('continues after the bytes of a body that was cut short', async () => {
+    const { client, createFile, failRequest } = await createClient();
+    const file = await createFile(LARGE_CONTENT);
+    failRequest(/alt=media/, 3, 'bodyCut');
+    expect(Buffer.compare(await client.downloadFile(file), LARGE_CONTENT)).toBe(0);
+  });
+
+  test('fails when no byte arrives', async () => {
+    const { client, drive, createFile } = await createClient();
+    const file = await createFile(new Uint8Array([1]));
+    drive.getFault = () => 'bodyCut';
+    await expectFailure(client.downloadFile(file), 'unreachable');
+  });
+
+  test('outlasts a short time offline', async () => {
+    const { client, network, sleep, createFile, failRequest } = await createClient();
+    const file = await createFile(LARGE_CONTENT);
+    failRequest(/alt=media/, 3, 'requestLost');
+    network.setOnline(false);
+    sleep.mockImplementation(async () => network.setOnline(true));
+    expect(await client.downloadFile(file)).toHaveLength(LARGE_CONTENT.length);
+  });
+});
+
 describe('tokens', () => {
   test('an expired token is refreshed', async () => {
     const { client, drive } = await createClient();
@@ -111,7 +161,7 @@ describe('tokens', () => {
 
   test('a revoked grant requires sign-in', async () => {
     const { client, googleAuth } = await createClient();
-    googleAuth.isSignedIn = false;
+    googleAuth.session = null;
     await expectFailure(client.listFiles(), 'signInRequired');
   });
 
@@ -123,8 +173,6 @@ describe('tokens', () => {
 });
 
 describe('failures', () => {
-  afterEach(() => jest.useRealTimers());
-
   test.each([
     [401, 'authError', 'signInRequired', 2],
     [403, 'storageQuotaExceeded', 'driveFull', 1],
@@ -169,16 +217,19 @@ describe('failures', () => {
     await expectFailure(client.listFiles(), 'unexpectedResponse');
   });
 
-  test('a request times out after 30 seconds', async () => {
-    const { client, drive } = await createClient();
+  test('a Drive that never answers times out after 30 seconds', async () => {
+    const { client, drive, clock } = await createClient();
     drive.getFault = () => 'hang';
-    jest.useFakeTimers();
-    const onRejected = jest.fn();
-    client.listFiles().catch(onRejected);
+    drive.connection = { bitsPerSecond: Infinity, wait: async (durationMs) => clock.advanceTime(durationMs) };
 
-    await jest.advanceTimersByTimeAsync(29_999);
-    expect(onRejected).not.toHaveBeenCalled();
-    await jest.advanceTimersByTimeAsync(1);
-    expect(onRejected).toHaveBeenCalledWith(expect.objectContaining({ failure: 'timeout' }));
+    await expectFailure(client.listFiles(), 'timeout');
+    expect(clock.getMonotonicTime()).toBe(30_000);
+  });
+
+  test('cancelling ends a request that hangs', async () => {
+    const { client, drive, controller } = await createClient();
+    drive.getFault = () => 'hang';
+    setTimeout(() => controller.abort());
+    await expectFailure(client.listFiles(), 'cancelled');
   });
 });

@@ -1,5 +1,4 @@
 import { cpSync } from 'node:fs';
-import { updateBackupState } from '../../src/backup/backup-state';
 import { listLocalSources } from '../../src/backup/restore/local-copies';
 import {
   createBackupPhone,
@@ -7,8 +6,9 @@ import {
   launchChangedPhone,
   launchTradingPhone,
   listDriveFiles,
-  readBusinessTables,
+  readRecordTables,
   restoreOnNewPhone,
+  storeRandomLogo,
 } from './backup-phone';
 
 const FAULTS = ['requestLost', 'responseLost'];
@@ -24,27 +24,27 @@ async function runWithFault(drive, successCount, fault, work) {
 
 describe.each(FAULTS)('with %j at each request in turn', (fault) => {
   test.each([
-    ['the first backup', 0, null],
-    ['a backup to a new file', 1, null],
-    ['a backup that replaces a file', 7, null],
-    ['a resumable backup that replaces a file', 7, 'timeout'],
-  ])('%s loses nothing and succeeds on retry', async (_, backupCount, previousFailure) => {
+    ['the first backup', 0, 0],
+    ['a backup to a new file', 1, 0],
+    ['a backup that replaces a file', 2, 0],
+    ['a resumable backup that replaces a file', 2, 300_000],
+  ])('%s loses nothing and succeeds on retry', async (_, backupCount, logoBytes) => {
     let successCount = 0;
     for (; ; successCount++) {
       const app = await launchTradingPhone();
+      await storeRandomLogo(app, logoBytes);
       for (let index = 0; index < backupCount; index++) await app.service.backUpNow();
-      await app.books.write(updateBackupState, { failure: previousFailure });
       const [lastGoodFile] = listDriveFiles(app.drive);
-      const oldTables = await readBusinessTables(app.books);
+      const oldTables = await readRecordTables(app.books);
       await app.sellFish();
-      const newTables = await readBusinessTables(app.books);
+      const newTables = await readRecordTables(app.books);
 
       if (!(await runWithFault(app.drive, successCount, fault, app.service.backUpNow))) break;
       expect(await app.getStatus()).toMatchObject({
         failure: expect.stringMatching(/unreachable|driveBusy/),
         isDue: true,
       });
-      expect(await readBusinessTables(app.books)).toEqual(newTables);
+      expect(await readRecordTables(app.books)).toEqual(newTables);
       if (lastGoodFile) {
         expect(await restoreOnNewPhone(app.drive, listDriveFiles(app.drive).indexOf(lastGoodFile))).toEqual(oldTables);
       }
@@ -64,10 +64,10 @@ describe.each(FAULTS)('with %j at each request in turn', (fault) => {
 
     let successCount = 0;
     for (; await runWithFault(app.drive, successCount, fault, app.restoreBackup); successCount++) {
-      expect(await readBusinessTables(app.books)).toEqual(app.changedTables);
+      expect(await readRecordTables(app.books)).toEqual(app.changedTables);
     }
-    expect(successCount).toBe(6);
-    expect(await readBusinessTables(app.books)).toEqual(app.backedUpTables);
+    expect(successCount).toBe(8);
+    expect(await readRecordTables(app.books)).toEqual(app.backedUpTables);
   });
 });
 
@@ -90,13 +90,13 @@ test('with an I/O error at each statement of the replacement in turn, the old bo
     const error = await app.restoreBackup().catch((reason) => reason);
     if (!error) break;
     expect(error.message).toBe('disk I/O error');
-    expect(await readBusinessTables(app.books)).toEqual(app.changedTables);
+    expect(await readRecordTables(app.books)).toEqual(app.changedTables);
     expect(await app.books.read(listLocalSources)).toEqual([]);
     expect(app.phone.backup.files.contents.size).toBe(0);
     expect(await query('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
   }
   expect(failingIndex).toBeGreaterThan(30);
-  expect(await readBusinessTables(app.books)).toEqual(app.backedUpTables);
+  expect(await readRecordTables(app.books)).toEqual(app.backedUpTables);
 });
 
 test.each(['checking', 'copying', 'replacing'])(
@@ -104,7 +104,7 @@ test.each(['checking', 'copying', 'replacing'])(
   async (step) => {
     const app = await launchChangedPhone();
     const restartedPhone = createBackupPhone(app.drive);
-    await restartedPhone.backup.googleAuth.signIn();
+    restartedPhone.backup.googleAuth.session = app.drive;
     // Each copy of the directory is the state on disk at that moment, including the journal of an open transaction.
     let eventCount = 0;
     app.service.subscribeToProgress(() => {
@@ -115,8 +115,8 @@ test.each(['checking', 'copying', 'replacing'])(
     await app.restoreBackup();
 
     const restartedApp = await launchApp(restartedPhone);
-    expect(await readBusinessTables(restartedApp.books)).toEqual(app.changedTables);
+    expect(await readRecordTables(restartedApp.books)).toEqual(app.changedTables);
     await restartedApp.restoreBackup();
-    expect(await readBusinessTables(restartedApp.books)).toEqual(app.backedUpTables);
+    expect(await readRecordTables(restartedApp.books)).toEqual(app.backedUpTables);
   },
 );

@@ -1,10 +1,13 @@
-import { screen } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { screen } from '@testing-library/react-native';
 import { BOOKS_FILE_NAME } from '../../src/books/books';
 import { SCHEMA_VERSION } from '../../src/books/migrations/migrate';
+import { findLock } from '../../src/lock/lock-settings';
+import { completePinSetup } from '../lock/lock-actions';
+import { PIN } from '../lock/locked-phone';
 import { pressControl, renderApp } from '../support/render-app';
-import { corruptRootPage, createBackupPhone, launchChangedPhone, launchTradingPhone } from './backup-phone';
+import { corruptRootPage, createBackupPhone, launchApp, launchChangedPhone, launchTradingPhone } from './backup-phone';
 
 const DAMAGED_CONTENT = 'not a database '.repeat(100);
 
@@ -52,6 +55,19 @@ test('a restore after quarantine requires a fresh sign-in', async () => {
   expect(phone.backup.drive.requestLog).toEqual([]);
 });
 
+test('a restore after quarantine asks for a new PIN', async () => {
+  const phone = await createDamagedPhone();
+  renderApp(phone);
+  await quarantineBooks();
+  for (const name of ['Restore from Drive', 'Sign in to Google', /Newest/, 'Restore', 'Set a new PIN']) {
+    await pressControl(name);
+  }
+  await completePinSetup(PIN);
+
+  expect(await screen.findByText('The last bill was 1')).toBeOnTheScreen();
+  expect(await (await launchApp(phone)).books.read(findLock)).not.toBeNull();
+});
+
 test('Try again opens the books after a temporary failure', async () => {
   const { phone, service } = await launchTradingPhone();
   await service.disconnectDrive();
@@ -81,7 +97,7 @@ test('a backup that fails the recount restores after a warning, and Home reports
   await driver.query('UPDATE customer SET balance = balance + 1');
   await service.backUpNow();
   renderApp(createBackupPhone(drive));
-  for (const name of ['Restore from Drive', 'Sign in to Google', /Newest/, 'Restore', 'Restore anyway']) {
+  for (const name of ['Restore from Drive', 'Sign in to Google', /Newest/, 'Restore', 'Restore anyway', 'Done']) {
     await pressControl(name);
   }
   expect(await screen.findByText('Backed up, but some figures do not add up')).toBeOnTheScreen();
@@ -129,6 +145,24 @@ describe('a corrupt page', () => {
     await navigateTo('Licence');
     await pressControl('Not now');
     expect(await screen.findByText('Total outstanding')).toBeOnTheScreen();
+  });
+
+  describe('that Home reads, after Not now,', () => {
+    beforeEach(async () => {
+      await renderCorruptApp('customer');
+      await pressControl('Not now');
+      await screen.findByText('This screen needs the damaged part');
+    });
+
+    test('leaves the other tabs in use', async () => {
+      await pressControl(/^More/, 'tab');
+      expect(await screen.findByText('Expenses')).toBeOnTheScreen();
+    });
+
+    test('still leads to Restore', async () => {
+      await pressControl('Restore your books');
+      expect(await screen.findByText('Restore from Drive')).toBeOnTheScreen();
+    });
   });
 
   test('in the device settings counts as a failure to open', async () => {

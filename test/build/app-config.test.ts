@@ -7,6 +7,7 @@ const EMPTY_VARIABLES = {
   EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: '',
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '',
   EXPO_PUBLIC_LICENCE_PUBLIC_KEY: '',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: '',
 };
 
 /** Runs every config plugin in memory, which needs no native SDK. */
@@ -75,6 +76,19 @@ describe('a build without any variable', () => {
     expect(infoPlist.NSFaceIDUsageDescription).toBe('Unlock your books with Face ID.');
   });
 
+  test('answers the encryption export question', () => {
+    expect(infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+  });
+
+  test('may ask iOS whether WhatsApp is installed', () => {
+    expect(infoPlist.LSApplicationQueriesSchemes).toEqual(['whatsapp']);
+  });
+
+  test('may ask Android whether WhatsApp is installed', () => {
+    const schemes = manifest.queries.flatMap(({ intent }) => intent.map(({ data }) => data[0].$['android:scheme']));
+    expect(schemes).toContain('whatsapp');
+  });
+
   test('has the version of package.json', () => {
     expect(config.version).toBe(packageJson.version);
   });
@@ -93,11 +107,29 @@ describe('a build without any variable', () => {
 test('the reversed iOS client id is a URL scheme', () => {
   const { infoPlist } = introspectConfig({ EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '12-ab.apps.googleusercontent.com' });
 
-  expect(infoPlist.CFBundleURLTypes).toContainEqual({ CFBundleURLSchemes: ['com.googleusercontent.apps.12-ab'] });
+  expect(infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain(
+    'com.googleusercontent.apps.12-ab',
+  );
 });
 
 test('a malformed licence key fails the build', () => {
   expect(() => introspectConfig({ EXPO_PUBLIC_LICENCE_PUBLIC_KEY: 'abc' })).toThrow(
     'EXPO_PUBLIC_LICENCE_PUBLIC_KEY must be empty or match',
   );
+});
+
+test('a store build without a privacy policy fails', () => {
+  expect(() => introspectConfig({ EAS_BUILD_PROFILE: 'production' })).toThrow(
+    'EXPO_PUBLIC_PRIVACY_POLICY_URL must be set',
+  );
+});
+
+test.each([
+  ['android', true],
+  ['ios', false],
+])("on %s, linking of Google's sign-in library is %s", (platform, isLinked) => {
+  const command = ['node_modules/expo/bin/autolinking', 'react-native-config', '--platform', platform, '--json'];
+  const { dependencies } = JSON.parse(execFileSync(process.execPath, command, { encoding: 'utf8' }));
+
+  expect('react-native-nitro-google-signin' in dependencies).toBe(isLinked);
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import {
   expectText,
   fillField,
@@ -20,7 +20,8 @@ async function readCustomerList(page: Page) {
   return (await getScreen(page).innerText()).slice(0, 200);
 }
 
-test('acceptance 9: a sale made offline is saved and the backup shows as pending', async ({ page }) => {
+/** Backs up, goes offline, sells and returns to Home. */
+async function sellOffline(page: Page) {
   await startBusiness(page);
   await connectDrive(page);
 
@@ -29,12 +30,24 @@ test('acceptance 9: a sale made offline is saved and the backup shows as pending
   await addSale(page, { rate: 500 });
   await expectText(page, '₹500');
   await openTab(page, 'Home');
-  await expectText(page, /Backup pending\s+Will back up when online/);
+}
 
-  await pressButton(page, /^Backup pending/);
-  await pressButton(page, 'Back up now');
+test('acceptance 9: a sale made offline is saved and the backup shows as pending', async ({ page }) => {
+  await sellOffline(page);
+  await expectText(page, /Backup pending\s+Will back up when online/);
+});
+
+test('offline backup: a sale made offline reaches a new phone with nothing pressed', async ({ page }) => {
+  await sellOffline(page);
+  await expectText(page, /1 entry is only on this phone/);
+
   await pressDevControl(page, 'Offline');
-  await expectText(page, 'Everything is safe on Google Drive');
+  await expect(getScreen(page).getByText(/^Back(up|ing up)/)).toBeHidden();
+
+  await pressDevControl(page, 'Start as a new phone');
+  await restoreNewestBackup(page);
+  await openLedger(page, 'Neela Fish Stall');
+  await expectText(page, '₹500');
 });
 
 test('acceptance 10: a clean install restores the books by signing in', async ({ page }) => {
@@ -79,7 +92,7 @@ test('a database that does not open is set aside and restored from Drive', async
   await pressDevControl(page, 'Damage the database');
   await pressButton(page, 'Set aside and restore');
   await pressButton(page, 'Set aside');
-  await restoreNewestBackup(page);
+  await restoreNewestBackup(page, { isRecovery: true });
   await openLedger(page, 'Neela Fish Stall');
   await expectText(page, '₹500');
 });

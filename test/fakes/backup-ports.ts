@@ -1,32 +1,33 @@
 import type { BackupPorts, Bytes, GoogleAuth, PrivateFiles } from '../../src/ports/backup';
+import { createFakeClock } from './device';
 import { createFakeDrive, type FakeDrive } from './drive/fake-drive';
 
 export interface FakeGoogleAuth extends GoogleAuth {
-  isSignedIn: boolean;
-  signInResult: 'signedIn' | 'cancelled' | 'failed';
+  /** The Drive of the account that is signed in. */
+  session: FakeDrive | null;
+  /** The Drive of the account that the owner picks at the next sign-in, or null to cancel. */
+  pickedAccount: FakeDrive | null;
 }
 
 export function createFakeGoogleAuth(drive: FakeDrive): FakeGoogleAuth {
-  let cachedToken: string | undefined;
   const auth: FakeGoogleAuth = {
-    isSignedIn: false,
-    signInResult: 'signedIn',
-    async signIn() {
-      if (auth.signInResult === 'failed') throw new Error('Sign-in failed');
-      if (auth.signInResult === 'signedIn') auth.isSignedIn = true;
-      return auth.signInResult;
+    session: null,
+    pickedAccount: drive,
+    async signIn(verifySession) {
+      if (!auth.pickedAccount) return 'cancelled';
+      const previousSession = auth.session;
+      auth.session = auth.pickedAccount;
+      await verifySession().catch((error: unknown) => {
+        auth.session = previousSession;
+        throw error;
+      });
+      return 'signedIn';
     },
+    hasSession: async () => auth.session !== null,
     async signOut() {
-      auth.isSignedIn = false;
+      auth.session = null;
     },
-    async getAccessToken(rejectedToken) {
-      if (!auth.isSignedIn) return null;
-      if (cachedToken === undefined || cachedToken === rejectedToken) {
-        cachedToken = crypto.randomUUID();
-        drive.validTokens.add(cachedToken);
-      }
-      return cachedToken;
-    },
+    getAccessToken: async () => auth.session?.issueToken() ?? null,
   };
   return auth;
 }
@@ -51,14 +52,16 @@ interface FakeBackupPorts extends BackupPorts {
   files: FakePrivateFiles;
 }
 
-/** Phones that are given the same `drive` sign in to the same Google account. */
-export function createFakeBackupPorts(drive = createFakeDrive()): FakeBackupPorts {
+/** Phones that are given the same `drive` sign in to the same Google account. Time passes only on `clock`. */
+export function createFakeBackupPorts(drive = createFakeDrive(), clock = createFakeClock(0)): FakeBackupPorts {
   const deviceId = crypto.randomUUID();
+  const googleAuth = createFakeGoogleAuth(drive);
   return {
     drive,
-    googleAuth: createFakeGoogleAuth(drive),
-    fetch: drive.fetch,
-    sleep: async () => {},
+    googleAuth,
+    fetch: (url, init) => (googleAuth.session ?? drive).fetch(url, init),
+    sleep: async (durationMs) => clock.advanceTime(Math.round(durationMs)),
+    startTimer: clock.startTimer,
     getDeviceId: async () => deviceId,
     files: createFakePrivateFiles(),
     quarantine: {

@@ -14,22 +14,29 @@ function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Un
 }
 
 export interface FakeClock extends Clock {
-  /** Lets time pass: both clocks move. */
+  /** Lets time pass: both clocks move, and the timers that are due fire. */
   advanceTime(durationMs: number): void;
   /** Changes the wall clock only. A string without an offset is local time. */
   setTime(time: string | number): void;
+  startTimer(delayMs: number, callback: () => void): Unsubscribe;
 }
 
 export function createFakeClock(startTime: string | number): FakeClock {
   let wallTime = new Date(startTime).getTime();
   let monotonicTime = 0;
+  const timers = new Set<{ firesAt: number; callback: () => void }>();
   return {
     getTime: () => wallTime,
     getMonotonicTime: () => monotonicTime,
     advanceTime(durationMs) {
       wallTime += durationMs;
       monotonicTime += durationMs;
+      for (const timer of [...timers].filter(({ firesAt }) => firesAt <= monotonicTime)) {
+        timers.delete(timer);
+        timer.callback();
+      }
     },
+    startTimer: (delayMs, callback) => addListener(timers, { firesAt: monotonicTime + delayMs, callback }),
     setTime(time) {
       wallTime = new Date(time).getTime();
     },

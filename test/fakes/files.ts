@@ -25,6 +25,7 @@ export function createFakeSharing(): FakeSharing {
     sharePdf: (pdf) => recordItem(sharing.pdfs, pdf),
     shareText: (text) => recordItem(sharing.texts, text),
     openUrl: (url) => recordItem(sharing.urls, url),
+    hasWhatsApp: async () => true,
   };
   return sharing;
 }

@@ -13,7 +13,7 @@ import { MS_PER_DAY } from '../../src/domain/date';
 import { normalizeName } from '../../src/domain/names';
 import { encodePreset } from '../../src/domain/presets';
 import { getNameKey } from '../../src/importing/records/party';
-import { launchApp, readBusinessTables } from '../backup/backup-phone';
+import { launchApp, readRecordTables } from '../backup/backup-phone';
 import { TODAY } from '../support/test-books';
 import { createVersion1Phone } from './fixtures';
 
@@ -123,10 +123,10 @@ test('books that were already inconsistent upgrade as they are', async () => {
 describe('the copy from before the upgrade', () => {
   test('restores the books as they were then', async () => {
     const { books, service, addSale } = await upgradeWith();
-    const expectedTables = await readBusinessTables(books);
+    const expectedTables = await readRecordTables(books);
     await addSale(1, TODAY, 500);
     await service.restoreBooks((await books.read(listLocalSources))[0]);
-    expect(await readBusinessTables(books)).toEqual(expectedTables);
+    expect(await readRecordTables(books)).toEqual(expectedTables);
   });
 
   test('is deleted by the first launch after 30 days', async () => {

@@ -18,6 +18,15 @@ test('the version 1 sample opens', async () => {
   });
 });
 
+test.each([
+  ['a final newline', (text) => `${text}\n`],
+  ['a byte order mark and a Windows line ending', (text) => `\ufeff${text}\r\n`],
+  ['wrapped lines', (text) => text.replace(/.{72}/g, '$&\r\n')],
+])('a licence saved with %s opens', async (_, changeText) => {
+  const file = Buffer.from(changeText(SAMPLE_FILE.toString()));
+  expect(await verifyLicenceFile(webcrypto, SAMPLE_KEY, file)).toMatchObject({ purchaseToken: 'order-0001' });
+});
+
 test('a changed byte at any index is rejected', async () => {
   for (const [index, byte] of SAMPLE_FILE.entries()) {
     expect(await verifyWithByte(index, byte ^ 1)).toBeNull();

@@ -38,6 +38,7 @@ export function createTestPhone() {
     pickers: createFakePickers(),
     backup: createFakeBackupPorts(),
     security: createFakeSecurityPorts(),
+    privacyPolicyUrl: null,
   } satisfies Ports;
   return { ...ports, directory };
 }

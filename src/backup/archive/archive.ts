@@ -25,6 +25,7 @@ const MANIFEST_SCHEMA = z.object({
   schemaVersion: z.int().positive(),
   pageCount: z.int().positive(),
   summary: z.object({
+    businessName: z.string().optional(),
     customerCount: z.int(),
     saleCount: z.int(),
     paymentCount: z.int(),

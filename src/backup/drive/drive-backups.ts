@@ -1,18 +1,24 @@
 import { z } from 'zod';
 import type { BooksSummary } from '../../books/dump/books-summary';
-import { getLocalDate, type Timestamp } from '../../domain/date';
+import type { Timestamp } from '../../domain/date';
+import { encodeText } from '../../lib/bytes';
+import { hasKeyFile } from './drive-keys';
 import type { DriveFile } from './drive-response';
 
 const BACKUP_FILE_NAME = 'ledger.enc';
-const MAX_BACKUPS_PER_PHONE = 7;
+/** Drive allows 124 bytes for a property's name and value together. */
+const MAX_BUSINESS_NAME_BYTES = 124 - 'businessName'.length;
 
 // Every property has a fallback, so that a file with unreadable properties still counts as another phone's backup.
 const COUNT_SCHEMA = z.coerce.number().catch(0);
 const PROPERTIES_SCHEMA = z.object({
   phoneId: z.string().catch(''),
+  restoreCount: COUNT_SCHEMA,
+  keyId: z.string().catch(''),
   checksum: z.string().optional(),
   createdAt: z.coerce.number().optional().catch(undefined),
   isConsistent: z.stringbool().catch(true),
+  businessName: z.string().optional(),
   customerCount: COUNT_SCHEMA,
   saleCount: COUNT_SCHEMA,
   paymentCount: COUNT_SCHEMA,
@@ -27,6 +33,10 @@ export interface BackupInfo {
 
 interface BackupProperties extends BackupInfo {
   phoneId: string;
+  /** How many restores that phone had made. Backups with the same count belong to one unbroken history. */
+  restoreCount: number;
+  /** Empty for a backup of version 1.0.0. */
+  keyId: string;
   /** The SHA-256 of the archive as the phone sent it. Unlike the file id, it changes when the file is replaced. */
   checksum: string;
   /** Its books passed `checkBooks` when it was made. */
@@ -35,55 +45,51 @@ interface BackupProperties extends BackupInfo {
 
 export interface DriveBackup extends BackupProperties {
   file: DriveFile;
+  /** Drive holds the bytes that were sent, and the key to them. */
+  isIntact: boolean;
 }
 
+function truncateToBytes(text: string, maxBytes: number): string {
+  const characters = [...text].slice(0, maxBytes);
+  while (encodeText(characters.join('')).length > maxBytes) characters.pop();
+  return characters.join('');
+}
+
+/** Sets every property, because a replaced file keeps those that an upload leaves out. */
 export function buildBackupMetadata(properties: BackupProperties): Pick<DriveFile, 'name' | 'appProperties'> {
   const { summary, ...identity } = properties;
-  const entries = Object.entries({ ...identity, ...summary }).map(([name, value]) => [name, String(value)]);
+  const businessName = truncateToBytes(summary.businessName ?? '', MAX_BUSINESS_NAME_BYTES);
+  const entries = Object.entries({ ...identity, ...summary, businessName }).map(([name, value]) => [
+    name,
+    String(value),
+  ]);
   return { name: BACKUP_FILE_NAME, appProperties: Object.fromEntries(entries) };
 }
 
-function parseBackup(file: DriveFile): DriveBackup {
-  const { phoneId, checksum, createdAt, isConsistent, ...summary } = PROPERTIES_SCHEMA.parse(file.appProperties);
+function parseBackup(file: DriveFile, files: readonly DriveFile[]): DriveBackup {
+  const { phoneId, restoreCount, keyId, checksum, createdAt, isConsistent, ...summary } = PROPERTIES_SCHEMA.parse(
+    file.appProperties,
+  );
+  const sentChecksum = checksum ?? file.sha256Checksum ?? file.id;
   return {
     file,
     phoneId,
+    restoreCount,
+    keyId,
     summary,
     isConsistent,
-    checksum: checksum ?? file.sha256Checksum ?? file.id,
+    checksum: sentChecksum,
     createdAt: createdAt ?? Date.parse(file.modifiedTime),
+    isIntact: (file.sha256Checksum ?? sentChecksum) === sentChecksum && hasKeyFile(files, keyId),
   };
 }
 
 /** Keeps the order of `files`, which is by Drive's clock: a phone's clock can be wrong. */
 export function parseBackups(files: readonly DriveFile[]): DriveBackup[] {
-  return files.filter(({ name }) => name === BACKUP_FILE_NAME).map(parseBackup);
+  return files.filter(({ name }) => name === BACKUP_FILE_NAME).map((file) => parseBackup(file, files));
 }
 
-function isCorrupt({ file, checksum }: DriveBackup): boolean {
-  return file.sha256Checksum !== undefined && file.sha256Checksum !== checksum;
-}
-
-/** `backups` is newest first. An upload that Drive received with another checksum does not count. */
+/** `backups` is newest first. */
 export function findNewestBackup(backups: readonly DriveBackup[]): DriveBackup | undefined {
-  return backups.find((backup) => !isCorrupt(backup));
-}
-
-/** Returns the backup that the next upload replaces, or undefined for a new file. `ownBackups` is newest first. */
-export function chooseBackupToReplace(
-  ownBackups: readonly DriveBackup[],
-  lastVerifiedChecksum: string | undefined,
-): DriveBackup | undefined {
-  if (ownBackups.length < MAX_BACKUPS_PER_PHONE) return undefined;
-
-  const protectedBackups = [
-    findNewestBackup(ownBackups),
-    findNewestBackup(ownBackups.filter(({ isConsistent }) => isConsistent)),
-  ];
-  const candidates = ownBackups.filter(
-    (backup) => !protectedBackups.includes(backup) && backup.checksum !== lastVerifiedChecksum,
-  );
-  const hasNewerOnSameDay = (backup: DriveBackup): boolean =>
-    backup !== ownBackups.find(({ createdAt }) => getLocalDate(createdAt) === getLocalDate(backup.createdAt));
-  return candidates.findLast(isCorrupt) ?? candidates.findLast(hasNewerOnSameDay) ?? candidates.at(-1);
+  return backups.find(({ isIntact }) => isIntact);
 }

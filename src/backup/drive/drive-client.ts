@@ -1,14 +1,12 @@
 import { z, type ZodType } from 'zod';
 import type { Bytes } from '../../ports/backup';
-import { BackupError } from '../backup-error';
+import { BackupError, hasFailure } from '../backup-error';
 import { type DriveFile, DriveHttpError, FILE_FIELDS, FILE_SCHEMA, HTTP_STATUS, parseResponse } from './drive-response';
 import { buildDriveUrl, createDriveTransport, type DriveDependencies, type DriveTransport } from './drive-transport';
-import { type Upload, uploadMultipart, uploadResumable } from './drive-upload';
+import { CHUNK_BYTES, type Upload, uploadFile } from './drive-upload';
 
 const APP_FOLDER = 'appDataFolder';
 const FILES_PATH = '/drive/v3/files';
-const MAX_MULTIPART_BYTES = 5_000_000;
-const DOWNLOAD_RANGE_BYTES = 1_048_576;
 
 const LIST_SCHEMA = z.object({ files: z.array(FILE_SCHEMA), nextPageToken: z.string().optional() });
 const IDS_SCHEMA = z.object({ ids: z.tuple([z.string()]) });
@@ -18,8 +16,6 @@ export type DriveAccount = z.infer<typeof ABOUT_SCHEMA>['user'];
 
 interface FileUpload extends Pick<Upload, 'content' | 'onProgress'> {
   metadata: { name: string; appProperties?: Record<string, string> };
-  /** Uses a resumable upload even for content that fits a multipart one. */
-  isConnectionSlow?: boolean;
 }
 
 /** Google Drive API v3, limited to the app's hidden folder. */
@@ -30,6 +26,8 @@ export interface DriveClient {
   createFile(upload: FileUpload): Promise<DriveFile>;
   replaceFile(fileId: string, upload: FileUpload): Promise<DriveFile>;
   downloadFile(file: DriveFile, onProgress?: (fraction: number) => void): Promise<Bytes>;
+  /** Final: the app's folder has no trash. Does nothing if the file is missing. */
+  deleteFile(fileId: string): Promise<void>;
 }
 
 function getFilePath(fileId: string): string {
@@ -53,12 +51,6 @@ async function listFiles(transport: DriveTransport): Promise<DriveFile[]> {
   return files.sort((first, second) => Date.parse(second.modifiedTime) - Date.parse(first.modifiedTime));
 }
 
-async function uploadFile(transport: DriveTransport, upload: FileUpload & Upload): Promise<DriveFile> {
-  const isResumable = upload.isConnectionSlow === true || upload.content.length > MAX_MULTIPART_BYTES;
-  const response = await (isResumable ? uploadResumable(transport, upload) : uploadMultipart(transport, upload));
-  return parseResponse(FILE_SCHEMA, response);
-}
-
 /** With a pre-generated id, a retry after a lost response gets 409 instead of creating a second file. */
 async function createFile(transport: DriveTransport, upload: FileUpload): Promise<DriveFile> {
   const idsUrl = buildDriveUrl(`${FILES_PATH}/generateIds`, { count: '1', space: APP_FOLDER });
@@ -72,25 +64,44 @@ async function createFile(transport: DriveTransport, upload: FileUpload): Promis
   }
 }
 
+/** Returns at least one byte of `file` from `offset` on. A dropped connection can leave fewer than were asked for. */
+async function downloadRange(transport: DriveTransport, file: DriveFile, offset: number): Promise<Bytes> {
+  const { status, body } = await transport.sendRequest({
+    method: 'GET',
+    url: buildDriveUrl(getFilePath(file.id), { alt: 'media' }),
+    headers: { Range: `bytes=${offset}-${Math.min(offset + CHUNK_BYTES, file.size) - 1}` },
+  });
+  // HTTP allows a server to ignore Range and send the file from its start, with 200 instead of 206.
+  const bytes = status === HTTP_STATUS.ok ? body.subarray(offset) : body;
+  if (bytes.length === 0) throw new BackupError('unreachable');
+  if (offset + bytes.length > file.size) throw new BackupError('unexpectedResponse');
+  return bytes;
+}
+
 /** Downloads in ranges, so that the request timeout does not limit the size of a file. */
 async function downloadFile(
   transport: DriveTransport,
   file: DriveFile,
   onProgress?: (fraction: number) => void,
 ): Promise<Bytes> {
-  const url = buildDriveUrl(getFilePath(file.id), { alt: 'media' });
   const content = new Uint8Array(file.size);
-  for (let offset = 0; offset < file.size; offset += DOWNLOAD_RANGE_BYTES) {
-    const end = Math.min(offset + DOWNLOAD_RANGE_BYTES, file.size);
-    const headers = { Range: `bytes=${offset}-${end - 1}` };
-    const { status, body } = await transport.withRetries(() => transport.sendRequest({ method: 'GET', url, headers }));
-    // HTTP allows a server to ignore Range and send the whole file with 200 instead of 206.
-    if (status === HTTP_STATUS.ok) return body;
-    if (body.length !== end - offset) throw new BackupError('unexpectedResponse');
-    content.set(body, offset);
-    onProgress?.(end / file.size);
+  let offset = 0;
+  while (offset < file.size) {
+    const bytes = await transport.withRetries(() => downloadRange(transport, file, offset));
+    content.set(bytes, offset);
+    offset += bytes.length;
+    onProgress?.(offset / file.size);
   }
   return content;
+}
+
+async function deleteFile(transport: DriveTransport, fileId: string): Promise<void> {
+  const url = buildDriveUrl(getFilePath(fileId));
+  try {
+    await transport.withRetries(() => transport.sendRequest({ method: 'DELETE', url }));
+  } catch (error) {
+    if (!hasFailure(error, 'notFound')) throw error;
+  }
 }
 
 /** A client caches its access token, so it must not outlive a change of account. */
@@ -104,5 +115,6 @@ export function createDriveClient(dependencies: DriveDependencies): DriveClient 
     replaceFile: (fileId, upload) =>
       uploadFile(transport, { ...upload, method: 'PATCH', path: `/upload${getFilePath(fileId)}` }),
     downloadFile: (file, onProgress) => downloadFile(transport, file, onProgress),
+    deleteFile: (fileId) => deleteFile(transport, fileId),
   };
 }

@@ -7,6 +7,15 @@ import type { DriveFile } from './drive-response';
 
 const KEY_FILE_NAME = 'key.bin';
 
+function isKeyFile({ name, size }: DriveFile): boolean {
+  return name === KEY_FILE_NAME && size === KEY_BYTES;
+}
+
+/** A key's id is the start of its checksum. A key file for which Drive reports none counts as a match. */
+export function hasKeyFile(files: readonly DriveFile[], keyId: string): boolean {
+  return files.some((file) => isKeyFile(file) && (file.sha256Checksum ?? keyId).startsWith(keyId));
+}
+
 /** Downloads every key among `files`. Two phones that make their first backup at once each create one. */
 export async function downloadKeys(
   crypto: WebCrypto,
@@ -14,7 +23,7 @@ export async function downloadKeys(
   files: readonly DriveFile[],
 ): Promise<ArchiveKey[]> {
   const keys: ArchiveKey[] = [];
-  for (const file of files.filter(({ name, size }) => name === KEY_FILE_NAME && size === KEY_BYTES)) {
+  for (const file of files.filter(isKeyFile)) {
     const keyBytes = await drive.downloadFile(file);
     const checksum = await calculateChecksum(crypto, keyBytes);
     if (keyBytes.length !== KEY_BYTES || checksum !== (file.sha256Checksum ?? checksum)) {

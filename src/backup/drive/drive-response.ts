@@ -6,6 +6,7 @@ import { BackupError, type BackupFailure } from '../backup-error';
 
 export const HTTP_STATUS = {
   ok: 200,
+  noContent: 204,
   resumeIncomplete: 308,
   badRequest: 400,
   unauthorized: 401,
@@ -52,8 +53,24 @@ export interface DriveResponse {
   body: Bytes;
 }
 
+function hasTruncatedJson({ status, headers, body }: DriveResponse): boolean {
+  const isEmptyByDesign =
+    status === HTTP_STATUS.noContent ||
+    status === HTTP_STATUS.resumeIncomplete ||
+    headers.get('Content-Length') === '0';
+  const isJson = headers.get('Content-Type')?.startsWith('application/json') ?? false;
+  return isJson && !isEmptyByDesign && parseJson(z.unknown(), decodeText(body)) === undefined;
+}
+
+/** Rejects if a JSON body is cut short: when a connection drops, Android's `fetch` resolves with what had arrived. */
 export async function readResponse(response: Response): Promise<DriveResponse> {
-  return { status: response.status, headers: response.headers, body: new Uint8Array(await response.arrayBuffer()) };
+  const result = {
+    status: response.status,
+    headers: response.headers,
+    body: new Uint8Array(await response.arrayBuffer()),
+  };
+  if (hasTruncatedJson(result)) throw new Error(`The JSON body ends after ${result.body.length} bytes`);
+  return result;
 }
 
 function classifyResponse({ status, body }: DriveResponse): BackupFailure {

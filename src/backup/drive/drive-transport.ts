@@ -5,16 +5,26 @@ import { DriveHttpError, type DriveResponse, HTTP_STATUS, readResponse } from '.
 
 const DRIVE_ORIGIN = 'https://www.googleapis.com';
 const REQUEST_TIMEOUT_MS = 30_000;
-const MAX_RETRY_COUNT = 3;
 const BASE_BACKOFF_MS = 1000;
 
-export interface DriveDependencies extends Pick<BackupPorts, 'fetch' | 'sleep'> {
+interface RetryPolicy {
+  maxRetryCount: number;
+  failures: BackupFailure[];
+}
+
+/** Until Drive has answered there is no progress to lose, so the owner is told soon. */
+const FIRST_CONTACT_POLICY: RetryPolicy = { maxRetryCount: 3, failures: ['driveBusy', 'unreachable'] };
+/** Mobile data drops out for seconds at a time. These retries span more than a minute. */
+const TRANSFER_POLICY: RetryPolicy = { maxRetryCount: 6, failures: ['driveBusy', 'unreachable', 'timeout', 'offline'] };
+
+export interface DriveDependencies extends Pick<BackupPorts, 'fetch' | 'sleep' | 'startTimer'> {
   googleAuth: Pick<GoogleAuth, 'getAccessToken'>;
   network: Pick<Network, 'isOnline'>;
+  signal?: AbortSignal;
 }
 
 export interface DriveRequest {
-  method: 'GET' | 'POST' | 'PATCH' | 'PUT';
+  method: 'GET' | 'POST' | 'PATCH' | 'PUT' | 'DELETE';
   url: string;
   headers?: Record<string, string>;
   body?: Bytes;
@@ -27,48 +37,62 @@ export interface DriveTransport {
   withRetries<Result>(attempt: (retryCount: number) => Promise<Result>): Promise<Result>;
 }
 
-export function buildDriveUrl(path: string, parameters: Record<string, string>): string {
-  return `${DRIVE_ORIGIN}${path}?${new URLSearchParams(parameters).toString()}`;
+export function buildDriveUrl(path: string, parameters?: Record<string, string>): string {
+  return DRIVE_ORIGIN + path + (parameters ? `?${new URLSearchParams(parameters).toString()}` : '');
 }
 
-/** Rejects at the time limit even if `work` ignores the signal, as a token request does. */
-function withTimeout<Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
-  const controller = new AbortController();
+/** Rejects with `failure` as soon as `signal` is aborted, even if `work` goes on. */
+function raceAbort<Result>(
+  signal: AbortSignal | undefined,
+  failure: BackupFailure,
+  work: () => Promise<Result>,
+): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timeout = setTimeout(() => {
-      reject(new BackupError('timeout'));
-      controller.abort();
-    }, REQUEST_TIMEOUT_MS);
-    work(controller.signal)
-      .finally(() => clearTimeout(timeout))
+    const handleAbort = (): void => reject(new BackupError(failure));
+    if (signal?.aborted) return handleAbort();
+    signal?.addEventListener('abort', handleAbort);
+    work()
+      .finally(() => signal?.removeEventListener('abort', handleAbort))
       .then(resolve, reject);
   });
 }
 
-export function createDriveTransport({ fetch, sleep, googleAuth, network }: DriveDependencies): DriveTransport {
+export function createDriveTransport(dependencies: DriveDependencies): DriveTransport {
+  const { fetch, sleep, startTimer, googleAuth, network, signal: cancelSignal } = dependencies;
   let accessToken: string | null = null;
   let rejectedToken: string | undefined;
+  let retryPolicy = FIRST_CONTACT_POLICY;
 
-  /** Applies the timeout to `call`, and reports its rejection as `failure` or, without a connection, as `offline`. */
+  /** Applies the timeout and cancellation to `call`. Without a connection, its rejection is reported as `offline`. */
   async function callGoogle<Result>(
-    failure: BackupFailure,
+    failures: { onRejection: BackupFailure; onTimeout: BackupFailure },
     call: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const cancelTimer = startTimer(REQUEST_TIMEOUT_MS, () => controller.abort());
     try {
-      return await withTimeout(call);
+      return await raceAbort(cancelSignal, 'cancelled', () =>
+        raceAbort(signal, failures.onTimeout, () => call(signal)),
+      );
     } catch (error) {
+      controller.abort();
       if (error instanceof BackupError) throw error;
-      throw new BackupError((await network.isOnline()) ? failure : 'offline', error);
+      throw new BackupError((await network.isOnline()) ? failures.onRejection : 'offline', error);
+    } finally {
+      cancelTimer();
     }
   }
 
   async function sendOnce({ url, ...request }: DriveRequest): Promise<DriveResponse> {
-    // A token failure is not retried, because on Android each attempt can open a consent screen.
-    accessToken ??= await callGoogle('tokenUnavailable', () => googleAuth.getAccessToken(rejectedToken));
+    // `tokenUnavailable` is never retried, because on Android each attempt can open a consent screen.
+    accessToken ??= await callGoogle({ onRejection: 'tokenUnavailable', onTimeout: 'tokenUnavailable' }, () =>
+      googleAuth.getAccessToken(rejectedToken),
+    );
     if (accessToken === null) throw new BackupError('signInRequired');
 
     const headers = { ...request.headers, Authorization: `Bearer ${accessToken}` };
-    const response = await callGoogle('unreachable', async (signal) =>
+    const response = await callGoogle({ onRejection: 'unreachable', onTimeout: 'timeout' }, async (signal) =>
       // A resumable upload answers 308, which must not be followed as a redirect.
       readResponse(await fetch(url, { ...request, headers, signal, redirect: 'manual' })),
     );
@@ -84,6 +108,7 @@ export function createDriveTransport({ fetch, sleep, googleAuth, network }: Driv
       let response = await sendOnce(request);
       if (response.status === HTTP_STATUS.unauthorized) response = await sendOnce(request);
       if (response.status >= HTTP_STATUS.badRequest) throw new DriveHttpError(response);
+      retryPolicy = TRANSFER_POLICY;
       return response;
     },
     async withRetries(attempt) {
@@ -91,8 +116,8 @@ export function createDriveTransport({ fetch, sleep, googleAuth, network }: Driv
         try {
           return await attempt(retryCount);
         } catch (error) {
-          if (retryCount === MAX_RETRY_COUNT || !hasFailure(error, 'driveBusy', 'unreachable')) throw error;
-          await sleep((2 ** retryCount + Math.random()) * BASE_BACKOFF_MS);
+          if (retryCount >= retryPolicy.maxRetryCount || !hasFailure(error, ...retryPolicy.failures)) throw error;
+          await raceAbort(cancelSignal, 'cancelled', () => sleep((2 ** retryCount + Math.random()) * BASE_BACKOFF_MS));
         }
       }
     },

@@ -1,12 +1,19 @@
 import { concatBytes, encodeText } from '../../lib/bytes';
 import type { Bytes } from '../../ports/backup';
 import { BackupError, hasFailure } from '../backup-error';
-import { type DriveResponse, FILE_FIELDS, HTTP_STATUS } from './drive-response';
+import {
+  type DriveFile,
+  type DriveResponse,
+  FILE_FIELDS,
+  FILE_SCHEMA,
+  HTTP_STATUS,
+  parseResponse,
+} from './drive-response';
 import { buildDriveUrl, type DriveRequest, type DriveTransport } from './drive-transport';
 
-/** Drive requires a multiple of 256 KiB. A small chunk fits the request timeout on a slow connection. */
-const CHUNK_BYTES = 2 * 262_144;
-const MAX_STALL_COUNT = 3;
+/** The least that Drive accepts. It takes 17 s at 128 kbit/s, which fits the request timeout. */
+export const CHUNK_BYTES = 262_144;
+const MAX_STALL_COUNT = 7;
 const JSON_TYPE = 'application/json; charset=UTF-8';
 const BINARY_TYPE = 'application/octet-stream';
 /** It can be constant because the content is ciphertext or a random key, which nobody can steer to contain it. */
@@ -20,7 +27,7 @@ export interface Upload {
   onProgress?: (fraction: number) => void;
 }
 
-export function uploadMultipart(transport: DriveTransport, upload: Upload): Promise<DriveResponse> {
+function uploadMultipart(transport: DriveTransport, upload: Upload): Promise<DriveResponse> {
   const request: DriveRequest = {
     method: upload.method,
     url: buildDriveUrl(upload.path, { uploadType: 'multipart', fields: FILE_FIELDS }),
@@ -89,11 +96,16 @@ async function runSession(transport: DriveTransport, upload: Upload): Promise<Dr
 }
 
 /** Starts a second session if Drive expires or rejects the first. */
-export async function uploadResumable(transport: DriveTransport, upload: Upload): Promise<DriveResponse> {
+async function uploadResumable(transport: DriveTransport, upload: Upload): Promise<DriveResponse> {
   try {
     return await runSession(transport, upload);
   } catch (error) {
     if (!hasFailure(error, 'notFound', 'unexpectedResponse')) throw error;
     return runSession(transport, upload);
   }
+}
+
+export async function uploadFile(transport: DriveTransport, upload: Upload): Promise<DriveFile> {
+  const sendContent = upload.content.length > CHUNK_BYTES ? uploadResumable : uploadMultipart;
+  return parseResponse(FILE_SCHEMA, await sendContent(transport, upload));
 }

@@ -1,19 +1,20 @@
 import type { BooksDump } from '../../books/dump/books-dump';
 import { openArchive } from '../archive/archive';
-import { type BackupContext, openDrive, startStep } from '../backup-context';
+import { type BackupContext, startStep } from '../backup-context';
 import { BackupError } from '../backup-error';
 import { calculateChecksum } from '../bytes';
-import { findNewestBackup, parseBackups } from '../drive/drive-backups';
+import { findNewestBackup } from '../drive/drive-backups';
 import { downloadKeys } from '../drive/drive-keys';
+import { inspectDrive } from '../inspect-drive';
+import { type LeftoverBackups, listLeftoverBackups } from './leftover-backups';
 import type { RestoreSource } from './restore-source';
 
 /** Lists Drive again, because another phone may have replaced the file since the owner chose it. */
 async function downloadDump(context: BackupContext, checksum: string): Promise<BooksDump> {
   const { crypto } = context.ports;
   startStep(context, 'downloading');
-  const drive = openDrive(context);
-  const files = await drive.listFiles();
-  const file = parseBackups(files).find((backup) => backup.checksum === checksum)?.file;
+  const { drive, files, backups } = await inspectDrive(context);
+  const file = backups.find((backup) => backup.checksum === checksum)?.file;
   if (!file) throw new BackupError('notFound');
 
   const archive = await drive.downloadFile(file, startStep(context, 'downloading', file.size));
@@ -21,14 +22,24 @@ async function downloadDump(context: BackupContext, checksum: string): Promise<B
   return openArchive(archive, await downloadKeys(crypto, drive, files));
 }
 
-/** Lists the backups of every phone, newest first. */
-export async function listDriveSources(context: BackupContext): Promise<RestoreSource[]> {
-  const backups = parseBackups(await openDrive(context).listFiles());
-  const newestChecksum = findNewestBackup(backups)?.checksum;
-  return backups.map(({ createdAt, summary, checksum }) => ({
-    createdAt,
-    summary,
-    drive: { checksum, isNewest: checksum === newestChecksum },
-    openDump: (restoreContext) => downloadDump(restoreContext, checksum),
-  }));
+export interface DriveContents {
+  /** The backups of every phone, newest first. */
+  sources: RestoreSource[];
+  leftovers: LeftoverBackups[];
+}
+
+export async function getDriveContents(context: BackupContext): Promise<DriveContents> {
+  const listing = await inspectDrive(context);
+  const newest = findNewestBackup(listing.backups);
+  const sources = listing.backups.map(({ createdAt, summary, checksum }): RestoreSource => {
+    const isNewest = checksum === newest?.checksum;
+    const acknowledgedChecksum = isNewest || newest?.phoneId === listing.phoneId ? newest.checksum : null;
+    return {
+      createdAt,
+      summary,
+      drive: { checksum, isNewest, acknowledgedChecksum },
+      openDump: (restoreContext) => downloadDump(restoreContext, checksum),
+    };
+  });
+  return { sources, leftovers: await listLeftoverBackups(context, listing) };
 }

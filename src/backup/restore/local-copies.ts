@@ -24,8 +24,8 @@ export async function createLocalCopy(context: BackupContext): Promise<LocalCopy
       await backup.files.deleteFile(fileName);
       throw error;
     }
-    const { createdAt, summary, version } = snapshot;
-    return { fileName, createdAt, summary, keyHex: hex.encode(keyBytes), revision: version.revision };
+    const { createdAt, summary } = snapshot;
+    return { fileName, createdAt, summary, keyHex: hex.encode(keyBytes) };
   });
 }
 

@@ -1,6 +1,6 @@
 import type { ReadContext, Transaction } from '../../books/context';
 import { defineDeviceSetting } from '../../books/device-settings';
-import { getBooksIdentity } from '../../books/dump/books-summary';
+import { findBooksIdentity } from '../../books/dump/books-summary';
 import { decodeText, encodeText } from '../../lib/bytes';
 import type { PrivateFiles } from '../../ports/backup';
 import type { BackupInfo } from '../drive/drive-backups';
@@ -9,7 +9,6 @@ import type { BackupInfo } from '../drive/drive-backups';
 export interface LocalCopy extends BackupInfo {
   fileName: string;
   keyHex: string;
-  revision: number;
 }
 
 /** Newest first. None is ever dropped: each may hold entries that exist nowhere else. */
@@ -20,7 +19,7 @@ export async function registerLocalCopy(tx: Transaction, copy: LocalCopy): Promi
 }
 
 async function getIndexFileName(context: ReadContext): Promise<string> {
-  return `local-copies-${await getBooksIdentity(context)}.json`;
+  return `local-copies-${await findBooksIdentity(context)}.json`;
 }
 
 /** Returns an empty array if the file is missing or was only partly written. */

@@ -5,36 +5,46 @@ import type { BooksFile } from '../../books/snapshot/books-file';
 import { replaceBooks, replaceCorruptBooks, type Replacement } from '../../books/snapshot/replace-books';
 import { InvalidDumpError, withStagedDump } from '../../books/snapshot/staging';
 import { type BackupContext, startStep } from '../backup-context';
-import { BackupError, type RestoreWarning } from '../backup-error';
+import { BackupError, isAccessFailure, type RestoreWarning } from '../backup-error';
 import { BACKUP_STATE, updateBackupState } from '../backup-state';
 import { quarantineCorruptScratchFiles } from '../scratch-files';
+import { type FindValidLicence, prepareCarryOver } from './carry-over';
 import { createLocalCopy, deleteUnregisteredCopy } from './local-copies';
 import { type LocalCopy, registerLocalCopy, synchronizeLocalCopyIndex } from './local-copy-index';
+import { RESTORE_REVIEW } from './restore-review';
 import type { RestoreSource } from './restore-source';
 
-type RestoreContext = BackupContext & BooksFile;
+type RestoreContext = BackupContext & BooksFile & { findValidLicence: FindValidLicence };
 
-interface StagedRestore {
+interface RestoreRequest {
   source: RestoreSource;
   acceptedWarnings: readonly RestoreWarning[];
+  /** The result of `findReadableRevision` when the owner confirmed. */
+  confirmedRevision: number | null;
+}
+
+interface StagedRestore extends RestoreRequest {
   isConsistent: boolean;
 }
 
-/** Only the newest backup on Drive leaves nothing to back up. */
+/** Books that came from Drive are not uploaded until they change, so looking at a backup leaves Drive as it is. */
 async function recordRestore(tx: Transaction, { source, isConsistent }: StagedRestore): Promise<void> {
   const { drive, createdAt } = source;
-  const { lastBackup } = await BACKUP_STATE.getValue(tx);
-  if (drive?.isNewest) {
-    await updateBackupState(tx, {
-      lastBackup: { createdAt, checksum: drive.checksum, isConsistent, version: await getBooksVersion(tx) },
-      acknowledgedChecksum: drive.checksum,
-      conflict: null,
-      failure: null,
-      isRequested: false,
-    });
-  } else if (lastBackup) {
-    await updateBackupState(tx, { lastBackup: { ...lastBackup, version: null } });
-  }
+  const { lastBackup, restoreCount, checkedAt, failure } = await BACKUP_STATE.getValue(tx);
+  const acknowledgedChecksum = drive?.acknowledgedChecksum ?? null;
+  await updateBackupState(tx, {
+    restoreCount: restoreCount + 1,
+    lastBackup: drive
+      ? { createdAt, checksum: drive.checksum, isConsistent, version: await getBooksVersion(tx) }
+      : lastBackup && { ...lastBackup, version: null },
+    // The owner's earlier choices were about the replaced books.
+    acknowledgedChecksum,
+    isRequested: false,
+    hasOfflineChanges: false,
+    conflict: null,
+    checkedAt: acknowledgedChecksum === null ? null : checkedAt,
+    failure: isAccessFailure(failure) ? failure : null,
+  });
 }
 
 function requireAccepted({ acceptedWarnings }: StagedRestore, warning: RestoreWarning): void {
@@ -54,21 +64,28 @@ async function copyCurrentBooks(context: RestoreContext, restore: StagedRestore)
 }
 
 async function commitRestore(context: RestoreContext, restore: StagedRestore): Promise<void> {
+  const { books, ports } = context;
+  const { confirmedRevision } = restore;
+  const { createdAt, summary } = restore.source;
   if (!restore.isConsistent) requireAccepted(restore, 'inconsistent');
+  const isRecovery = confirmedRevision === 0 && ports.backup.quarantine.hasDatabase();
+  const applyCarryOver = await books.read(prepareCarryOver, context.findValidLicence);
   const copy = await copyCurrentBooks(context, restore);
   const replacement: Replacement = {
-    backupCreatedAt: restore.source.createdAt,
-    expectedRevision: copy?.revision ?? 0,
+    backupCreatedAt: createdAt,
+    expectedRevision: confirmedRevision,
     async onReplaced(tx) {
       if (copy) await registerLocalCopy(tx, copy);
+      await applyCarryOver(tx);
       await recordRestore(tx, restore);
+      await RESTORE_REVIEW.setValue(tx, { createdAt, summary, isRecovery });
     },
   };
 
-  startStep(context, 'replacing');
   try {
-    const isReplaced = (await context.books.maintain(isDatabaseIntact))
-      ? await replaceBooks(context.books, replacement)
+    startStep(context, 'replacing');
+    const isReplaced = (await books.maintain(isDatabaseIntact))
+      ? await replaceBooks(books, replacement)
       : await replaceCorruptBooks(context, replacement);
     if (!isReplaced) throw new BackupError('booksChanged');
   } catch (error) {
@@ -81,17 +98,13 @@ async function commitRestore(context: RestoreContext, restore: StagedRestore): P
  * Replaces the books with `source`, all or nothing, and keeps the replaced books as a local copy.
  * A `RestoreWarning` that is not in `acceptedWarnings` fails it before anything changes.
  */
-export async function restoreBooks(
-  context: RestoreContext,
-  source: RestoreSource,
-  acceptedWarnings: readonly RestoreWarning[] = [],
-): Promise<void> {
+export async function restoreBooks(context: RestoreContext, request: RestoreRequest): Promise<void> {
   const { books, ports } = context;
-  const dump = await source.openDump(context);
+  const dump = await request.source.openDump(context);
   await quarantineCorruptScratchFiles(context);
   try {
     await withStagedDump(dump, { ...ports, onProgress: startStep(context, 'checking') }, (isConsistent) =>
-      commitRestore(context, { source, acceptedWarnings, isConsistent }),
+      commitRestore(context, { ...request, isConsistent }),
     );
   } catch (error) {
     throw error instanceof InvalidDumpError ? new BackupError('damaged', error) : error;

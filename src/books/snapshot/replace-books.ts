@@ -2,8 +2,9 @@ import type { Timestamp } from '../../domain/date';
 import type { Books } from '../books';
 import type { MaintenanceContext, Transaction } from '../context';
 import { listDeviceSettings } from '../device-settings';
+import { saveDraftScreens } from '../drafts';
 import { listBusinessTables } from '../dump/books-dump';
-import { getBooksVersion } from '../dump/books-summary';
+import { findReadableRevision } from '../dump/books-summary';
 import { recordAudit } from '../record-audit';
 import { quoteIdentifier, withoutSchemaObjects } from '../sql/schema';
 import type { BooksFile } from './books-file';
@@ -11,9 +12,9 @@ import { withAttachedDatabase } from './snapshot';
 
 export interface Replacement {
   backupCreatedAt: Timestamp;
-  /** The revision of which the caller has kept a copy. Books at any other revision are not replaced. */
-  expectedRevision: number;
-  /** Runs last, in the same transaction. */
+  /** Books for which `findReadableRevision` returns anything else are not replaced. */
+  expectedRevision: number | null;
+  /** Runs after the replacement, in the same transaction. */
   onReplaced: (tx: Transaction) => Promise<void>;
 }
 
@@ -32,12 +33,14 @@ async function copyStagedTables({ driver }: Transaction): Promise<void> {
 
 async function applyReplacement(tx: Transaction, replacement: Replacement): Promise<boolean> {
   const { backupCreatedAt, expectedRevision, onReplaced } = replacement;
-  if ((await getBooksVersion(tx)).revision !== expectedRevision) return false;
+  if ((await findReadableRevision(tx)) !== expectedRevision) return false;
 
   // Triggers guard single changes, and must not fire when whole tables are replaced.
   await withoutSchemaObjects(tx.driver, ['trigger'], () => copyStagedTables(tx));
   await recordAudit(tx, { entity: 'backup', entityId: null, action: 'restore', after: { backupCreatedAt } });
   await onReplaced(tx);
+  // A draft refers to customers and entries by ids that may now be others'.
+  await saveDraftScreens(tx, []);
   return true;
 }
 
@@ -58,8 +61,9 @@ export function replaceBooks(books: Books, replacement: Replacement): Promise<bo
 /** `replaceBooks` for a corrupt file, which SQL cannot repair. A new file receives the backup and the device settings. */
 export async function replaceCorruptBooks(
   { books, quarantineDatabase }: BooksFile,
-  { backupCreatedAt, onReplaced }: Replacement,
+  { backupCreatedAt, expectedRevision, onReplaced }: Replacement,
 ): Promise<boolean> {
+  if ((await books.read(findReadableRevision)) !== expectedRevision) return false;
   const deviceSettings = await books.read(listDeviceSettings);
   await quarantineDatabase();
   try {

@@ -1,27 +1,48 @@
-import { GoogleOneTapSignIn } from 'react-native-nitro-google-signin';
+import type { GoogleOneTapSignIn } from 'react-native-nitro-google-signin';
 import type { GoogleAuth } from '../../ports/backup';
 import { DRIVE_APPDATA_SCOPE } from './google-scope';
 
+export type GoogleSignInLibrary = Pick<
+  typeof GoogleOneTapSignIn,
+  | 'configure'
+  | 'checkPlayServices'
+  | 'presentExplicitSignIn'
+  | 'requestScopes'
+  | 'getCurrentUser'
+  | 'clearCachedAccessToken'
+  | 'signOut'
+>;
+
 /** Signs in through Play services, which holds the grant and issues access tokens. The app stores no Drive token. */
-export function createAndroidGoogleAuth(webClientId: string): GoogleAuth {
-  const configureSignIn = (): void => GoogleOneTapSignIn.configure({ webClientId });
+export function createAndroidGoogleAuth(library: GoogleSignInLibrary, webClientId: string): GoogleAuth {
+  const configureSignIn = (): void => library.configure({ webClientId });
+  const findUserId = (): string | undefined => library.getCurrentUser()?.user.id;
   return {
-    async signIn() {
+    async signIn(verifySession) {
       configureSignIn();
-      await GoogleOneTapSignIn.checkPlayServices();
-      const { type } = await GoogleOneTapSignIn.presentExplicitSignIn();
+      await library.checkPlayServices();
+      const previousUserId = findUserId();
+      const { type } = await library.presentExplicitSignIn();
       if (type === 'cancelled') return 'cancelled';
       if (type !== 'success') throw new Error(`presentExplicitSignIn returned type "${type}"`);
-      await GoogleOneTapSignIn.requestScopes([DRIVE_APPDATA_SCOPE]);
-      return 'signedIn';
+      try {
+        await library.requestScopes([DRIVE_APPDATA_SCOPE]);
+        await verifySession();
+        return 'signedIn';
+      } catch (error) {
+        // The library stores an account as soon as it is picked, and has no call that returns to the previous one.
+        if (findUserId() !== previousUserId) await library.signOut();
+        throw error;
+      }
     },
-    signOut: () => GoogleOneTapSignIn.signOut(),
+    hasSession: async () => findUserId() !== undefined,
+    signOut: () => library.signOut(),
     async getAccessToken(rejectedToken) {
       configureSignIn();
-      if (!GoogleOneTapSignIn.getCurrentUser()) return null;
-      if (rejectedToken !== undefined) await GoogleOneTapSignIn.clearCachedAccessToken(rejectedToken);
+      if (findUserId() === undefined) return null;
+      if (rejectedToken !== undefined) await library.clearCachedAccessToken(rejectedToken);
       // getTokens() would add the openid, email and profile scopes. This shows no prompt while the grant stands.
-      return (await GoogleOneTapSignIn.requestScopes([DRIVE_APPDATA_SCOPE])).accessToken;
+      return (await library.requestScopes([DRIVE_APPDATA_SCOPE])).accessToken;
     },
   };
 }

@@ -1,22 +1,25 @@
-import {
-  allowScreenCaptureAsync,
-  disableAppSwitcherProtectionAsync,
-  enableAppSwitcherProtectionAsync,
-  preventScreenCaptureAsync,
-} from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import type * as ExpoScreenCapture from 'expo-screen-capture';
 import type { AppSwitcher } from '../../ports/security';
 
 const MAX_BLUR_INTENSITY = 1;
 
-function setPreviewHidden(isHidden: boolean): Promise<void> {
-  if (Platform.OS === 'ios') {
-    return isHidden ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY) : disableAppSwitcherProtectionAsync();
-  }
-  // FLAG_SECURE, which blocks screenshots too.
-  return isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
-}
+type ScreenCaptureLibrary = Pick<
+  typeof ExpoScreenCapture,
+  | 'allowScreenCaptureAsync'
+  | 'disableAppSwitcherProtectionAsync'
+  | 'enableAppSwitcherProtectionAsync'
+  | 'preventScreenCaptureAsync'
+>;
 
-export const appSwitcher: AppSwitcher = {
-  setPreviewHidden: (isHidden) => void setPreviewHidden(isHidden).catch(console.error),
-};
+export function createAppSwitcher(library: ScreenCaptureLibrary, isIos: boolean): AppSwitcher {
+  function setPreviewHidden(isHidden: boolean): Promise<void> {
+    if (isIos) {
+      return isHidden
+        ? library.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+        : library.disableAppSwitcherProtectionAsync();
+    }
+    // FLAG_SECURE, which blocks screenshots too.
+    return isHidden ? library.preventScreenCaptureAsync() : library.allowScreenCaptureAsync();
+  }
+  return { setPreviewHidden: (isHidden) => void setPreviewHidden(isHidden).catch(console.error) };
+}

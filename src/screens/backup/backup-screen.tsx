@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { getBackupStatus } from '../../backup/backup-state';
+import { getBackupOverview } from '../../backup/backup-status';
 import { Column, Section, SectionTitle } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
@@ -19,7 +19,7 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactNode {
   const t = useTranslator();
   const { googleAuth } = usePorts().backup;
   const confirmOwner = useOwnerConfirmation();
-  const status = useBooksQuery(getBackupStatus);
+  const status = useBooksQuery(getBackupOverview);
   const headline = useBackupHeadline(status);
   const [isSavingFile, setIsSavingFile] = useState(false);
   if (!status || !headline) return <Screen title={t('backup.title')} />;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { BackupStatus } from '../../backup/backup-state';
+import type { BackupStatus } from '../../backup/backup-status';
 import { describeProgress } from '../../backup/backup-wording';
 import { formatInlineDateTime } from '../../text/format-date';
 import { Card, LAYOUT, Row } from '../../ui/layout';
@@ -10,11 +10,17 @@ import { useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { useBackupProgress } from './backup-services';
-import type { BackupHeadline } from './use-backup-headline';
+import type { DisplayedHeadline } from './use-backup-headline';
 
-export function BackupStatusCard({ status, headline }: { status: BackupStatus; headline: BackupHeadline }): ReactNode {
+export function BackupStatusCard({
+  status,
+  headline,
+}: {
+  status: BackupStatus;
+  headline: DisplayedHeadline;
+}): ReactNode {
   const t = useTranslator();
-  const { icon: Icon, iconTone, title, subtitle } = headline;
+  const { icon: Icon, iconTone, title, lines } = headline;
   const colors = useColors();
   const today = useToday();
   const progress = useBackupProgress('driveBackup');
@@ -26,15 +32,17 @@ export function BackupStatusCard({ status, headline }: { status: BackupStatus; h
           <View aria-live="polite">
             <Text variant="strong">{title}</Text>
           </View>
-          <Caption>{progress ? describeProgress(t, progress) : subtitle}</Caption>
+          {(progress ? [describeProgress(t, progress)] : lines).map((line) => (
+            <Caption key={line}>{line}</Caption>
+          ))}
         </View>
       </Row>
       {progress && <ProgressBar label={title} fraction={progress.fraction} />}
-      <Caption>
-        {status.lastBackup
-          ? t('backupStatus.lastBackup', { time: formatInlineDateTime(t, status.lastBackup.createdAt, today) })
-          : t('backupStatus.neverBackedUp')}
-      </Caption>
+      {status.lastBackup && (
+        <Caption>
+          {t('backupStatus.lastBackup', { time: formatInlineDateTime(t, status.lastBackup.createdAt, today) })}
+        </Caption>
+      )}
     </Card>
   );
 }

@@ -1,10 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { describeCounts } from '../../backup/backup-wording';
+import { describeBooks } from '../../backup/backup-wording';
 import type { BackupInfo } from '../../backup/drive/drive-backups';
 import type { ReadContext } from '../../books/context';
-import { isCorruptionError } from '../../books/database-health';
+import { ignoreCorruption } from '../../books/database-health';
 import { type BooksSummary, getBooksSummary } from '../../books/dump/books-summary';
 import { formatInlineDate, formatInlineDateTime } from '../../text/format-date';
 import { RowGroup } from '../../ui/layout';
@@ -13,16 +13,11 @@ import { useTranslator } from '../../ui/use-translator';
 import { useBusinessState, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 
-async function findReadableSummary(context: ReadContext): Promise<BooksSummary | null> {
-  try {
-    return await getBooksSummary(context);
-  } catch (error) {
-    if (isCorruptionError(error)) return null;
-    throw error;
-  }
+function findReadableSummary(context: ReadContext): Promise<BooksSummary | null> {
+  return getBooksSummary(context).catch(ignoreCorruption);
 }
 
-/** The dates and counts of `backup`, above those of the books on this phone. */
+/** The name, dates and counts of `backup`, above those of the books on this phone. */
 export function BooksComparison({ backup }: { backup: BackupInfo }): ReactNode {
   const t = useTranslator();
   const today = useToday();
@@ -36,7 +31,7 @@ export function BooksComparison({ backup }: { backup: BackupInfo }): ReactNode {
       lastEntryDate === null
         ? t('backupComparison.noEntries')
         : t('backupComparison.lastEntry', { date: formatInlineDate(t, lastEntryDate, today) });
-    return `${describeCounts(t, summary)}\n${lastEntry}`;
+    return `${describeBooks(t, summary)}\n${lastEntry}`;
   }
 
   const localDescription = localSummary === undefined ? undefined : describeSummary(localSummary);

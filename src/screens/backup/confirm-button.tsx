@@ -3,8 +3,8 @@ import type { ButtonProps } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { SheetButton } from '../../ui/sheet-button';
 
-interface ConfirmButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
-  question: { title: string; message: string; confirmLabel: string };
+interface ConfirmButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'disabled'> {
+  question: { title: string; message: string; confirmLabel: string; isDestructive?: boolean };
   onConfirm: () => void;
 }
 

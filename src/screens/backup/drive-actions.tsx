@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { needsSignIn } from '../../backup/backup-error';
-import type { BackupStatus } from '../../backup/backup-state';
+import type { BackupStatus } from '../../backup/backup-status';
 import { Button } from '../../ui/button';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
@@ -8,24 +8,21 @@ import { useOwnerConfirmation } from '../lock/lock-context';
 import { useAppNavigation } from '../routes';
 import { useBackupAction, useBackupService, useIsRunning } from './backup-services';
 import { ConfirmButton } from './confirm-button';
+import { useSignIn } from './use-sign-in';
 
 /** The Backup screen's main action: sign in, resolve a conflict or back up. */
 export function DriveActions({ status: { isSignedIn, conflict, failure } }: { status: BackupStatus }): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const service = useBackupService();
-  const confirmOwner = useOwnerConfirmation();
+  const { signIn, isSigningIn, signInNotice } = useSignIn(useOwnerConfirmation());
   const action = useBackupAction();
   const isBusy = useIsRunning('driveBackup') || action.isRunning;
-
-  async function signIn(): Promise<void> {
-    if (await confirmOwner()) await service.connectDrive();
-  }
 
   function renderButtons(): ReactNode {
     if (!isSignedIn || needsSignIn(failure)) {
       const label = isSignedIn ? t('backup.signInAgain') : t('backup.signIn');
-      return <Button label={label} disabled={isBusy} onPress={() => action.run(signIn)} />;
+      return <Button label={label} disabled={isSigningIn} onPress={signIn} />;
     }
     if (conflict) {
       return (
@@ -52,6 +49,7 @@ export function DriveActions({ status: { isSignedIn, conflict, failure } }: { st
   return (
     <>
       <FailureNotice failure={action.failure} />
+      {signInNotice}
       {renderButtons()}
     </>
   );

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { type BackupStatus, updateBackupState } from '../../backup/backup-state';
+import { updateBackupState } from '../../backup/backup-state';
+import type { BackupStatus } from '../../backup/backup-status';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SwitchRow } from '../../ui/toggle-row';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks, usePorts } from '../common/services';
+import { useOwnerConfirmation } from '../lock/lock-context';
 import { useAppNavigation } from '../routes';
 import { useBackupAction, useBackupService } from './backup-services';
 import { ConfirmButton } from './confirm-button';
@@ -15,7 +17,16 @@ export function DriveSection({ status: { isSignedIn, isAutomatic, account } }: {
   const navigation = useAppNavigation();
   const books = useBooks();
   const service = useBackupService();
+  const confirmOwner = useOwnerConfirmation();
   const action = useBackupAction();
+
+  async function setAutomatic(value: boolean): Promise<void> {
+    if (value || (await confirmOwner())) await books.write(updateBackupState, { isAutomatic: value });
+  }
+
+  async function signOut(): Promise<void> {
+    if (await confirmOwner()) await service.disconnectDrive();
+  }
 
   if (!usePorts().backup.googleAuth) {
     return (
@@ -37,7 +48,7 @@ export function DriveSection({ status: { isSignedIn, isAutomatic, account } }: {
             title={t('backup.automatic')}
             subtitle={t('backup.automaticHint')}
             value={isAutomatic}
-            onChange={(value) => action.run(() => books.write(updateBackupState, { isAutomatic: value }))}
+            onChange={(value) => action.run(() => setAutomatic(value))}
           />
         )}
         <ListRow
@@ -54,7 +65,7 @@ export function DriveSection({ status: { isSignedIn, isAutomatic, account } }: {
               message: t('backup.signOut.question.message'),
               confirmLabel: t('backup.signOut.question.confirmLabel'),
             }}
-            onConfirm={() => action.run(service.disconnectDrive)}
+            onConfirm={() => action.run(signOut)}
           />
         )}
       </Section>

@@ -7,7 +7,6 @@ import { Caption, Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useBackupProgress } from './backup-services';
 
-/** Shows an empty bar while `operation` waits for another one to finish. */
 export function ProgressCard({ title, operation }: { title: string; operation: BackupOperation }): ReactNode {
   const t = useTranslator();
   const progress = useBackupProgress(operation);

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { MIN_PASSWORD_LENGTH } from '../../backup/backup-file';
 import { recordBackupFile } from '../../backup/backup-state';
+import type { OutgoingFile } from '../../ports/files';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -9,26 +10,54 @@ import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks, usePorts } from '../common/services';
 import { useAction } from '../common/use-action';
-import { requireOffered } from '../common/use-share';
+import { requireOffered, useShare } from '../common/use-share';
 import { useBackupService } from './backup-services';
 import { PasswordField } from './password-field';
 import { ProgressCard } from './progress-card';
+import { useCancellation } from './use-cancellation';
+
+/** A share sheet closes in the same way whether or not the file was sent, so only the owner can tell. */
+function ConfirmSentSheet({ file, onClose }: { file: OutgoingFile; onClose: () => void }): ReactNode {
+  const t = useTranslator();
+  const books = useBooks();
+  const share = useShare();
+  const confirmation = useAction({ execute: () => books.write(recordBackupFile), onSuccess: onClose });
+  const footer = (
+    <>
+      <FailureNotice failure={share.failure ?? confirmation.failure} />
+      <Button
+        variant="secondary"
+        label={t('backupFile.sendAgain')}
+        onPress={() => share.run((sharing) => sharing.shareFile(file))}
+      />
+      <Button label={t('backupFile.confirmSent')} onPress={confirmation.run} />
+    </>
+  );
+  return (
+    <Sheet title={t('backupFile.sentQuestion')} onClose={onClose} footer={footer}>
+      <Text>{t('backupFile.sentHint')}</Text>
+    </Sheet>
+  );
+}
 
 export function SaveFileSheet({ onClose }: { onClose: () => void }): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const service = useBackupService();
   const { sharing } = usePorts();
+  const { createSignal } = useCancellation();
   const form = useForm({ defaultValues: { password: '', repeatedPassword: '' } });
+  const [offeredFile, setOfferedFile] = useState<OutgoingFile | null>(null);
 
   const action = useAction({
     kind: 'backup',
     async execute(password: string) {
-      requireOffered(await sharing.shareFile(await service.createBackupFile(password)));
-      await books.write(recordBackupFile);
+      const file = await service.createBackupFile(password, createSignal());
+      requireOffered(await sharing.shareFile(file));
+      return file;
     },
-    onSuccess: onClose,
+    onSuccess: setOfferedFile,
   });
+  if (offeredFile) return <ConfirmSentSheet file={offeredFile} onClose={onClose} />;
 
   function submitForm(): void {
     const { password, repeatedPassword } = form.getValues();
@@ -51,7 +80,6 @@ export function SaveFileSheet({ onClose }: { onClose: () => void }): ReactNode {
   ) : (
     <>
       <FailureNotice failure={action.failure} />
-
       <Button label={t('backupFile.submit')} onPress={submitForm} />
     </>
   );

@@ -4,11 +4,8 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState } from 'react';
-import { type BackupStatus, getBackupStatus } from '../../backup/backup-state';
-import { describeBackupFailure } from '../../backup/backup-wording';
-import type { IsoDate } from '../../domain/date';
-import { formatInlineDateTime } from '../../text/format-date';
-import type { Translator } from '../../text/translator';
+import { type BackupHeadline, buildBackupHeadline } from '../../backup/backup-headline';
+import { type BackupOverview, getBackupOverview } from '../../backup/backup-status';
 import type { ListRowProps } from '../../ui/list-row';
 import type { Tone } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
@@ -17,12 +14,25 @@ import { useBooksQuery } from '../common/use-books-query';
 import { useAppNavigation } from '../routes';
 import { useIsRunning } from './backup-services';
 
-export interface BackupHeadline {
+interface HeadlineIcon {
   icon: LucideIcon;
   iconTone: Tone;
-  title: string;
-  subtitle?: string;
 }
+
+export interface DisplayedHeadline extends HeadlineIcon {
+  title: string;
+  /** The lines under the title. */
+  lines: string[];
+}
+
+const ICONS: Record<BackupHeadline['kind'], HeadlineIcon> = {
+  off: { icon: CloudOff, iconTone: 'warning' },
+  filesOnly: { icon: CloudOff, iconTone: 'muted' },
+  blocked: { icon: CloudAlert, iconTone: 'danger' },
+  pending: { icon: CloudUpload, iconTone: 'warning' },
+  doubtful: { icon: CloudAlert, iconTone: 'warning' },
+  upToDate: { icon: CloudCheck, iconTone: 'success' },
+};
 
 function useIsOnline(): boolean {
   const { network } = usePorts();
@@ -36,80 +46,29 @@ function useIsOnline(): boolean {
   return isOnline;
 }
 
-function describeNextBackup(t: Translator, { isDue, isAutomatic }: BackupStatus, isOnline: boolean): string {
-  if (isDue) return isOnline ? t('backupStatus.soon') : t('backupStatus.whenOnline');
-  if (!isAutomatic) return t('backupStatus.automaticOff');
-  return isOnline ? t('backupStatus.afterClose') : t('backupStatus.whenOnlineAfterClose');
-}
-
-function buildSignedOutHeadline(t: Translator, { fileCreatedAt }: BackupStatus, today: IsoDate): BackupHeadline {
-  return fileCreatedAt === null
-    ? {
-        icon: CloudOff,
-        iconTone: 'warning',
-        title: t('backupStatus.notSetUp'),
-        subtitle: t('backupStatus.notSetUpHint'),
-      }
-    : {
-        icon: CloudOff,
-        iconTone: 'muted',
-        title: t('backupStatus.filesOnly'),
-        subtitle: t('backupStatus.lastFile', { time: formatInlineDateTime(t, fileCreatedAt, today) }),
-      };
-}
-
-function buildSignedInHeadline(t: Translator, status: BackupStatus, isOnline: boolean): BackupHeadline {
-  const { conflict, failure, isPending, isDue, lastBackup } = status;
-  if (conflict)
-    return {
-      icon: CloudAlert,
-      iconTone: 'danger',
-      title: t('backupStatus.conflict'),
-      subtitle: t('backupStatus.conflictHint'),
-    };
-  if (failure !== null && failure !== 'offline') {
-    return {
-      icon: CloudAlert,
-      iconTone: 'danger',
-      title: t('backupStatus.failed'),
-      subtitle: describeBackupFailure(t, failure),
-    };
-  }
-  if (isPending || isDue) {
-    const subtitle = describeNextBackup(t, status, isOnline);
-    return { icon: isOnline ? CloudUpload : CloudOff, iconTone: 'warning', title: t('backupStatus.pending'), subtitle };
-  }
-  if (lastBackup?.isConsistent === false) {
-    return {
-      icon: CloudAlert,
-      iconTone: 'warning',
-      title: t('backupStatus.inconsistent'),
-      subtitle: t('backupStatus.inconsistentHint'),
-    };
-  }
-  return {
-    icon: CloudCheck,
-    iconTone: 'success',
-    title: t('backupStatus.upToDate'),
-    subtitle: t('backupStatus.upToDateHint'),
-  };
-}
-
-/** The state of the Drive backup in one line, for Home and the Backup screen. Undefined while `status` is. */
-export function useBackupHeadline(status: BackupStatus | undefined): BackupHeadline | undefined {
+/** The state of the Drive backup, for Home and the Backup screen. Undefined while `overview` is. */
+export function useBackupHeadline(overview: BackupOverview | undefined): DisplayedHeadline | undefined {
   const t = useTranslator();
   const today = useToday();
   const isOnline = useIsOnline();
   const isRunning = useIsRunning('driveBackup');
-  if (isRunning) return { icon: CloudUpload, iconTone: 'primary', title: t('backupStatus.running') };
-  if (!status) return undefined;
-  return status.isSignedIn ? buildSignedInHeadline(t, status, isOnline) : buildSignedOutHeadline(t, status, today);
+  if (isRunning) return { icon: CloudUpload, iconTone: 'primary', title: t('backupStatus.running'), lines: [] };
+  if (!overview) return undefined;
+
+  const { kind, title, subtitle } = buildBackupHeadline(t, overview, { isOnline, today });
+  const count = overview.pendingEntryCount;
+  return {
+    ...ICONS[kind],
+    title,
+    lines: count > 0 ? [subtitle, t('backupStatus.pendingEntries', { count })] : [subtitle],
+  };
 }
 
 /** Home's line about the backup. Null when Drive holds the current books. */
 export function useBackupNotice(): ListRowProps | null {
   const navigation = useAppNavigation();
-  const headline = useBackupHeadline(useBooksQuery(getBackupStatus));
+  const headline = useBackupHeadline(useBooksQuery(getBackupOverview));
   if (!headline || headline.iconTone === 'success') return null;
-  return { ...headline, onPress: () => navigation.navigate('Backup') };
+  const { lines, ...rowProps } = headline;
+  return { ...rowProps, subtitle: lines.join('\n'), onPress: () => navigation.navigate('Backup') };
 }

@@ -18,12 +18,14 @@ export function useShare(): ActionState<ShareAction> {
 }
 
 export function requireOffered(result: ShareResult): void {
+  if (result === 'printFailed') throw new ExpectedError(result, (t) => t('exporting.printFailed'));
   if (result !== 'offered') throw new ExpectedError(result, (t) => t(`feedback.shareFailures.${result}`));
 }
 
-/** Opens WhatsApp with `text` ready for the owner to send or, without a phone number, the share sheet. */
-export function offerMessage(sharing: Sharing, e164Phone: string | null, text: string): Promise<ShareResult> {
-  if (e164Phone === null) return sharing.shareText(text);
+/** Opens WhatsApp with `text` ready for the owner to send or, without it or a phone number, the share sheet. */
+export async function offerMessage(sharing: Sharing, e164Phone: string | null, text: string): Promise<ShareResult> {
+  // A wa.me link would open in the browser, which cannot send it.
+  if (e164Phone === null || !(await sharing.hasWhatsApp())) return sharing.shareText(text);
   return sharing.openUrl(`https://wa.me/${e164Phone.replace('+', '')}?text=${encodeURIComponent(text)}`);
 }
 

@@ -15,7 +15,9 @@ import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
+import { usePorts } from '../common/services';
 import { useAppNavigation } from '../routes';
+import { PrivacyPolicyRow } from './privacy-policy-row';
 
 function MenuLink({
   route,
@@ -49,6 +51,7 @@ function MenuLink({
 
 export function MoreScreen(): ReactNode {
   const t = useTranslator();
+  const { privacyPolicyUrl } = usePorts();
   return (
     <Screen title={t('tabs.More')}>
       <Section title={t('more.sections.money')}>
@@ -67,6 +70,7 @@ export function MoreScreen(): ReactNode {
       <Section title={t('more.sections.app')}>
         <MenuLink route="Settings" icon={Settings} />
         <MenuLink route="Licence" icon={BadgeCheck} />
+        {privacyPolicyUrl !== null && <PrivacyPolicyRow url={privacyPolicyUrl} />}
       </Section>
     </Screen>
   );

@@ -53,5 +53,10 @@ export const REPORTS_MESSAGES = {
         '{count, plural, one {These dates hold over {n} entry, too many to list. Choose fewer days.} other {These dates hold over {n} entries, too many to list. Choose fewer days.}}',
     },
   },
-  exporting: { pdf: 'Export PDF', workbook: 'Export Excel', preparing: 'Preparing the file…' },
+  exporting: {
+    pdf: 'Export PDF',
+    workbook: 'Export Excel',
+    preparing: 'Preparing the file…',
+    printFailed: 'The phone could not make the PDF. Try again, with fewer days if it is a long one.',
+  },
 } as const;

@@ -10,6 +10,7 @@ export const RESTORE_MESSAGES = {
     onDrive: 'On Google Drive',
     onPhone: 'On this phone, from before a restore or an update',
     newest: 'Newest',
+    showOlder: '{count, plural, one {Show {n} older backup} other {Show {n} older backups}}',
     fileTitle: 'Find your backup file',
     fileMessage: 'Its name starts with fish-ledger. You will need the password that you chose for it.',
     chooseFile: 'Choose the file',
@@ -26,8 +27,29 @@ export const RESTORE_MESSAGES = {
     failed: 'Not restored',
     nothingChanged: 'Nothing on this phone was changed',
     tryPrevious: 'Try the backup before it',
-    restored: 'Your books are restored',
-    restoredHint: 'If you gave out bills or receipts after this backup, raise the next numbers in Settings.',
+  },
+  restored: {
+    title: 'Your books are restored',
+    numbersHint:
+      'If you have given out a later bill or receipt, raise its next number, so that no number is used twice.',
+    lastNumbers: { bill: 'The last bill was {number}', receipt: 'The last receipt was {number}' },
+    unlocked: 'The app has no PIN now',
+    unlockedHint:
+      'Any PIN that you had was set aside with the damaged books. Until you set a new one, anyone with this phone can open the app.',
+    setPin: 'Set a new PIN',
+    skipPin: 'Go on without a PIN',
+  },
+  leftovers: {
+    title: 'Space used by other phones and earlier installs',
+    count: '{count, plural, one {{n} backup} other {{n} backups}}',
+    size: '{megabytes} MB',
+    newest: 'The last was made {time}',
+    delete: '{count, plural, one {Delete {n} backup} other {Delete {n} backups}}',
+    question: {
+      title: '{count, plural, one {Delete {n} backup for good?} other {Delete {n} backups for good?}}',
+      message: "This cannot be undone. This phone's books and its own backups stay as they are.",
+      confirmLabel: 'Delete for good',
+    },
   },
   recovery: {
     title: 'The books could not be opened',
@@ -61,6 +83,10 @@ export const RESTORE_MESSAGES = {
     corrupt: {
       title: 'Part of the books cannot be read',
       message: 'Your last step did not finish. Restore a backup. The damaged books stay on this phone.',
+    },
+    unreadable: {
+      title: 'This screen needs the damaged part',
+      message: 'Other screens may still work. Restoring a backup repairs all of them.',
     },
     postpone: 'Not now',
     startNew: 'Start new books instead',

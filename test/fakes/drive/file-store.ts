@@ -28,6 +28,7 @@ export interface FileStore {
   corruptsUploads: boolean;
   calculateChecksum: (content: Bytes) => Promise<string>;
   onFileSaved?: (file: FakeDriveFile) => Promise<void>;
+  onFileDeleted?: (file: FakeDriveFile) => Promise<unknown>;
 }
 
 export interface UploadTarget {
@@ -91,4 +92,10 @@ export async function saveFile(store: FileStore, target: UploadTarget, content: 
   store.files.set(id, file);
   await store.onFileSaved?.(file);
   return file;
+}
+
+export async function deleteFile(store: FileStore, fileId: string): Promise<void> {
+  const file = getFile(store, fileId);
+  store.files.delete(fileId);
+  await store.onFileDeleted?.(file);
 }

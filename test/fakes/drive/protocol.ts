@@ -18,7 +18,10 @@ export class ApiError extends Error {
 }
 
 export function createJsonResponse(value: unknown, status = 200): Response {
-  return new Response(JSON.stringify(value), { status });
+  return new Response(JSON.stringify(value), {
+    status,
+    headers: { 'Content-Type': 'application/json; charset=UTF-8' },
+  });
 }
 
 export function createErrorResponse(status: number, reason: string): Response {

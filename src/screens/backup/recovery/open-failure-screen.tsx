@@ -30,7 +30,7 @@ export function OpenFailureScreen({ error, onRetry }: { error: unknown; onRetry:
       <FailureNotice failure={action.failure} />
       {cause === 'openFailure' && (
         <ConfirmButton
-          variant="outline"
+          variant="secondary"
           label={t('recovery.quarantine.label')}
           question={{
             title: t('recovery.quarantine.question.title'),

@@ -12,7 +12,7 @@ import { useSystemBack } from '../../lock/use-system-back';
 import { useIsRunning } from '../backup-services';
 import { RestoreFlow, type RestoreFlowProps, type RestoreOrigin } from '../restore/restore-flow';
 
-interface RecoveryScreenProps extends Pick<RestoreFlowProps, 'confirmOwner' | 'onRestored'> {
+interface RecoveryScreenProps extends Pick<RestoreFlowProps, 'confirmOwner'> {
   notice: 'corrupt' | 'quarantined';
   /** The alternatives to a restore, shown under it. */
   children: ReactNode;
@@ -23,10 +23,11 @@ function RecoveryRestore(props: RestoreFlowProps): ReactNode {
   return <RestoreFlow {...props} />;
 }
 
-function RecoverySteps({ notice, children, ...flowProps }: RecoveryScreenProps): ReactNode {
+function RecoverySteps({ notice, children, confirmOwner }: RecoveryScreenProps): ReactNode {
   const t = useTranslator();
   const [origin, setOrigin] = useState<RestoreOrigin | null>(null);
-  if (origin !== null) return <RecoveryRestore {...flowProps} origin={origin} onBack={() => setOrigin(null)} />;
+  if (origin !== null)
+    return <RecoveryRestore confirmOwner={confirmOwner} origin={origin} onBack={() => setOrigin(null)} />;
 
   return (
     <Screen title={t('recovery.restoreTitle')} leading={null}>

@@ -1,97 +1,115 @@
 import { useQuery } from '@tanstack/react-query';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { classifyError, needsSignIn } from '../../../backup/backup-error';
 import { BACKUP_STATE } from '../../../backup/backup-state';
 import { describeBackupFailure } from '../../../backup/backup-wording';
-import { listDriveSources } from '../../../backup/restore/drive-sources';
+import { getDriveContents } from '../../../backup/restore/drive-sources';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Screen } from '../../../ui/screen';
 import { useTranslator } from '../../../ui/use-translator';
-import { FailureNotice } from '../../common/failure-notice';
-import { useBooks, usePorts } from '../../common/services';
+import { useBooks, useBusinessState, usePorts } from '../../common/services';
 import { useBooksQuery } from '../../common/use-books-query';
-import { useBackupAction, useBackupService } from '../backup-services';
+import { useSignIn } from '../use-sign-in';
+import { LeftoverSection } from './leftover-section';
 import { type SourcePickerProps, SourceSection } from './source-section';
 
-interface DriveSourceListProps extends Pick<SourcePickerProps, 'onChoose'> {
-  onSignIn: () => void;
-}
+type DriveSourcePickerProps = SourcePickerProps & { confirmOwner: () => Promise<boolean> };
 
-function DriveSourceList({ onChoose, onSignIn }: DriveSourceListProps): ReactNode {
+function DriveSourceList({
+  onChoose,
+  onSignIn,
+  confirmOwner,
+  children,
+}: DriveSourcePickerProps & { onSignIn: () => void }): ReactNode {
   const t = useTranslator();
-  const context = { books: useBooks(), ports: usePorts() };
+  const books = useBooks();
+  const ports = usePorts();
+  const { isOnboarded } = useBusinessState();
   const {
     data: result,
     isFetching,
     refetch,
   } = useQuery({
-    queryKey: ['driveSources'],
-    queryFn: () => listDriveSources(context).catch(classifyError),
+    queryKey: [useId()],
+    queryFn: ({ signal }) => getDriveContents({ books, ports, signal }).catch(classifyError),
+    // Each commit invalidates the other queries, and a listing commits what it finds.
+    staleTime: 'static',
   });
 
-  if (Array.isArray(result) && result.length > 0) {
-    return <SourceSection title={t('restore.onDrive')} sources={result} onChoose={onChoose} />;
+  function renderSources(): ReactNode {
+    if (typeof result === 'object' && result.sources.length > 0) {
+      return <SourceSection title={t('restore.onDrive')} sources={result.sources} onChoose={onChoose} />;
+    }
+    if (isFetching || result === undefined) return <EmptyState icon={CloudDownload} title={t('restore.searching')} />;
+    if (typeof result === 'object') {
+      return <EmptyState icon={CloudOff} title={t('restore.noBackups')} message={t('restore.noBackupsHint')} />;
+    }
+    return (
+      <Banner tone="danger" message={describeBackupFailure(t, result)}>
+        {needsSignIn(result) ? (
+          <Button variant="secondary" label={t('backup.signInAgain')} onPress={onSignIn} />
+        ) : (
+          <Button variant="secondary" label={t('common.retry')} onPress={() => void refetch()} />
+        )}
+      </Banner>
+    );
   }
-  if (isFetching || result === undefined) return <EmptyState icon={CloudDownload} title={t('restore.searching')} />;
-  if (Array.isArray(result)) {
-    return <EmptyState icon={CloudOff} title={t('restore.noBackups')} message={t('restore.noBackupsHint')} />;
-  }
+
   return (
-    <Banner tone="danger" message={describeBackupFailure(t, result)}>
-      {needsSignIn(result) ? (
-        <Button variant="outline" label={t('backup.signInAgain')} onPress={onSignIn} />
-      ) : (
-        <Button variant="outline" label={t('common.retry')} onPress={() => void refetch()} />
+    <>
+      {renderSources()}
+      {children}
+      {typeof result === 'object' && isOnboarded && (
+        <LeftoverSection leftovers={result.leftovers} confirmOwner={confirmOwner} onChanged={refetch} />
       )}
-    </Banner>
+    </>
   );
 }
 
-export function DriveSourcePicker(props: SourcePickerProps & { confirmOwner: () => Promise<boolean> }): ReactNode {
-  const { confirmOwner, onChoose, onBack, children } = props;
+export function DriveSourcePicker(props: DriveSourcePickerProps): ReactNode {
+  const { confirmOwner, onBack, children } = props;
   const t = useTranslator();
   const { googleAuth } = usePorts().backup;
-  const service = useBackupService();
-  const action = useBackupAction();
+  const { signIn, isSigningIn, signInNotice } = useSignIn(confirmOwner);
   const state = useBooksQuery(BACKUP_STATE.getValue);
   const title = t('restore.titles.drive');
 
-  function signIn(): void {
-    action.run(async () => (await confirmOwner()) && service.connectDrive());
-  }
-
-  if (!googleAuth || !state) {
+  if (!googleAuth) {
     return (
       <Screen title={title} onBack={onBack}>
-        {!googleAuth && <EmptyState icon={CloudOff} title={t('backupFailures.notConfigured')} />}
+        <EmptyState icon={CloudOff} title={t('backupFailures.notConfigured')} />
+        {children}
       </Screen>
     );
   }
+  if (!state) return <Screen title={title} onBack={onBack} />;
 
   const { isSignedIn, account } = state;
   const footer = (
     <>
-      <FailureNotice failure={action.failure} />
+      {signInNotice}
       <Button
-        variant={isSignedIn ? 'outline' : 'primary'}
+        variant={isSignedIn ? 'secondary' : 'primary'}
         label={isSignedIn ? t('restore.switchAccount') : t('backup.signIn')}
-        disabled={action.isRunning}
+        disabled={isSigningIn}
         onPress={signIn}
       />
     </>
   );
   return (
     <Screen title={title} subtitle={isSignedIn ? account?.emailAddress : undefined} onBack={onBack} footer={footer}>
-      {isSignedIn && !action.isRunning ? (
-        <DriveSourceList onChoose={onChoose} onSignIn={signIn} />
+      {isSignedIn && !isSigningIn ? (
+        <DriveSourceList {...props} onSignIn={signIn} />
       ) : (
-        <EmptyState icon={CloudDownload} title={t('restore.signInTitle')} message={t('restore.signInMessage')} />
+        <>
+          <EmptyState icon={CloudDownload} title={t('restore.signInTitle')} message={t('restore.signInMessage')} />
+          {children}
+        </>
       )}
-      {children}
     </Screen>
   );
 }

@@ -1,12 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { getBackupFailure } from '../../../backup/backup-error';
 import { listLocalSources } from '../../../backup/restore/local-copies';
+import { Button } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
 import { Caption } from '../../../ui/text';
 import { useTranslator } from '../../../ui/use-translator';
+import { useAction } from '../../common/use-action';
 import { useBooksQuery } from '../../common/use-books-query';
-import { useBackupAction, useBackupService } from '../backup-services';
+import { useBackupProgress, useBackupService } from '../backup-services';
 import { ProgressCard } from '../progress-card';
+import { useCancellation } from '../use-cancellation';
 import { DriveSourcePicker } from './drive-source-picker';
 import { FileSourcePicker } from './file-source-picker';
 import { RestoreSheet } from './restore-sheet';
@@ -18,37 +21,47 @@ export interface RestoreFlowProps {
   origin: RestoreOrigin;
   confirmOwner: () => Promise<boolean>;
   onBack?: () => void;
-  onRestored?: () => void;
 }
 
-/** Choose, compare, confirm, restore. It needs no navigator, so recovery can show it too. */
-export function RestoreFlow({ origin, confirmOwner, onBack, onRestored }: RestoreFlowProps): ReactNode {
+function RunningScreen({ title, onCancel }: { title: string; onCancel: () => void }): ReactNode {
+  const t = useTranslator();
+  const progress = useBackupProgress('restore');
+  const canCancel = progress !== null && progress.step !== 'replacing';
+  const footer = <Button variant="secondary" label={t('common.cancel')} disabled={!canCancel} onPress={onCancel} />;
+  return (
+    <Screen title={title} leading={null} footer={footer}>
+      <ProgressCard title={t('restore.running')} operation="restore" />
+      <Caption>{t('restore.runningHint')}</Caption>
+    </Screen>
+  );
+}
+
+/** Choose, compare, confirm, restore. It needs no navigator, so recovery can show it too. `RestoreReviewGate` ends it. */
+export function RestoreFlow({ origin, confirmOwner, onBack }: RestoreFlowProps): ReactNode {
   const t = useTranslator();
   const service = useBackupService();
-  const action = useBackupAction();
+  const { createSignal, cancel } = useCancellation();
+  const [isRestored, setIsRestored] = useState(false);
   const localSources = useBooksQuery(listLocalSources) ?? [];
   const [choice, setChoice] = useState<RestoreChoice | null>(null);
   const [attemptedChoice, setAttemptedChoice] = useState<RestoreChoice | null>(null);
+  const action = useAction({
+    kind: 'backup',
+    execute: ({ source, acceptedWarnings }: RestoreChoice) =>
+      service.restoreBooks(source, { acceptedWarnings, signal: createSignal() }),
+    onSuccess: () => setIsRestored(true),
+  });
+  // The owner may be about to replace these books, so they must not become Drive's newest backup meanwhile.
+  useEffect(() => service.suspendUploads(), [service]);
 
   async function restoreChoice(confirmedChoice: RestoreChoice): Promise<void> {
     if (!(await confirmOwner())) return;
     setChoice(confirmedChoice);
     setAttemptedChoice(confirmedChoice);
-    action.run(async () => {
-      await service.restoreBooks(confirmedChoice.source, confirmedChoice.acceptedWarnings);
-      setChoice(null);
-      onRestored?.();
-    });
+    action.run(confirmedChoice);
   }
 
-  if (action.isRunning) {
-    return (
-      <Screen title={t(`restore.titles.${origin}`)} leading={null}>
-        <ProgressCard title={t('restore.running')} operation="restore" />
-        <Caption>{t('restore.runningHint')}</Caption>
-      </Screen>
-    );
-  }
+  if (action.isRunning || isRestored) return <RunningScreen title={t(`restore.titles.${origin}`)} onCancel={cancel} />;
 
   const SourcePicker = origin === 'drive' ? DriveSourcePicker : FileSourcePicker;
   return (

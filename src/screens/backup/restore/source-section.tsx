@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { RestoreWarning } from '../../../backup/backup-error';
-import { describeCounts } from '../../../backup/backup-wording';
+import { describeBooks } from '../../../backup/backup-wording';
 import type { RestoreSource } from '../../../backup/restore/restore-source';
 import { formatDateTime } from '../../../text/format-date';
+import { Button } from '../../../ui/button';
 import { Section } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { useTranslator } from '../../../ui/use-translator';
 import { useToday } from '../../common/services';
+
+const INITIAL_ROW_COUNT = 3;
 
 export interface RestoreChoice {
   source: RestoreSource;
@@ -31,17 +34,26 @@ interface SourceSectionProps extends Pick<SourcePickerProps, 'onChoose'> {
 export function SourceSection({ title, sources, onChoose }: SourceSectionProps): ReactNode {
   const t = useTranslator();
   const today = useToday();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rowCount = isExpanded ? sources.length : INITIAL_ROW_COUNT;
   return (
     <Section title={title}>
-      {sources.map((source, index) => (
+      {sources.slice(0, rowCount).map((source, index) => (
         <ListRow
           key={index}
           title={formatDateTime(t, source.createdAt, today)}
-          subtitle={describeCounts(t, source.summary)}
+          subtitle={describeBooks(t, source.summary)}
           badge={source.drive?.isNewest ? { label: t('restore.newest'), tone: 'success' } : null}
           onPress={() => onChoose({ source, olderSources: sources.slice(index + 1) })}
         />
       ))}
+      {sources.length > rowCount && (
+        <Button
+          variant="link"
+          label={t('restore.showOlder', { count: sources.length - rowCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </Section>
   );
 }
