@@ -4,13 +4,8 @@ import type { Books } from '../src/books/books';
 import { getBusiness } from '../src/books/business/business';
 import type { IsoDate } from '../src/domain/date';
 import { commitImport } from '../src/importing/commit-import';
-import {
-  DEFAULT_LIMITS,
-  describeFileProblem,
-  FileError,
-  getMaxFileBytes,
-  type ImportLimits,
-} from '../src/importing/file/file-error';
+import { describeFileProblem, FileError } from '../src/importing/file/file-error';
+import { DEFAULT_LIMITS, getMaxFileBytes, type ImportLimits } from '../src/importing/file/limits';
 import { readSheets } from '../src/importing/file/read-file';
 import type { SheetType } from '../src/importing/headers/headers';
 import type { ImportPlan } from '../src/importing/plan/plan-import';

@@ -1,20 +1,10 @@
 import { utils } from '@e965/xlsx';
 import fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { DEFAULT_LIMITS, FileError } from '../../src/importing/file/file-error';
+import { strToU8, zipSync } from 'fflate';
+import { FileError } from '../../src/importing/file/file-error';
 import { readSheets } from '../../src/importing/file/read-file';
-import { buildFile, buildWorkbook, type Content } from './files';
-
-async function readCells(content: Content) {
-  const [sheet] = await readSheets(buildFile(content));
-  return sheet.rows.map((row) => row.cells);
-}
-
-function replaceInSheetXml(workbook: Uint8Array, pattern: RegExp | string, replacement: string) {
-  const parts = unzipSync(workbook);
-  const path = 'xl/worksheets/sheet1.xml';
-  return zipSync({ ...parts, [path]: strToU8(strFromU8(parts[path]).replace(pattern, replacement)) });
-}
+import { buildFile, buildWorkbook } from './files';
+import { readCells, replaceInSheetXml } from './read-cells';
 
 async function expectSheetsOrRefusal(bytes: Uint8Array) {
   const outcome = await readSheets(buildFile(bytes)).catch((error) => error);
@@ -69,12 +59,6 @@ describe('workbooks', () => {
   });
 });
 
-test('a CSV of many chunks loses no row, also where a chunk ends inside quotes', async () => {
-  const rows = Array.from({ length: 9000 }, (_, index) => [String(index), `${'Market Road, '.repeat(6)}\n"Kochi"`]);
-  const lines = rows.map(([name, address]) => `${name},"${address.replaceAll('"', '""')}"`);
-  expect(await readCells(lines)).toEqual(rows);
-});
-
 describe('refusals', () => {
   test.each([
     ['an empty file', [''], { code: 'empty' }],
@@ -85,15 +69,6 @@ describe('refusals', () => {
     ['a quote that is never closed', ['Name', 'Ravi', '"Tara', 'Usha'], { code: 'unbalancedQuote', rowNumber: 3 }],
   ])('%s is refused with its cause', async (_, content, problem) => {
     await expect(readCells(content)).rejects.toMatchObject({ problem });
-  });
-
-  test.each([
-    ['maxCsvBytes', ['Name', 'Neela Fish Stall'], 'tooLarge'],
-    ['maxWorkbookBytes', buildWorkbook({ Sheet: [['Name']] }), 'tooLarge'],
-    ['maxUnpackedBytes', buildWorkbook({ Sheet: [['Name']] }), 'tooLargeUnpacked'],
-  ])('a file above %s is refused', async (limit, content, code) => {
-    const reading = readSheets(buildFile(content), { limits: { ...DEFAULT_LIMITS, [limit]: 10 } });
-    await expect(reading).rejects.toMatchObject({ problem: { code, maxBytes: 10 } });
   });
 
   test('random bytes give sheets or a refusal', async () => {

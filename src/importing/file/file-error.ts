@@ -1,26 +1,10 @@
 import { BYTES_PER_MEGABYTE } from '../../lib/bytes';
 import type { Translator } from '../../text/translator';
 
-export interface ImportLimits {
-  maxCsvBytes: number;
-  maxWorkbookBytes: number;
-  maxUnpackedBytes: number;
-}
-
-export const DEFAULT_LIMITS: ImportLimits = {
-  maxCsvBytes: 15 * BYTES_PER_MEGABYTE,
-  maxWorkbookBytes: 10 * BYTES_PER_MEGABYTE,
-  maxUnpackedBytes: 100 * BYTES_PER_MEGABYTE,
-};
-
-/** Returns the limit for a file whose content is not read yet. Without `fileName` it is the highest limit. */
-export function getMaxFileBytes({ maxCsvBytes, maxWorkbookBytes }: ImportLimits, fileName = ''): number {
-  return /\.xlsx?$/i.test(fileName) ? maxWorkbookBytes : Math.max(maxCsvBytes, maxWorkbookBytes);
-}
-
 export type FileProblem =
-  | { code: 'empty' | 'notUtf8' | 'notSpreadsheet' | 'passwordProtected' | 'unreadable' }
+  | { code: 'empty' | 'notUtf8' | 'notSpreadsheet' | 'passwordProtected' | 'unreadable' | 'tooMuchText' }
   | { code: 'tooLarge' | 'tooLargeUnpacked'; maxBytes: number }
+  | { code: 'tooManyRows' | 'tooManyCells' | 'tooManyMerges'; maxCount: number }
   | { code: 'unbalancedQuote'; rowNumber: number };
 
 /** The refusal of a whole file. */
@@ -39,6 +23,10 @@ export function describeFileProblem(t: Translator, problem: FileProblem): string
     case 'tooLarge':
     case 'tooLargeUnpacked':
       return t(`fileProblems.${problem.code}`, { megabytes: String(problem.maxBytes / BYTES_PER_MEGABYTE) });
+    case 'tooManyRows':
+    case 'tooManyCells':
+    case 'tooManyMerges':
+      return t(`fileProblems.${problem.code}`, { count: problem.maxCount });
     case 'unbalancedQuote':
       return t('fileProblems.unbalancedQuote', { rowNumber: String(problem.rowNumber) });
     default:

@@ -1,10 +1,12 @@
 import type * as SheetJs from '@e965/xlsx';
 import { memoize } from '../../lib/memoize';
+import { type ProgressListener, reportProgress } from '../../lib/progress';
 import { convertSerialDate } from '../cells/dates';
 import { parseKeyword, SIDE_WORDS, UNIT_WORDS } from '../cells/keywords';
 import { type Cell, isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from '../sheet';
 import { checkCompoundFile } from './check-compound-file';
 import { FileError } from './file-error';
+import type { RowCounter } from './limits';
 import { stripBiffRecords } from './strip-biff-records';
 
 type CellConverter = (cell: SheetJs.CellObject | undefined) => Cell;
@@ -16,20 +18,21 @@ function loadSheetJs(): typeof SheetJs {
 }
 
 function convertToFileError(error: unknown): FileError {
+  if (error instanceof FileError) return error;
   // SheetJS has no error codes.
   const isEncrypted = error instanceof Error && /password|encrypt/i.test(error.message);
   return new FileError({ code: isEncrypted ? 'passwordProtected' : 'notSpreadsheet' });
 }
 
 /** Returns the stream of an .xls file that holds its sheets. The other streams are never parsed. */
-export function extractWorkbookStream(bytes: Uint8Array): Uint8Array {
+export function extractWorkbookStream(bytes: Uint8Array, countRow: RowCounter): Uint8Array {
   const { CFB } = loadSheetJs();
   try {
     checkCompoundFile(bytes);
     const container = CFB.read(bytes, { type: 'array' });
     if (CFB.find(container, 'EncryptedPackage') !== null) throw new Error('The package is encrypted');
     const stream = Uint8Array.from((CFB.find(container, '/Workbook') ?? CFB.find(container, '/Book')).content);
-    stripBiffRecords(stream);
+    stripBiffRecords(stream, countRow);
     return stream;
   } catch (error) {
     throw convertToFileError(error);
@@ -69,15 +72,21 @@ function createCellConverter(isDate1904: boolean): CellConverter {
   };
 }
 
-function readRows(worksheet: SheetJs.WorkSheet, convertCell: CellConverter): SheetRow[] {
-  const rowsByIndex = new Map<number, SheetRow>();
+function appendRows(rows: SheetRow[], worksheet: SheetJs.WorkSheet, convertCell: CellConverter): void {
+  const lastRowNumber = rows.at(-1)?.rowNumber ?? 0;
+  let offset: number | undefined;
   // forEach skips the holes of a sparse array, and the range that the sheet declares is never consulted.
   (worksheet as Partial<SheetJs.DenseSheet>)['!data']?.forEach((rawCells, rowIndex) => {
+    // Rows that state no number count from 1 again in each piece of a sheet.
+    offset ??= rowIndex < lastRowNumber ? lastRowNumber : 0;
     const cells = Array.from(rawCells?.slice(0, MAX_COLUMN_COUNT) ?? [], convertCell);
-    if (cells.some(isFilled)) rowsByIndex.set(rowIndex, { rowNumber: rowIndex + 1, cells });
+    if (cells.some(isFilled)) rows.push({ rowNumber: offset + rowIndex + 1, cells });
   });
+}
 
-  for (const { s: start, e: end } of worksheet['!merges'] ?? []) {
+function applyMerges(rows: SheetRow[], merges: SheetJs.Range[]): void {
+  const rowsByIndex = new Map(rows.map((row) => [row.rowNumber - 1, row]));
+  for (const { s: start, e: end } of merges) {
     const value = rowsByIndex.get(start.r)?.cells[start.c] ?? '';
     for (let rowIndex = start.r + 1; rowIndex <= end.r && isFilled(value); rowIndex++) {
       const row = rowsByIndex.get(rowIndex);
@@ -85,19 +94,38 @@ function readRows(worksheet: SheetJs.WorkSheet, convertCell: CellConverter): She
       row.mergedCells = { ...row.mergedCells, [start.c]: value };
     }
   }
-  return [...rowsByIndex.values()];
 }
 
-/** Returns the visible sheets. */
-export function readWorkbook(content: Uint8Array | string): Sheet[] {
-  const workbook = parseWorkbook(content);
+/** Adds the rows of one piece of a workbook. A sheet that is not in any piece so far stays undefined. */
+function appendSheets(sheetsByName: Map<string, Sheet | undefined>, workbook: SheetJs.WorkBook): void {
+  // SheetJS leaves out a sheet that it cannot parse. Only a chart or a macro sheet has a type.
+  if (Object.values(workbook.Sheets).every((worksheet) => '!type' in worksheet))
+    throw new FileError({ code: 'notSpreadsheet' });
   const isDate1904 = Boolean(workbook.Workbook?.WBProps?.date1904);
   const convertCell = createCellConverter(isDate1904);
-  return workbook.SheetNames.flatMap((name, index) => {
-    if ((workbook.Workbook?.Sheets?.[index]?.Hidden ?? 0) !== 0) return [];
+  workbook.SheetNames.forEach((name, index) => {
+    if ((workbook.Workbook?.Sheets?.[index]?.Hidden ?? 0) !== 0) return;
     const worksheet = workbook.Sheets[name];
-    // SheetJS leaves out a sheet that it cannot parse.
-    if (!worksheet) throw new FileError({ code: 'notSpreadsheet' });
-    return [{ name, rows: readRows(worksheet, convertCell), delimiter: null, isDate1904 }];
+    const sheet = sheetsByName.get(name) ?? (worksheet && { name, rows: [], delimiter: null, isDate1904 });
+    sheetsByName.set(name, sheet);
+    if (!sheet || !worksheet) return;
+    appendRows(sheet.rows, worksheet, convertCell);
+    if (worksheet['!merges']) applyMerges(sheet.rows, worksheet['!merges']);
+  });
+}
+
+/** Returns the visible sheets of a workbook that is given in pieces, each of which is created only to be parsed. */
+export async function readWorkbook(
+  pieces: (() => Uint8Array | string)[],
+  onProgress?: ProgressListener,
+): Promise<Sheet[]> {
+  const sheetsByName = new Map<string, Sheet | undefined>();
+  for (const [pieceIndex, createPiece] of pieces.entries()) {
+    if (pieceIndex > 0) await reportProgress(onProgress, pieceIndex / pieces.length);
+    appendSheets(sheetsByName, parseWorkbook(createPiece()));
+  }
+  return [...sheetsByName.values()].map((sheet) => {
+    if (!sheet) throw new FileError({ code: 'notSpreadsheet' });
+    return sheet;
   });
 }

@@ -1,6 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { DEFAULT_LIMITS, FileError, getMaxFileBytes } from '../../importing/file/file-error';
+import { FileError } from '../../importing/file/file-error';
+import { DEFAULT_LIMITS, getMaxFileBytes } from '../../importing/file/limits';
 import { readSheets } from '../../importing/file/read-file';
 import type { Sheet } from '../../importing/sheet';
 import type { IncomingFile, Pickers } from '../../ports/files';

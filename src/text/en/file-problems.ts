@@ -11,6 +11,13 @@ export const FILE_PROBLEMS_MESSAGES = {
     tooLarge: 'This file is larger than {megabytes} MB. Split it, such as by year, and import each part.',
     tooLargeUnpacked:
       'This workbook unpacks to more than {megabytes} MB. Save the sheet you need as “CSV UTF-8”, or split it.',
+    tooMuchText: 'This workbook holds too much text for a phone. Save the sheet you need as “CSV UTF-8”, or split it.',
+    tooManyRows:
+      '{count, plural, one {This file has more than {n} row.} other {This file has more than {n} rows.}} Split it, such as by year or by sheet, and import each part.',
+    tooManyCells:
+      '{count, plural, one {This file has more than {n} cell.} other {This file has more than {n} cells.}} Delete the columns and sheets you do not need, or split it, such as by year.',
+    tooManyMerges:
+      '{count, plural, one {This file is a web page with more than {n} merged cell.} other {This file is a web page with more than {n} merged cells.}} Open it in Excel and save it as an Excel workbook (.xlsx).',
     unbalancedQuote:
       'Row {rowNumber} has a stray quotation mark ("), so the rows after it cannot be told apart. Remove it, then try again.',
     missingColumns: 'A column is needed for: {labels}.',

@@ -1,0 +1,41 @@
+import { BYTES_PER_MEGABYTE } from '../../lib/bytes';
+import { FileError } from './file-error';
+
+export interface ImportLimits {
+  maxCsvBytes: number;
+  maxWorkbookBytes: number;
+  /** The XML of an .xlsx file. */
+  maxUnpackedBytes: number;
+  /** In all sheets together, without blank rows. */
+  maxRowCount: number;
+  /** In all sheets together. Each row counts up to its last filled cell. */
+  maxCellCount: number;
+}
+
+/** Whatever is within all of these imports in a 256 MB heap, as `npm run bench -- --limits` shows. */
+export const DEFAULT_LIMITS: ImportLimits = {
+  maxCsvBytes: 15 * BYTES_PER_MEGABYTE,
+  maxWorkbookBytes: 10 * BYTES_PER_MEGABYTE,
+  maxUnpackedBytes: 50 * BYTES_PER_MEGABYTE,
+  maxRowCount: 100_000,
+  maxCellCount: 1_000_000,
+};
+
+/** Returns the limit for a file whose content is not read yet. Without `fileName` it is the highest limit. */
+export function getMaxFileBytes({ maxCsvBytes, maxWorkbookBytes }: ImportLimits, fileName = ''): number {
+  return /\.xlsx?$/i.test(fileName) ? maxWorkbookBytes : Math.max(maxCsvBytes, maxWorkbookBytes);
+}
+
+/** Counts one row of a file, and throws `FileError` as soon as the file has too many rows or cells. */
+export type RowCounter = (cellCount: number) => void;
+
+export function createRowCounter({ maxRowCount, maxCellCount }: ImportLimits): RowCounter {
+  let totalRowCount = 0;
+  let totalCellCount = 0;
+  return (cellCount) => {
+    totalRowCount++;
+    totalCellCount += cellCount;
+    if (totalRowCount > maxRowCount) throw new FileError({ code: 'tooManyRows', maxCount: maxRowCount });
+    if (totalCellCount > maxCellCount) throw new FileError({ code: 'tooManyCells', maxCount: maxCellCount });
+  };
+}
