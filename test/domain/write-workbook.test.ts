@@ -8,7 +8,7 @@ const LONG_ROWS = Array.from({ length: 5000 }, (_, index) => [`மீன் 🐟
 
 function createWorkbook(cellRows) {
   const rows = cellRows.map((cells) => ({ cells }));
-  return { sheets: [{ name: 'A&B', columnWidths: [10], rowCount: rows.length, rows }] };
+  return { sheets: [{ name: 'A&B', columnWidths: cellRows[0].map(() => 10), rowCount: rows.length, rows }] };
 }
 
 function createLongWorkbook() {
@@ -30,6 +30,41 @@ test('characters that XML cannot hold are dropped', async () => {
 test('the column after Z is AA', async () => {
   const sheet = await writeAndReadSheet(createWorkbook([[...Array(25).fill(null), { value: 25 }, { value: 26 }]]));
   expect([sheet.Z1.v, sheet.AA1.v]).toEqual([25, 26]);
+});
+
+test('cells keep their columns across gaps', async () => {
+  const sheet = await writeAndReadSheet(createWorkbook([[{ value: 1 }, null, { value: 3 }, {}, { value: 5 }]]));
+  expect([sheet.A1.v, sheet.C1.v, sheet.E1.v]).toEqual([1, 3, 5]);
+});
+
+test('a sheet states its dimension', async () => {
+  const files = unzipSync(await writeWorkbook(createLongWorkbook()));
+  expect(strFromU8(files['xl/worksheets/sheet1.xml'])).toContain('</sheetPr><dimension ref="A1:B5000"/>');
+});
+
+test('a row with more cells than the sheet has columns is rejected', async () => {
+  await expect(writeWorkbook(createWorkbook([[{}], [{}, {}]]))).rejects.toThrow('exceeds the dimension A1:A2');
+});
+
+test('cell formats are based on the style Normal', async () => {
+  const styles = strFromU8(unzipSync(await writeWorkbook(createWorkbook([[{}]])))['xl/styles.xml']);
+  expect(styles).toMatch(
+    /<\/cellStyleXfs><cellXfs .* xfId="0".*<\/cellXfs><cellStyles count="1"><cellStyle name="Normal"/,
+  );
+});
+
+test('each central directory entry has the version, flags, method and time of its local header', async () => {
+  const archive = Buffer.from(await writeWorkbook(createLongWorkbook()));
+  let offset = archive.readUInt32LE(archive.length - 6);
+  for (const path of Object.keys(unzipSync(archive))) {
+    const localOffset = archive.readUInt32LE(offset + 42);
+    expect(archive.toString('utf8', offset + 46, offset + 46 + path.length)).toBe(path);
+    expect(archive.toString('hex', offset + 6, offset + 16)).toBe(
+      archive.toString('hex', localOffset + 4, localOffset + 14),
+    );
+    offset += 46 + path.length;
+  }
+  expect(offset).toBe(archive.length - 22);
 });
 
 test('a cell without a value keeps its format', async () => {

@@ -12,6 +12,10 @@ const BORDERS = ['<top/>', '<top style="thin"/>'].map(
   (top) => `<border><left/><right/>${top}<bottom/><diagonal/></border>`,
 );
 
+/** Excel bases every cell format on the named style Normal. */
+const NORMAL_FORMAT = '<xf numFmtId="0" fontId="0" fillId="0" borderId="0"/>';
+const NORMAL_STYLE = '<cellStyle name="Normal" xfId="0" builtinId="0"/>';
+
 const DEFAULT_STYLE: RowStyle = {};
 
 export interface StyleTable {
@@ -53,7 +57,7 @@ export function createStyleTable(): StyleTable {
     const alignment = align === undefined ? '' : `<alignment horizontal="${align}" indent="${indent}"/>`;
     return (
       `<xf numFmtId="${getFormatId(format)}" fontId="${fontId}" fillId="${fillId}" borderId="${hasTopBorder ? 1 : 0}"` +
-      ` applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">${alignment}</xf>`
+      ` xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">${alignment}</xf>`
     );
   }
 
@@ -81,7 +85,9 @@ export function createStyleTable(): StyleTable {
       renderList('fonts', fonts.values),
       renderList('fills', fills.values),
       renderList('borders', BORDERS),
+      renderList('cellStyleXfs', [NORMAL_FORMAT]),
       renderList('cellXfs', cellStyles.values),
+      renderList('cellStyles', [NORMAL_STYLE]),
     ];
     return `<styleSheet xmlns="${SPREADSHEET_NAMESPACE}">${lists.join('')}</styleSheet>`;
   }

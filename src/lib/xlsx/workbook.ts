@@ -31,10 +31,10 @@ export interface SheetRow {
 export interface Worksheet {
   /** Unique in the workbook, with at most 31 characters and none of []:*?/\ */
   name: string;
-  /** In characters. */
+  /** In characters, for every column. */
   columnWidths: number[];
   frozenRowCount?: number;
-  /** The length of `rows`, for progress. */
+  /** The length of `rows`. */
   rowCount: number;
   /** Iterated once. A generator keeps only one row in memory. */
   rows: Iterable<SheetRow>;

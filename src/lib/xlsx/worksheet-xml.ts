@@ -26,7 +26,10 @@ function renderRow({ cells, style }: SheetRow, rowNumber: number, { strings, sty
   const cellElements = cells.map((cell, columnIndex) => {
     if (!cell) return '';
     const { value = '' } = cell;
-    const attributes = `r="${getColumnLetters(columnIndex)}${rowNumber}" s="${styles.getIndex(cell, style)}"`;
+    // A cell without a reference follows the previous one. References would be a third of the compressed file.
+    const followsGap = columnIndex > 0 && !cells[columnIndex - 1];
+    const reference = followsGap ? `r="${getColumnLetters(columnIndex)}${rowNumber}" ` : '';
+    const attributes = `${reference}s="${styles.getIndex(cell, style)}"`;
     if (value === '') return `<c ${attributes}/>`;
     if (typeof value === 'number') return `<c ${attributes}><v>${value}</v></c>`;
     return `<c ${attributes} t="s"><v>${strings.getIndex(value)}</v></c>`;
@@ -46,12 +49,19 @@ function renderColumn(width: number, columnIndex: number): string {
 
 /** Yields the XML a row at a time. The schema fixes the order of the elements. */
 export function* renderWorksheet(sheet: Worksheet, tables: SharedTables, hasImage: boolean): Generator<string> {
+  const { rowCount, columnWidths } = sheet;
+  const dimension = `A1:${getColumnLetters(Math.max(columnWidths.length, 1) - 1)}${Math.max(rowCount, 1)}`;
   yield `<worksheet xmlns="${SPREADSHEET_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}">${FIT_TO_PAGE}`;
+  yield `<dimension ref="${dimension}"/>`;
   if (sheet.frozenRowCount !== undefined) yield renderFrozenPane(sheet.frozenRowCount);
-  yield `<cols>${sheet.columnWidths.map(renderColumn).join('')}</cols><sheetData>`;
+  yield `<cols>${columnWidths.map(renderColumn).join('')}</cols><sheetData>`;
   let rowNumber = 0;
   for (const row of sheet.rows) {
     rowNumber += 1;
+    // Some readers silently drop the cells outside the dimension.
+    if (rowNumber > rowCount || row.cells.length > columnWidths.length) {
+      throw new RangeError(`Row ${rowNumber} with ${row.cells.length} cells exceeds the dimension ${dimension}`);
+    }
     yield renderRow(row, rowNumber, tables);
   }
   yield `</sheetData>${PAGE_SETUP}${hasImage ? `<drawing r:id="${getRelationshipId(0)}"/>` : ''}</worksheet>`;

@@ -1,5 +1,4 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
-import { concatBytes } from '../bytes';
+import { strToU8 } from 'fflate';
 import { sumBy } from '../collections';
 import { buildPackageParts, PART_PATHS } from './package-parts';
 import { createStyleTable } from './style-table';
@@ -7,10 +6,10 @@ import { createValueTable } from './value-table';
 import type { Workbook } from './workbook';
 import { renderSharedStrings, renderWorksheet } from './worksheet-xml';
 import { XML_DECLARATION } from './xml';
+import { createZipWriter } from './zip-writer';
 
 /** In characters of XML: about 200 rows of a register. */
-const CHUNK_LENGTH = 64_000;
-const COMPRESSION_LEVEL = 1;
+const CHUNK_LENGTH = 48_000;
 
 /** The shared strings take the rest. Their number is unknown until every row has been rendered. */
 const ROWS_PROGRESS_SHARE = 0.9;
@@ -21,22 +20,11 @@ export type WriteProgressListener = (fraction: number) => Promise<void>;
 /** Returns an .xlsx file. Its XML is rendered and compressed in chunks, and `onProgress` is called between them. */
 export async function writeWorkbook(workbook: Workbook, onProgress?: WriteProgressListener): Promise<Uint8Array> {
   const { sheets, image } = workbook;
-  const outputChunks: Uint8Array[] = [];
-  // ZipDeflate is synchronous, so an error thrown here reaches the caller of `push`.
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    outputChunks.push(chunk);
-  });
+  const zip = createZipWriter();
   let fraction = 0;
 
-  function addFile(path: string): ZipDeflate {
-    const file = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
-    zip.add(file);
-    return file;
-  }
-
   async function writeXmlFile(path: string, fragments: Iterable<string>, fractionPerFragment = 0): Promise<void> {
-    const file = addFile(path);
+    const file = zip.addFile(path);
     let chunk = XML_DECLARATION;
     for (const fragment of fragments) {
       chunk += fragment;
@@ -50,7 +38,7 @@ export async function writeWorkbook(workbook: Workbook, onProgress?: WriteProgre
   }
 
   for (const { path, xml } of buildPackageParts(workbook)) await writeXmlFile(path, [xml]);
-  if (image) addFile(`xl/${PART_PATHS.image}`).push(image.pngBytes, true);
+  if (image) zip.addFile(`xl/${PART_PATHS.image}`).push(image.pngBytes, true);
 
   const tables = { strings: createValueTable(), styles: createStyleTable() };
   const fractionPerRow = ROWS_PROGRESS_SHARE / sumBy(sheets, (sheet) => sheet.rowCount);
@@ -63,6 +51,5 @@ export async function writeWorkbook(workbook: Workbook, onProgress?: WriteProgre
   const fractionPerString = (1 - ROWS_PROGRESS_SHARE) / strings.length;
   await writeXmlFile(`xl/${PART_PATHS.sharedStrings}`, renderSharedStrings(strings), fractionPerString);
   await writeXmlFile(`xl/${PART_PATHS.styles}`, [tables.styles.renderXml()]);
-  zip.end();
-  return concatBytes(outputChunks);
+  return zip.finishArchive();
 }
