@@ -27,6 +27,7 @@ const UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_IMAGES',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_CONTACTS',
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
@@ -98,6 +99,7 @@ export default function createConfig(): ExpoConfig {
           microphonePermission: false,
         },
       ],
+      ['expo-contacts', { contactsPermission: "Choose a contact to fill in a customer's name and number." }],
       ['expo-local-authentication', { faceIDPermission: 'Unlock your books with Face ID.' }],
       // Its extraction rules also keep the database out of phone-to-phone transfer, which allowBackup does not.
       'expo-secure-store',

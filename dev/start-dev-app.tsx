@@ -8,6 +8,7 @@ import { App } from '../src/shell/app';
 import { createEnglishTranslator } from '../src/text/translator';
 import { createDevBackup } from './backup/dev-backup';
 import { waitForDatabaseFiles } from './database-files';
+import { devContacts } from './dev-contacts';
 import { DevControls } from './dev-controls';
 import { createDevDevice } from './dev-device';
 import { devPickers } from './dev-pickers';
@@ -47,6 +48,7 @@ export async function startDevApp(): Promise<void> {
     ...device,
     openDatabase: openOpSqlite,
     crypto,
+    contacts: devContacts,
     pickers: devPickers,
     sharing: sharing.port,
     backup: backup.ports,

@@ -3,11 +3,13 @@ import { recordReturn } from '../../src/books/adjustments/record-return';
 import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import type { Transaction } from '../../src/books/context';
 import { voidEntry } from '../../src/books/corrections/void-entry';
-import { setCustomerArchived } from '../../src/books/customers/customer-store';
+import { createCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
+import { mergeCustomers } from '../../src/books/customers/merge-customers';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
+import { setItemHidden } from '../../src/books/items/item-store';
 import { type NewPaymentRequest, recordPayment } from '../../src/books/payments/payment-commands';
 import { editSale, recordSale } from '../../src/books/sales/sale-commands';
-import { listSaleLines } from '../../src/books/sales/sale-lines';
+import { listSaleLines, resolveItemId } from '../../src/books/sales/sale-lines';
 import { queryOneRow } from '../../src/books/sql/query-rows';
 import type { Customer } from '../../src/books/tables';
 import { addDays } from '../../src/domain/date';
@@ -98,13 +100,25 @@ async function writeOffAndArchive(tx: Transaction): Promise<void> {
   await setCustomerArchived(tx, customerId, true);
 }
 
+async function mergeDuplicateCustomer(tx: Transaction): Promise<void> {
+  const { id: keptId } = await getCustomerByName(tx, 'Lakshmi Mess');
+  const mergedId = await createCustomer(tx, { name: 'Kaloor Canteen' });
+  await mergeCustomers(tx, { keptId, mergedId, reason: 'Entered twice' });
+}
+
+async function hideFishOutOfSeason(tx: Transaction): Promise<void> {
+  await setItemHidden(tx, await resolveItemId(tx, 'Hilsa', 'kg'), true);
+}
+
 /** The events that the generator does not produce, by the number of days before today. */
 export const INCIDENTS_BY_DAYS_AGO: Record<number, (tx: Transaction) => Promise<void>> = {
+  30: mergeDuplicateCustomer,
   21: (tx) => disputeLatestSale(tx, 'Says a lower rate was agreed'),
   19: acceptOpenDispute,
   15: writeOffAndArchive,
   11: receiveUnfundedCheque,
   9: bounceUnfundedCheque,
+  7: hideFishOutOfSeason,
   6: payWithWaiver,
   5: returnPartOfSale,
   4: addMissingLine,

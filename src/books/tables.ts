@@ -113,6 +113,7 @@ interface DayCloseTable extends DayTotals {
 export type AuditEntity =
   | 'business'
   | 'customer'
+  | 'item'
   | 'sale'
   | 'payment'
   | 'adjustment'
@@ -130,6 +131,9 @@ export type AuditAction =
   | 'delete'
   | 'archive'
   | 'unarchive'
+  | 'merge'
+  | 'hide'
+  | 'unhide'
   | 'clear'
   | 'bounce'
   | 'revert'
@@ -176,6 +180,7 @@ export interface Tables extends ImportTables {
 }
 
 export type Customer = Selectable<CustomerTable>;
+export type Item = Selectable<ItemTable>;
 export type Dispute = Selectable<DisputeTable>;
 export type Expense = Selectable<ExpenseTable>;
 export type DayClose = Selectable<DayCloseTable>;

@@ -1,6 +1,6 @@
+import { normalizeDigits } from './digits';
 import { createNameSearch } from './name-search';
 import { normalizeName } from './names';
-import { romanizeName } from './romanize';
 
 /** A name and phone number by which a customer is known: their own, or those of a customer merged into them. */
 export interface CustomerAlias {
@@ -20,7 +20,7 @@ const MIN_PHONE_DIGIT_COUNT = 3;
 
 /** Returns the digits of a customer or phone number without a trunk or international prefix, or null for other text. */
 export function readSearchDigits(text: string): string | null {
-  const latinText = romanizeName(normalizeName(text));
+  const latinText = normalizeDigits(normalizeName(text));
   return NUMERIC_TEXT.test(latinText) ? latinText.replace(/\D/g, '').replace(/^0+(?=[1-9])/, '') : null;
 }
 

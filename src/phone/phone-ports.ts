@@ -1,3 +1,4 @@
+import * as ExpoContacts from 'expo-contacts/legacy';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ExpoFileSystem from 'expo-file-system';
 import * as ExpoHaptics from 'expo-haptics';
@@ -12,6 +13,7 @@ import QuickCrypto from 'react-native-quick-crypto';
 import type { WebCrypto } from '../ports/device';
 import type { Ports } from '../ports/ports';
 import { createBackupPorts } from './backup/backup-ports';
+import { createContacts } from './contacts';
 import { clock, createBackButton, createHaptics, createLifecycle, createNetwork } from './device';
 import { createKeepAwake } from './keep-awake';
 import { openOpSqlite } from './op-sqlite';
@@ -42,6 +44,7 @@ export function createPhonePorts(): Ports {
       launchImageLibraryAsync,
       imageManipulator: ExpoImageManipulator,
     }),
+    contacts: createContacts(ExpoContacts, Platform.OS),
     backup: createBackupPorts(isIos),
     security: createSecurityPorts(isIos),
     privacyPolicyUrl: privacyPolicyUrl === '' ? null : privacyPolicyUrl,

@@ -1,4 +1,5 @@
 import type { BackupPorts } from './backup';
+import type { Contacts } from './contacts';
 import type { BackButton, Clock, Haptics, KeepAwake, Lifecycle, Network, WebCrypto } from './device';
 import type { Pickers, Sharing } from './files';
 import type { SecurityPorts } from './security';
@@ -16,6 +17,7 @@ export interface Ports {
   crypto: WebCrypto;
   sharing: Sharing;
   pickers: Pickers;
+  contacts: Contacts;
   backup: BackupPorts;
   security: SecurityPorts;
   /** Null in a build without one. */

@@ -18,7 +18,11 @@ export type Routes = {
   Entry: { entryId: number };
   DayBook: { date: IsoDate; filter: 'all' | 'sale' | 'payment' };
 
-  CustomerForm: { customerId: number } | undefined;
+  /** `openingId` chooses among the opening balances of a merged account. */
+  CustomerForm: { customerId: number; openingId?: number } | undefined;
+  Notebook: undefined;
+  MergeCustomers: { customerId: number; otherId?: number };
+  Fish: undefined;
   Ledger: { customerId: number };
   Adjustment: { customerId: number };
   Statement: { customerId: number };

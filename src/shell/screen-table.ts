@@ -10,10 +10,13 @@ import { EndOfDayScreen } from '../screens/closing/end-of-day-screen';
 import { PastClosesScreen } from '../screens/closing/past-closes-screen';
 import { CustomerFormScreen } from '../screens/customers/customer-form';
 import { CustomerPickerScreen } from '../screens/customers/customer-picker-screen';
+import { MergeCustomersScreen } from '../screens/customers/merge-customers-screen';
+import { NotebookScreen } from '../screens/customers/notebook-screen';
 import { DisputesScreen } from '../screens/disputes/disputes-screen';
 import { EntryScreen } from '../screens/entry/entry-screen';
 import { ExpenseFormScreen } from '../screens/expenses/expense-form-screen';
 import { ExpensesScreen } from '../screens/expenses/expenses-screen';
+import { FishScreen } from '../screens/fish/fish-screen';
 import { DayBookScreen } from '../screens/home/day-book-screen';
 import { ImportScreen } from '../screens/importing/import-screen';
 import { LedgerScreen } from '../screens/ledger/ledger-screen';
@@ -43,6 +46,9 @@ export const SCREENS: { [Name in keyof Routes]: ComponentType<RouteProps<Name>> 
   DayBook: DayBookScreen,
 
   CustomerForm: CustomerFormScreen,
+  Notebook: NotebookScreen,
+  MergeCustomers: MergeCustomersScreen,
+  Fish: FishScreen,
   Ledger: LedgerScreen,
   Adjustment: AdjustmentScreen,
   Statement: StatementScreen,

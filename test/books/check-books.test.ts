@@ -8,6 +8,7 @@ const CORRUPTIONS: Record<CheckName, string[]> = {
     'PRAGMA ignore_check_constraints = OFF',
   ],
   references: ['PRAGMA foreign_keys = OFF', 'DELETE FROM item'],
+  customers: ['UPDATE customer SET customerNumber = NULL'],
   saleTotals: ['UPDATE saleLine SET amount = amount + 1'],
   balances: ['UPDATE customer SET balance = balance + 1'],
   openAmounts: [`UPDATE entry SET openAmount = openAmount - 1 WHERE kind = 'sale'`],

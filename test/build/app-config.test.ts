@@ -48,6 +48,7 @@ describe('a build without any variable', () => {
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.DETECT_SCREEN_CAPTURE',
       'android.permission.INTERNET',
+      'android.permission.READ_CONTACTS',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
@@ -65,6 +66,7 @@ describe('a build without any variable', () => {
     const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
     expect(usageKeys.sort()).toEqual([
+      'NSContactsUsageDescription',
       'NSFaceIDUsageDescription',
       // expo-dev-client removes this one from release builds.
       'NSLocalNetworkUsageDescription',

@@ -1,4 +1,4 @@
-import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
+import { saveCustomerWithBalance, setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { recordReturn } from '../../src/books/adjustments/record-return';
 import { clearCheque, presentChequeAgain } from '../../src/books/bank/cheque-commands';
 import { reconcileTransfer, unreconcileTransfer } from '../../src/books/bank/transfer-commands';
@@ -8,11 +8,14 @@ import { closeDay, reopenDay } from '../../src/books/closing/close-commands';
 import { setPromisedDate } from '../../src/books/collect/worklist';
 import { undoEntries } from '../../src/books/corrections/void-entry';
 import { deleteCustomer, editCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
+import { mergeCustomers } from '../../src/books/customers/merge-customers';
 import { acceptDispute, rejectDispute } from '../../src/books/disputes/dispute-commands';
 import { editExpense, recordExpense, voidExpense } from '../../src/books/expenses/expense-commands';
+import { renameItem, setItemHidden } from '../../src/books/items/item-store';
 import { editPayment } from '../../src/books/payments/payment-commands';
 import { recordCounterSale } from '../../src/books/sales/counter-sale';
 import { editSale } from '../../src/books/sales/sale-commands';
+import { resolveItemId } from '../../src/books/sales/sale-lines';
 import { REASON as reason } from '../books/account-fixture';
 import { buildPayment, buildSale, TODAY as date } from '../support/test-books';
 import { createFaultyDriver, FAULT_MESSAGE } from './faulty-driver';
@@ -70,6 +73,20 @@ const COMMANDS: Record<string, (scenario: Scenario) => Promise<unknown>> = {
   setPromisedDate: ({ books, customerId }) => books.write(setPromisedDate, customerId, date),
   setCustomerArchived: ({ books, customerId }) => books.write(setCustomerArchived, customerId, true),
   deleteCustomer: ({ books, unusedCustomerId }) => books.write(deleteCustomer, unusedCustomerId),
+  saveCustomerWithBalance: ({ books }) =>
+    books.write(saveCustomerWithBalance, {
+      customer: { name: 'Mani Mess' },
+      openingBalance: { date, amount: 100_00, owingSince: null },
+    }),
+  mergeCustomers: ({ books, customerId, writtenOffCustomerId }) =>
+    books.write(mergeCustomers, { keptId: writtenOffCustomerId, mergedId: customerId, reason }),
+  renameItem: ({ books }) => books.write(renameItem, 1, 'Mathi'),
+  'renameItem to another item': ({ books }) =>
+    books.write(async (tx) => {
+      await resolveItemId(tx, 'Mathi', 'kg');
+      await renameItem(tx, 1, 'Mathi');
+    }),
+  setItemHidden: ({ books }) => books.write(setItemHidden, 1, true),
   saveBusinessWithLogo: ({ books }) => books.write(saveBusinessWithLogo, { rounding: 10 }, LOGO),
   raiseNextNumber: ({ books }) => books.write(raiseNextNumber, 'bill', 5000),
 };

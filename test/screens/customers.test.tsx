@@ -41,6 +41,7 @@ test('"Owing since" follows an opening balance that is dated earlier', async () 
   await fillField('Name', 'Neela');
   await pressControl('Opening balance');
   await fillField('Opening balance', '6400');
+  await pressControl('Already due', 'radio');
   await pressControl('Balance as on: Today');
   await pressControl('1 Apr 2026', 'radio');
   await pressControl('Save customer');

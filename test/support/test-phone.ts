@@ -7,6 +7,7 @@ import type { Business } from '../../src/domain/business';
 import type { WebCrypto } from '../../src/ports/device';
 import type { Ports } from '../../src/ports/ports';
 import { createFakeBackupPorts } from '../fakes/backup-ports';
+import { createFakeContacts } from '../fakes/contacts';
 import {
   createFakeBackButton,
   createFakeClock,
@@ -36,6 +37,7 @@ export function createTestPhone() {
     crypto: webcrypto as unknown as WebCrypto,
     sharing: createFakeSharing(),
     pickers: createFakePickers(),
+    contacts: createFakeContacts(),
     backup: createFakeBackupPorts(),
     security: createFakeSecurityPorts(),
     privacyPolicyUrl: null,

@@ -1,3 +1,4 @@
+import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import { areDayTotalsEqual, calculateCashDifference } from '../../domain/day-close';
 import { getDayTotals } from '../closing/day-totals';
 import type { ReadContext } from '../context';
@@ -8,6 +9,12 @@ const VIOLATION_QUERIES = {
   databaseFile: `SELECT 1 FROM pragma_quick_check WHERE quick_check <> 'ok'`,
 
   references: `SELECT 1 FROM pragma_foreign_key_check`,
+
+  customers: `
+    SELECT 1 FROM customer
+    WHERE (customerNumber IS NULL) <> (id = ${CASH_ACCOUNT_ID}) OR id IN (SELECT id FROM mergedCustomer)
+      OR (SELECT count(*) FROM entry WHERE customerId = customer.id AND kind = 'opening' AND voidReason IS NULL)
+        > 1 + (SELECT count(*) FROM mergedCustomer WHERE customerId = customer.id)`,
 
   saleTotals: `
     SELECT 1 FROM entry

@@ -1,6 +1,7 @@
 import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import type { CustomerAlias } from '../../domain/customer-search';
 import { addDays, type IsoDate } from '../../domain/date';
+import type { Money } from '../../domain/money';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
@@ -28,6 +29,10 @@ export interface PickerCustomer extends CustomerListItem {
   /** Has a sale in the past `REGULAR_WINDOW_DAYS`. Today does not count, so the picker's rows stay in place all day. */
   isRegular: 0 | 1;
   isBilledToday: 0 | 1;
+}
+
+export interface CustomerWithOpeningAmount extends CustomerListItem {
+  openingAmount: Money;
 }
 
 export const CUSTOMER_ORDERS = ['name', 'owesMost', 'longestOverdue', 'stoppedBuying'] as const;
@@ -82,6 +87,14 @@ export function listPickerCustomers(context: ReadContext): Promise<PickerCustome
     },
     parameters: [addDays(today, -REGULAR_WINDOW_DAYS), today, today],
   });
+}
+
+/** Newest first. */
+export function listCustomersWithOpeningAmounts(context: ReadContext): Promise<CustomerWithOpeningAmount[]> {
+  const openingAmount = `(
+    SELECT ifnull(sum(amount), 0) FROM entry INDEXED BY entry_opening
+    WHERE customerId = customer.id AND kind = 'opening' AND voidReason IS NULL)`;
+  return queryCustomers(context, { orderBy: 'id DESC', columns: { openingAmount } });
 }
 
 /** Returns the areas in use, the most common first. */

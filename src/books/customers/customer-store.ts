@@ -8,6 +8,7 @@ import { getBusiness } from '../business/business';
 import type { ReadContext, Transaction } from '../context';
 import { recordAudit, updateRow } from '../record-audit';
 import { queryOneRow } from '../sql/query-rows';
+import { isRowReferenced } from '../sql/references';
 import type { Customer } from '../tables';
 import { getNextCustomerNumber, requireUnusedCustomerNumber } from './customer-numbers';
 
@@ -30,6 +31,10 @@ export interface CustomerInput {
 
 export type ParsedCustomer = Required<Omit<CustomerInput, 'customerNumber'>>;
 
+export function requireCreditDays(creditDays: number): number {
+  return requireIntegerInRange(creditDays, CREDIT_DAYS_RANGE, 'creditDays');
+}
+
 export function parseCustomer(input: CustomerInput, country: CountryCode): ParsedCustomer {
   const { creditDays = DEFAULT_CREDIT_DAYS, creditLimit = null } = input;
   return {
@@ -38,7 +43,7 @@ export function parseCustomer(input: CustomerInput, country: CountryCode): Parse
     area: parseOptionalText(input.area, 'area'),
     address: parseOptionalText(input.address, 'address', MAX_ADDRESS_LENGTH),
     taxNumber: parseOptionalText(input.taxNumber, 'taxNumber'),
-    creditDays: requireIntegerInRange(creditDays, CREDIT_DAYS_RANGE, 'creditDays'),
+    creditDays: requireCreditDays(creditDays),
     creditLimit: creditLimit === null ? null : requireNonNegativeAmount(creditLimit, 'creditLimit'),
     notes: parseNote(input.notes, 'notes'),
   };
@@ -48,9 +53,9 @@ export function getCustomer(context: ReadContext, customerId: number): Promise<C
   return queryOneRow(context, 'SELECT * FROM customer WHERE id = ?', [customerId]);
 }
 
-/** Void entries count: they stay in the ledger. */
-export async function hasEntries({ driver }: ReadContext, customerId: number): Promise<boolean> {
-  return (await driver.query('SELECT 1 FROM entry WHERE customerId = ? LIMIT 1', [customerId])).length > 0;
+/** Void entries count, since they stay in the ledger, and so does any other record of the customer. */
+export function hasEntries(context: ReadContext, customerId: number): Promise<boolean> {
+  return isRowReferenced(context, 'customer', customerId);
 }
 
 /** Returns the new customer's id. */

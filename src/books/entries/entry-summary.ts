@@ -1,4 +1,5 @@
 import type { DisputeSummary, EntryColumns, EntryKind } from '../../domain/entry';
+import type { Thousandths, Unit } from '../../domain/quantity';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
@@ -27,6 +28,7 @@ export interface EntrySummary extends Pick<EntryColumns, (typeof OWN_COLUMNS)[nu
   parentNumber: string | null;
   parentChequeNumber: string | null;
   itemNames: string[];
+  firstLine: { item: string; unit: Unit | null; quantityThousandths: Thousandths | null } | null;
   disputes: DisputeSummary[];
 }
 
@@ -35,6 +37,8 @@ const SELECT_SUMMARIES = `
     (SELECT ${DISTINCT_NAME} FROM customer WHERE id = entry.customerId) AS customerName,
     parent.kind AS parentKind, parent.number AS parentNumber, parent.chequeNumber AS parentChequeNumber,
     (SELECT json_group_array(name) FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id) AS itemNames,
+    (SELECT json_object('item', name, 'unit', unit, 'quantityThousandths', quantityThousandths)
+      FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id AND lineIndex = 0) AS firstLine,
     (SELECT json_group_array(json_object('status', status, 'openedOn', openedOn, 'closedOn', closedOn,
         'adjustmentAmount', (SELECT amount FROM entry WHERE id = adjustmentId AND voidReason IS NULL)))
       FROM dispute WHERE entryId = entry.id) AS disputes
@@ -46,11 +50,13 @@ export async function listEntrySummaries(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<EntrySummary[]> {
-  type Row = Omit<EntrySummary, 'itemNames' | 'disputes'> & Record<'itemNames' | 'disputes', string>;
+  type JsonColumns = { itemNames: string; firstLine: string | null; disputes: string };
+  type Row = Omit<EntrySummary, keyof JsonColumns> & JsonColumns;
   const rows = await driver.query<Row>(`${SELECT_SUMMARIES} ${clauses}`, parameters);
   return rows.map((row) => ({
     ...row,
     itemNames: JSON.parse(row.itemNames) as string[],
+    firstLine: JSON.parse(row.firstLine ?? 'null') as EntrySummary['firstLine'],
     disputes: JSON.parse(row.disputes) as DisputeSummary[],
   }));
 }

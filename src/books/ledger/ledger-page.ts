@@ -1,13 +1,17 @@
 import { isVoid } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
+import { type Account, getAccount } from '../customers/account';
 import { getCustomer } from '../customers/customer-store';
+import { getUsualPaymentDays } from '../customers/payment-habit';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 
-export interface LedgerRow extends EntrySummary {
+export interface LedgerEntry extends EntrySummary {
   /** The running balance after this entry. */
   balance: Money;
+  /** Whether the entry above it in the list has another date. */
+  startsDay: boolean;
 }
 
 /** Points just below an entry, with the balance before that entry. */
@@ -21,7 +25,7 @@ export async function getLedgerPage(
   context: ReadContext,
   { customerId, includesVoid }: { customerId: number; includesVoid: boolean },
   cursor: LedgerCursor | null = null,
-): Promise<Page<LedgerRow, LedgerCursor>> {
+): Promise<Page<LedgerEntry, LedgerCursor>> {
   const start = cursor ?? { position: MAX_DATE_CURSOR, balance: (await getCustomer(context, customerId)).balance };
   const entries = await listEntrySummaries(
     context,
@@ -31,10 +35,30 @@ export async function getLedgerPage(
   );
 
   let balance = start.balance;
-  const rows: LedgerRow[] = [];
+  let [previousDate] = start.position;
+  const rows: LedgerEntry[] = [];
   for (const entry of entries) {
-    rows.push(Object.assign(entry, { balance }));
+    rows.push(Object.assign(entry, { balance, startsDay: entry.date !== previousDate }));
+    previousDate = entry.date;
     if (!isVoid(entry)) balance -= entry.amount;
   }
   return buildPage(rows, ({ date, id }) => ({ position: [date, id], balance }));
+}
+
+/** What the ledger shows above its entries. */
+export interface LedgerSummary {
+  account: Account;
+  usualPaymentDays: number | null;
+}
+
+/** The owner's ledger, void entries included. Only its first page has a `summary`. */
+export async function getOwnerLedgerPage(
+  context: ReadContext,
+  customerId: number,
+  cursor: LedgerCursor | null = null,
+): Promise<Page<LedgerEntry, LedgerCursor> & { summary?: LedgerSummary }> {
+  const page = await getLedgerPage(context, { customerId, includesVoid: true }, cursor);
+  if (cursor) return page;
+  const account = await getAccount(context, customerId);
+  return { ...page, summary: { account, usualPaymentDays: await getUsualPaymentDays(context, customerId) } };
 }

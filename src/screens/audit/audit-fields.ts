@@ -116,6 +116,12 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
     format: (_t, amount: Money, { currency }) => describeCashDifference(t, amount, currency),
   }),
 
+  mergedName: (t) => ({ label: t('audit.fields.mergedName') }),
+  mergedBalance: (t) => ({
+    label: t('audit.fields.mergedBalance'),
+    format: (_t, balance: Money, { currency }) => formatBalance(t, balance, currency),
+  }),
+  item: (t) => ({ label: t('fish.name'), format: formatLabel }),
   customerNumber: (t) => ({ label: t('customers.customerNumber') }),
   name: (t) => ({ label: t('customers.name') }),
   phone: (t) => ({ label: t('common.phone'), format: (_t, phone: string) => formatPhoneNumber(phone) }),

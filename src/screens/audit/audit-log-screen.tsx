@@ -63,6 +63,7 @@ export function AuditLogScreen(): ReactNode {
           'expense',
           'dayClose',
           'customer',
+          'item',
           'business',
           'import',
           'backup',

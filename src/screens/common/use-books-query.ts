@@ -31,10 +31,10 @@ export interface PagedRows<Row> {
 }
 
 /** `useBooksQuery` for a paginated query. A refresh reloads every loaded page, so the list keeps its position. */
-export function usePagedQuery<Filter, Row, Cursor>(
-  query: Query<[Filter, Cursor | null], Page<Row, Cursor>>,
+export function usePagedQuery<Filter, Row, Cursor, Summary = never>(
+  query: Query<[Filter, Cursor | null], Page<Row, Cursor> & { summary?: Summary }>,
   filter: Filter,
-): PagedRows<Row> {
+): PagedRows<Row> & { summary: Summary | undefined } {
   const books = useBooks();
   const isVisible = useIsVisible();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
@@ -47,6 +47,7 @@ export function usePagedQuery<Filter, Row, Cursor>(
   });
   return {
     rows: useMemo(() => data?.pages.flatMap((page) => page.rows), [data]),
+    summary: data?.pages[0]?.summary,
     loadNextPage() {
       // A fetched page marks the whole query as fresh, so a hidden list would miss its refresh.
       if (isVisible && hasNextPage) void fetchNextPage({ cancelRefetch: false });

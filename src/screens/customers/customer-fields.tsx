@@ -1,20 +1,23 @@
+import BookUser from 'lucide-react-native/icons/book-user';
 import { type ReactNode, useMemo } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { listAreas, listCustomers } from '../../books/customers/customer-list';
-import { parsePhoneNumber } from '../../domain/phone-number';
+import { parsePhoneNumber, splitPhoneNumber } from '../../domain/phone-number';
 import { createDuplicateCustomerFinder } from '../../domain/similar-names';
 import { tryParse } from '../../domain/violation';
+import { IconButton } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
-import { DateField } from '../../ui/fields/date-field';
-import { FormChipGroup, FormDateField, FormTextField } from '../../ui/fields/form-fields';
+import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { FormPhoneField } from '../../ui/fields/phone-field';
 import { useTranslator } from '../../ui/use-translator';
+import { FailureNotice } from '../common/failure-notice';
 import { MoneyField } from '../common/money-field';
 import { ReasonField } from '../common/reason-field';
-import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
-import { type CustomerFormValues, getOwingSince, type StoredCustomer } from './customer-form-values';
+import type { CustomerFormValues, StoredCustomer } from './customer-form-values';
 import { DuplicateWarning } from './duplicate-warning';
+import { OpeningDateFields } from './opening-date-fields';
+import { useContactPicker } from './use-contact-picker';
 
 interface CustomerFieldsProps extends Partial<StoredCustomer> {
   form: UseFormReturn<CustomerFormValues>;
@@ -31,9 +34,24 @@ function IdentityFields({ form, customer }: CustomerFieldsProps): ReactNode {
     [customers, editedId],
   );
   const phoneNumber = tryParse(() => parsePhoneNumber(phone.nationalNumber, phone.country));
+  const contactPicker = useContactPicker((contact) => {
+    form.clearErrors(['name', 'phone']);
+    if (name.trim() === '') form.setValue('name', contact.name, { shouldDirty: true });
+    if (contact.phone !== null)
+      form.setValue('phone', splitPhoneNumber(contact.phone, phone.country), { shouldDirty: true });
+  });
   return (
     <>
-      <FormTextField form={form} name="name" label={t('customers.name')} autoCapitalize="words" />
+      <FormTextField
+        form={form}
+        name="name"
+        label={t('customers.name')}
+        autoCapitalize="words"
+        trailing={
+          <IconButton icon={BookUser} tone="primary" label={t('customers.fromContacts')} onPress={contactPicker.run} />
+        }
+      />
+      <FailureNotice failure={contactPicker.failure} />
       {name !== customer?.name && <DuplicateWarning duplicate={finder.findByName(name)} />}
       <FormPhoneField form={form} name="phone" />
       {phoneNumber !== customer?.phone && <DuplicateWarning duplicate={finder.findByPhone(phoneNumber)} />}
@@ -43,8 +61,7 @@ function IdentityFields({ form, customer }: CustomerFieldsProps): ReactNode {
 
 function OpeningBalanceFields({ form, opening }: CustomerFieldsProps): ReactNode {
   const t = useTranslator();
-  const today = useToday();
-  const [direction, date, owingSince] = useWatch({ control: form.control, name: ['direction', 'date', 'owingSince'] });
+  const direction = useWatch({ control: form.control, name: 'direction' });
   const { dirtyFields } = useFormState({ control: form.control });
   const isChanged = (['amount', 'direction', 'date', 'owingSince'] as const).some((name) => dirtyFields[name]);
   return (
@@ -57,16 +74,7 @@ function OpeningBalanceFields({ form, opening }: CustomerFieldsProps): ReactNode
         options={['owes', 'advance']}
         getLabel={(option) => t(`customers.openingDirections.${option}`)}
       />
-      <FormDateField form={form} name="date" label={t('customers.openingDate')} today={today} maxDate={today} />
-      {direction === 'owes' && (
-        <DateField
-          label={t('customers.owingSince')}
-          today={today}
-          maxDate={date}
-          value={getOwingSince({ date, owingSince })}
-          onChange={(value) => form.setValue('owingSince', value, { shouldDirty: true })}
-        />
-      )}
+      <OpeningDateFields form={form} hasDueDate={direction === 'owes'} />
       {opening && isChanged && (
         <ReasonField form={form} name="reason" suggestions={['wrongAmount', 'agreedWithCustomer']} />
       )}

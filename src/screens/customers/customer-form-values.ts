@@ -16,8 +16,14 @@ export interface StoredCustomer {
   opening: Adjustment | null;
 }
 
-/** `amount`, `direction`, `date`, `owingSince` and `reason` belong to the opening balance. */
-export interface CustomerFormValues {
+export interface OpeningDates {
+  date: IsoDate;
+  /** Null for a balance that is due after the customer's credit days. */
+  owingSince: IsoDate | null;
+}
+
+/** `amount`, `direction` and `reason` belong to the opening balance. */
+export interface CustomerFormValues extends OpeningDates {
   /** Blank for the next in order. */
   customerNumber: string;
   name: string;
@@ -30,8 +36,6 @@ export interface CustomerFormValues {
   notes: string;
   amount: string;
   direction: 'owes' | 'advance';
-  date: IsoDate;
-  owingSince: IsoDate;
   reason: string;
 }
 
@@ -39,6 +43,7 @@ export function buildCustomerFormValues(
   { customer, opening }: Partial<StoredCustomer>,
   { country, currency, today }: { country: CountryCode; currency: Currency; today: IsoDate },
 ): CustomerFormValues {
+  const { date = today, dueDate = null } = opening ?? {};
   return {
     customerNumber: String(customer?.customerNumber ?? ''),
     name: customer?.name ?? '',
@@ -51,8 +56,8 @@ export function buildCustomerFormValues(
     notes: customer?.notes ?? '',
     amount: formatMoneyInput(opening?.amount ?? null, currency),
     direction: opening && opening.amount < 0 ? 'advance' : 'owes',
-    date: opening?.date ?? today,
-    owingSince: opening?.dueDate ?? opening?.date ?? today,
+    date,
+    owingSince: dueDate !== null && dueDate <= date ? dueDate : null,
     reason: '',
   };
 }
@@ -67,11 +72,15 @@ export function applySearchText(values: CustomerFormValues, searchText: string):
 }
 
 /** A debt cannot start after the date on which it stood, so `owingSince` follows an earlier `date`. */
-export function getOwingSince({ date, owingSince }: Pick<CustomerFormValues, 'date' | 'owingSince'>): IsoDate {
-  return owingSince > date ? date : owingSince;
+export function getOwingSince({ date, owingSince }: OpeningDates): IsoDate | null {
+  return owingSince !== null && owingSince > date ? date : owingSince;
 }
 
-export function parseCustomerForm(values: CustomerFormValues, currency: Currency): CustomerWithBalance {
+export function parseCustomerForm(
+  values: CustomerFormValues,
+  currency: Currency,
+  stored: Partial<StoredCustomer>,
+): CustomerWithBalance {
   const { customerNumber, name, area, address, taxNumber, notes, date, reason } = values;
   const customer = {
     customerNumber: customerNumber.trim() === '' ? null : parseDecimal(customerNumber, 0, 'customerNumber'),
@@ -86,5 +95,6 @@ export function parseCustomerForm(values: CustomerFormValues, currency: Currency
   };
   const openingAmount = parseOptionalMoney(values.amount, currency, 'amount') ?? 0;
   const amount = values.direction === 'owes' ? openingAmount : -openingAmount;
-  return { customer, openingBalance: { amount, date, owingSince: getOwingSince(values), reason } };
+  const openingBalance = { amount, date, owingSince: getOwingSince(values), reason, entryId: stored.opening?.id };
+  return { customer, openingBalance, editedId: stored.customer?.id };
 }

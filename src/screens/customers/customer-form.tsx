@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { findOpeningBalance, saveCustomerWithBalance } from '../../books/adjustments/opening-balance';
+import type { Books } from '../../books/books';
 import type { ReadContext } from '../../books/context';
 import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import { deleteCustomer, getCustomer, hasEntries, setCustomerArchived } from '../../books/customers/customer-store';
 import { BlankScreen } from '../../ui/blank-screen';
 import { useTranslator } from '../../ui/use-translator';
 import { FormScreen, FormSheet } from '../common/form-containers';
-import { useBooks, useBusinessState, useToday } from '../common/services';
+import { useBooks, useBusinessState, useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { type RouteProps, useAppNavigation } from '../routes';
+import { useFormDraft } from '../common/use-draft';
+import { type RouteProps, type Routes, useAppNavigation } from '../routes';
 import { CustomerFields } from './customer-fields';
 import {
   applySearchText,
@@ -21,26 +23,20 @@ import {
 } from './customer-form-values';
 import { RemoveCustomerButton } from './remove-customer-button';
 
-interface CustomerFormState {
-  form: UseFormReturn<CustomerFormValues>;
-  /** Returns the customer's id. */
-  saveCustomer: (values: CustomerFormValues, decisions?: AdjustmentDecisions) => Promise<number>;
-}
-
-function useCustomerForm(stored: Partial<StoredCustomer>, searchText?: string): CustomerFormState {
-  const books = useBooks();
+function useCustomerForm(stored: Partial<StoredCustomer>, searchText?: string): UseFormReturn<CustomerFormValues> {
   const { business, currency } = useBusinessState();
   const values = buildCustomerFormValues(stored, { country: business.country, currency, today: useToday() });
-  const form = useForm({ defaultValues: searchText === undefined ? values : applySearchText(values, searchText) });
-  return {
-    form,
-    saveCustomer: (submitted, decisions) =>
-      books.write(saveCustomerWithBalance, {
-        ...parseCustomerForm(submitted, currency),
-        editedId: stored.customer?.id,
-        decisions,
-      }),
-  };
+  return useForm({ defaultValues: searchText === undefined ? values : applySearchText(values, searchText) });
+}
+
+/** Returns a function that saves the form's values, and returns the customer's id. */
+function useSaveCustomer(
+  writer: Pick<Books, 'write'>,
+  stored: Partial<StoredCustomer> = {},
+): (values: CustomerFormValues, decisions?: AdjustmentDecisions) => Promise<number> {
+  const currency = useCurrency();
+  return (values, decisions) =>
+    writer.write(saveCustomerWithBalance, { ...parseCustomerForm(values, currency, stored), decisions });
 }
 
 interface NewCustomerSheetProps {
@@ -51,7 +47,8 @@ interface NewCustomerSheetProps {
 
 export function NewCustomerSheet({ searchText, onSuccess, onClose }: NewCustomerSheetProps): ReactNode {
   const t = useTranslator();
-  const { form, saveCustomer } = useCustomerForm({}, searchText);
+  const form = useCustomerForm({}, searchText);
+  const saveCustomer = useSaveCustomer(useBooks());
   const action = useFormAction(form, { execute: saveCustomer, onSuccess });
   return (
     <FormSheet
@@ -69,7 +66,8 @@ export function NewCustomerSheet({ searchText, onSuccess, onClose }: NewCustomer
 function NewCustomerForm(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const { form, saveCustomer } = useCustomerForm({});
+  const form = useCustomerForm({});
+  const saveCustomer = useSaveCustomer(useFormDraft(form));
   const action = useFormAction(form, {
     execute: saveCustomer,
     onSuccess: (customerId) => navigation.replace('Ledger', { customerId }),
@@ -91,10 +89,15 @@ interface EditedCustomer extends StoredCustomer {
   mustArchive: boolean;
 }
 
-async function getEditedCustomer(context: ReadContext, customerId: number): Promise<EditedCustomer> {
+type EditParameters = NonNullable<Routes['CustomerForm']>;
+
+async function getEditedCustomer(
+  context: ReadContext,
+  { customerId, openingId }: EditParameters,
+): Promise<EditedCustomer> {
   return {
     customer: await getCustomer(context, customerId),
-    opening: await findOpeningBalance(context, customerId),
+    opening: await findOpeningBalance(context, customerId, openingId),
     mustArchive: await hasEntries(context, customerId),
   };
 }
@@ -104,7 +107,8 @@ function EditCustomerForm({ mustArchive, ...stored }: EditedCustomer): ReactNode
   const books = useBooks();
   const navigation = useAppNavigation();
   const { id, archivedAt } = stored.customer;
-  const { form, saveCustomer } = useCustomerForm(stored);
+  const form = useCustomerForm(stored);
+  const saveCustomer = useSaveCustomer(useFormDraft(form), stored);
   const save = useFormAction(form, { execute: saveCustomer, onSuccess: () => navigation.goBack() });
   const removal = useFormAction(form, {
     async execute(values, decisions) {
@@ -133,11 +137,11 @@ function EditCustomerForm({ mustArchive, ...stored }: EditedCustomer): ReactNode
   );
 }
 
-function EditCustomerLoader({ customerId }: { customerId: number }): ReactNode {
-  const edited = useBooksQuery(getEditedCustomer, customerId);
+function EditCustomerLoader(parameters: EditParameters): ReactNode {
+  const edited = useBooksQuery(getEditedCustomer, parameters);
   return edited ? <EditCustomerForm {...edited} /> : <BlankScreen />;
 }
 
 export function CustomerFormScreen({ route }: RouteProps<'CustomerForm'>): ReactNode {
-  return route.params ? <EditCustomerLoader customerId={route.params.customerId} /> : <NewCustomerForm />;
+  return route.params ? <EditCustomerLoader {...route.params} /> : <NewCustomerForm />;
 }

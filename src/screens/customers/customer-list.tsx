@@ -4,7 +4,9 @@ import { type ReactNode, useMemo } from 'react';
 import type { CustomerListItem } from '../../books/customers/customer-list';
 import { createCustomerSearch } from '../../domain/customer-search';
 import type { Translator } from '../../text/translator';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
 import { type ListSection, SectionList } from '../../ui/list';
 import { useTranslator } from '../../ui/use-translator';
 import { useAppNavigation } from '../routes';
@@ -42,8 +44,17 @@ function buildSections<Item extends CustomerListItem>(
 export function NoCustomers(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const action = { label: t('customers.importCustomers'), onPress: () => navigation.navigate('Import') };
-  return <EmptyState icon={Users} title={t('customers.empty')} message={t('customers.emptyHint')} action={action} />;
+  return (
+    <Column>
+      <EmptyState icon={Users} title={t('customers.empty')} message={t('customers.emptyHint')} />
+      <Button variant="secondary" label={t('notebook.title')} onPress={() => navigation.navigate('Notebook')} />
+      <Button
+        variant="secondary"
+        label={t('customers.importCustomers')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </Column>
+  );
 }
 
 export function CustomerList<Item extends CustomerListItem>(props: CustomerListProps<Item>): ReactNode {

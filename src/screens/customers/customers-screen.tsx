@@ -8,6 +8,7 @@ import {
 } from '../../books/customers/customer-list';
 import type { IsoDate } from '../../domain/date';
 import { formatInlineDate } from '../../text/format-date';
+import { BarLink } from '../../ui/bar-buttons';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { SearchField } from '../../ui/fields/search-field';
@@ -67,7 +68,12 @@ export function CustomersScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('tabs.Customers')} scrolls={false} footer={footer}>
+    <Screen
+      title={t('tabs.Customers')}
+      actions={<BarLink label={t('customers.addMany')} onPress={() => navigation.navigate('Notebook')} />}
+      scrolls={false}
+      footer={footer}
+    >
       {customers && (
         <CustomerList
           customers={customers}

@@ -3,14 +3,21 @@ import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useTranslator } from '../../ui/use-translator';
 import { useBackupNotice } from '../backup/use-backup-headline';
+import { useBooksQuery } from '../common/use-books-query';
+import { FirstSteps, getFirstSteps } from './first-steps';
 import { useOfficeNotices } from './use-office-notices';
 
 export function NeedsYou(): ReactNode {
   const t = useTranslator();
-  const notices = [...useOfficeNotices(), useBackupNotice()];
+  const firstSteps = useBooksQuery(getFirstSteps);
+  const backupNotice = useBackupNotice();
+  const notices = [...useOfficeNotices(), firstSteps?.backup === false ? null : backupNotice];
   return (
-    <Section title={t('home.needsYou')}>
-      {notices.map((notice) => notice && <ListRow key={notice.title} {...notice} />)}
-    </Section>
+    <>
+      {firstSteps && <FirstSteps states={firstSteps} />}
+      <Section title={t('home.needsYou')}>
+        {notices.map((notice) => notice && <ListRow key={notice.title} {...notice} />)}
+      </Section>
+    </>
   );
 }

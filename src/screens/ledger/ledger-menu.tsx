@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import FileText from 'lucide-react-native/icons/file-text';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useState } from 'react';
@@ -16,7 +16,7 @@ export function LedgerMenu({ customer }: { customer: Customer }): ReactNode {
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
 
-  function openRoute(route: 'CustomerForm' | 'Statement' | 'Adjustment'): void {
+  function openRoute(route: 'CustomerForm' | 'Adjustment' | 'MergeCustomers'): void {
     setIsOpen(false);
     navigation.navigate(route, { customerId: customer.id });
   }
@@ -28,12 +28,6 @@ export function LedgerMenu({ customer }: { customer: Customer }): ReactNode {
         <Sheet title={customer.name} onClose={() => setIsOpen(false)}>
           <RowGroup>
             <ListRow
-              icon={FileText}
-              title={t('ledger.statement')}
-              subtitle={t('ledger.statementHint')}
-              onPress={() => openRoute('Statement')}
-            />
-            <ListRow
               icon={Scale}
               title={t('ledger.adjust')}
               subtitle={t('ledger.adjustHint')}
@@ -44,6 +38,12 @@ export function LedgerMenu({ customer }: { customer: Customer }): ReactNode {
               title={t('customers.editCustomer')}
               subtitle={customer.notes}
               onPress={() => openRoute('CustomerForm')}
+            />
+            <ListRow
+              icon={Merge}
+              title={t('merging.title')}
+              subtitle={t('ledger.mergeHint')}
+              onPress={() => openRoute('MergeCustomers')}
             />
           </RowGroup>
         </Sheet>

@@ -2,8 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { getAccount } from '../../books/customers/account';
-import { getLedgerPage } from '../../books/ledger/ledger-page';
+import { getOwnerLedgerPage, type LedgerEntry } from '../../books/ledger/ledger-page';
 import { joinDetails } from '../../text/format-text';
 import { BlankScreen } from '../../ui/blank-screen';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
@@ -11,26 +10,30 @@ import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
-import { BalanceCard } from '../common/balance-card';
-import { EntryRow } from '../common/entry-row';
 import { FailureNotice } from '../common/failure-notice';
-import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
+import { usePagedQuery } from '../common/use-books-query';
 import { offerCall, useShare } from '../common/use-share';
 import type { RouteProps } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { useSavedEntry } from '../saved-entry/saved-entry-context';
 import { ArchivedBanner } from './archived-banner';
-import { LedgerActions } from './ledger-actions';
+import { LedgerHero } from './ledger-hero';
 import { LedgerMenu } from './ledger-menu';
+import { LedgerColumnHeadings, LedgerEntryRow } from './ledger-row';
+
+type LedgerItem = LedgerEntry | 'headings';
 
 export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): ReactNode {
   const t = useTranslator();
   const { customerId } = route.params;
-  const account = useBooksQuery(getAccount, customerId);
-  const { rows, loadNextPage } = usePagedQuery(getLedgerPage, { customerId, includesVoid: true });
+  const { rows, summary, loadNextPage } = usePagedQuery(getOwnerLedgerPage, customerId);
   const savedEntry = useSavedEntry();
   const share = useShare();
-  if (!account || !rows) return <BlankScreen />;
+  const openEntry = (entryId: number): void => navigation.navigate('Entry', { entryId });
+  const renderItem = (item: LedgerItem): ReactNode =>
+    item === 'headings' ? <LedgerColumnHeadings /> : <LedgerEntryRow entry={item} onSelect={openEntry} />;
+  if (!summary || !rows) return <BlankScreen />;
+  const { account } = summary;
   const { phone } = account;
 
   const actions = (
@@ -47,6 +50,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
   );
   const footer = (
     <>
+      <SavedEntryBanner />
       <FailureNotice failure={share.failure} />
       <ButtonRow>
         <Button
@@ -65,24 +69,27 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
 
   return (
     <Screen
+      hasHero
       title={account.name}
-      subtitle={joinDetails(account.area, t('ledger.terms', { count: account.creditDays }))}
+      subtitle={joinDetails(
+        t('ledger.customerNumber', { number: String(account.customerNumber) }),
+        account.area,
+        t('ledger.terms', { count: account.creditDays }),
+      )}
       actions={actions}
       footer={footer}
       scrolls={false}
     >
-      <List
-        items={rows}
-        getKey={(row) => row.id}
-        renderItem={(row) => <EntryRow entry={row} onPress={() => navigation.navigate('Entry', { entryId: row.id })} />}
+      <List<LedgerItem>
+        items={rows.length === 0 ? rows : ['headings', ...rows]}
+        getKey={(item) => (item === 'headings' ? item : item.id)}
+        renderItem={renderItem}
         onEndReached={loadNextPage}
         scrollResetKey={savedEntry?.entries[0].id}
         header={
           <>
-            <SavedEntryBanner />
+            <LedgerHero {...summary} />
             {account.archivedAt !== null && <ArchivedBanner customerId={customerId} />}
-            <BalanceCard account={account} />
-            <LedgerActions customerId={customerId} />
           </>
         }
         empty={<EmptyState icon={BookOpen} title={t('ledger.empty')} message={t('ledger.emptyHint')} />}

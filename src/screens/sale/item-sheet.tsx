@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { listHiddenItems } from '../../books/items/item-store';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
 import { normalizeName } from '../../domain/names';
-import { getLabelKey, PRESET_CHARGES } from '../../domain/presets';
+import { COMMON_FISH, getLabelKey, PRESET_CHARGES } from '../../domain/presets';
 import type { Unit } from '../../domain/quantity';
-import { formatLabel, resolveLabel } from '../../text/presets';
+import { createLabelSearch, formatLabel, resolveLabel } from '../../text/presets';
 import type { Translator } from '../../text/translator';
 import { SearchField } from '../../ui/fields/search-field';
 import { type ListSection, SectionList } from '../../ui/list';
@@ -12,6 +13,7 @@ import { Toolbar } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { useTranslator } from '../../ui/use-translator';
 import { useBusiness } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
 import type { ItemChoice } from './sale-form-values';
 
 type ItemOption = ItemChoice & { isNew?: boolean };
@@ -25,24 +27,41 @@ function excludeKnown(candidates: ItemOption[], known: ItemChoice[]): ItemOption
   return candidates.filter((candidate) => !knownKeys.has(getItemKey(candidate)));
 }
 
-function buildSections(
-  t: Translator,
-  items: ItemSuggestion[],
-  units: Unit[],
-  searchText: string,
-): ListSection<ItemOption>[] {
-  const standardCharges = PRESET_CHARGES.map((chargeName) => ({ name: chargeName, unit: null }));
-  const known = [...items, ...excludeKnown(standardCharges, items)];
-  const matches = known.filter((item) =>
-    `${normalizeName(formatLabel(t, item.name))}\n${getLabelKey(item.name)}`.includes(normalizeName(searchText)),
+interface ItemOptions {
+  /** The items that were sold before, and the standard charges. */
+  known: ItemOption[];
+  /** The common fish that were never sold. */
+  common: ItemOption[];
+}
+
+function listItemOptions(items: ItemChoice[], hiddenItems: ItemChoice[], [defaultUnit = 'kg']: Unit[]): ItemOptions {
+  const listPresets = (names: string[], unit: Unit | null): ItemOption[] =>
+    excludeKnown(
+      names.map((name) => ({ name, unit })),
+      [...items, ...hiddenItems],
+    );
+  return { known: [...items, ...listPresets(PRESET_CHARGES, null)], common: listPresets(COMMON_FISH, defaultUnit) };
+}
+
+/** Returns the typed name as a new item, in each unit in which it is not among `options`. */
+function listNewItems(t: Translator, text: string, units: Unit[], options: ItemOptions): ItemOption[] {
+  if (text === '') return [];
+  const name = resolveLabel(t, text, [...COMMON_FISH, ...PRESET_CHARGES]);
+  return excludeKnown(
+    [...units, null].map((unit) => ({ name, unit, isNew: true })),
+    [...options.known, ...options.common],
   );
-  const name = resolveLabel(t, searchText, PRESET_CHARGES);
-  const newItems = name === '' ? [] : [...units, null].map((unit) => ({ name, unit, isNew: true }));
-  return [
-    { items: matches.filter(({ unit }) => unit !== null) },
-    { title: t('sale.chargeSection'), items: matches.filter(({ unit }) => unit === null) },
-    { title: t('sale.newItemSection'), items: excludeKnown(newItems, known) },
-  ];
+}
+
+/** The keyboard's Enter key chooses unseen, so it never takes a name that merely sounds like the typed one. */
+function findLiteralMatch(t: Translator, text: string, { known, common }: ItemOptions): ItemOption | undefined {
+  const typedKey = normalizeName(text);
+  const getKey = (item: ItemOption): string => normalizeName(formatLabel(t, item.name));
+  return (
+    known.find((item) => getKey(item) === typedKey) ??
+    known.find((item) => getKey(item).includes(typedKey)) ??
+    common.find((item) => getKey(item).startsWith(typedKey))
+  );
 }
 
 interface ItemSheetProps {
@@ -56,11 +75,20 @@ export function ItemSheet({ items, onSelect, onClose }: ItemSheetProps): ReactNo
   const t = useTranslator();
   const { units } = useBusiness();
   const [searchText, setSearchText] = useState('');
-  const sections = buildSections(t, items, units, searchText.trim());
+  const text = searchText.trim();
+  const options = listItemOptions(items, useBooksQuery(listHiddenItems) ?? [], units);
+  const matches = createLabelSearch(t, options.known)(text);
+  const newItems = listNewItems(t, text, units, options);
+  const sections: ListSection<ItemOption>[] = [
+    { items: matches.filter(({ unit }) => unit !== null) },
+    { title: t('sale.chargeSection'), items: matches.filter(({ unit }) => unit === null) },
+    { title: t('fish.commonSection'), items: createLabelSearch(t, options.common)(text) },
+    { title: t('sale.newItemSection'), items: newItems },
+  ];
 
-  function selectFirstItem(): void {
-    const [first] = sections.flatMap((section) => section.items);
-    if (first && searchText.trim() !== '') onSelect(first);
+  function selectTypedItem(): void {
+    const item = findLiteralMatch(t, text, options) ?? newItems[0];
+    if (item && text !== '') onSelect(item);
   }
 
   return (
@@ -71,7 +99,7 @@ export function ItemSheet({ items, onSelect, onClose }: ItemSheetProps): ReactNo
           label={t('sale.fishName')}
           value={searchText}
           onChangeText={setSearchText}
-          onSubmitEditing={selectFirstItem}
+          onSubmitEditing={selectTypedItem}
         />
       </Toolbar>
       <SectionList

@@ -15,6 +15,7 @@ import { ENTRIES_MESSAGES } from './entries';
 import { ENTRY_DETAILS_MESSAGES } from './entry-details';
 import { EXPENSES_MESSAGES } from './expenses';
 import { FILE_PROBLEMS_MESSAGES } from './file-problems';
+import { FISH_MESSAGES } from './fish';
 import { FORMATS_MESSAGES } from './formats';
 import { HOME_MESSAGES } from './home';
 import { IMPORT_FILES_MESSAGES } from './import-files';
@@ -51,6 +52,7 @@ export const ENGLISH_CATALOG = {
   ...ENTRY_DETAILS_MESSAGES,
   ...EXPENSES_MESSAGES,
   ...FILE_PROBLEMS_MESSAGES,
+  ...FISH_MESSAGES,
   ...FORMATS_MESSAGES,
   ...HOME_MESSAGES,
   ...IMPORT_FILES_MESSAGES,

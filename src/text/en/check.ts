@@ -14,6 +14,7 @@ export const CHECK_MESSAGES = {
     names: {
       databaseFile: 'The file on this phone',
       references: 'Links between records',
+      customers: 'Customer numbers and merged customers',
       saleTotals: 'Bills and their lines',
       balances: 'Customer balances',
       openAmounts: 'What is left on each bill',

@@ -31,6 +31,7 @@ export const HOME_MESSAGES = {
   more: {
     sections: { money: 'Money', books: 'Your books', app: 'This app' },
     links: {
+      Fish: { title: 'Fish', subtitle: 'Rename, merge or hide' },
       Cheques: { title: 'Cheques', subtitle: 'Pending, cleared and bounced' },
       Transfers: { title: 'Transfers', subtitle: 'Reconcile with the bank' },
       Disputes: { title: 'Disputes', subtitle: 'Bills and payments in question' },

@@ -20,11 +20,12 @@ async function pickDate(page: Page, label: string, dayOffset: number) {
   await selectChip(page, formatDate(t, date));
 }
 
-/** The first pressable row that has `text` as one of its lines. */
+/** The first pressable row that has `text` as one of its lines, or as the first part of its label. */
 export function getRow(page: Page, text: string) {
   return getScreen(page)
     .getByRole('button')
     .filter({ has: page.getByText(text, { exact: true }) })
+    .or(getScreen(page).locator(`[aria-label^=${JSON.stringify(`${text} ·`)}]`))
     .first();
 }
 
@@ -48,6 +49,7 @@ export async function addCustomer(page: Page, name: string, options: CustomerOpt
   if (owes) {
     await pressButton(page, 'Opening balance');
     await fillField(page, 'Opening balance', String(owes.amount));
+    await selectChip(page, 'Already due');
     await pickDate(page, 'Owing since', -owes.daysOverdue);
   }
   await pressButton(page, 'Save customer');

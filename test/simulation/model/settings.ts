@@ -1,5 +1,7 @@
 import type { CustomerInput } from '../../../src/books/customers/customer-store';
+import type { MergeRequest } from '../../../src/books/customers/merge-customers';
 import type { Business } from '../../../src/domain/business';
+import { applySpareCredit } from './account';
 import { addViolationIf, getRow, type Model } from './state';
 
 export const CURRENCY_DECIMALS: Record<string, number> = { INR: 2, LKR: 2, KWD: 3, JPY: 0 };
@@ -23,6 +25,14 @@ export function deleteCustomer(model: Model, customerId: number): void {
   const hasEntries = model.entries.some((entry) => entry.customerId === customerId);
   addViolationIf(model, hasEntries, 'customerHasEntries');
   model.customers = model.customers.filter(({ id }) => id !== customerId);
+}
+
+export function mergeCustomers(model: Model, { keptId, mergedId, reason }: MergeRequest): void {
+  addViolationIf(model, reason === '', 'reasonRequired');
+  getRow(model.customers, keptId).isArchived &&= getRow(model.customers, mergedId).isArchived;
+  model.customers = model.customers.filter(({ id }) => id !== mergedId);
+  for (const entry of model.entries) if (entry.customerId === mergedId) entry.customerId = keptId;
+  applySpareCredit(model, keptId);
 }
 
 export function saveBusiness(model: Model, { rounding, currencyCode = '' }: Partial<Business>): void {

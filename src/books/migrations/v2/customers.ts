@@ -19,4 +19,5 @@ export const CUSTOMER_STEPS = [
   `CREATE INDEX entry_opening ON entry (customerId, date) WHERE kind = 'opening' AND voidReason IS NULL`,
 
   'ALTER TABLE item ADD COLUMN hiddenAt INTEGER',
+  'CREATE INDEX entry_returned_item ON entry (returnedItemId) WHERE returnedItemId IS NOT NULL',
 ];

@@ -1,0 +1,34 @@
+import { addDays } from '../../domain/date';
+import type { ReadContext } from '../context';
+import { queryOneRow } from '../sql/query-rows';
+
+const WINDOW_DAYS = 90;
+const MIN_BILL_COUNT = 5;
+
+// An opening credit is an advance. Any other credit but a payment was forgiven or returned, not paid.
+const USUAL_PAYMENT_DAYS = `
+  WITH bill AS (
+    SELECT id, date, openAmount FROM entry INDEXED BY entry_customer
+    WHERE customerId = ? AND date > ? AND date <= ? AND kind = 'sale' AND voidReason IS NULL),
+  part AS (
+    SELECT bill.id, bill.date, startDate AS endDate, allocation.amount
+    FROM bill CROSS JOIN allocation ON debitId = bill.id CROSS JOIN entry credit ON credit.id = creditId
+    WHERE allocation.endDate IS NULL AND credit.kind IN ('payment', 'opening')
+    UNION ALL
+    SELECT id, date, ?, openAmount FROM bill WHERE openAmount > 0)
+  SELECT count(DISTINCT id) AS billCount, sum(amount * (julianday(endDate) - julianday(date))) / sum(amount) AS meanDays
+  FROM part`;
+
+/**
+ * Returns the mean number of days from bill to payment over the bills of the last `WINDOW_DAYS`, weighted by amount.
+ * What is still open counts at its present age. Returns null for fewer than `MIN_BILL_COUNT` bills.
+ */
+export async function getUsualPaymentDays(context: ReadContext, customerId: number): Promise<number | null> {
+  const { today } = context;
+  const { billCount, meanDays } = await queryOneRow<Record<'billCount' | 'meanDays', number>>(
+    context,
+    USUAL_PAYMENT_DAYS,
+    [customerId, addDays(today, -WINDOW_DAYS), today, today],
+  );
+  return billCount < MIN_BILL_COUNT ? null : Math.round(meanDays);
+}

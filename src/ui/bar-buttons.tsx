@@ -1,0 +1,40 @@
+// Buttons for the fixed header and footer, whose text grows only a little with the phone's text size.
+
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from './text';
+import { RADIUS, SPACING, useColors } from './theme';
+import { Touchable } from './touchable';
+
+interface BarButtonProps {
+  label: string;
+  onPress: () => void;
+}
+
+export function BarLink({ label, onPress }: BarButtonProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.link}>
+      <Text variant="barAction" tone="primary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Narrower than a `Button`, so that four fit on one line. */
+export function CompactButton({ label, onPress }: BarButtonProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable onPress={onPress} style={[styles.compact, { backgroundColor: colors.primarySoft }]}>
+      <Text variant="barCaption" tone="primary" align="center" style={styles.compactLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { paddingHorizontal: SPACING.sm },
+  compact: { flexGrow: 1, flexBasis: 76, padding: SPACING.xs, borderRadius: RADIUS.control },
+  compactLabel: { fontWeight: '500' },
+});
