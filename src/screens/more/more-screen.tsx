@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Fish from 'lucide-react-native/icons/fish';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Moon from 'lucide-react-native/icons/moon';
@@ -29,6 +30,7 @@ function MenuLink({
     | 'Disputes'
     | 'Expenses'
     | 'PastCloses'
+    | 'Fish'
     | 'Backup'
     | 'Import'
     | 'AuditLog'
@@ -63,6 +65,7 @@ export function MoreScreen(): ReactNode {
       </Section>
       <Section title={t('more.sections.books')}>
         <MenuLink route="Backup" icon={CloudUpload} />
+        <MenuLink route="Fish" icon={Fish} />
         <MenuLink route="Import" icon={FileSpreadsheet} />
         <MenuLink route="AuditLog" icon={ScrollText} />
         <MenuLink route="CheckBooks" icon={ListChecks} />
