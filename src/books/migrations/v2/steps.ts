@@ -1,4 +1,5 @@
 import type { MigrationStep } from '../migration-steps';
+import { BANK_MATCH_STEPS } from './bank-matches';
 import { CUSTOMER_STEPS } from './customers';
 import { IMPORT_STEPS } from './imports';
 import { NAME_KEY_STEPS } from './name-keys';
@@ -9,4 +10,5 @@ export const V2_STEPS: readonly MigrationStep[] = [
   ...NAME_KEY_STEPS,
   ...CUSTOMER_STEPS,
   ...IMPORT_STEPS,
+  ...BANK_MATCH_STEPS,
 ];
