@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { runBackupSimulation } from '../test/backup/simulation/run-simulation';
 import { runSimulation } from '../test/simulation/run-simulation';
 
 const PROGRESS_INTERVAL = 20_000;
@@ -11,11 +12,15 @@ function parsePositiveInteger(text: string, optionName: string): number {
 
 async function main(): Promise<void> {
   const { values } = parseArgs({
-    options: { operations: { type: 'string', default: '100000' }, seed: { type: 'string', default: '1' } },
+    options: {
+      backup: { type: 'boolean', default: false },
+      operations: { type: 'string', default: '100000' },
+      seed: { type: 'string', default: '1' },
+    },
   });
   const seed = parsePositiveInteger(values.seed, 'seed');
   let reportedCount = 0;
-  const result = await runSimulation({
+  const result = await (values.backup ? runBackupSimulation : runSimulation)({
     seed,
     operationCount: parsePositiveInteger(values.operations, 'operations'),
     onProgress({ operationCount }) {
@@ -26,7 +31,7 @@ async function main(): Promise<void> {
   });
   console.log('Accepted:', result.acceptedCounts);
   console.log('Refused:', result.refusedCounts);
-  console.log(`The books agree with the model after ${result.operationCount} operations (seed ${seed}).`);
+  console.log(`The app agrees with the model after ${result.operationCount} operations (seed ${seed}).`);
 }
 
 main().catch((error: unknown) => {

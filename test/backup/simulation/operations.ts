@@ -1,0 +1,265 @@
+import assert from 'node:assert/strict';
+import { updateBackupState } from '../../../src/backup/backup-state';
+import { getDriveContents } from '../../../src/backup/restore/drive-sources';
+import { deleteLeftoverBackups } from '../../../src/backup/restore/leftover-backups';
+import { listLocalSources } from '../../../src/backup/restore/local-copies';
+import type { RestoreSource } from '../../../src/backup/restore/restore-source';
+import { reopenDay } from '../../../src/books/closing/close-commands';
+import { listCustomers } from '../../../src/books/customers/customer-list';
+import { MS_PER_DAY } from '../../../src/domain/date';
+import { toPaise } from '../../support/test-books';
+import { importSales } from '../import-sales';
+import { assertCheckedThisWeek, assertPromiseKept } from './invariants';
+import {
+  type EntryAmounts,
+  getToday,
+  launchSimulatedApp,
+  type Phone,
+  readStatus,
+  recordOutsideChange,
+  type World,
+} from './world';
+
+const MS_PER_HOUR = MS_PER_DAY / 24;
+
+/** Rejects with a `BackupError` where the app refuses or fails, as it may. */
+type Operation = (phone: Phone, world: World) => Promise<unknown>;
+
+async function reopenToday(phone: Phone) {
+  const date = getToday(phone);
+  if (phone.model.closedDate === date) await phone.app.books.write(reopenDay, { date, reason: 'Missed an entry' });
+  phone.model.closedDate = null;
+  return date;
+}
+
+async function addEntry(phone: Phone, world: World) {
+  const date = await reopenToday(phone);
+  const rupees = ++world.entryCount;
+  const { id } = (await phone.app.books.read(listCustomers))[0]!;
+  await (rupees % 3 === 0 ? phone.app.addPayment(id, date, rupees) : phone.app.addSale(id, date, rupees));
+  phone.model.entries = [...phone.model.entries, toPaise(rupees)];
+}
+
+async function closeToday(phone: Phone) {
+  const date = await reopenToday(phone);
+  await phone.app.service.waitUntilIdle();
+  phone.model.closedDate = date;
+  await assertPromiseKept(phone, /^Will back up/, () => phone.app.closeDate(date));
+}
+
+async function passTime({ phones }: World, durationMs: number) {
+  for (const phone of phones) {
+    await assertPromiseKept(phone, /^Will back up at/, () => phone.ports.clock.advanceTime(durationMs));
+  }
+}
+
+async function resumeApp(phone: Phone) {
+  phone.ports.lifecycle.emitState('active');
+  await phone.app.service.waitUntilIdle();
+  await assertCheckedThisWeek(phone);
+}
+
+function openRestore({ model, app }: Phone) {
+  model.closeRestore ??= app.service.suspendUploads();
+}
+
+export function leaveRestore({ model }: Phone) {
+  const { closeRestore } = model;
+  model.closeRestore = null;
+  closeRestore?.();
+}
+
+function listDrive(phone: Phone) {
+  openRestore(phone);
+  return getDriveContents({ books: phone.app.books, ports: phone.ports });
+}
+
+/** Confirms a restore of `entries`, and sometimes cancels it or saves an entry while it runs. */
+async function restoreSource(phone: Phone, world: World, source: RestoreSource, entries: EntryAmounts | undefined) {
+  const { model, app } = phone;
+  const controller = new AbortController();
+  const interruption = world.random.pickItem([
+    null,
+    null,
+    null,
+    () => controller.abort(),
+    () => addEntry(phone, world),
+  ]);
+  const restore = app.service.restoreBooks(source, { signal: controller.signal });
+  await Promise.all([restore.catch(() => {}), interruption?.()]);
+  await restore;
+
+  assert(!interruption, 'A restore ran although it was cancelled or the books had changed');
+  assert(entries, 'A corrupted backup was restored');
+  model.replacedBooks.unshift(model.entries);
+  model.entries = entries;
+  model.approvedChecksums = source.drive ? [source.drive.checksum] : [];
+  model.hasUndoneRestore = !source.drive;
+  const [close] = await app.books.read(({ driver }) =>
+    driver.query<{ date: string }>('SELECT max(date) AS date FROM dayClose WHERE reopenedAt IS NULL'),
+  );
+  model.closedDate = close!.date;
+}
+
+async function switchAccount({ model, library, app }: Phone, { random, accounts }: World) {
+  const account = random.pickItem([accounts[0], accounts[0], accounts[1], null]);
+  library.pickedAccount = account?.drive ?? null;
+  library.givesConsent = random.nextBoolean(0.7);
+  // The new account may be used from the moment that the app has saved it.
+  const resumeUploads = app.service.suspendUploads();
+  try {
+    if ((await app.service.connectDrive()) === 'signedIn') model.account = account;
+  } finally {
+    library.givesConsent = true;
+    resumeUploads();
+  }
+}
+
+/** The operations of every run, with their weights. */
+export const ROUTINE_OPERATIONS: Record<string, [weight: number, Operation]> = {
+  addEntry: [12, addEntry],
+  closeDay: [4, closeToday],
+  tradeForADay: [
+    12,
+    async (phone, world) => {
+      await addEntry(phone, world);
+      await closeToday(phone);
+      await passTime(world, world.random.pickItem([1, 1, 1, 2, 9]) * MS_PER_DAY);
+      await resumeApp(phone);
+    },
+  ],
+  passHours: [4, (_, world) => passTime(world, world.random.nextInteger(1, 12) * MS_PER_HOUR)],
+  resumeApp: [2, resumeApp],
+  goOnline: [
+    8,
+    (phone) => assertPromiseKept(phone, /^Will back up when online$/, () => phone.ports.network.setOnline(true)),
+  ],
+  repairNetwork: [4, async ({ model }) => (model.faultRate = 0)],
+  backUpNow: [2, ({ app }) => app.service.backUpNow()],
+  keepLocalBooks: [
+    5,
+    async (phone) => {
+      const { conflict } = await readStatus(phone);
+      if (!conflict) return;
+      phone.model.approvedChecksums.push(conflict.checksum);
+      await phone.app.service.keepLocalBooks(conflict.checksum);
+    },
+  ],
+  signInAgain: [
+    5,
+    async (phone, world) => phone.library.storedAccount !== phone.model.account?.drive && switchAccount(phone, world),
+  ],
+};
+
+/** Each run has only some of these, so that some runs are calm for long enough to fill the retention. */
+export const DISRUPTIVE_OPERATIONS: typeof ROUTINE_OPERATIONS = {
+  importSheet: [
+    2,
+    async (phone, world) => {
+      const date = await reopenToday(phone);
+      const amounts = [++world.entryCount, ++world.entryCount];
+      const rows = amounts.map((rupees) => `${date},Neela Fish Stall,${rupees}`);
+      await importSales(phone.app.books, ['Date,Customer,Amount', ...rows].join('\n'), date);
+      phone.model.entries = [...phone.model.entries, ...amounts.map(toPaise)];
+    },
+  ],
+  sellOffline: [
+    4,
+    async (phone, world) => {
+      phone.ports.network.setOnline(false);
+      await addEntry(phone, world);
+      await phone.app.service.waitUntilIdle();
+      assert.doesNotMatch(
+        (await readStatus(phone)).subtitle,
+        /after you close/,
+        'A change made offline waits for a close',
+      );
+    },
+  ],
+  breakNetwork: [2, async ({ model }, { random }) => (model.faultRate = random.pickItem([0.1, 0.3, 0.8]))],
+  restartApp: [
+    2,
+    async (phone) => {
+      await phone.app.closeApp();
+      phone.app = await launchSimulatedApp(phone.ports);
+    },
+  ],
+  setAutomatic: [
+    1,
+    ({ app }, { random }) => app.books.write(updateBackupState, { isAutomatic: random.nextBoolean(0.8) }),
+  ],
+  switchAccount: [2, switchAccount],
+  endAppDuringSignIn: [0.5, async ({ library }, { accounts }) => (library.storedAccount = accounts[1].drive)],
+  signOut: [
+    0.5,
+    async ({ app, model }) => {
+      await app.service.disconnectDrive();
+      model.account = null;
+    },
+  ],
+  openRestoreDuringBackup: [
+    1,
+    async (phone) => {
+      phone.onRequest = () => openRestore(phone);
+      await phone.app.service.backUpNow();
+      phone.onRequest = undefined;
+    },
+  ],
+  signInFromRestore: [
+    1,
+    (phone, world) => {
+      openRestore(phone);
+      return switchAccount(phone, world);
+    },
+  ],
+  restoreFromDrive: [
+    4,
+    async (phone, world) => {
+      const { account } = phone.model;
+      if (!account) return;
+      const { sources } = await listDrive(phone);
+      if (sources.length === 0) return;
+      const source = world.random.pickItem(world.random.nextBoolean(0.5) ? sources.slice(0, 1) : sources);
+      const upload = account.uploads.find(({ checksum }) => checksum === source.drive?.checksum);
+      await restoreSource(phone, world, source, upload?.entries);
+    },
+  ],
+  undoRestore: [
+    2,
+    async (phone, world) => {
+      openRestore(phone);
+      const sources = await phone.app.books.read(listLocalSources);
+      const index = world.random.nextBoolean(0.7) ? 0 : world.random.nextInteger(0, sources.length - 1);
+      if (sources.length > 0) await restoreSource(phone, world, sources[index]!, phone.model.replacedBooks[index]);
+    },
+  ],
+  deleteLeftovers: [
+    0.5,
+    async (phone, world) => {
+      const { account } = phone.model;
+      if (!account) return;
+      const [leftovers] = (await listDrive(phone)).leftovers;
+      if (!leftovers) return;
+      const [newest] = account.uploads;
+      await deleteLeftoverBackups({ books: phone.app.books, ports: phone.ports }, leftovers).finally(() => {
+        // Backups are deleted oldest first, so the other phone's history now starts at its oldest remaining one.
+        if (leftovers.fileIds.every((id) => account.drive.files.has(id))) return;
+        const oldestIndex = account.uploads.findLastIndex(
+          (upload) => upload.phone !== phone && account.drive.files.has(upload.fileId ?? ''),
+        );
+        account.uploads = account.uploads.filter((upload, index) => upload.phone === phone || index <= oldestIndex);
+        assert.equal(account.uploads[0], newest, 'The newest backup was deleted');
+        recordOutsideChange(world, 'removalAt', phone);
+      });
+    },
+  ],
+  emptyDrive: [
+    0.5,
+    async (_, world) => {
+      const [account] = world.accounts;
+      account.drive.files.clear();
+      account.uploads = [];
+      recordOutsideChange(world, 'removalAt');
+    },
+  ],
+};
