@@ -1,4 +1,6 @@
+import { countries } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
+import type { CountryCode } from './phone-number';
 
 export interface Currency {
   /** ISO 4217. */
@@ -21,4 +23,14 @@ export function listCurrencies(): Currency[] {
   return Object.entries(currencies)
     .filter(([code, currency]) => currency.withdrawn === undefined && !NON_CASH_CODE.test(code))
     .map(([code]) => getCurrency(code));
+}
+
+function getCountryCurrencyCode(country: CountryCode): string | undefined {
+  return countries[country].currency[0];
+}
+
+/** Returns the currency after a change of country: that of the new one, unless the owner has chosen another. */
+export function followCountry(currencyCode: string, previousCountry: CountryCode, country: CountryCode): string {
+  if (currencyCode !== getCountryCurrencyCode(previousCountry)) return currencyCode;
+  return getCountryCurrencyCode(country) ?? currencyCode;
 }

@@ -60,3 +60,17 @@ test('an expense in a closed day is read-only', async () => {
   expect(await screen.findByRole('button', { name: 'Reopen the day' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Amount')).toBeNull();
 });
+
+test('the notice of a closed day goes when another date is chosen', async () => {
+  const { closeDate, openRoute } = await createOfficeApp();
+  await closeDate(TODAY);
+  await openRoute('ExpenseForm');
+  await fillField('Amount', '200');
+  await fillField('Category', 'Salt');
+  await pressControl('Save expense');
+  await screen.findByText('10 Apr 2026 is closed.');
+  await pressControl('Date: Today');
+  await pressControl('Yesterday', 'radio');
+
+  expect(screen.queryByText('10 Apr 2026 is closed.')).toBeNull();
+});

@@ -29,3 +29,25 @@ test('the country code is searchable', async () => {
 
   expect(await screen.findByText('LK +94')).toBeOnTheScreen();
 });
+
+async function chooseOption(fieldName: RegExp, optionName: string) {
+  await pressControl(fieldName);
+  await fillField('Search', optionName);
+  await pressControl(new RegExp(`^${optionName}`));
+}
+
+test('the currency follows the country', async () => {
+  renderApp(createTestPhone());
+  await chooseOption(/^Country code/, 'Sri Lanka');
+
+  expect(await screen.findByText(/^Sri Lankan Rupee .* · kg · Wholesale$/)).toBeOnTheScreen();
+});
+
+test('a chosen currency stays when the country changes', async () => {
+  renderApp(createTestPhone());
+  await pressControl(/^Currency, units and logo/);
+  await chooseOption(/^Currency: /, 'Euro');
+  await chooseOption(/^Country code/, 'Sri Lanka');
+
+  expect(await screen.findByText('Euro (€)')).toBeOnTheScreen();
+});

@@ -1,8 +1,9 @@
 import { type Business, parseUpiId } from '../../domain/business';
-import { getCurrency } from '../../domain/currency';
+import { followCountry, getCurrency } from '../../domain/currency';
 import { parsePhoneNumber } from '../../domain/phone-number';
 import type { Unit } from '../../domain/quantity';
 import { parseNote, parseOptionalText, parseRequiredText } from '../../domain/strings';
+import { applyUnitChange, type UnitChange } from '../../domain/units';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../context';
 import { recordAudit } from '../record-audit';
@@ -59,7 +60,10 @@ function parseBusiness(input: Business): Business {
 export async function saveBusiness(tx: Transaction, changes: Partial<Business>): Promise<void> {
   const before = (await findBusiness(tx)) ?? undefined;
   const base = before ?? DEFAULT_BUSINESS;
-  const after = parseBusiness({ ...base, ...changes });
+  const { country = base.country } = changes;
+  const canFollowCountry = country !== base.country && !(await hasStoredAmounts(tx));
+  const currencyCode = canFollowCountry ? followCountry(base.currencyCode, base.country, country) : base.currencyCode;
+  const after = parseBusiness({ ...base, currencyCode, ...changes });
   if (JSON.stringify(before) === JSON.stringify(after)) return;
 
   const decimalsDiffer = getCurrency(base.currencyCode).decimals !== getCurrency(after.currencyCode).decimals;
@@ -72,4 +76,8 @@ export async function saveBusiness(tx: Transaction, changes: Partial<Business>):
     .values({ ...after, id: 1, units: JSON.stringify(after.units) })
     .execute();
   await recordAudit(tx, { entity: 'business', entityId: null, action: before ? 'edit' : 'create', before, after });
+}
+
+export async function changeUnit(tx: Transaction, change: UnitChange): Promise<void> {
+  await saveBusiness(tx, { units: applyUnitChange((await getBusiness(tx)).units, change) });
 }

@@ -1,5 +1,5 @@
-import { useContext, useRef, useState } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type FieldValues, type Path, type UseFormReturn, useWatch } from 'react-hook-form';
 import { DEFAULT_BUSINESS } from '../../books/business/business';
 import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import { getCurrency } from '../../domain/currency';
@@ -43,14 +43,18 @@ interface FailedAttempt<Input> {
   decisions: AdjustmentDecisions | undefined;
 }
 
-/** Runs whatever a control starts and can fail. `run` is ignored while a previous call is in progress. */
+/**
+ * Runs whatever a control starts and can fail. `run` is ignored while a previous call is in progress, unless it saves
+ * a different input, as a tap on a second setting does. The books then queue it.
+ */
 export function useAction<Input = void, Result = unknown>(options: ActionOptions<Input, Result>): ActionState<Input> {
   const { kind = 'save', execute, onSuccess, isSingleUse = false, showFieldError } = options;
   const t = useTranslator();
   const { haptics } = usePorts();
   // The screen for books that do not open has no business.
   const currency = useContext(BusinessContext)?.currency ?? getCurrency(DEFAULT_BUSINESS.currencyCode);
-  const statusRef = useRef<'idle' | 'running' | 'succeeded'>('idle');
+  const runningKeysRef = useRef(new Set<string>());
+  const hasSucceededRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
   const [failedAttempt, setFailedAttempt] = useState<FailedAttempt<Input> | null>(null);
 
@@ -63,22 +67,28 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
     if (message === null || field === undefined || !showFieldError?.(field, message)) setFailedAttempt(attempt);
   }
 
+  function finishRun(key: string): void {
+    runningKeysRef.current.delete(key);
+    setIsRunning(runningKeysRef.current.size > 0);
+  }
+
   async function runAction(input: Input, decisions?: AdjustmentDecisions): Promise<void> {
-    if (statusRef.current === 'running' || (isSingleUse && statusRef.current === 'succeeded')) return;
-    statusRef.current = 'running';
+    const key = kind === 'save' && !isSingleUse ? JSON.stringify([input]) : '';
+    if (runningKeysRef.current.has(key) || (isSingleUse && hasSucceededRef.current)) return;
+    runningKeysRef.current.add(key);
+    hasSucceededRef.current = false;
     setIsRunning(true);
     setFailedAttempt(null);
     let result: Result;
     try {
       result = await execute(input, decisions);
     } catch (error) {
-      statusRef.current = 'idle';
-      setIsRunning(false);
+      finishRun(key);
       reportFailure({ error, input, decisions });
       return;
     }
-    statusRef.current = 'succeeded';
-    setIsRunning(false);
+    hasSucceededRef.current = true;
+    finishRun(key);
     if (kind === 'save') haptics.playFeedback('success');
     onSuccess?.(result);
   }
@@ -86,7 +96,7 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
   return {
     run: (input) => void runAction(input),
     isRunning,
-    hasSucceeded: () => statusRef.current === 'succeeded',
+    hasSucceeded: () => hasSucceededRef.current,
     failure: failedAttempt && {
       error: failedAttempt.error,
       message:
@@ -98,12 +108,18 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
   };
 }
 
+/** Dismisses the action's failure when `value` changes, as "this day is closed" must go when the date does. */
+export function useDismissOnChange({ failure }: Pick<ActionState, 'failure'>, value: unknown): void {
+  const dismissFailure = useEffectEvent(() => failure?.dismiss());
+  useEffect(() => dismissFailure(), [value]);
+}
+
 /** An action that submits `form`, single-use by default. A violation of a form field is shown beside that field. */
 export function useFormAction<Values extends FieldValues, Result>(
   form: UseFormReturn<Values>,
   { kind, execute, onSuccess, isSingleUse = true }: Omit<ActionOptions<Values, Result>, 'showFieldError'>,
 ): ActionState {
-  return useAction<void, Result>({
+  const action = useAction<void, Result>({
     kind,
     isSingleUse,
     onSuccess,
@@ -117,4 +133,6 @@ export function useFormAction<Values extends FieldValues, Result>(
       return isFormField;
     },
   });
+  useDismissOnChange(action, useWatch({ control: form.control, name: 'date' as Path<Values>, exact: true }));
+  return action;
 }

@@ -8,16 +8,16 @@ import { FormTextField } from '../../ui/fields/form-fields';
 import { FormPhoneField } from '../../ui/fields/phone-field';
 import { useTranslator } from '../../ui/use-translator';
 import { FormScreen } from '../common/form-containers';
-import { useBooks, useBusiness } from '../common/services';
+import { useBusiness } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
+import { useFormDraft } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
 import { BusinessUseField, LogoField } from './business-fields';
 
 function BusinessDetailsForm({ storedLogo }: { storedLogo: Logo | null }): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const books = useBooks();
   const business = useBusiness();
   const form = useForm({
     defaultValues: {
@@ -30,9 +30,10 @@ function BusinessDetailsForm({ storedLogo }: { storedLogo: Logo | null }): React
       logo: storedLogo,
     },
   });
+  const draft = useFormDraft(form);
   const action = useFormAction(form, {
     execute: ({ logo, phone, ...fields }) =>
-      books.write(saveBusinessWithLogo, { ...fields, country: phone.country, phone: phone.nationalNumber }, logo),
+      draft.write(saveBusinessWithLogo, { ...fields, country: phone.country, phone: phone.nationalNumber }, logo),
     onSuccess: navigation.goBack,
   });
 

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { BUSINESS_USES, type BusinessUse, type Logo } from '../../domain/business';
 import { getCurrency, listCurrencies } from '../../domain/currency';
 import { type Unit, UNITS } from '../../domain/quantity';
+import type { UnitChange } from '../../domain/units';
 import { LogoMark } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Chip, TitledChipGroup } from '../../ui/chips';
@@ -40,13 +41,8 @@ export function CurrencyField({ value, onChange }: FieldProps<string>): ReactNod
   );
 }
 
-/** The last selected unit cannot be deselected. */
-export function UnitsField({ value, onChange }: FieldProps<Unit[]>): ReactNode {
+export function UnitsField({ value, onChange }: { value: Unit[]; onChange: (change: UnitChange) => void }): ReactNode {
   const t = useTranslator();
-  function toggleUnit(unit: Unit): void {
-    const units = value.includes(unit) ? value.filter((other) => other !== unit) : [...value, unit];
-    if (units.length > 0) onChange(units);
-  }
   return (
     <Column>
       <SectionTitle>{t('business.units')}</SectionTitle>
@@ -57,10 +53,19 @@ export function UnitsField({ value, onChange }: FieldProps<Unit[]>): ReactNode {
             role="checkbox"
             label={t(`units.${unit}`)}
             isSelected={value.includes(unit)}
-            onPress={() => toggleUnit(unit)}
+            onPress={() => onChange({ unit, state: value.includes(unit) ? 'off' : 'on' })}
           />
         ))}
       </Row>
+      {value.length > 1 && (
+        <TitledChipGroup
+          label={t('business.defaultUnit')}
+          options={UNITS.filter((unit) => value.includes(unit))}
+          value={value[0] ?? null}
+          getLabel={(unit) => t(`units.${unit}`)}
+          onChange={(unit) => onChange({ unit, state: 'default' })}
+        />
+      )}
     </Column>
   );
 }

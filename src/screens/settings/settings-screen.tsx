@@ -1,8 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
-import { saveBusiness } from '../../books/business/business';
+import { changeUnit, saveBusiness } from '../../books/business/business';
 import { type Business, ROUNDING_OPTIONS, THEME_PREFERENCES } from '../../domain/business';
+import type { UnitChange } from '../../domain/units';
 import { joinDetails } from '../../text/format-text';
 import { TitledChipGroup } from '../../ui/chips';
 import { RowGroup } from '../../ui/layout';
@@ -22,7 +23,10 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
   const t = useTranslator();
   const books = useBooks();
   const business = useBusiness();
-  const action = useAction({ execute: (changes: Partial<Business>) => books.write(saveBusiness, changes) });
+  const action = useAction({
+    execute: (change: Partial<Business> | UnitChange) =>
+      'unit' in change ? books.write(changeUnit, change) : books.write(saveBusiness, change),
+  });
 
   return (
     <Screen title={t('settings.title')} footer={<FailureNotice failure={action.failure} />}>
@@ -50,7 +54,6 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
         onChange={(rounding) => action.run({ rounding })}
       />
       <Caption>{t('settings.roundingHint')}</Caption>
-      <UnitsField value={business.units} onChange={(units) => action.run({ units })} />
       <TitledChipGroup
         label={t('settings.theme')}
         options={THEME_PREFERENCES}
@@ -58,6 +61,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
         getLabel={(theme) => t(`settings.themes.${theme}`)}
         onChange={(theme) => action.run({ theme })}
       />
+      <UnitsField value={business.units} onChange={action.run} />
     </Screen>
   );
 }

@@ -18,10 +18,19 @@ function listCountryOptions(): Option<CountryCode>[] {
     .sort((first, second) => collator.compare(first.title, second.title));
 }
 
-export function FormPhoneField<Values extends FieldValues>(props: FormFieldProps<Values, PhoneInput>): ReactNode {
+interface PhoneFieldProps<Values extends FieldValues> extends FormFieldProps<Values, PhoneInput> {
+  onCountryChange?: (previousCountry: CountryCode, country: CountryCode) => void;
+}
+
+export function FormPhoneField<Values extends FieldValues>(props: PhoneFieldProps<Values>): ReactNode {
   const t = useTranslator();
   const { ref, value: phone, onChange, error } = useFormField<Values, PhoneInput>(props);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectCountry(country: CountryCode): void {
+    onChange({ ...phone, country });
+    props.onCountryChange?.(phone.country, country);
+  }
 
   return (
     <Row wraps style={styles.row}>
@@ -44,7 +53,7 @@ export function FormPhoneField<Values extends FieldValues>(props: FormFieldProps
         <OptionSheet
           title={t('common.countryCode')}
           options={listCountryOptions()}
-          onSelect={(country) => onChange({ ...phone, country })}
+          onSelect={selectCountry}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
