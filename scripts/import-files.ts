@@ -3,6 +3,8 @@ import { basename } from 'node:path';
 import type { Books } from '../src/books/books';
 import { getBusiness } from '../src/books/business/business';
 import type { IsoDate } from '../src/domain/date';
+import { chooseLayout, type SheetSuggestion, suggestSheets } from '../src/importing/columns/choose-layout';
+import { isLayoutComplete, listMissingFields } from '../src/importing/columns/suggest-layout';
 import { commitImport } from '../src/importing/commit-import';
 import { describeFileProblem, FileError } from '../src/importing/file/file-error';
 import { DEFAULT_LIMITS, getMaxFileBytes, type ImportLimits } from '../src/importing/file/limits';
@@ -11,10 +13,9 @@ import type { SheetType } from '../src/importing/headers/headers';
 import type { ImportPlan } from '../src/importing/plan/plan-import';
 import { suggestOptions } from '../src/importing/records/options';
 import { readRecords } from '../src/importing/records/read-records';
-import type { ReadSettings } from '../src/importing/records/source';
 import type { Sheet } from '../src/importing/sheet';
-import { chooseLayout, listMissingFields } from '../src/importing/table/choose-layout';
-import { describeMissingFields } from '../src/importing/wording/problems';
+import type { Layout } from '../src/importing/table/layout';
+import { listLayoutProblems } from '../src/importing/wording/problems';
 import { createEnglishTranslator } from '../src/text/translator';
 import { applyStatement, type StatementResult } from './apply-statement';
 
@@ -25,7 +26,7 @@ export interface SheetFile {
   path: string;
 }
 
-export type FileResult = { plan: ImportPlan } | StatementResult;
+export type FileResult = { plan: ImportPlan; omittedSheets: SheetSuggestion[] } | StatementResult;
 
 export interface ImportFilesOptions {
   limits?: ImportLimits;
@@ -54,26 +55,36 @@ async function loadSheets(path: string, limits: ImportLimits): Promise<Sheet[]> 
   }
 }
 
+function requireColumns(path: string, layout: Layout): void {
+  if (listMissingFields(layout).length > 0) throw new RefusedFileError(path, listLayoutProblems(t, layout).join(' '));
+}
+
 async function importFile(
   books: Books,
   { sheetType, path }: SheetFile,
   options: ImportFilesOptions,
 ): Promise<FileResult> {
-  const layout = chooseLayout(await loadSheets(path, options.limits ?? DEFAULT_LIMITS), [sheetType]);
-  const missingFields = listMissingFields(layout);
-  if (missingFields.length > 0) throw new RefusedFileError(path, describeMissingFields(t, layout, missingFields));
+  const sheets = await loadSheets(path, options.limits ?? DEFAULT_LIMITS);
+  const { business, today } = await books.read(async (context) => ({
+    business: await getBusiness(context),
+    today: context.today,
+  }));
+  if (sheetType === 'bank') {
+    const layout = chooseLayout(sheets, [sheetType]);
+    requireColumns(path, layout);
+    return applyStatement(books, layout, { business, today, options: suggestOptions(layout, business, today) });
+  }
 
-  const settings = await books.read(async (context): Promise<ReadSettings> => {
-    const business = await getBusiness(context);
-    return {
-      business,
-      today: context.today,
-      options: suggestOptions(layout, business, options.balanceDate ?? context.today),
-    };
-  });
-  if (sheetType === 'bank') return applyStatement(books, { ...layout, sheetType }, settings);
-  const reading = await readRecords({ ...layout, sheetType }, settings);
-  return { plan: await books.write(commitImport, { fileName: basename(path), reading, answers: {} }) };
+  const suggestions = await suggestSheets(sheets, { statedType: sheetType });
+  const isReadable = ({ layout, exclusion }: SheetSuggestion): boolean =>
+    exclusion === null && isLayoutComplete(layout);
+  const layouts = suggestions.filter(isReadable).map(({ layout }) => layout);
+  const stated = suggestions.find(({ layout }) => layout.sheetType === sheetType);
+  if (stated && layouts.length === 0) requireColumns(path, stated.layout);
+
+  const readings = await readRecords(layouts, { business, today, balanceDate: options.balanceDate });
+  const plan = await books.write(commitImport, { fileName: basename(path), readings, answers: {} });
+  return { plan, omittedSheets: suggestions.filter((suggestion) => !isReadable(suggestion)) };
 }
 
 /** Imports `files` in order into onboarded books, taking every suggestion of the wizard and answering no question. */

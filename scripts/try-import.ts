@@ -3,19 +3,21 @@ import { parseArgs } from 'node:util';
 import { openBooks } from '../src/books/books';
 import { saveBusiness } from '../src/books/business/business';
 import { getLocalDate, type IsoDate, isValidDate } from '../src/domain/date';
+import type { SheetSuggestion } from '../src/importing/columns/choose-layout';
 import type { SheetType } from '../src/importing/headers/headers';
 import { isSkipping } from '../src/importing/plan/questions';
 import type { Source } from '../src/importing/records/source';
 import {
+  countPlannedRecords,
   describeAssumption,
   describeDefault,
-  describeTotalCheck,
-  formatRecordCount,
+  listPlanChecks,
   listPlanNotices,
+  listRecordCounts,
   listSkippedRows,
   listTableNotices,
 } from '../src/importing/wording/notices';
-import { describeRowError, type RowMessage } from '../src/importing/wording/problems';
+import { describeRowError, listLayoutProblems, type RowMessage } from '../src/importing/wording/problems';
 import { describeQuestion } from '../src/importing/wording/questions';
 import { ENGLISH_CATALOG } from '../src/text/en/catalog';
 import { createEnglishTranslator } from '../src/text/translator';
@@ -53,33 +55,40 @@ function formatMessages(prefix: string, messages: RowMessage[]): string[] {
   return messages.map(({ title, message }) => `${prefix}: ${title}: ${message}`);
 }
 
-function describeSource(source: Source): string[] {
-  return formatMessages('note', [
+function describeOptions(source: Source): RowMessage[] {
+  return [
     ...source.assumptions.map((assumption) => describeAssumption(t, assumption, source)),
     ...[...source.usedDefaults].map((name) => describeDefault(t, name, source.options)),
-    ...listTableNotices(t, source),
-  ]);
+  ];
+}
+
+function describeOmittedSheet({ layout, exclusion }: SheetSuggestion): RowMessage {
+  const message = exclusion === null ? listLayoutProblems(t, layout).join(' ') : t(`importing.exclusions.${exclusion}`);
+  return { title: `Sheet “${layout.sheet.name}”`, message };
 }
 
 function describeResult(result: FileResult): string[] {
   if ('statement' in result) {
     const { source, errors } = result.statement;
     const skipped = errors.map((error) => describeRowError(t, error, source));
-    return [...describeStatement(result), ...describeSource(source), ...formatMessages('skipped', skipped)];
+    const notes = [...describeOptions(source), ...listTableNotices(t, source)];
+    return [...describeStatement(result), ...formatMessages('note', notes), ...formatMessages('skipped', skipped)];
   }
-  const { plan } = result;
-  const { source, sheetType, totalCheck } = plan.reading;
-  const suggestions = plan.questions.filter((question) => !isSkipping(question));
+  const { plan, omittedSheets } = result;
+  const counts = listRecordCounts(t, countPlannedRecords(plan));
+  const sheetNames = plan.readings.map(({ source }) => `“${source.sheet.name}”`).join(', ');
+  const summary = `imported ${counts.length === 0 ? 'nothing' : counts.join(', ')} from ${sheetNames}; ${plan.repeated.length} already in the books`;
   return [
-    `imported ${formatRecordCount(t, plan.accepted.length, sheetType)} from “${source.sheet.name}”; ${plan.repeated.length} already in the books`,
-    ...describeSource(source),
-    ...formatMessages('note', listPlanNotices(t, plan)),
-    ...formatMessages(
-      'note',
-      suggestions.map((question) => describeQuestion(t, question, source.currency)),
-    ),
-    ...formatMessages('skipped', listSkippedRows(t, plan)),
-    ...(totalCheck ? [describeTotalCheck(t, totalCheck, source.currency)] : []),
+    ...(plan.readings.length > 0 ? [summary] : []),
+    ...formatMessages('note', [
+      ...plan.readings.flatMap(({ source }) => describeOptions(source)),
+      ...listPlanNotices(t, plan),
+      ...plan.questions
+        .filter((question) => !isSkipping(question))
+        .map((question) => describeQuestion(t, plan, question)),
+    ]),
+    ...formatMessages('skipped', [...omittedSheets.map(describeOmittedSheet), ...listSkippedRows(t, plan)]),
+    ...listPlanChecks(t, plan).map(({ message }) => message),
   ];
 }
 

@@ -31,6 +31,7 @@ type SimpleViolationCode =
   | 'disputeClosed'
   | 'dayAlreadyClosed'
   | 'dayNotClosed'
+  | 'undoLosesEntries'
   | 'dayTotalsChanged';
 
 type AmountLimitCode =

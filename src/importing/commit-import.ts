@@ -1,29 +1,36 @@
 import type { Transaction } from '../books/context';
-import { writeImport } from '../books/imports/write-import';
-import { type ProgressListener, scaleProgress } from '../lib/progress';
-import { type ImportPlan, planImport } from './plan/plan-import';
-import type { Answers } from './plan/questions';
-import type { Reading } from './records/read-records';
-import { saveMapping } from './table/choose-layout';
+import { IMPORT_TYPES } from '../books/import-tables';
+import { writeImport, type WriteOptions } from '../books/imports/write-import';
+import { scaleProgress } from '../lib/progress';
+import { saveMapping } from './columns/saved-mappings';
+import { hasChanges, type ImportPlan, planImport, type PlanRequest } from './plan/plan-import';
+import type { ImportReference } from './table/tags';
 
-export interface CommitRequest {
-  fileName: string;
-  reading: Reading;
-  answers: Answers;
-  onProgress?: ProgressListener;
+export interface CommittedPlan extends ImportPlan {
+  /** Null if there was nothing to import. */
+  reference: ImportReference | null;
 }
 
 /** Plans the import against the books as they are now, writes it, and returns what it did. */
-export async function commitImport(tx: Transaction, request: CommitRequest): Promise<ImportPlan> {
-  const { fileName, reading, answers, onProgress } = request;
-  const { sheetType } = reading;
-  const plan = await planImport(tx, reading, answers, scaleProgress(onProgress, 0, 0.15));
-  if (plan.accepted.length === 0) return plan;
+export async function commitImport(tx: Transaction, request: PlanRequest & WriteOptions): Promise<CommittedPlan> {
+  const { fileName, readings, decisions, onProgress } = request;
+  const plan = await planImport(tx, { ...request, onProgress: scaleProgress(onProgress, 0, 0.15) });
+  const sheetType = IMPORT_TYPES.find((type) => readings.some((reading) => reading.sheetType === type));
+  if (sheetType === undefined || !hasChanges(plan)) return { ...plan, reference: null };
 
-  const content = { ...plan, fileName, sheetType, amount: plan.amount - plan.advances };
-  await writeImport(tx, content, scaleProgress(onProgress, 0.15, 1));
-  // Read in another date order, the same file would look new the next time.
-  const { dateOrders, decimalMarks } = reading.source.options;
-  await saveMapping(tx, { ...reading.source, savedFormats: { dateOrders, decimalMarks } });
-  return plan;
+  const id = await writeImport(
+    tx,
+    { ...plan, fileName, sheetType },
+    { decisions, onProgress: scaleProgress(onProgress, 0.15, 1) },
+  );
+  for (const { layout, source } of readings) {
+    // Read in another date order, the same file would look new the next time.
+    const { dateOrders, decimalMarks } = source.options;
+    const hasFormats = Object.keys({ ...dateOrders, ...decimalMarks }).length > 0;
+    await saveMapping(tx, {
+      ...layout,
+      choices: { ...layout.choices, ...(hasFormats && { formats: { dateOrders, decimalMarks } }) },
+    });
+  }
+  return { ...plan, reference: { id, importedAt: tx.now } };
 }

@@ -1,4 +1,5 @@
 import type { ImportType } from '../books/import-tables';
+import { groupBy } from '../lib/collections';
 import { WORKBOOK_MIME_TYPE } from '../lib/xlsx/package-parts';
 import { type RowStyle, type SheetRow as OutputRow, TEXT_FORMAT } from '../lib/xlsx/workbook';
 import { writeWorkbook } from '../lib/xlsx/write-workbook';
@@ -6,16 +7,19 @@ import type { OutgoingFile } from '../ports/files';
 import type { Translator } from '../text/translator';
 import { parseDate } from './cells/dates';
 import { parseNumber } from './cells/numbers';
-import type { Field } from './headers/headers';
+import type { CommittedPlan } from './commit-import';
+import { DATE_FIELDS, type Field, NUMBER_FIELDS } from './headers/headers';
 import type { ImportPlan } from './plan/plan-import';
+import type { SheetRows } from './plan/questions';
 import { type Cell, getMergedCell, type SheetRow } from './sheet';
-import { DATE_FIELDS, NUMBER_FIELDS } from './table/column-formats';
 import type { TypedTable } from './table/columns';
-import { getColumnName, getFieldLabel } from './wording/columns';
+import { formatTags } from './table/tags';
+import { getFieldLabel } from './wording/columns';
 import { listSkippedRows } from './wording/notices';
 import { getTemplateExamples } from './wording/template-examples';
 
 const HEADER_STYLE: RowStyle = { isBold: true };
+const TAG_STYLE: RowStyle = { fontSize: 7, textColor: '808080' };
 const COLUMN_WIDTH = 18;
 const TEMPLATE_ROW_COUNT = 500;
 const EXPORT_DECIMALS = 6;
@@ -52,9 +56,16 @@ export function buildTemplateFile(t: Translator, sheetType: ImportType): Promise
   const blankRow = {
     cells: fields.map((field) => (IDENTIFIER_FIELDS.includes(field) ? { format: TEXT_FORMAT } : null)),
   };
+  const buildTagRow = (isExample: boolean): OutputRow =>
+    buildRow(formatTags({ sheetType, fields, isExample, continuedImport: null }), TAG_STYLE);
   const sheets = {
-    [t(`sheetTypes.${sheetType}`)]: [headerRow, ...Array<OutputRow>(TEMPLATE_ROW_COUNT).fill(blankRow)],
+    [t(`sheetTypes.${sheetType}`)]: [
+      buildTagRow(false),
+      headerRow,
+      ...Array<OutputRow>(TEMPLATE_ROW_COUNT).fill(blankRow),
+    ],
     [t('importFiles.exampleSheetName')]: [
+      buildTagRow(true),
       headerRow,
       ...examples.map((example) => buildRow(fields.map((field) => example[field] ?? ''))),
     ],
@@ -63,50 +74,65 @@ export function buildTemplateFile(t: Translator, sheetType: ImportType): Promise
 }
 
 /** Spells dates and numbers unambiguously: the few skipped rows may not show the formats that the whole sheet did. */
-function resolveCells(table: TypedTable, row: SheetRow): Cell[] {
-  const { sheet, headers, mapping, dateOrders, decimalMarks, currency } = table;
-  const length = Math.max(headers.length, row.cells.length);
-  const cells = Array.from({ length }, (_, index) => row.cells[index] ?? '');
-  for (const [field, index] of Object.entries(mapping) as [Field, number][]) {
-    if (NUMBER_FIELDS.includes(field)) {
-      const number = parseNumber(cells[index] ?? '', {
-        decimalMark: decimalMarks[field] ?? '.',
-        decimals: EXPORT_DECIMALS,
-        currency,
-      });
-      const value = (number?.scaled ?? 0) / 10 ** EXPORT_DECIMALS;
-      if (number) cells[index] = number.label === '' ? value : `${value} ${number.label}`;
-    } else {
-      const cell = getMergedCell(row, index);
-      const date = DATE_FIELDS.includes(field)
-        ? parseDate(cell, dateOrders[field] ?? 'dayFirst', sheet.isDate1904)
-        : null;
-      cells[index] = date ?? cell;
-    }
+function resolveCell(table: TypedTable, row: SheetRow, columnIndex: number): Cell {
+  const { fields, dateOrders, decimalMarks, currency, dateContext } = table;
+  const field = fields[columnIndex] ?? 'ignored';
+  if (!NUMBER_FIELDS.includes(field)) {
+    const cell = getMergedCell(row, columnIndex);
+    return (DATE_FIELDS.includes(field) ? parseDate(cell, dateOrders[field] ?? 'dayFirst', dateContext) : null) ?? cell;
   }
-  return cells;
+  const cell = row.cells[columnIndex] ?? '';
+  const number = parseNumber(cell, { decimalMark: decimalMarks[field] ?? '.', decimals: EXPORT_DECIMALS, currency });
+  if (!number) return cell;
+  const value = number.scaled / 10 ** EXPORT_DECIMALS;
+  return number.label === '' ? value : `${value} ${number.label}`;
 }
 
-/** Returns the skipped rows under the sheet's own title and header, each after its reason, ready to mend and import. */
-export function buildSkippedRowsFile(t: Translator, plan: ImportPlan): Promise<OutgoingFile> {
-  const { source } = plan.reading;
-  const { sheet, headerIndex, headers } = source;
-  const skipped = listSkippedRows(t, plan)
-    .flatMap(({ title, message, rows }) => rows.map((row) => ({ row, reason: `${title}: ${message}` })))
-    .sort((first, second) => first.row.rowNumber - second.row.rowNumber)
-    // A row that holds several records is listed once for each.
-    .filter(({ row }, index, sorted) => row !== sorted[index - 1]?.row);
-  const rows = [
-    ...sheet.rows.slice(0, Math.max(headerIndex, 0)).map((row) => buildRow(row.cells)),
-    buildRow(
-      [t('importFiles.reasonHeader'), ...headers.map((_, index) => getColumnName(t, headers, index))],
-      HEADER_STYLE,
-    ),
-    ...skipped.map(({ row, reason }) => buildRow([reason, ...resolveCells(source, row)])),
-  ];
-  return buildWorkbookFile(
-    t('importFiles.skippedRowsName'),
-    { [t(`sheetTypes.${source.sheetType}`)]: rows },
-    headers.length + 1,
+/**
+ * Returns the reason for each row that mending can bring in. A row that is partly in the books, or that would correct
+ * an entry there, must come from the original file: here it would count as new.
+ */
+export function getMendableRows(t: Translator, plan: ImportPlan): Map<SheetRow, SheetRows & { reason: string }> {
+  const skipped = listSkippedRows(t, plan).flatMap(({ title, message, groups }) =>
+    groups.flatMap((group) => group.rows.map((row) => [row, { ...group, reason: `${title}: ${message}` }] as const)),
   );
+  const mendable = new Map(skipped);
+  const correcting = plan.questions.filter(({ detail }) => detail.code === 'changed' || detail.code === 'renamed');
+  const entries = [...plan.accepted.map(({ record }) => record), ...plan.repeated].filter(
+    ({ kind }) => kind !== 'opening',
+  );
+  for (const { rows } of [...entries, ...correcting.flatMap(({ groups }) => groups)]) {
+    for (const row of rows) mendable.delete(row);
+  }
+  return mendable;
+}
+
+/** Returns the skipped rows of each sheet under its own header, each after its reason, ready to mend and import. */
+export function buildSkippedRowsFile(t: Translator, plan: ImportPlan & Partial<CommittedPlan>): Promise<OutgoingFile> {
+  const rowsBySource = groupBy([...getMendableRows(t, plan)], ([, { source }]) => source);
+  const sheets = [...rowsBySource].map(([source, skipped], index) => {
+    const { headers, options } = source;
+    const sheetType = source.sheetType as ImportType;
+    const fields: Field[] = ['skipReason', ...source.fields.map((field) => field ?? 'ignored')];
+    const rows = [
+      ...(source.usedDefaults.has('balanceDate')
+        ? [buildRow([t('importDefaults.names.balanceDate'), options.balanceDate])]
+        : []),
+      buildRow(formatTags({ sheetType, fields, isExample: false, continuedImport: plan.reference ?? null }), TAG_STYLE),
+      buildRow([t('importFields.skipReason'), ...headers], HEADER_STYLE),
+      ...skipped
+        .sort(([first], [second]) => first.rowNumber - second.rowNumber)
+        .map(([row, { reason }]) => {
+          const length = Math.max(headers.length, row.cells.length);
+          return buildRow([
+            reason,
+            ...Array.from({ length }, (_, columnIndex) => resolveCell(source, row, columnIndex)),
+          ]);
+        }),
+    ];
+    const typeName = t(`sheetTypes.${sheetType}`);
+    return [rowsBySource.size > 1 ? `${index + 1} ${typeName}` : typeName, rows] as const;
+  });
+  const columnCount = Math.max(0, ...[...rowsBySource.keys()].map(({ headers }) => headers.length)) + 1;
+  return buildWorkbookFile(t('importFiles.skippedRowsName'), Object.fromEntries(sheets), columnCount);
 }

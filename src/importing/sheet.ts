@@ -5,7 +5,7 @@ export interface SheetRow {
   /** 1-based, as a spreadsheet program shows it. */
   rowNumber: number;
   cells: Cell[];
-  /** By column index, the value of a merged range that starts in an earlier row. */
+  /** By column index, a value that the row takes from above it, as from a merged range. */
   mergedCells?: Record<number, Cell>;
 }
 
@@ -22,11 +22,9 @@ export interface Sheet {
 /** Later columns are not read, so that a stray cell in column XFD costs nothing. */
 export const MAX_COLUMN_COUNT = 256;
 
-/** Returns a copy of `row` with `cell` at `columnIndex`. */
-export function replaceCell(row: SheetRow, columnIndex: number, cell: Cell): SheetRow {
-  const length = Math.max(row.cells.length, columnIndex + 1);
-  const cells = Array.from({ length }, (_, index) => (index === columnIndex ? cell : (row.cells[index] ?? '')));
-  return { ...row, cells, ...(row.mergedCells && { mergedCells: { ...row.mergedCells, [columnIndex]: cell } }) };
+/** Returns a copy of `row` for which `getMergedCell` gives `cell` at `columnIndex`. */
+export function overrideCell(row: SheetRow, columnIndex: number, cell: Cell): SheetRow {
+  return { ...row, mergedCells: { ...row.mergedCells, [columnIndex]: cell } };
 }
 
 /** Returns the cell at `columnIndex`, or the value of the merged range that covers it. */

@@ -50,15 +50,19 @@ test('acceptance 8: of 10 customers, 8 are added and the 2 without a name are li
 });
 
 test('sales are mapped, questioned, imported once and undone', async ({ page }) => {
-  const lines = ['Date,Grahak,Qty,Rate,Amt', '03/02/2026,Ravi,10,200,2000', '04/02/2026,Ravi,10,200,2100'];
+  const lines = [
+    'Date,Grahak,Qty,Rate,Amt,Thavanai',
+    '03/02/2026,Ravi,10,200,2000,600',
+    '04/02/2026,Ravi,10,200,2100,',
+  ];
   await startBusiness(page);
   await openMenuItem(page, 'Import');
   await chooseFile(page, 'book.csv', lines);
   await selectChip(page, 'Sales');
   await pressButton(page, 'Continue');
-  await expectText(page, 'A column is needed for: Customer.');
-  await getRow(page, 'Grahak').click();
-  await getRow(page, 'Customer').click();
+  await expectText(page, 'What is in this column: Thavanai?');
+  await getRow(page, 'Thavanai').click();
+  await pressButton(page, 'Paid');
   await pressButton(page, 'Continue');
 
   await pressButton(page, 'Change: Dates read day first');
@@ -66,11 +70,12 @@ test('sales are mapped, questioned, imported once and undone', async ({ page }) 
   await getRow(page, 'Row 3, Ravi').click();
   await selectChip(page, 'The sheet: total ₹2,100');
   await expectText(page, '2 bills · ₹4,100');
-  await pressButton(page, 'Import 2 bills');
+  await expectText(page, /What each customer will owe\s+Ravi\s+New customer\s+₹3,500/);
+  await pressButton(page, 'Import all of this');
   await pressButton(page, 'Done');
 
   await previewFile(page, 'book.csv', lines);
-  await expectText(page, '2 already imported');
+  await expectText(page, '3 already imported');
   await expect(getButton(page, 'Nothing to import')).toBeDisabled();
 
   await openMenuItem(page, 'Import');

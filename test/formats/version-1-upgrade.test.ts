@@ -78,7 +78,7 @@ describe('two customers with the same name in different encodings', () => {
 
 test('an imported row is still recognized under the new name rule', async () => {
   const { books } = await upgradeWith(`UPDATE importedDay SET records = replace(records, 'tarahotel', '${RAJAN}')`);
-  const [{ fingerprint }] = await books.read(listImportedRecords, 'sales', { from: '2026-04-01', to: '2026-04-01' });
+  const [{ fingerprint }] = await books.read(listImportedRecords, 'sale', { from: '2026-04-01', to: '2026-04-01' });
   expect(fingerprint).toBe(`${getNameKey(RAJAN)}|170000|rohu`);
 });
 
@@ -126,7 +126,8 @@ describe('the copy from before the upgrade', () => {
     const expectedTables = await readRecordTables(books);
     await addSale(1, TODAY, 500);
     await service.restoreBooks((await books.read(listLocalSources))[0]);
-    expect(await readRecordTables(books)).toEqual(expectedTables);
+    // Version 1 kept its column mappings outside the books.
+    expect(await readRecordTables(books)).toEqual({ ...expectedTables, columnMapping: [] });
   });
 
   test('is deleted by the first launch after 30 days', async () => {

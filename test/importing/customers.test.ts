@@ -28,6 +28,8 @@ describe('a customer list', () => {
 
   test.each([
     ['a trial balance', ['Name,Opening Balance,Debit,Credit,Closing Balance', 'Ravi,100,600,200,500']],
+    ['ages of the debt', ['Name,0-30,31-60,Total', 'Ravi,400,100,500']],
+    ['what was bought and paid', ['Name,Old balance,Sales,Received', 'Ravi,100,600,200']],
     ['a contact person', ['Name,Contact,Balance', 'Ravi,Mr Kumar,500']],
     ['0 for a missing phone', ['Name,Phone,Balance', 'Ravi,0,500']],
     ['a footer', ['Name,Balance', 'Ravi,500', 'Generated on 05/03/2026', 'Page 1 of 1']],
@@ -47,7 +49,47 @@ describe('a customer list', () => {
 
   test('the title gives the date of the balances', async () => {
     await testBooks.importSheet('customers', ['Party list as on 01/03/2026', 'Name,Balance', 'Ravi,500']);
-    expect(await testBooks.listRows('entry')).toMatchObject([{ date: '2026-03-01', dueDate: '2026-03-01' }]);
+    expect(await testBooks.listRows('entry')).toMatchObject([{ date: '2026-03-01' }]);
+  });
+
+  test("a balance is due after the customer's credit days, unless the sheet says since when", async () => {
+    await testBooks.importSheet('customers', ['As on 01/03/2026', 'Name,Days,Balance,Since', 'Ravi,15,500,', 'Tara,15,300,20/02/2026']);
+    expect(await testBooks.listRows('entry')).toMatchObject([{ dueDate: '2026-03-16' }, { dueDate: '2026-02-20' }]);
+  });
+
+  test.each(['no phone', 'not known', 'नहीं है'])('a phone of "%s" keeps the customer and their balance', async (cell) => {
+    await testBooks.importSheet('customers', ['Name,Phone,Balance', 'Tara,9000012345,20', `Ravi,${cell},500`]);
+    expect(await testBooks.getBalances()).toEqual({ Tara: 20, Ravi: 500 });
+  });
+
+  test.each([
+    ['says so', ['Name,Balance', 'Beach route,', 'Ravi,500', 'Town route,', 'Tara,20'], ['Beach route', 'Town route']],
+    ['has no serial number', ['No,Name,Balance', ',Vypin,', '1,Ravi,500', ',Aluva,', '2,Tara,20'], ['Vypin', 'Aluva']],
+  ])('a heading that %s becomes the area of the customers below it', async (_, lines, areas) => {
+    await testBooks.importSheet('customers', lines);
+    expect(await testBooks.listRows('customer')).toMatchObject(areas.map((area) => ({ area })));
+  });
+
+  test('a name alone that may be a heading is asked about', async () => {
+    const plan = await testBooks.importSheet('customers', ['Name,Balance', 'Vypin,', 'Ravi,500', 'Aluva,', 'Tara,20']);
+    expect(listQuestionCodes(plan)).toEqual(['possibleHeading', 'possibleHeading']);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: 500, Tara: 20 });
+  });
+
+  test('a last row that is the sum of the others is asked about, whatever its label', async () => {
+    const plan = await testBooks.importSheet('customers', ['Name,Balance', 'Ravi,500', 'Tara,20', 'Jumla,520']);
+    expect(listQuestionCodes(plan)).toEqual(['possibleTotal']);
+  });
+
+  test("a customer keeps the sheet's number if it is free, and otherwise gets the next", async () => {
+    await testBooks.addCustomer('Neela');
+    await testBooks.importSheet('customers', ['Customer No,Name', '1,Ravi', '2,Tara', '40,Usha']);
+    expect((await testBooks.listRows('customer')).map((row) => row.customerNumber)).toEqual([1, 3, 2, 40]);
+  });
+
+  test('an address and a tax number are read', async () => {
+    await testBooks.importSheet('customers', ['Name,Billing Address,GSTIN', 'Ravi,4 Pier Road,32ABCDE1234F1Z5']);
+    expect(await testBooks.listRows('customer')).toMatchObject([{ address: '4 Pier Road', taxNumber: '32ABCDE1234F1Z5' }]);
   });
 
   test('errors name the row, the column and the cause', async () => {
@@ -73,10 +115,11 @@ describe('a customer list', () => {
     ]);
   });
 
-  test('a second, different opening balance is an error', async () => {
-    await testBooks.importSheet('customers', ['Name,Balance', 'Ravi,500']);
+  test('a second, different opening balance is asked about', async () => {
+ await testBooks.importSheet('customers', ['Name,Balance', 'Ravi,500']);
     const plan = await testBooks.importSheet('customers', ['Name,Balance', 'Ravi,700']);
-    expect(listErrors(plan)).toEqual([expect.stringContaining('already has a different opening balance')]);
+    expect(listQuestionCodes(plan)).toEqual(['otherOpening']);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: 500 });
   });
 
   test.each([

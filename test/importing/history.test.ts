@@ -1,8 +1,12 @@
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { recordReturn } from '../../src/books/adjustments/record-return';
+import { bounceCheque } from '../../src/books/bank/cheque-commands';
+import { getNextNumber, raiseNextNumbers } from '../../src/books/business/sequences';
 import { checkBooks } from '../../src/books/check/check-books';
 import type { AdjustmentDecisions } from '../../src/books/corrections/apply-correction';
+import { editCustomer } from '../../src/books/customers/customer-store';
 import { raiseDispute } from '../../src/books/disputes/dispute-commands';
-import { undoImport } from '../../src/books/imports/undo-import';
+import { listEntriesLostByUndo, undoImport } from '../../src/books/imports/undo-import';
 import { editPayment } from '../../src/books/payments/payment-commands';
 import { expectViolation } from '../support/expect-violation';
 import { buildPayment } from '../support/test-books';
@@ -17,7 +21,8 @@ const HEADER = 'Date,Particulars,Amount';
 const ROW = '2026-04-01,Ravi,500';
 
 async function undoFirstImport(decisions?: AdjustmentDecisions) {
-  await testBooks.books.write(undoImport, { importId: 1, reason: 'Wrong file', decisions });
+  const acknowledgedIds = (await testBooks.books.read(listEntriesLostByUndo, 1)).map(({ id }) => id);
+  await testBooks.books.write(undoImport, { importId: 1, reason: 'Wrong file', decisions, acknowledgedIds });
   expect(await testBooks.books.read(checkBooks)).toEqual([]);
 }
 
@@ -56,7 +61,7 @@ describe('importing again', () => {
   test('a bill whose amount changed in the sheet is asked about', async () => {
     await testBooks.importSheet('sales', [`${HEADER},Bill no`, `${ROW},7`]);
     const plan = await testBooks.importSheet('sales', [`${HEADER},Bill no`, '2026-04-01,Ravi,650,7']);
-    expect(listQuestionCodes(plan)).toEqual(['possibleDuplicate']);
+    expect(listQuestionCodes(plan)).toEqual(['changed']);
   });
 
   test.each([
@@ -155,6 +160,78 @@ describe('undo', () => {
     await testBooks.importSheet('customers', ['Name,Phone', 'Ravi,9000012345']);
     await undoFirstImport();
     expect(await testBooks.listRows('customer')).toMatchObject([{ name: 'Ravi', phone: null }]);
+  });
+
+  describe('after a return and a bounce were typed on imported rows', () => {
+    beforeEach(async () => {
+      await testBooks.importSheet('sales', ['Date,Party,Amount,Paid,Chq no', '2026-04-01,Ravi,500,200,004417']);
+      await testBooks.books.write(recordReturn, { saleId: 1, date: '2026-04-02', amount: 50_00 });
+      await testBooks.books.write(bounceCheque, { paymentId: 2, date: '2026-04-03' });
+    });
+
+    test('lists them', async () => {
+      expect(await testBooks.books.read(listEntriesLostByUndo, 1)).toMatchObject([
+        { kind: 'return' },
+        { kind: 'bounce' },
+      ]);
+    });
+
+    test('is refused until the owner has agreed to lose each', async () => {
+      const request = { importId: 1, reason: 'Wrong file', acknowledgedIds: [3] };
+      await expectViolation(testBooks.books.write(undoImport, request), 'undoLosesEntries');
+    });
+  });
+
+  test('blanks the details of a new customer who stays, apart from those changed since', async () => {
+    await testBooks.importSheet('customers', ['Name,Phone,Area,Credit days', 'Ravi,9000012345,Beach,30']);
+    await testBooks.books.write(editCustomer, 1, { area: 'Market' });
+    await undoFirstImport();
+    expect(await testBooks.listRows('customer')).toMatchObject([{ phone: null, creditDays: 7, area: 'Market' }]);
+  });
+
+  describe('of a bill numbered 700411', () => {
+    const importBill = () => testBooks.importSheet('sales', [`${HEADER},Bill no`, `${ROW},700411`]);
+    const getNextBillNumber = () => testBooks.books.read(getNextNumber, 'bill');
+
+    test('continues from the typed bills', async () => {
+      await testBooks.addSale(await testBooks.addCustomer('Tara'), '2026-03-01', 5);
+      await importBill();
+      await undoFirstImport();
+      expect(await getNextBillNumber()).toBe(2);
+    });
+
+    test('goes back to the number that the owner had set', async () => {
+      await testBooks.books.write(raiseNextNumbers, { bill: 300, receipt: 1 });
+      await importBill();
+      await undoFirstImport();
+      expect(await getNextBillNumber()).toBe(300);
+    });
+
+    test('keeps the numbering once a later bill has used it', async () => {
+      await importBill();
+      await testBooks.addSale(1, '2026-04-02', 5);
+      await undoFirstImport();
+      expect(await getNextBillNumber()).toBe(700413);
+    });
+  });
+
+  test('removes the fish names that only the import used', async () => {
+    await testBooks.addSale(await testBooks.addCustomer('Tara'), '2026-03-01', 5);
+    await testBooks.importSheet('sales', [
+      'Date,Party,Fish,Kg,Rate',
+      '1/4/26,Ravi,Sardine,2,50',
+      '1/4/26,Ravi,Srdn,2,60',
+    ]);
+    await undoFirstImport();
+    expect(await testBooks.listRows('item')).toMatchObject([{ name: 'Sardine' }]);
+  });
+
+  test('removes a customer once the last import that used them is undone', async () => {
+    await testBooks.importSheet('customers', ['Name', 'Ravi']);
+    await testBooks.importSheet('sales', [HEADER, ROW]);
+    await undoFirstImport();
+    await testBooks.books.write(undoImport, { importId: 2, reason: 'Wrong file' });
+    expect(await testBooks.listRows('customer')).toHaveLength(0);
   });
 
   test('asks about a waiver that would become an advance', async () => {

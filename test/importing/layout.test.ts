@@ -1,12 +1,7 @@
-import { IMPORT_TYPES } from '../../src/books/import-tables';
+import { suggestSheets } from '../../src/importing/columns/choose-layout';
+import { applySavedMapping, saveMapping } from '../../src/importing/columns/saved-mappings';
+import { chooseField, listMissingFields } from '../../src/importing/columns/suggest-layout';
 import { readSheets } from '../../src/importing/file/read-file';
-import {
-  applySavedMapping,
-  chooseLayout,
-  listMissingFields,
-  saveMapping,
-} from '../../src/importing/table/choose-layout';
-import { assignColumn } from '../../src/importing/table/layout';
 import { listTableNotices } from '../../src/importing/wording/notices';
 import { t } from '../support/translator';
 import { buildFile, buildWorkbook } from './files';
@@ -46,28 +41,30 @@ test.each([
 });
 
 test.each([
-  ['customers', 'Sl No,Party Name,Mobile No.,Opening Balance'],
-  ['sales', 'Invoice Date,Invoice Number,Customer Name,Item Name,Qty,Item Price,Amt'],
-  ['payments', 'Date,Received From,Amount,Mode,Chq No'],
-  ['expenses', 'Date,Category,Amount,Note'],
-])('the headers of a %s sheet suggest that type', async (sheetType, header) => {
-  expect(chooseLayout(await readSheets(buildFile([header, '1,2,3'])), IMPORT_TYPES).sheetType).toBe(sheetType);
+  ['customers', 'Sl No,Party Name,Mobile No.,Opening Balance', '1,Ravi,,500'],
+  ['sales', 'Invoice Date,Invoice Number,Customer Name,Item Name,Qty,Item Price,Amt', '5/3/26,7,Ravi,Rohu,2,50,100'],
+  ['sales', 'Date,Name,Details,You Gave,You Got', '5/3/26,Ravi,Rohu,100,40'],
+  ['payments', 'Date,Received From,Amount,Mode,Chq No', '5/3/26,Ravi,100,Cash,'],
+  ['expenses', 'Date,Category,Amount,Note', '5/3/26,Nets,100,'],
+  ['expenses', 'Date,Particulars,Amount', '5/3/26,Diesel,100'],
+])('the headers of a %s sheet suggest that type', async (sheetType, header, row) => {
+  expect(await suggestSheets(await readSheets(buildFile([header, row])))).toMatchObject([{ layout: { sheetType } }]);
 });
 
 test('a missing required column is named', async () => {
-  const { layout } = await testBooks.prepareSheet('payments', ['Date,Customer,Rakam', ...ROWS]);
-  expect(listMissingFields(layout)).toEqual(['amount']);
+  const { layout } = await testBooks.prepareSheet('payments', ['Date,Customer,Zorvu', ...ROWS]);
+  expect(listMissingFields(layout)).toEqual(['paid']);
 });
 
 test('a mapping is remembered for the same headers', async () => {
-  const { layout } = await testBooks.prepareSheet('payments', ['Date,Customer,Rakam', ...ROWS]);
-  await testBooks.books.write(saveMapping, { ...layout, mapping: assignColumn(layout.mapping, 2, 'amount') });
-  expect((await testBooks.books.read(applySavedMapping, layout)).mapping).toEqual({ date: 0, customer: 1, amount: 2 });
+  const { layout } = await testBooks.prepareSheet('payments', ['Date,Customer,Zorvu', ...ROWS]);
+  await testBooks.books.write(saveMapping, chooseField(layout, 2, 'paid'));
+  expect((await testBooks.books.read(applySavedMapping, layout)).mapping).toEqual({ date: 0, customer: 1, paid: 2 });
 });
 
 test('ignored columns are listed', async () => {
   const plan = await testBooks.importSheet('payments', [`${HEADER},Driver,`, `${ROWS[0]},Ali,x`]);
-  expect(listTableNotices(t, plan.reading.source)).toEqual([
+  expect(listTableNotices(t, plan.readings[0].source)).toEqual([
     { title: '2 columns not used', message: 'Driver, Column E' },
   ]);
 });
@@ -99,7 +96,7 @@ describe('formats decided for a column', () => {
   ] as const)('in %s a date that fits both orders is %s, and the assumption is reported', async (country, date) => {
     const { importSheet } = await createImportBooks({ business: { country } });
     const plan = await importSheet('payments', AMBIGUOUS);
-    expect(plan.reading.source.assumptions).toMatchObject([{ code: 'dateOrder', example: '03/04/2026', date }]);
+    expect(plan.readings[0].source.assumptions).toMatchObject([{ code: 'dateOrder', example: '03/04/2026', date }]);
     expect(plan.dateRange.from).toBe(date);
   });
 
@@ -115,7 +112,7 @@ describe('formats decided for a column', () => {
 
   test('a decimal mark that no value proves is reported', async () => {
     const plan = await testBooks.importSheet('payments', [HEADER, '2026-03-05,Ravi,1.250']);
-    expect(plan.reading.source.assumptions).toMatchObject([{ code: 'decimalMark', mark: '.', example: '1.250' }]);
+    expect(plan.readings[0].source.assumptions).toMatchObject([{ code: 'decimalMark', mark: '.', example: '1.250' }]);
   });
 });
 
@@ -134,7 +131,7 @@ describe('total rows', () => {
     ],
     ['is wrong', [...ROWS, 'Total for March,,1500'], { difference: -5050, isExplained: false }],
   ])('a total that %s is compared with what was read', async (_, rows, expected) => {
-    expect((await testBooks.importSheet('payments', [HEADER, ...rows])).reading.totalCheck).toMatchObject(expected);
+    expect((await testBooks.importSheet('payments', [HEADER, ...rows])).readings[0].totalCheck).toMatchObject(expected);
   });
 
   test('a customer whose name starts with Total is a customer', async () => {

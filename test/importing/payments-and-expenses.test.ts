@@ -33,7 +33,7 @@ describe('payments', () => {
 
   test('amounts under two methods in one row are two payments', async () => {
     const plan = await testBooks.importSheet('payments', ['Date,Party,Cash,GPay,Total', '1 Apr 26,Ravi,500,2000,2500']);
-    expect(plan.reading.records).toMatchObject([
+    expect(plan.readings[0].records).toMatchObject([
       { amount: 50_000, fields: { method: 'cash' } },
       { amount: 200_000, fields: { method: 'transfer' } },
     ]);
@@ -73,7 +73,7 @@ describe('payments', () => {
   });
 
   test('only cheques and transfers older than 30 days come in confirmed', async () => {
-    const rows = ['2026-03-10', '2026-03-11'].flatMap((date) => [`${date},Ravi,5,Chq,1,`, `${date},Ravi,5,UPI,,`]);
+    const rows = ['2026-03-10', '2026-03-11'].flatMap((date, index) => [`${date},Ravi,5,Chq,${index + 1},`, `${date},Ravi,5,UPI,,`]);
     await testBooks.importSheet('payments', [HEADER, ...rows]);
     expect(await testBooks.listRows('entry')).toMatchObject([
       { chequeStatus: 'cleared', confirmedOn: '2026-03-10' },
@@ -84,6 +84,40 @@ describe('payments', () => {
   });
 
   test.each([
+    ['2026-01-05', 'Not cleared', 'pending'],
+    ['2026-01-05', 'Pending', 'pending'],
+    ['2026-04-08', 'Cleared', 'cleared'],
+    ['2026-01-05', '', 'cleared'],
+  ])('a cheque of %s with the status "%s" comes in %s', async (date, status, chequeStatus) => {
+    await testBooks.importSheet('payments', ['Date,Party,Amount,Chq No,Status', `${date},Ravi,500,004417,${status}`]);
+    expect(await testBooks.listRows('entry')).toMatchObject([{ chequeStatus }]);
+  });
+
+  test.each([
+    [undefined, []],
+    ['import', [{ chequeStatus: 'pending' }]],
+    ['alternative', [{ chequeStatus: 'cleared' }]],
+  ] as const)('an unknown status follows the answer %s', async (answer, expected) => {
+    await testBooks.importSheet('payments', ['Date,Party,Amount,Chq No,Status', '2026-01-05,Ravi,500,004417,With Babu'], { answer });
+    expect(await testBooks.listRows('entry')).toMatchObject(expected);
+  });
+
+  describe('the same reference, customer and amount a day apart', () => {
+    const rows = ['2026-04-01,Ravi,500,UPI,,607011110002', '2026-04-02,Ravi,500,UPI,,607011110002'];
+
+    test('are asked about within one file', async () => {
+      expect(listQuestionCodes(await testBooks.importSheet('payments', [HEADER, ...rows]))).toEqual(['possibleDuplicate']);
+    });
+
+    test('are asked about beside a typed payment', async () => {
+      await testBooks.addPayment(await testBooks.addCustomer('Ravi'), '2026-04-01', 500, { method: 'transfer', transferReference: '607011110002' });
+      expect(listQuestionCodes(await testBooks.importSheet('payments', [HEADER, rows[1]]))).toEqual(['possibleDuplicate']);
+    });
+  });
+
+  test.each([
+    ['Status', 'Return'],
+    ['Remarks', 'चेक बाउंस'],
     ['Remarks', 'chq BOUNCED'],
     ['Status', 'Void'],
     ['Cancelled?', 'Yes'],

@@ -1,5 +1,5 @@
 import { readStatement } from '../../src/importing/bank/read-statement';
-import { METHOD_WORDS, parseKeyword } from '../../src/importing/cells/keywords';
+import { parseMethod } from '../../src/importing/cells/keywords';
 import { createImportBooks, type ImportBooks } from './support';
 
 let testBooks: ImportBooks;
@@ -9,10 +9,10 @@ beforeEach(async () => {
 
 describe('Tally', () => {
   test.each([
-    ['sales', 120_000],
-    ['payments', 50_000],
-    ['expenses', 30_000],
-  ] as const)('a day book gives only its %s, although every type has a number 1', async (sheetType, expected) => {
+    ['sales', { sale: { count: 1, amount: 120_000 }, payment: { count: 1, amount: 50_000 } }],
+['payments', { payment: { count: 1, amount: 50_000 } }],
+['expenses', { expense: { count: 1, amount: 30_000 } }],
+  ] as const)('a day book read as %s gives only those vouchers, although every type has a number 1', async (sheetType, expected) => {
     const plan = await testBooks.importSheet(sheetType, [
       'Date,Particulars,Vch Type,Vch No.,Debit Amount,Credit Amount',
       ',,,,Inwards Qty,Outwards Qty',
@@ -21,7 +21,7 @@ describe('Tally', () => {
       '5-Jan-26,Ice,Payment,1,300,',
       '5-Jan-26,Depreciation,Journal,1,70,',
     ]);
-    expect(plan.amount).toBe(expected);
+    expect(plan.totals).toEqual(expected);
   });
 
   test('a cash book has receipts as debits, and names after To and By', async () => {
@@ -67,7 +67,7 @@ describe('Vyapar', () => {
       '15/01/2026,1,Ravi,Sardine,1200',
       '15/01/2026,1,Ravi,Prawn,720',
     ]);
-    expect(plan.reading.records).toMatchObject([{ billNumber: '1', amount: 192_000 }]);
+    expect(plan.readings[0].records).toMatchObject([{ billNumber: '1', amount: 192_000 }]);
   });
 
   test('the amount received with a sale is a payment', async () => {
@@ -82,7 +82,7 @@ describe('Vyapar', () => {
     ['HDFC Bank', 'transfer'],
     ['SBI cheque', 'cheque'],
   ])('the method "%s" is a %s', (text, expected) => {
-    expect(parseKeyword(text, METHOD_WORDS)).toBe(expected);
+    expect(parseMethod(text)).toBe(expected);
   });
 });
 

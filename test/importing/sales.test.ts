@@ -81,6 +81,8 @@ describe('grouping rows into bills', () => {
     ['rows without a number', ['5/3/26,,Ravi,Rohu,100', '5/3/26,,Ravi,Ice,20'], [100, 20]],
     ['a heading written only on the first line', ['5/3/26,1,Ravi,Rohu,100', ',,,Ice,20'], [120]],
     ['a date written only on the first line', ['5/3/26,1,Ravi,Rohu,100', ',1,Ravi,Ice,20'], [120]],
+    ['a further line with only its date repeated', ['5/3/26,1,Ravi,Rohu,100', '5/3/26,,,Ice,20'], [120]],
+    ['a further line of a bill without a number', ['5/3/26,,Ravi,Rohu,100', ',,,Ice,20'], [120]],
     ['a bad amount on one line', ['5/3/26,1,Ravi,Rohu,100', '5/3/26,1,Ravi,Ice,ask'], []],
     ['a bad date on one line', ['35/3/26,1,Ravi,Rohu,100', '5/3/26,1,Ravi,Ice,20'], []],
   ])('%s', async (_, rows, totals) => {
@@ -139,8 +141,8 @@ test('bills keep their numbers, and numbering goes on above the highest plain on
   expect(await testBooks.books.read(getNextNumber, 'bill')).toBe(714);
 });
 
-test("a day book's receipts and returns are not imported as sales", async () => {
+test("a day book's receipts are payments, and its returns are left out", async () => {
   const rows = ['Sales,500', 'Receipt,300', 'Credit Note,50'].map((row) => `5 Mar 26,Ravi,${row}`);
   await testBooks.importSheet('sales', ['Date,Particulars,Vch Type,Amount', ...rows]);
-  expect(await listTotals()).toEqual([500]);
+  expect(await listTotals()).toEqual([500, -300]);
 });

@@ -1,6 +1,7 @@
 import { getBusiness } from '../../src/books/business/business';
 import { checkBooks } from '../../src/books/check/check-books';
 import type { ImportType } from '../../src/books/import-tables';
+import { chooseLayout, suggestSheets } from '../../src/importing/columns/choose-layout';
 import { commitImport } from '../../src/importing/commit-import';
 import { readSheets } from '../../src/importing/file/read-file';
 import type { SheetType } from '../../src/importing/headers/headers';
@@ -8,21 +9,28 @@ import { type ImportPlan, planImport } from '../../src/importing/plan/plan-impor
 import type { Answer } from '../../src/importing/plan/questions';
 import { type ReadOptions, suggestOptions } from '../../src/importing/records/options';
 import { readRecords } from '../../src/importing/records/read-records';
-import { chooseLayout } from '../../src/importing/table/choose-layout';
-import { describeRowError } from '../../src/importing/wording/problems';
+import type { Layout } from '../../src/importing/table/layout';
+import { describeSheetError } from '../../src/importing/wording/notices';
+import { listLayoutProblems } from '../../src/importing/wording/problems';
 import { createTestBooks, TODAY } from '../support/test-books';
 import { t } from '../support/translator';
 import { buildFile, type Content } from './files';
 
-export function listErrors({ errors, reading }: ImportPlan) {
-  return errors
-    .map((error) => describeRowError(t, error, reading.source))
+export function listErrors(plan: ImportPlan) {
+  return plan.errors
+    .map((error) => describeSheetError(t, plan, error))
     .map(({ title, message }) => `${title}: ${message}`);
 }
 
 export function listQuestionCodes({ questions }: ImportPlan) {
   return questions.map(({ detail }) => detail.code);
 }
+
+export async function suggestSheet<Type extends SheetType>(sheetType: Type, content: Content) {
+  return chooseLayout(await readSheets(buildFile(content)), [sheetType]);
+}
+
+type ImportOptions = Partial<ReadOptions> & { answer?: Answer; fileName?: string };
 
 export async function createImportBooks(options?: Parameters<typeof createTestBooks>[0]) {
   const testBooks = await createTestBooks(options);
@@ -42,18 +50,30 @@ export async function createImportBooks(options?: Parameters<typeof createTestBo
   }
 
   /** Gives `answer` to every question of the preview, commits, and checks that the books are consistent. */
-  async function importSheet(
-    sheetType: ImportType,
-    content: Content,
-    { answer, ...overrides }: Partial<ReadOptions> & { answer?: Answer } = {},
+  async function importLayouts(
+    layouts: Layout<ImportType>[],
+    { answer, fileName = 'sheet.csv', ...changes }: ImportOptions = {},
   ) {
-    const { layout, settings } = await prepareSheet(sheetType, content, overrides);
-    const reading = await readRecords(layout, settings);
-    const { questions } = await books.read(planImport, reading, {});
+    expect(layouts.flatMap((layout) => listLayoutProblems(t, layout))).toEqual([]);
+    const readings = await readRecords(layouts, { business: await books.read(getBusiness), today: TODAY, changes });
+    const { questions } = await books.read(planImport, { fileName, readings, answers: {} });
     const answers = answer === undefined ? {} : Object.fromEntries(questions.map(({ key }) => [key, answer]));
-    const plan = await books.write(commitImport, { fileName: 'sheet.csv', reading, answers });
+    const plan = await books.write(commitImport, { fileName, readings, answers });
     expect(await books.read(checkBooks)).toEqual([]);
     return plan;
+  }
+
+  async function importSheet(sheetType: ImportType, content: Content, options?: ImportOptions) {
+    return importLayouts([await suggestSheet(sheetType, content)], options);
+  }
+
+  /** Imports every sheet that the wizard would suggest. */
+  async function importFile(content: Content, options?: ImportOptions) {
+    const suggestions = await suggestSheets(await readSheets(buildFile(content)));
+    return importLayouts(
+      suggestions.flatMap(({ layout, exclusion }) => (exclusion === null ? layout : [])),
+      options,
+    );
   }
 
   /** In rupees, by customer name. */
@@ -63,7 +83,7 @@ export async function createImportBooks(options?: Parameters<typeof createTestBo
   }
 
   const listRows = (table: string) => driver.query(`SELECT * FROM ${table}`);
-  return { ...testBooks, prepareSheet, importSheet, getBalances, listRows };
+  return { ...testBooks, prepareSheet, importLayouts, importSheet, importFile, getBalances, listRows };
 }
 
 export type ImportBooks = Awaited<ReturnType<typeof createImportBooks>>;

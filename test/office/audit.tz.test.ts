@@ -100,7 +100,7 @@ describe('descriptions', () => {
   });
 
   test('an undone import', async () => {
-    const batch = { fileName: 'March.xlsx', sheetType: 'sales', recordCount: 8, amount: 900 };
+    const batch = { fileName: 'March.xlsx', sheetType: 'sales', totals: { sale: { count: 8, amount: 900 } } };
     await books.write(undoImport, { importId: await books.write(insertImportBatch, batch), reason: 'Wrong file' });
 
     expect((await listRecords({ entity: 'import' })).map((record) => getAuditActionLabel(t, record))).toEqual([

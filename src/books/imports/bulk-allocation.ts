@@ -1,4 +1,4 @@
-import { allocateCredits, type NewAllocation, type OpenItem } from '../../domain/allocation';
+import { allocateCredits, type AllocationPreference, type NewAllocation, type OpenItem } from '../../domain/allocation';
 import { getLaterDate, type IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext, Transaction } from '../context';
@@ -44,9 +44,10 @@ export async function allocateNewCredits(
   context: ReadContext,
   customerId: number,
   credits: AllocatedItem[],
+  preferences: AllocationPreference[],
 ): Promise<BulkAllocation> {
   const debits = await listOpenDebits(context, customerId);
-  const allocations = allocateCredits(credits, debits);
+  const allocations = allocateCredits(credits, debits, preferences);
   const itemsById = new Map([...credits, ...debits].map((item) => [item.id, item]));
   for (const allocation of allocations) {
     applyAllocation(itemsById.get(allocation.creditId), allocation);

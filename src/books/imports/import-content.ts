@@ -6,6 +6,7 @@ import type { ProgressListener } from '../../lib/progress';
 import type { ExpenseInput } from '../expenses/expense-commands';
 import type { ImportBatch } from '../import-tables';
 import type { PartyLink } from './import-customers';
+import type { ImportedRecord, RecordTotals } from './import-history';
 import type { KnownCustomer } from './import-queries';
 
 interface CommonValues {
@@ -17,8 +18,9 @@ interface CommonValues {
 }
 
 export interface OpeningBalanceValues extends CommonValues {
-  kind: 'customer';
-  owingSince: IsoDate;
+  kind: 'customer' | 'opening';
+  /** Without it, the balance is due after the customer's credit days. */
+  owingSince: IsoDate | null;
 }
 
 export interface Bill extends SaleTotals {
@@ -36,8 +38,10 @@ export interface SaleValues extends CommonValues {
 export interface PaymentValues extends CommonValues {
   kind: 'payment';
   fields: ReturnType<typeof parsePayment>;
-  /** Set for a cheque or transfer that is old enough to count as cleared or reconciled. */
+  /** Set for a cheque or transfer that counts as cleared or reconciled. */
   confirmedOn: IsoDate | null;
+  /** The bill of the same import that it pays before the oldest. */
+  preferredSale: SaleValues | null;
 }
 
 export interface ExpenseValues extends CommonValues {
@@ -48,17 +52,29 @@ export interface ExpenseValues extends CommonValues {
 /** The parsed values of one record of a sheet. */
 export type RecordValues = OpeningBalanceValues | SaleValues | PaymentValues | ExpenseValues;
 
-/** What an import adds to the books. A new customer has a provisional, negative id. */
-export interface ImportContent extends Pick<ImportBatch, 'fileName' | 'sheetType' | 'amount'> {
-  /** Every record is of the kind that `sheetType` holds. */
-  accepted: { record: RecordValues; customer: Pick<KnownCustomer, 'id' | 'creditDays'> | null }[];
+export type DatedValues = Exclude<RecordValues, OpeningBalanceValues>;
+
+type PlannedCustomer = Pick<KnownCustomer, 'id' | 'creditDays'>;
+
+/** A change that a later version of a file makes to what is in the books. */
+export type Correction =
+  | { action: 'replace'; earlier: ImportedRecord; record: DatedValues; customer: PlannedCustomer | null }
+  | { action: 'void' | 'keep'; earlier: ImportedRecord }
+  | { action: 'setOpening'; customerId: number; entryId: number; amount: Money }
+  | { action: 'rename'; customerId: number; name: string };
+
+/** What an import does to the books. A new customer has a provisional, negative id. */
+export interface ImportContent extends Pick<ImportBatch, 'fileName' | 'sheetType'> {
+  accepted: { record: RecordValues; customer: PlannedCustomer | null }[];
+  totals: RecordTotals;
+  corrections: Correction[];
   newCustomers: KnownCustomer[];
   links: PartyLink[];
 }
 
-/** An opening balance's date is often a default, so it is no part of a customer's identity. */
+/** An opening balance's date is often a default, so it is no part of its identity. */
 export function getFingerprintDate(record: RecordValues): IsoDate {
-  return record.kind === 'customer' ? '' : record.date;
+  return record.kind === 'customer' || record.kind === 'opening' ? '' : record.date;
 }
 
 /** An accepted record with the ids under which it is stored. */
@@ -72,6 +88,8 @@ export interface StoredRecord<Value = RecordValues> {
 
 export interface WriteRequest<Value> {
   importId: number;
+  /** Returns the id of a bill that a payment prefers, unless the bill is left out. */
+  findSaleId: (sale: SaleValues) => number | undefined;
   /** In date order. */
   records: StoredRecord<Value>[];
   onProgress: ProgressListener | undefined;

@@ -1,8 +1,9 @@
 import { normalizeName } from '../../domain/names';
 import type { Transaction } from '../context';
 import { listNextCustomerNumbers } from '../customers/customer-numbers';
-import { type ParsedCustomer, type CustomerInput, DEFAULT_CREDIT_DAYS } from '../customers/customer-store';
+import { type CustomerInput, DEFAULT_CREDIT_DAYS } from '../customers/customer-store';
 import { insertRows } from '../sql/insert-rows';
+import type { KnownCustomer } from './import-queries';
 
 /** The fields that an import may fill in for an existing customer, with the value that counts as blank. */
 export const BLANK_CUSTOMER_FIELDS = {
@@ -22,13 +23,34 @@ export interface PartyLink {
   filledFields: Pick<CustomerInput, FillableField> | null;
 }
 
+/** Keeps each stated number that is free, and gives the other customers the next ones. */
+async function assignCustomerNumbers(
+  tx: Transaction,
+  statedNumbers: (number | null)[],
+): Promise<(number | undefined)[]> {
+  const rows = await tx.db.selectFrom('customer').select('customerNumber').execute();
+  const usedNumbers = new Set([null, ...rows.map((row) => row.customerNumber)]);
+  const keptNumbers = statedNumbers.map((stated) => {
+    const isFree = !usedNumbers.has(stated);
+    usedNumbers.add(stated);
+    return isFree ? stated : null;
+  });
+  const nextNumbers = (await listNextCustomerNumbers(tx, statedNumbers.length))
+    .filter((next) => !usedNumbers.has(next))
+    .reverse();
+  return keptNumbers.map((kept) => kept ?? nextNumbers.pop());
+}
+
 /** Returns the new ids, in the order of `customers`. */
 export async function insertCustomers(
   tx: Transaction,
   importId: number,
-  customers: ParsedCustomer[],
+  customers: KnownCustomer[],
 ): Promise<number[]> {
-  const customerNumbers = await listNextCustomerNumbers(tx, customers.length);
+  const customerNumbers = await assignCustomerNumbers(
+    tx,
+    customers.map(({ customerNumber }) => customerNumber),
+  );
   const rows = customers.map(({ name, phone, area, address, taxNumber, creditDays, creditLimit, notes }, index) => {
     const generated = { customerNumber: customerNumbers[index], nameKey: normalizeName(name), createdAt: tx.now };
     return { name, phone, area, address, taxNumber, creditDays, creditLimit, notes, importId, ...generated };
@@ -53,23 +75,4 @@ export async function insertPartyLinks(tx: Transaction, importId: number, links:
     filledFields: link.filledFields && JSON.stringify(link.filledFields),
   }));
   await insertRows(tx, 'importedParty', rows);
-}
-
-/** Blanks each filled field that still has the imported value, and deletes the new customers that were never used. */
-export async function revertCustomers(tx: Transaction, importId: number): Promise<void> {
-  const links = await tx.db.deleteFrom('importedParty').where('importId', '=', importId).returningAll().execute();
-  for (const { customerId, filledFields } of links) {
-    const filledValues = Object.entries(JSON.parse(filledFields ?? '{}')) as [FillableField, string | number][];
-    for (const [field, value] of filledValues) {
-      const update = tx.db.updateTable('customer').set(field, BLANK_CUSTOMER_FIELDS[field]);
-      await update.where('id', '=', customerId).where(field, '=', value).execute();
-    }
-  }
-  await tx.driver.query(
-    `DELETE FROM customer WHERE importId = ?
-       AND NOT EXISTS (SELECT 1 FROM entry WHERE customerId = customer.id)
-       AND NOT EXISTS (SELECT 1 FROM importedParty WHERE customerId = customer.id)
-       AND NOT EXISTS (SELECT 1 FROM audit WHERE entity = 'customer' AND entityId = customer.id)`,
-    [importId],
-  );
 }

@@ -34,7 +34,7 @@ export async function reserveBillNumbers(tx: Transaction, billNumbers: (string |
 
 const PAYMENTS_AFTER_WRITE_OFF = `
   SELECT id, customerId, date, -amount AS amount FROM entry INDEXED BY entry_customer
-  WHERE importId = ? AND customerId IN (
+  WHERE importId = ? AND kind = 'payment' AND customerId IN (
     SELECT customerId FROM entry INDEXED BY entry_write_off WHERE kind IN ('writeOff', 'recovery'))
   ORDER BY id`;
 

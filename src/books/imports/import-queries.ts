@@ -10,10 +10,16 @@ import type { ImportType } from '../import-tables';
 
 export interface KnownCustomer extends ParsedCustomer {
   id: number;
+  /** Of a new customer, the one that the sheet gives. */
+  customerNumber: number | null;
+  balance: Money;
+  /** What has been written off and not recovered. */
+  writtenOffAmount: Money;
   aliases: CustomerAlias[];
   /** The type of the import that created the customer, if one did. */
   createdBy: ImportType | null;
   /** A merged account can have several opening balances. These describe the latest. */
+  openingId: number | null;
   openingDate: IsoDate | null;
   openingAmount: Money | null;
   firstEntryDate: IsoDate | null;
@@ -21,6 +27,7 @@ export interface KnownCustomer extends ParsedCustomer {
 
 /** A sale, payment or expense that a row of a sheet could duplicate. */
 export interface ExistingRecord {
+  kind: 'sale' | 'payment' | 'expense';
   id: number;
   date: IsoDate;
   /** Positive. */
@@ -32,11 +39,15 @@ export interface ExistingRecord {
   roundingStep?: Money | null;
   method?: PaymentMethod | null;
   category?: string;
+  hasTiedEntries?: 0 | 1;
 }
 
 const KNOWN_CUSTOMERS = `
   SELECT customer.id, name, phone, area, address, taxNumber, creditDays, creditLimit, notes, sheetType AS createdBy,
-    ${ALIASES_JSON} AS aliases, opening.date AS openingDate, opening.amount AS openingAmount,
+    customerNumber, balance, ${ALIASES_JSON} AS aliases,
+    opening.id AS openingId, opening.date AS openingDate, opening.amount AS openingAmount,
+    (SELECT -ifnull(sum(amount), 0) FROM entry INDEXED BY entry_write_off
+     WHERE customerId = customer.id AND kind IN ('writeOff', 'recovery') AND voidReason IS NULL) AS writtenOffAmount,
     (SELECT date FROM entry INDEXED BY entry_customer
      WHERE customerId = customer.id AND voidReason IS NULL ORDER BY date LIMIT 1) AS firstEntryDate
   FROM customer
@@ -46,16 +57,16 @@ const KNOWN_CUSTOMERS = `
     WHERE customerId = customer.id AND kind = 'opening' AND voidReason IS NULL ORDER BY date DESC LIMIT 1)
   WHERE customer.id <> ${CASH_ACCOUNT_ID}`;
 
-const EXISTING_ENTRIES = `
-  SELECT id, date, abs(amount) AS amount, importId, customerId, roundingStep, method,
-    iif(kind = 'sale', number, ifnull(chequeNumber, transferReference)) AS number
-  FROM entry WHERE date BETWEEN ? AND ? AND voidReason IS NULL`;
+const SELECT_ENTRIES = `
+  SELECT kind, id, date, abs(amount) AS amount, importId, customerId, roundingStep, method,
+    iif(kind = 'sale', number, ifnull(chequeNumber, transferReference)) AS number,
+    EXISTS (SELECT 1 FROM entry child WHERE child.parentId = entry.id AND child.voidReason IS NULL) AS hasTiedEntries
+  FROM entry WHERE voidReason IS NULL`;
 
-const EXISTING_RECORDS = {
-  sales: `${EXISTING_ENTRIES} AND kind = 'sale'`,
-  payments: `${EXISTING_ENTRIES} AND kind = 'payment'`,
-  expenses:
-    'SELECT id, date, amount, importId, category FROM expense WHERE date BETWEEN ? AND ? AND voidReason IS NULL',
+const SELECT_RECORDS = {
+  sale: `${SELECT_ENTRIES} AND kind = 'sale'`,
+  payment: `${SELECT_ENTRIES} AND kind = 'payment'`,
+  expense: `SELECT 'expense' AS kind, id, date, amount, importId, category FROM expense WHERE voidReason IS NULL`,
 };
 
 export async function listKnownCustomers({ driver }: ReadContext): Promise<KnownCustomer[]> {
@@ -63,10 +74,17 @@ export async function listKnownCustomers({ driver }: ReadContext): Promise<Known
   return rows.map((row) => ({ ...row, aliases: JSON.parse(row.aliases) as CustomerAlias[] }));
 }
 
-export async function listExistingRecords(
+export function listExistingRecords(
   { driver }: ReadContext,
-  sheetType: ImportType,
-  range: DateRange,
+  kind: ExistingRecord['kind'],
+  { from, to }: DateRange,
+  excludedIds: number[],
 ): Promise<ExistingRecord[]> {
-  return sheetType === 'customers' ? [] : driver.query(EXISTING_RECORDS[sheetType], [range.from, range.to]);
+  const condition = 'date BETWEEN ? AND ? AND id NOT IN (SELECT value FROM json_each(?))';
+  return driver.query(`${SELECT_RECORDS[kind]} AND ${condition}`, [from, to, JSON.stringify(excludedIds)]);
+}
+
+/** Leaves out those that are void. */
+export function listRecordsById({ driver }: ReadContext, kind: ExistingRecord['kind'], ids: number[]): Promise<ExistingRecord[]> {
+  return driver.query(`${SELECT_RECORDS[kind]} AND id IN (SELECT value FROM json_each(?))`, [JSON.stringify(ids)]);
 }

@@ -1,16 +1,22 @@
+import { addDays } from '../../domain/date';
 import { groupBy } from '../../lib/collections';
 import { processInBatches, type ProgressListener, scaleProgress } from '../../lib/progress';
 import type { Transaction } from '../context';
+import type { EditOptions } from '../corrections/edit-entry';
 import { settleChangedAccounts } from '../entries/settle-account';
+import { RECORD_KINDS } from '../import-tables';
 import { insertRows } from '../sql/insert-rows';
 import {
   type ExpenseValues,
   getFingerprintDate,
   type ImportContent,
   type OpeningBalanceValues,
+  type RecordValues,
+  type SaleValues,
   type StoredRecord,
   type WriteRequest,
 } from './import-content';
+import { applyCorrections } from './import-corrections';
 import { insertCustomers, insertPartyLinks } from './import-customers';
 import { getNextId } from './import-entries';
 import { insertImportBatch, insertImportedRecords } from './import-history';
@@ -23,13 +29,13 @@ function writeOpeningBalances(
 ): Promise<void> {
   const entries = records
     .filter(({ record }) => record.amount !== 0)
-    .map(({ id, customerId, record: { date, amount, owingSince } }) => {
+    .map(({ id, customerId, creditDays, record: { date, amount, owingSince } }) => {
       const columns = {
         kind: 'opening',
         date,
         amount,
         openAmount: amount,
-        dueDate: amount > 0 ? owingSince : null,
+        dueDate: amount > 0 ? (owingSince ?? addDays(date, creditDays)) : null,
       } as const;
       return { ...columns, id, customerId, importId, createdAt: tx.now };
     });
@@ -42,10 +48,11 @@ function writeExpenses(tx: Transaction, { importId, records, onProgress }: Write
 }
 
 const WRITERS = {
-  customers: writeOpeningBalances,
-  sales: writeSales,
-  payments: writePayments,
-  expenses: writeExpenses,
+  customer: writeOpeningBalances,
+  opening: writeOpeningBalances,
+  sale: writeSales,
+  payment: writePayments,
+  expense: writeExpenses,
 };
 
 /** Returns a function from a planned customer's id, which may be provisional, to the stored one. */
@@ -67,7 +74,7 @@ async function writeCustomers(
 
 /** Ids follow date order, and row order within a date, as if the records had been typed in day by day. */
 function assignIds(
-  { accepted }: ImportContent,
+  accepted: ImportContent['accepted'],
   firstId: number,
   getCustomerId: (id: number) => number,
 ): StoredRecord[] {
@@ -83,27 +90,45 @@ function assignIds(
     }));
 }
 
-/** Writes an import in bulk, with one audit entry for all of its records. */
-export async function writeImport(
-  tx: Transaction,
-  content: ImportContent,
-  onProgress?: ProgressListener,
-): Promise<void> {
-  const { fileName, sheetType, amount, accepted } = content;
-  const importId = await insertImportBatch(tx, { fileName, sheetType, recordCount: accepted.length, amount });
+export interface WriteOptions extends Pick<EditOptions, 'decisions'> {
+  onProgress?: ProgressListener;
+}
+
+/** Writes an import in bulk, with one audit entry for all of its new records, and returns its id. */
+export async function writeImport(tx: Transaction, content: ImportContent, options: WriteOptions): Promise<number> {
+  const importId = await insertImportBatch(tx, content);
   const getCustomerId = await writeCustomers(tx, importId, content);
-  const records = assignIds(
-    content,
-    await getNextId(tx, sheetType === 'expenses' ? 'expense' : 'entry'),
-    getCustomerId,
-  );
-  const request = { importId, records, onProgress: scaleProgress(onProgress, 0, 0.9) };
-  await WRITERS[sheetType](tx, request as WriteRequest<never>);
-  await settleChangedAccounts(tx, scaleProgress(onProgress, 0.9, 1));
-  const fingerprints = records.map(({ id, record }) => ({
-    id,
-    date: getFingerprintDate(record),
-    fingerprint: record.fingerprint,
-  }));
-  await insertImportedRecords(tx, importId, fingerprints);
+  await applyCorrections(tx, content.corrections, { importId, getCustomerId, decisions: options.decisions });
+
+  const acceptedByKind = groupBy(content.accepted, ({ record }) => record.kind);
+  const saleIds = new Map<RecordValues, number>();
+  let writtenCount = 0;
+  for (const kind of RECORD_KINDS.filter((name) => acceptedByKind.has(name))) {
+    const firstId = await getNextId(tx, kind === 'expense' ? 'expense' : 'entry');
+    const records = assignIds(acceptedByKind.get(kind) ?? [], firstId, getCustomerId);
+    if (kind === 'sale' && acceptedByKind.has('payment')) for (const { id, record } of records) saleIds.set(record, id);
+
+    const totalCount = content.accepted.length;
+    const onProgress = scaleProgress(
+      options.onProgress,
+      writtenCount / totalCount,
+      (writtenCount + records.length) / totalCount,
+    );
+    const request = {
+      importId,
+      records,
+      findSaleId: (sale: SaleValues) => saleIds.get(sale),
+      onProgress: scaleProgress(onProgress, 0, 0.9),
+    };
+    await WRITERS[kind](tx, request as WriteRequest<never>);
+    await settleChangedAccounts(tx, scaleProgress(onProgress, 0.9, 1));
+    const fingerprints = records.map(({ id, record }) => ({
+      id,
+      date: getFingerprintDate(record),
+      fingerprint: record.fingerprint,
+    }));
+    await insertImportedRecords(tx, { importId, kind }, fingerprints);
+    writtenCount += records.length;
+  }
+  return importId;
 }

@@ -1,4 +1,5 @@
 import type { Insertable } from 'kysely';
+import type { ChequeStatus } from '../../domain/entry';
 import { groupBy } from '../../lib/collections';
 import { processInBatches, scaleProgress } from '../../lib/progress';
 import { reserveNumbers } from '../business/sequences';
@@ -21,16 +22,20 @@ interface NewPayment extends AllocatedItem {
   record: PaymentValues;
 }
 
+export function getChequeStatus({ fields, confirmedOn }: PaymentValues): ChequeStatus | null {
+  if (fields.method !== 'cheque') return null;
+  return confirmedOn === null ? 'pending' : 'cleared';
+}
+
 export async function writePayments(
   tx: Transaction,
-  { importId, records, onProgress }: WriteRequest<PaymentValues>,
+  { importId, records, findSaleId, onProgress }: WriteRequest<PaymentValues>,
 ): Promise<void> {
   let nextNumber = await reserveNumbers(tx, 'receipt', records.length);
 
   function buildEntry(payment: NewPayment): Insertable<Tables['entry']> {
     const { id, customerId, record } = payment;
     const { date, amount, method, place, chequeNumber, bank, chequeDate, transferReference, note } = record.fields;
-    const status = record.confirmedOn === null ? 'pending' : 'cleared';
     return {
       id,
       customerId,
@@ -45,7 +50,7 @@ export async function writePayments(
       chequeNumber,
       bank,
       chequeDate,
-      chequeStatus: method === 'cheque' ? status : null,
+      chequeStatus: getChequeStatus(record),
       transferReference,
       confirmedOn: record.confirmedOn,
       note,
@@ -59,7 +64,11 @@ export async function writePayments(
   });
   const accounts: BulkAllocation[] = [];
   for (const [customerId, credits] of groupBy(payments, (payment) => payment.customerId)) {
-    accounts.push(await allocateNewCredits(tx, customerId, credits));
+    const preferences = credits.flatMap(({ id: creditId, record: { amount, preferredSale } }) => {
+      const debitId = preferredSale ? findSaleId(preferredSale) : undefined;
+      return debitId === undefined ? [] : { creditId, debitId, amount };
+    });
+    accounts.push(await allocateNewCredits(tx, customerId, credits, preferences));
   }
   // In id order, the writes touch each page of the tables and their indexes once.
   const allocations = accounts
@@ -67,7 +76,7 @@ export async function writePayments(
     .sort((first, second) => first.creditId - second.creditId);
   const debits = accounts.flatMap((account) => account.debits).sort((first, second) => first.id - second.id);
 
-  await runWithIndexRebuild(tx, { sheetType: 'payments', records }, async () => {
+  await runWithIndexRebuild(tx, 'payments', records.length, async () => {
     await processInBatches(debits, (batch) => updateDebits(tx, batch), scaleProgress(onProgress, 0.1, 0.4));
     await processInBatches(
       payments,

@@ -47,18 +47,19 @@ export async function writeSales(
   async function writeBatch(batch: StoredRecord<SaleValues>[]): Promise<void> {
     const lines: Insertable<Tables['saleLine']>[] = [];
     for (const { id: saleId, record } of batch) {
-      for (const [lineIndex, { item, unit, quantityThousandths, rate, amount }] of record.bill.lines.entries()) {
+      for (const [
+        lineIndex,
+        { item, unit, quantityThousandths, rate, weighings, amount },
+      ] of record.bill.lines.entries()) {
         const itemIds = getItemIds(unit);
         const itemId = itemIds.get(item) ?? (await resolveItemId(tx, item, unit));
         itemIds.set(item, itemId);
-        lines.push({ saleId, lineIndex, itemId, quantityThousandths, rate, amount });
+        lines.push({ saleId, lineIndex, itemId, quantityThousandths, rate, weighings, amount });
       }
     }
     await insertRows(tx, 'entry', batch.map(buildEntry));
     await insertRows(tx, 'saleLine', lines);
   }
 
-  await runWithIndexRebuild(tx, { sheetType: 'sales', records }, () =>
-    processInBatches(records, writeBatch, onProgress),
-  );
+  await runWithIndexRebuild(tx, 'sales', records.length, () => processInBatches(records, writeBatch, onProgress));
 }

@@ -2,7 +2,7 @@ import type { ReadContext } from '../../books/context';
 import { type BankPayment, listBankPayments } from '../../books/imports/bank-matches';
 import { addDays } from '../../domain/date';
 import { groupBy } from '../../lib/collections';
-import { getDateRange } from '../plan/duplicates';
+import { getDateRange } from '../plan/history';
 import { listPairsByDate, listPairsByReference, type Pair } from './pairs';
 import type { BankCredit } from './read-statement';
 

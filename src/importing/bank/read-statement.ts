@@ -14,9 +14,8 @@ import {
 } from '../records/source';
 import type { SheetRow } from '../sheet';
 import { createMoneyReader, createTextReader } from '../table/columns';
-import type { Layout } from '../table/layout';
+import { getCell, type Layout } from '../table/layout';
 import { CellError } from '../table/row-error';
-import { getCell } from '../table/table';
 
 export interface BankCredit extends StatementCredit {
   rowNumber: number;

@@ -1,56 +1,102 @@
 import type { CollectionPlace, PaymentMethod } from '../../domain/entry';
 import type { Unit } from '../../domain/quantity';
 import type { Cell } from '../sheet';
-import { foldText } from './text';
+import type { Concept } from './lexicon';
+import { hasConcept, hasOnlyConcepts, parsePhrase, type Phrase, splitWords } from './words';
 
-/** For each value, the pattern of its spellings in folded text without full stops. */
-export type Vocabulary<Value extends string> = Record<Value, RegExp>;
+/** Returns null unless `phrase` has the concepts of exactly one value. */
+function findOnlyValue<Value extends string>(phrase: Phrase, conceptsByValue: Record<Value, Concept[]>): Value | null {
+  const values = (Object.keys(conceptsByValue) as Value[]).filter((key) => hasConcept(phrase, ...conceptsByValue[key]));
+  return values.length === 1 ? (values[0] ?? null) : null;
+}
+
+export function parseMethod(cell: Cell): PaymentMethod | null {
+  const phrase = parsePhrase(cell);
+  if (hasConcept(phrase, 'cash', 'cheque', 'transfer')) {
+    return findOnlyValue(phrase, { cash: ['cash'], cheque: ['cheque'], transfer: ['transfer'] });
+  }
+  // Billing programs give the bank account as the method.
+  return hasConcept(phrase, 'bank') || hasOnlyConcepts(phrase, 'account', 'deposit', 'by') ? 'transfer' : null;
+}
+
+export function parsePlace(cell: Cell): CollectionPlace | null {
+  if (splitWords(cell).includes('route')) return 'field';
+  const phrase = parsePhrase(cell);
+  return hasOnlyConcepts(phrase, 'shop') ? 'office' : findOnlyValue(phrase, { field: ['field', 'line'], office: ['office'] });
+}
+
+export function findUnit(phrase: Phrase): Unit | null {
+  return findOnlyValue(phrase, { kg: ['weight'], crate: ['crate'], piece: ['piece'] });
+}
+
+export function parseUnit(cell: Cell): Unit | null {
+  const phrase = parsePhrase(cell);
+  return findUnit(phrase) ?? (hasOnlyConcepts(phrase, 'no', 'number') ? 'piece' : null);
+}
 
 export type Side = 'debit' | 'credit';
 
-const CASH = /\b(cash|csh)\b/;
-const CHEQUE = /\b(cheques?|check|chq|chk|cq|pdc|dd|draft)(\b|\d)/;
-const TRANSFER =
-  /\b(transfer|trf|upi|g ?-?pay|google ?pay|phone ?pe|phone ?pay|paytm|bhim|neft|rtgs|imps|online|net ?banking|card|qr|wire|remittance)\b|^(by )?(a\/c|account)( deposit)?$/;
-const BANK_NAME = /\b(bank|sbi|hdfc|icici|axis|federal|canara|kotak|pnb|iob|idbi|idfc)\b/;
+const SIDE_LETTERS = new Map<string, Side>([
+  ['d', 'debit'],
+  ['c', 'credit'],
+]);
 
-export const METHOD_WORDS: Vocabulary<PaymentMethod> = {
-  cash: CASH,
-  cheque: CHEQUE,
-  // Billing programs give the bank account as the method, but "SBI cheque" is a cheque.
-  transfer: new RegExp(`${TRANSFER.source}|^(?!.*(${CASH.source}|${CHEQUE.source})).*${BANK_NAME.source}`),
-};
+export function parseSide(cell: Cell): Side | null {
+  const phrase = parsePhrase(cell);
+  if (phrase.unknownWords.length > 0) return SIDE_LETTERS.get(splitWords(cell).join()) ?? null;
+  return findOnlyValue(phrase, {
+    debit: ['debit', 'withdrawal', 'udhar', 'pending', 'due', 'balance'],
+    credit: ['credit', 'deposit', 'paid', 'advance', 'payable'],
+  });
+}
 
-export const PLACE_WORDS: Vocabulary<CollectionPlace> = {
-  field: /\b(field|route|line|outside)\b/,
-  office: /\b(office|shop|counter)\b/,
-};
+/** `inOrOut` is "Payment": money paid out in Tally, but money received in other programs. */
+export type VoucherType = 'sale' | 'cashSale' | 'receipt' | 'expense' | 'inOrOut' | 'other';
 
-export const UNIT_WORDS: Vocabulary<Unit> = {
-  kg: /\b(kgs?|kilos?|kilograms?)\b/,
-  crate: /\b(crates?|crts?|box|boxes|bx|baskets?|trays?)\b/,
-  piece: /\b(pieces?|pcs?|nos?|numbers?|each|ea)\b/,
-};
+/** Reads the kind of a row in a day book that mixes them. */
+export function parseVoucherType(cell: Cell): VoucherType | null {
+  const phrase = parsePhrase(cell);
+  if (hasConcept(phrase, 'returned', 'purchase', 'otherEntry', 'balance', 'discount')) return 'other';
+  if (hasConcept(phrase, 'expense')) return 'expense';
+  if (hasConcept(phrase, 'receipt', 'paid')) return 'receipt';
+  if (hasConcept(phrase, 'payment')) {
+    if (hasConcept(phrase, 'withdrawal')) return 'expense';
+    return hasConcept(phrase, 'customer') || splitWords(cell).includes('in') ? 'receipt' : 'inOrOut';
+  }
+  if (!hasConcept(phrase, 'sale', 'bill', 'udhar')) return null;
+  return hasConcept(phrase, 'cash') ? 'cashSale' : 'sale';
+}
 
-export const SIDE_WORDS: Vocabulary<Side> = {
-  debit: /^(d|dr|db|debit|withdrawal|owes|due|receivable|to receive|to collect)$/,
-  credit: /^(c|cr|credit|deposit|advance|adv|payable|to pay)$/,
-};
+/** Of a bill, whether it is paid. Of a cheque or transfer, whether the bank has credited it. */
+export type Status = 'settled' | 'open' | 'partial' | 'reversed';
 
-/** The kinds of row in a day book that mixes them. */
-export const VOUCHER_WORDS: Vocabulary<'sales' | 'payments' | 'expenses' | 'inOrOut' | 'other'> = {
-  sales: /^((credit|cash|gst) )?sales?( invoice)?$|^(tax )?invoice$/,
-  payments: /^((cash |bank )?receipts?|rcpt|payment[ -]?(in|received)|customer payment)$/,
-  expenses: /^(expenses?|payment[ -]?out)$/,
-  // Money paid out in Tally, but money received in other programs.
-  inOrOut: /^((cash |bank )?payments?|pymt)$/,
-  other:
-    /\b(returns?|credit note|debit note|purchases?|contra|journal|estimate|quotation|order|proforma|challan|refund|balance)\b/,
-};
+const STATUS_MODIFIERS: Concept[] = ['bill', 'sale', 'amount', 'payment', 'by', 'date', 'bank', 'account'];
+const METHOD_CONCEPTS: Concept[] = ['cash', 'cheque', 'transfer', 'bank'];
+const SETTLED_CONCEPTS: Concept[] = ['paid', 'yes', ...METHOD_CONCEPTS];
+const OPEN_CONCEPTS: Concept[] = ['pending', 'due', 'balance', 'waiting', 'credit', 'udhar'];
 
-/** Returns null unless `cell` spells exactly one value. */
-export function parseKeyword<Value extends string>(cell: Cell, vocabulary: Vocabulary<Value>): Value | null {
-  const text = foldText(cell).replaceAll('.', '');
-  const [value, ...others] = (Object.keys(vocabulary) as Value[]).filter((key) => vocabulary[key].test(text));
-  return others.length === 0 ? (value ?? null) : null;
+/** Returns null if any word is unknown or the words conflict, as in "will be paid" and "no dues". */
+export function parseStatus(cell: Cell): Status | null {
+  const phrase = parsePhrase(cell);
+  if (hasConcept(phrase, 'cancelled', 'returned', 'failed')) return 'reversed';
+  if (!hasOnlyConcepts(phrase, ...STATUS_MODIFIERS, ...SETTLED_CONCEPTS, ...OPEN_CONCEPTS, 'no', 'partial')) return null;
+  if (hasConcept(phrase, 'partial')) return 'partial';
+  if (hasConcept(phrase, 'no')) return hasConcept(phrase, 'pending', 'due', 'balance') ? null : 'open';
+  if (hasConcept(phrase, ...OPEN_CONCEPTS)) return hasConcept(phrase, 'paid', 'cash', 'transfer') ? null : 'open';
+  return hasConcept(phrase, ...SETTLED_CONCEPTS) ? 'settled' : null;
+}
+
+const PAYMENT_CONCEPTS: Concept[] = ['paid', 'payment', 'receipt', ...METHOD_CONCEPTS];
+
+/** Whether `phrase` describes nothing but a payment, as "Cash received" does. */
+export function isPaymentDescription(phrase: Phrase): boolean {
+  const modifiers: Concept[] = ['by', 'amount', 'rupee', 'account', 'no', 'partial'];
+  return hasConcept(phrase, ...PAYMENT_CONCEPTS) && hasOnlyConcepts(phrase, ...PAYMENT_CONCEPTS, ...modifiers);
+}
+
+/** Whether `cell` describes an entry, as "Seer 10 kg" and "By cash" do, and so is no customer's name. */
+export function isEntryDescription(cell: Cell): boolean {
+  const phrase = parsePhrase(cell);
+  if (hasConcept(phrase, 'species', 'weight')) return true;
+  return phrase.unknownWords.length === 0 && phrase.concepts.length > 0 && !hasConcept(phrase, 'shop', 'area');
 }

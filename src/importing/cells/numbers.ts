@@ -1,6 +1,8 @@
 import type { Currency } from '../../domain/currency';
 import type { Cell } from '../sheet';
+import { type Concept, LEXICON } from './lexicon';
 import { foldText } from './text';
+import { hasConcept, parsePhrase } from './words';
 
 export type DecimalMark = '.' | ',';
 
@@ -8,7 +10,8 @@ export interface NumberFormat {
   decimalMark: DecimalMark;
   /** The result is scaled by 10^decimals. */
   decimals: number;
-  currency: Currency;
+  /** Without it, the words for any currency stay in the label. */
+  currency?: Currency;
 }
 
 export interface ParsedNumber {
@@ -24,9 +27,9 @@ const MAX_TEXT_LENGTH = 60;
 /** A double holds 15 decimal digits exactly. Anything beyond them is noise, as in 274.65999999999997. */
 const SIGNIFICANT_DIGITS = 15;
 const PLAIN_NUMBER = /^\d+(\.\d+)?$/;
-const NUMBER_PARTS = /^((?:[a-z]\.|[^\d.,])*)([.,]?\d(?:[\d.,'’ ]*\d)?)(e[+-]?\d+)?(\D*)$/;
+const NUMBER_PARTS = /^((?:[a-z\u0900-\u0d7f]\.|[^\d.,])*)([.,]?\d(?:[\d.,'’ ]*\d)?)(e[+-]?\d+)?(\D*)$/;
 const GROUPED_DIGITS = /^(\d*|[1-9]\d{0,2}(_\d{2,3})*_\d{3})$/;
-const RUPEE_WORDS = ['rs', 're', 'rupees', 'रु', 'रू', 'രൂ', 'ரூ'];
+const RUPEE_WORDS = [...LEXICON.rupee.split(' '), 'rupees'];
 
 function splitNumberText(cell: string): { digits: string; exponent: string; affixes: string } | null {
   if (cell.length > MAX_TEXT_LENGTH) return null;
@@ -53,14 +56,13 @@ function scaleNumber(value: number, decimals: number, label: string): ParsedNumb
   return { scaled: value < 0 ? 0 - magnitude : magnitude, isRounded: Math.abs(exact - magnitude) > 1e-4, label };
 }
 
-function extractLabel(affixes: string, { code, symbol, name }: Currency): string {
-  const currencyWords = [
-    code.toLowerCase(),
-    foldText(symbol),
-    symbol.replace(/[a-z]/gi, ''),
-    'only',
-    ...(/rupee/i.test(name) ? RUPEE_WORDS : []),
-  ];
+function listCurrencyWords({ code, symbol, name }: Currency): string[] {
+  const rupeeWords = /rupee/i.test(name) ? RUPEE_WORDS : [];
+  return [code.toLowerCase(), foldText(symbol), symbol.replace(/[a-z]/gi, ''), 'only', ...rupeeWords];
+}
+
+function extractLabel(affixes: string, currency: Currency | undefined): string {
+  const currencyWords = currency ? listCurrencyWords(currency) : [];
   const words = affixes.split(/[\s.()+@/-]+/);
   return words.filter((word) => word !== '' && !currencyWords.includes(word)).join(' ');
 }
@@ -77,4 +79,25 @@ export function parseNumber(cell: Cell, { decimalMark, decimals, currency }: Num
   const magnitude = Number(`${whole.replace(/\D/g, '')}.${fraction}${parts.exponent}`);
   const isNegative = /[-(]/.test(parts.affixes.replace(/\([a-z₹.]+\)/, ''));
   return scaleNumber(isNegative ? -magnitude : magnitude, decimals, extractLabel(parts.affixes, currency));
+}
+
+const LABEL_CONCEPTS: Concept[] = ['rupee', 'weight', 'crate', 'piece', 'per', 'percent', 'debit', 'credit', 'advance'];
+
+/** Whether `cell` is a number, alone or with a unit, a side or a currency. "Seer 10 kg" is not. */
+export function isNumberCell(cell: Cell): boolean {
+  const label = (
+    parseNumber(cell, { decimalMark: '.', decimals: 0 }) ?? parseNumber(cell, { decimalMark: ',', decimals: 0 })
+  )?.label;
+  if (label === undefined || label === '') return label === '';
+  const { concepts, unknownWords } = parsePhrase(label);
+  // A unit follows its number: "Wt 2" is a header.
+  if (hasConcept(parsePhrase(foldText(cell).replace(/\d.*/, '')), 'weight', 'crate', 'piece')) return false;
+  return (
+    unknownWords.every((word) => word.length === 3) && concepts.every((concept) => LABEL_CONCEPTS.includes(concept))
+  );
+}
+
+/** Under "Disc %" a cell is a percentage, but under "GST 5%" it is the amount. */
+export function isPercentage(header: string, cell: Cell): boolean {
+  return String(cell).endsWith('%') || (/%|percent/i.test(header) && !/\d/.test(header));
 }

@@ -2,7 +2,7 @@ import type * as SheetJs from '@e965/xlsx';
 import { memoize } from '../../lib/memoize';
 import { type ProgressListener, reportProgress } from '../../lib/progress';
 import { convertSerialDate } from '../cells/dates';
-import { parseKeyword, SIDE_WORDS, UNIT_WORDS } from '../cells/keywords';
+import { parseSide, parseUnit } from '../cells/keywords';
 import { type Cell, isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from '../sheet';
 import { checkCompoundFile } from './check-compound-file';
 import { FileError } from './file-error';
@@ -52,7 +52,7 @@ function parseWorkbook(content: Uint8Array | string): SheetJs.WorkBook {
 /** Tally stores "600.00 Cr" as the number 600, with "Cr" in its number format. Units can be written that way too. */
 function appendDisplayedLabel(value: number, displayedText: string): Cell {
   const label = /[a-z]+$/i.exec(displayedText.trim())?.[0] ?? '';
-  if ((parseKeyword(label, SIDE_WORDS) ?? parseKeyword(label, UNIT_WORDS)) === null) return value;
+  if ((parseSide(label) ?? parseUnit(label)) === null) return value;
   return `${displayedText.includes('-') ? value : Math.abs(value)} ${label}`;
 }
 

@@ -1,67 +1,78 @@
+import { memoize } from '../../lib/memoize';
+import type { Concept } from '../cells/lexicon';
+import { parseHeader, type Phrase } from '../cells/words';
 import type { Cell } from '../sheet';
-import { HEADER_LISTS } from './header-lists';
+import { HEADER_RULES, type HeaderRule } from './header-rules';
 
 export const HEADER_SEARCH_ROW_COUNT = 100;
 const MAX_HEADER_LENGTH = 60;
-/** The Arabic and Indian scripts, with their joiners. */
-const NATIVE_SCRIPT = /[\u0600-\u0dff]|\u200c|\u200d/g;
 
-export type SheetType = keyof typeof HEADER_LISTS;
-export type Field = { [Type in SheetType]: keyof (typeof HEADER_LISTS)[Type] }[SheetType];
+export type SheetType = keyof typeof HEADER_RULES;
+export type Field = { [Type in SheetType]: keyof (typeof HEADER_RULES)[Type] }[SheetType];
 
-const WORD_SYNONYMS = new Map(
-  Object.entries({
-    number: 'no',
-    num: 'no',
-    amt: 'amount',
-    qty: 'quantity',
-    chq: 'cheque',
-    bal: 'balance',
-    reference: 'ref',
-  }),
-);
+export const DATE_FIELDS: readonly Field[] = ['date', 'dueDate', 'paymentDate', 'chequeDate'];
+export const QUANTITY_FIELDS: readonly Field[] = ['quantity', 'grossQuantity', 'tare', 'otherQuantity'];
+export const METHOD_AMOUNT_FIELDS: readonly Field[] = ['cashAmount', 'transferAmount', 'chequeAmount'];
+export const PAID_FIELDS: readonly Field[] = ['paid', ...METHOD_AMOUNT_FIELDS];
+export const NUMBER_FIELDS: readonly Field[] = [
+  ...QUANTITY_FIELDS,
+  ...PAID_FIELDS,
+  ...(['rate', 'amount', 'charge', 'discount', 'roundOff', 'total', 'paidTotal', 'categoryAmount'] as const),
+  ...(['oldBalance', 'pending', 'balance', 'advance', 'credit', 'debit', 'creditLimit', 'creditDays'] as const),
+];
+export const UNREAD_FIELDS: readonly Field[] = ['calculated', 'ignored', 'skipReason'];
 
-function foldHeader(text: string): string {
-  const words = text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\((dr|cr)\.?\)/, ' $1')
-    .replace(/(.)[([].*[)\]]/, '$1')
-    .replace(/(.) as (on|of|at) .*\d.*/, '$1')
-    .replace(/(.)\b(in )?(rs|inr|rupees)\b/, '$1')
-    .replace(/['’]s\b|\bthe\b/g, '')
-    .replace('#', ' no')
-    .split(/[\s!-/:-@[-`₹’]+/);
-  return words.map((word) => WORD_SYNONYMS.get(word) ?? word).join('');
+const MULTI_COLUMN_FIELDS: readonly Field[] = [
+  ...PAID_FIELDS,
+  ...UNREAD_FIELDS,
+  ...(['tare', 'otherQuantity', 'charge', 'discount', 'categoryAmount'] as const),
+];
+
+export function allowsManyColumns(field: Field): boolean {
+  return MULTI_COLUMN_FIELDS.includes(field);
 }
 
 export function listFields(sheetType: SheetType): Field[] {
-  return Object.keys(HEADER_LISTS[sheetType]) as Field[];
+  return Object.keys(HEADER_RULES[sheetType]) as Field[];
 }
 
-function splitHeaderList(list: string): string[] {
-  return list.replace(/\s/g, '').split(',');
+export interface HeaderMatch {
+  field: Field;
+  /** `partial`: the header has further words, which may change its meaning. */
+  quality: 'exact' | 'ambiguous' | 'partial';
+  /** Lower is better, among matches of one field and quality. */
+  rank: number;
 }
 
-/** Returns normalized headers, best first. */
-export function listHeaderKeys(sheetType: SheetType, field: Field): string[] {
-  const lists: Partial<Record<Field, string>> = HEADER_LISTS[sheetType];
-  return splitHeaderList(lists[field] ?? '');
-}
-
-const KNOWN_HEADER_KEYS = new Set(
-  Object.values(HEADER_LISTS).flatMap((lists) => Object.values(lists).flatMap(splitHeaderList)),
+const parsePatterns = memoize((patterns: string): Concept[][] =>
+  patterns === '' ? [] : patterns.split(',').map((pattern) => pattern.trim().split(/\s+/) as Concept[]),
 );
 
-/** Returns the key by which headers are compared. "Amt. (in Rs.)", "AMOUNT" and "തുക (Amount)" have the same key. */
-export function normalizeHeader(cell: Cell): string {
-  const text = String(cell).slice(0, MAX_HEADER_LENGTH);
-  const englishText = text.replace(NATIVE_SCRIPT, '');
-  if (englishText === text) return foldHeader(text);
-  const englishKey = foldHeader(englishText.trim());
-  return KNOWN_HEADER_KEYS.has(englishKey) ? englishKey : foldHeader(text);
+function matchRule({ concepts, unknownWords }: Phrase, field: Field, rule: HeaderRule): HeaderMatch | undefined {
+  const exactPatterns = parsePatterns(rule.patterns);
+  const [modifiers = []] = parsePatterns(rule.modifiers ?? '');
+  const matches = [...exactPatterns, ...parsePatterns(rule.ambiguous ?? '')].flatMap((pattern, index): HeaderMatch[] => {
+    if (!pattern.every((concept) => concepts.includes(concept))) return [];
+    const extras = concepts.filter((concept) => !pattern.includes(concept));
+    const isCovered = unknownWords.length === 0 && extras.every((concept) => modifiers.includes(concept));
+    const patternQuality = index < exactPatterns.length ? 'exact' : 'ambiguous';
+    const rank = index + (extras.length + unknownWords.length) / 100;
+    return [{ field, quality: isCovered ? patternQuality : 'partial', rank }];
+  });
+  return matches.find(({ quality }) => quality !== 'partial') ?? matches[0];
 }
 
+/** Returns the fields that a header can name, in the order of `listFields`. */
+export function matchHeader(sheetType: SheetType, header: Phrase): HeaderMatch[] {
+  const rules = Object.entries(HEADER_RULES[sheetType]) as [Field, HeaderRule][];
+  return rules.flatMap(([field, rule]) => matchRule(header, field, rule) ?? []);
+}
+
+/** Whether every word of `cell` is known, and together they name a field of some sheet type. */
 export function isKnownHeader(cell: Cell): boolean {
-  return KNOWN_HEADER_KEYS.has(normalizeHeader(cell));
+  if (typeof cell === 'number' || cell.length > MAX_HEADER_LENGTH) return false;
+  const header = parseHeader(cell);
+  if (header.unknownWords.length > 0 || header.concepts.length === 0) return false;
+  const sheetTypes = Object.keys(HEADER_RULES) as SheetType[];
+  return sheetTypes.some((sheetType) => matchHeader(sheetType, header).some(({ quality }) => quality !== 'partial'));
 }

@@ -1,72 +1,114 @@
+import type { RecordKind } from '../../books/import-tables';
 import type { ExistingRecord, KnownCustomer } from '../../books/imports/import-queries';
 import type { IsoDate } from '../../domain/date';
+import type { Money } from '../../domain/money';
+import { type Doubt, type DoubtAnswer, listDoubtAnswers } from '../records/doubts';
 import type { Party } from '../records/party';
-import type { BillAmbiguity, ImportRecord } from '../records/record';
+import type { Source } from '../records/source';
+import type { SheetRow } from '../sheet';
 
-type QuestionDetail =
-  | { code: 'marked'; mark: string }
-  | BillAmbiguity
+/** An entry in the books, or a record of the file, as a question quotes it. */
+export interface QuotedRecord {
+  name: string;
+  date: IsoDate;
+  amount: Money;
+}
+
+export type QuestionDetail =
+  | Doubt
   | {
       code: 'sameName' | 'samePhone' | 'similarName';
       party: Party;
       candidates: KnownCustomer[];
       selectable: KnownCustomer[];
     }
-  | { code: 'beforeOpening' | 'afterEntries'; openingDate: IsoDate }
-  | { code: 'possibleDuplicate'; existing: ExistingRecord };
+  | { code: 'beforeOpening' | 'afterEntries'; openingDate: IsoDate; amount: Money }
+  | { code: 'otherOpening'; amount: Money; existingAmount: Money }
+  | { code: 'possibleDuplicate'; amount: Money; existing: ExistingRecord; isInFile: boolean }
+  | { code: 'paymentsOverlap' }
+  | { code: 'changed'; earlier: QuotedRecord; later: QuotedRecord }
+  | { code: 'renamed'; earlierName: string; laterName: string; canRename: boolean }
+  | { code: 'removed'; kind: Exclude<RecordKind, 'customer'>; earlier: QuotedRecord; canVoid: boolean };
 
 /** A number is the id of a candidate customer. */
-export type Answer = 'skip' | 'import' | 'alternative' | 'omitBalance' | 'newCustomer' | number;
+export type Answer =
+  DoubtAnswer | 'skip' | 'omitBalance' | 'newCustomer' | 'replace' | 'keepBoth' | 'rename' | 'void' | 'keep' | number;
 
 /** By `Question.key`. */
 export type Answers = Readonly<Record<string, Answer>>;
 
+/** Rows of one sheet. */
+export interface SheetRows {
+  source: Source;
+  rows: SheetRow[];
+}
+
 export interface Question {
-  /** Stable for as long as the sheet and its mapping stay the same. */
+  /** Stable for as long as the file and its mapping stay the same. */
   key: string;
   detail: QuestionDetail;
   choices: Answer[];
-  /** While it is null, `records` are skipped. */
+  /** While it is null, the rows are skipped and the books stay as they are. */
   answer: Answer | null;
-  records: [ImportRecord, ...ImportRecord[]];
+  /** Empty for a question about something that the file no longer has. */
+  groups: SheetRows[];
 }
 
-/** Returns the answer, or 'skip' if there is none yet. Records that give the same `subject` share one question. */
-export type AskQuestion = (record: ImportRecord, detail: QuestionDetail, subject?: string) => Answer;
+/** Returns the answer, or 'skip' if there is none yet. Rows that give the same `subject` share one question. */
+export type AskQuestion = (group: SheetRows | null, detail: QuestionDetail, subject?: string) => Answer;
 
 function listChoices(detail: QuestionDetail): Answer[] {
   switch (detail.code) {
-    case 'amountMismatch':
-    case 'repeatedAmount':
-    case 'repeatedDiscount':
-      return ['import', 'alternative', 'skip'];
     case 'sameName':
     case 'samePhone':
     case 'similarName':
       return [...detail.selectable.map(({ id }) => id), 'newCustomer', 'skip'];
     case 'afterEntries':
       return ['omitBalance', 'import'];
-    default:
+    case 'otherOpening':
+      return ['replace', 'omitBalance'];
+    case 'changed':
+      return ['replace', 'keepBoth'];
+    case 'renamed':
+      return detail.canRename ? ['rename', 'replace', 'keepBoth'] : ['replace', 'keepBoth'];
+    case 'removed':
+      return detail.canVoid ? ['void', 'keep'] : ['keep'];
+    case 'marked':
+    case 'beforeOpening':
+    case 'possibleDuplicate':
+    case 'paymentsOverlap':
       return ['skip', 'import'];
+    default:
+      return [...listDoubtAnswers(detail), 'skip'];
   }
+}
+
+/** Returns the subject of a question that no other rows share. */
+export function getRowSubject({ source, rows }: SheetRows): string {
+  return `${source.sheet.name}!${rows[0]?.rowNumber}`;
 }
 
 export function createQuestionLog(answers: Answers): { askQuestion: AskQuestion; listQuestions: () => Question[] } {
   const questions = new Map<string, Question>();
   return {
     listQuestions: () => [...questions.values()],
-    askQuestion(record, detail, subject = `row ${record.rows[0].rowNumber}`) {
-      const key = `${detail.code}:${subject}`;
-      const existing = questions.get(key);
-      if (existing) {
-        existing.records.push(record);
-        return existing.answer ?? 'skip';
+    askQuestion(group, detail, subject) {
+      const key = `${detail.code}:${subject ?? (group && getRowSubject(group))}`;
+      let question = questions.get(key);
+      if (!question) {
+        const choices = listChoices(detail);
+        const defaultAnswer = detail.code === 'similarName' ? 'newCustomer' : null;
+        question = {
+          key,
+          detail,
+          choices,
+          answer: choices.find((choice) => choice === answers[key]) ?? defaultAnswer,
+          groups: [],
+        };
+        questions.set(key, question);
       }
-      const choices = listChoices(detail);
-      const defaultAnswer = detail.code === 'similarName' ? 'newCustomer' : null;
-      const answer = choices.find((choice) => choice === answers[key]) ?? defaultAnswer;
-      questions.set(key, { key, detail, choices, answer, records: [record] });
-      return answer ?? 'skip';
+      if (group && group.rows !== question.groups.at(-1)?.rows) question.groups.push(group);
+      return question.answer ?? 'skip';
     },
   };
 }

@@ -1,11 +1,22 @@
+import { MAX_CUSTOMER_NUMBER } from '../../books/customers/customer-numbers';
 import { parseCustomer } from '../../books/customers/customer-store';
 import { requirePastOrToday } from '../../domain/date';
-import { requireNonNegativeAmount } from '../../domain/money';
+import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
+import { sumBy } from '../../lib/collections';
+import type { Field } from '../headers/headers';
 import type { SheetRow } from '../sheet';
-import { createDateReader, createMoneyReader, createNumberReader, createTextReader } from '../table/columns';
+import {
+  createDateReader,
+  createIdentifierReader,
+  createMoneyReader,
+  createNumberReader,
+  createTextReader,
+  listMoneyReaders,
+} from '../table/columns';
+import { getCell, hasColumn } from '../table/layout';
 import { CellError } from '../table/row-error';
-import { getCell } from '../table/table';
+import type { GroupParser } from './parse-groups';
 import { createPartyReader } from './party';
 import type { CustomerRecord } from './record';
 import { applyDefault, type Source } from './source';
@@ -26,30 +37,55 @@ function createCreditDaysReader(source: Source): (row: SheetRow) => number | und
   };
 }
 
-export function createCustomerParser(source: Source): (row: SheetRow) => CustomerRecord[] {
+/** Reads the list's balance or, without such a column, old balance + bought − paid. An advance counts against either. */
+function createBalanceReader(source: Source): (row: SheetRow) => Money {
+  const hasBalance = hasColumn(source, 'balance');
+  const owedFields: Field[] = hasBalance ? ['balance'] : ['oldBalance', 'amount'];
+  const owedReaders = owedFields.map((field) => createMoneyReader(source, field, 'debit'));
+  const creditReaders = [
+    createMoneyReader(source, 'advance', 'credit'),
+    ...(hasBalance ? [] : listMoneyReaders(source, 'paid', 'credit')),
+  ];
+  return (row) =>
+    sumBy(owedReaders, (read) => read(row) ?? 0) - sumBy(creditReaders, (read) => Math.abs(read(row) ?? 0));
+}
+
+export function createCustomerParser(source: Source): GroupParser {
   const readParty = createPartyReader(source);
+  const readCustomerNumber = createIdentifierReader(source, 'customerNumber');
   const readArea = createTextReader(source, 'area');
+  const readAddress = createTextReader(source, 'address');
+  const readTaxNumber = createTextReader(source, 'taxNumber');
   const readNote = createTextReader(source, 'note');
   const readCreditDays = createCreditDaysReader(source);
   const readCreditLimit = createMoneyReader(source, 'creditLimit', 'debit');
-  const readBalance = createMoneyReader(source, 'balance', 'debit');
-  const readAdvance = createMoneyReader(source, 'credit', 'credit');
+  const readBalance = createBalanceReader(source);
   const readDate = createDateReader(source, 'date');
   const readOwingSince = createDateReader(source, 'dueDate');
 
-  return (row) => {
+  return (rows): CustomerRecord[] => {
+    const [row] = rows;
     const party = readParty(row);
     const terms = { creditDays: readCreditDays(row), creditLimit: readCreditLimit(row) };
-    const fields = parseCustomer({ ...party, ...terms, area: readArea(row), notes: readNote(row) }, source.country);
-    const amount = (readBalance(row) ?? 0) - Math.abs(readAdvance(row) ?? 0);
+    const details = {
+      area: readArea(row),
+      address: readAddress(row),
+      taxNumber: readTaxNumber(row),
+      notes: readNote(row),
+    };
+    const fields = parseCustomer({ ...party, ...terms, ...details }, source.country);
+    const statedNumber = Number(readCustomerNumber(row));
+    const customerNumber =
+      Number.isInteger(statedNumber) && statedNumber > 0 && statedNumber <= MAX_CUSTOMER_NUMBER ? statedNumber : null;
+    const amount = readBalance(row);
     requireNonNegativeAmount(Math.abs(amount), 'balance');
 
     const statedDate = amount === 0 ? source.today : (readDate(row) ?? applyDefault(source, 'balanceDate'));
     const date = requirePastOrToday(statedDate, source.today);
-    const owingSince = (amount > 0 ? readOwingSince(row) : null) ?? date;
-    if (owingSince > date) throw new RuleError({ code: 'dateTooLate', maxDate: date }, 'dueDate');
-    return [
-      { kind: 'customer', rows: [row], date, amount, fingerprint: `${party.key}|${amount}`, party, fields, owingSince },
-    ];
+    const owingSince = amount > 0 ? readOwingSince(row) : null;
+    if (owingSince !== null && owingSince > date)
+      throw new RuleError({ code: 'dateTooLate', maxDate: date }, 'dueDate');
+    const fingerprint = `${party.key}|${amount}`;
+    return [{ kind: 'customer', rows, date, amount, fingerprint, party, fields, customerNumber, owingSince }];
   };
 }

@@ -1,11 +1,13 @@
 import { parseExpense } from '../../books/expenses/expense-commands';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
-import { METHOD_WORDS } from '../cells/keywords';
+import { parseMethod } from '../cells/keywords';
 import type { SheetRow } from '../sheet';
-import { createKeywordReader, createMoneyReader, createPartReader, createTextReader } from '../table/columns';
-import { listCategoryColumns } from '../table/part-columns';
+import { createKeywordReader, createMoneyReader, createTextReader, selectColumn } from '../table/columns';
+import { listColumns } from '../table/layout';
+import { createVoucherTypeReader } from '../table/row-checks';
 import { CellError, requireValue } from '../table/row-error';
+import type { GroupParser } from './parse-groups';
 import { getCompactLabelKey } from './party';
 import type { ExpenseRecord } from './record';
 import { applyDefault, createEntryDateReader, type Source } from './source';
@@ -16,29 +18,33 @@ const PAID_BY_METHOD = { cash: 'cash', cheque: 'bank', transfer: 'bank' } as con
 function createCategoryAmountReader(source: Source): (row: SheetRow) => { category: string; amount: Money }[] {
   const readCategory = createTextReader(source, 'category');
   const readTotal = createMoneyReader(source, 'amount', 'debit');
-  const columns = listCategoryColumns(source).map((columnIndex) => ({
+  const columns = listColumns(source, 'categoryAmount').map((columnIndex) => ({
     category: source.headers[columnIndex] ?? '',
-    readAmount: createPartReader(source, 'amount', columnIndex, 'debit'),
+    readAmount: createMoneyReader(selectColumn(source, 'categoryAmount', columnIndex), 'categoryAmount', 'debit'),
   }));
 
   return (row) => {
-    const total = requireValue(readTotal(row), 'amount');
-    if (columns.length === 0) return [{ category: readCategory(row) ?? '', amount: total }];
+    const total = readTotal(row);
+    if (columns.length === 0) return [{ category: readCategory(row) ?? '', amount: requireValue(total, 'amount') }];
     const parts = columns
       .map(({ category, readAmount }) => ({ category, amount: readAmount(row) ?? 0 }))
       .filter(({ amount }) => amount !== 0);
-    if (sumBy(parts, ({ amount }) => amount) !== total) throw new CellError('partsMismatch', 'amount');
+    if (total !== null && sumBy(parts, ({ amount }) => amount) !== total)
+      throw new CellError('partsMismatch', 'amount');
     return parts;
   };
 }
 
-export function createExpenseParser(source: Source): (row: SheetRow) => ExpenseRecord[] {
+export function createExpenseParser(source: Source): GroupParser {
+  const getVoucherType = createVoucherTypeReader(source);
   const readDate = createEntryDateReader(source);
   const readCategoryAmounts = createCategoryAmountReader(source);
-  const readMethod = createKeywordReader(source, 'method', METHOD_WORDS);
+  const readMethod = createKeywordReader(source, 'method', parseMethod);
   const readNote = createTextReader(source, 'note');
 
-  return (row) => {
+  return (rows): ExpenseRecord[] => {
+    const [row] = rows;
+    if ((getVoucherType(row) ?? 'expense') !== 'expense') throw new CellError('otherVoucherType', 'voucherType');
     const date = readDate(row);
     const parts = readCategoryAmounts(row);
     const method = readMethod(row);
@@ -47,7 +53,7 @@ export function createExpenseParser(source: Source): (row: SheetRow) => ExpenseR
       const fields = parseExpense({ date, amount, paidBy, category, note: readNote(row) });
       return {
         kind: 'expense',
-        rows: [row],
+        rows,
         date,
         amount,
         fingerprint: `${getCompactLabelKey(fields.category)}|${amount}`,

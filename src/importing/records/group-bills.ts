@@ -1,100 +1,109 @@
-import type { IsoDate } from '../../domain/date';
-import { parseOptionalText } from '../../domain/strings';
+import { ignoreViolation } from '../../domain/violation';
+import { memoize } from '../../lib/memoize';
 import { processInBatches, type ProgressListener } from '../../lib/progress';
-import type { Field } from '../headers/headers';
-import { isFilled, type SheetRow } from '../sheet';
-import { createIdentifierReader } from '../table/columns';
-import { createRowValidator } from '../table/row-checks';
-import { convertToRowError, type RowError } from '../table/row-error';
-import { getCell } from '../table/table';
-import { createPartyReader, type Party } from './party';
+import { parseSide } from '../cells/keywords';
+import { foldText } from '../cells/text';
+import { type Field, PAID_FIELDS } from '../headers/headers';
+import { type Cell, isFilled, type SheetRow } from '../sheet';
+import { createDateReader, createIdentifierReader } from '../table/columns';
+import { getCell, hasColumn, listColumns } from '../table/layout';
+import { createVoucherTypeReader } from '../table/row-checks';
+import { CellError } from '../table/row-error';
+import { createOpeningRowTest } from '../table/table';
+import { createPartyReader } from './party';
 import type { RowGroup } from './record';
-import { createEntryDateReader, type Source } from './source';
+import type { Source } from './source';
 
-/** The rows of one bill. `date` or `party` is null if its cell could not be read, and `error` then says why. */
-export interface BillRows {
-  rows: RowGroup;
-  billNumber: string | null;
-  date: IsoDate | null;
-  party: Party | null;
-  error: RowError | null;
+/** Returns a function that tells whether a row has any figure of a bill. */
+export function createBillRowTest(source: Source): (row: SheetRow) => boolean {
+  const columnIndexes = listColumns(source, 'amount', 'total', 'quantity', 'grossQuantity', 'charge');
+  if (hasColumn(source, 'rate')) columnIndexes.push(...listColumns(source, 'otherQuantity'));
+  const isFigure = memoize((cell: Cell) => !/^(rs|₹|[\s0.,])*$/.test(foldText(cell)));
+  return ({ cells }) => columnIndexes.some((index) => isFigure(cells[index] ?? ''));
 }
 
-function createHeadingReader(source: Source): (row: SheetRow) => BillRows {
-  const validateRow = createRowValidator(source);
-  const readIdentifier = createIdentifierReader(source, 'billNumber');
-  const readBillNumber = (row: SheetRow): string | null => parseOptionalText(readIdentifier(row), 'billNumber');
-  const readDate = createEntryDateReader(source);
-  const readParty = createPartyReader(source);
-
-  function tryRead<Value>(bill: BillRows, readValue: (row: SheetRow) => Value): Value | null {
-    try {
-      return readValue(bill.rows[0]);
-    } catch (error) {
-      bill.error ??= convertToRowError(error, bill.rows[0]);
-      return null;
-    }
-  }
-
+/** Returns a reader that gives null in place of an error, which the parser reports later. */
+export function createLenientReader<Value>(readValue: (row: SheetRow) => Value): (row: SheetRow) => Value | null {
   return (row) => {
-    const bill: BillRows = { rows: [row], billNumber: null, date: null, party: null, error: null };
-    tryRead(bill, validateRow);
-    bill.date = tryRead(bill, readDate);
-    bill.party = tryRead(bill, readParty);
-    bill.billNumber = tryRead(bill, readBillNumber);
-    return bill;
+    try {
+      return readValue(row);
+    } catch (error) {
+      return error instanceof CellError ? null : ignoreViolation(error);
+    }
   };
 }
 
-/** An unreadable date or customer matches any, so that the bad line takes its whole bill with it. */
-function isSameBill(first: BillRows, second: BillRows): boolean {
-  const isSameDate = first.date === null || second.date === null || first.date === second.date;
-  return isSameDate && (!first.party || !second.party || first.party.key === second.party.key);
-}
+/**
+ * Groups rows by customer, date and bill number, in order of first appearance. Rows without a number stay apart, unless
+ * they have no heading of their own.
+ */
+export async function groupBillRows(source: Source, onProgress?: ProgressListener): Promise<RowGroup[]> {
+  const readBillNumber = createLenientReader(createIdentifierReader(source, 'billNumber'));
+  const readDate = createLenientReader(createDateReader(source, 'date'));
+  const readParty = createLenientReader(createPartyReader(source));
+  const getVoucherType = createVoucherTypeReader(source);
+  const isBillRow = createBillRowTest(source);
+  const isOpeningRow = createOpeningRowTest(source);
+  const hasPayments = hasColumn(source, ...PAID_FIELDS);
+  const paidIndexes = listColumns(source, ...PAID_FIELDS);
+  const groups: RowGroup[] = [];
+  const groupsByKey = new Map<string, RowGroup>();
+  const latestByNumber = new Map<string, RowGroup>();
+  let previous: RowGroup | undefined;
 
-/** Whether `line` is a further line of the numbered bill above it, whose heading is written only once. */
-function isContinuation(source: Source, line: BillRows, previous: BillRows): boolean {
-  const hasCell = (field: Field): boolean => isFilled(getCell(source, line.rows[0], field));
-  if (line.error?.cause !== 'empty' || previous.billNumber === null) return false;
-  if (line.billNumber !== null) return line.billNumber === previous.billNumber && isSameBill(previous, line);
-  return !hasCell('date') && !hasCell('customer') && (hasCell('item') || hasCell('rate'));
-}
+  /** An unreadable date or customer matches any, so that the bad line takes its whole bill with it. */
+  function isSameBill([first]: RowGroup, row: SheetRow): boolean {
+    const isSameDate = (readDate(first) ?? readDate(row)) === (readDate(row) ?? readDate(first));
+    return isSameDate && (readParty(first) ?? readParty(row))?.key === (readParty(row) ?? readParty(first))?.key;
+  }
 
-/** Groups rows by customer, date and bill number, in order of first appearance. Rows without a number stay apart. */
-export async function groupBillRows(source: Source, onProgress?: ProgressListener): Promise<BillRows[]> {
-  const readHeading = createHeadingReader(source);
-  const bills: BillRows[] = [];
-  const billsByKey = new Map<string, BillRows>();
-  const latestByNumber = new Map<string, BillRows>();
-  let previous: BillRows | undefined;
+  /** A payment or another voucher has its own series of numbers, or quotes the number of the bill that it pays. */
+  function standsAlone(row: SheetRow): boolean {
+    const voucherType = getVoucherType(row) ?? 'sale';
+    const isCredit = parseSideCell(getCell(source, row, 'side')) === 'credit';
+    return (voucherType !== 'sale' && voucherType !== 'cashSale') || isCredit || isOpeningRow(row);
+  }
+  const parseSideCell = memoize(parseSide);
 
-  /** Returns the earlier bill that `line` belongs to, or else registers `line` as a new bill and returns it. */
-  function resolveBill(line: BillRows): BillRows {
-    // Each voucher type has its own series of numbers.
-    if (line.billNumber === null || line.error?.cause === 'otherVoucherType') return line;
-    const numberKey = line.billNumber.toLowerCase();
+  /** Whether `row`, which has no number, is a further line of the bill above it, whose heading is written once. */
+  function isFurtherLine(row: SheetRow, bill: RowGroup): boolean {
+    const hasCell = (field: Field): boolean => isFilled(getCell(source, row, field));
+    const hasPayment = paidIndexes.some((index) => isFilled(row.cells[index] ?? ''));
+    if (hasCell('customer') || hasCell('phone') || !isBillRow(bill[0])) return false;
+    const isOtherDay = (readDate(row) ?? readDate(bill[0])) !== readDate(bill[0]);
+    if (isOtherDay || (row.mergedCells && !isSameBill(bill, row))) return false;
+    if (!hasCell('date')) return hasCell('item') || hasCell('rate') || hasPayment;
+    return readBillNumber(bill[0]) !== null && (hasCell('item') || hasCell('rate'));
+  }
+
+  /** Returns the earlier bill that `row` belongs to, or else registers `newGroup` under the row's number. */
+  function findNumberedBill(row: SheetRow, numberKey: string, newGroup: RowGroup): RowGroup {
     const latest = latestByNumber.get(numberKey);
-    if (latest && isSameBill(latest, line)) return latest;
+    if (latest && isSameBill(latest, row)) return latest;
     // Numbers are seldom reused, so the full key is built only for those that are.
-    const getKey = ({ date, party }: BillRows): string => `${numberKey}|${date}|${party?.key}`;
-    if (latest) billsByKey.set(getKey(latest), latest);
-    const bill = (latest && billsByKey.get(getKey(line))) ?? line;
-    latestByNumber.set(numberKey, bill);
-    return bill;
+    const getKey = (first: SheetRow): string => `${numberKey}|${readDate(first)}|${readParty(first)?.key}`;
+    if (latest) groupsByKey.set(getKey(latest[0]), latest);
+    const group = (latest && groupsByKey.get(getKey(row))) ?? newGroup;
+    latestByNumber.set(numberKey, group);
+    return group;
+  }
+
+  function findGroup(row: SheetRow, newGroup: RowGroup): RowGroup {
+    if (standsAlone(row)) return newGroup;
+    const billNumber = readBillNumber(row);
+    if (billNumber === null) return previous && isFurtherLine(row, previous) ? previous : newGroup;
+    return hasPayments && !isBillRow(row) && isFilled(getCell(source, row, 'date'))
+      ? newGroup
+      : findNumberedBill(row, billNumber.toLowerCase(), newGroup);
   }
 
   function appendRow(row: SheetRow): void {
-    const line = readHeading(row);
-    if (previous && isContinuation(source, line, previous)) {
-      previous.rows.push(row);
-      return;
-    }
-    previous = resolveBill(line);
-    previous.error ??= line.error;
-    if (previous === line) bills.push(line);
-    else previous.rows.push(row);
+    const newGroup: RowGroup = [row];
+    previous = findGroup(row, newGroup);
+    if (previous === newGroup) groups.push(newGroup);
+    else previous.push(row);
   }
 
   await processInBatches(source.dataRows, (rows) => rows.forEach(appendRow), onProgress);
-  return bills;
+  return groups;
 }

@@ -1,95 +1,141 @@
-import { addDays, getLaterDate, type IsoDate } from '../../domain/date';
+import { addDays, getLaterDate, requirePastOrToday } from '../../domain/date';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
-import type { Money } from '../../domain/money';
+import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parsePayment } from '../../domain/payment';
 import { sumBy } from '../../lib/collections';
-import { METHOD_WORDS, PLACE_WORDS } from '../cells/keywords';
-import { normalizeReference } from '../cells/text';
-import type { SheetRow } from '../sheet';
+import { memoize } from '../../lib/memoize';
+import { parseMethod, parsePlace, parseStatus } from '../cells/keywords';
+import { foldText, normalizeReference } from '../cells/text';
+import type { Field } from '../headers/headers';
+import type { Cell, SheetRow } from '../sheet';
 import {
   createDateReader,
   createIdentifierReader,
   createKeywordReader,
   createMoneyReader,
-  createPartReader,
   createTextReader,
+  listMoneyReaders,
 } from '../table/columns';
-import { listExtraTransferColumns } from '../table/part-columns';
+import { getCell, getHeader, hasColumn } from '../table/layout';
 import { createMarkFinder } from '../table/row-checks';
-import { CellError, requireValue } from '../table/row-error';
-import { getCell, getHeader } from '../table/table';
-import { createPartyReader, type Party } from './party';
-import type { PaymentRecord } from './record';
-import { applyDefault, createEntryDateReader, type Source } from './source';
+import { CellError } from '../table/row-error';
+import type { ResolveDoubt } from './doubts';
+import type { PaymentRecord, SaleRecord } from './record';
+import type { EntryHeading } from './sales';
+import { applyDefault, type Source } from './source';
 
-/** Cheques and transfers older than this are imported as cleared and reconciled. */
+/** Cheques and transfers older than this are imported as cleared and reconciled, unless the sheet gives a status. */
 export const CONFIRMED_AFTER_DAYS = 30;
+/** The last part of the fingerprint of a payment that a bill's pending amount or status implies. */
+const IMPLIED_IDENTITY = 'implied';
 
-/** `method` is null unless the amount's column implies it. */
-interface MethodAmount {
-  method: PaymentMethod | null;
-  amount: Money;
+export function isImpliedPayment({ fingerprint }: { fingerprint: string }): boolean {
+  return fingerprint.endsWith(`|${IMPLIED_IDENTITY}`);
 }
 
-/** Reads a row's one amount, or one for each filled method column, which must add up to the row's amount. */
-function createMethodAmountReader(source: Source): (row: SheetRow) => MethodAmount[] {
-  const readTotal = createMoneyReader(source, 'amount', 'credit');
-  const columns = PAYMENT_METHODS.filter((method) => `${method}Amount` in source.mapping).map((method) => ({
-    method,
-    readAmount: createMoneyReader(source, `${method}Amount`, 'credit'),
-  }));
-  for (const columnIndex of listExtraTransferColumns(source)) {
-    columns.push({ method: 'transfer', readAmount: createPartReader(source, 'transferAmount', columnIndex, 'credit') });
-  }
+/** One sum of money in a row. */
+export interface PaidPart {
+  row: SheetRow;
+  amount: Money;
+  /** Null unless the amount's column says it. */
+  method: PaymentMethod | null;
+  /** Whether the sheet only says that the bill is paid, and not when. */
+  isImplied?: boolean;
+}
+
+/** Reads each filled payment column. They must add up to the row's total paid, if it has one. */
+export function createPaidPartsReader(source: Source): (row: SheetRow) => PaidPart[] {
+  const readTotal = createMoneyReader(source, 'paidTotal', 'credit');
+  const columns = [null, ...PAYMENT_METHODS].flatMap((method) => {
+    const field: Field = method === null ? 'paid' : `${method}Amount`;
+    return listMoneyReaders(source, field, 'credit').map((readAmount) => ({ method, field, readAmount }));
+  });
   return (row) => {
-    const parts = columns
-      .map(({ method, readAmount }) => ({ method, amount: readAmount(row) ?? 0 }))
-      .filter(({ amount }) => amount !== 0);
-    const total = readTotal(row);
-    if (parts.length === 0) return [{ method: null, amount: requireValue(total, 'amount') }];
-    if (total !== null && total !== sumBy(parts, ({ amount }) => amount))
-      throw new CellError('partsMismatch', 'amount');
+    const parts: PaidPart[] = [];
+    for (const { method, field, readAmount } of columns) {
+      const amount = readAmount(row) ?? 0;
+      if (amount !== 0) parts.push({ row, amount: requirePositiveAmount(amount, field), method });
+    }
+    const total = readTotal(row) ?? 0;
+    if (total === 0) return parts;
+    if (parts.length === 0) return [{ row, amount: total, method: null }];
+    if (total !== sumBy(parts, ({ amount }) => amount)) throw new CellError('partsMismatch', 'paidTotal');
     return parts;
   };
 }
 
-export function createPaymentParser(source: Source): (row: SheetRow) => PaymentRecord[] {
-  const readDate = createEntryDateReader(source);
-  const readParty = createPartyReader(source);
-  const readPaymentId = createIdentifierReader(source, 'paymentId');
-  const readMethodAmounts = createMethodAmountReader(source);
-  const readMethod = createKeywordReader(source, 'method', METHOD_WORDS);
-  const readPlace = createKeywordReader(source, 'place', PLACE_WORDS);
+export type PaymentBuilder = (
+  heading: EntryHeading,
+  part: PaidPart,
+  resolveDoubt: ResolveDoubt,
+  paidSale?: SaleRecord,
+) => PaymentRecord;
+
+export function createPaymentBuilder(source: Source): PaymentBuilder {
+  const readPaymentDate = createDateReader(source, 'paymentDate');
+  const readMethod = createKeywordReader(source, 'method', parseMethod);
+  const readStatusText = createTextReader(source, 'status');
+  const readPlace = createKeywordReader(source, 'place', parsePlace);
   const readChequeNumber = createIdentifierReader(source, 'chequeNumber');
   const readBank = createTextReader(source, 'bank');
   const readChequeDate = createDateReader(source, 'chequeDate');
   const readReference = createIdentifierReader(source, 'reference');
   const readNote = createTextReader(source, 'note');
+  const readItem = createTextReader(source, 'item');
+  const findMethod = memoize((text: string | null) => (text === null ? null : parseMethod(text)));
+  const findStatus = memoize((text: string | null) => (text === null ? null : parseStatus(text)));
   const findMark = createMarkFinder(source);
+  // A sheet that tracks each bill says which one a payment is for. In a running account it goes to the oldest.
+  const isPaidBillByBill = !hasColumn(source, 'balance', 'oldBalance');
   const oldestPendingDate = addDays(source.today, -CONFIRMED_AFTER_DAYS);
   // A plain "Ref no" can be the number of a cash receipt.
   const isBankReference = /utr|upi|txn|trans|bank/i.test(getHeader(source, 'reference'));
 
-  function inferMethod(row: SheetRow): PaymentMethod | null {
+  function readStatedMethod(row: SheetRow): PaymentMethod | null {
+    const method = readMethod(row) ?? findMethod(readStatusText(row));
+    if (method !== null) return method;
     if (/[1-9]/.test(readChequeNumber(row) ?? '')) return 'cheque';
     return isBankReference && readReference(row) !== null ? 'transfer' : null;
   }
 
   /** Cheque numbers and references often share one column, or follow the method, as in "Chq 004417". */
-  function readInstrumentNumber(row: SheetRow, method: PaymentMethod): string | null {
+  function readInstrumentNumber(row: SheetRow, method: PaymentMethod, methodText: Cell): string | null {
     if (method === 'cash') return null;
     const number =
       method === 'cheque'
         ? (readChequeNumber(row) ?? readReference(row))
         : (readReference(row) ?? readChequeNumber(row));
-    return number ?? /\d{4,}/.exec(String(getCell(source, row, 'method')))?.[0] ?? null;
+    return number ?? /\d{4,}/.exec(foldText(methodText))?.[0] ?? null;
   }
 
-  function buildRecord(row: SheetRow, date: IsoDate, party: Party, part: MethodAmount): PaymentRecord {
-    const { amount } = part;
-    const statedMethod = part.method ?? readMethod(row) ?? inferMethod(row);
-    const method = statedMethod ?? applyDefault(source, 'method');
-    const number = readInstrumentNumber(row, method);
+  /** Takes the method from the row's details. A cheque without its number is still money in the bank. */
+  function inferInstrument(row: SheetRow): { method: PaymentMethod; number: string | null } {
+    const details = [readNote(row), readItem(row)].find((text) => findMethod(text) !== null) ?? null;
+    const method = findMethod(details) ?? applyDefault(source, 'method');
+    const number = readInstrumentNumber(row, method, method === 'cheque' ? (details ?? '') : '');
+    return { method: details !== null && method === 'cheque' && number === null ? 'transfer' : method, number };
+  }
+
+  /** Returns whether the sheet says that the money has arrived, or null if it does not say. */
+  function readIsSettled(row: SheetRow, method: PaymentMethod, resolveDoubt: ResolveDoubt): boolean | null {
+    const text = readStatusText(row);
+    const status = findStatus(text) ?? (method === 'cash' ? null : findStatus(readNote(row)));
+    if (text === null) return status === null || status === 'settled' ? null : false;
+    if (method === 'cash' && (status === null || status === 'open')) resolveDoubt({ code: 'marked', text });
+    else if (status === null) return resolveDoubt({ code: 'unknownStatus', text }) === 'alternative';
+    // A method is no word on whether the bank has credited it.
+    return status === 'settled' && findMethod(text) !== null ? null : status === 'settled';
+  }
+
+  return ({ rows, date: entryDate, party }, part, resolveDoubt, paidSale) => {
+    const { row, amount } = part;
+    const paymentDate = readPaymentDate(row);
+    const date = paymentDate === null ? entryDate : requirePastOrToday(paymentDate, source.today, 'paymentDate');
+    const statedMethod = part.method ?? readStatedMethod(row);
+    const { method, number } =
+      statedMethod === null
+        ? inferInstrument(row)
+        : { method: statedMethod, number: readInstrumentNumber(row, statedMethod, getCell(source, row, 'method')) };
     const fields = parsePayment({
       date,
       amount,
@@ -103,31 +149,39 @@ export function createPaymentParser(source: Source): (row: SheetRow) => PaymentR
     });
 
     const effectiveDate = getLaterDate(date, fields.chequeDate ?? date);
+    // In a bill's row, the status is the bill's.
+    const isSettled = (paidSale ? null : readIsSettled(row, method, resolveDoubt)) ?? effectiveDate < oldestPendingDate;
     // A row marked as bounced stays pending, because only a pending cheque can be bounced.
-    const isConfirmed = method !== 'cash' && effectiveDate < oldestPendingDate && findMark(row) === null;
+    const isConfirmed = method !== 'cash' && isSettled && effectiveDate <= source.today && findMark(row) === null;
     const isMethodStated = statedMethod !== null;
-    const identity = number === null ? method : normalizeReference(number);
-    const fingerprint = `${party.key}|${amount}|${isMethodStated ? identity : ''}`;
+    const statedIdentity = isMethodStated ? (number === null ? method : normalizeReference(number)) : '';
+    const fingerprint = `${party.key}|${amount}|${part.isImplied ? IMPLIED_IDENTITY : statedIdentity}`;
     const confirmedOn = isConfirmed ? effectiveDate : null;
-    return { kind: 'payment', rows: [row], date, amount, fingerprint, party, fields, isMethodStated, confirmedOn };
-  }
+    const preferredSale = paidSale && isPaidBillByBill ? paidSale : null;
+    return {
+      kind: 'payment',
+      rows,
+      date,
+      amount,
+      fingerprint,
+      party,
+      fields,
+      isMethodStated,
+      confirmedOn,
+      preferredSale,
+    };
+  };
+}
 
-  // Zoho repeats a payment, with its whole amount, on one row for each bill that it settles.
-  const seenKeys = new Set<string>();
-  function isFirstOccurrence({ rows, date, fingerprint }: PaymentRecord): boolean {
-    const paymentId = readPaymentId(rows[0]);
-    if (paymentId === null) return true;
+/** Zoho repeats a payment, with its whole amount, on one row for each bill that it settles. */
+export function createRepeatedPaymentTest(source: Source): (record: PaymentRecord) => boolean {
+  const readPaymentId = createIdentifierReader(source, 'paymentId');
+  const firstRowNumbers = new Map<string, number>();
+  return ({ rows: [row], date, fingerprint }) => {
+    const paymentId = readPaymentId(row);
+    if (paymentId === null) return false;
     const key = `${paymentId}|${date}|${fingerprint}`;
-    const isFirst = !seenKeys.has(key);
-    seenKeys.add(key);
-    return isFirst;
-  }
-
-  return (row) => {
-    const date = readDate(row);
-    const party = readParty(row);
-    return readMethodAmounts(row)
-      .map((part) => buildRecord(row, date, party, part))
-      .filter(isFirstOccurrence);
+    if (!firstRowNumbers.has(key)) firstRowNumbers.set(key, row.rowNumber);
+    return firstRowNumbers.get(key) !== row.rowNumber;
   };
 }

@@ -1,52 +1,117 @@
-import { type Money, requireNonNegativeAmount, requirePositiveAmount } from '../../domain/money';
-import { UNNAMED_FISH } from '../../domain/presets';
-import { QUANTITY_DECIMALS, requireQuantity, type Unit } from '../../domain/quantity';
+import { ROUNDING_OPTIONS } from '../../domain/business';
+import type { Currency } from '../../domain/currency';
+import {
+  convertToMinorUnits,
+  type Money,
+  requireNonNegativeAmount,
+  requirePositiveAmount,
+  roundToMultiple,
+} from '../../domain/money';
+import { OTHER_CHARGES, UNNAMED_FISH } from '../../domain/presets';
+import { QUANTITY_DECIMALS, requireQuantity, type Thousandths, type Unit } from '../../domain/quantity';
 import { calculateLineAmount, parseSaleLine, type SaleLine } from '../../domain/sale-total';
 import { RuleError } from '../../domain/violation';
-import { parseKeyword, UNIT_WORDS } from '../cells/keywords';
-import type { ParsedNumber } from '../cells/numbers';
+import { sumBy } from '../../lib/collections';
+import { findUnit, parseUnit } from '../cells/keywords';
+import { isPercentage, type ParsedNumber } from '../cells/numbers';
+import { cleanText } from '../cells/text';
+import { parseHeader, parsePhrase } from '../cells/words';
 import type { Field } from '../headers/headers';
 import type { SheetRow } from '../sheet';
-import { createKeywordReader, createMoneyReader, createNumberReader, createTextReader } from '../table/columns';
+import {
+  createKeywordReader,
+  createMoneyReader,
+  createNumberReader,
+  createTextReader,
+  selectColumn,
+} from '../table/columns';
+import { getCell, getHeader, hasColumn, listColumns } from '../table/layout';
 import { CellError } from '../table/row-error';
-import { getCell, getHeader } from '../table/table';
+import type { ResolveDoubt } from './doubts';
 import { applyDefault, type Source } from './source';
 
 /** The figures of one row of a bill. */
 export interface SaleRow {
-  line: SaleLine;
+  /** Null in a row that has only charges. */
+  line: SaleLine | null;
   /** Whether `line.amount` is the sheet's quantity × rate, as opposed to taken from `amount` or `total`. */
   isCalculated: boolean;
   /** The amount and total cells. Either can hold the line's amount or the whole bill's. */
   amount: Money | null;
   total: Money | null;
+  charges: readonly SaleLine[];
   discount: Money;
-  isPercentDiscount: boolean;
   roundOff: Money;
 }
 
 const PERCENT_DECIMALS = 3;
 
-function hasPercentDiscount(source: Source, row: SheetRow): boolean {
-  return getHeader(source, 'discount').includes('%') || String(getCell(source, row, 'discount')).endsWith('%');
-}
-
-function createDiscountReader(source: Source): (row: SheetRow, lineAmount: Money) => Money {
-  const readMoney = createMoneyReader(source, 'discount', 'debit');
-  const readPercentage = createNumberReader(source, 'discount', PERCENT_DECIMALS);
-  // Some sheets write a discount with a minus sign, and it still lowers the bill.
-  return (row, lineAmount) => {
-    if (!hasPercentDiscount(source, row)) return Math.abs(readMoney(row) ?? 0);
-    return Math.round((lineAmount * Math.abs(readPercentage(row)?.scaled ?? 0)) / (100 * 10 ** PERCENT_DECIMALS));
-  };
+/** Returns a reader for each charge or discount column. A percentage is one of `lineAmount`. */
+function listAdjustmentReaders(
+  source: Source,
+  field: 'charge' | 'discount',
+): ((row: SheetRow, lineAmount: Money) => Money)[] {
+  return listColumns(source, field).map((columnIndex) => {
+    const column = selectColumn(source, field, columnIndex);
+    const readMoney = createMoneyReader(column, field, 'debit');
+    const readPercentage = createNumberReader(column, field, PERCENT_DECIMALS);
+    return (row, lineAmount) => {
+      const cell = row.cells[columnIndex] ?? '';
+      if (cell === '' || !isPercentage(getHeader(column, field), cell)) return readMoney(row) ?? 0;
+      return Math.round((lineAmount * (readPercentage(row)?.scaled ?? 0)) / (100 * 10 ** PERCENT_DECIMALS));
+    };
+  });
 }
 
 /** Returns the unit in "12.5 kg" or "140/kg". */
-function parseUnitLabel(number: ParsedNumber | null, field: 'quantity' | 'rate'): Unit | null {
+function parseUnitLabel(number: ParsedNumber | null, field: Field): Unit | null {
   if (number === null || number.label === '') return null;
-  const unit = parseKeyword(number.label, UNIT_WORDS);
-  if (unit === null || !/^(per )?\w+$/.test(number.label)) throw new CellError('unknownKeyword', field);
+  const unit = parseUnit(number.label);
+  if (unit === null || parsePhrase(number.label).unknownWords.length > 0) throw new CellError('unknownKeyword', field);
   return unit;
+}
+
+interface Quantity {
+  thousandths: Thousandths;
+  /** From the cell or its header. */
+  unit: Unit | null;
+  weighings: string | null;
+}
+
+function listQuantityReaders(source: Source, field: Field): ((row: SheetRow) => Quantity | null)[] {
+  return listColumns(source, field).map((columnIndex) => {
+    const readNumber = createNumberReader(selectColumn(source, field, columnIndex), field);
+    const headerUnit = findUnit(parseHeader(source.headers[columnIndex] ?? ''));
+    return (row) => {
+      const number = readNumber(row);
+      if (number === null || number.scaled === 0) return null;
+      if (number.isRounded) throw new RuleError({ code: 'tooManyDecimals', maxDecimals: QUANTITY_DECIMALS }, field);
+      return { thousandths: number.scaled, unit: parseUnitLabel(number, field) ?? headerUnit, weighings: null };
+    };
+  });
+}
+
+/** Reads the stated quantity, checked against gross − tare, or else that difference. */
+function createNetQuantityReader(source: Source): (row: SheetRow, resolveDoubt: ResolveDoubt) => Quantity | null {
+  const [readStated = () => null] = listQuantityReaders(source, 'quantity');
+  const [readGross] = listQuantityReaders(source, 'grossQuantity');
+  const tareReaders = listQuantityReaders(source, 'tare');
+  return (row, resolveDoubt) => {
+    const stated = readStated(row);
+    const gross = readGross?.(row);
+    if (!gross || (stated && tareReaders.length === 0)) return stated;
+    const tares = tareReaders
+      .flatMap((readTare) => readTare(row) ?? [])
+      .map(({ thousandths }) => Math.abs(thousandths));
+    const calculated = gross.thousandths - sumBy(tares, Number);
+    if (stated && stated.thousandths !== calculated) {
+      resolveDoubt({ code: 'figureMismatch', field: 'quantity', stated: stated.thousandths, calculated });
+      return stated;
+    }
+    const weighings =
+      tares.length === 0 ? null : [gross.thousandths, ...tares].map((weight) => weight / 1000).join('−');
+    return { thousandths: calculated, unit: stated?.unit ?? gross.unit, weighings };
+  };
 }
 
 /** Returns the rate that gives exactly `amount`, or 0 if there is none. */
@@ -57,65 +122,109 @@ function deriveRate(quantityThousandths: number, amount: Money): Money {
 
 /** Names the cell that keeps a row without an amount from having quantity × rate. */
 function createMissingFigureError(
-  { mapping }: Source,
-  quantity: ParsedNumber | null,
+  source: Source,
+  row: SheetRow,
+  quantity: Quantity | null,
   rate: ParsedNumber | null,
 ): Error {
-  if (quantity && rate) return new RuleError({ code: 'notPositive' }, quantity.scaled === 0 ? 'quantity' : 'rate');
-  const candidates: Field[] = [
-    ...(quantity ? ['rate' as const] : []),
-    ...(rate ? ['quantity' as const] : []),
-    'amount',
-    'total',
-  ];
-  return new CellError('empty', candidates.find((field) => field in mapping) ?? 'quantity');
+  const missingFactors: Field[] = quantity ? ['rate'] : ['quantity', 'grossQuantity'];
+  const candidates: Field[] = [...((quantity ?? rate) ? missingFactors : []), 'amount', 'total'];
+  const field = candidates.find((candidate) => hasColumn(source, candidate)) ?? 'quantity';
+  const isBlank = cleanText(getCell(source, row, field)) === '';
+  return isBlank ? new CellError('empty', field) : new RuleError({ code: 'notPositive' }, field);
 }
 
-export function createSaleRowParser(source: Source): (row: SheetRow) => SaleRow {
+export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoubt: ResolveDoubt) => SaleRow {
   const readItem = createTextReader(source, 'item');
-  const readQuantity = createNumberReader(source, 'quantity');
-  const readUnit = createKeywordReader(source, 'unit', UNIT_WORDS);
+  const readNetQuantity = createNetQuantityReader(source);
+  const otherQuantityReaders = listQuantityReaders(source, 'otherQuantity');
+  const readUnit = createKeywordReader(source, 'unit', parseUnit);
   const readRate = createNumberReader(source, 'rate');
   const readAmount = createMoneyReader(source, 'amount', 'debit');
   const readTotal = createMoneyReader(source, 'total', 'debit');
   const readRoundOff = createMoneyReader(source, 'roundOff', 'credit');
-  const readDiscount = createDiscountReader(source);
-  const headerUnit = parseKeyword(getHeader(source, 'quantity').replace(/weight|wt/i, 'kg'), UNIT_WORDS);
+  const discountReaders = listAdjustmentReaders(source, 'discount');
+  const chargeReaders = listAdjustmentReaders(source, 'charge');
+  const chargeNames = listColumns(source, 'charge').map(
+    (index) => source.headers[index]?.replace(/\s*\(.*\)$/, '') ?? '',
+  );
 
-  return (row) => {
+  // Some sheets write a discount with a minus sign, and it still lowers the bill.
+  const readDiscount = (row: SheetRow, lineAmount: Money): Money =>
+    sumBy(discountReaders, (read) => Math.abs(read(row, lineAmount)));
+
+  function readCharges(row: SheetRow, lineAmount: Money): SaleLine[] {
+    return chargeReaders.flatMap((readCharge, index) => {
+      const amount = readCharge(row, lineAmount);
+      const name = chargeNames[index] ?? '';
+      return amount === 0
+        ? []
+        : buildAmountLine(name === '' ? OTHER_CHARGES : name, requirePositiveAmount(amount, 'charge'));
+    });
+  }
+
+  /** A sheet can price some rows by weight and others by the crate. */
+  function chooseQuantity(row: SheetRow, net: Quantity | null, rate: Money, amount: Money | null): Quantity | null {
+    if (otherQuantityReaders.length === 0) return net;
+    const quantities = [net, ...otherQuantityReaders.map((read) => read(row))].filter((quantity) => quantity !== null);
+    const givesAmount = ({ thousandths }: Quantity): boolean =>
+      amount !== null && isRoundingOf(amount, calculateLineAmount(thousandths, rate), source.currency);
+    return quantities.find(givesAmount) ?? quantities[0] ?? null;
+  }
+
+  /** Returns what is left of a total without the row's charges, discount and round-off. */
+  function removeAdjustments(row: SheetRow, total: Money, roundOff: Money): Money {
+    return total - sumBy(readCharges(row, 0), ({ amount }) => amount) + readDiscount(row, 0) - roundOff;
+  }
+
+  return (row, resolveDoubt) => {
     const item = readItem(row) ?? UNNAMED_FISH;
-    const quantity = readQuantity(row);
     const statedRate = readRate(row);
     const amount = readAmount(row);
     const total = readTotal(row);
-    const labelUnit = parseUnitLabel(quantity, 'quantity') ?? parseUnitLabel(statedRate, 'rate');
+    const quantity = chooseQuantity(row, readNetQuantity(row, resolveDoubt), statedRate?.scaled ?? 0, amount ?? total);
+    const rateUnit = parseUnitLabel(statedRate, 'rate');
     if (amount !== null) requirePositiveAmount(amount, 'amount');
     if (total !== null) requirePositiveAmount(total, 'total');
-    if (quantity?.isRounded)
-      throw new RuleError({ code: 'tooManyDecimals', maxDecimals: QUANTITY_DECIMALS }, 'quantity');
     if (statedRate?.isRounded && (amount ?? total) === null) {
       throw new RuleError({ code: 'tooManyDecimals', maxDecimals: source.currency.decimals }, 'rate');
     }
 
-    const quantityThousandths = quantity?.scaled ?? 0;
-    let rate = quantityThousandths === 0 ? 0 : requireNonNegativeAmount(statedRate?.scaled ?? 0, 'rate');
+    let rate = quantity ? requireNonNegativeAmount(statedRate?.scaled ?? 0, 'rate') : 0;
     const isCalculated = rate > 0;
     const roundOff = readRoundOff(row) ?? 0;
-    const grossAmount = amount ?? (total === null ? null : total + readDiscount(row, 0) - roundOff);
-    if (!isCalculated && quantityThousandths !== 0 && grossAmount !== null)
-      rate = deriveRate(quantityThousandths, grossAmount);
+    const lineAmount = amount ?? (total === null ? 0 : removeAdjustments(row, total, roundOff));
+    if (!isCalculated && quantity && lineAmount > 0) rate = deriveRate(quantity.thousandths, lineAmount);
 
-    let line: SaleLine;
-    if (rate > 0) {
-      const unit = readUnit(row) ?? labelUnit ?? headerUnit ?? applyDefault(source, 'unit');
-      line = parseSaleLine({ item, unit, quantityThousandths, rate });
-    } else if (grossAmount !== null) {
-      line = parseSaleLine({ item, unit: null, amount: grossAmount });
-    } else {
-      throw createMissingFigureError(source, quantity, statedRate);
+    let line: SaleLine | null = null;
+    if (quantity && rate > 0) {
+      const unit = readUnit(row) ?? rateUnit ?? quantity.unit ?? applyDefault(source, 'unit');
+      line = parseSaleLine({
+        item,
+        unit,
+        quantityThousandths: quantity.thousandths,
+        rate,
+        weighings: quantity.weighings,
+      });
+    } else if (lineAmount !== 0) {
+      line = buildAmountLine(item, lineAmount);
     }
-    const discount = readDiscount(row, line.amount);
-    const isPercentDiscount = discount > 0 && hasPercentDiscount(source, row);
-    return { line, isCalculated, amount, total, discount, isPercentDiscount, roundOff };
+    // A total alone already has any percentage in it.
+    const percentBase = isCalculated || amount !== null ? (line?.amount ?? 0) : 0;
+    const charges = readCharges(row, percentBase);
+    if (!line && (charges.length === 0 || quantity)) throw createMissingFigureError(source, row, quantity, statedRate);
+    return { line, isCalculated, amount, total, charges, discount: readDiscount(row, percentBase), roundOff };
   };
+}
+
+export function buildAmountLine(item: string, amount: Money): SaleLine {
+  return parseSaleLine({ item, unit: null, amount });
+}
+
+/** Whether `stated` is `calculated`, give or take the small change or the rounding that traders apply. */
+export function isRoundingOf(stated: Money, calculated: Money, currency: Currency): boolean {
+  if (Math.abs(stated - calculated) < convertToMinorUnits(1, currency)) return true;
+  return ROUNDING_OPTIONS.some(
+    (step) => step > 0 && stated === roundToMultiple(calculated, convertToMinorUnits(step, currency)),
+  );
 }

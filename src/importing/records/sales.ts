@@ -1,63 +1,60 @@
 import { type IsoDate, requireOnOrAfter } from '../../domain/date';
 import { normalizeName } from '../../domain/names';
-import { parseNote } from '../../domain/strings';
-import { processInBatches, type ProgressListener, scaleProgress } from '../../lib/progress';
-import { createDateReader, createTextReader } from '../table/columns';
-import { convertToRowError } from '../table/row-error';
-import { getHeader } from '../table/table';
-import { calculateBill } from './calculate-bill';
-import { type BillRows, groupBillRows } from './group-bills';
-import { getCompactLabelKey } from './party';
-import type { SaleRecord } from './record';
-import { createSaleRowParser, type SaleRow } from './sale-rows';
-import type { ParseResult, Source } from './source';
+import { parseNote, parseOptionalText } from '../../domain/strings';
+import { isPercentage } from '../cells/numbers';
+import type { SheetRow } from '../sheet';
+import { createDateReader, createIdentifierReader, createTextReader } from '../table/columns';
+import { getHeader, listColumns } from '../table/layout';
+import { listDistinctCells } from '../table/table';
+import { type BillContext, calculateBill } from './calculate-bill';
+import type { ResolveDoubt } from './doubts';
+import { mapRows } from './parse-groups';
+import { getCompactLabelKey, type Party } from './party';
+import type { RowGroup, SaleRecord } from './record';
+import { createSaleRowParser } from './sale-rows';
+import type { Source } from './source';
 
-export async function parseSales(source: Source, onProgress?: ProgressListener): Promise<ParseResult<SaleRecord>> {
+/** What the first row of a bill or payment says about all of its rows. */
+export interface EntryHeading {
+  rows: RowGroup;
+  date: IsoDate;
+  party: Party;
+}
+
+export function createSaleParser(
+  source: Source,
+): (heading: EntryHeading, lineRows: SheetRow[], resolveDoubt: ResolveDoubt) => SaleRecord {
   const parseSaleRow = createSaleRowParser(source);
+  const readBillNumber = createIdentifierReader(source, 'billNumber');
   const readDueDate = createDateReader(source, 'dueDate');
   const readNote = createTextReader(source, 'note');
-  const hasBillTotalHeader = /bill|invoice|grand/i.test(getHeader(source, 'total'));
-  const { records, errors }: ParseResult<SaleRecord> = { records: [], errors: [] };
+  const context: BillContext = {
+    currency: source.currency,
+    hasBillTotalHeader: /bill|invoice|grand/i.test(getHeader(source, 'total')),
+    hasPercentages: listColumns(source, 'discount', 'charge').some((index) =>
+      listDistinctCells(source, index).some((cell) => isPercentage(source.headers[index] ?? '', cell)),
+    ),
+  };
 
-  function appendBill({ rows, billNumber, date, party, error: headingError }: BillRows): void {
-    if (headingError) errors.push({ ...headingError, rows });
-    if (headingError || date === null || !party) return;
+  return ({ rows, date, party }, lineRows, resolveDoubt) => {
+    const billNumber = parseOptionalText(readBillNumber(rows[0]), 'billNumber');
+    let dueDate: IsoDate | null = null;
+    let note: string | null = null;
+    const saleRows = mapRows(lineRows, (row) => {
+      dueDate ??= readDueDate(row);
+      note ??= parseNote(readNote(row));
+      if (dueDate !== null) requireOnOrAfter(dueDate, date, 'dueDate');
+      return parseSaleRow(row, resolveDoubt);
+    });
 
-    let currentRow = rows[0];
-    try {
-      const saleRows: SaleRow[] = [];
-      let dueDate: IsoDate | null = null;
-      let note: string | null = null;
-      for (currentRow of rows) {
-        saleRows.push(parseSaleRow(currentRow));
-        dueDate ??= readDueDate(currentRow);
-        note ??= parseNote(readNote(currentRow));
-        if (dueDate !== null) requireOnOrAfter(dueDate, date, 'dueDate');
-      }
-      currentRow = rows[0];
-      const { bill, ambiguity } = calculateBill(saleRows, source.currency, hasBillTotalHeader);
-      const amount = bill.total;
-      const identity = billNumber === null ? getCompactLabelKey(bill.lines[0]?.item ?? '') : normalizeName(billNumber);
-      const fingerprint = `${party.key}|${amount}|${identity}`;
-      records.push({
-        kind: 'sale',
-        rows,
-        date,
-        amount,
-        fingerprint,
-        party,
-        billNumber,
-        bill,
-        ambiguity,
-        dueDate,
-        note,
-      });
-    } catch (error) {
-      errors.push(convertToRowError(error, currentRow, rows));
-    }
-  }
-
-  const bills = await groupBillRows(source, scaleProgress(onProgress, 0, 0.4));
-  await processInBatches(bills, (batch) => batch.forEach(appendBill), scaleProgress(onProgress, 0.4, 1));
-  return { records, errors };
+    const { bill: statedBill, ambiguity } = calculateBill(saleRows, context);
+    const answer =
+      ambiguity &&
+      resolveDoubt({ code: ambiguity.code, total: statedBill.total, alternativeTotal: ambiguity.alternative.total });
+    const bill = ambiguity && answer === 'alternative' ? ambiguity.alternative : statedBill;
+    const identity =
+      billNumber === null ? getCompactLabelKey(statedBill.lines[0]?.item ?? '') : normalizeName(billNumber);
+    const fingerprint = `${party.key}|${statedBill.total}|${identity}`;
+    return { kind: 'sale', rows, date, amount: bill.total, fingerprint, party, billNumber, bill, dueDate, note };
+  };
 }

@@ -3,15 +3,16 @@ import { getCurrency } from '../../domain/currency';
 import { type IsoDate, requirePastOrToday } from '../../domain/date';
 import { memoize } from '../../lib/memoize';
 import { processInBatches, type ProgressListener } from '../../lib/progress';
+import { getCountryDateOrder } from '../cells/dates';
 import type { SheetRow } from '../sheet';
 import { decideColumnFormats, type FormatAssumption } from '../table/column-formats';
 import { createDateReader, type TypedTable } from '../table/columns';
-import { inheritDates } from '../table/inherited-dates';
+import { decideYear, restoreSwappedDates } from '../table/date-repairs';
+import { inheritAreas, inheritCustomers, inheritDates } from '../table/inherited-cells';
 import type { Layout } from '../table/layout';
-import { createRowValidator } from '../table/row-checks';
+import { createShiftCheck } from '../table/row-checks';
 import { convertToRowError, requireValue, type RowError } from '../table/row-error';
-import { restoreSwappedDates } from '../table/swapped-dates';
-import { extractTable } from '../table/table';
+import { createTable } from '../table/table';
 import type { Defaults, ReadOptions } from './options';
 
 export interface ReadSettings {
@@ -39,7 +40,17 @@ export async function createSource(
   { business, today, options }: ReadSettings,
   onProgress?: ProgressListener,
 ): Promise<Source> {
-  const table = restoreSwappedDates(inheritDates(await extractTable(layout, onProgress)));
+  const { sheet, sheetType, headerIndex } = layout;
+  const { table, appendRows } = createTable(layout);
+  await processInBatches(sheet.rows.slice(headerIndex + 1), appendRows, onProgress);
+
+  const dateOrder = getCountryDateOrder(business.country);
+  if (sheetType === 'customers') inheritAreas(table);
+  else if (sheetType !== 'bank') inheritDates(table, dateOrder);
+  if (sheetType === 'sales' || sheetType === 'payments') inheritCustomers(table);
+  decideYear(table, dateOrder, today);
+  restoreSwappedDates(table);
+
   const locale = { country: business.country, currency: getCurrency(business.currencyCode) };
   const formats = decideColumnFormats(table, options, locale);
   return { ...table, ...locale, ...formats, today, options, usedDefaults: new Set() };
@@ -64,10 +75,10 @@ export async function parseRows<Value>(
   onProgress?: ProgressListener,
 ): Promise<ParseResult<Value>> {
   const result: ParseResult<Value> = { records: [], errors: [] };
-  const validateRow = createRowValidator(source);
+  const requireUnshifted = createShiftCheck(source);
   function appendRow(row: SheetRow): void {
     try {
-      validateRow(row);
+      requireUnshifted(row);
       result.records.push(...parseRow(row));
     } catch (error) {
       result.errors.push(convertToRowError(error, row));

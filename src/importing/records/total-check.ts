@@ -1,13 +1,13 @@
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
-import { type Field, listFields } from '../headers/headers';
+import { type Field, listFields, NUMBER_FIELDS } from '../headers/headers';
 import { isFilled, type SheetRow } from '../sheet';
-import { NUMBER_FIELDS } from '../table/column-formats';
 import { createMoneyReader } from '../table/columns';
-import { CellError } from '../table/row-error';
-import { getCell } from '../table/table';
-import type { ImportRecord } from './record';
-import type { ParseResult, Source } from './source';
+import { getCell, hasColumn } from '../table/layout';
+import { addDoubt } from '../table/table';
+import { createLenientReader } from './group-bills';
+import type { SheetRecords } from './parse-groups';
+import type { Source } from './source';
 
 /** The sheet's own total beside what was read. */
 export interface TotalCheck {
@@ -18,46 +18,64 @@ export interface TotalCheck {
   isExplained: boolean;
 }
 
-/** Returns a reader of a row's amount that gives 0 for a blank or unreadable one. */
+/** Best first. */
+const SUMMED_FIELDS: Field[] = ['total', 'amount', 'paidTotal', 'paid', 'cashAmount', 'balance', 'oldBalance'];
+
+/** Returns a reader of a row's main amount that gives 0 for a blank or unreadable one. */
 function createLenientAmountReader(source: Source): (row: SheetRow) => Money {
-  const side = source.sheetType === 'payments' ? 'credit' : 'debit';
   const hasTotal = (field: Field): boolean => source.totalRows.some((row) => isFilled(getCell(source, row, field)));
-  const fields = (['total', 'amount', 'balance'] as const).filter((field) => field in source.mapping);
-  const readAmount = createMoneyReader(source, fields.find(hasTotal) ?? fields[0] ?? 'amount', side);
-  const readAdvance = createMoneyReader(source, 'credit', 'credit');
-  return (row) => {
-    try {
-      return (readAmount(row) ?? 0) - Math.abs(readAdvance(row) ?? 0);
-    } catch (error) {
-      if (error instanceof CellError) return 0;
-      throw error;
-    }
-  };
+  const fields = SUMMED_FIELDS.filter((field) => hasColumn(source, field));
+  const field = fields.find(hasTotal) ?? fields[0] ?? 'amount';
+  const readAmount = createLenientReader(createMoneyReader(source, field, field === 'paid' ? 'credit' : 'debit'));
+  const readAdvance = createLenientReader(createMoneyReader(source, 'advance', 'credit'));
+  return (row) => (readAmount(row) ?? 0) - Math.abs(readAdvance(row) ?? 0);
 }
 
-/** Returns the last row if it has no label and holds nothing but figures, with the sum of the amounts above it. */
-export function findUnlabelledTotalRow(source: Source): SheetRow | null {
-  const lastRow = source.dataRows.at(-1);
-  if (!lastRow || source.dataRows.length < 3) return null;
-  const textFields = listFields(source.sheetType).filter((field) => !NUMBER_FIELDS.includes(field));
-  if (textFields.some((field) => isFilled(getCell(source, lastRow, field)))) return null;
+/**
+ * Finds the totals that no known word labels: rows without a date whose amount is the sum of those above, back to the
+ * previous total or the top. One with nothing but figures becomes a total row. A last row with a name is asked about.
+ */
+export function findUnlabelledTotals(source: Source): void {
+  const hasOwn = (row: SheetRow, field: Field): boolean => isFilled(getCell(source, row, field));
+  if (source.dataRows.every((row) => hasOwn(row, 'date'))) return;
   const readAmount = createLenientAmountReader(source);
-  const amount = readAmount(lastRow);
-  return amount !== 0 && amount === sumBy(source.dataRows.slice(0, -1), readAmount) ? lastRow : null;
+  const textFields = listFields(source.sheetType).filter(
+    (field) => !NUMBER_FIELDS.includes(field) && field !== 'calculated',
+  );
+  const lastRow = source.dataRows.at(-1);
+  const sums = { all: 0, sinceTotal: 0, rowCount: 0 };
+
+  source.dataRows = source.dataRows.filter((row) => {
+    const amount = readAmount(row);
+    const isSum = amount !== 0 && sums.rowCount > 1 && (amount === sums.all || amount === sums.sinceTotal);
+    if (isSum && !textFields.some((field) => hasOwn(row, field))) {
+      source.totalRows.push(row);
+      sums.sinceTotal = 0;
+      return false;
+    }
+    if (isSum && row === lastRow && !hasOwn(row, 'date') && !hasOwn(row, 'phone') && !hasOwn(row, 'ignored')) {
+      addDoubt(source, row, { code: 'possibleTotal', name: String(row.cells.find(isFilled)) });
+    }
+    sums.all += amount;
+    sums.sinceTotal += amount;
+    sums.rowCount += amount === 0 ? 0 : 1;
+    return true;
+  });
+  source.totalRows.sort((first, second) => first.rowNumber - second.rowNumber);
 }
 
 /** Returns null if the sheet has no total row with an amount. */
-export function checkTotal(source: Source, { records, errors }: ParseResult<ImportRecord>): TotalCheck | null {
+export function checkTotal(source: Source, { records, errors }: SheetRecords): TotalCheck | null {
   const readAmount = createLenientAmountReader(source);
   const totals = source.totalRows.map(readAmount).filter((amount) => amount !== 0);
   const lastTotal = totals.at(-1);
   if (lastTotal === undefined) return null;
 
-  const sumRows = ({ rows }: { rows: SheetRow[] }): Money => sumBy(rows, readAmount);
-  const errorAmount = sumBy(errors, sumRows);
-  // The last total row is a grand total or one more subtotal, and it adds up either the bills or the raw column.
-  const sheetTotals = [lastTotal, sumBy(totals, (amount) => amount)];
-  const readTotals = [sumBy(records, (record) => record.amount), sumBy(records, sumRows)];
+  const errorAmount = sumBy(errors, ({ rows }) => sumBy(rows, readAmount));
+  // The last total row is a grand total or one more subtotal, and it adds up either the raw column or the bills.
+  const sheetTotals = [lastTotal, sumBy(totals, Number)];
+  const billTotal = sumBy(records, ({ kind, amount }) => (kind === 'sale' ? amount : 0));
+  const readTotals = [sumBy(source.dataRows, readAmount) - errorAmount, ...(billTotal > 0 ? [billTotal] : [])];
   const checks = sheetTotals
     .flatMap((sheetTotal) => readTotals.map((readTotal) => ({ sheetTotal, difference: sheetTotal - readTotal })))
     .map((check) => ({ ...check, isExplained: check.difference === errorAmount }))

@@ -4,28 +4,10 @@ import type { CountryCode } from '../../domain/phone-number';
 import { QUANTITY_DECIMALS } from '../../domain/quantity';
 import { type DateOrder, detectDateOrder, getCountryDateOrder, parseDate } from '../cells/dates';
 import { type DecimalMark, detectDecimalMark } from '../cells/numbers';
-import type { Field } from '../headers/headers';
+import { DATE_FIELDS, type Field, NUMBER_FIELDS, QUANTITY_FIELDS } from '../headers/headers';
 import type { Cell } from '../sheet';
-import type { ColumnFormats } from './layout';
-import type { Table } from './table';
-
-export const DATE_FIELDS: Field[] = ['date', 'dueDate', 'chequeDate'];
-export const NUMBER_FIELDS: Field[] = [
-  'quantity',
-  'rate',
-  'amount',
-  'cashAmount',
-  'transferAmount',
-  'chequeAmount',
-  'discount',
-  'roundOff',
-  'total',
-  'balance',
-  'credit',
-  'debit',
-  'creditLimit',
-  'creditDays',
-];
+import { type ColumnFormats, listColumns } from './layout';
+import { listDistinctCells, type Table } from './table';
 
 /** A format that the column's values left open. `example` is a cell that it affects. */
 export type FormatAssumption =
@@ -41,15 +23,14 @@ interface Evidence<Format> {
 
 function collectEvidence<Format>(
   table: Table,
-  fields: Field[],
+  fields: readonly Field[],
   detectFormat: (cell: Cell) => Format | 'either' | null,
 ): Evidence<Format>[] {
   return fields
     .filter((field) => table.mapping[field] !== undefined)
     .map((field) => {
       const evidence: Evidence<Format> = { field, votes: [], ambiguousCell: null };
-      const columnIndex = table.mapping[field] ?? -1;
-      for (const cell of new Set(table.dataRows.map(({ cells }) => cells[columnIndex] ?? ''))) {
+      for (const cell of listColumns(table, field).flatMap((columnIndex) => listDistinctCells(table, columnIndex))) {
         const format = detectFormat(cell);
         if (format === 'either') evidence.ambiguousCell ??= String(cell);
         else if (format !== null) evidence.votes.push(format);
@@ -59,13 +40,13 @@ function collectEvidence<Format>(
 }
 
 /** `votes` has at most two distinct values. Returns undefined on a tie. */
-function findMajority<Format>(votes: Format[]): Format | undefined {
+export function findMajority<Format>(votes: Format[]): Format | undefined {
   return [...new Set(votes)].find((format) => votes.filter((vote) => vote === format).length * 2 > votes.length);
 }
 
 export function getFieldDecimals(field: Field, currency: Currency): number {
   if (field === 'creditDays') return 0;
-  return field === 'quantity' ? QUANTITY_DECIMALS : currency.decimals;
+  return QUANTITY_FIELDS.includes(field) ? QUANTITY_DECIMALS : currency.decimals;
 }
 
 /** Unless a column's own values prove its format, it comes from `overrides`, the other columns or the default. */
@@ -83,7 +64,7 @@ export function decideColumnFormats(
     const isProven = new Set(votes).size === 1;
     const order = (isProven ? undefined : overrides.dateOrders[field]) ?? findMajority(votes) ?? sheetOrder;
     formats.dateOrders[field] = order;
-    const date = parseDate(example ?? '', order);
+    const date = parseDate(example ?? '', order, table.dateContext);
     if (example !== null && date !== null && !isProven)
       assumptions.push({ code: 'dateOrder', field, order, example, date });
   }

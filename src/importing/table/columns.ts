@@ -2,15 +2,16 @@ import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { type CountryCode, parsePhoneNumber } from '../../domain/phone-number';
+import { tryParse } from '../../domain/violation';
 import { memoize } from '../../lib/memoize';
 import { parseDate } from '../cells/dates';
-import { parseKeyword, type Side, SIDE_WORDS, type Vocabulary } from '../cells/keywords';
+import { parseSide, type Side } from '../cells/keywords';
 import { type ParsedNumber, parseNumber } from '../cells/numbers';
-import { cleanText, parseIdentifier } from '../cells/text';
-import type { Field } from '../headers/headers';
+import { cleanText, foldText, parseIdentifier } from '../cells/text';
+import { type Field, NUMBER_FIELDS } from '../headers/headers';
 import { type Cell, getMergedCell, type SheetRow } from '../sheet';
-import { getFieldDecimals, NUMBER_FIELDS } from './column-formats';
-import type { ColumnFormats } from './layout';
+import { getFieldDecimals } from './column-formats';
+import { type ColumnFormats, hasColumn, type Layout, listColumns } from './layout';
 import { CellError, type CellProblem } from './row-error';
 import type { Table } from './table';
 
@@ -24,8 +25,14 @@ export interface TypedTable extends Table, ColumnFormats {
 export type ColumnReader<Value> = (row: SheetRow) => Value | null;
 
 const ERROR_VALUE = /^#(ref!|n\/a|value!|div\/0!|name\?|null!|num!|spill!|calc!|error!|getting_data|#+)$/i;
-/** Elsewhere it means that the field does not apply, but an unknown opening balance must not become 0. */
+/** Elsewhere it means that the field does not apply, but an unknown balance must not become 0. */
 const UNKNOWN_VALUE = /^n[/.]?a\.?$/i;
+const BALANCE_FIELDS: Field[] = ['balance', 'oldBalance', 'pending'];
+
+/** Returns `table` with `field` in one of its several columns, for creating a reader of that column. */
+export function selectColumn(table: TypedTable, field: Field, columnIndex: number): TypedTable {
+  return { ...table, mapping: { ...table.mapping, [field]: columnIndex } };
+}
 
 function createReader<Value>(
   table: Table,
@@ -38,11 +45,12 @@ function createReader<Value>(
   // A merged date or name applies to each of its rows, but a merged amount counts once.
   const usesMergedCells = !NUMBER_FIELDS.includes(field);
   const readCell = memoize((cell: Cell) => {
-    if (ERROR_VALUE.test(String(cell))) throw new CellError('errorValue', field);
-    if (field === 'balance' && UNKNOWN_VALUE.test(String(cell))) throw new CellError(problem, field);
-    if (cleanText(cell) === '' || (field === 'phone' && Number(cell) === 0)) return null;
+    if (ERROR_VALUE.test(String(cell))) throw new CellError('errorValue', field, columnIndex);
+    if (BALANCE_FIELDS.includes(field) && UNKNOWN_VALUE.test(String(cell))) throw new CellError(problem, field);
+    // "no phone" and 0 both say that there is none.
+    if (cleanText(cell) === '' || (field === 'phone' && !/[1-9]/.test(foldText(cell)))) return null;
     const value = parseCell(cell);
-    if (value === null) throw new CellError(problem, field);
+    if (value === null) throw new CellError(problem, field, columnIndex);
     return value;
   });
   return (row) => {
@@ -59,17 +67,17 @@ export function createIdentifierReader(table: Table, field: Field): ColumnReader
   return createReader(table, field, 'lostDigits', parseIdentifier);
 }
 
-export function createKeywordReader<Value extends string>(
+export function createKeywordReader<Value>(
   table: Table,
   field: Field,
-  vocabulary: Vocabulary<Value>,
+  parseKeyword: (cell: Cell) => Value | null,
 ): ColumnReader<Value> {
-  return createReader(table, field, 'unknownKeyword', (cell) => parseKeyword(cell, vocabulary));
+  return createReader(table, field, 'unknownKeyword', parseKeyword);
 }
 
 export function createDateReader(table: TypedTable, field: Field): ColumnReader<IsoDate> {
   const order = table.dateOrders[field] ?? 'dayFirst';
-  return createReader(table, field, 'notDate', (cell) => parseDate(cell, order, table.sheet.isDate1904));
+  return createReader(table, field, 'notDate', (cell) => parseDate(cell, order, table.dateContext));
 }
 
 export function createNumberReader(
@@ -81,36 +89,36 @@ export function createNumberReader(
   return createReader(table, field, 'notNumber', (cell) => parseNumber(cell, format));
 }
 
+/** Returns the field of the Dr / Cr column that applies to `field`, if there can be one. */
+export function getSideField({ sheetType }: Layout, field: Field): Field | null {
+  if (sheetType === 'customers') return ['balance', 'oldBalance', 'amount'].includes(field) ? 'balanceSide' : null;
+  if (field === 'balance' || field === 'pending') return 'balanceSide';
+  return field === (sheetType === 'payments' ? 'paid' : 'amount') || field === 'total' ? 'side' : null;
+}
+
 /** Reads a signed amount. One marked with the opposite of `positiveSide`, in its cell or beside it, is negative. */
 export function createMoneyReader(table: TypedTable, field: Field, positiveSide: Side): ColumnReader<Money> {
+  if (!hasColumn(table, field)) return () => null;
   const readNumber = createNumberReader(table, field);
-  const readSide =
-    field === 'amount' || field === 'balance' ? createKeywordReader(table, 'side', SIDE_WORDS) : () => null;
+  const sideField = getSideField(table, field);
+  const readSide = sideField === null ? () => null : createKeywordReader(table, sideField, parseSide);
+  const parseLabel = memoize(parseSide);
   return (row) => {
     const number = readNumber(row);
     if (number === null) return null;
-    const side = number.label === '' ? readSide(row) : parseKeyword(number.label, SIDE_WORDS);
-    if (side === null && number.label !== '')
-      throw new CellError(/[$€£¥₹]/.test(number.label) ? 'otherCurrency' : 'notNumber', field);
+    const side = number.label === '' ? readSide(row) : parseLabel(number.label);
+    if (side === null && number.label !== '') {
+      throw new CellError(/[$€£¥₹]/.test(number.label) ? 'otherCurrency' : 'notNumber', field, table.mapping[field]);
+    }
     return side === null || side === positiveSide ? number.scaled : 0 - Math.abs(number.scaled);
   };
 }
 
-/** Reads the amounts of an unmapped column, in the format of `field`. */
-export function createPartReader(
-  table: TypedTable,
-  field: Field,
-  columnIndex: number,
-  positiveSide: Side,
-): ColumnReader<Money> {
-  const readAmount = createMoneyReader({ ...table, mapping: { [field]: columnIndex } }, field, positiveSide);
-  return (row) => {
-    try {
-      return readAmount(row);
-    } catch (error) {
-      throw error instanceof CellError ? new CellError(error.problem, field, columnIndex) : error;
-    }
-  };
+/** Returns a reader for each column of `field`. */
+export function listMoneyReaders(table: TypedTable, field: Field, positiveSide: Side): ColumnReader<Money>[] {
+  return listColumns(table, field).map((index) =>
+    createMoneyReader(selectColumn(table, field, index), field, positiveSide),
+  );
 }
 
 /** Reads E.164. Of several numbers in one cell, it takes the first. */
@@ -120,10 +128,6 @@ export function createPhoneReader(table: TypedTable): ColumnReader<string> {
     // A workbook made from a CSV that held 9.19877E+11 stores 919877000000.
     const isTruncated = typeof cell === 'number' && cell >= 1e11 && cell % 1e6 === 0;
     if (text === null || isTruncated) throw new CellError('lostDigits', 'phone');
-    try {
-      return parsePhoneNumber(text.replace(/^([^,;/]{10,})[,;/].*/, '$1'), table.country);
-    } catch {
-      return null;
-    }
+    return tryParse(() => parsePhoneNumber(text.replace(/^([^,;/]{10,})[,;/].*/, '$1'), table.country));
   });
 }

@@ -1,13 +1,53 @@
+import { memoize } from '../../lib/memoize';
+import { isWrittenDate } from '../cells/dates';
+import type { Concept } from '../cells/lexicon';
+import { isNumberCell } from '../cells/numbers';
 import { cleanText } from '../cells/text';
-import { isKnownHeader } from '../headers/headers';
+import { hasOnlyConcepts, parseHeader } from '../cells/words';
+import { HEADER_SEARCH_ROW_COUNT, isKnownHeader } from '../headers/headers';
 import { type Cell, isFilled, type Sheet, type SheetRow } from '../sheet';
+import { isTagRow } from './tags';
 
 const MAX_UPPER_ROW_COUNT = 3;
-const SUBHEADER = /^(amount|balance|debit|credit|dr|cr|by days|(in|out)wards qty)\.?$/i;
+/** A header can have a few figures, such as a year. */
+const MIN_TEXTS_PER_FIGURE = 4;
+const SUBHEADER_CONCEPTS: Concept[] = [
+  ...(['amount', 'total', 'balance', 'debit', 'credit', 'paid', 'old', 'closing', 'rate', 'charge'] as const),
+  ...(['gross', 'less', 'tare', 'net', 'weight', 'quantity', 'crate', 'piece', 'percent'] as const),
+  ...(['cash', 'cheque', 'transfer', 'bank', 'date', 'number', 'by', 'days'] as const),
+];
+
+function isFigure(cell: Cell): boolean {
+  return isNumberCell(cell) || isWrittenDate(cell);
+}
 
 /** Whether `row`, which is just below the header, holds only the second lines of headers. */
 export function isSubheaderRow(row: SheetRow): boolean {
-  return row.cells.filter(isFilled).every((cell) => SUBHEADER.test(String(cell)));
+  const isSubheader = (cell: Cell): boolean =>
+    !/\d/.test(String(cell)) && hasOnlyConcepts(parseHeader(cell), ...SUBHEADER_CONCEPTS);
+  return row.cells.filter(isFilled).every(isSubheader);
+}
+
+/**
+ * Returns the index of the first row that is most like a header, or -1. Known headers count most, but a row of unknown
+ * words above a row of figures is a header too.
+ */
+export function findHeaderIndex({ rows }: Sheet): number {
+  const tagIndex = rows.slice(0, HEADER_SEARCH_ROW_COUNT).findIndex(isTagRow);
+  if (tagIndex >= 0) return Math.min(tagIndex + 1, rows.length - 1);
+
+  const isKnown = memoize(isKnownHeader);
+  const countFigures = (row: SheetRow | undefined): number => row?.cells.filter(isFigure).length ?? 0;
+  const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row, index) => {
+    const texts = [...new Set(row.cells)].filter((cell) => cleanText(cell) !== '' && !isFigure(cell));
+    if (countFigures(row) * MIN_TEXTS_PER_FIGURE > texts.length) return 0;
+    const knownCount = texts.filter(isKnown).length;
+    // A row of one cell is the title, unless the sheet has nothing better.
+    if (texts.length === 1) return knownCount;
+    return knownCount > 0 || countFigures(rows[index + 1]) > 0 ? knownCount * 3 + texts.length : 0;
+  });
+  const maxScore = Math.max(0, ...scores);
+  return maxScore === 0 ? -1 : scores.indexOf(maxScore);
 }
 
 /** A label that spans several columns is written in the first of them. */
@@ -33,7 +73,7 @@ export function listHeaders({ rows }: Sheet, headerIndex: number, minCount: numb
 
   function listCandidates(text: string, columnIndex: number): Cell[] {
     const subheader = subheaders[columnIndex] ?? '';
-    if (subheader !== '') return [`${getGroupLabel(texts, columnIndex)} ${subheader}`];
+    if (subheader !== '') return [`${getGroupLabel(texts, columnIndex)} ${subheader}`, text, subheader];
     if (text === '') return upperRows.map(({ cells }) => cells[columnIndex] ?? '');
     const isRepeated = texts.indexOf(text) !== texts.lastIndexOf(text);
     return isRepeated ? [`${getGroupLabel(upperRows[0]?.cells ?? [], columnIndex)} ${text}`] : [];

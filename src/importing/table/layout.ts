@@ -1,102 +1,98 @@
-import { memoize } from '../../lib/memoize';
 import type { DateOrder } from '../cells/dates';
-import { parseKeyword, VOUCHER_WORDS } from '../cells/keywords';
 import type { DecimalMark } from '../cells/numbers';
-import {
-  type Field,
-  HEADER_SEARCH_ROW_COUNT,
-  listFields,
-  listHeaderKeys,
-  normalizeHeader,
-  type SheetType,
-} from '../headers/headers';
-import { type Cell, isFilled, type Sheet, type SheetRow } from '../sheet';
-import { listHeaders } from './header-rows';
-import { type Mapping, suggestMapping } from './suggest-mapping';
+import type { Field, SheetType } from '../headers/headers';
+import { type Cell, getMergedCell, isFilled, type Sheet, type SheetRow } from '../sheet';
+import { isTagRow } from './tags';
 
 export interface ColumnFormats {
   dateOrders: Partial<Record<Field, DateOrder>>;
   decimalMarks: Partial<Record<Field, DecimalMark>>;
 }
 
+/** What the owner has decided about a sheet. Everything else is suggested. */
+export interface LayoutChoices {
+  headerIndex?: number;
+  /** By column index. */
+  fields?: Record<number, Field>;
+  formats?: ColumnFormats;
+  /** The customer of a sheet that has no column of names. */
+  customerName?: string;
+}
+
+/** The index of each field's first column. */
+export type Mapping = Partial<Record<Field, number>>;
+
 /** Where a sheet's table is, and what its columns mean. */
 export interface Layout<Type extends SheetType = SheetType> {
   sheet: Sheet;
   sheetType: Type;
+  choices: LayoutChoices;
   /** An index into `sheet.rows`, or -1 if the sheet has no header. */
   headerIndex: number;
   /** One for each column; '' where it has none. */
   headers: string[];
+  /** One for each column; null where nothing suggests one. */
+  fields: (Field | null)[];
   mapping: Mapping;
-  /** The formats that the owner last chose for a sheet with these headers. */
-  savedFormats?: ColumnFormats;
+  /** The columns whose field the owner must choose before the sheet is read. */
+  doubtfulColumns: number[];
+  /** The columns whose field comes from the arithmetic, and not from their header. */
+  inferredColumns: number[];
+}
+
+export function buildMapping(fields: readonly (Field | null)[]): Mapping {
+  return Object.fromEntries(fields.flatMap((field) => (field === null ? [] : [[field, fields.indexOf(field)]])));
+}
+
+export function listColumns(layout: Pick<Layout, 'fields'>, ...fields: Field[]): number[] {
+  return layout.fields.flatMap((field, index) => (field !== null && fields.includes(field) ? [index] : []));
+}
+
+export function hasColumn({ mapping }: Layout, ...fields: Field[]): boolean {
+  return fields.some((field) => mapping[field] !== undefined);
+}
+
+/** Whether the sheet has the figures that make a bill. */
+export function hasBillColumns(layout: Layout): boolean {
+  const hasQuantity = hasColumn(layout, 'quantity', 'grossQuantity');
+  return hasColumn(layout, 'amount', 'total') || (hasQuantity && hasColumn(layout, 'rate'));
+}
+
+/** Returns what is written in the row itself, or '' if `field` has no column. */
+export function getCell({ mapping }: Layout, row: SheetRow, field: Field): Cell {
+  const columnIndex = mapping[field];
+  return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
+}
+
+/** Like `getCell`, but includes a value that the row takes from above it. */
+export function getInheritedCell({ mapping }: Layout, row: SheetRow, field: Field): Cell {
+  const columnIndex = mapping[field];
+  return columnIndex === undefined ? '' : getMergedCell(row, columnIndex);
+}
+
+/** Returns '' if `field` has no column. */
+export function getHeader({ headers, mapping }: Layout, field: Field): string {
+  return headers[mapping[field] ?? -1] ?? '';
+}
+
+export function listTitleRows({ sheet, headerIndex }: Pick<Layout, 'sheet' | 'headerIndex'>): SheetRow[] {
+  return sheet.rows.slice(0, Math.max(headerIndex, 0)).filter((row) => !isTagRow(row));
 }
 
 const SAMPLE_ROW_COUNT = 200;
-const SIDE_HEADER_KEY = /^(debit|credit)(amount)?$/;
-
-function listSampleRows({ sheet, headerIndex }: Pick<Layout, 'sheet' | 'headerIndex'>): SheetRow[] {
-  return sheet.rows.slice(headerIndex + 1, headerIndex + 1 + SAMPLE_ROW_COUNT);
-}
 
 /** Returns the first non-blank values of a column. */
-export function listSampleCells(layout: Pick<Layout, 'sheet' | 'headerIndex'>, columnIndex: number): Cell[] {
-  return listSampleRows(layout)
-    .map((row) => row.cells[columnIndex] ?? '')
-    .filter(isFilled);
+export function listSampleCells({ sheet, headerIndex }: Layout, columnIndex: number): Cell[] {
+  const rows = sheet.rows.slice(headerIndex + 1, headerIndex + 1 + SAMPLE_ROW_COUNT);
+  return rows.map((row) => row.cells[columnIndex] ?? '').filter(isFilled);
 }
 
-/** In Tally's day book a receipt is a credit, but in its cash book a debit. The sheet's own vouchers decide. */
-function correctAmountSide(layout: Layout): Mapping {
-  const { sheetType, headers, mapping } = layout;
-  const { amount: amountIndex, voucherType: typeIndex } = mapping;
-  if (amountIndex === undefined || typeIndex === undefined) return mapping;
-  const sideIndexes = headers.flatMap((header, index) =>
-    SIDE_HEADER_KEY.test(normalizeHeader(header)) ? [index] : [],
-  );
-  if (!sideIndexes.includes(amountIndex)) return mapping;
-  const ownType = sheetType === 'expenses' ? 'inOrOut' : sheetType;
-  const ownRows = listSampleRows(layout).filter(
-    ({ cells }) => parseKeyword(cells[typeIndex] ?? '', VOUCHER_WORDS) === ownType,
-  );
-  const hasAmounts = (index: number): boolean => ownRows.some(({ cells }) => isFilled(cells[index] ?? ''));
-  return { ...mapping, amount: [amountIndex, ...sideIndexes].find(hasAmounts) ?? amountIndex };
-}
-
-/** Returns the first row with the most headers of `sheetType`, or -1 if no row has any. */
-function findHeaderIndex(sheet: Sheet, sheetType: SheetType): number {
-  const headerKeys = new Set(listFields(sheetType).flatMap((field) => listHeaderKeys(sheetType, field)));
-  const isHeader = memoize((cell: Cell) => headerKeys.has(normalizeHeader(cell)));
-  const scores = sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => {
-    const headerCount = new Set(cells.filter(isHeader)).size;
-    // On a tie, a row of one cell is the title.
-    return headerCount > 0 && cells.filter(isFilled).length === 1 ? headerCount - 0.5 : headerCount;
-  });
-  const maxScore = Math.max(...scores);
-  return maxScore === 0 ? -1 : scores.indexOf(maxScore);
-}
-
-export function suggestLayout<Type extends SheetType>(
-  sheet: Sheet,
-  sheetType: Type,
-  headerIndex = findHeaderIndex(sheet, sheetType),
-): Layout<Type> {
-  const sampleRows = listSampleRows({ sheet, headerIndex });
-  const headers = listHeaders(sheet, headerIndex, Math.max(...sampleRows.map(({ cells }) => cells.length)));
-  const mapping = suggestMapping(sheetType, headers, (index) => listSampleCells({ sheet, headerIndex }, index));
-  const layout = { sheet, sheetType, headerIndex, headers, mapping };
-  return { ...layout, mapping: correctAmountSide(layout) };
-}
-
-/** Gives a column to `field`, or to no field if it is null. A field has one column, and a column one field. */
-export function assignColumn(mapping: Mapping, columnIndex: number, field: Field | null): Mapping {
-  const others = Object.fromEntries(Object.entries(mapping).filter(([, index]) => index !== columnIndex));
-  return field === null ? others : { ...others, [field]: columnIndex };
-}
-
-/** Returns the indexes of the columns that have a header or a value. */
+/** Returns the indexes of the columns that have a header, a value or a question. */
 export function listUsedColumns(layout: Layout): number[] {
-  return layout.headers.flatMap((header, index) =>
-    header !== '' || listSampleCells(layout, index).length > 0 ? [index] : [],
+  return [...layout.headers.keys()].filter(
+    (index) =>
+      layout.headers[index] !== '' ||
+      layout.doubtfulColumns.includes(index) ||
+      listSampleCells(layout, index).length > 0,
   );
 }

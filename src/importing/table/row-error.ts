@@ -15,13 +15,13 @@ export type CellProblem =
   | 'otherVoucherType'
   | 'partsMismatch'
   | 'extraCells'
-  | 'openingBalanceExists';
+  | 'discountWithoutBill';
 
 export class CellError extends Error {
   override readonly name = 'CellError';
   readonly problem: CellProblem;
   readonly field: Field | null;
-  /** Set for a column that is read without being mapped to `field`. */
+  /** Defaults to the first column of `field`. */
   readonly columnIndex: number | undefined;
 
   constructor(problem: CellProblem, field: Field | null, columnIndex?: number) {

@@ -1,32 +1,62 @@
+import type { IsoDate } from '../../domain/date';
 import { memoize } from '../../lib/memoize';
-import { processInBatches, type ProgressListener } from '../../lib/progress';
-import { isDateCell } from '../cells/dates';
+import { type DateContext, isDateCell, isWrittenDate } from '../cells/dates';
+import type { Concept } from '../cells/lexicon';
+import { isNumberCell } from '../cells/numbers';
 import { foldText } from '../cells/text';
-import { type Field, normalizeHeader } from '../headers/headers';
-import { type Cell, isFilled, type SheetRow } from '../sheet';
+import { hasConcept, hasOnlyConcepts, parsePhrase, splitWords } from '../cells/words';
+import { type Field, NUMBER_FIELDS } from '../headers/headers';
+import { type Cell, getMergedCell, isFilled, type SheetRow } from '../sheet';
 import { isSubheaderRow } from './header-rows';
-import type { Layout } from './layout';
+import { getCell, hasColumn, type Layout, listColumns, listTitleRows } from './layout';
+
+/** Something about a row that the sheet leaves open, and that the owner is asked to confirm. */
+export type RowDoubt =
+  | { code: 'assumedCustomer' | 'possibleHeading' | 'possibleTotal'; name: string }
+  | { code: 'inheritedCustomer' }
+  // In minor units, or thousandths for a quantity.
+  | { code: 'figureMismatch'; field: Field; stated: number; calculated: number }
+  | { code: 'assumedYear'; example: string; date: IsoDate }
+  | { code: 'swappedDates'; date: IsoDate; swappedDate: IsoDate };
 
 /** The rows below the header, by role. Repeated headers and ruled lines are in none of the lists. */
 export interface Table extends Layout {
   dataRows: SheetRow[];
   totalRows: SheetRow[];
-  /** Headings, footers and balances carried over. */
+  /** Headings, footers and balances that belong to no customer. */
   captionRows: SheetRow[];
-  /** The data rows whose date `inheritDates` filled in. */
+  /** The data rows that take their date from above. */
   inheritedDateRows: SheetRow[];
-  /** The data rows whose date `restoreSwappedDates` changed. */
+  /** The data rows whose day and month were put right. */
   swappedDateRows: SheetRow[];
+  /** By row number. */
+  doubts: Map<number, RowDoubt[]>;
+  dateContext: DateContext;
 }
 
 type RowRole = 'dataRows' | 'totalRows' | 'captionRows' | null;
 
-const TOTAL_LABEL = /^((grand|gr?|sub|net|day|daily|page|bill|month|monthly)[ .-]*)?totals?\W*$/;
-/** Also "March total" and "Total for March", but not the customer "Total Fish Mart". */
-const LOOSE_TOTAL_LABEL =
-  /(^|\s|sub-?)totals?(\W*$| ?[:(]| (for|of|amount|sales|receipts|payments|expenses|outstanding|balance|dues?)\b)/;
-const BALANCE_LABEL =
-  /^(to |by )?(((opening|closing|op|cl|old|previous)\.? ?)?bal(ance)?|cash in hand|(balance |bal )?([bc]\/[fd]|(brought|carried) (forward|over)))\W*$/;
+const MAX_LABEL_LENGTH = 50;
+const TOTAL_MODIFIERS: Concept[] = [
+  'net',
+  'days',
+  'time',
+  'unrelated',
+  'bill',
+  'amount',
+  'rupee',
+  'sale',
+  'receipt',
+  'payment',
+  'paid',
+  'expense',
+  'pending',
+  'balance',
+  'due',
+  'udhar',
+];
+/** "Beach route total" and "Total for Ravi", but not the customer "Total Fish Mart". */
+const LOOSE_TOTAL_LABEL = /(^|\s|sub-?)totals?(\W*$| ?[:(]| (for|of)\b)/;
 /** Below it a bank lists balances and counts, in columns that have nothing to do with the header. */
 const STATEMENT_SUMMARY = /^(statement|account) summary\W*$/i;
 const UNIT_LABEL =
@@ -36,33 +66,54 @@ const RULED_LINE = /^[0\s!-/:-@[-`{-~–—]*$/;
 const FOOTER = /^((report )?(generated|printed|exported|prepared) (on|by|at)\b|page \d|\W*end of |\*|note ?:)/;
 const DITTO_MARK = /^("|''|,,|〃|”|-do-|do\.?|ditto)$/i;
 
-/** Returns '' if `field` has no column. */
-export function getCell({ mapping }: Layout, row: SheetRow, field: Field): Cell {
-  const columnIndex = mapping[field];
-  return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
-}
-
-/** Returns '' if `field` has no column. */
-export function getHeader({ headers, mapping }: Layout, field: Field): string {
-  return headers[mapping[field] ?? -1] ?? '';
+/** Recognizes a label that stands where a name or an item would: "Total", "Opening balance", "Balance c/f". */
+export function parseRowLabel(cell: Cell): 'total' | 'opening' | 'closing' | null {
+  if (cell === '' || typeof cell === 'number' || cell.length > MAX_LABEL_LENGTH) return null;
+  const phrase = parsePhrase(cell);
+  if (hasConcept(phrase, 'total', 'subtotal')) {
+    return hasOnlyConcepts(phrase, 'total', 'subtotal', ...TOTAL_MODIFIERS) ? 'total' : null;
+  }
+  if (/^cash in hand\W*$/i.test(cell)) return 'closing';
+  const isBalance = hasOnlyConcepts(
+    phrase,
+    'old',
+    'closing',
+    'balance',
+    'due',
+    'pending',
+    'amount',
+    'by',
+    'asOf',
+    'time',
+  );
+  // Two or three letters alone, such as "OP", are someone's initials.
+  if (!isBalance || /^[a-z. ]{2,4}$/i.test(cell) || !hasConcept(phrase, 'old', 'closing', 'balance')) return null;
+  return hasConcept(phrase, 'old') ? 'opening' : 'closing';
 }
 
 function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
   const { sheet, sheetType, headerIndex, headers, mapping } = layout;
   const subjectField = ({ expenses: 'category', bank: 'note' } as Record<string, Field>)[sheetType] ?? 'customer';
+  const detailField = hasColumn(layout, 'item') || hasColumn(layout, subjectField) ? 'item' : 'note';
   const joinCells = (row: SheetRow): string => row.cells.filter(isFilled).join();
-  const titles = new Set(sheet.rows.slice(0, Math.max(headerIndex, 0)).map(joinCells));
-  const getHeaderKey = memoize(normalizeHeader);
+  const titles = new Set(listTitleRows(layout).map(joinCells));
+  const getWords = memoize((cell: Cell) => splitWords(cell).join());
   const isDate = memoize(isDateCell);
-  const getLabelRole = memoize((cell: Cell): RowRole => {
-    const text = foldText(cell);
-    if (TOTAL_LABEL.test(text)) return 'totalRows';
-    return BALANCE_LABEL.test(text) ? 'captionRows' : null;
-  });
+  const getLabel = memoize(parseRowLabel);
+  const holdsEntries = sheetType === 'sales' || sheetType === 'payments';
+  const isOpeningRow = createOpeningRowTest(layout);
 
   function isRepeatedHeader({ cells }: SheetRow): boolean {
-    const isSame = (index: number): boolean => getHeaderKey(cells[index] ?? '') === getHeaderKey(headers[index] ?? '');
-    return headerIndex >= 0 && Object.values(mapping).every(isSame);
+    const isSame = (index: number): boolean => getWords(cells[index] ?? '') === getWords(headers[index] ?? '');
+    return headerIndex >= 0 && Object.values(mapping).every(isSame) && !cells.some(isNumberCell);
+  }
+
+  /** An opening balance among a customer's entries is data. In the place of a name it belongs to nobody. */
+  function classifyByLabel(row: SheetRow): RowRole {
+    const subjectLabel = getLabel(getCell(layout, row, subjectField));
+    const detailLabel = getLabel(getCell(layout, row, detailField));
+    if (subjectLabel === 'total' || detailLabel === 'total') return 'totalRows';
+    return subjectLabel !== null || detailLabel === 'closing' ? 'captionRows' : 'dataRows';
   }
 
   function classifyUndatedRow(row: SheetRow): RowRole {
@@ -73,32 +124,45 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
     if (isBelowHeader && (isSubheaderRow(row) || texts.every((text) => UNIT_LABEL.test(text)))) return null;
 
     const subject = foldText(getCell(layout, row, subjectField));
-    const labels = subject === '' ? texts : [subject, foldText(getCell(layout, row, 'date'))];
+    const labels = subject === '' ? texts : [subject, foldText(getCell(layout, row, 'date')), texts[0] ?? ''];
     const hasPhone = isFilled(getCell(layout, row, 'phone'));
-    if (!hasPhone && labels.some((label) => LOOSE_TOTAL_LABEL.test(label))) return 'totalRows';
-    if (TOTAL_LABEL.test(texts[0] ?? '')) return 'totalRows';
-    if (labels.some((label) => BALANCE_LABEL.test(label))) return 'captionRows';
-    const isLoneText = texts.length === 1 && /[^\d\s.,-]{3}/.test(joined) && !isFilled(getCell(layout, row, 'item'));
-    // A customer's row can be a name alone.
-    return isLoneText && (sheetType !== 'customers' || FOOTER.test(texts[0] ?? '')) ? 'captionRows' : 'dataRows';
+    if (labels.some((label) => getLabel(label) === 'total' || (!hasPhone && LOOSE_TOTAL_LABEL.test(label)))) {
+      return 'totalRows';
+    }
+    if (holdsEntries && isOpeningRow(row)) return 'dataRows';
+    if (labels.some((label) => getLabel(label) !== null)) return 'captionRows';
+    const isLoneText = texts.length === 1 && /[^\d\s.,/-]{3}/.test(joined);
+    // A customer's row can be a name alone, and a line whose figures are missing an item alone.
+    if (sheetType === 'customers') return isLoneText && FOOTER.test(texts[0] ?? '') ? 'captionRows' : 'dataRows';
+    // In a sheet of ledgers, a row without figures starts the next customer's.
+    const hasFigures = listColumns(layout, ...NUMBER_FIELDS).some(
+      (index) => isNumberCell(row.cells[index] ?? '') && !/\d{10}/.test(String(row.cells[index])),
+    );
+    if (
+      holdsEntries &&
+      !hasColumn(layout, 'customer') &&
+      !hasFigures &&
+      !row.cells.every((cell) => cell === '' || isNumberCell(cell))
+    )
+      return 'captionRows';
+    const isLoneItem = isFilled(getCell(layout, row, 'item'));
+    return (isLoneText && !isLoneItem) || (texts.length === 1 && isWrittenDate(joined)) ? 'captionRows' : 'dataRows';
   }
 
   let isInSummary = false;
   return (row) => {
+    const date = getCell(layout, row, 'date');
     if (sheetType === 'bank') {
-      // A balance such as 45000 would pass for a date's serial number, so only a written date ends the summary.
-      const date = getCell(layout, row, 'date');
       if (row.cells.some((cell) => STATEMENT_SUMMARY.test(String(cell)))) isInSummary = true;
-      else if (isDate(date) && !/^[\d,]+(\.\d+)?$/.test(String(date))) isInSummary = false;
+      else if (isInSummary && isWrittenDate(date)) isInSummary = false;
       if (isInSummary) return 'captionRows';
     }
-    if (!isDate(getCell(layout, row, 'date'))) return classifyUndatedRow(row);
-    if (getLabelRole(getCell(layout, row, 'item')) === 'totalRows') return 'totalRows';
-    return getLabelRole(getCell(layout, row, subjectField)) ?? 'dataRows';
+    if (!isDate(date)) return classifyUndatedRow(row);
+    return row.cells.every((cell) => cell === '' || cell === date) ? 'captionRows' : classifyByLabel(row);
   };
 }
 
-function isDittoMark(cell: Cell): boolean {
+export function isDittoMark(cell: Cell): boolean {
   return typeof cell === 'string' && cell.length <= 5 && DITTO_MARK.test(cell);
 }
 
@@ -110,7 +174,8 @@ function resolveDittoMarks(row: SheetRow, previousRow: SheetRow | undefined): Sh
   };
 }
 
-export async function extractTable(layout: Layout, onProgress?: ProgressListener): Promise<Table> {
+/** Returns an empty table, and a function that sorts the next rows of the sheet into it. */
+export function createTable(layout: Layout): { table: Table; appendRows: (rows: SheetRow[]) => void } {
   const table: Table = {
     ...layout,
     dataRows: [],
@@ -118,16 +183,33 @@ export async function extractTable(layout: Layout, onProgress?: ProgressListener
     captionRows: [],
     inheritedDateRows: [],
     swappedDateRows: [],
+    doubts: new Map(),
+    dateContext: { isDate1904: layout.sheet.isDate1904 },
   };
   const classifyRow = createRowClassifier(layout);
-  function appendRow(row: SheetRow): void {
-    const role = classifyRow(row);
-    if (role !== null) table[role].push(resolveDittoMarks(row, table.dataRows.at(-1)));
+  function appendRows(rows: SheetRow[]): void {
+    for (const row of rows) {
+      const role = classifyRow(row);
+      if (role !== null) table[role].push(resolveDittoMarks(row, table.dataRows.at(-1)));
+    }
   }
-  await processInBatches(
-    layout.sheet.rows.slice(layout.headerIndex + 1),
-    (rows) => rows.forEach(appendRow),
-    onProgress,
-  );
-  return table;
+  return { table, appendRows };
+}
+
+export function addDoubt(table: Table, row: SheetRow, doubt: RowDoubt): void {
+  table.doubts.set(row.rowNumber, [...(table.doubts.get(row.rowNumber) ?? []), doubt]);
+}
+
+export function listDistinctCells({ dataRows }: Table, columnIndex: number): Cell[] {
+  const cells = new Set<Cell>();
+  for (const row of dataRows) cells.add(getMergedCell(row, columnIndex));
+  cells.delete('');
+  return [...cells];
+}
+
+/** Returns a function that tells whether a row of entries states a customer's earlier balance. */
+export function createOpeningRowTest(layout: Layout): (row: SheetRow) => boolean {
+  const columnIndexes = listColumns(layout, 'item', 'note', 'voucherType', 'date');
+  const isOpeningLabel = memoize((cell: Cell) => parseRowLabel(cell) === 'opening');
+  return ({ cells }) => columnIndexes.some((index) => isOpeningLabel(cells[index] ?? ''));
 }

@@ -3,12 +3,14 @@ import type { EnglishCatalog, Translator } from '../../text/translator';
 import type { Field, SheetType } from '../headers/headers';
 import type { Cell } from '../sheet';
 
-const LABEL_VARIANTS: Partial<Record<SheetType, Partial<Record<Field, keyof EnglishCatalog['importFieldVariants']>>>> =
-  {
-    customers: { customer: 'name', credit: 'advance', date: 'balanceDate', dueDate: 'owingSince' },
-    expenses: { method: 'cashOrBank' },
-    bank: { note: 'narration', balance: 'runningBalance' },
-  };
+type LabelVariants = Partial<Record<Field, keyof EnglishCatalog['importFieldVariants']>>;
+
+const LABEL_VARIANTS: Partial<Record<SheetType, LabelVariants>> = {
+  customers: { customer: 'name', balance: 'openingBalance', amount: 'bought', balanceSide: 'side', date: 'balanceDate', dueDate: 'owingSince' },
+  payments: { paid: 'amountReceived', amount: 'billAmount' },
+  expenses: { method: 'cashOrBank' },
+  bank: { note: 'narration' },
+};
 
 export function getFieldLabel(t: Translator, sheetType: SheetType, field: Field): string {
   const variant = LABEL_VARIANTS[sheetType]?.[field];
@@ -25,7 +27,13 @@ export function getColumnName(t: Translator, headers: readonly string[], columnI
 
 const MAX_SAMPLE_LENGTH = 110;
 
+/** Cuts at a space where there is one, so that no syllable is split. */
+export function shortenText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const spaceIndex = text.lastIndexOf(' ', maxLength);
+  return `${text.slice(0, spaceIndex > 0 ? spaceIndex : maxLength)}…`;
+}
+
 export function describeCells(cells: readonly Cell[]): string {
-  const text = joinDetails(...cells.map(String));
-  return text.length > MAX_SAMPLE_LENGTH ? `${text.slice(0, MAX_SAMPLE_LENGTH)}…` : text;
+  return shortenText(joinDetails(...cells.map(String)), MAX_SAMPLE_LENGTH);
 }

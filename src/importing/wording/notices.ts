@@ -1,24 +1,33 @@
-import type { ImportType } from '../../books/import-tables';
+import { RECORD_KINDS, type RecordKind } from '../../books/import-tables';
 import type { Currency } from '../../domain/currency';
+import { groupBy, sumBy } from '../../lib/collections';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import type { Translator } from '../../text/translator';
-import type { ImportPlan } from '../plan/plan-import';
-import { isSkipping } from '../plan/questions';
+import { countCorrections, type ImportPlan, type SheetError } from '../plan/plan-import';
+import type { PlannedRecord } from '../plan/plan-record';
+import { isSkipping, type SheetRows } from '../plan/questions';
 import type { Defaults } from '../records/options';
-import { CONFIRMED_AFTER_DAYS } from '../records/payments';
+import { CONFIRMED_AFTER_DAYS, isImpliedPayment } from '../records/payments';
 import type { TotalCheck } from '../records/total-check';
-import type { SheetRow } from '../sheet';
 import type { FormatAssumption } from '../table/column-formats';
-import { type Layout, listUsedColumns } from '../table/layout';
-import { listCategoryColumns, listExtraTransferColumns } from '../table/part-columns';
+import { hasBillColumns, type Layout, listColumns, listUsedColumns } from '../table/layout';
 import type { Table } from '../table/table';
-import { getColumnName } from './columns';
+import { getColumnName, getFieldLabel } from './columns';
 import { describeRowError, describeRows, getFieldColumnName, type RowMessage } from './problems';
-import { describeQuestion } from './questions';
+import { addSheetName, describeQuestion } from './questions';
 
-export function formatRecordCount(t: Translator, count: number, sheetType: ImportType): string {
-  return t(`recordCounts.${sheetType}`, { count });
+/** "3 bills", "2 payments", "1 correction" */
+export function listRecordCounts(t: Translator, counts: Partial<Record<RecordKind | 'correction', number>>): string[] {
+  return [...RECORD_KINDS, 'correction' as const].flatMap((kind) => {
+    const count = counts[kind] ?? 0;
+    return count === 0 ? [] : t(`recordCounts.${kind}`, { count });
+  });
+}
+
+export function countPlannedRecords(plan: ImportPlan): Partial<Record<RecordKind | 'correction', number>> {
+  const counts = Object.entries(plan.totals).map(([kind, { count }]) => [kind, count]);
+  return { ...Object.fromEntries(counts), ...(countCorrections(plan) > 0 && { correction: countCorrections(plan) }) };
 }
 
 export function describeAssumption(t: Translator, assumption: FormatAssumption, layout: Layout): RowMessage {
@@ -59,27 +68,42 @@ export function describeTotalCheck(
   return `${finding} ${t(isExplained ? 'importNotices.totalExplained' : 'importNotices.totalUnexplained')}`;
 }
 
-/** Says which parts of the sheet were not read. */
+function describeInferredColumn(t: Translator, { sheetType, headers, fields }: Table, columnIndex: number): RowMessage {
+  const column = getColumnName(t, headers, columnIndex);
+  const label = getFieldLabel(t, sheetType, fields[columnIndex] ?? 'ignored');
+  return {
+    title: t('importNotices.inferredColumn', { column, label }),
+    message: t('importNotices.inferredColumnMessage'),
+  };
+}
+
+/** Says what was read otherwise than it is written, and which parts of the sheet were not read. */
 export function listTableNotices(t: Translator, table: Table): RowMessage[] {
-  const { headers, mapping, captionRows, inheritedDateRows, swappedDateRows } = table;
-  const categoryColumns = listCategoryColumns(table);
-  const usedColumns = [...Object.values(mapping), ...categoryColumns, ...listExtraTransferColumns(table)];
-  const getName = (columnIndex: number): string => getColumnName(t, headers, columnIndex);
-  const ignoredNames = listUsedColumns(table)
-    .filter((columnIndex) => !usedColumns.includes(columnIndex))
-    .map(getName);
+  const { headers, fields, captionRows, inheritedDateRows, swappedDateRows } = table;
+  const describeColumns = (
+    key: 'ignoredColumns' | 'categoryColumns' | 'chargeColumns',
+    columnIndexes: number[],
+  ): RowMessage | false =>
+    columnIndexes.length > 0 && {
+      title: t(`importNotices.${key}`, { count: columnIndexes.length }),
+      message: columnIndexes.map((columnIndex) => getColumnName(t, headers, columnIndex)).join(', '),
+    };
   return [
-    ignoredNames.length > 0 && {
-      title: t('importNotices.ignoredColumns', { count: ignoredNames.length }),
-      message: ignoredNames.join(', '),
-    },
+    ...table.inferredColumns.map((columnIndex) => describeInferredColumn(t, table, columnIndex)),
+    table.sheetType === 'payments' &&
+      hasBillColumns(table) && {
+        title: t('importNotices.billsOmitted'),
+        message: t('importNotices.billsOmittedMessage'),
+      },
+    describeColumns(
+      'ignoredColumns',
+      listUsedColumns(table).filter((columnIndex) => (fields[columnIndex] ?? 'ignored') === 'ignored'),
+    ),
+    describeColumns('categoryColumns', listColumns(table, 'categoryAmount')),
+    describeColumns('chargeColumns', listColumns(table, 'charge')),
     captionRows.length > 0 && {
       title: t('importNotices.captionRows', { count: captionRows.length }),
       message: describeRows(t, captionRows),
-    },
-    categoryColumns.length > 0 && {
-      title: t('importNotices.categoryColumns', { count: categoryColumns.length }),
-      message: categoryColumns.map(getName).join(', '),
     },
     inheritedDateRows.length > 0 && {
       title: t('importNotices.inheritedDates', { count: inheritedDateRows.length }),
@@ -92,37 +116,79 @@ export function listTableNotices(t: Translator, table: Table): RowMessage[] {
   ].filter((notice) => notice !== false);
 }
 
-/** Says what the import does to the accepted records beyond copying them. */
-export function listPlanNotices(t: Translator, { accepted }: ImportPlan): RowMessage[] {
-  const confirmed = accepted.filter(({ record }) => record.kind === 'payment' && record.confirmedOn !== null);
-  const rounded = accepted.filter(({ record }) => record.kind === 'sale' && record.bill.roundOff !== 0);
-  const updated = accepted.filter(({ record, customer }) => record.kind === 'customer' && (customer?.id ?? 0) > 0);
+/** Says what the import does beyond copying the rows. A notice that several sheets share is given once. */
+export function listPlanNotices(t: Translator, plan: ImportPlan): RowMessage[] {
+  const count = (test: (planned: PlannedRecord) => boolean): number =>
+    sumBy(plan.accepted, (planned) => Number(test(planned)));
+  const confirmedCount = count(({ record }) => record.kind === 'payment' && record.confirmedOn !== null);
+  const impliedCount = count(({ record }) => record.kind === 'payment' && isImpliedPayment(record));
+  const roundedCount = count(({ record }) => record.kind === 'sale' && record.bill.roundOff !== 0);
+  const updatedCount = count(({ record, customer }) => record.kind === 'customer' && (customer?.id ?? 0) > 0);
+
+  const sheetNotices = plan.readings.flatMap(({ source }) =>
+    listTableNotices(t, source).map((notice) => ({ source, notice })),
+  );
+  const distinctNotices = [...groupBy(sheetNotices, ({ notice }) => notice.title + notice.message).values()].flatMap(
+    ([first, second]) => {
+      if (!first) return [];
+      return second
+        ? first.notice
+        : { ...first.notice, title: addSheetName(t, plan, first.source, first.notice.title) };
+    },
+  );
   return [
-    confirmed.length > 0 && {
-      title: t('importNotices.confirmed', { count: confirmed.length }),
+    impliedCount > 0 && {
+      title: t('importNotices.implied', { count: impliedCount }),
+      message: t('importNotices.impliedMessage'),
+    },
+    confirmedCount > 0 && {
+      title: t('importNotices.confirmed', { count: confirmedCount }),
       message: t('importNotices.confirmedMessage', { count: CONFIRMED_AFTER_DAYS }),
     },
-    rounded.length > 0 && {
-      title: t('importNotices.rounded', { count: rounded.length }),
+    roundedCount > 0 && {
+      title: t('importNotices.rounded', { count: roundedCount }),
       message: t('importNotices.roundedMessage'),
     },
-    updated.length > 0 && {
-      title: t('importNotices.updated', { count: updated.length }),
+    updatedCount > 0 && {
+      title: t('importNotices.updated', { count: updatedCount }),
       message: t('importNotices.updatedMessage'),
     },
+    ...distinctNotices,
   ].filter((notice) => notice !== false);
 }
 
+export interface PlanCheck {
+  message: string;
+  isPassed: boolean;
+}
+
+/** Compares the result with the file's own totals and balances. */
+export function listPlanChecks(t: Translator, plan: ImportPlan): PlanCheck[] {
+  const totalChecks = plan.readings.flatMap(({ source, totalCheck }) => {
+    if (!totalCheck) return [];
+    const message = describeTotalCheck(t, totalCheck, source.currency);
+    return { message: addSheetName(t, plan, source, message), isPassed: totalCheck.difference === 0 };
+  });
+  const stated = plan.balances.filter(({ statedBalance }) => statedBalance !== null);
+  const differingCount = stated.filter(({ balance, statedBalance }) => balance !== statedBalance).length;
+  const balanceMessage =
+    differingCount === 0
+      ? t('importNotices.balancesAgree')
+      : t('importNotices.balancesDiffer', { count: differingCount });
+  return [...totalChecks, ...(stated.length > 0 ? [{ message: balanceMessage, isPassed: differingCount === 0 }] : [])];
+}
+
+export function describeSheetError(t: Translator, plan: ImportPlan, error: SheetError): RowMessage {
+  const { title, message } = describeRowError(t, error, error.source);
+  return { title: addSheetName(t, plan, error.source, title), message };
+}
+
 /** Returns every group of rows that an error or a question leaves out, with the reason. */
-export function listSkippedRows(
-  t: Translator,
-  { reading: { source }, errors, questions }: ImportPlan,
-): (RowMessage & { rows: SheetRow[] })[] {
+export function listSkippedRows(t: Translator, plan: ImportPlan): (RowMessage & { groups: SheetRows[] })[] {
   return [
-    ...errors.map((error) => ({ ...describeRowError(t, error, source), rows: error.rows })),
-    ...questions.filter(isSkipping).map((question) => ({
-      ...describeQuestion(t, question, source.currency),
-      rows: question.records.flatMap((record) => record.rows),
-    })),
+    ...plan.errors.map((error) => ({ ...describeSheetError(t, plan, error), groups: [error] })),
+    ...plan.questions
+      .filter(isSkipping)
+      .map((question) => ({ ...describeQuestion(t, plan, question), groups: question.groups })),
   ];
 }

@@ -1,21 +1,28 @@
 import type { Currency } from '../../domain/currency';
 import type { Translator } from '../../text/translator';
 import { describeViolation } from '../../text/violations';
+import { listMissingFields } from '../columns/suggest-layout';
 import type { Field } from '../headers/headers';
-import type { SheetRow } from '../sheet';
+import { getMergedCell, type SheetRow } from '../sheet';
 import type { Layout } from '../table/layout';
 import type { RowError } from '../table/row-error';
-import { getColumnName, getFieldLabel } from './columns';
+import { getColumnName, getFieldLabel, shortenText } from './columns';
 
 const MAX_QUOTED_LENGTH = 40;
 
-export function describeMissingFields(t: Translator, { sheetType }: Layout, fields: readonly Field[]): string {
-  const labels = fields.map((field) =>
+/** Returns what the owner must settle before the sheet can be read. */
+export function listLayoutProblems(t: Translator, layout: Layout): string[] {
+  const { sheetType, headers, doubtfulColumns } = layout;
+  const names = doubtfulColumns.map((columnIndex) => getColumnName(t, headers, columnIndex));
+  const labels = listMissingFields(layout).map((field) =>
     sheetType === 'sales' && field === 'amount'
       ? t('importFieldVariants.amountOrRate')
       : getFieldLabel(t, sheetType, field),
   );
-  return t('fileProblems.missingColumns', { labels: labels.join(', ') });
+  return [
+    labels.length > 0 && t('layoutProblems.missingColumns', { labels: labels.join(', ') }),
+    names.length > 0 && t('layoutProblems.doubtfulColumns', { count: names.length, names: names.join(', ') }),
+  ].filter((problem) => problem !== false);
 }
 
 /** Returns the sheet's own name for the column of `field`. */
@@ -44,9 +51,8 @@ export interface RowMessage {
 export function describeRowError(t: Translator, error: RowError, source: Layout & { currency: Currency }): RowMessage {
   const { row, rows, field, columnIndex } = error;
   const mapping = field === null || columnIndex === undefined ? source.mapping : { [field]: columnIndex };
-  const cell = field === null ? '' : String(row.cells[mapping[field] ?? -1] ?? '');
-  const shortCell = cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell;
-  const reason = describeCause(t, error, shortCell, source.currency);
+  const cell = field === null ? '' : String(getMergedCell(row, mapping[field] ?? -1));
+  const reason = describeCause(t, error, shortenText(cell, MAX_QUOTED_LENGTH), source.currency);
   const rowName = describeRows(t, [row]);
   return {
     title:

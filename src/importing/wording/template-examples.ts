@@ -40,16 +40,16 @@ export function getTemplateExamples(t: Translator): Record<ImportType, Partial<R
       },
     ],
     payments: [
-      { ...EXAMPLE_PAYMENT, amount: 500, method: 'Cash', place: 'Field' },
+      { ...EXAMPLE_PAYMENT, paid: 500, method: 'Cash', place: 'Field' },
       {
         ...EXAMPLE_PAYMENT,
-        amount: 3000,
+        paid: 3000,
         method: 'Cheque',
         chequeNumber: '004417',
         bank: 'SBI',
         chequeDate: '12 Mar 2026',
       },
-      { ...EXAMPLE_PAYMENT, amount: 740, method: 'UPI', reference: '607011110002' },
+      { ...EXAMPLE_PAYMENT, paid: 740, method: 'UPI', reference: '607011110002' },
     ],
     expenses: [
       { date: '5 Mar 2026', category: 'Ice', amount: 800, method: 'Cash', note: t('importFiles.noteExample') },

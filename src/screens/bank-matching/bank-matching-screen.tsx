@@ -1,6 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
-import { listMissingFields, saveMapping } from '../../importing/table/choose-layout';
+import { saveMapping } from '../../importing/columns/saved-mappings';
+import { listMissingFields } from '../../importing/columns/suggest-layout';
 import { BlankScreen } from '../../ui/blank-screen';
 import { EmptyState } from '../../ui/empty-state';
 import { useTranslator } from '../../ui/use-translator';

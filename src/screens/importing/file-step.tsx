@@ -11,6 +11,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { usePorts } from '../common/services';
 import { useAction } from '../common/use-action';
+import { useKeepAwake } from '../common/use-keep-awake';
 import { LabelledProgress } from './step-screen';
 
 export interface PickedFile {
@@ -42,6 +43,7 @@ export function FileStep({ onRead, children, ...screenProps }: FileStepProps): R
 
   const onProgressShownRef = useRef<() => void>(undefined);
   const isReading = fraction !== null;
+  useKeepAwake(isReading);
   useEffect(() => {
     if (isReading) onProgressShownRef.current?.();
   }, [isReading]);

@@ -23,7 +23,7 @@ function TemplateButtons(): ReactNode {
         {IMPORT_TYPES.map((sheetType) => (
           <Button
             key={sheetType}
-            variant="outline"
+            variant="secondary"
             icon={Download}
             label={t(`sheetTypes.${sheetType}`)}
             accessibilityLabel={t(`importFiles.templateNames.${sheetType}`)}

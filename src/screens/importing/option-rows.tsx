@@ -36,18 +36,17 @@ function ChangeRow({ title, message, onPress }: RowMessage & { onPress: () => vo
   return <ListRow title={title} subtitle={message} actions={button} />;
 }
 
-function invertAssumption(options: ReadOptions, assumption: FormatAssumption): ReadOptions {
+function invertAssumption(options: ReadOptions, assumption: FormatAssumption): Partial<ReadOptions> {
   if (assumption.code === 'dateOrder') {
     const order = assumption.order === 'dayFirst' ? 'monthFirst' : 'dayFirst';
-    return { ...options, dateOrders: { ...options.dateOrders, [assumption.field]: order } };
+    return { dateOrders: { ...options.dateOrders, [assumption.field]: order } };
   }
   return {
-    ...options,
     decimalMarks: { ...options.decimalMarks, [assumption.field]: assumption.mark === '.' ? ',' : '.' },
   };
 }
 
-function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: keyof Defaults }): ReactNode {
+function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: keyof Defaults; options: ReadOptions }): ReactNode {
   const t = useTranslator();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
@@ -55,7 +54,7 @@ function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: k
   const closeSheet = (): void => setIsOpen(false);
 
   function selectValue(value: string): void {
-    onOptionsChange({ ...options, [name]: value });
+    onOptionsChange({ [name]: value });
     closeSheet();
   }
 
@@ -87,26 +86,23 @@ function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: k
   );
 }
 
-/** Returns a row for each format and default that the reading assumed, as children for a `RowGroup`. */
-export function renderOptionRows(
-  t: Translator,
-  source: Source,
-  { options, onOptionsChange }: OptionsState,
-): ReactNode[] {
-  return [
-    ...source.assumptions.map((assumption) => (
-      <ChangeRow
-        key={assumption.field}
-        {...describeAssumption(t, assumption, source)}
-        onPress={() => onOptionsChange(invertAssumption(options, assumption))}
-      />
-    )),
-    ...[...source.usedDefaults].map((name) => (
-      <DefaultRow key={name} name={name} options={options} onOptionsChange={onOptionsChange} />
-    )),
-  ];
+/** Returns a row for each format and default that a file's sheets assumed, as children for a `RowGroup`. */
+export function renderOptionRows(t: Translator, sources: Source | Source[], { onOptionsChange }: OptionsState): ReactNode[] {
+  const rowsByKey = new Map<string, ReactNode>();
+  for (const source of [sources].flat()) {
+    const { options } = source;
+    for (const assumption of source.assumptions) {
+      const onPress = (): void => onOptionsChange(invertAssumption(options, assumption));
+      const key = `format ${assumption.field}`;
+      rowsByKey.set(key, <ChangeRow key={key} {...describeAssumption(t, assumption, source)} onPress={onPress} />);
+    }
+    for (const name of source.usedDefaults) {
+      rowsByKey.set(name, <DefaultRow key={name} name={name} options={options} onOptionsChange={onOptionsChange} />);
+    }
+  }
+  return [...rowsByKey.values()];
 }
 
 export function renderNoticeRows(notices: RowMessage[]): ReactNode[] {
-  return notices.map(({ title, message }) => <ListRow key={title} title={title} subtitle={message} />);
+  return notices.map(({ title, message }) => <ListRow key={title + message} title={title} subtitle={message} />);
 }

@@ -1,35 +1,46 @@
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import type { ImportBatch } from '../../books/import-tables';
-import { listImports } from '../../books/imports/import-history';
-import { undoImport } from '../../books/imports/undo-import';
-import { formatRecordCount } from '../../importing/wording/notices';
-import { reportProgress } from '../../lib/progress';
+import { listImports, type PastImport } from '../../books/imports/import-history';
+import { listEntriesLostByUndo, undoImport } from '../../books/imports/undo-import';
+import { listRecordCounts } from '../../importing/wording/notices';
 import { formatDateTime } from '../../text/format-date';
 import { formatBalance } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
+import type { Translator } from '../../text/translator';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Section } from '../../ui/layout';
+import { RowGroup, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { CheckRow } from '../../ui/toggle-row';
 import { useTranslator } from '../../ui/use-translator';
+import { EntryRow } from '../common/entry-row';
 import { FormSheet } from '../common/form-containers';
 import { ReasonField } from '../common/reason-field';
 import { useBooks, useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
+import { useKeepAwake } from '../common/use-keep-awake';
 import { LabelledProgress } from './step-screen';
 
-function UndoSheet({ batch, onClose }: { batch: ImportBatch; onClose: () => void }): ReactNode {
+function describeContent(t: Translator, { recordCounts, correctionCount }: PastImport): string {
+  return joinDetails(...listRecordCounts(t, { ...recordCounts, correction: correctionCount }));
+}
+
+function UndoSheet({ batch, onClose }: { batch: PastImport; onClose: () => void }): ReactNode {
   const t = useTranslator();
   const books = useBooks();
+  const lostEntries = useBooksQuery(listEntriesLostByUndo, batch.id) ?? [];
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
   const [fraction, setFraction] = useState(0);
   const form = useForm({ defaultValues: { reason: '' } });
-  const onProgress = (value: number): Promise<void> => reportProgress(setFraction, value);
+  const acknowledgedIds = isAcknowledged ? lostEntries.map(({ id }) => id) : [];
   const action = useFormAction(form, {
-    execute: ({ reason }, decisions) => books.write(undoImport, { importId: batch.id, reason, decisions, onProgress }),
+    execute: ({ reason }, decisions) =>
+      books.write(undoImport, { importId: batch.id, reason, decisions, acknowledgedIds, onProgress: setFraction }),
     onSuccess: onClose,
   });
+  useKeepAwake(action.isRunning);
   return (
     <FormSheet
       title={t('importing.undoTitle')}
@@ -39,10 +50,19 @@ function UndoSheet({ batch, onClose }: { batch: ImportBatch; onClose: () => void
       footer={action.isRunning && <LabelledProgress label={t('importing.undoing')} fraction={fraction} />}
       onClose={onClose}
     >
-      <Text>
-        {t(`importing.undoMessages.${batch.sheetType}`, { count: batch.recordCount, fileName: batch.fileName })}
-      </Text>
-      <Text>{t('importing.undoEffects')}</Text>
+      <Text variant="strong">{describeContent(t, batch)}</Text>
+      <Text>{t('importing.undoMessage', { fileName: batch.fileName })}</Text>
+      {lostEntries.length > 0 && (
+        <>
+          <Banner tone="warning" message={t('importing.undoLosses', { count: lostEntries.length })} />
+          <RowGroup>
+            {lostEntries.map((entry) => (
+              <EntryRow key={entry.id} entry={entry} showsCustomer />
+            ))}
+            <CheckRow title={t('importing.undoAcknowledgement')} value={isAcknowledged} onChange={setIsAcknowledged} />
+          </RowGroup>
+        </>
+      )}
       <ReasonField form={form} name="reason" suggestions={['wrongFile', 'wrongColumns', 'willImportAgain']} />
     </FormSheet>
   );
@@ -53,10 +73,10 @@ export function PastImports(): ReactNode {
   const currency = useCurrency();
   const today = useToday();
   const batches = useBooksQuery(listImports);
-  const [batchToUndo, setBatchToUndo] = useState<ImportBatch | null>(null);
+  const [batchToUndo, setBatchToUndo] = useState<PastImport | null>(null);
 
-  function renderBatch(batch: ImportBatch): ReactNode {
-    const { id, fileName, sheetType, recordCount, amount, importedAt, undoneAt } = batch;
+  function renderBatch(batch: PastImport): ReactNode {
+    const { id, fileName, recordCounts, amount, importedAt, undoneAt } = batch;
     const undoButton = (
       <Button
         variant="link"
@@ -69,8 +89,8 @@ export function PastImports(): ReactNode {
       <ListRow
         key={id}
         title={joinDetails(
-          formatRecordCount(t, recordCount, sheetType),
-          amount !== 0 && formatBalance(t, amount, currency),
+          describeContent(t, batch),
+          amount !== 0 && Object.keys(recordCounts).length === 1 && formatBalance(t, amount, currency),
         )}
         subtitle={joinDetails(fileName, formatDateTime(t, importedAt, today))}
         badge={undoneAt === null ? null : { label: t('importing.undone'), tone: 'muted' }}

@@ -1,15 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { DEFAULT_CREDIT_DAYS } from '../../books/customers/customer-store';
+import type { RecordKind } from '../../books/import-tables';
 import type { ImportPlan } from '../../importing/plan/plan-import';
 import { countOpenQuestions } from '../../importing/plan/questions';
 import type { ImportRecord } from '../../importing/records/record';
-import {
-  describeTotalCheck,
-  formatRecordCount,
-  listPlanNotices,
-  listTableNotices,
-} from '../../importing/wording/notices';
+import { countPlannedRecords, listPlanChecks, listPlanNotices } from '../../importing/wording/notices';
 import { describeRecord, getRecordName } from '../../importing/wording/questions';
+import { sumBy } from '../../lib/collections';
 import { formatDateRange } from '../../text/format-date';
 import { formatBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -52,7 +49,7 @@ function RecordList({ records }: { records: ImportRecord[] }): ReactNode {
   return (
     <List
       items={records}
-      getKey={(record) => record.rows[0].rowNumber}
+      getKey={({ rows, kind, date, fingerprint }) => `${rows[0].rowNumber} ${kind} ${date} ${fingerprint}`}
       renderItem={(record) => (
         <ListRow
           title={getRecordName(t, record)}
@@ -66,37 +63,53 @@ function RecordList({ records }: { records: ImportRecord[] }): ReactNode {
 
 function TotalsCard({ plan }: { plan: ImportPlan }): ReactNode {
   const t = useTranslator();
-  const { reading, accepted, amount, advances, dateRange } = plan;
-  const { sheetType, totalCheck } = reading;
+  const { totals, dateRange, balances } = plan;
   const currency = useCurrency();
   const openCount = countOpenQuestions(plan.questions);
-  const hasEntries = sheetType !== 'customers' && accepted.length > 0;
-  const details = hasEntries
-    ? formatDateRange(t, dateRange)
-    : joinDetails(
-        amount > 0 && t('importPreview.owed', { amount: formatMoney(amount, currency) }),
-        advances > 0 && t('importPreview.advances', { amount: formatMoney(advances, currency) }),
-      );
+  const counts = Object.entries(countPlannedRecords(plan)) as [RecordKind | 'correction', number][];
+  const lines = counts.map(([kind, count]) => {
+    const amount = kind === 'correction' || kind === 'customer' ? undefined : totals[kind]?.amount;
+    return joinDetails(
+      t(`recordCounts.${kind}`, { count }),
+      amount !== undefined && formatBalance(t, amount, currency),
+    );
+  });
+  const owed = sumBy(balances, ({ balance }) => Math.max(balance, 0));
+  const advances = sumBy(balances, ({ balance }) => Math.max(-balance, 0));
   return (
     <Card gap="xs">
-      <Caption>{t('importPreview.ready')}</Caption>
-      <Text variant="figure">
-        {joinDetails(formatRecordCount(t, accepted.length, sheetType), hasEntries && formatMoney(amount, currency))}
-      </Text>
-      {details !== '' && <Caption>{details}</Caption>}
-      {openCount > 0 && <Caption tone="warning">{t('importPreview.questionCount', { count: openCount })}</Caption>}
-      {totalCheck && (
-        <Caption tone={totalCheck.difference === 0 ? 'success' : 'warning'}>
-          {describeTotalCheck(t, totalCheck, currency)}
+      {lines.length > 0 ? (
+        <Caption>{t('importPreview.ready')}</Caption>
+      ) : (
+        <Text variant="strong">{t('importPreview.noChange')}</Text>
+      )}
+      {lines.map((line) => (
+        <Text key={line} variant={lines.length > 2 ? 'strong' : 'figure'}>
+          {line}
+        </Text>
+      ))}
+      {dateRange.from !== '' && <Caption>{formatDateRange(t, dateRange)}</Caption>}
+      {owed + advances > 0 && (
+        <Caption>
+          {joinDetails(
+            owed > 0 && t('importPreview.owed', { amount: formatMoney(owed, currency) }),
+            advances > 0 && t('importPreview.advances', { amount: formatMoney(advances, currency) }),
+          )}
         </Caption>
       )}
+      {openCount > 0 && <Caption tone="warning">{t('importPreview.questionCount', { count: openCount })}</Caption>}
+      {listPlanChecks(t, plan).map(({ message, isPassed }) => (
+        <Caption key={message} tone={isPassed ? 'success' : 'warning'}>
+          {message}
+        </Caption>
+      ))}
     </Card>
   );
 }
 
 export function PlanSummary({ plan, ...optionsState }: OptionsState & { plan: ImportPlan }): ReactNode {
   const t = useTranslator();
-  const { reading, accepted, newCustomers, repeated, questions } = plan;
+  const { readings, totals, accepted, newCustomers, repeated, questions } = plan;
   const similarCount = questions.filter(
     ({ detail, answer }) => detail.code === 'similarName' && answer === 'newCustomer',
   ).length;
@@ -104,18 +117,22 @@ export function PlanSummary({ plan, ...optionsState }: OptionsState & { plan: Im
     <>
       <TotalsCard plan={plan} />
       <RowGroup>
-        {renderOptionRows(t, reading.source, optionsState)}
+        {renderOptionRows(
+          t,
+          readings.map(({ source }) => source),
+          optionsState,
+        )}
         {accepted.length > 0 && (
           <ListSheetRow
             title={t('importPreview.acceptedList')}
             renderList={() => <RecordList records={accepted.map(({ record }) => record)} />}
           />
         )}
-        {reading.sheetType !== 'customers' && newCustomers.length > 0 && (
+        {newCustomers.length > (totals.customer?.count ?? 0) && (
           <ListSheetRow
             title={t('importPreview.newCustomers', { count: newCustomers.length })}
             subtitle={joinDetails(
-              t('importPreview.terms', { count: DEFAULT_CREDIT_DAYS }),
+              !totals.customer && t('importPreview.terms', { count: DEFAULT_CREDIT_DAYS }),
               similarCount > 0 && t('importPreview.similarCount', { count: similarCount }),
             )}
             renderList={() => (
@@ -130,7 +147,7 @@ export function PlanSummary({ plan, ...optionsState }: OptionsState & { plan: Im
             renderList={() => <RecordList records={repeated} />}
           />
         )}
-        {renderNoticeRows([...listPlanNotices(t, plan), ...listTableNotices(t, reading.source)])}
+        {renderNoticeRows(listPlanNotices(t, plan))}
       </RowGroup>
     </>
   );

@@ -1,47 +1,79 @@
-import { type ReactNode, useCallback, useState } from 'react';
-import type { ImportType } from '../../books/import-tables';
-import { commitImport } from '../../importing/commit-import';
-import { type ImportPlan, planImport } from '../../importing/plan/plan-import';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import type { ImportType, RecordKind } from '../../books/import-tables';
+import type { WriteOptions } from '../../books/imports/write-import';
+import { commitImport, type CommittedPlan } from '../../importing/commit-import';
+import { hasChanges, type ImportPlan, planImport } from '../../importing/plan/plan-import';
 import type { Answers } from '../../importing/plan/questions';
-import { type Reading, readRecords } from '../../importing/records/read-records';
+import { readRecords } from '../../importing/records/read-records';
 import type { Layout } from '../../importing/table/layout';
+import { countPlannedRecords } from '../../importing/wording/notices';
 import type { ProgressListener } from '../../lib/progress';
+import type { Translator } from '../../text/translator';
 import { Button } from '../../ui/button';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
-import { useBooks } from '../common/services';
+import { useBooks, useBusiness, useToday } from '../common/services';
 import { useAction } from '../common/use-action';
+import { useKeepAwake } from '../common/use-keep-awake';
 import { PlanReview } from './plan-review';
 import { LabelledProgress, type StepProps, StepScreen } from './step-screen';
 import { useJob } from './use-job';
-import { useReading } from './use-reading';
+import { useOptionChanges } from './use-reading';
 
 interface PreviewStepProps extends StepProps {
   fileName: string;
-  layout: Layout<ImportType>;
-  onCommit: (plan: ImportPlan) => void;
+  layouts: Layout<ImportType>[];
+  onCommit: (plan: CommittedPlan) => void;
 }
 
-export function PreviewStep({ subtitle, fileName, layout, onBack, onCommit }: PreviewStepProps): ReactNode {
+function getImportLabel(t: Translator, plan: ImportPlan): string {
+  const [only, ...others] = Object.entries(countPlannedRecords(plan)) as [RecordKind | 'correction', number][];
+  if (!only) return t('importPreview.nothingNew');
+  const [kind, count] = only;
+  return others.length > 0 || kind === 'opening'
+    ? t('importPreview.importAll')
+    : t(`importPreview.importButtons.${kind}`, { count });
+}
+
+export function PreviewStep({ subtitle, fileName, layouts, onBack, onCommit }: PreviewStepProps): ReactNode {
   const t = useTranslator();
   const books = useBooks();
+  const business = useBusiness();
+  const today = useToday();
   const [answers, setAnswers] = useState<Answers>({});
   const [commitFraction, setCommitFraction] = useState(0);
-  const { result: reading, fraction: readFraction, ...optionsState } = useReading(readRecords, layout);
+  const { changes, onOptionsChange } = useOptionChanges();
+  const readJob = useCallback(
+    (onProgress: ProgressListener) => readRecords(layouts, { business, today, changes }, onProgress),
+    [layouts, business, today, changes],
+  );
+  const { result: readings, fraction: readFraction } = useJob(readJob);
   const planJob = useCallback(
-    async (onProgress: ProgressListener) => reading && books.read(planImport, reading, answers, onProgress),
-    [books, reading, answers],
+    async (onProgress: ProgressListener) =>
+      readings && books.read(planImport, { fileName, readings, answers, onProgress }),
+    [books, fileName, readings, answers],
   );
   const { result: plan, fraction: planFraction } = useJob(planJob, books.subscribe);
+
+  // Each corrected entry can ask about its own adjustments, and every retry needs the answers to all of them.
+  const decisionsRef = useRef<WriteOptions['decisions']>({});
   const action = useAction({
     isSingleUse: true,
-    execute: (confirmed: Reading) =>
-      books.write(commitImport, { fileName, reading: confirmed, answers, onProgress: setCommitFraction }),
+    execute(confirmed: ImportPlan, addedDecisions) {
+      const decisions = (decisionsRef.current = { ...decisionsRef.current, ...addedDecisions });
+      return books.write(commitImport, {
+        fileName,
+        readings: confirmed.readings,
+        answers,
+        decisions,
+        onProgress: setCommitFraction,
+      });
+    },
     onSuccess: onCommit,
   });
+  useKeepAwake(action.isRunning);
 
   const checkFraction = readFraction ?? planFraction;
-  const recordCount = plan?.accepted.length ?? 0;
   const footer = (
     <>
       <FailureNotice failure={action.failure} />
@@ -49,13 +81,9 @@ export function PreviewStep({ subtitle, fileName, layout, onBack, onCommit }: Pr
       {action.isRunning && <LabelledProgress label={t('importPreview.importing')} fraction={commitFraction} />}
       {plan && (
         <Button
-          label={
-            recordCount === 0
-              ? t('importPreview.nothingNew')
-              : t(`importPreview.importButtons.${layout.sheetType}`, { count: recordCount })
-          }
-          disabled={recordCount === 0 || checkFraction !== null || action.isRunning}
-          onPress={() => action.run(plan.reading)}
+          label={getImportLabel(t, plan)}
+          disabled={!hasChanges(plan) || checkFraction !== null || action.isRunning}
+          onPress={() => action.run(plan)}
         />
       )}
     </>
@@ -73,7 +101,7 @@ export function PreviewStep({ subtitle, fileName, layout, onBack, onCommit }: Pr
       scrolls={false}
       footer={footer}
     >
-      {plan && <PlanReview plan={plan} setAnswers={setAnswers} {...optionsState} />}
+      {plan && <PlanReview plan={plan} setAnswers={setAnswers} onOptionsChange={onOptionsChange} />}
     </StepScreen>
   );
 }

@@ -1,8 +1,8 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { type ReactNode, useState } from 'react';
+import type { ImportPlan } from '../../importing/plan/plan-import';
 import { type Answer, type Answers, listSimilarQuestions, type Question } from '../../importing/plan/questions';
-import { describeRows } from '../../importing/wording/problems';
-import { describeAnswer, describeQuestion, getRecordName } from '../../importing/wording/questions';
+import { describeAnswer, describeQuestion } from '../../importing/wording/questions';
 import type { BadgeProps } from '../../ui/badge';
 import { ChipGroup } from '../../ui/chips';
 import { RowGroup } from '../../ui/layout';
@@ -13,13 +13,24 @@ import { CheckRow } from '../../ui/toggle-row';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 
-export function QuestionRow({ question, onPress }: { question: Question; onPress: () => void }): ReactNode {
+export function QuestionRow({
+  plan,
+  question,
+  onPress,
+}: {
+  plan: ImportPlan;
+  question: Question;
+  onPress: () => void;
+}): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const { title, message } = describeQuestion(t, question, currency);
+  const { title, message } = describeQuestion(t, plan, question);
   const badge: BadgeProps =
     question.answer === null
-      ? { label: t('importPreview.unanswered'), tone: 'warning' }
+      ? {
+          label: t(question.groups.length > 0 ? 'importPreview.unanswered' : 'importPreview.unchanged'),
+          tone: 'warning',
+        }
       : { label: describeAnswer(t, question, question.answer, currency), tone: 'primary' };
   return (
     <ListRow
@@ -34,18 +45,18 @@ export function QuestionRow({ question, onPress }: { question: Question; onPress
 }
 
 interface QuestionSheetProps {
+  plan: ImportPlan;
   question: Question;
-  allQuestions: Question[];
   onAnswer: (answers: Answers) => void;
   onClose: () => void;
 }
 
-export function QuestionSheet({ question, allQuestions, onAnswer, onClose }: QuestionSheetProps): ReactNode {
+export function QuestionSheet({ plan, question, onAnswer, onClose }: QuestionSheetProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   const [appliesToOthers, setAppliesToOthers] = useState(false);
-  const { message } = describeQuestion(t, question, currency);
-  const others = listSimilarQuestions(question, allQuestions);
+  const { title, message } = describeQuestion(t, plan, question);
+  const others = listSimilarQuestions(question, plan.questions);
 
   function selectAnswer(answer: Answer): void {
     const answered = appliesToOthers ? [question, ...others] : [question];
@@ -54,14 +65,7 @@ export function QuestionSheet({ question, allQuestions, onAnswer, onClose }: Que
   }
 
   return (
-    <Sheet
-      title={describeRows(
-        t,
-        question.records.flatMap((record) => record.rows),
-      )}
-      onClose={onClose}
-    >
-      <Text variant="strong">{getRecordName(t, question.records[0])}</Text>
+    <Sheet title={title} onClose={onClose}>
       <Text>{message}</Text>
       {others.length > 0 && (
         <RowGroup>

@@ -1,71 +1,121 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { IMPORT_TYPES, type ImportType } from '../../books/import-tables';
-import type { Sheet } from '../../importing/sheet';
-import { chooseLayout } from '../../importing/table/choose-layout';
-import { suggestLayout } from '../../importing/table/layout';
+import type { SheetSuggestion } from '../../importing/columns/choose-layout';
 import { describeCells } from '../../importing/wording/columns';
 import { describeRows } from '../../importing/wording/problems';
 import { Button } from '../../ui/button';
 import { TitledChipGroup } from '../../ui/chips';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
 import { useTranslator } from '../../ui/use-translator';
 import { type StepProps, StepScreen } from './step-screen';
-import type { LayoutState } from './use-layout';
 
 const SHOWN_ROW_COUNT = 4;
 
-interface SheetStepProps extends StepProps, LayoutState<ImportType> {
-  sheets: Sheet[];
-  onContinue: () => void;
+interface SheetChoiceProps {
+  suggestion: SheetSuggestion;
+  /** Whether the file has other sheets, so that this one can be left out. */
+  isOptional: boolean;
+  /** Null leaves the sheet out. */
+  onChange: (sheetType: ImportType | null) => void;
 }
 
-export function SheetStep({
-  subtitle,
-  sheets,
-  layout,
-  onSuggestionChange,
-  onBack,
-  onContinue,
-}: SheetStepProps): ReactNode {
+/** A sheet's type, above its first rows. */
+function SheetChoice({ suggestion: { layout, exclusion }, isOptional, onChange }: SheetChoiceProps): ReactNode {
   const t = useTranslator();
   const { sheet, sheetType, headerIndex } = layout;
   const firstIndex = Math.max(headerIndex, 0);
+  const excludedValue = exclusion === 'unclear' ? null : 'none';
   return (
-    <StepScreen
-      title={t('importing.sheetTitle')}
-      subtitle={subtitle}
-      onBack={onBack}
-      footer={<Button label={t('common.continue')} onPress={onContinue} />}
-    >
-      {sheets.length > 1 && (
-        <TitledChipGroup
-          label={t('importing.sheet')}
-          options={sheets.map(({ name }) => name)}
-          value={sheet.name}
-          getLabel={String}
-          onChange={(name) =>
-            onSuggestionChange(
-              chooseLayout(
-                sheets.filter((other) => other.name === name),
-                IMPORT_TYPES,
-              ),
-            )
-          }
-        />
-      )}
-      <TitledChipGroup
+    <>
+      <TitledChipGroup<ImportType | 'none'>
         label={t('importing.sheetType')}
-        options={IMPORT_TYPES}
-        value={sheetType}
-        getLabel={(type) => t(`sheetTypes.${type}`)}
-        onChange={(type) => onSuggestionChange(suggestLayout(sheet, type))}
+        options={isOptional ? [...IMPORT_TYPES, 'none'] : IMPORT_TYPES}
+        value={exclusion === null ? sheetType : excludedValue}
+        getLabel={(type) => (type === 'none' ? t('importing.leaveOut') : t(`sheetTypes.${type}`))}
+        onChange={(type) => onChange(type === 'none' ? null : type)}
       />
       <Section title={t('importing.firstRows', { count: sheet.rows.length })}>
         {sheet.rows.slice(firstIndex, firstIndex + SHOWN_ROW_COUNT).map((row) => (
           <ListRow key={row.rowNumber} title={describeRows(t, [row])} subtitle={describeCells(row.cells)} />
         ))}
       </Section>
+    </>
+  );
+}
+
+function SheetRowItem({
+  suggestion: { layout, exclusion },
+  onPress,
+}: {
+  suggestion: SheetSuggestion;
+  onPress: () => void;
+}): ReactNode {
+  const t = useTranslator();
+  if (exclusion === null) {
+    return (
+      <ListRow
+        title={layout.sheet.name}
+        subtitle={describeCells(layout.headers)}
+        value={t(`sheetTypes.${layout.sheetType}`)}
+        valueTone="primary"
+        onPress={onPress}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={layout.sheet.name}
+      subtitle={t(`importing.exclusions.${exclusion}`)}
+      value={t(exclusion === 'unclear' ? 'importing.choose' : 'importing.leftOut')}
+      valueTone={exclusion === 'unclear' ? 'warning' : 'muted'}
+      onPress={onPress}
+    />
+  );
+}
+
+interface SheetStepProps extends StepProps {
+  suggestions: SheetSuggestion[];
+  onTypeChange: (sheetIndex: number, sheetType: ImportType | null) => void;
+  onContinue: () => void;
+}
+
+export function SheetStep({ subtitle, suggestions, onTypeChange, onBack, onContinue }: SheetStepProps): ReactNode {
+  const t = useTranslator();
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const [onlySuggestion, secondSuggestion] = suggestions;
+  const openSuggestion = suggestions[openIndex ?? -1];
+  const isReady =
+    suggestions.some(({ exclusion }) => exclusion === null) &&
+    suggestions.every(({ exclusion }) => exclusion !== 'unclear');
+
+  function chooseType(sheetType: ImportType | null): void {
+    onTypeChange(openIndex ?? 0, sheetType);
+    setOpenIndex(null);
+  }
+
+  const footer = <Button label={t('common.continue')} disabled={!isReady} onPress={onContinue} />;
+  return (
+    <StepScreen title={t('importing.sheetTitle')} subtitle={subtitle} onBack={onBack} footer={footer}>
+      {onlySuggestion && !secondSuggestion ? (
+        <SheetChoice suggestion={onlySuggestion} isOptional={false} onChange={chooseType} />
+      ) : (
+        <Section title={t('importing.sheets')}>
+          {suggestions.map((suggestion, index) => (
+            <SheetRowItem
+              key={suggestion.layout.sheet.name}
+              suggestion={suggestion}
+              onPress={() => setOpenIndex(index)}
+            />
+          ))}
+        </Section>
+      )}
+      {openSuggestion && (
+        <Sheet title={openSuggestion.layout.sheet.name} onClose={() => setOpenIndex(null)}>
+          <SheetChoice suggestion={openSuggestion} isOptional onChange={chooseType} />
+        </Sheet>
+      )}
     </StepScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ProgressListener } from '../../lib/progress';
 import type { Unsubscribe } from '../../ports/device';
+import { useKeepAwake } from '../common/use-keep-awake';
 
 export interface JobState<Result> {
   /** The latest result. It stays while a newer run is in progress. */
@@ -39,6 +40,9 @@ export function useJob<Result>(
     };
   }, [job, revision]);
 
+  const isRunning = outcome?.job !== job || outcome.revision !== revision;
+  useKeepAwake(isRunning);
+
   if (outcome && 'error' in outcome) throw outcome.error;
-  return { result: outcome?.result, fraction: outcome?.job === job && outcome.revision === revision ? null : fraction };
+  return { result: outcome?.result, fraction: isRunning ? fraction : null };
 }

@@ -1,33 +1,26 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { chooseLayout } from '../../importing/columns/choose-layout';
+import { applySavedMapping } from '../../importing/columns/saved-mappings';
 import type { SheetType } from '../../importing/headers/headers';
 import type { Sheet } from '../../importing/sheet';
-import { applySavedMapping, chooseLayout } from '../../importing/table/choose-layout';
 import type { Layout } from '../../importing/table/layout';
-import type { Mapping } from '../../importing/table/suggest-mapping';
 import { useBooks } from '../common/services';
 import { useJob } from './use-job';
 
 export interface LayoutState<Type extends SheetType> {
   layout: Layout<Type>;
-  /** Starts again from another sheet, type or header row. */
-  onSuggestionChange: (suggestion: Layout<Type>) => void;
-  onMappingChange: (mapping: Mapping) => void;
+  onLayoutChange: (layout: Layout<Type>) => void;
 }
 
-/** The mapping is the owner's edit, else the saved one, else the suggested one. Returns null until it is loaded. */
+/** Starts from the saved mapping of the best-fitting sheet, else the suggested one. Returns null until it is loaded. */
 export function useLayout<Type extends SheetType>(
   sheets: Sheet[],
   sheetTypes: readonly Type[],
 ): LayoutState<Type> | null {
   const books = useBooks();
-  const [suggestion, setSuggestion] = useState(() => chooseLayout(sheets, sheetTypes));
-  const [mapping, setMapping] = useState<Mapping | null>(null);
+  const [suggestion] = useState(() => chooseLayout(sheets, sheetTypes));
+  const [edited, setEdited] = useState<Layout<Type>>();
   const saved = useJob(useCallback(() => books.read(applySavedMapping<Type>, suggestion), [books, suggestion])).result;
-  const layout = useMemo(() => (saved && mapping ? { ...saved, mapping } : saved), [saved, mapping]);
-
-  function onSuggestionChange(nextSuggestion: Layout<Type>): void {
-    setSuggestion(nextSuggestion);
-    setMapping(null);
-  }
-  return layout ? { layout, onSuggestionChange, onMappingChange: setMapping } : null;
+  const layout = edited ?? saved;
+  return layout ? { layout, onLayoutChange: setEdited } : null;
 }

@@ -7,8 +7,14 @@ import { useBusiness, useToday } from '../common/services';
 import { type JobState, useJob } from './use-job';
 
 export interface OptionsState {
-  options: ReadOptions;
-  onOptionsChange: (options: ReadOptions) => void;
+  onOptionsChange: (changes: Partial<ReadOptions>) => void;
+}
+
+/** Holds what the owner has changed of the suggested options. */
+export function useOptionChanges(): OptionsState & { changes: Partial<ReadOptions> } {
+  const [changes, setChanges] = useState<Partial<ReadOptions>>({});
+  const onOptionsChange = useCallback((added: Partial<ReadOptions>) => setChanges((previous) => ({ ...previous, ...added })), []);
+  return { changes, onOptionsChange };
 }
 
 /** Reads a sheet with the suggested options, and again when the owner changes one. */
@@ -18,10 +24,11 @@ export function useReading<SheetLayout extends Layout, Result>(
 ): JobState<Result> & OptionsState {
   const business = useBusiness();
   const today = useToday();
-  const [options, onOptionsChange] = useState(() => suggestOptions(layout, business, today));
+  const { changes, onOptionsChange } = useOptionChanges();
   const job = useCallback(
-    (onProgress: ProgressListener) => readSheet(layout, { business, today, options }, onProgress),
-    [readSheet, layout, business, today, options],
+    (onProgress: ProgressListener) =>
+      readSheet(layout, { business, today, options: { ...suggestOptions(layout, business, today), ...changes } }, onProgress),
+    [readSheet, layout, business, today, changes],
   );
-  return { ...useJob(job), options, onOptionsChange };
+  return { ...useJob(job), onOptionsChange };
 }

@@ -20,6 +20,5 @@ export const FILE_PROBLEMS_MESSAGES = {
       '{count, plural, one {This file is a web page with more than {n} merged cell.} other {This file is a web page with more than {n} merged cells.}} Open it in Excel and save it as an Excel workbook (.xlsx).',
     unbalancedQuote:
       'Row {rowNumber} has a stray quotation mark ("), so the rows after it cannot be told apart. Remove it, then try again.',
-    missingColumns: 'A column is needed for: {labels}.',
   },
 } as const;

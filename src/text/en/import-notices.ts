@@ -20,13 +20,21 @@ export const IMPORT_NOTICES_MESSAGES = {
     captionRows:
       '{count, plural, one {{n} row read as a heading or a balance} other {{n} rows read as a heading or a balance}}',
     categoryColumns: '{count, plural, one {{n} column read as categories} other {{n} columns read as categories}}',
+    chargeColumns: '{count, plural, one {{n} column added to the bills} other {{n} columns added to the bills}}',
+    inferredColumn: '“{column}” read as: {label}',
+    inferredColumnMessage: 'The sheet’s own figures add up this way',
+    billsOmitted: 'The bills are left out',
+    billsOmittedMessage: 'Import this sheet as Sales to bring in bills and payments together',
+    implied:
+      '{count, plural, one {{n} payment worked out from its bill} other {{n} payments worked out from their bills}}',
+    impliedMessage: 'The sheet shows the bill as paid, or partly paid. Without a date of its own, the payment takes the bill’s.',
     inheritedDates: '{count, plural, one {{n} row given the date above} other {{n} rows given the date above}}',
     swappedDates: '{count, plural, one {{n} date put right} other {{n} dates put right}}',
     swappedDatesMessage: 'Excel had swapped the day and the month. {rows}',
     confirmed:
       '{count, plural, one {{n} payment marked cleared or reconciled} other {{n} payments marked cleared or reconciled}}',
     confirmedMessage:
-      '{count, plural, one {Cheques and transfers older than {n} day} other {Cheques and transfers older than {n} days}}',
+      '{count, plural, one {Those that the sheet marks as cleared, or older than {n} day with no status} other {Those that the sheet marks as cleared, or older than {n} days with no status}}',
     rounded: '{count, plural, one {{n} bill with a round off} other {{n} bills with a round off}}',
     roundedMessage: 'The sheet’s own total is kept',
     updated: '{count, plural, one {{n} customer you already have} other {{n} customers you already have}}',
@@ -38,6 +46,8 @@ export const IMPORT_NOTICES_MESSAGES = {
     example: '{column}: {example} is {meaning}',
     decimalExample: '{column}: {example} is {whole} point {fraction}',
     totalAgrees: 'Agrees with the sheet’s own total row',
+    balancesAgree: 'Agrees with the sheet’s own balances',
+    balancesDiffer: '{count, plural, one {{n} balance will differ from the sheet’s. See the list below.} other {{n} balances will differ from the sheet’s. See the list below.}}',
     totalIsMore: 'The sheet’s total row says {total}, which is {difference} more than the rows read.',
     totalIsLess: 'The sheet’s total row says {total}, which is {difference} less than the rows read.',
     totalExplained: 'The rows with errors explain it.',

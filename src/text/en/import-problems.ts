@@ -1,4 +1,9 @@
 export const IMPORT_PROBLEMS_MESSAGES = {
+  layoutProblems: {
+    missingColumns: 'A column is needed for: {labels}.',
+    doubtfulColumns:
+      '{count, plural, one {What is in this column: {names}? The sheet’s own figures do not show it.} other {What is in these columns: {names}? The sheet’s own figures do not show it.}}',
+  },
   cellProblems: {
     empty: 'The cell is empty.',
     errorValue: '“{cell}” is a spreadsheet error. Type the value itself.',
@@ -11,7 +16,7 @@ export const IMPORT_PROBLEMS_MESSAGES = {
     otherVoucherType: '“{cell}” is another kind of entry.',
     partsMismatch: 'The other amounts in the row do not add up to “{cell}”.',
     extraCells: 'The row has more cells than the header. Put quotation marks around a name or amount with a comma.',
-    openingBalanceExists: 'This customer already has a different opening balance. Change it in their ledger.',
+    discountWithoutBill: '“{cell}” is taken off no bill. Record it in the customer’s ledger.',
     unknownKeywords: {
       method: '“{cell}” is not cash, cheque or transfer.',
       place: '“{cell}” is not field or office.',

@@ -17,6 +17,7 @@ export const PRESETS_MESSAGES = {
     cancelled: 'Cancelled',
     cannotBeReached: 'Cannot be reached',
     cashRecounted: 'Cash recounted',
+    correctedInFile: 'Changed by an imported file',
     cratesNotReturned: 'Crates not returned',
     enteredByMistake: 'Entered by mistake',
     enteredTwice: 'Entered twice',

@@ -29,6 +29,7 @@ export const VIOLATIONS_MESSAGES = {
     disputeClosed: 'This dispute is already decided.',
     dayAlreadyClosed: 'This day is already closed.',
     dayNotClosed: 'This day is not closed.',
+    undoLosesEntries: 'Your own entries would go with this import. Tick “Undo these too” to go on.',
     dayTotalsChanged: "The day's totals changed while you were counting. Check them, then close again.",
     decisionRequired: 'Answer each question first.',
     exceedsOpenAmount: 'Only {amount} is left on that bill.',

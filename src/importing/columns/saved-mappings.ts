@@ -1,0 +1,25 @@
+import type { ReadContext, Transaction } from '../../books/context';
+import { findColumnMapping, storeColumnMapping } from '../../books/imports/import-history';
+import { getHeaderKey } from '../headers/header-key';
+import type { SheetType } from '../headers/headers';
+import type { Layout, LayoutChoices } from '../table/layout';
+import { suggestLayout } from './suggest-layout';
+
+type SavedChoices = Pick<LayoutChoices, 'fields' | 'formats'>;
+
+/** Remembers the owner's choices for the next sheet of this type with the same headers. */
+export async function saveMapping(tx: Transaction, { sheetType, headers, choices }: Layout): Promise<void> {
+  const { fields, formats } = choices;
+  if (fields ?? formats)
+    await storeColumnMapping(tx, { sheetType, headerKey: getHeaderKey(headers) }, { fields, formats });
+}
+
+/** Suggests the layout again with the choices last saved for its type and headers, if there are any. */
+export async function applySavedMapping<Type extends SheetType>(
+  context: ReadContext,
+  layout: Layout<Type>,
+): Promise<Layout<Type>> {
+  const { sheet, sheetType, headers, choices } = layout;
+  const saved = await findColumnMapping<SavedChoices>(context, { sheetType, headerKey: getHeaderKey(headers) });
+  return saved ? suggestLayout(sheet, sheetType, { ...choices, ...saved }) : layout;
+}

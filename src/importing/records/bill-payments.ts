@@ -1,0 +1,112 @@
+// What a bill's own rows say has been paid on it: an amount, what is left, or only a status.
+
+import type { Money } from '../../domain/money';
+import { sumBy } from '../../lib/collections';
+import { memoize } from '../../lib/memoize';
+import { parseMethod, parseStatus } from '../cells/keywords';
+import { cleanText } from '../cells/text';
+import { hasConcept, parsePhrase } from '../cells/words';
+import { PAID_FIELDS } from '../headers/headers';
+import { isFilled, type SheetRow } from '../sheet';
+import { createMoneyReader, createTextReader } from '../table/columns';
+import { getCell, hasColumn, listColumns } from '../table/layout';
+import { listDistinctCells } from '../table/table';
+import { isRepeated } from './calculate-bill';
+import type { ResolveDoubt } from './doubts';
+import { mapRows } from './parse-groups';
+import { createPaidPartsReader, type PaidPart } from './payments';
+import type { RowGroup, SaleRecord } from './record';
+import { isRoundingOf } from './sale-rows';
+import type { Source } from './source';
+
+type BillPaymentReader = (sale: SaleRecord, isCashSale: boolean, resolveDoubt: ResolveDoubt) => PaidPart[];
+
+function sumParts(parts: PaidPart[]): Money {
+  return sumBy(parts, ({ amount }) => amount);
+}
+
+/** Returns a function that tells whether words mark a bill as paid in full, in a sheet with no figure for that. */
+function createPaidWordsTest(source: Source): (row: SheetRow, resolveDoubt: ResolveDoubt) => boolean {
+  const readStatusText = createTextReader(source, 'status');
+  const readMethodText = createTextReader(source, 'method');
+  const readNote = createTextReader(source, 'note');
+  const getStatus = memoize(parseStatus);
+  const mentionsPayment = memoize((note: string) =>
+    hasConcept(parsePhrase(note), 'paid', 'cash', 'transfer', 'advance'),
+  );
+  const hasPaidColumn = hasColumn(source, ...PAID_FIELDS);
+  const statuses = listColumns(source, 'status').flatMap((index) => listDistinctCells(source, index).map(getStatus));
+  const marksOnlyUnpaid = statuses.length > 0 && statuses.every((status) => status === 'open');
+
+  return (row, resolveDoubt) => {
+    const isPaid = (text: string): boolean =>
+      resolveDoubt({ code: 'entryKind', text, kinds: ['bill', 'paidBill'] }) === 'paidBill';
+    const statusText = readStatusText(row);
+    if (statusText !== null) {
+      const status = getStatus(statusText);
+      if (hasPaidColumn) return status === 'settled' && parseMethod(statusText) === null && isPaid(statusText);
+      return status === 'settled' || ((status === null || status === 'partial') && isPaid(statusText));
+    }
+    if (hasPaidColumn) return false;
+    if (cleanText(getCell(source, row, 'paymentDate')) !== '') return true;
+    if (marksOnlyUnpaid) return resolveDoubt({ code: 'blankCell', field: 'status' }) === 'paidBill';
+    const note = readNote(row);
+    const hint = readMethodText(row) ?? (note !== null && mentionsPayment(note) ? note : null);
+    return hint !== null && isPaid(hint);
+  };
+}
+
+export function createBillPaymentReader(source: Source): BillPaymentReader {
+  const readParts = createPaidPartsReader(source);
+  const readPending = createMoneyReader(source, 'pending', 'debit');
+  const isPaidByWords = createPaidWordsTest(source);
+  const hasPaidColumn = hasColumn(source, ...PAID_FIELDS);
+
+  /** A figure on every line of a bill is the whole bill's if the total is too. Otherwise the owner is asked. */
+  function isWholeBillFigure(rows: RowGroup, amounts: Money[], resolveDoubt: ResolveDoubt): boolean {
+    const [total, ...otherTotals] = new Set(rows.map((row) => getCell(source, row, 'total')));
+    if (total !== '' && otherTotals.length === 0) return true;
+    return (
+      resolveDoubt({ code: 'repeatedPayment', total: amounts[0] ?? 0, alternativeTotal: sumBy(amounts, Number) }) ===
+      'import'
+    );
+  }
+
+  return ({ rows, amount: total }, isCashSale, resolveDoubt) => {
+    const [firstRow] = rows;
+    const imply = (amount: Money): PaidPart[] =>
+      amount > 0 ? [{ row: firstRow, amount, method: null, isImplied: true }] : [];
+    const partsByRow = mapRows(rows, readParts);
+    const paidAmounts = partsByRow.map(sumParts);
+    const isPaidOnce = isRepeated(paidAmounts) && isWholeBillFigure(rows, paidAmounts, resolveDoubt);
+    const parts = partsByRow.slice(0, isPaidOnce ? 1 : undefined).flat();
+
+    // A dash is 0, but a blank says nothing.
+    const pendingAmounts = mapRows(
+      rows.filter((row) => isFilled(getCell(source, row, 'pending'))),
+      (row) => readPending(row) ?? 0,
+    );
+    if (pendingAmounts.length === 0) {
+      if (parts.length > 0) return parts;
+      const isOpenQuestion =
+        hasColumn(source, 'pending') && !hasPaidColumn && !isFilled(getCell(source, firstRow, 'status'));
+      const isPaid =
+        isCashSale ||
+        (isOpenQuestion
+          ? resolveDoubt({ code: 'blankCell', field: 'pending' }) === 'paidBill'
+          : isPaidByWords(firstRow, resolveDoubt));
+      return imply(isPaid ? total : 0);
+    }
+
+    const isPendingOnce =
+      isRepeated(pendingAmounts) &&
+      (hasPaidColumn
+        ? pendingAmounts[0] === total - sumParts(parts)
+        : isWholeBillFigure(rows, pendingAmounts, resolveDoubt));
+    const pending = sumBy(pendingAmounts.slice(0, isPendingOnce ? 1 : undefined), Number);
+    if (isRoundingOf(pending + sumParts(parts), total, source.currency)) return parts;
+    if (!hasPaidColumn && pending >= 0 && pending < total) return imply(total - pending);
+    resolveDoubt({ code: 'figureMismatch', field: 'pending', stated: pending, calculated: total - sumParts(parts) });
+    return parts;
+  };
+}

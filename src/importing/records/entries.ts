@@ -1,0 +1,206 @@
+// Reads a sales or payments sheet. Either can hold bills, payments and the balances that its customers start with.
+
+import { type Money, requireNonNegativeAmount } from '../../domain/money';
+import { sumBy } from '../../lib/collections';
+import { memoize } from '../../lib/memoize';
+import { processInBatches, type ProgressListener, scaleProgress } from '../../lib/progress';
+import { isPaymentDescription } from '../cells/keywords';
+import { hasConcept, parsePhrase } from '../cells/words';
+import { type Field, PAID_FIELDS } from '../headers/headers';
+import { type Cell, isFilled, type SheetRow } from '../sheet';
+import {
+  type ColumnReader,
+  createDateReader,
+  createMoneyReader,
+  createNumberReader,
+  createTextReader,
+  listMoneyReaders,
+} from '../table/columns';
+import { getCell, hasBillColumns, hasColumn, listColumns } from '../table/layout';
+import { createVoucherTypeReader } from '../table/row-checks';
+import { CellError } from '../table/row-error';
+import { createOpeningRowTest } from '../table/table';
+import { createBillPaymentReader } from './bill-payments';
+import { assumeLikeliest, type EntryKind, type ResolveDoubt } from './doubts';
+import { createBillRowTest, createLenientReader, groupBillRows } from './group-bills';
+import { convertGroupError, type GroupParser, mapRows, parseGroups, type SheetRecords } from './parse-groups';
+import { createPartyReader } from './party';
+import { createPaidPartsReader, createPaymentBuilder, createRepeatedPaymentTest } from './payments';
+import { getBalanceEffect, type PaymentRecord, type RowGroup, type SaleRecord } from './record';
+import { type BalanceRow, followBalances } from './running-balances';
+import { createSaleParser, type EntryHeading } from './sales';
+import { applyDefault, createEntryDateReader, type Source } from './source';
+
+/** Returns a function that tells what a row's amount is, where the sheet has one column for bills and payments. */
+function createEntryKindReader(source: Source): (row: SheetRow, resolveDoubt: ResolveDoubt) => EntryKind {
+  const amountField = hasColumn(source, 'amount') ? 'amount' : 'total';
+  const readNumber = createNumberReader(source, amountField);
+  const readAmount = createMoneyReader(source, amountField, 'debit');
+  const readVoucherText = createTextReader(source, 'voucherType');
+  const getVoucherType = createVoucherTypeReader(source);
+  const detailIndexes = hasColumn(source, ...PAID_FIELDS, 'side') ? [] : listColumns(source, 'item', 'note');
+  const describesPayment = memoize((cell: Cell) => isPaymentDescription(parsePhrase(cell)));
+  const allKinds: EntryKind[] = ['bill', 'paidBill', 'payment'];
+
+  return (row, resolveDoubt) => {
+    const askKind = (text: Cell, kinds: EntryKind[]): EntryKind =>
+      resolveDoubt({ code: 'entryKind', text: String(text), kinds }) as EntryKind;
+    const voucherType = getVoucherType(row);
+    const isPriced = /[1-9]/.test(String(getCell(source, row, 'rate')));
+    if (voucherType === 'receipt') return isPriced ? askKind(readVoucherText(row) ?? '', allKinds) : 'payment';
+    if (voucherType !== null) return voucherType === 'cashSale' ? 'paidBill' : 'bill';
+    if ((readNumber(row)?.scaled ?? 0) < 0) return askKind(getCell(source, row, amountField), ['payment']);
+    if ((readAmount(row) ?? 0) < 0) return 'payment';
+    if (isPriced) return 'bill';
+    const hint = readVoucherText(row) ?? detailIndexes.map((index) => row.cells[index] ?? '').find(describesPayment);
+    return hint === undefined ? 'bill' : askKind(hint, allKinds);
+  };
+}
+
+/** Returns a parser of the bill and the payments in a group of rows. */
+function createEntryParser(
+  source: Source,
+): (rows: RowGroup, resolveDoubt: ResolveDoubt) => (SaleRecord | PaymentRecord)[] {
+  const readDate = createEntryDateReader(source);
+  const readPaymentDate = createDateReader(source, 'paymentDate');
+  const readParty = createPartyReader(source);
+  const readNote = createTextReader(source, 'note');
+  const getVoucherType = createVoucherTypeReader(source);
+  const readEntryKind = createEntryKindReader(source);
+  const isBillRow = createBillRowTest(source);
+  const parseSale = createSaleParser(source);
+  const readBillPayments = createBillPaymentReader(source);
+  const readPaidParts = createPaidPartsReader(source);
+  const buildPayment = createPaymentBuilder(source);
+  const isRepeatedPayment = createRepeatedPaymentTest(source);
+  const amountReaders = [createMoneyReader(source, 'total', 'debit'), createMoneyReader(source, 'amount', 'debit')];
+  const discountReaders = listMoneyReaders(source, 'discount', 'debit').map(createLenientReader);
+  const hasBills = hasBillColumns(source);
+  const hasPaidColumn = hasColumn(source, ...PAID_FIELDS);
+  // A sheet of balances lists customers who neither bought nor paid that day.
+  const allowsIdleRows = hasColumn(source, 'oldBalance', 'balance') || (hasBills && source.sheetType === 'payments');
+
+  function parsePayments(heading: EntryHeading, resolveDoubt: ResolveDoubt): PaymentRecord[] {
+    const [row] = heading.rows;
+    const parts = heading.rows.flatMap(readPaidParts);
+    const amount = parts.length > 0 ? 0 : Math.abs(amountReaders.map((read) => read(row)).find(Boolean) ?? 0);
+    if (amount > 0) parts.push({ row, amount, method: null });
+
+    const discount = sumBy(discountReaders, (read) => Math.abs(read(row) ?? 0));
+    if (parts.length === 0 && discount > 0) throw new CellError('discountWithoutBill', 'discount');
+    if (parts.length === 0 && !allowsIdleRows) {
+      throw new CellError(
+        'empty',
+        (['amount', 'total', 'paid', 'cashAmount'] as const).find((field) => hasColumn(source, field)) ?? 'paid',
+      );
+    }
+    if (discount > 0) resolveDoubt({ code: 'paymentDiscount', amount: discount });
+    const note = hasBills ? readNote(row) : null;
+    if (note !== null && hasConcept(parsePhrase(note), 'discount', 'less', 'otherEntry', 'species')) {
+      resolveDoubt({ code: 'entryKind', text: note, kinds: ['payment'] });
+    }
+    return parts
+      .map((part) => buildPayment(heading, part, resolveDoubt))
+      .filter((record) => !isRepeatedPayment(record));
+  }
+
+  return (rows, resolveDoubt) => {
+    const [row] = rows;
+    const voucherType = getVoucherType(row) ?? 'receipt';
+    if (voucherType === 'expense' || voucherType === 'other' || (voucherType !== 'receipt' && !hasBills)) {
+      throw new CellError('otherVoucherType', 'voucherType');
+    }
+    const lineRows = hasPaidColumn || allowsIdleRows ? rows.filter(isBillRow) : rows;
+    const kind = hasBills && lineRows.length > 0 ? readEntryKind(row, resolveDoubt) : 'payment';
+    const date = (kind === 'payment' ? readPaymentDate(row) : null) ?? readDate(row);
+    const heading = { rows, date, party: readParty(row) };
+    if (kind === 'payment') return parsePayments(heading, resolveDoubt);
+
+    // A further line need not repeat the date, but one that it has must be valid.
+    if (rows.length > 1) mapRows(rows, (line) => isFilled(getCell(source, line, 'date')) && readDate(line));
+    const sale = parseSale(heading, lineRows, resolveDoubt);
+    const parts = readBillPayments(sale, kind === 'paidBill', resolveDoubt);
+    return [sale, ...parts.map((part) => buildPayment(heading, part, resolveDoubt, sale))];
+  };
+}
+
+/** Returns a reader of what a group of rows states about its customer's balance, and does to it. */
+function createBalanceRowReader(source: Source, parseEntries: GroupParser): (rows: RowGroup) => BalanceRow | null {
+  const readLeniently = (field: Field): ColumnReader<Money> =>
+    createLenientReader(createMoneyReader(source, field, 'debit'));
+  const readParty = createLenientReader(createPartyReader(source));
+  const readDate = createLenientReader(createEntryDateReader(source));
+  const readPaidParts = createLenientReader(createPaidPartsReader(source));
+  const readOldBalance = readLeniently('oldBalance');
+  const readBalance = readLeniently('balance');
+  const openingReaders = [readOldBalance, ...(['amount', 'total', 'pending'] as const).map(readLeniently)];
+  const isOpeningRow = createOpeningRowTest(source);
+
+  function getMovement(rows: RowGroup): Money | null {
+    try {
+      return sumBy(parseEntries(rows, assumeLikeliest), getBalanceEffect);
+    } catch (error) {
+      convertGroupError(error, rows);
+      return null;
+    }
+  }
+
+  return (rows) => {
+    const [row] = rows;
+    const party = readParty(row);
+    if (!party) return null;
+    const after =
+      rows
+        .map(readBalance)
+        .filter((balance) => balance !== null)
+        .at(-1) ?? null;
+    const common = { row, partyKey: party.key, date: readDate(row), after };
+    if (!isOpeningRow(row)) return { ...common, before: readOldBalance(row), movement: getMovement(rows) };
+    const [advance] = readPaidParts(row) ?? [];
+    const before = advance ? -advance.amount : (openingReaders.map((read) => read(row)).find(Boolean) ?? null);
+    return { ...common, before, movement: 0 };
+  };
+}
+
+export interface EntryRecords extends SheetRecords {
+  /** By party key, the balance at which the sheet says that each customer ends. */
+  statedBalances: Map<string, Money>;
+}
+
+export async function parseEntrySheet(source: Source, onProgress?: ProgressListener): Promise<EntryRecords> {
+  const groups = await groupBillRows(source, scaleProgress(onProgress, 0, 0.2));
+  const parseEntries = createEntryParser(source);
+  const readParty = createPartyReader(source);
+  const isOpeningRow = createOpeningRowTest(source);
+  // Read as payments, a sheet gives up its bills, and its balances then mean nothing.
+  const omitsBills = source.sheetType === 'payments' && hasBillColumns(source);
+
+  const balanceRows: BalanceRow[] = [];
+  if (!omitsBills && (hasColumn(source, 'oldBalance', 'balance') || source.dataRows.some(isOpeningRow))) {
+    const readBalanceRow = createBalanceRowReader(source, parseEntries);
+    const appendBatch = (batch: RowGroup[]): void =>
+      void balanceRows.push(...batch.flatMap((rows) => readBalanceRow(rows) ?? []));
+    await processInBatches(groups, appendBatch, scaleProgress(onProgress, 0.2, 0.4));
+  }
+  const { openings, closings } = followBalances(source, balanceRows);
+
+  const parseGroup: GroupParser = (rows, resolveDoubt) => {
+    const entries = isOpeningRow(rows[0]) ? [] : parseEntries(rows, resolveDoubt);
+    if (omitsBills) return entries.filter(({ kind }) => kind === 'payment');
+    const opening = openings.get(rows[0].rowNumber);
+    if (!opening && entries.length > 0) return entries;
+
+    // An opening balance row without a customer is an error too.
+    const party = readParty(rows[0]);
+    if (!opening) return [];
+    const { amount } = opening;
+    requireNonNegativeAmount(Math.abs(amount), 'balance');
+    const date = opening.date ?? applyDefault(source, 'balanceDate');
+    return [
+      { kind: 'opening', rows, date, amount, fingerprint: `${party.key}|${amount}`, party, owingSince: date },
+      ...entries,
+    ];
+  };
+  const records = await parseGroups(source, groups, parseGroup, scaleProgress(onProgress, 0.4, 1));
+  return { ...records, statedBalances: closings };
+}
