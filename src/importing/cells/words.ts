@@ -79,7 +79,7 @@ function findExactConcept(word: string): Concept | null {
 /** Reads a word in an Indian script as a stem followed by an ending. */
 function findInflectedConcept(word: string, maxSuffixLength: number): Concept | null {
   for (let length = word.length; length >= Math.max(word.length - maxSuffixLength, MIN_STEM_LENGTH); length--) {
-    const concept = getIndex('stem').get(word.slice(0, length));
+    const concept = getIndex('stem').get(word.slice(0, length)) ?? null;
     if (concept !== null) return concept;
   }
   return null;
