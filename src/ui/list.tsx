@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Column, Divider, SectionTitle } from './layout';
 import { RADIUS, SPACING, useColors } from './theme';
 
@@ -11,7 +10,7 @@ export interface ListSection<Item> {
 
 interface ListProps<Item> {
   getKey: (item: Item) => string | number;
-  /** Rows are recycled: they must not keep state of their own. */
+  /** A row is unmounted when it scrolls away, so it must not keep state of its own. */
   renderItem: (item: Item) => ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
@@ -23,8 +22,10 @@ interface ListProps<Item> {
   scrollResetKey?: string | number;
 }
 
-/** How far beyond the viewport rows are rendered in advance: about three rows. */
-const DRAW_DISTANCE = 180;
+/** Rendered in the first commit. They fill the list on a screen 740 dp high. */
+const INITIAL_ROW_COUNT = 10;
+/** In viewports of mounted rows. Few make opening and searching cheap, and a fling stops where the mounted rows end. */
+const WINDOW_SIZES = { atRest: 2, scrolling: 9 };
 
 interface ItemPosition<Item> {
   item: Item;
@@ -65,19 +66,23 @@ function ItemCell<Item>({
 export function SectionList<Item>(props: ListProps<Item> & { sections: readonly ListSection<Item>[] }): ReactNode {
   const { sections, getKey, renderItem, header, footer, empty, onEndReached, scrollResetKey } = props;
   const cells = useMemo(() => flattenSections(sections), [sections]);
-  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+  const listRef = useRef<FlatList<Cell<Item>>>(null);
+  const [lastDrag, setLastDrag] = useState<Pick<ListProps<Item>, 'scrollResetKey'> | null>(null);
+  const hasScrolled = lastDrag !== null && lastDrag.scrollResetKey === scrollResetKey;
   useEffect(() => {
-    if (scrollResetKey !== undefined) listRef.current?.scrollToTop();
+    if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
-
-      drawDistance={DRAW_DISTANCE}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={hasScrolled ? WINDOW_SIZES.scrolling : WINDOW_SIZES.atRest}
+      onScrollBeginDrag={hasScrolled ? undefined : () => setLastDrag({ scrollResetKey })}
+      // On by default on Android, where it can detach a focused field or leave rows blank.
+      removeClippedSubviews={false}
       data={cells}
       keyExtractor={(cell) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item)))}
-      getItemType={(cell) => cell.type}
       renderItem={({ item: cell }) =>
         cell.type === 'title' ? (
           <View style={styles.title}>
@@ -97,8 +102,6 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
       ListFooterComponent={<Column gap="md">{footer}</Column>}
       ListEmptyComponent={<View>{empty}</View>}
       onEndReached={onEndReached}
-      // Enabled by default, it would leave a new first row hidden above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -11,7 +11,8 @@ import {
   useState,
 } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { BackButton } from '../ports/device';
 import { LAYOUT } from './layout';
 import { useRequiredContext } from './use-required-context';
@@ -31,6 +32,7 @@ const BackButtonContext = createContext<BackButton | null>(null);
  * An overlay sees only the contexts above its host, so the host belongs directly around the screens.
  */
 export function OverlayHost({ backButton, children }: { backButton: BackButton; children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
   const [layers, setLayers] = useState<ReadonlyMap<string, ReactNode>>(() => new Map());
   const setLayer = useCallback<SetLayer>((layerId, content) => {
     setLayers((previousLayers) => {
@@ -48,16 +50,25 @@ export function OverlayHost({ backButton, children }: { backButton: BackButton; 
           <View collapsable={false} aria-hidden={layers.size > 0} style={LAYOUT.fill}>
             {children}
           </View>
-          {[...layers].map(([layerId, content], index) => (
-            <View
-              key={layerId}
-              collapsable={false}
-              aria-hidden={index < layers.size - 1}
-              style={StyleSheet.absoluteFill}
-            >
-              {content}
+          {/* It stays mounted, because one that mounts while the keyboard is open gets no event, and no padding. */}
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-insets.bottom}
+            style={[StyleSheet.absoluteFill, layers.size === 0 && styles.untouchable]}
+          >
+            <View style={LAYOUT.fill}>
+              {[...layers].map(([layerId, content], index) => (
+                <View
+                  key={layerId}
+                  collapsable={false}
+                  aria-hidden={index < layers.size - 1}
+                  style={StyleSheet.absoluteFill}
+                >
+                  {content}
+                </View>
+              ))}
             </View>
-          ))}
+          </KeyboardAvoidingView>
         </View>
       </BackButtonContext>
     </SetLayerContext>
@@ -102,3 +113,5 @@ export function Overlay({ onBack, children }: { onBack: () => void; children: Re
 
   return null;
 }
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

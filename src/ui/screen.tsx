@@ -88,7 +88,12 @@ export function Screen(props: ScreenProps): ReactNode {
 
   return (
     // An edge-to-edge Android window does not shrink for the keyboard, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={[LAYOUT.fill, { backgroundColor: colors.background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-insetStyle.paddingBottom}
+      style={[LAYOUT.fill, { backgroundColor: colors.background }]}
+    >
       <View testID="screen" style={[LAYOUT.fill, insetStyle]}>
         <View style={[{ paddingTop: insets.top }, hasHero && { backgroundColor: colors.hero }]}>
           {hasHero && <HeroStatusBar />}

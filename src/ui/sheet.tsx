@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, LAYOUT, Row } from './layout';
@@ -29,12 +29,11 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Shee
 
   return (
     <Overlay onBack={onClose}>
-      <KeyboardAvoidingView
+      <View
         role="dialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        behavior="padding"
         style={[LAYOUT.fill, { backgroundColor: colors.backdrop }]}
       >
         <View
@@ -64,7 +63,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Shee
           )}
           {footer !== undefined && <Column style={styles.footer}>{footer}</Column>}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Overlay>
   );
 }

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ControlledInput } from '../../src/ui/fields/controlled-input';
 import { Overlay, OverlayHost } from '../../src/ui/overlay';
 import { createFakeBackButton } from '../fakes/device';
@@ -56,9 +57,11 @@ test('a field in an overlay is never given its old text back while the owner typ
     );
   }
   render(
-    <OverlayHost backButton={createFakeBackButton()}>
-      <Harness />
-    </OverlayHost>,
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <OverlayHost backButton={createFakeBackButton()}>
+        <Harness />
+      </OverlayHost>
+    </SafeAreaInsetsContext>,
   );
   isTyping = true;
   fireEvent.changeText(screen.getByLabelText('Name'), 'രാ');

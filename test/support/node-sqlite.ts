@@ -6,12 +6,21 @@ function convertParameter(value: SqlValue): SqlValue | bigint {
   return typeof value === 'number' && (value | 0) === value ? BigInt(value) : value;
 }
 
+const openDatabases = new Set<{ close(): void }>();
+
+/** Jest calls it after each test file, so that a test need not close what it opens. */
+export function closeOpenDatabases(): void {
+  for (const database of openDatabases) database.close();
+  openDatabases.clear();
+}
+
 /**
  * Real SQLite for Node. Statements are cached because this binding frees one only on garbage collection,
  * which its native memory does not trigger. op-sqlite prepares each statement anew, off the JavaScript thread.
  */
 export function openNodeSqlite(path = ':memory:'): SqlDriver {
   const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  openDatabases.add(database);
   const statements = new Map<string, ReturnType<typeof database.prepare>>();
   return {
     async query<Row>(sqlText: string, parameters: readonly SqlValue[] = []) {
@@ -19,6 +28,8 @@ export function openNodeSqlite(path = ':memory:'): SqlDriver {
       statements.set(sqlText, statement);
       return statement.all(...parameters.map(convertParameter)) as Row[];
     },
-    close: async () => database.close(),
+    async close() {
+      if (openDatabases.delete(database)) database.close();
+    },
   };
 }

@@ -4,6 +4,9 @@ import { formatCell } from '../format-cell';
 import { type Cells, isNumericKind, type Row, type Table } from '../report';
 import { type Markup, markup } from './markup';
 
+/** In lines. A page holds at least this many, even of a round sheet's tall ones. */
+const HEADER_INTERVAL = 18;
+
 export function renderTable(t: Translator, { columns, rows, totals }: Table, currency: Currency): Markup {
   const classNames = columns.map(({ kind }) => (isNumericKind(kind) ? `numeric ${kind}` : kind));
 
@@ -22,11 +25,24 @@ export function renderTable(t: Translator, { columns, rows, totals }: Table, cur
   }
 
   const headers = columns.map(({ label }, index) => markup`<th class="${classNames[index] ?? null}">${label}</th>`);
+
+  // iOS does not repeat a <thead> on each page, so the stylesheet shows these copies there.
+  const body: Markup[] = [];
+  let lineCount = 0;
+  for (const row of rows) {
+    if (lineCount >= HEADER_INTERVAL) {
+      body.push(markup`<tbody class="repeated-header"><tr>${headers}</tr></tbody>`);
+      lineCount = 0;
+    }
+    body.push(renderRow(row));
+    lineCount += 1 + (row.details?.length ?? 0);
+  }
+
   const emptyRow = markup`<tbody><tr><td class="empty" colspan="${columns.length}">${t('document.noRows')}</td></tr></tbody>`;
   // The totals are not in a <tfoot>, which would repeat on every page.
   return markup`<table>
     <thead><tr>${headers}</tr></thead>
-    ${rows.length === 0 ? emptyRow : rows.map(renderRow)}
+    ${rows.length === 0 ? emptyRow : body}
     <tbody class="totals">${totals.map((cells) => markup`<tr>${renderCells(cells)}</tr>`)}</tbody>
   </table>`;
 }

@@ -48,6 +48,8 @@ tr, tbody { break-inside: avoid; page-break-inside: avoid; }
 th, td { padding: 4pt; text-align: left; vertical-align: top; }
 th { font-size: 8pt; color: #fff; background: var(--primary); vertical-align: bottom; word-break: normal; }
 td { font-size: 8.5pt; border-top: 0.5pt solid var(--line); }
+.repeated-header { display: none; }
+@supports (-webkit-touch-callout: none) { .repeated-header { display: table-row-group; } }
 .numeric { text-align: right; }
 td.numeric { word-break: normal; }
 td.zero { color: var(--muted); }

@@ -1,0 +1,3 @@
+import { closeOpenDatabases } from './node-sqlite';
+
+afterAll(closeOpenDatabases);
