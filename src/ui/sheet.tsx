@@ -20,50 +20,57 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, footer, scrolls = true, children }: SheetProps): ReactNode {
+/** It renders in the host, so it has the app's colours even when a `Hero` opens it. */
+function SheetPanel({ title, onClose, footer, scrolls = true, children }: SheetProps): ReactNode {
   const t = useTranslator();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  useTapGuard(title);
 
   return (
-    <Overlay onBack={onClose}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[LAYOUT.fill, { backgroundColor: colors.backdrop }]}
+    >
       <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[LAYOUT.fill, { backgroundColor: colors.backdrop }]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[scrolls && LAYOUT.fill, { minHeight: insets.top + SPACING.xl }]}
+      />
+      <View
+        style={[
+          styles.sheet,
+          !scrolls && LAYOUT.fill,
+          { backgroundColor: colors.background, paddingBottom: insets.bottom },
+        ]}
       >
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-          style={[scrolls && LAYOUT.fill, { minHeight: insets.top + SPACING.xl }]}
-        />
-        <View
-          style={[
-            styles.sheet,
-            !scrolls && LAYOUT.fill,
-            { backgroundColor: colors.background, paddingBottom: insets.bottom },
-          ]}
-        >
-          <Row style={styles.header}>
-            <Text role="heading" variant="title" style={LAYOUT.fill}>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </Row>
-          {scrolls ? (
-            <ScrollArea style={LAYOUT.shrink} contentStyle={styles.content}>
-              {children}
-            </ScrollArea>
-          ) : (
-            <View style={LAYOUT.fill}>{children}</View>
-          )}
-          {footer !== undefined && <Column style={styles.footer}>{footer}</Column>}
-        </View>
+        <Row style={styles.header}>
+          <Text role="heading" variant="title" style={LAYOUT.fill}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </Row>
+        {scrolls ? (
+          <ScrollArea style={LAYOUT.shrink} contentStyle={styles.content}>
+            {children}
+          </ScrollArea>
+        ) : (
+          <View style={LAYOUT.fill}>{children}</View>
+        )}
+        {footer !== undefined && <Column style={styles.footer}>{footer}</Column>}
       </View>
+    </View>
+  );
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet(props: SheetProps): ReactNode {
+  useTapGuard(props.title);
+  return (
+    <Overlay onBack={props.onClose}>
+      <SheetPanel {...props} />
     </Overlay>
   );
 }
