@@ -21,6 +21,8 @@ import { useContactPicker } from './use-contact-picker';
 
 interface CustomerFieldsProps extends Partial<StoredCustomer> {
   form: UseFormReturn<CustomerFormValues>;
+  /** Unfolds every field, so that no value of a restored draft is saved unseen. */
+  isRestored?: boolean;
 }
 
 /** The name and phone fields, each of which points out a customer that it may repeat. */
@@ -83,7 +85,7 @@ function OpeningBalanceFields({ form, opening }: CustomerFieldsProps): ReactNode
 }
 
 export function CustomerFields(props: CustomerFieldsProps): ReactNode {
-  const { form, customer, opening } = props;
+  const { form, customer, opening, isRestored = false } = props;
   const t = useTranslator();
 
   const areas = useBooksQuery(listAreas) ?? [];
@@ -105,7 +107,7 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
         hint={customer ? undefined : t('customers.customerNumberHint')}
         inputMode="numeric"
       />
-      <Disclosure label={t('customers.moreDetails')} isInitiallyOpen={customer !== undefined}>
+      <Disclosure label={t('customers.moreDetails')} isInitiallyOpen={isRestored || customer !== undefined}>
         <MoneyField
           form={form}
           name="creditLimit"
@@ -122,7 +124,7 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
       </Disclosure>
       <Disclosure
         label={t('customers.billingDetails')}
-        isInitiallyOpen={Boolean(customer?.address ?? customer?.taxNumber)}
+        isInitiallyOpen={isRestored || Boolean(customer?.address ?? customer?.taxNumber)}
       >
         <FormTextField
           form={form}
@@ -133,7 +135,7 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
         />
         <FormTextField form={form} name="taxNumber" label={t('business.taxNumber')} autoCapitalize="characters" />
       </Disclosure>
-      <Disclosure label={t('customers.openingBalance')} isInitiallyOpen={Boolean(opening)}>
+      <Disclosure label={t('customers.openingBalance')} isInitiallyOpen={isRestored || Boolean(opening)}>
         <OpeningBalanceFields {...props} />
       </Disclosure>
     </>

@@ -11,7 +11,7 @@ import { FormScreen, FormSheet } from '../common/form-containers';
 import { useBooks, useBusinessState, useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useFormDraft } from '../common/use-draft';
+import { useFormDraft, useRestoredDraft } from '../common/use-draft';
 import { type RouteProps, type Routes, useAppNavigation } from '../routes';
 import { CustomerFields } from './customer-fields';
 import {
@@ -67,6 +67,7 @@ function NewCustomerForm(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const form = useCustomerForm({});
+  const isRestored = useRestoredDraft() !== undefined;
   const saveCustomer = useSaveCustomer(useFormDraft(form));
   const action = useFormAction(form, {
     execute: saveCustomer,
@@ -79,7 +80,7 @@ function NewCustomerForm(): ReactNode {
       action={action}
       submitLabel={t('customers.saveCustomer')}
     >
-      <CustomerFields form={form} />
+      <CustomerFields form={form} isRestored={isRestored} />
     </FormScreen>
   );
 }
@@ -108,6 +109,7 @@ function EditCustomerForm({ mustArchive, ...stored }: EditedCustomer): ReactNode
   const navigation = useAppNavigation();
   const { id, archivedAt } = stored.customer;
   const form = useCustomerForm(stored);
+  const isRestored = useRestoredDraft() !== undefined;
   const saveCustomer = useSaveCustomer(useFormDraft(form), stored);
   const save = useFormAction(form, { execute: saveCustomer, onSuccess: () => navigation.goBack() });
   const removal = useFormAction(form, {
@@ -131,7 +133,7 @@ function EditCustomerForm({ mustArchive, ...stored }: EditedCustomer): ReactNode
       action={action}
       submitLabel={t('customers.saveCustomer')}
     >
-      <CustomerFields form={form} {...stored} />
+      <CustomerFields form={form} isRestored={isRestored} {...stored} />
       {archivedAt === null && <RemoveCustomerButton mustArchive={mustArchive} onConfirm={removal.run} />}
     </FormScreen>
   );

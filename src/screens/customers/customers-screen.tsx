@@ -1,4 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { View } from 'react-native';
+import { LAYOUT, Row } from '../../ui/layout';
 import { type ReactNode, useState } from 'react';
 import {
   CUSTOMER_ORDERS,
@@ -45,16 +47,21 @@ export function CustomersScreen(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const [order, setOrder] = useState<CustomerOrder>('name');
+  const [showsOrders, setShowsOrders] = useState(false);
   const [searchText, setSearchText] = useState('');
   const customers = useBooksQuery(listCustomers, order);
 
   const header = (
     <>
-      <SearchField label={t('customers.search')} value={searchText} onChangeText={setSearchText} />
-      {searchText === '' && (
+      <Row gap="xs">
+        <View style={LAYOUT.fill}>
+          <SearchField label={t('customers.search')} value={searchText} onChangeText={setSearchText} />
+        </View>
+        {!showsOrders && <BarLink label={t('customers.sort')} onPress={() => setShowsOrders(true)} />}
+      </Row>
+      {showsOrders && (
         <ChipGroup
-          scrolls
-          label={t('customers.order')}
+          label={t('customers.sort')}
           options={CUSTOMER_ORDERS}
           value={order}
           getLabel={(option) => t(`customers.orders.${option}`)}

@@ -62,7 +62,10 @@ export function NotebookForm({ form, customers, nextNumber }: NotebookFormProps)
     onSuccess() {
       hasVisitedAmountRef.current = false;
       form.setFocus('name');
-      form.reset({ name: '', amount: '', phone: null, terms: form.getValues('terms') }, { keepFieldsRef: true });
+      // The terms stay a change from the defaults, so that the draft keeps them.
+      const terms = form.getValues('terms');
+      form.reset(undefined, { keepFieldsRef: true });
+      form.setValue('terms', terms);
     },
   });
   const contactPicker = useContactPicker((contact) => {

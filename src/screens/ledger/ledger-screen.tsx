@@ -1,7 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { getOwnerLedgerPage, type LedgerEntry } from '../../books/ledger/ledger-page';
 import { joinDetails } from '../../text/format-text';
 import { BlankScreen } from '../../ui/blank-screen';
@@ -28,6 +29,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
   const { customerId } = route.params;
   const { rows, summary, loadNextPage } = usePagedQuery(getOwnerLedgerPage, customerId);
   const savedEntry = useSavedEntry();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const share = useShare();
   const openEntry = (entryId: number): void => navigation.navigate('Entry', { entryId });
   const renderItem = (item: LedgerItem): ReactNode =>
@@ -45,7 +47,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
           onPress={() => share.run((sharing) => offerCall(sharing, phone))}
         />
       )}
-      <LedgerMenu customer={account} />
+      <IconButton icon={EllipsisVertical} label={t('ledger.moreActions')} onPress={() => setIsMenuOpen(true)} />
     </>
   );
   const footer = (
@@ -94,6 +96,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
         }
         empty={<EmptyState icon={BookOpen} title={t('ledger.empty')} message={t('ledger.emptyHint')} />}
       />
+      {isMenuOpen && <LedgerMenu customer={account} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ export const CUSTOMERS_MESSAGES = {
     customerNumberHint: 'Leave blank for the next number.',
     typeNumber: 'Type a customer number',
     billedToday: 'Billed today',
-    order: 'Sort by',
+    sort: 'Sort',
     orders: { name: 'Name', owesMost: 'Owes most', longestOverdue: 'Longest overdue', stoppedBuying: 'Stopped buying' },
     lastBought: 'Last bought {date}',
     neverBought: 'Never bought',
