@@ -122,6 +122,28 @@ test('a sheet with the old name is imported into the merged account', async () =
   expect(await fixture.getBalances()).toEqual({ 'Neela Fish Stall': 1150 });
 });
 
+test.each([
+  [1200, 1100],
+  [1500, 1400],
+])(
+  'a list that gives the merged account an opening balance of %i leaves it owing %i',
+  async (rupees, expectedBalance) => {
+    await mergeBoth();
+    await fixture.importSheet('customers', ['Name,Opening balance', `Neela Fish Stall,${rupees}`], {
+      answer: 'replace',
+    });
+    expect(await fixture.getBalance(keptId)).toBe(expectedBalance);
+  },
+);
+
+test('a list whose two rows were merged adds nothing when it is imported again', async () => {
+  const list = ['Name,Opening balance', 'Usha,100', 'Kadal Mess,50'];
+  await fixture.importSheet('customers', list);
+  await mergeBoth({ keptId: 3, mergedId: 4 });
+  await fixture.importSheet('customers', list);
+  expect(await fixture.getBalances()).toEqual({ 'Neela Fish Stall': 1500, 'Blue Stall': -400, Usha: 150 });
+});
+
 test('undoing an import that filled in the merged customer leaves the kept one alone', async () => {
   await fixture.books.write(editCustomer, keptId, { area: 'Kaloor' });
   await fixture.importSheet('customers', ['Name,Area', 'Blue Stall,Kaloor']);

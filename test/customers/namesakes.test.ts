@@ -1,4 +1,5 @@
 import { listAuditHistory } from '../../src/books/audit/audit-records';
+import { listWorklist } from '../../src/books/collect/worklist';
 import { listCustomerNames } from '../../src/books/reporting/customer-names';
 import { createDuplicateCustomerFinder } from '../../src/domain/similar-names';
 import { createAccountFixture } from '../books/account-fixture';
@@ -18,6 +19,13 @@ test('reports add a number only to the names of namesakes', async () => {
   await fixture.addCustomer('RAVI');
   const customers = await fixture.books.read(listCustomerNames);
   expect(customers.map((customer) => customer.customerName)).toEqual(['Neela Fish Stall', 'Ravi #2', 'RAVI #3']);
+});
+
+test('Collect tells namesakes apart, and keeps the plain name for a reminder', async () => {
+  const fixture = await createAccountFixture();
+  await fixture.addCustomer('Ravi');
+  await fixture.addSale(await fixture.addCustomer('Ravi'), '2026-03-01', 500);
+  expect(await fixture.books.read(listWorklist)).toMatchObject([{ name: 'Ravi', distinctName: 'Ravi #3' }]);
 });
 
 describe('a possible duplicate', () => {

@@ -2,6 +2,7 @@ import type { IsoDate } from '../../domain/date';
 import type { ChequePayment, ChequeStatus, Payment, TransferPayment } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
+import { DISTINCT_NAME } from '../customers/customer-names';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import { queryOneRow } from '../sql/query-rows';
 
@@ -20,7 +21,7 @@ export interface PaymentTotal {
 }
 
 const MIN_DATE_CURSOR: DateCursor = ['', 0];
-const PAYMENT_COLUMNS = '*, (SELECT name FROM customer WHERE id = entry.customerId) AS customerName';
+const PAYMENT_COLUMNS = `*, (SELECT ${DISTINCT_NAME} FROM customer WHERE id = entry.customerId) AS customerName`;
 const SELECT_TOTAL = 'SELECT count(*) AS paymentCount, ifnull(sum(-amount), 0) AS amount FROM entry';
 
 const TRANSFER_CLAUSES: Record<TransferFilter, string> = {

@@ -3,6 +3,7 @@ import { type IsoDate, requireOnOrAfter, requireValidDate } from '../../domain/d
 import type { Money } from '../../domain/money';
 import { normalizeName } from '../../domain/names';
 import type { ReadContext, Transaction } from '../context';
+import { DISTINCT_NAME } from '../customers/customer-names';
 import { getCustomer } from '../customers/customer-store';
 import { updateRow } from '../record-audit';
 import { queryJsonRows } from '../sql/query-rows';
@@ -10,6 +11,7 @@ import { queryJsonRows } from '../sql/query-rows';
 interface WorklistColumns {
   customerId: number;
   name: string;
+  distinctName: string;
   area: string | null;
   phone: string | null;
   balance: Money;
@@ -39,6 +41,7 @@ function buildOpenSum(dueDateCondition: string): string {
 const WORKLIST_COLUMNS = [
   'customerId',
   'name',
+  'distinctName',
   'area',
   'phone',
   'balance',
@@ -49,7 +52,7 @@ const WORKLIST_COLUMNS = [
 ] as const;
 
 const WORKLIST = `
-  SELECT id AS customerId, name, area, phone, balance, oldestDueDate,
+  SELECT id AS customerId, name, ${DISTINCT_NAME} AS distinctName, area, phone, balance, oldestDueDate,
     ${buildOpenSum('dueDate < ?')} AS overdueAmount,
     ${buildOpenSum('dueDate = ?')} AS dueTodayAmount,
     iif(promisedDate >= oldestDueDate AND NOT EXISTS (

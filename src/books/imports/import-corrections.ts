@@ -2,6 +2,7 @@
 
 import { addDays } from '../../domain/date';
 import type { EntryColumns } from '../../domain/entry';
+import type { Money } from '../../domain/money';
 import { normalizeName } from '../../domain/names';
 import { encodePreset } from '../../domain/presets';
 import type { SaleLine } from '../../domain/sale-total';
@@ -16,6 +17,7 @@ import { editExpense, getExpense, voidExpense } from '../expenses/expense-comman
 import { updateRow } from '../record-audit';
 import { insertSaleLines, listSaleLines } from '../sales/sale-lines';
 import { insertRows } from '../sql/insert-rows';
+import { queryOneRow } from '../sql/query-rows';
 import type { Expense } from '../tables';
 import type { Correction, DatedValues } from './import-content';
 import { reserveBillNumbers } from './import-entries';
@@ -124,6 +126,14 @@ interface CorrectionContext extends Pick<EditOptions, 'decisions'> {
   getCustomerId: (id: number) => number;
 }
 
+/** Only a merged account has more than one. */
+async function sumOtherOpeningBalances(tx: Transaction, customerId: number, entryId: number): Promise<Money> {
+  const statement = `
+    SELECT ifnull(sum(amount), 0) AS total FROM entry
+    WHERE customerId = ? AND kind = 'opening' AND voidReason IS NULL AND id <> ?`;
+  return (await queryOneRow<{ total: Money }>(tx, statement, [customerId, entryId])).total;
+}
+
 async function applyOne(
   tx: Transaction,
   correction: Correction,
@@ -156,8 +166,9 @@ async function applyOne(
       return { action, target, history: [earlier, { ...earlier, date: record.date, fingerprint: record.fingerprint }] };
     }
     case 'setOpening': {
-      const { entryId, amount } = correction;
-      const { date, dueDate } = await getEntry(tx, entryId);
+      const { entryId } = correction;
+      const { customerId, date, dueDate } = await getEntry(tx, entryId);
+      const amount = correction.amount - (await sumOtherOpeningBalances(tx, customerId, entryId));
       const after = amount === 0 ? voided : { columns: { amount, dueDate: amount > 0 ? (dueDate ?? date) : null } };
       return { action, target: await changeTarget({ table: 'entry', id: entryId, after }) };
     }

@@ -18,7 +18,7 @@ export interface KnownCustomer extends ParsedCustomer {
   aliases: CustomerAlias[];
   /** The type of the import that created the customer, if one did. */
   createdBy: ImportType | null;
-  /** A merged account can have several opening balances. These describe the latest. */
+  /** A merged account can have several opening balances. These are the latest's id and date, and their total. */
   openingId: number | null;
   openingDate: IsoDate | null;
   openingAmount: Money | null;
@@ -45,7 +45,9 @@ export interface ExistingRecord {
 const KNOWN_CUSTOMERS = `
   SELECT customer.id, name, phone, area, address, taxNumber, creditDays, creditLimit, notes, sheetType AS createdBy,
     customerNumber, balance, ${ALIASES_JSON} AS aliases,
-    opening.id AS openingId, opening.date AS openingDate, opening.amount AS openingAmount,
+    opening.id AS openingId, opening.date AS openingDate,
+    (SELECT sum(amount) FROM entry INDEXED BY entry_opening
+     WHERE customerId = customer.id AND kind = 'opening' AND voidReason IS NULL) AS openingAmount,
     (SELECT -ifnull(sum(amount), 0) FROM entry INDEXED BY entry_write_off
      WHERE customerId = customer.id AND kind IN ('writeOff', 'recovery') AND voidReason IS NULL) AS writtenOffAmount,
     (SELECT date FROM entry INDEXED BY entry_customer
@@ -85,6 +87,10 @@ export function listExistingRecords(
 }
 
 /** Leaves out those that are void. */
-export function listRecordsById({ driver }: ReadContext, kind: ExistingRecord['kind'], ids: number[]): Promise<ExistingRecord[]> {
+export function listRecordsById(
+  { driver }: ReadContext,
+  kind: ExistingRecord['kind'],
+  ids: number[],
+): Promise<ExistingRecord[]> {
   return driver.query(`${SELECT_RECORDS[kind]} AND id IN (SELECT value FROM json_each(?))`, [JSON.stringify(ids)]);
 }

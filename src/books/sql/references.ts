@@ -5,8 +5,8 @@ import { quoteIdentifier } from './schema';
 export interface Reference {
   tableName: string;
   columnName: string;
-  /** Whether the referencing row is deleted with the referenced one, instead of preventing that. */
-  cascades: 0 | 1;
+  /** Whether it prevents the deletion of the row that it references. */
+  isBlocking: 0 | 1;
 }
 
 type ReferencedTable = 'customer' | 'item';
@@ -14,7 +14,7 @@ type ReferencedTable = 'customer' | 'item';
 /** Reads the schema, so that a new table needs no change here. */
 export function listReferences({ driver }: ReadContext, table: ReferencedTable): Promise<Reference[]> {
   return driver.query(
-    `SELECT child.name AS tableName, "from" AS columnName, on_delete = 'CASCADE' AS cascades
+    `SELECT child.name AS tableName, "from" AS columnName, on_delete IN ('NO ACTION', 'RESTRICT') AS isBlocking
      FROM sqlite_schema child, pragma_foreign_key_list(child.name) WHERE child.type = 'table' AND "table" = ?`,
     [table],
   );
@@ -22,9 +22,9 @@ export function listReferences({ driver }: ReadContext, table: ReferencedTable):
 
 /** Returns true if a foreign key prevents the deletion of the row. */
 export async function isRowReferenced(context: ReadContext, table: ReferencedTable, id: number): Promise<boolean> {
-  for (const { tableName, columnName, cascades } of await listReferences(context, table)) {
+  for (const { tableName, columnName, isBlocking } of await listReferences(context, table)) {
     const statement = `SELECT 1 FROM ${quoteIdentifier(tableName)} WHERE ${quoteIdentifier(columnName)} = ? LIMIT 1`;
-    if (cascades === 0 && (await context.driver.query(statement, [id])).length > 0) return true;
+    if (isBlocking === 1 && (await context.driver.query(statement, [id])).length > 0) return true;
   }
   return false;
 }

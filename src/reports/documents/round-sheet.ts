@@ -16,7 +16,7 @@ function describeCustomer(t: Translator, row: WorklistRow): string {
     row.hasOpenDispute && t('entryBadges.disputed'),
     row.hasBouncedCheque && t('entryKinds.bounce'),
   );
-  return [row.name, describeContact(row), remarks].filter((line) => line !== '').join('\n');
+  return [row.distinctName, describeContact(row), remarks].filter((line) => line !== '').join('\n');
 }
 
 function getAmountDue(row: WorklistRow): Money {

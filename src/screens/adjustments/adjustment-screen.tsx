@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { type AdjustmentRequest, recordAdjustment } from '../../books/adjustments/adjustment-commands';
-import { getCustomer } from '../../books/customers/customer-store';
-import type { Customer } from '../../books/tables';
+import { type Account, getAccount } from '../../books/customers/account';
 import type { IsoDate } from '../../domain/date';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import { type Money, parseMoney } from '../../domain/money';
@@ -49,7 +48,7 @@ function listAvailableKinds(balance: Money): [Kind, ...Kind[]] {
   return balance < 0 ? ['refund', 'charge'] : ['waiver', 'writeOff', 'charge'];
 }
 
-function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
+function AdjustmentForm({ customer }: { customer: Account }): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const books = useBooks();
@@ -75,7 +74,7 @@ function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
 
   return (
     <FormScreen
-      title={customer.name}
+      title={customer.distinctName}
       subtitle={describeBalance(t, customer.balance, currency)}
       form={form}
       action={action}
@@ -112,6 +111,6 @@ function AdjustmentForm({ customer }: { customer: Customer }): ReactNode {
 }
 
 export function AdjustmentScreen({ route }: RouteProps<'Adjustment'>): ReactNode {
-  const customer = useBooksQuery(getCustomer, route.params.customerId);
+  const customer = useBooksQuery(getAccount, route.params.customerId);
   return customer ? <AdjustmentForm customer={customer} /> : <BlankScreen />;
 }

@@ -66,7 +66,7 @@ export function WorklistMenu({ row, onClose }: WorklistMenuProps): ReactNode {
   }
 
   return (
-    <Sheet title={row.name} onClose={onClose}>
+    <Sheet title={row.distinctName} onClose={onClose}>
       <RowGroup>
         {phone !== null && (
           <ListRow

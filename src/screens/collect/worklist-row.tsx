@@ -38,7 +38,7 @@ export function WorklistItem({ row, onPress, onRemind, onOpenMenu }: WorklistIte
   const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
-  const { name, daysOverdue, paidToday, promisedDate } = row;
+  const { distinctName: name, daysOverdue, paidToday, promisedDate } = row;
   const status = joinDetails(
     paidToday > 0 && t('collect.paidToday', { amount: formatMoney(paidToday, currency) }),
     promisedDate !== null && promisedDate > today && describePromise(t, promisedDate, today),

@@ -17,7 +17,8 @@ function EditButton({ entry }: { entry: Entry }): ReactNode {
   const navigation = useAppNavigation();
 
   function openForm(): void {
-    if (entry.kind === 'opening') navigation.navigate('CustomerForm', { customerId: entry.customerId });
+    if (entry.kind === 'opening')
+      navigation.navigate('CustomerForm', { customerId: entry.customerId, openingId: entry.id });
     else navigation.navigate(entry.kind === 'sale' ? 'EditSale' : 'EditPayment', { entryId: entry.id });
   }
 

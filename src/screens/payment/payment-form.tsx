@@ -42,7 +42,7 @@ export function PaymentForm({ form, action, context, editedPayment }: PaymentFor
   const values = useWatch({ control: form.control }) as PaymentFormValues;
   const preview = planPaymentForm(values, context, currency);
   const { newBalance } = preview;
-  const { name, balance, overdueAmount } = context.account;
+  const { distinctName: name, balance, overdueAmount } = context.account;
   const overdueText = overdueAmount > 0 && t('balance.amountOverdue', { amount: formatMoney(overdueAmount, currency) });
 
   const footer = (

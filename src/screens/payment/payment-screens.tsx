@@ -35,7 +35,7 @@ function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
         recoversWriteOff: values.recoversWriteOff,
       }),
     onSuccess({ payment, balance }) {
-      setSavedEntry({ entries: [payment], balance, customerName: context.account.name });
+      setSavedEntry({ entries: [payment], balance, customerName: context.account.distinctName });
       navigation.goBack();
     },
   });
