@@ -13,8 +13,8 @@ async function attemptBackup(context: BackupContext): Promise<Partial<BackupStat
   const { books, ports } = context;
   startStep(context, 'checking');
   const listing = await inspectDrive(context);
-  const { drive, files, phoneId } = listing;
-  const { conflict, restoreCount, lastBackup, hasOfflineChanges } = await books.read(BACKUP_STATE.getValue);
+  const { drive, files, phoneId, conflict, lastBackup } = listing;
+  const { restoreCount, hasOfflineChanges } = await books.read(BACKUP_STATE.getValue);
   if (conflict) return {};
 
   const key = await getOrCreateKey(ports.crypto, drive, files);

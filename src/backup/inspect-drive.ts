@@ -1,4 +1,4 @@
-import type { Transaction } from '../books/context';
+import type { ReadContext, Transaction } from '../books/context';
 import { ignoreCorruption } from '../books/database-health';
 import { type BooksSummary, getBooksSummary } from '../books/dump/books-summary';
 import { type BackupContext, openDrive } from './backup-context';
@@ -8,7 +8,7 @@ import { type DriveBackup, findNewestBackup, parseBackups } from './drive/drive-
 import type { DriveClient } from './drive/drive-client';
 import type { DriveFile } from './drive/drive-response';
 
-export interface DriveListing {
+interface DriveListing {
   drive: DriveClient;
   /** The id that this phone's uploads carry. */
   phoneId: string;
@@ -16,6 +16,9 @@ export interface DriveListing {
   /** Those of every phone, newest first. */
   backups: DriveBackup[];
 }
+
+/** A listing, and what it means for this phone. */
+export type DriveInspection = DriveListing & Pick<BackupState, 'lastBackup' | 'conflict'>;
 
 export function listOwnBackups({ backups, phoneId }: DriveListing): DriveBackup[] {
   return backups.filter((backup) => backup.phoneId === phoneId);
@@ -35,36 +38,37 @@ function countEntries({ saleCount, paymentCount }: BooksSummary): number {
 }
 
 /** True if a restore has since replaced the books in `backup` with smaller ones, as undoing a restore can. */
-async function hasShrunkByRestore(tx: Transaction, state: BackupState, backup: DriveBackup): Promise<boolean> {
+async function hasShrunkByRestore(context: ReadContext, state: BackupState, backup: DriveBackup): Promise<boolean> {
   if (backup.restoreCount === state.restoreCount) return false;
-  const summary = await getBooksSummary(tx).catch(ignoreCorruption);
+  const summary = await getBooksSummary(context).catch(ignoreCorruption);
   return summary !== null && countEntries(summary) < countEntries(backup.summary);
 }
 
 async function findConflict(
-  tx: Transaction,
+  context: ReadContext,
   state: BackupState,
   listing: DriveListing,
 ): Promise<BackupState['conflict']> {
   const newest = findNewestBackup(listing.backups);
   if (!newest || newest.checksum === state.acknowledgedChecksum) return null;
-  if (newest.phoneId === listing.phoneId && !(await hasShrunkByRestore(tx, state, newest))) return null;
+  if (newest.phoneId === listing.phoneId && !(await hasShrunkByRestore(context, state, newest))) return null;
   const { createdAt, summary, checksum } = newest;
   return { createdAt, summary, checksum };
 }
 
-/** Applies `getChanges`, unless a sign-in, backup or restore has outdated the request that began at `initialState`. */
+/** Applies `changes`, unless a sign-in, backup or restore has outdated the request that began at `initialState`. */
 async function recordInspection(
   tx: Transaction,
   initialState: BackupState,
-  getChanges: (state: BackupState) => Promise<Partial<BackupState>>,
+  changes: Partial<BackupState>,
 ): Promise<void> {
   const state = await BACKUP_STATE.getValue(tx);
   const isCurrent =
     state.isSignedIn &&
     state.account?.permissionId === initialState.account?.permissionId &&
-    state.lastBackup?.checksum === initialState.lastBackup?.checksum;
-  if (isCurrent) await updateBackupState(tx, await getChanges(state));
+    state.lastBackup?.checksum === initialState.lastBackup?.checksum &&
+    state.restoreCount === initialState.restoreCount;
+  if (isCurrent) await updateBackupState(tx, changes);
 }
 
 async function listDrive(context: BackupContext, { account, databaseId }: BackupState): Promise<DriveListing> {
@@ -79,22 +83,26 @@ async function listDrive(context: BackupContext, { account, databaseId }: Backup
  * Lists the Drive of the account on record, and corrects the backup state by what it finds. All work on Drive starts
  * here, so none reaches another account, and the status never contradicts what the app has seen.
  */
-export async function inspectDrive(context: BackupContext): Promise<DriveListing> {
-  const { books } = context;
-  const initialState = await books.read(BACKUP_STATE.getValue);
-  const listing = await listDrive(context, initialState).catch(async (error: unknown) => {
+export async function inspectDrive(context: BackupContext): Promise<DriveInspection> {
+  const { books, ports } = context;
+  const state = await books.read(BACKUP_STATE.getValue);
+  // A database that is too damaged to write must still be able to list and download a backup.
+  const recordChanges = (changes: Partial<BackupState>): Promise<unknown> =>
+    books.write(recordInspection, state, changes).catch(ignoreCorruption);
+
+  const listing = await listDrive(context, state).catch(async (error: unknown) => {
     const failure = getBackupFailure(error);
-    if (isAccessFailure(failure))
-      await books.write(recordInspection, initialState, async () => ({ failure, checkedAt: null }));
+    if (isAccessFailure(failure)) await recordChanges({ failure, checkedAt: null });
     throw error;
   });
-  await books.write((tx) =>
-    recordInspection(tx, initialState, async (state) => ({
-      checkedAt: tx.now,
-      lastBackup: findLastBackup(state, listing),
-      conflict: await findConflict(tx, state, listing),
-      failure: isAccessFailure(state.failure) ? null : state.failure,
-    })),
-  );
-  return listing;
+  const findings = {
+    lastBackup: findLastBackup(state, listing),
+    conflict: await books.read(findConflict, state, listing),
+  };
+  await recordChanges({
+    ...findings,
+    checkedAt: ports.clock.getTime(),
+    ...(isAccessFailure(state.failure) && { failure: null }),
+  });
+  return { ...listing, ...findings };
 }

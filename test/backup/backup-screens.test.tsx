@@ -193,11 +193,11 @@ describe('the Restore screen', () => {
     await app.books.write(RESTORE_REVIEW.setValue, null);
     await app.service.backUpNow();
     await renderApp(app.phone).navigateTo('Restore', { source: 'drive' });
-    await expectVisibleText('0.1 MB');
+    await expectVisibleText('1 backup · 0.1 MB');
     await pressControl('Delete 1 backup');
     await pressControl('Delete for good');
 
-    await waitFor(() => expect(screen.queryAllByText('0.1 MB').length).toBe(0));
+    await waitFor(() => expect(screen.queryAllByText('1 backup · 0.1 MB').length).toBe(0));
     expect(listDriveFiles(app.drive)).toHaveLength(1);
   });
 

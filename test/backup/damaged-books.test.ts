@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readBackupFile } from '../../src/backup/backup-file';
+import { getDriveContents } from '../../src/backup/restore/drive-sources';
 import { listLocalSources } from '../../src/backup/restore/local-copies';
 import { BOOKS_FILE_NAME } from '../../src/books/books';
 import { saveBusiness } from '../../src/books/business/business';
@@ -113,6 +114,12 @@ describe('a database with a corrupt page', () => {
     const app = await launchCorruptPhone();
     await app.restoreBackup(0, ['copyImpossible']);
     expect(await app.books.read(DEVICE_SECRET.getValue)).toBe('pin-hash');
+  });
+
+  test('that rejects every write still lists the backups on Drive', async () => {
+    const { books, phone } = await launchCorruptPhone();
+    const write = () => Promise.reject(new Error('database disk image is malformed'));
+    expect((await getDriveContents({ books: { ...books, write }, ports: phone })).sources).toHaveLength(1);
   });
 
   test('stays open if it cannot be moved', async () => {

@@ -41,5 +41,5 @@ export async function getDriveContents(context: BackupContext): Promise<DriveCon
       openDump: (restoreContext) => downloadDump(restoreContext, checksum),
     };
   });
-  return { sources, leftovers: await listLeftoverBackups(context, listing) };
+  return { sources, leftovers: listLeftoverBackups(listing) };
 }

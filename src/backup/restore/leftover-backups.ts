@@ -1,9 +1,8 @@
 import { groupBy, sumBy } from '../../lib/collections';
 import type { BackupContext } from '../backup-context';
 import { BackupError } from '../backup-error';
-import { BACKUP_STATE } from '../backup-state';
 import { type BackupInfo, findNewestBackup } from '../drive/drive-backups';
-import { type DriveListing, inspectDrive } from '../inspect-drive';
+import { type DriveInspection, inspectDrive } from '../inspect-drive';
 
 /** The backups of another phone or an earlier install. `BackupInfo` describes the newest of them. */
 export interface LeftoverBackups extends BackupInfo {
@@ -15,9 +14,8 @@ export interface LeftoverBackups extends BackupInfo {
   isDeletable: boolean;
 }
 
-export async function listLeftoverBackups({ books }: BackupContext, listing: DriveListing): Promise<LeftoverBackups[]> {
-  const { lastBackup } = await books.read(BACKUP_STATE.getValue);
-  const requiredChecksums = [findNewestBackup(listing.backups)?.checksum, lastBackup?.checksum];
+export function listLeftoverBackups(listing: DriveInspection): LeftoverBackups[] {
+  const requiredChecksums = [findNewestBackup(listing.backups)?.checksum, listing.lastBackup?.checksum];
   const backupsByPhone = groupBy(listing.backups, ({ phoneId }) => phoneId);
   backupsByPhone.delete(listing.phoneId);
   return [...backupsByPhone.values()].flatMap((backups) =>
@@ -35,7 +33,7 @@ export async function listLeftoverBackups({ books }: BackupContext, listing: Dri
 /** Deletes nothing if that phone has backed up since `leftovers` was listed. */
 export async function deleteLeftoverBackups(context: BackupContext, leftovers: LeftoverBackups): Promise<void> {
   const listing = await inspectDrive(context);
-  const current = (await listLeftoverBackups(context, listing)).find(
+  const current = listLeftoverBackups(listing).find(
     ({ newestChecksum }) => newestChecksum === leftovers.newestChecksum,
   );
   if (!current?.isDeletable) throw new BackupError('backupsChanged');

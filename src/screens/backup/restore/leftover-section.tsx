@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { describeBooks, toMegabytes } from '../../../backup/backup-wording';
 import { deleteLeftoverBackups, type LeftoverBackups } from '../../../backup/restore/leftover-backups';
 import { formatInlineDateTime } from '../../../text/format-date';
+import { joinDetails } from '../../../text/format-text';
 import { Section } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { useTranslator } from '../../../ui/use-translator';
@@ -33,14 +34,11 @@ export function LeftoverSection({ leftovers, confirmOwner, onChanged }: Leftover
   function renderRow(backups: LeftoverBackups): ReactNode {
     const count = backups.fileIds.length;
     const time = formatInlineDateTime(t, backups.createdAt, today);
+    const size = t('leftovers.size', { megabytes: toMegabytes(backups.byteCount).toFixed(1) });
     const description = `${t('leftovers.newest', { time })}\n${describeBooks(t, backups.summary)}`;
     return (
       <View key={backups.newestChecksum}>
-        <ListRow
-          title={t('leftovers.count', { count })}
-          subtitle={description}
-          value={t('leftovers.size', { megabytes: toMegabytes(backups.byteCount).toFixed(1) })}
-        />
+        <ListRow title={joinDetails(t('leftovers.count', { count }), size)} subtitle={description} />
         {backups.isDeletable && (
           <ConfirmButton
             variant="link"

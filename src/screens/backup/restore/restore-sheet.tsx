@@ -55,7 +55,11 @@ export function RestoreSheet({ choice, failure, onConfirm, onChoose }: RestoreSh
       footer={footer}
     >
       {failure !== null && (
-        <Banner tone="danger" title={t('restore.nothingChanged')} message={describeBackupFailure(t, failure)} />
+        <Banner
+          tone={failure === 'cancelled' ? 'muted' : 'danger'}
+          title={t('restore.nothingChanged')}
+          message={describeBackupFailure(t, failure)}
+        />
       )}
       <BooksComparison backup={choice.source} />
       {isOnboarded && isRestorable && <Text>{t('restore.replaceWarning')}</Text>}
