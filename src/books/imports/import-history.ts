@@ -1,6 +1,6 @@
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
-import { groupBy, sumBy } from '../../lib/collections';
+import { sumBy } from '../../lib/collections';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext, Transaction } from '../context';
 import type { ColumnMappingTable, ImportBatch, RecordKind } from '../import-tables';
@@ -60,7 +60,7 @@ export async function insertImportBatch(
   return id;
 }
 
-function serializeRecords(records: Omit<ImportedRecord, 'importId' | 'kind'>[]): string {
+function serializeRecords(records: ImportedRecord[]): string {
   return JSON.stringify(
     records.map(({ fingerprint, id, isKept }): StoredFingerprint =>
       isKept ? [fingerprint, id, isKept] : [fingerprint, id],
@@ -71,14 +71,12 @@ function serializeRecords(records: Omit<ImportedRecord, 'importId' | 'kind'>[]):
 export async function insertImportedRecords(
   tx: Transaction,
   { importId, kind }: Pick<ImportedRecord, 'importId' | 'kind'>,
-  records: Omit<ImportedRecord, 'importId' | 'kind'>[],
+  recordsByDate: Map<IsoDate, { id: number; record: { fingerprint: string } }[]>,
 ): Promise<void> {
-  const days = [...groupBy(records, (record) => record.date)].map(([date, dayRecords]) => ({
-    importId,
-    kind,
-    date,
-    records: serializeRecords(dayRecords),
-  }));
+  const days = [...recordsByDate].map(([date, dayRecords]) => {
+    const records = JSON.stringify(dayRecords.map(({ id, record }): StoredFingerprint => [record.fingerprint, id]));
+    return { importId, kind, date, records };
+  });
   await insertRows(tx, 'importedDay', days);
 }
 

@@ -79,15 +79,14 @@ function assignIds(
   getCustomerId: (id: number) => number,
 ): StoredRecord[] {
   const recordsByDate = groupBy(accepted, ({ record }) => record.date);
-  return [...recordsByDate.keys()]
-    .sort()
-    .flatMap((date) => recordsByDate.get(date) ?? [])
-    .map(({ record, customer }, index) => ({
-      id: firstId + index,
-      record,
-      customerId: getCustomerId(customer?.id ?? 0),
-      creditDays: customer?.creditDays ?? 0,
-    }));
+  const records: StoredRecord[] = [];
+  for (const date of [...recordsByDate.keys()].sort()) {
+    for (const { record, customer } of recordsByDate.get(date) ?? []) {
+      const id = firstId + records.length;
+      records.push({ id, record, customerId: getCustomerId(customer?.id ?? 0), creditDays: customer?.creditDays ?? 0 });
+    }
+  }
+  return records;
 }
 
 export interface WriteOptions extends Pick<EditOptions, 'decisions'> {
@@ -122,12 +121,12 @@ export async function writeImport(tx: Transaction, content: ImportContent, optio
     };
     await WRITERS[kind](tx, request as WriteRequest<never>);
     await settleChangedAccounts(tx, scaleProgress(onProgress, 0.9, 1));
-    const fingerprints = records.map(({ id, record }) => ({
-      id,
-      date: getFingerprintDate(record),
-      fingerprint: record.fingerprint,
-    }));
-    await insertImportedRecords(tx, { importId, kind }, fingerprints);
+
+    await insertImportedRecords(
+      tx,
+      { importId, kind },
+      groupBy(records, ({ record }) => getFingerprintDate(record)),
+    );
     writtenCount += records.length;
   }
   return importId;

@@ -1,4 +1,5 @@
 import type { Insertable } from 'kysely';
+import type { AllocationPreference } from '../../domain/allocation';
 import type { ChequeStatus } from '../../domain/entry';
 import { groupBy } from '../../lib/collections';
 import { processInBatches, scaleProgress } from '../../lib/progress';
@@ -62,19 +63,20 @@ export async function writePayments(
   const payments = records.map(({ id, customerId, record }): NewPayment => {
     return { id, customerId, record, remaining: record.amount, availableFrom: record.date, lastStartDate: '' };
   });
-  const accounts: BulkAllocation[] = [];
+  const { allocations, debits }: BulkAllocation = { allocations: [], debits: [] };
   for (const [customerId, credits] of groupBy(payments, (payment) => payment.customerId)) {
-    const preferences = credits.flatMap(({ id: creditId, record: { amount, preferredSale } }) => {
-      const debitId = preferredSale ? findSaleId(preferredSale) : undefined;
-      return debitId === undefined ? [] : { creditId, debitId, amount };
-    });
-    accounts.push(await allocateNewCredits(tx, customerId, credits, preferences));
+    const preferences: AllocationPreference[] = [];
+    for (const { id: creditId, record } of credits) {
+      const debitId = record.preferredSale ? findSaleId(record.preferredSale) : undefined;
+      if (debitId !== undefined) preferences.push({ creditId, debitId, amount: record.amount });
+    }
+    const account = await allocateNewCredits(tx, customerId, credits, preferences);
+    for (const allocation of account.allocations) allocations.push(allocation);
+    for (const debit of account.debits) debits.push(debit);
   }
   // In id order, the writes touch each page of the tables and their indexes once.
-  const allocations = accounts
-    .flatMap((account) => account.allocations)
-    .sort((first, second) => first.creditId - second.creditId);
-  const debits = accounts.flatMap((account) => account.debits).sort((first, second) => first.id - second.id);
+  allocations.sort((first, second) => first.creditId - second.creditId);
+  debits.sort((first, second) => first.id - second.id);
 
   await runWithIndexRebuild(tx, 'payments', records.length, async () => {
     await processInBatches(debits, (batch) => updateDebits(tx, batch), scaleProgress(onProgress, 0.1, 0.4));

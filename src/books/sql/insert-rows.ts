@@ -9,6 +9,22 @@ import type { Tables } from '../tables';
  */
 const BATCH_SIZES = [1000, 100];
 
+type Row = Record<string, SqlValue | undefined>;
+
+/** A column with one value in all of `rows` is bound once, since binding is most of the cost. */
+async function insertBatch({ driver }: Transaction, table: string, rows: Row[]): Promise<void> {
+  const [first = {}] = rows;
+  const constants = Object.keys(first).filter((column) => rows.every((row) => row[column] === first[column]));
+  const variables = Object.keys(first).filter((column) => !constants.includes(column));
+  const parameters = constants.map((column) => first[column] ?? null);
+  for (const row of rows) {
+    for (const column of variables) parameters.push(row[column] ?? null);
+  }
+  const placeholders = `(${[...constants.map((_, index) => `?${index + 1}`), ...variables.map(() => '?')].join()})`;
+  const values = rows.map(() => placeholders).join();
+  await driver.query(`INSERT INTO ${table} (${[...constants, ...variables].join()}) VALUES ${values}`, parameters);
+}
+
 /** Bulk insert that bypasses the query builder's per-value cost. Every row must have the keys of the first. */
 export async function insertRows<Table extends keyof Tables>(
   tx: Transaction,
@@ -16,20 +32,11 @@ export async function insertRows<Table extends keyof Tables>(
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
   if (table === 'entry') markAccountsChanged(tx, rows as readonly Insertable<Tables['entry']>[]);
-  const columns = Object.keys(rows[0] ?? {});
-  const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
-
   let offset = 0;
   while (offset < rows.length) {
     const remainingCount = rows.length - offset;
     const batchSize = BATCH_SIZES.find((size) => size <= remainingCount) ?? remainingCount;
-    const batch = rows.slice(offset, offset + batchSize) as Record<string, SqlValue>[];
+    await insertBatch(tx, table, rows.slice(offset, offset + batchSize) as Row[]);
     offset += batchSize;
-    const parameters: SqlValue[] = [];
-    for (const row of batch) {
-      for (const column of columns) parameters.push(row[column] ?? null);
-    }
-    const placeholders = batch.map(() => rowPlaceholder).join(',');
-    await tx.driver.query(`INSERT INTO ${table} (${columns.join(',')}) VALUES ${placeholders}`, parameters);
   }
 }

@@ -18,6 +18,9 @@ const TIME_OF_DAY = /(?:t|,? (?:at )?)\d{1,2}(?::\d{2}.*|(?:\.\d{2}){0,2} ?[ap]m
 const DOTTED_TIME_OF_DAY = /([./-]\d+) \d{1,2}(?:\.\d{2}){1,2}$/;
 const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
+const PLAIN_DATE = /^\d+([-/]\d+){1,2}$/;
+/** Spares most dates the far slower calendar check. */
+const DAY_OF_EVERY_MONTH = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
 const DATE_PART = /\d+|[a-z]+|[\u0900-\u0d7f\u200c\u200d]+/g;
 const SERIAL_TEXT = /^(\d{2})[., ]?(\d{3})(?:[.,]\d+)?$/;
 
@@ -37,7 +40,7 @@ function buildDate(yearText: string, monthText: string, dayText: string): IsoDat
   const century = Number(yearText) < MIN_YEAR % 100 ? '20' : '19';
   const year = Number(yearText.length === 2 ? century + yearText : yearText);
   const date = `${year}-${getMonthDigits(monthText)}-${dayText.padStart(2, '0')}`;
-  return year >= MIN_YEAR && year <= MAX_YEAR && isValidDate(date) ? date : null;
+  return year >= MIN_YEAR && year <= MAX_YEAR && (DAY_OF_EVERY_MONTH.test(date) || isValidDate(date)) ? date : null;
 }
 
 /** Converts a spreadsheet's day count, dropping the time of day. Returns null outside the supported years. */
@@ -49,6 +52,7 @@ export function convertSerialDate(serial: number, isDate1904: boolean): IsoDate 
 }
 
 function splitDateText(text: string): string[] {
+  if (PLAIN_DATE.test(text)) return text.split(/[-/]/);
   const parts = text
     .replace(TIME_OF_DAY, '')
     .replace(DOTTED_TIME_OF_DAY, '$1')
@@ -98,7 +102,7 @@ export function isDateCell(cell: Cell): boolean {
 
 /** Whether `cell` is a date in any column. A serial number or "14.12" could as well be an amount. */
 export function isWrittenDate(cell: Cell): boolean {
-  return !/^[\d, ]+(\.\d+)?$|^[\d.]+,\d+$/.test(foldText(cell)) && isDateCell(cell);
+  return /\d/.test(foldText(cell)) && !/^[\d, ]+(\.\d+)?$|^[\d.]+,\d+$/.test(foldText(cell)) && isDateCell(cell);
 }
 
 export function isDateWithoutYear(cell: Cell): boolean {

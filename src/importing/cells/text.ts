@@ -5,6 +5,7 @@ import type { Cell } from '../sheet';
 const INVISIBLE_CHARACTER = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 /** Printable ASCII that ends in a digit, as most numbers, dates and bill numbers are. It needs no cleaning. */
 const CLEAN_TEXT = /^[\w.,/-]*\d$/;
+const PLAIN_ASCII = /^[ -&(-~]*$/;
 const BLANK_PLACEHOLDER = /^([-–—.]+|nil|n\/a|n\.?a\.?|null|none)$/i;
 
 /** Returns a cell as one line of text. A placeholder such as "-" is blank, and `="007"` is unwrapped. */
@@ -20,7 +21,7 @@ export function cleanText(cell: Cell): string {
 }
 
 function convertToAscii(text: string): string {
-  if (CLEAN_TEXT.test(text)) return text;
+  if (PLAIN_ASCII.test(text)) return text;
   return normalizeDigits(text.normalize('NFKC')).replace(/[−–—]/g, '-').replace(/^'/, '');
 }
 

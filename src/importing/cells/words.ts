@@ -13,6 +13,7 @@ export interface Phrase {
 const MAX_TEXT_LENGTH = 120;
 const MAX_PHRASE_WORD_COUNT = 3;
 const MAX_COMPOUND_PART_COUNT = 4;
+const MIN_ABBREVIATION_LENGTH = 4;
 const MIN_STEM_LENGTH = 3;
 const MAX_SUFFIX_LENGTH = 6;
 /** A run of Latin letters, a run of the letters and marks of another script, or a symbol that stands for a word. */
@@ -42,33 +43,48 @@ function removeEnding(word: string): string {
   return isMark ? word.slice(0, -1) : word;
 }
 
-/** Each derives a key that a lexicon word shares with its other spellings. */
+function listPrefixes(word: string, minLength: number): string[] {
+  return Array.from({ length: Math.max(word.length - minLength, 0) + 1 }, (_, index) =>
+    word.slice(0, minLength + index),
+  );
+}
+
+/** Each derives the keys that a word of the lexicon shares with its other spellings. */
 const KEY_FUNCTIONS = {
-  word: (word: string): string => word,
-  stem: removeEnding,
-  singleLetters: removeDoubleLetters,
-  consonants: removeVowels,
-};
+  word: (word) => [word],
+  stem: (word) => (LATIN_WORD.test(word) ? [] : [removeEnding(word)]),
+  singleLetters: (word) => (LATIN_WORD.test(word) ? [removeDoubleLetters(word)] : []),
+  consonants: (word) => (LATIN_WORD.test(word) ? [removeVowels(word)] : []),
+  prefix: (word) => (LATIN_WORD.test(word) ? listPrefixes(word, MIN_ABBREVIATION_LENGTH) : []),
+} satisfies Record<string, (word: string) => string[]>;
+
+const listWords = memoize((wordList: string) => normalizeName(wordList).split(' '));
 
 /** Built on first use, so that the app's start does not pay for it. A key that two concepts share maps to null. */
 const getIndex = memoize((keyName: keyof typeof KEY_FUNCTIONS) => {
   const index = new Map<string, Concept | null>();
-  for (const [concept, words] of Object.entries(LEXICON) as [Concept, string][]) {
-    for (const word of normalizeName(words).split(' ')) {
-      const key = KEY_FUNCTIONS[keyName](word);
+  for (const [concept, wordList] of Object.entries(LEXICON) as [Concept, string][]) {
+    for (const key of listWords(wordList).flatMap(KEY_FUNCTIONS[keyName])) {
       index.set(key, index.has(key) && index.get(key) !== concept ? null : concept);
     }
   }
   return index;
 });
 
-const listMonthNames = memoize((names: string) => normalizeName(names).split(' '));
+const getMonthIndex = memoize(
+  (monthNames: string[]) =>
+    new Map(
+      monthNames.flatMap((names, index) =>
+        listWords(names)
+          .flatMap((name) => listPrefixes(name, 3))
+          .map((prefix) => [prefix, index + 1] as const),
+      ),
+    ),
+);
 
 /** Returns 1 to 12 for a month's name or its first letters, and otherwise null. */
 export function findMonthNumber(word: string): number | null {
-  const isName = (name: string): boolean => name === word || (word.length >= 3 && name.startsWith(word));
-  const index = MONTH_NAMES.findIndex((names) => listMonthNames(names).some(isName));
-  return index < 0 ? null : index + 1;
+  return getMonthIndex(MONTH_NAMES).get(word) ?? null;
 }
 
 function findExactConcept(word: string): Concept | null {
@@ -87,15 +103,14 @@ function findInflectedConcept(word: string, maxSuffixLength: number): Concept | 
 
 /** Reads a Latin word as a misspelling ("ammount"), a contraction ("blnc") or the start of a word ("quant"). */
 function findAbbreviatedConcept(word: string): Concept | null {
-  if (word.length < 4) return null;
+  if (word.length < MIN_ABBREVIATION_LENGTH) return null;
   const consonants = removeVowels(word);
-  const respelled =
+  return (
     getIndex('singleLetters').get(removeDoubleLetters(word)) ??
-    (consonants.length >= 4 ? getIndex('consonants').get(consonants) : null);
-  if (typeof respelled === 'string') return respelled;
-  const completions = [...getIndex('word')].filter(([knownWord]) => knownWord.startsWith(word));
-  const [concept = null, ...others] = new Set(completions.map(([, completion]) => completion));
-  return others.length === 0 ? concept : null;
+    (consonants.length >= MIN_ABBREVIATION_LENGTH ? getIndex('consonants').get(consonants) : null) ??
+    getIndex('prefix').get(word) ??
+    null
+  );
 }
 
 /** Splits run-together words, such as "netwt". Returns null unless every part is known. */

@@ -12,7 +12,7 @@ import { isDittoMark, parseRowLabel } from '../table/table';
 /** Enough for most customers of a busy day to appear twice, which a running balance needs. */
 const LEADING_ROW_COUNT = 400;
 const SPARSE_ROW_COUNT = 5;
-const PROFILE_CELL_COUNT = 60;
+const PROFILE_CELL_COUNT = 40;
 
 type SheetPosition = Pick<Layout, 'sheet' | 'headerIndex'>;
 

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { memoize } from '../../lib/memoize';
 import { type ProgressListener, reportProgress } from '../../lib/progress';
 import { HEADER_SEARCH_ROW_COUNT, isKnownHeader } from '../headers/headers';
 import { isFilled, MAX_COLUMN_COUNT, type Sheet, type SheetRow } from '../sheet';
@@ -7,6 +8,8 @@ import type { RowCounter } from './limits';
 import { type CsvFormat, escapeDittoMarks, hasJoinedRows } from './stray-quotes';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** A column with more distinct values, such as bill numbers, gains nothing from sharing them. */
+const MAX_POOL_SIZE = 2000;
 const CHUNK_LENGTH = 256 * 1024;
 /** Excel pads each row with blank cells up to the last formatted column. Padding beyond this count is dropped. */
 const MAX_PADDED_CELL_COUNT = 24;
@@ -20,7 +23,8 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 function tryDelimiter(sample: string, delimiter: string): CsvFormat & { score: number } {
   // Without `newline`, Papa Parse guesses it with a lazy regular expression that takes quadratic time on Hermes.
   const rows = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT }).data;
-  const headerCounts = rows.map((cells) => cells.slice(0, MAX_COLUMN_COUNT).filter(isKnownHeader).length);
+  const isHeader = memoize(isKnownHeader);
+  const headerCounts = rows.map((cells) => cells.slice(0, MAX_COLUMN_COUNT).filter(isHeader).length);
   const headerCount = Math.max(0, ...headerCounts);
   const splitRows = rows.filter((cells) => cells.length > 1);
   const headerRow = headerCount > 1 ? rows[headerCounts.indexOf(headerCount)] : splitRows[0];
@@ -35,6 +39,20 @@ function detectFormat(text: string): CsvFormat {
   return formats.reduce((best, format) => (format.score >= best.score ? format : best));
 }
 
+/** Equal cells of a column share one string, which saves memory and makes every later comparison of them cheap. */
+function createCellTrimmer(): (field: string, columnIndex: number) => string {
+  const pools: Map<string, string>[] = [];
+  return (field, columnIndex) => {
+    const pool = (pools[columnIndex] ??= new Map());
+    if (pool.size === MAX_POOL_SIZE) return field.trim();
+    const pooled = pool.get(field);
+    if (pooled !== undefined) return pooled;
+    const cell = field.trim();
+    pool.set(field, cell);
+    return cell;
+  };
+}
+
 export function readCsv(
   name: string,
   text: string,
@@ -45,6 +63,7 @@ export function readCsv(
   const format = detectFormat(normalized);
   const { delimiter } = format;
   const hasQuotes = normalized.includes('"');
+  const trimCell = createCellTrimmer();
   const rows: SheetRow[] = [];
   let rowCount = 0;
 
@@ -56,7 +75,7 @@ export function readCsv(
       if (index === errorIndex || (hasQuotes && hasJoinedRows(fields, delimiter)))
         throw new FileError({ code: 'unbalancedQuote', rowNumber });
       if (fields.length > MAX_COLUMN_COUNT) fields.length = MAX_COLUMN_COUNT;
-      const cells = fields.map((field) => field.trim());
+      const cells = fields.map(trimCell);
       const cellCount = cells.findLastIndex(isFilled) + 1;
       if (cellCount === 0) return;
       countRow(cellCount);

@@ -6,6 +6,8 @@ import { HEADER_RULES, type HeaderRule } from './header-rules';
 
 export const HEADER_SEARCH_ROW_COUNT = 100;
 const MAX_HEADER_LENGTH = 60;
+/** A figure, an identifier, or a line that was split at the wrong delimiter. */
+const NOT_A_HEADER = /^\d|\d{5}|[;\t|]|,.*,/;
 
 export type SheetType = keyof typeof HEADER_RULES;
 export type Field = { [Type in SheetType]: keyof (typeof HEADER_RULES)[Type] }[SheetType];
@@ -49,16 +51,20 @@ const parsePatterns = memoize((patterns: string): Concept[][] =>
 );
 
 function matchRule({ concepts, unknownWords }: Phrase, field: Field, rule: HeaderRule): HeaderMatch | undefined {
+  if (!concepts.some((concept) => rule.patterns.includes(concept) || rule.ambiguous?.includes(concept)))
+    return undefined;
   const exactPatterns = parsePatterns(rule.patterns);
   const [modifiers = []] = parsePatterns(rule.modifiers ?? '');
-  const matches = [...exactPatterns, ...parsePatterns(rule.ambiguous ?? '')].flatMap((pattern, index): HeaderMatch[] => {
-    if (!pattern.every((concept) => concepts.includes(concept))) return [];
-    const extras = concepts.filter((concept) => !pattern.includes(concept));
-    const isCovered = unknownWords.length === 0 && extras.every((concept) => modifiers.includes(concept));
-    const patternQuality = index < exactPatterns.length ? 'exact' : 'ambiguous';
-    const rank = index + (extras.length + unknownWords.length) / 100;
-    return [{ field, quality: isCovered ? patternQuality : 'partial', rank }];
-  });
+  const matches = [...exactPatterns, ...parsePatterns(rule.ambiguous ?? '')].flatMap(
+    (pattern, index): HeaderMatch[] => {
+      if (!pattern.every((concept) => concepts.includes(concept))) return [];
+      const extras = concepts.filter((concept) => !pattern.includes(concept));
+      const isCovered = unknownWords.length === 0 && extras.every((concept) => modifiers.includes(concept));
+      const patternQuality = index < exactPatterns.length ? 'exact' : 'ambiguous';
+      const rank = index + (extras.length + unknownWords.length) / 100;
+      return [{ field, quality: isCovered ? patternQuality : 'partial', rank }];
+    },
+  );
   return matches.find(({ quality }) => quality !== 'partial') ?? matches[0];
 }
 
@@ -70,7 +76,7 @@ export function matchHeader(sheetType: SheetType, header: Phrase): HeaderMatch[]
 
 /** Whether every word of `cell` is known, and together they name a field of some sheet type. */
 export function isKnownHeader(cell: Cell): boolean {
-  if (typeof cell === 'number' || cell.length > MAX_HEADER_LENGTH) return false;
+  if (typeof cell === 'number' || cell.length > MAX_HEADER_LENGTH || NOT_A_HEADER.test(cell)) return false;
   const header = parseHeader(cell);
   if (header.unknownWords.length > 0 || header.concepts.length === 0) return false;
   const sheetTypes = Object.keys(HEADER_RULES) as SheetType[];

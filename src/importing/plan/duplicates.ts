@@ -138,8 +138,8 @@ export async function createDuplicateFinder(
 
   return {
     claimSimilarRecord(record, customerId) {
-      if (byDay.size === 0 && byNumber.size === 0) return undefined;
       const number = getRecordNumber(record);
+      if (byDay.size === 0 && (number === null || byNumber.size === 0)) return undefined;
       const sameDay = byDay.get(getDayKey(record, customerId)) ?? [];
       const similar =
         sameDay.find((existing) => !claimed.has(existing) && hasSameNumber(record, existing)) ??
@@ -149,6 +149,7 @@ export async function createDuplicateFinder(
       return similar;
     },
     overlapsOtherPayments(record, customerId) {
+      if (lastPaymentDates.size + impliedPeriods.size === 0) return false;
       if (isImpliedPayment(record)) return (lastPaymentDates.get(customerId) ?? '') >= record.date;
       const period = impliedPeriods.get(customerId);
       return period !== undefined && record.date >= period.from && record.date <= period.to;

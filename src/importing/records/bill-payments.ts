@@ -57,6 +57,10 @@ function createPaidWordsTest(source: Source): (row: SheetRow, resolveDoubt: Reso
 }
 
 export function createBillPaymentReader(source: Source): BillPaymentReader {
+  if (
+    !hasColumn(source, ...PAID_FIELDS, 'paidTotal', 'pending', 'status', 'method', 'paymentDate', 'note', 'voucherType')
+  )
+    return () => [];
   const readParts = createPaidPartsReader(source);
   const readPending = createMoneyReader(source, 'pending', 'debit');
   const isPaidByWords = createPaidWordsTest(source);

@@ -113,7 +113,6 @@ function mergeTotalRow(rows: SaleRow[], currency: Currency): SaleRow[] {
 
 /** Where every row repeats the bill's total, a row without quantity × rate has no amount of its own. */
 function removeTotalOnlyLines(rows: SaleRow[], currency: Currency): SaleRow[] {
-  if (rows.every((row) => row.isCalculated)) return rows;
   const getFigure = (row: SaleRow): number => row.amount ?? row.total ?? 0;
   const isBillTotal =
     isRepeated(rows.map(getFigure)) &&
@@ -133,14 +132,15 @@ export function calculateBill(
   sheetRows: SaleRow[],
   { currency, hasBillTotalHeader, hasPercentages }: BillContext,
 ): BillReading {
-  const [onlyRow, secondRow] = sheetRows;
-  if (onlyRow && !secondRow) return reconcileBill(sheetRows, onlyRow, currency);
+  if (sheetRows[0] && sheetRows.length === 1) return reconcileBill(sheetRows, sheetRows[0], currency);
 
-  const rows = removeTotalOnlyLines(mergeTotalRow(sheetRows, currency), currency);
-  const summed = { charges: rows.flatMap((row) => row.charges), discount: sumBy(rows, (row) => row.discount) };
+  const isAllCalculated = sheetRows.every((row) => row.isCalculated);
+  const rows = isAllCalculated ? sheetRows : removeTotalOnlyLines(mergeTotalRow(sheetRows, currency), currency);
+  const charges = rows.filter((row) => row.charges.length > 0).flatMap((row) => row.charges);
+  const summed = { charges, discount: sumBy(rows, (row) => row.discount) };
   const perLine = reconcileBill(rows, summed, currency);
-  const [first] = rows;
-  if (!first) return perLine;
+  const first = rows[0];
+  if (!first || (isAllCalculated && first.discount === 0 && charges.length === 0)) return perLine;
 
   const hasOneFigure = rows.every((row) => !row.isCalculated && (row.amount === null || row.total === null));
   if (first.line && hasOneFigure && isRepeated(rows.map((row) => row.amount ?? row.total ?? 0))) {

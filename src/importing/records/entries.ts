@@ -19,7 +19,6 @@ import {
 import { getCell, hasBillColumns, hasColumn, listColumns } from '../table/layout';
 import { createVoucherTypeReader } from '../table/row-checks';
 import { CellError } from '../table/row-error';
-import { createOpeningRowTest } from '../table/table';
 import { createBillPaymentReader } from './bill-payments';
 import { assumeLikeliest, type EntryKind, type ResolveDoubt } from './doubts';
 import { createBillRowTest, createLenientReader, groupBillRows } from './group-bills';
@@ -36,6 +35,7 @@ function createEntryKindReader(source: Source): (row: SheetRow, resolveDoubt: Re
   const amountField = hasColumn(source, 'amount') ? 'amount' : 'total';
   const readNumber = createNumberReader(source, amountField);
   const readAmount = createMoneyReader(source, amountField, 'debit');
+  const readRate = createLenientReader(createNumberReader(source, 'rate'));
   const readVoucherText = createTextReader(source, 'voucherType');
   const getVoucherType = createVoucherTypeReader(source);
   const detailIndexes = hasColumn(source, ...PAID_FIELDS, 'side') ? [] : listColumns(source, 'item', 'note');
@@ -46,7 +46,7 @@ function createEntryKindReader(source: Source): (row: SheetRow, resolveDoubt: Re
     const askKind = (text: Cell, kinds: EntryKind[]): EntryKind =>
       resolveDoubt({ code: 'entryKind', text: String(text), kinds }) as EntryKind;
     const voucherType = getVoucherType(row);
-    const isPriced = /[1-9]/.test(String(getCell(source, row, 'rate')));
+    const isPriced = (readRate(row)?.scaled ?? 0) > 0;
     if (voucherType === 'receipt') return isPriced ? askKind(readVoucherText(row) ?? '', allKinds) : 'payment';
     if (voucherType !== null) return voucherType === 'cashSale' ? 'paidBill' : 'bill';
     if ((readNumber(row)?.scaled ?? 0) < 0) return askKind(getCell(source, row, amountField), ['payment']);
@@ -81,8 +81,8 @@ function createEntryParser(
   const allowsIdleRows = hasColumn(source, 'oldBalance', 'balance') || (hasBills && source.sheetType === 'payments');
 
   function parsePayments(heading: EntryHeading, resolveDoubt: ResolveDoubt): PaymentRecord[] {
-    const [row] = heading.rows;
-    const parts = heading.rows.flatMap(readPaidParts);
+    const row = heading.rows[0];
+    const parts = heading.rows.length === 1 ? readPaidParts(row) : heading.rows.flatMap(readPaidParts);
     const amount = parts.length > 0 ? 0 : Math.abs(amountReaders.map((read) => read(row)).find(Boolean) ?? 0);
     if (amount > 0) parts.push({ row, amount, method: null });
 
@@ -105,7 +105,7 @@ function createEntryParser(
   }
 
   return (rows, resolveDoubt) => {
-    const [row] = rows;
+    const row = rows[0];
     const voucherType = getVoucherType(row) ?? 'receipt';
     if (voucherType === 'expense' || voucherType === 'other' || (voucherType !== 'receipt' && !hasBills)) {
       throw new CellError('otherVoucherType', 'voucherType');
@@ -120,6 +120,7 @@ function createEntryParser(
     if (rows.length > 1) mapRows(rows, (line) => isFilled(getCell(source, line, 'date')) && readDate(line));
     const sale = parseSale(heading, lineRows, resolveDoubt);
     const parts = readBillPayments(sale, kind === 'paidBill', resolveDoubt);
+    if (parts.length === 0) return [sale];
     return [sale, ...parts.map((part) => buildPayment(heading, part, resolveDoubt, sale))];
   };
 }
@@ -134,7 +135,6 @@ function createBalanceRowReader(source: Source, parseEntries: GroupParser): (row
   const readOldBalance = readLeniently('oldBalance');
   const readBalance = readLeniently('balance');
   const openingReaders = [readOldBalance, ...(['amount', 'total', 'pending'] as const).map(readLeniently)];
-  const isOpeningRow = createOpeningRowTest(source);
 
   function getMovement(rows: RowGroup): Money | null {
     try {
@@ -146,7 +146,7 @@ function createBalanceRowReader(source: Source, parseEntries: GroupParser): (row
   }
 
   return (rows) => {
-    const [row] = rows;
+    const row = rows[0];
     const party = readParty(row);
     if (!party) return null;
     const after =
@@ -155,7 +155,8 @@ function createBalanceRowReader(source: Source, parseEntries: GroupParser): (row
         .filter((balance) => balance !== null)
         .at(-1) ?? null;
     const common = { row, partyKey: party.key, date: readDate(row), after };
-    if (!isOpeningRow(row)) return { ...common, before: readOldBalance(row), movement: getMovement(rows) };
+    if (!source.openingRowNumbers.has(row.rowNumber))
+      return { ...common, before: readOldBalance(row), movement: getMovement(rows) };
     const [advance] = readPaidParts(row) ?? [];
     const before = advance ? -advance.amount : (openingReaders.map((read) => read(row)).find(Boolean) ?? null);
     return { ...common, before, movement: 0 };
@@ -171,12 +172,11 @@ export async function parseEntrySheet(source: Source, onProgress?: ProgressListe
   const groups = await groupBillRows(source, scaleProgress(onProgress, 0, 0.2));
   const parseEntries = createEntryParser(source);
   const readParty = createPartyReader(source);
-  const isOpeningRow = createOpeningRowTest(source);
   // Read as payments, a sheet gives up its bills, and its balances then mean nothing.
   const omitsBills = source.sheetType === 'payments' && hasBillColumns(source);
 
   const balanceRows: BalanceRow[] = [];
-  if (!omitsBills && (hasColumn(source, 'oldBalance', 'balance') || source.dataRows.some(isOpeningRow))) {
+  if (!omitsBills && (hasColumn(source, 'oldBalance', 'balance') || source.openingRowNumbers.size > 0)) {
     const readBalanceRow = createBalanceRowReader(source, parseEntries);
     const appendBatch = (batch: RowGroup[]): void =>
       void balanceRows.push(...batch.flatMap((rows) => readBalanceRow(rows) ?? []));
@@ -185,7 +185,7 @@ export async function parseEntrySheet(source: Source, onProgress?: ProgressListe
   const { openings, closings } = followBalances(source, balanceRows);
 
   const parseGroup: GroupParser = (rows, resolveDoubt) => {
-    const entries = isOpeningRow(rows[0]) ? [] : parseEntries(rows, resolveDoubt);
+    const entries = source.openingRowNumbers.has(rows[0].rowNumber) ? [] : parseEntries(rows, resolveDoubt);
     if (omitsBills) return entries.filter(({ kind }) => kind === 'payment');
     const opening = openings.get(rows[0].rowNumber);
     if (!opening && entries.length > 0) return entries;

@@ -5,11 +5,10 @@ import { parseSide } from '../cells/keywords';
 import { foldText } from '../cells/text';
 import { type Field, PAID_FIELDS } from '../headers/headers';
 import { type Cell, isFilled, type SheetRow } from '../sheet';
-import { createDateReader, createIdentifierReader } from '../table/columns';
-import { getCell, hasColumn, listColumns } from '../table/layout';
+import { createDateReader, createIdentifierReader, createKeywordReader } from '../table/columns';
+import { getCell, hasBillColumns, hasColumn, listColumns } from '../table/layout';
 import { createVoucherTypeReader } from '../table/row-checks';
 import { CellError } from '../table/row-error';
-import { createOpeningRowTest } from '../table/table';
 import { createPartyReader } from './party';
 import type { RowGroup } from './record';
 import type { Source } from './source';
@@ -20,6 +19,10 @@ export function createBillRowTest(source: Source): (row: SheetRow) => boolean {
   if (hasColumn(source, 'rate')) columnIndexes.push(...listColumns(source, 'otherQuantity'));
   const isFigure = memoize((cell: Cell) => !/^(rs|₹|[\s0.,])*$/.test(foldText(cell)));
   return ({ cells }) => columnIndexes.some((index) => isFigure(cells[index] ?? ''));
+}
+
+function areCompatible(first: string | null | undefined, second: string | null | undefined): boolean {
+  return typeof first !== 'string' || typeof second !== 'string' || first === second;
 }
 
 /** Returns a reader that gives null in place of an error, which the parser reports later. */
@@ -38,12 +41,13 @@ export function createLenientReader<Value>(readValue: (row: SheetRow) => Value):
  * they have no heading of their own.
  */
 export async function groupBillRows(source: Source, onProgress?: ProgressListener): Promise<RowGroup[]> {
+  if (!hasBillColumns(source)) return source.dataRows.map((row) => [row]);
   const readBillNumber = createLenientReader(createIdentifierReader(source, 'billNumber'));
   const readDate = createLenientReader(createDateReader(source, 'date'));
   const readParty = createLenientReader(createPartyReader(source));
   const getVoucherType = createVoucherTypeReader(source);
   const isBillRow = createBillRowTest(source);
-  const isOpeningRow = createOpeningRowTest(source);
+  const readSide = createLenientReader(createKeywordReader(source, 'side', parseSide));
   const hasPayments = hasColumn(source, ...PAID_FIELDS);
   const paidIndexes = listColumns(source, ...PAID_FIELDS);
   const groups: RowGroup[] = [];
@@ -53,17 +57,19 @@ export async function groupBillRows(source: Source, onProgress?: ProgressListene
 
   /** An unreadable date or customer matches any, so that the bad line takes its whole bill with it. */
   function isSameBill([first]: RowGroup, row: SheetRow): boolean {
-    const isSameDate = (readDate(first) ?? readDate(row)) === (readDate(row) ?? readDate(first));
-    return isSameDate && (readParty(first) ?? readParty(row))?.key === (readParty(row) ?? readParty(first))?.key;
+    return areCompatible(readDate(first), readDate(row)) && areCompatible(readParty(first)?.key, readParty(row)?.key);
   }
 
   /** A payment or another voucher has its own series of numbers, or quotes the number of the bill that it pays. */
   function standsAlone(row: SheetRow): boolean {
     const voucherType = getVoucherType(row) ?? 'sale';
-    const isCredit = parseSideCell(getCell(source, row, 'side')) === 'credit';
-    return (voucherType !== 'sale' && voucherType !== 'cashSale') || isCredit || isOpeningRow(row);
+
+    return (
+      (voucherType !== 'sale' && voucherType !== 'cashSale') ||
+      readSide(row) === 'credit' ||
+      source.openingRowNumbers.has(row.rowNumber)
+    );
   }
-  const parseSideCell = memoize(parseSide);
 
   /** Whether `row`, which has no number, is a further line of the bill above it, whose heading is written once. */
   function isFurtherLine(row: SheetRow, bill: RowGroup): boolean {

@@ -68,7 +68,7 @@ export async function parseGroups(
       mapRows(rows, requireUnshifted);
       const records = parseGroup(rows, noteDoubt);
       if (raisedDoubts.length > 0) setAside(rows);
-      else result.records.push(...records);
+      else for (const record of records) result.records.push(record);
     } catch (error) {
       // A date that is in the future as stored may be right once it is swapped.
       if (raisedDoubts.some(({ code }) => code === 'swappedDates')) setAside(rows);

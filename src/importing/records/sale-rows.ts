@@ -57,7 +57,8 @@ function listAdjustmentReaders(
     const readPercentage = createNumberReader(column, field, PERCENT_DECIMALS);
     return (row, lineAmount) => {
       const cell = row.cells[columnIndex] ?? '';
-      if (cell === '' || !isPercentage(getHeader(column, field), cell)) return readMoney(row) ?? 0;
+      if (cell === '') return 0;
+      if (!isPercentage(getHeader(column, field), cell)) return readMoney(row) ?? 0;
       return Math.round((lineAmount * (readPercentage(row)?.scaled ?? 0)) / (100 * 10 ** PERCENT_DECIMALS));
     };
   });
@@ -151,9 +152,10 @@ export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoub
 
   // Some sheets write a discount with a minus sign, and it still lowers the bill.
   const readDiscount = (row: SheetRow, lineAmount: Money): Money =>
-    sumBy(discountReaders, (read) => Math.abs(read(row, lineAmount)));
+    discountReaders.reduce((sum, read) => sum + Math.abs(read(row, lineAmount)), 0);
 
   function readCharges(row: SheetRow, lineAmount: Money): SaleLine[] {
+    if (chargeReaders.length === 0) return [];
     return chargeReaders.flatMap((readCharge, index) => {
       const amount = readCharge(row, lineAmount);
       const name = chargeNames[index] ?? '';

@@ -27,6 +27,7 @@ export type ColumnReader<Value> = (row: SheetRow) => Value | null;
 const ERROR_VALUE = /^#(ref!|n\/a|value!|div\/0!|name\?|null!|num!|spill!|calc!|error!|getting_data|#+)$/i;
 /** Elsewhere it means that the field does not apply, but an unknown balance must not become 0. */
 const UNKNOWN_VALUE = /^n[/.]?a\.?$/i;
+const PLAIN_IDENTIFIER = /^[\w/-]*\d$/;
 const BALANCE_FIELDS: Field[] = ['balance', 'oldBalance', 'pending'];
 
 /** Returns `table` with `field` in one of its several columns, for creating a reader of that column. */
@@ -64,7 +65,14 @@ export function createTextReader(table: Table, field: Field): ColumnReader<strin
 }
 
 export function createIdentifierReader(table: Table, field: Field): ColumnReader<string> {
-  return createReader(table, field, 'lostDigits', parseIdentifier);
+  const columnIndex = table.mapping[field];
+  const readAny = createReader(table, field, 'lostDigits', parseIdentifier);
+  if (columnIndex === undefined) return readAny;
+  // Identifiers seldom repeat, so the plain ones bypass the cache.
+  return (row) => {
+    const cell = row.cells[columnIndex];
+    return typeof cell === 'string' && cell !== '' && PLAIN_IDENTIFIER.test(cell) ? cell : readAny(row);
+  };
 }
 
 export function createKeywordReader<Value>(

@@ -10,7 +10,7 @@ import { isTagRow } from './tags';
 
 const MAX_UPPER_ROW_COUNT = 3;
 /** A header can have a few figures, such as a year. */
-const MIN_TEXTS_PER_FIGURE = 4;
+const MIN_CELLS_PER_FIGURE = 5;
 const SUBHEADER_CONCEPTS: Concept[] = [
   ...(['amount', 'total', 'balance', 'debit', 'credit', 'paid', 'old', 'closing', 'rate', 'charge'] as const),
   ...(['gross', 'less', 'tare', 'net', 'weight', 'quantity', 'crate', 'piece', 'percent'] as const),
@@ -37,10 +37,11 @@ export function findHeaderIndex({ rows }: Sheet): number {
   if (tagIndex >= 0) return Math.min(tagIndex + 1, rows.length - 1);
 
   const isKnown = memoize(isKnownHeader);
-  const countFigures = (row: SheetRow | undefined): number => row?.cells.filter(isFigure).length ?? 0;
+  const isFigureCell = memoize(isFigure);
+  const countFigures = (row: SheetRow | undefined): number => row?.cells.filter(isFigureCell).length ?? 0;
   const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row, index) => {
-    const texts = [...new Set(row.cells)].filter((cell) => cleanText(cell) !== '' && !isFigure(cell));
-    if (countFigures(row) * MIN_TEXTS_PER_FIGURE > texts.length) return 0;
+    if (countFigures(row) * MIN_CELLS_PER_FIGURE > row.cells.filter(isFilled).length) return 0;
+    const texts = [...new Set(row.cells)].filter((cell) => cleanText(cell) !== '' && !isFigureCell(cell));
     const knownCount = texts.filter(isKnown).length;
     // A row of one cell is the title, unless the sheet has nothing better.
     if (texts.length === 1) return knownCount;

@@ -10,6 +10,7 @@ import { listDistinctCells, type Table } from './table';
 /** Finds candidates quickly. A match inside a longer word, such as a name, is then ruled out. */
 const MARK_TEXT = new RegExp([LEXICON.cancelled, LEXICON.returned, LEXICON.failed].join(' ').replace(/\s+/g, '|'), 'i');
 const AFFIRMATIVE = /^(y|yes|true|1|x|✓|✔)$/i;
+
 const SPLIT_NUMBER = /\d,\d{3}\b/;
 
 function isMark(text: string): boolean {
@@ -20,22 +21,33 @@ function isMark(text: string): boolean {
 
 /** Returns a function that finds a word such as "bounced" in any cell, or a tick in a column with such a header. */
 export function createMarkFinder({ headers, fields }: Table): (row: SheetRow) => string | null {
-  // A word in a date or number is an error already. The reason in a file of skipped rows only quotes an earlier mark.
-  const exemptFields: (Field | null)[] = [...DATE_FIELDS, ...NUMBER_FIELDS, 'skipReason', 'voucherType'];
-  const isExempt = fields.map((field) => exemptFields.includes(field));
-  const isMarkColumn = headers.map(isMark);
-  const hasMark = memoize(isMark);
+  // A word in a date, a number or a keyword is an error already. The reason in a file of skipped rows only quotes an earlier mark.
+  const exemptFields: (Field | null)[] = [
+    ...DATE_FIELDS,
+    ...NUMBER_FIELDS,
+    'unit',
+    'place',
+    'voucherType',
+    'skipReason',
+  ];
+  const hasMark = memoize((cell: Cell) => typeof cell === 'string' && isMark(cell));
+  const columns = headers.flatMap((header, index) => {
+    const field = fields[index] ?? null;
+    // Identifiers are all different, and not worth caching.
+    const test =
+      field === 'billNumber' || field === 'reference'
+        ? (cell: Cell) => !/\d$/.test(String(cell)) && hasMark(cell)
+        : hasMark;
+    return exemptFields.includes(field) ? [] : { index, header, isMarkColumn: isMark(header), test };
+  });
 
-  function isMarked(cell: Cell, index: number): boolean {
-    if (cell === '' || isExempt[index]) return false;
-    return (
-      (typeof cell === 'string' && hasMark(cell)) || (isMarkColumn[index] === true && AFFIRMATIVE.test(String(cell)))
-    );
-  }
   return ({ cells }) => {
-    const index = cells.findIndex(isMarked);
-    if (index < 0) return null;
-    return hasMark(String(cells[index])) ? String(cells[index]) : (headers[index] ?? null);
+    for (const { index, header, isMarkColumn, test } of columns) {
+      const cell = cells[index] ?? '';
+      if (cell !== '' && test(cell)) return String(cell);
+      if (isMarkColumn && AFFIRMATIVE.test(String(cell))) return header;
+    }
+    return null;
   };
 }
 

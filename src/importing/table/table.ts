@@ -23,6 +23,8 @@ export type RowDoubt =
 export interface Table extends Layout {
   dataRows: SheetRow[];
   totalRows: SheetRow[];
+  /** The data rows that state a customer's earlier balance. */
+  openingRowNumbers: Set<number>;
   /** Headings, footers and balances that belong to no customer. */
   captionRows: SheetRow[];
   /** The data rows that take their date from above. */
@@ -34,7 +36,7 @@ export interface Table extends Layout {
   dateContext: DateContext;
 }
 
-type RowRole = 'dataRows' | 'totalRows' | 'captionRows' | null;
+type RowRole = 'dataRows' | 'openingRows' | 'totalRows' | 'captionRows' | null;
 
 const MAX_LABEL_LENGTH = 50;
 const TOTAL_MODIFIERS: Concept[] = [
@@ -64,7 +66,7 @@ const UNIT_LABEL =
 /** Also matches a row of zeros, which formulas leave below the last entry. */
 const RULED_LINE = /^[0\s!-/:-@[-`{-~–—]*$/;
 const FOOTER = /^((report )?(generated|printed|exported|prepared) (on|by|at)\b|page \d|\W*end of |\*|note ?:)/;
-const DITTO_MARK = /^("|''|,,|〃|”|-do-|do\.?|ditto)$/i;
+const DITTO_MARKS = new Set(`" '' ,, 〃 ” do Do DO do. Do. DO. -do- -Do- -DO- ditto Ditto DITTO`.split(' '));
 
 /** Recognizes a label that stands where a name or an item would: "Total", "Opening balance", "Balance c/f". */
 export function parseRowLabel(cell: Cell): 'total' | 'opening' | 'closing' | null {
@@ -101,7 +103,9 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
   const isDate = memoize(isDateCell);
   const getLabel = memoize(parseRowLabel);
   const holdsEntries = sheetType === 'sales' || sheetType === 'payments';
-  const isOpeningRow = createOpeningRowTest(layout);
+  const labelIndexes = holdsEntries ? listColumns(layout, 'item', 'note', 'voucherType') : [];
+  const hasOpeningLabel = ({ cells }: SheetRow): boolean =>
+    labelIndexes.some((index) => getLabel(cells[index] ?? '') === 'opening');
 
   function isRepeatedHeader({ cells }: SheetRow): boolean {
     const isSame = (index: number): boolean => getWords(cells[index] ?? '') === getWords(headers[index] ?? '');
@@ -113,7 +117,8 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
     const subjectLabel = getLabel(getCell(layout, row, subjectField));
     const detailLabel = getLabel(getCell(layout, row, detailField));
     if (subjectLabel === 'total' || detailLabel === 'total') return 'totalRows';
-    return subjectLabel !== null || detailLabel === 'closing' ? 'captionRows' : 'dataRows';
+    if (subjectLabel !== null || detailLabel === 'closing') return 'captionRows';
+    return hasOpeningLabel(row) ? 'openingRows' : 'dataRows';
   }
 
   function classifyUndatedRow(row: SheetRow): RowRole {
@@ -129,7 +134,8 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
     if (labels.some((label) => getLabel(label) === 'total' || (!hasPhone && LOOSE_TOTAL_LABEL.test(label)))) {
       return 'totalRows';
     }
-    if (holdsEntries && isOpeningRow(row)) return 'dataRows';
+    if (hasOpeningLabel(row) || (holdsEntries && getLabel(getCell(layout, row, 'date')) === 'opening'))
+      return 'openingRows';
     if (labels.some((label) => getLabel(label) !== null)) return 'captionRows';
     const isLoneText = texts.length === 1 && /[^\d\s.,/-]{3}/.test(joined);
     // A customer's row can be a name alone, and a line whose figures are missing an item alone.
@@ -163,7 +169,7 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
 }
 
 export function isDittoMark(cell: Cell): boolean {
-  return typeof cell === 'string' && cell.length <= 5 && DITTO_MARK.test(cell);
+  return typeof cell === 'string' && cell.length <= 5 && DITTO_MARKS.has(cell);
 }
 
 function resolveDittoMarks(row: SheetRow, previousRow: SheetRow | undefined): SheetRow {
@@ -180,6 +186,7 @@ export function createTable(layout: Layout): { table: Table; appendRows: (rows: 
     ...layout,
     dataRows: [],
     totalRows: [],
+    openingRowNumbers: new Set(),
     captionRows: [],
     inheritedDateRows: [],
     swappedDateRows: [],
@@ -190,7 +197,9 @@ export function createTable(layout: Layout): { table: Table; appendRows: (rows: 
   function appendRows(rows: SheetRow[]): void {
     for (const row of rows) {
       const role = classifyRow(row);
-      if (role !== null) table[role].push(resolveDittoMarks(row, table.dataRows.at(-1)));
+      if (role === 'openingRows') table.openingRowNumbers.add(row.rowNumber);
+      if (role !== null)
+        table[role === 'openingRows' ? 'dataRows' : role].push(resolveDittoMarks(row, table.dataRows.at(-1)));
     }
   }
   return { table, appendRows };
@@ -202,14 +211,12 @@ export function addDoubt(table: Table, row: SheetRow, doubt: RowDoubt): void {
 
 export function listDistinctCells({ dataRows }: Table, columnIndex: number): Cell[] {
   const cells = new Set<Cell>();
-  for (const row of dataRows) cells.add(getMergedCell(row, columnIndex));
+  let previous: Cell = '';
+  for (const row of dataRows) {
+    const cell = row.mergedCells ? getMergedCell(row, columnIndex) : (row.cells[columnIndex] ?? '');
+    if (cell !== previous) cells.add(cell);
+    previous = cell;
+  }
   cells.delete('');
   return [...cells];
-}
-
-/** Returns a function that tells whether a row of entries states a customer's earlier balance. */
-export function createOpeningRowTest(layout: Layout): (row: SheetRow) => boolean {
-  const columnIndexes = listColumns(layout, 'item', 'note', 'voucherType', 'date');
-  const isOpeningLabel = memoize((cell: Cell) => parseRowLabel(cell) === 'opening');
-  return ({ cells }) => columnIndexes.some((index) => isOpeningLabel(cells[index] ?? ''));
 }
