@@ -43,16 +43,12 @@ export class RefusedFileError extends Error {
   }
 }
 
-async function loadSheets(path: string, limits: ImportLimits): Promise<Sheet[]> {
+function loadSheets(path: string, limits: ImportLimits): Promise<Sheet[]> {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats || stats.isDirectory()) throw new RefusedFileError(path, 'There is no such file.');
-  try {
-    const maxBytes = getMaxFileBytes(limits);
-    if (stats.size > maxBytes) throw new FileError({ code: 'tooLarge', maxBytes: getMaxFileBytes(limits, path) });
-    return await readSheets({ fileName: basename(path), bytes: readFileSync(path) }, { limits });
-  } catch (error) {
-    throw error instanceof FileError ? new RefusedFileError(path, describeFileProblem(t, error.problem)) : error;
-  }
+  const maxBytes = getMaxFileBytes(limits);
+  if (stats.size > maxBytes) throw new FileError({ code: 'tooLarge', maxBytes: getMaxFileBytes(limits, path) });
+  return readSheets({ fileName: basename(path), bytes: readFileSync(path) }, { limits });
 }
 
 function requireColumns(path: string, layout: Layout): void {
@@ -82,7 +78,7 @@ async function importFile(
   const stated = suggestions.find(({ layout }) => layout.sheetType === sheetType);
   if (stated && layouts.length === 0) requireColumns(path, stated.layout);
 
-  const readings = await readRecords(layouts, { business, today, balanceDate: options.balanceDate });
+  const readings = await readRecords(layouts, { business, today, ...options });
   const plan = await books.write(commitImport, { fileName: basename(path), readings, answers: {} });
   return { plan, omittedSheets: suggestions.filter((suggestion) => !isReadable(suggestion)) };
 }
@@ -94,7 +90,9 @@ export async function importFiles(
   options: ImportFilesOptions = {},
 ): Promise<void> {
   for (const file of files) {
-    const result = await importFile(books, file, options);
+    const result = await importFile(books, file, options).catch((error: unknown) => {
+      throw error instanceof FileError ? new RefusedFileError(file.path, describeFileProblem(t, error.problem)) : error;
+    });
     options.onResult?.(file, result);
   }
 }

@@ -6,7 +6,7 @@ export interface ImportLimits {
   maxWorkbookBytes: number;
   /** The XML of an .xlsx file. */
   maxUnpackedBytes: number;
-  /** In all sheets together, without blank rows. */
+  /** In all sheets together, without blank rows. It also limits the records, of which a row can hold several. */
   maxRowCount: number;
   /** In all sheets together. Each row counts up to its last filled cell. */
   maxCellCount: number;
@@ -37,5 +37,14 @@ export function createRowCounter({ maxRowCount, maxCellCount }: ImportLimits): R
     totalCellCount += cellCount;
     if (totalRowCount > maxRowCount) throw new FileError({ code: 'tooManyRows', maxCount: maxRowCount });
     if (totalCellCount > maxCellCount) throw new FileError({ code: 'tooManyCells', maxCount: maxCellCount });
+  };
+}
+
+/** Returns a function that counts a file's records, and throws `FileError` as soon as it has too many. */
+export function createRecordCounter({ maxRowCount }: ImportLimits): (recordCount: number) => void {
+  let totalCount = 0;
+  return (recordCount) => {
+    totalCount += recordCount;
+    if (totalCount > maxRowCount) throw new FileError({ code: 'tooManyRecords', maxCount: maxRowCount });
   };
 }

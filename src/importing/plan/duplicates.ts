@@ -90,9 +90,11 @@ function getNumberKey(
 async function listCandidates(context: ReadContext, history: History, revisions: Revisions): Promise<Candidate[]> {
   const accounted = [...history.claimed, ...[...revisions.changed.values()].map(({ earlier }) => earlier)];
   let candidates: Candidate[] = [];
-  for (const kind of (['sale', 'payment', 'expense'] as const).filter((name) => history.kinds.includes(name))) {
-    const excludedIds = accounted.flatMap((record) => (record.kind === kind ? record.id : []));
-    candidates = candidates.concat(await listExistingRecords(context, kind, widenRange(history.range), excludedIds));
+  for (const kind of ['sale', 'payment', 'expense'] as const) {
+    const range = getDateRange(history.added.filter((record) => record.kind === kind).map(({ date }) => date));
+    if (range.from === '') continue;
+    const excludedIds = accounted.filter((record) => record.kind === kind).map(({ id }) => id);
+    candidates = candidates.concat(await listExistingRecords(context, kind, widenRange(range), excludedIds));
   }
   return candidates.filter(({ importId }) => importId !== history.continuation?.importId);
 }

@@ -47,6 +47,8 @@ export interface History {
   claimed: Set<ImportedRecord>;
   /** The file's side of `claimed`. */
   repeated: Set<ImportRecord>;
+  /** The file's other records. */
+  added: ImportRecord[];
   /** Set for a file of skipped rows. `importId` is the import that skipped them, if it is known. */
   continuation: { importId: number | undefined } | null;
 }
@@ -189,5 +191,6 @@ export async function compareWithHistory(
     if (doubtful.length > 0) sheet.records.sort((first, second) => first.rows[0].rowNumber - second.rows[0].rowNumber);
     return sheet;
   });
-  return { sheets, pastImports, kinds, range, imported, claimed, repeated, continuation };
+  const added = sheets.flatMap(({ records }) => records.filter((record) => !repeated.has(record)));
+  return { sheets, pastImports, kinds, range, imported, claimed, repeated, added, continuation };
 }

@@ -6,7 +6,6 @@ import { type ImportedRecord, listRecordsOutside } from '../../books/imports/imp
 import { type ExistingRecord, listRecordsById } from '../../books/imports/import-queries';
 import { countDaysBetween, type IsoDate } from '../../domain/date';
 import { groupBy } from '../../lib/collections';
-import { memoize } from '../../lib/memoize';
 import type { ImportRecord } from '../records/record';
 import { swapDayAndMonth } from '../table/date-repairs';
 import type { History } from './history';
@@ -75,11 +74,13 @@ function pairRecords(
   likenesses: Likeness[],
 ): Map<ImportRecord, ImportedRecord> {
   const pairs = new Map<ImportRecord, ImportedRecord>();
-  const findTraits = memoize(getTraits);
+
   let unpaired = departed;
   for (const likeness of likenesses) {
-    const getKey = (record: ImportRecord | ImportedRecord): string =>
-      [record.kind, ...likeness.map((name) => findTraits(record)[name])].join('\n');
+    function getKey(record: ImportRecord | ImportedRecord): string {
+      const traits = getTraits(record);
+      return [record.kind, ...likeness.map((name) => traits[name])].join('\n');
+    }
     const candidatesByKey = groupBy(unpaired.length > 0 ? added.filter((record) => !pairs.has(record)) : [], getKey);
     const comparesContent = likeness.includes('partyKey') || likeness.includes('amount');
     unpaired = unpaired.filter((earlier) => {
@@ -100,9 +101,8 @@ async function listDepartedRecords(
   context: ReadContext,
   history: History,
   batch: { id: number; hasSameName: boolean; records: ImportedRecord[] },
-  added: ImportRecord[],
 ): Promise<ImportedRecord[]> {
-  const { range, kinds, claimed } = history;
+  const { range, kinds, claimed, added } = history;
   const isInRange = (date: IsoDate): boolean => date === '' || (date >= range.from && date <= range.to);
   const inRange = batch.records.filter(({ date }) => isInRange(date));
   const unclaimed = inRange.filter((record) => !claimed.has(record) && !record.isKept);
@@ -133,10 +133,8 @@ export async function findRevisions(context: ReadContext, history: History, file
     .filter(({ records }) => records.length > 0);
   if (history.continuation || batches.length === 0) return revisions;
 
-  const added = history.sheets.flatMap(({ records }) => records.filter((record) => !history.repeated.has(record)));
   let candidates: ImportedRecord[] = [];
-  for (const batch of batches)
-    candidates = candidates.concat(await listDepartedRecords(context, history, batch, added));
+  for (const batch of batches) candidates = candidates.concat(await listDepartedRecords(context, history, batch));
 
   const departed = new Map<ImportedRecord, DepartedRecord>();
   for (const [kind, records] of groupBy(candidates, (record) => record.kind)) {
@@ -156,7 +154,7 @@ export async function findRevisions(context: ReadContext, history: History, file
     }
   }
 
-  for (const [record, earlier] of pairRecords([...departed.keys()], added, ALL_LIKENESSES)) {
+  for (const [record, earlier] of pairRecords([...departed.keys()], history.added, ALL_LIKENESSES)) {
     revisions.changed.set(record, departed.get(earlier) as DepartedRecord);
     departed.delete(earlier);
   }

@@ -67,6 +67,7 @@ export async function parseGroups(
     try {
       mapRows(rows, requireUnshifted);
       const records = parseGroup(rows, noteDoubt);
+      source.countRecords?.(records.length);
       if (raisedDoubts.length > 0) setAside(rows);
       else for (const record of records) result.records.push(record);
     } catch (error) {

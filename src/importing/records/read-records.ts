@@ -3,6 +3,7 @@ import type { Business } from '../../domain/business';
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { type ProgressListener, scaleProgress } from '../../lib/progress';
+import { createRecordCounter, DEFAULT_LIMITS, type ImportLimits } from '../file/limits';
 import { hasColumn, type Layout } from '../table/layout';
 import { createCustomerParser } from './customers';
 import type { ResolveDoubt } from './doubts';
@@ -28,6 +29,7 @@ export interface FileSettings {
   today: IsoDate;
   /** The date of opening balances that nothing in the file dates. Defaults to today. */
   balanceDate?: IsoDate;
+  limits?: ImportLimits;
   /** What the owner has changed of the suggested options. */
   changes?: Partial<ReadOptions>;
 }
@@ -84,13 +86,14 @@ function relateToEntries(list: Reading, others: Reading[]): Reading {
   return related;
 }
 
-/** Reads the sheets of one file. The readings are in the order of `layouts`. */
+/** Reads the sheets of one file. The readings are in the order of `layouts`. Throws `FileError` above the limits. */
 export async function readRecords(
   layouts: readonly Layout<ImportType>[],
   settings: FileSettings,
   onProgress?: ProgressListener,
 ): Promise<Reading[]> {
-  const { business, today } = settings;
+  const { business, today, limits = DEFAULT_LIMITS } = settings;
+  const countRecords = createRecordCounter(limits);
   // Customer lists depend on the entries, and a list of current balances on a list of opening ones too.
   const getRank = (layout: Layout): number =>
     layout.sheetType === 'customers' ? 1 + Number(hasColumn(layout, 'balance')) : 0;
@@ -107,7 +110,7 @@ export async function readRecords(
       readings.size / layouts.length,
       (readings.size + 1) / layouts.length,
     );
-    const reading = await readSheet(layout, { business, today, options }, onSheetProgress);
+    const reading = await readSheet(layout, { business, today, options, countRecords }, onSheetProgress);
 
     const isUndated = options.balanceDate === firstEntryDate && !hasColumn(layout, 'date');
     const mayBeResult = layout.sheetType === 'customers' && isUndated && hasColumn(layout, 'balance', 'amount');

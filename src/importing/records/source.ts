@@ -19,12 +19,11 @@ export interface ReadSettings {
   business: Business;
   today: IsoDate;
   options: ReadOptions;
+  countRecords?: (recordCount: number) => void;
 }
 
 /** The input of the record parsers. */
-export interface Source extends TypedTable {
-  today: IsoDate;
-  options: ReadOptions;
+export interface Source extends TypedTable, Omit<ReadSettings, 'business'> {
   assumptions: FormatAssumption[];
   /** Filled by `applyDefault`, so that the preview shows only the defaults that matter. */
   usedDefaults: Set<keyof Defaults>;
@@ -37,7 +36,7 @@ export interface ParseResult<Value> {
 
 export async function createSource(
   layout: Layout,
-  { business, today, options }: ReadSettings,
+  { business, today, options, countRecords }: ReadSettings,
   onProgress?: ProgressListener,
 ): Promise<Source> {
   const { sheet, sheetType, headerIndex } = layout;
@@ -53,7 +52,7 @@ export async function createSource(
 
   const locale = { country: business.country, currency: getCurrency(business.currencyCode) };
   const formats = decideColumnFormats(table, options, locale);
-  return { ...table, ...locale, ...formats, today, options, usedDefaults: new Set() };
+  return { ...table, ...locale, ...formats, today, options, countRecords, usedDefaults: new Set() };
 }
 
 export function applyDefault<Name extends keyof Defaults>(source: Source, name: Name): Defaults[Name] {

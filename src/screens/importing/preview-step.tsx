@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { ImportType, RecordKind } from '../../books/import-tables';
 import type { WriteOptions } from '../../books/imports/write-import';
 import { commitImport, type CommittedPlan } from '../../importing/commit-import';
+import { describeFileProblem, FileError } from '../../importing/file/file-error';
 import { hasChanges, type ImportPlan, planImport } from '../../importing/plan/plan-import';
 import type { Answers } from '../../importing/plan/questions';
 import { readRecords } from '../../importing/records/read-records';
@@ -9,6 +10,7 @@ import type { Layout } from '../../importing/table/layout';
 import { countPlannedRecords } from '../../importing/wording/notices';
 import type { ProgressListener } from '../../lib/progress';
 import type { Translator } from '../../text/translator';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
@@ -24,6 +26,11 @@ interface PreviewStepProps extends StepProps {
   fileName: string;
   layouts: Layout<ImportType>[];
   onCommit: (plan: CommittedPlan) => void;
+}
+
+function returnRefusal(error: unknown): FileError {
+  if (error instanceof FileError) return error;
+  throw error;
 }
 
 function getImportLabel(t: Translator, plan: ImportPlan): string {
@@ -44,10 +51,12 @@ export function PreviewStep({ subtitle, fileName, layouts, onBack, onCommit }: P
   const [commitFraction, setCommitFraction] = useState(0);
   const { changes, onOptionsChange } = useOptionChanges();
   const readJob = useCallback(
-    (onProgress: ProgressListener) => readRecords(layouts, { business, today, changes }, onProgress),
+    (onProgress: ProgressListener) =>
+      readRecords(layouts, { business, today, changes }, onProgress).catch(returnRefusal),
     [layouts, business, today, changes],
   );
-  const { result: readings, fraction: readFraction } = useJob(readJob);
+  const { result: readResult, fraction: readFraction } = useJob(readJob);
+  const readings = readResult instanceof FileError ? undefined : readResult;
   const planJob = useCallback(
     async (onProgress: ProgressListener) =>
       readings && books.read(planImport, { fileName, readings, answers, onProgress }),
@@ -77,6 +86,7 @@ export function PreviewStep({ subtitle, fileName, layouts, onBack, onCommit }: P
   const footer = (
     <>
       <FailureNotice failure={action.failure} />
+      {readResult instanceof FileError && <Banner tone="danger" message={describeFileProblem(t, readResult.problem)} />}
       {checkFraction !== null && <LabelledProgress label={t('importPreview.checking')} fraction={checkFraction} />}
       {action.isRunning && <LabelledProgress label={t('importPreview.importing')} fraction={commitFraction} />}
       {plan && (

@@ -14,6 +14,8 @@ export const FILE_PROBLEMS_MESSAGES = {
     tooMuchText: 'This workbook holds too much text for a phone. Save the sheet you need as “CSV UTF-8”, or split it.',
     tooManyRows:
       '{count, plural, one {This file has more than {n} row.} other {This file has more than {n} rows.}} Split it, such as by year or by sheet, and import each part.',
+    tooManyRecords:
+      '{count, plural, one {This file holds more than {n} entry.} other {This file holds more than {n} entries.}} Split it, such as by year or by sheet, and import each part.',
     tooManyCells:
       '{count, plural, one {This file has more than {n} cell.} other {This file has more than {n} cells.}} Delete the columns and sheets you do not need, or split it, such as by year.',
     tooManyMerges:
