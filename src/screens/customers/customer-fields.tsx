@@ -1,7 +1,7 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import { type ReactNode, useMemo } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
-import { listAreas, listCustomers } from '../../books/customers/customer-list';
+import { listCustomers } from '../../books/customers/customer-list';
 import { parsePhoneNumber, splitPhoneNumber } from '../../domain/phone-number';
 import { createDuplicateCustomerFinder } from '../../domain/similar-names';
 import { tryParse } from '../../domain/violation';
@@ -16,7 +16,7 @@ import { ReasonField } from '../common/reason-field';
 import { useBooksQuery } from '../common/use-books-query';
 import type { CustomerFormValues, StoredCustomer } from './customer-form-values';
 import { DuplicateWarning } from './duplicate-warning';
-import { OpeningDateFields } from './opening-date-fields';
+import { AreaAndCreditFields, OpeningDateFields } from './terms-fields';
 import { useContactPicker } from './use-contact-picker';
 
 interface CustomerFieldsProps extends Partial<StoredCustomer> {
@@ -88,18 +88,10 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
   const { form, customer, opening, isRestored = false } = props;
   const t = useTranslator();
 
-  const areas = useBooksQuery(listAreas) ?? [];
   return (
     <>
       <IdentityFields {...props} />
-      <FormTextField
-        form={form}
-        name="area"
-        label={t('customers.area')}
-        autoCapitalize="words"
-        suggestions={{ label: t('customers.knownAreas'), values: areas }}
-      />
-      <FormTextField form={form} name="creditDays" label={t('customers.creditDays')} inputMode="numeric" />
+      <AreaAndCreditFields form={form} />
       <FormTextField
         form={form}
         name="customerNumber"

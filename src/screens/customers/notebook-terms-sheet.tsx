@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { listAreas } from '../../books/customers/customer-list';
 import { requireCreditDays } from '../../books/customers/customer-store';
 import { parseDecimal } from '../../domain/decimal';
 import { parseOptionalText } from '../../domain/strings';
-import { FormTextField } from '../../ui/fields/form-fields';
 import { useTranslator } from '../../ui/use-translator';
 import { FormSheet } from '../common/form-containers';
 import { useFormAction } from '../common/use-action';
-import { useBooksQuery } from '../common/use-books-query';
 import { getOwingSince, type OpeningDates } from './customer-form-values';
-import { OpeningDateFields } from './opening-date-fields';
+import { AreaAndCreditFields, OpeningDateFields } from './terms-fields';
 
 /** What all customers on one page of the notebook have in common. */
 export interface NotebookTerms extends OpeningDates {
@@ -26,7 +23,6 @@ interface NotebookTermsSheetProps {
 
 export function NotebookTermsSheet({ terms, onChange, onClose }: NotebookTermsSheetProps): ReactNode {
   const t = useTranslator();
-  const areas = useBooksQuery(listAreas) ?? [];
   const form = useForm({ defaultValues: { ...terms, creditDays: String(terms.creditDays) } });
   const action = useFormAction(form, {
     kind: 'check',
@@ -50,14 +46,7 @@ export function NotebookTermsSheet({ terms, onChange, onClose }: NotebookTermsSh
       submitLabel={t('common.done')}
       onClose={onClose}
     >
-      <FormTextField
-        form={form}
-        name="area"
-        label={t('customers.area')}
-        autoCapitalize="words"
-        suggestions={{ label: t('customers.knownAreas'), values: areas }}
-      />
-      <FormTextField form={form} name="creditDays" label={t('customers.creditDays')} inputMode="numeric" />
+      <AreaAndCreditFields form={form} />
       <OpeningDateFields form={form} hasDueDate />
     </FormSheet>
   );
