@@ -17,7 +17,7 @@ export function omitZeroFigures(figures: Figure[]): Figure[] {
   return figures.filter((figure) => figure.cell.value !== 0);
 }
 
-/** Returns the headline, then the other figures. */
-export function listFigures({ headline, figures }: Report): Figure[] {
-  return headline ? [headline, ...figures] : figures;
+/** Returns the headlines, then the other figures. */
+export function listFigures({ headline, subheadline, figures }: Report): Figure[] {
+  return [headline, subheadline, ...figures].filter((figure) => figure !== undefined);
 }

@@ -60,6 +60,8 @@ export interface Table {
   title: string;
   /** Overrides the period of the report. */
   period?: string;
+  /** On paper it follows the signatures, which thus stay on the page of the figures that are signed for. */
+  isAppendix?: boolean;
   columns: Column[];
   rows: Row[];
   totals: Cells[];
@@ -79,11 +81,17 @@ export interface Report {
   /** The customer that the document is addressed to, or the area that it covers. */
   subject?: { name: string; details: string };
   headline?: Figure;
+  /** Shown under the headline, such as the same figure for today. */
+  subheadline?: Figure;
   figures: Figure[];
+  /** The owner's remark, printed under the figures. */
+  note?: string | null;
   aging?: AgingTotals;
   tables: Table[];
   /** A positive amount prints as a UPI QR code, if the business takes UPI. */
   payableAmount?: Money;
+  /** The QR code then has no amount, because UPI apps do not let the payer change one. */
+  acceptsPartPayment?: boolean;
   signatureLabels?: string[];
 }
 

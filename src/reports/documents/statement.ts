@@ -7,11 +7,11 @@ import {
   type StatementEntry,
 } from '../../books/reporting/statement-records';
 import { AGING_BUCKETS, type AgingTotals, calculateAging, sumOverdue } from '../../domain/aging';
-import type { DateRange } from '../../domain/date';
+import type { DateRange, IsoDate } from '../../domain/date';
 import { ADJUSTMENT_KINDS, type EntryKind } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
-import { formatDateRange } from '../../text/format-date';
+import { formatDate, formatDateRange } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { getMonthStart } from '../date-ranges';
 import { createBalanceFigure, createMoneyFigure, omitZeroFigures } from '../figures';
@@ -29,11 +29,12 @@ function listMovementFigures(t: Translator, entries: StatementEntry[]): Figure[]
   const sumKinds = (...kinds: EntryKind[]): Money =>
     sumBy(entries, (entry) => (kinds.includes(entry.kind) ? entry.amount : 0));
   return [
+    ...omitZeroFigures([createBalanceFigure(t('entryKinds.opening'), sumKinds('opening'))]),
     createMoneyFigure(t('reportLabels.billed'), sumKinds('sale')),
     createMoneyFigure(t('reportLabels.paid'), Math.abs(sumKinds('payment'))),
     ...omitZeroFigures([
       createMoneyFigure(t('reportLabels.chequesBounced'), sumKinds('bounce')),
-      createMoneyFigure(t('reportLabels.adjustments'), sumKinds('reversal', ...ADJUSTMENT_KINDS)),
+      createMoneyFigure(t('reportLabels.adjustments'), sumKinds('reversal', ...ADJUSTMENT_KINDS) - sumKinds('opening')),
     ]),
   ];
 }
@@ -43,6 +44,16 @@ function listOverdueFigures(t: Translator, aging: AgingTotals): Figure[] {
     createMoneyFigure(t('document.overdueBucket', { bucketLabel: t(`agingBuckets.${bucket}`) }), aging[bucket]),
   );
   return [createMoneyFigure(t('reportLabels.overdue'), sumOverdue(aging)), ...omitZeroFigures(buckets)];
+}
+
+function createPastBalanceFigure(t: Translator, balance: Money, date: IsoDate): Figure {
+  const label = t(balance < 0 ? 'document.advanceOn' : 'document.balanceOn', { date: formatDate(t, date) });
+  return createMoneyFigure(label, Math.abs(balance));
+}
+
+function createTodayFigure(t: Translator, balance: Money, today: IsoDate): Figure {
+  const label = t(balance < 0 ? 'document.advanceToday' : 'document.owedToday', { date: formatDate(t, today) });
+  return createMoneyFigure(label, Math.abs(balance));
 }
 
 /** A customer's account as it stood at the end of `range`, which defaults to `getDefaultStatementRange`. */
@@ -58,15 +69,16 @@ export async function buildStatement(
   const { broughtForward, entries, disputes, unclearedAmount } = records;
   const [account] = await listAccountAging(context, to, customerId);
   const balance = broughtForward + sumBy(entries, (entry) => entry.amount);
+  const isPast = to < context.today;
   const entryTable = buildEntryTable(t, records, from);
   return {
     title: entryTable.title,
     period: formatDateRange(t, { from, to }),
     subject: { name: customer.name, details: describeRecipient(t, customer) },
-    headline: createMoneyFigure(
-      balance < 0 ? t('reportLabels.advance') : t('reportLabels.balanceDue'),
-      Math.abs(balance),
-    ),
+    headline: isPast
+      ? createPastBalanceFigure(t, balance, to)
+      : createMoneyFigure(balance < 0 ? t('reportLabels.advance') : t('reportLabels.balanceDue'), Math.abs(balance)),
+    subheadline: isPast ? createTodayFigure(t, customer.balance, context.today) : undefined,
     figures: [
       createBalanceFigure(t('reportLabels.broughtForward'), broughtForward),
       ...listMovementFigures(t, entries),
@@ -74,7 +86,7 @@ export async function buildStatement(
       ...omitZeroFigures([createMoneyFigure(t('reportLabels.uncleared'), unclearedAmount)]),
     ],
     tables: disputes.length === 0 ? [entryTable] : [entryTable, buildDisputeTable(t, disputes)],
-    // The QR code of a past statement must not ask for more than the customer owes now.
-    payableAmount: Math.min(balance, customer.balance),
+    payableAmount: customer.balance,
+    acceptsPartPayment: true,
   };
 }

@@ -1,6 +1,5 @@
 import { getLogoDataUri } from '../../domain/business';
 import type { Currency } from '../../domain/currency';
-import type { Money } from '../../domain/money';
 import { buildUpiUri } from '../../domain/upi';
 import { buildQrPath } from '../../lib/qr-code';
 import { formatDate } from '../../text/format-date';
@@ -8,7 +7,7 @@ import { joinDetails } from '../../text/format-text';
 import type { Translator } from '../../text/translator';
 import { formatCell } from '../format-cell';
 import type { Letterhead } from '../letterhead';
-import type { Figure, Report } from '../report';
+import type { Figure, Report, Table } from '../report';
 import { type Markup, markup } from './markup';
 import { renderTable } from './render-table';
 import { renderPageNumberStyle, STYLESHEET } from './stylesheet';
@@ -21,19 +20,21 @@ function renderHeader({ title, period }: Report, { business, detailLines, logo }
   </header>`;
 }
 
-function renderSummary(t: Translator, { subject, headline, figures }: Report, currency: Currency): Markup {
+function renderSummary(t: Translator, { subject, headline, subheadline, figures }: Report, currency: Currency): Markup {
   const formatFigure = ({ cell }: Figure): string => formatCell(t, cell, currency, 'document');
   return markup`<section class="summary">
     <div>
       ${subject ? markup`<div class="subject"><strong>${subject.name}</strong><p>${subject.details}</p></div>` : null}
       ${headline ? markup`<div class="headline"><p>${headline.label}</p><strong>${formatFigure(headline)}</strong></div>` : null}
+      ${subheadline ? markup`<div class="subheadline"><p>${subheadline.label}</p><strong>${formatFigure(subheadline)}</strong></div>` : null}
     </div>
     <dl>${figures.map((figure) => markup`<div><dt>${figure.label}</dt><dd>${formatFigure(figure)}</dd></div>`)}</dl>
   </section>`;
 }
 
-function renderUpiPayment(t: Translator, amount: Money, { business, currency }: Letterhead): Markup | null {
-  const uri = buildUpiUri(business, amount);
+function renderUpiPayment(t: Translator, report: Report, { business, currency }: Letterhead): Markup | null {
+  const amount = report.payableAmount ?? 0;
+  const uri = buildUpiUri(business, report.acceptsPartPayment ? 0 : amount);
   if (uri === null || amount <= 0) return null;
   const { path, size } = buildQrPath(uri);
   return markup`<section class="payment">
@@ -54,12 +55,14 @@ function renderSignatures(labels: string[]): Markup {
 
 /** Returns a self-contained A4 document: it has no script and loads nothing. */
 export function renderDocument(t: Translator, report: Report, letterhead: Letterhead): string {
-  const { title, subject, period, payableAmount = 0, signatureLabels } = report;
+  const { title, subject, period, note = null, signatureLabels } = report;
   const { currency, preparedOn } = letterhead;
-  const tables = report.tables.map((table) => [
+  const mainTables = report.tables.filter((table) => !table.isAppendix);
+  const appendixTables = report.tables.filter((table) => table.isAppendix);
+  const renderTitledTable = (table: Table): (Markup | null)[] => [
     report.tables.length > 1 && table.title !== title ? markup`<h2>${table.title}</h2>` : null,
     renderTable(t, table, currency),
-  ]);
+  ];
   return markup`<!DOCTYPE html>
 <html lang="${t.language}">
 <head>
@@ -72,9 +75,11 @@ ${renderPageNumberStyle(t)}
 <body>
   ${renderHeader(report, letterhead)}
   ${renderSummary(t, report, currency)}
-  ${tables}
-  ${renderUpiPayment(t, payableAmount, letterhead)}
+  ${note === null ? null : markup`<p class="note">${t('common.labelledValue', { label: t('common.note'), value: note })}</p>`}
+  ${mainTables.map(renderTitledTable)}
+  ${renderUpiPayment(t, report, letterhead)}
   ${signatureLabels ? renderSignatures(signatureLabels) : null}
+  ${appendixTables.map(renderTitledTable)}
   <footer>${joinDetails(t('document.currency', { code: currency.code }), t('document.preparation', { date: formatDate(t, preparedOn) }))}</footer>
 </body>
 </html>`.source;

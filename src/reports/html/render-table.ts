@@ -7,13 +7,27 @@ import { type Markup, markup } from './markup';
 /** In lines. A page holds at least this many, even of a round sheet's tall ones. */
 const HEADER_INTERVAL = 18;
 
+/** A longer word could make the table wider than the page. A bank reference has up to 22 characters. */
+const LONG_WORD = /(\S{25,})/;
+/** Each piece ends in an operator or a slash, or ends the word. */
+const WORD_PIECE = /[^+−×/]*[+−×/]|[^+−×/]+/g;
+
+/** Words stay whole. A long list of weighings breaks between its numbers, and any other long word where it must. */
+function renderText(text: string): (string | Markup[])[] {
+  const renderPiece = (piece: string): Markup =>
+    LONG_WORD.test(piece) ? markup`<span class="long-word">${piece}</span>` : markup`${piece}<wbr>`;
+  return text
+    .split(LONG_WORD)
+    .map((part) => (LONG_WORD.test(part) ? (part.match(WORD_PIECE) ?? []).map(renderPiece) : part));
+}
+
 export function renderTable(t: Translator, { columns, rows, totals }: Table, currency: Currency): Markup {
   const classNames = columns.map(({ kind }) => (isNumericKind(kind) ? `numeric ${kind}` : kind));
 
   function renderCells(cells: Cells): Markup[] {
     return classNames.map((className, index) => {
       const cell = cells[index];
-      const text = cell ? formatCell(t, cell, currency, 'documentTable') : null;
+      const text = cell ? renderText(formatCell(t, cell, currency, 'documentTable')) : null;
       return markup`<td class="${cell?.value === 0 ? `${className} zero` : className}">${text}</td>`;
     });
   }

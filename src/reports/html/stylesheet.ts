@@ -39,19 +39,22 @@ h2 { margin: 16pt 0 -6pt; font-size: 10.5pt; color: var(--primary); break-after:
 .subject strong { font-size: 13pt; }
 .headline { padding: 9pt 12pt; border-radius: 6pt; background: var(--soft); }
 .headline strong { font-size: 20pt; color: var(--primary); }
+.subheadline { display: flex; align-items: baseline; justify-content: space-between; padding: 6pt 12pt 0; }
+.subheadline strong { font-size: 13pt; white-space: nowrap; }
+.note { margin-top: 10pt; padding-left: 8pt; border-left: 2pt solid var(--primary); color: var(--text); white-space: pre-line; }
 dl div { display: flex; justify-content: space-between; padding: 2.5pt 0; }
 dl div + div { border-top: 0.5pt solid var(--line); }
 dd { font-weight: 500; white-space: nowrap; }
 
-table { width: 100%; margin-top: 12pt; border-spacing: 0; }
+table { width: 100%; margin-top: 12pt; border-spacing: 0; word-break: normal; }
+.long-word { word-break: break-all; }
 tr, tbody { break-inside: avoid; page-break-inside: avoid; }
 th, td { padding: 4pt; text-align: left; vertical-align: top; }
-th { font-size: 8pt; color: #fff; background: var(--primary); vertical-align: bottom; word-break: normal; }
+th { font-size: 8pt; color: #fff; background: var(--primary); vertical-align: bottom; }
 td { font-size: 8.5pt; border-top: 0.5pt solid var(--line); }
 .repeated-header { display: none; }
 @supports (-webkit-touch-callout: none) { .repeated-header { display: table-row-group; } }
 .numeric { text-align: right; }
-td.numeric { word-break: normal; }
 td.zero { color: var(--muted); }
 th.numeric, td.date, td.quantity { white-space: nowrap; }
 th.blank { width: 14%; }
@@ -67,7 +70,7 @@ td.text { white-space: pre-line; }
 .payment { display: flex; align-items: center; margin-top: 12pt; break-inside: avoid; }
 .payment svg { width: 96pt; height: 96pt; margin-right: 10pt; border: 0.5pt solid var(--line); border-radius: 6pt; }
 .payment strong { font-size: 13pt; }
-.signatures { display: flex; justify-content: space-between; padding-top: 44pt; break-inside: avoid; }
+.signatures { display: flex; justify-content: space-between; padding-top: 44pt; break-inside: avoid; break-before: avoid; }
 .signatures p { width: 38%; padding-top: 3pt; border-top: 0.5pt solid var(--muted); }
 footer { margin-top: 10pt; font-size: 8pt; color: var(--muted); break-before: avoid; }
 </style>`;

@@ -4,13 +4,13 @@ import { formatCell } from '../../reports/format-cell';
 import type { Report } from '../../reports/report';
 import { AgingBar } from '../../ui/aging-bar';
 import { Card, LAYOUT, Row } from '../../ui/layout';
+import { Swatch } from '../../ui/swatch';
 import { Caption, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
-import { Swatch } from './swatch';
 
-export function SummaryCard({ report: { headline, figures, aging } }: { report: Report }): ReactNode {
+export function SummaryCard({ report: { headline, subheadline, figures, aging } }: { report: Report }): ReactNode {
   const t = useTranslator();
   const colors = useColors();
   const currency = useCurrency();
@@ -20,6 +20,14 @@ export function SummaryCard({ report: { headline, figures, aging } }: { report: 
         <View accessible>
           <Caption>{headline.label}</Caption>
           <Text variant="display">{formatCell(t, headline.cell, currency, 'screen')}</Text>
+        </View>
+      )}
+      {subheadline && (
+        <View accessible>
+          <Caption>{subheadline.label}</Caption>
+          <Text variant="figure" tone="primary">
+            {formatCell(t, subheadline.cell, currency, 'screen')}
+          </Text>
         </View>
       )}
       {aging && <AgingBar aging={aging} />}

@@ -4,11 +4,11 @@ import type { TradeChart } from '../../reports/trade-chart';
 import { formatDatePart } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { Card, LAYOUT, Row } from '../../ui/layout';
+import { Swatch } from '../../ui/swatch';
 import { Caption, Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
-import { Swatch } from './swatch';
 
 const SERIES = ['sales', 'collections'] as const;
 const PLOT_HEIGHT = 96;

@@ -2,6 +2,10 @@ export const DOCUMENTS_MESSAGES = {
   document: {
     noRows: 'Nothing to show for these dates.',
     asOf: 'As of {date}',
+    balanceOn: 'Balance on {date}',
+    advanceOn: 'Advance on {date}',
+    owedToday: 'To pay today, {date}',
+    advanceToday: 'Advance today, {date}',
     dueDate: 'due {date}',
     promise: 'Promised {date}',
     overdueBucket: 'Overdue {bucketLabel}',
@@ -12,6 +16,7 @@ export const DOCUMENTS_MESSAGES = {
     receipt: 'receipt {number}',
     currency: 'Amounts in {code}',
     pageNumber: 'Page {page} of {pageCount}',
+    countedLater: 'Counted with a later day',
     handedOverBy: 'Handed over by',
     receivedBy: 'Received by',
     collectedBy: 'Collected by',
