@@ -3,14 +3,16 @@ import { BYTES_PER_MEGABYTE, concatBytes, decodeText, encodeText } from '../../l
 import { sumBy } from '../../lib/collections';
 import { FileError } from './file-error';
 import type { RowCounter } from './limits';
+import { selectSharedStrings, splitSharedStrings } from './shared-strings';
 
 /** They hold no cells, and can be as large as the sheets. */
-const UNUSED_PART = /calcChain|pivotCache/i;
+const UNUSED_PART = /calcChain|pivotCache|externalLinks/i;
 const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
+const STRINGS_PART = /sharedStrings\.xml$/i;
 const ADDRESS_PREFIX = ' r="';
 const CELL_TAG = /<(\w+:)?c[ />]/g;
 const WINDOW_BYTE_COUNT = 256 * 1024;
-const PIECE_BYTE_COUNT = 4 * BYTES_PER_MEGABYTE;
+const PIECE_BYTE_COUNT = 2 * BYTES_PER_MEGABYTE;
 /** On Hermes, SheetJS holds about eight copies of the XML that it parses. */
 const MAX_ARCHIVE_BYTE_COUNT = 16 * BYTES_PER_MEGABYTE;
 
@@ -102,10 +104,14 @@ function groupSheetPieces(sheets: [name: string, xml: Uint8Array][]): Parts[] {
   return batches.length > 0 ? batches : [{}];
 }
 
+function zipParts(parts: Parts): Uint8Array {
+  if (countBytes(parts) > MAX_ARCHIVE_BYTE_COUNT) throw new FileError({ code: 'tooMuchText' });
+  return zipSync(parts, { level: 0 });
+}
+
 /**
- * Splits an .xlsx file into small workbooks, which together hold each row once and in order. Each has all the parts
- * that are not sheets. fflate does the inflating because it keeps to the declared sizes and rejects damaged data, and
- * the inflater in SheetJS does neither.
+ * Splits an .xlsx file into small workbooks, which together hold each row once and in order. fflate does the inflating
+ * because it keeps to the declared sizes and rejects damaged data, and the inflater in SheetJS does neither.
  */
 export function splitWorkbook(bytes: Uint8Array, maxUnpackedBytes: number, countRow: RowCounter): (() => Uint8Array)[] {
   const parts = Object.entries(unzipXmlParts(bytes, maxUnpackedBytes));
@@ -114,8 +120,15 @@ export function splitWorkbook(bytes: Uint8Array, maxUnpackedBytes: number, count
 
   const batches = groupSheetPieces(parts.filter(([name]) => SHEET_PART.test(name)));
   for (const piece of batches.flatMap((batch) => Object.values(batch))) countSheetRows(piece, countRow);
-  if (countBytes(sharedParts) + Math.max(...batches.map(countBytes)) > MAX_ARCHIVE_BYTE_COUNT) {
-    throw new FileError({ code: 'tooMuchText' });
+
+  const [stringsName, stringsXml] = parts.find(([name]) => STRINGS_PART.test(name)) ?? [];
+  if (batches.length === 1 || stringsName === undefined || !stringsXml) {
+    return batches.map((batch) => () => zipParts({ ...sharedParts, ...batch }));
   }
-  return batches.map((sheetParts) => () => zipSync({ ...sharedParts, ...sheetParts }, { level: 0 }));
+  // Parsing every string again for each piece would take quadratic time.
+  const strings = splitSharedStrings(stringsXml);
+  return batches.map((batch) => () => {
+    const { table, sheets } = selectSharedStrings(strings, batch);
+    return zipParts({ ...sharedParts, ...sheets, [stringsName]: table });
+  });
 }
