@@ -19,8 +19,8 @@ function runScript(files: Record<string, string[]>) {
 test('it prints the sums of everything, what was owed on the day, and the skipped rows', () => {
   const { stdout, stderr } = runScript({
     sales: ['Date,Party,Amt', '1 Mar 2026,Ravi,500', '5 Mar 2026,Ravi,500', '6 Mar 2026,Ravi,ask'],
-    payments: ['Date,Party,Amt,Mode', '10 Mar 2026,Ravi,700,UPI', '25 Mar 2026,Ravi,300,Cash'],
-    bank: ['Date,Narration,Deposit', '11 Mar 2026,UPI,700'],
+    payments: ['Date,Party,Amt,Mode,UTR', '10 Mar 2026,Ravi,700,UPI,607011110002', '25 Mar 2026,Ravi,300,Cash,'],
+    bank: ['Date,Narration,Deposit', '11 Mar 2026,UPI/607011110002,700'],
   });
   expect(JSON.parse(stdout)).toMatchObject({
     counts: { customers: 1, bills: 2, payments: 2, expenses: 0 },

@@ -1,87 +1,101 @@
-import type { StatementCredit } from '../../books/imports/bank-matches';
-import { type Money, requirePositiveAmount } from '../../domain/money';
-import { MAX_NAME_LENGTH } from '../../domain/strings';
+import type { BankLine } from '../../books/imports/bank-matches';
+import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
 import type { ProgressListener } from '../../lib/progress';
-import { parseIdentifier } from '../cells/text';
-import {
-  createEntryDateReader,
-  createSource,
-  type ParseResult,
-  parseRows,
-  type ReadSettings,
-  type Source,
-} from '../records/source';
+import { normalizeReference } from '../cells/text';
+import type { ReadSettings, Source } from '../records/source';
 import type { SheetRow } from '../sheet';
-import { createMoneyReader, createTextReader } from '../table/columns';
-import { getCell, type Layout } from '../table/layout';
-import { CellError } from '../table/row-error';
+import type { Layout } from '../table/layout';
+import type { RowError } from '../table/row-error';
+import { createUniqueKeyTest, type LineText } from './line-text';
+import { checkRunningBalance } from './running-balance';
+import { readStatementRows, type StatementRow } from './statement-rows';
 
-export interface BankCredit extends StatementCredit {
+export interface StatementLine extends BankLine, LineText {
+  /** Unique in the statement. */
+  id: number;
   rowNumber: number;
-  narration: string;
-  /** The reference, cheque number and narration cells together. */
-  searchText: string;
 }
 
-export interface Statement extends ParseResult<BankCredit> {
+export interface Statement {
   source: Source;
+  /** Credits and withdrawals, in the sheet's order. */
+  lines: StatementLine[];
   /** The sum of the credits. */
   amount: Money;
+  errors: RowError[];
+  /** Set if the running balance goes against the headers. It names what decided which lines are credits. */
+  sidesDecidedBy: 'balance' | 'headers' | null;
+  /** The rows whose balance does not follow from the one before: a line is missing or misread there. */
+  unbalancedRows: SheetRow[];
 }
 
-/** Shorter runs of digits in a narration are dates, branch codes and the like. */
-const NARRATION_REFERENCE = /\b[a-z]{0,6}\d{9,}\b/i;
-const CHEQUE_NARRATION = /\b(?:chq|cheque|clg|clearing|cts)\b/i;
-const CHEQUE_NUMBER = /\b0*(\d{6})\b|^(\d{1,5})$/;
+const CREDIT_WORDS = /^(by|dep)\b|\b(cash|chq|cheque) dep(osit)?\b(?! re?t)|\b(upi|neft|rtgs|imps)[ /-]cr\b/i;
+const WITHDRAWAL_WORDS = /^(to|wdl)\b|\b(atm|atw|nwd|pos|charges|chgs|chrg)\b|\b(upi|neft|rtgs|imps)[ /-]dr\b/i;
+const LOAN_ACCOUNT_TITLE = /\b(over ?draft|cash credit)\b(?! limit)|\b(od|cc) (a\/c|acc)/i;
 
-function createCreditParser(source: Source): (row: SheetRow) => BankCredit[] {
-  const readDate = createEntryDateReader(source);
-  const readNarration = createTextReader(source, 'note');
-  const amountField = 'credit' in source.mapping ? 'credit' : 'amount';
-  const readAmount = createMoneyReader(source, amountField, 'credit');
-  const readDebit = createMoneyReader(source, 'debit', 'debit');
+/** An overdraft account can state what is owed to the bank as a plain number, which every deposit lowers. */
+function isUnsignedOverdraft({ sheet, headerIndex }: Source, rows: readonly StatementRow[]): boolean {
+  const agreement = sumBy(rows, ({ amounts: [amount = 0], text: { narration } }) => {
+    const wordedSign = Number(CREDIT_WORDS.test(narration)) - Number(WITHDRAWAL_WORDS.test(narration));
+    return wordedSign * Math.sign(amount);
+  });
+  if (agreement !== 0) return agreement > 0;
+  return sheet.rows.slice(0, Math.max(headerIndex, 0)).some(({ cells }) => LOAN_ACCOUNT_TITLE.test(cells.join(' ')));
+}
 
-  /** Returns null for a withdrawal. */
-  function readCreditAmount(row: SheetRow): Money | null {
-    const amount = readAmount(row);
-    if ((amount ?? 0) === 0 && readDebit(row) !== null) return null;
-    if (amount === null) throw new CellError('empty', amountField);
-    return amountField === 'amount' && amount < 0 ? null : requirePositiveAmount(amount, amountField);
-  }
-
-  /** Banks fill an unused reference with zeros or a word. One that lost its digits is as good as none. */
-  function readReference(row: SheetRow, field: 'reference' | 'chequeNumber'): string | null {
-    const text = parseIdentifier(getCell(source, row, field)) ?? '';
-    return /[1-9]/.test(text) ? text.slice(0, MAX_NAME_LENGTH) : null;
-  }
-
-  return (row) => {
-    const amount = readCreditAmount(row);
-    if (amount === null) return [];
-    const narration = readNarration(row) ?? '';
-    const chequeCell = readReference(row, 'chequeNumber');
-    const referenceCell = readReference(row, 'reference');
-    const chequeTexts = CHEQUE_NARRATION.test(narration) ? [chequeCell, referenceCell, narration] : [chequeCell];
-    const chequeMatch = chequeTexts.map((text) => CHEQUE_NUMBER.exec(text ?? '')).find((match) => match !== null);
-    const chequeNumber = chequeMatch?.[1] ?? chequeMatch?.[2] ?? null;
+function buildLines(rows: readonly StatementRow[], isReversed: (row: StatementRow) => boolean): StatementLine[] {
+  const isUniqueKey = createUniqueKeyTest(rows.map(({ text }) => text));
+  const lines: StatementLine[] = [];
+  for (const row of rows) {
+    const { rowNumber, date, text } = row;
     const reference =
-      referenceCell ??
-      chequeCell ??
-      chequeNumber ??
-      NARRATION_REFERENCE.exec(narration)?.[0].slice(0, MAX_NAME_LENGTH) ??
-      null;
-    const searchText = [referenceCell, chequeCell, narration].join(' ');
-    return [{ rowNumber: row.rowNumber, date: readDate(row), amount, reference, chequeNumber, narration, searchText }];
-  };
+      text.references.find((candidate) => isUniqueKey(normalizeReference(candidate))) ?? text.chequeNumber;
+    for (const amount of row.amounts) {
+      const isCredit = amount > 0 !== isReversed(row);
+      lines.push({ id: lines.length, rowNumber, date, amount: Math.abs(amount), isCredit, reference, ...text });
+    }
+  }
+  return lines;
 }
 
+function sumCredits(lines: readonly StatementLine[]): Money {
+  return sumBy(lines, ({ amount, isCredit }) => (isCredit ? amount : 0));
+}
+
+/** Whether the amounts stand in one column with no sign or mark, so that only the balance can give their sides. */
+function lacksSides({ mapping }: Source, rows: readonly StatementRow[]): boolean {
+  const hasSideColumn = 'credit' in mapping || 'debit' in mapping || 'side' in mapping;
+  return !hasSideColumn && rows.every(({ amounts: [amount = 0] }) => amount > 0);
+}
+
+/** Reads every line of a statement. The running balance, where there is one, confirms or overturns their sides. */
 export async function readStatement(
   layout: Layout<'bank'>,
   settings: ReadSettings,
   onProgress?: ProgressListener,
 ): Promise<Statement> {
-  const source = await createSource(layout, settings);
-  const result = await parseRows(source, createCreditParser(source), onProgress);
-  return { ...result, source, amount: sumBy(result.records, (credit) => credit.amount) };
+  const { source, records: rows, errors, movements } = await readStatementRows(layout, settings, onProgress);
+  const [firstDate = '', lastDate = ''] = [rows[0]?.date, rows.at(-1)?.date];
+  const check = checkRunningBalance(movements, firstDate === lastDate ? undefined : firstDate > lastDate);
+  const hasSides = !lacksSides(source, rows);
+  const isInConflict = hasSides && check.isSwapped;
+  const isSwapped = isInConflict && !isUnsignedOverdraft(source, rows);
+  const lines = buildLines(rows, ({ rowNumber }) => (hasSides ? isSwapped : check.opposedRowNumbers.has(rowNumber)));
+  const sidesDecidedBy = isSwapped ? 'balance' : 'headers';
+  return {
+    source,
+    lines,
+    amount: sumCredits(lines),
+    errors,
+    sidesDecidedBy: isInConflict ? sidesDecidedBy : null,
+    unbalancedRows: source.dataRows.filter((row) => check.mismatchedRowNumbers.has(row.rowNumber)),
+  };
+}
+
+/** Returns the other reading of a statement whose balance and headers disagree. */
+export function swapSides(statement: Statement): Statement {
+  const lines = statement.lines.map((line) => ({ ...line, isCredit: !line.isCredit }));
+  const sidesDecidedBy = statement.sidesDecidedBy === 'balance' ? 'headers' : 'balance';
+  return { ...statement, lines, amount: sumCredits(lines), sidesDecidedBy };
 }

@@ -1,8 +1,11 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
+import { chooseLayout } from '../../importing/columns/choose-layout';
 import { saveMapping } from '../../importing/columns/saved-mappings';
 import { listMissingFields } from '../../importing/columns/suggest-layout';
+import type { Sheet } from '../../importing/sheet';
 import { BlankScreen } from '../../ui/blank-screen';
+import { TitledChipGroup } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useBooks } from '../common/services';
@@ -16,8 +19,12 @@ interface StatementProps {
   onClose: () => void;
 }
 
+interface SheetProps extends StatementProps {
+  sheetChooser: ReactNode;
+}
+
 /** The columns are shown only if some are missing, or on request. */
-function StatementSteps({ file, onClose, ...layoutState }: StatementProps & LayoutState<'bank'>): ReactNode {
+function SheetSteps({ file, sheetChooser, onClose, ...layoutState }: SheetProps & LayoutState<'bank'>): ReactNode {
   const { layout } = layoutState;
   const books = useBooks();
   const [isMapping, setIsMapping] = useState(listMissingFields(layout).length > 0);
@@ -30,12 +37,47 @@ function StatementSteps({ file, onClose, ...layoutState }: StatementProps & Layo
 
   if (isMapping)
     return <ColumnsStep {...layoutState} subtitle={file.fileName} onBack={onClose} onContinue={finishMapping} />;
-  return <MatchesStep subtitle={file.fileName} layout={layout} onChangeColumns={() => setIsMapping(true)} />;
+  return (
+    <MatchesStep
+      subtitle={file.fileName}
+      layout={layout}
+      sheetChooser={sheetChooser}
+      onChangeColumns={() => setIsMapping(true)}
+    />
+  );
 }
 
+function SheetWizard({ sheets, ...props }: SheetProps & { sheets: Sheet[] }): ReactNode {
+  const layoutState = useLayout(sheets, ['bank']);
+  return layoutState ? <SheetSteps {...props} {...layoutState} /> : <BlankScreen />;
+}
+
+/** A workbook can have a sheet for each account or month. */
 function StatementWizard(props: StatementProps): ReactNode {
-  const layoutState = useLayout(props.file.sheets, ['bank']);
-  return layoutState ? <StatementSteps {...props} {...layoutState} /> : <BlankScreen />;
+  const t = useTranslator();
+  const { sheets } = props.file;
+  const [sheetIndex, setSheetIndex] = useState(0);
+  const statements = sheets.filter((sheet) => listMissingFields(chooseLayout([sheet], ['bank'])).length === 0);
+  if (statements.length < 2) return <SheetWizard {...props} sheets={sheets} sheetChooser={null} />;
+
+  const sheetChooser = (
+    <TitledChipGroup
+      scrolls
+      label={t('bankMatching.sheets')}
+      options={[...statements.keys()]}
+      value={sheetIndex}
+      getLabel={(index) => statements[index]?.name ?? ''}
+      onChange={setSheetIndex}
+    />
+  );
+  return (
+    <SheetWizard
+      key={sheetIndex}
+      {...props}
+      sheets={statements.slice(sheetIndex, sheetIndex + 1)}
+      sheetChooser={sheetChooser}
+    />
+  );
 }
 
 export function BankMatchingScreen(): ReactNode {

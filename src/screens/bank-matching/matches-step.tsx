@@ -1,73 +1,115 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { confirmBankMatches } from '../../books/imports/bank-matches';
-import {
-  type CreditMatch,
-  listProposedMatches,
-  matchCredits,
-  type UnmatchedCredit,
-} from '../../importing/bank/match-credits';
-import { readStatement } from '../../importing/bank/read-statement';
+import { type LineMatch, listProposedMatches } from '../../importing/bank/match-statement';
 import type { Layout } from '../../importing/table/layout';
 import type { RowError } from '../../importing/table/row-error';
 import { describeRowError } from '../../importing/wording/problems';
-import { Banner } from '../../ui/banner';
+import { groupBy } from '../../lib/collections';
+import type { Translator } from '../../text/translator';
+import { InlineWarning } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { SectionList } from '../../ui/list';
+import { type ListSection, SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
+import { useTapGuard } from '../../ui/tap-guard';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks } from '../common/services';
 import { useAction } from '../common/use-action';
+import { useKeepAwake } from '../common/use-keep-awake';
 import { ErrorRow } from '../importing/error-row';
 import { LabelledProgress } from '../importing/step-screen';
-import { useJob } from '../importing/use-job';
-import { useReading } from '../importing/use-reading';
 import { useAppNavigation } from '../routes';
-import { CreditRow, StatementSummary } from './credit-rows';
-import { type CreditResolution, UnmatchedCreditSheet } from './unmatched-credit-sheet';
+import { AddedBanner } from './added-banner';
+import { LineRow } from './line-row';
+import { LineSheet } from './line-sheet';
+import { StatementSummary } from './statement-summary';
+import { useMatching } from './use-matching';
+
+type Item = LineMatch | RowError;
+
+const SECTIONS = ['returns', 'unmatched', 'errors', 'proposed', 'recorded', 'ignored'] as const;
+
+function getSection(item: Item): (typeof SECTIONS)[number] {
+  if (!('line' in item)) return 'errors';
+  switch (item.status) {
+    case 'proposed':
+    case 'unmatched':
+      return item.line.isCredit ? item.status : 'returns';
+    case 'reversed':
+      return 'returns';
+    case 'recorded':
+      return 'recorded';
+    case 'returned':
+    case 'ignored':
+      return 'ignored';
+  }
+}
+
+function buildSections(t: Translator, items: Item[]): ListSection<Item>[] {
+  const groups = groupBy(items, getSection);
+  return SECTIONS.map((section) => ({
+    title: t(`bankMatching.sections.${section}`),
+    items: groups.get(section) ?? [],
+  }));
+}
 
 interface MatchesStepProps {
   subtitle: string;
   layout: Layout<'bank'>;
+  /** Offers the workbook's other sheets. */
+  sheetChooser: ReactNode;
   onChangeColumns: () => void;
 }
 
-export function MatchesStep({ subtitle, layout, onChangeColumns }: MatchesStepProps): ReactNode {
+export function MatchesStep({ subtitle, layout, sheetChooser, onChangeColumns }: MatchesStepProps): ReactNode {
   const t = useTranslator();
   const books = useBooks();
   const navigation = useAppNavigation();
-  const [isRejectedByRow, setIsRejectedByRow] = useState<Record<number, boolean>>({});
-  const [openMatch, setOpenMatch] = useState<UnmatchedCredit | null>(null);
-  const [successMessage, setSuccessMessage] = useState<string | null>(null);
-  const { result: statement, fraction: readFraction, ...optionsState } = useReading(readStatement, layout);
-  const matchJob = useCallback(
-    async () => statement && books.read(matchCredits, statement.records),
-    [books, statement],
-  );
-  const { result: matches, fraction: matchFraction } = useJob(matchJob, books.subscribe);
+  const { result, fraction, ...summaryProps } = useMatching(layout);
+  const [isUntickedByLine, setIsUntickedByLine] = useState<Record<number, boolean>>({});
+  const [openMatch, setOpenMatch] = useState<LineMatch | null>(null);
+  const [changedLineId, setChangedLineId] = useState<number | null>(null);
 
-  const ticked = listProposedMatches(matches ?? []).filter(({ credit }) => !isRejectedByRow[credit.rowNumber]);
-  const confirmAction = useAction({ execute: () => books.write(confirmBankMatches, ticked) });
-  const resolveAction = useAction({
-    execute: (resolution: CreditResolution) => books.write(resolution),
-    onSuccess: setSuccessMessage,
+  const matches = result?.matches ?? [];
+  const ticked = listProposedMatches(matches).filter(({ line }) => !isUntickedByLine[line.id]);
+  const bounceCount = ticked.filter(({ line }) => !line.isCredit).length;
+  const confirmAction = useAction({
+    execute: (_: void, decisions) => books.write(confirmBankMatches, ticked, decisions),
   });
   // Until the list is matched again, a credit that was just recorded still looks unmatched.
-  const isStale = (readFraction ?? matchFraction) !== null || confirmAction.isRunning || resolveAction.isRunning;
+  const isStale = fraction !== null || confirmAction.isRunning;
+  const changedPayment = isStale ? null : matches.find(({ line }) => line.id === changedLineId)?.payment;
+  useKeepAwake(confirmAction.isRunning);
+  useTapGuard(ticked.length > 0);
 
-  function selectMatch(match: CreditMatch): void {
-    const { rowNumber } = match.credit;
-    if (match.status === 'proposed')
-      setIsRejectedByRow({ ...isRejectedByRow, [rowNumber]: !isRejectedByRow[rowNumber] });
-    if (match.status === 'unmatched' && !isStale) setOpenMatch(match);
-    setSuccessMessage(null);
+  function toggleLine(lineId: number): void {
+    setIsUntickedByLine((previous) => ({ ...previous, [lineId]: !previous[lineId] }));
   }
 
+  function openLine(match: LineMatch): void {
+    if (!isStale) setOpenMatch(match);
+  }
+
+  /** A match that the owner took back can be proposed again, and must then not be ticked. */
+  function finishLine({ line }: LineMatch): void {
+    setIsUntickedByLine((previous) => ({ ...previous, [line.id]: true }));
+    setChangedLineId(line.id);
+    setOpenMatch(null);
+  }
+
+  if (!result) {
+    const progress = <LabelledProgress label={t('bankMatching.matching')} fraction={fraction ?? 0} />;
+    return <Screen title={t('bankMatching.title')} subtitle={subtitle} footer={progress} />;
+  }
+
+  const { statement } = result;
   const footer = (
     <>
-      <FailureNotice failure={confirmAction.failure ?? resolveAction.failure} />
-      {successMessage !== null && <Banner tone="success" message={successMessage} />}
-      {!matches && <LabelledProgress label={t('bankMatching.matching')} fraction={readFraction ?? 1} />}
+      <FailureNotice failure={confirmAction.failure} />
+      {changedPayment?.isAdded === 1 && (
+        <AddedBanner key={changedPayment.id} payment={changedPayment} onUndo={() => setChangedLineId(null)} />
+      )}
+      {bounceCount > 0 && <InlineWarning message={t('bankMatching.bounceWarning', { count: bounceCount })} />}
       {ticked.length > 0 ? (
         <Button
           label={t('bankMatching.confirm', { count: ticked.length })}
@@ -81,34 +123,31 @@ export function MatchesStep({ subtitle, layout, onChangeColumns }: MatchesStepPr
   );
 
   return (
-    <Screen title={t('bankMatching.title')} subtitle={subtitle} scrolls={false} footer={footer}>
-      {statement && matches && (
-        <SectionList<CreditMatch | RowError>
-          header={<StatementSummary statement={statement} {...optionsState} />}
-          sections={[
-            ...(['proposed', 'unmatched', 'recorded'] as const).map((status) => ({
-              title: t(`bankMatching.sections.${status}`),
-              items: matches.filter((match) => match.status === status),
-            })),
-            { title: t('bankMatching.sections.errors'), items: statement.errors },
-          ]}
-          getKey={(item) => ('credit' in item ? item.credit : item.row).rowNumber}
-          renderItem={(item) =>
-            'credit' in item ? (
-              <CreditRow
-                match={item}
-                isTicked={!isRejectedByRow[item.credit.rowNumber]}
-                onPress={() => selectMatch(item)}
-              />
-            ) : (
-              <ErrorRow {...describeRowError(t, item, statement.source)} />
-            )
-          }
-          footer={<Button variant="outline" label={t('bankMatching.changeColumns')} onPress={onChangeColumns} />}
-        />
-      )}
+    <Screen hasHero title={t('bankMatching.title')} subtitle={subtitle} scrolls={false} footer={footer}>
+      <SectionList<Item>
+        header={
+          <StatementSummary statement={statement} {...summaryProps}>
+            {sheetChooser}
+          </StatementSummary>
+        }
+        sections={buildSections(t, [...matches, ...statement.errors])}
+        getKey={(item) => ('line' in item ? item.line.id : `row ${item.row.rowNumber}`)}
+        renderItem={(item) =>
+          'line' in item ? (
+            <LineRow match={item} isTicked={!isUntickedByLine[item.line.id]} onToggle={toggleLine} onOpen={openLine} />
+          ) : (
+            <ErrorRow {...describeRowError(t, item, statement.source)} />
+          )
+        }
+        footer={<Button variant="link" label={t('bankMatching.changeColumns')} onPress={onChangeColumns} />}
+      />
       {openMatch && (
-        <UnmatchedCreditSheet match={openMatch} onResolve={resolveAction.run} onClose={() => setOpenMatch(null)} />
+        <LineSheet
+          matching={result}
+          match={openMatch}
+          onSuccess={() => finishLine(openMatch)}
+          onClose={() => setOpenMatch(null)}
+        />
       )}
     </Screen>
   );

@@ -1,0 +1,95 @@
+import type { BankPayment } from '../../books/imports/bank-matches';
+import type { IsoDate } from '../../domain/date';
+import { createAmountIndex } from './amount-index';
+import { listPaymentKeys, type NamedLine, namesOtherCustomer } from './evidence';
+import { canBeCheque } from './line-text';
+import type { Pairing } from './pairing';
+
+/** Lists the presentations, oldest first, of the one cheque whose number `lines` quote. */
+export type ChequeFinder = (lines: readonly [NamedLine, ...NamedLine[]]) => BankPayment[];
+
+export function createChequeFinder(payments: readonly BankPayment[]): ChequeFinder {
+  const index = createAmountIndex(
+    payments.filter(({ method }) => method === 'cheque'),
+    listPaymentKeys,
+  );
+  return (lines) => {
+    if (!lines.every(canBeCheque)) return [];
+    const cheques = index(
+      lines[0].amount,
+      lines.flatMap(({ keys }) => keys),
+    ).filter((cheque) => !lines.some((line) => namesOtherCustomer(line, cheque)));
+    // Two customers can each write cheque 000001 for a round sum.
+    const isOneCheque = cheques.every(({ customerId }) => customerId === cheques[0]?.customerId);
+    return isOneCheque ? cheques : [];
+  };
+}
+
+/** Returns the presentation that was with the bank on `date`. None that was made later is returned. */
+function findPresentation(presentations: BankPayment[], date: IsoDate, pairing: Pairing): BankPayment | undefined {
+  const made = presentations.filter(({ expectedDate }) => expectedDate <= date);
+  const free = made.filter((cheque) => pairing.isFree(cheque));
+  return (
+    free.find(({ bouncedOn }) => bouncedOn !== null && bouncedOn >= date) ??
+    free.find(({ bouncedOn }) => bouncedOn === null) ??
+    made.at(-1)
+  );
+}
+
+export interface ChequeReturn {
+  withdrawal: NamedLine;
+  /** The credit that it takes back, if the statement has it. */
+  deposit: NamedLine | undefined;
+  presentations: BankPayment[];
+  /** Whether the statement shows a later deposit of the cheque that stayed. */
+  isPaidLater: boolean;
+}
+
+/** Decides what a withdrawal does to the cheque that it quotes, and returns that cheque. */
+export function matchChequeReturn(
+  { withdrawal, deposit, presentations, isPaidLater }: ChequeReturn,
+  pairing: Pairing,
+): BankPayment | undefined {
+  const payment = findPresentation(presentations, (deposit ?? withdrawal).date, pairing);
+  if (!payment) return undefined;
+  pairing.returnedCheques.add(payment);
+  const isCleared = payment.chequeStatus === 'cleared';
+
+  if (!pairing.isFree(payment) || (isCleared && (isPaidLater || (payment.lineDate ?? '') > withdrawal.date))) {
+    pairing.outcomes.set(withdrawal, { status: 'returned', payment });
+  } else if (payment.chequeStatus === 'bounced') {
+    pairing.claimPayment(withdrawal, { status: 'recorded', payment });
+  } else if (withdrawal.isReturn && (payment.lineDate ?? payment.confirmedOn ?? '') <= withdrawal.date) {
+    pairing.claimPayment(withdrawal, { status: 'proposed', payment, basis: 'return' });
+  } else {
+    // It can be the owner's own cheque, or one that was deposited again and marked as cleared by hand.
+    pairing.outcomes.set(withdrawal, { status: 'unmatched', payment: null });
+  }
+  return payment;
+}
+
+/** Decides what a deposit that was not returned does to the cheque that it quotes. */
+export function matchChequeDeposit(credit: NamedLine, presentations: BankPayment[], pairing: Pairing): void {
+  const payment = findPresentation(presentations, credit.date, pairing);
+  if (!payment) return;
+  const claimingLine = pairing.getClaimingLine(payment);
+  if (claimingLine?.isCredit) return;
+
+  if (claimingLine || payment.chequeStatus === 'bounced') {
+    // Only a return that a statement showed proves that this is a second deposit.
+    const isRedeposit = claimingLine
+      ? claimingLine.date <= credit.date
+      : (payment.lineDate ?? credit.date) < credit.date;
+    if (isRedeposit && payment.isPresentedAgain === 0) {
+      pairing.claimPayment(credit, { status: 'proposed', payment, basis: 'redeposit' });
+    } else if (claimingLine && !isRedeposit) {
+      pairing.outcomes.set(credit, { status: 'returned', payment });
+    } else if (!claimingLine && credit.date <= (payment.bouncedOn ?? '')) {
+      pairing.claimPayment(credit, { status: 'returned', payment });
+    }
+  } else if (payment.chequeStatus === 'pending') {
+    pairing.claimPayment(credit, { status: 'proposed', payment, basis: 'chequeNumber' });
+  } else if (payment.lineDate === null || payment.lineDate === credit.date || pairing.returnedCheques.has(payment)) {
+    pairing.claimPayment(credit, { status: 'recorded', payment });
+  }
+}
