@@ -67,8 +67,6 @@ export interface ImportTables {
   importBatch: ImportBatchTable;
   importedDay: ImportedDayTable;
   importedParty: ImportedPartyTable;
-  /** The date of the statement line that confirmed a payment. */
-  bankMatch: { paymentId: number; creditDate: IsoDate };
 }
 
 export type ImportBatch = Selectable<ImportBatchTable>;

@@ -21,6 +21,8 @@ test.each([
   ['a second Dr / Cr for the balance', 'Amount,Dr / Cr,Balance,Dr / Cr', '500,CR,900,CR', '200,DR,700,CR'],
   ['a minus on each withdrawal', 'Debit,Credit', ',500', '-200,'],
   ['an unknown header over the withdrawals', 'Xyz,Credit', ',500', '200,'],
+  ['a type beside two amount columns', 'Type,Debit,Credit,Balance', 'Credit,,500,900', 'Debit,200,,700'],
+  ['the headers of a pass book', 'Payment,Receipt', ',500', '200,'],
   ['a negative deposit', 'Debit,Credit', ',500', ',-200'],
 ])('the credit and the withdrawal are read from %s', async (_, header, credit, debit) => {
   const statement = await bank.readContent([`Date,${header}`, `2026-04-01,${credit}`, `2026-04-02,${debit}`]);
@@ -39,6 +41,14 @@ test.each(['2026-04-01,No amount,', ',No date,500'])('the row %s is an error', a
     errors: [{ row: { rowNumber: 2 } }],
   });
 });
+
+test.each(['UPI/607011110002', 'CHQ DEP'])(
+  '"%s" is read as a narration, not as a figure or a side',
+  async (narration) => {
+    const { lines } = await bank.readContent(['Date,Narration,Deposit', `2026-04-01,${narration},500`]);
+    expect(lines).toMatchObject([{ narration }]);
+  },
+);
 
 test('a narration that continues in the next rows is read whole', async () => {
   const { lines } = await bank.readContent([

@@ -69,13 +69,17 @@ export function parseLineText(narration: string, referenceCell: string, chequeCe
   const chequeNumber = isCheque || channel === 'unknown' ? findChequeNumber(chequeTexts) : null;
 
   const cells = [referenceCell, chequeCell].filter((cell) => cell !== '');
+  const isLong = (text: string): boolean => /\d{9}/.test(text);
   const narrationReferences = (narration.match(NARRATION_REFERENCE) ?? []).filter((text) => !isMobileNumber(text));
   return {
     narration,
     channel,
     isReturn,
     chequeNumber,
-    references: [...cells, ...narrationReferences].map((text) => text.slice(0, MAX_NAME_LENGTH)),
+    // The payer knows the UTR, which is long, and not the bank's own short number.
+    references: [...cells.filter(isLong), ...narrationReferences, ...cells.filter((cell) => !isLong(cell))].map(
+      (text) => text.slice(0, MAX_NAME_LENGTH),
+    ),
     keys: listKeys([...cells, chequeNumber ?? ''], narration),
     fingerprint: [...cells, narration].map(normalizeReference).join('').slice(0, MAX_FINGERPRINT_LENGTH),
   };

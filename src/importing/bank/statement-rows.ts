@@ -3,8 +3,8 @@ import { type Money, requirePositiveAmount } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
 import { memoize } from '../../lib/memoize';
 import type { ProgressListener } from '../../lib/progress';
-import { parseKeyword, SIDE_WORDS } from '../cells/keywords';
-import { foldText, parseIdentifier } from '../cells/text';
+import { parseSide } from '../cells/keywords';
+import { parseIdentifier } from '../cells/text';
 import {
   createEntryDateReader,
   createSource,
@@ -13,8 +13,8 @@ import {
   type ReadSettings,
   type Source,
 } from '../records/source';
-import { type Cell, isFilled, replaceCell, type SheetRow } from '../sheet';
-import { createMoneyReader, createNumberReader, createTextReader } from '../table/columns';
+import { type Cell, isFilled, type SheetRow } from '../sheet';
+import { createMoneyReader, createTextReader } from '../table/columns';
 import { getCell, type Layout } from '../table/layout';
 import { CellError } from '../table/row-error';
 import { type LineText, parseLineText } from './line-text';
@@ -51,19 +51,22 @@ function createAmountReader(source: Source): (row: SheetRow) => Money[] {
   };
 }
 
-/** Reads the balance, with the Dr or Cr that is in its cell or the next. An unreadable one counts as not stated. */
+/** Whether the Dr / Cr column that was taken for the balance's only repeats the side of each row's own amount. */
+function repeatsRowSides(source: Source): boolean {
+  const getSide = memoize(parseSide);
+  const sides = source.dataRows.map((row) => getSide(getCell(source, row, 'balanceSide')));
+  const fitsAmount = (row: SheetRow, index: number): boolean =>
+    /[1-9]/.test(String(getCell(source, row, sides[index] ?? 'balance')));
+  return sides.includes('debit') && sides.includes('credit') && source.dataRows.every(fitsAmount);
+}
+
+/** An unreadable balance counts as not stated. */
 function createBalanceReader(source: Source): (row: SheetRow) => Money | null {
-  const { balance: balanceIndex, side: sideIndex } = source.mapping;
-  if (balanceIndex === undefined) return () => null;
-  const readNumber = createNumberReader(source, 'balance');
-  const hasOwnSide = 'credit' in source.mapping || sideIndex !== balanceIndex + 1;
-  const isDebit = memoize((cell: Cell) => parseKeyword(cell, SIDE_WORDS) === 'debit' || foldText(cell) === 'od');
+  const mapping = repeatsRowSides(source) ? { balance: source.mapping.balance } : source.mapping;
+  const readBalance = createMoneyReader({ ...source, mapping }, 'balance', 'credit');
   return (row) => {
     try {
-      const number = readNumber(row);
-      if (number === null) return null;
-      const side = number.label === '' && hasOwnSide ? (row.cells[balanceIndex + 1] ?? '') : number.label;
-      return isDebit(side) ? -Math.abs(number.scaled) : number.scaled;
+      return readBalance(row);
     } catch (error) {
       if (error instanceof CellError) return null;
       throw error;
@@ -90,8 +93,6 @@ function addWithdrawalColumn(source: Source): Source {
 
 /** Appends each row that only continues the narration above it to that row. */
 function joinContinuationRows(source: Source): Source {
-  const noteIndex = source.mapping.note;
-  if (noteIndex === undefined) return source;
   const isContinuation = (row: SheetRow): boolean =>
     isFilled(getCell(source, row, 'note')) &&
     (['date', 'balance', ...MONEY_FIELDS] as const).every((field) => !isFilled(getCell(source, row, field)));
@@ -104,7 +105,8 @@ function joinContinuationRows(source: Source): Source {
     for (let next = continuations.get(row.rowNumber + 1); next; next = continuations.get(next.rowNumber + 1)) {
       texts.push(getCell(source, next, 'note'));
     }
-    return texts.length === 1 ? row : replaceCell(row, noteIndex ?? 0, texts.join(' '));
+    if (texts.length === 1) return row;
+    return { ...row, cells: row.cells.map((cell, index) => (index === source.mapping.note ? texts.join(' ') : cell)) };
   }
   return { ...source, dataRows: source.dataRows.filter((row) => !continuations.has(row.rowNumber)).map(joinNarration) };
 }
@@ -148,7 +150,12 @@ export async function readStatementRows(
   const readBalance = createBalanceReader(source);
   const changes = new Map(records.map(({ rowNumber, amounts }) => [rowNumber, sumBy(amounts, (amount) => amount)]));
   const errorRowNumbers = new Set(errors.map(({ row }) => row.rowNumber));
-  const movements = [...source.dataRows, ...source.captionRows]
+  // An opening balance stands before or after the lines. A caption among them must not cover up a gap.
+  const [firstRowNumber = 0, lastRowNumber = 0] = [source.dataRows[0]?.rowNumber, source.dataRows.at(-1)?.rowNumber];
+  const outerRows = source.captionRows.filter(
+    ({ rowNumber }) => rowNumber < firstRowNumber || rowNumber > lastRowNumber,
+  );
+  const movements = [...source.dataRows, ...outerRows]
     .sort((first, second) => first.rowNumber - second.rowNumber)
     .map((row) => ({
       rowNumber: row.rowNumber,

@@ -40,8 +40,9 @@ function isPlainMatch(column: ColumnProfile, { field, quality }: HeaderMatch): b
 }
 
 /** An exact header holds although its values do not fit, so that they are reported. Figures are never read as text. */
-function isUnfitMatch({ kind }: ColumnProfile, { field, quality }: HeaderMatch): boolean {
-  return quality === 'exact' && !(kind === 'number' && FREE_TEXT_FIELDS.includes(field));
+function isUnfitMatch(sheetType: SheetType, { kind }: ColumnProfile, { field, quality }: HeaderMatch): boolean {
+  // A narration such as "UPI/607011110002" looks like a figure with its currency.
+  return quality === 'exact' && (sheetType === 'bank' || kind !== 'number' || !FREE_TEXT_FIELDS.includes(field));
 }
 
 function isPartialMatch(sheetType: SheetType, column: ColumnProfile, { field }: HeaderMatch): boolean {
@@ -67,12 +68,12 @@ function assignMatches(
   }
 }
 
-/** A column of notes gives way, since "Remarks" often holds nothing but "Paid" and "Pending". */
+/** A column of notes gives way, since "Remarks" often holds nothing but "Paid" and "Pending". A narration stays. */
 function assignByValues(sheetType: SheetType, columns: MatchedColumn[]): void {
   for (const [field, test] of Object.entries(VALUE_ONLY_TESTS) as [Field, (column: ColumnProfile) => boolean][]) {
     if (!listFields(sheetType).includes(field) || !isAvailable(columns, field)) continue;
     const isFree = (column: MatchedColumn): boolean =>
-      column.field === null || (column.field === 'note' && !column.isPinned);
+      column.field === null || (column.field === 'note' && !column.isPinned && sheetType !== 'bank');
     const column = columns.find((candidate) => isFree(candidate) && candidate.kind !== 'empty' && test(candidate));
     if (column) column.field = field;
   }
@@ -150,7 +151,7 @@ export function matchColumns(
   });
   movePrefixedHeaders(columns);
   assignMatches(sheetType, columns, isPlainMatch);
-  assignMatches(sheetType, columns, isUnfitMatch);
+  assignMatches(sheetType, columns, (column, match) => isUnfitMatch(sheetType, column, match));
   assignByValues(sheetType, columns);
   assignMatches(sheetType, columns, (column, match) => isPartialMatch(sheetType, column, match));
   reassignSide(sheetType, columns);

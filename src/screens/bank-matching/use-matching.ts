@@ -4,7 +4,6 @@ import { readStatement, type Statement, swapSides } from '../../importing/bank/r
 import type { Layout } from '../../importing/table/layout';
 import type { ProgressListener } from '../../lib/progress';
 import { useBooks } from '../common/services';
-import { useKeepAwake } from '../common/use-keep-awake';
 import { useJob } from '../importing/use-job';
 import { type OptionsState, useReading } from '../importing/use-reading';
 
@@ -31,6 +30,5 @@ export function useMatching(layout: Layout<'bank'>): MatchingState {
   );
   const { result, fraction: matchFraction } = useJob(matchJob, books.subscribe);
   const fraction = readFraction ?? matchFraction;
-  useKeepAwake(fraction !== null);
   return { ...optionsState, result, fraction, onSwapSides: () => setIsSwapped(!isSwapped) };
 }
