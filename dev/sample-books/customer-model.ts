@@ -21,6 +21,8 @@ export interface CustomerProfile extends CustomerInput {
   creditDays: number;
   behaviour: PaymentBehaviour;
   openingBalance?: Money;
+  /** The fraction above the going rate that the customer pays, as hotels do for picked fish. */
+  rateMarkup?: number;
   /** The days from a bill to its payment. Defaults to a random value that fits `behaviour`. */
   paymentDelayDays?: number;
 }

@@ -7,6 +7,7 @@ import type { Random } from './random';
 const LINE_COUNTS = [1, 1, 1, 2, 2, 3];
 const USUAL_FISH_PROBABILITY = 0.85;
 const DISCOUNT_PROBABILITY = 0.12;
+const HAGGLE_PROBABILITY = 0.05;
 
 export interface MarketRate {
   fish: Fish;
@@ -18,7 +19,7 @@ export interface BillingOptions {
   roundingStep: Money;
   /** The resolutions of the scales in use, in grams. */
   weightSteps: number[];
-  /** Rates are multiples of one of these. */
+  /** The day's rates are multiples of the smallest of these, and a buyer who haggles gets one of them off. */
   rateSteps: Money[];
   iceProbability: number;
 }
@@ -46,31 +47,35 @@ export function driftMarketRates(random: Random, marketRates: MarketRate[]): voi
   }
 }
 
-function generateLine(random: Random, options: BillingOptions, { fish, rate }: MarketRate): MeasuredLineInput {
+function generateLine(
+  random: Random,
+  options: BillingOptions,
+  { fish, rate }: MarketRate,
+  markup: number,
+): MeasuredLineInput {
   const quantityStep = fish.unit === 'kg' ? random.pickItem(options.weightSteps) : 1000;
-  return {
-    item: fish.name,
-    unit: fish.unit,
-    quantityThousandths: roundToStep(random.nextInteger(1000, fish.maxQuantity * 1000), quantityStep),
-    rate: roundToStep(rate * random.nextFactor(0.02), random.pickItem(options.rateSteps)),
-  };
+  const quantityThousandths = roundToStep(random.nextInteger(1000, fish.maxQuantity * 1000), quantityStep);
+  const isHaggled = random.nextBoolean(HAGGLE_PROBABILITY);
+  const reduction = random.pickItem(options.rateSteps);
+  const askedRate = roundToStep(rate * (1 + markup), Math.min(...options.rateSteps));
+  return { item: fish.name, unit: fish.unit, quantityThousandths, rate: isHaggled ? askedRate - reduction : askedRate };
 }
 
 function getLineAmount(line: SaleLineInput): Money {
-  return line.unit === null ? line.amount : Math.round((line.quantityThousandths * line.rate) / 1000);
+  return typeof line.rate !== 'number' ? line.amount : Math.round((line.quantityThousandths * line.rate) / 1000);
 }
 
 export function generateBill(
   random: Random,
   options: BillingOptions,
-  rates: { usual: MarketRate[]; all: MarketRate[] },
+  rates: { usual: MarketRate[]; all: MarketRate[]; markup: number },
 ): BillContents {
   const lineCount = random.pickItem(LINE_COUNTS);
   const chosenRates = new Set<MarketRate>();
   while (chosenRates.size < lineCount) {
     chosenRates.add(random.pickItem(random.nextBoolean(USUAL_FISH_PROBABILITY) ? rates.usual : rates.all));
   }
-  const lines: SaleLineInput[] = [...chosenRates].map((rate) => generateLine(random, options, rate));
+  const lines: SaleLineInput[] = [...chosenRates].map((rate) => generateLine(random, options, rate, rates.markup));
   if (random.nextBoolean(options.iceProbability)) {
     lines.push({ item: 'Ice', unit: null, amount: random.nextInteger(2, 8) * 20 * RUPEE });
   }

@@ -57,7 +57,11 @@ function generateBills(day: DayContext): GeneratedBill[] {
   const { random, options, dayIndex, date } = day;
   return Array.from({ length: chooseDailyCount(day, options.billCount) }, () => {
     const customer = random.pickWeighted(day.activeCustomers);
-    const bill = generateBill(random, options, { usual: customer.usualRates, all: day.marketRates });
+    const bill = generateBill(random, options, {
+      usual: customer.usualRates,
+      all: day.marketRates,
+      markup: customer.profile.rateMarkup ?? 0,
+    });
     customer.bills.push({ dayIndex, total: bill.total });
     customer.balance += bill.total;
     return { ...bill, date, customerName: customer.profile.name };

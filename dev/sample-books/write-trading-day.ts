@@ -14,9 +14,10 @@ import type { TradingDay } from './generate-trading';
 import { RUPEE } from './market';
 import type { Random } from './random';
 import { INCIDENTS_BY_DAYS_AGO } from './sample-incidents';
+import { writeCounterTrade } from './write-counter-trade';
 
 const MS_PER_HOUR = 3_600_000;
-const START_HOURS = { bills: 4, expenses: 8, bank: 11, payments: 14, incident: 18, close: 20.5 };
+const START_HOURS = { bills: 4, counter: 7, expenses: 8, bank: 11, payments: 14, incident: 18, close: 20.5 };
 const HOURS_BETWEEN_ENTRIES = 0.22;
 const BANK_DELAY_DAYS = 3;
 const CASH_DIFFERENCES_IN_RUPEES = [0, 0, 0, 0, 0, 0, -100, -50, -10, 20];
@@ -65,6 +66,7 @@ export async function writeTradingDay(tx: Transaction, day: TradingDay, options:
     const customerId = options.getCustomerId(customerName);
     await recordSale(rewindTo('bills', index), { customerId, date, lines, discount });
   }
+  if (daysAgo === 0) await writeCounterTrade(rewindTo('counter'), options.getCustomerId);
 
   let availableCash = sumBy(day.payments, (payment) => (payment.method === 'cash' ? payment.amount : 0));
   for (const [index, expense] of day.expenses.entries()) {

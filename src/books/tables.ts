@@ -41,7 +41,7 @@ interface MergedCustomerTable {
   phone: string | null;
 }
 
-/** A fish in one unit or, with a null unit, the name of an amount-only line. */
+/** A fish in one unit or, with a null unit, a charge such as ice. */
 interface ItemTable {
   id: Generated<number>;
   name: string;
@@ -59,6 +59,25 @@ interface SaleLineTable {
   rate: Money | null;
   weighings: string | null;
   amount: Money;
+}
+
+/** It waits until it has a `saleId` or a `dropReason`. */
+interface WaitingBillTable {
+  id: Generated<number>;
+  customerId: number;
+  date: IsoDate;
+  discount: Money;
+  /** The money that was paid with it. */
+  paymentId: number | null;
+  saleId: number | null;
+  dropReason: string | null;
+  createdAt: Timestamp;
+}
+
+interface WaitingLineTable extends Omit<SaleLineTable, 'saleId' | 'amount'> {
+  waitingBillId: number;
+  /** Null while the line has no rate. */
+  amount: Money | null;
 }
 
 /** In effect from `startDate` up to, but excluding, `endDate`. Only a bounce sets `endDate`. */
@@ -115,6 +134,7 @@ export type AuditEntity =
   | 'customer'
   | 'item'
   | 'sale'
+  | 'waitingBill'
   | 'payment'
   | 'adjustment'
   | 'dispute'
@@ -128,6 +148,7 @@ export type AuditAction =
   | 'create'
   | 'edit'
   | 'void'
+  | 'drop'
   | 'delete'
   | 'archive'
   | 'unarchive'
@@ -172,6 +193,8 @@ export interface Tables extends ImportTables {
   entry: Omit<EntryColumns, 'id'> & { id: Generated<number> };
   item: ItemTable;
   saleLine: SaleLineTable;
+  waitingBill: WaitingBillTable;
+  waitingLine: WaitingLineTable;
   allocation: AllocationTable;
   dispute: DisputeTable;
   expense: ExpenseTable;
@@ -181,6 +204,7 @@ export interface Tables extends ImportTables {
 
 export type Customer = Selectable<CustomerTable>;
 export type Item = Selectable<ItemTable>;
+export type WaitingBillRow = Selectable<WaitingBillTable>;
 export type Dispute = Selectable<DisputeTable>;
 export type Expense = Selectable<ExpenseTable>;
 export type DayClose = Selectable<DayCloseTable>;

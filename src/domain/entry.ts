@@ -53,6 +53,8 @@ interface SaleFields {
   discount: Money;
   roundOff: Money;
   roundingStep: Money;
+  /** The day on which the fish left, if that day was closed by the time that its rate was set. */
+  takenOn: IsoDate | null;
 }
 
 interface PaymentFields {

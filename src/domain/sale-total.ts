@@ -1,8 +1,19 @@
 import { sumBy } from '../lib/collections';
 import { type Money, requireNonNegativeAmount, requirePositiveAmount, roundToMultiple } from './money';
+import { getLabelKey } from './presets';
 import { requireQuantity, type Thousandths, type Unit } from './quantity';
 import { parseNote, parseRequiredText } from './strings';
 import { RuleError } from './violation';
+
+/** A fish in one unit or, with a null `unit`, a charge such as ice. */
+export interface LineItem {
+  item: string;
+  unit: Unit | null;
+}
+
+export function getLineItemKey({ item, unit }: LineItem): string {
+  return `${unit}:${getLabelKey(item)}`;
+}
 
 export interface MeasuredLineInput {
   item: string;
@@ -13,18 +24,17 @@ export interface MeasuredLineInput {
   weighings?: string | null;
 }
 
-/** A line without a quantity, such as ice or transport. */
-interface AmountLineInput {
-  item: string;
-  unit: null;
+/** A line without a quantity: a charge, or a fish sold for a lump sum. */
+interface AmountLineInput extends LineItem {
   amount: Money;
+  rate?: null;
 }
 
 export type SaleLineInput = MeasuredLineInput | AmountLineInput;
 
 export type SaleLine =
   | (Required<MeasuredLineInput> & { amount: Money })
-  | (AmountLineInput & { quantityThousandths: null; rate: null; weighings: null });
+  | (Required<AmountLineInput> & { quantityThousandths: null; weighings: null });
 
 export interface SaleTotals {
   subtotal: Money;
@@ -42,9 +52,9 @@ export function calculateLineAmount(quantity: Thousandths, rate: Money): Money {
 
 export function parseSaleLine(input: SaleLineInput): SaleLine {
   const item = parseRequiredText(input.item, 'item');
-  if (input.unit === null) {
+  if (typeof input.rate !== 'number') {
     const amount = requirePositiveAmount(input.amount, 'amount');
-    return { item, unit: null, quantityThousandths: null, rate: null, weighings: null, amount };
+    return { item, unit: input.unit, quantityThousandths: null, rate: null, weighings: null, amount };
   }
   const quantityThousandths = requireQuantity(input.quantityThousandths, 'quantity');
   const rate = requirePositiveAmount(input.rate, 'rate');

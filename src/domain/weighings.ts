@@ -18,19 +18,28 @@ function parseProduct(text: string): Thousandths {
     .reduce(multiplyQuantities);
 }
 
+/** Parses a product and the tares that follow it. The result can be negative. */
+function parseDifference(text: string): Thousandths {
+  const [gross = '', ...tares] = text.split('−');
+  return parseProduct(gross) - sumBy(tares, parseProduct);
+}
+
 /**
- * Parses a quantity typed as it is called out: "12.5", "12.5+13.2" or "3×35+4". A trailing operator is ignored.
- * `weighings` is the normalized expression, or null for a single number.
+ * Parses a quantity typed as it is called out: "12.5", "12.5+13.2" or, with tare, "3×35−6". A trailing operator is
+ * ignored. `weighings` is the normalized expression, or null for a single number.
  */
 export function parseWeighings(text: string): { quantityThousandths: Thousandths; weighings: string | null } {
   const expression = text
     .trim()
     .replace(/[x*]/gi, '×')
-    .replace(/ ?([+×]) ?/g, '$1')
-    .replace(/[+×]$/, '');
-  if (/(^|[+×])([+×])|[+×]$/.test(expression)) throw new RuleError({ code: 'invalidNumber' }, FIELD);
+    .replace(/[-–]/g, '−')
+    .replace(/ ?([+−×]) ?/g, '$1')
+    .replace(/[+−×]$/, '');
+  if (/(^|[+−×])[+−×]|[+−×]$/.test(expression)) throw new RuleError({ code: 'invalidNumber' }, FIELD);
+  const netQuantity = sumBy(expression.split('+'), parseDifference);
+  if (netQuantity <= 0) throw new RuleError({ code: 'tareTooLarge' }, FIELD);
   return {
-    quantityThousandths: requireQuantity(sumBy(expression.split('+'), parseProduct), FIELD),
-    weighings: /[+×]/.test(expression) ? expression : null,
+    quantityThousandths: requireQuantity(netQuantity, FIELD),
+    weighings: /[+−×]/.test(expression) ? expression : null,
   };
 }

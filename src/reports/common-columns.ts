@@ -20,9 +20,8 @@ export function getEntryLink({ id }: { id: number }): RowLink {
   return { kind: 'entry', entryId: id };
 }
 
-/** Returns null for an amount-only line. */
-export function getLineQuantity(
-  line: { unit: Unit; quantityThousandths: Thousandths } | { unit: null },
-): Quantity | null {
-  return line.unit === null ? null : { thousandths: line.quantityThousandths, unit: line.unit };
+/** Returns null for a charge or a lump sum. */
+export function getLineQuantity(line: { unit: Unit | null; quantityThousandths: Thousandths | null }): Quantity | null {
+  const { unit, quantityThousandths: thousandths } = line;
+  return unit === null || thousandths === null ? null : { thousandths, unit };
 }

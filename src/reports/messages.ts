@@ -1,16 +1,16 @@
-import type { Slip } from '../books/ledger/slip';
+import type { Slip, WaitingSlip } from '../books/ledger/slip';
 import type { OpenDebit } from '../books/payments/payment-queries';
 import type { Business } from '../domain/business';
+import { isCashAccount } from '../domain/cash-sale';
 import { type Currency, getCurrency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
 import type { Entry } from '../domain/entry';
 import { getActiveUpiId } from '../domain/upi';
 import { sumBy } from '../lib/collections';
-import { describeLineQuantity, getDocumentTitle, getEntryTitle } from '../text/entries';
+import { describeLine, getDocumentTitle, getEntryTitle } from '../text/entries';
 import { formatDate, formatShortDate } from '../text/format-date';
 import { formatBalance, formatMoney } from '../text/format-money';
 import { joinDetails } from '../text/format-text';
-import { formatLabel } from '../text/presets';
 import type { Translator } from '../text/translator';
 
 // Messages that the owner sends to a customer. None contains a note or a typed reason.
@@ -34,10 +34,8 @@ function describeUpi(t: Translator, business: Business): Paragraph {
 function describeBill(t: Translator, { entry, lines }: Slip, currency: Currency): Paragraph {
   if (entry.kind !== 'sale') return [];
   return [
-    ...lines.map(
-      (line) =>
-        `${`${formatLabel(t, line.item)} ${describeLineQuantity(t, line, currency)}`.trim()} = ${formatMoney(line.amount, currency)}`,
-    ),
+    entry.takenOn !== null && t('billLines.takenOn', { date: formatDate(t, entry.takenOn) }),
+    ...lines.map((line) => describeLine(t, line, currency)),
     entry.discount > 0 && t('slip.discount', { amount: formatMoney(-entry.discount, currency) }),
     entry.roundOff !== 0 && t('slip.roundOff', { amount: formatMoney(entry.roundOff, currency, { showsPlus: true }) }),
     entry.openAmount > 0 && t('slip.due', { date: formatDate(t, entry.dueDate) }),
@@ -54,8 +52,16 @@ function describeMovement(t: Translator, entry: Entry, currency: Currency): stri
 export function buildSlipMessage(t: Translator, slip: Slip, business: Business): string {
   const { customer, entry, companions, oldBalance, newBalance } = slip;
   const currency = getCurrency(business.currencyCode);
+  const heading = [business.name, joinDetails(getDocumentTitle(t, entry), formatDate(t, entry.date))];
+  if (isCashAccount(entry.customerId)) {
+    const paid = {
+      amount: formatMoney(Math.abs(entry.amount), currency),
+      method: getEntryTitle(t, companions[0] ?? entry),
+    };
+    return joinParagraphs(heading, describeBill(t, slip, currency), [t('slip.paidWithBill', paid)]);
+  }
   return joinParagraphs(
-    [business.name, joinDetails(getDocumentTitle(t, entry), formatDate(t, entry.date)), customer.name],
+    [...heading, customer.name],
     describeBill(t, slip, currency),
     [
       t('slip.oldBalance', { balance: formatBalance(t, oldBalance, currency) }),
@@ -64,7 +70,31 @@ export function buildSlipMessage(t: Translator, slip: Slip, business: Business):
       customer.balance !== newBalance &&
         t('slip.balanceNow', { balance: formatBalance(t, customer.balance, currency) }),
     ],
+    ...slip.waitingBills.map(({ date, lines }) => [
+      t('slip.waitingBill', { date: formatDate(t, date) }),
+      ...lines.map((line) => describeLine(t, line, currency)),
+    ]),
     describeUpi(t, business),
+  );
+}
+
+export function buildWaitingSlipMessage(
+  t: Translator,
+  { customer, bill, payment }: WaitingSlip,
+  business: Business,
+): string {
+  const currency = getCurrency(business.currencyCode);
+  return joinParagraphs(
+    [business.name, t('billLines.takenOn', { date: formatDate(t, bill.date) }), customer.name],
+    [
+      ...bill.lines.map((line) => describeLine(t, line, currency)),
+      bill.discount > 0 && t('slip.discount', { amount: formatMoney(-bill.discount, currency) }),
+    ],
+    [
+      payment !== null &&
+        t('slip.paidWithBill', { amount: formatMoney(-payment.amount, currency), method: getEntryTitle(t, payment) }),
+      t('slip.balanceWithoutBill', { balance: formatBalance(t, customer.balance, currency) }),
+    ],
   );
 }
 

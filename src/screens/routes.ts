@@ -1,6 +1,7 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DateRange, IsoDate } from '../domain/date';
+import type { LineItem } from '../domain/sale-total';
 import type { ReportGroupName } from '../reports/catalog';
 
 export type TabRoutes = Record<'Home' | 'Collect' | 'Customers' | 'Reports' | 'More', undefined>;
@@ -10,9 +11,11 @@ export type Routes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  CustomerPicker: { target: 'NewSale' | 'NewPayment' };
-  NewSale: { customerId: number };
+  CustomerPicker: { target: 'NewSale' | 'NewPayment'; date?: IsoDate };
+  NewSale: { customerId: number; date?: IsoDate; keptItem?: LineItem };
   EditSale: { entryId: number };
+  EditWaitingBill: { billId: number };
+  SetRates: undefined;
   NewPayment: { customerId: number };
   EditPayment: { entryId: number };
   Entry: { entryId: number };

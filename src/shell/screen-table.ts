@@ -27,10 +27,11 @@ import { EditPaymentScreen, NewPaymentScreen } from '../screens/payment/payment-
 import { ReportScreen } from '../screens/reports/report-screen';
 import { StatementScreen } from '../screens/reports/statement-screen';
 import type { RouteProps, Routes } from '../screens/routes';
-import { EditSaleScreen, NewSaleScreen } from '../screens/sale/sale-screens';
+import { EditSaleScreen, EditWaitingBillScreen, NewSaleScreen } from '../screens/sale/sale-screens';
 import { BusinessDetailsScreen } from '../screens/settings/business-details-screen';
 import { SettingsScreen } from '../screens/settings/settings-screen';
 import { TransfersScreen } from '../screens/transfers/transfers-screen';
+import { SetRatesScreen } from '../screens/waiting/set-rates-screen';
 import { TabNavigator } from './tab-navigator';
 
 export const SCREENS: { [Name in keyof Routes]: ComponentType<RouteProps<Name>> } = {
@@ -40,6 +41,8 @@ export const SCREENS: { [Name in keyof Routes]: ComponentType<RouteProps<Name>> 
   CustomerPicker: CustomerPickerScreen,
   NewSale: NewSaleScreen,
   EditSale: EditSaleScreen,
+  EditWaitingBill: EditWaitingBillScreen,
+  SetRates: SetRatesScreen,
   NewPayment: NewPaymentScreen,
   EditPayment: EditPaymentScreen,
   Entry: EntryScreen,

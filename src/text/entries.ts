@@ -1,10 +1,14 @@
+import { isCashAccount } from '../domain/cash-sale';
 import type { Currency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
 import type { DisputeSummary, EntryColumns, EntryKind, Payment, Sale } from '../domain/entry';
-import type { SaleLine } from '../domain/sale-total';
+import type { Unit } from '../domain/quantity';
+import type { LineItem } from '../domain/sale-total';
+import { type BillLine, isPriced, type UnpricedLine } from '../domain/waiting-bill';
 import { formatShortDate } from './format-date';
 import { formatMoney } from './format-money';
 import { formatQuantity, joinDetails } from './format-text';
+import { formatLabel } from './presets';
 import type { Translator } from './translator';
 
 /** An `Entry` or an `EntrySummary`. Only the latter knows its parent's number. */
@@ -35,11 +39,43 @@ export function getDocumentTitle(t: Translator, { kind, number }: Sale | Payment
   return t(kind === 'sale' ? 'entryTitles.bill' : 'entryTitles.receipt', { number });
 }
 
-/** "12.5 kg × ₹222", or an empty string for an amount-only line. */
-export function describeLineQuantity(t: Translator, line: SaleLine, currency: Currency): string {
-  if (line.unit === null) return '';
-  const weighings = line.weighings === null ? '' : ` (${line.weighings})`;
-  return `${formatQuantity(t, line.quantityThousandths, line.unit)}${weighings} × ${formatMoney(line.rate, currency)}`;
+/** The cash account's stored name is English. */
+export function formatCustomerName(t: Translator, row: { customerId: number; customerName: string }): string {
+  return isCashAccount(row.customerId) ? t('sale.cashSale') : row.customerName;
+}
+
+/** "Sardine", or "Sardine · crate" in any unit but `defaultUnit`. */
+export function describeItem(t: Translator, { item, unit }: LineItem, defaultUnit: Unit | undefined): string {
+  return joinDetails(formatLabel(t, item), unit !== null && unit !== defaultUnit && t(`units.${unit}`));
+}
+
+/** "20 kg Seer", or the name alone for a line without a quantity. */
+export function describeGoods(t: Translator, line: BillLine): string {
+  const item = formatLabel(t, line.item);
+  if (line.quantityThousandths === null) return item;
+  return t('billLines.goods', { item, quantity: formatQuantity(t, line.quantityThousandths, line.unit) });
+}
+
+/** "29.5 kg (32−2.5)" */
+function formatWeighings(t: Translator, line: Omit<UnpricedLine, 'rate' | 'amount'>): string {
+  const quantity = formatQuantity(t, line.quantityThousandths, line.unit);
+  return line.weighings === null ? quantity : `${quantity} (${line.weighings})`;
+}
+
+/** "12.5 kg × ₹222" or "12.5 kg, rate to follow". Returns an empty string for a line without a quantity. */
+export function describeLineQuantity(t: Translator, line: BillLine, currency: Currency): string {
+  if (line.quantityThousandths === null) return '';
+  const quantity = formatWeighings(t, line);
+  if (line.rate === null) return t('billLines.unpricedQuantity', { quantity });
+  return `${quantity} × ${formatMoney(line.rate, currency)}`;
+}
+
+/** "Sardine 12.5 kg × ₹222 = ₹2,775", "Ice = ₹60" or "20 kg Seer, rate to follow" */
+export function describeLine(t: Translator, line: BillLine, currency: Currency): string {
+  const item = formatLabel(t, line.item);
+  if (!isPriced(line)) return t('billLines.unpriced', { item, quantity: formatWeighings(t, line) });
+  const goods = `${item} ${describeLineQuantity(t, line, currency)}`.trim();
+  return `${goods} = ${formatMoney(line.amount, currency)}`;
 }
 
 /** "Disputed 4 Jan · accepted 6 Jan · ₹200 less". Safe to show to the customer. */

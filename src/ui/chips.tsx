@@ -1,8 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { Column, Row, SectionTitle } from './layout';
-import { Caption, Text } from './text';
-import { MIN_TOUCH_SIZE, useColors } from './theme';
+import { Text } from './text';
+import { MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 
 /** How much of the line stays visible before a chip that is scrolled into view. */
@@ -16,10 +16,19 @@ interface ChipProps {
   isSelected?: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  /** For a row of fixed height: it shrinks to fit, and grows little with large text. */
+  isCompact?: boolean;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function Chip({ label, detail, isSelected, onPress, onLayout, role = 'radio' }: ChipProps): ReactNode {
+const TEXT_VARIANTS = {
+  regular: { label: 'body', labelOverDetail: 'strong', detail: 'caption' },
+  compact: { label: 'barBody', labelOverDetail: 'barAction', detail: 'barCaption' },
+} as const;
+
+export function Chip(props: ChipProps): ReactNode {
+  const { label, detail, isSelected, onPress, onLayout, role = 'radio', isCompact = false } = props;
+  const variants = TEXT_VARIANTS[isCompact ? 'compact' : 'regular'];
   const colors = useColors();
   return (
     <Touchable
@@ -27,15 +36,25 @@ export function Chip({ label, detail, isSelected, onPress, onLayout, role = 'rad
       aria-checked={isSelected}
       onPress={onPress}
       onLayout={onLayout}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.chip }]}
+      style={[styles.chip, isCompact && styles.compact, { backgroundColor: isSelected ? colors.primary : colors.chip }]}
     >
-      <Text variant={detail === undefined ? 'body' : 'strong'} tone={isSelected ? 'onPrimary' : 'text'} align="center">
+      <Text
+        variant={detail === undefined ? variants.label : variants.labelOverDetail}
+        numberOfLines={isCompact ? 2 : undefined}
+        tone={isSelected ? 'onPrimary' : 'text'}
+        align="center"
+      >
         {label}
       </Text>
       {detail !== undefined && (
-        <Caption tone={isSelected ? 'onPrimary' : 'muted'} align="center">
+        <Text
+          variant={variants.detail}
+          numberOfLines={isCompact ? 1 : undefined}
+          tone={isSelected ? 'onPrimary' : 'muted'}
+          align="center"
+        >
           {detail}
-        </Caption>
+        </Text>
       )}
     </Touchable>
   );
@@ -99,4 +118,5 @@ export function TitledChipGroup<Value extends string | number>(props: ChipGroupP
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: 14, paddingVertical: 2 },
+  compact: { flexShrink: 1, paddingHorizontal: SPACING.md },
 });

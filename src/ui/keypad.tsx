@@ -1,25 +1,29 @@
-import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Delete from 'lucide-react-native/icons/delete';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EnglishCatalog } from '../text/translator';
 import { IconButton } from './button';
+import { OPERATOR_KEYS } from './keypad-input';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 import { useTranslator } from './use-translator';
 
-/** Rows of keys. A key is a character, "backspace" or "next"; null leaves a gap. */
+/** Rows of keys. A key is a character, "backspace", "clear", "next" or "previous"; null leaves a gap. */
 export type KeypadLayout = readonly (readonly (string | null)[])[];
 
-const KEY_ICONS: Record<string, typeof Delete> = { backspace: Delete, next: ArrowRightToLine };
+const KEY_ICONS: Record<string, typeof Delete> = { backspace: Delete, previous: ArrowUp };
 const KEY_NAMES: Record<string, keyof EnglishCatalog['common']['keys']> = {
   backspace: 'backspace',
   '.': 'point',
   '+': 'plus',
+  '−': 'minus',
   '×': 'times',
   next: 'next',
+  previous: 'previous',
+  clear: 'clear',
 };
 
 interface KeypadProps {
@@ -38,9 +42,25 @@ export const Keypad = memo(function Keypad({
   const t = useTranslator();
   const colors = useColors();
 
+  function renderFace(key: string): ReactNode {
+    const Icon = KEY_ICONS[key];
+    if (Icon) return <Icon size={24} color={colors.primary} />;
+    if (key === 'next' || key === 'clear') {
+      return (
+        <Text variant="barAction" tone="primary" numberOfLines={1} adjustsFontSizeToFit>
+          {t(`common.keyLabels.${key}`)}
+        </Text>
+      );
+    }
+    return (
+      <Text variant="figure" tone={OPERATOR_KEYS.includes(key) ? 'primary' : 'text'} style={styles.character}>
+        {key}
+      </Text>
+    );
+  }
+
   function renderKey(key: string | null, index: number): ReactNode {
     if (key === null) return <View key={`gap${index}`} style={styles.key} />;
-    const Icon = KEY_ICONS[key];
     const name = KEY_NAMES[key];
     return (
       <Touchable
@@ -50,13 +70,7 @@ export const Keypad = memo(function Keypad({
         onPress={() => onKeyPress(key)}
         style={[styles.key, { backgroundColor: /[\d.]/.test(key) ? colors.card : colors.primarySoft }]}
       >
-        {Icon ? (
-          <Icon size={24} color={colors.text} />
-        ) : (
-          <Text variant="figure" style={styles.character}>
-            {key}
-          </Text>
-        )}
+        {renderFace(key)}
       </Touchable>
     );
   }
@@ -83,8 +97,8 @@ export function HideKeypadButton({ onPress }: { onPress: () => void }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  keypad: { gap: 5 },
-  row: { flexDirection: 'row', gap: 5 },
+  keypad: { gap: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.xs },
   key: { flex: 1, alignItems: 'center', borderRadius: RADIUS.control },
   hideButton: { marginVertical: -6, marginHorizontal: -SPACING.sm },
   character: { fontWeight: '400' },

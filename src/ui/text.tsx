@@ -11,6 +11,7 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.4,
   title: 1.25,
   barCaption: 1.15,
+  barBody: 1.15,
   barAction: 1.15,
 };
 

@@ -84,6 +84,7 @@ export const TYPOGRAPHY = StyleSheet.create({
   label: { fontSize: 13, fontWeight: '500' },
   // The bar variants are for the fixed header and footer.
   barCaption: { fontSize: 13.5, fontVariant: ['tabular-nums'] },
+  barBody: { fontSize: 14.5 },
   barAction: { fontSize: 16.5, fontWeight: '500' },
   caption: { fontSize: 13, fontVariant: ['tabular-nums'] },
 });

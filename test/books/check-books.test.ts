@@ -1,4 +1,8 @@
 import { CHECK_NAMES, checkBooks, type CheckName } from '../../src/books/check/check-books';
+import { recordCashSale } from '../../src/books/sales/counter-sale';
+import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
+import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
+import { buildSale, buildUnpricedLine } from '../support/test-books';
 import { createAccountFixture } from './account-fixture';
 
 const CORRUPTIONS: Record<CheckName, string[]> = {
@@ -11,12 +15,14 @@ const CORRUPTIONS: Record<CheckName, string[]> = {
   customers: ['UPDATE customer SET customerNumber = NULL'],
   saleTotals: ['UPDATE saleLine SET amount = amount + 1'],
   balances: ['UPDATE customer SET balance = balance + 1'],
-  openAmounts: [`UPDATE entry SET openAmount = openAmount - 1 WHERE kind = 'sale'`],
+  openAmounts: [`UPDATE entry SET openAmount = openAmount - 1 WHERE openAmount > 0`],
   allocations: [`UPDATE allocation SET startDate = '2026-01-01'`],
   overAllocation: [`UPDATE allocation SET endDate = '2026-04-01' WHERE endDate IS NOT NULL`],
   unappliedCredit: [`UPDATE entry SET openAmount = amount WHERE kind = 'return'`],
   tiedEntries: [`UPDATE entry SET voidReason = 'Mistake' WHERE kind = 'sale'`],
   paidNowLinks: [`UPDATE entry SET paidWithSaleId = id WHERE kind = 'payment'`],
+  cashSales: [`UPDATE entry SET openAmount = amount WHERE customerId = ${CASH_ACCOUNT_ID}`],
+  waitingBills: ['DELETE FROM waitingLine'],
   chequeStatuses: [`UPDATE entry SET chequeStatus = 'pending' WHERE kind = 'payment'`],
   auditTrail: ['DROP TRIGGER audit_permanent', `DELETE FROM audit WHERE entity = 'sale'`],
   closedDays: [`UPDATE entry SET place = 'office' WHERE kind = 'payment'`],
@@ -28,6 +34,9 @@ test.each(CHECK_NAMES)('the %s check detects its corruption', async (check) => {
   await fixture.addReturn(saleId, '2026-03-02', 100);
   await fixture.bounceCheque(await fixture.addCheque(fixture.customerId, '2026-03-05', 400), '2026-03-10');
   await fixture.closeDate('2026-03-05');
+  const request = buildSale(fixture.customerId, '2026-03-06', 100);
+  await fixture.books.write(recordCashSale, request, 'cash');
+  await fixture.books.write(recordWaitingBill, { ...request, lines: [buildUnpricedLine('Seer', 20)] }, null);
 
   for (const statement of CORRUPTIONS[check]) await fixture.driver.query(statement);
   expect((await fixture.books.read(checkBooks)).map((failure) => failure.check)).toContain(check);

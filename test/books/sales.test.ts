@@ -1,8 +1,12 @@
 import { saveBusiness } from '../../src/books/business/business';
 import { raiseNextNumber } from '../../src/books/business/sequences';
+import { getAccount } from '../../src/books/customers/account';
 import { editCustomer } from '../../src/books/customers/customer-store';
+import { recordCounterSale } from '../../src/books/sales/counter-sale';
+import { buildSalesByItem } from '../../src/reports/builders/sales';
 import { expectViolation } from '../support/expect-violation';
-import { TODAY } from '../support/test-books';
+import { buildSale, TODAY } from '../support/test-books';
+import { t } from '../support/translator';
 import { type AccountFixture, createAccountFixture } from './account-fixture';
 
 let fixture: AccountFixture;
@@ -69,6 +73,11 @@ describe('an existing sale', () => {
     expect(await fixture.getEntry(saleId)).toMatchObject({ dueDate: '2026-03-10' });
   });
 
+  test("takes the new customer's credit days when it moves", async () => {
+    await fixture.editSale(saleId, 500, { customerId: await fixture.addCustomer('Tara Hotel', { creditDays: 30 }) });
+    expect(await fixture.getEntry(saleId)).toMatchObject({ dueDate: '2026-03-31' });
+  });
+
   test('leaves its payment behind when it moves to another customer', async () => {
     const otherId = await fixture.addCustomer('Tara Hotel');
     await fixture.addPayment(customerId, '2026-03-02', 200);
@@ -88,6 +97,27 @@ describe('an existing sale', () => {
     await fixture.voidEntry(saleId);
     await expectViolation(fixture.voidEntry(saleId), 'alreadyVoid');
   });
+});
+
+test("a vendor who pays yesterday's bill with each morning's is never overdue", async () => {
+  await fixture.books.write(editCustomer, customerId, { creditDays: 1 });
+  await fixture.addSale(customerId, '2026-04-05', 500);
+  for (const date of ['2026-04-06', '2026-04-07', '2026-04-08', '2026-04-09', TODAY]) {
+    await fixture.books.write(recordCounterSale, buildSale(customerId, date, 500), { method: 'cash', amount: 500_00 });
+  }
+  expect(await fixture.books.read(getAccount, customerId)).toMatchObject({
+    balance: 500_00,
+    overdueAmount: 0,
+    oldestDueDate: '2026-04-11',
+  });
+});
+
+test('a lump sum counts as its fish, and stays out of its average rate', async () => {
+  await fixture.addSale(customerId, TODAY, 200);
+  await fixture.addSale(customerId, TODAY, 0, { lines: [{ item: 'Sardine', unit: 'kg', amount: 5000_00 }] });
+  const report = await fixture.books.read(buildSalesByItem, t, { from: TODAY, to: TODAY });
+  const values = report.tables[0].rows.map(({ cells }) => cells.map((cell) => cell?.value));
+  expect(values).toEqual([['Sardine', { thousandths: 1000, unit: 'kg' }, 200_00, 5200_00]]);
 });
 
 describe('numbers', () => {

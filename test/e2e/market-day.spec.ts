@@ -24,8 +24,8 @@ const BILL_KINDS = [
     tapCount: 6,
     async enterBill(page) {
       await enterLine(page, 'Sardine', '10');
-      await pressButton(page, 'Add line');
       await enterLine(page, 'Prawns', '1.5+1.6');
+      await pressButton(page, 'More for this bill');
       await pressButton(page, 'Discount');
       await typeOnKeypad(page, '40');
     },
@@ -33,10 +33,9 @@ const BILL_KINDS = [
   {
     total: 860,
     cash: 0,
-    tapCount: 6,
+    tapCount: 5,
     async enterBill(page) {
       await enterLine(page, 'Prawns', '2');
-      await pressButton(page, 'Add line');
       await pressButton(page, 'Choose fish');
       await getRow(page, 'Ice').click();
       await typeOnKeypad(page, '60');
@@ -45,10 +44,11 @@ const BILL_KINDS = [
   {
     total: 1200,
     cash: 1200,
-    tapCount: 4,
+    tapCount: 5,
     async enterBill(page) {
       await enterLine(page, 'Prawns', '3');
       await pressButton(page, 'Paid now');
+      await selectChip(page, /This bill/);
     },
   },
 ];

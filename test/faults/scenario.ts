@@ -1,9 +1,12 @@
 import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { getDayTotals } from '../../src/books/closing/day-totals';
 import { recordExpense } from '../../src/books/expenses/expense-commands';
+import { recordCashSale } from '../../src/books/sales/counter-sale';
+import { recordWaitingBill, setWaitingRates } from '../../src/books/sales/waiting-commands';
+import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
 import type { SqlDriver } from '../../src/ports/sql';
 import { createAccountFixture } from '../books/account-fixture';
-import { TODAY } from '../support/test-books';
+import { buildSale, buildUnpricedLine, TODAY } from '../support/test-books';
 
 export const CLOSED_DATE = '2026-02-01';
 export const EXPENSE = { date: TODAY, category: 'Ice', amount: 800_00, paidBy: 'cash' } as const;
@@ -27,6 +30,16 @@ export async function createScenario(driver: SqlDriver) {
   const writeOffId = await fixture.addAdjustment('writeOff', '2026-03-10', 2000, { customerId: writtenOffCustomerId });
   await fixture.addPayment(writtenOffCustomerId, '2026-03-15', 800);
 
+  const cashSale = await books.write(recordCashSale, buildSale(CASH_ACCOUNT_ID, '2026-03-16', 300), 'cash');
+  const waiting = {
+    customerId: await fixture.addCustomer('Usha'),
+    date: '2026-03-17',
+    lines: [buildUnpricedLine('Seer', 20)],
+  };
+  const { bill: waitingBill } = await books.write(recordWaitingBill, waiting, { method: 'cash', amount: 100_00 });
+  const { bill: pricedBill } = await books.write(recordWaitingBill, waiting, null);
+  await books.write(setWaitingRates, [{ billId: pricedBill.id, lineIndex: 0, rate: 800_00 }]);
+
   await fixture.closeDate(CLOSED_DATE);
   return {
     ...fixture,
@@ -40,6 +53,9 @@ export async function createScenario(driver: SqlDriver) {
     writtenOffCustomerId,
     writtenOffSaleId,
     writeOffId,
+    cashSaleId: cashSale.entries[0].id,
+    waitingBill,
+    pricedBill,
     unusedCustomerId: await fixture.addCustomer('Anbu Stores'),
     expenseId: await books.write(recordExpense, EXPENSE),
     todayTotals: await books.read(getDayTotals, TODAY),

@@ -13,9 +13,17 @@ import { acceptDispute, rejectDispute } from '../../src/books/disputes/dispute-c
 import { editExpense, recordExpense, voidExpense } from '../../src/books/expenses/expense-commands';
 import { renameItem, setItemHidden } from '../../src/books/items/item-store';
 import { editPayment } from '../../src/books/payments/payment-commands';
-import { recordCounterSale } from '../../src/books/sales/counter-sale';
+import { recordCashSale, recordCounterSale } from '../../src/books/sales/counter-sale';
 import { editSale } from '../../src/books/sales/sale-commands';
 import { resolveItemId } from '../../src/books/sales/sale-lines';
+import {
+  dropWaitingBill,
+  editWaitingBill,
+  recordWaitingBill,
+  restoreWaitingBills,
+  setWaitingRates,
+} from '../../src/books/sales/waiting-commands';
+import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
 import { REASON as reason } from '../books/account-fixture';
 import { buildPayment, buildSale, TODAY as date } from '../support/test-books';
 import { createFaultyDriver, FAULT_MESSAGE } from './faulty-driver';
@@ -27,7 +35,25 @@ const LOGO = { pngBase64: 'AAAA', width: 1, height: 1 };
 const COMMANDS: Record<string, (scenario: Scenario) => Promise<unknown>> = {
   recordSale: ({ addSale, customerId }) => addSale(customerId, date, 500),
   recordCounterSale: ({ books, customerId }) =>
-    books.write(recordCounterSale, buildSale(customerId, date, 500), { method: 'cash', amount: null }),
+    books.write(recordCounterSale, buildSale(customerId, date, 500), { method: 'cash', amount: 500_00 }),
+  recordCashSale: ({ books }) => books.write(recordCashSale, buildSale(CASH_ACCOUNT_ID, date, 500), 'cash'),
+  'editSale of a cash sale': ({ books, cashSaleId }) =>
+    books.write(editSale, cashSaleId, { ...buildSale(CASH_ACCOUNT_ID, date, 400), cashMethod: 'transfer', reason }),
+  'recordReturn on a cash sale': ({ addReturn, cashSaleId }) => addReturn(cashSaleId, date, 100),
+  'voidEntry of a cash sale': ({ voidEntry, cashSaleId }) => voidEntry(cashSaleId),
+  recordWaitingBill: ({ books, waitingBill }) =>
+    books.write(recordWaitingBill, waitingBill, { method: 'cash', amount: 100_00 }),
+  editWaitingBill: ({ books, waitingBill }) =>
+    books.write(editWaitingBill, waitingBill.id, {
+      ...waitingBill,
+      date,
+      decisions: { [Number(waitingBill.paymentId)]: 'move' },
+    }),
+  setWaitingRates: ({ books, waitingBill }) =>
+    books.write(setWaitingRates, [{ billId: waitingBill.id, lineIndex: 0, rate: 880_00 }]),
+  restoreWaitingBills: ({ books, pricedBill }) => books.write(restoreWaitingBills, [pricedBill], { reason }),
+  dropWaitingBill: ({ books, waitingBill }) =>
+    books.write(dropWaitingBill, waitingBill.id, { reason, decisions: { [Number(waitingBill.paymentId)]: 'void' } }),
   editSale: ({ books, saleId, returnId, waiverId, unusedCustomerId }) =>
     books.write(editSale, saleId, {
       ...buildSale(unusedCustomerId, '2026-03-02', 4000),

@@ -1,7 +1,9 @@
 import { loadSampleBooks } from '../../dev/sample-books/load-sample-books';
+import { SAMPLE_CUSTOMERS } from '../../dev/sample-books/sample-business';
 import { type Books, openBooks } from '../../src/books/books';
 import { checkBooks } from '../../src/books/check/check-books';
 import { getHomeSummary } from '../../src/books/home/home-summary';
+import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
 import { openNodeSqlite } from '../support/node-sqlite';
 
 const LOCAL_TIMES = ['2026-04-10T00:00:00', '2026-11-01T05:30:00', '2028-02-29T23:59:59'];
@@ -46,6 +48,31 @@ describe.each(LOCAL_TIMES)('sample books loaded at %s', (localTime) => {
     expect(Object.values(aging)).not.toContain(0);
   });
 
+  describe('compared with a vendor who buys the same fish on the same day', () => {
+    const hotelIds = SAMPLE_CUSTOMERS.flatMap(({ rateMarkup }, index) => (rateMarkup ? index + 1 : []));
+
+    async function getShareOfPairs(buyerCondition: string, rateCondition: string) {
+      const pairs = `
+        entry buyer JOIN saleLine line ON line.saleId = buyer.id JOIN entry vendor ON vendor.date = buyer.date
+        JOIN saleLine vendorLine ON vendorLine.saleId = vendor.id AND vendorLine.itemId = line.itemId
+        WHERE line.rate IS NOT NULL AND vendor.id <> buyer.id
+          AND vendor.customerId NOT IN (${hotelIds}) AND ${buyerCondition}`;
+      return (await countRows(`${pairs} AND ${rateCondition}`)) / (await countRows(pairs));
+    }
+
+    test('most vendors pay the same rate', async () => {
+      expect(
+        await getShareOfPairs(`buyer.customerId NOT IN (${hotelIds})`, 'line.rate = vendorLine.rate'),
+      ).toBeGreaterThan(0.7);
+    });
+
+    test('a hotel pays more', async () => {
+      expect(await getShareOfPairs(`buyer.customerId IN (${hotelIds})`, 'line.rate > vendorLine.rate')).toBeGreaterThan(
+        0.9,
+      );
+    });
+  });
+
   test('leave only today open', async () => {
     const openDays = await driver.query(`SELECT date FROM entry WHERE kind = 'sale' EXCEPT SELECT date FROM dayClose`);
     expect(openDays.map((day) => day.date)).toEqual([today]);
@@ -63,6 +90,10 @@ describe.each(LOCAL_TIMES)('sample books loaded at %s', (localTime) => {
     ['a sale by the crate', `item WHERE unit = 'crate'`],
     ['a sale by the piece', `item WHERE unit = 'piece'`],
     ['an ice line', `item WHERE name = 'Ice' AND unit IS NULL`],
+    ['a line with tare', `saleLine WHERE weighings LIKE '%−%'`],
+    ['a lump sum', 'saleLine JOIN item ON item.id = itemId WHERE unit IS NOT NULL AND rate IS NULL'],
+    ['a cash sale', `entry WHERE kind = 'sale' AND customerId = ${CASH_ACCOUNT_ID}`],
+    ['a waiting bill', 'waitingBill WHERE saleId IS NULL'],
     ['an opening balance', `entry WHERE kind = 'opening'`],
     ['an advance', 'customer WHERE balance < 0'],
     ['an overdue Neela Fish Stall', `customer WHERE name = 'Neela Fish Stall' AND oldestDueDate < '${today}'`],

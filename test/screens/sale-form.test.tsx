@@ -1,11 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
+import { listAuditHistory } from '../../src/books/audit/audit-records';
+import { getDayTotals } from '../../src/books/closing/day-totals';
 import { editCustomer } from '../../src/books/customers/customer-store';
 import { getEntry } from '../../src/books/entries/entry-queries';
-import { recordCounterSale } from '../../src/books/sales/counter-sale';
 import { listSaleLines } from '../../src/books/sales/sale-lines';
+import { LIGHT_COLORS } from '../../src/ui/theme';
 import { fillField, pressControl, pressHardwareBack, renderApp } from '../support/render-app';
-import { buildSale, type TestBooks, TODAY, toPaise } from '../support/test-books';
+import { restartApp } from '../support/restart-app';
+import { type TestBooks, TODAY, toPaise } from '../support/test-books';
 import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
 
 const OPENING_RUPEES = 200;
@@ -31,6 +34,7 @@ async function saveSale() {
   await screen.findByText(/Bill \d+ saved/);
 }
 
+const readNewLines = () => fixture.books.read(listSaleLines, firstSaleId + 1);
 const getBalanceChange = async () => (await fixture.getBalance(customerId)) - OPENING_RUPEES;
 
 test('a fish chip fills in the last rate with its age', async () => {
@@ -52,13 +56,13 @@ test('a weighing that ends in + continues after a visit to another field', async
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3+5');
 });
 
-test('a hidden keypad returns when an amount field gets focus', async () => {
+test('a tap on the total puts the keypad away, and a tap on a line brings it back', async () => {
   await startSale('2');
-  await pressControl('Hide keypad');
-  expect(screen.queryByRole('button', { name: '7' })).toBeNull();
-  fireEvent(screen.getByLabelText('Rate'), 'focus');
+  await pressControl(/^Total/);
+  expect(screen.queryByText('7')).toBeNull();
+  await pressControl(/^2 kg/);
   await pressControl('7');
-  expect(screen.getByLabelText('Rate')).toHaveDisplayValue('7');
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('7');
 });
 
 test('the operator keys are disabled outside the quantity', async () => {
@@ -87,9 +91,8 @@ test.each([
   expect(await fixture.books.read(getEntry, firstSaleId + 1)).toMatchObject({ date: expectedDate });
 });
 
-test('ice is an amount-only line', async () => {
+test('choosing ice keeps the typed line and adds an amount-only one', async () => {
   await startSale('2');
-  await pressControl('Add line');
   await pressControl('Choose fish');
   await fillField('Fish name', 'Ice');
   await act(async () => fireEvent(screen.getByLabelText('Fish name'), 'submitEditing'));
@@ -103,7 +106,6 @@ test('ice is an amount-only line', async () => {
 
 test('an incomplete second line blocks the save instead of being dropped', async () => {
   await startSale('2');
-  await pressControl('Add line');
   await pressControl('Sardine', 'radio');
   await pressControl('Save sale');
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
@@ -112,6 +114,7 @@ test('an incomplete second line blocks the save instead of being dropped', async
 
 test('a discount as large as the subtotal shows an error beside it', async () => {
   await startSale('2');
+  await pressControl('More for this bill');
   await pressControl('Discount');
   await fillField('Discount', '400');
   await pressControl('Save sale');
@@ -142,11 +145,146 @@ test('a failed save says so and keeps the form', async () => {
   logError.mockRestore();
 });
 
-test('"Paid now" pays this bill before older ones', async () => {
-  await startSale('2');
-  await pressControl('Paid now');
+test('tare is typed with the minus key, and kept as typed', async () => {
+  await startSale('');
+  for (const key of ['3', '2', 'Minus', '2', 'Decimal point', '5']) await pressControl(key);
+  expect(screen.getByText('Quantity · 29.5 kg')).toBeOnTheScreen();
   await saveSale();
-  expect([await fixture.getOpenAmount(firstSaleId), await fixture.getOpenAmount(firstSaleId + 1)]).toEqual([200, 0]);
+  expect(await readNewLines()).toMatchObject([{ weighings: '32−2.5', amount: toPaise(29.5 * 200) }]);
+});
+
+test('tare as large as the weight shows an error and keeps the text', async () => {
+  await startSale('2.5−32');
+  await pressControl('Save sale');
+  expect(await screen.findByText('What you take off must be less than the weight.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('2.5−32');
+});
+
+test('a fish can be sold for a lump sum', async () => {
+  await startSale('');
+  await pressControl('More for this bill');
+  await pressControl(/^Lump sum/);
+  await fillField('Amount', '750');
+  await saveSale();
+  expect(await readNewLines()).toMatchObject([{ item: 'Sardine', unit: 'kg', rate: null, amount: 750_00 }]);
+});
+
+test('a doubtful rate stays blank, and the chips offer both rates with whose and when', async () => {
+  const otherId = await fixture.addCustomer('Tara');
+  await fixture.addSale(otherId, '2026-04-09', 180);
+  await fixture.addSale(otherId, TODAY, 190);
+  await startSale('2');
+  expect(screen.getByLabelText('Rate')).toHaveDisplayValue('');
+  expect(screen.getByRole('button', { name: '10:00 am, Tara' })).toHaveTextContent(/^₹190/);
+  await pressControl('Theirs, 9 Apr');
+  await saveSale();
+  expect(await getBalanceChange()).toBe(400);
+});
+
+test('"Same again" repeats the last order\'s fish and quantity at today\'s rate', async () => {
+  await fixture.addSale(await fixture.addCustomer('Tara'), TODAY, 220);
+  await renderApp(phone).navigateTo('CustomerPicker', { target: 'NewSale' });
+  await pressControl(/Neela/);
+  await pressControl('Same again');
+  await saveSale();
+  expect(await getBalanceChange()).toBe(220);
+});
+
+test('"Keep fish" shows the day\'s weight, and opens the next bill with the fish and its rate', async () => {
+  const otherId = await fixture.addCustomer('Tara');
+  await startSale('2');
+  await saveSale();
+  await pressControl('Sardine today: 2 kg to 1 buyer', 'checkbox');
+  await pressControl(/Tara/);
+  await pressControl('3');
+  await saveSale();
+  expect(await screen.findByText('Sardine today: 5 kg to 2 buyers')).toBeOnTheScreen();
+  expect(await fixture.getBalance(otherId)).toBe(600);
+});
+
+test('a cash sale needs no customer, and is paid by the button that saves it', async () => {
+  await renderApp(phone).navigateTo('CustomerPicker', { target: 'NewSale' });
+  await pressControl('Cash sale');
+  await pressControl('Sardine', 'radio');
+  await fillField('Quantity', '2');
+  expect([screen.queryByText('Rate later'), screen.queryByText('Paid now')]).toEqual([null, null]);
+  await pressControl('Save as UPI');
+  await screen.findByText('Bill 2 saved · ₹400');
+  expect(await fixture.books.read(getDayTotals, TODAY)).toMatchObject({ transferOffice: 400_00, cashOffice: 0 });
+});
+
+test('the header gives the overdue amount and days in red, and the due date stands by the total', async () => {
+  await fixture.addSale(customerId, '2026-01-05', 47_720);
+  await startSale('2');
+  expect(screen.getByText('₹47,720 overdue, 88 days')).toHaveStyle({ color: LIGHT_COLORS.danger });
+  expect(screen.getByText('Total · due 17 Apr')).toBeOnTheScreen();
+});
+
+test("a sale started from a past day's book is dated that day", async () => {
+  await renderApp(phone).navigateTo('DayBook', { date: '2026-04-05', filter: 'all' });
+  await pressControl('New sale');
+  await pressControl(/Neela/);
+  await pressControl('Sardine', 'radio');
+  await fillField('Quantity', '2');
+  await fillField('Rate', '150');
+  await saveSale();
+  expect(await fixture.books.read(getEntry, firstSaleId + 1)).toMatchObject({ date: '2026-04-05' });
+});
+
+describe('after the process ends', () => {
+  test('a half-written bill comes back', async () => {
+    await startSale('12.5+');
+    await restartApp(phone);
+    await pressControl('3');
+    await saveSale();
+    expect(await getBalanceChange()).toBe(15.5 * 200);
+  });
+
+  test('a saved bill does not come back', async () => {
+    await startSale('2');
+    await saveSale();
+    await restartApp(phone);
+    await screen.findByText('Total outstanding');
+    expect(screen.queryByText('Save sale')).toBeNull();
+  });
+});
+
+describe('"Paid now"', () => {
+  const readOpenAmounts = () => Promise.all([firstSaleId, firstSaleId + 1].map(fixture.getOpenAmount));
+
+  beforeEach(async () => {
+    await startSale('2');
+    await pressControl('Paid now');
+  });
+
+  test.each([
+    ['Old balance', [0, 400]],
+    ['This bill', [200, 0]],
+    ['Everything', [0, 0]],
+  ])('"%s" leaves %j open on the old and the new bill', async (chip, expected) => {
+    await pressControl(chip, 'radio');
+    await saveSale();
+    expect(await readOpenAmounts()).toEqual(expected);
+  });
+
+  test('a typed amount pays the oldest bill first, even if it equals this bill', async () => {
+    await fillField('Paid now', '400');
+    await saveSale();
+    expect(await readOpenAmounts()).toEqual([0, 200]);
+  });
+
+  test('a blank amount is asked for, and saves nothing', async () => {
+    await pressControl('Save sale');
+    expect(await screen.findByText(/^Type or choose the amount/)).toBeOnTheScreen();
+    expect(await getBalanceChange()).toBe(0);
+  });
+
+  test('an amount above what is owed shows the advance that it makes', async () => {
+    await fillField('Paid now', '4000');
+    expect(screen.getByText(/₹3,400 stays as an advance/)).toBeOnTheScreen();
+    await saveSale();
+    expect(await fixture.getBalance(customerId)).toBe(-3400);
+  });
 });
 
 test('Undo takes back the bill and its "Paid now"', async () => {
@@ -181,10 +319,10 @@ test('an unusual quantity warns and does not block', async () => {
   await saveSale();
 });
 
-test('a sale on a closed day can be saved after reopening it from the form', async () => {
+test('the form says at once that the day is closed, and the day can be reopened from there', async () => {
   await fixture.closeDate(TODAY);
   await startSale('2');
-  await pressControl('Save sale');
+  expect(await screen.findByText(/10 Apr 2026 is closed/)).toBeOnTheScreen();
   await pressControl('Reopen the day');
   await pressControl('Missed an entry', 'radio');
   await pressControl('Reopen');
@@ -200,30 +338,56 @@ test('system back asks before discarding a half-written sale', async () => {
 });
 
 describe('editing', () => {
-  test('requires a reason', async () => {
+  async function saveChanges() {
+    await pressControl('Save changes');
+    await pressControl('Confirm changes');
+  }
+
+  test('opens with no line active, so that a fish adds a line', async () => {
     await renderApp(phone).navigateTo('EditSale', { entryId: firstSaleId });
+    await pressControl('Sardine', 'radio');
+    await fillField('Quantity', '2');
+    await saveChanges();
+    expect(await getBalanceChange()).toBe(400);
+  });
+
+  test('asks for the reason at Save, and suggests it from what changed', async () => {
+    await renderApp(phone).navigateTo('EditSale', { entryId: firstSaleId });
+    await pressControl(/^1 kg/);
     await fillField('Rate', '250');
     await pressControl('Save changes');
-    expect(await screen.findByText('Give a reason.')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Wrong rate');
+    expect(await getBalanceChange()).toBe(0);
   });
 
-  test('can move the sale to another customer', async () => {
-    const otherId = await fixture.addCustomer('Tara');
+  test('without a change asks nothing and logs nothing', async () => {
+    await renderApp(phone).navigateTo('EditSale', { entryId: firstSaleId });
+    await pressControl('Save changes');
+    await screen.findByText('Total outstanding');
+    expect(await fixture.books.read(listAuditHistory, 'sale', firstSaleId)).toMatchObject([{ action: 'create' }]);
+  });
+
+  test("keeps a line's rate when its fish is changed", async () => {
+    await fixture.addSale(customerId, '2026-04-09', 0, {
+      lines: [{ item: 'Rohu', unit: 'kg', quantityThousandths: 1000, rate: 170_00 }],
+    });
+    await renderApp(phone).navigateTo('EditSale', { entryId: firstSaleId });
+    await pressControl(/^1 kg/);
+    await pressControl('More for this bill');
+    await pressControl(/^Change Sardine/);
+    await pressControl(/^Rohu/);
+    await saveChanges();
+    expect(await fixture.books.read(listSaleLines, firstSaleId)).toMatchObject([{ item: 'Rohu', rate: 200_00 }]);
+  });
+
+  test('can move the sale to another customer, whose terms it takes', async () => {
+    const otherId = await fixture.addCustomer('Tara', { creditDays: 30 });
     await renderApp(phone).navigateTo('EditSale', { entryId: firstSaleId });
     await pressControl('Customer: Neela');
     await pressControl(/Tara/);
-    await pressControl('Wrong customer', 'radio');
-    await pressControl('Save changes');
+    expect(await screen.findByText('Total · due 9 May')).toBeOnTheScreen();
+    await saveChanges();
     expect([await fixture.getBalance(customerId), await fixture.getBalance(otherId)]).toEqual([0, 200]);
-  });
-
-  test('warns that a "Paid now" payment does not move with its bill', async () => {
-    await fixture.addCustomer('Tara');
-    await fixture.books.write(recordCounterSale, buildSale(customerId, TODAY, 500), { method: 'cash', amount: null });
-    await renderApp(phone).navigateTo('EditSale', { entryId: firstSaleId + 1 });
-    await pressControl('Customer: Neela');
-    await pressControl(/Tara/);
-    expect(await screen.findByText(/The ₹500 paid with this bill does not move/)).toBeOnTheScreen();
   });
 
   async function editMiddleLine() {
@@ -242,16 +406,14 @@ describe('editing', () => {
   test('keeps the order of the lines when an earlier one is removed', async () => {
     const entryId = await editMiddleLine();
     await pressControl('Remove Rohu');
-    await pressControl('Wrong weight', 'radio');
-    await pressControl('Save changes');
+    await saveChanges();
     expect(await fixture.books.read(listSaleLines, entryId)).toMatchObject([{ item: 'Katla' }, { item: 'Squid' }]);
   });
 
   test('keeps the order of the lines', async () => {
     const entryId = await editMiddleLine();
     await fillField('Quantity', '5');
-    await pressControl('Wrong weight', 'radio');
-    await pressControl('Save changes');
+    await saveChanges();
     expect(await fixture.books.read(listSaleLines, entryId)).toMatchObject([
       { item: 'Rohu' },
       { item: 'Katla', quantityThousandths: 5000 },

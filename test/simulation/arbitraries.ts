@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { ADJUSTMENT_OPERATIONS } from './operations/adjustments';
 import { BANK_OPERATIONS } from './operations/bank';
+import { COUNTER_OPERATIONS } from './operations/counter';
 import { OFFICE_OPERATIONS } from './operations/office';
 import type { Operation, OperationInput } from './operations/operation';
 import { SETTINGS_OPERATIONS } from './operations/settings';
@@ -8,6 +9,7 @@ import { TRADING_OPERATIONS } from './operations/trading';
 
 export const OPERATIONS: Record<string, Operation> = {
   ...TRADING_OPERATIONS,
+  ...COUNTER_OPERATIONS,
   ...BANK_OPERATIONS,
   ...ADJUSTMENT_OPERATIONS,
   ...OFFICE_OPERATIONS,

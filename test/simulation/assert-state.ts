@@ -39,10 +39,12 @@ export async function assertStoredState(context: ReadContext, model: Model): Pro
       oldestDueDate,
     };
   });
-  const customerSource = '(SELECT *, archivedAt IS NOT NULL AS isArchived FROM customer ORDER BY id)';
+  const customerSource = '(SELECT *, archivedAt IS NOT NULL AS isArchived FROM customer WHERE id > 0 ORDER BY id)';
 
   await assertRows(context, 'entry', [...ENTRY_COLUMNS, 'openAmount'], entries);
   await assertRows(context, customerSource, ['id', 'creditDays', 'isArchived', 'balance', 'oldestDueDate'], customers);
+  const waitingColumns = ['customerId', 'date', 'discount', 'paymentId', 'saleId', 'dropReason'];
+  await assertRows(context, 'waitingBill', waitingColumns, model.waitingBills);
   await assertRows(context, 'dispute', ['entryId', 'status', 'openedOn', 'closedOn'], model.disputes);
   await assertRows(context, 'expense', ['date', 'amount', 'paidBy', 'voidReason'], model.expenses);
   await assertRows(context, 'dayClose', ['date', 'difference', 'reopenReason'], model.closes);
@@ -55,6 +57,7 @@ function indexAuditedRecords(model: Model): Map<string, object> {
     records.set(`${entry.kind === 'sale' || entry.kind === 'payment' ? entry.kind : 'adjustment'} ${entry.id}`, entry);
   }
   for (const customer of model.customers) records.set(`customer ${customer.id}`, customer);
+  for (const bill of model.waitingBills) records.set(`waitingBill ${bill.id}`, bill);
   for (const dispute of model.disputes) records.set(`dispute ${dispute.id}`, dispute);
   for (const expense of model.expenses) records.set(`expense ${expense.id}`, expense);
   for (const [index, close] of model.closes.entries()) records.set(`dayClose ${index + 1}`, close);

@@ -60,6 +60,7 @@ async function runStep(sequence: Sequence, step: Step, lookbackDays: number): Pr
   const agingBefore = await fixture.books.read(listSortedAging, asOf);
 
   const preview = predicted.violations.length === 0 ? await previewStep(fixture.books, step) : null;
+  const assertShownFigures = predicted.violations.length === 0 ? await step.previewForm?.(fixture.books) : null;
   const code = await applyToBooks(fixture, step);
   const expectedCodes: (string | null)[] = predicted.violations.length > 0 ? predicted.violations : [null];
   assert.ok(expectedCodes.includes(code), `Violation is ${code}, expected one of ${JSON.stringify(expectedCodes)}`);
@@ -72,6 +73,7 @@ async function runStep(sequence: Sequence, step: Step, lookbackDays: number): Pr
   if (code === null) assertChangesAudited(before, after, newAuditEntries);
   else assertSameValue(newAuditEntries, [], 'audit entries of a refused command');
   assertPreviewStored(preview, before, after, newAuditEntries);
+  assertShownFigures?.(after);
   sequence.auditEntries.push(...newAuditEntries);
 
   const agingAfter = await fixture.books.read(listSortedAging, asOf);

@@ -7,6 +7,7 @@ import { getEntry } from '../../src/books/entries/entry-queries';
 import { type NewPaymentRequest, recordPayment } from '../../src/books/payments/payment-commands';
 import { recordSale, type SaleRequest } from '../../src/books/sales/sale-commands';
 import type { Business } from '../../src/domain/business';
+import type { UnpricedLine } from '../../src/domain/waiting-bill';
 import type { SqlDriver } from '../../src/ports/sql';
 import { createFakeClock, type FakeClock } from '../fakes/device';
 import { openNodeSqlite } from './node-sqlite';
@@ -26,6 +27,10 @@ export function buildSale(customerId: number, date: string, rupees: number): Sal
     date,
     lines: [{ item: 'Sardine', unit: 'kg', quantityThousandths: 1000, rate: toPaise(rupees) }],
   };
+}
+
+export function buildUnpricedLine(item: string, kilograms: number): UnpricedLine {
+  return { item, unit: 'kg', quantityThousandths: kilograms * 1000, rate: null, weighings: null, amount: null };
 }
 
 export function buildPayment(customerId: number, date: string, rupees: number): NewPaymentRequest {

@@ -21,11 +21,11 @@ function sellFish(buyerId: number, item: string, rupees: number) {
 }
 
 async function listLastRates() {
-  const items = await fixture.books.read(listItemSuggestions, customerId);
-  return items.map(({ name, recentLines }) => [name, recentLines[0].rate / 100]);
+  const items = await fixture.books.read(listItemSuggestions, customerId, TODAY);
+  return items.map(({ name, latest }) => [name, latest && latest.rate / 100]);
 }
 
-test("the customer's usual fish comes first, at the last rate charged to anyone", async () => {
+test("the customer's usual fish comes first, with the last rate charged to anyone", async () => {
   await sellFish(customerId, 'Prawns', 400);
   await sellFish(otherId, 'prawns ', 420);
   await sellFish(otherId, 'Rohu', 170);
@@ -54,6 +54,6 @@ test("the method is the customer's last, and the place is the owner's last", asy
 
 test('"paid now" does not change the default place', async () => {
   await fixture.addPayment(otherId, YESTERDAY, 100, { place: 'field' });
-  await fixture.books.write(recordCounterSale, buildSale(otherId, TODAY, 500), { method: 'cash', amount: null });
+  await fixture.books.write(recordCounterSale, buildSale(otherId, TODAY, 500), { method: 'cash', amount: 500_00 });
   expect(await fixture.books.read(getPaymentContext, customerId, null)).toMatchObject({ lastPlace: 'field' });
 });

@@ -1,11 +1,13 @@
 import { getBusiness } from '../../src/books/business/business';
-import { getSlip } from '../../src/books/ledger/slip';
+import { getSlip, getWaitingSlip } from '../../src/books/ledger/slip';
 import { listOpenDebits } from '../../src/books/payments/payment-queries';
-import { recordCounterSale } from '../../src/books/sales/counter-sale';
-import { buildReminderMessage, buildSlipMessage } from '../../src/reports/messages';
+import { recordCashSale, recordCounterSale } from '../../src/books/sales/counter-sale';
+import { recordWaitingBill, setWaitingRates } from '../../src/books/sales/waiting-commands';
+import { parseWeighings } from '../../src/domain/weighings';
+import { buildReminderMessage, buildSlipMessage, buildWaitingSlipMessage } from '../../src/reports/messages';
 import { offerMessage } from '../../src/screens/common/use-share';
 import { createFakeSharing } from '../fakes/files';
-import { buildSale, createTestBooks, type TestBooks, TODAY, toPaise } from '../support/test-books';
+import { buildSale, buildUnpricedLine, createTestBooks, type TestBooks, TODAY, toPaise } from '../support/test-books';
 import { t } from '../support/translator';
 
 let fixture: TestBooks;
@@ -45,6 +47,48 @@ test('a slip shows old balance + this bill − paid = new balance', async () => 
     '',
     'Pay by UPI: example@bank',
   ]);
+});
+
+describe('with a waiting bill', () => {
+  let billId: number;
+
+  beforeEach(async () => {
+    const request = { customerId, date: TODAY, lines: [buildUnpricedLine('Seer', 20)] };
+    billId = (await fixture.books.write(recordWaitingBill, request, { method: 'cash', amount: 200_00 })).bill.id;
+  });
+
+  test('its slip says that the rate is to follow', async () => {
+    const slip = await fixture.books.read(getWaitingSlip, billId);
+    expect(buildWaitingSlipMessage(t, slip, await fixture.books.read(getBusiness)).split('\n')).toEqual([
+      'Harbour Fresh Fish',
+      'Fish taken on 10 Apr 2026',
+      'Neela',
+      '',
+      '20 kg Seer, rate to follow',
+      '',
+      'Paid ₹200 (Cash)',
+      'Balance now, without this bill: ₹800',
+    ]);
+  });
+
+  test("the customer's other slips mention it", async () => {
+    expect(await buildSlip(firstSaleId)).toContain('not yet in the balance:\n20 kg Seer, rate to follow');
+  });
+
+  test('the slip of its sale says when the fish was taken, if that day was closed', async () => {
+    await fixture.closeDate(TODAY);
+    fixture.clock.setTime('2026-04-11T05:00:00');
+    const [sale] = await fixture.books.write(setWaitingRates, [{ billId, lineIndex: 0, rate: 880_00 }]);
+    expect(await buildSlip(sale.id)).toContain('Bill 2 · 11 Apr 2026\nNeela\n\nFish taken on 10 Apr 2026\n');
+  });
+});
+
+test("a cash sale's slip prints tare as typed, and has no customer or balance", async () => {
+  const line = { item: 'Seer', unit: 'kg', ...parseWeighings('3×35−6'), rate: 100_00 } as const;
+  const { entries } = await fixture.books.write(recordCashSale, { date: TODAY, lines: [line] }, 'cash');
+  expect(await buildSlip(entries[0].id)).toBe(
+    'Harbour Fresh Fish\nBill 2 · 10 Apr 2026\n\nSeer 99 kg (3×35−6) × ₹100 = ₹9,900\n\nPaid ₹9,900 (Cash)',
+  );
 });
 
 test("a bill's slip omits a payment that was saved separately", async () => {

@@ -1,13 +1,16 @@
+import { isCashAccount } from '../../domain/cash-sale';
 import { type IsoDate, requireOnOrAfter } from '../../domain/date';
 import type { Sale } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { requireQuantity, type Thousandths } from '../../domain/quantity';
+import type { CounterMethod } from '../../domain/sale-terms';
 import { calculateLineAmount } from '../../domain/sale-total';
 import { parseNote } from '../../domain/strings';
 import { ignoreViolation, RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../context';
 import { type AdjustmentDecisions, applyCorrection } from '../corrections/apply-correction';
 import { getCreditableAmount, requireWithinSaleTotal } from '../entries/adjustment-limits';
+import { insertCashRefund } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
 import { insertEntry } from '../entries/entry-writes';
 import { requireTodayOrOpenDay } from '../entries/guards';
@@ -24,6 +27,8 @@ interface ReturnDetails {
   /** Also the reason for any adjustment that `decisions` voids. */
   note?: string | null;
   decisions?: AdjustmentDecisions;
+  /** How a return on a cash sale is paid back. */
+  refundMethod?: CounterMethod;
 }
 
 export type ReturnRequest = ReturnDetails & (ReturnedWeight | { amount: Money });
@@ -90,5 +95,8 @@ export async function recordReturn(tx: Transaction, request: ReturnRequest): Pro
     reason: request.note,
     reasonField: 'note',
   });
+  if (isCashAccount(sale.customerId)) {
+    await insertCashRefund(tx, sale.id, { date: request.date, amount: priced.amount, method: request.refundMethod });
+  }
   return entryId;
 }

@@ -40,6 +40,9 @@ const SELECT_RECORDS = `
     END AS entryId,
     CASE entity
       WHEN 'customer' THEN ${buildCustomerName('audit.entityId')}
+      WHEN 'waitingBill' THEN (
+        SELECT ${DISTINCT_NAME} FROM waitingBill JOIN customer ON customer.id = customerId
+        WHERE waitingBill.id = audit.entityId)
       WHEN 'expense' THEN (SELECT category FROM expense WHERE id = audit.entityId)
       WHEN 'dayClose' THEN (SELECT date FROM dayClose WHERE id = audit.entityId)
     END AS subject

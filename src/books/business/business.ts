@@ -40,7 +40,7 @@ export async function getBusiness(context: ReadContext): Promise<Business> {
 export async function hasStoredAmounts({ driver }: ReadContext): Promise<boolean> {
   const rows = await driver.query(`
     SELECT 1 FROM entry UNION ALL SELECT 1 FROM expense UNION ALL SELECT 1 FROM dayClose
-    UNION ALL SELECT 1 FROM customer WHERE creditLimit IS NOT NULL LIMIT 1`);
+    UNION ALL SELECT 1 FROM waitingBill UNION ALL SELECT 1 FROM customer WHERE creditLimit IS NOT NULL LIMIT 1`);
   return rows.length > 0;
 }
 

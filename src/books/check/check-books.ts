@@ -66,6 +66,13 @@ const VIOLATION_QUERIES = {
     SELECT 1 FROM entry payment JOIN entry sale ON sale.id = payment.paidWithSaleId
     WHERE payment.paidWithSaleId IS NOT NULL AND sale.kind <> 'sale'`,
 
+  cashSales: `SELECT 1 FROM entry WHERE customerId = ${CASH_ACCOUNT_ID} AND openAmount <> 0`,
+
+  waitingBills: `
+    SELECT 1 FROM waitingBill WHERE dropReason IS NULL AND iif(saleId IS NULL,
+      NOT EXISTS (SELECT 1 FROM waitingLine WHERE waitingBillId = waitingBill.id AND amount IS NULL),
+      NOT EXISTS (SELECT 1 FROM entry WHERE id = saleId AND kind = 'sale'))`,
+
   chequeStatuses: `
     SELECT 1 FROM entry cheque WHERE chequeStatus IS NOT NULL AND voidReason IS NULL
       AND (chequeStatus = 'bounced') <> (

@@ -6,6 +6,7 @@ import type { Money } from '../../domain/money';
 import { parseReason } from '../../domain/strings';
 import type { ReadContext, Transaction } from '../context';
 import { getCustomer } from '../customers/customer-store';
+import { followCashCorrection } from '../entries/cash-account';
 import { findPaidNowPayment, listChildEntries } from '../entries/entry-queries';
 import { updateEntry } from '../entries/entry-writes';
 import { requireAnswers, requireVoidableEntry } from '../entries/guards';
@@ -116,7 +117,8 @@ export async function applyCorrection(tx: Transaction, correction: Correction): 
   }
 
   async function trimAndSettle(customerId: number, preferences: AllocationPreference[]): Promise<Money> {
-    await trimRecoveries(tx, customerId, getReason);
+    if (isCashAccount(customerId)) await followCashCorrection(tx, getReason);
+    else await trimRecoveries(tx, customerId, getReason);
     return settleAccount(tx, customerId, preferences);
   }
 

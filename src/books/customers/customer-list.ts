@@ -83,9 +83,11 @@ export function listPickerCustomers(context: ReadContext): Promise<PickerCustome
     orderBy: 'customerNumber',
     columns: {
       isRegular: `id IN (${buyers} AND date >= ? AND date < ?)`,
-      isBilledToday: `id IN (${buyers} AND date = ?)`,
+      isBilledToday: `id IN (${buyers} AND date = ? UNION ALL
+        SELECT customerId FROM waitingBill INDEXED BY waitingBill_open
+        WHERE saleId IS NULL AND dropReason IS NULL AND date = ?)`,
     },
-    parameters: [addDays(today, -REGULAR_WINDOW_DAYS), today, today],
+    parameters: [addDays(today, -REGULAR_WINDOW_DAYS), today, today, today],
   });
 }
 

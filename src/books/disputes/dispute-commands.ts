@@ -1,3 +1,4 @@
+import { isCashAccount } from '../../domain/cash-sale';
 import { getLaterDate } from '../../domain/date';
 import { isBouncedCheque } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
@@ -22,6 +23,7 @@ export async function raiseDispute(tx: Transaction, request: { entryId: number; 
   const reason = parseReason(request.reason);
   const entry = await getActiveSaleOrPayment(tx, request.entryId);
   if (isBouncedCheque(entry)) throw new RuleError({ code: 'chequeBounced' });
+  if (isCashAccount(entry.customerId)) throw new RuleError({ code: 'cashSaleOnly' });
   await requireNoOpenDispute(tx, entry);
 
   const { id } = await tx.db

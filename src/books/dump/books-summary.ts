@@ -1,3 +1,4 @@
+import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import type { IsoDate, Timestamp } from '../../domain/date';
 import type { ReadContext } from '../context';
 import { ignoreCorruption } from '../database-health';
@@ -25,7 +26,7 @@ export function getBooksSummary(context: ReadContext): Promise<BooksSummary> {
   return queryOneRow(
     context,
     `SELECT ifnull((SELECT name FROM business), '') AS businessName,
-      (SELECT count(*) FROM customer NOT INDEXED) AS customerCount,
+      (SELECT count(*) FROM customer NOT INDEXED WHERE id <> ${CASH_ACCOUNT_ID}) AS customerCount,
       count(*) FILTER (WHERE kind = 'sale') AS saleCount,
       count(*) FILTER (WHERE kind = 'payment') AS paymentCount, max(date) AS lastEntryDate
     FROM entry NOT INDEXED WHERE voidReason IS NULL`,

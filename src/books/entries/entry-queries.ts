@@ -47,8 +47,9 @@ export async function listTiedAdjustments(context: ReadContext, parentId: number
 export async function findPaidNowPayment({ driver }: ReadContext, entry: Entry): Promise<Payment | null> {
   if (entry.kind !== 'sale') return null;
   const [payment] = await driver.query<Payment>(
-    'SELECT * FROM entry WHERE paidWithSaleId = ? AND customerId = ? AND date = ? AND voidReason IS NULL',
-    [entry.id, entry.customerId, entry.date],
+    `SELECT * FROM entry WHERE (paidWithSaleId = ? OR id = (SELECT paymentId FROM waitingBill WHERE saleId = ?))
+       AND customerId = ? AND date = ? AND voidReason IS NULL`,
+    [entry.id, entry.id, entry.customerId, entry.date],
   );
   return payment ?? null;
 }

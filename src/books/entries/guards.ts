@@ -1,3 +1,4 @@
+import { isCashAccount } from '../../domain/cash-sale';
 import { type ClosedDays, requireOpenDate, requireTodayOrOpenDate } from '../../domain/closed-days';
 import { type IsoDate, requireValidDate } from '../../domain/date';
 import { type Decisions, type EntryQuestion, findAnswer } from '../../domain/decisions';
@@ -62,6 +63,7 @@ export async function requireMutableEntry(context: ReadContext, entry: Entry): P
 /** Throws the violation that any edit of `entry` would meet, whatever its input. */
 export async function requireEditableEntry(context: ReadContext, entry: Entry): Promise<void> {
   if (isBouncedCheque(entry)) throw new RuleError({ code: 'chequeBounced' });
+  if (isCashAccount(entry.customerId) && entry.kind !== 'sale') throw new RuleError({ code: 'cashSaleOnly' });
   await requireMutableEntry(context, entry);
 }
 

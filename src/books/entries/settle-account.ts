@@ -1,9 +1,11 @@
 import { allocateCredits, type AllocationPreference, type OpenItem } from '../../domain/allocation';
+import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import type { Money } from '../../domain/money';
 import { type ProgressListener, reportProgress } from '../../lib/progress';
 import type { Transaction } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 import { type AllocationColumn, buildAvailableFromSql, insertAllocations } from './allocations';
+import { requirePaidCashSales } from './cash-account';
 
 interface OpenEntry extends OpenItem {
   parentId: number | null;
@@ -59,6 +61,7 @@ export async function settleChangedAccounts(tx: Transaction, onProgress?: Progre
     if (index % ACCOUNTS_PER_PROGRESS_STEP === 0) await reportProgress(onProgress, index / unsettled.length);
     await settleAccount(tx, customerId);
   }
+  if (tx.changedAccounts.has(CASH_ACCOUNT_ID)) await requirePaidCashSales(tx);
 }
 
 /** Returns the stored balance of each account that `tx` has changed, by customer id. */

@@ -6,6 +6,7 @@ import { getCustomer } from '../customers/customer-store';
 import { getUsualPaymentDays } from '../customers/payment-habit';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
+import { listWaitingBills, type WaitingBill } from '../sales/waiting-bills';
 
 export interface LedgerEntry extends EntrySummary {
   /** The running balance after this entry. */
@@ -49,6 +50,7 @@ export async function getLedgerPage(
 export interface LedgerSummary {
   account: Account;
   usualPaymentDays: number | null;
+  waitingBills: WaitingBill[];
 }
 
 /** The owner's ledger, void entries included. Only its first page has a `summary`. */
@@ -60,5 +62,6 @@ export async function getOwnerLedgerPage(
   const page = await getLedgerPage(context, { customerId, includesVoid: true }, cursor);
   if (cursor) return page;
   const account = await getAccount(context, customerId);
-  return { ...page, summary: { account, usualPaymentDays: await getUsualPaymentDays(context, customerId) } };
+  const usualPaymentDays = await getUsualPaymentDays(context, customerId);
+  return { ...page, summary: { account, usualPaymentDays, waitingBills: await listWaitingBills(context, customerId) } };
 }

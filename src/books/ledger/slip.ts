@@ -6,6 +6,7 @@ import type { ReadContext } from '../context';
 import { getCustomer } from '../customers/customer-store';
 import { findPaidNowPayment, getActiveSaleOrPayment, listChildEntries } from '../entries/entry-queries';
 import { listSaleLines } from '../sales/sale-lines';
+import { findWaitingPayment, getWaitingBill, listWaitingBills, type WaitingBill } from '../sales/waiting-bills';
 import { queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
 
@@ -18,11 +19,15 @@ export interface Slip {
   companions: Entry[];
   oldBalance: Money;
   newBalance: Money;
+  /** The customer's bills that are not in any balance yet. */
+  waitingBills: WaitingBill[];
 }
 
 export async function getSlip(context: ReadContext, entryId: number): Promise<Slip> {
   const entry = await getActiveSaleOrPayment(context, entryId);
-  const paidNow = await findPaidNowPayment(context, entry);
+  const payment = await findPaidNowPayment(context, entry);
+  // Money paid while the bill waited for its rate is already in the old balance.
+  const paidNow = payment && payment.id > entry.id ? payment : null;
   const children = await listChildEntries(context, (paidNow ?? entry).id);
   const adjustments = children.filter(({ kind }) => kind === 'waiver' || kind === 'recovery');
   const companions = paidNow ? [paidNow, ...adjustments] : adjustments;
@@ -41,5 +46,17 @@ export async function getSlip(context: ReadContext, entryId: number): Promise<Sl
     companions,
     oldBalance,
     newBalance: oldBalance + sumBy([entry, ...companions], ({ amount }) => amount),
+    waitingBills: await listWaitingBills(context, entry.customerId),
   };
+}
+
+export interface WaitingSlip extends Pick<Slip, 'customer'> {
+  bill: WaitingBill;
+  payment: Payment | null;
+}
+
+export async function getWaitingSlip(context: ReadContext, billId: number): Promise<WaitingSlip> {
+  const bill = await getWaitingBill(context, billId);
+  const { name, phone, balance } = await getCustomer(context, bill.customerId);
+  return { customer: { name, phone, balance }, bill, payment: await findWaitingPayment(context, bill) };
 }

@@ -41,7 +41,8 @@ const PAYMENT_HABITS = `
      ORDER BY date DESC, id DESC LIMIT 1) AS lastMethod,
     (SELECT place FROM entry WHERE kind = 'payment' AND voidReason IS NULL
        AND id > (SELECT max(id) - 1000 FROM entry)
-       AND paidWithSaleId IS NULL AND presentedFromId IS NULL
+       AND paidWithSaleId IS NULL
+       AND NOT EXISTS (SELECT 1 FROM waitingBill WHERE paymentId = entry.id) AND presentedFromId IS NULL
      ORDER BY id DESC LIMIT 1) AS lastPlace`;
 
 /** Returns the customer's open debits, oldest first. What `editedPaymentId` has paid counts as open. */

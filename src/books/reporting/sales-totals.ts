@@ -1,6 +1,7 @@
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
-import type { Thousandths, Unit } from '../../domain/quantity';
+import type { Thousandths } from '../../domain/quantity';
+import type { LineItem } from '../../domain/sale-total';
 import type { ReadContext } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
 import { queryOneRow } from '../sql/query-rows';
@@ -18,9 +19,13 @@ interface DaySales extends SalesTotal {
 
 type CustomerSales = SalesTotal & NamedCustomer;
 
-export type ItemSales = { item: string; amount: Money } & (
-  { unit: Unit; quantityThousandths: Thousandths } | { unit: null; quantityThousandths: null }
-);
+export interface ItemSales extends LineItem {
+  /** Null if no line has a quantity. */
+  quantityThousandths: Thousandths | null;
+  amount: Money;
+  /** The part of `amount` from lines with a quantity. */
+  measuredAmount: Money;
+}
 
 const IS_SALE_IN_RANGE = `date BETWEEN ? AND ? AND kind = 'sale' AND voidReason IS NULL`;
 
@@ -36,8 +41,9 @@ const SALES_BY_CUSTOMER = `
 
 // CROSS JOIN fixes the join order, so that only the lines of the range are read.
 const SALES_BY_ITEM = `
-  SELECT name AS item, unit, quantityThousandths, amount
-  FROM (SELECT itemId, sum(quantityThousandths) AS quantityThousandths, sum(saleLine.amount) AS amount
+  SELECT name AS item, unit, quantityThousandths, amount, measuredAmount
+  FROM (SELECT itemId, sum(quantityThousandths) AS quantityThousandths, sum(saleLine.amount) AS amount,
+          sum(iif(rate IS NULL, 0, saleLine.amount)) AS measuredAmount
         FROM entry CROSS JOIN saleLine ON saleId = entry.id WHERE ${IS_SALE_IN_RANGE} GROUP BY itemId)
   JOIN item ON item.id = itemId ORDER BY unit IS NULL, amount DESC, nameKey`;
 

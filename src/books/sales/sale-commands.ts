@@ -1,14 +1,17 @@
-import { getCurrency } from '../../domain/currency';
-import { addDays, countDaysBetween, type IsoDate, requireValidDate } from '../../domain/date';
+import { isCashAccount } from '../../domain/cash-sale';
+import { type IsoDate, requireValidDate } from '../../domain/date';
 import type { Sale } from '../../domain/entry';
-import { convertToMinorUnits, type Money } from '../../domain/money';
-import { calculateSaleTotals, parseSaleLine, recalculateSaleTotals, type SaleLineInput } from '../../domain/sale-total';
-import { parseNote } from '../../domain/strings';
+import type { Money } from '../../domain/money';
+import { calculateDueDate, calculateSaleAmounts, type CounterMethod } from '../../domain/sale-terms';
+import { parseSaleLine, type SaleLineInput } from '../../domain/sale-total';
+import { parseNote, parseReason } from '../../domain/strings';
+import { RuleError } from '../../domain/violation';
 import { getBusiness } from '../business/business';
 import { reserveNumbers } from '../business/sequences';
 import type { Transaction } from '../context';
 import { editEntry, type EditOptions } from '../corrections/edit-entry';
 import { getCustomer } from '../customers/customer-store';
+import { setCashMethod } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
 import { insertEntry } from '../entries/entry-writes';
 import { requireOpenDay } from '../entries/guards';
@@ -21,6 +24,8 @@ export interface SaleRequest {
   lines: SaleLineInput[];
   discount?: Money;
   note?: string | null;
+  /** Set by `editWaitingBill`. */
+  takenOn?: IsoDate | null;
 }
 
 export interface RecordedSale {
@@ -30,24 +35,20 @@ export interface RecordedSale {
 }
 
 export async function recordSale(tx: Transaction, request: SaleRequest): Promise<RecordedSale> {
-  const { customerId, date } = request;
-  const business = await getBusiness(tx);
-  const roundingStep = convertToMinorUnits(business.rounding, getCurrency(business.currencyCode));
+  const { customerId, date, discount = 0, takenOn } = request;
   const lines = request.lines.map(parseSaleLine);
-  const { total, ...totals } = calculateSaleTotals(lines, request.discount ?? 0, roundingStep);
+  const amounts = calculateSaleAmounts({ lines, discount }, await getBusiness(tx));
   const note = parseNote(request.note);
   await requireOpenDay(tx, date);
-  const { creditDays } = await getCustomer(tx, customerId);
 
   const saleId = await insertEntry(tx, {
     kind: 'sale',
     customerId,
     date,
-    dueDate: addDays(date, creditDays),
+    takenOn,
+    dueDate: calculateDueDate(date, await getCustomer(tx, customerId)),
     number: String(await reserveNumbers(tx, 'bill')),
-    amount: total,
-    ...totals,
-    roundingStep,
+    ...amounts,
     note,
   });
   await insertSaleLines(tx, saleId, lines);
@@ -55,22 +56,31 @@ export async function recordSale(tx: Transaction, request: SaleRequest): Promise
   return { sale: await getActiveSale(tx, saleId), balance };
 }
 
-/** The sale keeps its number, its rounding step and its credit days, even when it moves to another customer. */
-export async function editSale(tx: Transaction, saleId: number, request: SaleRequest & EditOptions): Promise<void> {
-  const { customerId, reason, decisions } = request;
+export interface SaleEdit extends Omit<SaleRequest, 'takenOn'>, EditOptions {
+  /** Changes how a cash sale was paid. */
+  cashMethod?: CounterMethod | null;
+}
+
+/** The sale keeps its number and its rounding step. A cash sale cannot become a customer's bill, nor the reverse. */
+export async function editSale(tx: Transaction, saleId: number, request: SaleEdit): Promise<void> {
+  const { customerId, discount = 0, cashMethod = null, reason, decisions } = request;
   const before = await getActiveSale(tx, saleId);
+  const isCashSale = isCashAccount(before.customerId);
+  if (isCashAccount(customerId) !== isCashSale) throw new RuleError({ code: 'cashSaleOnly' });
   const lines = request.lines.map(parseSaleLine);
-  const { total, ...totals } = recalculateSaleTotals(before, lines, request.discount ?? 0);
+  const amounts = calculateSaleAmounts({ lines, discount }, await getBusiness(tx), before);
   const date = requireValidDate(request.date, 'date');
-  const dueDate = addDays(date, countDaysBetween(before.date, before.dueDate));
+  const dueDate = calculateDueDate(date, await getCustomer(tx, customerId), before);
+  const takenOn = before.takenOn !== null && before.takenOn < date ? before.takenOn : null;
 
   await editEntry(tx, {
     before,
-    changes: { customerId, date, dueDate, amount: total, ...totals, note: parseNote(request.note) },
+    changes: { customerId, date, takenOn, dueDate, ...amounts, note: parseNote(request.note) },
     related: { before: { lines: await listSaleLines(tx, saleId) }, after: { lines } },
     reason,
     decisions,
   });
   await tx.db.deleteFrom('saleLine').where('saleId', '=', saleId).execute();
   await insertSaleLines(tx, saleId, lines);
+  if (isCashSale && cashMethod !== null) await setCashMethod(tx, saleId, cashMethod, parseReason(reason));
 }

@@ -1,6 +1,6 @@
 import { getLabelKey } from '../../domain/presets';
 import type { Unit } from '../../domain/quantity';
-import type { SaleLine } from '../../domain/sale-total';
+import type { LineItem, SaleLine } from '../../domain/sale-total';
 import type { ReadContext, Transaction } from '../context';
 import { insertRows } from '../sql/insert-rows';
 
@@ -16,11 +16,20 @@ export async function resolveItemId(tx: Transaction, name: string, unit: Unit | 
   return (await insert.executeTakeFirstOrThrow()).id;
 }
 
-export async function insertSaleLines(tx: Transaction, saleId: number, lines: readonly SaleLine[]): Promise<void> {
+/** Returns the columns that `saleLine` and `waitingLine` share. */
+export async function buildLineRows<Line extends LineItem>(
+  tx: Transaction,
+  lines: readonly Line[],
+): Promise<(Omit<Line, keyof LineItem> & { lineIndex: number; itemId: number })[]> {
   const rows = [];
   for (const [lineIndex, { item, unit, ...columns }] of lines.entries()) {
-    rows.push({ saleId, lineIndex, itemId: await resolveItemId(tx, item, unit), ...columns });
+    rows.push({ lineIndex, itemId: await resolveItemId(tx, item, unit), ...columns });
   }
+  return rows;
+}
+
+export async function insertSaleLines(tx: Transaction, saleId: number, lines: readonly SaleLine[]): Promise<void> {
+  const rows = (await buildLineRows(tx, lines)).map((row) => ({ saleId, ...row }));
   await insertRows(tx, 'saleLine', rows);
 }
 

@@ -12,6 +12,15 @@ export async function queryOneRow<Row>(
   return row;
 }
 
+/** Runs a statement that returns one row, and parses its column `json`. */
+export async function queryJson<Value>(
+  context: ReadContext,
+  statement: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<Value> {
+  return JSON.parse((await queryOneRow<{ json: string }>(context, statement, parameters)).json) as Value;
+}
+
 /** Returns SQL for a JSON object with one property for each of `columns`. */
 function buildJsonObject(columns: readonly string[]): string {
   return `json_object(${columns.map((column) => `'${column}', ${column}`).join(', ')})`;
@@ -21,12 +30,12 @@ function buildJsonObject(columns: readonly string[]): string {
  * Returns `columns` of the rows of `statement`, in its order. They cross from SQLite as one JSON string, which for
  * a long list is about twice as fast as a native call for each cell.
  */
-export async function queryJsonRows<Row>(
+export function queryJsonRows<Row>(
   context: ReadContext,
   columns: readonly (keyof Row & string)[],
   statement: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<Row[]> {
   const aggregate = `SELECT json_group_array(${buildJsonObject(columns)}) AS json FROM (${statement})`;
-  return JSON.parse((await queryOneRow<{ json: string }>(context, aggregate, parameters)).json) as Row[];
+  return queryJson(context, aggregate, parameters);
 }

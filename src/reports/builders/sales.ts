@@ -60,14 +60,14 @@ export async function buildSalesByCustomer(context: ReadContext, t: Translator, 
   return createSalesReport(t, range, customers, table);
 }
 
-/** Weighted by quantity, and rounded half up to a minor unit. */
-function calculateAverageRate(item: ItemSales): Money | null {
-  return item.unit === null ? null : Math.round((item.amount * 1000) / item.quantityThousandths);
+/** Weighted by quantity, and rounded half up to a minor unit. Lump sums stay out of it. */
+function calculateAverageRate({ quantityThousandths, measuredAmount }: ItemSales): Money | null {
+  return quantityThousandths === null ? null : Math.round((measuredAmount * 1000) / quantityThousandths);
 }
 
 function listQuantityFigures(t: Translator, items: ItemSales[]): Figure[] {
   return UNITS.flatMap((unit): Figure[] => {
-    const thousandths = sumBy(items, (item) => (item.unit === unit ? item.quantityThousandths : 0));
+    const thousandths = sumBy(items, (item) => (item.unit === unit ? (item.quantityThousandths ?? 0) : 0));
     if (thousandths === 0) return [];
     return [{ label: t(`quantitySold.${unit}`), cell: { kind: 'quantity', value: { thousandths, unit } } }];
   });

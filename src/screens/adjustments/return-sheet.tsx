@@ -44,7 +44,7 @@ function QuantityFields({ form, saleId, lines }: QuantityFieldsProps): ReactNode
   const quantityThousandths = tryParse(() => parseQuantity(quantityText, 'quantity')) ?? 0;
   const amount = useBooksQuery(findReturnAmount, saleId, { lineIndex: Number(lineIndex), quantityThousandths }) ?? null;
   const line = lines[Number(lineIndex)];
-  if (!line || line.unit === null) return null;
+  if (!line || line.rate === null) return null;
 
   const hint = joinDetails(
     t('returns.sold', { quantityAndRate: describeLineQuantity(t, line, currency) }),
@@ -56,7 +56,7 @@ function QuantityFields({ form, saleId, lines }: QuantityFieldsProps): ReactNode
         form={form}
         name="lineIndex"
         label={t('returns.line')}
-        options={lines.flatMap(({ unit }, index) => (unit === null ? [] : String(index)))}
+        options={lines.flatMap(({ rate }, index) => (rate === null ? [] : String(index)))}
         getLabel={(index) => formatLabel(t, lines[Number(index)]?.item ?? '')}
       />
       <FormTextField
@@ -81,7 +81,7 @@ interface ReturnSheetProps {
 export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const firstMeasuredIndex = lines.findIndex((line) => line.unit !== null);
+  const firstMeasuredIndex = lines.findIndex((line) => line.rate !== null);
   const hasMeasuredLine = firstMeasuredIndex >= 0;
   const form = useForm<ReturnValues>({
     defaultValues: {

@@ -7,7 +7,7 @@ import { getLocalDate, type Timestamp } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { type CountryCode, formatPhoneNumber } from '../../domain/phone-number';
 import type { Unit } from '../../domain/quantity';
-import type { SaleLine } from '../../domain/sale-total';
+import type { BillLine } from '../../domain/waiting-bill';
 import { describeLineQuantity, getEntryTitle } from '../../text/entries';
 import { formatDate, formatTime } from '../../text/format-date';
 import { describeCashDifference, formatBalance, formatMoney } from '../../text/format-money';
@@ -44,9 +44,9 @@ function formatEntryAmount(
   return t(amount < 0 ? 'audit.lessOwed' : 'audit.moreOwed', { amount: text });
 }
 
-function formatLines(t: Translator, lines: SaleLine[], { currency }: FormatContext): string {
-  const describePrice = (line: SaleLine): string =>
-    line.unit === null ? formatMoney(line.amount, currency) : describeLineQuantity(t, line, currency);
+function formatLines(t: Translator, lines: BillLine[], { currency }: FormatContext): string {
+  const describePrice = (line: BillLine): string =>
+    line.quantityThousandths === null ? formatMoney(line.amount, currency) : describeLineQuantity(t, line, currency);
   return lines.map((line) => `${formatLabel(t, line.item)} ${describePrice(line)}`).join(' + ');
 }
 
@@ -92,6 +92,7 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
   fileName: (t) => ({ label: t('audit.fields.file') }),
   rowCount: (t) => ({ label: t('audit.fields.records') }),
   date: (t) => ({ label: t('entry.fields.date'), format: formatDate }),
+  takenOn: (t) => ({ label: t('billLines.takenOnLabel'), format: formatDate }),
   dueDate: (t) => ({ label: t('entry.fields.dueDate'), format: formatDate }),
   category: (t) => ({ label: t('expenses.category'), format: formatLabel }),
   lines: (t) => ({ label: t('audit.fields.items'), format: formatLines }),

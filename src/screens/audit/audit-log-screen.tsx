@@ -57,6 +57,7 @@ export function AuditLogScreen(): ReactNode {
         options={[
           'all',
           'sale',
+          'waitingBill',
           'payment',
           'adjustment',
           'dispute',

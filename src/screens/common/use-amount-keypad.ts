@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import type { FieldPathByValue, FieldValues, PathValue, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { TextFieldProps } from '../../ui/fields/text-field';
+import { applyKey } from '../../ui/keypad-input';
 import { usePorts } from './services';
 
 export interface AmountKeypad<Field> {
@@ -13,15 +14,6 @@ export interface AmountKeypad<Field> {
   pressKey: (key: string) => void;
   /** Props that connect a form field to the keypad instead of the system keyboard. */
   getFieldProps: (field: Field) => Partial<TextFieldProps> & { name: Field };
-}
-
-const TRAILING_OPERATOR = /[+×]$/;
-
-function applyKey(text: string, key: string, replacesText: boolean): string {
-  if (key === 'backspace') return text.slice(0, -1);
-  if (key === '+' || key === '×') return text === '' ? text : text.replace(TRAILING_OPERATOR, '') + key;
-  if (replacesText && !TRAILING_OPERATOR.test(text)) return key;
-  return key === '.' && /\.\d*$/.test(text) ? text : text + key;
 }
 
 /** Routes the keys of a `Keypad` to one of the form's numeric fields. */

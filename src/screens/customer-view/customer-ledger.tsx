@@ -2,6 +2,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useState } from 'react';
 import { getAccount } from '../../books/customers/account';
 import { getLedgerPage } from '../../books/ledger/ledger-page';
+import { listWaitingBills } from '../../books/sales/waiting-bills';
 import { EmptyState } from '../../ui/empty-state';
 import { List } from '../../ui/list';
 import { Text } from '../../ui/text';
@@ -10,6 +11,7 @@ import { BalanceCard } from '../common/balance-card';
 import { EntryRow } from '../common/entry-row';
 import { UpiCard } from '../common/upi-card';
 import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
+import { WaitingBillRows } from '../waiting/waiting-bill-rows';
 import { BillSheet } from './bill-sheet';
 
 /** Leaves out notes, the credit limit, voided entries and every typed reason. */
@@ -17,8 +19,9 @@ export function CustomerLedger({ customerId }: { customerId: number }): ReactNod
   const t = useTranslator();
   const account = useBooksQuery(getAccount, customerId);
   const { rows, loadNextPage } = usePagedQuery(getLedgerPage, { customerId, includesVoid: false });
+  const waitingBills = useBooksQuery(listWaitingBills, customerId);
   const [openSaleId, setOpenSaleId] = useState<number | null>(null);
-  if (!account || !rows) return null;
+  if (!account || !rows || !waitingBills) return null;
 
   const header = (
     <>
@@ -26,6 +29,7 @@ export function CustomerLedger({ customerId }: { customerId: number }): ReactNod
         {account.name}
       </Text>
       <BalanceCard account={account} />
+      <WaitingBillRows isReadOnly bills={waitingBills} />
       {account.balance > 0 && <UpiCard amount={account.balance} />}
     </>
   );

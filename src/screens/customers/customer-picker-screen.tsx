@@ -1,12 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { listPickerCustomers, type PickerCustomer } from '../../books/customers/customer-list';
+import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import { findCustomerByNumber } from '../../domain/customer-search';
+import { formatWeekdayDate } from '../../text/format-date';
 import { Button, ButtonRow } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
+import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import type { RouteProps } from '../routes';
+import { KeepFishRow, useKeepFish } from '../saved-entry/keep-fish';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { NewCustomerSheet } from './customer-form';
 import { CustomerList, NoCustomers } from './customer-list';
@@ -20,18 +24,22 @@ function isRegular(customer: PickerCustomer): boolean {
 /** The first step of a sale or payment. Its form returns here after saving, ready for the next customer. */
 export function CustomerPickerScreen({ navigation, route }: RouteProps<'CustomerPicker'>): ReactNode {
   const t = useTranslator();
-  const { target } = route.params;
+  const today = useToday();
+  const { target, date } = route.params;
   const isSelling = target === 'NewSale';
   const customers = useBooksQuery(listPickerCustomers);
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
+  const keepFish = useKeepFish();
+  const keptItem = keepFish.isKept && keepFish.item ? keepFish.item : undefined;
   const numberedCustomer = customers && findCustomerByNumber(customers, searchText);
 
   function openForm(customerId: number): void {
     Keyboard.dismiss();
     setSearchText('');
     setIsAdding(false);
-    navigation.navigate(target, { customerId });
+    if (isSelling) navigation.navigate('NewSale', { customerId, date, keptItem });
+    else navigation.navigate('NewPayment', { customerId });
   }
 
   function renderCustomer(customer: PickerCustomer): ReactNode {
@@ -45,6 +53,7 @@ export function CustomerPickerScreen({ navigation, route }: RouteProps<'Customer
       <View style={{ display: searchText === '' ? 'flex' : 'none' }}>
         <SavedEntryBanner />
       </View>
+      {isSelling && searchText === '' && <KeepFishRow {...keepFish} date={date ?? today} />}
       <PickerSearch
         text={searchText}
         onChangeText={setSearchText}
@@ -52,12 +61,20 @@ export function CustomerPickerScreen({ navigation, route }: RouteProps<'Customer
       />
       <ButtonRow>
         <Button variant="secondary" label={t('customers.newCustomer')} onPress={() => setIsAdding(true)} />
+        {isSelling && (
+          <Button variant="secondary" label={t('sale.cashSale')} onPress={() => openForm(CASH_ACCOUNT_ID)} />
+        )}
       </ButtonRow>
     </>
   );
 
   return (
-    <Screen title={isSelling ? t('sale.title') : t('payment.title')} scrolls={false} footer={footer}>
+    <Screen
+      title={isSelling ? t('sale.title') : t('payment.title')}
+      subtitle={date === undefined ? undefined : formatWeekdayDate(t, date, today)}
+      scrolls={false}
+      footer={footer}
+    >
       {customers && (
         <CustomerList
           customers={customers}

@@ -24,7 +24,8 @@ export function DayBookScreen({ navigation, route }: RouteProps<'DayBook'>): Rea
     [dayBook, filter],
   );
   const setFilter = (value: typeof filter): void => navigation.setParams({ filter: value });
-  const startSale = (): void => navigation.navigate('CustomerPicker', { target: 'NewSale' });
+  const startSale = (): void =>
+    navigation.navigate('CustomerPicker', { target: 'NewSale', date: date === today ? undefined : date });
 
   const dateField = (
     <DateField

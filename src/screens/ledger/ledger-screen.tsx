@@ -16,7 +16,8 @@ import { usePagedQuery } from '../common/use-books-query';
 import { offerCall, useShare } from '../common/use-share';
 import type { RouteProps } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
-import { useSavedEntry } from '../saved-entry/saved-entry-context';
+import { useSavedEntryKey } from '../saved-entry/saved-entry-context';
+import { WaitingBillRows } from '../waiting/waiting-bill-rows';
 import { ArchivedBanner } from './archived-banner';
 import { LedgerHero } from './ledger-hero';
 import { LedgerMenu } from './ledger-menu';
@@ -28,7 +29,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
   const t = useTranslator();
   const { customerId } = route.params;
   const { rows, summary, loadNextPage } = usePagedQuery(getOwnerLedgerPage, customerId);
-  const savedEntry = useSavedEntry();
+  const savedEntryKey = useSavedEntryKey();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const share = useShare();
   const openEntry = (entryId: number): void => navigation.navigate('Entry', { entryId });
@@ -87,11 +88,12 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
         getKey={(item) => (item === 'headings' ? item : item.id)}
         renderItem={renderItem}
         onEndReached={loadNextPage}
-        scrollResetKey={savedEntry?.entries[0].id}
+        scrollResetKey={savedEntryKey}
         header={
           <>
             <LedgerHero {...summary} />
             {account.archivedAt !== null && <ArchivedBanner customerId={customerId} />}
+            <WaitingBillRows bills={summary.waitingBills} />
           </>
         }
         empty={<EmptyState icon={BookOpen} title={t('ledger.empty')} message={t('ledger.emptyHint')} />}

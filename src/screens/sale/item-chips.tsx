@@ -1,75 +1,91 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
-import { joinDetails } from '../../text/format-text';
-import { formatLabel } from '../../text/presets';
-import { Button, IconButton } from '../../ui/button';
-import { ChipGroup } from '../../ui/chips';
-import { FieldError } from '../../ui/fields/field-frame';
-import { Column, LAYOUT, Row } from '../../ui/layout';
+import { COMMON_FISH } from '../../domain/presets';
+import type { Unit } from '../../domain/quantity';
+import { getLineItemKey, type LineItem } from '../../domain/sale-total';
+import { describeItem } from '../../text/entries';
+import { Chip } from '../../ui/chips';
+import { MIN_TOUCH_SIZE, RADIUS, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
 import { useBusiness } from '../common/services';
-import { getItemKey, ItemSheet } from './item-sheet';
-import type { ItemChoice, SaleFormProps } from './sale-form-values';
-import { useLineActions } from './use-line-actions';
+import { ItemSheet } from './item-sheet';
 
 const MAX_CHIP_COUNT = 8;
+export const CHIP_GAP = 6;
 
-/** The customer's usual fish, and a search for any other. */
-export function ItemChips({ items, ...props }: SaleFormProps & { items: ItemSuggestion[] }): ReactNode {
+/** Before any fish has been sold, the common ones stand in. */
+function listUsualItems(items: ItemSuggestion[], defaultUnit: Unit = 'kg'): LineItem[] {
+  const offered =
+    items.length === 0
+      ? COMMON_FISH.map((name) => ({ name, unit: defaultUnit }))
+      : items.filter(({ isHidden }) => !isHidden);
+  return offered.slice(0, MAX_CHIP_COUNT).map(({ name, unit }) => ({ item: name, unit }));
+}
+
+interface ItemChipsProps {
+  items: ItemSuggestion[];
+  /** The item of the open line. */
+  item: string;
+  unit: Unit | null;
+  onChoose: (item: LineItem) => void;
+}
+
+/** A search for any fish, then the customer's usual ones. It shows two rows, or one where the screen is short. */
+export function ItemChips({ items, item, unit, onChoose }: ItemChipsProps): ReactNode {
   const t = useTranslator();
-  const { control } = props.form;
+  const colors = useColors();
   const [defaultUnit] = useBusiness().units;
-  const [name, unit] = useWatch({ control, name: ['item', 'unit'] });
-  const { errors } = useFormState({ control, name: 'item' });
-  const { selectItem } = useLineActions(props);
   const [isSearching, setIsSearching] = useState(false);
+  // A fish that was not chosen from the chips goes first, where it is sure to be visible.
+  const [firstItem, setFirstItem] = useState<LineItem | null>(item === '' ? null : { item, unit });
 
-  const selectedKey = getItemKey({ name, unit });
-  const usualItems = items.slice(0, MAX_CHIP_COUNT);
-  const isListed = name === '' || usualItems.some((item) => getItemKey(item) === selectedKey);
-  const chips = (isListed ? usualItems : [{ name, unit }, ...usualItems]).map(
-    (item) => [getItemKey(item), item] as const,
+  const usualItems = listUsualItems(items, defaultUnit);
+  const chips = new Map(
+    (firstItem ? [firstItem, ...usualItems] : usualItems).map((chip) => [getLineItemKey(chip), chip]),
   );
-  const itemsByKey: Record<string, ItemChoice> = Object.fromEntries(chips);
+  const selectedKey = getLineItemKey({ item, unit });
 
-  function chooseItem(item?: ItemChoice): void {
+  function chooseFoundItem(foundItem: LineItem): void {
     setIsSearching(false);
-    if (item) selectItem(item);
-  }
-
-  function getChipLabel(key: string): string {
-    const item = itemsByKey[key];
-    if (!item) return '';
-    return joinDetails(
-      formatLabel(t, item.name),
-      item.unit !== defaultUnit && item.unit !== null && t(`units.${item.unit}`),
-    );
+    setFirstItem(foundItem);
+    onChoose(foundItem);
   }
 
   return (
-    <Column gap="xs">
-      {chips.length === 0 ? (
-        <Button variant="outline" icon={Search} label={t('sale.chooseFish')} onPress={() => setIsSearching(true)} />
-      ) : (
-        <Row gap="xs">
-          <View style={LAYOUT.fill}>
-            <ChipGroup
-              scrolls
-              label={t('sale.fish')}
-              options={Object.keys(itemsByKey)}
-              value={selectedKey}
-              getLabel={getChipLabel}
-              onChange={(key) => chooseItem(itemsByKey[key])}
-            />
-          </View>
-          <IconButton icon={Search} tone="primary" label={t('sale.chooseFish')} onPress={() => setIsSearching(true)} />
-        </Row>
-      )}
-      <FieldError error={errors.item?.message} />
-      {isSearching && <ItemSheet items={items} onSelect={chooseItem} onClose={() => setIsSearching(false)} />}
-    </Column>
+    <ScrollView
+      nestedScrollEnabled
+      style={styles.area}
+      keyboardShouldPersistTaps="always"
+      showsVerticalScrollIndicator={false}
+    >
+      <View role="radiogroup" aria-label={t('sale.fish')} style={styles.chips}>
+        <Touchable
+          aria-label={t('sale.chooseFish')}
+          onPress={() => setIsSearching(true)}
+          style={[styles.search, { backgroundColor: colors.primarySoft }]}
+        >
+          <Search size={20} color={colors.primary} />
+        </Touchable>
+        {[...chips].map(([key, chip]) => (
+          <Chip
+            isCompact
+            key={key}
+            label={describeItem(t, chip, defaultUnit)}
+            isSelected={key === selectedKey}
+            onPress={() => onChoose(chip)}
+          />
+        ))}
+      </View>
+      {isSearching && <ItemSheet items={items} onSelect={chooseFoundItem} onClose={() => setIsSearching(false)} />}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  area: { height: MIN_TOUCH_SIZE, flexGrow: 1000, maxHeight: 2 * MIN_TOUCH_SIZE + CHIP_GAP },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
+  search: { alignItems: 'center', borderRadius: RADIUS.control },
+});

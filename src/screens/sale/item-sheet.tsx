@@ -2,8 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { listHiddenItems } from '../../books/items/item-store';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
 import { normalizeName } from '../../domain/names';
-import { COMMON_FISH, getLabelKey, PRESET_CHARGES } from '../../domain/presets';
+import { COMMON_FISH, PRESET_CHARGES } from '../../domain/presets';
 import type { Unit } from '../../domain/quantity';
+import { getLineItemKey, type LineItem } from '../../domain/sale-total';
 import { createLabelSearch, formatLabel, resolveLabel } from '../../text/presets';
 import type { Translator } from '../../text/translator';
 import { SearchField } from '../../ui/fields/search-field';
@@ -14,12 +15,12 @@ import { Sheet } from '../../ui/sheet';
 import { useTranslator } from '../../ui/use-translator';
 import { useBusiness } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
-import type { ItemChoice } from './sale-form-values';
 
+type ItemChoice = Pick<ItemSuggestion, 'name' | 'unit'>;
 type ItemOption = ItemChoice & { isNew?: boolean };
 
-export function getItemKey({ name, unit }: ItemChoice): string {
-  return `${unit}:${getLabelKey(name)}`;
+function getItemKey({ name, unit }: ItemChoice): string {
+  return getLineItemKey({ item: name, unit });
 }
 
 function excludeKnown(candidates: ItemOption[], known: ItemChoice[]): ItemOption[] {
@@ -66,7 +67,7 @@ function findLiteralMatch(t: Translator, text: string, { known, common }: ItemOp
 
 interface ItemSheetProps {
   items: ItemSuggestion[];
-  onSelect: (item: ItemChoice) => void;
+  onSelect: (item: LineItem) => void;
   onClose: () => void;
 }
 
@@ -76,7 +77,11 @@ export function ItemSheet({ items, onSelect, onClose }: ItemSheetProps): ReactNo
   const { units } = useBusiness();
   const [searchText, setSearchText] = useState('');
   const text = searchText.trim();
-  const options = listItemOptions(items, useBooksQuery(listHiddenItems) ?? [], units);
+  const options = listItemOptions(
+    items.filter(({ isHidden }) => !isHidden),
+    useBooksQuery(listHiddenItems) ?? [],
+    units,
+  );
   const matches = createLabelSearch(t, options.known)(text);
   const newItems = listNewItems(t, text, units, options);
   const sections: ListSection<ItemOption>[] = [
@@ -86,9 +91,13 @@ export function ItemSheet({ items, onSelect, onClose }: ItemSheetProps): ReactNo
     { title: t('sale.newItemSection'), items: newItems },
   ];
 
+  function selectItem({ name, unit }: ItemChoice): void {
+    onSelect({ item: name, unit });
+  }
+
   function selectTypedItem(): void {
     const item = findLiteralMatch(t, text, options) ?? newItems[0];
-    if (item && text !== '') onSelect(item);
+    if (item && text !== '') selectItem(item);
   }
 
   return (
@@ -109,7 +118,7 @@ export function ItemSheet({ items, onSelect, onClose }: ItemSheetProps): ReactNo
           <ListRow
             title={item.isNew ? t('sale.newItem', { name: formatLabel(t, item.name) }) : formatLabel(t, item.name)}
             subtitle={item.unit === null ? t('sale.amountOnly') : t(`sale.units.${item.unit}`)}
-            onPress={() => onSelect(item)}
+            onPress={() => selectItem(item)}
           />
         )}
       />

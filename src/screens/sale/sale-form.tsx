@@ -1,103 +1,153 @@
-import type { ReactNode } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { type ReactNode, useReducer, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Account } from '../../books/customers/account';
-import { listItemSuggestions } from '../../books/sales/item-suggestions';
-import { addDays, countDaysBetween } from '../../domain/date';
-import type { Sale } from '../../domain/entry';
-import { previewBalance } from '../../domain/entry-preview';
-import { convertToMinorUnits } from '../../domain/money';
-import { tryParse } from '../../domain/violation';
-import { formatInlineDate } from '../../text/format-date';
+import type { BillHeader, SaleFormData } from '../../books/sales/sale-form-data';
+import { countDaysOverdue } from '../../domain/aging';
+import type { Currency } from '../../domain/currency';
+import type { IsoDate } from '../../domain/date';
+import type { LineItem } from '../../domain/sale-total';
 import { describeBalance, formatMoney } from '../../text/format-money';
-import { joinDetails } from '../../text/format-text';
-import { BlankScreen } from '../../ui/blank-screen';
-import { FormDateField, FormFieldError } from '../../ui/fields/form-fields';
-import { HideKeypadButton } from '../../ui/keypad';
-import { Row } from '../../ui/layout';
+import type { Translator } from '../../text/translator';
+import { DateField } from '../../ui/fields/date-field';
+import { LAYOUT } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { ScrollArea } from '../../ui/scroll-area';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { FormScreen } from '../common/form-containers';
-import { useBusinessState, useToday } from '../common/services';
-import type { ActionState } from '../common/use-action';
-import { useAmountKeypad } from '../common/use-amount-keypad';
-import { useBooksQuery } from '../common/use-books-query';
-import { EditFields } from '../customers/edit-fields';
-import { CashLimitWarning } from '../payment/payment-warnings';
-import { DraftLineFields } from './draft-line-fields';
-import { FinishedLines } from './finished-lines';
-import { ItemChips } from './item-chips';
-import { parsePaidNow, previewTotals, type SaleAmountField, type SaleFormValues } from './sale-form-values';
-import { SaleKeypad } from './sale-keypad';
-import { SaleOptions } from './sale-options';
-import { SaleTotalRow } from './sale-total-row';
-import { CreditLimitWarning, DraftLineWarning, UnmovedPaymentWarning } from './sale-warnings';
+import { ClosedDayNotice } from '../common/closed-day-notice';
+import { FailureNotice } from '../common/failure-notice';
+import { LeaveGuard } from '../common/leave-guard';
+import { useBusinessState, useCurrency, useToday } from '../common/services';
+import { useDraft } from '../common/use-draft';
+import { CustomerField } from '../customers/customer-sheet';
+import { type BillEditor, EMPTY_EDITOR, getOpenLine, hasTypedText, reduceBillEditor } from './bill-editor';
+import { BillInputs } from './bill-inputs';
+import { BillLines } from './bill-lines';
+import { CHIP_GAP } from './item-chips';
+import { addSuggestedRate } from './item-history';
+import { createEditor, previewBill } from './parse-bill';
+import { SaleFooter } from './sale-footer';
+import { SaleWarnings } from './sale-warnings';
+import { useSaveBill } from './use-save-bill';
 
-interface SaleFormScreenProps {
-  form: UseFormReturn<SaleFormValues>;
-  action: ActionState;
-  account: Account | undefined;
-  editedSale?: Sale;
+/** What is kept of an unsaved form. */
+export interface SaleDraft extends BillHeader {
+  editor: BillEditor;
 }
 
-export function SaleForm({ form, action, account, editedSale }: SaleFormScreenProps): ReactNode {
+function AccountSummary({ account }: { account: Account }): ReactNode {
+  const t = useTranslator();
+  const currency = useCurrency();
+  const count = countDaysOverdue(account.oldestDueDate, useToday());
+  const balance = describeBalance(t, account.balance, currency);
+  if (count === 0) return balance;
+  return (
+    <>
+      <Text variant="barCaption" tone="danger" style={styles.overdue}>
+        {t('sale.overdue', { amount: formatMoney(account.overdueAmount, currency), count })}
+      </Text>
+      {account.balance !== account.overdueAmount && `\n${balance}`}
+    </>
+  );
+}
+
+function getTitle(t: Translator, { account, sale, waitingBill }: SaleFormData): string {
+  if (sale) return t('editing.saleTitle', { number: sale.number });
+  return waitingBill ? t('waiting.editTitle') : (account?.distinctName ?? t('sale.cashSale'));
+}
+
+function createInitialEditor(data: SaleFormData, keptItem: LineItem | undefined, currency: Currency): BillEditor {
+  const editedBill = data.sale ?? data.waitingBill;
+  if (editedBill) return createEditor({ lines: data.lines, discount: editedBill.discount }, currency);
+  if (!keptItem) return EMPTY_EDITOR;
+  return reduceBillEditor(EMPTY_EDITOR, { type: 'chooseItem', item: addSuggestedRate(keptItem, data, currency) });
+}
+
+function serializeInput({ lines, discount, paid }: BillEditor): string {
+  return JSON.stringify([lines.filter(hasTypedText), discount ?? '', paid?.amount ?? '', paid?.shortcut]);
+}
+
+interface SaleFormProps {
+  data: SaleFormData;
+  header: BillHeader;
+  onHeaderChange: (header: BillHeader) => void;
+  restoredEditor: BillEditor | undefined;
+  keptItem: LineItem | undefined;
+}
+
+export function SaleForm({ data, header, onHeaderChange, restoredEditor, keptItem }: SaleFormProps): ReactNode {
   const t = useTranslator();
   const { business, currency } = useBusinessState();
   const today = useToday();
-  const values = useWatch({ control: form.control }) as SaleFormValues;
-  const { customerId, date } = values;
-  const items = useBooksQuery(listItemSuggestions, customerId);
-  const keypad = useAmountKeypad<SaleFormValues, SaleAmountField>(form, editedSale ? null : 'quantity');
-  if (!account || !items) return <BlankScreen />;
+  const [initialEditor] = useState(() => createInitialEditor(data, keptItem, currency));
+  const [editor, dispatch] = useReducer(reduceBillEditor, restoredEditor ?? initialEditor);
+  const { account, date, sale, waitingBill } = data;
+  const editedBill = sale ?? waitingBill;
 
-  const roundingStep = convertToMinorUnits(business.rounding, currency);
-  const totals = previewTotals(values, { currency, roundingStep, editedSale });
-  const total = totals?.total ?? 0;
-  const paidNow = tryParse(() => parsePaidNow(values, currency));
-  const paidAmount = paidNow ? (paidNow.amount ?? total) : 0;
-  const creditDays = editedSale ? countDaysBetween(editedSale.date, editedSale.dueDate) : account.creditDays;
-  const dueText = t('sale.dueDate', { date: formatInlineDate(t, addDays(date, creditDays), today) });
-  const formProps = { form, keypad };
+  const isMoved = editedBill !== null && (editedBill.customerId !== data.customerId || editedBill.date !== date);
+  const isDirty = isMoved || serializeInput(editor) !== serializeInput(initialEditor);
+  const draft = useDraft({ ...header, editor } satisfies SaleDraft, isDirty);
+  const preview = previewBill(editor, business, data);
+  const { action, sheet, isSaved } = useSaveBill({ editor, dispatch, data, shortcuts: preview.shortcuts, draft });
+
+  function changeDate(newDate: IsoDate): void {
+    // A new bill for today has no date of its own, so that it follows the clock past midnight.
+    onHeaderChange({ ...header, date: newDate === today && !editedBill ? undefined : newDate });
+  }
 
   return (
-    <FormScreen
-      title={editedSale ? t('editing.saleTitle', { number: editedSale.number }) : account.name}
-      subtitle={joinDetails(describeBalance(t, account.balance, currency), dueText)}
+    <Screen
+      title={getTitle(t, data)}
+      subtitle={account ? <AccountSummary account={account} /> : t('sale.cashSaleHint')}
       actions={
-        <FormDateField isCompact form={form} name="date" label={t('common.date')} today={today} maxDate={today} />
-      }
-      form={form}
-      action={action}
-      submitLabel={editedSale ? t('editing.save') : t('sale.save')}
-      footer={
-        <>
-          <DraftLineWarning values={values} items={items} />
-          <CreditLimitWarning account={account} newBalance={previewBalance(account, total - paidAmount, editedSale)} />
-          {paidNow?.method === 'cash' && <CashLimitWarning customerId={customerId} date={date} amount={paidAmount} />}
-          {editedSale && <UnmovedPaymentWarning sale={editedSale} values={values} />}
-          <Row>
-            {keypad.activeField !== null && <HideKeypadButton onPress={keypad.hideKeypad} />}
-            <SaleTotalRow totals={totals} />
-          </Row>
-          <SaleKeypad {...formProps} />
-        </>
-      }
-    >
-      <FormFieldError form={form} name="date" />
-      <FinishedLines {...formProps} items={items} />
-      <ItemChips {...formProps} items={items} />
-      <DraftLineFields {...formProps} items={items} />
-      <SaleOptions
-        {...formProps}
-        payableText={editedSale ? null : formatMoney(total, currency, { omitsSymbol: true })}
-      />
-
-      {editedSale && (
-        <EditFields
-          form={form}
-          customerName={account.name}
-          reasons={['wrongWeight', 'wrongRate', 'wrongCustomer', 'wrongDate']}
-          onFocus={keypad.hideKeypad}
+        <DateField
+          isCompact
+          label={t('common.date')}
+          value={date}
+          today={today}
+          maxDate={today}
+          onChange={changeDate}
         />
-      )}
-    </FormScreen>
+      }
+      scrolls={false}
+    >
+      <View style={styles.form}>
+        <ScrollArea style={LAYOUT.fill} contentStyle={styles.upperPart}>
+          <ScrollArea style={styles.bill} contentStyle={styles.stack}>
+            {editedBill && account && (
+              <CustomerField
+                name={account.distinctName}
+                onChange={(customerId) => onHeaderChange({ ...header, customerId })}
+              />
+            )}
+            <BillLines
+              editor={editor}
+              dispatch={dispatch}
+              items={data.items}
+              roundOff={preview.amounts?.roundOff ?? 0}
+            />
+          </ScrollArea>
+          <FailureNotice failure={action.failure} />
+          {data.isSaleDateClosed && !action.failure && !(waitingBill && preview.isWaiting) && (
+            <ClosedDayNotice date={data.saleDate} />
+          )}
+          <SaleWarnings line={getOpenLine(editor)} data={data} preview={preview} />
+          <BillInputs editor={editor} dispatch={dispatch} data={data} shortcuts={preview.shortcuts} />
+        </ScrollArea>
+        <SaleFooter editor={editor} dispatch={dispatch} data={data} preview={preview} onSave={action.run} />
+      </View>
+      <LeaveGuard isDirty={isDirty} isSaved={isSaved} />
+      {sheet}
+    </Screen>
   );
 }
+
+// Where height is short, the bill gives way first and then the second row of fish. Only after that does the rest scroll.
+const styles = StyleSheet.create({
+  form: { flex: 1, gap: CHIP_GAP, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  upperPart: { flexGrow: 1, gap: CHIP_GAP },
+  bill: { height: 0, flexGrow: 1 },
+  stack: { gap: CHIP_GAP },
+  overdue: { fontWeight: '700' },
+});

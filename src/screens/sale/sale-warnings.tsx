@@ -1,61 +1,80 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import type { Account } from '../../books/customers/account';
-import { findPaidNowPayment } from '../../books/entries/entry-queries';
-import type { ItemSuggestion } from '../../books/sales/item-suggestions';
-import type { Sale } from '../../domain/entry';
+import type { SaleFormData } from '../../books/sales/sale-form-data';
+import type { Currency } from '../../domain/currency';
 import type { Money } from '../../domain/money';
 import { tryParse } from '../../domain/violation';
-import { getDocumentTitle } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
+import type { Translator } from '../../text/translator';
 import { InlineWarning } from '../../ui/banner';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
-import { useBooksQuery } from '../common/use-books-query';
-import { findLineWarning } from './line-warnings';
-import { parseDraft, type SaleFormValues } from './sale-form-values';
+import { CashLimitWarning } from '../payment/payment-warnings';
+import type { EditorLine } from './bill-editor';
+import { findLineWarning } from './item-history';
+import { type BillPreview, parseLine } from './parse-bill';
 
 /** Long enough that the first digits of an ordinary number do not trigger a warning. */
 const WARNING_DELAY_MS = 600;
 
-function DelayedWarning({ message }: { message: string }): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
+/** Returns whether `value` has stayed the same for `WARNING_DELAY_MS`. It runs no timer for null. */
+export function useHasSettled(value: unknown): boolean {
+  const [settledValue, setSettledValue] = useState<unknown>(null);
   useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), WARNING_DELAY_MS);
+    if (value === null) return;
+    const timeout = setTimeout(() => setSettledValue(value), WARNING_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, []);
-  return isVisible && <InlineWarning message={message} />;
+  }, [value]);
+  return value === settledValue;
 }
 
-export function DraftLineWarning({ values, items }: { values: SaleFormValues; items: ItemSuggestion[] }): ReactNode {
-  const t = useTranslator();
-  const currency = useCurrency();
-  const line = tryParse(() => parseDraft(values, currency));
-  const warning = line && findLineWarning(t, line, items, currency);
-  return warning !== null && <DelayedWarning key={`${values.quantity} ${values.rate}`} message={warning} />;
-}
-
-export function CreditLimitWarning({ account, newBalance }: { account: Account; newBalance: Money }): ReactNode {
-  const t = useTranslator();
-  const currency = useCurrency();
+/** An edit's exact balance depends on the answers in its review, so its warning has no figure. */
+function listAccountWarnings(t: Translator, data: SaleFormData, preview: BillPreview, currency: Currency): string[] {
+  const { account, sale } = data;
+  if (!account || !preview.outcome) return [];
   const { creditLimit, unclearedAmount } = account;
-  if (creditLimit === null || newBalance <= creditLimit) return null;
-  const sentences = [
-    t('sale.overLimit', { balance: formatMoney(newBalance, currency), limit: formatMoney(creditLimit, currency) }),
-  ];
-  if (unclearedAmount > 0)
-    sentences.push(t('sale.unclearedCheques', { amount: formatMoney(unclearedAmount, currency) }));
-  return <InlineWarning message={sentences.join(' ')} />;
+  const { balance, recovery } = preview.outcome;
+  const formatAmount = (amount: Money): string => formatMoney(amount, currency);
+
+  const warnings = [];
+  if (recovery > 0) warnings.push(t('sale.recovery', { amount: formatAmount(recovery) }));
+  if (preview.paidNow && balance < 0) {
+    warnings.push(
+      t(preview.isWaiting ? 'sale.advanceUntilPriced' : 'sale.advance', { amount: formatAmount(-balance) }),
+    );
+  }
+  if (creditLimit !== null && balance > creditLimit) {
+    const limit = formatAmount(creditLimit);
+    warnings.push(
+      sale ? t('editing.overLimit', { limit }) : t('sale.overLimit', { balance: formatAmount(balance), limit }),
+    );
+    if (unclearedAmount > 0) warnings.push(t('sale.unclearedCheques', { amount: formatAmount(unclearedAmount) }));
+  }
+  return warnings;
 }
 
-/** An edit that moves `sale` to another customer or date does not move its "Paid now" payment. */
-export function UnmovedPaymentWarning({ sale, values }: { sale: Sale; values: SaleFormValues }): ReactNode {
+interface SaleWarningsProps {
+  line: EditorLine;
+  data: SaleFormData;
+  preview: BillPreview;
+}
+
+/** The warnings about the open line and the account share one box, because the form has little height to spare. */
+export function SaleWarnings({ line, data, preview }: SaleWarningsProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const payment = useBooksQuery(findPaidNowPayment, sale);
-  if (!payment || (values.customerId === sale.customerId && values.date === sale.date)) return null;
-  const message = t('editing.unmovedPayment', {
-    amount: formatMoney(-payment.amount, currency),
-    title: getDocumentTitle(t, payment),
-  });
-  return <InlineWarning message={message} />;
+  const { account, customerId, date, items } = data;
+  const { paidNow } = preview;
+  const parsedLine = tryParse(() => parseLine(line, currency));
+  const lineWarning = parsedLine && findLineWarning(t, parsedLine, items, currency);
+  const hasSettled = useHasSettled(lineWarning === null ? null : line);
+  const warnings = listAccountWarnings(t, data, preview, currency);
+  if (lineWarning !== null && hasSettled) warnings.unshift(lineWarning);
+  return (
+    <>
+      {warnings.length > 0 && <InlineWarning message={warnings.join(' ')} />}
+      {account && paidNow?.method === 'cash' && (
+        <CashLimitWarning customerId={customerId} date={date} amount={paidNow.amount} />
+      )}
+    </>
+  );
 }

@@ -3,8 +3,15 @@ import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Command, Transaction } from '../../books/context';
+import type { EditOptions } from '../../books/corrections/edit-entry';
 import { undoEntries } from '../../books/corrections/void-entry';
-import { getDocumentTitle } from '../../text/entries';
+import { dropWaitingBill, type RecordedWaitingBill, restoreWaitingBills } from '../../books/sales/waiting-commands';
+import { isCashAccount } from '../../domain/cash-sale';
+import { isPriced } from '../../domain/waiting-bill';
+import { sumBy } from '../../lib/collections';
+import { describeGoods, getDocumentTitle } from '../../text/entries';
+import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { encodeReason } from '../../text/presets';
@@ -15,10 +22,16 @@ import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
-import { useBooks, useCurrency } from '../common/services';
+import { useBooks, useCurrency, useToday } from '../common/services';
 import { useAction } from '../common/use-action';
-import { type SavedEntry, useSavedEntry, useSetSavedEntry } from './saved-entry-context';
-import { useSendSlip } from './use-send-slip';
+import {
+  type PricedBills,
+  type SavedEntry,
+  useSavedEntry,
+  useSavedEntryKey,
+  useSetSavedEntry,
+} from './saved-entry-context';
+import { type SlipSource, useSendSlip } from './use-send-slip';
 
 function BannerAction({
   icon: Icon,
@@ -40,46 +53,48 @@ function BannerAction({
   );
 }
 
+interface ConfirmationProps {
+  title: string;
+  details: string;
+  undoneTitle: string;
+  undoneMessage: string;
+  slipSource: SlipSource | null;
+  undoCommand: Command<[EditOptions], void>;
+}
+
 /** Compact enough for a screen's footer. */
-function Confirmation({ entries: [entry, paidNow], customerName, balance }: SavedEntry): ReactNode {
+function Confirmation({
+  title,
+  details,
+  undoneTitle,
+  undoneMessage,
+  slipSource,
+  undoCommand,
+}: ConfirmationProps): ReactNode {
   const t = useTranslator();
   const books = useBooks();
-  const currency = useCurrency();
   const colors = useColors();
   const slip = useSendSlip();
   const [isUndone, setIsUndone] = useState(false);
-  const entryIds = paidNow ? [entry.id, paidNow.id] : [entry.id];
   const undo = useAction({
     isSingleUse: true,
-    execute: (_: void, decisions) =>
-      books.write(undoEntries, entryIds, { reason: encodeReason('undoneAfterSaving'), decisions }),
+    execute: (_: void, decisions) => books.write(undoCommand, { reason: encodeReason('undoneAfterSaving'), decisions }),
     onSuccess: () => setIsUndone(true),
   });
-
-  const title = getDocumentTitle(t, entry);
-  if (isUndone)
-    return <Banner tone="muted" title={t('savedEntry.undoneTitle', { title })} message={t('savedEntry.undone')} />;
-
-  const formatAmount = (amount: number): string => formatMoney(Math.abs(amount), currency);
+  if (isUndone) return <Banner tone="muted" title={undoneTitle} message={undoneMessage} />;
 
   return (
     <Column>
       <Row gap="xs" style={[styles.banner, { backgroundColor: colors.successSoft }]}>
         <View accessible role="status" aria-live="polite" style={styles.message}>
           <Text variant="barAction" tone="success">
-            {t('savedEntry.saved', { title, amount: formatAmount(entry.amount) })}
+            {title}
           </Text>
-          <Text variant="barCaption">
-            {joinDetails(
-              paidNow && t('savedEntry.paid', { amount: formatAmount(paidNow.amount) }),
-              t(balance < 0 ? 'savedEntry.advance' : 'savedEntry.owing', {
-                name: customerName,
-                amount: formatAmount(balance),
-              }),
-            )}
-          </Text>
+          <Text variant="barCaption">{details}</Text>
         </View>
-        <BannerAction icon={Send} label={t('savedEntry.sendSlip')} onPress={() => slip.run(entry.id)} />
+        {slipSource !== null && (
+          <BannerAction icon={Send} label={t('savedEntry.sendSlip')} onPress={() => slip.run(slipSource)} />
+        )}
         <BannerAction icon={Undo2} label={t('savedEntry.undo')} onPress={undo.run} />
       </Row>
       <FailureNotice failure={slip.failure} />
@@ -88,13 +103,107 @@ function Confirmation({ entries: [entry, paidNow], customerName, balance }: Save
   );
 }
 
-/** Confirms the entry just saved, with Send slip and Undo, until the owner leaves the screen. */
+function EntryConfirmation({ entries, customerName, balance }: SavedEntry): ReactNode {
+  const t = useTranslator();
+  const currency = useCurrency();
+  const today = useToday();
+  const [entry, paidNow] = entries;
+  const title = getDocumentTitle(t, entry);
+  const formatAmount = (amount: number): string => formatMoney(Math.abs(amount), currency);
+  const account =
+    paidNow && isCashAccount(entry.customerId)
+      ? joinDetails(customerName, t(`methods.${paidNow.method}`))
+      : joinDetails(
+          paidNow && t('savedEntry.paid', { amount: formatAmount(paidNow.amount) }),
+          t(balance < 0 ? 'savedEntry.advance' : 'savedEntry.owing', {
+            name: customerName,
+            amount: formatAmount(balance),
+          }),
+        );
+  return (
+    <Confirmation
+      title={t('savedEntry.saved', { title, amount: formatAmount(entry.amount) })}
+      details={joinDetails(entry.date !== today && formatRelativeDate(t, entry.date, today), account)}
+      undoneTitle={t('savedEntry.undoneTitle', { title })}
+      undoneMessage={t('savedEntry.undone')}
+      slipSource={entry.id}
+      undoCommand={(tx, options) =>
+        undoEntries(
+          tx,
+          entries.map(({ id }) => id),
+          options,
+        )
+      }
+    />
+  );
+}
+
+function WaitingConfirmation({ bill, payment }: RecordedWaitingBill): ReactNode {
+  const t = useTranslator();
+  const currency = useCurrency();
+
+  function undoBill(tx: Transaction, { reason, decisions }: EditOptions): Promise<void> {
+    return dropWaitingBill(tx, bill.id, {
+      reason,
+      decisions: payment ? { ...decisions, [payment.id]: 'void' } : decisions,
+    });
+  }
+
+  return (
+    <Confirmation
+      title={t('waiting.saved')}
+      details={joinDetails(
+        bill.customerName,
+        ...bill.lines.map((line) => !isPriced(line) && describeGoods(t, line)),
+        payment && t('savedEntry.paid', { amount: formatMoney(-payment.amount, currency) }),
+      )}
+      undoneTitle={t('waiting.undoneTitle')}
+      undoneMessage={t('waiting.undone')}
+      slipSource={{ waitingBillId: bill.id }}
+      undoCommand={undoBill}
+    />
+  );
+}
+
+function PricingConfirmation({ sales, previousBills }: PricedBills): ReactNode {
+  const t = useTranslator();
+  const amount = formatMoney(
+    sumBy(sales, (sale) => sale.amount),
+    useCurrency(),
+  );
+  const onlySale = sales.length === 1 ? sales[0] : undefined;
+  const waitingCount = previousBills.length - sales.length;
+  const redatedCount = sales.filter((sale) => sale.takenOn !== null).length;
+  const notes = joinDetails(
+    redatedCount > 0 && t('waiting.redated', { count: redatedCount }),
+    waitingCount > 0 && t('waiting.stillWaiting', { count: waitingCount }),
+  );
+  return (
+    <Confirmation
+      title={
+        onlySale
+          ? t('savedEntry.saved', { title: getDocumentTitle(t, onlySale), amount })
+          : t('waiting.priced', { count: sales.length, amount })
+      }
+      details={notes === '' ? t('waiting.nowInBalances', { count: sales.length }) : notes}
+      undoneTitle={t('waiting.pricingUndoneTitle')}
+      undoneMessage={t('waiting.pricingUndone', { count: previousBills.length })}
+      slipSource={onlySale?.id ?? null}
+      undoCommand={(tx, options) => restoreWaitingBills(tx, previousBills, options)}
+    />
+  );
+}
+
+/** Confirms what was just saved, with Send slip and Undo, until the owner leaves the screen. */
 export function SavedEntryBanner(): ReactNode {
-  const savedEntry = useSavedEntry();
+  const saved = useSavedEntry();
+  const key = useSavedEntryKey();
   const setSavedEntry = useSetSavedEntry();
   const isFocused = useIsFocused();
   useFocusEffect(useCallback(() => () => setSavedEntry(null), [setSavedEntry]));
-  return savedEntry && isFocused && <Confirmation {...savedEntry} />;
+  if (!saved || !isFocused) return null;
+  if ('entries' in saved) return <EntryConfirmation key={key} {...saved} />;
+  return 'bill' in saved ? <WaitingConfirmation key={key} {...saved} /> : <PricingConfirmation key={key} {...saved} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,22 +1,35 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
+import type { WaitingBill } from '../../books/sales/waiting-bills';
+import type { RecordedWaitingBill } from '../../books/sales/waiting-commands';
 import type { Payment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
+import type { BillLine } from '../../domain/waiting-bill';
 import { useRequiredContext } from '../../ui/use-required-context';
 
 export interface SavedEntry {
   entries: [Sale] | [Payment] | [Sale, Payment];
   customerName: string;
   balance: Money;
+  /** Of a sale. */
+  lines?: BillLine[];
 }
 
-type SetSavedEntry = (savedEntry: SavedEntry | null) => void;
+/** Waiting bills that were given rates, and the sales that some of them became. */
+export interface PricedBills {
+  sales: Sale[];
+  previousBills: WaitingBill[];
+}
 
-const SavedEntryContext = createContext<SavedEntry | null>(null);
+export type SavedWork = SavedEntry | RecordedWaitingBill | PricedBills;
+
+type SetSavedEntry = (savedEntry: SavedWork | null) => void;
+
+const SavedEntryContext = createContext<SavedWork | null>(null);
 const SetSavedEntryContext = createContext<SetSavedEntry | null>(null);
 
 /** Carries the entry that a form has just saved to the screen that the form returns to. */
 export function SavedEntryProvider({ children }: { children: ReactNode }): ReactNode {
-  const [savedEntry, setSavedEntry] = useState<SavedEntry | null>(null);
+  const [savedEntry, setSavedEntry] = useState<SavedWork | null>(null);
   return (
     <SetSavedEntryContext value={setSavedEntry}>
       <SavedEntryContext value={savedEntry}>{children}</SavedEntryContext>
@@ -24,8 +37,18 @@ export function SavedEntryProvider({ children }: { children: ReactNode }): React
   );
 }
 
-export function useSavedEntry(): SavedEntry | null {
+export function useSavedEntry(): SavedWork | null {
   return useContext(SavedEntryContext);
+}
+
+/** Returns a value that changes with each save, and undefined once the confirmation has gone. */
+export function useSavedEntryKey(): string | undefined {
+  const saved = useSavedEntry();
+  if (!saved) return undefined;
+  if ('entries' in saved) return `entry ${saved.entries[0].id}`;
+  return 'bill' in saved
+    ? `waiting ${saved.bill.id}`
+    : `priced ${saved.previousBills.map(({ id }) => id).join()} ${saved.sales[0]?.id}`;
 }
 
 export function useSetSavedEntry(): SetSavedEntry {

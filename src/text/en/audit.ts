@@ -11,6 +11,7 @@ export const AUDIT_MESSAGES = {
     filters: {
       all: 'All',
       sale: 'Sales',
+      waitingBill: 'Waiting bills',
       payment: 'Payments',
       adjustment: 'Adjustments',
       dispute: 'Disputes',
@@ -24,6 +25,7 @@ export const AUDIT_MESSAGES = {
       licence: 'Licence',
     },
     entities: {
+      waitingBill: 'Waiting bill',
       sale: 'Sale',
       payment: 'Payment',
       adjustment: 'Adjustment',
@@ -41,6 +43,7 @@ export const AUDIT_MESSAGES = {
       create: 'Added',
       edit: 'Edited',
       void: 'Voided',
+      drop: 'Dropped',
       delete: 'Deleted',
       archive: 'Archived',
       unarchive: 'Unarchived',

@@ -23,6 +23,8 @@ export const CHECK_MESSAGES = {
       unappliedCredit: 'Advances against open bills',
       tiedEntries: 'Returns and other adjustments',
       paidNowLinks: 'Payments taken with a bill',
+      cashSales: 'Cash sales',
+      waitingBills: 'Bills waiting for a rate',
       chequeStatuses: 'Bounced cheques',
       auditTrail: 'The audit log',
       closedDays: 'Closed days',

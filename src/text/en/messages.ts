@@ -10,6 +10,9 @@ export const MESSAGES_MESSAGES = {
     debit: '+ {title} {amount}',
     newBalance: '= New balance {balance}',
     balanceNow: 'Balance now, after later entries: {balance}',
+    paidWithBill: 'Paid {amount} ({method})',
+    waitingBill: 'Taken on {date}, and not yet in the balance:',
+    balanceWithoutBill: 'Balance now, without this bill: {balance}',
     payByUpi: 'Pay by UPI: {upiId}',
   },
   reminder: {

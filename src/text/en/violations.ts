@@ -13,6 +13,10 @@ export const VIOLATIONS_MESSAGES = {
     unitRequired: 'Choose at least one unit.',
     lineRequired: 'Choose a fish and type its quantity.',
     discountTooLarge: 'The discount must be less than the subtotal.',
+    tareTooLarge: 'What you take off must be less than the weight.',
+    paidAmountRequired: 'Type or choose the amount. If nothing was paid, tap ×.',
+    cashSaleOnly: 'A cash sale is always paid in full. Edit, return or void its bill, and the money follows.',
+    notWaiting: 'This bill is no longer waiting for that rate.',
     chequeNumberRequired: 'Type the cheque number.',
     directionRequired: 'Choose whether the customer owes less or more.',
     insideOpeningBalance:

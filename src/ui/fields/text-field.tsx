@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
-import { Caption, MAX_FONT_SCALES, Text, type TextVariant } from '../text';
-import { SPACING, TYPOGRAPHY, useColors } from '../theme';
+import { MAX_FONT_SCALES, Text, type TextTone, type TextVariant } from '../text';
+import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY, useColors } from '../theme';
 import { ControlledInput } from './controlled-input';
 import { FieldFrame, type FieldMessages } from './field-frame';
 
@@ -13,6 +13,9 @@ export interface TextFieldProps extends FieldMessages, Omit<TextInputProps, 'sty
   label: string;
   /** Appended to the visible label only, so that the field's accessible name stays constant. */
   labelDetail?: string;
+  labelTone?: TextTone;
+  /** For a field whose row names it. */
+  hidesLabel?: boolean;
   /** Fixed text before the value, such as a currency symbol. */
   prefix?: string;
   variant?: TextVariant;
@@ -23,7 +26,7 @@ export interface TextFieldProps extends FieldMessages, Omit<TextInputProps, 'sty
   ref?: Ref<FieldHandle>;
 }
 
-export function TextField(props: TextFieldProps): ReactNode {
+export function TextField({ labelTone, hidesLabel = false, ...props }: TextFieldProps): ReactNode {
   const { label, labelDetail, prefix, variant = 'strong', trailing, isActive, error, hint, ref, ...inputProps } = props;
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
@@ -43,9 +46,16 @@ export function TextField(props: TextFieldProps): ReactNode {
     >
       <View style={styles.line}>
         <Pressable accessible={false} focusable={false} onPress={() => inputRef.current?.focus()} style={styles.target}>
-          <Caption aria-hidden={labelDetail === undefined}>
-            {labelDetail === undefined ? label : `${label} · ${labelDetail}`}
-          </Caption>
+          {!hidesLabel && (
+            <Text
+              variant={variant === 'strong' ? 'caption' : 'barCaption'}
+              aria-hidden={labelDetail === undefined}
+              tone={labelTone ?? 'muted'}
+              style={labelTone !== undefined && styles.markedLabel}
+            >
+              {labelDetail === undefined ? label : `${label} · ${labelDetail}`}
+            </Text>
+          )}
           <View style={styles.line}>
             {prefix !== undefined && <Text variant={variant}>{prefix}</Text>}
             <ControlledInput
@@ -81,5 +91,12 @@ export const INPUT_STYLES = StyleSheet.create({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
-  target: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: 6 },
+  markedLabel: { fontWeight: '700' },
+  target: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE - 4,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+  },
 });

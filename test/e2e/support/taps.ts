@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pressButton } from './app';
 
-const KEY_NAMES = { '.': 'Decimal point', '+': 'Plus', '×': 'Times' };
+const KEY_NAMES = { '.': 'Decimal point', '+': 'Plus', '−': 'Minus', '×': 'Times' };
 
 export async function typeOnKeypad(page: Page, text: string) {
   for (const character of text) await pressButton(page, KEY_NAMES[character] ?? character);
@@ -11,7 +11,7 @@ export async function typeOnKeypad(page: Page, text: string) {
 export async function countTaps(page: Page, work: () => Promise<void>) {
   const counter = await page.evaluateHandle(() => {
     const state = { tapCount: 0 };
-    const countTap = (event) => /^[\d.+×]$/.test(event.target.textContent) || state.tapCount++;
+    const countTap = (event) => /^[\d.+−×]$/.test(event.target.textContent) || state.tapCount++;
     document.addEventListener('pointerdown', countTap, { capture: true });
     return state;
   });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getScreen, openMenuItem, openTab, pressButton, pressDevControl, selectChip } from './app';
+import { fillField, getScreen, openMenuItem, openTab, pressButton, pressDevControl, selectChip } from './app';
 import { typeOnKeypad } from './taps';
 import { openLedger } from './trading';
 
@@ -15,6 +15,7 @@ const goToTab = (name: string) => (page) => openTab(page, name);
 const goToMenuItem = (title: string) => (page) => openMenuItem(page, title);
 const goToLedger = (page) => openLedger(page, 'Neela Fish Stall');
 const typeKeys = (text: string) => (page) => typeOnKeypad(page, text);
+const typeRate = (text: string) => (page) => fillField(page, 'Rate', text);
 const goBack = pressNamed('Back');
 const closeSheet = pressNamed('Close');
 
@@ -38,11 +39,15 @@ export const TOURS: Record<string, [string, string | RegExp, ...Action[]][]> = {
       'Save sale',
       pressNamed(/By the kg/),
       typeKeys('12.5'),
-      pressNamed('Add line'),
+      typeRate('220'),
       (page) => getScreen(page).getByRole('radio').nth(2).click(),
-      typeKeys('4.25'),
+      typeKeys('8−1.5'),
+      typeRate('260'),
     ],
+    ['bill-menu', 'Lump sum', pressNamed('More for this bill')],
+    ['paid-now', 'Old balance', closeSheet, pressNamed('Paid now'), selectNamed(/This bill/)],
     ['sale-saved', 'Send slip', pressNamed('Save sale')],
+    ['cash-sale', 'Save as cash', pressNamed('Cash sale')],
     ['customers', /₹\d/, goToTab('Customers')],
     [
       'customer-form',
@@ -76,7 +81,7 @@ export const TOURS: Record<string, [string, string | RegExp, ...Action[]][]> = {
     ['notebook', 'customers saved', goToTab('Customers'), pressNamed('Add many')],
     ['notebook-terms', 'Credit days', pressNamed('Change')],
     ['merge-candidates', 'Who is the same', closeSheet, goToLedger, pressNamed('More actions'), pressNamed(/^Merge/)],
-    ['merge-customers', 'Balance together', pressNamed(/Ponni Fish Mart/)],
+    ['merge-customers', 'Balance together', pressNamed(/Amma Pickles/)],
     ['fish', 'Last sold', goToMenuItem('Fish')],
     ['fish-merge', 'cannot be undone', pressNamed(/Katla/), selectNamed('Prawns, medium')],
   ],

@@ -123,10 +123,23 @@ export function finishChange(model: Model, change: AccountChange): void {
   applySpareCredit(model, customerId);
 }
 
+/** Returns the money paid with a customer's bill, about which the owner is asked when the bill is voided or moved. */
+function listPaidNow(model: Model, sale: ModelEntry): ModelEntry[] {
+  if (!model.customers.some(({ id }) => id === sale.customerId)) return [];
+  const waitingBill = model.waitingBills.find(({ saleId }) => saleId === sale.id);
+  return listEntries(
+    model,
+    ({ id, paidWithSaleId }) => paidWithSaleId === sale.id || id === waitingBill?.paymentId,
+  ).filter(
+    ({ customerId, date, chequeStatus }) =>
+      customerId === sale.customerId && date === sale.date && chequeStatus !== 'bounced',
+  );
+}
+
 export function voidEntry(model: Model, request: VoidRequest): void {
   const entry = getRow(model.entries, request.entryId);
   const previousBalance = getBalance(model, entry.customerId);
-  applyDecisions(model, listForgivenessOf(model, [entry.id]), request);
+  applyDecisions(model, [...listPaidNow(model, entry), ...listForgivenessOf(model, [entry.id])], request);
   voidTree(model, entry, request.reason);
   finishChange(model, { ...request, entry, previousBalance });
 }
@@ -160,38 +173,55 @@ function recountRecovery(model: Model, before: ModelEntry, payment: ModelEntry, 
   }
 }
 
-export function editEntry(
-  model: Model,
-  entry: ModelEntry,
-  changes: Pick<ModelEntry, 'customerId' | 'date' | 'amount'> & Partial<ModelEntry>,
-  options: EditOptions & { chosen?: Allocation[] },
-): void {
-  const before = { ...entry };
-  const previousBalances = new Map(
-    [before, changes].map(({ customerId }) => [customerId, getBalance(model, customerId)]),
-  );
-  const isMoved = changes.customerId !== before.customerId;
-  checkReason(model, options.reason);
-  checkMutable(model, entry);
-  checkTradeDate(model, changes.date);
+type EntryChanges = Pick<ModelEntry, 'customerId' | 'date' | 'amount'> & Partial<ModelEntry>;
+type EntryEditOptions = EditOptions & { chosen?: Allocation[] };
 
-  const children = listChildren(model, entry).filter(({ kind }) =>
-    changes.amount === before.amount ? isMoved && kind === 'waiver' : kind !== 'recovery',
-  );
-  const forgiven = isMoved || changes.amount < before.amount ? listForgivenessOf(model, [entry.id]) : [];
-  applyDecisions(model, [...children, ...forgiven], options);
+/** Returns the allocations to make again. */
+function applyChanges(model: Model, entry: ModelEntry, changes: EntryChanges, options: EntryEditOptions): Allocation[] {
+  const before = { ...entry };
+  checkMutable(model, entry);
   Object.assign(entry, changes);
   checkTiedCredits(model, entry);
   if (entry.amount > before.amount) checkDisputedAmount(model, entry);
 
   const isReallocated =
-    options.chosen !== undefined || isMoved || entry.date !== before.date || entry.amount !== before.amount;
+    options.chosen !== undefined ||
+    (['customerId', 'date', 'amount'] as const).some((key) => entry[key] !== before[key]);
   const previous = isReallocated ? removeAllocations(model, entry) : [];
   const preferred = [
     ...(options.chosen ?? previous),
     ...listChildren(model, entry).flatMap((child) => updateChild(model, child, before.date, entry)),
   ].filter((allocation) => !allocation.isEnded);
   if (entry.kind === 'payment') recountRecovery(model, before, entry, options.reason);
+  return preferred;
+}
+
+export function editEntry(model: Model, entry: ModelEntry, changes: EntryChanges, options: EntryEditOptions): void {
+  const previousBalances = new Map(
+    [entry, changes].map(({ customerId }) => [customerId, getBalance(model, customerId)]),
+  );
+  const isMoved = changes.customerId !== entry.customerId;
+  const payments = isMoved || changes.date !== entry.date ? listPaidNow(model, entry) : [];
+  checkReason(model, options.reason);
+  checkTradeDate(model, changes.date);
+
+  const children = listChildren(model, entry).filter(({ kind }) =>
+    changes.amount === entry.amount ? isMoved && kind === 'waiver' : kind !== 'recovery',
+  );
+  const forgiven = isMoved || changes.amount < entry.amount ? listForgivenessOf(model, [entry.id]) : [];
+  applyDecisions(model, [...children, ...forgiven], options);
+
+  const preferred = applyChanges(model, entry, changes, options);
+  for (const payment of payments) {
+    const decision = options.decisions?.[payment.id];
+    addViolationIf(model, decision !== 'keep' && decision !== 'move', 'decisionRequired');
+    const moved = { customerId: entry.customerId, date: entry.date, amount: payment.amount };
+    if (decision !== 'move') continue;
+    if ((payment.confirmedOn ?? '') < entry.date) {
+      Object.assign(payment, { confirmedOn: null, chequeStatus: payment.chequeStatus && 'pending' });
+    }
+    preferred.push(...applyChanges(model, payment, moved, { reason: options.reason }));
+  }
   for (const [customerId, previousBalance] of previousBalances) {
     finishChange(model, { ...options, entry, customerId, previousBalance, preferred });
   }

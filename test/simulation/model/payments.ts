@@ -34,11 +34,17 @@ function buildPaymentFields(
 }
 
 export function recordPayment(model: Model, request: NewPaymentRequest): void {
-  const { customerId, date, choices = [], waivedAmount = 0, presentedFromId = null } = request;
+  const { customerId, date, choices = [], waivedAmount = 0, presentedFromId = null, paidWithSaleId = null } = request;
   checkTradeDate(model, date);
   checkChoices(model, request);
   const number = String(model.nextNumbers.receipt++);
-  const payment = addEntry(model, { ...buildPaymentFields(model, request), kind: 'payment', number, presentedFromId });
+  const payment = addEntry(model, {
+    ...buildPaymentFields(model, request),
+    kind: 'payment',
+    number,
+    presentedFromId,
+    paidWithSaleId,
+  });
   const preferred = choices.map((choice) => ({ ...choice, creditId: payment.id }));
 
   if (waivedAmount > 0) {

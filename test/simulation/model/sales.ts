@@ -1,8 +1,9 @@
 import type { ReturnRequest } from '../../../src/books/adjustments/record-return';
-import type { EditOptions } from '../../../src/books/corrections/edit-entry';
-import type { SaleRequest } from '../../../src/books/sales/sale-commands';
-import { applySpareCredit, getBalance } from './account';
+import type { SaleEdit, SaleRequest } from '../../../src/books/sales/sale-commands';
+import type { PaidNow } from '../../../src/domain/sale-terms';
+import { applySpareCredit, getBalance, getRemaining } from './account';
 import { editEntry, finishChange } from './corrections';
+import { recordPayment } from './payments';
 import { checkEventDate, checkNotVoid, checkPositive, checkTiedCredits, checkTradeDate, sumTiedCredits } from './rules';
 import { addEntry, addViolationIf, getRow, listChildren, type Model, type ModelEntry, shiftDate } from './state';
 
@@ -18,7 +19,7 @@ function buildSaleFields(
 ): Pick<ModelEntry, 'customerId' | 'date' | 'amount'> & Partial<ModelEntry> {
   let subtotal = 0;
   for (const line of lines) {
-    const lineAmount = line.unit === null ? line.amount : priceQuantity(line.quantityThousandths, line.rate);
+    const lineAmount = typeof line.rate !== 'number' ? line.amount : priceQuantity(line.quantityThousandths, line.rate);
     checkPositive(model, lineAmount);
     subtotal += lineAmount;
   }
@@ -27,21 +28,51 @@ function buildSaleFields(
   const rounded = roundingStep === 0 ? net : Math.round(net / roundingStep) * roundingStep;
   const amount = rounded === 0 ? net : rounded;
   const terms = { roundingStep, creditDays, dueDate: shiftDate(date, creditDays) };
-  const firstLine = lines.find((line) => line.unit !== null);
+  const firstLine = lines.find((line) => 'quantityThousandths' in line);
   return { customerId, date, amount, subtotal, discount, roundOff: amount - net, firstLine, ...terms };
 }
 
-export function recordSale(model: Model, request: SaleRequest): void {
-  const { creditDays } = getRow(model.customers, request.customerId);
-  const fields = buildSaleFields(model, request, model.rounding * 10 ** model.currencyDecimals, creditDays);
-  checkTradeDate(model, request.date);
-  addEntry(model, { ...fields, kind: 'sale', number: String(model.nextNumbers.bill++) });
-  applySpareCredit(model, request.customerId);
+function getCreditDays(model: Model, customerId: number): number {
+  return model.customers.find(({ id }) => id === customerId)?.creditDays ?? 0;
 }
 
-export function editSale(model: Model, saleId: number, request: SaleRequest & EditOptions): void {
+export function recordSale(model: Model, request: SaleRequest): ModelEntry {
+  const { customerId, takenOn = null } = request;
+  const roundingStep = model.rounding * 10 ** model.currencyDecimals;
+  const fields = buildSaleFields(model, request, roundingStep, getCreditDays(model, customerId));
+  checkTradeDate(model, request.date);
+  const sale = addEntry(model, { ...fields, kind: 'sale', number: String(model.nextNumbers.bill++), takenOn });
+  applySpareCredit(model, customerId);
+  return sale;
+}
+
+export function payAtCounter(
+  model: Model,
+  { customerId, date }: Pick<ModelEntry, 'customerId' | 'date'>,
+  { method, amount, isForThisBill }: PaidNow,
+  sale?: ModelEntry,
+): void {
+  const chosenAmount = sale && isForThisBill ? Math.min(getRemaining(model, sale), amount) : 0;
+  const choices = sale && chosenAmount > 0 ? [{ debitId: sale.id, amount: chosenAmount }] : [];
+  recordPayment(model, { customerId, date, amount, method, place: 'office', choices, paidWithSaleId: sale?.id });
+}
+
+export function recordCounterSale(model: Model, request: SaleRequest, paidNow: PaidNow | null): void {
+  const sale = recordSale(model, request);
+  if (paidNow) payAtCounter(model, request, paidNow, sale);
+}
+
+export function editSale(model: Model, saleId: number, request: SaleEdit): void {
   const sale = getRow(model.entries, saleId);
-  editEntry(model, sale, buildSaleFields(model, request, sale.roundingStep ?? 0, sale.creditDays ?? 0), request);
+  const creditDays =
+    request.customerId === sale.customerId ? sale.creditDays : getCreditDays(model, request.customerId);
+  const takenOn = sale.takenOn !== null && sale.takenOn >= request.date ? null : sale.takenOn;
+  editEntry(
+    model,
+    sale,
+    { ...buildSaleFields(model, request, sale.roundingStep ?? 0, creditDays ?? 0), takenOn },
+    request,
+  );
 }
 
 function priceReturnedWeight(model: Model, sale: ModelEntry, thousandths: number): number {

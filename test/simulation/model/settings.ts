@@ -22,7 +22,7 @@ export function setCustomerArchived(model: Model, customerId: number, isArchived
 }
 
 export function deleteCustomer(model: Model, customerId: number): void {
-  const hasEntries = model.entries.some((entry) => entry.customerId === customerId);
+  const hasEntries = [...model.entries, ...model.waitingBills].some((row) => row.customerId === customerId);
   addViolationIf(model, hasEntries, 'customerHasEntries');
   model.customers = model.customers.filter(({ id }) => id !== customerId);
 }
@@ -31,13 +31,13 @@ export function mergeCustomers(model: Model, { keptId, mergedId, reason }: Merge
   addViolationIf(model, reason === '', 'reasonRequired');
   getRow(model.customers, keptId).isArchived &&= getRow(model.customers, mergedId).isArchived;
   model.customers = model.customers.filter(({ id }) => id !== mergedId);
-  for (const entry of model.entries) if (entry.customerId === mergedId) entry.customerId = keptId;
+  for (const row of [...model.entries, ...model.waitingBills]) if (row.customerId === mergedId) row.customerId = keptId;
   applySpareCredit(model, keptId);
 }
 
 export function saveBusiness(model: Model, { rounding, currencyCode = '' }: Partial<Business>): void {
   const decimals = CURRENCY_DECIMALS[currencyCode] ?? model.currencyDecimals;
-  const hasAmounts = model.entries.length + model.expenses.length + model.closes.length > 0;
+  const hasAmounts = model.entries.length + model.waitingBills.length + model.expenses.length + model.closes.length > 0;
   addViolationIf(model, hasAmounts && decimals !== model.currencyDecimals, 'currencyDecimalsDiffer');
   model.currencyDecimals = decimals;
   model.rounding = rounding ?? model.rounding;

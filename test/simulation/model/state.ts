@@ -1,6 +1,7 @@
 // The model restates the money rules over plain arrays. It imports only types from src/, and stores no derived
 // figure, so that it cannot share a defect with the books.
-import type { Customer, DayClose, Dispute, Expense } from '../../../src/books/tables';
+import type { WaitingBillRequest } from '../../../src/books/sales/waiting-commands';
+import type { Customer, DayClose, Dispute, Expense, WaitingBillRow } from '../../../src/books/tables';
 import type { EntryColumns } from '../../../src/domain/entry';
 import type { Violation } from '../../../src/domain/violation';
 
@@ -13,6 +14,8 @@ const EMPTY_ENTRY = {
   discount: null,
   roundOff: null,
   roundingStep: null,
+  takenOn: null,
+  paidWithSaleId: null,
   method: null,
   place: null,
   chequeDate: null,
@@ -40,6 +43,8 @@ export interface Allocation {
   isEnded?: boolean;
 }
 
+export type ModelWaitingBill = Omit<WaitingBillRow, 'createdAt'> & Pick<WaitingBillRequest, 'lines'>;
+
 export interface Model {
   today: string;
   rounding: number;
@@ -49,6 +54,7 @@ export interface Model {
   customers: (Pick<Customer, 'id' | 'creditDays'> & { isArchived: boolean })[];
   entries: ModelEntry[];
   allocations: Allocation[];
+  waitingBills: ModelWaitingBill[];
   disputes: Pick<Dispute, 'id' | 'entryId' | 'status' | 'openedOn' | 'closedOn'>[];
   expenses: Pick<Expense, 'id' | 'date' | 'amount' | 'paidBy' | 'voidReason'>[];
   closes: Pick<DayClose, 'date' | 'difference' | 'reopenReason'>[];
@@ -63,6 +69,7 @@ export function createModel(today: string): Model {
     customers: [],
     entries: [],
     allocations: [],
+    waitingBills: [],
     disputes: [],
     expenses: [],
     closes: [],
@@ -81,6 +88,7 @@ export function copyModel(model: Model): Model {
     customers: copyRows(model.customers),
     entries: copyRows(model.entries),
     allocations: copyRows(model.allocations),
+    waitingBills: copyRows(model.waitingBills),
     disputes: copyRows(model.disputes),
     expenses: copyRows(model.expenses),
     closes: copyRows(model.closes),

@@ -1,6 +1,9 @@
 import type { Command, Transaction } from '../../../src/books/context';
 import type { EditOptions } from '../../../src/books/corrections/edit-entry';
 import type { NewPaymentRequest } from '../../../src/books/payments/payment-commands';
+import type { Decision } from '../../../src/domain/decisions';
+import type { FormPreview } from '../form-previews';
+import { CASH_CUSTOMER_ID } from '../model/cash-sales';
 import { listEntries, type Model, type ModelEntry, shiftDate } from '../model/state';
 
 /**
@@ -36,6 +39,8 @@ export interface Step {
   eventDate: string | null;
   /** Set for a new payment, which Quick pay previews without running the command. */
   paymentRequest?: NewPaymentRequest;
+  /** Set for a step that the sale form or "Set rates" saves. */
+  previewForm?: FormPreview;
 }
 
 export interface Operation {
@@ -79,18 +84,30 @@ export function selectRow<Row>(rows: Row[], input: OperationInput): Row | null {
   return rows.length === 0 ? null : selectItem(rows.toReversed(), input.targetIndex);
 }
 
-/** Selects an entry that satisfies `isCandidate`. For valid input it is also non-void and satisfies `isValid`. */
+/** Selects a customer's entry that satisfies `isCandidate`. For valid input it is also non-void and satisfies `isValid`. */
 export function selectEntry(
   model: Model,
   input: OperationInput,
   isCandidate: (entry: ModelEntry) => boolean,
   isValid = isCandidate,
 ): ModelEntry | null {
-  return selectRow((input.isInvalid ? model.entries : listEntries(model, isValid)).filter(isCandidate), input);
+  const entries = input.isInvalid ? model.entries : listEntries(model, isValid);
+  return selectRow(
+    entries.filter((entry) => entry.customerId !== CASH_CUSTOMER_ID && isCandidate(entry)),
+    input,
+  );
 }
 
-export function buildEditOptions(model: Model, { reason, answers }: OperationInput): EditOptions {
+/** `paymentAnswer` is the alternative to keeping a payment that was taken with the bill. */
+export function buildEditOptions(
+  model: Model,
+  { reason, answers }: OperationInput,
+  paymentAnswer: Decision = 'void',
+): EditOptions {
   if (answers.length === 0) return { reason };
-  const adjustments = listEntries(model, ({ kind }) => kind !== 'sale' && kind !== 'payment');
-  return { reason, decisions: Object.fromEntries(adjustments.map(({ id }) => [id, selectItem(answers, id)])) };
+  const decisions = listEntries(model, ({ kind }) => kind !== 'sale').map(({ id, kind }) => {
+    const answer = selectItem(answers, id);
+    return [id, kind === 'payment' && answer === 'void' ? paymentAnswer : answer];
+  });
+  return { reason, decisions: Object.fromEntries(decisions) };
 }

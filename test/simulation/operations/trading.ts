@@ -2,6 +2,7 @@ import { voidEntry } from '../../../src/books/corrections/void-entry';
 import { editPayment, type PaymentRequest, recordPayment } from '../../../src/books/payments/payment-commands';
 import { editSale, recordSale, type SaleRequest } from '../../../src/books/sales/sale-commands';
 import type { AllocationChoice } from '../../../src/domain/payment-plan';
+import { previewSaleForm } from '../form-previews';
 import { getBalance, getRemaining, listOpenEntries } from '../model/account';
 import * as correctionModel from '../model/corrections';
 import * as paymentModel from '../model/payments';
@@ -24,20 +25,21 @@ function buildFishLine(rate: number, quantityThousandths = 1000): SaleRequest['l
   return { item: 'Sardine', unit: 'kg', quantityThousandths, rate };
 }
 
-function buildSaleContent({ amount, secondAmount, variantIndex }: OperationInput): SaleContent {
+export function buildSaleContent({ amount, secondAmount, variantIndex }: OperationInput): SaleContent {
   const variants: SaleContent[] = [
     { lines: [buildFishLine(amount)] },
     { lines: [buildFishLine(amount, 1005), { item: 'Ice', unit: null, amount: secondAmount }] },
     { lines: [buildFishLine(amount, 2500 + variantIndex)], discount: secondAmount },
+    { lines: [buildFishLine(amount), { item: 'Seer', unit: 'kg', amount: secondAmount }] },
   ];
   return selectItem(variants, variantIndex);
 }
 
 /** Returns the customer and date for a new entry or, given `edited`, for its edit. */
-function selectAccountFields(
+export function selectAccountFields(
   model: Model,
   input: OperationInput,
-  edited?: ModelEntry,
+  edited?: Pick<ModelEntry, 'customerId' | 'date'>,
 ): { customerId: number; date: string } {
   return {
     customerId: !edited || input.editedFields.includes('customer') ? selectCustomerId(model, input) : edited.customerId,
@@ -73,7 +75,10 @@ export const TRADING_OPERATIONS: Record<string, Operation> = {
     weight: 16,
     planStep(model, input) {
       const request = { ...selectAccountFields(model, input), ...buildSaleContent(input) };
-      return createStep(recordSale, saleModel.recordSale, [request], request.date);
+      return {
+        ...createStep(recordSale, saleModel.recordSale, [request], request.date),
+        previewForm: previewSaleForm(model, { customerId: request.customerId }, request),
+      };
     },
   },
   recordPayment: {
@@ -105,8 +110,15 @@ export const TRADING_OPERATIONS: Record<string, Operation> = {
       const content = input.editedFields.includes('amount')
         ? buildSaleContent(input)
         : { lines: [buildFishLine(sale.subtotal ?? 0)], discount: sale.discount ?? 0 };
-      const request = { ...selectAccountFields(model, input, sale), ...content, ...buildEditOptions(model, input) };
-      return createStep(editSale, saleModel.editSale, [sale.id, request], null);
+      const request = {
+        ...selectAccountFields(model, input, sale),
+        ...content,
+        ...buildEditOptions(model, input, 'move'),
+      };
+      return {
+        ...createStep(editSale, saleModel.editSale, [sale.id, request], null),
+        previewForm: previewSaleForm(model, { saleId: sale.id }, request),
+      };
     },
   },
   editPayment: {

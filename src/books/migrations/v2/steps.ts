@@ -4,9 +4,11 @@ import { CUSTOMER_STEPS } from './customers';
 import { IMPORT_STEPS } from './imports';
 import { NAME_KEY_STEPS } from './name-keys';
 import { PAID_NOW_STEPS } from './paid-now';
+import { WAITING_BILL_STEPS } from './waiting-bills';
 
 export const V2_STEPS: readonly MigrationStep[] = [
   ...PAID_NOW_STEPS,
+  ...WAITING_BILL_STEPS,
   ...NAME_KEY_STEPS,
   ...CUSTOMER_STEPS,
   ...IMPORT_STEPS,

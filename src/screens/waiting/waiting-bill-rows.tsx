@@ -1,0 +1,111 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { type ReactNode, useState } from 'react';
+import type { WaitingBill } from '../../books/sales/waiting-bills';
+import { dropWaitingBill } from '../../books/sales/waiting-commands';
+import { isPriced } from '../../domain/waiting-bill';
+import { describeLine, describeLineQuantity } from '../../text/entries';
+import { formatRelativeDate, formatShortDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
+import { formatLabel } from '../../text/presets';
+import { Button, ButtonRow } from '../../ui/button';
+import { RowGroup, Section } from '../../ui/layout';
+import { ListRow, ValueRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
+import { Caption } from '../../ui/text';
+import { useTranslator } from '../../ui/use-translator';
+import { FailureNotice } from '../common/failure-notice';
+import { useCurrency, useToday } from '../common/services';
+import { ReviewSheet } from '../corrections/correction-sheet';
+import { useAppNavigation } from '../routes';
+import { useSendSlip } from '../saved-entry/use-send-slip';
+
+/** A waiting bill's lines, and what can be done with it. */
+export function WaitingBillSheet({ bill, onClose }: { bill: WaitingBill; onClose: () => void }): ReactNode {
+  const t = useTranslator();
+  const navigation = useAppNavigation();
+  const currency = useCurrency();
+  const today = useToday();
+  const slip = useSendSlip();
+  const [isDropping, setIsDropping] = useState(false);
+
+  function editBill(): void {
+    onClose();
+    navigation.navigate('EditWaitingBill', { billId: bill.id });
+  }
+
+  if (isDropping) {
+    return (
+      <ReviewSheet
+        isDestructive
+        title={t('waiting.dropTitle')}
+        submitLabel={t('waiting.confirmDrop')}
+        reasons={['enteredTwice', 'enteredByMistake', 'returnedUnsold', 'cancelled']}
+        command={(tx, options) => dropWaitingBill(tx, bill.id, options)}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const footer = (
+    <>
+      <FailureNotice failure={slip.failure} />
+      <ButtonRow>
+        <Button variant="danger" label={t('waiting.drop')} onPress={() => setIsDropping(true)} />
+        <Button
+          variant="secondary"
+          label={t('savedEntry.sendSlip')}
+          onPress={() => slip.run({ waitingBillId: bill.id })}
+        />
+      </ButtonRow>
+      <Button label={t('waiting.edit')} onPress={editBill} />
+    </>
+  );
+  return (
+    <Sheet title={bill.customerName} onClose={onClose} footer={footer}>
+      <Caption>{t('billLines.takenOn', { date: formatShortDate(t, bill.date, today) })}</Caption>
+      <RowGroup>
+        {bill.lines.map((line, index) => (
+          <ListRow
+            key={index}
+            title={formatLabel(t, line.item)}
+            subtitle={describeLineQuantity(t, line, currency)}
+            value={isPriced(line) ? formatMoney(line.amount, currency) : undefined}
+          />
+        ))}
+        {bill.discount > 0 && <ValueRow label={t('sale.discount')} value={formatMoney(-bill.discount, currency)} />}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+/** One customer's waiting bills, or nothing. With `isReadOnly` it is safe in show-to-customer mode. */
+export function WaitingBillRows({
+  bills,
+  isReadOnly = false,
+}: {
+  bills: WaitingBill[];
+  isReadOnly?: boolean;
+}): ReactNode {
+  const t = useTranslator();
+  const currency = useCurrency();
+  const today = useToday();
+  const [openBillId, setOpenBillId] = useState<number | null>(null);
+  const openBill = bills.find(({ id }) => id === openBillId);
+  return (
+    <>
+      <Section title={t('waiting.notInBalance')}>
+        {bills.map((bill) => (
+          <ListRow
+            key={bill.id}
+            icon={Hourglass}
+            iconTone="warning"
+            title={bill.lines.map((line) => describeLine(t, line, currency)).join('\n')}
+            subtitle={formatRelativeDate(t, bill.date, today)}
+            onPress={isReadOnly ? undefined : () => setOpenBillId(bill.id)}
+          />
+        ))}
+      </Section>
+      {openBill && <WaitingBillSheet bill={openBill} onClose={() => setOpenBillId(null)} />}
+    </>
+  );
+}
