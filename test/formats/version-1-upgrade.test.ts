@@ -9,12 +9,15 @@ import { getImportedParties, listImportedRecords } from '../../src/books/imports
 import { UpgradeError } from '../../src/books/migrations/upgrade-books';
 import { listExpensesByCategory } from '../../src/books/reporting/office-records';
 import { listSalesByItem } from '../../src/books/reporting/sales-totals';
+import { recordCashSale } from '../../src/books/sales/counter-sale';
+import { recordWaitingBill, setWaitingRates } from '../../src/books/sales/waiting-commands';
+import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
 import { MS_PER_DAY } from '../../src/domain/date';
 import { normalizeName } from '../../src/domain/names';
 import { encodePreset } from '../../src/domain/presets';
 import { getNameKey } from '../../src/importing/records/party';
 import { launchApp, readRecordTables } from '../backup/backup-phone';
-import { TODAY } from '../support/test-books';
+import { buildSale, buildUnpricedLine, TODAY } from '../support/test-books';
 import { createVersion1Phone } from './fixtures';
 
 /** One name, with its last letter as a chillu and as a consonant, virama and joiner. */
@@ -143,4 +146,14 @@ describe('the copy from before the upgrade', () => {
     await expect(launchApp(phone)).rejects.toThrow(UpgradeError);
     expect(await (await launchApp(phone)).getBalance(1)).toBe(9720);
   });
+});
+
+test('upgraded books take a cash sale and a waiting bill', async () => {
+  const { books } = await upgradeWith();
+  await books.write(recordCashSale, buildSale(CASH_ACCOUNT_ID, TODAY, 300), 'cash');
+  const request = { customerId: 1, date: TODAY, lines: [buildUnpricedLine('Seer', 20)] };
+  const { bill } = await books.write(recordWaitingBill, request, null);
+  const sales = await books.write(setWaitingRates, [{ billId: bill.id, lineIndex: 0, rate: 880_00 }]);
+  expect(sales).toMatchObject([{ amount: 17_600_00 }]);
+  expect(await books.read(checkBooks)).toEqual([]);
 });

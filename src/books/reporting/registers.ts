@@ -6,13 +6,13 @@ import { DISTINCT_NAME } from '../customers/customer-names';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { queryOneRow } from '../sql/query-rows';
 import type { Collection } from './collection-totals';
+import type { NamedCustomer } from './customer-names';
 
 /** Registers include void bills and receipts, which keep their numbers, so that the numbering shows no gap. */
-export interface RegisterEntry {
+export interface RegisterEntry extends NamedCustomer {
   id: number;
   date: IsoDate;
   number: string;
-  customerName: string;
   voidReason: string | null;
 }
 
@@ -26,12 +26,14 @@ export type RegisterReceipt = RegisterEntry &
   Pick<EntryColumns, 'chequeNumber' | 'bank' | 'transferReference'>;
 
 const BILLS = `
-  SELECT entry.id, date, number, ${DISTINCT_NAME} AS customerName, voidReason, dueDate, subtotal, discount, roundOff, amount
+  SELECT entry.id, date, number, customerId, ${DISTINCT_NAME} AS customerName, voidReason,
+    dueDate, subtotal, discount, roundOff, amount
   FROM entry CROSS JOIN customer ON customer.id = customerId
   WHERE date BETWEEN ? AND ? AND kind = 'sale' ORDER BY date, entry.id`;
 
 const RECEIPTS = `
-  SELECT entry.id, entry.date, entry.kind, entry.voidReason, entry.place, -entry.amount AS amount, ${DISTINCT_NAME} AS customerName,
+  SELECT entry.id, entry.customerId, entry.date, entry.kind, entry.voidReason, entry.place, -entry.amount AS amount,
+    ${DISTINCT_NAME} AS customerName,
     payment.number, payment.method, payment.chequeNumber, payment.bank, payment.transferReference
   FROM entry CROSS JOIN entry payment ON payment.id = ifnull(entry.parentId, entry.id)
   CROSS JOIN customer ON customer.id = entry.customerId

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { AuditRecord } from '../../books/audit/audit-records';
 import type { AuditAction } from '../../books/tables';
+import { formatCustomerName } from '../../text/entries';
 import { formatTime } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
 import { ListRow } from '../../ui/list-row';
@@ -36,7 +37,7 @@ export function AuditRow({ record }: { record: AuditRecord }): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   const openSubject = useOpenSubject(record);
-  const firstLine = joinDetails(formatTime(t, record.at), record.entry?.customerName);
+  const firstLine = joinDetails(formatTime(t, record.at), record.entry && formatCustomerName(t, record.entry));
   return (
     <ListRow
       title={describeAuditSubject(t, record)}

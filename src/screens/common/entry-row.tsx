@@ -5,7 +5,7 @@ import type { IsoDate } from '../../domain/date';
 import { isVoid } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { isPostDated } from '../../domain/payment';
-import { describeDispute, getEntryTitle } from '../../text/entries';
+import { describeDispute, formatCustomerName, getEntryTitle } from '../../text/entries';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -57,7 +57,7 @@ export function EntryRow({ entry, showsCustomer = false, onPress }: EntryRowProp
 
   return (
     <ListRow
-      title={showsCustomer ? entry.customerName : getEntryTitle(t, entry)}
+      title={showsCustomer ? formatCustomerName(t, entry) : getEntryTitle(t, entry)}
       subtitle={[details, ...entry.disputes.map((dispute) => describeDispute(t, dispute, currency, today))].join('\n')}
       badge={getEntryBadge(t, entry, today)}
       value={formatMoney(entry.amount, currency)}

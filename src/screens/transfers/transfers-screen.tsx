@@ -11,6 +11,7 @@ import {
   type TransferFilter,
 } from '../../books/bank/bank-queries';
 import type { TransferPayment } from '../../domain/entry';
+import { formatCustomerName } from '../../text/entries';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -44,7 +45,7 @@ function TransferRow({
   const Icon = isReconciled ? SquareCheck : Square;
   return (
     <ListRow
-      title={transfer.customerName}
+      title={formatCustomerName(t, transfer)}
       subtitle={joinDetails(
         formatRelativeDate(t, transfer.date, today),
         transfer.bankReference ?? transfer.transferReference,
@@ -55,7 +56,7 @@ function TransferRow({
         <Touchable
           role="checkbox"
           aria-checked={isReconciled}
-          aria-label={t('transfers.tick', { transfer: joinDetails(transfer.customerName, amount) })}
+          aria-label={t('transfers.tick', { transfer: joinDetails(formatCustomerName(t, transfer), amount) })}
           onPress={onToggle}
           style={styles.checkbox}
         >
