@@ -1,9 +1,11 @@
 import { bounceCheque, clearCheque, presentChequeAgain, revertCheque } from '../../../src/books/bank/cheque-commands';
 import { reconcileTransfer, unreconcileTransfer } from '../../../src/books/bank/transfer-commands';
+import { confirmBankMatches } from '../../../src/books/imports/bank-matches';
 import { MAX_DATE } from '../model/account';
+import * as bankMatchModel from '../model/bank-matches';
 import * as chequeModel from '../model/cheques';
 import * as paymentModel from '../model/payments';
-import type { Model, ModelEntry } from '../model/state';
+import { listEntries, type Model, type ModelEntry } from '../model/state';
 import {
   buildEditOptions,
   createStep,
@@ -12,6 +14,7 @@ import {
   selectDate,
   selectEntry,
   selectItem,
+  selectRow,
 } from './operation';
 
 function selectChequeEvent(
@@ -73,6 +76,27 @@ export const BANK_OPERATIONS: Record<string, Operation> = {
       return (
         transfer &&
         createStep(reconcileTransfer, paymentModel.reconcileTransfer, [{ paymentId: transfer.id }], MAX_DATE)
+      );
+    },
+  },
+  confirmBankMatches: {
+    weight: 3,
+    planStep(model, input) {
+      const payment = selectRow(
+        listEntries(model, ({ kind, method }) => kind === 'payment' && method !== 'cash'),
+        input,
+      );
+      if (!payment) return null;
+      const isCredit = payment.method === 'transfer' || selectItem([true, false], input.variantIndex);
+      const text = { narration: 'CLG', reference: null, chequeNumber: null, fingerprint: 'clg' };
+      const line = { date: selectDate(model, input), amount: -payment.amount, isCredit, ...text };
+      const { decisions } = buildEditOptions(model, input);
+      const eventDate = line.date < model.today ? line.date : model.today;
+      return createStep(
+        confirmBankMatches,
+        bankMatchModel.confirmBankMatches,
+        [[{ paymentId: payment.id, line }], decisions],
+        eventDate,
       );
     },
   },
