@@ -36,6 +36,7 @@ describe('a deposit', () => {
   test.each([
     ['seven days later, without a number', buildCredit(8, 'BY CLEARING', 'S81234567')],
     ['that is a transfer from the same customer', buildCredit(1, 'UPI/NEELA FISH STALL')],
+    ['that does not say how it was paid', buildCredit(1, 'TRANSFER FROM NEELA FISH STALL')],
     ['that is a transfer with the number in its reference', buildCredit(1, 'NEFT', '4417')],
     ['with another number', buildCredit(1, 'CLG NEELA FISH STALL', '004418')],
     ['with the number and the name of another customer', buildCredit(1, 'CLG TIDE HOTEL', '004417')],
@@ -66,6 +67,11 @@ describe('a return', () => {
 
   test('bounces the cheque in a statement that starts with the newest line', async () => {
     await bank.confirmRows(RETURN, DEPOSIT);
+    expect(await bank.listEntries()).toMatchObject(BOUNCED_ENTRIES);
+  });
+
+  test('without a number bounces the cheque of the customer whom its deposit names', async () => {
+    await bank.confirmRows(buildCredit(2, 'CLG NEELA FISH'), buildWithdrawal(3, 'CHQ RETURN'));
     expect(await bank.listEntries()).toMatchObject(BOUNCED_ENTRIES);
   });
 

@@ -24,7 +24,7 @@ const CHANNEL_WORDS: [Channel, RegExp][] = [
   ['cheque', /\b(chq[a-z]*|cheques?|(ow)?clg[a-z]*|clng|clearing|cts|micr)\b/],
 ];
 const RETURN_WORDS =
-  /\b((chq|(ow)?clg)?(ret|retd|retn|rtn|rtnd|return|returned)|rej|reject(ed)?|bounced?|dishonou?r(ed)?|unpaid|insuff[a-z]*|rev|reversal|reversed)\b/;
+  /\b((chq|(ow)?clg)?(ret|retd|retn|rtn|rtnd|return|returned)|rej|reject(ed)?|bounced?|dishonou?r(ed)?|unpaid|insuff[a-z]*|rev|rvsl|reversal|reversed)\b/;
 const FEE_WORDS = /\b(charges?|chgs?|chrgs?|fees?|[cis]?gst|penalty)\b/;
 
 /** Shorter runs of digits in a narration are dates, branch codes and the like. */
@@ -64,9 +64,9 @@ export function parseLineText(narration: string, referenceCell: string, chequeCe
     .trim();
   const channel = CHANNEL_WORDS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'unknown';
   const isReturn = RETURN_WORDS.test(words) && !FEE_WORDS.test(words);
-  const isCheque = channel === 'cheque' || (channel === 'unknown' && isReturn);
-  const chequeTexts = isCheque ? [chequeCell, referenceCell, narration] : [chequeCell];
-  const chequeNumber = isCheque || channel === 'unknown' ? findChequeNumber(chequeTexts) : null;
+  const speaksOfCheque = channel === 'cheque' || (channel === 'unknown' && isReturn);
+  const chequeTexts = speaksOfCheque ? [chequeCell, referenceCell, narration] : [chequeCell];
+  const chequeNumber = speaksOfCheque || channel === 'unknown' ? findChequeNumber(chequeTexts) : null;
 
   const cells = [referenceCell, chequeCell].filter((cell) => cell !== '');
   const isLong = (text: string): boolean => /\d{9}/.test(text);
@@ -89,8 +89,8 @@ export function canBeCheque({ channel }: LineText): boolean {
   return channel === 'cheque' || channel === 'unknown';
 }
 
-export function canBeTransfer({ channel, chequeNumber }: LineText): boolean {
-  return channel !== 'cheque' && chequeNumber === null;
+export function isCheque({ channel, chequeNumber }: LineText): boolean {
+  return channel === 'cheque' || chequeNumber !== null;
 }
 
 /** Returns a function that tells whether only one of `lines` has a key. */

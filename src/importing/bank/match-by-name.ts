@@ -30,7 +30,7 @@ export function matchByName(credits: NamedLine[], payments: BankPayment[], start
       const payer = findSolePayer(credit);
       if (!payer) continue;
       const keys = listDates(credit.date).map((date) => `${payer.id} ${date}`);
-      const payment = index(credit.amount, keys).find((candidate) => isSure(credit, candidate));
+      const payment = index.takeItem(credit.amount, keys, (candidate) => isSure(credit, candidate));
       if (payment) pairing.claimPayment(credit, { status: 'proposed', payment, basis: 'name' });
     }
   }

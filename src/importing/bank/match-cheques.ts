@@ -1,27 +1,44 @@
 import type { BankPayment } from '../../books/imports/bank-matches';
 import type { IsoDate } from '../../domain/date';
 import { createAmountIndex } from './amount-index';
-import { listPaymentKeys, type NamedLine, namesOtherCustomer } from './evidence';
+import { findSolePayer, listPaymentKeys, type NamedLine, namesOtherCustomer } from './evidence';
 import { canBeCheque } from './line-text';
 import type { Pairing } from './pairing';
+import { isChequeReturn, listDepositDates } from './reversals';
 
-/** Lists the presentations, oldest first, of the one cheque whose number `lines` quote. */
+/**
+ * Lists the presentations, oldest first, of the one cheque that `lines` are about: a deposit, or a return with its
+ * deposit if there is one. A return without a number is about the only such cheque of the customer whom they name.
+ */
 export type ChequeFinder = (lines: readonly [NamedLine, ...NamedLine[]]) => BankPayment[];
 
 export function createChequeFinder(payments: readonly BankPayment[]): ChequeFinder {
-  const index = createAmountIndex(
-    payments.filter(({ method }) => method === 'cheque'),
-    listPaymentKeys,
-  );
+  const allCheques = payments.filter(({ method }) => method === 'cheque');
+  const byNumber = createAmountIndex(allCheques, listPaymentKeys);
+  const byCustomer = createAmountIndex(allCheques, ({ customerId, expectedDate }) => [`${customerId} ${expectedDate}`]);
+
+  const findByName: ChequeFinder = (lines) => {
+    const [{ amount, date }] = lines;
+    const payer = lines.map(findSolePayer).find((customer) => customer !== undefined);
+    if (!payer || lines.some(({ chequeNumber }) => chequeNumber !== null)) return [];
+    const cheques = byCustomer.listItems(
+      amount,
+      listDepositDates(date).map((depositDate) => `${payer.id} ${depositDate}`),
+    );
+    return cheques.every(({ chequeNumber }) => chequeNumber === cheques[0]?.chequeNumber) ? cheques : [];
+  };
+
   return (lines) => {
     if (!lines.every(canBeCheque)) return [];
-    const cheques = index(
-      lines[0].amount,
-      lines.flatMap(({ keys }) => keys),
-    ).filter((cheque) => !lines.some((line) => namesOtherCustomer(line, cheque)));
+    const cheques = byNumber
+      .listItems(
+        lines[0].amount,
+        lines.flatMap(({ keys }) => keys),
+      )
+      .filter((cheque) => !lines.some((line) => namesOtherCustomer(line, cheque)));
+    if (cheques.length === 0) return isChequeReturn(lines[0]) ? findByName(lines) : [];
     // Two customers can each write cheque 000001 for a round sum.
-    const isOneCheque = cheques.every(({ customerId }) => customerId === cheques[0]?.customerId);
-    return isOneCheque ? cheques : [];
+    return cheques.every(({ customerId }) => customerId === cheques[0]?.customerId) ? cheques : [];
   };
 }
 

@@ -1,14 +1,13 @@
 import type { BankPayment } from '../../books/imports/bank-matches';
-import { addDays } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { groupBy } from '../../lib/collections';
 import { createAmountIndex } from './amount-index';
 import { isIdentifyingKey, isUnconfirmed, listPaymentKeys, type NamedLine, namesOtherCustomer } from './evidence';
-import { canBeCheque, createUniqueKeyTest } from './line-text';
+import { canBeCheque, createUniqueKeyTest, isCheque } from './line-text';
 import { matchByName } from './match-by-name';
 import { type ChequeFinder, createChequeFinder, matchChequeDeposit, matchChequeReturn } from './match-cheques';
 import { type Outcome, Pairing } from './pairing';
-import { findReversedCredits, isChequeReturn, MAX_RETURN_DAYS } from './reversals';
+import { findReversedCredits, isChequeReturn, listDepositDates } from './reversals';
 import { findStoredMatches } from './stored-matches';
 
 interface PaymentFinders {
@@ -28,7 +27,7 @@ function createTransferFinder(
     listPaymentKeys,
   );
   return (credit) => {
-    const transfers = index(
+    const transfers = index.listItems(
       credit.amount,
       credit.keys.filter((key) => isIdentifyingKey(key) && isUniqueKey(key)),
     );
@@ -39,10 +38,8 @@ function createTransferFinder(
 
 /** Leaves out the deposits that an unmatched return without a known deposit could have taken back. */
 function excludeDoubtfulDeposits(credits: NamedLine[], openReturns: NamedLine[]): NamedLine[] {
-  const index = createAmountIndex(openReturns, ({ date }) =>
-    Array.from({ length: MAX_RETURN_DAYS + 1 }, (_, dayCount) => addDays(date, -dayCount)),
-  );
-  return credits.filter((credit) => !canBeCheque(credit) || index(credit.amount, [credit.date]).length === 0);
+  const index = createAmountIndex(openReturns, ({ date }) => listDepositDates(date));
+  return credits.filter((credit) => !canBeCheque(credit) || index.listItems(credit.amount, [credit.date]).length === 0);
 }
 
 /** Decides each withdrawal that can be a return, and the credit that it takes back. */
@@ -95,8 +92,7 @@ function markOpenReturns(
       .get(line.date)
       ?.some((other) => other.chequeNumber === line.chequeNumber && other.amount > line.amount) ?? false;
   for (const line of pairing.listUndecided(returns)) {
-    const namesCheque = line.channel === 'cheque' || line.chequeNumber !== null;
-    if (origins.has(line) || chequeAmounts.has(line.amount) || (namesCheque && !isFee(line))) {
+    if (origins.has(line) || chequeAmounts.has(line.amount) || (isCheque(line) && !isFee(line))) {
       pairing.outcomes.set(line, { status: 'unmatched', payment: null });
     }
   }

@@ -1,17 +1,17 @@
-import { countDaysBetween } from '../../domain/date';
+import { addDays, countDaysBetween, type IsoDate } from '../../domain/date';
 import { normalizeReference } from '../cells/text';
 import { createAmountIndex } from './amount-index';
 import { isIdentifyingKey } from './evidence';
-import { canBeCheque, createUniqueKeyTest } from './line-text';
+import { canBeCheque, createUniqueKeyTest, isCheque } from './line-text';
 import type { StatementLine } from './read-statement';
 
 /** The longest that a bank takes to return a deposit, holidays included. */
-export const MAX_RETURN_DAYS = 10;
-/** The index key of every credit that can be a cheque. */
-const ANY_CHEQUE = '';
+const MAX_RETURN_DAYS = 10;
+const CHEQUE_KEY = /^\d{1,6}$/;
 
-function isChequeKey(key: string): boolean {
-  return /^\d{1,6}$/.test(key);
+/** Returns the dates, oldest first, on which a deposit that came back on `returnDate` can have been made. */
+export function listDepositDates(returnDate: IsoDate): IsoDate[] {
+  return Array.from({ length: MAX_RETURN_DAYS + 1 }, (_, index) => addDays(returnDate, index - MAX_RETURN_DAYS));
 }
 
 /** Whether a withdrawal says that a cheque came back. */
@@ -19,38 +19,41 @@ export function isChequeReturn(line: StatementLine): boolean {
   return !line.isCredit && line.isReturn && canBeCheque(line);
 }
 
+function listChequeKeys(credit: StatementLine): string[] {
+  const texts = canBeCheque(credit) ? [credit.chequeNumber ?? '', ...credit.references] : [];
+  return texts.map(normalizeReference).filter((key) => CHEQUE_KEY.test(key));
+}
+
 /** Returns, for each withdrawal that takes back a credit of the same statement, that credit. `lines` are oldest first. */
 export function findReversedCredits<Line extends StatementLine>(lines: readonly Line[]): Map<Line, Line> {
-  const credits = lines.filter((line) => line.isCredit);
   const withdrawals = lines.filter((line) => !line.isCredit);
   const withdrawnAmounts = new Set(withdrawals.map((line) => line.amount));
+  const credits = lines.filter((line) => line.isCredit && withdrawnAmounts.has(line.amount));
   const isUniqueKey = createUniqueKeyTest(credits);
-
-  function listIndexKeys(credit: Line): string[] {
-    const chequeKey = normalizeReference(credit.chequeNumber ?? '');
-    const keys = credit.keys.filter((key) => key === chequeKey || (isIdentifyingKey(key) && isUniqueKey(key)));
-    return canBeCheque(credit)
-      ? [...keys, ...credit.references.map(normalizeReference).filter(isChequeKey), ANY_CHEQUE]
-      : keys;
-  }
-  const index = createAmountIndex(
-    credits.filter(({ amount }) => withdrawnAmounts.has(amount)),
-    listIndexKeys,
+  const byChequeNumber = createAmountIndex(credits, listChequeKeys);
+  const byReference = createAmountIndex(credits, ({ keys }) =>
+    keys.filter((key) => isIdentifyingKey(key) && isUniqueKey(key)),
   );
+  const chequesByDate = createAmountIndex(credits.filter(isCheque), ({ date }) => [date]);
+  const reversedCredits = new Set<Line>();
+
+  function findOrigin(withdrawal: Line): Line | undefined {
+    const { amount, date, keys, chequeNumber } = withdrawal;
+    const canBeOrigin = (credit: Line): boolean =>
+      !reversedCredits.has(credit) && credit.date <= date && countDaysBetween(credit.date, date) <= MAX_RETURN_DAYS;
+    const quotedCheque = byChequeNumber.takeItem(amount, keys, canBeOrigin);
+    if (quotedCheque || !withdrawal.isReturn) return quotedCheque;
+    const quotedCredit = byReference.takeItem(amount, keys, canBeOrigin);
+    if (quotedCredit || !canBeCheque(withdrawal)) return quotedCredit;
+    const deposits = chequesByDate
+      .listItems(amount, listDepositDates(date))
+      .filter((credit) => canBeOrigin(credit) && (credit.chequeNumber === null || chequeNumber === null));
+    return deposits.length === 1 ? deposits[0] : undefined;
+  }
 
   const origins = new Map<Line, Line>();
-  const reversedCredits = new Set<Line>();
   for (const withdrawal of withdrawals) {
-    const canBeOrigin = (credit: Line): boolean =>
-      !reversedCredits.has(credit) &&
-      credit.date <= withdrawal.date &&
-      countDaysBetween(credit.date, withdrawal.date) <= MAX_RETURN_DAYS;
-    let origin = index(withdrawal.amount, withdrawal.keys).find(canBeOrigin);
-    if (!origin && isChequeReturn(withdrawal)) {
-      const deposits = index(withdrawal.amount, [ANY_CHEQUE]).filter(canBeOrigin);
-      const unnumbered = deposits.filter((credit) => credit.chequeNumber === null || withdrawal.chequeNumber === null);
-      if (unnumbered.length === 1) origin = unnumbered[0];
-    }
+    const origin = findOrigin(withdrawal);
     if (!origin) continue;
     origins.set(withdrawal, origin);
     reversedCredits.add(origin);

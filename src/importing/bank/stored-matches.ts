@@ -1,9 +1,18 @@
 import type { BankPayment } from '../../books/imports/bank-matches';
 import { normalizeReference } from '../cells/text';
-import { createAmountIndex } from './amount-index';
+import { type AmountIndex, createAmountIndex } from './amount-index';
 import { type NamedLine, namesCustomer, namesOtherCustomer } from './evidence';
 
 const LONG_NUMBER = /\d{9,}/g;
+
+type PairTest = (line: NamedLine, payment: BankPayment) => boolean;
+
+/** Several lines of one day can share a reference, or have none. The one that names the customer goes first. */
+const NAME_TESTS: PairTest[] = [namesCustomer, (line, payment) => !namesOtherCustomer(line, payment), () => true];
+
+function listReferenceKeys({ references, keys }: NamedLine): string[] {
+  return references.length === 0 ? ['', ...keys] : keys;
+}
 
 /** Version 1 stored only the line's date, and its reference on the payment. */
 function getStoredReferenceKey({ lineDate, bankReference }: BankPayment): string {
@@ -33,31 +42,32 @@ export function findStoredMatches(
   const matches = new Map<NamedLine, BankPayment>();
   const matchedPayments = new Set<BankPayment>();
 
-  function runPass(listPayments: (line: NamedLine) => BankPayment[]): void {
+  function runPass(index: AmountIndex<BankPayment>, listKeys: (line: NamedLine) => string[], test: PairTest): void {
     for (const line of lines) {
       if (matchedPayments.size === stored.length) return;
       if (matches.has(line)) continue;
-      const payment = listPayments(line).find(
-        (candidate) => !matchedPayments.has(candidate) && line.isCredit === (candidate.chequeStatus !== 'bounced'),
-      );
+      const keys = listKeys(line).map((key) => `${line.date} ${key}`);
+      const payment = index.takeItem(line.amount, keys, (candidate) => {
+        const isSameSide = line.isCredit === (candidate.chequeStatus !== 'bounced');
+        return isSameSide && !matchedPayments.has(candidate) && test(line, candidate);
+      });
       if (!payment) continue;
       matches.set(line, payment);
       matchedPayments.add(payment);
     }
   }
 
-  function listByReference(line: NamedLine): BankPayment[] {
-    const keys = line.references.length === 0 ? ['', ...line.keys] : line.keys;
-    return byReference(
-      line.amount,
-      keys.map((key) => `${line.date} ${key}`),
-    ).filter((payment) => payment.lineFingerprint === null || isOtherCopy(line, payment));
+  runPass(
+    byFingerprint,
+    ({ fingerprint }) => [fingerprint],
+    () => true,
+  );
+  for (const fitsName of NAME_TESTS) {
+    runPass(
+      byReference,
+      listReferenceKeys,
+      (line, payment) => fitsName(line, payment) && (payment.lineFingerprint === null || isOtherCopy(line, payment)),
+    );
   }
-
-  runPass((line) => byFingerprint(line.amount, [`${line.date} ${line.fingerprint}`]));
-  // Several lines of one day can share a reference, or have none. The one that names the customer goes first.
-  runPass((line) => listByReference(line).filter((payment) => namesCustomer(line, payment)));
-  runPass((line) => listByReference(line).filter((payment) => !namesOtherCustomer(line, payment)));
-  runPass(listByReference);
   return matches;
 }
