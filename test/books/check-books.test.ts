@@ -24,6 +24,7 @@ const CORRUPTIONS: Record<CheckName, string[]> = {
   cashSales: [`UPDATE entry SET openAmount = amount WHERE customerId = ${CASH_ACCOUNT_ID}`],
   waitingBills: ['DELETE FROM waitingLine'],
   chequeStatuses: [`UPDATE entry SET chequeStatus = 'pending' WHERE kind = 'payment'`],
+  bankMatches: [`INSERT INTO bankMatch (paymentId, creditDate) SELECT id, date FROM entry WHERE kind = 'sale'`],
   auditTrail: ['DROP TRIGGER audit_permanent', `DELETE FROM audit WHERE entity = 'sale'`],
   closedDays: [`UPDATE entry SET place = 'office' WHERE kind = 'payment'`],
 };

@@ -78,6 +78,9 @@ const VIOLATION_QUERIES = {
       AND (chequeStatus = 'bounced') <> (
         SELECT count(*) FROM entry WHERE parentId = cheque.id AND kind = 'bounce' AND voidReason IS NULL)`,
 
+  bankMatches: `
+    SELECT 1 FROM bankMatch JOIN entry ON entry.id = paymentId WHERE confirmedOn IS NULL AND chequeStatus IS NOT 'bounced'`,
+
   auditTrail: `
     SELECT 1 FROM entry WHERE importId IS NULL AND NOT EXISTS (
       SELECT 1 FROM audit WHERE entity = iif(kind IN ('sale', 'payment'), kind, 'adjustment') AND entityId = entry.id)`,

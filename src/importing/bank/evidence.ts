@@ -3,7 +3,7 @@
 import type { CustomerListItem } from '../../books/customers/customer-list';
 import type { BankPayment } from '../../books/imports/bank-matches';
 import { normalizeReference } from '../cells/text';
-import { isCheque, isMobileNumber } from './line-text';
+import { isChequeLine, isMobileNumber } from './line-text';
 import type { StatementLine } from './read-statement';
 
 export type Payer = Pick<CustomerListItem, 'id' | 'name'>;
@@ -52,7 +52,7 @@ export function hasOtherReference(line: StatementLine, payment: BankPayment): bo
 }
 
 export function fitsMethod(line: StatementLine, payment: BankPayment): boolean {
-  return (payment.method === 'cheque') === isCheque(line);
+  return (payment.method === 'cheque') === isChequeLine(line);
 }
 
 export function namesCustomer({ payers }: NamedLine, payment: BankPayment): boolean {

@@ -89,7 +89,7 @@ export function canBeCheque({ channel }: LineText): boolean {
   return channel === 'cheque' || channel === 'unknown';
 }
 
-export function isCheque({ channel, chequeNumber }: LineText): boolean {
+export function isChequeLine({ channel, chequeNumber }: LineText): boolean {
   return channel === 'cheque' || chequeNumber !== null;
 }
 

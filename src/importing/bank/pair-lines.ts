@@ -3,7 +3,7 @@ import type { Money } from '../../domain/money';
 import { groupBy } from '../../lib/collections';
 import { createAmountIndex } from './amount-index';
 import { isIdentifyingKey, isUnconfirmed, listPaymentKeys, type NamedLine, namesOtherCustomer } from './evidence';
-import { canBeCheque, createUniqueKeyTest, isCheque } from './line-text';
+import { canBeCheque, createUniqueKeyTest, isChequeLine } from './line-text';
 import { matchByName } from './match-by-name';
 import { type ChequeFinder, createChequeFinder, matchChequeDeposit, matchChequeReturn } from './match-cheques';
 import { type Outcome, Pairing } from './pairing';
@@ -92,7 +92,7 @@ function markOpenReturns(
       .get(line.date)
       ?.some((other) => other.chequeNumber === line.chequeNumber && other.amount > line.amount) ?? false;
   for (const line of pairing.listUndecided(returns)) {
-    if (origins.has(line) || chequeAmounts.has(line.amount) || (isCheque(line) && !isFee(line))) {
+    if (origins.has(line) || chequeAmounts.has(line.amount) || (isChequeLine(line) && !isFee(line))) {
       pairing.outcomes.set(line, { status: 'unmatched', payment: null });
     }
   }

@@ -2,7 +2,7 @@ import { addDays, countDaysBetween, type IsoDate } from '../../domain/date';
 import { normalizeReference } from '../cells/text';
 import { createAmountIndex } from './amount-index';
 import { isIdentifyingKey } from './evidence';
-import { canBeCheque, createUniqueKeyTest, isCheque } from './line-text';
+import { canBeCheque, createUniqueKeyTest, isChequeLine } from './line-text';
 import type { StatementLine } from './read-statement';
 
 /** The longest that a bank takes to return a deposit, holidays included. */
@@ -34,7 +34,7 @@ export function findReversedCredits<Line extends StatementLine>(lines: readonly 
   const byReference = createAmountIndex(credits, ({ keys }) =>
     keys.filter((key) => isIdentifyingKey(key) && isUniqueKey(key)),
   );
-  const chequesByDate = createAmountIndex(credits.filter(isCheque), ({ date }) => [date]);
+  const chequesByDate = createAmountIndex(credits.filter(isChequeLine), ({ date }) => [date]);
   const reversedCredits = new Set<Line>();
 
   function findOrigin(withdrawal: Line): Line | undefined {

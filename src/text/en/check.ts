@@ -26,6 +26,7 @@ export const CHECK_MESSAGES = {
       cashSales: 'Cash sales',
       waitingBills: 'Bills waiting for a rate',
       chequeStatuses: 'Bounced cheques',
+      bankMatches: 'Payments matched to a bank statement',
       auditTrail: 'The audit log',
       closedDays: 'Closed days',
     },
