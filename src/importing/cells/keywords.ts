@@ -22,7 +22,9 @@ export function parseMethod(cell: Cell): PaymentMethod | null {
 export function parsePlace(cell: Cell): CollectionPlace | null {
   if (splitWords(cell).includes('route')) return 'field';
   const phrase = parsePhrase(cell);
-  return hasOnlyConcepts(phrase, 'shop') ? 'office' : findOnlyValue(phrase, { field: ['field', 'line'], office: ['office'] });
+  return hasOnlyConcepts(phrase, 'shop')
+    ? 'office'
+    : findOnlyValue(phrase, { field: ['field', 'line'], office: ['office'] });
 }
 
 export function findUnit(phrase: Phrase): Unit | null {
@@ -45,7 +47,7 @@ export function parseSide(cell: Cell): Side | null {
   const phrase = parsePhrase(cell);
   if (phrase.unknownWords.length > 0) return SIDE_LETTERS.get(splitWords(cell).join()) ?? null;
   return findOnlyValue(phrase, {
-    debit: ['debit', 'withdrawal', 'udhar', 'pending', 'due', 'balance'],
+    debit: ['debit', 'withdrawal', 'udhar', 'given', 'pending', 'due', 'balance'],
     credit: ['credit', 'deposit', 'paid', 'advance', 'payable'],
   });
 }
@@ -63,7 +65,7 @@ export function parseVoucherType(cell: Cell): VoucherType | null {
     if (hasConcept(phrase, 'withdrawal')) return 'expense';
     return hasConcept(phrase, 'customer') || splitWords(cell).includes('in') ? 'receipt' : 'inOrOut';
   }
-  if (!hasConcept(phrase, 'sale', 'bill', 'udhar')) return null;
+  if (!hasConcept(phrase, 'sale', 'bill', 'udhar', 'given')) return null;
   return hasConcept(phrase, 'cash') ? 'cashSale' : 'sale';
 }
 
@@ -79,7 +81,8 @@ const OPEN_CONCEPTS: Concept[] = ['pending', 'due', 'balance', 'waiting', 'credi
 export function parseStatus(cell: Cell): Status | null {
   const phrase = parsePhrase(cell);
   if (hasConcept(phrase, 'cancelled', 'returned', 'failed')) return 'reversed';
-  if (!hasOnlyConcepts(phrase, ...STATUS_MODIFIERS, ...SETTLED_CONCEPTS, ...OPEN_CONCEPTS, 'no', 'partial')) return null;
+  if (!hasOnlyConcepts(phrase, ...STATUS_MODIFIERS, ...SETTLED_CONCEPTS, ...OPEN_CONCEPTS, 'no', 'partial'))
+    return null;
   if (hasConcept(phrase, 'partial')) return 'partial';
   if (hasConcept(phrase, 'no')) return hasConcept(phrase, 'pending', 'due', 'balance') ? null : 'open';
   if (hasConcept(phrase, ...OPEN_CONCEPTS)) return hasConcept(phrase, 'paid', 'cash', 'transfer') ? null : 'open';

@@ -132,6 +132,8 @@ function identifyTerm(
   base: Vector,
 ): Field | null {
   const named = [column.field, ...column.matches.map(({ field }) => field)].find((field) => getSign(field) === sign);
+  // A plain "Balance" is the old one only if it comes first.
+  if (named === 'oldBalance' && !hasConcept(column.header, 'old') && column.index > target.index) return null;
   if (typeof named === 'string') return named;
   const adjustment = sign > 0 ? 'charge' : 'discount';
   if (!isUnnamed(column)) return adjustment;
@@ -154,7 +156,8 @@ function identifyResult(
   if (termFields.includes('oldBalance')) {
     return hasPayment || !filterColumns(columns, ...PAID_FIELDS).some(hasFigures) ? 'balance' : 'calculated';
   }
-  if (hasPayment) return 'pending';
+  // What is left after "Cash" alone can be what was paid in another way.
+  if (hasPayment) return isUnnamed(target) && !termFields.includes('paid') ? null : 'pending';
   // Without a column of payments, a row that disagrees has been paid on, and so tests nothing.
   if (isNamedExactly(target, 'pending', 'balance')) return equation.missCount === 0 ? 'pending' : null;
   // An unnamed copy of the amount can be what was paid.

@@ -1,6 +1,7 @@
 // The arithmetic of a bill's line: gross − tare = quantity, and quantity × rate = amount.
 
 import { sumBy } from '../../lib/collections';
+import { hasConcept } from '../cells/words';
 import { type Field, PAID_FIELDS, QUANTITY_FIELDS } from '../headers/headers';
 import { findSum, isProduct, isSameQuantity, type Sign, type Vector } from './equations';
 import { confirmField, type FigureColumn, filterColumns, hasFigures, isUnnamed, mayBe } from './figures';
@@ -41,7 +42,9 @@ export function confirmProduct(columns: FigureColumn[]): void {
 }
 
 function listWeightSigns(column: FigureColumn): Sign[] {
-  if (column.field === 'tare' || mayBe(column, 'tare')) return [-1, 0];
+  if (column.field === 'tare' || hasConcept(column.header, 'less', 'tare', 'returned')) return [-1, 0];
+  // Ice can be a weight too.
+  if (column.field === 'charge') return [0, -1];
   return column.field === 'grossQuantity' ? [1, 0] : [0, 1, -1];
 }
 
@@ -50,7 +53,7 @@ export function confirmWeights(columns: FigureColumn[]): void {
   const quantity = findColumn(columns, 'quantity');
   if (!quantity) return;
   const isWeight = (column: FigureColumn): boolean =>
-    column.field === null ? !mayBe(column, ...PAID_FIELDS) : QUANTITY_FIELDS.includes(column.field);
+    column.field === null ? !mayBe(column, ...PAID_FIELDS) : [...QUANTITY_FIELDS, 'charge'].includes(column.field);
   const candidates = columns.filter((column) => column !== quantity && isWeight(column));
   const terms = candidates.map((column) => ({ values: column.values.map(Math.abs), signs: listWeightSigns(column) }));
   const signs = findSum(quantity.stated, [], terms, isSameQuantity)?.signs ?? [];

@@ -159,6 +159,12 @@ export function matchColumns(
 
   const otherDate = findColumn(columns, 'date', 'paymentDate', 'chequeDate');
   if (otherDate && !otherDate.isPinned && sheetType === 'payments') otherDate.field = 'date';
+  if (sheetType === 'expenses' && !findColumn(columns, 'category', 'categoryAmount')) {
+    const unnamed = columns.find(
+      ({ field, kind, matches }) => (field ?? 'note') === 'note' && kind === 'text' && matches.length === 0,
+    );
+    if (unnamed?.cells.some((cell) => hasConcept(parsePhrase(cell), 'charge'))) unnamed.field = 'category';
+  }
   if (listFields(sheetType).includes('customer')) {
     const ledgerName = sheetType === 'customers' ? null : context.ledgerName;
     if (!findColumn(columns, 'customer')) guessCustomerColumn(columns, ledgerName);

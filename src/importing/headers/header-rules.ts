@@ -41,7 +41,7 @@ const IGNORED: HeaderRule = {
   modifiers: 'number serial due by credit payment pending',
 };
 const SKIP_REASON: HeaderRule = { patterns: 'skipped' };
-const OWED = 'balance pending due amount total net';
+const OWED = 'balance pending due amount total net account';
 
 const RECEIVED = 'amount paid payment receipt by method';
 
@@ -78,13 +78,13 @@ const ENTRY_RULES = {
     modifiers: 'per unit amount item sale net',
   },
   amount: {
-    patterns: `subtotal, item amount, item total, line total, amount, sale, debit, udhar, purchase`,
-    ambiguous: 'gross, item, rate, credit',
+    patterns: `subtotal, item amount, item total, line total, amount, sale, credit sale, debit, udhar, purchase`,
+    ambiguous: 'given, gross, item, rate, credit, expense',
     modifiers: 'amount sale debit udhar item line gross closing',
   },
   charge: {
-    patterns: 'charge, expense',
-    ambiguous: 'commission, species',
+    patterns: 'charge',
+    ambiguous: 'expense, commission, species',
     modifiers: 'amount charge expense cost percent area crate total',
   },
   discount: {
@@ -104,7 +104,7 @@ const ENTRY_RULES = {
   paymentId: { patterns: 'payment number, receipt number', ambiguous: 'receipt', modifiers: 'customer' },
   paid: {
     patterns: 'paid, payment, receipt, advance, deposit',
-    ambiguous: 'credit',
+    ambiguous: 'credit, given',
     modifiers: 'amount paid payment total credit closing',
   },
   paidTotal: { patterns: '' },
@@ -164,7 +164,7 @@ export const HEADER_RULES = {
     },
     oldBalance: { patterns: 'old', modifiers: `${OWED} debit udhar asOf` },
     amount: {
-      patterns: 'debit, udhar, sale, bill, purchase, amount, total, net',
+      patterns: 'debit, udhar, given, sale, bill, purchase, amount, total, net',
       modifiers: 'amount total entry closing',
     },
     paid: {

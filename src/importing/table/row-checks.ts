@@ -79,8 +79,13 @@ export function createShiftCheck(table: Table): (row: SheetRow) => void {
 export function createVoucherTypeReader(table: Table): (row: SheetRow) => Exclude<VoucherType, 'inOrOut'> | null {
   const columnIndex = table.mapping.voucherType;
   if (columnIndex === undefined) return () => null;
-  const parseCell = memoize(parseVoucherType);
-  const hasReceipts = listDistinctCells(table, columnIndex).some((cell) => parseCell(cell) === 'receipt');
+  const cells = listDistinctCells(table, columnIndex);
+  const hasReceipts = cells.some((cell) => parseVoucherType(cell) === 'receipt');
+  // Beside a word for payments, "Credit" is goods given on credit.
+  const hasPayments = hasReceipts || cells.some((cell) => parseVoucherType(cell) === 'inOrOut');
+  const parseCell = memoize((cell: Cell) =>
+    hasPayments && hasOnlyConcepts(parsePhrase(cell), 'credit') ? 'sale' : parseVoucherType(cell),
+  );
   const paymentType = table.sheetType === 'expenses' || hasReceipts ? 'expense' : 'receipt';
   return (row) => {
     const voucherType = parseCell(getMergedCell(row, columnIndex));

@@ -2,13 +2,13 @@ import type { IsoDate } from '../../domain/date';
 import { type DateOrder, parseDate } from '../cells/dates';
 import type { Concept } from '../cells/lexicon';
 import { cleanText, foldText } from '../cells/text';
-import { findMonthNumber, hasConcept, hasOnlyConcepts, parsePhrase, splitWords } from '../cells/words';
+import { findMonthNumber, hasConcept, hasOnlyConcepts, parseHeader, parsePhrase, splitWords } from '../cells/words';
 import { type Cell, isFilled } from '../sheet';
 import { type Layout, listTitleRows } from './layout';
 
 const TITLE_DATE =
   /\d{4}-\d{2}-\d{2}|\d{1,2}(?:st|nd|rd|th)?[ ./-]+[^\s./,-]{1,12}[ ,./-]+\d{2,4}(?!\d)|[a-z]{3,9} \d{1,2},? \d{4}/g;
-const FINANCIAL_YEAR = /\b(20\d{2}) ?[-/] ?(?:20)?(\d{2})\b(?![-/]\d)/;
+const FINANCIAL_YEAR = /(?:\b20|\bf\W*y\W*)(\d{2}) ?[-/] ?(?:20)?(\d{2})\b(?![-/]\d)/;
 const YEAR = /\b20\d{2}\b/;
 const MONTH_AND_SHORT_YEAR = /(?:^|[^\d\s] +)([a-z]{3,9})[ '’-]+([23]\d)$/;
 
@@ -37,7 +37,7 @@ export function subtractMonths(date: IsoDate, monthCount: number): string {
 export function findFirstMonth(title: string): string | null {
   const text = foldText(title);
   const [, startYear, endYear] = FINANCIAL_YEAR.exec(text) ?? [];
-  if (Number(startYear) % 100 === Number(endYear) - 1) return `${startYear}-04`;
+  if (Number(startYear) === Number(endYear) - 1) return `20${startYear}-04`;
 
   const [, monthName = '', shortYear] = MONTH_AND_SHORT_YEAR.exec(text) ?? [];
   const year = YEAR.exec(text)?.[0] ?? (findMonthNumber(monthName) === null ? null : `20${shortYear}`);
@@ -54,7 +54,7 @@ export interface LedgerName {
   label: 'before' | 'around' | null;
 }
 
-const NAME_LABEL_CONCEPTS: Concept[] = ['customer', 'name', 'account'];
+const NAME_LABEL_CONCEPTS: Concept[] = ['customer', 'name', 'account', 'shop'];
 /** A colon, a dash between spaces, a cell boundary, or the word that joins a label to a name. */
 const LABEL_SEPARATOR = /\s*(?::-?|\t|\s[-–—]\s|\s(?:of|for|का|की|के)\s)\s*/i;
 
@@ -63,7 +63,7 @@ const PHONE_NUMBER = /[ ,(-]*(\b(ph|phone|mob|mobile)\W*)?\+?\d[\d -]{9,}\)?/gi;
 const TALLY_LABEL = /^ledger account$/i;
 
 function isNameLabel(text: string): boolean {
-  return hasOnlyConcepts(parsePhrase(text), ...NAME_LABEL_CONCEPTS);
+  return /^to$/i.test(text) || hasOnlyConcepts(parseHeader(text), ...NAME_LABEL_CONCEPTS);
 }
 
 /** A name has a word of its own, or one such as "Hotel", unlike "Sales December 2026". */
@@ -89,14 +89,15 @@ export function parseLedgerName(cells: Cell[]): LedgerName | null {
   const labelledName = parts.find((part, index) => canBeName(part) && isNameLabel(parts[index - 1] ?? ''));
   if (labelledName !== undefined) return { name: labelledName, label: 'before' };
 
-  const [text = '', nextPart = ''] = parts;
+  // What precedes a colon is a label, even an unknown one.
+  const [text = '', nextPart = ''] = parts.slice(cells.join().includes(':') ? 1 : 0);
   if (!canBeName(text)) return null;
-  const words = text.split(' ');
-  const nameWords = words.filter((word) => !isNameLabel(word));
-  return {
-    name: nameWords.join(' '),
-    label: nameWords.length < words.length || isNameLabel(nextPart) ? 'around' : null,
-  };
+  const isAccountWord = (word: string): boolean => hasOnlyConcepts(parsePhrase(word), 'account');
+  const name = text
+    .split(' ')
+    .filter((word) => !isAccountWord(word))
+    .join(' ');
+  return { name, label: name !== text || isAccountWord(nextPart) ? 'around' : null };
 }
 
 /** Returns the customer of a sheet that has no column of names. */

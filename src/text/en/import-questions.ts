@@ -40,7 +40,7 @@ export const IMPORT_QUESTIONS_MESSAGES = {
     blankCell: '“{column}” is blank. Are such bills paid?',
     assumedCustomer: 'These rows name no customer. Are they the account of {name}?',
     inheritedCustomer: 'These rows have no name. Does each belong to the name above it?',
-    assumedYear: 'The dates have no year. Is {example} {date}? If not, write the year above the columns.',
+    assumedYear: 'The dates have no year. Does “{example}” mean {date}? If not, write the year above the columns.',
     swappedDates: 'Excel may have swapped the day and the month of these dates. Which is the first one?',
     possibleHeading: 'Is “{name}” a customer? It could be a heading.',
     possibleTotal: '“{name}” is the sum of the rows above, so it could be their total. Import it anyway?',
@@ -50,8 +50,10 @@ export const IMPORT_QUESTIONS_MESSAGES = {
     balanceTiming: 'This file also has bills or payments. Are these balances from before them or after them?',
     amountMismatch: 'The sheet says {amount}, but the lines come to {total}. Which is right?',
     repeatedAmount: 'Every line of this bill shows the same amount. Is it for the whole bill, or for each line?',
-    repeatedDiscount: 'Every line of this bill shows the same discount or charge. Is it for the whole bill, or for each line?',
-    repeatedPayment: 'Every line of this bill shows the same sum paid or left. Is it for the whole bill, or for each line?',
+    repeatedDiscount:
+      'Every line of this bill shows the same discount or charge. Is it for the whole bill, or for each line?',
+    repeatedPayment:
+      'Every line of this bill shows the same sum paid or left. Is it for the whole bill, or for each line?',
     sameName: 'This name is also used by {others}. Who is {customer}?',
     samePhone: 'This phone number is also under the name {name}. Who is {customer}?',
     similarName: 'This new name looks like {others}.',
