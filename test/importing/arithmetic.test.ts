@@ -34,6 +34,8 @@ test.each([
     5970,
     2980,
   ],
+  ['a weight of ice', 'Gross,Ice,Net,Rate', '63,3,60,100', '22,2,20,150', 6000, 3000],
+  ['fish sent and returned', 'Sent Kg,Return Kg,Rate', '63,3,100', '20,,150', 6000, 3000],
   ['a tare', 'Weight,Tare,Rate', '63,3,100', '22,2,150', 6000, 3000],
   ['several weighings', 'Wt 1,Wt 2,Total Wt,Rate', '35,25,60,100', '20,,20,150', 6000, 3000],
   ['crates × their weight', 'Boxes,Kg/Box,Total Kg,Rate', '2,30,60,100', '4,5,20,150', 6000, 3000],
@@ -65,6 +67,10 @@ test.each([
 test.each([
   ['Zorvu', 'Amount,Zorvu', '6000,2500', '3000,40'],
   ['Zorvu', 'Amount,Zorvu', '6000,6000', '3000,3000'],
+  ['Zorvu', 'Amount,Zorvu', '6000,1', '3000,2'],
+  ['Zorvu', 'Amount,Zorvu', '6000,✓', '3000,'],
+  ['Zorvu', 'Amount,Zorvu', '6000,P', '3000,NP'],
+  ['Auto Expense', 'Amount,Auto Expense', '6000,150', '3000,60'],
   ['Less', 'Kg,Less,Rate', '63,3,100', '22,2,150'],
   ['Kg/Box', 'Boxes,Kg/Box,Rate', '2,25,100', '3,30,150'],
   ['Wt 2', 'Wt 1,Wt 2,Rate', '35,25,100', '20,,150'],
@@ -96,6 +102,29 @@ test('the preview says where the arithmetic has overturned a header', async () =
   expect(listPlanNotices(t, plan).map(({ title }) => title)).toEqual([
     '“Amount” read as: Rate',
     '“Rate” read as: Amount',
+  ]);
+});
+
+test.each([
+  [['Loading,,,50'], 6050],
+  [['Less: discount,,,50'], 5950],
+  [['Discount,,,-50'], 5950],
+  [['Ice,,,30.40', 'Round off,,,-0.40'], 6030],
+  [['Ice,,,30', 'Total,,,6030', 'Cash paid,,,1000'], 5030],
+])('the rows %j below a bill of 6,000 leave a debt of %d', async (lines, expected) => {
+  await testBooks.importSheet('sales', [
+    'Date,Party,Description,Kg,Rate,Amount',
+    '14/03/2026,Ravi,Zorvu,60,100,6000',
+    ...lines.map((cells) => `,,${cells}`),
+  ]);
+  expect(await testBooks.getBalances()).toEqual({ Ravi: expected });
+});
+
+test('a fish without a rate is sold for a lump sum, and ice is a charge', async () => {
+  await testBooks.importSheet('sales', ['Date,Party,Item,Amount', '14/03/2026,Ravi,Rohu,600', ',,Ice,20']);
+  expect(await testBooks.books.read(listSaleLines, 1)).toMatchObject([
+    { item: 'Rohu', unit: 'kg', rate: null },
+    { item: 'Ice', unit: null },
   ]);
 });
 

@@ -2,6 +2,7 @@ import { checkBooks } from '../../src/books/check/check-books';
 import { undoImport } from '../../src/books/imports/undo-import';
 import { editPayment } from '../../src/books/payments/payment-commands';
 import type { Answer } from '../../src/importing/plan/questions';
+import { MAX_CHANGE_COUNT } from '../../src/importing/plan/revisions';
 import { buildPayment } from '../support/test-books';
 import { createImportBooks, type ImportBooks, listQuestionCodes } from './support';
 
@@ -155,4 +156,11 @@ test("the next week's file, with the same standing amounts, is no correction", a
     questions: [],
     totals: { payment: { count: 5 } },
   });
+});
+
+test('a file that changes more entries than the limit is refused', async () => {
+  const buildRows = (amount: number) =>
+    Array.from({ length: MAX_CHANGE_COUNT + 1 }, (_, index) => `14/3/26,A${index},Ravi,Rohu,${amount}`);
+  await testBooks.importSheet('sales', [HEADER, ...buildRows(500)]);
+  await expect(testBooks.importSheet('sales', [HEADER, ...buildRows(600)])).rejects.toThrow('tooManyChanges');
 });

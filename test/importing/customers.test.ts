@@ -77,7 +77,7 @@ describe('a customer list', () => {
   });
 
   test('a last row that is the sum of the others is asked about, whatever its label', async () => {
-    const plan = await testBooks.importSheet('customers', ['Name,Balance', 'Ravi,500', 'Tara,20', 'Jumla,520']);
+    const plan = await testBooks.importSheet('customers', ['Name,Balance', 'Ravi,500', 'Tara,20', 'Zorvu,520']);
     expect(listQuestionCodes(plan)).toEqual(['possibleTotal']);
   });
 

@@ -51,6 +51,8 @@ describe('bills and payments in one sheet', () => {
     ['entryKind', 'Remarks', '800,paid 200 to Babu'],
     ['entryKind', 'Mode', '800,Cash'],
     ['entryKind', 'Note', '-800,'],
+    ['entryKind', 'Particulars', '800,Discount allowed'],
+    ['entryKind', 'Item', '800,Advance'],
     ['blankCell', 'Pending', '800,'],
   ])('%s is asked about a row whose %s leaves its payment open: %s', async (code, header, cells) => {
     const plan = await testBooks.importSheet('sales', [`Date,Party,Amount,${header}`, `14/3/26,Ravi,${cells}`]);
@@ -136,6 +138,23 @@ describe("one customer's ledger", () => {
     expect(await testBooks.getBalances()).toEqual({});
   });
 
+  test('asks about a labelled title that is the name of the business', async () => {
+    const plan = await testBooks.importSheet('sales', ['Harbour Fresh Fish - Ledger', HEADER, ...ROWS]);
+    expect(listQuestionCodes(plan)).toEqual(['assumedCustomer']);
+  });
+
+  test.each([
+    ['Opening balance:,200', 700],
+    ['"Old dues as on 01/03/2026 Rs. 1,200"', 1700],
+    ['पिछला बाकी:-200', 700],
+    ['Opening 200 Cr', 300],
+    ['Old Market Road 200', 500],
+  ])('reads the earlier balance, if any, in the title %s', async (title, expected) => {
+    const rows = ['Date,Details,Debit,Credit', '15/3/26,Cash,,300', '14/3/26,Rohu,800,'];
+    await testBooks.importSheet('sales', ['Ledger: Ravi', title, ...rows]);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: expected });
+  });
+
   test('makes no customers of its particulars when nothing names it', async () => {
     expect(listMissingFields(await suggestSheet('sales', [HEADER, ...ROWS]))).toEqual(['customer']);
   });
@@ -182,6 +201,23 @@ test('an old balance that does not follow from the day before is asked about', a
     '15/3/26,Ravi,500,100,,600',
   ]);
   expect(plan.questions).toMatchObject([{ detail: { field: 'oldBalance', stated: 500_00, calculated: 700_00 } }]);
+});
+
+test("days of the month take the title's month", async () => {
+  await testBooks.importSheet('sales', ['Sales February 2026', 'Date,Party,Amount', '4,Ravi,800', '28,Ravi,300']);
+  expect(await testBooks.listRows('entry')).toMatchObject([{ date: '2026-02-04' }, { date: '2026-02-28' }]);
+});
+
+test('in a register with the dates of clearing, an old cheque without one is pending', async () => {
+  await testBooks.importSheet('payments', [
+    'Date,Party,Against Bill,Cheque No,Amount,Cleared On',
+    '14/1/26,Ravi,88,004417,800,17/1/26',
+    '14/1/26,Tara,95,004418,300,',
+  ]);
+  expect(await testBooks.listRows('entry')).toMatchObject([
+    { amount: -800_00, chequeStatus: 'cleared', confirmedOn: '2026-01-17' },
+    { amount: -300_00, chequeStatus: 'pending' },
+  ]);
 });
 
 describe('a workbook', () => {

@@ -43,3 +43,23 @@ test('a file above the limit is refused with the limit', async () => {
   await chooseFile(new Uint8Array(16 * 1024 * 1024));
   expect(await screen.findByText(/larger than 15 MB/)).toBeOnTheScreen();
 });
+
+test('a column of figures that nothing explains holds the import until the owner names it', async () => {
+  await chooseFile(['Date,Party,Amount,Zorvu', '14/03/2026,Ravi,6000,2500']);
+  await pressControl('Continue');
+  expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
+  await pressControl(/^Zorvu/);
+  await pressControl('Not used');
+  await pressControl('Continue');
+  expect(await screen.findByText('Import 1 bill')).toBeOnTheScreen();
+});
+
+test('Continue asks about a sheet that can hold bills or payments', async () => {
+  const rows = [
+    ['Date', 'Party', 'Amount'],
+    ['14/03/2026', 'Ravi', 600],
+  ];
+  await chooseFile(buildWorkbook({ Sales: rows, Payments: rows, Zorvu: rows }));
+  await pressControl('Continue');
+  expect(await screen.findByText('Leave out')).toBeOnTheScreen();
+});

@@ -5,8 +5,8 @@ import { queryOneRow } from '../sql/query-rows';
 import type { SequenceName } from '../tables';
 
 export const MAX_SEQUENCE_NUMBER = 999_999_999_999;
-const ENTRY_KINDS = { bill: 'sale', receipt: 'payment' } as const;
-const FIELD_NAMES = { bill: 'nextBillNumber', receipt: 'nextReceiptNumber' } as const;
+export const SEQUENCE_ENTRY_KINDS = { bill: 'sale', receipt: 'payment' } as const;
+export const SEQUENCE_FIELD_NAMES = { bill: 'nextBillNumber', receipt: 'nextReceiptNumber' } as const;
 
 export async function getNextNumber({ db }: ReadContext, name: SequenceName): Promise<number> {
   const row = await db.selectFrom('sequence').select('nextNumber').where('name', '=', name).executeTakeFirstOrThrow();
@@ -24,19 +24,19 @@ export async function reserveNumbers(tx: Transaction, name: SequenceName, count 
 }
 
 /** Void entries count, since they keep their numbers. An imported number such as "A-12" does not. */
-async function getHighestUsedNumber(context: ReadContext, name: SequenceName): Promise<number> {
+export async function getHighestUsedNumber(context: ReadContext, name: SequenceName): Promise<number> {
   const row = await queryOneRow<{ number: number }>(
     context,
     `SELECT ifnull(max(CAST(number AS INTEGER)), 0) AS number FROM entry
      WHERE kind = ? AND number NOT GLOB '*[^0-9]*' AND CAST(number AS INTEGER) < ?`,
-    [ENTRY_KINDS[name], MAX_SEQUENCE_NUMBER],
+    [SEQUENCE_ENTRY_KINDS[name], MAX_SEQUENCE_NUMBER],
   );
   return row.number;
 }
 
 /** A sequence stays above every number in use, so that none is used twice. */
 export async function raiseNextNumber(tx: Transaction, name: SequenceName, nextNumber: number): Promise<void> {
-  const field = FIELD_NAMES[name];
+  const field = SEQUENCE_FIELD_NAMES[name];
   const current = await getNextNumber(tx, name);
   if (nextNumber === current) return;
   const min = (await getHighestUsedNumber(tx, name)) + 1;

@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { parsePayment } from '../../domain/payment';
+import type { CounterMethod } from '../../domain/sale-terms';
 import type { SaleLine, SaleTotals } from '../../domain/sale-total';
 import type { ProgressListener } from '../../lib/progress';
 import type { ExpenseInput } from '../expenses/expense-commands';
@@ -33,7 +34,12 @@ export interface SaleValues extends CommonValues {
   bill: Bill;
   dueDate: IsoDate | null;
   note: string | null;
+  /** Set for a cash sale, which has no customer. Its payment is no record of its own. */
+  cashMethod?: CounterMethod;
 }
+
+/** Cheques and transfers older than this are imported as cleared and reconciled, unless the sheet gives a status. */
+export const CONFIRMED_AFTER_DAYS = 30;
 
 export interface PaymentValues extends CommonValues {
   kind: 'payment';
@@ -70,6 +76,10 @@ export interface ImportContent extends Pick<ImportBatch, 'fileName' | 'sheetType
   corrections: Correction[];
   newCustomers: KnownCustomer[];
   links: PartyLink[];
+}
+
+export function isCashSale(record: RecordValues): boolean {
+  return record.kind === 'sale' && record.cashMethod !== undefined;
 }
 
 /** An opening balance's date is often a default, so it is no part of its identity. */

@@ -1,7 +1,8 @@
 // What a later version of a file changes in the books, as audited edits and voids, and how an undo takes that back.
 
+import { isCashAccount } from '../../domain/cash-sale';
 import { addDays } from '../../domain/date';
-import type { EntryColumns } from '../../domain/entry';
+import type { Entry, EntryColumns } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { normalizeName } from '../../domain/names';
 import { encodePreset } from '../../domain/presets';
@@ -10,9 +11,11 @@ import type { Transaction } from '../context';
 import { editEntry, type EditOptions } from '../corrections/edit-entry';
 import { voidEntry } from '../corrections/void-entry';
 import { getCustomer } from '../customers/customer-store';
+import { getCashPayment } from '../entries/cash-account';
 import { getActivePayment, getActiveSale, getEntry } from '../entries/entry-queries';
 import { updateEntry } from '../entries/entry-writes';
 import { requireDayNotClosed } from '../entries/guards';
+import { settleAccount } from '../entries/settle-account';
 import { editExpense, getExpense, voidExpense } from '../expenses/expense-commands';
 import { updateRow } from '../record-audit';
 import { insertSaleLines, listSaleLines } from '../sales/sale-lines';
@@ -63,6 +66,13 @@ async function writeExpense(tx: Transaction, id: number, changes: Partial<Expens
   await updateRow(tx, 'expense', { action: 'edit', before, changes, reason });
 }
 
+async function restoreEntry(tx: Transaction, entry: Entry, reason: string): Promise<void> {
+  await requireDayNotClosed(tx, entry.date);
+  const voided = isCashAccount(entry.customerId) ? [entry, await getCashPayment(tx, entry.id)] : [entry];
+  for (const before of voided) await updateEntry(tx, { action: 'edit', before, changes: { voidReason: null }, reason });
+  await settleAccount(tx, entry.customerId);
+}
+
 async function writeVersion(
   tx: Transaction,
   { table, id }: Target,
@@ -73,11 +83,7 @@ async function writeVersion(
   if (typeof columns.voidReason === 'string') return voidEntry(tx, { entryId: id, ...options });
 
   const before = await getEntry(tx, id);
-  if (columns.voidReason === null) {
-    await requireDayNotClosed(tx, before.date);
-    await updateEntry(tx, { action: 'edit', before, changes: columns, reason: options.reason });
-    return;
-  }
+  if (columns.voidReason === null) return restoreEntry(tx, before, options.reason);
   const related = lines && { before: { lines: await listSaleLines(tx, id) }, after: { lines } };
   await editEntry(tx, { before, changes: columns, related, ...options });
   if (!lines) return;

@@ -1,6 +1,6 @@
 // What an import leaves besides its entries: customers and their details, fish names, and the next numbers.
 
-import { getNextNumber, MAX_SEQUENCE_NUMBER } from '../business/sequences';
+import { getHighestUsedNumber, getNextNumber, SEQUENCE_ENTRY_KINDS, SEQUENCE_FIELD_NAMES } from '../business/sequences';
 import type { ReadContext, Transaction } from '../context';
 import { isRowReferenced } from '../sql/references';
 import type { SequenceName } from '../tables';
@@ -13,11 +13,6 @@ export interface ImportTraces {
   sequenceNames: SequenceName[];
 }
 
-const SEQUENCES = {
-  bill: { kind: 'sale', auditField: 'nextBillNumber' },
-  receipt: { kind: 'payment', auditField: 'nextReceiptNumber' },
-} as const;
-
 const IMPORTED_ITEMS = 'SELECT DISTINCT itemId FROM entry CROSS JOIN saleLine ON saleId = entry.id WHERE importId = ?';
 
 /** Call it while the import's entries exist. */
@@ -25,7 +20,7 @@ export async function findImportTraces(context: ReadContext, importId: number): 
   const items = await context.driver.query<{ itemId: number }>(IMPORTED_ITEMS, [importId]);
   const sequenceNames: SequenceName[] = [];
   for (const name of ['bill', 'receipt'] as const) {
-    const parameters = [importId, SEQUENCES[name].kind, (await getNextNumber(context, name)) - 1];
+    const parameters = [importId, SEQUENCE_ENTRY_KINDS[name], (await getNextNumber(context, name)) - 1];
     const rows = await context.driver.query(
       'SELECT 1 FROM entry WHERE importId = ? AND kind = ? AND CAST(number AS INTEGER) = ? LIMIT 1',
       parameters,
@@ -35,13 +30,15 @@ export async function findImportTraces(context: ReadContext, importId: number): 
   return { itemIds: items.map(({ itemId }) => itemId), sequenceNames };
 }
 
-/** Just above the highest number in use, and no lower than the owner last set it. */
-const LOWER_SEQUENCE = `
-  UPDATE sequence SET nextNumber = min(nextNumber, max(
-    (SELECT ifnull(max(CAST(number AS INTEGER)), 0) + 1 FROM entry
-     WHERE kind = ? AND number NOT GLOB '*[^0-9]*' AND CAST(number AS INTEGER) < ${MAX_SEQUENCE_NUMBER}),
-    ifnull((SELECT after ->> ? AS value FROM audit WHERE entity = 'business' AND value IS NOT NULL ORDER BY id DESC), 1)))
-  WHERE name = ?`;
+const LAST_SET_NUMBER = `
+  SELECT after ->> ? AS value FROM audit WHERE entity = 'business' AND value IS NOT NULL ORDER BY id DESC LIMIT 1`;
+
+/** Moves a sequence back to just above the highest number in use, but not below where the owner last set it. */
+async function lowerSequence(tx: Transaction, name: SequenceName): Promise<void> {
+  const [lastSet] = await tx.driver.query<{ value: number }>(LAST_SET_NUMBER, [SEQUENCE_FIELD_NAMES[name]]);
+  const nextNumber = Math.max((await getHighestUsedNumber(tx, name)) + 1, lastSet?.value ?? 1);
+  await tx.driver.query('UPDATE sequence SET nextNumber = min(nextNumber, ?) WHERE name = ?', [nextNumber, name]);
+}
 
 /** Blanks each field that the import set, unless an edit or another import has set it since. */
 async function blankCustomerFields({ driver }: Transaction, importId: number): Promise<void> {
@@ -80,7 +77,5 @@ export async function removeImportTraces(tx: Transaction, importId: number, trac
     customers.map(({ id }) => id),
   );
   await deleteUnreferencedRows(tx, 'item', traces.itemIds);
-  for (const name of traces.sequenceNames) {
-    await tx.driver.query(LOWER_SEQUENCE, [SEQUENCES[name].kind, SEQUENCES[name].auditField, name]);
-  }
+  for (const name of traces.sequenceNames) await lowerSequence(tx, name);
 }

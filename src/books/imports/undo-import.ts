@@ -1,3 +1,4 @@
+import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import type { IsoDate } from '../../domain/date';
 import { type Adjustment, type Entry, isVoid } from '../../domain/entry';
 import { parseReason } from '../../domain/strings';
@@ -29,6 +30,8 @@ const IMPORTED_ENTRIES = `
   SELECT id, customerId,
     EXISTS (${AUDIT_ROWS})
       OR EXISTS (SELECT 1 FROM entry child WHERE child.parentId = entry.id)
+      OR (customerId = ${CASH_ACCOUNT_ID} AND EXISTS (
+        SELECT 1 FROM entry paid JOIN audit ON entity = 'payment' AND entityId = paid.id WHERE paid.paidWithSaleId = entry.id))
       OR EXISTS (SELECT 1 FROM dispute WHERE entryId = entry.id) AS hasHistory
   FROM entry WHERE importId = ? ORDER BY id DESC`;
 

@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { AllocationPreference } from '../../domain/allocation';
+import { isCashAccount } from '../../domain/cash-sale';
 import type { ChequeStatus } from '../../domain/entry';
 import { groupBy } from '../../lib/collections';
 import { processInBatches, scaleProgress } from '../../lib/progress';
@@ -54,6 +55,7 @@ export async function writePayments(
       chequeStatus: getChequeStatus(record),
       transferReference,
       confirmedOn: record.confirmedOn,
+      paidWithSaleId: isCashAccount(customerId) && record.preferredSale ? findSaleId(record.preferredSale) : null,
       note,
       importId,
       createdAt: tx.now,

@@ -1,15 +1,46 @@
 import type { Insertable } from 'kysely';
 import { addDays, type IsoDate } from '../../domain/date';
+import { parsePayment } from '../../domain/payment';
 import type { Unit } from '../../domain/quantity';
 import { memoize } from '../../lib/memoize';
 import { processInBatches } from '../../lib/progress';
 import type { Transaction } from '../context';
+import { ensureCashAccount } from '../entries/cash-account';
 import { resolveItemId } from '../sales/sale-lines';
 import { insertRows } from '../sql/insert-rows';
 import type { Tables } from '../tables';
-import type { SaleValues, StoredRecord, WriteRequest } from './import-content';
-import { reserveBillNumbers } from './import-entries';
+import {
+  CONFIRMED_AFTER_DAYS,
+  isCashSale,
+  type PaymentValues,
+  type SaleValues,
+  type StoredRecord,
+  type WriteRequest,
+} from './import-content';
+import { getNextId, reserveBillNumbers } from './import-entries';
 import { runWithIndexRebuild } from './rebuild-indexes';
+import { writePayments } from './write-payments';
+
+async function payCashSales(tx: Transaction, importId: number, sales: StoredRecord<SaleValues>[]): Promise<void> {
+  const firstId = await getNextId(tx, 'entry');
+  const saleIds = new Map(sales.map(({ id, record }) => [record, id]));
+  const records = sales.map((sale, index): StoredRecord<PaymentValues> => {
+    const { date, amount, fingerprint, cashMethod: method = 'cash' } = sale.record;
+    const fields = parsePayment({ date, amount, method, place: 'office' });
+    const confirmedOn = method === 'cash' || date >= addDays(tx.today, -CONFIRMED_AFTER_DAYS) ? null : date;
+    const record = {
+      kind: 'payment',
+      date,
+      amount,
+      fingerprint,
+      fields,
+      confirmedOn,
+      preferredSale: sale.record,
+    } as const;
+    return { ...sale, id: firstId + index, record };
+  });
+  await writePayments(tx, { importId, records, findSaleId: (sale) => saleIds.get(sale), onProgress: undefined });
+}
 
 export async function writeSales(
   tx: Transaction,
@@ -61,5 +92,8 @@ export async function writeSales(
     await insertRows(tx, 'saleLine', lines);
   }
 
+  const cashSales = records.filter(({ record }) => isCashSale(record));
+  if (cashSales.length > 0) await ensureCashAccount(tx);
   await runWithIndexRebuild(tx, 'sales', records.length, () => processInBatches(records, writeBatch, onProgress));
+  if (cashSales.length > 0) await payCashSales(tx, importId, cashSales);
 }

@@ -97,6 +97,24 @@ export function isPaymentDescription(phrase: Phrase): boolean {
   return hasConcept(phrase, ...PAYMENT_CONCEPTS) && hasOnlyConcepts(phrase, ...PAYMENT_CONCEPTS, ...modifiers);
 }
 
+/** Whether `name` stands for whoever paid at the counter, as "Cash" and "Counter sales" do. */
+export function isCashParty(name: string): boolean {
+  const phrase = parsePhrase(name);
+  const isCounterSale = hasConcept(phrase, 'office') && hasConcept(phrase, 'sale');
+  const isPlain = hasOnlyConcepts(phrase, 'cash', 'office', 'sale', 'bill', 'customer', 'account');
+  return isPlain && (hasConcept(phrase, 'cash') || isCounterSale);
+}
+
+/** Reads the label of a bill's row that is no item or charge, as "Less: discount" and "Cash paid" are. */
+export function parseLineLabel(cell: Cell): 'discount' | 'roundOff' | 'payment' | null {
+  const phrase = parsePhrase(cell);
+  if (hasConcept(phrase, 'roundOff')) return 'roundOff';
+  if (hasConcept(phrase, 'discount', 'returned')) return 'discount';
+  if (hasConcept(phrase, 'charge', 'species')) return hasConcept(phrase, 'less') ? 'discount' : null;
+  if (hasConcept(phrase, 'paid', 'advance') || isPaymentDescription(phrase)) return 'payment';
+  return hasConcept(phrase, 'less') ? 'discount' : null;
+}
+
 /** Whether `cell` describes an entry, as "Seer 10 kg" and "By cash" do, and so is no customer's name. */
 export function isEntryDescription(cell: Cell): boolean {
   const phrase = parsePhrase(cell);

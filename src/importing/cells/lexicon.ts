@@ -84,7 +84,7 @@ export const LEXICON = {
   sale: 'sale sold bikri बिक्री विक्री বিক্রি বিক্রয় વેચાણ ବିକ୍ରି விற்பனை అమ్మకం ಮಾರಾಟ വിൽപ്പന കച്ചവടം',
   purchase: 'purchase purchased bought taken खरीद खरेदी',
   /** The trade's word for goods given on credit. */
-  udhar: 'udhar udhaar udhari kadan kadam उधार उधारी ধার ઉધાર ଉଧାର கடன் అరువు అప్పు ಉದ್ರಿ ಸಾಲ കടം',
+  udhar: 'udhar udhaar udhari kadan kadam yougave उधार उधारी ধার ઉધાર ଉଧାର கடன் అరువు అప్పు ಉದ್ರಿ ಸಾಲ കടം',
   /** Goods that the trader gave, or money that the customer did. */
   given: 'gave given diya दिया दिले দিলাম આપ્યા ଦେଲି கொடுத்தது ఇచ్చినది ಕೊಟ್ಟಿದ್ದು കൊടുത്തത്',
   debit: 'debit dr db नामे नावे பற்று പറ്റ്',
@@ -99,8 +99,8 @@ export const LEXICON = {
   payment: 'payment pay pymt pmt भुगतान पेमेंट পেমেন্ট ચુકવણી ପଇଠ చెల్లింపు ಪಾವತಿ',
   receipt: 'receipt rcpt रसीद पावती রসিদ રસીદ ରସିଦ ரசீது రసీదు ರಸೀದಿ രസീത്',
   balance: `balance bal baki baaki bakki bakaya बाकी बकाया शेष शिल्लक बैलेंस বাকি বাকী বকেয়া ব্যালেন্স બાકી સિલક ବାକି
-    ବକେୟା ବଳକା பாக்கி மீதி நிலுவை இருப்பு பேலன்ஸ் బాకీ బకాయి నిల్వ మిగిలినది మిగులు బ్యాలెన్స్ ಬಾಕಿ ಶಿಲ್ಕು ಉಳಿಕೆ
-    ಉಳಿದ ബാക്കി കുടിശ്ശിക ബാലൻസ് മിച്ചം`,
+    ବକେୟା ବଳକା பாக்கி மீதி நிலுவை இருப்பு பேலன்ஸ் బాకీ బకాయి నిల్వ మిగిలినది మిగులు బ్యాలెన్స్ ಬಾಕಿ ಶಿಲ್ಕು ಉಳಿಕೆ ಉಳಿದ
+    ബാക്കി കുടിശ്ശിക ബാലൻസ് മിച്ചം`,
   pending: `pending outstanding os unpaid remaining arrears receivable owes owed owing tocollect toreceive youllget
     youwillget left uncollected लेना येणे थकीत थकबाकी পাওনা લેવાના લેણું લેણી ପାଇବେ வரவேண்டியது రావాల్సింది ಬರಬೇಕು
     കിട്ടാനുണ്ട്`,
@@ -117,10 +117,9 @@ export const LEXICON = {
   charge: `charge chg chgs ice coolie cooli kooli labour labor loading unloading packing transport freight cartage
     auto tempo van rent fare hamali majuri bhada baraf cutting cleaning handling porter extra other misc fee cess tax
     gst cgst sgst igst vat fuel diesel petrol tea food salary wages thermocol parcel delivery carriage courier bus
-    tolai mapai bag cover toll बर्फ बरफ कुली हमाली मजदूरी मजुरी भाड़ा भाडे किराया पैकिंग पल्लेदारी तुलाई
-    ढुलाई वाहतूक বরফ কুলি মজুরি ভাড়া পরিবহন બરફ મજૂરી ભાડું પેકિંગ ବରଫ କୁଲି ମଜୁରି ଭଡ଼ା ஐஸ் கூலி வாடகை வண்டி
-    பனிக்கட்டி ஏற்றுக்கூலி ఐస్ కూలీ హమాలీ రవాణా కిరాయి మంచు ಐಸ್ ಕೂಲಿ ಹಮಾಲಿ ಬಾಡಿಗೆ ಮಂಜುಗಡ್ಡೆ ಸಾಗಣೆ ഐസ് കൂലി വാടക വണ്ടി
-    ചുമട് കയറ്റുകൂലി`,
+    tolai mapai bag cover toll बर्फ बरफ कुली हमाली मजदूरी मजुरी भाड़ा भाडे किराया पैकिंग पल्लेदारी तुलाई ढुलाई वाहतूक
+    বরফ কুলি মজুরি ভাড়া পরিবহন બરફ મજૂરી ભાડું પેકિંગ ବରଫ କୁଲି ମଜୁରି ଭଡ଼ା ஐஸ் கூலி வாடகை வண்டி பனிக்கட்டி ஏற்றுக்கூலி
+    ఐస్ కూలీ హమాలీ రవాణా కిరాయి మంచు ಐಸ್ ಕೂಲಿ ಹಮಾಲಿ ಬಾಡಿಗೆ ಮಂಜುಗಡ್ಡೆ ಸಾಗಣೆ ഐസ് കൂലി വാടക വണ്ടി ചുമട് കയറ്റുകൂലി`,
   /** What some traders add to a bill and others take off it. */
   commission: `commission comm brokerage adjustment adj tds dalali arhat arat adat कमीशन दलाली आढ़त आडत কমিশন আড়ত
     કમિશન கமிஷன் కమీషన్ ಕಮಿಷನ್ കമ്മീഷൻ`,
@@ -134,24 +133,27 @@ export const LEXICON = {
 
   method: 'method mode via through thru how तरीका माध्यम முறை రీతి രീതി',
   by: 'by',
-  cash: `cash csh nakad nagad rokad byhand नकद नगद रोख कैश নগদ ক্যাশ રોકડ રોકડા ନଗଦ ரொக்கம் నగదు ನಗದು ക്യാഷ് പണം
-    രൊക്കം`,
+  cash: `cash csh nakad nagad rokad byhand walkin नकद नगद रोख कैश নগদ ক্যাশ રોકડ રોકડા ନଗଦ ரொக்கம் నగదు ನಗದು ക്യാഷ്
+    പണം രൊക്കം`,
   cheque: `cheque check chq chk cq pdc dd demanddraft instrument चेक धनादेश চেক ચેક ଚେକ୍ செக் காசோலை చెక్కు చెక్ ಚೆಕ್
     ചെക്ക്`,
   transfer: `transfer trf upi gpay googlepay phonepe phonepay paytm bhim neft rtgs imps online netbanking card qr wire
     remittance ऑनलाइन यूपीआई অনলাইন ઓનલાઇન ஜிபே ഗൂഗിൾപേ`,
   bank: `bank drawnon sbi hdfc icici axis federal canara kotak pnb iob idbi idfc बैंक बँक ব্যাংক બેંક வங்கி బ్యాంక్
     ಬ್ಯಾಂಕ್ ബാങ്ക്`,
+  against: 'against agst',
   reference: 'reference ref utr rrn',
 
   yes: `yes y ok done full fully settled closed cleared clear realised realized passed honoured encashed credited
-    reconciled success successful completed true ✓ ✔ हाँ हां होय चुकता হ্যাঁ હા ହଁ ஆம் అవును ಹೌದು അതെ`,
+    reconciled success successful completed true ✓ ✔ clearance realisation realization ✅ ☑ √ हाँ हां होय चुकता হ্যাঁ
+    હા ହଁ ஆம் అవును ಹೌದು അതെ`,
   no: 'no n not false नहीं नाही না ના ନା இல்லை లేదు ಇಲ್ಲ ഇല്ല',
   waiting: 'waiting awaited uncleared clearing deposited presented inhand hold open sent postdated',
   partial: 'partial partially partly part half आंशिक',
   returned: 'return returned ret rtn वापसी वापस परत ফেরত પરત ଫେରସ୍ତ ரிட்டர்ன் వాపసు ವಾಪಸ್ റിട്ടേൺ മടക്കം',
-  cancelled: `bounce bounced dishonour dishonoured dishonored cancel cancelled canceled void voided बाउंस बाउन्स रद्द
-    বাউন্স বাতিল બાઉન્સ રદ ବାଉନ୍ସ ବାତିଲ பவுன்ஸ் ரத்து బౌన్స్ రద్దు ಬೌನ್ಸ್ ರದ್ದು മടങ്ങി റദ്ദാക്കി`,
+  cancelled: `bounce bounced dishonour dishonoured dishonored cancel cancelled canceled void voided insufficient
+    stopped बाउंस बाउन्स रद्द বাউন্স বাতিল બાઉન્સ રદ ବାଉନ୍ସ ବାତିଲ பவுன்ஸ் ரத்து బౌన్స్ రద్దు ಬೌನ್ಸ್ ರದ್ದು മടങ്ങി
+    റദ്ദാക്കി`,
   failed: 'failed deleted draft rejected',
   /** Entries that the importer does not make. */
   otherEntry: `creditnote debitnote contra journal estimate quotation order proforma refund writeoff writtenoff

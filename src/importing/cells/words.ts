@@ -17,7 +17,7 @@ const MIN_ABBREVIATION_LENGTH = 4;
 const MIN_STEM_LENGTH = 3;
 const MAX_SUFFIX_LENGTH = 6;
 /** A run of Latin letters, a run of the letters and marks of another script, or a symbol that stands for a word. */
-const WORD = /[a-z\u00df-\u024f\u1e00-\u1eff]+|[\u0370-\u0963\u0970-\u1dff\u3040-\ud7ff]+|[%₹✓✔]/g;
+const WORD = /[a-z\u00df-\u024f\u1e00-\u1eff]+|[\u0370-\u0963\u0970-\u1dff\u3040-\ud7ff]+|[%₹✓✔✅☑√]/g;
 const LATIN_WORD = /^[a-z]/;
 
 export function splitWords(cell: Cell): string[] {

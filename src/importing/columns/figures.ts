@@ -90,15 +90,18 @@ export function readFigureColumns(table: Table, columns: MatchedColumn[]): Figur
   });
 }
 
-function isSerialNumber({ cells, values }: FigureColumn): boolean {
+/** Among the other figures, a few small values count upwards by chance. */
+const MIN_TRAILING_SERIAL_COUNT = 6;
+
+function isSerialNumber({ cells, values, index: columnIndex }: FigureColumn, readColumns: FigureColumn[]): boolean {
+  if (cells.every((cell) => /^\d{9,}$/.test(String(cell)))) return true;
   const numbers = values.filter((value) => value !== 0);
   const isCounting = numbers.every(
     (value, index) => [0, 1].includes(value - (numbers[index - 1] ?? value)) || value === 1,
   );
-  return (
-    (isCounting && (numbers[0] === 1 || new Set(numbers).size > 1)) ||
-    cells.every((cell) => /^\d{9,}$/.test(String(cell)))
-  );
+  const distinctCount = new Set(numbers).size;
+  const isLeading = readColumns.every(({ index }) => index > columnIndex);
+  return isCounting && (isLeading ? numbers[0] === 1 || distinctCount > 1 : distinctCount >= MIN_TRAILING_SERIAL_COUNT);
 }
 
 /**
@@ -123,7 +126,7 @@ export function explainLeftovers(columns: FigureColumn[]): void {
     );
 
   for (const column of columns.filter(({ field }) => field === null).filter(hasFigures)) {
-    if (isUnnamed(column) && isSerialNumber(column)) column.field = 'ignored';
+    if (isUnnamed(column) && isSerialNumber(column, readColumns)) column.field = 'ignored';
     else if (isCalculated(column)) column.field = 'calculated';
     else column.isDoubtful = true;
   }

@@ -1,6 +1,7 @@
 // The first stage of a suggestion: fields from each column's header and values. Figures get a field here only from an
 // exact header. The arithmetic then confirms it, overturns it or supplies one.
 
+import { parseVoucherType } from '../cells/keywords';
 import { hasConcept, hasOnlyConcepts, parsePhrase } from '../cells/words';
 import {
   allowsManyColumns,
@@ -9,11 +10,12 @@ import {
   listFields,
   matchHeader,
   NUMBER_FIELDS,
+  PAID_FIELDS,
   type SheetType,
 } from '../headers/headers';
 import type { LedgerName } from '../table/titles';
 import { type ColumnProfile, isMostly } from './sample';
-import { fitsField, VALUE_ONLY_TESTS } from './value-tests';
+import { fitsField, isFlagColumn, VALUE_ONLY_TESTS } from './value-tests';
 
 export interface MatchedColumn extends ColumnProfile {
   field: Field | null;
@@ -101,6 +103,21 @@ function reassignBillColumn(columns: MatchedColumn[]): void {
   if (isLeading && findColumn(columns, 'amount', 'rate')) bill.field = 'billNumber';
 }
 
+/** Beside a quantity, "Description" is the item, unless it names the kind of each entry. */
+function reassignDetails(columns: MatchedColumn[]): void {
+  const details = findColumn(columns, 'note');
+  if (!details || details.isPinned || !hasOnlyConcepts(details.header, 'details')) return;
+  const namesKinds = details.cells.some((cell) => parseVoucherType(cell) === 'sale');
+  if (findColumn(columns, 'quantity') && !findColumn(columns, 'item') && !namesKinds) details.field = 'item';
+}
+
+function guessCategoryColumn(columns: MatchedColumn[]): void {
+  const unnamed = columns.find(
+    ({ field, kind, matches }) => (field ?? 'note') === 'note' && kind === 'text' && matches.length === 0,
+  );
+  if (unnamed?.cells.some((cell) => hasConcept(parsePhrase(cell), 'charge'))) unnamed.field = 'category';
+}
+
 /** In Tally's ledgers, "Particulars" spans a column of "To" and "By" and the column after it. */
 function movePrefixedHeaders(columns: MatchedColumn[]): void {
   for (const [index, column] of columns.entries()) {
@@ -129,7 +146,8 @@ function checkCustomerColumn(columns: MatchedColumn[], customer: MatchedColumn, 
   for (const column of columns.filter(({ field }) => field === null)) {
     const isCopy = column.cells.every((cell, index) => cell === customer.cells[index]);
     const hasSameHeader = JSON.stringify(column.header) === JSON.stringify(customer.header);
-    column.isDoubtful = !isCopy && (hasSameHeader || column.cells.some((cell) => customer.cells.includes(cell)));
+    const hasSameNames = !hasConcept(column.header, 'by') && column.cells.some((cell) => customer.cells.includes(cell));
+    column.isDoubtful ||= !isCopy && (hasSameHeader || hasSameNames);
   }
   if (customer.isPinned || isNamedExactly(customer, 'customer') || findColumn(columns, 'voucherType')) return;
   customer.isDoubtful ||= ledgerName?.label === 'before' || customer.descriptionShare >= 0.1;
@@ -156,14 +174,13 @@ export function matchColumns(
   assignMatches(sheetType, columns, (column, match) => isPartialMatch(sheetType, column, match));
   reassignSide(sheetType, columns);
   reassignBillColumn(columns);
+  reassignDetails(columns);
 
   const otherDate = findColumn(columns, 'date', 'paymentDate', 'chequeDate');
   if (otherDate && !otherDate.isPinned && sheetType === 'payments') otherDate.field = 'date';
-  if (sheetType === 'expenses' && !findColumn(columns, 'category', 'categoryAmount')) {
-    const unnamed = columns.find(
-      ({ field, kind, matches }) => (field ?? 'note') === 'note' && kind === 'text' && matches.length === 0,
-    );
-    if (unnamed?.cells.some((cell) => hasConcept(parsePhrase(cell), 'charge'))) unnamed.field = 'category';
+  if (sheetType === 'expenses' && !findColumn(columns, 'category', 'categoryAmount')) guessCategoryColumn(columns);
+  if (sheetType === 'sales' && !findColumn(columns, ...PAID_FIELDS, 'pending', 'balance', 'status')) {
+    for (const column of columns) column.isDoubtful = column.field === null && isFlagColumn(column);
   }
   if (listFields(sheetType).includes('customer')) {
     const ledgerName = sheetType === 'customers' ? null : context.ledgerName;

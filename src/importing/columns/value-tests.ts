@@ -88,6 +88,17 @@ function hasValueOf<Value>(cells: Cell[], parseKeyword: (cell: Cell) => Value, .
   return cells.some((cell) => values.includes(parseKeyword(cell)));
 }
 
+function hasOnlySides(column: ColumnProfile): boolean {
+  const { cells } = column;
+  return isSideColumn(column) && cells.every(canParse(parseSide)) && !hasValueOf(cells, parseStatus, 'settled');
+}
+
+/** Ticks, "yes" and letters such as "P" under an unknown header can mean that a bill is paid. */
+export function isFlagColumn({ cells, kind, matches }: ColumnProfile): boolean {
+  const isFlag = (cell: Cell): boolean => /^[a-z]{1,2}$/i.test(String(cell)) || parseStatus(cell) !== null;
+  return kind === 'text' && matches.length === 0 && isMostly(cells, isFlag);
+}
+
 /** The fields that values alone can show, in order of precedence. */
 export const VALUE_ONLY_TESTS: Partial<Record<Field, ValueTest>> = {
   date: ({ kind, matches }) => kind === 'date' && matches.length === 0,
@@ -99,8 +110,8 @@ export const VALUE_ONLY_TESTS: Partial<Record<Field, ValueTest>> = {
     (column.cells.every(isKeyword(parseVoucherType)) &&
       hasValueOf(column.cells, parseVoucherType, 'sale') &&
       hasValueOf(column.cells, parseVoucherType, 'receipt', 'inOrOut', 'cashSale')),
-  side: (column) => isSideColumn(column) && !hasValueOf(column.cells, parseStatus, 'settled'),
-  balanceSide: (column) => isSideColumn(column) && !hasValueOf(column.cells, parseStatus, 'settled'),
+  side: hasOnlySides,
+  balanceSide: hasOnlySides,
   status: ({ cells }) =>
     isMostly(cells, canParse(parseStatus)) &&
     cells.some((cell) => parseStatus(cell) === 'open' && !hasOnlyConcepts(parsePhrase(cell), 'no')),
@@ -108,5 +119,6 @@ export const VALUE_ONLY_TESTS: Partial<Record<Field, ValueTest>> = {
   unit: ({ cells, kind }) =>
     kind === 'text' && cells.every((cell) => hasOnlyConcepts(parsePhrase(cell), 'weight', 'crate', 'piece')),
   item: (column) => fitsField(column, 'item'),
-  note: (column) => column.kind === 'text' && column.matches.length === 0 && column.descriptionShare >= 1 / 3,
+  note: (column) =>
+    column.kind === 'text' && column.matches.length === 0 && column.descriptionShare >= 1 / 3 && !isFlagColumn(column),
 };

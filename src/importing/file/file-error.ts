@@ -4,7 +4,7 @@ import type { Translator } from '../../text/translator';
 export type FileProblem =
   | { code: 'empty' | 'notUtf8' | 'notSpreadsheet' | 'passwordProtected' | 'unreadable' | 'tooMuchText' }
   | { code: 'tooLarge' | 'tooLargeUnpacked'; maxBytes: number }
-  | { code: 'tooManyRows' | 'tooManyRecords' | 'tooManyCells' | 'tooManyMerges'; maxCount: number }
+  | { code: 'tooManyRows' | 'tooManyRecords' | 'tooManyChanges' | 'tooManyCells' | 'tooManyMerges'; maxCount: number }
   | { code: 'unbalancedQuote'; rowNumber: number };
 
 /** The refusal of a whole file. */
@@ -25,6 +25,7 @@ export function describeFileProblem(t: Translator, problem: FileProblem): string
       return t(`fileProblems.${problem.code}`, { megabytes: String(problem.maxBytes / BYTES_PER_MEGABYTE) });
     case 'tooManyRows':
     case 'tooManyRecords':
+    case 'tooManyChanges':
     case 'tooManyCells':
     case 'tooManyMerges':
       return t(`fileProblems.${problem.code}`, { count: problem.maxCount });

@@ -69,7 +69,7 @@ const ENTRY_RULES = {
   quantity: {
     patterns: 'net weight, net quantity, total weight, total quantity, weight, quantity, crate, piece',
     ambiguous: 'net, gross, total, item',
-    modifiers: 'quantity total number item sale bill',
+    modifiers: 'quantity total number item sale bill given waiting',
   },
   otherQuantity: { patterns: 'crate, piece', ambiguous: 'weight, quantity', modifiers: 'number quantity total' },
   unit: { patterns: 'unit', ambiguous: 'per' },
@@ -85,7 +85,7 @@ const ENTRY_RULES = {
   charge: {
     patterns: 'charge',
     ambiguous: 'expense, commission, species',
-    modifiers: 'amount charge expense cost percent area crate total',
+    modifiers: 'amount charge percent area crate total',
   },
   discount: {
     patterns: 'discount',
@@ -130,6 +130,7 @@ const ENTRY_RULES = {
   place: { patterns: 'field office', ambiguous: 'place', modifiers: 'paid' },
   bank: { patterns: 'bank', modifiers: 'name' },
   chequeDate: { patterns: 'cheque date' },
+  clearedDate: { patterns: 'yes date', modifiers: 'cheque bank' },
   reference: REFERENCE,
   note: NOTE,
   side: SIDE,
@@ -182,7 +183,7 @@ export const HEADER_RULES = {
   payments: {
     ...ENTRY_RULES,
     date: { ...ENTRY_RULES.date, patterns: 'payment date, receipt date, paid date, date, bill date' },
-    billNumber: { patterns: 'bill number', ambiguous: 'bill' },
+    billNumber: { patterns: 'bill number, against', ambiguous: 'bill', modifiers: 'against bill reference number' },
     item: { patterns: 'item', modifiers: 'name' },
     ...UNREAD_RULES,
   },

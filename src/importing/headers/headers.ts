@@ -12,7 +12,7 @@ const NOT_A_HEADER = /^\d|\d{5}|[;\t|]|,.*,/;
 export type SheetType = keyof typeof HEADER_RULES;
 export type Field = { [Type in SheetType]: keyof (typeof HEADER_RULES)[Type] }[SheetType];
 
-export const DATE_FIELDS: readonly Field[] = ['date', 'dueDate', 'paymentDate', 'chequeDate'];
+export const DATE_FIELDS: readonly Field[] = ['date', 'dueDate', 'paymentDate', 'chequeDate', 'clearedDate'];
 export const QUANTITY_FIELDS: readonly Field[] = ['quantity', 'grossQuantity', 'tare', 'otherQuantity'];
 export const METHOD_AMOUNT_FIELDS: readonly Field[] = ['cashAmount', 'transferAmount', 'chequeAmount'];
 export const PAID_FIELDS: readonly Field[] = ['paid', ...METHOD_AMOUNT_FIELDS];

@@ -1,5 +1,7 @@
+import { isCashSale } from '../../books/imports/import-content';
 import { BLANK_CUSTOMER_FIELDS, type PartyLink } from '../../books/imports/import-customers';
 import type { KnownCustomer } from '../../books/imports/import-queries';
+import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import { getNameKey, type Party } from '../records/party';
 import type { PartyRecord } from '../records/record';
 import type { Source } from '../records/source';
@@ -29,6 +31,25 @@ export interface CustomerMatcher extends Pick<CustomerIndex, 'findById'> {
 /** More than a sheet has rows. */
 const IDS_PER_SHEET = 2 ** 24;
 
+const EMPTY_ACCOUNT = {
+  aliases: [],
+  createdBy: null,
+  balance: 0,
+  writtenOffAmount: 0,
+  openingId: null,
+  openingDate: null,
+  openingAmount: null,
+  firstEntryDate: null,
+};
+const CASH_ACCOUNT: KnownCustomer = {
+  ...BLANK_CUSTOMER_FIELDS,
+  ...EMPTY_ACCOUNT,
+  id: CASH_ACCOUNT_ID,
+  name: '',
+  customerNumber: null,
+  creditDays: 0,
+};
+
 function hasName(customer: KnownCustomer, name: string): boolean {
   return [customer, ...customer.aliases].some((alias) => getNameKey(alias.name) === getNameKey(name));
 }
@@ -52,8 +73,7 @@ export function createCustomerMatcher(
     const isListed = record.kind === 'customer';
     return {
       ...(isListed ? record.fields : { ...BLANK_CUSTOMER_FIELDS, name, phone }),
-      ...{ aliases: [], createdBy: null, balance: 0, writtenOffAmount: 0 },
-      ...{ openingId: null, openingDate: null, openingAmount: null, firstEntryDate: null },
+      ...EMPTY_ACCOUNT,
       customerNumber: isListed ? record.customerNumber : null,
       id: -(sources.indexOf(source) * IDS_PER_SHEET + record.rows[0].rowNumber),
     };
@@ -74,6 +94,7 @@ export function createCustomerMatcher(
   const findImported = (partyKey: string): KnownCustomer | undefined => index.findById(importedParties.get(partyKey));
 
   function matchCustomer(record: PartyRecord, source: Source): KnownCustomer | null {
+    if (isCashSale(record)) return CASH_ACCOUNT;
     const { party } = record;
     const accepted = acceptedByParty.get(party.key);
     if (accepted && isAvailable(record, accepted)) return accepted;
@@ -113,6 +134,7 @@ export function createCustomerMatcher(
     customer: KnownCustomer,
     filledFields: PartyLink['filledFields'] = null,
   ): void {
+    if (customer === CASH_ACCOUNT) return;
     if (kind === 'customer') listedIds.add(customer.id);
     if (acceptedByParty.get(party.key) === customer && !filledFields) return;
     if (!index.findById(customer.id)) {

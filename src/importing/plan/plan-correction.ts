@@ -27,7 +27,7 @@ function findEarlierCustomer(planner: Planner, { existing, partyKey }: DepartedR
 }
 
 function quoteExisting(planner: Planner, existing: ExistingRecord): QuotedRecord {
-  const name = existing.category ?? planner.findById(existing.customerId)?.name ?? '';
+  const name = existing.category ?? planner.findById(existing.customerId)?.name ?? null;
   return { name, date: existing.date, amount: existing.amount };
 }
 

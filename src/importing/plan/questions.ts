@@ -9,7 +9,8 @@ import type { SheetRow } from '../sheet';
 
 /** An entry in the books, or a record of the file, as a question quotes it. */
 export interface QuotedRecord {
-  name: string;
+  /** Null for a cash sale. */
+  name: string | null;
   date: IsoDate;
   amount: Money;
 }

@@ -2,10 +2,13 @@
 
 import type { ReadContext } from '../../books/context';
 import type { RecordKind } from '../../books/import-tables';
+import { isCashSale } from '../../books/imports/import-content';
 import { type ImportedRecord, listRecordsOutside } from '../../books/imports/import-history';
 import { type ExistingRecord, listRecordsById } from '../../books/imports/import-queries';
+import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import { countDaysBetween, type IsoDate } from '../../domain/date';
 import { groupBy } from '../../lib/collections';
+import { FileError } from '../file/file-error';
 import type { ImportRecord } from '../records/record';
 import { swapDayAndMonth } from '../table/date-repairs';
 import type { History } from './history';
@@ -58,6 +61,8 @@ const ALL_LIKENESSES: Likeness[] = [
 const MAX_CANDIDATE_COUNT = 50;
 /** A corrected date can leave the range of the file's other dates. Many such rows are a period that it no longer covers. */
 const MAX_OUTLIER_COUNT = 3;
+/** Each change is a question and an audited edit, which cost far more memory and time than a new record. */
+export const MAX_CHANGE_COUNT = 2000;
 
 export function getTraits({ kind, date, fingerprint }: Pick<ImportedRecord, 'kind' | 'date' | 'fingerprint'>): Traits {
   const [, partyKey = '', amount = '', identity = ''] = /^(.*?)\|(-?\d+)(?:\|(.*))?$/.exec(fingerprint) ?? [];
@@ -135,6 +140,7 @@ export async function findRevisions(context: ReadContext, history: History, file
 
   let candidates: ImportedRecord[] = [];
   for (const batch of batches) candidates = candidates.concat(await listDepartedRecords(context, history, batch));
+  if (candidates.length > MAX_CHANGE_COUNT) throw new FileError({ code: 'tooManyChanges', maxCount: MAX_CHANGE_COUNT });
 
   const departed = new Map<ImportedRecord, DepartedRecord>();
   for (const [kind, records] of groupBy(candidates, (record) => record.kind)) {
@@ -155,7 +161,10 @@ export async function findRevisions(context: ReadContext, history: History, file
   }
 
   for (const [record, earlier] of pairRecords([...departed.keys()], history.added, ALL_LIKENESSES)) {
-    revisions.changed.set(record, departed.get(earlier) as DepartedRecord);
+    const counterpart = departed.get(earlier) as DepartedRecord;
+    // No edit turns a customer's bill into a cash sale, or the reverse.
+    if (isCashSale(record) !== (counterpart.existing?.customerId === CASH_ACCOUNT_ID)) continue;
+    revisions.changed.set(record, counterpart);
     departed.delete(earlier);
   }
   return { ...revisions, removed: [...departed.values()] };

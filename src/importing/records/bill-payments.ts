@@ -1,6 +1,7 @@
 // What a bill's own rows say has been paid on it: an amount, what is left, or only a status.
 
 import type { Money } from '../../domain/money';
+import type { CounterMethod } from '../../domain/sale-terms';
 import { sumBy } from '../../lib/collections';
 import { memoize } from '../../lib/memoize';
 import { parseMethod, parseStatus } from '../cells/keywords';
@@ -10,6 +11,7 @@ import { PAID_FIELDS } from '../headers/headers';
 import { isFilled, type SheetRow } from '../sheet';
 import { createMoneyReader, createTextReader } from '../table/columns';
 import { getCell, hasColumn, listColumns } from '../table/layout';
+import { CellError } from '../table/row-error';
 import { listDistinctCells } from '../table/table';
 import { isRepeated } from './calculate-bill';
 import type { ResolveDoubt } from './doubts';
@@ -19,10 +21,21 @@ import type { RowGroup, SaleRecord } from './record';
 import { isRoundingOf } from './sale-rows';
 import type { Source } from './source';
 
-type BillPaymentReader = (sale: SaleRecord, isCashSale: boolean, resolveDoubt: ResolveDoubt) => PaidPart[];
+type BillPaymentReader = (sale: SaleRecord, isPaidAtOnce: boolean, resolveDoubt: ResolveDoubt) => PaidPart[];
+
+const PAID_DATE_FIELDS = ['paymentDate', 'clearedDate'] as const;
 
 function sumParts(parts: PaidPart[]): Money {
   return sumBy(parts, ({ amount }) => amount);
+}
+
+/** Throws `CellError` unless `parts` is one payment of the whole bill. */
+export function getCashMethod(source: Source, sale: SaleRecord, parts: PaidPart[]): CounterMethod {
+  const [part] = parts;
+  if (parts.length > 1 || part?.amount !== sale.amount) throw new CellError('cashParty', 'customer');
+  const method =
+    part.method ?? parseMethod(getCell(source, part.row, 'method')) ?? parseMethod(getCell(source, part.row, 'status'));
+  return method === null || method === 'cash' ? 'cash' : 'transfer';
 }
 
 /** Returns a function that tells whether words mark a bill as paid in full, in a sheet with no figure for that. */
@@ -48,7 +61,7 @@ function createPaidWordsTest(source: Source): (row: SheetRow, resolveDoubt: Reso
       return status === 'settled' || ((status === null || status === 'partial') && isPaid(statusText));
     }
     if (hasPaidColumn) return false;
-    if (cleanText(getCell(source, row, 'paymentDate')) !== '') return true;
+    if (PAID_DATE_FIELDS.some((field) => cleanText(getCell(source, row, field)) !== '')) return true;
     if (marksOnlyUnpaid) return resolveDoubt({ code: 'blankCell', field: 'status' }) === 'paidBill';
     const note = readNote(row);
     const hint = readMethodText(row) ?? (note !== null && mentionsPayment(note) ? note : null);
@@ -58,7 +71,17 @@ function createPaidWordsTest(source: Source): (row: SheetRow, resolveDoubt: Reso
 
 export function createBillPaymentReader(source: Source): BillPaymentReader {
   if (
-    !hasColumn(source, ...PAID_FIELDS, 'paidTotal', 'pending', 'status', 'method', 'paymentDate', 'note', 'voucherType')
+    !hasColumn(
+      source,
+      ...PAID_FIELDS,
+      'paidTotal',
+      'pending',
+      'status',
+      'method',
+      ...PAID_DATE_FIELDS,
+      'note',
+      'voucherType',
+    )
   )
     return () => [];
   const readParts = createPaidPartsReader(source);
@@ -76,7 +99,7 @@ export function createBillPaymentReader(source: Source): BillPaymentReader {
     );
   }
 
-  return ({ rows, amount: total }, isCashSale, resolveDoubt) => {
+  return ({ rows, amount: total }, isPaidAtOnce, resolveDoubt) => {
     const [firstRow] = rows;
     const imply = (amount: Money): PaidPart[] =>
       amount > 0 ? [{ row: firstRow, amount, method: null, isImplied: true }] : [];
@@ -95,7 +118,7 @@ export function createBillPaymentReader(source: Source): BillPaymentReader {
       const isOpenQuestion =
         hasColumn(source, 'pending') && !hasPaidColumn && !isFilled(getCell(source, firstRow, 'status'));
       const isPaid =
-        isCashSale ||
+        isPaidAtOnce ||
         (isOpenQuestion
           ? resolveDoubt({ code: 'blankCell', field: 'pending' }) === 'paidBill'
           : isPaidByWords(firstRow, resolveDoubt));

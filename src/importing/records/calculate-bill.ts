@@ -4,9 +4,9 @@ import type { Bill } from '../../books/imports/import-content';
 import type { Currency } from '../../domain/currency';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { OTHER_CHARGES, UNNAMED_FISH } from '../../domain/presets';
-import { calculateSaleTotals, type SaleLine } from '../../domain/sale-total';
+import { calculateSaleTotals, parseSaleLine, type SaleLine } from '../../domain/sale-total';
 import { sumBy } from '../../lib/collections';
-import { buildAmountLine, isRoundingOf, type SaleRow } from './sale-rows';
+import { buildChargeLine, isRoundingOf, type SaleRow } from './sale-rows';
 
 export interface BillReading {
   bill: Bill;
@@ -70,7 +70,7 @@ function buildMismatchedBill(calculated: Bill, total: Money): BillReading {
   const excess = total - (subtotal - discount);
   const bill =
     excess > 0
-      ? buildBill([...lines, buildAmountLine(OTHER_CHARGES, excess)], discount)
+      ? buildBill([...lines, buildChargeLine(OTHER_CHARGES, excess)], discount)
       : buildBill(lines, subtotal - total);
   return {
     bill,
@@ -145,7 +145,7 @@ export function calculateBill(
   const hasOneFigure = rows.every((row) => !row.isCalculated && (row.amount === null || row.total === null));
   if (first.line && hasOneFigure && isRepeated(rows.map((row) => row.amount ?? row.total ?? 0))) {
     const { bill } = reconcileBill(
-      [{ ...first, line: buildAmountLine(UNNAMED_FISH, first.line.amount) }],
+      [{ ...first, line: parseSaleLine({ item: UNNAMED_FISH, unit: first.line.unit, amount: first.line.amount }) }],
       first,
       currency,
     );

@@ -4,8 +4,8 @@ import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
 import { memoize } from '../../lib/memoize';
 import { processInBatches, type ProgressListener, scaleProgress } from '../../lib/progress';
-import { isPaymentDescription } from '../cells/keywords';
-import { hasConcept, parsePhrase } from '../cells/words';
+import { isCashParty, isPaymentDescription, parseLineLabel } from '../cells/keywords';
+import { hasConcept, parseHeader, parsePhrase } from '../cells/words';
 import { type Field, PAID_FIELDS } from '../headers/headers';
 import { type Cell, isFilled, type SheetRow } from '../sheet';
 import {
@@ -15,18 +15,20 @@ import {
   createNumberReader,
   createTextReader,
   listMoneyReaders,
+  selectColumn,
 } from '../table/columns';
 import { getCell, hasBillColumns, hasColumn, listColumns } from '../table/layout';
 import { createVoucherTypeReader } from '../table/row-checks';
 import { CellError } from '../table/row-error';
-import { createBillPaymentReader } from './bill-payments';
+import { createBillPaymentReader, getCashMethod } from './bill-payments';
 import { assumeLikeliest, type EntryKind, type ResolveDoubt } from './doubts';
 import { createBillRowTest, createLenientReader, groupBillRows } from './group-bills';
 import { convertGroupError, type GroupParser, mapRows, parseGroups, type SheetRecords } from './parse-groups';
 import { createPartyReader } from './party';
-import { createPaidPartsReader, createPaymentBuilder, createRepeatedPaymentTest } from './payments';
+import { createPaidPartsReader, createPaymentBuilder, createRepeatedPaymentTest, type PaidPart } from './payments';
 import { getBalanceEffect, type PaymentRecord, type RowGroup, type SaleRecord } from './record';
 import { type BalanceRow, followBalances } from './running-balances';
+import { createLineLabelReader } from './sale-rows';
 import { createSaleParser, type EntryHeading } from './sales';
 import { applyDefault, createEntryDateReader, type Source } from './source';
 
@@ -39,7 +41,14 @@ function createEntryKindReader(source: Source): (row: SheetRow, resolveDoubt: Re
   const readVoucherText = createTextReader(source, 'voucherType');
   const getVoucherType = createVoucherTypeReader(source);
   const detailIndexes = hasColumn(source, ...PAID_FIELDS, 'side') ? [] : listColumns(source, 'item', 'note');
-  const describesPayment = memoize((cell: Cell) => isPaymentDescription(parsePhrase(cell)));
+  // A remark can mention a discount or a payment on a bill, but an item or a description names the row itself.
+  const hintReaders = detailIndexes.map((index) => {
+    const isRemark = hasConcept(parseHeader(source.headers[index] ?? ''), 'note');
+    const isHint = memoize((cell: Cell) =>
+      isRemark ? isPaymentDescription(parsePhrase(cell)) : parseLineLabel(cell) !== null,
+    );
+    return ({ cells }: SheetRow): Cell | undefined => (isHint(cells[index] ?? '') ? cells[index] : undefined);
+  });
   const allKinds: EntryKind[] = ['bill', 'paidBill', 'payment'];
 
   return (row, resolveDoubt) => {
@@ -52,7 +61,7 @@ function createEntryKindReader(source: Source): (row: SheetRow, resolveDoubt: Re
     if ((readNumber(row)?.scaled ?? 0) < 0) return askKind(getCell(source, row, amountField), ['payment']);
     if ((readAmount(row) ?? 0) < 0) return 'payment';
     if (isPriced) return 'bill';
-    const hint = readVoucherText(row) ?? detailIndexes.map((index) => row.cells[index] ?? '').find(describesPayment);
+    const hint = readVoucherText(row) ?? hintReaders.map((read) => read(row)).find(Boolean);
     return hint === undefined ? 'bill' : askKind(hint, allKinds);
   };
 }
@@ -69,22 +78,27 @@ function createEntryParser(
   const readEntryKind = createEntryKindReader(source);
   const isBillRow = createBillRowTest(source);
   const parseSale = createSaleParser(source);
+  const readLineLabel = createLineLabelReader(source);
   const readBillPayments = createBillPaymentReader(source);
   const readPaidParts = createPaidPartsReader(source);
   const buildPayment = createPaymentBuilder(source);
   const isRepeatedPayment = createRepeatedPaymentTest(source);
   const amountReaders = [createMoneyReader(source, 'total', 'debit'), createMoneyReader(source, 'amount', 'debit')];
   const discountReaders = listMoneyReaders(source, 'discount', 'debit').map(createLenientReader);
+  const isCashName = memoize(isCashParty);
   const hasBills = hasBillColumns(source);
   const hasPaidColumn = hasColumn(source, ...PAID_FIELDS);
   // A sheet of balances lists customers who neither bought nor paid that day.
   const allowsIdleRows = hasColumn(source, 'oldBalance', 'balance') || (hasBills && source.sheetType === 'payments');
 
+  function readAmountAsPaid(row: SheetRow): PaidPart {
+    return { row, amount: Math.abs(amountReaders.map((read) => read(row)).find(Boolean) ?? 0), method: null };
+  }
+
   function parsePayments(heading: EntryHeading, resolveDoubt: ResolveDoubt): PaymentRecord[] {
     const row = heading.rows[0];
     const parts = heading.rows.length === 1 ? readPaidParts(row) : heading.rows.flatMap(readPaidParts);
-    const amount = parts.length > 0 ? 0 : Math.abs(amountReaders.map((read) => read(row)).find(Boolean) ?? 0);
-    if (amount > 0) parts.push({ row, amount, method: null });
+    if (parts.length === 0 && readAmountAsPaid(row).amount > 0) parts.push(readAmountAsPaid(row));
 
     const discount = sumBy(discountReaders, (read) => Math.abs(read(row) ?? 0));
     if (parts.length === 0 && discount > 0) throw new CellError('discountWithoutBill', 'discount');
@@ -114,27 +128,49 @@ function createEntryParser(
     const kind = hasBills && lineRows.length > 0 ? readEntryKind(row, resolveDoubt) : 'payment';
     const date = (kind === 'payment' ? readPaymentDate(row) : null) ?? readDate(row);
     const heading = { rows, date, party: readParty(row) };
+    const isCash = isCashName(heading.party.name);
+    if (kind === 'payment' && isCash) throw new CellError('cashParty', 'customer');
     if (kind === 'payment') return parsePayments(heading, resolveDoubt);
 
     // A further line need not repeat the date, but one that it has must be valid.
     if (rows.length > 1) mapRows(rows, (line) => isFilled(getCell(source, line, 'date')) && readDate(line));
-    const sale = parseSale(heading, lineRows, resolveDoubt);
-    const parts = readBillPayments(sale, kind === 'paidBill', resolveDoubt);
+    const paymentRows = lineRows.filter((line) => line !== row && readLineLabel(line) === 'payment');
+    const sale = parseSale(
+      heading,
+      lineRows.filter((line) => !paymentRows.includes(line)),
+      resolveDoubt,
+    );
+    const parts =
+      paymentRows.length > 0
+        ? mapRows(paymentRows, readAmountAsPaid)
+        : readBillPayments(sale, isCash || kind === 'paidBill', resolveDoubt);
+    if (isCash) return [{ ...sale, cashMethod: getCashMethod(source, sale, parts) }];
     if (parts.length === 0) return [sale];
     return [sale, ...parts.map((part) => buildPayment(heading, part, resolveDoubt, sale))];
   };
 }
 
 /** Returns a reader of what a group of rows states about its customer's balance, and does to it. */
-function createBalanceRowReader(source: Source, parseEntries: GroupParser): (rows: RowGroup) => BalanceRow | null {
+function createBalanceRowReader(source: Source, parseEntries: GroupParser): (rows: RowGroup) => BalanceRow[] {
   const readLeniently = (field: Field): ColumnReader<Money> =>
     createLenientReader(createMoneyReader(source, field, 'debit'));
   const readParty = createLenientReader(createPartyReader(source));
   const readDate = createLenientReader(createEntryDateReader(source));
   const readPaidParts = createLenientReader(createPaidPartsReader(source));
+  const isCashName = memoize(isCashParty);
   const readOldBalance = readLeniently('oldBalance');
   const readBalance = readLeniently('balance');
   const openingReaders = [readOldBalance, ...(['amount', 'total', 'pending'] as const).map(readLeniently)];
+
+  const readCellAsBalance = createLenientReader(
+    createMoneyReader(selectColumn(source, 'oldBalance', 0), 'oldBalance', 'debit'),
+  );
+
+  /** A column of balances gives the same figure. */
+  function readHeadingBalance({ rowNumber }: SheetRow): Money | null {
+    const cell = hasColumn(source, 'oldBalance', 'balance') ? undefined : source.headingBalances.get(rowNumber);
+    return cell === undefined ? null : readCellAsBalance({ rowNumber, cells: [cell] });
+  }
 
   function getMovement(rows: RowGroup): Money | null {
     try {
@@ -148,18 +184,21 @@ function createBalanceRowReader(source: Source, parseEntries: GroupParser): (row
   return (rows) => {
     const row = rows[0];
     const party = readParty(row);
-    if (!party) return null;
+    if (!party || isCashName(party.name)) return [];
     const after =
       rows
         .map(readBalance)
         .filter((balance) => balance !== null)
         .at(-1) ?? null;
     const common = { row, partyKey: party.key, date: readDate(row), after };
-    if (!source.openingRowNumbers.has(row.rowNumber))
-      return { ...common, before: readOldBalance(row), movement: getMovement(rows) };
+    if (!source.openingRowNumbers.has(row.rowNumber)) {
+      const entry = { ...common, before: readOldBalance(row), movement: getMovement(rows) };
+      const before = readHeadingBalance(row);
+      return before === null ? [entry] : [{ ...common, date: null, before, movement: 0 }, entry];
+    }
     const [advance] = readPaidParts(row) ?? [];
     const before = advance ? -advance.amount : (openingReaders.map((read) => read(row)).find(Boolean) ?? null);
-    return { ...common, before, movement: 0 };
+    return [{ ...common, before, movement: 0 }];
   };
 }
 
@@ -176,10 +215,10 @@ export async function parseEntrySheet(source: Source, onProgress?: ProgressListe
   const omitsBills = source.sheetType === 'payments' && hasBillColumns(source);
 
   const balanceRows: BalanceRow[] = [];
-  if (!omitsBills && (hasColumn(source, 'oldBalance', 'balance') || source.openingRowNumbers.size > 0)) {
+  const hasOpenings = source.openingRowNumbers.size + source.headingBalances.size > 0;
+  if (!omitsBills && (hasColumn(source, 'oldBalance', 'balance') || hasOpenings)) {
     const readBalanceRow = createBalanceRowReader(source, parseEntries);
-    const appendBatch = (batch: RowGroup[]): void =>
-      void balanceRows.push(...batch.flatMap((rows) => readBalanceRow(rows) ?? []));
+    const appendBatch = (batch: RowGroup[]): void => void balanceRows.push(...batch.flatMap(readBalanceRow));
     await processInBatches(groups, appendBatch, scaleProgress(onProgress, 0.2, 0.4));
   }
   const { openings, closings } = followBalances(source, balanceRows);

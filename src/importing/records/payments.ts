@@ -1,3 +1,4 @@
+import { CONFIRMED_AFTER_DAYS } from '../../books/imports/import-content';
 import { addDays, getLaterDate, requirePastOrToday } from '../../domain/date';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
@@ -24,8 +25,6 @@ import type { PaymentRecord, SaleRecord } from './record';
 import type { EntryHeading } from './sales';
 import { applyDefault, type Source } from './source';
 
-/** Cheques and transfers older than this are imported as cleared and reconciled, unless the sheet gives a status. */
-export const CONFIRMED_AFTER_DAYS = 30;
 /** The last part of the fingerprint of a payment that a bill's pending amount or status implies. */
 const IMPLIED_IDENTITY = 'implied';
 
@@ -79,6 +78,7 @@ export function createPaymentBuilder(source: Source): PaymentBuilder {
   const readChequeNumber = createIdentifierReader(source, 'chequeNumber');
   const readBank = createTextReader(source, 'bank');
   const readChequeDate = createDateReader(source, 'chequeDate');
+  const readClearedDate = createDateReader(source, 'clearedDate');
   const readReference = createIdentifierReader(source, 'reference');
   const readNote = createTextReader(source, 'note');
   const readItem = createTextReader(source, 'item');
@@ -118,7 +118,9 @@ export function createPaymentBuilder(source: Source): PaymentBuilder {
 
   /** Returns whether the sheet says that the money has arrived, or null if it does not say. */
   function readIsSettled(row: SheetRow, method: PaymentMethod, resolveDoubt: ResolveDoubt): boolean | null {
+    if (readClearedDate(row) !== null) return true;
     const text = readStatusText(row);
+    if (text === null && method === 'cheque' && hasColumn(source, 'clearedDate')) return false;
     const status = findStatus(text) ?? (method === 'cash' ? null : findStatus(readNote(row)));
     if (text === null) return status === null || status === 'settled' ? null : false;
     if (method === 'cash' && (status === null || status === 'open')) resolveDoubt({ code: 'marked', text });
@@ -148,7 +150,7 @@ export function createPaymentBuilder(source: Source): PaymentBuilder {
       note: readNote(row),
     });
 
-    const effectiveDate = getLaterDate(date, fields.chequeDate ?? date);
+    const effectiveDate = getLaterDate(getLaterDate(date, fields.chequeDate ?? date), readClearedDate(row) ?? date);
     // In a bill's row, the status is the bill's.
     const isSettled = (paidSale ? null : readIsSettled(row, method, resolveDoubt)) ?? effectiveDate < oldestPendingDate;
     // A row marked as bounced stays pending, because only a pending cheque can be bounced.

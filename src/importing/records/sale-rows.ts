@@ -12,12 +12,13 @@ import { QUANTITY_DECIMALS, requireQuantity, type Thousandths, type Unit } from 
 import { calculateLineAmount, parseSaleLine, type SaleLine } from '../../domain/sale-total';
 import { RuleError } from '../../domain/violation';
 import { sumBy } from '../../lib/collections';
-import { findUnit, parseUnit } from '../cells/keywords';
+import { memoize } from '../../lib/memoize';
+import { findUnit, parseLineLabel, parseUnit } from '../cells/keywords';
 import { isPercentage, type ParsedNumber } from '../cells/numbers';
 import { cleanText } from '../cells/text';
-import { parseHeader, parsePhrase } from '../cells/words';
+import { hasConcept, parseHeader, parsePhrase } from '../cells/words';
 import type { Field } from '../headers/headers';
-import type { SheetRow } from '../sheet';
+import { isFilled, type SheetRow } from '../sheet';
 import {
   createKeywordReader,
   createMoneyReader,
@@ -44,6 +45,15 @@ export interface SaleRow {
   roundOff: Money;
 }
 
+const EMPTY_ROW: SaleRow = {
+  line: null,
+  isCalculated: false,
+  amount: null,
+  total: null,
+  charges: [],
+  discount: 0,
+  roundOff: 0,
+};
 const PERCENT_DECIMALS = 3;
 
 /** Returns a reader for each charge or discount column. A percentage is one of `lineAmount`. */
@@ -135,8 +145,23 @@ function createMissingFigureError(
   return isBlank ? new CellError('empty', field) : new RuleError({ code: 'notPositive' }, field);
 }
 
+/** Returns a function that tells whether a row's item takes something off its bill, or pays it. */
+export function createLineLabelReader(source: Source): (row: SheetRow) => ReturnType<typeof parseLineLabel> {
+  const parseLabel = memoize(parseLineLabel);
+  return (row) => {
+    const label = parseLabel(getCell(source, row, 'item'));
+    return label === 'payment' && isFilled(getCell(source, row, 'rate')) ? null : label;
+  };
+}
+
 export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoubt: ResolveDoubt) => SaleRow {
   const readItem = createTextReader(source, 'item');
+  const readLineLabel = createLineLabelReader(source);
+  const isCharge = memoize(
+    (item: string) =>
+      hasConcept(parsePhrase(item), 'charge', 'commission', 'expense') &&
+      !hasConcept(parsePhrase(item), 'species', 'item'),
+  );
   const readNetQuantity = createNetQuantityReader(source);
   const otherQuantityReaders = listQuantityReaders(source, 'otherQuantity');
   const readUnit = createKeywordReader(source, 'unit', parseUnit);
@@ -161,7 +186,7 @@ export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoub
       const name = chargeNames[index] ?? '';
       return amount === 0
         ? []
-        : buildAmountLine(name === '' ? OTHER_CHARGES : name, requirePositiveAmount(amount, 'charge'));
+        : buildChargeLine(name === '' ? OTHER_CHARGES : name, requirePositiveAmount(amount, 'charge'));
     });
   }
 
@@ -186,6 +211,11 @@ export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoub
     const total = readTotal(row);
     const quantity = chooseQuantity(row, readNetQuantity(row, resolveDoubt), statedRate?.scaled ?? 0, amount ?? total);
     const rateUnit = parseUnitLabel(statedRate, 'rate');
+    const label = readLineLabel(row);
+    if (label === 'discount' || label === 'roundOff') {
+      const figure = amount ?? total ?? calculateLineAmount(quantity?.thousandths ?? 0, statedRate?.scaled ?? 0);
+      return { ...EMPTY_ROW, [label]: label === 'discount' ? Math.abs(figure) : figure };
+    }
     if (amount !== null) requirePositiveAmount(amount, 'amount');
     if (total !== null) requirePositiveAmount(total, 'total');
     if (statedRate?.isRounded && (amount ?? total) === null) {
@@ -209,7 +239,8 @@ export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoub
         weighings: quantity.weighings,
       });
     } else if (lineAmount !== 0) {
-      line = buildAmountLine(item, lineAmount);
+      const unit = isCharge(item) ? null : (quantity?.unit ?? source.options.unit);
+      line = parseSaleLine({ item, unit, amount: lineAmount });
     }
     // A total alone already has any percentage in it.
     const percentBase = isCalculated || amount !== null ? (line?.amount ?? 0) : 0;
@@ -219,7 +250,7 @@ export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoub
   };
 }
 
-export function buildAmountLine(item: string, amount: Money): SaleLine {
+export function buildChargeLine(item: string, amount: Money): SaleLine {
   return parseSaleLine({ item, unit: null, amount });
 }
 

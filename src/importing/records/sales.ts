@@ -5,6 +5,7 @@ import { isPercentage } from '../cells/numbers';
 import type { SheetRow } from '../sheet';
 import { createDateReader, createIdentifierReader, createTextReader } from '../table/columns';
 import { getHeader, listColumns } from '../table/layout';
+import { CellError } from '../table/row-error';
 import { listDistinctCells } from '../table/table';
 import { type BillContext, calculateBill } from './calculate-bill';
 import type { ResolveDoubt } from './doubts';
@@ -46,6 +47,9 @@ export function createSaleParser(
       if (dueDate !== null) requireOnOrAfter(dueDate, date, 'dueDate');
       return parseSaleRow(row, resolveDoubt);
     });
+
+    if (saleRows.every(({ line, charges }) => !line && charges.length === 0))
+      throw new CellError('discountWithoutBill', 'item');
 
     const { bill: statedBill, ambiguity } = calculateBill(saleRows, context);
     const answer =

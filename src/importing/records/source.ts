@@ -7,7 +7,7 @@ import { getCountryDateOrder } from '../cells/dates';
 import type { SheetRow } from '../sheet';
 import { decideColumnFormats, type FormatAssumption } from '../table/column-formats';
 import { createDateReader, type TypedTable } from '../table/columns';
-import { decideYear, restoreSwappedDates } from '../table/date-repairs';
+import { completeDaysOfMonth, decideYear, restoreSwappedDates } from '../table/date-repairs';
 import { inheritAreas, inheritCustomers, inheritDates } from '../table/inherited-cells';
 import type { Layout } from '../table/layout';
 import { createShiftCheck } from '../table/row-checks';
@@ -46,7 +46,8 @@ export async function createSource(
   const dateOrder = getCountryDateOrder(business.country);
   if (sheetType === 'customers') inheritAreas(table);
   else if (sheetType !== 'bank') inheritDates(table, dateOrder);
-  if (sheetType === 'sales' || sheetType === 'payments') inheritCustomers(table);
+  if (sheetType === 'sales' || sheetType === 'payments') inheritCustomers(table, business.name);
+  completeDaysOfMonth(table);
   decideYear(table, dateOrder, today);
   restoreSwappedDates(table);
 

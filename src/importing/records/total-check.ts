@@ -75,7 +75,11 @@ export function checkTotal(source: Source, { records, errors }: SheetRecords): T
   // The last total row is a grand total or one more subtotal, and it adds up either the raw column or the bills.
   const sheetTotals = [lastTotal, sumBy(totals, Number)];
   const billTotal = sumBy(records, ({ kind, amount }) => (kind === 'sale' ? amount : 0));
-  const readTotals = [sumBy(source.dataRows, readAmount) - errorAmount, ...(billTotal > 0 ? [billTotal] : [])];
+  const rowsAbove = source.dataRows.filter(({ rowNumber }) => rowNumber < (source.totalRows.at(-1)?.rowNumber ?? 0));
+  const columnTotals = [source.dataRows, rowsAbove].flatMap((rows) =>
+    rows.length > 0 ? sumBy(rows, readAmount) - errorAmount : [],
+  );
+  const readTotals = [...columnTotals, ...(billTotal > 0 ? [billTotal] : [])];
   const checks = sheetTotals
     .flatMap((sheetTotal) => readTotals.map((readTotal) => ({ sheetTotal, difference: sheetTotal - readTotal })))
     .map((check) => ({ ...check, isExplained: check.difference === errorAmount }))

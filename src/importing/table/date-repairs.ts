@@ -2,15 +2,31 @@ import { countDaysBetween, type IsoDate } from '../../domain/date';
 import { sumBy } from '../../lib/collections';
 import { memoize } from '../../lib/memoize';
 import { type DateOrder, detectDateOrder, isDateWithoutYear, parseDate, parseInEitherOrder } from '../cells/dates';
+import { foldText } from '../cells/text';
 import { DATE_FIELDS } from '../headers/headers';
 import { type Cell, overrideCell, type SheetRow } from '../sheet';
 import { getInheritedCell, listColumns } from './layout';
 import { addDoubt, listDistinctCells, type RowDoubt, type Table } from './table';
-import { findFirstMonth, listTitleDates, listTitles, subtractMonths } from './titles';
+import { findFirstMonth, findTitlePeriod, listTitleDates, listTitles, subtractMonths } from './titles';
 
 const WORKBOOK_DATE = /^(\d{4})-(\d{2})-(\d{2})$/;
 /** Fewer dates can share their day of the month by chance. */
 const MIN_MONTHLY_DATE_COUNT = 3;
+
+/** A month's sheet can have only the day in its date column, and the month in its title. */
+export function completeDaysOfMonth(table: Table): void {
+  const columnIndex = table.mapping.date;
+  const [month, otherMonth] = new Set(
+    listTitles(table)
+      .map(findTitlePeriod)
+      .filter((period) => period?.includes('-')),
+  );
+  if (columnIndex === undefined || month === undefined || otherMonth !== undefined) return;
+  table.dataRows = table.dataRows.map((row) => {
+    const day = foldText(getInheritedCell(table, row, 'date'));
+    return /^\d\d?$/.test(day) ? overrideCell(row, columnIndex, `${month}-${day.padStart(2, '0')}`) : row;
+  });
+}
 
 /**
  * Decides the year of dates that have none: from the titles and headings, else from the column's other dates. Failing

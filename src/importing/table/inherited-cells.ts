@@ -1,5 +1,6 @@
 // A trader writes a date, a name or a route once, as a title, a heading or on the first of its rows.
 
+import { normalizeName } from '../../domain/names';
 import { memoize } from '../../lib/memoize';
 import { type DateOrder, isDateCell, isWrittenDate } from '../cells/dates';
 import { isNumberCell } from '../cells/numbers';
@@ -7,9 +8,9 @@ import { cleanText } from '../cells/text';
 import { hasConcept, parsePhrase } from '../cells/words';
 import type { Field } from '../headers/headers';
 import { type Cell, getMergedCell, isFilled, overrideCell, type SheetRow } from '../sheet';
-import { buildMapping, getCell, getInheritedCell, hasColumn } from './layout';
+import { buildMapping, getCell, getInheritedCell, hasColumn, listTitleRows } from './layout';
 import { addDoubt, type RowDoubt, type Table } from './table';
-import { findLedgerName, listTitleDates, parseLedgerName } from './titles';
+import { findLedgerName, findOpeningAmount, type LedgerName, listTitleDates, parseLedgerName } from './titles';
 
 /** A row that lacks one of these, unlike the dated row above it, is a detail of that entry and no entry itself. */
 const ENTRY_FIELDS: Field[] = ['customer', 'category', 'billNumber', 'voucherType'];
@@ -92,14 +93,24 @@ export function inheritDates(table: Table, order: DateOrder): void {
 }
 
 /** In a sheet without a column of names, gives each row the customer whom the nearest heading or the title names. */
-function inheritLedgerNames(table: Table): void {
+function inheritLedgerNames(table: Table, businessName: string): void {
   let ledger = findLedgerName(table);
+  let balance = listTitleRows(table).flatMap(({ cells }) => findOpeningAmount(cells) ?? [])[0] ?? null;
   const customerIndex = ensureColumn(table, 'customer');
-  const getDoubt = memoize((name: string): RowDoubt => ({ code: 'assumedCustomer', name }));
+  const getDoubt = memoize(({ name, label }: LedgerName): RowDoubt | null =>
+    label === null || normalizeName(name) === normalizeName(businessName) ? { code: 'assumedCustomer', name } : null,
+  );
   table.dataRows = listRowsInOrder(table).flatMap(({ row, role }) => {
-    if (role === 'caption') ledger = parseLedgerName(row.cells) ?? ledger;
+    if (role === 'caption') {
+      const heading = parseLedgerName(row.cells) ?? ledger;
+      balance = findOpeningAmount(row.cells) ?? (heading?.name === ledger?.name ? balance : null);
+      ledger = heading;
+    }
     if (role !== 'data') return [];
-    if (ledger?.label === null) addDoubt(table, row, getDoubt(ledger.name));
+    if (balance !== null) table.headingBalances.set(row.rowNumber, balance);
+    balance = null;
+    const doubt = ledger && getDoubt(ledger);
+    if (doubt) addDoubt(table, row, doubt);
     return overrideCell(row, customerIndex, ledger?.name ?? '');
   });
 }
@@ -125,9 +136,9 @@ function inheritColumnNames(table: Table, customerIndex: number): void {
   });
 }
 
-export function inheritCustomers(table: Table): void {
+export function inheritCustomers(table: Table, businessName = ''): void {
   if (table.mapping.customer !== undefined) inheritColumnNames(table, table.mapping.customer);
-  else if (!hasColumn(table, 'phone')) inheritLedgerNames(table);
+  else if (!hasColumn(table, 'phone')) inheritLedgerNames(table, businessName);
 }
 
 /**

@@ -15,6 +15,7 @@ export type CellProblem =
   | 'otherVoucherType'
   | 'partsMismatch'
   | 'extraCells'
+  | 'cashParty'
   | 'discountWithoutBill';
 
 export class CellError extends Error {

@@ -25,6 +25,8 @@ export interface Table extends Layout {
   totalRows: SheetRow[];
   /** The data rows that state a customer's earlier balance. */
   openingRowNumbers: Set<number>;
+  /** The earlier balances that titles and headings state, by the number of the data row that follows each. */
+  headingBalances: Map<number, Cell>;
   /** Headings, footers and balances that belong to no customer. */
   captionRows: SheetRow[];
   /** The data rows that take their date from above. */
@@ -187,6 +189,7 @@ export function createTable(layout: Layout): { table: Table; appendRows: (rows: 
     dataRows: [],
     totalRows: [],
     openingRowNumbers: new Set(),
+    headingBalances: new Map(),
     captionRows: [],
     inheritedDateRows: [],
     swappedDateRows: [],

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../domain/date';
-import { type DateOrder, parseDate } from '../cells/dates';
+import { type DateOrder, isWrittenDate, parseDate } from '../cells/dates';
 import type { Concept } from '../cells/lexicon';
 import { cleanText, foldText } from '../cells/text';
 import { findMonthNumber, hasConcept, hasOnlyConcepts, parseHeader, parsePhrase, splitWords } from '../cells/words';
@@ -33,19 +33,44 @@ export function subtractMonths(date: IsoDate, monthCount: number): string {
   return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
 }
 
-/** Returns the first of the twelve months that a title such as "Sales December 2026" or "2026-27" stands for. */
-export function findFirstMonth(title: string): string | null {
+/** Returns the YYYY or YYYY-MM of a title such as "Sales 2026" or "Sales Dec 26". */
+export function findTitlePeriod(title: string): string | null {
   const text = foldText(title);
-  const [, startYear, endYear] = FINANCIAL_YEAR.exec(text) ?? [];
-  if (Number(startYear) === Number(endYear) - 1) return `20${startYear}-04`;
-
   const [, monthName = '', shortYear] = MONTH_AND_SHORT_YEAR.exec(text) ?? [];
   const year = YEAR.exec(text)?.[0] ?? (findMonthNumber(monthName) === null ? null : `20${shortYear}`);
   if (year === null) return null;
   const month = splitWords(text.split(year)[0] ?? '')
     .flatMap((word) => findMonthNumber(word) ?? [])
     .at(-1);
-  return month === undefined ? `${year}-01` : subtractMonths(`${year}-${String(month).padStart(2, '0')}`, 8);
+  return month === undefined ? year : `${year}-${String(month).padStart(2, '0')}`;
+}
+
+/** Returns the first of the twelve months that a title such as "Sales December 2026" or "2026-27" stands for. */
+export function findFirstMonth(title: string): string | null {
+  const [, startYear, endYear] = FINANCIAL_YEAR.exec(foldText(title)) ?? [];
+  if (Number(startYear) === Number(endYear) - 1) return `20${startYear}-04`;
+  const period = findTitlePeriod(title);
+  if (period === null) return null;
+  return period.includes('-') ? subtractMonths(`${period}-01`, 8) : `${period}-01`;
+}
+
+/** A minus sign counts only after a space, since ":-" ends a label. */
+const LABELLED_AMOUNT = /(\D+?)((?:\s-)?\d[\d,.]*(?: ?[dc]r\b)?)/g;
+
+const OWED_CONCEPTS: Concept[] = ['balance', 'pending', 'due'];
+
+function endsWithOpeningLabel(text: string): boolean {
+  return splitWords(text).some((word, index, words) => {
+    const ending = parsePhrase(words.slice(index).join(' '));
+    const isOldDebt = hasConcept(ending, 'old') && (hasConcept(ending, ...OWED_CONCEPTS) || word === 'opening');
+    return isOldDebt && hasOnlyConcepts(ending, 'old', ...OWED_CONCEPTS, 'amount', 'asOf', 'rupee');
+  });
+}
+
+/** Returns the amount in a title or heading such as "Ravi Stores, old balance: Rs. 3,000". */
+export function findOpeningAmount(cells: Cell[]): string | null {
+  const matches = cells.map(foldText).join(' ').replace(TITLE_DATE, '').matchAll(LABELLED_AMOUNT);
+  return [...matches].find(([, label = '']) => endsWithOpeningLabel(label))?.[2]?.trim() ?? null;
 }
 
 export interface LedgerName {
@@ -115,7 +140,8 @@ export function findLedgerName(layout: Pick<Layout, 'sheet' | 'choices' | 'heade
   // The owner's own name comes first.
   const titleName = names.filter(({ label }) => label === 'before').at(-1) ?? names.at(-1);
   const firstCells = sheet.rows[layout.headerIndex + 1]?.cells ?? [];
-  if (!firstCells.some((cell) => /\d/.test(String(cell).replace(PHONE_NUMBER, '')))) {
+  const hasFigures = firstCells.some((cell) => /\d/.test(String(cell).replace(PHONE_NUMBER, '')));
+  if (!hasFigures || (findOpeningAmount(firstCells) !== null && !firstCells.some(isWrittenDate))) {
     const headingName = parseLedgerName(firstCells);
     if (headingName) return headingName;
   }

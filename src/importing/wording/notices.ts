@@ -1,4 +1,5 @@
 import { RECORD_KINDS, type RecordKind } from '../../books/import-tables';
+import { CONFIRMED_AFTER_DAYS, isCashSale } from '../../books/imports/import-content';
 import type { Currency } from '../../domain/currency';
 import { groupBy, sumBy } from '../../lib/collections';
 import { formatDate } from '../../text/format-date';
@@ -8,7 +9,7 @@ import { countCorrections, type ImportPlan, type SheetError } from '../plan/plan
 import type { PlannedRecord } from '../plan/plan-record';
 import { isSkipping, type SheetRows } from '../plan/questions';
 import type { Defaults } from '../records/options';
-import { CONFIRMED_AFTER_DAYS, isImpliedPayment } from '../records/payments';
+import { isImpliedPayment } from '../records/payments';
 import type { TotalCheck } from '../records/total-check';
 import type { FormatAssumption } from '../table/column-formats';
 import { hasBillColumns, type Layout, listColumns, listUsedColumns } from '../table/layout';
@@ -121,6 +122,7 @@ export function listPlanNotices(t: Translator, plan: ImportPlan): RowMessage[] {
   const count = (test: (planned: PlannedRecord) => boolean): number =>
     sumBy(plan.accepted, (planned) => Number(test(planned)));
   const confirmedCount = count(({ record }) => record.kind === 'payment' && record.confirmedOn !== null);
+  const cashSaleCount = count(({ record }) => isCashSale(record));
   const impliedCount = count(({ record }) => record.kind === 'payment' && isImpliedPayment(record));
   const roundedCount = count(({ record }) => record.kind === 'sale' && record.bill.roundOff !== 0);
   const updatedCount = count(({ record, customer }) => record.kind === 'customer' && (customer?.id ?? 0) > 0);
@@ -137,6 +139,10 @@ export function listPlanNotices(t: Translator, plan: ImportPlan): RowMessage[] {
     },
   );
   return [
+    cashSaleCount > 0 && {
+      title: t('importNotices.cashSales', { count: cashSaleCount }),
+      message: t('importNotices.cashSalesMessage'),
+    },
     impliedCount > 0 && {
       title: t('importNotices.implied', { count: impliedCount }),
       message: t('importNotices.impliedMessage'),

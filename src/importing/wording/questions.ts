@@ -93,7 +93,7 @@ function getQuestionMessage(t: Translator, { detail, groups }: Question, currenc
   const formatAmount = (amount: Money): string => formatBalance(t, amount, currency);
   const quoteRecord = ({ name, date, amount }: QuotedRecord): string =>
     t('importRows.quotedRecord', {
-      name: formatLabel(t, name),
+      name: name === null ? t('sale.cashSale') : formatLabel(t, name),
       date: formatDate(t, date),
       amount: formatAmount(amount),
     });

@@ -59,10 +59,12 @@ export function PreviewStep({ subtitle, fileName, layouts, onBack, onCommit }: P
   const readings = readResult instanceof FileError ? undefined : readResult;
   const planJob = useCallback(
     async (onProgress: ProgressListener) =>
-      readings && books.read(planImport, { fileName, readings, answers, onProgress }),
+      readings && books.read(planImport, { fileName, readings, answers, onProgress }).catch(returnRefusal),
     [books, fileName, readings, answers],
   );
-  const { result: plan, fraction: planFraction } = useJob(planJob, books.subscribe);
+  const { result: planResult, fraction: planFraction } = useJob(planJob, books.subscribe);
+  const plan = planResult instanceof FileError ? undefined : planResult;
+  const refusal = [readResult, planResult].find((result) => result instanceof FileError);
 
   // Each corrected entry can ask about its own adjustments, and every retry needs the answers to all of them.
   const decisionsRef = useRef<WriteOptions['decisions']>({});
@@ -86,7 +88,7 @@ export function PreviewStep({ subtitle, fileName, layouts, onBack, onCommit }: P
   const footer = (
     <>
       <FailureNotice failure={action.failure} />
-      {readResult instanceof FileError && <Banner tone="danger" message={describeFileProblem(t, readResult.problem)} />}
+      {refusal && <Banner tone="danger" message={describeFileProblem(t, refusal.problem)} />}
       {checkFraction !== null && <LabelledProgress label={t('importPreview.checking')} fraction={checkFraction} />}
       {action.isRunning && <LabelledProgress label={t('importPreview.importing')} fraction={commitFraction} />}
       {plan && (

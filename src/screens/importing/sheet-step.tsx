@@ -86,16 +86,20 @@ export function SheetStep({ subtitle, suggestions, onTypeChange, onBack, onConti
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const [onlySuggestion, secondSuggestion] = suggestions;
   const openSuggestion = suggestions[openIndex ?? -1];
-  const isReady =
-    suggestions.some(({ exclusion }) => exclusion === null) &&
-    suggestions.every(({ exclusion }) => exclusion !== 'unclear');
+  const unclearIndex = suggestions.findIndex(({ exclusion }) => exclusion === 'unclear');
+  const canContinue = unclearIndex >= 0 || suggestions.some(({ exclusion }) => exclusion === null);
 
   function chooseType(sheetType: ImportType | null): void {
     onTypeChange(openIndex ?? 0, sheetType);
     setOpenIndex(null);
   }
 
-  const footer = <Button label={t('common.continue')} disabled={!isReady} onPress={onContinue} />;
+  function askOrContinue(): void {
+    if (unclearIndex >= 0) setOpenIndex(unclearIndex);
+    else onContinue();
+  }
+
+  const footer = <Button label={t('common.continue')} disabled={!canContinue} onPress={askOrContinue} />;
   return (
     <StepScreen title={t('importing.sheetTitle')} subtitle={subtitle} onBack={onBack} footer={footer}>
       {onlySuggestion && !secondSuggestion ? (

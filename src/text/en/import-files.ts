@@ -67,6 +67,7 @@ export const IMPORT_FILES_MESSAGES = {
     chequeNumber: 'Cheque number',
     bank: 'Bank',
     chequeDate: 'Cheque date',
+    clearedDate: 'Date cleared',
     reference: 'Reference',
     category: 'Category',
     categoryAmount: 'Spent on this category',

@@ -25,9 +25,12 @@ export const IMPORT_NOTICES_MESSAGES = {
     inferredColumnMessage: 'The sheet’s own figures add up this way',
     billsOmitted: 'The bills are left out',
     billsOmittedMessage: 'Import this sheet as Sales to bring in bills and payments together',
+    cashSales: '{count, plural, one {{n} bill is a cash sale} other {{n} bills are cash sales}}',
+    cashSalesMessage: 'A cash sale comes in as paid, and belongs to no customer.',
     implied:
       '{count, plural, one {{n} payment worked out from its bill} other {{n} payments worked out from their bills}}',
-    impliedMessage: 'The sheet shows the bill as paid, or partly paid. Without a date of its own, the payment takes the bill’s.',
+    impliedMessage:
+      'The sheet shows the bill as paid, or partly paid. Without a date of its own, the payment takes the bill’s.',
     inheritedDates: '{count, plural, one {{n} row given the date above} other {{n} rows given the date above}}',
     swappedDates: '{count, plural, one {{n} date put right} other {{n} dates put right}}',
     swappedDatesMessage: 'Excel had swapped the day and the month. {rows}',
@@ -47,7 +50,8 @@ export const IMPORT_NOTICES_MESSAGES = {
     decimalExample: '{column}: {example} is {whole} point {fraction}',
     totalAgrees: 'Agrees with the sheet’s own total row',
     balancesAgree: 'Agrees with the sheet’s own balances',
-    balancesDiffer: '{count, plural, one {{n} balance will differ from the sheet’s. See the list below.} other {{n} balances will differ from the sheet’s. See the list below.}}',
+    balancesDiffer:
+      '{count, plural, one {{n} balance will differ from the sheet’s. See the list below.} other {{n} balances will differ from the sheet’s. See the list below.}}',
     totalIsMore: 'The sheet’s total row says {total}, which is {difference} more than the rows read.',
     totalIsLess: 'The sheet’s total row says {total}, which is {difference} less than the rows read.',
     totalExplained: 'The rows with errors explain it.',

@@ -16,6 +16,7 @@ export const IMPORT_PROBLEMS_MESSAGES = {
     otherVoucherType: '“{cell}” is another kind of entry.',
     partsMismatch: 'The other amounts in the row do not add up to “{cell}”.',
     extraCells: 'The row has more cells than the header. Put quotation marks around a name or amount with a comma.',
+    cashParty: '“{cell}” can only have a bill that is paid in full, in one way. Write the customer’s name.',
     discountWithoutBill: '“{cell}” is taken off no bill. Record it in the customer’s ledger.',
     unknownKeywords: {
       method: '“{cell}” is not cash, cheque or transfer.',
