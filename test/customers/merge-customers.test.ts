@@ -6,6 +6,7 @@ import { listCustomers } from '../../src/books/customers/customer-list';
 import { editCustomer, getCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
 import { mergeCustomers } from '../../src/books/customers/merge-customers';
 import { undoImport } from '../../src/books/imports/undo-import';
+import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
 import { listReferences } from '../../src/books/sql/references';
 import { getCurrency } from '../../src/domain/currency';
 import { createCustomerSearch } from '../../src/domain/customer-search';
@@ -82,6 +83,13 @@ test('an archived customer who takes in an active one is active', async () => {
   await fixture.books.write(setCustomerArchived, keptId, true);
   await mergeBoth();
   expect((await fixture.books.read(getCustomer, keptId)).archivedAt).toBeNull();
+});
+
+test('a waiting bill follows its merged customer', async () => {
+  const lines = [{ item: 'Seer', unit: 'kg', quantityThousandths: 20_000, rate: null, amount: null } as const];
+  await fixture.books.write(recordWaitingBill, { customerId: mergedId, date: TODAY, lines }, null);
+  await mergeBoth();
+  expect(await fixture.listRows('waitingBill')).toMatchObject([{ customerId: keptId }]);
 });
 
 test('a merge needs a reason', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listCustomers } from '../../src/books/customers/customer-list';
-import { listHiddenItems, listItems } from '../../src/books/items/item-store';
+import { listHiddenItems, listItems, setItemHidden } from '../../src/books/items/item-store';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { type TestBooks, TODAY } from '../support/test-books';
 import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
@@ -59,6 +59,19 @@ describe("the sale form's search", () => {
     await act(async () => fireEvent(screen.getByLabelText('Fish name'), 'submitEditing'));
     expect(await screen.findByRole('radio', { name: 'Mota', checked: true })).toBeOnTheScreen();
   });
+
+  test('leaves out a hidden fish, even a common one', async () => {
+    await fixture.books.write(setItemHidden, 1, true);
+    await searchFish('sard');
+    expect(screen.queryByText('Sardine', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+test('the first bill of empty books offers common fish', async () => {
+  const newPhone = createTestPhone();
+  const buyerId = await (await openPhoneBooks(newPhone)).addCustomer();
+  await renderApp(newPhone).navigateTo('NewSale', { customerId: buyerId });
+  expect(await screen.findByRole('radio', { name: 'Mackerel' })).toBeOnTheScreen();
 });
 
 test('merging from the ledger of the customer who goes ends in the ledger of the one who stays', async () => {

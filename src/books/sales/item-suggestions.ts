@@ -2,6 +2,7 @@ import type { IsoDate } from '../../domain/date';
 import type { Thousandths, Unit } from '../../domain/quantity';
 import { hasSoleBuyer, type RateComparison, type RateHistory } from '../../domain/rates';
 import type { ReadContext } from '../context';
+import { DISTINCT_NAME } from '../customers/customer-names';
 import { queryJson } from '../sql/query-rows';
 import { IS_WAITING } from './waiting-bills';
 
@@ -85,7 +86,7 @@ const ITEMS = `
       'own', iif(own.rate IS NULL, NULL, json_object('rate', own.rate, 'date', own.date, 'createdAt', own.createdAt)),
       'latest', iif(latest.rate IS NULL, NULL, json_object(
         'rate', latest.rate, 'date', latest.date, 'createdAt', latest.createdAt, 'customerId', latest.customerId,
-        'customerName', (SELECT name FROM customer WHERE id = latest.customerId),
+        'customerName', (SELECT ${DISTINCT_NAME} FROM customer WHERE id = latest.customerId),
         'dayRates', ${buildDayRatesSql('item.id', 'latest.date')})))
     ORDER BY own.lineCount DESC, unit IS NULL, waiting.itemId IS NULL, lastSaleId DESC) AS json
   FROM item LEFT JOIN usage ON usage.itemId = item.id LEFT JOIN waiting ON waiting.itemId = item.id
