@@ -101,6 +101,23 @@ async function restoreSource(phone: Phone, world: World, source: RestoreSource, 
   model.closedDate = close!.date;
 }
 
+async function restoreFromDrive(phone: Phone, world: World) {
+  const { account } = phone.model;
+  if (!account) return;
+  const { sources } = await listDrive(phone);
+  if (sources.length === 0) return;
+  const source = world.random.pickItem(world.random.nextBoolean(0.5) ? sources.slice(0, 1) : sources);
+  const upload = account.uploads.find(({ checksum }) => checksum === source.drive?.checksum);
+  await restoreSource(phone, world, source, upload?.entries);
+}
+
+async function undoRestore(phone: Phone, world: World) {
+  openRestore(phone);
+  const sources = await phone.app.books.read(listLocalSources);
+  const index = world.random.nextBoolean(0.7) ? 0 : world.random.nextInteger(0, sources.length - 1);
+  if (sources.length > 0) await restoreSource(phone, world, sources[index]!, phone.model.replacedBooks[index]);
+}
+
 async function switchAccount({ model, library, app }: Phone, { random, accounts }: World) {
   const account = random.pickItem([accounts[0], accounts[0], accounts[1], null]);
   library.pickedAccount = account?.drive ?? null;
@@ -212,25 +229,16 @@ export const DISRUPTIVE_OPERATIONS: typeof ROUTINE_OPERATIONS = {
       return switchAccount(phone, world);
     },
   ],
-  restoreFromDrive: [
-    4,
-    async (phone, world) => {
-      const { account } = phone.model;
-      if (!account) return;
-      const { sources } = await listDrive(phone);
-      if (sources.length === 0) return;
-      const source = world.random.pickItem(world.random.nextBoolean(0.5) ? sources.slice(0, 1) : sources);
-      const upload = account.uploads.find(({ checksum }) => checksum === source.drive?.checksum);
-      await restoreSource(phone, world, source, upload?.entries);
-    },
-  ],
-  undoRestore: [
+  restoreFromDrive: [3, restoreFromDrive],
+  undoRestore: [1, undoRestore],
+  restoreAndUndo: [
     2,
     async (phone, world) => {
-      openRestore(phone);
-      const sources = await phone.app.books.read(listLocalSources);
-      const index = world.random.nextBoolean(0.7) ? 0 : world.random.nextInteger(0, sources.length - 1);
-      if (sources.length > 0) await restoreSource(phone, world, sources[index]!, phone.model.replacedBooks[index]);
+      await restoreFromDrive(phone, world);
+      leaveRestore(phone);
+      if (world.random.nextBoolean(0.5)) await phone.app.service.backUpNow();
+      await phone.app.service.waitUntilIdle();
+      await undoRestore(phone, world);
     },
   ],
   deleteLeftovers: [
@@ -255,11 +263,14 @@ export const DISRUPTIVE_OPERATIONS: typeof ROUTINE_OPERATIONS = {
   ],
   emptyDrive: [
     0.5,
-    async (_, world) => {
-      const [account] = world.accounts;
+    async (phone, world) => {
+      const account = phone.model.account ?? world.accounts[0];
       account.drive.files.clear();
       account.uploads = [];
       recordOutsideChange(world, 'removalAt');
+      if (!phone.model.account || world.random.nextBoolean(0.5)) return;
+      await passTime(world, MS_PER_HOUR);
+      await listDrive(phone).finally(() => leaveRestore(phone));
     },
   ],
 };

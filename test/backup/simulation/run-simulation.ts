@@ -8,7 +8,7 @@ import { DISRUPTIVE_OPERATIONS, leaveRestore, ROUTINE_OPERATIONS } from './opera
 import type { SimulationResult } from '../../simulation/run-simulation';
 import { createWorld, type World } from './world';
 
-/** About seven months. New phones and Drives follow. */
+/** About half a year. New phones and Drives follow. */
 const OPERATIONS_PER_RUN = 400;
 /** Longer than the time for which the app ignores a resume after a dismissed consent screen. */
 const STEP_DURATION_MS = 60_000;
@@ -21,7 +21,8 @@ interface SimulationOptions {
 
 /** The first run has every operation. */
 function chooseOperations(random: Random, isFirstRun: boolean) {
-  const disruptions = Object.entries(DISRUPTIVE_OPERATIONS).filter(() => isFirstRun || random.nextBoolean(0.6));
+  const share = isFirstRun ? 1 : random.pickItem([0.15, 0.5, 0.85]);
+  const disruptions = Object.entries(DISRUPTIVE_OPERATIONS).filter(() => random.nextBoolean(share));
   return [...Object.entries(ROUTINE_OPERATIONS), ...disruptions].map(([name, [weight, run]]) => ({
     name,
     weight,
