@@ -6,6 +6,7 @@ import { listPossibleDuplicates } from '../../importing/bank/candidates';
 import { findSolePayer } from '../../importing/bank/evidence';
 import type { LineMatch, Matching } from '../../importing/bank/match-statement';
 import { releaseLine } from '../../importing/bank/reassign-line';
+import { formatCustomerName } from '../../text/entries';
 import { formatShortDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { Banner } from '../../ui/banner';
@@ -56,7 +57,7 @@ function AddPaymentForm({
         <Banner
           tone="warning"
           message={t('bankMatching.possibleDuplicate', {
-            customerName: duplicate.customerName,
+            customerName: formatCustomerName(t, duplicate),
             amount: formatMoney(line.amount, currency),
             date: formatShortDate(t, duplicate.date, today),
           })}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BankLine } from '../../books/imports/bank-matches';
 import { findSolePayer } from '../../importing/bank/evidence';
 import type { LineMatch } from '../../importing/bank/match-statement';
+import { formatCustomerName } from '../../text/entries';
 import { formatDate, formatShortDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -27,7 +28,7 @@ interface LineRowProps {
 
 function getTitle(t: Translator, match: LineMatch): string {
   const { status, payment, line } = match;
-  if (payment) return payment.customerName;
+  if (payment) return formatCustomerName(t, payment);
   if (status !== 'unmatched') return t(line.isCredit ? 'bankMatching.moneyIn' : 'bankMatching.moneyOut');
   const payer = findSolePayer(line);
   return payer && line.isCredit

@@ -4,6 +4,7 @@ import type { BankLine, BankPayment } from '../../books/imports/bank-matches';
 import { listCandidates } from '../../importing/bank/candidates';
 import type { LineMatch, Matching } from '../../importing/bank/match-statement';
 import { reassignLine } from '../../importing/bank/reassign-line';
+import { formatCustomerName } from '../../text/entries';
 import { joinDetails } from '../../text/format-text';
 import type { Translator } from '../../text/translator';
 import { Banner } from '../../ui/banner';
@@ -70,7 +71,7 @@ function PaymentRow({
 }: Pick<ListRowProps, 'badge' | 'onPress'> & { payment: BankPayment }): ReactNode {
   const t = useTranslator();
   const details = joinDetails(describeBankPayment(t, payment, useToday()), payment.transferReference);
-  return <ListRow title={payment.customerName} subtitle={details} {...props} />;
+  return <ListRow title={formatCustomerName(t, payment)} subtitle={details} {...props} />;
 }
 
 /** Shows one line with its payment, and gives it to another payment, to a new one or to none. */
