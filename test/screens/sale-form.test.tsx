@@ -5,6 +5,7 @@ import { getDayTotals } from '../../src/books/closing/day-totals';
 import { editCustomer } from '../../src/books/customers/customer-store';
 import { getEntry } from '../../src/books/entries/entry-queries';
 import { listSaleLines } from '../../src/books/sales/sale-lines';
+import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
 import { LIGHT_COLORS } from '../../src/ui/theme';
 import { fillField, pressControl, pressHardwareBack, renderApp } from '../support/render-app';
 import { restartApp } from '../support/restart-app';
@@ -211,6 +212,13 @@ test('a cash sale needs no customer, and is paid by the button that saves it', a
   await pressControl('Save as UPI');
   await screen.findByText('Bill 2 saved · ₹400');
   expect(await fixture.books.read(getDayTotals, TODAY)).toMatchObject({ transferOffice: 400_00, cashOffice: 0 });
+});
+
+test('a cash sale warns at the daily cash limit', async () => {
+  await renderApp(phone).navigateTo('NewSale', { customerId: CASH_ACCOUNT_ID });
+  await pressControl('Sardine', 'radio');
+  await fillField('Quantity', '1000');
+  expect(screen.getByText(/Tax law bars ₹2,00,000/)).toBeOnTheScreen();
 });
 
 test('the header gives the overdue amount and days in red, and the due date stands by the total', async () => {

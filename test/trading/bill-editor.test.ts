@@ -72,6 +72,20 @@ describe("changing a line's fish", () => {
   });
 });
 
+test('a number typed after a quantity and its fish is the rate', () => {
+  expect(getTotal(runActions('12', chooseItem(SEER), '850'))).toBe(12 * 850);
+});
+
+test.each<[string, EditorAction[]]>([
+  ['Next from the rate', [pressKey('next'), pressKey('next')]],
+  ['a visit to "Paid now"', [{ type: 'activateField', field: 'paidAmount' }, { type: 'removePaid' }]],
+])('a number typed after %s starts a new line, and leaves the finished one alone', (_name, actions) => {
+  expect(runActions(chooseItem(SEER), '12', ...actions, '5').lines).toMatchObject([
+    { quantity: '12' },
+    { quantity: '5' },
+  ]);
+});
+
 test('a rate chip does not interrupt the quantity', () => {
   expect(getTotal(runActions(chooseItem(SEER), '2', { type: 'chooseRate', rate: '950' }, '0'))).toBe(20 * 950);
 });

@@ -4,7 +4,7 @@ import type { IsoDate } from '../../domain/date';
 import type { Unit } from '../../domain/quantity';
 import type { CounterMethod } from '../../domain/sale-terms';
 import type { LineItem } from '../../domain/sale-total';
-import { applyKey } from '../../ui/keypad-input';
+import { applyKey, endsInOperator } from '../../ui/keypad-input';
 
 export interface EditorLine {
   /** Empty until a fish is chosen. */
@@ -137,6 +137,12 @@ function openLine(editor: BillEditor, openIndex: number): BillEditor {
   return activateField({ ...editor, openIndex }, line.pricing === 'amount' ? 'amount' : measuredField);
 }
 
+/** Stays on the open line, without exposing a typed quantity to the next digit. */
+function continueLine(editor: BillEditor): BillEditor {
+  const { pricing, quantity } = getOpenLine(editor);
+  return pricing === 'amount' || quantity === '' ? openLine(editor, editor.openIndex) : activateField(editor, 'rate');
+}
+
 function removeLine(editor: BillEditor, index: number): BillEditor {
   const { openIndex, activeField } = editor;
   const lines = editor.lines.filter((_, otherIndex) => otherIndex !== index);
@@ -165,19 +171,19 @@ function typeText(previous: BillEditor, field: EditorField, text: string): BillE
   return updateOpenLine(editor, field === 'rate' ? { rate: text, rateDate: null, pricing: 'rate' } : { [field]: text });
 }
 
-/** Goes from the quantity to the rate, and from there to a line that still needs something, or else back. */
-function activateNextField(editor: BillEditor): BillEditor {
+/** Opens a line that still needs something or else a new one, so that the next digit replaces nothing typed. */
+function openUnfinishedLine(editor: BillEditor): BillEditor {
   const { lines, openIndex } = editor;
-  if (editor.activeField === 'quantity') return activateField(editor, 'rate');
-  const incompleteIndex = lines.findIndex((line, index) => index !== openIndex && findMissingField(line) !== null);
-  if (incompleteIndex >= 0) return openLine(editor, incompleteIndex);
-  return editor.activeField === 'rate' ? activateField(editor, 'quantity') : openLine(editor, openIndex);
+  const indexes = lines.flatMap((line, index) =>
+    findMissingField(line) !== null || endsInOperator(line.quantity) ? index : [],
+  );
+  return openLine(editor, indexes.find((index) => index > openIndex) ?? indexes[0] ?? lines.length);
 }
 
 function pressKey(editor: BillEditor, key: string): BillEditor {
   const { activeField, replacesText } = editor;
   if (activeField === null) return editor;
-  if (key === 'next') return activateNextField(editor);
+  if (key === 'next') return activeField === 'quantity' ? activateField(editor, 'rate') : openUnfinishedLine(editor);
   return typeText(editor, activeField, applyKey(getFieldText(editor, activeField), key, replacesText));
 }
 
@@ -192,7 +198,7 @@ function changeItem(editor: BillEditor, { item, unit, ...filledRate }: PricedIte
 function chooseItem(editor: BillEditor, item: PricedItem): BillEditor {
   const line = getOpenLine(editor);
   const isTyped = hasTypedText(line);
-  if (isTyped && line.item === '' && item.unit !== null) return openLine(changeItem(editor, item), editor.openIndex);
+  if (isTyped && line.item === '' && item.unit !== null) return continueLine(changeItem(editor, item));
 
   const openIndex = isTyped ? editor.lines.length : editor.openIndex;
   const newLine: EditorLine = { ...EMPTY_LINE, ...item, pricing: item.unit === null ? 'amount' : 'rate' };
@@ -201,15 +207,13 @@ function chooseItem(editor: BillEditor, item: PricedItem): BillEditor {
 
 function addLines(editor: BillEditor, addedLines: EditorLine[]): BillEditor {
   const lines = [...editor.lines.filter(hasTypedText), ...addedLines];
-  const incompleteIndex = lines.findIndex((line) => findMissingField(line) !== null);
-  return openLine({ ...editor, lines }, incompleteIndex >= 0 ? incompleteIndex : lines.length);
+  return openUnfinishedLine({ ...editor, lines, openIndex: lines.length });
 }
 
-/** Choosing a rate does not interrupt the typing of the quantity, and never exposes a typed one to the next digit. */
+/** Choosing a rate does not interrupt the typing of the quantity. */
 function chooseRate(previous: BillEditor, choice: Pick<EditorLine, 'pricing' | 'rate'>): BillEditor {
   const editor = updateOpenLine(previous, { ...choice, rateDate: null });
-  if (editor.activeField === 'quantity') return editor;
-  return activateField(editor, getOpenLine(editor).quantity === '' ? 'quantity' : 'rate');
+  return editor.activeField === 'quantity' ? editor : continueLine(editor);
 }
 
 export function reduceBillEditor(previous: BillEditor, action: EditorAction): BillEditor {
@@ -219,7 +223,7 @@ export function reduceBillEditor(previous: BillEditor, action: EditorAction): Bi
     case 'chooseItem':
       return chooseItem(editor, action.item);
     case 'changeItem':
-      return openLine(changeItem(editor, action.item), editor.openIndex);
+      return continueLine(changeItem(editor, action.item));
     case 'addLines':
       return { ...addLines(editor, action.lines), reflowCount: editor.reflowCount + 1 };
     case 'openLine':
@@ -239,13 +243,13 @@ export function reduceBillEditor(previous: BillEditor, action: EditorAction): Bi
     case 'activateField':
       return activateField(editor, action.field);
     case 'returnToLine':
-      return openLine(editor, editor.openIndex);
+      return openUnfinishedLine(editor);
     case 'hideKeypad':
       return { ...editor, activeField: null };
     case 'removeDiscount':
-      return openLine({ ...editor, discount: null }, editor.openIndex);
+      return openUnfinishedLine({ ...editor, discount: null });
     case 'removePaid':
-      return openLine({ ...editor, paid: null }, editor.openIndex);
+      return openUnfinishedLine({ ...editor, paid: null });
     case 'setPaidMethod':
       return updatePaid(editor, { method: action.method });
     case 'choosePaidShortcut':

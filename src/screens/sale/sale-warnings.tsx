@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import type { SaleFormData } from '../../books/sales/sale-form-data';
 import type { Currency } from '../../domain/currency';
 import type { Money } from '../../domain/money';
+import { INR_DAILY_CASH_LIMIT, reachesDailyCashLimit } from '../../domain/payment';
 import { tryParse } from '../../domain/violation';
 import { formatMoney } from '../../text/format-money';
 import type { Translator } from '../../text/translator';
@@ -52,6 +53,14 @@ function listAccountWarnings(t: Translator, data: SaleFormData, preview: BillPre
   return warnings;
 }
 
+/** Cash buyers are not told apart, so only this bill counts towards the daily limit. */
+function listCashSaleWarnings(t: Translator, total: Money, currency: Currency): string[] {
+  if (!reachesDailyCashLimit(total, currency)) return [];
+  return [
+    t('payment.cashLimit', { total: formatMoney(total, currency), limit: formatMoney(INR_DAILY_CASH_LIMIT, currency) }),
+  ];
+}
+
 interface SaleWarningsProps {
   line: EditorLine;
   data: SaleFormData;
@@ -67,7 +76,9 @@ export function SaleWarnings({ line, data, preview }: SaleWarningsProps): ReactN
   const parsedLine = tryParse(() => parseLine(line, currency));
   const lineWarning = parsedLine && findLineWarning(t, parsedLine, items, currency);
   const hasSettled = useHasSettled(lineWarning === null ? null : line);
-  const warnings = listAccountWarnings(t, data, preview, currency);
+  const warnings = account
+    ? listAccountWarnings(t, data, preview, currency)
+    : listCashSaleWarnings(t, preview.amounts?.amount ?? 0, currency);
   if (lineWarning !== null && hasSettled) warnings.unshift(lineWarning);
   return (
     <>

@@ -9,7 +9,7 @@ import { RuleError } from '../../domain/violation';
 import { isPriced } from '../../domain/waiting-bill';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
-import { type ActionState, useAction } from '../common/use-action';
+import { type ActionState, useAction, useDismissOnChange } from '../common/use-action';
 import type { Draft } from '../common/use-draft';
 import { useEditReview } from '../corrections/use-edit-review';
 import { useAppNavigation } from '../routes';
@@ -86,5 +86,6 @@ export function useSaveBill({ editor, dispatch, data, shortcuts, draft }: SaveOp
       return true;
     },
   });
+  useDismissOnChange(action, date);
   return { action, sheet: review.sheet, isSaved: sale ? review.isSaved : action.hasSucceeded };
 }

@@ -178,7 +178,7 @@ function RatesForm({ bills, history, isTodayClosed }: PricingData): ReactNode {
         <EmptyState icon={CircleCheck} title={t('waiting.empty')} message={t('waiting.emptyHint')} />
       )}
       {openBill && <WaitingBillSheet bill={openBill} onClose={() => setOpenBillId(null)} />}
-      <LeaveGuard isDirty={isDirty} isSaved={action.hasSucceeded} />
+      <LeaveGuard isDirty={isDirty} isSaved={() => false} />
     </Screen>
   );
 }
