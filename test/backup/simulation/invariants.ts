@@ -51,6 +51,8 @@ function listUploadViolations(account: Account, phone: Phone, file: FakeDriveFil
 
 export function observeUpload(world: World, account: Account, file: FakeDriveFile) {
   const phone = world.sender!;
+  // A request that is repeated after a lost response overwrites its own first copy, which the phone never counted.
+  account.uploads = account.uploads.filter(({ checksum }) => checksum !== file.appProperties?.checksum);
   world.violations.push(...listUploadViolations(account, phone, file));
   recordOutsideChange(world, 'additionAt', phone);
   if (account.uploadersByFileId.has(file.id)) recordOutsideChange(world, 'removalAt', phone);
