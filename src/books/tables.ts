@@ -24,6 +24,10 @@ interface CustomerTable {
   notes: string | null;
   /** The date by which the customer has promised to pay. */
   promisedDate: IsoDate | null;
+  /** What was due when the promise was made. */
+  promisedAmount: Money | null;
+  /** Only entries with a greater id count towards the promise. */
+  promisedAfterEntryId: number | null;
   archivedAt: Timestamp | null;
   importId: number | null;
   createdAt: Timestamp;

@@ -11,6 +11,8 @@ export const QUESTION_OPTIONS = {
   adjustment: ['keep', 'void'],
   paymentOfVoidSale: ['keep', 'void'],
   paymentOfMovedSale: ['keep', 'move'],
+  /** An opening balance that is dated after another entry. `keep` means that it includes that entry. */
+  opening: ['move', 'keep'],
 } as const satisfies Record<string, readonly Decision[]>;
 
 /** Something that a command cannot decide for the owner. */

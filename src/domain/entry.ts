@@ -91,9 +91,10 @@ interface TiedFields {
   parentId: number;
 }
 
-/** Both are set on a return by weight. */
+/** All are set on a return by weight. */
 interface ReturnFields extends TiedFields {
   returnedItemId: number | null;
+  returnedLineIndex: number | null;
   returnedThousandths: Thousandths | null;
 }
 
@@ -129,7 +130,10 @@ export type EntryColumns = EntryBase & { kind: EntryKind } & {
   [Column in keyof KindFields]: KindFields[Column] | null;
 };
 
-export type SaleStatus = 'open' | 'partlyPaid' | 'paid' | 'void';
+export type SaleStatus = 'open' | 'partlyPaid' | 'paid' | 'settled' | 'writtenOff' | 'void';
+
+/** What settled a bill: a write-off if there is one, else money if there is any, else only returns and the like. */
+export type Settlement = Extract<SaleStatus, 'writtenOff' | 'paid' | 'settled'>;
 
 /** `bounced`: closed without an adjustment because the disputed cheque bounced. */
 export type DisputeStatus = 'open' | 'accepted' | 'rejected' | 'bounced';
@@ -159,8 +163,10 @@ export function isBouncedCheque(entry: Entry): boolean {
   return isCheque(entry) && entry.chequeStatus === 'bounced';
 }
 
-export function getSaleStatus(sale: Pick<Sale, 'amount' | 'openAmount' | 'voidReason'>): SaleStatus {
+export function getSaleStatus(
+  sale: Pick<Sale, 'amount' | 'openAmount' | 'voidReason'> & { settlement: Settlement | null },
+): SaleStatus {
   if (isVoid(sale)) return 'void';
-  if (sale.openAmount === 0) return 'paid';
+  if (sale.settlement !== null) return sale.settlement;
   return sale.openAmount === sale.amount ? 'open' : 'partlyPaid';
 }

@@ -19,8 +19,7 @@ export interface TitleFields extends Partial<Pick<EntryColumns, 'number' | 'meth
   parentChequeNumber?: string | null;
 }
 
-/** "Bill 1042", "Cheque 004417", "Return on bill 712". Safe to show to the customer. */
-export function getEntryTitle(t: Translator, entry: TitleFields): string {
+function buildEntryTitle(t: Translator, entry: TitleFields, getKindLabel: (kind: EntryKind) => string): string {
   const { kind, method = null, chequeNumber = null, parentKind = null, parentChequeNumber = null } = entry;
   if (kind === 'sale') return t('entryTitles.bill', { number: entry.number ?? '' });
   if (kind === 'payment' && method !== null) {
@@ -28,10 +27,22 @@ export function getEntryTitle(t: Translator, entry: TitleFields): string {
   }
   if (kind === 'bounce' && parentChequeNumber !== null) return t('entryTitles.bounce', { number: parentChequeNumber });
   if (kind === 'charge' && chequeNumber !== null) return t('entryTitles.bounceCharge', { number: chequeNumber });
-  if (parentKind === null) return t(`entryKinds.${kind}`);
-  if (kind === 'reversal') return t('entryTitles.reversal', { kind: t(`entryKinds.${parentKind}`) });
-  const values = { kind: t(`entryKinds.${kind}`), number: entry.parentNumber ?? '' };
+  if (parentKind === null) return getKindLabel(kind);
+  if (kind === 'reversal') return t('entryTitles.reversal', { kind: getKindLabel(parentKind) });
+  const values = { kind: getKindLabel(kind), number: entry.parentNumber ?? '' };
   return t(parentKind === 'sale' ? 'entryTitles.onBill' : 'entryTitles.onReceipt', values);
+}
+
+/** "Bill 1042", "Cheque 004417", "Return on bill 712" */
+export function getEntryTitle(t: Translator, entry: TitleFields): string {
+  return buildEntryTitle(t, entry, (kind) => t(`entryKinds.${kind}`));
+}
+
+/** `getEntryTitle` for the customer's eyes, which never tells a debtor that the owner has given up on the debt. */
+export function getCustomerEntryTitle(t: Translator, entry: TitleFields): string {
+  return buildEntryTitle(t, entry, (kind) =>
+    kind === 'writeOff' || kind === 'recovery' ? t(`customerEntryKinds.${kind}`) : t(`entryKinds.${kind}`),
+  );
 }
 
 /** "Bill 1042" or "Receipt 318" */

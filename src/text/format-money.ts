@@ -1,5 +1,5 @@
 import type { Currency } from '../domain/currency';
-import { formatDecimal, splitDecimal } from '../domain/decimal';
+import { splitDecimal } from '../domain/decimal';
 import type { Money } from '../domain/money';
 import type { Translator } from './translator';
 
@@ -35,7 +35,9 @@ export function formatMoney(amount: Money, currency: Currency, format: MoneyForm
 
 /** Returns the text that an amount field starts with: unsigned, and blank for null. */
 export function formatMoneyInput(amount: Money | null, currency: Currency): string {
-  return amount === null ? '' : formatDecimal(amount, currency.decimals);
+  if (amount === null) return '';
+  const { whole, fraction } = splitDecimal(amount, currency.decimals);
+  return Number(fraction) === 0 ? whole : `${whole}.${fraction}`;
 }
 
 /** A balance as a figure: "₹500" when owed, "₹500 advance" otherwise. */

@@ -38,6 +38,11 @@ describe('a new cheque', () => {
     const paymentId = await fixture.addCheque(customerId, TODAY, 100, { chequeDate: '2026-05-01' });
     expect(await fixture.getEntry(paymentId)).toMatchObject({ chequeDate: '2026-05-01', chequeStatus: 'pending' });
   });
+
+  test('cannot bounce before its own date', async () => {
+    const paymentId = await fixture.addCheque(customerId, TODAY, 100, { chequeDate: '2026-05-01' });
+    await expectViolation(fixture.bounceCheque(paymentId, TODAY), 'dateTooEarly');
+  });
 });
 
 describe('a pending cheque', () => {

@@ -3,9 +3,10 @@ import { voidEntry } from '../../src/books/corrections/void-entry';
 import { getActivePayment } from '../../src/books/entries/entry-queries';
 import { editPayment } from '../../src/books/payments/payment-commands';
 import { previewCorrection } from '../../src/books/previews/preview-correction';
+import { editSale } from '../../src/books/sales/sale-commands';
 import type { Decisions } from '../../src/domain/decisions';
 import { expectViolation } from '../support/expect-violation';
-import { TODAY } from '../support/test-books';
+import { buildSale, TODAY } from '../support/test-books';
 import { type AccountFixture, createAccountFixture, REASON as reason } from './account-fixture';
 
 let fixture: AccountFixture;
@@ -75,6 +76,16 @@ describe('the preview of a bounce', () => {
     const [{ debitChanges }] = (await previewBounce()).accounts;
     expect(debitChanges).toMatchObject([{ debit: { id: saleId }, previousOpenAmount: 0, openAmount: 1000_00 }]);
   });
+});
+
+test('an answer that the books refuse can still be changed', async () => {
+  const billId = await fixture.addSale(customerId, TODAY, 5000);
+  const returnId = await fixture.addReturn(billId, TODAY, 600);
+  const request = { ...buildSale(customerId, TODAY, 500), reason };
+  const preview = await previewCorrection(fixture.books, (tx, decisions) =>
+    editSale(tx, billId, { ...request, decisions }),
+  );
+  expect(preview).toMatchObject({ questions: [{ entry: { id: returnId } }], violation: { code: 'exceedsSaleTotal' } });
 });
 
 test('a preview is refused as its command would be', async () => {

@@ -64,6 +64,8 @@ const COMMANDS: Record<string, (scenario: Scenario) => Promise<unknown>> = {
     addPayment(customerId, date, 490, { waivedAmount: 10_00, choices: [{ debitId: saleId, amount: 490_00 }] }),
   'recordPayment with a recovery': ({ addPayment, writtenOffCustomerId }) =>
     addPayment(writtenOffCustomerId, date, 500),
+  'recordPayment before the opening balance': ({ addPayment, customerId }) =>
+    addPayment(customerId, '2026-02-20', 50, { decisions: { 1: 'move' } }),
   editPayment: ({ books, customerId, chequeId }) =>
     books.write(editPayment, chequeId, { ...buildPayment(customerId, date, 950), reason }),
   'voidEntry of a written-off sale': ({ voidEntry, writtenOffSaleId, writeOffId }) =>
@@ -85,7 +87,7 @@ const COMMANDS: Record<string, (scenario: Scenario) => Promise<unknown>> = {
   'setOpeningBalance, new': ({ books, unusedCustomerId }) =>
     books.write(setOpeningBalance, { customerId: unusedCustomerId, date, amount: 100_00 }),
   'setOpeningBalance, existing': ({ books, customerId }) =>
-    books.write(setOpeningBalance, { customerId, date, amount: -100_00, reason }),
+    books.write(setOpeningBalance, { customerId, date, amount: -100_00, reason, decisions: { 1: 'move' } }),
   raiseDispute: ({ addDispute, saleId }) => addDispute(saleId),
   acceptDispute: ({ books, disputeId }) => books.write(acceptDispute, { disputeId, amount: -100_00 }),
   rejectDispute: ({ books, disputeId }) => books.write(rejectDispute, { disputeId }),

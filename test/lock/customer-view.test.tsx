@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
 import { voidEntry } from '../../src/books/corrections/void-entry';
 import { raiseDispute } from '../../src/books/disputes/dispute-commands';
 import { removeLock, SHOWN_CUSTOMER_SETTING } from '../../src/lock/lock-settings';
@@ -145,4 +146,14 @@ describe('content', () => {
 
     expectNotRendered(/321/);
   });
+});
+
+test('the view says nothing of a write-off, or of where money was collected', async () => {
+  const app = await createPhoneWithCustomers();
+  const { books, customerId, addPayment } = app;
+  await books.write(recordAdjustment, { kind: 'writeOff', customerId, date: TODAY, amount: toPaise(500) });
+  await addPayment(customerId, TODAY, 200);
+  await openCustomerView(app);
+
+  expectNotRendered(/writ.*off|Field|Office|^Paid$/i);
 });

@@ -50,3 +50,19 @@ test('an advance defaults to a cash refund', async () => {
 
   expect(await books.read(getDayTotals, TODAY)).toMatchObject({ cashRefunds: toPaise(100) });
 });
+
+test('the resulting balance shows before Save', async () => {
+  await openAdjustment(500);
+  await fillField('Amount', '40');
+
+  expect(await screen.findByRole('status', { name: /will owe/ })).toHaveTextContent(/₹460$/);
+});
+
+test('a refund of an uncleared cheque gets a warning', async () => {
+  const { customerId, addCheque, openRoute } = await createOfficeApp();
+  await addCheque(customerId, TODAY, 300);
+  await openRoute('Adjustment', { customerId });
+  await fillField('Amount', '100');
+
+  expect(screen.getByText(/Cheques for ₹300 have not cleared/)).toBeOnTheScreen();
+});

@@ -166,7 +166,16 @@ describe('editable tables', () => {
   const HIDDEN_COLUMNS = {
     business: [],
     customer: ['nameKey', 'balance', 'oldestDueDate'],
-    entry: ['kind', 'openAmount', 'settledOn', 'number', 'subtotal', 'roundingStep', 'returnedThousandths'],
+    entry: [
+      'kind',
+      'openAmount',
+      'settledOn',
+      'number',
+      'subtotal',
+      'roundingStep',
+      'returnedLineIndex',
+      'returnedThousandths',
+    ],
     expense: [],
   };
 

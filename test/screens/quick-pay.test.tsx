@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
 import { saveBusiness } from '../../src/books/business/business';
 import { fillField, pressControl, renderApp } from '../support/render-app';
+import { restartApp } from '../support/restart-app';
 import { type TestBooks, TODAY, toPaise } from '../support/test-books';
 import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
 
@@ -27,6 +28,12 @@ async function savePayment() {
   await screen.findByText(/Receipt \d+ saved/);
 }
 
+async function chooseBill(name: RegExp) {
+  await pressControl('Choose');
+  await pressControl(name, 'checkbox');
+  await pressControl('Done');
+}
+
 test('the amount starts as what is overdue', async () => {
   await openQuickPay();
   expect(await screen.findByLabelText('Amount received')).toHaveDisplayValue('5,000');
@@ -34,18 +41,14 @@ test('the amount starts as what is overdue', async () => {
 
 test('choosing a bill sets the suggested amount and pays that bill', async () => {
   await openQuickPay();
-  await pressControl('Choose');
-  await pressControl(/Bill 2/, 'checkbox');
-  await pressControl('Done');
+  await chooseBill(/Bill 2/);
   await savePayment();
   expect(await getOpenAmounts()).toEqual([5000, 0]);
 });
 
 test('the first digit replaces the amount suggested by a chosen bill', async () => {
   await openQuickPay();
-  await pressControl('Choose');
-  await pressControl(/Bill 2/, 'checkbox');
-  await pressControl('Done');
+  await chooseBill(/Bill 2/);
   await pressControl('9');
   expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('9');
 });
@@ -53,11 +56,104 @@ test('the first digit replaces the amount suggested by a chosen bill', async () 
 test('choosing a bill leaves a typed amount alone', async () => {
   await openQuickPay();
   await fillField('Amount received', '1000');
-  await pressControl('Choose');
-  await pressControl(/Bill 2/, 'checkbox');
-  await pressControl('Done');
+  await chooseBill(/Bill 2/);
   await savePayment();
   expect(await getOpenAmounts()).toEqual([4700, 0]);
+});
+
+test('choosing a bill leaves a typed amount alone when it equals the suggested one', async () => {
+  await openQuickPay();
+  for (const key of '5000') await pressControl(key);
+  await chooseBill(/Bill 2/);
+  await savePayment();
+  expect(await getOpenAmounts()).toEqual([700, 0]);
+});
+
+test('a smaller amount typed after choosing a bill can have its rest waived', async () => {
+  await openQuickPay();
+  await chooseBill(/Bill 2/);
+  await fillField('Amount received', '680');
+  await pressControl(/Waive the rest: ₹20/, 'checkbox');
+  await savePayment();
+  expect(await getOpenAmounts()).toEqual([5000, 0]);
+});
+
+test('deleting every digit does not bring the suggestion back', async () => {
+  await openQuickPay();
+  for (let count = 0; count < 4; count++) await pressControl('Delete last digit');
+  expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('');
+});
+
+test.each([
+  [/With today’s/, '5,379.50'],
+  [/Everything/, '6,079.50'],
+])('the chip %s fills in %s', async (name, expected) => {
+  await fixture.addSale(customerId, '2026-04-03', 379.5);
+  await openQuickPay();
+  await pressControl(name, 'radio');
+  expect(screen.getByLabelText('Amount received')).toHaveDisplayValue(expected);
+});
+
+test('the amount starts blank when nothing is due', async () => {
+  await fixture.addPayment(customerId, TODAY, 5000);
+  await openQuickPay();
+  expect(await screen.findByLabelText('Amount received')).toHaveDisplayValue('');
+});
+
+test('a payment above what is owed shows the advance', async () => {
+  await openQuickPay();
+  await fillField('Amount received', '20000');
+  expect(screen.getByRole('status', { name: /Advance will be/ })).toHaveTextContent(/₹14,300$/);
+});
+
+test('a closed day is reported before anything is typed', async () => {
+  await fixture.closeDate(TODAY);
+  await openQuickPay();
+  expect(await screen.findByText('10 Apr 2026 is closed.')).toBeOnTheScreen();
+});
+
+describe('for someone who last paid by UPI', () => {
+  beforeEach(async () => {
+    await fixture.books.write(saveBusiness, { upiId: 'example@bank' });
+    await fixture.addPayment(customerId, TODAY, 100, { method: 'transfer' });
+    await openQuickPay();
+    await screen.findByLabelText('UPI QR code');
+  });
+
+  test("the QR code has the keypad's place", () => {
+    expect(screen.queryByLabelText('Delete last digit')).toBeNull();
+  });
+
+  test('the QR code is one tap away after typing an amount', async () => {
+    await act(async () => fireEvent(screen.getByLabelText('Amount received'), 'focus'));
+    await pressControl('9');
+    await pressControl('Show QR code');
+    expect(screen.getByText('₹9')).toBeOnTheScreen();
+  });
+});
+
+describe('a half-entered cheque, after the process has ended', () => {
+  beforeEach(async () => {
+    await openQuickPay();
+    await fillField('Amount received', '680');
+    await pressControl('Cheque', 'radio');
+    await fillField('Cheque number', '004417');
+    await chooseBill(/Bill 2/);
+    await pressControl(/Waive the rest/, 'checkbox');
+    await restartApp(phone);
+    await screen.findByDisplayValue('004417');
+    await savePayment();
+  });
+
+  test('is saved with its amount, bill and waiver', async () => {
+    expect(await getOpenAmounts()).toEqual([5000, 0]);
+  });
+
+  test('does not come back once it is saved', async () => {
+    await restartApp(phone);
+    await screen.findByText('Total outstanding');
+    expect(screen.queryByText('Save payment')).toBeNull();
+  });
 });
 
 test('waiving the rest settles the bill', async () => {
@@ -137,9 +233,7 @@ test('moving a payment to another customer drops the bills chosen for it', async
   const otherId = await fixture.addCustomer('Tara');
   const entryId = await fixture.addPayment(customerId, TODAY, 700);
   await renderApp(phone).navigateTo('EditPayment', { entryId });
-  await pressControl('Choose');
-  await pressControl(/Bill 2/, 'checkbox');
-  await pressControl('Done');
+  await chooseBill(/Bill 2/);
   await pressControl('Customer: Neela');
   await pressControl(/Tara/);
   await pressControl('Save changes');

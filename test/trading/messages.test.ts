@@ -1,3 +1,5 @@
+import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import { getBusiness } from '../../src/books/business/business';
 import { getSlip, getWaitingSlip } from '../../src/books/ledger/slip';
 import { listOpenDebits } from '../../src/books/payments/payment-queries';
@@ -103,17 +105,50 @@ test("a payment's slip includes its waiver", async () => {
   expect(await buildSlip(paymentId)).toContain('− Paid ₹950 (Cash)\n− Waiver ₹50\n= New balance ₹0');
 });
 
+describe("a cheque's slip", () => {
+  let paymentId: number;
+
+  beforeEach(async () => {
+    paymentId = await fixture.addCheque(customerId, '2026-04-01', 600);
+  });
+
+  test('says that it has not cleared', async () => {
+    expect(await buildSlip(paymentId)).toContain('= New balance ₹400\nThe cheque has not cleared yet.');
+  });
+
+  test('gives the bounce and the balance now in place of the payment', async () => {
+    await fixture.books.write(bounceCheque, { paymentId, date: '2026-04-03' });
+    expect((await buildSlip(paymentId)).split('\n\n')[1]).toBe(
+      'Cheque 004417 for ₹600 bounced on 3 Apr 2026, so it does not count as paid.\nBalance now, on 10 Apr 2026: ₹1,000',
+    );
+  });
+});
+
+test('the slip of a payment after a write-off does not name the write-off', async () => {
+  await fixture.books.write(recordAdjustment, { kind: 'writeOff', customerId, date: TODAY, amount: toPaise(1000) });
+  const paymentId = await fixture.addPayment(customerId, TODAY, 400);
+  expect(await buildSlip(paymentId)).toContain('− Paid ₹400 (Cash)\n+ Earlier dues ₹400\n= New balance ₹0');
+});
+
 test("an earlier bill's slip also gives the current balance", async () => {
   await fixture.addPayment(customerId, TODAY, 1200);
-  expect(await buildSlip(firstSaleId)).toContain(
-    '= New balance ₹1,000\nBalance now, after later entries: ₹200 advance',
+  expect(await buildSlip(firstSaleId)).toContain('= New balance ₹1,000\nBalance now, on 10 Apr 2026: ₹200 advance');
+});
+
+test('a reminder leaves out bills that are not due', async () => {
+  await fixture.addSale(customerId, TODAY, 700);
+  await fixture.addPayment(customerId, TODAY, 400);
+  expect(await buildReminder()).toContain(
+    '₹600 is overdue:\nBill 1, 1 Mar: ₹600\n\nTo pay as on 10 Apr 2026: ₹600\n\nPay by UPI: example@bank',
   );
 });
 
-test('a reminder names the overdue bills only', async () => {
-  await fixture.addSale(customerId, TODAY, 700);
-  await fixture.addPayment(customerId, TODAY, 400);
-  expect(await buildReminder()).toContain('₹600 is overdue:\nBill 1, 1 Mar: ₹600\n\nPay by UPI: example@bank');
+test('a reminder gives what is overdue, what is due today and their sum', async () => {
+  await fixture.addPayment(customerId, TODAY, 600);
+  await fixture.addSale(customerId, '2026-04-03', 300);
+  expect(await buildReminder()).toContain(
+    '₹400 is overdue:\nBill 1, 1 Mar: ₹400\n\nAnother ₹300 is due today:\nBill 2, 3 Apr: ₹300\n\nTo pay as on 10 Apr 2026: ₹700',
+  );
 });
 
 test('a long reminder sums the bills that it does not name', async () => {

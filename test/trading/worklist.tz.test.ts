@@ -2,8 +2,10 @@ import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import { filterByArea, listWorklist, setPromisedDate } from '../../src/books/collect/worklist';
 import { setCustomerArchived } from '../../src/books/customers/customer-store';
 import { raiseDispute } from '../../src/books/disputes/dispute-commands';
+import { buildRoundSheet } from '../../src/reports/documents/round-sheet';
 import { expectViolation } from '../support/expect-violation';
 import { createTestBooks, type TestBooks, TODAY, toPaise } from '../support/test-books';
+import { t } from '../support/translator';
 
 let fixture: TestBooks;
 let customerId: number, saleId: number;
@@ -15,6 +17,8 @@ beforeEach(async () => {
 });
 
 const listRows = () => fixture.books.read(listWorklist);
+
+const readRoundSheet = async () => JSON.stringify(await fixture.books.read(buildRoundSheet, t));
 
 async function addDebtor(name: string, date: string, rupees: number) {
   await fixture.addSale(await fixture.addCustomer(name), date, rupees);
@@ -75,8 +79,43 @@ describe('a promise for 12 April, two days later', () => {
     expect(await listRows()).toMatchObject([{ promisedDate: '2026-04-12' }]);
   });
 
-  test('is kept by a payment on that day', async () => {
-    await fixture.addPayment(customerId, '2026-04-12', 200);
-    expect(await listRows()).toMatchObject([{ promisedDate: null }]);
+  test('stays, for the rest, after a part payment on that day', async () => {
+    await fixture.addPayment(customerId, '2026-04-12', 10);
+    expect(await listRows()).toMatchObject([{ promisedDate: '2026-04-12', promisedAmount: toPaise(490) }]);
   });
+
+  describe('when another bill has fallen due', () => {
+    beforeEach(() => fixture.addSale(customerId, '2026-04-04', 900));
+
+    test('is kept by its own amount', async () => {
+      await fixture.addPayment(customerId, '2026-04-12', 500);
+      expect(await listRows()).toMatchObject([{ promisedDate: null }]);
+    });
+
+    test('is kept when the rest is waived', async () => {
+      await fixture.addPayment(customerId, '2026-04-12', 480, { waivedAmount: toPaise(20) });
+      expect(await listRows()).toMatchObject([{ promisedDate: null }]);
+    });
+
+    test('comes back when the cheque that kept it bounces', async () => {
+      const paymentId = await fixture.addCheque(customerId, '2026-04-12', 500);
+      await fixture.books.write(bounceCheque, { paymentId, date: '2026-04-14' });
+      expect(await listRows()).toMatchObject([{ promisedDate: '2026-04-12', promisedAmount: toPaise(500) }]);
+    });
+  });
+
+  test('is marked as missed on the printed round', async () => {
+    expect(await readRoundSheet()).toContain('Missed promise: 12 Apr, ₹500');
+  });
+});
+
+test('a promise for today stands after an earlier payment today', async () => {
+  await fixture.addPayment(customerId, TODAY, 200);
+  await fixture.books.write(setPromisedDate, customerId, TODAY);
+  expect(await listRows()).toMatchObject([{ promisedDate: TODAY, promisedAmount: toPaise(300) }]);
+});
+
+test('the printed round gives the overdue part and the part due today', async () => {
+  await fixture.addSale(customerId, '2026-04-03', 300);
+  expect(await readRoundSheet()).toContain('₹500 overdue and ₹300 due today');
 });

@@ -1,13 +1,14 @@
 import type { IsoDate } from '../../domain/date';
+import type { Decisions } from '../../domain/decisions';
 import type { PaymentMethod } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parseNote } from '../../domain/strings';
-import { RuleError } from '../../domain/violation';
 import type { Transaction } from '../context';
 import { getCustomer } from '../customers/customer-store';
-import { requireWithinBalance } from '../entries/adjustment-limits';
+import { requireWithinAdvance, requireWithinBalance } from '../entries/adjustment-limits';
 import { insertEntry } from '../entries/entry-writes';
 import { requireOpenDay, requireTodayOrOpenDay } from '../entries/guards';
+import { placeOpeningBefore } from '../entries/opening-order';
 import { settleAccount } from '../entries/settle-account';
 
 export interface AdjustmentRequest {
@@ -19,6 +20,7 @@ export interface AdjustmentRequest {
   /** How a refund is paid. Defaults to cash. */
   method?: PaymentMethod;
   note?: string | null;
+  decisions?: Decisions;
 }
 
 /** Records an adjustment that is not tied to a sale or payment, and returns its id. */
@@ -30,12 +32,13 @@ export async function recordAdjustment(tx: Transaction, request: AdjustmentReque
   const isCredit = kind === 'waiver' || kind === 'writeOff';
 
   if (kind === 'refund') {
-    if (amount > -balance) throw new RuleError({ code: 'exceedsAdvance', maxAmount: Math.max(-balance, 0) }, 'amount');
     await requireOpenDay(tx, date);
+    await requireWithinAdvance(tx, { customerId, date, amount, balance });
   } else {
     await requireTodayOrOpenDay(tx, date);
   }
   if (isCredit) await requireWithinBalance(tx, { customerId, date, amount, balance }, 'amount');
+  await placeOpeningBefore(tx, { customerId, date }, request.decisions);
 
   const method = kind === 'refund' ? (request.method ?? 'cash') : null;
   const entryId = await insertEntry(tx, { kind, customerId, date, amount: isCredit ? -amount : amount, method, note });

@@ -3,12 +3,12 @@ import type { Adjustment } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../context';
-import type { AdjustmentDecisions } from '../corrections/apply-correction';
 import { editEntry, type EditOptions } from '../corrections/edit-entry';
 import { voidEntry } from '../corrections/void-entry';
 import { createCustomer, type CustomerInput, editCustomer, getCustomer } from '../customers/customer-store';
 import { insertEntry } from '../entries/entry-writes';
 import { requireTodayOrOpenDay } from '../entries/guards';
+import { placeOpeningFirst } from '../entries/opening-order';
 import { settleAccount } from '../entries/settle-account';
 
 export interface OpeningBalanceRequest extends Partial<EditOptions> {
@@ -65,21 +65,21 @@ export async function setOpeningBalance(tx: Transaction, request: OpeningBalance
   } else if (before.amount !== amount || before.date !== date || before.dueDate !== dueDate) {
     await editEntry(tx, { before, changes: { amount, date, dueDate }, reason, decisions });
   }
+  if (!before || date > before.date) await placeOpeningFirst(tx, customerId, decisions);
 }
 
-export interface CustomerWithBalance {
+export interface CustomerWithBalance extends Partial<EditOptions> {
   customer: CustomerInput;
-  openingBalance: Omit<OpeningBalanceRequest, 'customerId' | 'decisions'>;
+  openingBalance: Omit<OpeningBalanceRequest, 'customerId' | keyof EditOptions>;
   /** Without it, a customer is created. */
   editedId?: number;
-  decisions?: AdjustmentDecisions;
 }
 
 /** Saves a customer and the opening balance together, and returns the customer's id. */
 export async function saveCustomerWithBalance(tx: Transaction, request: CustomerWithBalance): Promise<number> {
-  const { customer, openingBalance, editedId, decisions } = request;
+  const { customer, openingBalance, editedId, reason, decisions } = request;
   if (editedId !== undefined) await editCustomer(tx, editedId, customer);
   const customerId = editedId ?? (await createCustomer(tx, customer));
-  await setOpeningBalance(tx, { ...openingBalance, customerId, decisions });
+  await setOpeningBalance(tx, { ...openingBalance, customerId, reason, decisions });
   return customerId;
 }

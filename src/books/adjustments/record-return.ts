@@ -2,24 +2,16 @@ import { isCashAccount } from '../../domain/cash-sale';
 import { type IsoDate, requireOnOrAfter } from '../../domain/date';
 import type { Sale } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
-import { requireQuantity, type Thousandths } from '../../domain/quantity';
+import { calculateReturnAmount, type ReturnableLine, type ReturnedWeight } from '../../domain/returns';
 import type { CounterMethod } from '../../domain/sale-terms';
-import { calculateLineAmount } from '../../domain/sale-total';
 import { parseNote } from '../../domain/strings';
-import { ignoreViolation, RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../context';
 import { type AdjustmentDecisions, applyCorrection } from '../corrections/apply-correction';
 import { getCreditableAmount, requireWithinSaleTotal } from '../entries/adjustment-limits';
 import { insertCashRefund } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
-import { insertEntry } from '../entries/entry-writes';
+import { insertEntry, type NewEntry } from '../entries/entry-writes';
 import { requireTodayOrOpenDay } from '../entries/guards';
-import { queryOneRow } from '../sql/query-rows';
-
-interface ReturnedWeight {
-  lineIndex: number;
-  quantityThousandths: Thousandths;
-}
 
 interface ReturnDetails {
   saleId: number;
@@ -33,44 +25,46 @@ interface ReturnDetails {
 
 export type ReturnRequest = ReturnDetails & (ReturnedWeight | { amount: Money });
 
-interface PricedReturn {
-  amount: Money;
-  returnedItemId?: number;
-  returnedThousandths?: Thousandths;
-}
-
-const RETURNABLE_LINE = `
-  SELECT itemId, rate, min(quantityThousandths,
-    (SELECT sum(quantityThousandths) FROM saleLine WHERE saleId = line.saleId AND itemId = line.itemId)
-    - (SELECT ifnull(sum(returnedThousandths), 0) FROM entry
-       WHERE parentId = line.saleId AND returnedItemId = line.itemId AND voidReason IS NULL)) AS maxThousandths
-  FROM saleLine line WHERE saleId = ? AND lineIndex = ? AND rate IS NOT NULL`;
-
-/** Prices the weight at the line's rate, capped so that a discounted bill is never credited above its total. */
-async function priceReturnedWeight(context: ReadContext, sale: Sale, weight: ReturnedWeight): Promise<PricedReturn> {
-  const quantity = requireQuantity(weight.quantityThousandths, 'quantity');
-  const line = await queryOneRow<{ itemId: number; rate: Money; maxThousandths: Thousandths }>(
-    context,
-    RETURNABLE_LINE,
-    [sale.id, weight.lineIndex],
+/**
+ * Returns the measured lines of a sale, each with the weight returned from it. If an edit has since moved or shrunk a
+ * return's line, the weight counts against the item's other lines.
+ */
+export async function listReturnableLines({ driver }: ReadContext, saleId: number): Promise<ReturnableLine[]> {
+  const lines = await driver.query<ReturnableLine>(
+    `SELECT lineIndex, itemId, rate, quantityThousandths, 0 AS returnedThousandths
+     FROM saleLine WHERE saleId = ? AND rate IS NOT NULL ORDER BY lineIndex`,
+    [saleId],
   );
-  if (quantity > line.maxThousandths) {
-    throw new RuleError({ code: 'exceedsSoldQuantity', maxThousandths: Math.max(line.maxThousandths, 0) }, 'quantity');
+  const returns = await driver.query<ReturnedWeight & { itemId: number }>(
+    `SELECT returnedItemId AS itemId, returnedLineIndex AS lineIndex, returnedThousandths AS quantityThousandths
+     FROM entry WHERE parentId = ? AND returnedItemId IS NOT NULL AND voidReason IS NULL ORDER BY id`,
+    [saleId],
+  );
+  for (const { itemId, lineIndex, quantityThousandths } of returns) {
+    const itemLines = lines.filter((line) => line.itemId === itemId);
+    let remaining = quantityThousandths;
+    for (const line of [...itemLines.filter((own) => own.lineIndex === lineIndex), ...itemLines]) {
+      const part = Math.min(remaining, line.quantityThousandths - line.returnedThousandths);
+      line.returnedThousandths += part;
+      remaining -= part;
+    }
   }
-  const maxAmount = await getCreditableAmount(context, sale);
-  if (maxAmount === 0) throw new RuleError({ code: 'exceedsSaleTotal', maxAmount }, 'quantity');
-  const amount = Math.min(calculateLineAmount(quantity, line.rate), maxAmount);
-  return { amount, returnedItemId: line.itemId, returnedThousandths: quantity };
+  return lines;
 }
 
-/** Returns what `recordReturn` would credit for `weight`, or null if it would reject it. */
-export async function findReturnAmount(
+async function priceReturnedWeight(
   context: ReadContext,
-  saleId: number,
+  sale: Sale,
   weight: ReturnedWeight,
-): Promise<Money | null> {
-  const sale = await getActiveSale(context, saleId);
-  return priceReturnedWeight(context, sale, weight).then(({ amount }) => amount, ignoreViolation);
+): Promise<Pick<NewEntry, 'amount' | 'returnedItemId' | 'returnedLineIndex' | 'returnedThousandths'>> {
+  const lines = await listReturnableLines(context, sale.id);
+  const creditableAmount = await getCreditableAmount(context, sale);
+  return {
+    amount: calculateReturnAmount({ ...sale, lines, creditableAmount }, weight),
+    returnedItemId: lines.find(({ lineIndex }) => lineIndex === weight.lineIndex)?.itemId,
+    returnedLineIndex: weight.lineIndex,
+    returnedThousandths: weight.quantityThousandths,
+  };
 }
 
 /** Records a return or short weight against a sale, and returns its id. */

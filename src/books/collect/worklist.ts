@@ -5,8 +5,10 @@ import { normalizeName } from '../../domain/names';
 import type { ReadContext, Transaction } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
 import { getCustomer } from '../customers/customer-store';
+import { getTradeTotals } from '../home/home-summary';
 import { updateRow } from '../record-audit';
-import { queryJsonRows } from '../sql/query-rows';
+import { queryJsonRows, queryOneRow } from '../sql/query-rows';
+import type { Customer } from '../tables';
 
 interface WorklistColumns {
   customerId: number;
@@ -18,8 +20,10 @@ interface WorklistColumns {
   oldestDueDate: IsoDate;
   overdueAmount: Money;
   dueTodayAmount: Money;
-  /** Null once the promise is kept: by a payment on or after it, or by clearing all that was due by then. */
+  /** Null once the promise is kept. */
   promisedDate: IsoDate | null;
+  /** What is still to be paid of the promise. */
+  promisedAmount: Money;
 }
 
 export interface WorklistRow extends WorklistColumns {
@@ -49,15 +53,24 @@ const WORKLIST_COLUMNS = [
   'overdueAmount',
   'dueTodayAmount',
   'promisedDate',
+  'promisedAmount',
 ] as const;
+
+const SETTLED_SINCE_PROMISE = `(
+  SELECT ifnull(sum(-amount), 0) FROM entry INDEXED BY entry_customer
+  WHERE customerId = customer.id AND id > promisedAfterEntryId AND kind IN ('payment', 'waiver', 'writeOff')
+    AND voidReason IS NULL AND NOT EXISTS (
+      SELECT 1 FROM entry child
+      WHERE child.parentId = entry.id AND child.kind IN ('bounce', 'reversal') AND child.voidReason IS NULL))`;
 
 const WORKLIST = `
   SELECT id AS customerId, name, ${DISTINCT_NAME} AS distinctName, area, phone, balance, oldestDueDate,
     ${buildOpenSum('dueDate < ?')} AS overdueAmount,
     ${buildOpenSum('dueDate = ?')} AS dueTodayAmount,
-    iif(promisedDate >= oldestDueDate AND NOT EXISTS (
-      SELECT 1 FROM entry WHERE customerId = customer.id AND date >= promisedDate AND ${STANDING_PAYMENT}),
-      promisedDate, NULL) AS promisedDate
+    promisedDate,
+    iif(promisedDate >= oldestDueDate AND promisedAmount > 0,
+      max(min(promisedAmount - ${SETTLED_SINCE_PROMISE}, ${buildOpenSum('dueDate <= promisedDate')}), 0),
+      0) AS promisedAmount
   FROM customer WHERE oldestDueDate <= ?
   ORDER BY oldestDueDate, overdueAmount DESC, iif(overdueAmount = 0, dueTodayAmount, 0) DESC, name`;
 
@@ -88,12 +101,24 @@ export async function listWorklist(context: ReadContext): Promise<WorklistRow[]>
 
   return rows.map((row) =>
     Object.assign(row, {
+      promisedDate: row.promisedAmount > 0 ? row.promisedDate : null,
       daysOverdue: countDaysOverdue(row.oldestDueDate, today),
       paidToday: paidAmounts.get(row.customerId) ?? 0,
       hasOpenDispute: disputedIds.has(row.customerId),
       hasBouncedCheque: bouncedIds.has(row.customerId),
     }),
   );
+}
+
+export interface CollectOverview {
+  rows: WorklistRow[];
+  /** The same figure as on Home. */
+  collectedToday: Money;
+}
+
+export async function getCollectOverview(context: ReadContext): Promise<CollectOverview> {
+  const { collections } = await getTradeTotals(context, { from: context.today, to: context.today });
+  return { rows: await listWorklist(context), collectedToday: collections };
 }
 
 /** A null `area` selects every row. Areas are compared without regard to case or spacing. */
@@ -103,7 +128,11 @@ export function filterByArea(rows: WorklistRow[], area: string | null): Worklist
   return rows.filter((row) => normalizeName(row.area ?? '') === areaKey);
 }
 
-/** Null removes the promise. */
+const NEW_PROMISE = `
+  SELECT ${buildOpenSum('dueDate <= ?')} AS promisedAmount, (SELECT max(id) FROM entry) AS promisedAfterEntryId
+  FROM customer WHERE id = ?`;
+
+/** The promise is for what is due today, and only later entries count towards it. Null removes it. */
 export async function setPromisedDate(
   tx: Transaction,
   customerId: number,
@@ -111,5 +140,9 @@ export async function setPromisedDate(
 ): Promise<void> {
   if (promisedDate !== null) requireOnOrAfter(requireValidDate(promisedDate, 'promisedDate'), tx.today, 'promisedDate');
   const before = await getCustomer(tx, customerId);
-  await updateRow(tx, 'customer', { action: 'edit', before, changes: { promisedDate } });
+  const terms =
+    promisedDate === null
+      ? { promisedAmount: null, promisedAfterEntryId: null }
+      : await queryOneRow<Partial<Customer>>(tx, NEW_PROMISE, [tx.today, customerId]);
+  await updateRow(tx, 'customer', { action: 'edit', before, changes: { promisedDate, ...terms } });
 }

@@ -12,6 +12,7 @@ import { releaseAllocations } from '../entries/allocations';
 import { getActivePayment, listTiedAdjustments } from '../entries/entry-queries';
 import { type EntryChange, updateEntry } from '../entries/entry-writes';
 import { requireEditableEntry, requireMutableEntry, requireOpenDay } from '../entries/guards';
+import { placeOpeningBefore } from '../entries/opening-order';
 import { updateRecovery } from '../entries/recoveries';
 import { applyCorrection, listForgivingAdjustments, listPaidNowQuestions } from './apply-correction';
 
@@ -95,6 +96,7 @@ export async function editEntry(tx: Transaction, edit: EntryEdit & EditOptions):
   await requireEditableEntry(tx, before);
   await requireOpenDay(tx, after.date);
   const isMoved = after.customerId !== before.customerId || after.date !== before.date;
+  if (isMoved && before.kind !== 'opening') await placeOpeningBefore(tx, after, decisions);
   const questions = isMoved ? await listPaidNowQuestions(tx, before, 'paymentOfMovedSale') : [];
   await applyCorrection(tx, {
     targets: [...new Set([before.customerId, after.customerId])].map((customerId) => ({ id: before.id, customerId })),

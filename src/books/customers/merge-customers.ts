@@ -14,7 +14,16 @@ export interface MergeRequest {
 }
 
 /** The kept customer takes these from the merged one where its own are blank. */
-const FILLED_COLUMNS = ['phone', 'area', 'address', 'taxNumber', 'creditLimit', 'promisedDate'] as const;
+const FILLED_COLUMNS = [
+  'phone',
+  'area',
+  'address',
+  'taxNumber',
+  'creditLimit',
+  'promisedDate',
+  'promisedAmount',
+  'promisedAfterEntryId',
+] as const;
 
 function combineDetails(kept: Customer, merged: Customer): Partial<Customer> {
   const notes = [...new Set([kept.notes, merged.notes])].filter((note) => note !== null);

@@ -7,31 +7,44 @@ import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 import { listChildEntries } from './entry-queries';
 
-interface Forgiveness {
+interface LimitedAdjustment {
   customerId: number;
   date: IsoDate;
   amount: Money;
-  /** The customer's balance without this waiver or write-off. */
+  /** The customer's balance without this adjustment. */
   balance: Money;
+}
+
+async function sumLaterEntries(context: ReadContext, customerId: number, date: IsoDate): Promise<Money> {
+  const { total } = await queryOneRow<{ total: Money }>(
+    context,
+    `SELECT ifnull(sum(amount), 0) AS total FROM entry INDEXED BY entry_customer
+     WHERE customerId = ? AND date > ? AND voidReason IS NULL`,
+    [customerId, date],
+  );
+  return total;
 }
 
 /** A waiver or write-off is at most what is owed, both now and at the end of its own date. */
 export async function requireWithinBalance(
   context: ReadContext,
-  forgiveness: Forgiveness,
+  adjustment: LimitedAdjustment,
   field: string,
 ): Promise<void> {
-  const { customerId, date, amount, balance } = forgiveness;
+  const { customerId, date, amount, balance } = adjustment;
   if (amount > balance) throw new RuleError({ code: 'exceedsBalance', maxAmount: Math.max(balance, 0) }, field);
 
-  const { laterTotal } = await queryOneRow<{ laterTotal: Money }>(
-    context,
-    `SELECT ifnull(sum(amount), 0) AS laterTotal FROM entry INDEXED BY entry_customer
-     WHERE customerId = ? AND date > ? AND voidReason IS NULL`,
-    [customerId, date],
-  );
-  const maxAmount = Math.max(balance - laterTotal, 0);
+  const maxAmount = Math.max(balance - (await sumLaterEntries(context, customerId, date)), 0);
   if (amount > maxAmount) throw new RuleError({ code: 'exceedsPastBalance', maxAmount, date }, field);
+}
+
+/** A refund is at most the advance, both now and at the end of its own date. */
+export async function requireWithinAdvance(context: ReadContext, refund: LimitedAdjustment): Promise<void> {
+  const { customerId, date, amount, balance } = refund;
+  if (amount > -balance) throw new RuleError({ code: 'exceedsAdvance', maxAmount: Math.max(-balance, 0) }, 'amount');
+
+  const maxAmount = Math.max((await sumLaterEntries(context, customerId, date)) - balance, 0);
+  if (amount > maxAmount) throw new RuleError({ code: 'exceedsPastAdvance', maxAmount, date }, 'date');
 }
 
 /** Returns how much more credit can be tied to `sale`: its total, less the credits already tied to it. */

@@ -1,4 +1,4 @@
-import type { DisputeSummary, EntryColumns, EntryKind } from '../../domain/entry';
+import type { DisputeSummary, EntryColumns, EntryKind, Settlement } from '../../domain/entry';
 import type { Thousandths, Unit } from '../../domain/quantity';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
@@ -30,6 +30,8 @@ export interface EntrySummary extends Pick<EntryColumns, (typeof OWN_COLUMNS)[nu
   itemNames: string[];
   firstLine: { item: string; unit: Unit | null; quantityThousandths: Thousandths | null } | null;
   disputes: DisputeSummary[];
+  /** Set on a bill with nothing left to pay. */
+  settlement: Settlement | null;
 }
 
 const SELECT_SUMMARIES = `
@@ -41,7 +43,12 @@ const SELECT_SUMMARIES = `
       FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id AND lineIndex = 0) AS firstLine,
     (SELECT json_group_array(json_object('status', status, 'openedOn', openedOn, 'closedOn', closedOn,
         'adjustmentAmount', (SELECT amount FROM entry WHERE id = adjustmentId AND voidReason IS NULL)))
-      FROM dispute WHERE entryId = entry.id) AS disputes
+      FROM dispute WHERE entryId = entry.id) AS disputes,
+    CASE WHEN entry.kind = 'sale' AND entry.settledOn IS NOT NULL THEN (
+      SELECT CASE WHEN max(credit.kind = 'writeOff') THEN 'writtenOff'
+        WHEN max(credit.kind = 'payment' OR credit.kind = 'opening') THEN 'paid' ELSE 'settled' END
+      FROM allocation CROSS JOIN entry credit ON credit.id = creditId WHERE debitId = entry.id AND endDate IS NULL)
+    END AS settlement
   FROM entry LEFT JOIN entry parent ON parent.id = entry.parentId`;
 
 /** `clauses` is constant SQL from WHERE onwards, with columns qualified by `entry.` and values in `parameters`. */

@@ -1,9 +1,9 @@
 import type { IsoDate } from '../../domain/date';
-import { type Entry, isVoid } from '../../domain/entry';
+import { type Entry, isCheque, isVoid } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { Thousandths, Unit } from '../../domain/quantity';
 import type { SaleLine } from '../../domain/sale-total';
-import { type AuditRecord, listAuditHistory } from '../audit/audit-records';
+import { type AuditRecord, listAuditRecords } from '../audit/audit-records';
 import type { ReadContext } from '../context';
 import { type DisputeDetails, listEntryDisputes } from '../disputes/dispute-queries';
 import { getEntry } from '../entries/entry-queries';
@@ -35,6 +35,7 @@ export interface EntryDetails {
   linkedEntries: EntrySummary[];
   isPresentedAgain: boolean;
   disputes: DisputeDetails[];
+  /** Newest first, with that of its tied entries and disputes. */
   history: AuditRecord[];
 }
 
@@ -56,6 +57,13 @@ const TIED_ENTRY_CLAUSES = `
     UNION ALL SELECT id FROM entry WHERE parentId = ?)
   ORDER BY entry.id`;
 
+const HISTORY_CLAUSES = `
+  WHERE id IN (
+    SELECT id FROM audit WHERE entity = ? AND entityId = ?
+    UNION ALL SELECT id FROM audit WHERE entity = 'adjustment' AND entityId IN (SELECT id FROM entry WHERE parentId = ?)
+    UNION ALL SELECT id FROM audit WHERE entity = 'dispute' AND entityId IN (SELECT id FROM dispute WHERE entryId = ?))
+  ORDER BY id DESC`;
+
 async function listAllocations(context: ReadContext, entryId: number): Promise<AllocationDetails[]> {
   type Row = Omit<AllocationDetails, 'entry'> & { entryId: number };
   return attachEntrySummaries(context, await context.driver.query<Row>(ALLOCATIONS, [entryId, entryId, entryId]));
@@ -64,17 +72,20 @@ async function listAllocations(context: ReadContext, entryId: number): Promise<A
 export async function getEntryDetails(context: ReadContext, entryId: number): Promise<EntryDetails> {
   const entry = await getEntry(context, entryId);
   const [summary] = await listEntrySummaries(context, 'WHERE entry.id = ?', [entryId]);
-  const [returnedItem = null] = await context.driver.query<ReturnedItem>(RETURNED_ITEM, [entryId]);
+  const [returnedItem = null] =
+    entry.kind === 'return' ? await context.driver.query<ReturnedItem>(RETURNED_ITEM, [entryId]) : [];
   const tiedEntries = await listEntrySummaries(context, TIED_ENTRY_CLAUSES, [entryId, entryId, entryId]);
-  const presentations = await listEntrySummaries(context, 'WHERE entry.presentedFromId = ?', [entryId]);
+  const presentations = isCheque(entry)
+    ? await listEntrySummaries(context, 'WHERE entry.presentedFromId = ?', [entryId])
+    : [];
   return {
     entry: Object.assign(entry, summary),
-    lines: await listSaleLines(context, entryId),
+    lines: entry.kind === 'sale' ? await listSaleLines(context, entryId) : [],
     returnedItem,
     allocations: await listAllocations(context, entryId),
     linkedEntries: [...tiedEntries, ...presentations],
     isPresentedAgain: presentations.some((payment) => !isVoid(payment)),
     disputes: await listEntryDisputes(context, entryId),
-    history: await listAuditHistory(context, getAuditEntity(entry.kind), entryId),
+    history: await listAuditRecords(context, HISTORY_CLAUSES, [getAuditEntity(entry.kind), entryId, entryId, entryId]),
   };
 }

@@ -1,3 +1,4 @@
+import type { IsoDate } from '../../domain/date';
 import type { Entry, Payment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { SaleLine } from '../../domain/sale-total';
@@ -19,6 +20,10 @@ export interface Slip {
   companions: Entry[];
   oldBalance: Money;
   newBalance: Money;
+  /** The date of `customer.balance`. */
+  today: IsoDate;
+  /** The bounce of the slip's cheque. */
+  bounce: Entry | null;
   /** The customer's bills that are not in any balance yet. */
   waitingBills: WaitingBill[];
 }
@@ -44,6 +49,8 @@ export async function getSlip(context: ReadContext, entryId: number): Promise<Sl
     entry,
     lines: await listSaleLines(context, entryId),
     companions,
+    today: context.today,
+    bounce: children.find(({ kind }) => kind === 'bounce') ?? null,
     oldBalance,
     newBalance: oldBalance + sumBy([entry, ...companions], ({ amount }) => amount),
     waitingBills: await listWaitingBills(context, entry.customerId),

@@ -1,4 +1,5 @@
 import type { AllocationPreference } from '../../domain/allocation';
+import type { Decisions } from '../../domain/decisions';
 import type { Payment } from '../../domain/entry';
 import { type Money, requireNonNegativeAmount, requirePositiveAmount } from '../../domain/money';
 import { getConfirmationChanges, parsePayment, type PaymentInput } from '../../domain/payment';
@@ -19,6 +20,7 @@ import { getWrittenOffAmount, requireWithinBalance } from '../entries/adjustment
 import { getActivePayment } from '../entries/entry-queries';
 import { insertEntry } from '../entries/entry-writes';
 import { requireOpenDay } from '../entries/guards';
+import { placeOpeningBefore } from '../entries/opening-order';
 import { insertRecovery } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
 import { listOpenDebits, listPaidParts, type OpenDebit } from './payment-queries';
@@ -28,6 +30,7 @@ export interface PaymentRequest extends PaymentInput, Pick<PaymentOptions, 'choi
 }
 
 export interface NewPaymentRequest extends PaymentRequest, PaymentOptions {
+  decisions?: Decisions;
   /** Set by `presentChequeAgain`. */
   presentedFromId?: number;
   /** Set by `recordCounterSale`. */
@@ -67,6 +70,7 @@ export async function recordPayment(tx: Transaction, request: NewPaymentRequest)
   const { customerId, date, amount, waivedAmount = 0 } = request;
   const fields = parsePayment(request);
   await requireOpenDay(tx, date);
+  await placeOpeningBefore(tx, { customerId, date }, request.decisions);
   const account = await getPayerAccount(tx, customerId, amount);
   requireValidChoices(account.debits, request);
   if (requireNonNegativeAmount(waivedAmount, 'waivedAmount') > 0) {

@@ -1,11 +1,13 @@
 import type { IsoDate } from '../../domain/date';
-import type { CollectionPlace, EntryColumns, PaymentMethod } from '../../domain/entry';
+import type { CollectionPlace, EntryColumns, Payment, PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { AllocationChoice } from '../../domain/payment-plan';
 import type { ReadContext } from '../context';
 import { type Account, getAccount } from '../customers/account';
 import { getWrittenOffAmount } from '../entries/adjustment-limits';
+import { getActivePayment } from '../entries/entry-queries';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
+import { isDayClosed } from '../entries/guards';
 import { queryOneRow } from '../sql/query-rows';
 
 export type OpenDebit = Pick<
@@ -15,8 +17,23 @@ export type OpenDebit = Pick<
   dueDate: IsoDate;
 };
 
+/** What a payment form warns of on its date. */
+export interface PaymentDay {
+  date: IsoDate;
+  isClosed: boolean;
+  /** From this customer, in other payments. */
+  cashReceived: Money;
+}
+
+export interface PaymentDayRequest {
+  customerId: number;
+  date: IsoDate;
+  editedPaymentId: number | null;
+}
+
 export interface PaymentContext {
   account: Account;
+  today: PaymentDay;
   debits: OpenDebit[];
   writtenOffAmount: Money;
   /** The method of this customer's last payment. */
@@ -74,6 +91,7 @@ export async function getPaymentContext(
 ): Promise<PaymentContext> {
   return {
     account: await getAccount(context, customerId),
+    today: await getPaymentDay(context, { customerId, date: context.today, editedPaymentId }),
     debits: await listOpenDebits(context, customerId, editedPaymentId),
     writtenOffAmount: await getWrittenOffAmount(context, customerId),
     ...(await queryOneRow<Pick<PaymentContext, 'lastMethod' | 'lastPlace'>>(context, PAYMENT_HABITS, [customerId])),
@@ -96,10 +114,7 @@ export async function findPaymentByReference(
   return payment ?? null;
 }
 
-export async function sumCashReceived(
-  context: ReadContext,
-  request: { customerId: number; date: IsoDate; editedPaymentId: number | null },
-): Promise<Money> {
+export async function sumCashReceived(context: ReadContext, request: PaymentDayRequest): Promise<Money> {
   const { amount } = await queryOneRow<{ amount: Money }>(
     context,
     `SELECT ifnull(sum(-amount), 0) AS amount FROM entry
@@ -107,4 +122,19 @@ export async function sumCashReceived(
     [request.customerId, request.date, request.editedPaymentId],
   );
   return amount;
+}
+
+export async function getPaymentDay(context: ReadContext, request: PaymentDayRequest): Promise<PaymentDay> {
+  const { date } = request;
+  return { date, isClosed: await isDayClosed(context, date), cashReceived: await sumCashReceived(context, request) };
+}
+
+/** `customerId` is the customer that the form moves the payment to, or null for the payment's own. */
+export async function getEditedPayment(
+  context: ReadContext,
+  paymentId: number,
+  customerId: number | null,
+): Promise<{ payment: Payment; context: PaymentContext }> {
+  const payment = await getActivePayment(context, paymentId);
+  return { payment, context: await getPaymentContext(context, customerId ?? payment.customerId, paymentId) };
 }

@@ -1,7 +1,7 @@
 import { isCashAccount } from '../../domain/cash-sale';
 import { type Decisions, type EntryQuestion, findAnswer, QUESTION_OPTIONS } from '../../domain/decisions';
 import type { Money } from '../../domain/money';
-import { RuleError } from '../../domain/violation';
+import { RuleError, type Violation } from '../../domain/violation';
 import { type AuditRecord, listAuditRecords } from '../audit/audit-records';
 import type { Books } from '../books';
 import type { ReadContext, Transaction } from '../context';
@@ -11,7 +11,7 @@ import { listOpenDebits, type OpenDebit } from '../payments/payment-queries';
 import { queryOneRow } from '../sql/query-rows';
 
 /** A command that may have questions for the owner, with all its other arguments bound. */
-export type CorrectionCommand = (tx: Transaction, decisions: Decisions) => Promise<unknown>;
+type CorrectionCommand = (tx: Transaction, decisions: Decisions) => Promise<unknown>;
 
 interface AccountState {
   customerId: number;
@@ -38,6 +38,8 @@ export interface CorrectionPreview {
   /** The audit entries that the command writes, in order. Empty if it changes nothing. */
   records: AuditRecord[];
   accounts: AccountChange[];
+  /** Set if the books refuse the command with these answers. Other answers may pass. */
+  violation: Violation | null;
 }
 
 async function listAccountStates(context: ReadContext, customerIds: number[]): Promise<AccountState[]> {
@@ -78,49 +80,53 @@ function listDebitChanges(previousDebits: OpenDebit[], debits: OpenDebit[]): Deb
   return [...changes.values()].filter((change) => change.openAmount !== change.previousOpenAmount);
 }
 
-/** Returns the questions that `error` asks, and rethrows any other error. */
-function getQuestions(error: unknown): EntryQuestion[] {
-  if (error instanceof RuleError && error.violation.code === 'decisionRequired') return error.violation.questions;
-  throw error;
+async function previewWithDecisions(
+  books: Books,
+  command: CorrectionCommand,
+  decisions: Decisions,
+): Promise<Pick<CorrectionPreview, 'records' | 'accounts'>> {
+  const { records, states } = (await books.preview(runAndInspect, command, decisions)).result;
+  const previousStates = await books.read(
+    listAccountStates,
+    states.map(({ customerId }) => customerId),
+  );
+  const previousById = new Map(previousStates.map((state) => [state.customerId, state]));
+  const correctedIds = new Set(records.map(({ entry }) => entry?.id));
+  const accounts = states.map(({ debits, ...account }) => {
+    const previous = previousById.get(account.customerId);
+    const debitChanges = listDebitChanges(previous?.debits ?? [], debits).filter(
+      ({ debit }) => !correctedIds.has(debit.id),
+    );
+    return { ...account, previousBalance: previous?.balance ?? 0, debitChanges };
+  });
+  return { records, accounts };
 }
 
 /**
- * Runs `command`, rolls it back, and returns all that it did. It throws as `books.write` would, except for a missing
- * answer. The command starts with no answers and runs again for each question, which is how all of them come to light.
+ * Runs `command`, rolls it back, and returns all that it did. It starts with no decisions and runs again for each new
+ * question, which is how the answered ones are listed too. A violation that precedes every question is thrown.
  */
 export async function previewCorrection(
   books: Books,
   command: CorrectionCommand,
   answers: Decisions = {},
 ): Promise<CorrectionPreview> {
-  const questions = new Map<number, EntryQuestion>();
+  const questions: EntryQuestion[] = [];
   const decisions: Decisions = {};
-  let outcome;
-  while (!outcome) {
+  for (;;) {
     try {
-      outcome = (await books.preview(runAndInspect, command, decisions)).result;
+      return { ...(await previewWithDecisions(books, command, decisions)), questions, violation: null };
     } catch (error) {
-      const added = getQuestions(error).filter(({ entry }) => !questions.has(entry.id));
-      if (added.length === 0) throw error;
+      if (!(error instanceof RuleError)) throw error;
+      const { violation } = error;
+      const asked = violation.code === 'decisionRequired' ? violation.questions : [];
+      const added = asked.filter(({ entry }) => !(entry.id in decisions));
       for (const question of added) {
-        questions.set(question.entry.id, question);
+        questions.push(question);
         decisions[question.entry.id] = findAnswer(question, answers) ?? QUESTION_OPTIONS[question.topic][0];
       }
+      if (questions.length === 0) throw error;
+      if (added.length === 0) return { records: [], accounts: [], questions, violation };
     }
   }
-
-  const { records, states } = outcome;
-  const correctedIds = new Set(records.map(({ entry }) => entry?.id));
-  const previousStates = await books.read(
-    listAccountStates,
-    states.map(({ customerId }) => customerId),
-  );
-  const accounts = states.map(({ debits, ...account }) => {
-    const previous = previousStates.find(({ customerId }) => customerId === account.customerId);
-    const debitChanges = listDebitChanges(previous?.debits ?? [], debits).filter(
-      ({ debit }) => !correctedIds.has(debit.id),
-    );
-    return { ...account, previousBalance: previous?.balance ?? 0, debitChanges };
-  });
-  return { questions: [...questions.values()], records, accounts };
 }

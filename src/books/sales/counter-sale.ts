@@ -15,7 +15,7 @@ interface RecordedCounterSale<Entries> {
 /** Records money taken with a bill as an office payment. `sale` is absent while the bill waits for a rate. */
 export function recordPaidNow(
   tx: Transaction,
-  { customerId, date }: Pick<SaleRequest, 'customerId' | 'date'>,
+  { customerId, date, decisions }: Pick<SaleRequest, 'customerId' | 'date' | 'decisions'>,
   { method, amount, isForThisBill = false }: PaidNow,
   sale?: Sale,
 ): Promise<RecordedPayment> {
@@ -25,6 +25,7 @@ export function recordPaidNow(
     amount: requirePositiveAmount(amount, 'paidAmount'),
     method,
     place: 'office',
+    decisions,
     paidWithSaleId: sale?.id,
     choices: isForThisBill && sale && sale.openAmount > 0 ? [{ debitId: sale.id, amount: sale.openAmount }] : [],
   });

@@ -1,5 +1,6 @@
 import { isCashAccount } from '../../domain/cash-sale';
 import { type IsoDate, requireValidDate } from '../../domain/date';
+import type { Decisions } from '../../domain/decisions';
 import type { Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { calculateDueDate, calculateSaleAmounts, type CounterMethod } from '../../domain/sale-terms';
@@ -15,6 +16,7 @@ import { setCashMethod } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
 import { insertEntry } from '../entries/entry-writes';
 import { requireOpenDay } from '../entries/guards';
+import { placeOpeningBefore } from '../entries/opening-order';
 import { settleAccount } from '../entries/settle-account';
 import { insertSaleLines, listSaleLines } from './sale-lines';
 
@@ -24,6 +26,7 @@ export interface SaleRequest {
   lines: SaleLineInput[];
   discount?: Money;
   note?: string | null;
+  decisions?: Decisions;
   /** Set by `editWaitingBill`. */
   takenOn?: IsoDate | null;
 }
@@ -40,6 +43,7 @@ export async function recordSale(tx: Transaction, request: SaleRequest): Promise
   const amounts = calculateSaleAmounts({ lines, discount }, await getBusiness(tx));
   const note = parseNote(request.note);
   await requireOpenDay(tx, date);
+  await placeOpeningBefore(tx, { customerId, date }, request.decisions);
 
   const saleId = await insertEntry(tx, {
     kind: 'sale',

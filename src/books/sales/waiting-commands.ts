@@ -36,6 +36,7 @@ export interface WaitingBillRequest {
   date: IsoDate;
   lines: (SaleLineInput | UnpricedLine)[];
   discount?: Money;
+  decisions?: Decisions;
 }
 
 type BillContent = Pick<WaitingBill, 'customerId' | 'date' | 'lines' | 'discount'>;
@@ -76,7 +77,7 @@ export async function recordWaitingBill(
   const { lines, ...columns } = parseContent(request);
   if (lines.every(isPriced)) throw new Error('Every one of lines has an amount: use recordSale');
   await requireOpenDay(tx, columns.date);
-  const paid = paidNow && (await recordPaidNow(tx, columns, paidNow));
+  const paid = paidNow && (await recordPaidNow(tx, request, paidNow));
 
   const { id } = await tx.db
     .insertInto('waitingBill')
@@ -120,7 +121,7 @@ async function findFollowingPayment(
 export async function editWaitingBill(
   tx: Transaction,
   billId: number,
-  request: WaitingBillRequest & { decisions?: Decisions },
+  request: WaitingBillRequest,
 ): Promise<RecordedSale | null> {
   const { customerId, date, decisions } = request;
   const bill = await getOpenBill(tx, billId);
@@ -137,17 +138,25 @@ export async function editWaitingBill(
 
   const { lines } = content;
   if (!lines.every(isPriced)) return null;
-  const recorded = await recordSale(tx, { ...content, lines, ...getPricedDates(bill, date, tx.today) });
+  const recorded = await recordSale(tx, { ...content, lines, decisions, ...getPricedDates(bill, date, tx.today) });
   await linkSale(tx, billId, recorded.sale.id);
   return recorded;
 }
 
 /** Gives rates to the unpriced lines of any number of bills, and returns the sales that result. */
-export async function setWaitingRates(tx: Transaction, rates: readonly LineRate[]): Promise<Sale[]> {
+export async function setWaitingRates(
+  tx: Transaction,
+  rates: readonly LineRate[],
+  decisions?: Decisions,
+): Promise<Sale[]> {
   const sales: Sale[] = [];
   for (const [billId, billRates] of groupBy(rates, (rate) => rate.billId)) {
     const bill = await getOpenBill(tx, billId);
-    const recorded = await editWaitingBill(tx, billId, { ...bill, lines: applyRates(bill.lines, billRates) });
+    const recorded = await editWaitingBill(tx, billId, {
+      ...bill,
+      lines: applyRates(bill.lines, billRates),
+      decisions,
+    });
     if (recorded) sales.push(recorded.sale);
   }
   return sales;

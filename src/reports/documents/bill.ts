@@ -6,6 +6,7 @@ import { isVoid, type Sale } from '../../domain/entry';
 import type { SaleLine } from '../../domain/sale-total';
 import { getEntryTitle } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
+import { joinDetails } from '../../text/format-text';
 import { formatLabel } from '../../text/presets';
 import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
@@ -45,7 +46,10 @@ export async function buildBill(context: ReadContext, t: Translator, saleId: num
   if (sale.kind !== 'sale') throw new Error(`Entry ${saleId} has kind "${sale.kind}", expected "sale"`);
   const customer = await getCustomer(context, sale.customerId);
   const content = {
-    period: formatDate(t, sale.date),
+    period: joinDetails(
+      formatDate(t, sale.date),
+      sale.takenOn !== null && t('billLines.takenOn', { date: formatDate(t, sale.takenOn) }),
+    ),
     subject: { name: customer.name, details: describeRecipient(t, customer) },
     tables: [buildLineTable(t, sale, await listSaleLines(context, saleId))],
   };

@@ -1,18 +1,28 @@
+import { getBusiness } from '../../books/business/business';
 import { filterByArea, listWorklist, type WorklistRow } from '../../books/collect/worklist';
 import type { ReadContext } from '../../books/context';
+import { type Currency, getCurrency } from '../../domain/currency';
+import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { sumBy } from '../../lib/collections';
-import { formatDate } from '../../text/format-date';
+import { formatDate, formatShortDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
+import { describePromise } from '../../text/promises';
 import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
 import { createCountFigure, createMoneyFigure } from '../figures';
 import { describeContact } from '../letterhead';
 import type { Report } from '../report';
 
-function describeCustomer(t: Translator, row: WorklistRow): string {
+function describeCustomer(t: Translator, row: WorklistRow, currency: Currency, today: IsoDate): string {
+  const parts = {
+    overdue: formatMoney(row.overdueAmount, currency),
+    dueToday: formatMoney(row.dueTodayAmount, currency),
+  };
   const remarks = joinDetails(
-    row.promisedDate !== null && t('document.promise', { date: formatDate(t, row.promisedDate) }),
+    row.overdueAmount > 0 && row.dueTodayAmount > 0 && t('collect.dueParts', parts),
+    describePromise(t, row, { currency, today, formatDay: formatShortDate }),
     row.hasOpenDispute && t('entryBadges.disputed'),
     row.hasBouncedCheque && t('entryKinds.bounce'),
   );
@@ -30,12 +40,17 @@ export async function buildRoundSheet(
   area: string | null = null,
 ): Promise<Report> {
   const rows = filterByArea(await listWorklist(context), area);
+  const currency = getCurrency((await getBusiness(context)).currencyCode);
   const overdueTotal = sumBy(rows, (row) => row.overdueAmount);
   const dueTodayTotal = sumBy(rows, (row) => row.dueTodayAmount);
   const table = buildTable(t, rows, {
     title: t('reportTitles.round'),
     columns: [
-      { label: t('reportLabels.customer'), kind: 'text', getValue: (row) => describeCustomer(t, row) },
+      {
+        label: t('reportLabels.customer'),
+        kind: 'text',
+        getValue: (row) => describeCustomer(t, row, currency, context.today),
+      },
       { label: t('reportLabels.daysOverdue'), kind: 'count', total: null, getValue: (row) => row.daysOverdue },
       { label: t('reportLabels.balance'), kind: 'balance', getValue: (row) => row.balance },
       { label: t('reportLabels.toCollect'), kind: 'money', getValue: getAmountDue },

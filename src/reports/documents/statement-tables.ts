@@ -2,7 +2,7 @@ import type { StatementDispute, StatementEntry, StatementRecords } from '../../b
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { SaleLine } from '../../domain/sale-total';
-import { getEntryTitle } from '../../text/entries';
+import { getCustomerEntryTitle } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
 import type { Translator } from '../../text/translator';
@@ -27,7 +27,7 @@ interface StatementLine {
 function describeEntry(t: Translator, entry: StatementEntry): string {
   const { kind, date, dueDate, number, transferReference } = entry;
   return joinDetails(
-    getEntryTitle(t, entry),
+    getCustomerEntryTitle(t, entry),
     transferReference,
     kind === 'payment' && t('document.receipt', { number: number ?? '' }),
     dueDate !== null && dueDate !== date && t('document.dueDate', { date: formatDate(t, dueDate) }),
@@ -106,7 +106,12 @@ export function buildDisputeTable(t: Translator, disputes: StatementDispute[]): 
   const table = buildTable(t, disputes, {
     title: t('reportTitles.disputes'),
     columns: [
-      { label: t('reportLabels.particulars'), kind: 'text', role: 'title', getValue: (row) => getEntryTitle(t, row) },
+      {
+        label: t('reportLabels.particulars'),
+        kind: 'text',
+        role: 'title',
+        getValue: (row) => getCustomerEntryTitle(t, row),
+      },
       { label: t('reportLabels.raised'), kind: 'date', getValue: (dispute) => dispute.openedOn },
       {
         label: t('reportLabels.status'),

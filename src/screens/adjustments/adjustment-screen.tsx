@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { type AdjustmentRequest, recordAdjustment } from '../../books/adjustments/adjustment-commands';
+import type { Transaction } from '../../books/context';
 import { type Account, getAccount } from '../../books/customers/account';
+import { isDayClosed } from '../../books/entries/guards';
 import type { IsoDate } from '../../domain/date';
+import type { Decisions } from '../../domain/decisions';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import { type Money, parseMoney } from '../../domain/money';
-import { describeBalance, formatMoneyInput } from '../../text/format-money';
+import { tryParse } from '../../domain/violation';
+import { describeBalance, formatMoney, formatMoneyInput } from '../../text/format-money';
 import type { ReasonCode } from '../../text/presets';
+import { InlineWarning } from '../../ui/banner';
 import { BlankScreen } from '../../ui/blank-screen';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
@@ -15,14 +20,18 @@ import { FormChipGroup } from '../../ui/fields/form-fields';
 import { useFormField } from '../../ui/fields/use-form-field';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
+import { ClosedDayNotice } from '../common/closed-day-notice';
 import { EntryDateField } from '../common/entry-date-field';
 import { FormScreen } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { ReasonField } from '../common/reason-field';
-import { useBooks, useCurrency, useToday } from '../common/services';
+import { useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
 import { useDateRollover } from '../common/use-date-rollover';
+import { useFormDraft } from '../common/use-draft';
+import { ResultingBalance } from '../corrections/correction-effects';
+import { useCorrectionPreview } from '../corrections/use-correction-preview';
 import { type RouteProps, useAppNavigation } from '../routes';
 
 type Kind = AdjustmentRequest['kind'];
@@ -48,36 +57,59 @@ function listAvailableKinds(balance: Money): [Kind, ...Kind[]] {
   return balance < 0 ? ['refund', 'charge'] : ['waiver', 'writeOff', 'charge'];
 }
 
-function AdjustmentForm({ customer }: { customer: Account }): ReactNode {
+function AdjustmentForm({ account }: { account: Account }): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const books = useBooks();
+  const today = useToday();
   const currency = useCurrency();
-  const kinds = listAvailableKinds(customer.balance);
+  const kinds = listAvailableKinds(account.balance);
   const form = useForm<AdjustmentValues>({
-    defaultValues: { kind: kinds[0], amount: '', method: 'cash', date: useToday(), note: '' },
+    defaultValues: { kind: kinds[0], amount: '', method: 'cash', date: today, note: '' },
   });
   useDateRollover(form);
   const { value: kind, onChange: selectKind } = useFormField<AdjustmentValues, Kind>({ form, name: 'kind' });
+  const { date, amount } = useWatch({ control: form.control }) as AdjustmentValues;
+
+  function saveAdjustment(tx: Transaction, values: AdjustmentValues, decisions?: Decisions): Promise<number> {
+    const request = { ...values, customerId: account.id, amount: parseMoney(values.amount, currency, 'amount') };
+    return recordAdjustment(tx, { ...request, decisions });
+  }
+
+  const isClosed = useBooksQuery(isDayClosed, date);
+  const draft = useFormDraft(form);
+  const preview = useCorrectionPreview(form, saveAdjustment, { reasonName: 'note' });
   const action = useFormAction(form, {
-    execute(values) {
-      const amount = parseMoney(values.amount, currency, 'amount');
-      return books.write(recordAdjustment, { ...values, customerId: customer.id, amount });
-    },
+    execute: (values, decisions) => draft.write(saveAdjustment, values, decisions),
     onSuccess: navigation.goBack,
   });
+  const refundedAmount = kind === 'refund' ? (tryParse(() => parseMoney(amount, currency, 'amount')) ?? 0) : 0;
+  const clearedAdvance = Math.max(-account.balance - account.unclearedAmount, 0);
+  const footer = (
+    <>
+      {isClosed && (kind === 'refund' || date !== today) && action.failure === null && <ClosedDayNotice date={date} />}
+      {account.unclearedAmount > 0 && refundedAmount > clearedAdvance && (
+        <InlineWarning
+          message={t('adjustment.unclearedRefund', { amount: formatMoney(account.unclearedAmount, currency) })}
+        />
+      )}
+      {preview?.accounts.map((change) => (
+        <ResultingBalance key={change.customerId} account={change} />
+      ))}
+    </>
+  );
 
   function fillBalance(): void {
     form.clearErrors('amount');
-    form.setValue('amount', formatMoneyInput(customer.balance, currency), { shouldDirty: true });
+    form.setValue('amount', formatMoneyInput(account.balance, currency), { shouldDirty: true });
   }
 
   return (
     <FormScreen
-      title={customer.distinctName}
-      subtitle={describeBalance(t, customer.balance, currency)}
+      title={account.distinctName}
+      subtitle={describeBalance(t, account.balance, currency)}
       form={form}
       action={action}
+      footer={footer}
       submitLabel={t(`adjustment.kinds.${kind}.save`)}
     >
       <ChipGroup
@@ -111,6 +143,6 @@ function AdjustmentForm({ customer }: { customer: Account }): ReactNode {
 }
 
 export function AdjustmentScreen({ route }: RouteProps<'Adjustment'>): ReactNode {
-  const customer = useBooksQuery(getAccount, route.params.customerId);
-  return customer ? <AdjustmentForm customer={customer} /> : <BlankScreen />;
+  const account = useBooksQuery(getAccount, route.params.customerId);
+  return account ? <AdjustmentForm account={account} /> : <BlankScreen />;
 }

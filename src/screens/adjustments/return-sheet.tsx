@@ -1,19 +1,27 @@
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { findReturnAmount, recordReturn } from '../../books/adjustments/record-return';
+import { listReturnableLines, recordReturn } from '../../books/adjustments/record-return';
 import type { Transaction } from '../../books/context';
+import { isCashAccount } from '../../domain/cash-sale';
+import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
 import type { Decisions } from '../../domain/decisions';
 import type { Sale } from '../../domain/entry';
-import { parseMoney } from '../../domain/money';
-import { parseQuantity } from '../../domain/quantity';
+import { type Money, parseMoney } from '../../domain/money';
+import { formatThousandths, parseQuantity } from '../../domain/quantity';
+import type { ReturnableLine, ReturnedWeight } from '../../domain/returns';
+import type { CounterMethod } from '../../domain/sale-terms';
 import type { SaleLine } from '../../domain/sale-total';
-import { tryParse } from '../../domain/violation';
+import { RuleError } from '../../domain/violation';
 import { describeLineQuantity } from '../../text/entries';
-import { formatMoney } from '../../text/format-money';
-import { joinDetails } from '../../text/format-text';
+import { formatQuantity } from '../../text/format-text';
 import { formatLabel } from '../../text/presets';
+import { Button } from '../../ui/button';
+import { ChipGroup } from '../../ui/chips';
+import { FieldError } from '../../ui/fields/field-frame';
+import { FieldWithAction } from '../../ui/fields/field-with-action';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
+import { useFormField } from '../../ui/fields/use-form-field';
 import { useTranslator } from '../../ui/use-translator';
 import { EntryDateField } from '../common/entry-date-field';
 import { MoneyField } from '../common/money-field';
@@ -24,84 +32,110 @@ import { CorrectionSheet } from '../corrections/correction-sheet';
 
 interface ReturnValues {
   mode: 'weight' | 'amount';
-  lineIndex: string;
+  lineIndex: number | null;
   quantity: string;
   amount: string;
   date: IsoDate;
   note: string;
+  refundMethod: CounterMethod;
 }
 
-interface QuantityFieldsProps {
-  form: UseFormReturn<ReturnValues>;
-  saleId: number;
+interface ReturnFormProps {
+  sale: Sale;
   lines: SaleLine[];
+  returnableLines: ReturnableLine[];
+  /** How a cash sale is refunded unless the owner chooses otherwise. */
+  refundMethod: CounterMethod;
+  onClose: () => void;
 }
 
-function QuantityFields({ form, saleId, lines }: QuantityFieldsProps): ReactNode {
+function QuantityFields({
+  form,
+  lines,
+  returnableLines,
+}: Pick<ReturnFormProps, 'lines' | 'returnableLines'> & { form: UseFormReturn<ReturnValues> }): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const [lineIndex, quantityText] = useWatch({ control: form.control, name: ['lineIndex', 'quantity'] });
-  const quantityThousandths = tryParse(() => parseQuantity(quantityText, 'quantity')) ?? 0;
-  const amount = useBooksQuery(findReturnAmount, saleId, { lineIndex: Number(lineIndex), quantityThousandths }) ?? null;
-  const line = lines[Number(lineIndex)];
-  if (!line || line.rate === null) return null;
+  const selection = useFormField<ReturnValues, number | null>({ form, name: 'lineIndex' });
+  const returnable = returnableLines.find(({ lineIndex }) => lineIndex === selection.value);
+  const unit = (returnable && lines[returnable.lineIndex]?.unit) ?? null;
+  const maxThousandths = returnable ? returnable.quantityThousandths - returnable.returnedThousandths : 0;
 
-  const hint = joinDetails(
-    t('returns.sold', { quantityAndRate: describeLineQuantity(t, line, currency) }),
-    amount !== null && t('returns.worth', { amount: formatMoney(amount, currency) }),
-  );
+  function fillQuantity(): void {
+    form.clearErrors('quantity');
+    form.setValue('quantity', formatThousandths(maxThousandths), { shouldDirty: true });
+  }
+
   return (
     <>
-      <FormChipGroup
-        form={form}
-        name="lineIndex"
+      <ChipGroup
         label={t('returns.line')}
-        options={lines.flatMap(({ rate }, index) => (rate === null ? [] : String(index)))}
-        getLabel={(index) => formatLabel(t, lines[Number(index)]?.item ?? '')}
+        options={returnableLines.map(({ lineIndex }) => lineIndex)}
+        value={selection.value}
+        getLabel={(index) => formatLabel(t, lines[index]?.item ?? '')}
+        getDetail={(index) => lines[index] && describeLineQuantity(t, lines[index], currency)}
+        onChange={selection.onChange}
       />
-      <FormTextField
-        form={form}
-        name="quantity"
-        label={t('returns.quantity')}
-        labelDetail={t(`units.${line.unit}`)}
-        hint={hint}
-        inputMode="decimal"
-        variant="figure"
-      />
+      <FieldError error={selection.error} />
+      <FieldWithAction
+        action={
+          maxThousandths > 0 && <Button variant="link" label={t('adjustment.fillBalance')} onPress={fillQuantity} />
+        }
+      >
+        <FormTextField
+          form={form}
+          name="quantity"
+          label={t('returns.quantity')}
+          labelDetail={unit === null ? undefined : t(`units.${unit}`)}
+          hint={
+            unit === null ? undefined : t('returns.returnable', { quantity: formatQuantity(t, maxThousandths, unit) })
+          }
+          inputMode="decimal"
+          variant="figure"
+        />
+      </FieldWithAction>
     </>
   );
 }
 
-interface ReturnSheetProps {
-  sale: Sale;
-  lines: SaleLine[];
-  onClose: () => void;
+function parseReturned(
+  { mode, lineIndex, quantity, amount }: ReturnValues,
+  currency: Currency,
+): ReturnedWeight | { amount: Money } {
+  if (mode === 'amount') return { amount: parseMoney(amount, currency, 'amount') };
+  if (lineIndex === null) throw new RuleError({ code: 'lineRequired' }, 'lineIndex');
+  return { lineIndex, quantityThousandths: parseQuantity(quantity, 'quantity') };
 }
 
-export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNode {
+function ReturnForm({ sale, lines, returnableLines, refundMethod, onClose }: ReturnFormProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const firstMeasuredIndex = lines.findIndex((line) => line.rate !== null);
-  const hasMeasuredLine = firstMeasuredIndex >= 0;
+  const [firstLine, ...otherLines] = returnableLines;
+  const hasMeasuredLine = firstLine !== undefined;
   const form = useForm<ReturnValues>({
     defaultValues: {
       mode: hasMeasuredLine ? 'weight' : 'amount',
-      lineIndex: String(firstMeasuredIndex),
+      lineIndex: firstLine && otherLines.length === 0 ? firstLine.lineIndex : null,
       quantity: '',
       amount: '',
       date: useToday(),
       note: '',
+      refundMethod,
     },
   });
   const mode = useWatch({ control: form.control, name: 'mode' });
   useDateRollover(form);
 
-  function saveReturn(tx: Transaction, { date, note, ...values }: ReturnValues, decisions: Decisions): Promise<number> {
-    const returned =
-      values.mode === 'weight'
-        ? { lineIndex: Number(values.lineIndex), quantityThousandths: parseQuantity(values.quantity, 'quantity') }
-        : { amount: parseMoney(values.amount, currency, 'amount') };
-    return recordReturn(tx, { saleId: sale.id, date, note, decisions, ...returned });
+  function saveReturn(tx: Transaction, values: ReturnValues, decisions: Decisions): Promise<number> {
+    const { date, note } = values;
+    return recordReturn(tx, {
+      saleId: sale.id,
+      date,
+      note,
+      refundMethod: values.refundMethod,
+      decisions,
+      ...parseReturned(values, currency),
+    });
   }
 
   return (
@@ -123,11 +157,25 @@ export function ReturnSheet({ sale, lines, onClose }: ReturnSheetProps): ReactNo
         />
       )}
       {mode === 'weight' ? (
-        <QuantityFields form={form} saleId={sale.id} lines={lines} />
+        <QuantityFields form={form} lines={lines} returnableLines={returnableLines} />
       ) : (
         <MoneyField form={form} name="amount" label={t('common.amount')} variant="figure" />
+      )}
+      {isCashAccount(sale.customerId) && (
+        <FormChipGroup
+          form={form}
+          name="refundMethod"
+          label={t('entry.refunded')}
+          options={['cash', 'transfer']}
+          getLabel={(option) => t(`returns.refundMethods.${option}`)}
+        />
       )}
       <EntryDateField form={form} name="date" minDate={sale.date} />
     </CorrectionSheet>
   );
+}
+
+export function ReturnSheet(props: Omit<ReturnFormProps, 'returnableLines'>): ReactNode {
+  const returnableLines = useBooksQuery(listReturnableLines, props.sale.id);
+  return returnableLines && <ReturnForm {...props} returnableLines={returnableLines} />;
 }

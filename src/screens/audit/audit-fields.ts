@@ -130,6 +130,7 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
   creditDays: (t) => ({ label: t('customers.creditDays') }),
   creditLimit: (t) => ({ label: t('customers.creditLimit'), format: formatAmount }),
   promisedDate: (t) => ({ label: t('audit.fields.promisedDate'), format: formatDate }),
+  promisedAmount: (t) => ({ label: t('collect.promisedAmount'), format: formatAmount }),
   notes: (t) => ({ label: t('customers.notes') }),
 
   country: (t) => ({ label: t('audit.fields.country'), format: (_t, country: CountryCode) => countryNames[country] }),

@@ -26,7 +26,7 @@ export function ChequeButtons({ cheque, onSelect }: ChequeButtonsProps): ReactNo
       {listChequeActions(cheque).map((action) => (
         <Button
           key={action}
-          variant="outline"
+          variant="secondary"
           label={t(`cheques.actions.${action}`)}
           disabled={cheque.chequeStatus === 'pending' && isPostDated(cheque, today)}
           onPress={() => onSelect(action)}

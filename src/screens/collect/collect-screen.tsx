@@ -1,8 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useMemo, useState } from 'react';
-import { filterByArea, listWorklist, type WorklistRow } from '../../books/collect/worklist';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { type CollectOverview, filterByArea, getCollectOverview, type WorklistRow } from '../../books/collect/worklist';
 import { listOpenDebits } from '../../books/payments/payment-queries';
+import type { Money } from '../../domain/money';
 import { normalizeName } from '../../domain/names';
 import { sumBy } from '../../lib/collections';
 import { buildRoundSheet } from '../../reports/documents/round-sheet';
@@ -12,16 +14,22 @@ import { BlankScreen } from '../../ui/blank-screen';
 import { IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
+import { SearchField } from '../../ui/fields/search-field';
+import { Row } from '../../ui/layout';
 import { SectionList } from '../../ui/list';
-import { Screen, Toolbar } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
-import { useBooks, useBusinessState, useToday } from '../common/services';
+import { useBooks, useBusiness, useCurrency, usePorts, useToday } from '../common/services';
+import { type ActionState, useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { offerMessage, useShare } from '../common/use-share';
+import { offerMessage, requireOffered } from '../common/use-share';
 import { useExport } from '../reports/use-export';
 import { useAppNavigation } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
+import { SearchResults } from './search-results';
 import { WorklistMenu } from './worklist-menu';
 import { WorklistItem } from './worklist-row';
 
@@ -33,96 +41,149 @@ function listDistinctAreas(rows: WorklistRow[]): string[] {
   return [...new Map([...spellings].sort().map((area) => [normalizeName(area), area])).values()];
 }
 
-function Worklist({ allRows }: { allRows: WorklistRow[] }): ReactNode {
+function TodayFigure({
+  label,
+  amount,
+  tone,
+}: {
+  label: string;
+  amount: Money;
+  tone: 'primary' | 'success';
+}): ReactNode {
+  const currency = useCurrency();
+  const colors = useColors();
+  return (
+    <View accessible role="status" style={[styles.figure, { backgroundColor: colors[`${tone}Soft`] }]}>
+      <Text variant="barCaption" tone={tone}>
+        {label}
+      </Text>
+      <Text variant="figure" tone={tone}>
+        {formatMoney(amount, currency)}
+      </Text>
+    </View>
+  );
+}
+
+function useReminder(): ActionState<WorklistRow> {
+  const t = useTranslator();
+  const books = useBooks();
+  const business = useBusiness();
+  const today = useToday();
+  const { sharing } = usePorts();
+  return useAction({
+    kind: 'share',
+    async execute({ customerId, name, phone }: WorklistRow) {
+      const debits = await books.read(listOpenDebits, customerId);
+      requireOffered(await offerMessage(sharing, phone, buildReminderMessage(t, name, debits, business, today)));
+    },
+  });
+}
+
+function Worklist({ rows: allRows, collectedToday }: CollectOverview): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const books = useBooks();
-  const { business, currency } = useBusinessState();
-  const today = useToday();
-  const share = useShare();
+  const currency = useCurrency();
+  const reminder = useReminder();
   const { exportPdf, exportBanner } = useExport();
   const [selectedArea, setSelectedArea] = useState(ALL_AREAS);
+  const [searchText, setSearchText] = useState('');
   const [menuRow, setMenuRow] = useState<WorklistRow | null>(null);
 
   const areas = useMemo(() => listDistinctAreas(allRows), [allRows]);
   const area = areas.includes(selectedArea) ? selectedArea : null;
-  const sections = useMemo(() => {
-    const rows = filterByArea(allRows, area);
-    return [
-      { items: rows.filter((row) => row.daysOverdue > 0) },
-      { title: t('collect.dueToday'), items: rows.filter((row) => row.daysOverdue === 0) },
-    ] as const;
-  }, [t, allRows, area]);
-  const overdueRows = sections[0].items;
-  const overdueAmount = formatMoney(
-    sumBy(overdueRows, (row) => row.overdueAmount),
-    currency,
+  const rows = useMemo(() => filterByArea(allRows, area), [allRows, area]);
+  const sections = useMemo(
+    () =>
+      [
+        { items: rows.filter((row) => row.daysOverdue > 0) },
+        { title: t('collect.dueToday'), items: rows.filter((row) => row.daysOverdue === 0) },
+      ] as const,
+    [t, rows],
   );
+  const overdueCount = sections[0].items.length;
+  const overdueAmount = sumBy(rows, (row) => row.overdueAmount);
+  const dueTodayAmount = sumBy(rows, (row) => row.dueTodayAmount);
+  const summaryLines = [
+    overdueCount > 0 && t('collect.summary', { amount: formatMoney(overdueAmount, currency), count: overdueCount }),
+    dueTodayAmount > 0 && t('collect.amountDueToday', { amount: formatMoney(dueTodayAmount, currency) }),
+  ];
 
-  function sendReminder({ customerId, name, phone }: WorklistRow): void {
-    share.run(async (sharing) => {
-      const debits = await books.read(listOpenDebits, customerId);
-      return offerMessage(sharing, phone, buildReminderMessage(t, name, debits, business, today));
-    });
+  function openQuickPay(customerId: number): void {
+    Keyboard.dismiss();
+    setSearchText('');
+    navigation.navigate('NewPayment', { customerId });
   }
+
+  const actions = { onSelect: openQuickPay, onRemind: reminder.run, onOpenMenu: setMenuRow };
+  const header = (
+    <>
+      <Row wraps>
+        <TodayFigure label={t('collect.toCollect')} amount={overdueAmount + dueTodayAmount} tone="primary" />
+        <TodayFigure label={t('collect.collectedToday')} amount={collectedToday} tone="success" />
+      </Row>
+      {areas.length > 0 && (
+        <ChipGroup
+          scrolls
+          label={t('collect.area')}
+          options={[ALL_AREAS, ...areas]}
+          value={area ?? ALL_AREAS}
+          getLabel={(option) => (option === ALL_AREAS ? t('collect.allAreas') : option)}
+          onChange={setSelectedArea}
+        />
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      <SavedEntryBanner />
+      <FailureNotice failure={reminder.failure} />
+      {exportBanner}
+      <SearchField label={t('collect.search')} value={searchText} onChangeText={setSearchText} />
+    </>
+  );
 
   return (
     <Screen
       title={t('tabs.Collect')}
-      subtitle={
-        overdueRows.length > 0 ? t('collect.summary', { amount: overdueAmount, count: overdueRows.length }) : undefined
-      }
+      subtitle={summaryLines.filter((line) => line !== false).join('\n')}
       actions={
         allRows.length > 0 && (
           <IconButton icon={Printer} label={t('collect.printRound')} onPress={() => exportPdf(buildRoundSheet, area)} />
         )
       }
       scrolls={false}
+      footer={footer}
     >
-      <Toolbar>
-        <SavedEntryBanner />
-        <FailureNotice failure={share.failure} />
-        {exportBanner}
-        {areas.length > 0 && (
-          <ChipGroup
-            scrolls
-            label={t('collect.area')}
-            options={[ALL_AREAS, ...areas]}
-            value={area ?? ALL_AREAS}
-            getLabel={(option) => (option === ALL_AREAS ? t('collect.allAreas') : option)}
-            onChange={setSelectedArea}
-          />
-        )}
-      </Toolbar>
-      <SectionList
-        sections={sections}
-        scrollResetKey={area ?? ALL_AREAS}
-        getKey={(row) => row.customerId}
-        renderItem={(row) => (
-          <WorklistItem
-            row={row}
-            onPress={() => navigation.navigate('NewPayment', { customerId: row.customerId })}
-            onRemind={() => sendReminder(row)}
-            onOpenMenu={() => setMenuRow(row)}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon={CircleCheck}
-            title={t('collect.empty')}
-            action={{
-              label: t('collect.seeCustomers'),
-              onPress: () => navigation.navigate('Tabs', { screen: 'Customers' }),
-            }}
-          />
-        }
-      />
+      {searchText.trim() === '' ? (
+        <SectionList
+          sections={sections}
+          getKey={(row) => row.customerId}
+          renderItem={(row) => <WorklistItem row={row} {...actions} />}
+          header={header}
+          empty={
+            <EmptyState
+              icon={CircleCheck}
+              title={t('collect.empty')}
+              action={{
+                label: t('collect.seeCustomers'),
+                onPress: () => navigation.navigate('Tabs', { screen: 'Customers' }),
+              }}
+            />
+          }
+        />
+      ) : (
+        <SearchResults searchText={searchText} rows={allRows} {...actions} />
+      )}
       {menuRow && <WorklistMenu row={menuRow} onClose={() => setMenuRow(null)} />}
     </Screen>
   );
 }
 
 export function CollectScreen(): ReactNode {
-  const rows = useBooksQuery(listWorklist);
-  return rows ? <Worklist allRows={rows} /> : <BlankScreen />;
+  const overview = useBooksQuery(getCollectOverview);
+  return overview ? <Worklist {...overview} /> : <BlankScreen />;
 }
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, borderRadius: RADIUS.card, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { setPromisedDate, type WorklistRow } from '../../books/collect/worklist';
 import { getLaterDate, type IsoDate } from '../../domain/date';
 import { formatPhoneNumber } from '../../domain/phone-number';
+import { describePromise } from '../../text/promises';
 import { Button } from '../../ui/button';
 import { DateSheet } from '../../ui/fields/date-field';
 import { RowGroup } from '../../ui/layout';
@@ -12,11 +13,10 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
-import { useBooks, useToday } from '../common/services';
+import { useBooks, useCurrency, useToday } from '../common/services';
 import { useAction } from '../common/use-action';
 import { offerCall, useShare } from '../common/use-share';
 import { useAppNavigation } from '../routes';
-import { describePromise } from './worklist-row';
 
 interface WorklistMenuProps {
   row: WorklistRow;
@@ -35,7 +35,7 @@ function PromiseSheet({ row: { customerId, promisedDate }, onClose }: WorklistMe
     <>
       <FailureNotice failure={action.failure} />
       {promisedDate !== null && (
-        <Button variant="outline" label={t('collect.removePromise')} onPress={() => action.run(null)} />
+        <Button variant="secondary" label={t('collect.removePromise')} onPress={() => action.run(null)} />
       )}
     </>
   );
@@ -56,9 +56,10 @@ export function WorklistMenu({ row, onClose }: WorklistMenuProps): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const today = useToday();
+  const currency = useCurrency();
   const share = useShare();
   const [isPromising, setIsPromising] = useState(false);
-  const { customerId, phone, promisedDate } = row;
+  const { customerId, phone } = row;
 
   function openLedger(): void {
     onClose();
@@ -79,7 +80,7 @@ export function WorklistMenu({ row, onClose }: WorklistMenuProps): ReactNode {
         <ListRow
           icon={CalendarClock}
           title={t('collect.promise')}
-          subtitle={promisedDate === null ? t('collect.promiseHint') : describePromise(t, promisedDate, today)}
+          subtitle={describePromise(t, row, { currency, today }) ?? t('collect.promiseHint')}
           onPress={() => setIsPromising(true)}
         />
         <ListRow icon={BookOpen} title={t('collect.openLedger')} onPress={openLedger} />

@@ -5,7 +5,7 @@ import type { IsoDate } from '../../domain/date';
 import { isVoid } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { isPostDated } from '../../domain/payment';
-import { describeDispute, formatCustomerName, getEntryTitle } from '../../text/entries';
+import { describeDispute, formatCustomerName, getCustomerEntryTitle, getEntryTitle } from '../../text/entries';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -29,7 +29,10 @@ export function getEntryBadge(t: Translator, entry: EntrySummary, today: IsoDate
   }
   const daysOverdue = entry.openAmount > 0 ? countDaysOverdue(entry.dueDate, today) : 0;
   if (daysOverdue > 0) return { label: t('balance.daysOverdue', { count: daysOverdue }), tone: 'danger' };
-  return entry.kind === 'sale' && entry.openAmount === 0 ? { label: t('saleStatuses.paid'), tone: 'success' } : null;
+  const { settlement } = entry;
+  return settlement === null
+    ? null
+    : { label: t(`saleStatuses.${settlement}`), tone: settlement === 'paid' ? 'success' : 'muted' };
 }
 
 interface EntryRowProps {
@@ -37,29 +40,32 @@ interface EntryRowProps {
   entry: EntrySummary & { balance?: Money };
   /** For lists that span customers: the title is the customer's name. */
   showsCustomer?: boolean;
+  /** Leaves out what concerns only the owner: where money was collected, and that a debt was written off. */
+  isForCustomer?: boolean;
   onPress?: () => void;
 }
 
 /** Renders no typed note or reason, so it is safe in show-to-customer mode. */
-export function EntryRow({ entry, showsCustomer = false, onPress }: EntryRowProps): ReactNode {
+export function EntryRow({ entry, showsCustomer = false, isForCustomer = false, onPress }: EntryRowProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   const isPartlyPaid = entry.openAmount > 0 && entry.openAmount < entry.amount;
+  const title = isForCustomer ? getCustomerEntryTitle(t, entry) : getEntryTitle(t, entry);
   const details = joinDetails(
-    showsCustomer && getEntryTitle(t, entry),
+    showsCustomer && title,
     formatRelativeDate(t, entry.date, today),
     entry.itemNames.map((name) => formatLabel(t, name)).join(', '),
-    entry.place !== null && t(`places.${entry.place}`),
+    !isForCustomer && entry.place !== null && t(`places.${entry.place}`),
     isPartlyPaid && t('balance.amountLeft', { amount: formatMoney(entry.openAmount, currency) }),
   );
   const activeTone = entry.amount < 0 ? 'success' : 'text';
 
   return (
     <ListRow
-      title={showsCustomer ? formatCustomerName(t, entry) : getEntryTitle(t, entry)}
+      title={showsCustomer ? formatCustomerName(t, entry) : title}
       subtitle={[details, ...entry.disputes.map((dispute) => describeDispute(t, dispute, currency, today))].join('\n')}
-      badge={getEntryBadge(t, entry, today)}
+      badge={isForCustomer && entry.settlement === 'writtenOff' ? null : getEntryBadge(t, entry, today)}
       value={formatMoney(entry.amount, currency)}
       valueTone={isVoid(entry) ? 'muted' : activeTone}
       isStruckOut={isVoid(entry)}

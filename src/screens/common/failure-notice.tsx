@@ -58,7 +58,7 @@ export function FailureNotice({ failure }: { failure: Failure | null }): ReactNo
   if (violation?.code !== 'dayClosed') return <Banner tone="danger" message={message} />;
   return (
     <Banner tone="danger" message={message}>
-      <Button variant="outline" label={t('feedback.reopenDay')} onPress={() => setIsReopening(true)} />
+      <Button variant="secondary" label={t('feedback.reopenDay')} onPress={() => setIsReopening(true)} />
       {isReopening && <ReopenSheet date={violation.date} onSuccess={dismiss} onClose={() => setIsReopening(false)} />}
     </Banner>
   );

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Money } from '../../domain/money';
 import { buildUpiUri } from '../../domain/upi';
 import { formatMoney } from '../../text/format-money';
-import { Card, Row } from '../../ui/layout';
+import { Card, LAYOUT, Row } from '../../ui/layout';
 import { QrCode } from '../../ui/qr-code';
-import { Caption, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useBusiness, useCurrency } from './services';
 
-/** Renders nothing unless the business can take UPI payments. */
-export function UpiCard({ amount }: { amount: Money }): ReactNode {
+/** Renders nothing unless the business can take UPI payments. Without `amount`, the payer chooses one. */
+export function UpiCard({ amount = 0 }: { amount?: Money }): ReactNode {
   const t = useTranslator();
   const business = useBusiness();
   const currency = useCurrency();
@@ -18,16 +18,16 @@ export function UpiCard({ amount }: { amount: Money }): ReactNode {
   if (uri === null) return null;
   return (
     <Card>
-      <Row wraps gap="md">
-        <QrCode content={uri} label={t('upi.qrCode')} width={156} />
-        <View style={styles.caption}>
-          <Text variant="strong">{t('upi.scanToPay')}</Text>
-          {amount > 0 && <Text>{formatMoney(amount, currency)}</Text>}
-          <Caption>{business.upiId}</Caption>
+      <Row gap="md">
+        <QrCode content={uri} label={t('upi.qrCode')} width={148} />
+        <View style={LAYOUT.fill}>
+          <Text variant="barAction">{t('upi.scanToPay')}</Text>
+          {amount > 0 && <Text variant="figure">{formatMoney(amount, currency)}</Text>}
+          <Text variant="barCaption" tone="muted">
+            {business.upiId}
+          </Text>
         </View>
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ caption: { flexGrow: 1, flexShrink: 1, flexBasis: 110 } });

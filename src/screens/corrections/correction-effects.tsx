@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { AuditRecord } from '../../books/audit/audit-records';
 import type { AccountChange, CorrectionPreview, DebitChange } from '../../books/previews/preview-correction';
 import { getEntryTitle } from '../../text/entries';
@@ -7,6 +7,7 @@ import { formatBalance, formatMoney } from '../../text/format-money';
 import { LAYOUT, Row, Section } from '../../ui/layout';
 import { ListRow, ValueRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { describeAuditChanges, describeAuditSubject } from '../audit/audit-wording';
 import { useCurrency } from '../common/services';
@@ -72,7 +73,7 @@ export function ResultingBalance({
   const t = useTranslator();
   const currency = useCurrency();
   return (
-    <Row accessible role="status" aria-live="polite">
+    <Row accessible role="status" aria-live="polite" style={styles.balance}>
       <View style={LAYOUT.fill}>
         <Text variant="barCaption" numberOfLines={2}>
           {t(balance < 0 ? 'correction.willHaveAdvance' : 'correction.willOwe', { name })}
@@ -89,3 +90,5 @@ export function ResultingBalance({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ balance: { paddingTop: SPACING.sm } });

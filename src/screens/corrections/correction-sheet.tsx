@@ -1,12 +1,10 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { type ReactNode, useId, useState } from 'react';
-import { type FieldPathByValue, type FieldValues, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
+import { type FieldPathByValue, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { Transaction } from '../../books/context';
 import type { EditOptions } from '../../books/corrections/edit-entry';
-import { type CorrectionPreview, previewCorrection } from '../../books/previews/preview-correction';
 import { type Decisions, findAnswer } from '../../domain/decisions';
-import { ignoreViolation } from '../../domain/violation';
 import { encodeReason, type ReasonCode } from '../../text/presets';
+import { describeViolation } from '../../text/violations';
 import { InlineWarning } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useTranslator } from '../../ui/use-translator';
@@ -14,41 +12,24 @@ import { QuestionCards } from '../common/decision-sheet';
 import { FailureNotice } from '../common/failure-notice';
 import { DraftSheet } from '../common/leave-guard';
 import { ReasonField } from '../common/reason-field';
-import { useBooks, useToday } from '../common/services';
+import { useBooks, useCurrency } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { CorrectionEffects, ResultingBalance } from './correction-effects';
+import { type FormCommand, useCorrectionPreview } from './use-correction-preview';
 
-/** Stands for the reason in a preview, so that one is shown before the owner has given a reason. */
-export const PREVIEW_REASON = 'Preview';
-
-export interface CorrectionSheetProps<Values extends FieldValues> {
+interface CorrectionSheetProps<Values extends FieldValues> {
   title: string;
   submitLabel: string;
   isDestructive?: boolean;
   form: UseFormReturn<Values>;
   /** Previewed on each change of `form`, and written on submit. */
-  command: (tx: Transaction, values: Values, decisions: Decisions) => Promise<unknown>;
+  command: FormCommand<Values>;
   reason?: { name: FieldPathByValue<Values, string>; suggestions: readonly ReasonCode[] };
   /** Called after `onClose`. */
   onSuccess?: () => void;
   onClose: () => void;
   /** The fields of `form`, apart from the reason. */
   children?: ReactNode;
-}
-
-/** Returns undefined until the first result, and null while the books would refuse the values of `form`. */
-function usePreview<Values extends FieldValues>(
-  { form, command, reason }: CorrectionSheetProps<Values>,
-  answers: Decisions,
-): CorrectionPreview | null | undefined {
-  const books = useBooks();
-  const values = { ...useWatch({ control: form.control }), ...(reason && { [reason.name]: PREVIEW_REASON }) } as Values;
-  return useQuery({
-    queryKey: [useId(), useToday(), values, answers],
-    queryFn: () =>
-      previewCorrection(books, (tx, decisions) => command(tx, values, decisions), answers).catch(ignoreViolation),
-    placeholderData: keepPreviousData,
-  }).data;
 }
 
 /**
@@ -59,8 +40,9 @@ export function CorrectionSheet<Values extends FieldValues>(props: CorrectionShe
   const { title, submitLabel, form, command, reason, onSuccess, onClose, children } = props;
   const t = useTranslator();
   const books = useBooks();
+  const currency = useCurrency();
   const [decisions, setDecisions] = useState<Decisions>({});
-  const preview = usePreview(props, decisions);
+  const preview = useCorrectionPreview(form, command, { reasonName: reason?.name, answers: decisions });
   const action = useFormAction(form, {
     execute: (values, lateDecisions) => books.write(command, values, { ...decisions, ...lateDecisions }),
     onSuccess() {
@@ -73,18 +55,19 @@ export function CorrectionSheet<Values extends FieldValues>(props: CorrectionShe
 
   const questions = preview?.questions ?? [];
   const hasOpenQuestion = questions.some((question) => findAnswer(question, decisions) === null);
+  const violation = hasOpenQuestion ? ({ code: 'decisionRequired', questions } as const) : (preview?.violation ?? null);
   const footer = (
     <>
       <FailureNotice failure={action.failure} />
-      {hasOpenQuestion ? (
-        <InlineWarning message={t('violations.decisionRequired')} />
+      {violation ? (
+        <InlineWarning message={describeViolation(t, violation, currency)} />
       ) : (
         preview?.accounts.map((account) => <ResultingBalance key={account.customerId} account={account} />)
       )}
       <Button
         variant={props.isDestructive ? 'danger' : 'primary'}
         label={submitLabel}
-        disabled={hasOpenQuestion}
+        disabled={violation !== null}
         onPress={action.run}
       />
     </>

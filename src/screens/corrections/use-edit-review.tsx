@@ -1,11 +1,16 @@
 import { type ReactNode, useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { AuditRecord } from '../../books/audit/audit-records';
+import type { Transaction } from '../../books/context';
+import type { EditOptions } from '../../books/corrections/edit-entry';
 import { previewCorrection } from '../../books/previews/preview-correction';
 import type { SaleLine } from '../../domain/sale-total';
 import type { ReasonCode } from '../../text/presets';
 import { useTranslator } from '../../ui/use-translator';
 import { useBooks } from '../common/services';
-import { PREVIEW_REASON, type ReasonedCommand, ReviewSheet } from './correction-sheet';
+import { type ActionState, useFormAction } from '../common/use-action';
+import { type ReasonedCommand, ReviewSheet } from './correction-sheet';
+import { PREVIEW_REASON } from './use-correction-preview';
 
 type ChangedLine = Pick<SaleLine, 'item' | 'quantityThousandths' | 'rate'>;
 
@@ -50,8 +55,14 @@ interface EditReview {
   isSaved: () => boolean;
 }
 
-/** The last step of an edit form: the owner sees what the edit does, gives a reason and confirms. */
-export function useEditReview(onSuccess: () => void): EditReview {
+/**
+ * The last step of an edit form: the owner sees what the edit does, gives a reason and confirms. An edit with no change
+ * that `needsReview` is saved at once.
+ */
+export function useEditReview(
+  onSuccess: () => void,
+  needsReview: (record: AuditRecord) => boolean = () => true,
+): EditReview {
   const t = useTranslator();
   const books = useBooks();
   const [review, setReview] = useState<{ command: ReasonedCommand; reasons: ReasonCode[] } | null>(null);
@@ -65,11 +76,13 @@ export function useEditReview(onSuccess: () => void): EditReview {
   return {
     async open(command) {
       if (isSavedRef.current) return;
-      const { records } = await previewCorrection(books, (tx, decisions) =>
+      const { records, questions } = await previewCorrection(books, (tx, decisions) =>
         command(tx, { reason: PREVIEW_REASON, decisions }),
       );
-      if (records.length === 0) finishEdit();
-      else setReview({ command, reasons: suggestReasons(records) });
+      if (questions.length > 0 || records.some(needsReview))
+        return setReview({ command, reasons: suggestReasons(records) });
+      if (records.length > 0) await books.write(command, { reason: '' });
+      finishEdit();
     },
     isSaved: () => isSavedRef.current,
     sheet: review && (
@@ -83,4 +96,20 @@ export function useEditReview(onSuccess: () => void): EditReview {
       />
     ),
   };
+}
+
+/** `useEditReview` as the action that submits `form`. */
+export function useEditForm<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  command: (tx: Transaction, values: Values, options: EditOptions) => Promise<unknown>,
+  onSuccess: () => void,
+  needsReview?: (record: AuditRecord) => boolean,
+): ActionState & Pick<EditReview, 'sheet'> {
+  const review = useEditReview(onSuccess, needsReview);
+  const action = useFormAction(form, {
+    kind: 'check',
+    isSingleUse: false,
+    execute: (values) => review.open((tx, options) => command(tx, values, options)),
+  });
+  return { ...action, hasSucceeded: review.isSaved, sheet: review.sheet };
 }

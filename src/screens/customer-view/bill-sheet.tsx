@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
-import { getActiveSale } from '../../books/entries/entry-queries';
-import { listSaleLines } from '../../books/sales/sale-lines';
+import { getSlip } from '../../books/ledger/slip';
 import { getEntryTitle } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
+import { Receipt } from '../../ui/receipt';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useBooksQuery } from '../common/use-books-query';
-import { SaleBreakdown } from '../entry/entry-fields';
+import { SaleBreakdown } from '../entry/entry-receipt';
 
 export function BillSheet({ saleId, onClose }: { saleId: number; onClose: () => void }): ReactNode {
   const t = useTranslator();
-  const sale = useBooksQuery(getActiveSale, saleId);
-  const lines = useBooksQuery(listSaleLines, saleId);
-  if (!sale || !lines) return null;
+  const slip = useBooksQuery(getSlip, saleId);
+  if (slip?.entry.kind !== 'sale') return null;
+  const { entry: sale, lines } = slip;
 
   return (
     <Sheet title={getEntryTitle(t, sale)} onClose={onClose}>
       <Text tone="muted">
         {t('customerView.billDates', { date: formatDate(t, sale.date), dueDate: formatDate(t, sale.dueDate) })}
       </Text>
-      <SaleBreakdown sale={sale} lines={lines} />
+      <Receipt>
+        <SaleBreakdown sale={sale} lines={lines} />
+      </Receipt>
     </Sheet>
   );
 }

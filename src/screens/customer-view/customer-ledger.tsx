@@ -30,7 +30,7 @@ export function CustomerLedger({ customerId }: { customerId: number }): ReactNod
       </Text>
       <BalanceCard account={account} />
       <WaitingBillRows isReadOnly bills={waitingBills} />
-      {account.balance > 0 && <UpiCard amount={account.balance} />}
+      {account.balance > 0 && <UpiCard />}
     </>
   );
   return (
@@ -39,7 +39,7 @@ export function CustomerLedger({ customerId }: { customerId: number }): ReactNod
         items={rows}
         getKey={({ id }) => id}
         renderItem={(row) => (
-          <EntryRow entry={row} onPress={row.kind === 'sale' ? () => setOpenSaleId(row.id) : undefined} />
+          <EntryRow isForCustomer entry={row} onPress={row.kind === 'sale' ? () => setOpenSaleId(row.id) : undefined} />
         )}
         header={header}
         empty={<EmptyState icon={ReceiptText} title={t('customerView.empty')} />}

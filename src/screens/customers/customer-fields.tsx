@@ -1,6 +1,6 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import { type ReactNode, useMemo } from 'react';
-import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { listCustomers } from '../../books/customers/customer-list';
 import { parsePhoneNumber, splitPhoneNumber } from '../../domain/phone-number';
 import { createDuplicateCustomerFinder } from '../../domain/similar-names';
@@ -12,7 +12,6 @@ import { FormPhoneField } from '../../ui/fields/phone-field';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { MoneyField } from '../common/money-field';
-import { ReasonField } from '../common/reason-field';
 import { useBooksQuery } from '../common/use-books-query';
 import type { CustomerFormValues, StoredCustomer } from './customer-form-values';
 import { DuplicateWarning } from './duplicate-warning';
@@ -61,11 +60,9 @@ function IdentityFields({ form, customer }: CustomerFieldsProps): ReactNode {
   );
 }
 
-function OpeningBalanceFields({ form, opening }: CustomerFieldsProps): ReactNode {
+function OpeningBalanceFields({ form }: CustomerFieldsProps): ReactNode {
   const t = useTranslator();
   const direction = useWatch({ control: form.control, name: 'direction' });
-  const { dirtyFields } = useFormState({ control: form.control });
-  const isChanged = (['amount', 'direction', 'date', 'owingSince'] as const).some((name) => dirtyFields[name]);
   return (
     <>
       <MoneyField form={form} name="amount" label={t('customers.openingBalance')} />
@@ -77,9 +74,6 @@ function OpeningBalanceFields({ form, opening }: CustomerFieldsProps): ReactNode
         getLabel={(option) => t(`customers.openingDirections.${option}`)}
       />
       <OpeningDateFields form={form} hasDueDate={direction === 'owes'} />
-      {opening && isChanged && (
-        <ReasonField form={form} name="reason" suggestions={['wrongAmount', 'agreedWithCustomer']} />
-      )}
     </>
   );
 }

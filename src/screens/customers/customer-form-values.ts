@@ -22,7 +22,7 @@ export interface OpeningDates {
   owingSince: IsoDate | null;
 }
 
-/** `amount`, `direction` and `reason` belong to the opening balance. */
+/** `amount` and `direction` belong to the opening balance. */
 export interface CustomerFormValues extends OpeningDates {
   /** Blank for the next in order. */
   customerNumber: string;
@@ -36,7 +36,6 @@ export interface CustomerFormValues extends OpeningDates {
   notes: string;
   amount: string;
   direction: 'owes' | 'advance';
-  reason: string;
 }
 
 export function buildCustomerFormValues(
@@ -58,7 +57,6 @@ export function buildCustomerFormValues(
     direction: opening && opening.amount < 0 ? 'advance' : 'owes',
     date,
     owingSince: dueDate !== null && dueDate <= date ? dueDate : null,
-    reason: '',
   };
 }
 
@@ -81,7 +79,7 @@ export function parseCustomerForm(
   currency: Currency,
   stored: Partial<StoredCustomer>,
 ): CustomerWithBalance {
-  const { customerNumber, name, area, address, taxNumber, notes, date, reason } = values;
+  const { customerNumber, name, area, address, taxNumber, notes, date } = values;
   const customer = {
     customerNumber: customerNumber.trim() === '' ? null : parseDecimal(customerNumber, 0, 'customerNumber'),
     name,
@@ -95,6 +93,6 @@ export function parseCustomerForm(
   };
   const openingAmount = parseOptionalMoney(values.amount, currency, 'amount') ?? 0;
   const amount = values.direction === 'owes' ? openingAmount : -openingAmount;
-  const openingBalance = { amount, date, owingSince: getOwingSince(values), reason, entryId: stored.opening?.id };
+  const openingBalance = { amount, date, owingSince: getOwingSince(values), entryId: stored.opening?.id };
   return { customer, openingBalance, editedId: stored.customer?.id };
 }

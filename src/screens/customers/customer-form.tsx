@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { findOpeningBalance, saveCustomerWithBalance } from '../../books/adjustments/opening-balance';
+import type { AuditRecord } from '../../books/audit/audit-records';
 import type { Books } from '../../books/books';
-import type { ReadContext } from '../../books/context';
-import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
+import type { ReadContext, Transaction } from '../../books/context';
+import type { EditOptions } from '../../books/corrections/edit-entry';
 import { deleteCustomer, getCustomer, hasEntries, setCustomerArchived } from '../../books/customers/customer-store';
 import { BlankScreen } from '../../ui/blank-screen';
 import { useTranslator } from '../../ui/use-translator';
@@ -12,6 +13,7 @@ import { useBooks, useBusinessState, useCurrency, useToday } from '../common/ser
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
 import { useFormDraft, useRestoredDraft } from '../common/use-draft';
+import { useEditForm } from '../corrections/use-edit-review';
 import { type RouteProps, type Routes, useAppNavigation } from '../routes';
 import { CustomerFields } from './customer-fields';
 import {
@@ -30,13 +32,9 @@ function useCustomerForm(stored: Partial<StoredCustomer>, searchText?: string): 
 }
 
 /** Returns a function that saves the form's values, and returns the customer's id. */
-function useSaveCustomer(
-  writer: Pick<Books, 'write'>,
-  stored: Partial<StoredCustomer> = {},
-): (values: CustomerFormValues, decisions?: AdjustmentDecisions) => Promise<number> {
+function useSaveCustomer(writer: Pick<Books, 'write'>): (values: CustomerFormValues) => Promise<number> {
   const currency = useCurrency();
-  return (values, decisions) =>
-    writer.write(saveCustomerWithBalance, { ...parseCustomerForm(values, currency, stored), decisions });
+  return (values) => writer.write(saveCustomerWithBalance, parseCustomerForm(values, currency, {}));
 }
 
 interface NewCustomerSheetProps {
@@ -103,23 +101,31 @@ async function getEditedCustomer(
   };
 }
 
+function isOpeningCorrection({ entity, action }: AuditRecord): boolean {
+  return entity === 'adjustment' && action !== 'create';
+}
+
 function EditCustomerForm({ mustArchive, ...stored }: EditedCustomer): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const navigation = useAppNavigation();
+  const currency = useCurrency();
   const { id, archivedAt } = stored.customer;
   const form = useCustomerForm(stored);
   const isRestored = useRestoredDraft() !== undefined;
-  const saveCustomer = useSaveCustomer(useFormDraft(form), stored);
-  const save = useFormAction(form, { execute: saveCustomer, onSuccess: () => navigation.goBack() });
-  const removal = useFormAction(form, {
-    async execute(values, decisions) {
-      if (!mustArchive) return books.write(deleteCustomer, id);
-      await saveCustomer(values, decisions);
-      await books.write(setCustomerArchived, id, true);
-    },
-    onSuccess: () => navigation.popToTop(),
-  });
+  useFormDraft(form);
+
+  function saveEdits(tx: Transaction, values: CustomerFormValues, options: EditOptions): Promise<number> {
+    return saveCustomerWithBalance(tx, { ...parseCustomerForm(values, currency, stored), ...options });
+  }
+
+  async function removeCustomer(tx: Transaction, values: CustomerFormValues, options: EditOptions): Promise<void> {
+    if (!mustArchive) return deleteCustomer(tx, id);
+    await saveEdits(tx, values, options);
+    await setCustomerArchived(tx, id, true);
+  }
+
+  const save = useEditForm(form, saveEdits, navigation.goBack, isOpeningCorrection);
+  const removal = useEditForm(form, removeCustomer, navigation.popToTop, isOpeningCorrection);
   const action = {
     ...save,
     failure: save.failure ?? removal.failure,
@@ -135,6 +141,8 @@ function EditCustomerForm({ mustArchive, ...stored }: EditedCustomer): ReactNode
     >
       <CustomerFields form={form} isRestored={isRestored} {...stored} />
       {archivedAt === null && <RemoveCustomerButton mustArchive={mustArchive} onConfirm={removal.run} />}
+      {save.sheet}
+      {removal.sheet}
     </FormScreen>
   );
 }

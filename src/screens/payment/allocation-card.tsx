@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { OpenDebit } from '../../books/payments/payment-queries';
 import { getEntryTitle } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
@@ -16,7 +16,7 @@ import type { ChoiceInput, PaymentFormPlan, PaymentFormValues } from './payment-
 interface AllocationCardProps {
   form: UseFormReturn<PaymentFormValues>;
   debits: OpenDebit[];
-  preview: PaymentFormPlan;
+  plan: PaymentFormPlan;
   isEditing: boolean;
 }
 
@@ -38,20 +38,35 @@ function describeAllocation(
   };
 }
 
-/** What the payment pays, with the offers to waive a shortfall or recover a write-off. */
-export function AllocationCard({ form, debits, preview, isEditing }: AllocationCardProps): ReactNode {
+/** The offers to waive a shortfall or recover a write-off, and what the payment pays. */
+export function AllocationCard({ form, debits, plan, isEditing }: AllocationCardProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const [choices, recoversWriteOff] = useWatch({ control: form.control, name: ['choices', 'recoversWriteOff'] });
-  const { dirtyFields } = useFormState({ control: form.control, name: 'amount' });
+  const choices = useWatch({ control: form.control, name: 'choices' });
   const [isChoosing, setIsChoosing] = useState(false);
-  const isAmountSuggested = !isEditing && !dirtyFields.amount;
-  const { paidParts, waivableAmount, waivedAmount, recoverableAmount } = preview;
-  const paidDebits = debits.filter(({ id }) => paidParts.some(({ debitId }) => debitId === id));
+  const { waivableAmount, recoverableAmount } = plan;
+  const paidIds = new Set(plan.paidParts.map(({ debitId }) => debitId));
+  const paidDebits = debits.filter(({ id }) => paidIds.has(id));
 
   return (
     <>
       <RowGroup>
+        {!isEditing && waivableAmount > 0 && (
+          <CheckRow
+            title={t('payment.waiver', { amount: formatMoney(waivableAmount, currency) })}
+            subtitle={t('payment.waiveHint')}
+            value={plan.waivedAmount > 0}
+            onChange={(isWaived) => form.setValue('agreedWaiver', isWaived ? waivableAmount : 0, { shouldDirty: true })}
+          />
+        )}
+        {!isEditing && recoverableAmount > 0 && (
+          <CheckRow
+            title={t('payment.recovery', { amount: formatMoney(recoverableAmount, currency) })}
+            subtitle={t('payment.recoverHint')}
+            value={plan.recoveredAmount > 0}
+            onChange={(value) => form.setValue('recoversWriteOff', value, { shouldDirty: true })}
+          />
+        )}
         {debits.length > 0 && (
           <ListRow
             {...(isEditing && !choices
@@ -60,31 +75,8 @@ export function AllocationCard({ form, debits, preview, isEditing }: AllocationC
             actions={<Button variant="link" label={t('payment.choose')} onPress={() => setIsChoosing(true)} />}
           />
         )}
-        {!isEditing && waivableAmount > 0 && (
-          <CheckRow
-            title={t('payment.waiver', { amount: formatMoney(waivableAmount, currency) })}
-            subtitle={t('payment.waiveHint')}
-            value={waivedAmount > 0}
-            onChange={(isWaived) => form.setValue('agreedWaiver', isWaived ? waivableAmount : 0)}
-          />
-        )}
-        {!isEditing && recoverableAmount > 0 && (
-          <CheckRow
-            title={t('payment.recovery', { amount: formatMoney(recoverableAmount, currency) })}
-            subtitle={t('payment.recoverHint')}
-            value={recoversWriteOff}
-            onChange={(value) => form.setValue('recoversWriteOff', value)}
-          />
-        )}
       </RowGroup>
-      {isChoosing && (
-        <ChooseBillsSheet
-          form={form}
-          debits={debits}
-          isAmountSuggested={isAmountSuggested}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
+      {isChoosing && <ChooseBillsSheet form={form} debits={debits} plan={plan} onClose={() => setIsChoosing(false)} />}
     </>
   );
 }

@@ -1,9 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { OpenDebit } from '../../books/payments/payment-queries';
-import { type Money, parseMoney } from '../../domain/money';
-import { tryParse } from '../../domain/violation';
-import { sumBy } from '../../lib/collections';
 import { getEntryTitle } from '../../text/entries';
 import { formatShortDate } from '../../text/format-date';
 import { formatMoney, formatMoneyInput, getCurrencyPrefix } from '../../text/format-money';
@@ -17,46 +14,34 @@ import { Caption } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
-import type { ChoiceInput, PaymentFormValues } from './payment-form-values';
+import type { ChoiceInput, PaymentFormPlan, PaymentFormValues } from './payment-form-values';
 
 interface ChooseBillsSheetProps {
   form: UseFormReturn<PaymentFormValues>;
   debits: OpenDebit[];
-  /** Whether the payment's amount is only a suggestion, which then follows the sum of the chosen bills. */
-  isAmountSuggested: boolean;
+  plan: PaymentFormPlan;
   onClose: () => void;
 }
 
-export function ChooseBillsSheet({ form, debits, isAmountSuggested, onClose }: ChooseBillsSheetProps): ReactNode {
+export function ChooseBillsSheet({ form, debits, plan, onClose }: ChooseBillsSheetProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   const choices = useWatch({ control: form.control, name: 'choices' }) ?? [];
-  const [followsChoices] = useState(isAmountSuggested);
-
-  const readAmount = (text: string): Money => tryParse(() => parseMoney(text, currency, 'amount')) ?? 0;
-  const sumChoices = (items: ChoiceInput[]): Money => sumBy(items, (choice) => readAmount(choice.amount));
 
   function setChoices(newChoices: ChoiceInput[]): void {
-    form.clearErrors('choices');
+    form.clearErrors(['amount', 'choices']);
     form.setValue('choices', newChoices, { shouldDirty: true });
-    if (followsChoices && newChoices.length > 0) {
-      form.resetField('amount', { defaultValue: formatMoneyInput(sumChoices(newChoices), currency) });
-    }
   }
 
-  /** A null `amount` removes the choice. */
-  function setChoice(debitId: number, amount: string | null): void {
-    const others = choices.filter((choice) => choice.debitId !== debitId);
-    setChoices(amount === null ? others : [...others, { debitId, amount }]);
-  }
-
-  function getInitialAmount({ openAmount }: OpenDebit): string {
-    const unassigned = readAmount(form.getValues('amount')) - sumChoices(choices);
-    return formatMoneyInput(
-      followsChoices || unassigned <= 0 ? openAmount : Math.min(openAmount, unassigned),
-      currency,
+  function toggleChoice(debitId: number, isChosen: boolean): void {
+    setChoices(
+      isChosen ? [...choices, { debitId, amount: null }] : choices.filter((choice) => choice.debitId !== debitId),
     );
+  }
+
+  function setChosenAmount(debitId: number, amount: string): void {
+    setChoices(choices.map((choice) => (choice.debitId === debitId ? { debitId, amount } : choice)));
   }
 
   function selectOldestFirst(): void {
@@ -65,7 +50,10 @@ export function ChooseBillsSheet({ form, debits, isAmountSuggested, onClose }: C
   }
 
   function renderDebit(debit: OpenDebit): ReactNode {
-    const choice = choices.find(({ debitId }) => debitId === debit.id);
+    const isOwn = ({ debitId }: { debitId: number }): boolean => debitId === debit.id;
+    const choice = choices.find(isOwn);
+    const chosenAmount = plan.choices.find(isOwn)?.amount ?? 0;
+    const paidAmount = plan.paidParts.find(isOwn)?.amount ?? 0;
     return (
       <>
         <CheckRow
@@ -75,7 +63,7 @@ export function ChooseBillsSheet({ form, debits, isAmountSuggested, onClose }: C
             t('balance.amountLeft', { amount: formatMoney(debit.openAmount, currency) }),
           )}
           value={choice !== undefined}
-          onChange={(isChosen) => setChoice(debit.id, isChosen ? getInitialAmount(debit) : null)}
+          onChange={(isChosen) => toggleChoice(debit.id, isChosen)}
         />
         {choice && (
           <Toolbar>
@@ -83,8 +71,13 @@ export function ChooseBillsSheet({ form, debits, isAmountSuggested, onClose }: C
               label={t('payment.choice', { title: getEntryTitle(t, debit) })}
               prefix={getCurrencyPrefix(currency)}
               inputMode="decimal"
-              value={choice.amount}
-              onChangeText={(text) => setChoice(debit.id, text)}
+              value={choice.amount ?? formatMoneyInput(paidAmount, currency)}
+              hint={
+                paidAmount < chosenAmount
+                  ? t('payment.shrunkChoice', { amount: formatMoney(paidAmount, currency) })
+                  : undefined
+              }
+              onChangeText={(text) => setChosenAmount(debit.id, text)}
             />
           </Toolbar>
         )}
@@ -104,7 +97,7 @@ export function ChooseBillsSheet({ form, debits, isAmountSuggested, onClose }: C
         items={debits}
         getKey={(debit) => debit.id}
         renderItem={renderDebit}
-        header={<Caption>{t('payment.chooseHint')}</Caption>}
+        header={<Caption>{t('payment.chooseHint', { amount: formatMoney(plan.amount, currency) })}</Caption>}
       />
     </Sheet>
   );

@@ -1,26 +1,20 @@
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import type { Money } from '../../domain/money';
 import { DateField } from '../../ui/fields/date-field';
 import { FormTextField } from '../../ui/fields/form-fields';
-import { ScrollIntoView } from '../../ui/scroll-area';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
-import { UpiCard } from '../common/upi-card';
 import type { PaymentFormValues } from './payment-form-values';
 import { ReusedReferenceWarning } from './payment-warnings';
 
 interface MethodFieldsProps {
   form: UseFormReturn<PaymentFormValues>;
-  amount: Money;
   editedPaymentId: number | null;
   /** Called when a field takes the system keyboard. */
   onFocus: () => void;
 }
 
-type FieldGroupProps = MethodFieldsProps & { isRevealed: boolean };
-
-function ChequeFields({ form, editedPaymentId, onFocus, isRevealed }: FieldGroupProps): ReactNode {
+function ChequeFields({ form, editedPaymentId, onFocus }: MethodFieldsProps): ReactNode {
   const t = useTranslator();
   const today = useToday();
   const [chequeNumber, chequeDate, date] = useWatch({
@@ -29,15 +23,13 @@ function ChequeFields({ form, editedPaymentId, onFocus, isRevealed }: FieldGroup
   });
   return (
     <>
-      <ScrollIntoView isEnabled={isRevealed}>
-        <FormTextField
-          form={form}
-          name="chequeNumber"
-          label={t('payment.chequeNumber')}
-          inputMode="numeric"
-          onFocus={onFocus}
-        />
-      </ScrollIntoView>
+      <FormTextField
+        form={form}
+        name="chequeNumber"
+        label={t('payment.chequeNumber')}
+        inputMode="numeric"
+        onFocus={onFocus}
+      />
       <ReusedReferenceWarning method="cheque" reference={chequeNumber} editedPaymentId={editedPaymentId} />
       <FormTextField form={form} name="bank" label={t('payment.bank')} autoCapitalize="words" onFocus={onFocus} />
       <DateField
@@ -50,16 +42,11 @@ function ChequeFields({ form, editedPaymentId, onFocus, isRevealed }: FieldGroup
   );
 }
 
-function TransferFields({ form, amount, editedPaymentId, onFocus, isRevealed }: FieldGroupProps): ReactNode {
+function TransferFields({ form, editedPaymentId, onFocus }: MethodFieldsProps): ReactNode {
   const t = useTranslator();
   const reference = useWatch({ control: form.control, name: 'transferReference' });
   return (
     <>
-      {editedPaymentId === null && (
-        <ScrollIntoView isEnabled={isRevealed}>
-          <UpiCard amount={amount} />
-        </ScrollIntoView>
-      )}
       <FormTextField
         form={form}
         name="transferReference"
@@ -72,11 +59,10 @@ function TransferFields({ form, amount, editedPaymentId, onFocus, isRevealed }: 
   );
 }
 
-/** The fields that depend on the payment method. They scroll into view when the owner changes it. */
+/** The fields that depend on the payment method. */
 export function MethodFields(props: MethodFieldsProps): ReactNode {
-  const { control, formState } = props.form;
-  const method = useWatch({ control, name: 'method' });
+  const method = useWatch({ control: props.form.control, name: 'method' });
   if (method === 'cash') return null;
   const Fields = method === 'cheque' ? ChequeFields : TransferFields;
-  return <Fields {...props} isRevealed={method !== formState.defaultValues?.method} />;
+  return <Fields {...props} />;
 }

@@ -11,13 +11,17 @@ import { formatMoneyInput } from '../../text/format-money';
 
 export interface ChoiceInput {
   debitId: number;
-  amount: string;
+  /** Null for as much as is left of the bill. */
+  amount: string | null;
 }
 
 export interface PaymentFormValues {
   customerId: number;
   date: IsoDate;
+  /** Holds only what the owner entered. Until then the form shows, and saves, the suggested amount. */
   amount: string;
+  /** Keeps the suggestion from coming back when the owner deletes the last digit. */
+  isAmountTouched: boolean;
   method: PaymentMethod;
   place: CollectionPlace;
   chequeNumber: string;
@@ -34,18 +38,13 @@ export interface PaymentFormValues {
 
 const BLANK_VALUES = { choices: null, agreedWaiver: 0, recoversWriteOff: true };
 
-/** What is overdue or, failing that, due today or, failing that, owed. */
-function getSuggestedAmount({ account, debits }: PaymentContext, today: IsoDate): Money | null {
-  const dueToday = sumBy(debits, (debit) => (debit.dueDate === today ? debit.openAmount : 0));
-  return [account.overdueAmount, dueToday, account.balance].find((amount) => amount > 0) ?? null;
-}
-
-export function buildNewPaymentValues(context: PaymentContext, currency: Currency, today: IsoDate): PaymentFormValues {
+export function buildNewPaymentValues(context: PaymentContext, today: IsoDate): PaymentFormValues {
   return {
     ...BLANK_VALUES,
     customerId: context.account.id,
     date: today,
-    amount: formatMoneyInput(getSuggestedAmount(context, today), currency),
+    amount: '',
+    isAmountTouched: false,
     method: context.lastMethod ?? 'cash',
     place: context.lastPlace ?? 'field',
     chequeNumber: '',
@@ -63,6 +62,7 @@ export function buildEditPaymentValues(payment: Payment, currency: Currency): Pa
     customerId,
     date,
     amount: formatMoneyInput(payment.amount, currency),
+    isAmountTouched: true,
     method,
     place,
     chequeNumber: cheque?.chequeNumber ?? '',
@@ -72,36 +72,79 @@ export function buildEditPaymentValues(payment: Payment, currency: Currency): Pa
   };
 }
 
-function parseChoices(choices: ChoiceInput[], currency: Currency): AllocationChoice[] {
-  return choices.map(({ debitId, amount }) => ({ debitId, amount: parseMoney(amount, currency, 'choices') }));
+export interface AmountOption {
+  name: 'overdue' | 'dueToday' | 'withToday' | 'everything';
+  amount: Money;
 }
 
-export function parsePaymentRequest(values: PaymentFormValues, currency: Currency): PaymentRequest {
-  const { amount, choices, agreedWaiver, recoversWriteOff, ...fields } = values;
+/** Returns the distinct sums that a customer is likely to pay, smallest first. */
+export function listAmountOptions({ account, debits, today }: PaymentContext): AmountOption[] {
+  const { overdueAmount, balance } = account;
+  const dueToday = sumBy(debits, (debit) => (debit.dueDate === today.date ? debit.openAmount : 0));
+  const options: AmountOption[] = [
+    { name: 'overdue', amount: overdueAmount },
+    { name: overdueAmount > 0 ? 'withToday' : 'dueToday', amount: overdueAmount + dueToday },
+    { name: 'everything', amount: balance },
+  ];
+  return options.filter(({ amount }, index) => amount > (options[index - 1]?.amount ?? 0));
+}
+
+/** Ignores the choice of a bill that is no longer open, as in a restored draft. */
+function parseChoices(choices: ChoiceInput[], { debits }: PaymentContext, currency: Currency): AllocationChoice[] {
+  return choices.flatMap(({ debitId, amount }) => {
+    const debit = debits.find(({ id }) => id === debitId);
+    if (!debit) return [];
+    return { debitId, amount: amount === null ? debit.openAmount : parseMoney(amount, currency, 'choices') };
+  });
+}
+
+/** Returns the sum of the chosen bills, or else what is due. Null once the owner has entered an amount. */
+function findSuggestedAmount(
+  values: PaymentFormValues,
+  context: PaymentContext,
+  choices: AllocationChoice[],
+): Money | null {
+  if (values.isAmountTouched || values.amount !== '') return null;
+  if (choices.length > 0) return sumBy(choices, (choice) => choice.amount);
+  return listAmountOptions(context).find(({ name }) => name !== 'everything')?.amount ?? null;
+}
+
+export function parsePaymentRequest(
+  values: PaymentFormValues,
+  context: PaymentContext,
+  currency: Currency,
+): PaymentRequest {
+  const { amount, isAmountTouched, agreedWaiver, recoversWriteOff, ...fields } = values;
+  const choices = values.choices ? parseChoices(values.choices, context, currency) : undefined;
   return {
     ...fields,
-    amount: parseMoney(amount, currency, 'amount'),
-    choices: choices ? parseChoices(choices, currency) : undefined,
+    choices,
+    amount: findSuggestedAmount(values, context, choices ?? []) ?? parseMoney(amount, currency, 'amount'),
   };
 }
 
 export interface PaymentFormPlan extends PaymentPlan {
   amount: Money;
+  isAmountSuggested: boolean;
+  choices: AllocationChoice[];
   waivedAmount: Money;
 }
 
 /** Invalid input counts as absent. */
 export function planPaymentForm(
   values: PaymentFormValues,
-  { account: { balance }, debits, writtenOffAmount }: PaymentContext,
+  context: PaymentContext,
   currency: Currency,
 ): PaymentFormPlan {
-  const account = { balance, debits, writtenOffAmount };
-  const amount = tryParse(() => parseMoney(values.amount, currency, 'amount')) ?? 0;
-  const choices = tryParse(() => parseChoices(values.choices ?? [], currency)) ?? [];
+  const account = { ...context, balance: context.account.balance };
+  const choices = (values.choices ?? []).flatMap(
+    (choice) => tryParse(() => parseChoices([choice], context, currency)) ?? [],
+  );
+  const suggestedAmount = findSuggestedAmount(values, context, choices);
+  const amount = suggestedAmount ?? tryParse(() => parseMoney(values.amount, currency, 'amount')) ?? 0;
   const options = { choices, recoversWriteOff: values.recoversWriteOff };
-  const plan = planPayment(account, amount, options);
-  if (values.agreedWaiver !== plan.waivableAmount) return { ...plan, amount, waivedAmount: 0 };
-  const waivedAmount = values.agreedWaiver;
-  return { ...planPayment(account, amount, { ...options, waivedAmount }), amount, waivedAmount };
+  const unwaived = planPayment(account, amount, options);
+  const waivedAmount = values.agreedWaiver === unwaived.waivableAmount ? values.agreedWaiver : 0;
+  const plan = waivedAmount === 0 ? unwaived : planPayment(account, amount, { ...options, waivedAmount });
+  return { ...plan, amount, isAmountSuggested: suggestedAmount !== null, choices, waivedAmount };
 }

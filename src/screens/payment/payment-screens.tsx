@@ -1,15 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { getActivePayment } from '../../books/entries/entry-queries';
 import { editPayment, recordPayment } from '../../books/payments/payment-commands';
-import { getPaymentContext, type PaymentContext } from '../../books/payments/payment-queries';
+import { getEditedPayment, getPaymentContext, type PaymentContext } from '../../books/payments/payment-queries';
 import type { Payment } from '../../domain/entry';
 import { BlankScreen } from '../../ui/blank-screen';
-import { useBooks, useCurrency, useToday } from '../common/services';
+import { useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
 import { useDateRollover } from '../common/use-date-rollover';
-import { useEditReview } from '../corrections/use-edit-review';
+import { useFormDraft } from '../common/use-draft';
+import { useEditForm } from '../corrections/use-edit-review';
+import { CustomerField } from '../customers/customer-sheet';
 import { type RouteProps, useAppNavigation } from '../routes';
 import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
 import { PaymentForm } from './payment-form';
@@ -22,15 +23,16 @@ import {
 
 function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
   const navigation = useAppNavigation();
-  const books = useBooks();
   const currency = useCurrency();
   const setSavedEntry = useSetSavedEntry();
-  const form = useForm({ defaultValues: buildNewPaymentValues(context, currency, useToday()) });
+  const form = useForm({ defaultValues: buildNewPaymentValues(context, useToday()) });
+  const draft = useFormDraft(form);
   useDateRollover(form);
   const action = useFormAction(form, {
-    execute: (values) =>
-      books.write(recordPayment, {
-        ...parsePaymentRequest(values, currency),
+    execute: (values, decisions) =>
+      draft.write(recordPayment, {
+        ...parsePaymentRequest(values, context, currency),
+        decisions,
         waivedAmount: planPaymentForm(values, context, currency).waivedAmount,
         recoversWriteOff: values.recoversWriteOff,
       }),
@@ -47,35 +49,53 @@ export function NewPaymentScreen({ route }: RouteProps<'NewPayment'>): ReactNode
   return context ? <NewPaymentForm context={context} /> : <BlankScreen />;
 }
 
-function EditPaymentForm({ payment }: { payment: Payment }): ReactNode {
+interface EditPaymentFormProps {
+  payment: Payment;
+  context: PaymentContext;
+  onCustomerChange: (customerId: number) => void;
+}
+
+function EditPaymentForm({ payment, context, onCustomerChange }: EditPaymentFormProps): ReactNode {
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const form = useForm({ defaultValues: buildEditPaymentValues(payment, currency) });
-  const context = useBooksQuery(getPaymentContext, useWatch({ control: form.control, name: 'customerId' }), payment.id);
-  const review = useEditReview(navigation.goBack);
-  const action = useFormAction(form, {
-    kind: 'check',
-    isSingleUse: false,
-    execute(values) {
-      const request = { ...parsePaymentRequest(values, currency), note: payment.note };
-      return review.open((tx, options) => editPayment(tx, payment.id, { ...request, ...options }));
-    },
-  });
-  if (!context) return <BlankScreen />;
+  const customerId = useWatch({ control: form.control, name: 'customerId' });
+  useFormDraft(form);
+  // A restored draft can change the customer too.
+  useEffect(() => onCustomerChange(customerId), [customerId, onCustomerChange]);
+  const action = useEditForm(
+    form,
+    (tx, values, options) =>
+      editPayment(tx, payment.id, {
+        ...parsePaymentRequest(values, context, currency),
+        note: payment.note,
+        ...options,
+      }),
+    navigation.goBack,
+  );
+
+  function changeCustomer(newCustomerId: number): void {
+    if (newCustomerId === customerId) return;
+    form.setValue('customerId', newCustomerId, { shouldDirty: true });
+    form.setValue('choices', newCustomerId === payment.customerId ? null : []);
+  }
+
   return (
-    <>
-      <PaymentForm
-        form={form}
-        action={{ ...action, hasSucceeded: review.isSaved }}
-        context={context}
-        editedPayment={payment}
-      />
-      {review.sheet}
-    </>
+    <PaymentForm form={form} action={action} context={context} editedPayment={payment}>
+      <CustomerField name={context.account.distinctName} onChange={changeCustomer} />
+      {action.sheet}
+    </PaymentForm>
   );
 }
 
 export function EditPaymentScreen({ route }: RouteProps<'EditPayment'>): ReactNode {
-  const payment = useBooksQuery(getActivePayment, route.params.entryId);
-  return payment ? <EditPaymentForm payment={payment} /> : <BlankScreen />;
+  const [newCustomerId, setNewCustomerId] = useState<number | null>(null);
+  const edited = useBooksQuery(getEditedPayment, route.params.entryId, newCustomerId);
+  if (!edited) return <BlankScreen />;
+  return (
+    <EditPaymentForm
+      {...edited}
+      onCustomerChange={(customerId) => setNewCustomerId(customerId === edited.payment.customerId ? null : customerId)}
+    />
+  );
 }

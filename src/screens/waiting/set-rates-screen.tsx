@@ -91,10 +91,10 @@ function RatesForm({ bills, history, isTodayClosed }: PricingData): ReactNode {
   const changeText = (key: string, text: string): void => setState((current) => typeText(current, key, text));
 
   const action = useAction({
-    async execute() {
+    async execute(_: void, decisions) {
       const { rates, changedBills } = planPricing(lots, texts, business);
       if (rates.length === 0) throw new RuleError({ code: 'required' }, activeKey);
-      return { sales: await draft.write(setWaitingRates, rates), previousBills: changedBills };
+      return { sales: await draft.write(setWaitingRates, rates, decisions), previousBills: changedBills };
     },
     onSuccess(savedWork) {
       setSavedEntry(savedWork);

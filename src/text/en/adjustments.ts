@@ -4,14 +4,16 @@ export const ADJUSTMENTS_MESSAGES = {
     save: 'Save return',
     mode: 'Take off',
     modes: { weight: 'By weight', amount: 'By amount' },
+    refundMethods: { cash: 'Refund in cash', transfer: 'Refund by UPI' },
     line: 'Fish',
     quantity: 'Quantity',
-    sold: 'Sold {quantityAndRate}',
-    worth: 'this comes to {amount}',
+    returnable: 'Up to {quantity} can be returned.',
   },
   adjustment: {
     kind: 'Kind of adjustment',
     fillBalance: 'All of it',
+    unclearedRefund:
+      'Cheques for {amount} have not cleared. If they bounce, you will have refunded money that never came.',
     kinds: {
       waiver: { hint: 'Owes less. A small amount that you let go. It counts as a discount.', save: 'Save waiver' },
       writeOff: {

@@ -2,7 +2,14 @@ export const ENTRIES_MESSAGES = {
   methods: { cash: 'Cash', transfer: 'Transfer', cheque: 'Cheque' },
   places: { field: 'Field', office: 'Office' },
   chequeStatuses: { pending: 'Pending', cleared: 'Cleared', bounced: 'Bounced' },
-  saleStatuses: { open: 'Open', partlyPaid: 'Partly paid', paid: 'Paid', void: 'Void' },
+  saleStatuses: {
+    open: 'Open',
+    partlyPaid: 'Partly paid',
+    paid: 'Paid',
+    settled: 'Settled',
+    writtenOff: 'Written off',
+    void: 'Void',
+  },
   entryKinds: {
     sale: 'Sale',
     payment: 'Payment',
@@ -17,6 +24,8 @@ export const ENTRIES_MESSAGES = {
     recovery: 'Write-off recovered',
     refund: 'Refund',
   },
+  /** In place of `entryKinds`, wherever the customer reads them. */
+  customerEntryKinds: { writeOff: 'Adjustment', recovery: 'Earlier dues' },
   entryBadges: { void: 'Void', disputed: 'Disputed', postDated: 'Post-dated' },
   entryTitles: {
     bill: 'Bill {number}',

@@ -34,6 +34,7 @@ export const ENTRY_DETAILS_MESSAGES = {
       advanceAmount: 'Kept as advance',
       note: 'Note',
     },
+    corrections: { edit: 'Edit', void: 'Void', return: 'Return', dispute: 'Dispute' },
     directions: { less: 'Owes less', more: 'Owes more' },
   },
   correction: {
@@ -56,6 +57,11 @@ export const ENTRY_DETAILS_MESSAGES = {
       message: 'This was made for the entry as it stood. Does it still apply?',
       keep: 'Keep',
       change: 'Void',
+    },
+    opening: {
+      message: 'An entry is dated before this opening balance. Is it already counted in that balance?',
+      keep: 'Yes, already counted',
+      change: 'No, add it',
     },
     paymentOfVoidSale: {
       message: 'This was paid with the bill. Do you still have the money?',

@@ -19,6 +19,7 @@ export const PRESETS_MESSAGES = {
     cashRecounted: 'Cash recounted',
     correctedInFile: 'Changed by an imported file',
     cratesNotReturned: 'Crates not returned',
+    earlierEntry: 'An entry is dated before it',
     enteredByMistake: 'Entered by mistake',
     enteredTwice: 'Entered twice',
     goodwill: 'Goodwill',

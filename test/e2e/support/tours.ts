@@ -65,6 +65,18 @@ export const TOURS: Record<string, [string, string | RegExp, ...Action[]][]> = {
     ['quick-pay-upi', 'Scan to pay', selectNamed('UPI / transfer')],
     ['quick-pay-cheque', 'Cheque date', selectNamed('Cheque')],
     ['choose-bills', 'left', pressNamed('Choose')],
+    ['payment-saved', 'Send slip', closeSheet, selectNamed('Cash'), pressNamed('Save payment')],
+    ['collect-search', 'Nothing due', (page) => fillField(page, 'Who is paying?', 'Golden')],
+    ['receipt', 'Received', (page) => openLedger(page, 'Golden Net Traders'), pressNamed(/^Cash/)],
+    ['void', 'What will change', pressNamed('Void')],
+    [
+      'edit-payment',
+      'Save changes',
+      closeSheet,
+      pressNamed('Edit'),
+      (page) => fillField(page, 'Amount received', '900'),
+    ],
+    ['edit-review', 'What will change', pressNamed('Save changes')],
   ],
   ledger: [
     ['ledger', 'Show to customer', goToLedger],

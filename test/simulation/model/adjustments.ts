@@ -1,7 +1,7 @@
 import type { AdjustmentRequest } from '../../../src/books/adjustments/adjustment-commands';
 import type { OpeningBalanceRequest } from '../../../src/books/adjustments/opening-balance';
 import { applySpareCredit, getBalance } from './account';
-import { editEntry, voidEntry } from './corrections';
+import { editEntry, moveOpeningBefore, voidEntry } from './corrections';
 import { checkEventDate, checkPositive, checkTradeDate } from './rules';
 import { addEntry, addViolationIf, getRow, listEntries, type Model, type ModelEntry, shiftDate } from './state';
 
@@ -19,7 +19,9 @@ export function recordAdjustment(model: Model, request: AdjustmentRequest): void
   if (kind === 'refund') {
     checkTradeDate(model, date);
     addViolationIf(model, amount > -getBalance(model, customerId), 'exceedsAdvance');
+    addViolationIf(model, amount > -getBalance(model, customerId, date), 'exceedsPastAdvance');
   }
+  moveOpeningBefore(model, { customerId, date }, request.decisions);
   const method = kind === 'refund' ? (request.method ?? 'cash') : null;
   addEntry(model, { kind, customerId, date, amount: isForgiveness ? -amount : amount, method });
   applySpareCredit(model, customerId);
@@ -35,6 +37,7 @@ export function setOpeningBalance(model: Model, request: OpeningBalanceRequest):
   const opening = listEntries(model, (entry) => entry.customerId === customerId && entry.kind === 'opening')
     .sort((first, second) => first.date.localeCompare(second.date))
     .at(-1);
+  const previousDate = opening?.date ?? '';
   const dueDate = amount > 0 ? (owingSince ?? shiftDate(date, getOpeningCreditDays(model, customerId, opening))) : null;
   addViolationIf(model, amount > 0 && owingSince !== null && owingSince > date, 'dateTooLate');
 
@@ -47,4 +50,8 @@ export function setOpeningBalance(model: Model, request: OpeningBalanceRequest):
   } else if (opening.amount !== amount || opening.date !== date || opening.dueDate !== dueDate) {
     editEntry(model, opening, { customerId, date, amount, dueDate }, { reason, decisions });
   }
+  if (amount === 0 || date <= previousDate) return;
+  const others = listEntries(model, (entry) => entry.customerId === customerId && entry.kind !== 'opening');
+  const [first] = others.sort((left, right) => Date.parse(left.date) - Date.parse(right.date));
+  if (first) moveOpeningBefore(model, first, decisions);
 }

@@ -1,5 +1,6 @@
 import type { EditOptions } from '../../../src/books/corrections/edit-entry';
 import type { VoidRequest } from '../../../src/books/corrections/void-entry';
+import type { Decisions } from '../../../src/domain/decisions';
 import {
   applySpareCredit,
   getBalance,
@@ -27,6 +28,7 @@ import {
   listEntries,
   type Model,
   type ModelEntry,
+  shiftDate,
   sumAmounts,
 } from './state';
 
@@ -95,6 +97,24 @@ export function addRecovery(model: Model, payment: ModelEntry, amount: number): 
   const date = followsWriteOffs ? payment.date : model.today;
   checkEventDate(model, date);
   addEntry(model, { kind: 'recovery', customerId, parentId: payment.id, date, amount });
+}
+
+export function moveOpeningBefore(
+  model: Model,
+  { id = Infinity, customerId, date }: { id?: number; customerId: number; date: string },
+  decisions: Decisions = {},
+): void {
+  const [opening] = listEntries(model, (entry) => entry.customerId === customerId && entry.kind === 'opening');
+  if (!opening || opening.date < date || (opening.date === date && opening.id < id)) return;
+  addViolationIf(model, decisions[opening.id] === undefined, 'decisionRequired');
+  addViolationIf(model, decisions[opening.id] === 'keep', 'insideOpeningBalance');
+  checkMutable(model, opening);
+  opening.date = shiftDate(date, opening.id < id ? 0 : -1);
+  applySpareCredit(
+    model,
+    customerId,
+    removeAllocations(model, opening).filter(({ isEnded }) => !isEnded),
+  );
 }
 
 interface AccountChange extends EditOptions {
@@ -204,6 +224,9 @@ export function editEntry(model: Model, entry: ModelEntry, changes: EntryChanges
   const payments = isMoved || changes.date !== entry.date ? listPaidNow(model, entry) : [];
   checkReason(model, options.reason);
   checkTradeDate(model, changes.date);
+  if (entry.kind !== 'opening' && (isMoved || changes.date !== entry.date)) {
+    moveOpeningBefore(model, { ...changes, id: entry.id }, options.decisions);
+  }
 
   const children = listChildren(model, entry).filter(({ kind }) =>
     changes.amount === entry.amount ? isMoved && kind === 'waiver' : kind !== 'recovery',

@@ -1,10 +1,10 @@
 import type { EditOptions } from '../../../src/books/corrections/edit-entry';
 import type { NewPaymentRequest, PaymentRequest } from '../../../src/books/payments/payment-commands';
-import { applySpareCredit, getRemaining, getUnrecoveredAmount, listAllocations } from './account';
+import { applySpareCredit, getRemaining, getUnrecoveredAmount, listAllocations, removeAllocations } from './account';
 import { checkForgivable } from './adjustments';
-import { addRecovery, editEntry, getExcessWhenEntered } from './corrections';
+import { addRecovery, editEntry, getExcessWhenEntered, moveOpeningBefore } from './corrections';
 import { checkNotVoid, checkPositive, checkTradeDate } from './rules';
-import { addEntry, addViolationIf, getRow, type Model, type ModelEntry, sumAmounts } from './state';
+import { addEntry, addViolationIf, getRow, listChildren, type Model, type ModelEntry, sumAmounts } from './state';
 
 function checkChoices(model: Model, { choices = [], customerId }: PaymentRequest, paymentId?: number): void {
   for (const choice of choices) {
@@ -33,9 +33,19 @@ function buildPaymentFields(
   return { customerId, date, amount: -request.amount, method, place, chequeDate, chequeStatus, confirmedOn: null };
 }
 
+/** A new payment or its waiver settles each debit in one part, also where it is both chosen and the oldest. */
+function mergeAllocations(model: Model, credit: ModelEntry): void {
+  const parts = removeAllocations(model, credit);
+  for (const debitId of new Set(parts.map((part) => part.debitId))) {
+    const amount = sumAmounts(parts.filter((part) => part.debitId === debitId));
+    model.allocations.push({ creditId: credit.id, debitId, amount });
+  }
+}
+
 export function recordPayment(model: Model, request: NewPaymentRequest): void {
   const { customerId, date, choices = [], waivedAmount = 0, presentedFromId = null, paidWithSaleId = null } = request;
   checkTradeDate(model, date);
+  moveOpeningBefore(model, { customerId, date }, request.decisions);
   checkChoices(model, request);
   const number = String(model.nextNumbers.receipt++);
   const payment = addEntry(model, {
@@ -53,6 +63,7 @@ export function recordPayment(model: Model, request: NewPaymentRequest): void {
     preferred.push(...choices.map(({ debitId }) => ({ debitId, creditId: waiver.id, amount: Infinity })));
   }
   applySpareCredit(model, customerId, preferred);
+  for (const credit of [payment, ...listChildren(model, payment)]) mergeAllocations(model, credit);
   if (request.recoversWriteOff === false) return;
   addRecovery(model, payment, Math.min(getExcessWhenEntered(model, payment), getUnrecoveredAmount(model, customerId)));
   applySpareCredit(model, customerId);

@@ -2,7 +2,7 @@ import type { ReturnRequest } from '../../../src/books/adjustments/record-return
 import type { SaleEdit, SaleRequest } from '../../../src/books/sales/sale-commands';
 import type { PaidNow } from '../../../src/domain/sale-terms';
 import { applySpareCredit, getBalance, getRemaining } from './account';
-import { editEntry, finishChange } from './corrections';
+import { editEntry, finishChange, moveOpeningBefore } from './corrections';
 import { recordPayment } from './payments';
 import { checkEventDate, checkNotVoid, checkPositive, checkTiedCredits, checkTradeDate, sumTiedCredits } from './rules';
 import { addEntry, addViolationIf, getRow, listChildren, type Model, type ModelEntry, shiftDate } from './state';
@@ -41,6 +41,7 @@ export function recordSale(model: Model, request: SaleRequest): ModelEntry {
   const roundingStep = model.rounding * 10 ** model.currencyDecimals;
   const fields = buildSaleFields(model, request, roundingStep, getCreditDays(model, customerId));
   checkTradeDate(model, request.date);
+  moveOpeningBefore(model, { customerId, date: request.date }, request.decisions);
   const sale = addEntry(model, { ...fields, kind: 'sale', number: String(model.nextNumbers.bill++), takenOn });
   applySpareCredit(model, customerId);
   return sale;
@@ -48,13 +49,22 @@ export function recordSale(model: Model, request: SaleRequest): ModelEntry {
 
 export function payAtCounter(
   model: Model,
-  { customerId, date }: Pick<ModelEntry, 'customerId' | 'date'>,
+  { customerId, date, decisions }: Pick<SaleRequest, 'customerId' | 'date' | 'decisions'>,
   { method, amount, isForThisBill }: PaidNow,
   sale?: ModelEntry,
 ): void {
   const chosenAmount = sale && isForThisBill ? Math.min(getRemaining(model, sale), amount) : 0;
   const choices = sale && chosenAmount > 0 ? [{ debitId: sale.id, amount: chosenAmount }] : [];
-  recordPayment(model, { customerId, date, amount, method, place: 'office', choices, paidWithSaleId: sale?.id });
+  recordPayment(model, {
+    customerId,
+    date,
+    amount,
+    method,
+    place: 'office',
+    choices,
+    paidWithSaleId: sale?.id,
+    decisions,
+  });
 }
 
 export function recordCounterSale(model: Model, request: SaleRequest, paidNow: PaidNow | null): void {
@@ -81,7 +91,12 @@ function priceReturnedWeight(model: Model, sale: ModelEntry, thousandths: number
   addViolationIf(model, returned + thousandths > quantityThousandths, 'exceedsSoldQuantity');
   const creditable = sale.amount - sumTiedCredits(model, sale);
   addViolationIf(model, creditable === 0, 'exceedsSaleTotal');
-  return Math.min(priceQuantity(thousandths, rate), creditable);
+  const subtotal = BigInt(sale.subtotal ?? 1);
+  const [earlierShare = 0, share = 0] = [returned, returned + thousandths].map((quantity) =>
+    Number(((BigInt(priceQuantity(quantity, rate)) * BigInt(sale.amount) * 10n) / subtotal + 5n) / 10n),
+  );
+  const isWholeBill = priceQuantity(returned + thousandths, rate) === sale.subtotal;
+  return isWholeBill ? creditable : Math.min(share - earlierShare, creditable);
 }
 
 export function recordReturn(model: Model, request: ReturnRequest): void {

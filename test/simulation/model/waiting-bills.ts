@@ -61,7 +61,7 @@ export function editWaitingBill(
   bill.saleId = recordSale(model, { ...(request as SaleRequest), ...dates }).id;
 }
 
-export function setWaitingRates(model: Model, rates: readonly LineRate[]): void {
+export function setWaitingRates(model: Model, rates: readonly LineRate[], decisions?: Decisions): void {
   for (const billId of new Set(rates.map((rate) => rate.billId))) {
     const bill = getRow(model.waitingBills, billId);
     const lines = bill.lines.map((line, index) => {
@@ -69,7 +69,7 @@ export function setWaitingRates(model: Model, rates: readonly LineRate[]): void 
       const { item, unit, quantityThousandths } = line as UnpricedLine;
       return rate === undefined ? line : { item, unit, quantityThousandths, rate };
     });
-    editWaitingBill(model, billId, { ...bill, lines });
+    editWaitingBill(model, billId, { ...bill, lines, decisions });
   }
 }
 

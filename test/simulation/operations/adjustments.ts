@@ -31,7 +31,14 @@ export const ADJUSTMENT_OPERATIONS: Record<string, Operation> = {
       const customerId = selectCustomerId(model, input);
       const kind = selectItem(['writeOff', 'writeOff', 'waiver', 'charge', 'refund'] as const, input.variantIndex);
       const amount = selectItem([Math.abs(getBalance(model, customerId)), input.amount], input.targetIndex);
-      const request = { kind, customerId, date: selectDate(model, input), amount, method: input.method };
+      const request = {
+        kind,
+        customerId,
+        date: selectDate(model, input),
+        amount,
+        method: input.method,
+        decisions: buildEditOptions(model, input).decisions,
+      };
       return createStep(recordAdjustment, adjustmentModel.recordAdjustment, [request], request.date);
     },
   },

@@ -107,6 +107,7 @@ export function buildEditOptions(
   if (answers.length === 0) return { reason };
   const decisions = listEntries(model, ({ kind }) => kind !== 'sale').map(({ id, kind }) => {
     const answer = selectItem(answers, id);
+    if (kind === 'opening' && answer === 'void') return [id, 'move'];
     return [id, kind === 'payment' && answer === 'void' ? paymentAnswer : answer];
   });
   return { reason, decisions: Object.fromEntries(decisions) };

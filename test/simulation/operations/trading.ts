@@ -74,7 +74,11 @@ export const TRADING_OPERATIONS: Record<string, Operation> = {
   recordSale: {
     weight: 16,
     planStep(model, input) {
-      const request = { ...selectAccountFields(model, input), ...buildSaleContent(input) };
+      const request = {
+        ...selectAccountFields(model, input),
+        ...buildSaleContent(input),
+        decisions: buildEditOptions(model, input).decisions,
+      };
       return {
         ...createStep(recordSale, saleModel.recordSale, [request], request.date),
         previewForm: previewSaleForm(model, { customerId: request.customerId }, request),
@@ -95,7 +99,8 @@ export const TRADING_OPERATIONS: Record<string, Operation> = {
         { recoversWriteOff: false },
         { amount: payment.amount + remainder + input.secondAmount },
       ];
-      const request = { ...payment, ...selectItem(variants, input.variantIndex) };
+      const { decisions } = buildEditOptions(model, input);
+      const request = { ...payment, ...selectItem(variants, input.variantIndex), decisions };
       return {
         ...createStep(recordPayment, paymentModel.recordPayment, [request], request.date),
         paymentRequest: request,

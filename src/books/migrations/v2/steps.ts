@@ -1,5 +1,6 @@
 import type { MigrationStep } from '../migration-steps';
 import { BANK_MATCH_STEPS } from './bank-matches';
+import { COLLECTING_STEPS } from './collecting';
 import { CUSTOMER_STEPS } from './customers';
 import { IMPORT_STEPS } from './imports';
 import { NAME_KEY_STEPS } from './name-keys';
@@ -13,4 +14,5 @@ export const V2_STEPS: readonly MigrationStep[] = [
   ...CUSTOMER_STEPS,
   ...IMPORT_STEPS,
   ...BANK_MATCH_STEPS,
+  ...COLLECTING_STEPS,
 ];
