@@ -170,6 +170,24 @@ describe("one customer's ledger", () => {
     expect(await listEntries()).toEqual(['opening 200', 'sale 800', 'payment -300']);
   });
 
+  test.each([
+    ['Particulars,Remarks', 'Opening balance,checked', 'Rohu,checked'],
+    ['Bill No,Zorvu', 'Opening,', '7,Mipat'],
+  ])('has its opening row recognized under %s', async (columns, openingCells, billCells) => {
+    const rows = [`Date,${columns},Amount`, `1/3/26,${openingCells},200`, `14/3/26,${billCells},800`];
+    await testBooks.importSheet('sales', ['Ledger: Ravi', ...rows]);
+    expect(await listEntries()).toEqual(['opening 200', 'sale 800']);
+  });
+
+  test.each([
+    [HEADER, '1/3/26,Balance b/f,#REF!,,'],
+    [HEADER, '1/3/26,Balance b/f,,,#REF!'],
+    ['Date,Old balance,Sale', '1/3/26,#REF!,800'],
+  ])('reports an earlier balance that cannot be read: %s, %s', async (header, row) => {
+    const { errors } = await testBooks.importSheet('sales', ['Ledger: Ravi', header, row]);
+    expect(errors).toMatchObject([{ cause: 'errorValue' }]);
+  });
+
   test("is followed by the next customer's under a heading", async () => {
     await testBooks.importSheet('sales', [HEADER, 'Party: Ravi', ...ROWS, 'Party:,City Hotel', '16/3/26,Prawn,90,,90']);
     expect(await testBooks.getBalances()).toEqual({ Ravi: 700, 'City Hotel': 90 });

@@ -1,12 +1,13 @@
 // Decides the figures of a sales or payments sheet: tries each way of reading a line, keeps the one that the most
 // columns confirm, and marks as doubtful whatever neither an equation nor a plain header accounts for.
 
-import { normalizeName } from '../../domain/names';
 import { sumBy } from '../../lib/collections';
 import { parseInEitherOrder } from '../cells/dates';
 import { findUnit } from '../cells/keywords';
+import { cleanText } from '../cells/text';
 import { hasConcept, hasOnlyConcepts } from '../cells/words';
 import { type Field, METHOD_AMOUNT_FIELDS, PAID_FIELDS, QUANTITY_FIELDS, type SheetType } from '../headers/headers';
+import { getNameKey } from '../records/party';
 import { isFilled } from '../sheet';
 import { getCell, getInheritedCell, hasColumn } from '../table/layout';
 import { createVoucherTypeReader } from '../table/row-checks';
@@ -35,7 +36,7 @@ function getRowStructure(table: Table): RowStructure {
   const isOldestFirst = (dates[0] ?? '') < (dates.at(-1) ?? '');
   const structure: RowStructure = { accounts: [], entries: [], isPayment: [], isOldestFirst };
   for (const [rowIndex, row] of table.dataRows.entries()) {
-    const name = normalizeName(String(getInheritedCell(table, row, 'customer')));
+    const name = getNameKey(cleanText(getInheritedCell(table, row, 'customer')));
     const billNumber = getCell(table, row, 'billNumber');
     const previousRow = table.dataRows[rowIndex - 1];
     const isFurtherLine = isFilled(billNumber)

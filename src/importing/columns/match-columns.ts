@@ -103,12 +103,15 @@ function reassignBillColumn(columns: MatchedColumn[]): void {
   if (isLeading && findColumn(columns, 'amount', 'rate')) bill.field = 'billNumber';
 }
 
-/** Beside a quantity, "Description" is the item, unless it names the kind of each entry. */
-function reassignDetails(columns: MatchedColumn[]): void {
-  const details = findColumn(columns, 'note');
-  if (!details || details.isPinned || !hasOnlyConcepts(details.header, 'details')) return;
+/** "Description" is the item beside a quantity, unless it names each entry's kind. Otherwise it is read with any remarks. */
+function assignDetails(columns: MatchedColumn[]): void {
+  const details = columns.find(
+    ({ field, isPinned, kind, header }) =>
+      (field ?? 'note') === 'note' && !isPinned && kind === 'text' && hasOnlyConcepts(header, 'details'),
+  );
+  if (!details) return;
   const namesKinds = details.cells.some((cell) => parseVoucherType(cell) === 'sale');
-  if (findColumn(columns, 'quantity') && !findColumn(columns, 'item') && !namesKinds) details.field = 'item';
+  details.field = findColumn(columns, 'quantity') && !findColumn(columns, 'item') && !namesKinds ? 'item' : 'note';
 }
 
 function guessCategoryColumn(columns: MatchedColumn[]): void {
@@ -174,7 +177,7 @@ export function matchColumns(
   assignMatches(sheetType, columns, (column, match) => isPartialMatch(sheetType, column, match));
   reassignSide(sheetType, columns);
   reassignBillColumn(columns);
-  reassignDetails(columns);
+  if (sheetType === 'sales' || sheetType === 'payments') assignDetails(columns);
 
   const otherDate = findColumn(columns, 'date', 'paymentDate', 'chequeDate');
   if (otherDate && !otherDate.isPinned && sheetType === 'payments') otherDate.field = 'date';

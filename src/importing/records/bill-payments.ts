@@ -9,7 +9,7 @@ import { cleanText } from '../cells/text';
 import { hasConcept, parsePhrase } from '../cells/words';
 import { PAID_FIELDS } from '../headers/headers';
 import { isFilled, type SheetRow } from '../sheet';
-import { createMoneyReader, createTextReader } from '../table/columns';
+import { createMoneyReader, createNoteReader, createTextReader } from '../table/columns';
 import { getCell, hasColumn, listColumns } from '../table/layout';
 import { CellError } from '../table/row-error';
 import { listDistinctCells } from '../table/table';
@@ -42,7 +42,7 @@ export function getCashMethod(source: Source, sale: SaleRecord, parts: PaidPart[
 function createPaidWordsTest(source: Source): (row: SheetRow, resolveDoubt: ResolveDoubt) => boolean {
   const readStatusText = createTextReader(source, 'status');
   const readMethodText = createTextReader(source, 'method');
-  const readNote = createTextReader(source, 'note');
+  const readNote = createNoteReader(source);
   const getStatus = memoize(parseStatus);
   const mentionsPayment = memoize((note: string) =>
     hasConcept(parsePhrase(note), 'paid', 'cash', 'transfer', 'advance'),

@@ -6,12 +6,13 @@ import { memoize } from '../../lib/memoize';
 import { processInBatches, type ProgressListener, scaleProgress } from '../../lib/progress';
 import { isCashParty, isPaymentDescription, parseLineLabel } from '../cells/keywords';
 import { hasConcept, parseHeader, parsePhrase } from '../cells/words';
-import { type Field, PAID_FIELDS } from '../headers/headers';
+import { PAID_FIELDS } from '../headers/headers';
 import { type Cell, isFilled, type SheetRow } from '../sheet';
 import {
   type ColumnReader,
   createDateReader,
   createMoneyReader,
+  createNoteReader,
   createNumberReader,
   createTextReader,
   listMoneyReaders,
@@ -73,7 +74,7 @@ function createEntryParser(
   const readDate = createEntryDateReader(source);
   const readPaymentDate = createDateReader(source, 'paymentDate');
   const readParty = createPartyReader(source);
-  const readNote = createTextReader(source, 'note');
+  const readNote = createNoteReader(source);
   const getVoucherType = createVoucherTypeReader(source);
   const readEntryKind = createEntryKindReader(source);
   const isBillRow = createBillRowTest(source);
@@ -150,18 +151,33 @@ function createEntryParser(
   };
 }
 
+/** Returns a reader of the balance that a row says its customer had before it. */
+function createEarlierBalanceReader(source: Source): ColumnReader<Money> {
+  const readPaidParts = createPaidPartsReader(source);
+  const readOldBalance = createMoneyReader(source, 'oldBalance', 'debit');
+  const readBalance = createMoneyReader(source, 'balance', 'debit');
+  const amountReaders = (['amount', 'total', 'pending'] as const).map((field) =>
+    createMoneyReader(source, field, 'debit'),
+  );
+  return (row) => {
+    if (!source.openingRowNumbers.has(row.rowNumber)) return readOldBalance(row);
+    const [advance] = readPaidParts(row);
+    const before = advance
+      ? -advance.amount
+      : [readOldBalance, ...amountReaders].map((read) => read(row)).find(Boolean);
+    // Its running balance is then its only figure, and must be readable.
+    if (before === undefined) readBalance(row);
+    return before ?? null;
+  };
+}
+
 /** Returns a reader of what a group of rows states about its customer's balance, and does to it. */
 function createBalanceRowReader(source: Source, parseEntries: GroupParser): (rows: RowGroup) => BalanceRow[] {
-  const readLeniently = (field: Field): ColumnReader<Money> =>
-    createLenientReader(createMoneyReader(source, field, 'debit'));
   const readParty = createLenientReader(createPartyReader(source));
   const readDate = createLenientReader(createEntryDateReader(source));
-  const readPaidParts = createLenientReader(createPaidPartsReader(source));
   const isCashName = memoize(isCashParty);
-  const readOldBalance = readLeniently('oldBalance');
-  const readBalance = readLeniently('balance');
-  const openingReaders = [readOldBalance, ...(['amount', 'total', 'pending'] as const).map(readLeniently)];
-
+  const readEarlierBalance = createLenientReader(createEarlierBalanceReader(source));
+  const readBalance = createLenientReader(createMoneyReader(source, 'balance', 'debit'));
   const readCellAsBalance = createLenientReader(
     createMoneyReader(selectColumn(source, 'oldBalance', 0), 'oldBalance', 'debit'),
   );
@@ -191,14 +207,11 @@ function createBalanceRowReader(source: Source, parseEntries: GroupParser): (row
         .filter((balance) => balance !== null)
         .at(-1) ?? null;
     const common = { row, partyKey: party.key, date: readDate(row), after };
-    if (!source.openingRowNumbers.has(row.rowNumber)) {
-      const entry = { ...common, before: readOldBalance(row), movement: getMovement(rows) };
-      const before = readHeadingBalance(row);
-      return before === null ? [entry] : [{ ...common, date: null, before, movement: 0 }, entry];
-    }
-    const [advance] = readPaidParts(row) ?? [];
-    const before = advance ? -advance.amount : (openingReaders.map((read) => read(row)).find(Boolean) ?? null);
-    return [{ ...common, before, movement: 0 }];
+    const before = readEarlierBalance(row);
+    if (source.openingRowNumbers.has(row.rowNumber)) return [{ ...common, before, movement: 0 }];
+    const entry = { ...common, before, movement: getMovement(rows) };
+    const headingBalance = readHeadingBalance(row);
+    return headingBalance === null ? [entry] : [{ ...common, date: null, before: headingBalance, movement: 0 }, entry];
   };
 }
 
@@ -211,6 +224,7 @@ export async function parseEntrySheet(source: Source, onProgress?: ProgressListe
   const groups = await groupBillRows(source, scaleProgress(onProgress, 0, 0.2));
   const parseEntries = createEntryParser(source);
   const readParty = createPartyReader(source);
+  const readEarlierBalance = createEarlierBalanceReader(source);
   // Read as payments, a sheet gives up its bills, and its balances then mean nothing.
   const omitsBills = source.sheetType === 'payments' && hasBillColumns(source);
 
@@ -226,6 +240,8 @@ export async function parseEntrySheet(source: Source, onProgress?: ProgressListe
   const parseGroup: GroupParser = (rows, resolveDoubt) => {
     const entries = source.openingRowNumbers.has(rows[0].rowNumber) ? [] : parseEntries(rows, resolveDoubt);
     if (omitsBills) return entries.filter(({ kind }) => kind === 'payment');
+    // It was read leniently above. This reports an unreadable one as the row's error.
+    readEarlierBalance(rows[0]);
     const opening = openings.get(rows[0].rowNumber);
     if (!opening && entries.length > 0) return entries;
 

@@ -14,6 +14,7 @@ import {
   createIdentifierReader,
   createKeywordReader,
   createMoneyReader,
+  createNoteReader,
   createTextReader,
   listMoneyReaders,
 } from '../table/columns';
@@ -80,7 +81,7 @@ export function createPaymentBuilder(source: Source): PaymentBuilder {
   const readChequeDate = createDateReader(source, 'chequeDate');
   const readClearedDate = createDateReader(source, 'clearedDate');
   const readReference = createIdentifierReader(source, 'reference');
-  const readNote = createTextReader(source, 'note');
+  const readNote = createNoteReader(source);
   const readItem = createTextReader(source, 'item');
   const findMethod = memoize((text: string | null) => (text === null ? null : parseMethod(text)));
   const findStatus = memoize((text: string | null) => (text === null ? null : parseStatus(text)));

@@ -3,7 +3,7 @@ import { normalizeName } from '../../domain/names';
 import { parseNote, parseOptionalText } from '../../domain/strings';
 import { isPercentage } from '../cells/numbers';
 import type { SheetRow } from '../sheet';
-import { createDateReader, createIdentifierReader, createTextReader } from '../table/columns';
+import { createDateReader, createIdentifierReader, createNoteReader } from '../table/columns';
 import { getHeader, listColumns } from '../table/layout';
 import { CellError } from '../table/row-error';
 import { listDistinctCells } from '../table/table';
@@ -28,7 +28,7 @@ export function createSaleParser(
   const parseSaleRow = createSaleRowParser(source);
   const readBillNumber = createIdentifierReader(source, 'billNumber');
   const readDueDate = createDateReader(source, 'dueDate');
-  const readNote = createTextReader(source, 'note');
+  const readNote = createNoteReader(source);
   const context: BillContext = {
     currency: source.currency,
     hasBillTotalHeader: /bill|invoice|grand/i.test(getHeader(source, 'total')),

@@ -64,6 +64,18 @@ export function createTextReader(table: Table, field: Field): ColumnReader<strin
   return createReader(table, field, 'empty', cleanText);
 }
 
+/** Joins a row's description and its remarks, if the sheet has a column for each. */
+export function createNoteReader(table: TypedTable): ColumnReader<string> {
+  const readers = listColumns(table, 'note').map((index) =>
+    createTextReader(selectColumn(table, 'note', index), 'note'),
+  );
+  if (readers.length < 2) return createTextReader(table, 'note');
+  return (row) => {
+    const texts = readers.flatMap((read) => read(row) ?? []);
+    return texts.length === 0 ? null : texts.join('; ');
+  };
+}
+
 export function createIdentifierReader(table: Table, field: Field): ColumnReader<string> {
   const columnIndex = table.mapping[field];
   const readAny = createReader(table, field, 'lostDigits', parseIdentifier);

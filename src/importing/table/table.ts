@@ -41,6 +41,8 @@ export interface Table extends Layout {
 type RowRole = 'dataRows' | 'openingRows' | 'totalRows' | 'captionRows' | null;
 
 const MAX_LABEL_LENGTH = 50;
+/** Where "Opening balance" can be written. */
+const LABEL_FIELDS: (Field | null)[] = [null, 'item', 'note', 'voucherType', 'billNumber'];
 const TOTAL_MODIFIERS: Concept[] = [
   'net',
   'days',
@@ -95,6 +97,11 @@ export function parseRowLabel(cell: Cell): 'total' | 'opening' | 'closing' | nul
   return hasConcept(phrase, 'old') ? 'opening' : 'closing';
 }
 
+/** Identifiers are all different, and not worth parsing as words. */
+function isIdentifier(cell: Cell): boolean {
+  return typeof cell === 'number' || /^\S*\d$/.test(cell);
+}
+
 function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
   const { sheet, sheetType, headerIndex, headers, mapping } = layout;
   const subjectField = ({ expenses: 'category', bank: 'note' } as Record<string, Field>)[sheetType] ?? 'customer';
@@ -105,9 +112,11 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
   const isDate = memoize(isDateCell);
   const getLabel = memoize(parseRowLabel);
   const holdsEntries = sheetType === 'sales' || sheetType === 'payments';
-  const labelIndexes = holdsEntries ? listColumns(layout, 'item', 'note', 'voucherType') : [];
+  const labelIndexes = holdsEntries
+    ? [...headers.keys()].filter((index) => LABEL_FIELDS.includes(layout.fields[index] ?? null))
+    : [];
   const hasOpeningLabel = ({ cells }: SheetRow): boolean =>
-    labelIndexes.some((index) => getLabel(cells[index] ?? '') === 'opening');
+    labelIndexes.some((index) => !isIdentifier(cells[index] ?? '') && getLabel(cells[index] ?? '') === 'opening');
 
   function isRepeatedHeader({ cells }: SheetRow): boolean {
     const isSame = (index: number): boolean => getWords(cells[index] ?? '') === getWords(headers[index] ?? '');
