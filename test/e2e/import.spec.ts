@@ -71,7 +71,7 @@ test('sales are mapped, questioned, imported once and undone', async ({ page }) 
   await selectChip(page, 'The sheet: total ₹2,100');
   await expectText(page, '2 bills · ₹4,100');
   await expectText(page, /What each customer will owe\s+Ravi\s+New customer\s+₹3,500/);
-  await pressButton(page, 'Import all of this');
+  await pressButton(page, 'Import what is ready');
   await pressButton(page, 'Done');
 
   await previewFile(page, 'book.csv', lines);

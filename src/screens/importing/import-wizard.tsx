@@ -115,7 +115,7 @@ function WizardSteps({
   return (
     <ColumnsStep
       key={groupIndex}
-      subtitle={joinDetails(stepTitle, layout.sheet.name, t(`sheetTypes.${layout.sheetType}`))}
+      subtitle={joinDetails(stepTitle, ...new Set([layout.sheet.name, t(`sheetTypes.${layout.sheetType}`)]))}
       layout={layout}
       asksLedgerName={group.length === 1}
       onLayoutChange={(changed) => changeGroup(group, changed)}

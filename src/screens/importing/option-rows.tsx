@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { COLLECTION_PLACES, PAYMENT_METHODS } from '../../domain/entry';
 import { UNITS } from '../../domain/quantity';
 import type { Defaults, ReadOptions } from '../../importing/records/options';
@@ -46,7 +46,11 @@ function invertAssumption(options: ReadOptions, assumption: FormatAssumption): P
   };
 }
 
-function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: keyof Defaults; options: ReadOptions }): ReactNode {
+function DefaultRow({
+  name,
+  options,
+  onOptionsChange,
+}: OptionsState & { name: keyof Defaults; options: ReadOptions }): ReactNode {
   const t = useTranslator();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
@@ -86,9 +90,13 @@ function DefaultRow({ name, options, onOptionsChange }: OptionsState & { name: k
   );
 }
 
-/** Returns a row for each format and default that a file's sheets assumed, as children for a `RowGroup`. */
-export function renderOptionRows(t: Translator, sources: Source | Source[], { onOptionsChange }: OptionsState): ReactNode[] {
-  const rowsByKey = new Map<string, ReactNode>();
+/** Returns a row for each format and default that a file's sheets assumed. */
+export function renderOptionRows(
+  t: Translator,
+  sources: Source | Source[],
+  { onOptionsChange }: OptionsState,
+): ReactElement[] {
+  const rowsByKey = new Map<string, ReactElement>();
   for (const source of [sources].flat()) {
     const { options } = source;
     for (const assumption of source.assumptions) {
@@ -103,6 +111,6 @@ export function renderOptionRows(t: Translator, sources: Source | Source[], { on
   return [...rowsByKey.values()];
 }
 
-export function renderNoticeRows(notices: RowMessage[]): ReactNode[] {
+export function renderNoticeRows(notices: RowMessage[]): ReactElement[] {
   return notices.map(({ title, message }) => <ListRow key={title + message} title={title} subtitle={message} />);
 }

@@ -1,4 +1,12 @@
-import { type Dispatch, memo, type ReactNode, type SetStateAction, useState } from 'react';
+import {
+  type Dispatch,
+  isValidElement,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  useState,
+} from 'react';
 import type { IsoDate } from '../../domain/date';
 import type { ImportPlan, PlannedBalance, SheetError } from '../../importing/plan/plan-import';
 import {
@@ -17,15 +25,15 @@ import { useTranslator } from '../../ui/use-translator';
 import { ReopenSheet } from '../common/failure-notice';
 import { useCurrency } from '../common/services';
 import { ErrorRow } from './error-row';
-import { PlanSummary } from './plan-summary';
+import { renderReadingRows, TotalsCard } from './plan-summary';
 import { QuestionRow, QuestionSheet } from './question-sheet';
 import { SkippedRowsButton } from './skipped-rows-button';
 import type { OptionsState } from './use-reading';
 
-type ReviewItem = Question | SheetError | PlannedBalance;
+type ReviewItem = Question | ReactElement | SheetError | PlannedBalance;
 
 function getItemKey(item: ReviewItem): string {
-  if ('key' in item) return item.key;
+  if ('key' in item) return String(item.key);
   return 'customer' in item ? `customer ${item.customer.id}` : `error ${getRowSubject(item)}`;
 }
 
@@ -62,6 +70,7 @@ export const PlanReview = memo(function PlanReview({ plan, setAnswers, ...option
   const [dateToReopen, setDateToReopen] = useState<IsoDate | null>(null);
 
   function renderItem(item: ReviewItem): ReactNode {
+    if (isValidElement(item)) return item;
     if ('key' in item) return <QuestionRow plan={plan} question={item} onPress={() => setOpenQuestion(item)} />;
     if ('customer' in item) return <BalanceRow {...item} />;
     const { title, message } = describeSheetError(t, plan, item);
@@ -79,9 +88,10 @@ export const PlanReview = memo(function PlanReview({ plan, setAnswers, ...option
   return (
     <>
       <SectionList<ReviewItem>
-        header={<PlanSummary plan={plan} {...optionsState} />}
+        header={<TotalsCard plan={plan} />}
         sections={[
           { title: t('importPreview.questionCount', { count: countOpenQuestions(questions) }), items: questions },
+          { title: t('importPreview.reading'), items: renderReadingRows(t, plan, optionsState) },
           { title: t('importPreview.errors', { count: sumBy(errors, ({ rows }) => rows.length) }), items: errors },
           { title: t('importPreview.balances'), items: balances },
         ]}

@@ -1,8 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { DEFAULT_CREDIT_DAYS } from '../../books/customers/customer-store';
 import type { RecordKind } from '../../books/import-tables';
 import type { ImportPlan } from '../../importing/plan/plan-import';
-import { countOpenQuestions } from '../../importing/plan/questions';
 import type { ImportRecord } from '../../importing/records/record';
 import { countPlannedRecords, listPlanChecks, listPlanNotices } from '../../importing/wording/notices';
 import { describeRecord, getRecordName } from '../../importing/wording/questions';
@@ -10,7 +9,8 @@ import { sumBy } from '../../lib/collections';
 import { formatDateRange } from '../../text/format-date';
 import { formatBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
-import { Card, RowGroup } from '../../ui/layout';
+import type { Translator } from '../../text/translator';
+import { Card } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
@@ -61,11 +61,10 @@ function RecordList({ records }: { records: ImportRecord[] }): ReactNode {
   );
 }
 
-function TotalsCard({ plan }: { plan: ImportPlan }): ReactNode {
+export function TotalsCard({ plan }: { plan: ImportPlan }): ReactNode {
   const t = useTranslator();
   const { totals, dateRange, balances } = plan;
   const currency = useCurrency();
-  const openCount = countOpenQuestions(plan.questions);
   const counts = Object.entries(countPlannedRecords(plan)) as [RecordKind | 'correction', number][];
   const lines = counts.map(([kind, count]) => {
     const amount = kind === 'correction' || kind === 'customer' ? undefined : totals[kind]?.amount;
@@ -97,7 +96,6 @@ function TotalsCard({ plan }: { plan: ImportPlan }): ReactNode {
           )}
         </Caption>
       )}
-      {openCount > 0 && <Caption tone="warning">{t('importPreview.questionCount', { count: openCount })}</Caption>}
       {listPlanChecks(t, plan).map(({ message, isPassed }) => (
         <Caption key={message} tone={isPassed ? 'success' : 'warning'}>
           {message}
@@ -107,48 +105,43 @@ function TotalsCard({ plan }: { plan: ImportPlan }): ReactNode {
   );
 }
 
-export function PlanSummary({ plan, ...optionsState }: OptionsState & { plan: ImportPlan }): ReactNode {
-  const t = useTranslator();
+/** Returns the rows that say how the file is read: its options, its lists of records and its notices. */
+export function renderReadingRows(t: Translator, plan: ImportPlan, optionsState: OptionsState): ReactElement[] {
   const { readings, totals, accepted, newCustomers, repeated, questions } = plan;
+  const sources = readings.map(({ source }) => source);
   const similarCount = questions.filter(
     ({ detail, answer }) => detail.code === 'similarName' && answer === 'newCustomer',
   ).length;
-  return (
-    <>
-      <TotalsCard plan={plan} />
-      <RowGroup>
-        {renderOptionRows(
-          t,
-          readings.map(({ source }) => source),
-          optionsState,
+  return [
+    ...renderOptionRows(t, sources, optionsState),
+    accepted.length > 0 && (
+      <ListSheetRow
+        key="accepted"
+        title={t('importPreview.acceptedList')}
+        renderList={() => <RecordList records={accepted.map(({ record }) => record)} />}
+      />
+    ),
+    newCustomers.length > (totals.customer?.count ?? 0) && (
+      <ListSheetRow
+        key="newCustomers"
+        title={t('importPreview.newCustomers', { count: newCustomers.length })}
+        subtitle={joinDetails(
+          !totals.customer && t('importPreview.terms', { count: DEFAULT_CREDIT_DAYS }),
+          similarCount > 0 && t('importPreview.similarCount', { count: similarCount }),
         )}
-        {accepted.length > 0 && (
-          <ListSheetRow
-            title={t('importPreview.acceptedList')}
-            renderList={() => <RecordList records={accepted.map(({ record }) => record)} />}
-          />
+        renderList={() => (
+          <List items={newCustomers} getKey={({ id }) => id} renderItem={({ name }) => <ListRow title={name} />} />
         )}
-        {newCustomers.length > (totals.customer?.count ?? 0) && (
-          <ListSheetRow
-            title={t('importPreview.newCustomers', { count: newCustomers.length })}
-            subtitle={joinDetails(
-              !totals.customer && t('importPreview.terms', { count: DEFAULT_CREDIT_DAYS }),
-              similarCount > 0 && t('importPreview.similarCount', { count: similarCount }),
-            )}
-            renderList={() => (
-              <List items={newCustomers} getKey={({ id }) => id} renderItem={({ name }) => <ListRow title={name} />} />
-            )}
-          />
-        )}
-        {repeated.length > 0 && (
-          <ListSheetRow
-            title={t('importPreview.repeated', { count: repeated.length })}
-            subtitle={t('importPreview.skipped')}
-            renderList={() => <RecordList records={repeated} />}
-          />
-        )}
-        {renderNoticeRows(listPlanNotices(t, plan))}
-      </RowGroup>
-    </>
-  );
+      />
+    ),
+    repeated.length > 0 && (
+      <ListSheetRow
+        key="repeated"
+        title={t('importPreview.repeated', { count: repeated.length })}
+        subtitle={t('importPreview.skipped')}
+        renderList={() => <RecordList records={repeated} />}
+      />
+    ),
+    ...renderNoticeRows(listPlanNotices(t, plan)),
+  ].filter((row) => row !== false);
 }

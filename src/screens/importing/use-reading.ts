@@ -13,7 +13,10 @@ export interface OptionsState {
 /** Holds what the owner has changed of the suggested options. */
 export function useOptionChanges(): OptionsState & { changes: Partial<ReadOptions> } {
   const [changes, setChanges] = useState<Partial<ReadOptions>>({});
-  const onOptionsChange = useCallback((added: Partial<ReadOptions>) => setChanges((previous) => ({ ...previous, ...added })), []);
+  const onOptionsChange = useCallback(
+    (added: Partial<ReadOptions>) => setChanges((previous) => ({ ...previous, ...added })),
+    [],
+  );
   return { changes, onOptionsChange };
 }
 
@@ -27,7 +30,11 @@ export function useReading<SheetLayout extends Layout, Result>(
   const { changes, onOptionsChange } = useOptionChanges();
   const job = useCallback(
     (onProgress: ProgressListener) =>
-      readSheet(layout, { business, today, options: { ...suggestOptions(layout, business, today), ...changes } }, onProgress),
+      readSheet(
+        layout,
+        { business, today, options: { ...suggestOptions(layout, business, today), ...changes } },
+        onProgress,
+      ),
     [readSheet, layout, business, today, changes],
   );
   return { ...useJob(job), onOptionsChange };

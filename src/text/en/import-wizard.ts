@@ -80,7 +80,8 @@ export const IMPORT_WIZARD_MESSAGES = {
       expense: '{count, plural, one {Import {n} expense} other {Import {n} expenses}}',
       correction: '{count, plural, one {Make {n} correction} other {Make {n} corrections}}',
     },
-    importAll: 'Import all of this',
+    reading: 'How the file is read',
+    importAll: 'Import what is ready',
     importedCounts: {
       customer: '{count, plural, one {{n} customer imported} other {{n} customers imported}}',
       opening: '{count, plural, one {{n} opening balance imported} other {{n} opening balances imported}}',
