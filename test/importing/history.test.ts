@@ -3,11 +3,11 @@ import { recordReturn } from '../../src/books/adjustments/record-return';
 import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import { getNextNumber, raiseNextNumbers } from '../../src/books/business/sequences';
 import { checkBooks } from '../../src/books/check/check-books';
-import type { AdjustmentDecisions } from '../../src/books/corrections/apply-correction';
 import { editCustomer } from '../../src/books/customers/customer-store';
 import { raiseDispute } from '../../src/books/disputes/dispute-commands';
 import { listEntriesLostByUndo, undoImport } from '../../src/books/imports/undo-import';
 import { editPayment } from '../../src/books/payments/payment-commands';
+import type { Decisions } from '../../src/domain/decisions';
 import { expectViolation } from '../support/expect-violation';
 import { buildPayment } from '../support/test-books';
 import { createImportBooks, type ImportBooks, listQuestionCodes } from './support';
@@ -20,7 +20,7 @@ beforeEach(async () => {
 const HEADER = 'Date,Particulars,Amount';
 const ROW = '2026-04-01,Ravi,500';
 
-async function undoFirstImport(decisions?: AdjustmentDecisions) {
+async function undoFirstImport(decisions?: Decisions) {
   const acknowledgedIds = (await testBooks.books.read(listEntriesLostByUndo, 1)).map(({ id }) => id);
   await testBooks.books.write(undoImport, { importId: 1, reason: 'Wrong file', decisions, acknowledgedIds });
   expect(await testBooks.books.read(checkBooks)).toEqual([]);

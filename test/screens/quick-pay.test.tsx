@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { saveBusiness } from '../../src/books/business/business';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { restartApp } from '../support/restart-app';
@@ -110,6 +111,19 @@ test('a closed day is reported before anything is typed', async () => {
   await fixture.closeDate(TODAY);
   await openQuickPay();
   expect(await screen.findByText('10 Apr 2026 is closed.')).toBeOnTheScreen();
+});
+
+test('a payment dated before the opening balance is saved once the owner says that it is not counted', async () => {
+  customerId = await fixture.addCustomer('Tara');
+  await fixture.books.write(setOpeningBalance, { customerId, date: TODAY, amount: toPaise(8000) });
+  await openQuickPay();
+  await fillField('Amount received', '500');
+  await pressControl('Date: Today');
+  await pressControl('Yesterday', 'radio');
+  await pressControl('Save payment');
+  await pressControl('No, add it', 'radio');
+  await pressControl('Continue');
+  expect(await fixture.getBalance(customerId)).toBe(7500);
 });
 
 describe('for someone who last paid by UPI', () => {

@@ -1,12 +1,13 @@
 import { isCashAccount } from '../../domain/cash-sale';
 import { type IsoDate, requireOnOrAfter } from '../../domain/date';
+import type { Decisions } from '../../domain/decisions';
 import type { Sale } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { calculateReturnAmount, type ReturnableLine, type ReturnedWeight } from '../../domain/returns';
 import type { CounterMethod } from '../../domain/sale-terms';
 import { parseNote } from '../../domain/strings';
 import type { ReadContext, Transaction } from '../context';
-import { type AdjustmentDecisions, applyCorrection } from '../corrections/apply-correction';
+import { applyCorrection } from '../corrections/apply-correction';
 import { getCreditableAmount, requireWithinSaleTotal } from '../entries/adjustment-limits';
 import { insertCashRefund } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
@@ -18,7 +19,7 @@ interface ReturnDetails {
   date: IsoDate;
   /** Also the reason for any adjustment that `decisions` voids. */
   note?: string | null;
-  decisions?: AdjustmentDecisions;
+  decisions?: Decisions;
   /** How a return on a cash sale is paid back. */
   refundMethod?: CounterMethod;
 }

@@ -1,5 +1,6 @@
 import type { AllocationPreference } from '../../domain/allocation';
 import { type IsoDate, requireOnOrAfter } from '../../domain/date';
+import type { Decisions } from '../../domain/decisions';
 import { type ChequePayment, type Entry, isAdjustment } from '../../domain/entry';
 import { type Money, requireNonNegativeAmount } from '../../domain/money';
 import { getEarliestBankDate } from '../../domain/payment';
@@ -8,7 +9,7 @@ import { parseNote, parseOptionalText, parseReason } from '../../domain/strings'
 import { RuleError } from '../../domain/violation';
 import { sumBy } from '../../lib/collections';
 import type { ReadContext, Transaction } from '../context';
-import { type AdjustmentDecisions, applyCorrection, voidWithChildren } from '../corrections/apply-correction';
+import { applyCorrection, voidWithChildren } from '../corrections/apply-correction';
 import { closeDisputeAfterBounce } from '../disputes/dispute-commands';
 import { endAllocations, insertAllocations, releaseAllocations } from '../entries/allocations';
 import { getActivePayment, listChildEntries, listTiedAdjustments } from '../entries/entry-queries';
@@ -64,7 +65,7 @@ export interface BounceRequest extends ChequeEvent {
   /** A fee to the customer. It is not tied to the cheque. */
   charge?: Money;
   note?: string | null;
-  decisions?: AdjustmentDecisions;
+  decisions?: Decisions;
 }
 
 export async function bounceCheque(tx: Transaction, request: BounceRequest): Promise<void> {
@@ -85,7 +86,7 @@ export async function bounceCheque(tx: Transaction, request: BounceRequest): Pro
 interface RevertRequest {
   paymentId: number;
   reason: string;
-  decisions?: AdjustmentDecisions;
+  decisions?: Decisions;
 }
 
 /** Voids the bounce and its reversals, and returns the allocations that the bounce had ended. */

@@ -13,8 +13,6 @@ import { requireAnswers, requireVoidableEntry } from '../entries/guards';
 import { listUnrecoveredWriteOffs, trimRecoveries } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
 
-export type AdjustmentDecisions = Decisions;
-
 /** Returns the waivers and write-offs allocated to a debit. Without that debit they would become an advance. */
 export function listForgivingAdjustments({ driver }: ReadContext, debitId: number): Promise<Adjustment[]> {
   return driver.query<Adjustment>(

@@ -1,11 +1,12 @@
 import { isCashAccount } from '../../domain/cash-sale';
 import { getLaterDate } from '../../domain/date';
+import type { Decisions } from '../../domain/decisions';
 import { isBouncedCheque } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parseNote, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../context';
-import { type AdjustmentDecisions, applyCorrection } from '../corrections/apply-correction';
+import { applyCorrection } from '../corrections/apply-correction';
 import { requireWithinPayment, requireWithinSaleTotal } from '../entries/adjustment-limits';
 import { getActiveEntry, getActiveSaleOrPayment } from '../entries/entry-queries';
 import { insertEntry } from '../entries/entry-writes';
@@ -51,7 +52,7 @@ interface Acceptance extends Decision {
   /** The signed change to the balance: negative when the customer owes less. */
   amount: Money;
   /** `resolution` is the reason for any adjustment that this voids. */
-  decisions?: AdjustmentDecisions;
+  decisions?: Decisions;
 }
 
 export async function acceptDispute(tx: Transaction, request: Acceptance): Promise<void> {

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { confirmPhoneDate, UnconfirmedDateError } from '../../books/clock-check';
 import { reopenDay } from '../../books/closing/close-commands';
-import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import type { IsoDate } from '../../domain/date';
+import type { Decisions } from '../../domain/decisions';
 import { RuleError } from '../../domain/violation';
 import { formatDate } from '../../text/format-date';
 import type { ReasonCode } from '../../text/presets';
@@ -70,7 +70,7 @@ interface ReasonSheetProps {
   confirmLabel: string;
   isDestructive?: boolean;
   suggestions: readonly ReasonCode[];
-  execute: (reason: string, decisions?: AdjustmentDecisions) => Promise<unknown>;
+  execute: (reason: string, decisions?: Decisions) => Promise<unknown>;
   /** Called after `onClose`. */
   onSuccess?: () => void;
   onClose: () => void;

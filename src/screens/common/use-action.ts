@@ -1,8 +1,8 @@
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type FieldValues, type Path, type UseFormReturn, useWatch } from 'react-hook-form';
 import { DEFAULT_BUSINESS } from '../../books/business/business';
-import type { AdjustmentDecisions } from '../../books/corrections/apply-correction';
 import { getCurrency } from '../../domain/currency';
+import type { Decisions } from '../../domain/decisions';
 import { RuleError } from '../../domain/violation';
 import { useTranslator } from '../../ui/use-translator';
 import { type ActionKind, describeExpectedError, describeUnexpectedError } from './failures';
@@ -12,7 +12,7 @@ export interface Failure {
   error: unknown;
   message: string;
   /** Runs the action again with the same input. */
-  retry: (decisions?: AdjustmentDecisions) => void;
+  retry: (decisions?: Decisions) => void;
   dismiss: () => void;
 }
 
@@ -29,7 +29,7 @@ interface ActionOptions<Input, Result> {
   /** Defaults to `save`, the only kind whose success vibrates. */
   kind?: ActionKind;
   /** Fails by throwing. `decisions` is the owner's answer to `adjustmentDecisionRequired`. */
-  execute: (input: Input, decisions?: AdjustmentDecisions) => Promise<Result>;
+  execute: (input: Input, decisions?: Decisions) => Promise<Result>;
   onSuccess?: (result: Result) => void;
   /** Ignores `run` after the first success, so that a second tap on Save cannot create a second entry. */
   isSingleUse?: boolean;
@@ -40,7 +40,7 @@ interface ActionOptions<Input, Result> {
 interface FailedAttempt<Input> {
   error: unknown;
   input: Input;
-  decisions: AdjustmentDecisions | undefined;
+  decisions: Decisions | undefined;
 }
 
 /**
@@ -72,7 +72,7 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
     setIsRunning(runningKeysRef.current.size > 0);
   }
 
-  async function runAction(input: Input, decisions?: AdjustmentDecisions): Promise<void> {
+  async function runAction(input: Input, decisions?: Decisions): Promise<void> {
     const key = kind === 'save' && !isSingleUse ? JSON.stringify([input]) : '';
     if (runningKeysRef.current.has(key) || (isSingleUse && hasSucceededRef.current)) return;
     runningKeysRef.current.add(key);

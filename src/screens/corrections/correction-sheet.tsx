@@ -59,15 +59,13 @@ export function CorrectionSheet<Values extends FieldValues>(props: CorrectionShe
   const footer = (
     <>
       <FailureNotice failure={action.failure} />
-      {violation ? (
-        <InlineWarning message={describeViolation(t, violation, currency)} />
-      ) : (
-        preview?.accounts.map((account) => <ResultingBalance key={account.customerId} account={account} />)
-      )}
+      {violation && !action.failure && <InlineWarning message={describeViolation(t, violation, currency)} />}
+      {!violation &&
+        preview?.accounts.map((account) => <ResultingBalance key={account.customerId} account={account} />)}
       <Button
         variant={props.isDestructive ? 'danger' : 'primary'}
         label={submitLabel}
-        disabled={violation !== null}
+        disabled={hasOpenQuestion}
         onPress={action.run}
       />
     </>

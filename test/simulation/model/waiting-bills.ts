@@ -7,7 +7,7 @@ import type { PaidNow } from '../../../src/domain/sale-terms';
 import type { LineRate, UnpricedLine } from '../../../src/domain/waiting-bill';
 import { voidEntry } from './corrections';
 import { editPayment } from './payments';
-import { checkReason, checkTradeDate, listClosedDates } from './rules';
+import { checkPositive, checkReason, checkTradeDate, listClosedDates } from './rules';
 import { payAtCounter, recordSale } from './sales';
 import { addViolationIf, getRow, listEntries, type Model, type ModelEntry, type ModelWaitingBill } from './state';
 
@@ -62,6 +62,7 @@ export function editWaitingBill(
 }
 
 export function setWaitingRates(model: Model, rates: readonly LineRate[], decisions?: Decisions): void {
+  for (const { rate } of rates) checkPositive(model, rate);
   for (const billId of new Set(rates.map((rate) => rate.billId))) {
     const bill = getRow(model.waitingBills, billId);
     const lines = bill.lines.map((line, index) => {
