@@ -7,7 +7,7 @@ import { chooseLayout, type SheetSuggestion, suggestSheets } from '../src/import
 import { isLayoutComplete, listMissingFields } from '../src/importing/columns/suggest-layout';
 import { commitImport } from '../src/importing/commit-import';
 import { describeFileProblem, FileError } from '../src/importing/file/file-error';
-import { DEFAULT_LIMITS, getMaxFileBytes, type ImportLimits } from '../src/importing/file/limits';
+import { DEFAULT_LIMITS, getMaxFileBytes, type ImportLimits, STATEMENT_LIMITS } from '../src/importing/file/limits';
 import { readSheets } from '../src/importing/file/read-file';
 import type { SheetType } from '../src/importing/headers/headers';
 import type { ImportPlan } from '../src/importing/plan/plan-import';
@@ -60,7 +60,7 @@ async function importFile(
   { sheetType, path }: SheetFile,
   options: ImportFilesOptions,
 ): Promise<FileResult> {
-  const sheets = await loadSheets(path, options.limits ?? DEFAULT_LIMITS);
+  const sheets = await loadSheets(path, options.limits ?? (sheetType === 'bank' ? STATEMENT_LIMITS : DEFAULT_LIMITS));
   const { business, today } = await books.read(async (context) => ({
     business: await getBusiness(context),
     today: context.today,

@@ -1,6 +1,10 @@
 import { zipSync } from 'fflate';
+import { DEFAULT_BUSINESS } from '../../src/books/business/business';
+import { chooseLayout } from '../../src/importing/columns/choose-layout';
 import { DEFAULT_LIMITS, type ImportLimits } from '../../src/importing/file/limits';
 import { readSheets } from '../../src/importing/file/read-file';
+import { readRecords } from '../../src/importing/records/read-records';
+import { TODAY } from '../support/test-books';
 import { buildFile, buildWorkbook, type Content } from './files';
 import { replaceInSheetXml } from './read-cells';
 
@@ -88,5 +92,13 @@ describe('an xlsx sheet that is parsed in three pieces', () => {
     const damagedRow = '<row r="45"><c r="A45" t="s"><v>999</v></c></row>';
     const reading = readLargeSheet((rowNumber) => (rowNumber === 45 ? damagedRow : buildNumberedRow(rowNumber)));
     await expect(reading).rejects.toMatchObject({ problem: { code: 'notSpreadsheet' } });
+  });
+});
+
+test('a file that names too many customers is refused', async () => {
+  const sheets = await readWithLimits(['Date,Party,Amount', '1/3/26,Ravi,5', '1/3/26,Tara,5', '1/3/26,Usha,5'], {});
+  const settings = { business: DEFAULT_BUSINESS, today: TODAY, limits: { ...DEFAULT_LIMITS, maxCustomerCount: 2 } };
+  await expect(readRecords([chooseLayout(sheets, ['sales'])], settings)).rejects.toMatchObject({
+    problem: { code: 'tooManyCustomers', maxCount: 2 },
   });
 });

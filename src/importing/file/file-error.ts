@@ -4,7 +4,10 @@ import type { Translator } from '../../text/translator';
 export type FileProblem =
   | { code: 'empty' | 'notUtf8' | 'notSpreadsheet' | 'passwordProtected' | 'unreadable' | 'tooMuchText' }
   | { code: 'tooLarge' | 'tooLargeUnpacked'; maxBytes: number }
-  | { code: 'tooManyRows' | 'tooManyRecords' | 'tooManyChanges' | 'tooManyCells' | 'tooManyMerges'; maxCount: number }
+  | {
+      code: 'tooManyRows' | 'tooManyRecords' | 'tooManyChanges' | 'tooManyCustomers' | 'tooManyCells' | 'tooManyMerges';
+      maxCount: number;
+    }
   | { code: 'unbalancedQuote'; rowNumber: number };
 
 /** The refusal of a whole file. */
@@ -26,6 +29,7 @@ export function describeFileProblem(t: Translator, problem: FileProblem): string
     case 'tooManyRows':
     case 'tooManyRecords':
     case 'tooManyChanges':
+    case 'tooManyCustomers':
     case 'tooManyCells':
     case 'tooManyMerges':
       return t(`fileProblems.${problem.code}`, { count: problem.maxCount });

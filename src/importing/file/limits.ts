@@ -10,6 +10,8 @@ export interface ImportLimits {
   maxRowCount: number;
   /** In all sheets together. Each row counts up to its last filled cell. */
   maxCellCount: number;
+  /** Distinct names or phone numbers. A customer takes several times the memory of a bill. */
+  maxCustomerCount: number;
 }
 
 /** Whatever is within all of these imports in a 256 MB heap, as `npm run bench -- --limits` shows. */
@@ -19,7 +21,11 @@ export const DEFAULT_LIMITS: ImportLimits = {
   maxUnpackedBytes: 50 * BYTES_PER_MEGABYTE,
   maxRowCount: 100_000,
   maxCellCount: 1_000_000,
+  maxCustomerCount: 10_000,
 };
+
+/** Each line of a bank statement is held with its payment, and twice while it is matched again. */
+export const STATEMENT_LIMITS: ImportLimits = { ...DEFAULT_LIMITS, maxRowCount: 40_000 };
 
 /** Returns the limit for a file whose content is not read yet. Without `fileName` it is the highest limit. */
 export function getMaxFileBytes({ maxCsvBytes, maxWorkbookBytes }: ImportLimits, fileName = ''): number {

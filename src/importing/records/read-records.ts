@@ -3,6 +3,7 @@ import type { Business } from '../../domain/business';
 import type { IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import { type ProgressListener, scaleProgress } from '../../lib/progress';
+import { FileError } from '../file/file-error';
 import { createRecordCounter, DEFAULT_LIMITS, type ImportLimits } from '../file/limits';
 import { hasColumn, type Layout } from '../table/layout';
 import { createCustomerParser } from './customers';
@@ -86,6 +87,14 @@ function relateToEntries(list: Reading, others: Reading[]): Reading {
   return related;
 }
 
+function requireCustomersWithin(readings: Reading[], maxCount: number): void {
+  const partyKeys = new Set<string>();
+  for (const { records } of readings) {
+    for (const record of records) if (record.kind !== 'expense') partyKeys.add(record.party.key);
+  }
+  if (partyKeys.size > maxCount) throw new FileError({ code: 'tooManyCustomers', maxCount });
+}
+
 /** Reads the sheets of one file. The readings are in the order of `layouts`. Throws `FileError` above the limits. */
 export async function readRecords(
   layouts: readonly Layout<ImportType>[],
@@ -120,5 +129,6 @@ export async function readRecords(
         firstEntryDate = date;
     }
   }
+  requireCustomersWithin([...readings.values()], limits.maxCustomerCount);
   return layouts.flatMap((layout) => readings.get(layout) ?? []);
 }

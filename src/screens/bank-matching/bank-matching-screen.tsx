@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { chooseLayout } from '../../importing/columns/choose-layout';
 import { saveMapping } from '../../importing/columns/saved-mappings';
 import { listMissingFields } from '../../importing/columns/suggest-layout';
+import { STATEMENT_LIMITS } from '../../importing/file/limits';
 import type { Sheet } from '../../importing/sheet';
 import { BlankScreen } from '../../ui/blank-screen';
 import { TitledChipGroup } from '../../ui/chips';
@@ -85,7 +86,7 @@ export function BankMatchingScreen(): ReactNode {
   const [file, setFile] = useState<PickedFile | null>(null);
   if (file) return <StatementWizard file={file} onClose={() => setFile(null)} />;
   return (
-    <FileStep title={t('bankMatching.title')} onRead={setFile}>
+    <FileStep title={t('bankMatching.title')} limits={STATEMENT_LIMITS} onRead={setFile}>
       <EmptyState icon={Landmark} title={t('bankMatching.introTitle')} message={t('bankMatching.intro')} />
     </FileStep>
   );

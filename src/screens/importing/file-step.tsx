@@ -1,7 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FileError } from '../../importing/file/file-error';
-import { DEFAULT_LIMITS, getMaxFileBytes } from '../../importing/file/limits';
+import { DEFAULT_LIMITS, getMaxFileBytes, type ImportLimits } from '../../importing/file/limits';
 import { readSheets } from '../../importing/file/read-file';
 import type { Sheet } from '../../importing/sheet';
 import type { IncomingFile, Pickers } from '../../ports/files';
@@ -31,11 +31,12 @@ async function pickFile(pickers: Pickers): Promise<IncomingFile | null> {
 }
 
 interface FileStepProps extends ScreenProps {
+  limits?: ImportLimits;
   onRead: (file: PickedFile) => void | Promise<void>;
 }
 
 /** A screen whose main action picks and reads a spreadsheet. It shows the progress, or why the file is refused. */
-export function FileStep({ onRead, children, ...screenProps }: FileStepProps): ReactNode {
+export function FileStep({ limits, onRead, children, ...screenProps }: FileStepProps): ReactNode {
   const t = useTranslator();
   const { pickers } = usePorts();
 
@@ -60,7 +61,7 @@ export function FileStep({ onRead, children, ...screenProps }: FileStepProps): R
     const file = await pickFile(pickers);
     if (!file) return;
     await showProgress();
-    await onRead({ fileName: file.fileName, sheets: await readSheets(file, { onProgress: setFraction }) });
+    await onRead({ fileName: file.fileName, sheets: await readSheets(file, { limits, onProgress: setFraction }) });
   }
 
   const action = useAction({ kind: 'readFile', execute: () => chooseFile().finally(() => setFraction(null)) });

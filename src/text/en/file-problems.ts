@@ -18,6 +18,8 @@ export const FILE_PROBLEMS_MESSAGES = {
       '{count, plural, one {This file holds more than {n} entry.} other {This file holds more than {n} entries.}} Split it, such as by year or by sheet, and import each part.',
     tooManyChanges:
       '{count, plural, one {This file changes or leaves out more than {n} entry of an earlier import.} other {This file changes or leaves out more than {n} entries of an earlier import.}} Undo that import, then import this file.',
+    tooManyCustomers:
+      '{count, plural, one {This file names more than {n} customer.} other {This file names more than {n} customers.}} Check which column holds the customer, or split the file.',
     tooManyCells:
       '{count, plural, one {This file has more than {n} cell.} other {This file has more than {n} cells.}} Delete the columns and sheets you do not need, or split it, such as by year.',
     tooManyMerges:
