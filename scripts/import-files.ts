@@ -7,7 +7,13 @@ import { chooseLayout, type SheetSuggestion, suggestSheets } from '../src/import
 import { isLayoutComplete, listMissingFields } from '../src/importing/columns/suggest-layout';
 import { commitImport } from '../src/importing/commit-import';
 import { describeFileProblem, FileError } from '../src/importing/file/file-error';
-import { DEFAULT_LIMITS, getMaxFileBytes, type ImportLimits, STATEMENT_LIMITS } from '../src/importing/file/limits';
+import {
+  createTooLargeError,
+  DEFAULT_LIMITS,
+  getMaxFileBytes,
+  type ImportLimits,
+  STATEMENT_LIMITS,
+} from '../src/importing/file/limits';
 import { readSheets } from '../src/importing/file/read-file';
 import type { SheetType } from '../src/importing/headers/headers';
 import type { ImportPlan } from '../src/importing/plan/plan-import';
@@ -46,8 +52,7 @@ export class RefusedFileError extends Error {
 function loadSheets(path: string, limits: ImportLimits): Promise<Sheet[]> {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats || stats.isDirectory()) throw new RefusedFileError(path, 'There is no such file.');
-  const maxBytes = getMaxFileBytes(limits);
-  if (stats.size > maxBytes) throw new FileError({ code: 'tooLarge', maxBytes: getMaxFileBytes(limits, path) });
+  if (stats.size > getMaxFileBytes(limits)) throw createTooLargeError(limits, path);
   return readSheets({ fileName: basename(path), bytes: readFileSync(path) }, { limits });
 }
 

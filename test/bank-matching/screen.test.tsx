@@ -83,5 +83,5 @@ test('each statement of a workbook can be chosen', async () => {
 
 test('a statement above the row limit is refused with the limit', async () => {
   await chooseStatement(Array(40_000).fill('x'));
-  expect(await screen.findByText(/^This file has more than 40,000 rows/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^This file has more than 40000 rows/)).toBeOnTheScreen();
 });

@@ -14,7 +14,8 @@ function readWithLimits(content: Content, limits: Partial<ImportLimits>) {
 
 test.each([
   ['maxCsvBytes', ['Name', 'Neela Fish Stall'], 'tooLarge'],
-  ['maxWorkbookBytes', buildWorkbook({ Sheet: [['Name']] }), 'tooLarge'],
+  ['maxXlsxBytes', buildWorkbook({ Sheet: [['Name']] }), 'tooLarge'],
+  ['maxXlsBytes', buildWorkbook({ Sheet: [['Name']] }, { bookType: 'xls' }), 'tooLargeXls'],
   ['maxUnpackedBytes', buildWorkbook({ Sheet: [['Name']] }), 'tooLargeUnpacked'],
 ])('a file above %s is refused', async (limit, content, code) => {
   await expect(readWithLimits(content, { [limit]: 10 })).rejects.toMatchObject({ problem: { code, maxBytes: 10 } });
@@ -48,7 +49,7 @@ test('an HTML table with thousands of merged cells is refused', async () => {
 
 test('a workbook whose shared text cannot be parsed in the heap is refused', async () => {
   const parts = { 'xl/workbook.xml': new Uint8Array(1), 'xl/sharedStrings.xml': new Uint8Array(17_000_000) };
-  const reading = readWithLimits(zipSync(parts, { level: 0 }), { maxWorkbookBytes: Infinity });
+  const reading = readWithLimits(zipSync(parts, { level: 0 }), { maxXlsxBytes: Infinity });
   await expect(reading).rejects.toMatchObject({ problem: { code: 'tooMuchText' } });
 });
 

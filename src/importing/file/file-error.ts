@@ -3,7 +3,7 @@ import type { Translator } from '../../text/translator';
 
 export type FileProblem =
   | { code: 'empty' | 'notUtf8' | 'notSpreadsheet' | 'passwordProtected' | 'unreadable' | 'tooMuchText' }
-  | { code: 'tooLarge' | 'tooLargeUnpacked'; maxBytes: number }
+  | { code: 'tooLarge' | 'tooLargeXls' | 'tooLargeUnpacked'; maxBytes: number }
   | {
       code: 'tooManyRows' | 'tooManyRecords' | 'tooManyChanges' | 'tooManyCustomers' | 'tooManyCells' | 'tooManyMerges';
       maxCount: number;
@@ -24,6 +24,7 @@ export class FileError extends Error {
 export function describeFileProblem(t: Translator, problem: FileProblem): string {
   switch (problem.code) {
     case 'tooLarge':
+    case 'tooLargeXls':
     case 'tooLargeUnpacked':
       return t(`fileProblems.${problem.code}`, { megabytes: String(problem.maxBytes / BYTES_PER_MEGABYTE) });
     case 'tooManyRows':

@@ -3,7 +3,9 @@ import { FileError } from './file-error';
 
 export interface ImportLimits {
   maxCsvBytes: number;
-  maxWorkbookBytes: number;
+  maxXlsxBytes: number;
+  /** Also for HTML and XML. SheetJS parses these in one piece, with up to 30 times their size in memory. */
+  maxXlsBytes: number;
   /** The XML of an .xlsx file. */
   maxUnpackedBytes: number;
   /** In all sheets together, without blank rows. It also limits the records, of which a row can hold several. */
@@ -17,7 +19,8 @@ export interface ImportLimits {
 /** Whatever is within all of these imports in a 256 MB heap, as `npm run bench -- --limits` shows. */
 export const DEFAULT_LIMITS: ImportLimits = {
   maxCsvBytes: 15 * BYTES_PER_MEGABYTE,
-  maxWorkbookBytes: 10 * BYTES_PER_MEGABYTE,
+  maxXlsxBytes: 10 * BYTES_PER_MEGABYTE,
+  maxXlsBytes: 5 * BYTES_PER_MEGABYTE,
   maxUnpackedBytes: 50 * BYTES_PER_MEGABYTE,
   maxRowCount: 100_000,
   maxCellCount: 1_000_000,
@@ -27,9 +30,18 @@ export const DEFAULT_LIMITS: ImportLimits = {
 /** Each line of a bank statement is held with its payment, and twice while it is matched again. */
 export const STATEMENT_LIMITS: ImportLimits = { ...DEFAULT_LIMITS, maxRowCount: 40_000 };
 
-/** Returns the limit for a file whose content is not read yet. Without `fileName` it is the highest limit. */
-export function getMaxFileBytes({ maxCsvBytes, maxWorkbookBytes }: ImportLimits, fileName = ''): number {
-  return /\.xlsx?$/i.test(fileName) ? maxWorkbookBytes : Math.max(maxCsvBytes, maxWorkbookBytes);
+/** Returns the size above which no file is read. */
+export function getMaxFileBytes({ maxCsvBytes, maxXlsxBytes, maxXlsBytes }: ImportLimits): number {
+  return Math.max(maxCsvBytes, maxXlsxBytes, maxXlsBytes);
+}
+
+/** Returns the refusal of a file above `getMaxFileBytes`, with the limit that its name suggests. */
+export function createTooLargeError(limits: ImportLimits, fileName: string): FileError {
+  if (/\.xls$/i.test(fileName)) return new FileError({ code: 'tooLargeXls', maxBytes: limits.maxXlsBytes });
+  return new FileError({
+    code: 'tooLarge',
+    maxBytes: /\.xlsx$/i.test(fileName) ? limits.maxXlsxBytes : limits.maxCsvBytes,
+  });
 }
 
 /** Counts one row of a file, and throws `FileError` as soon as the file has too many rows or cells. */

@@ -21,8 +21,8 @@ function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
 }
 
-function requireSizeWithin(bytes: Uint8Array, maxBytes: number): void {
-  if (bytes.length > maxBytes) throw new FileError({ code: 'tooLarge', maxBytes });
+function requireSizeWithin(bytes: Uint8Array, maxBytes: number, code: 'tooLarge' | 'tooLargeXls'): void {
+  if (bytes.length > maxBytes) throw new FileError({ code, maxBytes });
 }
 
 function decodeText({ fileName, bytes }: IncomingFile): string {
@@ -42,18 +42,20 @@ function requireMarkupWithinLimits(markup: string, countRow: RowCounter): void {
 async function parseFile(file: IncomingFile, limits: ImportLimits, onProgress?: ProgressListener): Promise<Sheet[]> {
   const { bytes } = file;
   const countRow = createRowCounter(limits);
-  const isZip = hasSignature(bytes, ZIP_SIGNATURE);
-  if (isZip || hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
-    requireSizeWithin(bytes, limits.maxWorkbookBytes);
-    if (isZip) return readWorkbook(splitWorkbook(bytes, limits.maxUnpackedBytes, countRow), onProgress);
+  if (hasSignature(bytes, ZIP_SIGNATURE)) {
+    requireSizeWithin(bytes, limits.maxXlsxBytes, 'tooLarge');
+    return readWorkbook(splitWorkbook(bytes, limits.maxUnpackedBytes, countRow), onProgress);
+  }
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
+    requireSizeWithin(bytes, limits.maxXlsBytes, 'tooLargeXls');
     return readWorkbook([() => extractWorkbookStream(bytes, countRow)]);
   }
 
-  requireSizeWithin(bytes, limits.maxCsvBytes);
+  requireSizeWithin(bytes, limits.maxCsvBytes, 'tooLarge');
   const text = decodeText(file);
   // Some banks and billing programs save an HTML table or an XML workbook under the name .xls.
   if (/^\s*</.test(text) && /<(table|Workbook)\b/i.test(text)) {
-    requireSizeWithin(bytes, limits.maxWorkbookBytes);
+    requireSizeWithin(bytes, limits.maxXlsBytes, 'tooLargeXls');
     requireMarkupWithinLimits(text, countRow);
     return readWorkbook([() => text.trimStart()]);
   }

@@ -1,7 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FileError } from '../../importing/file/file-error';
-import { DEFAULT_LIMITS, getMaxFileBytes, type ImportLimits } from '../../importing/file/limits';
+import { createTooLargeError, DEFAULT_LIMITS, getMaxFileBytes, type ImportLimits } from '../../importing/file/limits';
 import { readSheets } from '../../importing/file/read-file';
 import type { Sheet } from '../../importing/sheet';
 import type { IncomingFile, Pickers } from '../../ports/files';
@@ -24,9 +24,7 @@ async function pickFile(pickers: Pickers): Promise<IncomingFile | null> {
   const result = await pickers.pickFile({ maxBytes: getMaxFileBytes(DEFAULT_LIMITS) });
   if (result.status === 'cancelled') return null;
   if (result.status === 'failed') throw new FileError({ code: 'unreadable' });
-  if (result.status === 'tooLarge') {
-    throw new FileError({ code: 'tooLarge', maxBytes: getMaxFileBytes(DEFAULT_LIMITS, result.fileName) });
-  }
+  if (result.status === 'tooLarge') throw createTooLargeError(DEFAULT_LIMITS, result.fileName);
   return result.value;
 }
 

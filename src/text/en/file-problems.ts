@@ -9,6 +9,8 @@ export const FILE_PROBLEMS_MESSAGES = {
       'This file has a password. Open it in Excel, remove the password under File, Info, Protect Workbook, and save it again.',
     unreadable: 'The phone could not open this file. Copy it to the phone, then try again.',
     tooLarge: 'This file is larger than {megabytes} MB. Split it, such as by year, and import each part.',
+    tooLargeXls:
+      'An old-style workbook (.xls) can be {megabytes} MB at most. Save it as an Excel workbook (.xlsx) or as “CSV UTF-8”.',
     tooLargeUnpacked:
       'This workbook unpacks to more than {megabytes} MB. Save the sheet you need as “CSV UTF-8”, or split it.',
     tooMuchText: 'This workbook holds too much text for a phone. Save the sheet you need as “CSV UTF-8”, or split it.',
