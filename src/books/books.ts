@@ -10,7 +10,7 @@ import { upgradeBooks } from './migrations/upgrade-books';
 import { createQueryBuilder } from './sql/query-builder';
 import { createReadOnlyDriver, runAndRollBack, runInTransaction } from './sql/transaction';
 
-export interface Preview<Result> {
+interface Preview<Result> {
   result: Result;
   /** The resulting balance of each account that the command changes, by customer id. */
   balances: Record<number, Money>;

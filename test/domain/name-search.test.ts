@@ -30,7 +30,12 @@ test.each([
 });
 
 test('literal matches come first, then close ones, then loose ones', () => {
-  expect(searchNames(['Rajini', 'രാജൻ', 'Natarajan', 'Rajan'], 'rajan')).toEqual(['Rajan', 'Natarajan', 'രാജൻ', 'Rajini']);
+  expect(searchNames(['Rajini', 'രാജൻ', 'Natarajan', 'Rajan'], 'rajan')).toEqual([
+    'Rajan',
+    'Natarajan',
+    'രാജൻ',
+    'Rajini',
+  ]);
 });
 
 test('another spelling matches only at the start of a word', () => {

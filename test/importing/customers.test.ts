@@ -53,14 +53,22 @@ describe('a customer list', () => {
   });
 
   test("a balance is due after the customer's credit days, unless the sheet says since when", async () => {
-    await testBooks.importSheet('customers', ['As on 01/03/2026', 'Name,Days,Balance,Since', 'Ravi,15,500,', 'Tara,15,300,20/02/2026']);
+    await testBooks.importSheet('customers', [
+      'As on 01/03/2026',
+      'Name,Days,Balance,Since',
+      'Ravi,15,500,',
+      'Tara,15,300,20/02/2026',
+    ]);
     expect(await testBooks.listRows('entry')).toMatchObject([{ dueDate: '2026-03-16' }, { dueDate: '2026-02-20' }]);
   });
 
-  test.each(['no phone', 'not known', 'नहीं है'])('a phone of "%s" keeps the customer and their balance', async (cell) => {
-    await testBooks.importSheet('customers', ['Name,Phone,Balance', 'Tara,9000012345,20', `Ravi,${cell},500`]);
-    expect(await testBooks.getBalances()).toEqual({ Tara: 20, Ravi: 500 });
-  });
+  test.each(['no phone', 'not known', 'नहीं है'])(
+    'a phone of "%s" keeps the customer and their balance',
+    async (cell) => {
+      await testBooks.importSheet('customers', ['Name,Phone,Balance', 'Tara,9000012345,20', `Ravi,${cell},500`]);
+      expect(await testBooks.getBalances()).toEqual({ Tara: 20, Ravi: 500 });
+    },
+  );
 
   test.each([
     ['says so', ['Name,Balance', 'Beach route,', 'Ravi,500', 'Town route,', 'Tara,20'], ['Beach route', 'Town route']],
@@ -89,7 +97,9 @@ describe('a customer list', () => {
 
   test('an address and a tax number are read', async () => {
     await testBooks.importSheet('customers', ['Name,Billing Address,GSTIN', 'Ravi,4 Pier Road,32ABCDE1234F1Z5']);
-    expect(await testBooks.listRows('customer')).toMatchObject([{ address: '4 Pier Road', taxNumber: '32ABCDE1234F1Z5' }]);
+    expect(await testBooks.listRows('customer')).toMatchObject([
+      { address: '4 Pier Road', taxNumber: '32ABCDE1234F1Z5' },
+    ]);
   });
 
   test('errors name the row, the column and the cause', async () => {
@@ -116,7 +126,7 @@ describe('a customer list', () => {
   });
 
   test('a second, different opening balance is asked about', async () => {
- await testBooks.importSheet('customers', ['Name,Balance', 'Ravi,500']);
+    await testBooks.importSheet('customers', ['Name,Balance', 'Ravi,500']);
     const plan = await testBooks.importSheet('customers', ['Name,Balance', 'Ravi,700']);
     expect(listQuestionCodes(plan)).toEqual(['otherOpening']);
     expect(await testBooks.getBalances()).toEqual({ Ravi: 500 });

@@ -73,7 +73,10 @@ describe('payments', () => {
   });
 
   test('only cheques and transfers older than 30 days come in confirmed', async () => {
-    const rows = ['2026-03-10', '2026-03-11'].flatMap((date, index) => [`${date},Ravi,5,Chq,${index + 1},`, `${date},Ravi,5,UPI,,`]);
+    const rows = ['2026-03-10', '2026-03-11'].flatMap((date, index) => [
+      `${date},Ravi,5,Chq,${index + 1},`,
+      `${date},Ravi,5,UPI,,`,
+    ]);
     await testBooks.importSheet('payments', [HEADER, ...rows]);
     expect(await testBooks.listRows('entry')).toMatchObject([
       { chequeStatus: 'cleared', confirmedOn: '2026-03-10' },
@@ -98,7 +101,11 @@ describe('payments', () => {
     ['import', [{ chequeStatus: 'pending' }]],
     ['alternative', [{ chequeStatus: 'cleared' }]],
   ] as const)('an unknown status follows the answer %s', async (answer, expected) => {
-    await testBooks.importSheet('payments', ['Date,Party,Amount,Chq No,Status', '2026-01-05,Ravi,500,004417,With Babu'], { answer });
+    await testBooks.importSheet(
+      'payments',
+      ['Date,Party,Amount,Chq No,Status', '2026-01-05,Ravi,500,004417,With Babu'],
+      { answer },
+    );
     expect(await testBooks.listRows('entry')).toMatchObject(expected);
   });
 
@@ -106,12 +113,19 @@ describe('payments', () => {
     const rows = ['2026-04-01,Ravi,500,UPI,,607011110002', '2026-04-02,Ravi,500,UPI,,607011110002'];
 
     test('are asked about within one file', async () => {
-      expect(listQuestionCodes(await testBooks.importSheet('payments', [HEADER, ...rows]))).toEqual(['possibleDuplicate']);
+      expect(listQuestionCodes(await testBooks.importSheet('payments', [HEADER, ...rows]))).toEqual([
+        'possibleDuplicate',
+      ]);
     });
 
     test('are asked about beside a typed payment', async () => {
-      await testBooks.addPayment(await testBooks.addCustomer('Ravi'), '2026-04-01', 500, { method: 'transfer', transferReference: '607011110002' });
-      expect(listQuestionCodes(await testBooks.importSheet('payments', [HEADER, rows[1]]))).toEqual(['possibleDuplicate']);
+      await testBooks.addPayment(await testBooks.addCustomer('Ravi'), '2026-04-01', 500, {
+        method: 'transfer',
+        transferReference: '607011110002',
+      });
+      expect(listQuestionCodes(await testBooks.importSheet('payments', [HEADER, rows[1]]))).toEqual([
+        'possibleDuplicate',
+      ]);
     });
   });
 

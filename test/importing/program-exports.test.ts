@@ -10,19 +10,22 @@ beforeEach(async () => {
 describe('Tally', () => {
   test.each([
     ['sales', { sale: { count: 1, amount: 120_000 }, payment: { count: 1, amount: 50_000 } }],
-['payments', { payment: { count: 1, amount: 50_000 } }],
-['expenses', { expense: { count: 1, amount: 30_000 } }],
-  ] as const)('a day book read as %s gives only those vouchers, although every type has a number 1', async (sheetType, expected) => {
-    const plan = await testBooks.importSheet(sheetType, [
-      'Date,Particulars,Vch Type,Vch No.,Debit Amount,Credit Amount',
-      ',,,,Inwards Qty,Outwards Qty',
-      '5-Jan-26,Ravi,Sales,1,1200,',
-      '5-Jan-26,Ravi,Receipt,1,,500',
-      '5-Jan-26,Ice,Payment,1,300,',
-      '5-Jan-26,Depreciation,Journal,1,70,',
-    ]);
-    expect(plan.totals).toEqual(expected);
-  });
+    ['payments', { payment: { count: 1, amount: 50_000 } }],
+    ['expenses', { expense: { count: 1, amount: 30_000 } }],
+  ] as const)(
+    'a day book read as %s gives only those vouchers, although every type has a number 1',
+    async (sheetType, expected) => {
+      const plan = await testBooks.importSheet(sheetType, [
+        'Date,Particulars,Vch Type,Vch No.,Debit Amount,Credit Amount',
+        ',,,,Inwards Qty,Outwards Qty',
+        '5-Jan-26,Ravi,Sales,1,1200,',
+        '5-Jan-26,Ravi,Receipt,1,,500',
+        '5-Jan-26,Ice,Payment,1,300,',
+        '5-Jan-26,Depreciation,Journal,1,70,',
+      ]);
+      expect(plan.totals).toEqual(expected);
+    },
+  );
 
   test('a cash book has receipts as debits, and names after To and By', async () => {
     await testBooks.importSheet('payments', [

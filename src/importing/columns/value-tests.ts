@@ -11,7 +11,7 @@ import { type ColumnProfile, isMostly } from './sample';
 type ValueTest = (column: ColumnProfile) => boolean;
 
 /** Whether the values count upwards in small steps, as serial and bill numbers do and amounts do not. */
-export function isSequence(cells: readonly Cell[], maxStep: number): boolean {
+function isSequence(cells: readonly Cell[], maxStep: number): boolean {
   const values = [...new Set(cells.map((cell) => Number(foldText(cell))))].sort((first, second) => first - second);
   const steps = values.slice(1).map((value, index) => value - (values[index] ?? 0));
   return values.every(Number.isInteger) && isMostly(steps, (step) => Number(step) <= maxStep);

@@ -3,7 +3,15 @@ const MAX_HEADER_LENGTH = 60;
 const NATIVE_SCRIPT = /[\u0600-\u0dff]|\u200c|\u200d/g;
 
 const SYNONYMS = new Map(
-  Object.entries({ number: 'no', num: 'no', amt: 'amount', qty: 'quantity', chq: 'cheque', bal: 'balance', reference: 'ref' }),
+  Object.entries({
+    number: 'no',
+    num: 'no',
+    amt: 'amount',
+    qty: 'quantity',
+    chq: 'cheque',
+    bal: 'balance',
+    reference: 'ref',
+  }),
 );
 
 /** "Amt. (in Rs.)", "AMOUNT" and "തുക (Amount)" all give "amount". */

@@ -51,7 +51,7 @@ export function correctOpening(planner: Planner, customer: KnownCustomer, amount
 }
 
 /** Asks what to do about a balance other than the one that the customer has. */
-export function settleOtherOpening(
+function settleOtherOpening(
   planner: Planner,
   group: SheetRows | null,
   customer: KnownCustomer,

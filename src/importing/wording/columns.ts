@@ -6,7 +6,14 @@ import type { Cell } from '../sheet';
 type LabelVariants = Partial<Record<Field, keyof EnglishCatalog['importFieldVariants']>>;
 
 const LABEL_VARIANTS: Partial<Record<SheetType, LabelVariants>> = {
-  customers: { customer: 'name', balance: 'openingBalance', amount: 'bought', balanceSide: 'side', date: 'balanceDate', dueDate: 'owingSince' },
+  customers: {
+    customer: 'name',
+    balance: 'openingBalance',
+    amount: 'bought',
+    balanceSide: 'side',
+    date: 'balanceDate',
+    dueDate: 'owingSince',
+  },
   payments: { paid: 'amountReceived', amount: 'billAmount' },
   expenses: { method: 'cashOrBank' },
   bank: { note: 'narration' },

@@ -58,7 +58,7 @@ export function describeDefault(t: Translator, name: keyof Defaults, defaults: D
   return { title: t('common.labelledValue', { label: t(`importDefaults.names.${name}`), value }), message };
 }
 
-export function describeTotalCheck(
+function describeTotalCheck(
   t: Translator,
   { sheetTotal, difference, isExplained }: TotalCheck,
   currency: Currency,

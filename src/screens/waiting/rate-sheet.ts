@@ -44,7 +44,7 @@ export function listLots(bills: readonly WaitingBill[]): Lot[] {
 }
 
 /** Returns null if neither the row nor its lot has a rate. A violation's field is the key of the one at fault. */
-export function parseRowRate(lot: Lot, row: WaitingRow, texts: RateTexts, currency: Currency): LineRate | null {
+function parseRowRate(lot: Lot, row: WaitingRow, texts: RateTexts, currency: Currency): LineRate | null {
   const field = [row.key, lot.key].find((key) => (texts[key] ?? '').trim() !== '');
   if (field === undefined) return null;
   const rate = requirePositiveAmount(parseMoney(texts[field] ?? '', currency, field), field);

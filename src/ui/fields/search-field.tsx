@@ -34,9 +34,9 @@ export function SearchField({ label, onFocus, ...inputProps }: SearchFieldProps)
           autoCorrect={false}
           autoComplete="off"
           onFocus={() => {
- setIsFocused(true);
- onFocus?.();
-}}
+            setIsFocused(true);
+            onFocus?.();
+          }}
           onBlur={() => setIsFocused(false)}
           style={[TYPOGRAPHY.body, INPUT_STYLES.bare, styles.input, { color: colors.text }]}
           {...inputProps}
