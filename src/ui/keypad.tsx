@@ -31,6 +31,8 @@ interface KeypadProps {
   onKeyPress: (key: string) => void;
   disabled?: boolean;
   disabledKeys?: readonly string[];
+  /** The text on each key that a screen adds to `layout`. */
+  keyLabels?: Record<string, string>;
 }
 
 export const Keypad = memo(function Keypad({
@@ -38,6 +40,7 @@ export const Keypad = memo(function Keypad({
   onKeyPress,
   disabled = false,
   disabledKeys = [],
+  keyLabels,
 }: KeypadProps): ReactNode {
   const t = useTranslator();
   const colors = useColors();
@@ -45,10 +48,11 @@ export const Keypad = memo(function Keypad({
   function renderFace(key: string): ReactNode {
     const Icon = KEY_ICONS[key];
     if (Icon) return <Icon size={24} color={colors.primary} />;
-    if (key === 'next' || key === 'clear') {
+    const label = key === 'next' || key === 'clear' ? t(`common.keyLabels.${key}`) : keyLabels?.[key];
+    if (label !== undefined) {
       return (
         <Text variant="barAction" tone="primary" numberOfLines={1} adjustsFontSizeToFit>
-          {t(`common.keyLabels.${key}`)}
+          {label}
         </Text>
       );
     }
