@@ -127,6 +127,8 @@ interface DayCloseTable extends DayTotals {
   difference: Money;
   /** The cash left in the drawer, which is the next close's default `openingCash`. */
   retainedCash: Money;
+  /** The later date whose count also closed this day. `countedCash` is then the expected cash, carried forward. */
+  countedOn: IsoDate | null;
   note: string | null;
   closedAt: Timestamp;
   reopenedAt: Timestamp | null;

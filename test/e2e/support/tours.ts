@@ -109,7 +109,7 @@ export const TOURS: Record<string, [string, string | RegExp, ...Action[]][]> = {
     ['expenses', /₹\d/, goToMenuItem('Expenses')],
     ['expense-form', 'Save expense', pressNamed('New expense')],
     ['past-closes', /₹\d/, goToMenuItem('Past closes')],
-    ['closed-day', 'This day is closed', pressNamed(/₹\d/)],
+    ['closed-day', ' is closed', pressNamed(/₹\d/)],
     ['audit-log', /₹\d/, goToMenuItem('Audit log')],
     ['check-books', 'The books add up', goToMenuItem('Check the books')],
   ],

@@ -57,7 +57,7 @@ export interface Model {
   waitingBills: ModelWaitingBill[];
   disputes: Pick<Dispute, 'id' | 'entryId' | 'status' | 'openedOn' | 'closedOn'>[];
   expenses: Pick<Expense, 'id' | 'date' | 'amount' | 'paidBy' | 'voidReason'>[];
-  closes: Pick<DayClose, 'date' | 'difference' | 'reopenReason'>[];
+  closes: (Pick<DayClose, 'date' | 'difference' | 'reopenReason'> & { countDate?: string })[];
   /** Every rule that the current command breaks. The books must refuse it with one of these. */
   violations: Violation['code'][];
 }

@@ -1,5 +1,6 @@
 import type { MigrationStep } from '../migration-steps';
 import { BANK_MATCH_STEPS } from './bank-matches';
+import { CLOSING_STEPS } from './closing';
 import { COLLECTING_STEPS } from './collecting';
 import { CUSTOMER_STEPS } from './customers';
 import { IMPORT_STEPS } from './imports';
@@ -15,4 +16,5 @@ export const V2_STEPS: readonly MigrationStep[] = [
   ...IMPORT_STEPS,
   ...BANK_MATCH_STEPS,
   ...COLLECTING_STEPS,
+  ...CLOSING_STEPS,
 ];

@@ -1,0 +1,1 @@
+export const CLOSING_STEPS = ['ALTER TABLE dayClose ADD COLUMN countedOn TEXT CHECK (countedOn > date)'];
