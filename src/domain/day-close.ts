@@ -1,4 +1,5 @@
 import { sumBy } from '../lib/collections';
+import type { IsoDate } from './date';
 import type { CollectionPlace, PaymentMethod } from './entry';
 import type { Money } from './money';
 
@@ -17,6 +18,15 @@ export type DayTotals = Record<(typeof DAY_TOTAL_KEYS)[number], Money>;
 
 export function areDayTotalsEqual(first: DayTotals, second: DayTotals): boolean {
   return DAY_TOTAL_KEYS.every((key) => first[key] === second[key]);
+}
+
+export interface DatedTotals {
+  date: IsoDate;
+  totals: DayTotals;
+}
+
+export function sumDayTotals(days: readonly DayTotals[]): DayTotals {
+  return Object.fromEntries(DAY_TOTAL_KEYS.map((key) => [key, sumBy(days, (day) => day[key])])) as DayTotals;
 }
 
 export interface CashMovements extends DayTotals {

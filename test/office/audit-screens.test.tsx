@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressControl } from '../support/render-app';
+import { fillField, pressControl } from '../support/render-app';
 import { TODAY } from '../support/test-books';
 import { createOfficeApp } from './office-app';
 
@@ -37,6 +37,33 @@ describe('audit log', () => {
 
     await waitFor(() => expect(screen.queryAllByText('Bill 1').length).toBe(0));
     expect(screen.getByText('Customer: Neela Fish Stall')).toBeOnTheScreen();
+  });
+
+  test('filters out additions', async () => {
+    await (await createAppWithSale()).openRoute('AuditLog');
+    await screen.findByText('Bill 1');
+    await pressControl('Changes only', 'checkbox');
+
+    await waitFor(() => expect(screen.queryAllByText('Bill 1').length).toBe(0));
+  });
+
+  test('filters by customer', async () => {
+    const { addCustomer, openRoute } = await createAppWithSale();
+    await addCustomer('Tara Hotel');
+    await openRoute('AuditLog');
+    await pressControl('One customer', 'checkbox');
+    await pressControl(/Tara Hotel/);
+
+    await waitFor(() => expect(screen.queryAllByText('Bill 1').length).toBe(0));
+    expect(screen.getByText('Customer: Tara Hotel')).toBeOnTheScreen();
+  });
+
+  test('filters by number', async () => {
+    await (await createAppWithSale()).openRoute('AuditLog');
+    await fillField('Bill or receipt number', '1');
+
+    await waitFor(() => expect(screen.queryAllByText('Customer: Neela Fish Stall').length).toBe(0));
+    expect(screen.getByText('Bill 1')).toBeOnTheScreen();
   });
 
   test('filters by date', async () => {

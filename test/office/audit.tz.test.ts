@@ -1,5 +1,6 @@
 import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
 import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
+import { recordReturn } from '../../src/books/adjustments/record-return';
 import { type AuditFilter, getAuditPage } from '../../src/books/audit/audit-page';
 import { saveBusiness } from '../../src/books/business/business';
 import { setPromisedDate } from '../../src/books/collect/worklist';
@@ -50,6 +51,43 @@ describe('filters', () => {
     }
     const records = await listRecords({ entity: 'customer', from: '2026-03-08', to: '2026-03-08' });
     expect(records.map((record) => record.subject)).toEqual(['03-08T23:59:59.999', '03-08T00:00:00']);
+  });
+
+  async function listActions(filter: Partial<AuditFilter>) {
+    return (await listRecords(filter)).map(({ entity, entityId, action }) => `${action} ${entity} ${entityId}`);
+  }
+
+  test('changes only leaves out what was added or closed', async () => {
+    const saleId = await fixture.addSale(customerId, TODAY, 500);
+    await books.write(editSale, saleId, { ...buildSale(customerId, TODAY, 300), reason: 'Wrong rate' });
+    await fixture.closeDate(TODAY);
+    expect(await listActions({ entity: 'sale', isChangesOnly: true })).toEqual([`edit sale ${saleId}`]);
+    expect(await listActions({ entity: 'dayClose', isChangesOnly: true })).toEqual([]);
+  });
+
+  test('a customer selects their record, entries and disputes', async () => {
+    const entryId = await fixture.addSale(customerId, TODAY, 500);
+    await fixture.addSale(await fixture.addCustomer('Tara Hotel'), TODAY, 700);
+    await books.write(raiseDispute, { entryId, reason: 'Short weight' });
+    expect(await listActions({ customerId })).toEqual([
+      'create dispute 1',
+      `create sale ${entryId}`,
+      `create customer ${customerId}`,
+    ]);
+  });
+
+  test('a customer selects a bill that was moved away from them', async () => {
+    const saleId = await fixture.addSale(customerId, TODAY, 500);
+    const movedSale = buildSale(await fixture.addCustomer('Tara Hotel'), TODAY, 500);
+    await books.write(editSale, saleId, { ...movedSale, reason: 'Wrong customer' });
+    expect(await listActions({ customerId, isChangesOnly: true })).toEqual([`edit sale ${saleId}`]);
+  });
+
+  test.each(['2', ' २ '])('the number "%s" selects that bill and its return', async (number) => {
+    await fixture.addSale(customerId, TODAY, 100);
+    const saleId = await fixture.addSale(customerId, TODAY, 500);
+    const returnId = await books.write(recordReturn, { saleId, date: TODAY, amount: 50_00 });
+    expect(await listActions({ number })).toEqual([`create adjustment ${returnId}`, `create sale ${saleId}`]);
   });
 });
 
@@ -138,6 +176,7 @@ describe('descriptions', () => {
       'Business and settings',
       'Country: was India, now Sri Lanka',
       'Use for: was Wholesale, now Retail credit',
+      'Currency: was Indian Rupee, now Sri Lankan Rupee',
       'Rounding: was None, now Nearest 10',
     ]);
   });

@@ -1,41 +1,79 @@
 import { addDays, type IsoDate } from '../../domain/date';
-import type { DayTotals } from '../../domain/day-close';
+import type { DatedTotals } from '../../domain/day-close';
+import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
+import { isDayClosed } from '../entries/guards';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import type { DayClose } from '../tables';
+import { type CashCount, findPreviousCountedClose, getCashCount } from './cash-count';
+import { type DaySummary, getDaySummary } from './day-summary';
 import { getDayTotals } from './day-totals';
+import { hasTrade, listUncountedDates } from './unclosed-days';
 
-type CloseDefaults = Pick<DayClose, 'openingCash' | 'bankedCash' | 'retainedCash'>;
+export interface CloseDefaults extends Pick<DayClose, 'openingCash' | 'bankedCash' | 'retainedCash' | 'note'> {
+  countedCash: Money | null;
+  includesEarlierDays: boolean;
+}
 
-export interface CloseState {
-  date: IsoDate;
-  totals: DayTotals;
-  activeClose: DayClose | null;
+export interface ClosedDay {
+  count: CashCount;
+  /** Covers every day of the count. */
+  summary: DaySummary;
+}
+
+export interface CloseState extends DatedTotals {
+  hasTrade: boolean;
+  /** The open days with trade since the previous count, oldest first. */
+  earlierDays: DatedTotals[];
+  /** Null while the day is open. */
+  closedDay: ClosedDay | null;
   /** Newest first. */
-  reopenedCloses: DayClose[];
+  reopenedCounts: CashCount[];
   defaults: CloseDefaults;
 }
 
-/** A reopened day keeps the figures of its own last close. Any other day starts from the close before it. */
-async function getCloseDefaults({ driver }: ReadContext, date: IsoDate): Promise<CloseDefaults> {
-  const [lastClose] = await driver.query<DayClose>(
-    'SELECT * FROM dayClose WHERE date <= ? ORDER BY date DESC, id DESC LIMIT 1',
-    [date],
-  );
-  const retainedCash = lastClose?.retainedCash ?? 0;
-  return lastClose?.date === date
-    ? { openingCash: lastClose.openingCash, bankedCash: lastClose.bankedCash, retainedCash }
-    : { openingCash: retainedCash, bankedCash: 0, retainedCash };
+/** `ownCount` is the last count made on a reopened day. Its opening cash stands unless `previousClose` is newer. */
+function getCloseDefaults(previousClose: DayClose | null, ownCount: CashCount | undefined): CloseDefaults {
+  const previousCash = previousClose?.retainedCash ?? 0;
+  if (!ownCount) {
+    const blankFields = { bankedCash: 0, countedCash: null, note: null };
+    return { ...blankFields, openingCash: previousCash, retainedCash: previousCash, includesEarlierDays: true };
+  }
+  const { bankedCash, retainedCash, countedCash, note } = ownCount;
+  const openingCash = previousClose && previousClose.id > ownCount.id ? previousCash : ownCount.openingCash;
+  return { openingCash, bankedCash, retainedCash, countedCash, note, includesEarlierDays: ownCount.closes.length > 1 };
+}
+
+/** Returns every count that has closed `date`, newest first. */
+async function listCashCounts(context: ReadContext, date: IsoDate): Promise<CashCount[]> {
+  const closes = await context.driver.query<{ id: number }>('SELECT id FROM dayClose WHERE date = ? ORDER BY id DESC', [
+    date,
+  ]);
+  const counts: CashCount[] = [];
+  for (const { id } of closes) counts.push(await getCashCount(context, id));
+  return counts;
+}
+
+async function listEarlierDays(context: ReadContext, endDate: IsoDate): Promise<DatedTotals[]> {
+  const days: DatedTotals[] = [];
+  for (const date of await listUncountedDates(context, endDate)) {
+    days.push({ date, totals: await getDayTotals(context, date) });
+  }
+  return days;
 }
 
 export async function getCloseState(context: ReadContext, date: IsoDate): Promise<CloseState> {
-  const closes = await context.driver.query<DayClose>('SELECT * FROM dayClose WHERE date = ? ORDER BY id DESC', [date]);
+  const counts = await listCashCounts(context, date);
+  const activeCount = counts.find((count) => count.reopenedAt === null);
+  const ownCount = counts.find((count) => count.date === date);
   return {
     date,
     totals: await getDayTotals(context, date),
-    activeClose: closes.find((close) => close.reopenedAt === null) ?? null,
-    reopenedCloses: closes.filter((close) => close.reopenedAt !== null),
-    defaults: await getCloseDefaults(context, date),
+    hasTrade: await hasTrade(context, date),
+    earlierDays: await listEarlierDays(context, date),
+    closedDay: activeCount ? { count: activeCount, summary: await getDaySummary(context, activeCount.range) } : null,
+    reopenedCounts: counts.filter((count) => count.reopenedAt !== null),
+    defaults: getCloseDefaults(await findPreviousCountedClose(context, date), ownCount),
   };
 }
 
@@ -52,17 +90,21 @@ export async function getClosePage(
   return buildPage(closes, (close) => [close.date, close.id]);
 }
 
-const DATES_TO_CLOSE = `
-  SELECT date FROM (
-    SELECT date FROM entry WHERE date = ? AND kind IN ('sale', 'payment', 'refund') AND voidReason IS NULL
-    UNION SELECT date FROM expense WHERE date = ? AND voidReason IS NULL
-    UNION SELECT date FROM dayClose NOT INDEXED WHERE reopenedAt IS NOT NULL) candidate
-  WHERE NOT EXISTS (SELECT 1 FROM dayClose WHERE date = candidate.date AND reopenedAt IS NULL)
-  ORDER BY date`;
+const REOPENED_DATES = `
+  SELECT date FROM dayClose reopened NOT INDEXED
+  WHERE reopenedAt IS NOT NULL AND date <= ?
+    AND NOT EXISTS (SELECT 1 FROM dayClose WHERE date = reopened.date AND reopenedAt IS NULL)`;
 
-/** Returns yesterday if it had trade and is open, and every reopened date that was not closed again. */
-export async function listDatesToClose({ driver, today }: ReadContext): Promise<IsoDate[]> {
+/**
+ * Returns the dates that Home reminds of, oldest first: those with trade since the last count, yesterday if it had
+ * trade, and reopened ones. None is in the future, and today is listed only if it was reopened.
+ */
+export async function listDatesToClose(context: ReadContext): Promise<IsoDate[]> {
+  const { driver, today } = context;
+  const uncountedDates = await listUncountedDates(context, addDays(today, 1));
+  const dates = new Set(uncountedDates.filter((date) => date < today));
   const yesterday = addDays(today, -1);
-  const rows = await driver.query<{ date: IsoDate }>(DATES_TO_CLOSE, [yesterday, yesterday]);
-  return rows.map((row) => row.date);
+  if ((await hasTrade(context, yesterday)) && !(await isDayClosed(context, yesterday))) dates.add(yesterday);
+  for (const { date } of await driver.query<{ date: IsoDate }>(REOPENED_DATES, [today])) dates.add(date);
+  return [...dates].sort();
 }

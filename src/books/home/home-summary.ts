@@ -1,7 +1,9 @@
 import { type AgingTotals, calculateAging } from '../../domain/aging';
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
+import { findDateToClose } from '../closing/unclosed-days';
 import type { ReadContext } from '../context';
+import { defineDeviceSetting } from '../device-settings';
 import { isDayClosed } from '../entries/guards';
 import { queryOneRow } from '../sql/query-rows';
 
@@ -22,7 +24,11 @@ interface Receivables {
 export interface HomeSummary extends TradeTotals, Receivables {
   aging: AgingTotals;
   isTodayClosed: boolean;
+  dateToClose: IsoDate | null;
+  areTotalsHidden: boolean;
 }
+
+export const TOTALS_HIDDEN = defineDeviceSetting('homeTotalsHidden', false);
 
 const TRADE_TOTALS = `
   SELECT
@@ -53,5 +59,7 @@ export async function getHomeSummary(context: ReadContext): Promise<HomeSummary>
     ...(await queryOneRow<Receivables>(context, RECEIVABLES, [today])),
     aging: calculateAging(debits, today),
     isTodayClosed: await isDayClosed(context, today),
+    dateToClose: await findDateToClose(context),
+    areTotalsHidden: await TOTALS_HIDDEN.getValue(context),
   };
 }

@@ -1,16 +1,19 @@
+import { type CashCount, getCashCount } from '../../books/closing/cash-count';
 import type { ReadContext } from '../../books/context';
-import { getDayClose, listActiveExpenses } from '../../books/reporting/office-records';
-import { listRegisterReceipts } from '../../books/reporting/registers';
+import type { EntrySummary } from '../../books/entries/entry-summary';
+import { listActiveExpenses } from '../../books/reporting/office-records';
+import { listRegisterAdjustments, listRegisterReceipts } from '../../books/reporting/registers';
 import type { DayClose } from '../../books/tables';
 import type { IsoDate } from '../../domain/date';
 import { buildHandover, calculateExpectedCash, type Handover } from '../../domain/day-close';
 import { PAYMENT_METHODS } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import { formatDate } from '../../text/format-date';
+import { formatDateRange } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
 import { buildExpenseTable } from '../builders/expenses';
 import { buildReceiptTable } from '../builders/registers';
+import { defineCustomerColumn, defineDateColumn } from '../common-columns';
 import { createMoneyFigure, omitZeroFigures } from '../figures';
 import type { Figure, Report, Table } from '../report';
 
@@ -58,24 +61,39 @@ function createDifferenceFigure(t: Translator, difference: Money): Figure {
   );
 }
 
-async function buildEntryTables(context: ReadContext, t: Translator, date: IsoDate): Promise<Table[]> {
-  const range = { from: date, to: date };
-  const payments = (await listRegisterReceipts(context, range)).filter((receipt) => receipt.kind === 'payment');
-  const tables = [buildReceiptTable(t, payments), buildExpenseTable(t, await listActiveExpenses(context, range))];
-  return tables.filter((table) => table.rows.length > 0);
+function buildRefundTable(t: Translator, refunds: EntrySummary[]): Table {
+  return buildTable(t, refunds, {
+    title: t('closing.cashRefunds'),
+    columns: [
+      defineDateColumn(t),
+      defineCustomerColumn(t),
+      { label: t('reportLabels.amount'), kind: 'money', getValue: (refund) => refund.amount },
+    ],
+  });
+}
+
+async function buildEntryTables(context: ReadContext, t: Translator, { range, closes }: CashCount): Promise<Table[]> {
+  const isCounted = (row: { date: IsoDate }): boolean => closes.some(({ date }) => date === row.date);
+  const receipts = (await listRegisterReceipts(context, range)).filter(isCounted);
+  const adjustments = (await listRegisterAdjustments(context, range)).filter(isCounted);
+  const expenses = (await listActiveExpenses(context, range)).filter(isCounted);
+  const payments = receipts.filter(({ kind }) => kind === 'payment');
+  const refunds = adjustments.filter(({ kind, method }) => kind === 'refund' && method === 'cash');
+  const tables = [buildReceiptTable(t, payments), buildExpenseTable(t, expenses), buildRefundTable(t, refunds)];
+  return tables.filter((table) => table.rows.length > 0).map((table) => ({ ...table, isAppendix: true }));
 }
 
 /** A reopened close shows its stored totals only, because the entries of its day may have changed since. */
 export async function buildClosingSheet(context: ReadContext, t: Translator, closeId: number): Promise<Report> {
-  const close = await getDayClose(context, closeId);
+  const close = await getCashCount(context, closeId);
   const isReopened = close.reopenedAt !== null;
-  const entryTables = isReopened ? [] : await buildEntryTables(context, t, close.date);
+  const entryTables = isReopened ? [] : await buildEntryTables(context, t, close);
   const handover = buildHandover(close);
   return {
     title: isReopened
       ? t('document.markReopened', { title: t('reportTitles.closingSheet') })
       : t('reportTitles.closingSheet'),
-    period: formatDate(t, close.date),
+    period: formatDateRange(t, close.range),
     headline: createMoneyFigure(t('reportLabels.handoverTotal'), handover.total.total),
     figures: [
       createMoneyFigure(t('closing.expectedCash'), calculateExpectedCash(close)),
@@ -83,6 +101,7 @@ export async function buildClosingSheet(context: ReadContext, t: Translator, clo
       createDifferenceFigure(t, close.difference),
       ...omitZeroFigures([createMoneyFigure(t('closing.retainedCash'), close.retainedCash)]),
     ],
+    note: close.note,
     tables: [buildHandoverTable(t, handover), buildCashTable(t, close), ...entryTables],
     signatureLabels: [t('document.handedOverBy'), t('document.receivedBy')],
   };

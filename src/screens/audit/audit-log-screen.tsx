@@ -8,14 +8,13 @@ import { formatRelativeDate } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterTabs } from '../../ui/filter-tabs';
-import { Row } from '../../ui/layout';
 import { type ListSection, SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { usePagedQuery } from '../common/use-books-query';
+import { AuditFilters } from './audit-filters';
 import { AuditRow } from './audit-row';
-import { DateFilter } from './date-filter';
 
 const NO_FILTER: AuditFilter = { entity: 'all', from: null, to: null };
 
@@ -30,23 +29,7 @@ export function AuditLogScreen(): ReactNode {
   const [filter, setFilter] = useState(NO_FILTER);
   const { rows, loadNextPage } = usePagedQuery(getAuditPage, filter);
 
-  const dateFilters = (
-    <Row wraps>
-      <DateFilter
-        label={t('audit.fromDate')}
-        value={filter.from}
-        maxDate={filter.to ?? today}
-        onChange={(from) => setFilter({ ...filter, from })}
-      />
-      <DateFilter
-        label={t('audit.toDate')}
-        value={filter.to}
-        minDate={filter.from ?? undefined}
-        maxDate={today}
-        onChange={(to) => setFilter({ ...filter, to })}
-      />
-    </Row>
-  );
+  const changeFilter = (changes: Partial<AuditFilter>): void => setFilter({ ...filter, ...changes });
   const clearAction = { label: t('audit.clearFilters'), onPress: () => setFilter(NO_FILTER) };
 
   return (
@@ -72,12 +55,12 @@ export function AuditLogScreen(): ReactNode {
         ]}
         getLabel={(option) => t(`audit.filters.${option}`)}
         value={filter.entity}
-        onChange={(entity) => setFilter({ ...filter, entity })}
+        onChange={(entity) => changeFilter({ entity })}
       />
       {rows && (
         <SectionList
           scrollResetKey={filter.entity}
-          header={dateFilters}
+          header={<AuditFilters filter={filter} onChange={changeFilter} />}
           sections={groupRecordsByDate(t, rows, today)}
           getKey={(record) => record.id}
           renderItem={(record) => <AuditRow record={record} />}

@@ -1,71 +1,60 @@
-import { type ReactNode, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { Currency } from '../../domain/currency';
 import { type BanknoteCount, RUPEE_DENOMINATIONS, sumCash } from '../../domain/day-close';
 import { parseDecimal, requireIntegerInRange } from '../../domain/decimal';
 import { type Money, parseOptionalMoney } from '../../domain/money';
 import { tryParse } from '../../domain/violation';
-import { formatMoney, getCurrencyPrefix } from '../../text/format-money';
+import { formatMoney, formatMoneyInput, getCurrencyPrefix } from '../../text/format-money';
+import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/layout';
 import { ValueRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
 import { SheetButton } from '../../ui/sheet-button';
 import { useTranslator } from '../../ui/use-translator';
-import { FormSheet } from '../common/form-containers';
+import { FailureNotice } from '../common/failure-notice';
 import { useCurrency } from '../common/services';
 import { useFormAction } from '../common/use-action';
+import { type CloseFormState, type CloseValues, getBanknoteField } from './close-form-values';
 import { InputRow } from './input-row';
 
-/** The typed count of each denomination by `getFieldName`, and the amount of `coins`. */
-type CounterValues = Record<string, string>;
-
-function getFieldName(denomination: Money): string {
-  return `count${denomination}`;
-}
-
-const BLANK_VALUES: CounterValues = Object.fromEntries(
-  [...RUPEE_DENOMINATIONS.map(getFieldName), 'coins'].map((name) => [name, '']),
-);
 const COUNT_RANGE = { min: 0, max: 99_999 };
 
-function parseBanknoteCount(values: Partial<CounterValues>, denomination: Money): BanknoteCount {
-  const field = getFieldName(denomination);
+function parseBanknoteCount(values: Partial<CloseValues>, denomination: Money): BanknoteCount {
+  const field = getBanknoteField(denomination);
   const text = values[field] ?? '';
   const count = text.trim() === '' ? 0 : parseDecimal(text, 0, field);
   return { denomination, count: requireIntegerInRange(count, COUNT_RANGE, field) };
 }
 
-function parseTotal(values: Partial<CounterValues>, currency: Currency): Money {
+function parseTotal(values: Partial<CloseValues>, currency: Currency): Money {
   const banknotes = RUPEE_DENOMINATIONS.map((denomination) => parseBanknoteCount(values, denomination));
   return sumCash(banknotes, parseOptionalMoney(values.coins ?? '', currency, 'coins') ?? 0);
 }
 
-interface CounterSheetProps {
-  defaultValues: CounterValues;
-  onSubmit: (values: CounterValues, total: Money) => void;
-  onClose: () => void;
-}
-
-function CounterSheet({ defaultValues, onSubmit, onClose }: CounterSheetProps): ReactNode {
+function CounterSheet({ form, onClose }: { form: CloseFormState; onClose: () => void }): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const form = useForm({ defaultValues });
   const typedValues = useWatch({ control: form.control });
   const action = useFormAction(form, {
     kind: 'check',
-    execute: async (values) => onSubmit(values, parseTotal(values, currency)),
-    onSuccess: onClose,
+    execute: async (values) => parseTotal(values, currency),
+    onSuccess(total) {
+      form.setValue('countedCash', formatMoneyInput(total, currency), { shouldDirty: true });
+      onClose();
+    },
   });
   const totalText = tryParse(() => formatMoney(parseTotal(typedValues, currency), currency));
 
+  const footer = (
+    <>
+      <FailureNotice failure={action.failure} />
+      <ValueRow isTotal label={t('common.total')} value={totalText ?? t('closing.invalidAmounts')} />
+      <Button label={t('closing.useCount')} onPress={action.run} />
+    </>
+  );
   return (
-    <FormSheet
-      title={t('closing.countNotes')}
-      submitLabel={t('closing.useCount')}
-      footer={<ValueRow isTotal label={t('common.total')} value={totalText ?? t('closing.invalidAmounts')} />}
-      form={form}
-      action={action}
-      onClose={onClose}
-    >
+    <Sheet title={t('closing.countNotes')} footer={footer} onClose={onClose}>
       <RowGroup>
         {RUPEE_DENOMINATIONS.map((denomination) => {
           const amount = tryParse(() => sumCash([parseBanknoteCount(typedValues, denomination)])) ?? 0;
@@ -73,7 +62,7 @@ function CounterSheet({ defaultValues, onSubmit, onClose }: CounterSheetProps): 
             <InputRow
               key={denomination}
               form={form}
-              name={getFieldName(denomination)}
+              name={getBanknoteField(denomination)}
               label={t('closing.denomination', { amount: formatMoney(denomination, currency) })}
               detail={amount > 0 ? formatMoney(amount, currency) : undefined}
               prefix="×"
@@ -89,25 +78,18 @@ function CounterSheet({ defaultValues, onSubmit, onClose }: CounterSheetProps): 
           inputMode="decimal"
         />
       </RowGroup>
-    </FormSheet>
+    </Sheet>
   );
 }
 
 /** A button that adds up rupee notes. It keeps the counts, so that a recount corrects only one denomination. */
-export function BanknoteCounter({ onCount }: { onCount: (total: Money) => void }): ReactNode {
+export function BanknoteCounter({ form }: { form: CloseFormState }): ReactNode {
   const t = useTranslator();
-  const [storedValues, setStoredValues] = useState(BLANK_VALUES);
-
-  function submitCount(values: CounterValues, total: Money): void {
-    setStoredValues(values);
-    onCount(total);
-  }
-
   return (
     <SheetButton
       variant="link"
       label={t('closing.countNotes')}
-      renderSheet={(onClose) => <CounterSheet defaultValues={storedValues} onSubmit={submitCount} onClose={onClose} />}
+      renderSheet={(onClose) => <CounterSheet form={form} onClose={onClose} />}
     />
   );
 }

@@ -1,116 +1,91 @@
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { closeDay } from '../../books/closing/close-commands';
 import type { CloseState } from '../../books/closing/close-queries';
-import { calculateCashDifference, calculateExpectedCash } from '../../domain/day-close';
-import { type Money, parseMoney, parseOptionalMoney } from '../../domain/money';
-import { tryParse } from '../../domain/violation';
-import { describeCashDifference, formatMoneyInput, getCurrencyPrefix } from '../../text/format-money';
+import { sumDayTotals } from '../../domain/day-close';
+import { parseMoney } from '../../domain/money';
+import { formatWeekdayDate } from '../../text/format-date';
 import { Button } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Disclosure } from '../../ui/disclosure';
-import { FieldWithAction } from '../../ui/fields/field-with-action';
 import { FormTextField } from '../../ui/fields/form-fields';
-import type { ScreenProps } from '../../ui/screen';
+import { RowGroup } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { useTranslator } from '../../ui/use-translator';
 import { FormScreen } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
-import { useCurrency } from '../common/services';
+import { useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
-import { useFormDraft } from '../common/use-draft';
+import { useFormDraft, useRestoredDraft } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
-import { BanknoteCounter } from './banknote-counter';
-import { CashBreakdown, DifferenceCard } from './cash-breakdown';
+import { CashCountFields } from './cash-count-fields';
+import { buildCloseValues, type CloseValues, parseAmountOrZero } from './close-form-values';
+import { EarlierDaysChoice } from './earlier-days-choice';
 import { HandoverTable } from './handover-table';
-import { InputRow } from './input-row';
+import { ReopenedCounts } from './stored-close';
+import { useWaitingBillsNotice } from './use-waiting-bills-notice';
 
-export function CloseForm({ state, children, ...screenProps }: ScreenProps & { state: CloseState }): ReactNode {
+export function CloseForm({ state }: { state: CloseState }): ReactNode {
   const t = useTranslator();
-  const { date, totals, defaults } = state;
   const navigation = useAppNavigation();
   const currency = useCurrency();
-  const symbol = getCurrencyPrefix(currency);
-  const formatDefault = (amount: Money): string => (amount === 0 ? '' : formatMoneyInput(amount, currency));
-  const parseOrZero = (text: string, field: string): Money => parseOptionalMoney(text, currency, field) ?? 0;
+  const today = useToday();
+  const waitingBillsNotice = useWaitingBillsNotice();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { date } = state;
+  const dateText = formatWeekdayDate(t, date, today);
 
-  const form = useForm({
-    defaultValues: {
-      openingCash: formatDefault(defaults.openingCash),
-      bankedCash: formatDefault(defaults.bankedCash),
-      retainedCash: formatDefault(defaults.retainedCash),
-      countedCash: '',
-      note: '',
-    },
-  });
+  const defaultValues = buildCloseValues(state.defaults, currency);
+  const initialValues = { ...defaultValues, ...useRestoredDraft<Partial<CloseValues>>() };
+  const form = useForm({ defaultValues });
   const draft = useFormDraft(form);
+  const includesEarlierDays = useWatch({ control: form.control, name: 'includesEarlierDays' });
+  const earlierDays = includesEarlierDays ? state.earlierDays : [];
+  const totals = sumDayTotals([...earlierDays, state].map((day) => day.totals));
+
   const action = useFormAction(form, {
     execute: (values) =>
       draft.write(closeDay, {
         date,
-        confirmedTotals: totals,
-        openingCash: parseOrZero(values.openingCash, 'openingCash'),
-        bankedCash: parseOrZero(values.bankedCash, 'bankedCash'),
+        confirmedTotals: state.totals,
+        earlierDays,
+        openingCash: parseAmountOrZero(values.openingCash, currency, 'openingCash'),
+        bankedCash: parseAmountOrZero(values.bankedCash, currency, 'bankedCash'),
         countedCash: parseMoney(values.countedCash, currency, 'countedCash'),
-        retainedCash: parseOrZero(values.retainedCash, 'retainedCash'),
+        retainedCash: parseAmountOrZero(values.retainedCash, currency, 'retainedCash'),
         note: values.note,
       }),
   });
 
-  const [openingText, bankedText, countedText] = useWatch({
-    control: form.control,
-    name: ['openingCash', 'bankedCash', 'countedCash'],
-  });
-  const movements = tryParse(() => ({
-    ...totals,
-    openingCash: parseOrZero(openingText, 'openingCash'),
-    bankedCash: parseOrZero(bankedText, 'bankedCash'),
-  }));
-  const countedCash = tryParse(() => parseMoney(countedText, currency, 'countedCash'));
-  const difference = movements && countedCash !== null ? calculateCashDifference(movements, countedCash) : null;
-  // The keyboard can cover the card below the field, so the field's label repeats the difference.
-  const countLabelDetail = difference === null ? undefined : describeCashDifference(t, difference, currency);
+  function getSubmitLabel(): string {
+    if (earlierDays.length > 0) return t('closing.closeDays', { count: earlierDays.length + 1 });
+    return date === today ? t('closing.closeDay') : t('closing.closeDate', { date: dateText });
+  }
 
-  function fillCountedCash(total: Money): void {
-    form.clearErrors('countedCash');
-    form.setValue('countedCash', formatMoneyInput(total, currency), { shouldDirty: true });
+  function confirmClose(): void {
+    setIsConfirming(false);
+    action.run();
   }
 
   return (
-    <FormScreen {...screenProps} form={form} action={action} submitLabel={t('closing.closeDay')}>
+    <FormScreen
+      title={t('closing.title')}
+      subtitle={dateText}
+      form={form}
+      action={state.hasTrade ? action : { ...action, run: () => setIsConfirming(true) }}
+      submitLabel={getSubmitLabel()}
+    >
+      <RowGroup>
+        {state.earlierDays.length > 0 && <EarlierDaysChoice form={form} days={state.earlierDays} />}
+        {waitingBillsNotice && <ListRow {...waitingBillsNotice} />}
+      </RowGroup>
       <HandoverTable totals={totals} />
-      <CashBreakdown
-        totals={totals}
-        openingCashRow={
-          <InputRow
-            form={form}
-            name="openingCash"
-            label={t('closing.openingCash')}
-            prefix={symbol}
-            inputMode="decimal"
-          />
-        }
-        bankedCashRow={
-          <InputRow
-            form={form}
-            name="bankedCash"
-            label={t('closing.bankedCash')}
-            prefix={`−${symbol}`}
-            inputMode="decimal"
-          />
-        }
-        expectedCash={movements && calculateExpectedCash(movements)}
-      />
-      <FieldWithAction action={currency.code === 'INR' && <BanknoteCounter onCount={fillCountedCash} />}>
-        <MoneyField
-          form={form}
-          name="countedCash"
-          label={t('closing.countedCash')}
-          labelDetail={countLabelDetail}
-          variant="display"
-        />
-      </FieldWithAction>
-      {difference !== null && <DifferenceCard difference={difference} />}
-      <Disclosure label={t('closing.moreFields')} isInitiallyOpen={defaults.retainedCash > 0}>
+      <CashCountFields form={form} totals={totals} />
+      <Disclosure
+        label={t('closing.moreFields')}
+        isInitiallyOpen={initialValues.retainedCash !== '' || initialValues.note !== ''}
+      >
         <MoneyField
           form={form}
           name="retainedCash"
@@ -125,7 +100,16 @@ export function CloseForm({ state, children, ...screenProps }: ScreenProps & { s
         label={t('closing.addExpense')}
         onPress={() => navigation.navigate('ExpenseForm', { date })}
       />
-      {children}
+      <ReopenedCounts counts={state.reopenedCounts} />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('closing.noTradeTitle', { date: dateText })}
+          message={t('closing.noTradeMessage')}
+          confirmLabel={t('closing.noTradeConfirm')}
+          onConfirm={confirmClose}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </FormScreen>
   );
 }

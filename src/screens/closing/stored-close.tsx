@@ -1,39 +1,44 @@
 import { type ReactNode, useState } from 'react';
+import type { CashCount } from '../../books/closing/cash-count';
 import type { DayClose } from '../../books/tables';
 import { buildHandover, calculateExpectedCash } from '../../domain/day-close';
-import { formatDateTime } from '../../text/format-date';
+import { formatDate, formatDateTime } from '../../text/format-date';
 import { describeCashDifference, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { formatReason } from '../../text/presets';
 import { Badge } from '../../ui/badge';
 import { RowGroup, Section } from '../../ui/layout';
 import { ListRow, ValueRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/sheet';
+import { Sheet, type SheetProps } from '../../ui/sheet';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { CashBreakdown, DifferenceCard, getDifferenceTone } from './cash-breakdown';
 import { HandoverTable } from './handover-table';
 
-/** The figures of a close as they were stored. */
-export function StoredClose({ close }: { close: DayClose }): ReactNode {
+interface CashCountSheetProps extends Pick<SheetProps, 'title' | 'onClose'> {
+  count: CashCount;
+}
+
+/** The figures of a count as they were stored. */
+export function CashCountSheet({ count, ...sheetProps }: CashCountSheetProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   return (
-    <>
-      <DifferenceCard difference={close.difference} />
-      <HandoverTable totals={close} />
+    <Sheet {...sheetProps}>
+      <HandoverTable totals={count} />
       <CashBreakdown
-        totals={close}
-        openingCashRow={<ValueRow label={t('closing.openingCash')} value={formatMoney(close.openingCash, currency)} />}
-        bankedCashRow={<ValueRow label={t('closing.bankedCash')} value={formatMoney(-close.bankedCash, currency)} />}
-        expectedCash={calculateExpectedCash(close)}
+        totals={count}
+        openingCashRow={<ValueRow label={t('closing.openingCash')} value={formatMoney(count.openingCash, currency)} />}
+        bankedCashRow={<ValueRow label={t('closing.bankedCash')} value={formatMoney(-count.bankedCash, currency)} />}
+        expectedCash={calculateExpectedCash(count)}
       />
       <RowGroup>
-        <ValueRow isTotal label={t('closing.countedCash')} value={formatMoney(close.countedCash, currency)} />
-        <ValueRow label={t('closing.retainedCash')} value={formatMoney(close.retainedCash, currency)} />
-        {close.note !== null && <ValueRow label={t('common.note')} value={close.note} />}
+        <ValueRow isTotal label={t('closing.countedCash')} value={formatMoney(count.countedCash, currency)} />
+        <ValueRow label={t('closing.retainedCash')} value={formatMoney(count.retainedCash, currency)} />
+        {count.note !== null && <ValueRow label={t('common.note')} value={count.note} />}
       </RowGroup>
-    </>
+      <DifferenceCard difference={count.difference} />
+    </Sheet>
   );
 }
 
@@ -54,38 +59,46 @@ export function CloseRow({
     <ListRow
       title={title}
       subtitle={joinDetails(
-        t('closing.counted', { amount: formatMoney(close.countedCash, currency) }),
+        close.countedOn === null
+          ? t('closing.counted', { amount: formatMoney(close.countedCash, currency) })
+          : t('closing.countedWith', { date: formatDate(t, close.countedOn) }),
         close.reopenReason !== null && formatReason(t, close.reopenReason),
       )}
       badge={isReopened ? { label: t('closing.reopened'), tone: 'muted' } : null}
       value={formatMoney(buildHandover(close).total.total, currency)}
       valueTone={isReopened ? 'muted' : 'text'}
-      detail={<Badge label={describeCashDifference(t, close.difference, currency)} tone={differenceTone} />}
+      detail={
+        close.countedOn === null && (
+          <Badge label={describeCashDifference(t, close.difference, currency)} tone={differenceTone} />
+        )
+      }
       onPress={onPress}
     />
   );
 }
 
-export function ReopenedCloses({ closes }: { closes: DayClose[] }): ReactNode {
+export function ReopenedCounts({ counts }: { counts: CashCount[] }): ReactNode {
   const t = useTranslator();
   const today = useToday();
-  const [selectedClose, setSelectedClose] = useState<DayClose | null>(null);
+  const [selectedCount, setSelectedCount] = useState<CashCount | null>(null);
   return (
     <>
       <Section title={t('closing.earlierCloses')}>
-        {closes.map((close) => (
+        {counts.map((count) => (
           <CloseRow
-            key={close.id}
-            close={close}
-            title={formatDateTime(t, close.closedAt, today)}
-            onPress={() => setSelectedClose(close)}
+            key={count.id}
+            close={count}
+            title={formatDateTime(t, count.closedAt, today)}
+            onPress={() => setSelectedCount(count)}
           />
         ))}
       </Section>
-      {selectedClose && (
-        <Sheet title={formatDateTime(t, selectedClose.closedAt, today)} onClose={() => setSelectedClose(null)}>
-          <StoredClose close={selectedClose} />
-        </Sheet>
+      {selectedCount && (
+        <CashCountSheet
+          title={formatDateTime(t, selectedCount.closedAt, today)}
+          count={selectedCount}
+          onClose={() => setSelectedCount(null)}
+        />
       )}
     </>
   );

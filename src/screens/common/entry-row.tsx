@@ -60,16 +60,19 @@ export function EntryRow({ entry, showsCustomer = false, isForCustomer = false, 
     isPartlyPaid && t('balance.amountLeft', { amount: formatMoney(entry.openAmount, currency) }),
   );
   const activeTone = entry.amount < 0 ? 'success' : 'text';
+  // Outside an account there is no balance for a minus sign to refer to.
+  const isReceipt = showsCustomer && entry.kind === 'payment';
+  const balanceText = entry.balance !== undefined && formatBalance(t, entry.balance, currency);
 
   return (
     <ListRow
       title={showsCustomer ? formatCustomerName(t, entry) : title}
       subtitle={[details, ...entry.disputes.map((dispute) => describeDispute(t, dispute, currency, today))].join('\n')}
       badge={isForCustomer && entry.settlement === 'writtenOff' ? null : getEntryBadge(t, entry, today)}
-      value={formatMoney(entry.amount, currency)}
+      value={formatMoney(isReceipt ? -entry.amount : entry.amount, currency)}
       valueTone={isVoid(entry) ? 'muted' : activeTone}
       isStruckOut={isVoid(entry)}
-      detail={entry.balance !== undefined && formatBalance(t, entry.balance, currency)}
+      detail={isReceipt && !isVoid(entry) ? t('dayBook.received') : balanceText}
       onPress={onPress}
     />
   );

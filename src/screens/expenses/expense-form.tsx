@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
+import { isDayClosed } from '../../books/entries/guards';
 import { editExpense, recordExpense, voidExpense } from '../../books/expenses/expense-commands';
 import { listExpenseCategories } from '../../books/expenses/expense-queries';
 import type { Expense } from '../../books/tables';
@@ -11,6 +12,7 @@ import { formatLabel, resolveLabel } from '../../text/presets';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
 import { SheetButton } from '../../ui/sheet-button';
 import { useTranslator } from '../../ui/use-translator';
+import { ClosedDayNotice } from '../common/closed-day-notice';
 import { EntryDateField } from '../common/entry-date-field';
 import { ReasonSheet } from '../common/failure-notice';
 import { FormScreen } from '../common/form-containers';
@@ -80,6 +82,8 @@ export function ExpenseForm({ expense, date, children }: ExpenseFormProps): Reac
     },
     onSuccess: navigation.goBack,
   });
+  const chosenDate = useWatch({ control: form.control, name: 'date' });
+  const isClosed = useBooksQuery(isDayClosed, chosenDate) ?? false;
 
   return (
     <FormScreen
@@ -88,6 +92,7 @@ export function ExpenseForm({ expense, date, children }: ExpenseFormProps): Reac
       form={form}
       action={action}
       submitLabel={t('expenses.save')}
+      footer={isClosed && !action.failure && <ClosedDayNotice date={chosenDate} />}
     >
       <MoneyField form={form} name="amount" label={t('common.amount')} variant="display" autoFocus={!expense} />
       <PresetField

@@ -1,18 +1,21 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { getHomeSummary } from '../../books/home/home-summary';
+import { getHomeSummary, TOTALS_HIDDEN } from '../../books/home/home-summary';
 import { formatWeekdayDate } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
 import { Button, ButtonRow } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { BusinessLogo } from '../common/business-logo';
-import { useBusiness, useToday } from '../common/services';
+import { FailureNotice } from '../common/failure-notice';
+import { useBooks, useBusiness, useToday } from '../common/services';
+import { useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
 import { useAppNavigation } from '../routes';
+import { HideTotalsButton } from './hidden-totals';
 import { NeedsYou } from './needs-you';
+import { OfficeButtons } from './office-buttons';
 import { OutstandingCard } from './outstanding-card';
 import { TradeTotalCards } from './trade-total-cards';
 
@@ -22,6 +25,8 @@ export function HomeScreen(): ReactNode {
   const business = useBusiness();
   const today = useToday();
   const summary = useBooksQuery(getHomeSummary);
+  const books = useBooks();
+  const hideAction = useAction({ execute: (isHidden: boolean) => books.write(TOTALS_HIDDEN.setValue, isHidden) });
 
   const footer = (
     <ButtonRow>
@@ -45,23 +50,21 @@ export function HomeScreen(): ReactNode {
       title={business.name}
       subtitle={joinDetails(formatWeekdayDate(t, today), summary?.isTodayClosed && t('home.dayClosed'))}
       leading={<BusinessLogo />}
+      actions={summary && <HideTotalsButton isHidden={summary.areTotalsHidden} onChange={hideAction.run} />}
       footer={footer}
     >
       {summary && (
         <>
           <OutstandingCard summary={summary} onPress={() => navigation.navigate('Tabs', { screen: 'Collect' })} />
+          <FailureNotice failure={hideAction.failure} />
           <TradeTotalCards
             totals={summary}
+            isHidden={summary.areTotalsHidden}
             labels={{ sale: t('home.todaysSales'), payment: t('home.todaysCollections') }}
             onPress={(filter) => navigation.navigate('DayBook', { date: today, filter })}
           />
+          <OfficeButtons dateToClose={summary.dateToClose} />
           <NeedsYou />
-          <Button
-            variant="secondary"
-            icon={Moon}
-            label={t('home.endOfDay')}
-            onPress={() => navigation.navigate('EndOfDay', { date: today })}
-          />
         </>
       )}
     </Screen>

@@ -3,6 +3,7 @@ import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useTranslator } from '../../ui/use-translator';
 import { useBackupNotice } from '../backup/use-backup-headline';
+import { useWaitingBillsNotice } from '../closing/use-waiting-bills-notice';
 import { useBooksQuery } from '../common/use-books-query';
 import { FirstSteps, getFirstSteps } from './first-steps';
 import { useOfficeNotices } from './use-office-notices';
@@ -11,7 +12,7 @@ export function NeedsYou(): ReactNode {
   const t = useTranslator();
   const firstSteps = useBooksQuery(getFirstSteps);
   const backupNotice = useBackupNotice();
-  const notices = [...useOfficeNotices(), firstSteps?.backup === false ? null : backupNotice];
+  const notices = [useWaitingBillsNotice(), ...useOfficeNotices(), firstSteps?.backup === false ? null : backupNotice];
   return (
     <>
       {firstSteps && <FirstSteps states={firstSteps} />}

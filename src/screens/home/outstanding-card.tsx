@@ -1,40 +1,60 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { HomeSummary } from '../../books/home/home-summary';
-import { sumOverdue } from '../../domain/aging';
-import { formatMoney } from '../../text/format-money';
+import { AGING_BUCKETS, type AgingTotals, sumOverdue } from '../../domain/aging';
 import { AgingBar } from '../../ui/aging-bar';
 import { Hero, HeroFigure } from '../../ui/hero';
 import { Column, LAYOUT, Row } from '../../ui/layout';
+import { Swatch } from '../../ui/swatch';
 import { Caption, Text } from '../../ui/text';
+import { SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
-import { useCurrency } from '../common/services';
+import { useTotalFormat } from './hidden-totals';
+
+function AgingLegend({ aging }: { aging: AgingTotals }): ReactNode {
+  const t = useTranslator();
+  const colors = useColors();
+  return (
+    <Row aria-hidden wraps style={styles.legend}>
+      {AGING_BUCKETS.filter((bucket) => aging[bucket] > 0).map((bucket) => (
+        <Row key={bucket} gap="xs">
+          <Swatch style={{ backgroundColor: colors.aging[bucket] }} />
+          <Text variant="barCaption" tone="muted">
+            {t(`agingBuckets.${bucket}`)}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
 
 export function OutstandingCard({ summary, onPress }: { summary: HomeSummary; onPress: () => void }): ReactNode {
   const t = useTranslator();
-  const currency = useCurrency();
+  const formatTotal = useTotalFormat(summary.areTotalsHidden);
   const overdue = sumOverdue(summary.aging);
   return (
     <Hero>
       <Touchable onPress={onPress}>
         <Column gap="xs">
-          <HeroFigure label={t('home.outstanding')} value={formatMoney(summary.outstanding, currency)} />
+          <HeroFigure label={t('home.outstanding')} value={formatTotal(summary.outstanding)} />
           <AgingBar aging={summary.aging} />
+          <AgingLegend aging={summary.aging} />
           {overdue > 0 ? (
             <Row wraps>
               <Text variant="strong" tone="danger" style={LAYOUT.grow}>
-                {t('balance.amountOverdue', { amount: formatMoney(overdue, currency) })}
+                {t('balance.amountOverdue', { amount: formatTotal(overdue) })}
               </Text>
               <Caption>{t('home.customerCount', { count: summary.overdueCustomerCount })}</Caption>
             </Row>
           ) : (
             <Caption>{t('home.nothingOverdue')}</Caption>
           )}
-          {summary.advances > 0 && (
-            <Caption>{t('home.advances', { amount: formatMoney(summary.advances, currency) })}</Caption>
-          )}
+          {summary.advances > 0 && <Caption>{t('home.advances', { amount: formatTotal(summary.advances) })}</Caption>}
         </Column>
       </Touchable>
     </Hero>
   );
 }
+
+const styles = StyleSheet.create({ legend: { columnGap: SPACING.md, rowGap: 0 } });

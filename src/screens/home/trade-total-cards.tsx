@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TradeTotals } from '../../books/home/home-summary';
-import { formatMoney } from '../../text/format-money';
 import { Card, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
-import { useCurrency } from '../common/services';
+import { useTotalFormat } from './hidden-totals';
 
 interface TradeTotalCardsProps {
   totals: TradeTotals;
+  isHidden?: boolean;
   labels: Record<'sale' | 'payment', string>;
   onPress: (kind: 'sale' | 'payment') => void;
 }
 
-export function TradeTotalCards({ totals, labels, onPress }: TradeTotalCardsProps): ReactNode {
+export function TradeTotalCards({ totals, isHidden = false, labels, onPress }: TradeTotalCardsProps): ReactNode {
   const t = useTranslator();
-  const currency = useCurrency();
+  const formatTotal = useTotalFormat(isHidden);
   const { sales, billCount, collections, paymentCount } = totals;
   const cards = [
     { kind: 'sale', tone: 'text', amount: sales, count: t('home.billCount', { count: billCount }) },
@@ -29,7 +29,7 @@ export function TradeTotalCards({ totals, labels, onPress }: TradeTotalCardsProp
           <Card gap="xs">
             <Caption>{labels[kind]}</Caption>
             <Text variant="figure" tone={tone}>
-              {formatMoney(amount, currency)}
+              {formatTotal(amount)}
             </Text>
             <Caption>{count}</Caption>
           </Card>

@@ -6,6 +6,7 @@ import { listDatesToClose } from '../../books/closing/close-queries';
 import { countOpenDisputes } from '../../books/disputes/dispute-queries';
 import { formatRelativeDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
+import { joinDetails } from '../../text/format-text';
 import type { ListRowProps } from '../../ui/list-row';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
@@ -22,12 +23,19 @@ export function useOfficeNotices(): ListRowProps[] {
   const disputeCount = useBooksQuery(countOpenDisputes) ?? 0;
   const datesToClose = useBooksQuery(listDatesToClose) ?? [];
 
-  const notices: ListRowProps[] = datesToClose.map((date) => ({
-    icon: Moon,
-    title: t('home.notices.unclosedDay', { date: formatRelativeDate(t, date, today) }),
-    subtitle: t('home.notices.unclosedDayHint'),
-    onPress: () => navigation.navigate('EndOfDay', { date }),
-  }));
+  const notices: ListRowProps[] = [];
+  const latestDate = datesToClose.at(-1);
+  if (latestDate !== undefined) {
+    const count = datesToClose.length;
+    const datesText = joinDetails(...datesToClose.map((date) => formatRelativeDate(t, date, today)));
+    notices.push({
+      icon: Moon,
+      title:
+        count === 1 ? t('home.notices.unclosedDay', { date: datesText }) : t('home.notices.unclosedDays', { count }),
+      subtitle: count === 1 ? t('home.notices.unclosedDayHint') : datesText,
+      onPress: () => navigation.navigate('EndOfDay', { date: latestDate }),
+    });
+  }
   if (cheques && cheques.paymentCount > 0) {
     notices.push({
       icon: Landmark,

@@ -53,21 +53,25 @@ export function getDayTotals(model: Model, date: string): DayTotals {
 }
 
 export function closeDay(model: Model, request: CloseRequest): void {
-  const { date, countedCash, openingCash = 0, bankedCash = 0, retainedCash = 0 } = request;
-  const totals = getDayTotals(model, date);
+  const { date, countedCash, openingCash = 0, bankedCash = 0, retainedCash = 0, earlierDays = [] } = request;
   addViolationIf(model, date > model.today, 'futureDate');
-  addViolationIf(model, listClosedDates(model).includes(date), 'dayAlreadyClosed');
   addViolationIf(model, retainedCash > countedCash, 'exceedsCount');
-  addViolationIf(model, JSON.stringify(totals) !== JSON.stringify(request.confirmedTotals), 'dayTotalsChanged');
 
-  const cashIn = openingCash + totals.cashField + totals.cashOffice;
-  const cashOut = totals.cashExpenses + totals.cashRefunds + bankedCash;
-  model.closes.push({ date, difference: countedCash - (cashIn - cashOut), reopenReason: null });
+  let expectedCash = openingCash - bankedCash;
+  for (const day of [...earlierDays, { date, totals: request.confirmedTotals }]) {
+    const totals = getDayTotals(model, day.date);
+    addViolationIf(model, listClosedDates(model).includes(day.date), 'dayAlreadyClosed');
+    addViolationIf(model, JSON.stringify(totals) !== JSON.stringify(day.totals), 'dayTotalsChanged');
+    expectedCash += totals.cashField + totals.cashOffice - totals.cashExpenses - totals.cashRefunds;
+    const difference = day.date === date ? countedCash - expectedCash : 0;
+    model.closes.push({ date: day.date, difference, reopenReason: null, countDate: date });
+  }
 }
 
 export function reopenDay(model: Model, { date, reason }: { date: string; reason: string }): void {
-  const close = model.closes.find((candidate) => candidate.date === date && candidate.reopenReason === null);
+  const activeCloses = model.closes.filter((close) => close.reopenReason === null);
+  const countDate = activeCloses.find((close) => close.date === date)?.countDate;
   checkReason(model, reason);
-  addViolationIf(model, !close, 'dayNotClosed');
-  if (close) close.reopenReason = reason;
+  addViolationIf(model, countDate === undefined, 'dayNotClosed');
+  for (const close of activeCloses) if (close.countDate === countDate) close.reopenReason = reason;
 }

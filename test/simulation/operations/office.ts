@@ -5,6 +5,7 @@ import {
   recordExpense,
   voidExpense,
 } from '../../../src/books/expenses/expense-commands';
+import type { DatedTotals } from '../../../src/domain/day-close';
 import { MAX_DATE } from '../model/account';
 import * as officeModel from '../model/office';
 import { listClosedDates } from '../model/rules';
@@ -14,6 +15,14 @@ import { createStep, type Operation, type OperationInput, selectDate, selectItem
 function buildExpense(model: Model, input: OperationInput): ExpenseInput {
   const paidBy = input.method === 'transfer' ? 'bank' : 'cash';
   return { date: selectDate(model, input), category: 'Ice', amount: input.amount, paidBy };
+}
+
+/** Up to two of the days before `date`. For valid input they are open. */
+function selectEarlierDays(model: Model, input: OperationInput, date: string): DatedTotals[] {
+  return selectItem([[], [], [-1], [-3, -1]], input.targetIndex)
+    .map((dayOffset) => shiftDate(date, dayOffset))
+    .filter((earlierDate) => input.isInvalid || !listClosedDates(model).includes(earlierDate))
+    .map((earlierDate) => ({ date: earlierDate, totals: officeModel.getDayTotals(model, earlierDate) }));
 }
 
 export const OFFICE_OPERATIONS: Record<string, Operation> = {
@@ -51,6 +60,7 @@ export const OFFICE_OPERATIONS: Record<string, Operation> = {
       const request = {
         date,
         confirmedTotals: input.isInvalid ? { ...totals, cashField: totals.cashField + 1 } : totals,
+        earlierDays: selectEarlierDays(model, input, date),
         countedCash: input.amount,
         [selectItem(['openingCash', 'bankedCash', 'retainedCash'], input.variantIndex)]: input.secondAmount,
       };

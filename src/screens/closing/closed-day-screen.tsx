@@ -1,0 +1,97 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { type ReactNode, useState } from 'react';
+import { getBackupOverview } from '../../backup/backup-status';
+import type { ClosedDay, CloseState } from '../../books/closing/close-queries';
+import { buildClosingSheet } from '../../reports/documents/closing-sheet';
+import { formatDateTime, formatWeekdayDate } from '../../text/format-date';
+import { formatMoney } from '../../text/format-money';
+import { joinDetails } from '../../text/format-text';
+import { Banner } from '../../ui/banner';
+import { Button, ButtonRow } from '../../ui/button';
+import { RowGroup } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { useTranslator } from '../../ui/use-translator';
+import { useBackupHeadline } from '../backup/use-backup-headline';
+import { FailureNotice } from '../common/failure-notice';
+import { useBusinessState, useToday } from '../common/services';
+import { useBooksQuery } from '../common/use-books-query';
+import { useShare } from '../common/use-share';
+import { useExport } from '../reports/use-export';
+import { useAppNavigation } from '../routes';
+import { DifferenceCard } from './cash-breakdown';
+import { DaySummaryHero } from './day-summary-hero';
+import { buildDayMessage } from './day-summary-wording';
+import { ReopenButton } from './reopen-button';
+import { CashCountSheet, ReopenedCounts } from './stored-close';
+import { useWaitingBillsNotice } from './use-waiting-bills-notice';
+
+function BackupRow(): ReactNode {
+  const navigation = useAppNavigation();
+  const headline = useBackupHeadline(useBooksQuery(getBackupOverview));
+  if (!headline) return null;
+  const { lines, ...rowProps } = headline;
+  return <ListRow {...rowProps} subtitle={lines.join('\n')} onPress={() => navigation.navigate('Backup')} />;
+}
+
+interface ClosedDayScreenProps extends Pick<CloseState, 'date' | 'reopenedCounts'> {
+  closedDay: ClosedDay;
+}
+
+export function ClosedDayScreen({ date, closedDay, reopenedCounts }: ClosedDayScreenProps): ReactNode {
+  const t = useTranslator();
+  const today = useToday();
+  const { business, currency } = useBusinessState();
+  const share = useShare();
+  const { exportPdf, exportBanner } = useExport();
+  const waitingBillsNotice = useWaitingBillsNotice();
+  const [isCountShown, setIsCountShown] = useState(false);
+  const { count } = closedDay;
+
+  function shareDay(): void {
+    share.run((sharing) => sharing.shareText(buildDayMessage(t, closedDay, business.name, currency)));
+  }
+
+  const footer = (
+    <>
+      {exportBanner}
+      <FailureNotice failure={share.failure} />
+      <ButtonRow>
+        <ReopenButton date={date} />
+        <Button label={t('daySummary.share')} onPress={shareDay} />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Screen
+      hasHero
+      title={t('closing.closedTitle', { date: formatWeekdayDate(t, date, today) })}
+      subtitle={t('closing.closedAt', { time: formatDateTime(t, count.closedAt, today) })}
+      footer={footer}
+    >
+      <DaySummaryHero closedDay={closedDay} />
+      <DifferenceCard difference={count.difference} />
+      <RowGroup>
+        {waitingBillsNotice && <ListRow {...waitingBillsNotice} />}
+        <BackupRow />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon={HandCoins}
+          title={t('closing.countDetails')}
+          subtitle={joinDetails(t('closing.counted', { amount: formatMoney(count.countedCash, currency) }), count.note)}
+          onPress={() => setIsCountShown(true)}
+        />
+        <ListRow icon={FileText} title={t('exporting.pdf')} onPress={() => exportPdf(buildClosingSheet, count.id)} />
+      </RowGroup>
+      {count.closes.length > 1 && (
+        <Banner tone="muted" message={t('closing.sharedCount', { count: count.closes.length })} />
+      )}
+      <ReopenedCounts counts={reopenedCounts} />
+      {isCountShown && (
+        <CashCountSheet title={t('closing.countDetails')} count={count} onClose={() => setIsCountShown(false)} />
+      )}
+    </Screen>
+  );
+}
