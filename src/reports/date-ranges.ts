@@ -1,4 +1,7 @@
-import { addDays, type DateRange, type IsoDate } from '../domain/date';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
+import { addDays, countDaysBetween, type DateRange, getLocalDate, type IsoDate } from '../domain/date';
 import type { CountryCode } from '../domain/phone-number';
 
 export type PresetName = 'today' | 'thisMonth' | 'lastMonth' | 'financialYear' | 'lastFinancialYear';
@@ -38,4 +41,41 @@ export function getPresetRanges(today: IsoDate, country: CountryCode): Record<Pr
     financialYear: { from: yearStart, to: today },
     lastFinancialYear: { from: getFinancialYearStart(lastYearEnd, country), to: lastYearEnd },
   };
+}
+
+/** A day that the earlier month lacks becomes its last day. */
+function subtractMonths(date: IsoDate, monthCount: number): IsoDate {
+  return getLocalDate(subMonths(parseISO(date), monthCount));
+}
+
+/** The last day of a month maps to the last day of the earlier month, so that a whole month stays whole. */
+function shiftBackByMonths({ from, to }: DateRange, monthCount: number): DateRange {
+  const nextDate = addDays(to, 1);
+  const isMonthEnd = nextDate === getMonthStart(nextDate);
+  return {
+    from: subtractMonths(from, monthCount),
+    to: isMonthEnd ? addDays(subtractMonths(nextDate, monthCount), -1) : subtractMonths(to, monthCount),
+  };
+}
+
+function getPrecedingDays({ from, to }: DateRange): DateRange {
+  return { from: addDays(from, -countDaysBetween(from, to) - 1), to: addDays(from, -1) };
+}
+
+/** Returns the same days of the period before. The dates alone do not tell a month from a year that has just begun. */
+export function getPreviousRange(name: PresetName | 'custom', range: DateRange): DateRange {
+  switch (name) {
+    case 'today':
+      return getPrecedingDays(range);
+    case 'thisMonth':
+    case 'lastMonth':
+      return shiftBackByMonths(range, 1);
+    case 'financialYear':
+    case 'lastFinancialYear':
+      return shiftBackByMonths(range, 12);
+    case 'custom':
+      return range.from === getMonthStart(range.from)
+        ? shiftBackByMonths(range, differenceInCalendarMonths(parseISO(range.to), parseISO(range.from)) + 1)
+        : getPrecedingDays(range);
+  }
 }

@@ -42,7 +42,14 @@ export interface Column {
   role: ColumnRole;
 }
 
+export interface ItemLink {
+  kind: 'item';
+  itemId: number;
+  name: string;
+}
+
 export type RowLink =
+  | ItemLink
   | { kind: 'customer'; customerId: number }
   | { kind: 'entry'; entryId: number }
   | { kind: 'expense'; expenseId: number }
@@ -62,6 +69,8 @@ export interface Table {
   period?: string;
   /** On paper it follows the signatures, which thus stay on the page of the figures that are signed for. */
   isAppendix?: boolean;
+  /** Its worksheet is input for other programs: the header is in row 1, with no letterhead and no digit grouping. */
+  isPlain?: boolean;
   columns: Column[];
   rows: Row[];
   totals: Cells[];

@@ -5,7 +5,7 @@ import type { Money } from '../domain/money';
 import { groupBy, sumBy } from '../lib/collections';
 import { getMonthStart } from './date-ranges';
 
-type ChartInterval = 'day' | 'month' | 'year';
+export type ChartInterval = 'day' | 'week' | 'month' | 'year';
 
 interface TradeSums {
   sales: Money;
@@ -14,23 +14,43 @@ interface TradeSums {
   bounced: Money;
 }
 
+export interface ChartPeriod extends TradeSums {
+  startDate: IsoDate;
+  /** The number of its days that are in the range. */
+  dayCount: number;
+}
+
 export interface TradeChart extends TradeSums {
   interval: ChartInterval;
   /** Every period of the range, including those without trade. */
-  periods: (TradeSums & { startDate: IsoDate })[];
+  periods: ChartPeriod[];
   maxAmount: Money;
 }
 
-const INTERVALS: Record<ChartInterval, { maxDayCount: number; getStart: (date: IsoDate) => IsoDate }> = {
-  day: { maxDayCount: 1, getStart: (date) => date },
-  month: { maxDayCount: 31, getStart: getMonthStart },
-  year: { maxDayCount: 366, getStart: (date) => `${date.slice(0, 4)}-01-01` },
-};
+const DAYS_PER_WEEK = 7;
 
-function chooseInterval({ from, to }: DateRange): ChartInterval {
-  const dayCount = countDaysBetween(from, to) + 1;
-  if (dayCount <= INTERVALS.month.maxDayCount) return 'day';
-  return dayCount <= 2 * INTERVALS.year.maxDayCount ? 'month' : 'year';
+/** The most periods whose bars and labels are legible on a screen 320 dp wide. */
+const MAX_PERIOD_COUNTS = { day: 10, week: 5, month: 13 };
+
+function chooseInterval(days: DailyMovements[]): ChartInterval {
+  if (days.length <= MAX_PERIOD_COUNTS.day) return 'day';
+  if (days.length <= MAX_PERIOD_COUNTS.week * DAYS_PER_WEEK) return 'week';
+  const monthCount = new Set(days.map((day) => getMonthStart(day.date))).size;
+  return monthCount <= MAX_PERIOD_COUNTS.month ? 'month' : 'year';
+}
+
+/** Weeks count from `rangeStart`, so that only the last one can be short. */
+function getPeriodStart(date: IsoDate, interval: ChartInterval, rangeStart: IsoDate): IsoDate {
+  switch (interval) {
+    case 'day':
+      return date;
+    case 'week':
+      return addDays(date, -(countDaysBetween(rangeStart, date) % DAYS_PER_WEEK));
+    case 'month':
+      return getMonthStart(date);
+    case 'year':
+      return `${date.slice(0, 4)}-01-01`;
+  }
 }
 
 function sumTrade(days: DailyMovements[]): TradeSums {
@@ -44,17 +64,13 @@ function sumTrade(days: DailyMovements[]): TradeSums {
 
 export async function buildTradeChart(context: ReadContext, range: DateRange): Promise<TradeChart> {
   const days = await listDailyMovements(context, range);
-  const interval = chooseInterval(range);
-  const { maxDayCount, getStart } = INTERVALS[interval];
-  const daysByStart = groupBy(days, (day) => getStart(day.date));
-  const periods = [];
-  for (
-    let startDate = getStart(range.from);
-    startDate <= range.to;
-    startDate = getStart(addDays(startDate, maxDayCount))
-  ) {
-    periods.push({ startDate, ...sumTrade(daysByStart.get(startDate) ?? []) });
-  }
+  const interval = chooseInterval(days);
+  const daysByStart = groupBy(days, (day) => getPeriodStart(day.date, interval, range.from));
+  const periods = [...daysByStart].map(([startDate, periodDays]) => ({
+    startDate,
+    dayCount: periodDays.length,
+    ...sumTrade(periodDays),
+  }));
   const maxAmount = Math.max(...periods.flatMap(({ sales, collections }) => [sales, collections]));
   return { ...sumTrade(days), interval, periods, maxAmount };
 }

@@ -1,26 +1,32 @@
 import fc from 'fast-check';
 import { getHomeSummary } from '../../src/books/home/home-summary';
+import { listCustomerNames } from '../../src/books/reporting/customer-names';
 import { sumOverdue } from '../../src/domain/aging';
 import { addDays } from '../../src/domain/date';
 import { ADJUSTMENT_KINDS } from '../../src/domain/entry';
 import { sumBy } from '../../src/lib/collections';
+import { buildItemBuyers } from '../../src/reports/builders/sales';
 import { REPORT_BUILDERS } from '../../src/reports/catalog';
 import { buildStatement } from '../../src/reports/documents/statement';
+import { buildVoucherTable } from '../../src/reports/documents/voucher-table';
 import { listFigures } from '../../src/reports/figures';
 import { buildTradeChart } from '../../src/reports/trade-chart';
+import { compareTrade } from '../../src/reports/trade-comparison';
 import { operationArbitrary } from '../simulation/arbitraries';
 import { getLatestDate } from '../simulation/assert-figures';
 import { createCustomer } from '../simulation/model/settings';
-import { copyModel, createModel, getRow, listEntries, sumAmounts } from '../simulation/model/state';
+import { copyModel, createModel, getRow, sumAmounts } from '../simulation/model/state';
 import { createTestBooks, TODAY } from '../support/test-books';
 import { t } from '../support/translator';
+import { addEveryEntryKind } from './report-books';
 
 const SEED = 1;
 const OPERATION_COUNT = 900;
 
-/** Applies the valid ones of a random series of operations to both the books and their model. */
+/** Applies the random operations that the model accepts, then adds every kind of entry, which a seed can miss. */
 async function createRandomBooks() {
-  const { books, clock, addCustomer } = await createTestBooks();
+  const testBooks = await createTestBooks();
+  const { books, driver, clock, addCustomer } = testBooks;
   let model = createModel(TODAY);
   await addCustomer();
   createCustomer(model, { name: '' });
@@ -35,20 +41,22 @@ async function createRandomBooks() {
     model = nextModel;
     clock.setTime(`${model.today}T04:30:00`);
   }
-  const today = getLatestDate(model);
+  const today = addDays(getLatestDate(model), 1);
   clock.setTime(`${today}T04:30:00`);
-  return { books, model, today };
+  await addEveryEntryKind(testBooks, today);
+  const entries = await driver.query('SELECT * FROM entry WHERE voidReason IS NULL');
+  return { books, entries, today };
 }
 
 function getFigure(report, label) {
   return listFigures(report).find((figure) => figure.label === label).cell.value;
 }
 
-let books, model, today;
-beforeAll(async () => ({ books, model, today } = await createRandomBooks()));
+let books, entries, today;
+beforeAll(async () => ({ books, entries, today } = await createRandomBooks()));
 
-test('the random books hold every kind of entry', () => {
-  const kinds = new Set(listEntries(model, () => true).map((entry) => entry.kind));
+test('the books hold every kind of entry', () => {
+  const kinds = new Set(entries.map((entry) => entry.kind));
   expect(kinds).toEqual(new Set(['sale', 'payment', 'bounce', 'reversal', ...ADJUSTMENT_KINDS]));
 });
 
@@ -71,9 +79,9 @@ describe.each([
   /** A reversal counts under the kind of its parent. */
   function sumKinds(...kinds) {
     const { from, to } = getRange();
-    const getKind = (entry) => (entry.kind === 'reversal' ? getRow(model.entries, entry.parentId) : entry).kind;
+    const getKind = (entry) => (entry.kind === 'reversal' ? getRow(entries, entry.parentId) : entry).kind;
     return sumAmounts(
-      listEntries(model, (entry) => entry.date >= from && entry.date <= to && kinds.includes(getKind(entry))),
+      entries.filter((entry) => entry.date >= from && entry.date <= to && kinds.includes(getKind(entry))),
     );
   }
 
@@ -119,9 +127,35 @@ describe.each([
     });
   });
 
+  test('the change in what is owed equals the balances report, less opening entries', async () => {
+    const report = await buildReport('balances');
+    const change = getFigure(report, t('reportLabels.netClosing')) - getFigure(report, t('reportLabels.opening'));
+    const { balanceChange } = await books.read(compareTrade, getRange(), getRange());
+    expect(balanceChange.current).toBe(change - sumKinds('opening'));
+  });
+
+  test("each item's buyers add up to its row", async () => {
+    const { rows } = (await buildReport('salesByItem')).tables[0];
+    const reports = await Promise.all(rows.map(({ link }) => books.read(buildItemBuyers, t, link.itemId, getRange())));
+    expect(reports.map((report) => report.headline.cell)).toEqual(rows.map(({ cells }) => cells.at(-1)));
+  });
+
+  test("each party's vouchers lead from its opening balance to its closing balance", async () => {
+    const { rows: vouchers } = await books.read(buildVoucherTable, t, getRange());
+    const sumVouchers = (name) =>
+      sumBy(vouchers, ({ cells: [, , , party, debit, credit] }) =>
+        party.value === name ? (debit?.value ?? 0) - (credit?.value ?? 0) : 0,
+      );
+    const { rows } = (await buildReport('balances')).tables[0];
+    expect(rows.map(({ cells: [name, opening] }) => opening.value + sumVouchers(name.value))).toEqual(
+      rows.map(({ cells }) => cells.at(-1).value),
+    );
+  });
+
   test('the statements add up to the balances and aging reports', async () => {
+    const customers = await books.read(listCustomerNames);
     const statements = await Promise.all(
-      model.customers.map(({ id }) => books.read(buildStatement, t, id, getRange())),
+      customers.map(({ customerId }) => books.read(buildStatement, t, customerId, getRange())),
     );
     const balances = await buildReport('balances');
     expect({

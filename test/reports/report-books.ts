@@ -1,8 +1,9 @@
-import { recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
+import { type AdjustmentRequest, recordAdjustment } from '../../src/books/adjustments/adjustment-commands';
 import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { recordReturn } from '../../src/books/adjustments/record-return';
 import { bounceCheque } from '../../src/books/bank/cheque-commands';
 import { voidEntry } from '../../src/books/corrections/void-entry';
+import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
 import { recordExpense } from '../../src/books/expenses/expense-commands';
 import type { SaleLineInput } from '../../src/domain/sale-total';
 import { type TestBooks, toPaise } from '../support/test-books';
@@ -64,6 +65,26 @@ export async function addFullBooks(testBooks: TestBooks) {
   await books.write(recordExpense, { date: '2026-03-10', category: 'Ice', amount: toPaise(800), paidBy: 'cash' });
   await books.write(recordExpense, { date: '2026-03-11', category: 'Rent', amount: toPaise(5000), paidBy: 'bank' });
   return workedMonth;
+}
+
+/** Adds a customer with every kind of entry, all dated `today`. */
+export async function addEveryEntryKind(testBooks: TestBooks, today: string) {
+  const { books, addCustomer, addSale, addPayment, addCheque } = testBooks;
+  const customerId = await addCustomer('Tara Sea Foods');
+  const addAdjustment = (kind: AdjustmentRequest['kind'], rupees: number) =>
+    books.write(recordAdjustment, { kind, customerId, date: today, amount: toPaise(rupees) });
+  await books.write(setOpeningBalance, { customerId, amount: toPaise(1000), date: today, owingSince: today });
+  const saleId = await addSale(customerId, today, 5000);
+  await books.write(recordReturn, { saleId, date: today, amount: toPaise(600) });
+  const disputeId = await books.write(raiseDispute, { entryId: saleId, reason: 'Short weight' });
+  await books.write(acceptDispute, { disputeId, amount: toPaise(-400) });
+  const chequeId = await addCheque(customerId, today, 4950, { waivedAmount: toPaise(50) });
+  await books.write(bounceCheque, { paymentId: chequeId, date: today });
+  await addAdjustment('charge', 200);
+  await addAdjustment('writeOff', 700);
+  await addPayment(customerId, today, 5500, { method: 'transfer', transferReference: 'UTR55' });
+  await addAdjustment('refund', 100);
+  return customerId;
 }
 
 /** Inserts April expenses in one statement, because the row limits need more than commands can add quickly. */

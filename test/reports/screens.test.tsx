@@ -42,6 +42,22 @@ describe.each([
   });
 });
 
+test.each([
+  [1000, 1120, 'Sales are up 12%'],
+  [1000, 750, 'Sales are down 25%'],
+  [1000, 998, 'Sales are about the same'],
+  [1000, 0, 'Nothing sold'],
+  [0, 750, 'You sold ₹750'],
+])('after sales of %d and then %d, the tab opens with "%s"', async (previousRupees, currentRupees, expected) => {
+  const { navigateTo } = await startApp(async ({ addCustomer, addSale }) => {
+    const customerId = await addCustomer();
+    if (previousRupees > 0) await addSale(customerId, MARCH.from, previousRupees);
+    if (currentRupees > 0) await addSale(customerId, APRIL.from, currentRupees);
+  });
+  await navigateTo('Tabs', { screen: 'Reports' });
+  expect(await screen.findByText(expected)).toBeVisible();
+});
+
 test('a report opens on the range chosen in the tab', async () => {
   const { navigateTo } = await startApp();
   await navigateTo('Tabs', { screen: 'Reports' });
@@ -64,6 +80,7 @@ test('a custom range that would end before it starts becomes one day', async () 
 
 test.each([
   ['sales', 'Customer', /Sea View Hotel/, 'Receive payment'],
+  ['sales', 'Fish', /^Anchovy/, 'Sea View Hotel'],
   ['sales', 'Bills', /Bill 4/, 'Anchovy'],
   ['sales', 'Day', /^5 Mar 2026/, 'Day book'],
   ['expenses', 'All expenses', /^Rent/, 'Edit expense'],

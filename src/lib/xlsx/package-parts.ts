@@ -104,12 +104,13 @@ export function buildPackageParts({ sheets, image }: Workbook): Part[] {
     { type: 'styles', target: PART_PATHS.styles },
     { type: 'sharedStrings', target: PART_PATHS.sharedStrings },
   ];
-  const drawingPaths = image ? sheets.map((_, index) => PART_PATHS.getDrawing(index)) : [];
+  const imageSheetIndexes = sheets.flatMap((sheet, index) => (sheet.omitsImage ? [] : index));
+  const drawingPaths = image ? imageSheetIndexes.map(PART_PATHS.getDrawing) : [];
   return [
     { path: '[Content_Types].xml', xml: renderContentTypes(workbookRelationships, drawingPaths) },
     buildRelationshipsPart('', [{ type: 'officeDocument', target: 'xl/workbook.xml' }]),
     { path: 'xl/workbook.xml', xml: renderSheetList(sheets) },
     buildRelationshipsPart('xl/workbook.xml', workbookRelationships),
-    ...(image ? sheets.flatMap((_, index) => buildDrawingParts(index, image)) : []),
+    ...(image ? imageSheetIndexes.flatMap((index) => buildDrawingParts(index, image)) : []),
   ];
 }

@@ -34,6 +34,7 @@ export interface Worksheet {
   /** In characters, for every column. */
   columnWidths: number[];
   frozenRowCount?: number;
+  omitsImage?: boolean;
   /** The length of `rows`. */
   rowCount: number;
   /** Iterated once. A generator keeps only one row in memory. */
@@ -49,6 +50,6 @@ export interface SheetImage {
 
 export interface Workbook {
   sheets: Worksheet[];
-  /** Drawn over the top left corner of every sheet. */
+  /** Drawn over the top left corner of every sheet without `omitsImage`. */
   image?: SheetImage;
 }

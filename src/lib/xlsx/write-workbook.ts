@@ -43,7 +43,7 @@ export async function writeWorkbook(workbook: Workbook, onProgress?: WriteProgre
   const tables = { strings: createValueTable(), styles: createStyleTable() };
   const fractionPerRow = ROWS_PROGRESS_SHARE / sumBy(sheets, (sheet) => sheet.rowCount);
   for (const [index, sheet] of sheets.entries()) {
-    const fragments = renderWorksheet(sheet, tables, image !== undefined);
+    const fragments = renderWorksheet(sheet, tables, image !== undefined && !sheet.omitsImage);
     await writeXmlFile(`xl/${PART_PATHS.getWorksheet(index)}`, fragments, fractionPerRow);
   }
 

@@ -51,7 +51,12 @@ export async function buildBillRegister(context: ReadContext, t: Translator, ran
         getValue: (bill) => omitIfVoid(bill, bill.subtotal),
       },
       { label: t('reportLabels.discount'), kind: 'money', getValue: (bill) => omitIfVoid(bill, bill.discount) },
-      { label: t('reportLabels.roundOff'), kind: 'money', getValue: (bill) => omitIfVoid(bill, bill.roundOff) },
+      {
+        label: t('reportLabels.roundOff'),
+        kind: 'money',
+        role: 'hidden',
+        getValue: (bill) => omitIfVoid(bill, bill.roundOff),
+      },
       {
         label: t('reportLabels.total'),
         kind: 'money',

@@ -1,7 +1,8 @@
 import type { ReadContext } from '../../books/context';
 import {
   getSalesBreakdown,
-  type ItemSales,
+  type LineTotals,
+  listItemSalesByBuyer,
   listSalesByCustomer,
   listSalesByDay,
   listSalesByItem,
@@ -14,9 +15,9 @@ import { sumBy } from '../../lib/collections';
 import { formatDateRange } from '../../text/format-date';
 import { formatLabel } from '../../text/presets';
 import type { Translator } from '../../text/translator';
-import { buildTable } from '../build-table';
+import { buildTable, type ColumnDefinition } from '../build-table';
 import { defineCustomerColumn, defineDateColumn, getCustomerLink, getLineQuantity } from '../common-columns';
-import { createCountFigure, createMoneyFigure } from '../figures';
+import { createCountFigure, createMoneyFigure, omitZeroFigures } from '../figures';
 import type { Figure, Report, Table } from '../report';
 
 export function createSalesReport(t: Translator, range: DateRange, totals: SalesTotal[], table: Table): Report {
@@ -61,11 +62,19 @@ export async function buildSalesByCustomer(context: ReadContext, t: Translator, 
 }
 
 /** Weighted by quantity, and rounded half up to a minor unit. Lump sums stay out of it. */
-function calculateAverageRate({ quantityThousandths, measuredAmount }: ItemSales): Money | null {
+function calculateAverageRate({ quantityThousandths, measuredAmount }: LineTotals): Money | null {
   return quantityThousandths === null ? null : Math.round((measuredAmount * 1000) / quantityThousandths);
 }
 
-function listQuantityFigures(t: Translator, items: ItemSales[]): Figure[] {
+function defineLineTotalColumns(t: Translator): ColumnDefinition<LineTotals>[] {
+  return [
+    { label: t('reportLabels.quantity'), kind: 'quantity', role: 'caption', getValue: getLineQuantity },
+    { label: t('reportLabels.averageRate'), kind: 'money', total: null, getValue: calculateAverageRate },
+    { label: t('reportLabels.amount'), kind: 'money', role: 'value', getValue: (totals) => totals.amount },
+  ];
+}
+
+function listQuantityFigures(t: Translator, items: LineTotals[]): Figure[] {
   return UNITS.flatMap((unit): Figure[] => {
     const thousandths = sumBy(items, (item) => (item.unit === unit ? (item.quantityThousandths ?? 0) : 0));
     if (thousandths === 0) return [];
@@ -82,10 +91,9 @@ export async function buildSalesByItem(context: ReadContext, t: Translator, rang
     title: t('reportTitles.salesByItem'),
     columns: [
       { label: t('reportLabels.item'), kind: 'text', role: 'title', getValue: ({ item }) => formatLabel(t, item) },
-      { label: t('reportLabels.quantity'), kind: 'quantity', role: 'caption', getValue: getLineQuantity },
-      { label: t('reportLabels.averageRate'), kind: 'money', total: null, getValue: calculateAverageRate },
-      { label: t('reportLabels.amount'), kind: 'money', role: 'value', getValue: (item) => item.amount },
+      ...defineLineTotalColumns(t),
     ],
+    getLink: ({ itemId, item }) => ({ kind: 'item', itemId, name: formatLabel(t, item) }),
   });
   return {
     title: table.title,
@@ -97,6 +105,33 @@ export async function buildSalesByItem(context: ReadContext, t: Translator, rang
       createMoneyFigure(t('reportLabels.discount'), -discount),
       createMoneyFigure(t('reportLabels.roundOff'), roundOff),
       ...listQuantityFigures(t, items),
+    ],
+    tables: [table],
+  };
+}
+
+/** One row of `buildSalesByItem`, split by customer. All cash sales share a row. */
+export async function buildItemBuyers(
+  context: ReadContext,
+  t: Translator,
+  itemId: number,
+  range: DateRange,
+): Promise<Report> {
+  const buyers = await listItemSalesByBuyer(context, itemId, range);
+  const amount = sumBy(buyers, (buyer) => buyer.amount);
+  const lumpSumAmount = sumBy(buyers, (buyer) => (buyer.unit === null ? 0 : buyer.amount - buyer.measuredAmount));
+  const table = buildTable(t, buyers, {
+    title: t('reportTitles.itemBuyers'),
+    columns: [defineCustomerColumn(t), ...defineLineTotalColumns(t)],
+    getLink: getCustomerLink,
+  });
+  return {
+    title: table.title,
+    period: formatDateRange(t, range),
+    headline: createMoneyFigure(t('reportLabels.sales'), amount),
+    figures: [
+      ...listQuantityFigures(t, buyers),
+      ...omitZeroFigures([createMoneyFigure(t('reportLabels.lumpSums'), lumpSumAmount)]),
     ],
     tables: [table],
   };

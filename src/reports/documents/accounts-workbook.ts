@@ -12,6 +12,7 @@ import { listFigures } from '../figures';
 import type { Column, Report, Row, Table } from '../report';
 import { requireListableRange } from '../row-limits';
 import { defineCashFlowLines } from './closing-sheet';
+import { buildVoucherTable } from './voucher-table';
 
 function defineSummaryColumns(t: Translator): Column[] {
   return [
@@ -46,7 +47,7 @@ function buildCloseTable(t: Translator, closes: DayClose[]): Table {
   });
 }
 
-/** Everything for an accountant: a summary, the table of every report, and the day closes. */
+/** Everything for an accountant: a summary, the table of every report, the day closes and the vouchers. */
 export async function buildAccountsWorkbook(context: ReadContext, t: Translator, range: DateRange): Promise<Report> {
   await requireListableRange(context, range);
   const summary: Table = { title: t('reportTitles.summary'), columns: defineSummaryColumns(t), rows: [], totals: [] };
@@ -58,5 +59,6 @@ export async function buildAccountsWorkbook(context: ReadContext, t: Translator,
     tables.push(...reports.flatMap((report) => report.tables.map((table) => ({ ...table, period: report.period }))));
   }
   tables.push(buildCloseTable(t, await listActiveCloses(context, range)));
+  tables.push(await buildVoucherTable(context, t, range));
   return { title: t('reportTitles.accounts'), period: formatDateRange(t, range), figures: [], tables };
 }

@@ -1,7 +1,10 @@
 import type { Currency } from '../../domain/currency';
+import type { IsoDate } from '../../domain/date';
+import { memoize } from '../../lib/memoize';
+import { formatDate } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { formatCell } from '../format-cell';
-import { type Cells, isNumericKind, type Row, type Table } from '../report';
+import { type Cell, type Cells, isNumericKind, type Row, type Table } from '../report';
 import { type Markup, markup } from './markup';
 
 /** In lines. A page holds at least this many, even of a round sheet's tall ones. */
@@ -23,11 +26,14 @@ function renderText(text: string): (string | Markup[])[] {
 
 export function renderTable(t: Translator, { columns, rows, totals }: Table, currency: Currency): Markup {
   const classNames = columns.map(({ kind }) => (isNumericKind(kind) ? `numeric ${kind}` : kind));
+  const formatCachedDate = memoize((date: IsoDate) => formatDate(t, date));
+  const formatTableCell = (cell: Cell): string =>
+    cell.kind === 'date' ? formatCachedDate(cell.value) : formatCell(t, cell, currency, 'documentTable');
 
   function renderCells(cells: Cells): Markup[] {
     return classNames.map((className, index) => {
       const cell = cells[index];
-      const text = cell ? renderText(formatCell(t, cell, currency, 'documentTable')) : null;
+      const text = cell ? renderText(formatTableCell(cell)) : null;
       return markup`<td class="${cell?.value === 0 ? `${className} zero` : className}">${text}</td>`;
     });
   }

@@ -1,5 +1,6 @@
 import { base64 } from '@scure/base';
 import type { Logo } from '../../domain/business';
+import type { Currency } from '../../domain/currency';
 import type { RowStyle, SheetCell, SheetImage, SheetRow, Worksheet } from '../../lib/xlsx/workbook';
 import { type WriteProgressListener, writeWorkbook } from '../../lib/xlsx/write-workbook';
 import { joinDetails } from '../../text/format-text';
@@ -8,7 +9,7 @@ import { listFigures } from '../figures';
 import type { Letterhead } from '../letterhead';
 import { type Cells, countTableRows, type Figure, isNumericKind, type Report, type Table } from '../report';
 import { calculateColumnWidths } from './column-widths';
-import { convertCell } from './sheet-cells';
+import { convertCell, convertPlainCell } from './sheet-cells';
 
 const PRIMARY_COLOR = '0A5866';
 const STYLES = {
@@ -27,6 +28,13 @@ const PIXELS_PER_INDENT = 9;
 function buildLogoImage({ pngBase64, width, height }: Logo): SheetImage {
   const scale = Math.min(LOGO_BOX.width / width, LOGO_BOX.height / height);
   return { pngBytes: base64.decode(pngBase64), width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+}
+
+function buildHeaderRow({ columns }: Table): SheetRow {
+  return {
+    cells: columns.map(({ label, kind }) => ({ value: label, align: isNumericKind(kind) ? 'right' : 'left' })),
+    style: STYLES.header,
+  };
 }
 
 function buildHeadingRows(
@@ -49,16 +57,32 @@ function buildHeadingRows(
     { cells: [{ value: joinDetails(...detailLines), align: 'left' }], style: { ...STYLES.businessDetails, indent } },
     { cells: [{ value: joinDetails(table.title, subject?.name) }], style: STYLES.title },
     { cells: [{ value: subtitle }] },
-    {
-      cells: table.columns.map(({ label, kind }) => ({ value: label, align: isNumericKind(kind) ? 'right' : 'left' })),
-      style: STYLES.header,
-    },
+    buildHeaderRow(table),
   ];
 }
 
 /** The label overflows into every column but the last, which holds the value. */
 function buildFigureCells({ label, cell }: Figure, columnCount: number): Cells {
   return [{ kind: 'text', value: label }, ...Array<null>(columnCount - 2).fill(null), cell];
+}
+
+function* generatePlainRows(t: Translator, table: Table, currency: Currency): Generator<SheetRow> {
+  yield buildHeaderRow(table);
+  // An empty cell compresses better than a missing one, after which the next cell needs a reference.
+  for (const { cells } of table.rows) {
+    yield { cells: cells.map((cell) => (cell ? convertPlainCell(t, cell, currency) : {})) };
+  }
+}
+
+function buildPlainSheet(t: Translator, table: Table, currency: Currency): Worksheet {
+  return {
+    name: table.title,
+    columnWidths: calculateColumnWidths(t, table, []),
+    frozenRowCount: 1,
+    omitsImage: true,
+    rowCount: 1 + table.rows.length,
+    rows: generatePlainRows(t, table, currency),
+  };
 }
 
 /** Writes one worksheet for each table. The figures follow the first table, to keep them out of its frozen rows. */
@@ -85,6 +109,7 @@ export function renderWorkbook(
   }
 
   function buildSheet(table: Table, figures: Figure[]): Worksheet {
+    if (table.isPlain) return buildPlainSheet(t, table, letterhead.currency);
     const headingRows = buildHeadingRows(t, report, table, letterhead, logo);
     const figureRows = figures.map((figure) => buildFigureCells(figure, table.columns.length));
     return {

@@ -9,12 +9,16 @@ const CRORE = 10_000_000;
 /** A spreadsheet stores a date as the number of days since 30 Dec 1899. */
 const UNIX_EPOCH_SERIAL = 25_569;
 
+function getDecimalFormat(decimals: number): string {
+  return decimals === 0 ? '0' : `0.${'0'.repeat(decimals)}`;
+}
+
 /**
  * Spreadsheets have no portable lakh grouping, so its commas are literals chosen by magnitude. The usual alternative,
  * one format with conditions, makes LibreOffice drop the minus sign.
  */
 function getMoneyFormat(majorUnits: number, { code, decimals }: Currency): string {
-  const units = decimals === 0 ? '0' : `0.${'0'.repeat(decimals)}`;
+  const units = getDecimalFormat(decimals);
   const magnitude = Math.abs(majorUnits);
   if (code !== 'INR' || magnitude < LAKH) return `#,##${units}`;
   return magnitude < CRORE ? `##\\,##\\,##${units}` : `##\\,##\\,##\\,##${units}`;
@@ -42,4 +46,12 @@ export function convertCell(t: Translator, cell: Cell, currency: Currency): Shee
       return { value, format: `${format};${advanceFormat}` };
     }
   }
+}
+
+/** `convertCell` with formats that other programs can still parse after the sheet is saved as CSV. */
+export function convertPlainCell(t: Translator, cell: Cell, currency: Currency): SheetCell {
+  const sheetCell = convertCell(t, cell, currency);
+  if (cell.kind === 'date') return { ...sheetCell, format: 'yyyy-mm-dd' };
+  if (cell.kind === 'money') return { ...sheetCell, format: getDecimalFormat(currency.decimals) };
+  return sheetCell;
 }

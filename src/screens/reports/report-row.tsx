@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Column, Row as TableRow, RowLink } from '../../reports/report';
+import type { Column, ItemLink, Row as TableRow, RowLink } from '../../reports/report';
 import { joinDetails } from '../../text/format-text';
 import { LAYOUT, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -12,7 +12,13 @@ import { useCurrency } from '../common/services';
 import { useAppNavigation } from '../routes';
 import { arrangeRow } from './arrange-row';
 
-export function ReportRow({ columns, row }: { columns: Column[]; row: TableRow }): ReactNode {
+interface ReportRowProps {
+  columns: Column[];
+  row: TableRow;
+  onOpenItem?: (item: ItemLink) => void;
+}
+
+export function ReportRow({ columns, row, onOpenItem }: ReportRowProps): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
@@ -22,6 +28,8 @@ export function ReportRow({ columns, row }: { columns: Column[]; row: TableRow }
 
   function openLink(target: RowLink): void {
     switch (target.kind) {
+      case 'item':
+        return onOpenItem?.(target);
       case 'customer':
         return navigation.navigate('Ledger', { customerId: target.customerId });
       case 'entry':

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { ReadContext } from '../../books/context';
 import type { DateRange } from '../../domain/date';
 import { REPORT_BUILDERS, REPORT_GROUPS, type ReportName } from '../../reports/catalog';
-import type { Report } from '../../reports/report';
+import type { ItemLink, Report } from '../../reports/report';
 import { catchRowLimit, describeRowLimit, RowLimitError } from '../../reports/row-limits';
 import { formatDateRange } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
@@ -13,6 +13,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { useBooksQuery } from '../common/use-books-query';
 import type { RouteProps } from '../routes';
 import { ExportButtons } from './export-buttons';
+import { ItemBuyersSheet } from './item-buyers-sheet';
 import { ReportView } from './report-view';
 
 async function loadReport(
@@ -29,6 +30,7 @@ export function ReportScreen({ route }: RouteProps<'Report'>): ReactNode {
   const { groupName, range } = route.params;
   const reportNames = REPORT_GROUPS[groupName];
   const [reportName, setReportName] = useState<ReportName>(reportNames[0]);
+  const [selectedItem, setSelectedItem] = useState<ItemLink | null>(null);
   const loaded = useBooksQuery(loadReport, t, reportName, range);
   // The query returns the previous report while the selected one loads.
   const result = loaded?.name === reportName ? loaded.result : undefined;
@@ -57,8 +59,9 @@ export function ReportScreen({ route }: RouteProps<'Report'>): ReactNode {
           <Banner tone="warning" message={describeRowLimit(t, result)} />
         </Toolbar>
       ) : (
-        <ReportView report={report} />
+        <ReportView report={report} onOpenItem={setSelectedItem} />
       )}
+      {selectedItem && <ItemBuyersSheet item={selectedItem} range={range} onClose={() => setSelectedItem(null)} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { type ReactNode, useMemo } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { Column, Report, Row } from '../../reports/report';
+import type { Column, ItemLink, Report, Row } from '../../reports/report';
 import { EmptyState } from '../../ui/empty-state';
 import { type ListSection, SectionList } from '../../ui/list';
 import { useColors } from '../../ui/theme';
@@ -16,8 +16,14 @@ function listSections({ tables }: Report): ListSection<{ key: string; columns: C
   }));
 }
 
-/** Any report as a virtualized list. `report` is undefined while it loads. */
-export function ReportView({ report }: { report: Report | undefined }): ReactNode {
+interface ReportViewProps {
+  /** Undefined while it loads. */
+  report: Report | undefined;
+  onOpenItem?: (item: ItemLink) => void;
+}
+
+/** Any report as a virtualized list. */
+export function ReportView({ report, onOpenItem }: ReportViewProps): ReactNode {
   const t = useTranslator();
   const colors = useColors();
   const sections = useMemo(() => (report ? listSections(report) : []), [report]);
@@ -26,7 +32,7 @@ export function ReportView({ report }: { report: Report | undefined }): ReactNod
     <SectionList
       sections={sections}
       getKey={(item) => item.key}
-      renderItem={({ columns, row }) => <ReportRow columns={columns} row={row} />}
+      renderItem={({ columns, row }) => <ReportRow columns={columns} row={row} onOpenItem={onOpenItem} />}
       header={<SummaryCard report={report} />}
       empty={<EmptyState icon={CalendarSearch} title={t('document.noRows')} message={t('reports.emptyHint')} />}
     />

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { TradeChart } from '../../reports/trade-chart';
+import { addDays } from '../../domain/date';
+import type { ChartInterval, ChartPeriod, TradeChart } from '../../reports/trade-chart';
 import { formatDatePart } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
+import type { Translator } from '../../text/translator';
 import { Card, LAYOUT, Row } from '../../ui/layout';
 import { Swatch } from '../../ui/swatch';
 import { Caption, Text } from '../../ui/text';
@@ -12,13 +14,19 @@ import { useCurrency } from '../common/services';
 
 const SERIES = ['sales', 'collections'] as const;
 const PLOT_HEIGHT = 96;
-const MAX_LABEL_COUNT = 8;
-const MAX_AXIS_FONT_SCALE = 1.2;
+const MAX_LABEL_COUNTS: Record<ChartInterval, number> = { day: 10, week: 5, month: 6, year: 6 };
 
 function useSeriesStyles(): Record<(typeof SERIES)[number], ViewStyle> {
-  const { primary, success } = useColors();
-  // The two colours are equally dark, so the opacity is what separates them for a colour-blind reader.
-  return { sales: { backgroundColor: primary }, collections: { backgroundColor: success, opacity: 0.6 } };
+  const { primary, aging } = useColors();
+  // Blue and orange stay distinct in the common forms of colour blindness.
+  return { sales: { backgroundColor: primary }, collections: { backgroundColor: aging.upTo30 } };
+}
+
+function formatPeriod(t: Translator, { startDate, dayCount }: ChartPeriod, interval: ChartInterval): string {
+  if (interval !== 'week') return formatDatePart(t, startDate, interval);
+  const firstDay = formatDatePart(t, startDate, 'day');
+  const lastDay = formatDatePart(t, addDays(startDate, dayCount - 1), 'day');
+  return dayCount === 1 ? firstDay : t('reports.dayRange', { firstDay, lastDay });
 }
 
 function Bars({ chart }: { chart: TradeChart }): ReactNode {
@@ -37,17 +45,18 @@ function Bars({ chart }: { chart: TradeChart }): ReactNode {
   );
 }
 
+/** Labels are counted from the end, so that the latest period always has one. */
 function AxisLabels({ chart: { periods, interval } }: { chart: TradeChart }): ReactNode {
   const t = useTranslator();
-  const labelStep = Math.ceil(periods.length / MAX_LABEL_COUNT);
+  const labelStep = Math.ceil(periods.length / MAX_LABEL_COUNTS[interval]);
   return (
     <View style={styles.axis}>
-      {periods.map(({ startDate }, index) => (
-        <View key={startDate} style={styles.tick}>
-          {index % labelStep === 0 && (
-            <Caption align="center" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE} style={styles.tickLabel}>
-              {formatDatePart(t, startDate, interval)}
-            </Caption>
+      {periods.map((period, index) => (
+        <View key={period.startDate} style={styles.tick}>
+          {(periods.length - 1 - index) % labelStep === 0 && (
+            <Text variant="barCaption" tone="muted" align="center" style={styles.tickLabel}>
+              {formatPeriod(t, period, interval)}
+            </Text>
           )}
         </View>
       ))}
@@ -68,16 +77,16 @@ export function TradeChartCard({ chart }: { chart: TradeChart }): ReactNode {
               <Swatch style={seriesStyles[series]} />
               <Caption>{t(`reports.${series}`)}</Caption>
             </Row>
-            <Text variant="figure">{formatMoney(chart[series], currency)}</Text>
+            <Text variant="strong">{formatMoney(chart[series], currency)}</Text>
           </View>
         ))}
       </Row>
       {chart.bounced > 0 && <Caption>{t('reports.bounced', { amount: formatMoney(chart.bounced, currency) })}</Caption>}
       {chart.maxAmount > 0 && (
         <View accessible role="img" aria-label={t('reports.chart')}>
-          <Caption align="right" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
+          <Text variant="barCaption" tone="muted" align="right">
             {formatMoney(chart.maxAmount, currency)}
-          </Caption>
+          </Text>
           <Bars chart={chart} />
           <AxisLabels chart={chart} />
         </View>
@@ -88,8 +97,8 @@ export function TradeChartCard({ chart }: { chart: TradeChart }): ReactNode {
 
 const styles = StyleSheet.create({
   plot: { flexDirection: 'row', borderTopWidth: 1, borderBottomWidth: 1 },
-  period: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
-  bar: { width: '38%', maxWidth: 48, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
+  period: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 1 },
+  bar: { width: '35%', maxWidth: 48, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
   axis: { flexDirection: 'row', marginTop: SPACING.xs },
   tick: { flex: 1, alignItems: 'center' },
   // Wider than its tick: it extends over the unlabelled ticks on both sides.

@@ -9,12 +9,13 @@ import { CustomRangeSheet } from './custom-range-sheet';
 export function useRangePicker<Name extends Exclude<RangeName, 'custom'>>(
   presets: Record<Name, DateRange>,
   initialName: NoInfer<Name>,
-): { range: DateRange; rangePicker: ReactNode } {
+): { range: DateRange; rangeName: Name | 'custom'; rangePicker: ReactNode } {
   const t = useTranslator();
   const [presetName, setPresetName] = useState(initialName);
   const [customRange, setCustomRange] = useState<DateRange | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const range = customRange ?? presets[presetName];
+  const rangeName = customRange ? 'custom' : presetName;
 
   function selectRange(name: Name | 'custom'): void {
     if (name === 'custom') {
@@ -36,7 +37,7 @@ export function useRangePicker<Name extends Exclude<RangeName, 'custom'>>(
         scrolls
         label={t('reports.dates')}
         options={[...(Object.keys(presets) as Name[]), 'custom']}
-        value={customRange ? 'custom' : presetName}
+        value={rangeName}
         getLabel={(name: RangeName) => t(`reports.ranges.${name}`)}
         onChange={selectRange}
       />
@@ -45,5 +46,5 @@ export function useRangePicker<Name extends Exclude<RangeName, 'custom'>>(
       )}
     </>
   );
-  return { range, rangePicker };
+  return { range, rangeName, rangePicker };
 }
