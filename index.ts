@@ -1,10 +1,11 @@
 import { registerRootComponent } from 'expo';
+import { getLocales } from 'expo-localization';
 import { createElement } from 'react';
 import { createPhonePorts } from './src/phone/phone-ports';
 import { App } from './src/shell/app';
-import { createEnglishTranslator } from './src/text/translator';
 
 const ports = createPhonePorts();
-const translator = createEnglishTranslator();
 
-registerRootComponent(() => createElement(App, { ports, translator }));
+const phoneLanguageTags = getLocales().map((locale) => locale.languageTag);
+
+registerRootComponent(() => createElement(App, { ports, phoneLanguageTags }));

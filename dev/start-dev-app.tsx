@@ -1,11 +1,11 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { createRoot, type Root } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
+import { memoize } from '../src/lib/memoize';
 import { openOpSqlite } from '../src/phone/op-sqlite';
 import type { Ports } from '../src/ports/ports';
 import type { Routes } from '../src/screens/routes';
 import { App } from '../src/shell/app';
-import { createEnglishTranslator } from '../src/text/translator';
 import { createDevBackup } from './backup/dev-backup';
 import { waitForDatabaseFiles } from './database-files';
 import { devContacts } from './dev-contacts';
@@ -41,7 +41,7 @@ export async function startDevApp(): Promise<void> {
     );
   }
 
-  const sharing = createDevSharing();
+  const sharing = createDevSharing(device.lifecycle);
   const backup = await createDevBackup(device);
   const security = await createDevSecurity(device);
   const ports: Ports = {
@@ -61,8 +61,15 @@ export async function startDevApp(): Promise<void> {
   const navigationRef = createNavigationContainerRef<Routes>();
 
   function renderApp(usesPseudoLanguage: boolean): void {
-    const translator = usesPseudoLanguage ? createPseudoTranslator() : createEnglishTranslator();
-    appRoot.render(<App ports={ports} translator={translator} navigationRef={navigationRef} />);
+    const getTranslator = usesPseudoLanguage ? memoize(createPseudoTranslator) : undefined;
+    appRoot.render(
+      <App
+        ports={ports}
+        getTranslator={getTranslator}
+        phoneLanguageTags={navigator.languages}
+        navigationRef={navigationRef}
+      />,
+    );
   }
 
   renderApp(false);

@@ -1,8 +1,9 @@
+import './share-dialog.css';
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import type { ShareResult, Sharing } from '../../src/ports/files';
+import type { FakeLifecycle } from '../../test/fakes/device';
 import { FilePreview, PdfPreview } from './file-previews';
-import './share-dialog.css';
 
 /** Stands in for the share sheet. Like the real one, it resolves when it is closed. */
 function showShareDialog(title: string, content: ReactNode): Promise<void> {
@@ -27,13 +28,20 @@ function showShareDialog(title: string, content: ReactNode): Promise<void> {
   });
 }
 
-export function createDevSharing(): { port: Sharing; controls: ReactNode } {
+export function createDevSharing(lifecycle: FakeLifecycle): { port: Sharing; controls: ReactNode } {
   let result: ShareResult = 'offered';
   let hasWhatsApp = true;
 
   async function offerContent(title: string, content: ReactNode): Promise<ShareResult> {
     if (result === 'offered') await showShareDialog(title, content);
     return result;
+  }
+
+  /** As on a phone, this app is in the background while the other one is open. */
+  async function openOtherApp(title: string, text: string | null): Promise<ShareResult> {
+    if (result !== 'offered') return result;
+    lifecycle.emitState('background');
+    return offerContent(title, <pre>{text}</pre>).finally(() => lifecycle.emitState('active'));
   }
 
   const port: Sharing = {
@@ -52,7 +60,8 @@ export function createDevSharing(): { port: Sharing; controls: ReactNode } {
     sharePdf: ({ fileName, html }) => offerContent(fileName, <PdfPreview html={html} />),
     shareText: (text) => offerContent('Share text', <pre>{text}</pre>),
     // The URL is displayed, never opened: the sample books' phone numbers are invented.
-    openUrl: (url) => offerContent(url.replace(/\?.*/, ''), <pre>{new URL(url).searchParams.get('text')}</pre>),
+    openUrl: (url) => openOtherApp(url.replace(/\?.*/, ''), new URL(url).searchParams.get('text')),
+    composeSms: (e164Phone, text) => openOtherApp(`SMS to ${e164Phone}`, text),
     hasWhatsApp: async () => hasWhatsApp,
   };
 

@@ -52,7 +52,7 @@ export interface RowChange<Row> {
 /** Updates one row and audits the change. Entries have their own `updateEntry`. */
 export async function updateRow<Row extends { id: number }>(
   tx: Transaction,
-  table: 'customer' | 'dispute' | 'expense' | 'dayClose',
+  table: 'customer' | 'dispute' | 'expense' | 'dayClose' | 'crateMove' | 'collectionRound',
   { action, before, changes, reason }: RowChange<Row>,
 ): Promise<Row> {
   const after = { ...before, ...changes };

@@ -1,11 +1,15 @@
 import type { Generated, Selectable } from 'kysely';
 import type { Business, Logo } from '../domain/business';
+import type { CrateCounts } from '../domain/crates';
 import type { IsoDate, Timestamp } from '../domain/date';
 import type { DayTotals } from '../domain/day-close';
 import type { DisputeStatus, EntryColumns } from '../domain/entry';
+import type { Language } from '../domain/languages';
+import type { Channel } from '../domain/messages';
 import type { Money } from '../domain/money';
 import type { Thousandths, Unit } from '../domain/quantity';
 import type { ImportTables } from './import-tables';
+import type { MarketTables } from './market-tables';
 
 interface CustomerTable {
   id: Generated<number>;
@@ -35,6 +39,12 @@ interface CustomerTable {
   balance: Generated<Money>;
   /** The earliest due date among open debits. Maintained by `settleAccount`. */
   oldestDueDate: IsoDate | null;
+  /** Returnable crates held, which corrections can make negative. Maintained by `recountCrates`. */
+  crateCount: Generated<number>;
+  /** Null follows the business. */
+  language: Language | null;
+  /** Null stands for WhatsApp. */
+  channel: Channel | null;
 }
 
 /** A customer who was merged into `customerId`. `id` is the id that they had, which audit entries still hold. */
@@ -66,7 +76,7 @@ interface SaleLineTable {
 }
 
 /** It waits until it has a `saleId` or a `dropReason`. */
-interface WaitingBillTable {
+interface WaitingBillTable extends CrateCounts {
   id: Generated<number>;
   customerId: number;
   date: IsoDate;
@@ -111,6 +121,7 @@ interface ExpenseTable {
   category: string;
   amount: Money;
   paidBy: 'cash' | 'bank';
+  roundId: number | null;
   note: string | null;
   voidReason: string | null;
   importId: number | null;
@@ -145,6 +156,9 @@ export type AuditEntity =
   | 'adjustment'
   | 'dispute'
   | 'expense'
+  | 'crateMove'
+  | 'collectionRound'
+  | 'message'
   | 'dayClose'
   | 'import'
   | 'backup'
@@ -167,6 +181,7 @@ export type AuditAction =
   | 'reconcile'
   | 'unreconcile'
   | 'resolve'
+  | 'settle'
   | 'close'
   | 'reopen'
   | 'import'
@@ -186,9 +201,9 @@ interface AuditTable {
 
 export type SequenceName = 'bill' | 'receipt';
 
-export interface Tables extends ImportTables {
+export interface Tables extends ImportTables, MarketTables {
   /** `units` is a JSON array. */
-  business: Omit<Business, 'units'> & { id: number; units: string };
+  business: Omit<Business, 'units' | 'tracksCrates'> & { id: number; units: string; tracksCrates: number };
   logo: Logo & { id: number };
   licence: { id: number; fileBase64: string };
   sequence: { name: SequenceName; nextNumber: number };

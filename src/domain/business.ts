@@ -1,3 +1,4 @@
+import type { Language } from './languages';
 import type { CountryCode } from './phone-number';
 import type { Unit } from './quantity';
 import { parseOptionalText } from './strings';
@@ -28,6 +29,11 @@ export interface Business {
   units: Unit[];
   rounding: Rounding;
   theme: ThemePreference;
+  tracksCrates: boolean;
+  /** For customers without a language of their own. Null follows the owner's. */
+  customerLanguage: Language | null;
+  /** The owner's own last line of a reminder. */
+  reminderLine: string | null;
 }
 
 export interface Logo {

@@ -1,3 +1,4 @@
+import type { CrateCounts } from './crates';
 import type { IsoDate, Timestamp } from './date';
 import type { Money } from './money';
 import type { Thousandths } from './quantity';
@@ -26,7 +27,7 @@ type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 export type EntryKind = 'sale' | 'payment' | 'bounce' | 'reversal' | AdjustmentKind;
 
 /** One dated row of a customer's account. */
-interface EntryBase {
+interface EntryBase extends CrateCounts {
   id: number;
   customerId: number;
   date: IsoDate;
@@ -66,6 +67,8 @@ interface PaymentFields {
   paidWithSaleId: number | null;
   /** The bounced cheque that this payment presents again. */
   presentedFromId: number | null;
+  /** The collector's round on which it was taken. */
+  roundId: number | null;
 }
 
 interface BankConfirmation {

@@ -36,6 +36,10 @@ type SimpleViolationCode =
   | 'dayAlreadyClosed'
   | 'dayNotClosed'
   | 'undoLosesEntries'
+  | 'crateCountRequired'
+  | 'roundEmpty'
+  | 'roundNotOpen'
+  | 'roundNotSaved'
   | 'dayTotalsChanged';
 
 type AmountLimitCode =

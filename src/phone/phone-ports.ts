@@ -8,6 +8,7 @@ import * as ExpoKeepAwake from 'expo-keep-awake';
 import * as ExpoNetwork from 'expo-network';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { sendSMSAsync } from 'expo-sms';
 import { AppState, BackHandler, Linking, Platform, Share } from 'react-native';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { WebCrypto } from '../ports/device';
@@ -36,7 +37,15 @@ export function createPhonePorts(): Ports {
     keepAwake: createKeepAwake(ExpoKeepAwake),
     // The library implements WebCrypto but declares its own key and algorithm types.
     crypto: QuickCrypto as unknown as WebCrypto,
-    sharing: createSharing({ isIos, fileSystem, printToFileAsync, shareAsync, linking: Linking, share: Share }),
+    sharing: createSharing({
+      isIos,
+      fileSystem,
+      printToFileAsync,
+      shareAsync,
+      sendSMSAsync,
+      linking: Linking,
+      share: Share,
+    }),
     pickers: createPickers({
       isIos,
       fileSystem,

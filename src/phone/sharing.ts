@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { File } from 'expo-file-system';
 import type { FilePrintOptions, printToFileAsync } from 'expo-print';
 import type { shareAsync } from 'expo-sharing';
+import type { sendSMSAsync } from 'expo-sms';
 import type { Linking, Share } from 'react-native';
 import { MS_PER_DAY } from '../domain/date';
 import { A4_PAGE } from '../lib/paper';
@@ -34,6 +35,7 @@ interface SharingLibraries {
   fileSystem: FileSystem;
   printToFileAsync: typeof printToFileAsync;
   shareAsync: typeof shareAsync;
+  sendSMSAsync: typeof sendSMSAsync;
   linking: Pick<typeof Linking, 'canOpenURL' | 'openURL'>;
   share: Pick<typeof Share, 'share'>;
 }
@@ -126,6 +128,8 @@ export function createSharing(libraries: SharingLibraries): Sharing {
       // iOS asks before it calls, and reports Cancel as a failure to open the URL.
       return isIos && url.startsWith('tel:') ? 'offered' : result;
     },
+    // An sms: link has no body that both platforms document.
+    composeSms: (e164Phone, text) => getShareResult(libraries.sendSMSAsync(e164Phone, text)),
     // Both platforms answer only for a scheme that app.config.ts declares.
     hasWhatsApp: () => linking.canOpenURL('whatsapp://send'),
   };

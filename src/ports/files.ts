@@ -18,6 +18,8 @@ export interface Sharing {
   /** Hands a tel: or https: URL to the app that handles it. */
   openUrl(url: string): Promise<ShareResult>;
   hasWhatsApp(): Promise<boolean>;
+  /** Opens the SMS app with `text` ready to send, and resolves when the user comes back. */
+  composeSms(e164Phone: string, text: string): Promise<ShareResult>;
 }
 
 export type PickResult<Value> = { status: 'picked'; value: Value } | { status: 'cancelled' } | { status: 'failed' };

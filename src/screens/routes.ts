@@ -1,6 +1,7 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DateRange, IsoDate } from '../domain/date';
+import type { QueueKind } from '../domain/messages';
 import type { LineItem } from '../domain/sale-total';
 import type { ReportGroupName } from '../reports/catalog';
 
@@ -29,6 +30,14 @@ export type Routes = {
   Ledger: { customerId: number };
   Adjustment: { customerId: number };
   Statement: { customerId: number };
+
+  Crates: undefined;
+  CustomerCrates: { customerId: number };
+  Rounds: undefined;
+  NewRound: undefined;
+  Round: { roundId: number };
+  /** `date` is that of the slips, and defaults to today. */
+  Sending: { kind: QueueKind; date?: IsoDate };
 
   Cheques: undefined;
   Transfers: undefined;

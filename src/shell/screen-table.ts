@@ -8,6 +8,8 @@ import { CheckBooksScreen } from '../screens/check/check-books-screen';
 import { ChequesScreen } from '../screens/cheques/cheques-screen';
 import { EndOfDayScreen } from '../screens/closing/end-of-day-screen';
 import { PastClosesScreen } from '../screens/closing/past-closes-screen';
+import { CratesScreen } from '../screens/crates/crates-screen';
+import { CustomerCratesScreen } from '../screens/crates/customer-crates-screen';
 import { CustomerFormScreen } from '../screens/customers/customer-form';
 import { CustomerPickerScreen } from '../screens/customers/customer-picker-screen';
 import { MergeCustomersScreen } from '../screens/customers/merge-customers-screen';
@@ -26,8 +28,12 @@ import { OnboardingScreen } from '../screens/onboarding/onboarding-screen';
 import { EditPaymentScreen, NewPaymentScreen } from '../screens/payment/payment-screens';
 import { ReportScreen } from '../screens/reports/report-screen';
 import { StatementScreen } from '../screens/reports/statement-screen';
+import { NewRoundScreen } from '../screens/rounds/new-round-screen';
+import { RoundScreen } from '../screens/rounds/round-screen';
+import { RoundsScreen } from '../screens/rounds/rounds-screen';
 import type { RouteProps, Routes } from '../screens/routes';
 import { EditSaleScreen, EditWaitingBillScreen, NewSaleScreen } from '../screens/sale/sale-screens';
+import { SendingScreen } from '../screens/sending/sending-screen';
 import { BusinessDetailsScreen } from '../screens/settings/business-details-screen';
 import { SettingsScreen } from '../screens/settings/settings-screen';
 import { TransfersScreen } from '../screens/transfers/transfers-screen';
@@ -55,6 +61,13 @@ export const SCREENS: { [Name in keyof Routes]: ComponentType<RouteProps<Name>> 
   Ledger: LedgerScreen,
   Adjustment: AdjustmentScreen,
   Statement: StatementScreen,
+
+  Crates: CratesScreen,
+  CustomerCrates: CustomerCratesScreen,
+  Rounds: RoundsScreen,
+  NewRound: NewRoundScreen,
+  Round: RoundScreen,
+  Sending: SendingScreen,
 
   Cheques: ChequesScreen,
   Transfers: TransfersScreen,

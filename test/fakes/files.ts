@@ -7,6 +7,7 @@ export interface FakeSharing extends Sharing {
   pdfs: { fileName: string; html: string }[];
   texts: string[];
   urls: string[];
+  smsMessages: { phone: string; text: string }[];
 }
 
 /** Records everything that is shared, and answers with `result`. */
@@ -21,10 +22,12 @@ export function createFakeSharing(): FakeSharing {
     pdfs: [],
     texts: [],
     urls: [],
+    smsMessages: [],
     shareFile: (file) => recordItem(sharing.files, file),
     sharePdf: (pdf) => recordItem(sharing.pdfs, pdf),
     shareText: (text) => recordItem(sharing.texts, text),
     openUrl: (url) => recordItem(sharing.urls, url),
+    composeSms: (phone, text) => recordItem(sharing.smsMessages, { phone, text }),
     hasWhatsApp: async () => true,
   };
   return sharing;

@@ -5,13 +5,21 @@ import { reconcileTransfer, unreconcileTransfer } from '../../src/books/bank/tra
 import { saveBusinessWithLogo } from '../../src/books/business/logo';
 import { raiseNextNumber } from '../../src/books/business/sequences';
 import { closeDay, reopenDay } from '../../src/books/closing/close-commands';
+import { addRoundStop, createRound, dropRound, saveRound, undoRound } from '../../src/books/collect/round-commands';
 import { setPromisedDate } from '../../src/books/collect/worklist';
 import { undoEntries } from '../../src/books/corrections/void-entry';
-import { deleteCustomer, editCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
+import { recordCrateMove, voidCrateMove } from '../../src/books/crates/crate-commands';
+import {
+  deleteCustomer,
+  editCustomer,
+  setCustomerArchived,
+  setMessageSettings,
+} from '../../src/books/customers/customer-store';
 import { mergeCustomers } from '../../src/books/customers/merge-customers';
 import { acceptDispute, rejectDispute } from '../../src/books/disputes/dispute-commands';
 import { editExpense, recordExpense, voidExpense } from '../../src/books/expenses/expense-commands';
 import { renameItem, setItemHidden } from '../../src/books/items/item-store';
+import { recordOpenedMessage } from '../../src/books/messages/opened-messages';
 import { editPayment } from '../../src/books/payments/payment-commands';
 import { recordCashSale, recordCounterSale } from '../../src/books/sales/counter-sale';
 import { editSale } from '../../src/books/sales/sale-commands';
@@ -27,7 +35,7 @@ import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
 import { REASON as reason } from '../books/account-fixture';
 import { buildPayment, buildSale, TODAY as date } from '../support/test-books';
 import { createFaultyDriver, FAULT_MESSAGE } from './faulty-driver';
-import { CLOSED_DATE, createScenario, EXPENSE, type Scenario } from './scenario';
+import { CLOSED_DATE, createScenario, EXPENSE, NEW_ROUND, ROUND_RESULT, type Scenario } from './scenario';
 
 const LOGO = { pngBase64: 'AAAA', width: 1, height: 1 };
 
@@ -96,6 +104,17 @@ const COMMANDS: Record<string, (scenario: Scenario) => Promise<unknown>> = {
   voidExpense: ({ books, expenseId }) => books.write(voidExpense, { expenseId, reason }),
   closeDay: ({ books, todayTotals }) => books.write(closeDay, { date, confirmedTotals: todayTotals, countedCash: 0 }),
   reopenDay: ({ books }) => books.write(reopenDay, { date: CLOSED_DATE, reason }),
+  recordCrateMove: ({ books, loss }) => books.write(recordCrateMove, loss),
+  voidCrateMove: ({ books, lossId }) => books.write(voidCrateMove, lossId, { reason }),
+  createRound: ({ books }) => books.write(createRound, NEW_ROUND),
+  addRoundStop: ({ books, openRoundId, unusedCustomerId }) => books.write(addRoundStop, openRoundId, unusedCustomerId),
+  saveRound: ({ books, openRoundId }) => books.write(saveRound, openRoundId, ROUND_RESULT),
+  undoRound: ({ books, savedRoundId }) => books.write(undoRound, savedRoundId, { reason }),
+  dropRound: ({ books, openRoundId }) => books.write(dropRound, openRoundId, reason),
+  recordOpenedMessage: ({ books, customerId, saleId }) =>
+    books.write(recordOpenedMessage, customerId, { kind: 'slip', entryId: saleId }),
+  setMessageSettings: ({ books, customerId }) =>
+    books.write(setMessageSettings, customerId, { phone: '9000012345', channel: 'sms', language: 'ta' }),
   createCustomer: ({ addCustomer }) => addCustomer('Mani Mess'),
   editCustomer: ({ books, customerId }) => books.write(editCustomer, customerId, { creditDays: 30 }),
   setPromisedDate: ({ books, customerId }) => books.write(setPromisedDate, customerId, date),

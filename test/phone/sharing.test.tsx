@@ -123,14 +123,14 @@ describe('a print that hangs', () => {
 describe('a message', () => {
   test('opens the chat where WhatsApp is installed', async () => {
     const { sharing, linking } = launchSharing();
-    await offerMessage(sharing, PHONE_NUMBER, 'Owes 500');
+    await offerMessage(sharing, { phone: PHONE_NUMBER, channel: null }, 'Owes 500');
     expect(linking.openURL).toHaveBeenCalledWith('https://wa.me/919000012345?text=Owes%20500');
   });
 
   test('opens the share sheet where it is not', async () => {
     const { sharing, linking, share } = launchSharing();
     linking.canOpenURL.mockResolvedValue(false);
-    await offerMessage(sharing, PHONE_NUMBER, 'Owes 500');
+    await offerMessage(sharing, { phone: PHONE_NUMBER, channel: null }, 'Owes 500');
 
     expect(share.share).toHaveBeenCalledWith({ message: 'Owes 500' });
     expect(linking.openURL).not.toHaveBeenCalled();
@@ -144,4 +144,17 @@ test.each([
   const { sharing, linking } = launchSharing({ isIos });
   linking.openURL.mockRejectedValue(new Error(`Unable to open URL: tel:${PHONE_NUMBER}`));
   expect(await offerCall(sharing, PHONE_NUMBER)).toBe(expectedResult);
+});
+
+describe('an SMS', () => {
+  test.each(['unknown', 'sent', 'cancelled'])('that ends as %s was offered with its text unescaped', async (result) => {
+    const sendSMSAsync = jest.fn(async () => ({ result }));
+    expect(await launchSharing({ sendSMSAsync }).sharing.composeSms(PHONE_NUMBER, 'A & Sons #4 கடை')).toBe('offered');
+    expect(sendSMSAsync).toHaveBeenCalledWith(PHONE_NUMBER, 'A & Sons #4 கடை');
+  });
+
+  test('fails on a phone with no SMS app', async () => {
+    const sendSMSAsync = () => Promise.reject(new Error('No messaging application available'));
+    expect(await launchSharing({ sendSMSAsync }).sharing.composeSms(PHONE_NUMBER, 'Hello')).toBe('sharingFailed');
+  });
 });

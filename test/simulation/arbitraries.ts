@@ -2,14 +2,18 @@ import fc from 'fast-check';
 import { ADJUSTMENT_OPERATIONS } from './operations/adjustments';
 import { BANK_OPERATIONS } from './operations/bank';
 import { COUNTER_OPERATIONS } from './operations/counter';
+import { CRATE_OPERATIONS } from './operations/crates';
 import { OFFICE_OPERATIONS } from './operations/office';
 import type { Operation, OperationInput } from './operations/operation';
+import { ROUND_OPERATIONS } from './operations/rounds';
 import { SETTINGS_OPERATIONS } from './operations/settings';
 import { TRADING_OPERATIONS } from './operations/trading';
 
 export const OPERATIONS: Record<string, Operation> = {
   ...TRADING_OPERATIONS,
   ...COUNTER_OPERATIONS,
+  ...CRATE_OPERATIONS,
+  ...ROUND_OPERATIONS,
   ...BANK_OPERATIONS,
   ...ADJUSTMENT_OPERATIONS,
   ...OFFICE_OPERATIONS,

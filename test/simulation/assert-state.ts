@@ -3,6 +3,7 @@ import type { ReadContext } from '../../src/books/context';
 import { queryOneRow } from '../../src/books/sql/query-rows';
 import type { AuditEntry } from '../../src/books/tables';
 import { getBalance, getRemaining, listOpenEntries } from './model/account';
+import { countCrates } from './model/crates';
 import { ENTRY_COLUMNS, type Model } from './model/state';
 
 /** Compares as JSON, which is much faster than a deep comparison. That runs only to describe a mismatch. */
@@ -36,15 +37,33 @@ export async function assertStoredState(context: ReadContext, model: Model): Pro
       ...customer,
       isArchived: Number(customer.isArchived),
       balance: getBalance(model, customer.id),
+      crateCount: countCrates(model, customer.id),
       oldestDueDate,
     };
   });
   const customerSource = '(SELECT *, archivedAt IS NOT NULL AS isArchived FROM customer WHERE id > 0 ORDER BY id)';
 
   await assertRows(context, 'entry', [...ENTRY_COLUMNS, 'openAmount'], entries);
-  await assertRows(context, customerSource, ['id', 'creditDays', 'isArchived', 'balance', 'oldestDueDate'], customers);
+  await assertRows(
+    context,
+    customerSource,
+    ['id', 'creditDays', 'isArchived', 'balance', 'crateCount', 'oldestDueDate'],
+    customers,
+  );
   const waitingColumns = ['customerId', 'date', 'discount', 'paymentId', 'saleId', 'dropReason'];
   await assertRows(context, 'waitingBill', waitingColumns, model.waitingBills);
+  await assertRows(
+    context,
+    'crateMove',
+    ['customerId', 'kind', 'date', 'chargeId', 'roundId', 'voidReason'],
+    model.crateMoves,
+  );
+  await assertRows(context, 'collectionRound', ['date', 'handedCash', 'dropReason'], model.rounds);
+  const stops = model.rounds.flatMap(({ id, customerIds }) =>
+    customerIds.map((customerId) => ({ roundId: id, customerId })),
+  );
+  await assertRows(context, '(SELECT * FROM roundStop ORDER BY roundId, stopNumber)', ['roundId', 'customerId'], stops);
+  await assertRows(context, 'openedMessage NOT INDEXED', ['customerId', 'date'], model.openedMessages);
   await assertRows(context, 'dispute', ['entryId', 'status', 'openedOn', 'closedOn'], model.disputes);
   await assertRows(context, 'expense', ['date', 'amount', 'paidBy', 'voidReason'], model.expenses);
   await assertRows(context, 'dayClose', ['date', 'difference', 'reopenReason'], model.closes);
@@ -58,6 +77,8 @@ function indexAuditedRecords(model: Model): Map<string, object> {
   }
   for (const customer of model.customers) records.set(`customer ${customer.id}`, customer);
   for (const bill of model.waitingBills) records.set(`waitingBill ${bill.id}`, bill);
+  for (const move of model.crateMoves) records.set(`crateMove ${move.id}`, move);
+  for (const round of model.rounds) records.set(`collectionRound ${round.id}`, round);
   for (const dispute of model.disputes) records.set(`dispute ${dispute.id}`, dispute);
   for (const expense of model.expenses) records.set(`expense ${expense.id}`, expense);
   for (const [index, close] of model.closes.entries()) records.set(`dayClose ${index + 1}`, close);

@@ -12,7 +12,7 @@ export interface AuditRecord extends Omit<AuditEntry, 'before' | 'after'> {
   after: AuditValues;
   /** The sale, payment or adjustment that was changed or disputed. */
   entry: EntrySummary | null;
-  /** A customer's name, an expense's category or a close's date. */
+  /** A customer's or collector's name, an expense's category or a close's date. */
   subject: string | null;
 }
 
@@ -43,6 +43,11 @@ const SELECT_RECORDS = `
       WHEN 'waitingBill' THEN (
         SELECT ${DISTINCT_NAME} FROM waitingBill JOIN customer ON customer.id = customerId
         WHERE waitingBill.id = audit.entityId)
+      WHEN 'message' THEN ${buildCustomerName('audit.entityId')}
+      WHEN 'crateMove' THEN (
+        SELECT ${DISTINCT_NAME} FROM crateMove JOIN customer ON customer.id = customerId
+        WHERE crateMove.id = audit.entityId)
+      WHEN 'collectionRound' THEN (SELECT collector FROM collectionRound WHERE id = audit.entityId)
       WHEN 'expense' THEN (SELECT category FROM expense WHERE id = audit.entityId)
       WHEN 'dayClose' THEN (SELECT date FROM dayClose WHERE id = audit.entityId)
     END AS subject

@@ -21,6 +21,9 @@ export const DEFAULT_BUSINESS: Business = {
   units: ['kg'],
   rounding: 0,
   theme: 'system',
+  tracksCrates: false,
+  customerLanguage: null,
+  reminderLine: null,
 };
 
 /** Returns null until onboarding is complete. */
@@ -28,7 +31,7 @@ export async function findBusiness({ driver }: ReadContext): Promise<Business | 
   const [row] = await driver.query<Tables['business']>('SELECT * FROM business');
   if (!row) return null;
   const { id, units, ...fields } = row;
-  return { ...fields, units: JSON.parse(units) as Unit[] };
+  return { ...fields, units: JSON.parse(units) as Unit[], tracksCrates: fields.tracksCrates === 1 };
 }
 
 export async function getBusiness(context: ReadContext): Promise<Business> {
@@ -53,6 +56,7 @@ function parseBusiness(input: Business): Business {
     address: parseNote(input.address, 'address'),
     taxNumber: parseOptionalText(input.taxNumber, 'taxNumber'),
     upiId: parseUpiId(input.upiId),
+    reminderLine: parseOptionalText(input.reminderLine, 'reminderLine'),
   };
 }
 
@@ -73,7 +77,7 @@ export async function saveBusiness(tx: Transaction, changes: Partial<Business>):
 
   await tx.db
     .replaceInto('business')
-    .values({ ...after, id: 1, units: JSON.stringify(after.units) })
+    .values({ ...after, id: 1, units: JSON.stringify(after.units), tracksCrates: Number(after.tracksCrates) })
     .execute();
   await recordAudit(tx, { entity: 'business', entityId: null, action: before ? 'edit' : 'create', before, after });
 }

@@ -2,6 +2,7 @@ import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import { areDayTotalsEqual, calculateCashDifference } from '../../domain/day-close';
 import { getDayTotals } from '../closing/day-totals';
 import type { ReadContext } from '../context';
+import { CRATE_RECOUNT } from '../entries/crate-counts';
 import { queryOneRow } from '../sql/query-rows';
 
 /** Each query selects the rows that break one invariant. */
@@ -72,6 +73,20 @@ const VIOLATION_QUERIES = {
     SELECT 1 FROM waitingBill WHERE dropReason IS NULL AND iif(saleId IS NULL,
       NOT EXISTS (SELECT 1 FROM waitingLine WHERE waitingBillId = waitingBill.id AND amount IS NULL),
       NOT EXISTS (SELECT 1 FROM entry WHERE id = saleId AND kind = 'sale'))`,
+
+  crateCounts: `SELECT 1 FROM customer WHERE crateCount <> ${CRATE_RECOUNT}`,
+
+  // A round's stops are numbered without a gap, and only a saved round has standing records.
+  rounds: `
+    SELECT 1 FROM collectionRound
+    WHERE (SELECT count(*) IS NOT max(stopNumber) FROM roundStop WHERE roundId = collectionRound.id)
+      OR (handedCash IS NULL AND EXISTS (
+        SELECT 1 FROM entry WHERE roundId = collectionRound.id AND voidReason IS NULL
+        UNION ALL SELECT 1 FROM expense WHERE roundId = collectionRound.id AND voidReason IS NULL
+        UNION ALL SELECT 1 FROM crateMove WHERE roundId = collectionRound.id AND voidReason IS NULL))`,
+
+  openedMessages: `
+    SELECT 1 FROM openedMessage JOIN entry ON entry.id = entryId WHERE entry.kind NOT IN ('sale', 'payment')`,
 
   chequeStatuses: `
     SELECT 1 FROM entry cheque WHERE chequeStatus IS NOT NULL AND voidReason IS NULL

@@ -5,7 +5,6 @@ import { normalizeName } from '../../domain/names';
 import type { ReadContext, Transaction } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
 import { getCustomer } from '../customers/customer-store';
-import { getTradeTotals } from '../home/home-summary';
 import { updateRow } from '../record-audit';
 import { queryJsonRows, queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
@@ -35,9 +34,10 @@ export interface WorklistRow extends WorklistColumns {
   hasBouncedCheque: boolean;
 }
 
-const STANDING_PAYMENT = `kind = 'payment' AND voidReason IS NULL AND chequeStatus IS NOT 'bounced'`;
+export const STANDING_PAYMENT = `kind = 'payment' AND voidReason IS NULL AND chequeStatus IS NOT 'bounced'`;
 
-function buildOpenSum(dueDateCondition: string): string {
+/** Returns an SQL expression over a row of `customer`. */
+export function buildOpenSum(dueDateCondition: string): string {
   return `(SELECT ifnull(sum(openAmount), 0) FROM entry INDEXED BY entry_open
     WHERE customerId = customer.id AND openAmount <> 0 AND ${dueDateCondition})`;
 }
@@ -108,17 +108,6 @@ export async function listWorklist(context: ReadContext): Promise<WorklistRow[]>
       hasBouncedCheque: bouncedIds.has(row.customerId),
     }),
   );
-}
-
-export interface CollectOverview {
-  rows: WorklistRow[];
-  /** The same figure as on Home. */
-  collectedToday: Money;
-}
-
-export async function getCollectOverview(context: ReadContext): Promise<CollectOverview> {
-  const { collections } = await getTradeTotals(context, { from: context.today, to: context.today });
-  return { rows: await listWorklist(context), collectedToday: collections };
 }
 
 /** A null `area` selects every row. Areas are compared without regard to case or spacing. */

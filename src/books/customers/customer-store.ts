@@ -101,3 +101,14 @@ export async function deleteCustomer(tx: Transaction, customerId: number): Promi
   await tx.db.deleteFrom('customer').where('id', '=', customerId).execute();
   await recordAudit(tx, { entity: 'customer', entityId: customerId, action: 'delete', before: { name, phone, area } });
 }
+
+export type MessageSettings = Pick<Customer, 'phone' | 'language' | 'channel'>;
+
+export async function setMessageSettings(
+  tx: Transaction,
+  customerId: number,
+  { phone, language, channel }: MessageSettings,
+): Promise<void> {
+  const changes = { phone: parsePhoneNumber(phone ?? '', (await getBusiness(tx)).country), language, channel };
+  await updateRow(tx, 'customer', { action: 'edit', before: await getCustomer(tx, customerId), changes });
+}

@@ -20,6 +20,8 @@ const FILLED_COLUMNS = [
   'address',
   'taxNumber',
   'creditLimit',
+  'language',
+  'channel',
   'promisedDate',
   'promisedAmount',
   'promisedAfterEntryId',
@@ -30,6 +32,7 @@ function combineDetails(kept: Customer, merged: Customer): Partial<Customer> {
   return {
     ...Object.fromEntries(FILLED_COLUMNS.map((column) => [column, kept[column] ?? merged[column]])),
     notes: notes.length === 0 ? null : notes.join('\n'),
+    crateCount: kept.crateCount + merged.crateCount,
     archivedAt: merged.archivedAt === null ? null : kept.archivedAt,
   };
 }

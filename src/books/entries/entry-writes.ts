@@ -5,6 +5,7 @@ import { recordAudit, type RowChange } from '../record-audit';
 import { queryOneRow } from '../sql/query-rows';
 import type { AuditEntity } from '../tables';
 import { releaseAsPreferences } from './allocations';
+import { recountCrates } from './crate-counts';
 
 export type NewEntry = Pick<EntryColumns, 'customerId' | 'kind' | 'date' | 'amount'> &
   Partial<Omit<EntryColumns, 'id' | 'openAmount' | 'settledOn' | 'voidReason' | 'createdAt'>>;
@@ -15,7 +16,7 @@ export function getAuditEntity(kind: EntryKind): AuditEntity {
 
 /** Inserts and audits an unallocated entry, and returns its id. A debit without `dueDate` is due on its own date. */
 export async function insertEntry(tx: Transaction, fields: NewEntry): Promise<number> {
-  const { customerId, kind, date, amount, method } = fields;
+  const { customerId, kind, date, amount, method, cratesOut, cratesBack } = fields;
   const dueDate = amount > 0 ? (fields.dueDate ?? date) : null;
   const row = { ...fields, dueDate, openAmount: amount, createdAt: tx.now };
   const columns = Object.keys(row);
@@ -26,7 +27,8 @@ export async function insertEntry(tx: Transaction, fields: NewEntry): Promise<nu
   );
 
   markAccountsChanged(tx, [fields]);
-  const after = { customerId, date, amount, method };
+  await recountCrates(tx, [fields]);
+  const after = { customerId, date, amount, method, cratesOut, cratesBack };
   const entity = getAuditEntity(kind);
   const reason = entity === 'adjustment' ? fields.note : null;
   await recordAudit(tx, { entity, entityId: entry.id, action: 'create', after, reason });
@@ -49,6 +51,7 @@ export async function updateEntry(tx: Transaction, change: EntryChange): Promise
   // A CHECK constraint bounds openAmount by amount, so both change in one statement.
   const columns = after.amount === before.amount ? changes : { ...changes, openAmount: after.amount };
   await tx.db.updateTable('entry').set(columns).where('id', '=', before.id).execute();
+  await recountCrates(tx, [before, after]);
   await recordAudit(tx, {
     entity: getAuditEntity(before.kind),
     entityId: before.id,

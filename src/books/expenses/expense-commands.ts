@@ -37,13 +37,13 @@ async function getMutableExpense(context: ReadContext, expenseId: number): Promi
   return expense;
 }
 
-/** Returns the new expense's id. */
-export async function recordExpense(tx: Transaction, input: ExpenseInput): Promise<number> {
+/** Returns the new expense's id. `roundId` is set by `saveRound`. */
+export async function recordExpense(tx: Transaction, input: ExpenseInput & { roundId?: number }): Promise<number> {
   const fields = parseExpense(input);
   await requireOpenDay(tx, fields.date);
   const { id } = await tx.db
     .insertInto('expense')
-    .values({ ...fields, createdAt: tx.now })
+    .values({ ...fields, roundId: input.roundId, createdAt: tx.now })
     .returning('id')
     .executeTakeFirstOrThrow();
   await recordAudit(tx, { entity: 'expense', entityId: id, action: 'create', after: fields });

@@ -13,7 +13,7 @@ import type { Customer } from '../tables';
 
 /** `oldBalance` plus the amounts of `entry` and `companions` is `newBalance`. */
 export interface Slip {
-  customer: Pick<Customer, 'name' | 'phone' | 'balance'>;
+  customer: Customer;
   entry: Sale | Payment;
   lines: SaleLine[];
   /** What was saved together with `entry`: a "paid now" payment, a waiver or a recovery. */
@@ -37,15 +37,15 @@ export async function getSlip(context: ReadContext, entryId: number): Promise<Sl
   const adjustments = children.filter(({ kind }) => kind === 'waiver' || kind === 'recovery');
   const companions = paidNow ? [paidNow, ...adjustments] : adjustments;
 
-  const { name, phone, balance } = await getCustomer(context, entry.customerId);
+  const customer = await getCustomer(context, entry.customerId);
   const { amountSince } = await queryOneRow<{ amountSince: Money }>(
     context,
     'SELECT sum(amount) AS amountSince FROM entry WHERE customerId = ? AND (date, id) >= (?, ?) AND voidReason IS NULL',
     [entry.customerId, entry.date, entry.id],
   );
-  const oldBalance = balance - amountSince;
+  const oldBalance = customer.balance - amountSince;
   return {
-    customer: { name, phone, balance },
+    customer,
     entry,
     lines: await listSaleLines(context, entryId),
     companions,
@@ -64,6 +64,6 @@ export interface WaitingSlip extends Pick<Slip, 'customer'> {
 
 export async function getWaitingSlip(context: ReadContext, billId: number): Promise<WaitingSlip> {
   const bill = await getWaitingBill(context, billId);
-  const { name, phone, balance } = await getCustomer(context, bill.customerId);
-  return { customer: { name, phone, balance }, bill, payment: await findWaitingPayment(context, bill) };
+  const customer = await getCustomer(context, bill.customerId);
+  return { customer, bill, payment: await findWaitingPayment(context, bill) };
 }

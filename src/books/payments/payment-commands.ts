@@ -1,4 +1,5 @@
 import type { AllocationPreference } from '../../domain/allocation';
+import { type CrateCounts, parseCrateCounts } from '../../domain/crates';
 import type { Decisions } from '../../domain/decisions';
 import type { Payment } from '../../domain/entry';
 import { type Money, requireNonNegativeAmount, requirePositiveAmount } from '../../domain/money';
@@ -27,6 +28,8 @@ import { listOpenDebits, listPaidParts, type OpenDebit } from './payment-queries
 
 export interface PaymentRequest extends PaymentInput, Pick<PaymentOptions, 'choices'> {
   customerId: number;
+  /** An edit without it keeps the crates as they are. */
+  crates?: CrateCounts;
 }
 
 export interface NewPaymentRequest extends PaymentRequest, PaymentOptions {
@@ -35,6 +38,8 @@ export interface NewPaymentRequest extends PaymentRequest, PaymentOptions {
   presentedFromId?: number;
   /** Set by `recordCounterSale`. */
   paidWithSaleId?: number;
+  /** Set by `saveRound`. */
+  roundId?: number;
 }
 
 export interface RecordedPayment {
@@ -87,6 +92,8 @@ export async function recordPayment(tx: Transaction, request: NewPaymentRequest)
     chequeStatus: fields.method === 'cheque' ? 'pending' : null,
     presentedFromId: request.presentedFromId,
     paidWithSaleId: request.paidWithSaleId,
+    roundId: request.roundId,
+    ...parseCrateCounts(request.crates),
   });
   const preferences = createPreferences(paymentId, plan.paidParts);
   if (plan.recoveredAmount > 0) await insertRecovery(tx, { id: paymentId, customerId, date }, plan.recoveredAmount);
@@ -127,7 +134,12 @@ export async function editPayment(
   const fields = parsePayment(request);
   const edit = {
     before,
-    changes: { customerId, ...fields, ...getConfirmationChanges(before, fields) },
+    changes: {
+      customerId,
+      ...fields,
+      ...getConfirmationChanges(before, fields),
+      ...parseCrateCounts(request.crates ?? before),
+    },
     reason,
     decisions,
   };

@@ -17,6 +17,7 @@ interface AccountState {
   customerId: number;
   name: string;
   balance: Money;
+  crateCount: number;
   debits: OpenDebit[];
 }
 
@@ -28,6 +29,7 @@ export interface DebitChange {
 
 export interface AccountChange extends Omit<AccountState, 'debits'> {
   previousBalance: Money;
+  previousCrateCount: number;
   /** The debits that the correction leaves as they are, but more or less paid. */
   debitChanges: DebitChange[];
 }
@@ -44,7 +46,7 @@ export interface CorrectionPreview {
 
 async function listAccountStates(context: ReadContext, customerIds: number[]): Promise<AccountState[]> {
   const customers = await context.driver.query<Omit<AccountState, 'debits'>>(
-    `SELECT customer.id AS customerId, ${DISTINCT_NAME} AS name, balance
+    `SELECT customer.id AS customerId, ${DISTINCT_NAME} AS name, balance, crateCount
      FROM json_each(?) CROSS JOIN customer ON customer.id = value`,
     [JSON.stringify(customerIds)],
   );
@@ -97,7 +99,12 @@ async function previewWithDecisions(
     const debitChanges = listDebitChanges(previous?.debits ?? [], debits).filter(
       ({ debit }) => !correctedIds.has(debit.id),
     );
-    return { ...account, previousBalance: previous?.balance ?? 0, debitChanges };
+    return {
+      ...account,
+      previousBalance: previous?.balance ?? 0,
+      previousCrateCount: previous?.crateCount ?? 0,
+      debitChanges,
+    };
   });
   return { records, accounts };
 }

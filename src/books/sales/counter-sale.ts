@@ -1,4 +1,5 @@
 import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
+import { NO_CRATES } from '../../domain/crates';
 import type { Payment, Sale } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import type { CounterMethod, PaidNow } from '../../domain/sale-terms';
@@ -50,7 +51,7 @@ export async function recordCashSale(
   method: CounterMethod,
 ): Promise<RecordedCounterSale<[Sale, Payment]>> {
   await ensureCashAccount(tx);
-  const { sale } = await recordSale(tx, { ...request, customerId: CASH_ACCOUNT_ID });
+  const { sale } = await recordSale(tx, { ...request, customerId: CASH_ACCOUNT_ID, crates: NO_CRATES });
   const { payment, balance } = await recordPaidNow(tx, sale, { method, amount: sale.amount }, sale);
   return { entries: [sale, payment], balance };
 }

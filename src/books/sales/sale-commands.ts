@@ -1,4 +1,5 @@
 import { isCashAccount } from '../../domain/cash-sale';
+import { type CrateCounts, NO_CRATES, parseCrateCounts } from '../../domain/crates';
 import { type IsoDate, requireValidDate } from '../../domain/date';
 import type { Decisions } from '../../domain/decisions';
 import type { Sale } from '../../domain/entry';
@@ -26,6 +27,8 @@ export interface SaleRequest {
   lines: SaleLineInput[];
   discount?: Money;
   note?: string | null;
+  /** An edit without it keeps the crates as they are. */
+  crates?: CrateCounts;
   decisions?: Decisions;
   /** Set by `editWaitingBill`. */
   takenOn?: IsoDate | null;
@@ -53,6 +56,7 @@ export async function recordSale(tx: Transaction, request: SaleRequest): Promise
     dueDate: calculateDueDate(date, await getCustomer(tx, customerId)),
     number: String(await reserveNumbers(tx, 'bill')),
     ...amounts,
+    ...parseCrateCounts(request.crates),
     note,
   });
   await insertSaleLines(tx, saleId, lines);
@@ -79,7 +83,15 @@ export async function editSale(tx: Transaction, saleId: number, request: SaleEdi
 
   await editEntry(tx, {
     before,
-    changes: { customerId, date, takenOn, dueDate, ...amounts, note: parseNote(request.note) },
+    changes: {
+      customerId,
+      date,
+      takenOn,
+      dueDate,
+      ...amounts,
+      ...parseCrateCounts(isCashSale ? NO_CRATES : (request.crates ?? before)),
+      note: parseNote(request.note),
+    },
     related: { before: { lines: await listSaleLines(tx, saleId) }, after: { lines } },
     reason,
     decisions,

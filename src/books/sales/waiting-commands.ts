@@ -1,4 +1,5 @@
 import { isCashAccount } from '../../domain/cash-sale';
+import { type CrateCounts, type CrateField, parseCrateCounts } from '../../domain/crates';
 import type { IsoDate } from '../../domain/date';
 import { type Decisions, type EntryQuestion, findAnswer } from '../../domain/decisions';
 import type { Payment, Sale } from '../../domain/entry';
@@ -22,10 +23,12 @@ import type { ReadContext, Transaction } from '../context';
 import type { EditOptions } from '../corrections/edit-entry';
 import { voidEntry } from '../corrections/void-entry';
 import { getCustomer } from '../customers/customer-store';
+import { recountCrates } from '../entries/crate-counts';
 import { requireAnswers, requireOpenDay } from '../entries/guards';
 import { editPayment } from '../payments/payment-commands';
 import { recordAudit } from '../record-audit';
 import { insertRows } from '../sql/insert-rows';
+import type { WaitingBillRow } from '../tables';
 import { recordPaidNow } from './counter-sale';
 import { type RecordedSale, recordSale } from './sale-commands';
 import { buildLineRows } from './sale-lines';
@@ -36,18 +39,22 @@ export interface WaitingBillRequest {
   date: IsoDate;
   lines: (SaleLineInput | UnpricedLine)[];
   discount?: Money;
+  /** An edit without it keeps the crates as they are. */
+  crates?: CrateCounts;
   decisions?: Decisions;
 }
 
-type BillContent = Pick<WaitingBill, 'customerId' | 'date' | 'lines' | 'discount'>;
+type BillContent = Pick<WaitingBill, 'customerId' | 'date' | 'lines' | 'discount' | CrateField>;
 
-function parseContent({ customerId, date, lines, discount = 0 }: WaitingBillRequest): BillContent {
+function parseContent(request: WaitingBillRequest, editedBill?: WaitingBill): BillContent {
+  const { customerId, date, lines, discount = 0 } = request;
   if (isCashAccount(customerId)) throw new RuleError({ code: 'cashSaleOnly' });
   return {
     customerId,
     date,
     lines: lines.map(parseBillLine),
     discount: requireNonNegativeAmount(discount, 'discount'),
+    ...parseCrateCounts(request.crates ?? editedBill),
   };
 }
 
@@ -85,23 +92,25 @@ export async function recordWaitingBill(
     .returning('id')
     .executeTakeFirstOrThrow();
   await insertLines(tx, id, lines);
+  await recountCrates(tx, [columns]);
   const after = { ...columns, lines, discount: columns.discount === 0 ? null : columns.discount };
   await recordAudit(tx, { entity: 'waitingBill', entityId: id, action: 'create', after });
   const { balance } = paid ?? (await getCustomer(tx, columns.customerId));
   return { bill: await getWaitingBill(tx, id), payment: paid?.payment ?? null, balance };
 }
 
-async function replaceContent(tx: Transaction, bill: WaitingBill, after: BillContent, reason?: string): Promise<void> {
-  const { lines, ...columns } = after;
-  await tx.db.updateTable('waitingBill').set(columns).where('id', '=', bill.id).execute();
-  await tx.db.deleteFrom('waitingLine').where('waitingBillId', '=', bill.id).execute();
-  await insertLines(tx, bill.id, lines);
-  const before = parseContent(bill);
-  await recordAudit(tx, { entity: 'waitingBill', entityId: bill.id, action: 'edit', before, after, reason });
+async function updateBill(tx: Transaction, bill: WaitingBill, changes: Partial<WaitingBillRow>): Promise<void> {
+  await tx.db.updateTable('waitingBill').set(changes).where('id', '=', bill.id).execute();
+  await recountCrates(tx, [bill, { ...bill, ...changes }]);
 }
 
-async function linkSale(tx: Transaction, billId: number, saleId: number | null): Promise<void> {
-  await tx.db.updateTable('waitingBill').set({ saleId }).where('id', '=', billId).execute();
+async function replaceContent(tx: Transaction, bill: WaitingBill, after: BillContent, reason?: string): Promise<void> {
+  const { lines, ...columns } = after;
+  await updateBill(tx, bill, columns);
+  await tx.db.deleteFrom('waitingLine').where('waitingBillId', '=', bill.id).execute();
+  await insertLines(tx, bill.id, lines);
+  const before = parseContent(bill, bill);
+  await recordAudit(tx, { entity: 'waitingBill', entityId: bill.id, action: 'edit', before, after, reason });
 }
 
 /** Returns the payment taken with `bill`, unless there is none or the owner has answered that it stays as it is. */
@@ -125,7 +134,7 @@ export async function editWaitingBill(
 ): Promise<RecordedSale | null> {
   const { customerId, date, decisions } = request;
   const bill = await getOpenBill(tx, billId);
-  const content = parseContent(request);
+  const content = parseContent(request, bill);
   if (date !== bill.date) await requireOpenDay(tx, date);
 
   const isMoved = customerId !== bill.customerId || date !== bill.date;
@@ -138,8 +147,14 @@ export async function editWaitingBill(
 
   const { lines } = content;
   if (!lines.every(isPriced)) return null;
-  const recorded = await recordSale(tx, { ...content, lines, decisions, ...getPricedDates(bill, date, tx.today) });
-  await linkSale(tx, billId, recorded.sale.id);
+  const recorded = await recordSale(tx, {
+    ...content,
+    lines,
+    crates: content,
+    decisions,
+    ...getPricedDates(bill, date, tx.today),
+  });
+  await updateBill(tx, { ...bill, ...content }, { saleId: recorded.sale.id });
   return recorded;
 }
 
@@ -162,7 +177,7 @@ export async function setWaitingRates(
   return sales;
 }
 
-export type RestoredBill = { id: number } & Pick<WaitingBillRequest, 'lines' | 'discount'>;
+export type RestoredBill = { id: number } & Pick<WaitingBillRequest, 'lines' | 'discount'> & CrateCounts;
 
 /** Undoes the pricing or editing of bills: it voids the sales that they became, and puts back `previousBills`. */
 export async function restoreWaitingBills(
@@ -173,11 +188,11 @@ export async function restoreWaitingBills(
   for (const previous of previousBills) {
     const bill = await getWaitingBill(tx, previous.id);
     if (bill.saleId !== null) {
-      await linkSale(tx, bill.id, null);
+      await updateBill(tx, bill, { saleId: null });
       await voidEntry(tx, { entryId: bill.saleId, ...options });
     }
     const { lines, discount } = previous;
-    await replaceContent(tx, bill, parseContent({ ...bill, lines, discount }), options.reason);
+    await replaceContent(tx, bill, parseContent({ ...bill, lines, discount, crates: previous }), options.reason);
   }
 }
 
@@ -185,12 +200,12 @@ export async function dropWaitingBill(tx: Transaction, billId: number, options: 
   const reason = parseReason(options.reason);
   const bill = await getOpenBill(tx, billId);
   const payment = await findFollowingPayment(tx, bill, 'paymentOfVoidSale', options.decisions);
-  await tx.db.updateTable('waitingBill').set({ dropReason: reason }).where('id', '=', billId).execute();
+  await updateBill(tx, bill, { dropReason: reason });
   await recordAudit(tx, {
     entity: 'waitingBill',
     entityId: billId,
     action: 'drop',
-    before: { lines: bill.lines },
+    before: { lines: bill.lines, ...parseCrateCounts(bill) },
     reason,
   });
   if (payment) await voidEntry(tx, { entryId: payment.id, ...options });

@@ -4,6 +4,7 @@ import type { PaidBill } from '../../books/payments/payment-commands';
 import type { Dispute } from '../../books/tables';
 import { type Currency, getCurrency } from '../../domain/currency';
 import { getLocalDate, type Timestamp } from '../../domain/date';
+import type { Language } from '../../domain/languages';
 import type { Money } from '../../domain/money';
 import { type CountryCode, formatPhoneNumber } from '../../domain/phone-number';
 import type { Unit } from '../../domain/quantity';
@@ -12,6 +13,7 @@ import { describeLineQuantity, getEntryTitle } from '../../text/entries';
 import { formatDate, formatTime } from '../../text/format-date';
 import { describeCashDifference, formatBalance, formatMoney } from '../../text/format-money';
 import { joinList } from '../../text/format-text';
+import { LANGUAGE_NAMES } from '../../text/languages';
 import { formatLabel, formatReason } from '../../text/presets';
 import type { Translator } from '../../text/translator';
 
@@ -57,6 +59,10 @@ function formatPaidBills(t: Translator, bills: PaidBill[], { currency }: FormatC
 
 function formatTimestamp(t: Translator, timestamp: Timestamp): string {
   return t('date.withTime', { date: formatDate(t, getLocalDate(timestamp)), time: formatTime(t, timestamp) });
+}
+
+function formatLanguage(_t: Translator, language: Language): string {
+  return LANGUAGE_NAMES[language];
 }
 
 /** `group` is the catalog's key for the labels of the values. */
@@ -111,6 +117,13 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
   bankReference: (t) => ({ label: t('entry.fields.bankReference') }),
   note: (t) => ({ label: t('entry.fields.note'), format: formatReason }),
 
+  crateMoveKind: (t) => defineEnumField(t('crates.kind'), 'crates.kinds'),
+  cratesOut: (t) => ({ label: t('crates.fields.cratesOut') }),
+  cratesBack: (t) => ({ label: t('crates.fields.cratesBack') }),
+  stopCount: (t) => ({ label: t('reportLabels.customers') }),
+  handedCash: (t) => ({ label: t('rounds.handedCash'), format: formatAmount }),
+  messageKind: (t) => defineEnumField(t('audit.entities.message'), 'sending.kinds'),
+
   countedCash: (t) => ({ label: t('closing.countedCash'), format: formatAmount }),
   difference: (t) => ({
     label: t('closing.difference'),
@@ -132,6 +145,11 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
   promisedDate: (t) => ({ label: t('audit.fields.promisedDate'), format: formatDate }),
   promisedAmount: (t) => ({ label: t('collect.promisedAmount'), format: formatAmount }),
   notes: (t) => ({ label: t('customers.notes') }),
+  channel: (t) => ({
+    ...defineEnumField(t('sending.channel'), 'sending.channels'),
+    nullText: t('sending.channels.whatsapp'),
+  }),
+  language: (t) => ({ label: t('languages.title'), format: formatLanguage, nullText: t('languages.usual') }),
 
   country: (t) => ({ label: t('audit.fields.country'), format: (_t, country: CountryCode) => countryNames[country] }),
   address: (t) => ({ label: t('business.address') }),
@@ -151,6 +169,16 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
   logo: (t) => defineEnumField(t('business.logo'), 'audit.logoChanges'),
   rounding: (t) => defineEnumField(t('settings.rounding'), 'settings.roundings'),
   theme: (t) => defineEnumField(t('settings.theme'), 'settings.themes'),
+  tracksCrates: (t) => ({
+    label: t('crates.setting'),
+    format: (_t, isOn: boolean) => t(isOn ? 'crates.on' : 'crates.off'),
+  }),
+  customerLanguage: (t) => ({
+    label: t('languages.forCustomers'),
+    format: formatLanguage,
+    nullText: t('languages.sameAsApp'),
+  }),
+  reminderLine: (t) => ({ label: t('sending.reminderLine') }),
   nextBillNumber: (t) => ({ label: t('settings.nextBillNumber') }),
   nextReceiptNumber: (t) => ({ label: t('settings.nextReceiptNumber') }),
 

@@ -9,6 +9,7 @@ import { AUDIT_FIELDS, type AuditField, type FormatContext } from './audit-field
 
 export function getAuditActionLabel(t: Translator, { entity, action }: AuditRecord): string {
   if (entity === 'dispute' && action === 'create') return t('audit.disputeRaised');
+  if (entity === 'message') return t('audit.messageOpened');
   if (entity === 'import' && action === 'void') return t('audit.importUndone');
   return t(`audit.actions.${action}`);
 }
@@ -37,8 +38,8 @@ function formatValue(t: Translator, value: unknown, field: AuditField, context: 
 
 /** Returns one line for each displayed field, such as "Amount: was ₹500, now ₹300", and one for the reason. */
 export function describeAuditChanges(t: Translator, record: AuditRecord, currency: Currency): string[] {
-  const { action, entry, before, after, reason } = record;
-  const isCustomerImplied = action === 'create' && after.customerName === entry?.customerName;
+  const { action, entry, subject, before, after, reason } = record;
+  const isCustomerImplied = action === 'create' && after.customerName === (entry?.customerName ?? subject);
   const lines: string[] = [];
   for (const [key, defineField] of Object.entries(AUDIT_FIELDS)) {
     if (!(key in before || key in after)) continue;

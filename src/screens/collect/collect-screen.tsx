@@ -1,34 +1,31 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { type CollectOverview, filterByArea, getCollectOverview, type WorklistRow } from '../../books/collect/worklist';
-import { listOpenDebits } from '../../books/payments/payment-queries';
+import { type CollectOverview, getCollectOverview } from '../../books/collect/collect-overview';
+import { filterByArea, type WorklistRow } from '../../books/collect/worklist';
 import type { Money } from '../../domain/money';
 import { normalizeName } from '../../domain/names';
 import { sumBy } from '../../lib/collections';
-import { buildRoundSheet } from '../../reports/documents/round-sheet';
-import { buildReminderMessage } from '../../reports/messages';
 import { formatMoney } from '../../text/format-money';
+import { CompactButton } from '../../ui/bar-buttons';
 import { BlankScreen } from '../../ui/blank-screen';
-import { IconButton } from '../../ui/button';
+import { ButtonRow } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchField } from '../../ui/fields/search-field';
-import { Row } from '../../ui/layout';
+import { Row, RowGroup } from '../../ui/layout';
 import { SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
-import { useBooks, useBusiness, useCurrency, usePorts, useToday } from '../common/services';
-import { type ActionState, useAction } from '../common/use-action';
+import { useCurrency } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
-import { offerMessage, requireOffered } from '../common/use-share';
-import { useExport } from '../reports/use-export';
+import { RoundRow } from '../rounds/round-row';
 import { useAppNavigation } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
+import { useSendMessage } from '../sending/use-send-message';
 import { SearchResults } from './search-results';
 import { WorklistMenu } from './worklist-menu';
 import { WorklistItem } from './worklist-row';
@@ -64,27 +61,12 @@ function TodayFigure({
   );
 }
 
-function useReminder(): ActionState<WorklistRow> {
-  const t = useTranslator();
-  const books = useBooks();
-  const business = useBusiness();
-  const today = useToday();
-  const { sharing } = usePorts();
-  return useAction({
-    kind: 'share',
-    async execute({ customerId, name, phone }: WorklistRow) {
-      const debits = await books.read(listOpenDebits, customerId);
-      requireOffered(await offerMessage(sharing, phone, buildReminderMessage(t, name, debits, business, today)));
-    },
-  });
-}
-
-function Worklist({ rows: allRows, collectedToday }: CollectOverview): ReactNode {
+function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
-  const reminder = useReminder();
-  const { exportPdf, exportBanner } = useExport();
+  const reminder = useSendMessage();
+
   const [selectedArea, setSelectedArea] = useState(ALL_AREAS);
   const [searchText, setSearchText] = useState('');
   const [menuRow, setMenuRow] = useState<WorklistRow | null>(null);
@@ -114,13 +96,31 @@ function Worklist({ rows: allRows, collectedToday }: CollectOverview): ReactNode
     navigation.navigate('NewPayment', { customerId });
   }
 
-  const actions = { onSelect: openQuickPay, onRemind: reminder.run, onOpenMenu: setMenuRow };
+  const actions = {
+    onSelect: openQuickPay,
+    onRemind: ({ customerId }: WorklistRow) => reminder.run({ kind: 'reminder', customerId }),
+    onOpenMenu: setMenuRow,
+  };
   const header = (
     <>
       <Row wraps>
         <TodayFigure label={t('collect.toCollect')} amount={overdueAmount + dueTodayAmount} tone="primary" />
         <TodayFigure label={t('collect.collectedToday')} amount={collectedToday} tone="success" />
       </Row>
+      <ButtonRow>
+        <CompactButton label={t('rounds.newRound')} onPress={() => navigation.navigate('NewRound')} />
+        {allRows.length > 0 && (
+          <CompactButton
+            label={t('sending.titles.reminder')}
+            onPress={() => navigation.navigate('Sending', { kind: 'reminder' })}
+          />
+        )}
+      </ButtonRow>
+      <RowGroup>
+        {openRounds.map((round) => (
+          <RoundRow key={round.id} round={round} />
+        ))}
+      </RowGroup>
       {areas.length > 0 && (
         <ChipGroup
           scrolls
@@ -137,7 +137,7 @@ function Worklist({ rows: allRows, collectedToday }: CollectOverview): ReactNode
     <>
       <SavedEntryBanner />
       <FailureNotice failure={reminder.failure} />
-      {exportBanner}
+
       <SearchField label={t('collect.search')} value={searchText} onChangeText={setSearchText} />
     </>
   );
@@ -146,11 +146,6 @@ function Worklist({ rows: allRows, collectedToday }: CollectOverview): ReactNode
     <Screen
       title={t('tabs.Collect')}
       subtitle={summaryLines.filter((line) => line !== false).join('\n')}
-      actions={
-        allRows.length > 0 && (
-          <IconButton icon={Printer} label={t('collect.printRound')} onPress={() => exportPdf(buildRoundSheet, area)} />
-        )
-      }
       scrolls={false}
       footer={footer}
     >

@@ -1,3 +1,4 @@
+import type { Customer } from '../../books/tables';
 import type { ShareResult, Sharing } from '../../ports/files';
 import { ExpectedError } from './failures';
 import { usePorts } from './services';
@@ -22,11 +23,16 @@ export function requireOffered(result: ShareResult): void {
   if (result !== 'offered') throw new ExpectedError(result, (t) => t(`feedback.shareFailures.${result}`));
 }
 
-/** Opens WhatsApp with `text` ready for the owner to send or, without it or a phone number, the share sheet. */
-export async function offerMessage(sharing: Sharing, e164Phone: string | null, text: string): Promise<ShareResult> {
+/** Opens the recipient's channel with `text` ready to send or, without that app or a phone number, the share sheet. */
+export async function offerMessage(
+  sharing: Sharing,
+  { phone, channel }: Pick<Customer, 'phone' | 'channel'>,
+  text: string,
+): Promise<ShareResult> {
+  if (phone !== null && channel === 'sms') return sharing.composeSms(phone, text);
   // A wa.me link would open in the browser, which cannot send it.
-  if (e164Phone === null || !(await sharing.hasWhatsApp())) return sharing.shareText(text);
-  return sharing.openUrl(`https://wa.me/${e164Phone.replace('+', '')}?text=${encodeURIComponent(text)}`);
+  if (phone === null || !(await sharing.hasWhatsApp())) return sharing.shareText(text);
+  return sharing.openUrl(`https://wa.me/${phone.replace('+', '')}?text=${encodeURIComponent(text)}`);
 }
 
 export function offerCall(sharing: Sharing, e164Phone: string): Promise<ShareResult> {

@@ -61,6 +61,12 @@ export function CorrectionEffects({ preview }: { preview: CorrectionPreview }): 
         <DebitRow key={change.debit.id} change={change} />
       ))}
       {unlistedCount > 0 && <ValueRow label={t('correction.moreDebits', { count: unlistedCount })} value="" />}
+      {preview.accounts.map(
+        ({ customerId, name, crateCount, previousCrateCount }) =>
+          crateCount !== previousCrateCount && (
+            <ValueRow key={customerId} label={name} value={t('crates.willHold', { count: crateCount })} />
+          ),
+      )}
     </Section>
   );
 }

@@ -25,7 +25,7 @@ import { useAction } from '../common/use-action';
 import { ReviewSheet } from '../corrections/correction-sheet';
 import { RaiseDisputeSheet } from '../disputes/dispute-sheets';
 import { useAppNavigation } from '../routes';
-import { useSendSlip } from '../saved-entry/use-send-slip';
+import { useSendMessage } from '../sending/use-send-message';
 
 type Correction = 'edit' | 'void' | 'return' | 'dispute';
 
@@ -139,14 +139,18 @@ function CorrectionButtons({ details }: { details: EntryDetails }): ReactNode {
 
 export function EntryFooter({ details }: { details: EntryDetails }): ReactNode {
   const t = useTranslator();
-  const slip = useSendSlip();
+  const slip = useSendMessage();
   const { entry } = details;
   return (
     <>
       <FailureNotice failure={slip.failure} />
       <CorrectionButtons details={details} />
       {(entry.kind === 'sale' || entry.kind === 'payment') && (
-        <Button icon={Send} label={t('savedEntry.sendSlip')} onPress={() => slip.run(entry.id)} />
+        <Button
+          icon={Send}
+          label={t('savedEntry.sendSlip')}
+          onPress={() => slip.run({ kind: 'slip', entryId: entry.id })}
+        />
       )}
     </>
   );

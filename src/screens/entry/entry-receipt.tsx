@@ -3,8 +3,10 @@ import type { EntrySummary } from '../../books/entries/entry-summary';
 import type { EntryDetails } from '../../books/ledger/entry-details';
 import { countDaysOverdue } from '../../domain/aging';
 import { isCashAccount } from '../../domain/cash-sale';
+import { hasCrates } from '../../domain/crates';
 import { getSaleStatus, isVoid, type Sale } from '../../domain/entry';
 import type { SaleLine } from '../../domain/sale-total';
+import { describeCrateCounts } from '../../text/crates';
 import { describeLineQuantity, formatCustomerName } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
@@ -92,6 +94,7 @@ function listFields(t: Translator, { entry, returnedItem }: EntryDetails): [labe
       confirmedOn !== null && formatDate(t, confirmedOn),
     ],
     [t('entry.fields.bankReference'), bankPayment?.bankReference ?? false],
+    [t('crates.title'), hasCrates(entry) && describeCrateCounts(t, entry)],
     [t('entry.fields.note'), entry.note !== null && formatReason(t, entry.note)],
   ];
 }

@@ -1,5 +1,6 @@
 import type { PaymentRequest } from '../../books/payments/payment-commands';
 import type { PaymentContext } from '../../books/payments/payment-queries';
+import { type CrateInput, formatCrateInput, parseCrateInput } from '../../domain/crates';
 import type { Currency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
 import { type CollectionPlace, isCheque, type Payment, type PaymentMethod } from '../../domain/entry';
@@ -15,7 +16,7 @@ export interface ChoiceInput {
   amount: string | null;
 }
 
-export interface PaymentFormValues {
+export interface PaymentFormValues extends CrateInput {
   customerId: number;
   date: IsoDate;
   /** Holds only what the owner entered. Until then the form shows, and saves, the suggested amount. */
@@ -41,6 +42,7 @@ const BLANK_VALUES = { choices: null, agreedWaiver: 0, recoversWriteOff: true };
 export function buildNewPaymentValues(context: PaymentContext, today: IsoDate): PaymentFormValues {
   return {
     ...BLANK_VALUES,
+    ...formatCrateInput(),
     customerId: context.account.id,
     date: today,
     amount: '',
@@ -59,6 +61,7 @@ export function buildEditPaymentValues(payment: Payment, currency: Currency): Pa
   const cheque = isCheque(payment) ? payment : null;
   return {
     ...BLANK_VALUES,
+    ...formatCrateInput(payment),
     customerId,
     date,
     amount: formatMoneyInput(payment.amount, currency),
@@ -114,11 +117,12 @@ export function parsePaymentRequest(
   context: PaymentContext,
   currency: Currency,
 ): PaymentRequest {
-  const { amount, isAmountTouched, agreedWaiver, recoversWriteOff, ...fields } = values;
+  const { amount, isAmountTouched, agreedWaiver, recoversWriteOff, cratesOut, cratesBack, ...fields } = values;
   const choices = values.choices ? parseChoices(values.choices, context, currency) : undefined;
   return {
     ...fields,
     choices,
+    crates: parseCrateInput(values),
     amount: findSuggestedAmount(values, context, choices ?? []) ?? parseMoney(amount, currency, 'amount'),
   };
 }

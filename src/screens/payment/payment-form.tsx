@@ -4,6 +4,7 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Account } from '../../books/customers/account';
 import type { PaymentContext } from '../../books/payments/payment-queries';
+import { CRATE_FIELDS, type CrateField, hasCrates } from '../../domain/crates';
 import { COLLECTION_PLACES, type Payment, PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import { getActiveUpiId } from '../../domain/upi';
@@ -11,9 +12,9 @@ import { describeBalance, formatMoney, formatMoneyInput } from '../../text/forma
 import { joinDetails } from '../../text/format-text';
 import { IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
-import { FormChipGroup, FormDateField, FormFieldError } from '../../ui/fields/form-fields';
+import { FormChipGroup, FormDateField, FormFieldError, FormTextField } from '../../ui/fields/form-fields';
 import { HideKeypadButton, Keypad } from '../../ui/keypad';
-import { Column, Row } from '../../ui/layout';
+import { Column, LAYOUT, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
@@ -115,7 +116,7 @@ export function PaymentForm({ form, action, context, editedPayment, children }: 
   const acceptsUpi = !editedPayment && getActiveUpiId(business) !== null;
   const hasQrCode = acceptsUpi && method === 'transfer';
   const [isTypingText, setIsTypingText] = useState(false);
-  const keypad = useAmountKeypad<PaymentFormValues, 'amount'>(
+  const keypad = useAmountKeypad<PaymentFormValues, 'amount' | CrateField>(
     form,
     editedPayment || (hasQrCode && plan.amount > 0) ? null : 'amount',
   );
@@ -129,6 +130,7 @@ export function PaymentForm({ form, action, context, editedPayment, children }: 
   }
 
   function pressKey(key: string): void {
+    if (keypad.activeField !== 'amount') return keypad.pressKey(key);
     if (suggestedAmount !== null && !form.getValues('isAmountTouched')) setAmount(suggestedAmount);
     form.setValue('isAmountTouched', true);
     keypad.pressKey(key);
@@ -232,6 +234,15 @@ export function PaymentForm({ form, action, context, editedPayment, children }: 
         />
       </Column>
       <MethodFields form={form} editedPaymentId={editedPaymentId} onFocus={startTypingText} />
+      {(business.tracksCrates || hasCrates(editedPayment ?? {})) && (
+        <Row style={styles.crates}>
+          {CRATE_FIELDS.map((field) => (
+            <View key={field} style={LAYOUT.fill}>
+              <FormTextField form={form} label={t(`crates.fields.${field}`)} {...keypad.getFieldProps(field)} />
+            </View>
+          ))}
+        </Row>
+      )}
       <AllocationCard form={form} debits={context.debits} plan={plan} isEditing={editedPayment !== undefined} />
     </FormScreen>
   );
@@ -245,5 +256,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     paddingHorizontal: SPACING.sm,
   },
+  crates: { alignItems: 'flex-start' },
   amountAction: { paddingRight: SPACING.sm },
 });

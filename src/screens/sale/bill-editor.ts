@@ -1,5 +1,6 @@
 // The state of the sale form, and every change to it. It holds text as typed: `parse-bill.ts` reads it.
 
+import { CRATE_FIELDS, type CrateField, type CrateInput, formatCrateInput, isCrateField } from '../../domain/crates';
 import type { IsoDate } from '../../domain/date';
 import type { Unit } from '../../domain/quantity';
 import type { CounterMethod } from '../../domain/sale-terms';
@@ -24,7 +25,10 @@ export type PricedItem = LineItem & Pick<EditorLine, 'rate' | 'rateDate'>;
 
 const LINE_FIELDS = ['quantity', 'rate', 'amount'] as const;
 type LineField = (typeof LINE_FIELDS)[number];
-export type EditorField = LineField | 'discount' | 'paidAmount';
+export type EditorField = LineField | CrateField | 'discount' | 'paidAmount';
+
+/** After any other field, Next goes on to a line. */
+const NEXT_FIELDS: Partial<Record<EditorField, EditorField>> = { quantity: 'rate', cratesOut: 'cratesBack' };
 
 export type PaidShortcut = 'oldBalance' | 'thisBill' | 'everything';
 
@@ -47,6 +51,7 @@ export interface BillEditor {
   /** Null while folded, as is `paid`. */
   discount: string | null;
   paid: PaidInput | null;
+  crates: CrateInput;
   /** The field that the keypad writes to. Null hides the keypad. */
   activeField: EditorField | null;
   /** Whether the next digit replaces the text of `activeField`. */
@@ -90,6 +95,7 @@ export const EMPTY_EDITOR: BillEditor = {
   openIndex: 0,
   discount: null,
   paid: null,
+  crates: formatCrateInput(),
   activeField: 'quantity',
   replacesText: true,
   error: null,
@@ -97,7 +103,7 @@ export const EMPTY_EDITOR: BillEditor = {
 };
 
 export function isEditorField(field: string): field is EditorError['field'] {
-  return [...LINE_FIELDS, 'item', 'discount', 'paidAmount'].includes(field);
+  return [...LINE_FIELDS, ...CRATE_FIELDS, 'item', 'discount', 'paidAmount'].includes(field);
 }
 
 export function getOpenLine({ lines, openIndex }: BillEditor): EditorLine {
@@ -118,6 +124,7 @@ export function findMissingField(line: EditorLine): LineField | 'item' | null {
 
 function getFieldText(editor: BillEditor, field: EditorField): string {
   if (field === 'discount') return editor.discount ?? '';
+  if (isCrateField(field)) return editor.crates[field];
   return field === 'paidAmount' ? (editor.paid?.amount ?? '') : getOpenLine(editor)[field];
 }
 
@@ -167,6 +174,7 @@ function updatePaid(editor: BillEditor, changes: Partial<PaidInput>): BillEditor
 function typeText(previous: BillEditor, field: EditorField, text: string): BillEditor {
   const editor = { ...previous, activeField: field, replacesText: false };
   if (field === 'discount') return { ...editor, discount: text };
+  if (isCrateField(field)) return { ...editor, crates: { ...editor.crates, [field]: text } };
   if (field === 'paidAmount') return updatePaid(editor, { amount: text, shortcut: null });
   return updateOpenLine(editor, field === 'rate' ? { rate: text, rateDate: null, pricing: 'rate' } : { [field]: text });
 }
@@ -183,7 +191,8 @@ function openUnfinishedLine(editor: BillEditor): BillEditor {
 function pressKey(editor: BillEditor, key: string): BillEditor {
   const { activeField, replacesText } = editor;
   if (activeField === null) return editor;
-  if (key === 'next') return activeField === 'quantity' ? activateField(editor, 'rate') : openUnfinishedLine(editor);
+  const nextField = NEXT_FIELDS[activeField];
+  if (key === 'next') return nextField === undefined ? openUnfinishedLine(editor) : activateField(editor, nextField);
   return typeText(editor, activeField, applyKey(getFieldText(editor, activeField), key, replacesText));
 }
 

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import type { SaleFormData } from '../../books/sales/sale-form-data';
+import { isCrateField } from '../../domain/crates';
 import type { LineItem } from '../../domain/sale-total';
 import { FieldError } from '../../ui/fields/field-frame';
 import { useTapGuard } from '../../ui/tap-guard';
 import { useCurrency } from '../common/services';
 import { getOpenLine } from './bill-editor';
+import { CrateFields } from './crate-fields';
 import type { EditorProps } from './editor-input';
 import { ItemChips } from './item-chips';
 import { addSuggestedRate, findItem } from './item-history';
@@ -28,7 +30,8 @@ export function BillInputs({ editor, dispatch, data, shortcuts }: BillInputsProp
   useTapGuard([editor.reflowCount, activeField === null, activeField === 'paidAmount'].join());
   if (activeField === 'paidAmount') return <PaidNowFields editor={editor} dispatch={dispatch} shortcuts={shortcuts} />;
 
-  const isOnLine = activeField !== null && activeField !== 'discount';
+  const isOnCrates = isCrateField(activeField);
+  const isOnLine = activeField !== null && activeField !== 'discount' && !isOnCrates;
   const isNewBill = !data.sale && !data.waitingBill;
   const canWait = data.account !== null && !data.sale;
   return (
@@ -37,7 +40,8 @@ export function BillInputs({ editor, dispatch, data, shortcuts }: BillInputsProp
       <FieldError error={error?.field === 'item' ? error.message : undefined} />
       {isOnLine && <LineFields editor={editor} dispatch={dispatch} date={data.date} />}
       {activeField === 'discount' && <DiscountField editor={editor} dispatch={dispatch} />}
-      {activeField !== null && (
+      {isOnCrates && <CrateFields editor={editor} dispatch={dispatch} heldCount={data.account?.crateCount ?? 0} />}
+      {activeField !== null && !isOnCrates && (
         <ChipRow>
           {isOnLine && unit !== null && pricing !== 'amount' && (
             <RateChips

@@ -2,9 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
+import { hasCrates, NO_CRATES, parseCrateInput } from '../../domain/crates';
 import type { Money } from '../../domain/money';
 import { tryParse } from '../../domain/violation';
 import { isPriced } from '../../domain/waiting-bill';
+import { describeCrateCounts } from '../../text/crates';
 import { describeLineQuantity } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -94,6 +96,7 @@ export function BillLines({
   const t = useTranslator();
   const currency = useCurrency();
   const discount = tryParse(() => parseDiscount(editor, currency)) ?? 0;
+  const crates = tryParse(() => parseCrateInput(editor.crates)) ?? NO_CRATES;
   return (
     <RowGroup>
       {editor.lines.map((line, index) => (
@@ -115,6 +118,13 @@ export function BillLines({
       )}
       {roundOff !== 0 && (
         <AmountRow label={t('sale.roundOff')} value={formatMoney(roundOff, currency, { showsPlus: true })} />
+      )}
+      {hasCrates(crates) && (
+        <AmountRow
+          label={t('crates.title')}
+          value={describeCrateCounts(t, crates)}
+          onPress={() => dispatch({ type: 'activateField', field: 'cratesOut' })}
+        />
       )}
     </RowGroup>
   );

@@ -1,4 +1,5 @@
 import type { Dispatch, ReactNode } from 'react';
+import { isCrateField } from '../../domain/crates';
 import type { TextFieldProps } from '../../ui/fields/text-field';
 import { KeypadField } from '../common/money-field';
 import type { BillEditor, EditorAction, EditorField } from './bill-editor';
@@ -36,7 +37,7 @@ export function EditorInput({
       placeholder={placeholder}
       trailing={trailing}
       value={value}
-      isMoney={field !== 'quantity'}
+      isMoney={field !== 'quantity' && !isCrateField(field)}
       isActive={editor.activeField === field}
       error={editor.error?.field === field ? editor.error.message : undefined}
       onFocus={() => dispatch({ type: 'activateField', field })}

@@ -1,6 +1,7 @@
 // Converts between the editor's text and the books' values. The preview and the request come from the same parsers.
 
 import type { SaleFormData } from '../../books/sales/sale-form-data';
+import { type CrateCounts, formatCrateInput, parseCrateInput } from '../../domain/crates';
 import { type Currency, getCurrency } from '../../domain/currency';
 import type { IsoDate } from '../../domain/date';
 import { type Money, parseMoney, parseOptionalMoney, requirePositiveAmount } from '../../domain/money';
@@ -23,6 +24,7 @@ import { type BillEditor, type EditorLine, EMPTY_EDITOR, EMPTY_LINE, type PaidSh
 export interface ParsedBill {
   lines: BillLine[];
   discount: Money;
+  crates?: CrateCounts;
 }
 
 export function parseLine({ item, unit, pricing, ...text }: EditorLine, currency: Currency): BillLine {
@@ -52,12 +54,13 @@ export function convertToEditorLine(line: BillLine, currency: Currency): EditorL
 }
 
 /** Returns an editor on a saved bill, with no line open. */
-export function createEditor({ lines, discount }: ParsedBill, currency: Currency): BillEditor {
+export function createEditor({ lines, discount, crates }: ParsedBill, currency: Currency): BillEditor {
   return {
     ...EMPTY_EDITOR,
     lines: lines.map((line) => convertToEditorLine(line, currency)),
     openIndex: lines.length,
     discount: discount === 0 ? null : formatMoneyInput(discount, currency),
+    crates: formatCrateInput(crates),
     activeField: null,
   };
 }
@@ -69,7 +72,11 @@ export function parseDiscount({ discount }: Pick<BillEditor, 'discount'>, curren
 /** Throws for the first line that is incomplete or invalid, whose index `findInvalidLineIndex` returns. */
 export function parseBill(editor: BillEditor, currency: Currency): ParsedBill {
   if (editor.lines.length === 0) throw new RuleError({ code: 'lineRequired' }, 'item');
-  return { lines: editor.lines.map((line) => parseLine(line, currency)), discount: parseDiscount(editor, currency) };
+  return {
+    lines: editor.lines.map((line) => parseLine(line, currency)),
+    discount: parseDiscount(editor, currency),
+    crates: parseCrateInput(editor.crates),
+  };
 }
 
 export function findInvalidLineIndex({ lines }: BillEditor, currency: Currency): number | null {

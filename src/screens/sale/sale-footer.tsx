@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Package from 'lucide-react-native/icons/package';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +17,7 @@ import { Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
-import { useCurrency, usePorts, useToday } from '../common/services';
+import { useBusiness, useCurrency, usePorts, useToday } from '../common/services';
 import { BarButton } from './bar-button';
 import { BillMenu } from './bill-menu';
 import type { EditorDispatch, EditorProps } from './editor-input';
@@ -150,6 +151,7 @@ export function SaleFooter({
   onSave,
 }: EditorProps & SaveButtonsProps & { preview: BillPreview }): ReactNode {
   const t = useTranslator();
+  const { tracksCrates } = useBusiness();
   const { height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -160,6 +162,14 @@ export function SaleFooter({
     <>
       {data.account && !data.sale && !data.waitingBill && (
         <PaidNowButton paidNow={preview.paidNow} isNarrow={isCompact} dispatch={dispatch} />
+      )}
+      {tracksCrates && data.account && (
+        <BarButton
+          icon={Package}
+          accessibilityLabel={t('crates.title')}
+          style={isCompact && styles.sideButton}
+          onPress={() => dispatch({ type: 'activateField', field: 'cratesOut' })}
+        />
       )}
       <BarButton
         icon={Ellipsis}

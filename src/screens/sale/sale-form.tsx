@@ -59,13 +59,14 @@ function getTitle(t: Translator, { account, sale, waitingBill }: SaleFormData): 
 
 function createInitialEditor(data: SaleFormData, keptItem: LineItem | undefined, currency: Currency): BillEditor {
   const editedBill = data.sale ?? data.waitingBill;
-  if (editedBill) return createEditor({ lines: data.lines, discount: editedBill.discount }, currency);
+  if (editedBill)
+    return createEditor({ lines: data.lines, discount: editedBill.discount, crates: editedBill }, currency);
   if (!keptItem) return EMPTY_EDITOR;
   return reduceBillEditor(EMPTY_EDITOR, { type: 'chooseItem', item: addSuggestedRate(keptItem, data, currency) });
 }
 
-function serializeInput({ lines, discount, paid }: BillEditor): string {
-  return JSON.stringify([lines.filter(hasTypedText), discount ?? '', paid?.amount ?? '', paid?.shortcut]);
+function serializeInput({ lines, discount, paid, crates }: BillEditor): string {
+  return JSON.stringify([lines.filter(hasTypedText), discount ?? '', paid?.amount ?? '', paid?.shortcut, crates]);
 }
 
 interface SaleFormProps {

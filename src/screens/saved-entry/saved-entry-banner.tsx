@@ -8,6 +8,7 @@ import type { EditOptions } from '../../books/corrections/edit-entry';
 import { undoEntries } from '../../books/corrections/void-entry';
 import { dropWaitingBill, type RecordedWaitingBill, restoreWaitingBills } from '../../books/sales/waiting-commands';
 import { isCashAccount } from '../../domain/cash-sale';
+import type { MessageSubject } from '../../domain/messages';
 import { isPriced } from '../../domain/waiting-bill';
 import { sumBy } from '../../lib/collections';
 import { describeGoods, getDocumentTitle } from '../../text/entries';
@@ -24,6 +25,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks, useCurrency, useToday } from '../common/services';
 import { useAction } from '../common/use-action';
+import { useSendMessage } from '../sending/use-send-message';
 import {
   type PricedBills,
   type SavedEntry,
@@ -31,7 +33,6 @@ import {
   useSavedEntryKey,
   useSetSavedEntry,
 } from './saved-entry-context';
-import { type SlipSource, useSendSlip } from './use-send-slip';
 
 function BannerAction({
   icon: Icon,
@@ -58,7 +59,7 @@ interface ConfirmationProps {
   details: string;
   undoneTitle: string;
   undoneMessage: string;
-  slipSource: SlipSource | null;
+  slipSubject: MessageSubject | null;
   undoCommand: Command<[EditOptions], void>;
 }
 
@@ -68,13 +69,13 @@ function Confirmation({
   details,
   undoneTitle,
   undoneMessage,
-  slipSource,
+  slipSubject,
   undoCommand,
 }: ConfirmationProps): ReactNode {
   const t = useTranslator();
   const books = useBooks();
   const colors = useColors();
-  const slip = useSendSlip();
+  const slip = useSendMessage();
   const [isUndone, setIsUndone] = useState(false);
   const undo = useAction({
     isSingleUse: true,
@@ -92,8 +93,8 @@ function Confirmation({
           </Text>
           <Text variant="barCaption">{details}</Text>
         </View>
-        {slipSource !== null && (
-          <BannerAction icon={Send} label={t('savedEntry.sendSlip')} onPress={() => slip.run(slipSource)} />
+        {slipSubject !== null && (
+          <BannerAction icon={Send} label={t('savedEntry.sendSlip')} onPress={() => slip.run(slipSubject)} />
         )}
         <BannerAction icon={Undo2} label={t('savedEntry.undo')} onPress={undo.run} />
       </Row>
@@ -126,7 +127,7 @@ function EntryConfirmation({ entries, customerName, balance }: SavedEntry): Reac
       details={joinDetails(entry.date !== today && formatRelativeDate(t, entry.date, today), account)}
       undoneTitle={t('savedEntry.undoneTitle', { title })}
       undoneMessage={t('savedEntry.undone')}
-      slipSource={entry.id}
+      slipSubject={{ kind: 'slip', entryId: entry.id }}
       undoCommand={(tx, options) =>
         undoEntries(
           tx,
@@ -159,7 +160,7 @@ function WaitingConfirmation({ bill, payment }: RecordedWaitingBill): ReactNode 
       )}
       undoneTitle={t('waiting.undoneTitle')}
       undoneMessage={t('waiting.undone')}
-      slipSource={{ waitingBillId: bill.id }}
+      slipSubject={{ kind: 'slip', waitingBillId: bill.id }}
       undoCommand={undoBill}
     />
   );
@@ -188,7 +189,7 @@ function PricingConfirmation({ sales, previousBills }: PricedBills): ReactNode {
       details={notes === '' ? t('waiting.nowInBalances', { count: sales.length }) : notes}
       undoneTitle={t('waiting.pricingUndoneTitle')}
       undoneMessage={t('waiting.pricingUndone', { count: previousBills.length })}
-      slipSource={onlySale?.id ?? null}
+      slipSubject={onlySale ? { kind: 'slip', entryId: onlySale.id } : null}
       undoCommand={(tx, options) => restoreWaitingBills(tx, previousBills, options)}
     />
   );

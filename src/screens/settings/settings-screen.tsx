@@ -10,6 +10,7 @@ import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { SwitchRow } from '../../ui/toggle-row';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks, useBusiness } from '../common/services';
@@ -17,6 +18,8 @@ import { useAction } from '../common/use-action';
 import type { RouteProps } from '../routes';
 import { UnitsField } from './business-fields';
 import { CurrencySetting } from './currency-setting';
+import { LanguageChooser } from './language-fields';
+import { MessageSettingRow } from './message-setting';
 import { NumberingRow } from './numbering-row';
 
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNode {
@@ -30,6 +33,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
 
   return (
     <Screen title={t('settings.title')} footer={<FailureNotice failure={action.failure} />}>
+      <LanguageChooser />
       <RowGroup>
         <ListRow
           icon={Store}
@@ -44,6 +48,13 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
           onPress={() => navigation.navigate('LockSettings')}
         />
         <NumberingRow />
+        <MessageSettingRow />
+        <SwitchRow
+          title={t('crates.setting')}
+          subtitle={t('crates.settingHint')}
+          value={business.tracksCrates}
+          onChange={(tracksCrates) => action.run({ tracksCrates })}
+        />
       </RowGroup>
       <CurrencySetting />
       <TitledChipGroup

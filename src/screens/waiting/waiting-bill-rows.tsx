@@ -2,7 +2,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactNode, useState } from 'react';
 import type { WaitingBill } from '../../books/sales/waiting-bills';
 import { dropWaitingBill } from '../../books/sales/waiting-commands';
+import { hasCrates } from '../../domain/crates';
 import { isPriced } from '../../domain/waiting-bill';
+import { describeCrateCounts } from '../../text/crates';
 import { describeLine, describeLineQuantity } from '../../text/entries';
 import { formatRelativeDate, formatShortDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
@@ -17,7 +19,7 @@ import { FailureNotice } from '../common/failure-notice';
 import { useCurrency, useToday } from '../common/services';
 import { ReviewSheet } from '../corrections/correction-sheet';
 import { useAppNavigation } from '../routes';
-import { useSendSlip } from '../saved-entry/use-send-slip';
+import { useSendMessage } from '../sending/use-send-message';
 
 /** A waiting bill's lines, and what can be done with it. */
 export function WaitingBillSheet({ bill, onClose }: { bill: WaitingBill; onClose: () => void }): ReactNode {
@@ -25,7 +27,7 @@ export function WaitingBillSheet({ bill, onClose }: { bill: WaitingBill; onClose
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const today = useToday();
-  const slip = useSendSlip();
+  const slip = useSendMessage();
   const [isDropping, setIsDropping] = useState(false);
 
   function editBill(): void {
@@ -54,7 +56,7 @@ export function WaitingBillSheet({ bill, onClose }: { bill: WaitingBill; onClose
         <Button
           variant="secondary"
           label={t('savedEntry.sendSlip')}
-          onPress={() => slip.run({ waitingBillId: bill.id })}
+          onPress={() => slip.run({ kind: 'slip', waitingBillId: bill.id })}
         />
       </ButtonRow>
       <Button label={t('waiting.edit')} onPress={editBill} />
@@ -73,6 +75,7 @@ export function WaitingBillSheet({ bill, onClose }: { bill: WaitingBill; onClose
           />
         ))}
         {bill.discount > 0 && <ValueRow label={t('sale.discount')} value={formatMoney(-bill.discount, currency)} />}
+        {hasCrates(bill) && <ValueRow label={t('crates.title')} value={describeCrateCounts(t, bill)} />}
       </RowGroup>
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { CHECK_MESSAGES } from './check';
 import { CLOSING_MESSAGES } from './closing';
 import { COLLECTING_MESSAGES } from './collecting';
 import { COMMON_MESSAGES } from './common';
+import { CRATES_MESSAGES } from './crates';
 import { CUSTOMERS_MESSAGES } from './customers';
 import { DISPUTES_MESSAGES } from './disputes';
 import { DOCUMENTS_MESSAGES } from './documents';
@@ -30,7 +31,9 @@ import { PRESETS_MESSAGES } from './presets';
 import { REPORT_LABELS_MESSAGES } from './report-labels';
 import { REPORTS_MESSAGES } from './reports';
 import { RESTORE_MESSAGES } from './restore';
+import { ROUNDS_MESSAGES } from './rounds';
 import { SELLING_MESSAGES } from './selling';
+import { SENDING_MESSAGES } from './sending';
 import { SETTINGS_MESSAGES } from './settings';
 import { VIOLATIONS_MESSAGES } from './violations';
 
@@ -45,6 +48,7 @@ export const ENGLISH_CATALOG = {
   ...CLOSING_MESSAGES,
   ...COLLECTING_MESSAGES,
   ...COMMON_MESSAGES,
+  ...CRATES_MESSAGES,
   ...CUSTOMERS_MESSAGES,
   ...DISPUTES_MESSAGES,
   ...DOCUMENTS_MESSAGES,
@@ -67,7 +71,9 @@ export const ENGLISH_CATALOG = {
   ...REPORT_LABELS_MESSAGES,
   ...REPORTS_MESSAGES,
   ...RESTORE_MESSAGES,
+  ...ROUNDS_MESSAGES,
   ...SELLING_MESSAGES,
+  ...SENDING_MESSAGES,
   ...SETTINGS_MESSAGES,
   ...VIOLATIONS_MESSAGES,
 };

@@ -7,7 +7,7 @@ export const COLLECTING_MESSAGES = {
     dueToday: 'Due today',
     disputed: 'Disputed',
     chequeBounced: 'Cheque bounced',
-    printRound: 'Print the round',
+
     call: 'Call',
     promise: 'Promised date',
     promisedAmount: 'Promised amount',

@@ -30,7 +30,17 @@ function buildPaymentFields(
   addViolationIf(model, isCheque && request.chequeNumber === '', 'chequeNumberRequired');
   const chequeDate = isCheque ? (request.chequeDate ?? date) : null;
   const chequeStatus = isCheque ? 'pending' : null;
-  return { customerId, date, amount: -request.amount, method, place, chequeDate, chequeStatus, confirmedOn: null };
+  return {
+    customerId,
+    date,
+    amount: -request.amount,
+    method,
+    place,
+    chequeDate,
+    chequeStatus,
+    confirmedOn: null,
+    ...request.crates,
+  };
 }
 
 /** A new payment or its waiver settles each debit in one part, also where it is both chosen and the oldest. */
@@ -54,6 +64,7 @@ export function recordPayment(model: Model, request: NewPaymentRequest): void {
     number,
     presentedFromId,
     paidWithSaleId,
+    roundId: request.roundId ?? null,
   });
   const preferred = choices.map((choice) => ({ ...choice, creditId: payment.id }));
 

@@ -13,7 +13,7 @@ function priceQuantity(thousandths: number, rate: number): number {
 
 function buildSaleFields(
   model: Model,
-  { customerId, date, lines, discount = 0 }: SaleRequest,
+  { customerId, date, lines, discount = 0, crates }: SaleRequest,
   roundingStep: number,
   creditDays: number,
 ): Pick<ModelEntry, 'customerId' | 'date' | 'amount'> & Partial<ModelEntry> {
@@ -29,7 +29,7 @@ function buildSaleFields(
   const amount = rounded === 0 ? net : rounded;
   const terms = { roundingStep, creditDays, dueDate: shiftDate(date, creditDays) };
   const firstLine = lines.find((line) => 'quantityThousandths' in line);
-  return { customerId, date, amount, subtotal, discount, roundOff: amount - net, firstLine, ...terms };
+  return { customerId, date, amount, subtotal, discount, roundOff: amount - net, firstLine, ...terms, ...crates };
 }
 
 function getCreditDays(model: Model, customerId: number): number {

@@ -22,7 +22,10 @@ export function setCustomerArchived(model: Model, customerId: number, isArchived
 }
 
 export function deleteCustomer(model: Model, customerId: number): void {
-  const hasEntries = [...model.entries, ...model.waitingBills].some((row) => row.customerId === customerId);
+  const hasEntries =
+    [...model.entries, ...model.waitingBills, ...model.crateMoves].some((row) => row.customerId === customerId) ||
+    model.rounds.some(({ customerIds }) => customerIds.includes(customerId));
+  model.openedMessages = model.openedMessages.filter((message) => message.customerId !== customerId);
   addViolationIf(model, hasEntries, 'customerHasEntries');
   model.customers = model.customers.filter(({ id }) => id !== customerId);
 }
@@ -31,7 +34,10 @@ export function mergeCustomers(model: Model, { keptId, mergedId, reason }: Merge
   addViolationIf(model, reason === '', 'reasonRequired');
   getRow(model.customers, keptId).isArchived &&= getRow(model.customers, mergedId).isArchived;
   model.customers = model.customers.filter(({ id }) => id !== mergedId);
-  for (const row of [...model.entries, ...model.waitingBills]) if (row.customerId === mergedId) row.customerId = keptId;
+  for (const row of [...model.entries, ...model.waitingBills, ...model.crateMoves, ...model.openedMessages]) {
+    if (row.customerId === mergedId) row.customerId = keptId;
+  }
+  for (const round of model.rounds) round.customerIds = round.customerIds.map((id) => (id === mergedId ? keptId : id));
   applySpareCredit(model, keptId);
 }
 

@@ -1,5 +1,6 @@
 // The model restates the money rules over plain arrays. It imports only types from src/, and stores no derived
 // figure, so that it cannot share a defect with the books.
+import type { CollectionRound, CrateMove } from '../../../src/books/market-tables';
 import type { WaitingBillRequest } from '../../../src/books/sales/waiting-commands';
 import type { Customer, DayClose, Dispute, Expense, WaitingBillRow } from '../../../src/books/tables';
 import type { EntryColumns } from '../../../src/domain/entry';
@@ -23,6 +24,9 @@ const EMPTY_ENTRY = {
   presentedFromId: null,
   confirmedOn: null,
   returnedThousandths: null,
+  cratesOut: null,
+  cratesBack: null,
+  roundId: null,
 };
 
 type RequiredEntryFields = Pick<EntryColumns, 'customerId' | 'kind' | 'date' | 'amount'>;
@@ -45,6 +49,12 @@ export interface Allocation {
 
 export type ModelWaitingBill = Omit<WaitingBillRow, 'createdAt'> & Pick<WaitingBillRequest, 'lines'>;
 
+export interface ModelRound extends Pick<CollectionRound, 'id' | 'date' | 'handedCash' | 'dropReason'> {
+  /** In stop order. */
+  customerIds: number[];
+  expenseIds: number[];
+}
+
 export interface Model {
   today: string;
   rounding: number;
@@ -55,6 +65,9 @@ export interface Model {
   entries: ModelEntry[];
   allocations: Allocation[];
   waitingBills: ModelWaitingBill[];
+  crateMoves: Omit<CrateMove, 'createdAt'>[];
+  rounds: ModelRound[];
+  openedMessages: { customerId: number; date: string }[];
   disputes: Pick<Dispute, 'id' | 'entryId' | 'status' | 'openedOn' | 'closedOn'>[];
   expenses: Pick<Expense, 'id' | 'date' | 'amount' | 'paidBy' | 'voidReason'>[];
   closes: (Pick<DayClose, 'date' | 'difference' | 'reopenReason'> & { countDate?: string })[];
@@ -70,6 +83,9 @@ export function createModel(today: string): Model {
     entries: [],
     allocations: [],
     waitingBills: [],
+    crateMoves: [],
+    rounds: [],
+    openedMessages: [],
     disputes: [],
     expenses: [],
     closes: [],
@@ -89,6 +105,9 @@ export function copyModel(model: Model): Model {
     entries: copyRows(model.entries),
     allocations: copyRows(model.allocations),
     waitingBills: copyRows(model.waitingBills),
+    crateMoves: copyRows(model.crateMoves),
+    rounds: copyRows(model.rounds),
+    openedMessages: copyRows(model.openedMessages),
     disputes: copyRows(model.disputes),
     expenses: copyRows(model.expenses),
     closes: copyRows(model.closes),

@@ -21,7 +21,18 @@ export function recordWaitingBill(model: Model, request: WaitingBillRequest, pai
   checkTradeDate(model, date);
   if (paidNow) payAtCounter(model, request, paidNow);
   const id = model.waitingBills.length + 1;
-  model.waitingBills.push({ id, customerId, date, lines, discount, paymentId, saleId: null, dropReason: null });
+  const crates = request.crates ?? { cratesOut: null, cratesBack: null };
+  model.waitingBills.push({
+    id,
+    customerId,
+    date,
+    lines,
+    discount,
+    ...crates,
+    paymentId,
+    saleId: null,
+    dropReason: null,
+  });
 }
 
 /** Returns the bill's payment if `decisions` has `answer` for it. Any other answer but "keep" is no answer. */
@@ -53,12 +64,16 @@ export function editWaitingBill(
     const moved = { ...(payment as PaymentRequest), amount: -payment.amount, chequeNumber: '004417', customerId, date };
     editPayment(model, payment.id, { ...moved, reason, decisions });
   }
-  Object.assign(bill, { customerId, date, discount });
+  Object.assign(bill, { customerId, date, discount }, request.crates);
   if (JSON.stringify(lines) !== JSON.stringify(bill.lines)) bill.lines = lines;
 
   if (lines.some((line) => 'amount' in line && line.amount === null)) return;
   const dates = listClosedDates(model).includes(date) && date < model.today ? { date: model.today, takenOn: date } : {};
-  bill.saleId = recordSale(model, { ...(request as SaleRequest), ...dates }).id;
+  bill.saleId = recordSale(model, {
+    ...(request as SaleRequest),
+    ...dates,
+    crates: { cratesOut: bill.cratesOut, cratesBack: bill.cratesBack },
+  }).id;
 }
 
 export function setWaitingRates(model: Model, rates: readonly LineRate[], decisions?: Decisions): void {
@@ -75,10 +90,10 @@ export function setWaitingRates(model: Model, rates: readonly LineRate[], decisi
 }
 
 export function restoreWaitingBills(model: Model, previousBills: readonly RestoredBill[], options: EditOptions): void {
-  for (const { id, lines, discount = 0 } of previousBills) {
+  for (const { id, lines, discount = 0, cratesOut, cratesBack } of previousBills) {
     const bill = getRow(model.waitingBills, id);
     const entryId = bill.saleId;
-    Object.assign(bill, { lines, discount, saleId: null });
+    Object.assign(bill, { lines, discount, cratesOut, cratesBack, saleId: null });
     if (entryId !== null) voidEntry(model, { entryId, ...options });
   }
 }

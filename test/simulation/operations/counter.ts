@@ -1,3 +1,6 @@
+import * as cashModel from '../model/cash-sales';
+import * as saleModel from '../model/sales';
+import * as waitingModel from '../model/waiting-bills';
 import { recordReturn } from '../../../src/books/adjustments/record-return';
 import { voidEntry } from '../../../src/books/corrections/void-entry';
 import { recordCashSale, recordCounterSale } from '../../../src/books/sales/counter-sale';
@@ -13,10 +16,7 @@ import {
 import type { CounterMethod, PaidNow } from '../../../src/domain/sale-terms';
 import { buildUnpricedLine } from '../../support/test-books';
 import { previewSaleForm, previewSetRates } from '../form-previews';
-import * as cashModel from '../model/cash-sales';
-import * as saleModel from '../model/sales';
 import { listEntries, type Model, type ModelEntry, type ModelWaitingBill } from '../model/state';
-import * as waitingModel from '../model/waiting-bills';
 import {
   buildEditOptions,
   createStep,
@@ -26,7 +26,7 @@ import {
   selectItem,
   selectRow,
 } from './operation';
-import { buildSaleContent, selectAccountFields } from './trading';
+import { buildCrates, buildSaleContent, selectAccountFields, selectCrates } from './trading';
 
 function selectMethod({ method }: OperationInput): CounterMethod {
   return method === 'transfer' ? method : 'cash';
@@ -130,7 +130,11 @@ export const COUNTER_OPERATIONS: Record<string, Operation> = {
   recordWaitingBill: {
     weight: 5,
     planStep(model, input) {
-      const request = { ...selectAccountFields(model, input), ...buildWaitingContent(input) };
+      const request = {
+        ...selectAccountFields(model, input),
+        ...buildWaitingContent(input),
+        crates: selectCrates(input),
+      };
       const paidNow = input.method === 'cheque' ? null : buildPaidNow(input);
       return {
         ...createStep(recordWaitingBill, waitingModel.recordWaitingBill, [request, paidNow], request.date),
@@ -147,6 +151,7 @@ export const COUNTER_OPERATIONS: Record<string, Operation> = {
       const request = {
         ...selectAccountFields(model, input, bill),
         ...content,
+        crates: selectCrates(input),
         ...buildEditOptions(model, input, 'move'),
       };
       return {
@@ -174,14 +179,14 @@ export const COUNTER_OPERATIONS: Record<string, Operation> = {
     },
   },
   restoreWaitingBills: {
-    weight: 1,
+    weight: 3,
     planStep(model, input) {
       const bill = selectRow(
         model.waitingBills.filter(({ saleId }) => saleId !== null),
         input,
       );
       if (!bill) return null;
-      const previousBills = [{ id: bill.id, ...buildWaitingContent(input) }];
+      const previousBills = [{ id: bill.id, ...buildWaitingContent(input), ...buildCrates(input) }];
       return createStep(
         restoreWaitingBills,
         waitingModel.restoreWaitingBills,

@@ -1,12 +1,13 @@
-import { voidEntry } from '../../../src/books/corrections/void-entry';
-import { editPayment, type PaymentRequest, recordPayment } from '../../../src/books/payments/payment-commands';
-import { editSale, recordSale, type SaleRequest } from '../../../src/books/sales/sale-commands';
-import type { AllocationChoice } from '../../../src/domain/payment-plan';
-import { previewSaleForm } from '../form-previews';
-import { getBalance, getRemaining, listOpenEntries } from '../model/account';
 import * as correctionModel from '../model/corrections';
 import * as paymentModel from '../model/payments';
 import * as saleModel from '../model/sales';
+import { voidEntry } from '../../../src/books/corrections/void-entry';
+import { editPayment, type PaymentRequest, recordPayment } from '../../../src/books/payments/payment-commands';
+import { editSale, recordSale, type SaleRequest } from '../../../src/books/sales/sale-commands';
+import type { CrateCounts } from '../../../src/domain/crates';
+import type { AllocationChoice } from '../../../src/domain/payment-plan';
+import { previewSaleForm } from '../form-previews';
+import { getBalance, getRemaining, listOpenEntries } from '../model/account';
 import { type Model, type ModelEntry, shiftDate } from '../model/state';
 import {
   buildEditOptions,
@@ -33,6 +34,18 @@ export function buildSaleContent({ amount, secondAmount, variantIndex }: Operati
     { lines: [buildFishLine(amount), { item: 'Seer', unit: 'kg', amount: secondAmount }] },
   ];
   return selectItem(variants, variantIndex);
+}
+
+export function buildCrates({ variantIndex }: OperationInput): CrateCounts {
+  return {
+    cratesOut: selectItem([null, 3, 4, null, 12], variantIndex),
+    cratesBack: selectItem([null, 5, null], variantIndex),
+  };
+}
+
+/** Undefined leaves the crates of an edited record as they are. */
+export function selectCrates(input: OperationInput): CrateCounts | undefined {
+  return input.editedFields.includes('details') ? buildCrates(input) : undefined;
 }
 
 /** Returns the customer and date for a new entry or, given `edited`, for its edit. */
@@ -62,6 +75,7 @@ function buildPayment(model: Model, input: OperationInput, edited?: ModelEntry):
   const unchanged = input.editedFields.includes('details') ? undefined : edited;
   return {
     ...accountFields,
+    crates: selectCrates(input),
     amount: !edited || input.editedFields.includes('amount') ? input.amount : -edited.amount,
     method: unchanged?.method ?? input.method,
     place: unchanged?.place ?? input.place,
@@ -77,6 +91,7 @@ export const TRADING_OPERATIONS: Record<string, Operation> = {
       const request = {
         ...selectAccountFields(model, input),
         ...buildSaleContent(input),
+        crates: selectCrates(input),
         decisions: buildEditOptions(model, input).decisions,
       };
       return {
@@ -118,6 +133,7 @@ export const TRADING_OPERATIONS: Record<string, Operation> = {
       const request = {
         ...selectAccountFields(model, input, sale),
         ...content,
+        crates: selectCrates(input),
         ...buildEditOptions(model, input, 'move'),
       };
       return {

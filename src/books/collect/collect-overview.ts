@@ -1,0 +1,17 @@
+import type { Money } from '../../domain/money';
+import type { ReadContext } from '../context';
+import { getTradeTotals } from '../home/home-summary';
+import { listOpenRounds, type RoundTally } from './round-queries';
+import { listWorklist, type WorklistRow } from './worklist';
+
+export interface CollectOverview {
+  rows: WorklistRow[];
+  /** The same figure as on Home. */
+  collectedToday: Money;
+  openRounds: RoundTally[];
+}
+
+export async function getCollectOverview(context: ReadContext): Promise<CollectOverview> {
+  const { collections } = await getTradeTotals(context, { from: context.today, to: context.today });
+  return { rows: await listWorklist(context), collectedToday: collections, openRounds: await listOpenRounds(context) };
+}

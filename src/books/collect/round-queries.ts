@@ -1,0 +1,89 @@
+import type { DateRange } from '../../domain/date';
+import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
+import type { Money } from '../../domain/money';
+import type { ReadContext } from '../context';
+import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
+import type { CollectionRound } from '../market-tables';
+import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
+import { queryOneRow } from '../sql/query-rows';
+import { listRoundStops, type RoundStop } from './round-stops';
+
+/** A round with the sums of its standing payments and expenses, so a later correction shows in its tally. */
+export interface RoundTally extends CollectionRound, Record<PaymentMethod, Money> {
+  stopCount: number;
+  expenseAmount: Money;
+}
+
+const PAYMENT_SUMS = PAYMENT_METHODS.map(
+  (method) => `(SELECT ifnull(sum(-amount), 0) FROM entry INDEXED BY entry_round
+    WHERE roundId = collectionRound.id AND voidReason IS NULL AND method = '${method}') AS ${method}`,
+);
+
+const SELECT_TALLIES = `
+  SELECT *, ${PAYMENT_SUMS.join(', ')},
+    (SELECT max(stopNumber) FROM roundStop WHERE roundId = collectionRound.id) AS stopCount,
+    (SELECT ifnull(sum(amount), 0) FROM expense
+     WHERE roundId = collectionRound.id AND voidReason IS NULL AND paidBy = 'cash') AS expenseAmount
+  FROM collectionRound`;
+
+/** Handed over minus expected: negative when the collector is short. */
+export function calculateRoundDifference(tally: Pick<RoundTally, 'cash' | 'expenseAmount' | 'handedCash'>): Money {
+  return (tally.handedCash ?? 0) - (tally.cash - tally.expenseAmount);
+}
+
+export function isRoundOpen({ handedCash, dropReason }: CollectionRound): boolean {
+  return handedCash === null && dropReason === null;
+}
+
+export function getRound(context: ReadContext, roundId: number): Promise<RoundTally> {
+  return queryOneRow(context, `${SELECT_TALLIES} WHERE id = ?`, [roundId]);
+}
+
+export function listOpenRounds({ driver }: ReadContext): Promise<RoundTally[]> {
+  return driver.query(
+    `${SELECT_TALLIES} INDEXED BY collectionRound_open WHERE handedCash IS NULL AND dropReason IS NULL ORDER BY date, id`,
+  );
+}
+
+export function listSavedRounds({ driver }: ReadContext, { from, to }: DateRange): Promise<RoundTally[]> {
+  return driver.query(`${SELECT_TALLIES} WHERE date BETWEEN ? AND ? AND handedCash IS NOT NULL ORDER BY date, id`, [
+    from,
+    to,
+  ]);
+}
+
+/** Newest first, without cancelled rounds. */
+export async function getRoundPage(
+  { driver }: ReadContext,
+  _filter: null,
+  cursor: DateCursor | null = null,
+): Promise<Page<RoundTally, DateCursor>> {
+  const rows = await driver.query<RoundTally>(
+    `${SELECT_TALLIES} WHERE (date, id) < (?, ?) AND dropReason IS NULL ORDER BY date DESC, id DESC LIMIT ${PAGE_SIZE}`,
+    cursor ?? MAX_DATE_CURSOR,
+  );
+  return buildPage(rows, ({ date, id }) => [date, id]);
+}
+
+/** Returns the collectors of the last 200 rounds, the latest first. */
+export async function listCollectors({ driver }: ReadContext): Promise<string[]> {
+  const rows = await driver.query<{ collector: string }>(
+    `SELECT collector FROM (SELECT id, collector FROM collectionRound WHERE dropReason IS NULL ORDER BY id DESC LIMIT 200)
+     GROUP BY collector ORDER BY max(id) DESC`,
+  );
+  return rows.map((row) => row.collector);
+}
+
+export interface RoundDetails {
+  round: RoundTally;
+  /** Empty unless the round is open. */
+  stops: RoundStop[];
+  payments: EntrySummary[];
+}
+
+export async function getRoundDetails(context: ReadContext, roundId: number): Promise<RoundDetails> {
+  const round = await getRound(context, roundId);
+  if (isRoundOpen(round)) return { round, stops: await listRoundStops(context, round), payments: [] };
+  const clauses = 'WHERE entry.roundId = ? AND entry.voidReason IS NULL ORDER BY entry.id';
+  return { round, stops: [], payments: await listEntrySummaries(context, clauses, [roundId]) };
+}

@@ -1,0 +1,121 @@
+import { type Dispatch, memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { RoundStop } from '../../books/collect/round-stops';
+import { CRATE_FIELDS, isCrateField } from '../../domain/crates';
+import { parseMoney } from '../../domain/money';
+import { tryParse } from '../../domain/violation';
+import { describeBalance, formatMoney } from '../../text/format-money';
+import { joinDetails } from '../../text/format-text';
+import { LAYOUT, Row } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { RADIUS, SPACING, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useTranslator } from '../../ui/use-translator';
+import { KeypadField } from '../common/money-field';
+import { useBusinessState, useCurrency } from '../common/services';
+import { readTypedAmount } from './parse-sheet';
+import type { SheetAction, StopField, StopInput } from './sheet-editor';
+
+interface StopRowProps {
+  stop: RoundStop;
+  input: StopInput;
+  /** Null unless the keypad writes to this row. */
+  activeField: StopField | null;
+  error: { field: StopField; message: string } | null;
+  dispatch: Dispatch<SheetAction>;
+}
+
+function StopDetails({ stop, input }: Pick<StopRowProps, 'stop' | 'input'>): ReactNode {
+  const t = useTranslator();
+  const { business, currency } = useBusinessState();
+  const excess = readTypedAmount(input.amount, currency) - Math.max(stop.currentBalance, 0);
+  return (
+    <View style={LAYOUT.fill}>
+      <Text variant="strong">{stop.name}</Text>
+      <Caption>
+        {joinDetails(
+          stop.dueAmount > 0
+            ? t('rounds.due', { amount: formatMoney(stop.dueAmount, currency) })
+            : describeBalance(t, stop.balance, currency),
+          business.tracksCrates && stop.crateCount !== 0 && t('crates.held', { count: stop.crateCount }),
+        )}
+      </Caption>
+      {input.method !== 'cash' && (
+        <Text variant="label" tone="primary">
+          {t(`rounds.keys.${input.method}`)}
+        </Text>
+      )}
+      {stop.paidSinceAmount > 0 && (
+        <Caption tone="warning">
+          {t('rounds.paidSince', { amount: formatMoney(stop.paidSinceAmount, currency) })}
+        </Caption>
+      )}
+      {excess > 0 && <Caption tone="warning">{t('rounds.excess', { amount: formatMoney(excess, currency) })}</Caption>}
+    </View>
+  );
+}
+
+/** Memoized, and with a text input for its amount only while it is active, because a sheet has a great many rows. */
+export const StopRow = memo(function StopRow({ stop, input, activeField, error, dispatch }: StopRowProps): ReactNode {
+  const t = useTranslator();
+  const currency = useCurrency();
+  const colors = useColors();
+  const { stopNumber } = stop;
+  const amountLabel = t('rounds.amountFrom', { name: stop.name });
+  const amount = tryParse(() => parseMoney(input.amount, currency, 'amount'));
+  const amountText = amount === null ? input.amount : formatMoney(amount, currency);
+  const showsCrates = isCrateField(activeField) || CRATE_FIELDS.some((field) => input[field] !== '');
+  const activateField = (field: StopField): void =>
+    dispatch({ type: 'activateField', position: { stopNumber, field } });
+
+  function renderField(field: StopField, label: string): ReactNode {
+    return (
+      <KeypadField
+        isMoney={field === 'amount'}
+        hidesLabel={field === 'amount'}
+        variant="barAction"
+        label={label}
+        value={input[field]}
+        isActive={field === activeField}
+        error={error?.field === field ? error.message : undefined}
+        onFocus={() => activateField(field)}
+        onChangeText={(text) => dispatch({ type: 'typeText', text })}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.stop, activeField !== null && { backgroundColor: colors.primarySoft }]}>
+      <Row>
+        <Caption style={styles.number}>{stopNumber}</Caption>
+        <StopDetails stop={stop} input={input} />
+        {activeField === null ? (
+          <Touchable
+            aria-label={t('common.labelledValue', { label: amountLabel, value: amountText })}
+            onPress={() => activateField('amount')}
+            style={[styles.amount, styles.box, { borderColor: colors.fieldBorder }]}
+          >
+            <Text variant="barAction">{amountText}</Text>
+          </Touchable>
+        ) : (
+          <View style={styles.amount}>{renderField('amount', amountLabel)}</View>
+        )}
+      </Row>
+      {input.method === 'cheque' && renderField('chequeNumber', t('payment.chequeNumber'))}
+      {showsCrates && (
+        <Row style={styles.crates}>
+          <View style={LAYOUT.fill}>{renderField('cratesBack', t('crates.fields.cratesBack'))}</View>
+          <View style={LAYOUT.fill}>{renderField('cratesOut', t('crates.fields.cratesOut'))}</View>
+        </Row>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  stop: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 5 },
+  number: { minWidth: 20, textAlign: 'center' },
+  amount: { width: 116 },
+  box: { borderWidth: 1, borderRadius: RADIUS.control, paddingHorizontal: SPACING.md + 1 },
+  crates: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,11 @@
+import { groupBy } from '../lib/collections';
+import type { Translator } from './translator';
+
+/** Groups the rows of a round under their headings, in order. A round with no area at all has one empty heading. */
+export function groupStops<Stop extends { area: string | null; isAdded: 0 | 1 }>(
+  t: Translator,
+  stops: readonly Stop[],
+): [heading: string, stops: Stop[]][] {
+  const noAreaHeading = stops.some(({ area, isAdded }) => area !== null && isAdded === 0) ? t('rounds.noArea') : '';
+  return [...groupBy(stops, ({ area, isAdded }) => (isAdded === 1 ? t('rounds.added') : (area ?? noAreaHeading)))];
+}
