@@ -1,34 +1,61 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { expectText, pressDevControl, startWithSampleBooks, test } from './support/app';
+import { expectTextFromCatalog } from './support/pseudo-language';
 import { TOURS } from './support/tours';
 
-const APPEARANCES = {
-  light: { colorScheme: 'light', viewport: { width: 360, height: 740 }, hasLargeText: false },
-  'dark-small-large-text': { colorScheme: 'dark', viewport: { width: 320, height: 568 }, hasLargeText: true },
-} as const;
+const EMPTY_SCRIPT = ';';
 
-for (const [appearanceName, { hasLargeText, ...options }] of Object.entries(APPEARANCES)) {
-  test.describe(appearanceName, () => {
-    test.use(options);
-
-    for (const [tourName, steps] of Object.entries(TOURS)) {
-      test(`axe finds no violation on the ${tourName} screens`, async ({ page }) => {
-        test.slow();
-        await startWithSampleBooks(page);
-        if (hasLargeText) await pressDevControl(page, 'Large text');
-
-        for (const [screenName, loadedText, ...actions] of steps) {
-          for (const runAction of actions) await runAction(page);
-          await expectText(page, loadedText);
-          // Scrolling by keyboard focus exists only in a browser.
-          const axe = new AxeBuilder({ page }).exclude('#dev-controls').disableRules('scrollable-region-focusable');
-          const { violations } = await axe.analyze();
-          await page.screenshot({ path: `test-results/screens/${appearanceName}/${screenName}.png` });
-          const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-          expect.soft(found, screenName).toEqual([]);
-        }
-      });
-    }
-  });
+async function expectNoAxeViolation(page: Page, screenName: string) {
+  // By default each analysis evaluates axe's source again, and opens a second page to merge the results of frames.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? EMPTY_SCRIPT : undefined })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .exclude('#dev-controls')
+    // Scrolling by keyboard focus exists only in a browser.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  const descriptions = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  expect.soft(descriptions, `Axe violations on ${screenName}`).toEqual([]);
 }
+
+/** Yields the name of each screen of the tour once it has loaded. */
+async function* visitScreens(page: Page, tourName: string) {
+  for (const [screenName, loadedText, ...actions] of TOURS[tourName]) {
+    for (const runAction of actions) await runAction(page);
+    await expectText(page, loadedText);
+    yield screenName;
+  }
+}
+
+test.beforeEach(async ({ page }) => {
+  test.slow();
+  await startWithSampleBooks(page);
+});
+
+test.describe('light', () => {
+  for (const tourName of Object.keys(TOURS)) {
+    test(`the ${tourName} screens pass axe and the pseudo-language`, async ({ page }) => {
+      for await (const screenName of visitScreens(page, tourName)) {
+        await expectNoAxeViolation(page, screenName);
+        await page.screenshot({ path: `test-results/screens/light/${screenName}.png` });
+        await expectTextFromCatalog(page, screenName);
+      }
+    });
+  }
+});
+
+test.describe('dark-small-large-text', () => {
+  test.use({ colorScheme: 'dark', viewport: { width: 320, height: 568 } });
+
+  for (const tourName of Object.keys(TOURS)) {
+    test(`the ${tourName} screens pass axe`, async ({ page }) => {
+      await pressDevControl(page, 'Large text');
+      for await (const screenName of visitScreens(page, tourName)) {
+        await expectNoAxeViolation(page, screenName);
+        await page.screenshot({ path: `test-results/screens/dark-small-large-text/${screenName}.png` });
+      }
+    });
+  }
+});

@@ -1,3 +1,5 @@
+import { existsSync, renameSync } from 'node:fs';
+import { join } from 'node:path';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 /** Fails a test that logs a console error or throws an uncaught exception. */
@@ -74,8 +76,25 @@ export async function startBusiness(page: Page, name = 'Harbour Fresh Fish') {
   await expectText(page, 'Total outstanding');
 }
 
-export async function startWithSampleBooks(page: Page) {
+/** Loads the sample books through the dev controls, and writes the browser's storage to `statePath`. */
+async function saveSampleBooksState(page: Page, statePath: string) {
   await page.goto('/');
   await pressDevControl(page, 'Load sample books');
-  await expect(page.getByText('Total outstanding')).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByText('Total outstanding')).toBeVisible({ timeout: 150_000 });
+  // Leaving the app closes the database files.
+  await page.goto('about:blank');
+  // Another worker may read statePath at any moment, so the file appears through an atomic rename.
+  const temporaryPath = `${statePath}.${process.pid}`;
+  await page.context().storageState({ path: temporaryPath, opfs: true, indexedDB: true });
+  renameSync(temporaryPath, statePath);
+}
+
+/** Opens the app on a copy of the sample books. Their dates depend on the clock, so each date has its own copy. */
+export async function startWithSampleBooks(page: Page) {
+  const date = await page.evaluate(() => new Date().toDateString());
+  const statePath = join(test.info().project.outputDir, `sample-books ${date}.json`);
+  if (existsSync(statePath)) await page.context().setStorageState(statePath);
+  else await saveSampleBooksState(page, statePath);
+  await page.goto('/');
+  await expect(page.getByText('Total outstanding')).toBeVisible();
 }

@@ -1,9 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import countryNames from 'countries-list/minimal/countries.en.min.json';
-import { loadSampleBooks } from '../../dev/sample-books/load-sample-books';
-import { openNodeSqlite } from '../support/node-sqlite';
-import { expectText, pressDevControl, startWithSampleBooks, test } from './support/app';
-import { TOURS } from './support/tours';
+import { loadSampleBooks } from '../../../dev/sample-books/load-sample-books';
+import { openNodeSqlite } from '../../support/node-sqlite';
+import { pressDevControl } from './app';
 
 /** Names that come from a file, a service or a standard, and not from the catalog. */
 const EXTERNAL_NAMES = [
@@ -31,9 +30,7 @@ const TYPED_TEXT_QUERY = `
   UNION SELECT upiId FROM business`;
 
 /** What the owner of the sample books has typed, and the external names, longest first. */
-let exemptTexts: string[];
-
-test.beforeAll(async () => {
+async function loadExemptTexts() {
   const driver = openNodeSqlite();
   await loadSampleBooks(
     async () => ({ ...driver, async close() {} }),
@@ -41,17 +38,20 @@ test.beforeAll(async () => {
     () => {},
   );
   const typedTexts = (await driver.query<{ text: string }>(TYPED_TEXT_QUERY)).flatMap(({ text }) => text ?? []);
-  exemptTexts = [...typedTexts, ...EXTERNAL_NAMES].sort((first, second) => second.length - first.length);
   await driver.close();
-});
+  return [...typedTexts, ...EXTERNAL_NAMES].sort((first, second) => second.length - first.length);
+}
+
+let exemptTexts: string[];
 
 /** Runs in the browser. Hidden screens count too, since they must also follow a change of language. */
 function listTexts(root: Element) {
-  return [...root.querySelectorAll('*')].flatMap((element) => [
+  const texts = [...root.querySelectorAll('*')].flatMap((element) => [
     ...[...element.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE).map((node) => node.textContent),
     element.getAttribute('aria-label') ?? '',
     element.getAttribute('placeholder') ?? '',
   ]);
+  return [...new Set(texts)];
 }
 
 function hasUntranslatedLetters(text: string) {
@@ -61,20 +61,18 @@ function hasUntranslatedLetters(text: string) {
 }
 
 async function listUntranslatedTexts(page: Page) {
-  return [...new Set(await page.locator('#root').evaluate(listTexts))].filter(hasUntranslatedLetters);
+  return (await page.locator('#root').evaluate(listTexts)).filter(hasUntranslatedLetters);
 }
 
-for (const [tourName, steps] of Object.entries(TOURS)) {
-  test(`pseudo-language: no text on the ${tourName} screens bypasses the catalog`, async ({ page }) => {
-    await startWithSampleBooks(page);
-    for (const [screenName, loadedText, ...actions] of steps) {
-      for (const runAction of actions) await runAction(page);
-      await expectText(page, loadedText);
-      expect(await listUntranslatedTexts(page)).not.toEqual([]);
+/** Switches to the pseudo-language and back, and fails if any text bypasses the catalog. */
+export async function expectTextFromCatalog(page: Page, screenName: string) {
+  exemptTexts ??= await loadExemptTexts();
+  expect(await listUntranslatedTexts(page)).not.toEqual([]);
 
-      await pressDevControl(page, 'Pseudo-language');
-      await expect.poll(() => listUntranslatedTexts(page), screenName).toEqual([]);
-      await pressDevControl(page, 'Pseudo-language');
-    }
-  });
+  await pressDevControl(page, 'Pseudo-language');
+  await expect
+    .configure({ soft: true })
+    .poll(() => listUntranslatedTexts(page), `Untranslated text on ${screenName}`)
+    .toEqual([]);
+  await pressDevControl(page, 'Pseudo-language');
 }
