@@ -9,6 +9,7 @@ export const SAMPLE_BUSINESS = {
   taxNumber: '32AAAAA0000A1Z5',
   upiId: 'example@bank',
   units: ['kg', 'crate', 'piece'],
+  tracksCrates: true,
   rounding: 10,
 } satisfies Partial<Business>;
 

@@ -19,7 +19,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 /* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate every catalog at launch. */
-const CATALOG_LOADERS: Record<Language, () => AbstractIntlMessages> = {
+const CATALOG_LOADERS: Record<Language, () => Record<string, AbstractIntlMessages>> = {
   en: () => ENGLISH_CATALOG,
   hi: () => require('./catalogs/hi.json'),
   bn: () => require('./catalogs/bn.json'),
@@ -35,9 +35,14 @@ const CATALOG_LOADERS: Record<Language, () => AbstractIntlMessages> = {
 
 export type TranslatorSource = (language: Language) => Translator;
 
-/** Loads each catalog on first use. One for customers only lacks the owner's groups, which stay in English. */
+/** A catalog for customers lacks the owner's messages, which stay in English. */
+function loadCatalog(language: Language): AbstractIntlMessages {
+  const catalog = CATALOG_LOADERS[language]();
+  const groups = Object.entries(ENGLISH_CATALOG).map(([name, messages]) => [name, { ...messages, ...catalog[name] }]);
+  return Object.fromEntries(groups) as AbstractIntlMessages;
+}
+
+/** Loads each catalog on first use. */
 export function createTranslatorSource(): TranslatorSource {
-  return memoize((language: Language) =>
-    createTranslator(language, { ...ENGLISH_CATALOG, ...CATALOG_LOADERS[language]() }),
-  );
+  return memoize((language: Language) => createTranslator(language, loadCatalog(language)));
 }

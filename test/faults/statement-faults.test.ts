@@ -32,6 +32,7 @@ import {
   setWaitingRates,
 } from '../../src/books/sales/waiting-commands';
 import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
+import { sumDayTotals } from '../../src/domain/day-close';
 import { REASON as reason } from '../books/account-fixture';
 import { buildPayment, buildSale, TODAY as date } from '../support/test-books';
 import { createFaultyDriver, FAULT_MESSAGE } from './faulty-driver';
@@ -103,6 +104,13 @@ const COMMANDS: Record<string, (scenario: Scenario) => Promise<unknown>> = {
   editExpense: ({ books, expenseId }) => books.write(editExpense, expenseId, { ...EXPENSE, amount: 900_00, reason }),
   voidExpense: ({ books, expenseId }) => books.write(voidExpense, { expenseId, reason }),
   closeDay: ({ books, todayTotals }) => books.write(closeDay, { date, confirmedTotals: todayTotals, countedCash: 0 }),
+  'closeDay with an earlier day': ({ books, todayTotals }) =>
+    books.write(closeDay, {
+      date,
+      confirmedTotals: todayTotals,
+      earlierDays: [{ date: '2026-02-02', totals: sumDayTotals([]) }],
+      countedCash: 0,
+    }),
   reopenDay: ({ books }) => books.write(reopenDay, { date: CLOSED_DATE, reason }),
   recordCrateMove: ({ books, loss }) => books.write(recordCrateMove, loss),
   voidCrateMove: ({ books, lossId }) => books.write(voidCrateMove, lossId, { reason }),

@@ -112,6 +112,7 @@ describe("the accountant's workbook", () => {
       'Expenses by category',
       'Expense register',
       'Day closes',
+      'Vouchers',
     ]);
   });
 

@@ -125,6 +125,7 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
   messageKind: (t) => defineEnumField(t('audit.entities.message'), 'sending.kinds'),
 
   countedCash: (t) => ({ label: t('closing.countedCash'), format: formatAmount }),
+  countedOn: (t) => ({ label: t('closing.countedOn'), format: formatDate }),
   difference: (t) => ({
     label: t('closing.difference'),
     format: (_t, amount: Money, { currency }) => describeCashDifference(t, amount, currency),
