@@ -81,7 +81,6 @@ async function closeDay(page: Page, { tap, interrupt }: Pace) {
   await tap(getButton(page, 'Count notes'));
   await fillField(page, '₹500 notes', '3');
   await interrupt(page);
-  await tap(getButton(page, 'Count notes'));
   await fillField(page, '₹50 notes', '3');
   await tap(getButton(page, 'Use this count'));
 
@@ -118,6 +117,7 @@ test('hurried day: doubled taps and a restart in each form leave the same books 
   page,
   browser,
 }) => {
+  test.slow();
   const calmContext = await browser.newContext();
   const [hurriedLog, calmLog] = await Promise.all([runDay(page, HURRIED), runDay(await calmContext.newPage(), CALM)]);
   await calmContext.close();

@@ -6,6 +6,7 @@ import { saveBusiness } from '../../src/books/business/business';
 import { setPromisedDate } from '../../src/books/collect/worklist';
 import { deleteCustomer, editCustomer } from '../../src/books/customers/customer-store';
 import { acceptDispute, raiseDispute } from '../../src/books/disputes/dispute-commands';
+import { editExpense, recordExpense } from '../../src/books/expenses/expense-commands';
 import { insertImportBatch } from '../../src/books/imports/import-history';
 import { undoImport } from '../../src/books/imports/undo-import';
 import { PAGE_SIZE } from '../../src/books/page';
@@ -36,6 +37,13 @@ async function describeLatestRecord() {
   const [record] = await listRecords();
   return [describeAuditSubject(t, record), ...describeAuditChanges(t, record, getCurrency('INR'))];
 }
+
+test('an unchanged edit of an expense is not logged', async () => {
+  const expense = { date: TODAY, category: 'Ice', amount: 800_00, paidBy: 'cash' } as const;
+  await books.write(recordExpense, expense);
+  await books.write(editExpense, 1, { ...expense, reason: 'Wrong amount' });
+  expect(await listRecords({ entity: 'expense' })).toMatchObject([{ action: 'create' }]);
+});
 
 describe('filters', () => {
   test('records of one entity with equal timestamps are paged newest first', async () => {
@@ -204,7 +212,7 @@ describe('editable tables', () => {
   // Derived values, and values that are fixed at creation.
   const HIDDEN_COLUMNS = {
     business: [],
-    customer: ['nameKey', 'balance', 'oldestDueDate'],
+    customer: ['nameKey', 'balance', 'oldestDueDate', 'crateCount'],
     entry: [
       'kind',
       'openAmount',

@@ -18,6 +18,16 @@ test('the first close starts with an empty drawer', async () => {
   });
 });
 
+test('the first close offers only the day before, and does not include it unasked', async () => {
+  const { books, customerId, addPayment } = await createAccountFixture();
+  for (const date of ['2026-04-01', YESTERDAY]) await addPayment(customerId, date, 500);
+
+  expect(await books.read(getCloseState, TODAY)).toMatchObject({
+    earlierDays: [{ date: YESTERDAY }],
+    defaults: { includesEarlierDays: false },
+  });
+});
+
 test('a close starts from the cash retained by the latest earlier close', async () => {
   const { books, closeDate } = await createTestBooks();
   await closeDate('2026-04-05', { countedCash: 900, bankedCash: 50, retainedCash: 200 });

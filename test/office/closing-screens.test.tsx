@@ -7,7 +7,7 @@ import { restartApp } from '../support/restart-app';
 import { buildUnpricedLine, TODAY, toPaise } from '../support/test-books';
 import { createOfficeApp } from './office-app';
 
-const CLOSED_TITLE = 'Friday 10 April is closed';
+const CLOSED_TITLE = /^(Today|Yesterday) is closed$/;
 
 async function createAppWithPayment() {
   const app = await createOfficeApp();
@@ -178,12 +178,12 @@ describe('after a restart', () => {
   });
 
   test('the count and the note are in view', async () => {
+    await pressControl('Close');
     expect(await screen.findByDisplayValue('5900')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Torn note')).toBeOnTheScreen();
   });
 
-  test('the note counter has its counts', async () => {
-    await pressControl('Count notes');
+  test('the note counter is open with its counts', async () => {
     expect(await screen.findByLabelText('₹500 notes')).toHaveDisplayValue('11');
   });
 });

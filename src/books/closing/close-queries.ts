@@ -23,7 +23,7 @@ export interface ClosedDay {
 
 export interface CloseState extends DatedTotals {
   hasTrade: boolean;
-  /** The open days with trade since the previous count, oldest first. */
+  /** The open days with trade since the previous count, oldest first. The first count has at most the day before. */
   earlierDays: DatedTotals[];
   /** Null while the day is open. */
   closedDay: ClosedDay | null;
@@ -37,7 +37,12 @@ function getCloseDefaults(previousClose: DayClose | null, ownCount: CashCount | 
   const previousCash = previousClose?.retainedCash ?? 0;
   if (!ownCount) {
     const blankFields = { bankedCash: 0, countedCash: null, note: null };
-    return { ...blankFields, openingCash: previousCash, retainedCash: previousCash, includesEarlierDays: true };
+    return {
+      ...blankFields,
+      openingCash: previousCash,
+      retainedCash: previousCash,
+      includesEarlierDays: previousClose !== null,
+    };
   }
   const { bankedCash, retainedCash, countedCash, note } = ownCount;
   const openingCash = previousClose && previousClose.id > ownCount.id ? previousCash : ownCount.openingCash;
@@ -54,11 +59,15 @@ async function listCashCounts(context: ReadContext, date: IsoDate): Promise<Cash
   return counts;
 }
 
-async function listEarlierDays(context: ReadContext, endDate: IsoDate): Promise<DatedTotals[]> {
+/** Returns the day before `date` if it has trade and is open, and otherwise no date. */
+async function listOpenPreviousDate(context: ReadContext, date: IsoDate): Promise<IsoDate[]> {
+  const previousDate = addDays(date, -1);
+  return (await hasTrade(context, previousDate)) && !(await isDayClosed(context, previousDate)) ? [previousDate] : [];
+}
+
+async function listDayTotals(context: ReadContext, dates: IsoDate[]): Promise<DatedTotals[]> {
   const days: DatedTotals[] = [];
-  for (const date of await listUncountedDates(context, endDate)) {
-    days.push({ date, totals: await getDayTotals(context, date) });
-  }
+  for (const date of dates) days.push({ date, totals: await getDayTotals(context, date) });
   return days;
 }
 
@@ -66,14 +75,16 @@ export async function getCloseState(context: ReadContext, date: IsoDate): Promis
   const counts = await listCashCounts(context, date);
   const activeCount = counts.find((count) => count.reopenedAt === null);
   const ownCount = counts.find((count) => count.date === date);
+  const previousClose = await findPreviousCountedClose(context, date);
+  const earlierDates = await (previousClose ? listUncountedDates(context, date) : listOpenPreviousDate(context, date));
   return {
     date,
     totals: await getDayTotals(context, date),
     hasTrade: await hasTrade(context, date),
-    earlierDays: await listEarlierDays(context, date),
+    earlierDays: await listDayTotals(context, earlierDates),
     closedDay: activeCount ? { count: activeCount, summary: await getDaySummary(context, activeCount.range) } : null,
     reopenedCounts: counts.filter((count) => count.reopenedAt !== null),
-    defaults: getCloseDefaults(await findPreviousCountedClose(context, date), ownCount),
+    defaults: getCloseDefaults(previousClose, ownCount),
   };
 }
 
@@ -103,8 +114,7 @@ export async function listDatesToClose(context: ReadContext): Promise<IsoDate[]>
   const { driver, today } = context;
   const uncountedDates = await listUncountedDates(context, addDays(today, 1));
   const dates = new Set(uncountedDates.filter((date) => date < today));
-  const yesterday = addDays(today, -1);
-  if ((await hasTrade(context, yesterday)) && !(await isDayClosed(context, yesterday))) dates.add(yesterday);
+  for (const date of await listOpenPreviousDate(context, today)) dates.add(date);
   for (const { date } of await driver.query<{ date: IsoDate }>(REOPENED_DATES, [today])) dates.add(date);
   return [...dates].sort();
 }

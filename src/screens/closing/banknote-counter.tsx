@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import type { Currency } from '../../domain/currency';
 import { type BanknoteCount, RUPEE_DENOMINATIONS, sumCash } from '../../domain/day-close';
 import { parseDecimal, requireIntegerInRange } from '../../domain/decimal';
@@ -10,7 +10,6 @@ import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/layout';
 import { ValueRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { SheetButton } from '../../ui/sheet-button';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useCurrency } from '../common/services';
@@ -85,11 +84,11 @@ function CounterSheet({ form, onClose }: { form: CloseFormState; onClose: () => 
 /** A button that adds up rupee notes. It keeps the counts, so that a recount corrects only one denomination. */
 export function BanknoteCounter({ form }: { form: CloseFormState }): ReactNode {
   const t = useTranslator();
+  const { field } = useController({ control: form.control, name: 'isCountingNotes' });
   return (
-    <SheetButton
-      variant="link"
-      label={t('closing.countNotes')}
-      renderSheet={(onClose) => <CounterSheet form={form} onClose={onClose} />}
-    />
+    <>
+      <Button variant="link" label={t('closing.countNotes')} onPress={() => field.onChange(true)} />
+      {field.value && <CounterSheet form={form} onClose={() => field.onChange(false)} />}
+    </>
   );
 }

@@ -8,10 +8,9 @@ import { formatMoneyInput } from '../../text/format-money';
 type CashField = 'openingCash' | 'bankedCash' | 'countedCash' | 'retainedCash';
 type BanknoteField = `count${number}`;
 
-/** The note counter's fields belong to this form, so that its draft keeps them too. */
-export type CloseValues = Record<CashField | BanknoteField | 'coins' | 'note', string> & {
-  includesEarlierDays: boolean;
-};
+/** The note counter's state belongs to this form, so that its draft keeps that too. */
+export type CloseValues = Record<CashField | BanknoteField | 'coins' | 'note', string> &
+  Record<'includesEarlierDays' | 'isCountingNotes', boolean>;
 export type CloseFormState = UseFormReturn<CloseValues>;
 
 export function getBanknoteField(denomination: Money): BanknoteField {
@@ -23,6 +22,7 @@ export function buildCloseValues(defaults: CloseDefaults, currency: Currency): C
   return {
     ...Object.fromEntries(RUPEE_DENOMINATIONS.map((denomination) => [getBanknoteField(denomination), ''])),
     coins: '',
+    isCountingNotes: false,
     includesEarlierDays: defaults.includesEarlierDays,
     openingCash: formatUnlessZero(defaults.openingCash),
     bankedCash: formatUnlessZero(defaults.bankedCash),

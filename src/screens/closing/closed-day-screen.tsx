@@ -4,14 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { getBackupOverview } from '../../backup/backup-status';
 import type { ClosedDay, CloseState } from '../../books/closing/close-queries';
 import { buildClosingSheet } from '../../reports/documents/closing-sheet';
-import { formatDateTime, formatWeekdayDate } from '../../text/format-date';
+import { formatDateRange, formatInlineDateTime, formatRelativeDate, formatWeekdayDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
-import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useBackupHeadline } from '../backup/use-backup-headline';
 import { FailureNotice } from '../common/failure-notice';
@@ -47,7 +47,8 @@ export function ClosedDayScreen({ date, closedDay, reopenedCounts }: ClosedDaySc
   const { exportPdf, exportBanner } = useExport();
   const waitingBillsNotice = useWaitingBillsNotice();
   const [isCountShown, setIsCountShown] = useState(false);
-  const { count } = closedDay;
+  const { count, summary } = closedDay;
+  const dayCount = count.closes.length;
 
   function shareDay(): void {
     share.run((sharing) => sharing.shareText(buildDayMessage(t, closedDay, business.name, currency)));
@@ -66,11 +67,11 @@ export function ClosedDayScreen({ date, closedDay, reopenedCounts }: ClosedDaySc
   return (
     <Screen
       hasHero
-      title={t('closing.closedTitle', { date: formatWeekdayDate(t, date, today) })}
-      subtitle={t('closing.closedAt', { time: formatDateTime(t, count.closedAt, today) })}
+      title={t('closing.closedTitle', { date: formatRelativeDate(t, date, today) })}
+      subtitle={dayCount > 1 ? formatDateRange(t, count.range) : formatWeekdayDate(t, date, today)}
       footer={footer}
     >
-      <DaySummaryHero closedDay={closedDay} />
+      <DaySummaryHero summary={summary} />
       <DifferenceCard difference={count.difference} />
       <RowGroup>
         {waitingBillsNotice && <ListRow {...waitingBillsNotice} />}
@@ -85,9 +86,8 @@ export function ClosedDayScreen({ date, closedDay, reopenedCounts }: ClosedDaySc
         />
         <ListRow icon={FileText} title={t('exporting.pdf')} onPress={() => exportPdf(buildClosingSheet, count.id)} />
       </RowGroup>
-      {count.closes.length > 1 && (
-        <Banner tone="muted" message={t('closing.sharedCount', { count: count.closes.length })} />
-      )}
+      <Caption>{t('closing.closedAt', { time: formatInlineDateTime(t, count.closedAt, today) })}</Caption>
+      {dayCount > 1 && <Caption>{t('closing.sharedCount', { count: dayCount })}</Caption>}
       <ReopenedCounts counts={reopenedCounts} />
       {isCountShown && (
         <CashCountSheet title={t('closing.countDetails')} count={count} onClose={() => setIsCountShown(false)} />

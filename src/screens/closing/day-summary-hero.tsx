@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ClosedDay } from '../../books/closing/close-queries';
-import { formatDateRange } from '../../text/format-date';
+import type { DaySummary } from '../../books/closing/day-summary';
 import { Hero, HeroFigure } from '../../ui/hero';
 import { LAYOUT, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
@@ -18,12 +17,11 @@ function SecondaryFigure({ label, value }: SummaryFigure): ReactNode {
   );
 }
 
-export function DaySummaryHero({ closedDay: { count, summary } }: { closedDay: ClosedDay }): ReactNode {
+export function DaySummaryHero({ summary }: { summary: DaySummary }): ReactNode {
   const t = useTranslator();
   const { sales, collections, creditChange } = describeDaySummary(t, summary, useCurrency());
   return (
     <Hero>
-      {count.closes.length > 1 && <Text variant="strong">{formatDateRange(t, count.range)}</Text>}
       <HeroFigure {...sales} />
       <Row wraps gap="md">
         <SecondaryFigure {...collections} />

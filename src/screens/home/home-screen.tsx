@@ -13,6 +13,7 @@ import { useBooks, useBusiness, useToday } from '../common/services';
 import { useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
 import { useAppNavigation } from '../routes';
+import { FirstSteps, getFirstSteps } from './first-steps';
 import { HideTotalsButton } from './hidden-totals';
 import { NeedsYou } from './needs-you';
 import { OfficeButtons } from './office-buttons';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactNode {
   const business = useBusiness();
   const today = useToday();
   const summary = useBooksQuery(getHomeSummary);
+  const firstSteps = useBooksQuery(getFirstSteps);
   const books = useBooks();
   const hideAction = useAction({ execute: (isHidden: boolean) => books.write(TOTALS_HIDDEN.setValue, isHidden) });
 
@@ -53,10 +55,11 @@ export function HomeScreen(): ReactNode {
       actions={summary && <HideTotalsButton isHidden={summary.areTotalsHidden} onChange={hideAction.run} />}
       footer={footer}
     >
-      {summary && (
+      {summary && firstSteps !== undefined && (
         <>
           <OutstandingCard summary={summary} onPress={() => navigation.navigate('Tabs', { screen: 'Collect' })} />
           <FailureNotice failure={hideAction.failure} />
+          {firstSteps && <FirstSteps states={firstSteps} />}
           <TradeTotalCards
             totals={summary}
             isHidden={summary.areTotalsHidden}
@@ -64,7 +67,7 @@ export function HomeScreen(): ReactNode {
             onPress={(filter) => navigation.navigate('DayBook', { date: today, filter })}
           />
           <OfficeButtons dateToClose={summary.dateToClose} />
-          <NeedsYou />
+          <NeedsYou omitsBackup={firstSteps?.backup === false} />
         </>
       )}
     </Screen>

@@ -4,21 +4,15 @@ import { ListRow } from '../../ui/list-row';
 import { useTranslator } from '../../ui/use-translator';
 import { useBackupNotice } from '../backup/use-backup-headline';
 import { useWaitingBillsNotice } from '../closing/use-waiting-bills-notice';
-import { useBooksQuery } from '../common/use-books-query';
-import { FirstSteps, getFirstSteps } from './first-steps';
 import { useOfficeNotices } from './use-office-notices';
 
-export function NeedsYou(): ReactNode {
+export function NeedsYou({ omitsBackup }: { omitsBackup: boolean }): ReactNode {
   const t = useTranslator();
-  const firstSteps = useBooksQuery(getFirstSteps);
   const backupNotice = useBackupNotice();
-  const notices = [useWaitingBillsNotice(), ...useOfficeNotices(), firstSteps?.backup === false ? null : backupNotice];
+  const notices = [useWaitingBillsNotice(), ...useOfficeNotices(), omitsBackup ? null : backupNotice];
   return (
-    <>
-      {firstSteps && <FirstSteps states={firstSteps} />}
-      <Section title={t('home.needsYou')}>
-        {notices.map((notice) => notice && <ListRow key={notice.title} {...notice} />)}
-      </Section>
-    </>
+    <Section title={t('home.needsYou')}>
+      {notices.map((notice) => notice && <ListRow key={notice.title} {...notice} />)}
+    </Section>
   );
 }

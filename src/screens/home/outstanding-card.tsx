@@ -12,20 +12,24 @@ import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
 import { useTotalFormat } from './hidden-totals';
 
-function AgingLegend({ aging }: { aging: AgingTotals }): ReactNode {
+/** The bar, and the names of the colours that it has. */
+function AgingChart({ aging }: { aging: AgingTotals }): ReactNode {
   const t = useTranslator();
   const colors = useColors();
   return (
-    <Row aria-hidden wraps style={styles.legend}>
-      {AGING_BUCKETS.filter((bucket) => aging[bucket] > 0).map((bucket) => (
-        <Row key={bucket} gap="xs">
-          <Swatch style={{ backgroundColor: colors.aging[bucket] }} />
-          <Text variant="barCaption" tone="muted">
-            {t(`agingBuckets.${bucket}`)}
-          </Text>
-        </Row>
-      ))}
-    </Row>
+    <Column aria-hidden gap="xs" style={styles.chart}>
+      <AgingBar aging={aging} />
+      <Row wraps gap="xs">
+        {AGING_BUCKETS.filter((bucket) => aging[bucket] > 0).map((bucket) => (
+          <Row key={bucket} gap="xs" style={styles.legendItem}>
+            <Swatch style={{ backgroundColor: colors.aging[bucket] }} />
+            <Text variant="barCaption" tone="muted">
+              {t(`agingBuckets.${bucket}`)}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </Column>
   );
 }
 
@@ -38,8 +42,6 @@ export function OutstandingCard({ summary, onPress }: { summary: HomeSummary; on
       <Touchable onPress={onPress}>
         <Column gap="xs">
           <HeroFigure label={t('home.outstanding')} value={formatTotal(summary.outstanding)} />
-          <AgingBar aging={summary.aging} />
-          <AgingLegend aging={summary.aging} />
           {overdue > 0 ? (
             <Row wraps>
               <Text variant="strong" tone="danger" style={LAYOUT.grow}>
@@ -50,6 +52,7 @@ export function OutstandingCard({ summary, onPress }: { summary: HomeSummary; on
           ) : (
             <Caption>{t('home.nothingOverdue')}</Caption>
           )}
+          {summary.outstanding > 0 && <AgingChart aging={summary.aging} />}
           {summary.advances > 0 && <Caption>{t('home.advances', { amount: formatTotal(summary.advances) })}</Caption>}
         </Column>
       </Touchable>
@@ -57,4 +60,4 @@ export function OutstandingCard({ summary, onPress }: { summary: HomeSummary; on
   );
 }
 
-const styles = StyleSheet.create({ legend: { columnGap: SPACING.md, rowGap: 0 } });
+const styles = StyleSheet.create({ chart: { paddingVertical: SPACING.xs }, legendItem: { marginRight: SPACING.sm } });

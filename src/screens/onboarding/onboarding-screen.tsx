@@ -11,9 +11,11 @@ import { joinDetails, joinList } from '../../text/format-text';
 import { LogoMark } from '../../ui/avatar';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { FormPhoneField } from '../../ui/fields/phone-field';
+import { Hero } from '../../ui/hero';
 import { RowGroup, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useTapGuard } from '../../ui/tap-guard';
+import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { FormScreen } from '../common/form-containers';
 import { useBusiness } from '../common/services';
@@ -87,6 +89,7 @@ export function OnboardingScreen({ navigation }: RouteProps<'Onboarding'>): Reac
 
   return (
     <FormScreen
+      hasHero
       title={t('onboarding.title')}
       subtitle={t('onboarding.subtitle')}
       leading={<LogoMark logo={null} />}
@@ -94,6 +97,9 @@ export function OnboardingScreen({ navigation }: RouteProps<'Onboarding'>): Reac
       action={action}
       submitLabel={t('onboarding.start')}
     >
+      <Hero>
+        <Text variant="barAction">{t('welcome.tagline')}</Text>
+      </Hero>
       <FormTextField form={form} name="name" label={t('business.name')} autoCapitalize="words" />
       <FormPhoneField form={form} name="phone" onCountryChange={changeCurrency} />
       <DefaultSettings form={form} />

@@ -41,7 +41,7 @@ export const CLOSING_MESSAGES = {
     noCloses: 'No day has been closed yet.',
     noClosesMessage: 'Count the cash each night. Every close is kept here.',
     chooseDay: 'Close a day',
-    closedAt: '{time}. Its entries are read-only.',
+    closedAt: 'Closed {time}. Its entries are read-only.',
     counted: 'Cash counted {amount}',
     countedOn: 'Cash counted with',
     countedWith: 'Cash counted with {date}',

@@ -1,5 +1,6 @@
 export const HOME_MESSAGES = {
   tabs: { Home: 'Home', Collect: 'Collect', Customers: 'Customers', Reports: 'Reports', More: 'More' },
+  welcome: { tagline: 'Write the bill, take the payment, and always know who owes what.' },
   home: {
     outstanding: 'Total outstanding',
     nothingOverdue: 'Nothing overdue',
