@@ -19,13 +19,15 @@ export interface Letterhead {
   preparedOn: IsoDate;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type PartyDetails = Pick<Business | Customer, 'address' | 'phone' | 'taxNumber'>;
 
 function listDetailLines(t: Translator, { address, phone, taxNumber }: PartyDetails): string[] {
   return [
     (address ?? '').replace(/,?\s*\n\s*/g, ', '),
     joinDetails(
-      phone !== null && formatPhoneNumber(phone),
+      phone !== null && formatPhoneNumber(phone).replaceAll(' ', NO_BREAK_SPACE),
       taxNumber !== null && t('document.taxNumber', { taxNumber }),
     ),
   ].filter((line) => line !== '');

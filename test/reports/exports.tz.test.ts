@@ -128,7 +128,7 @@ describe('a workbook', () => {
     const rows = readSheetRows(parseWorkbook(await createBrandedWorkbook()).Sheets['Sales by day'], 1);
     expect(rows.slice(0, 2)).toEqual([
       ['Harbour Fresh Fish'],
-      ['4 Jetty Road, Kochi · +91 90000 12345 · Tax number 32ABC'],
+      ['4 Jetty Road, Kochi · +91\u00a090000\u00a012345 · Tax number 32ABC'],
     ]);
   });
 

@@ -4,7 +4,7 @@ import { getEntry } from '../../books/entries/entry-queries';
 import { listSaleLines } from '../../books/sales/sale-lines';
 import { isVoid, type Sale } from '../../domain/entry';
 import type { SaleLine } from '../../domain/sale-total';
-import { getEntryTitle } from '../../text/entries';
+import { formatCustomerName, getEntryTitle } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
 import { joinDetails } from '../../text/format-text';
 import { formatLabel } from '../../text/presets';
@@ -45,12 +45,13 @@ export async function buildBill(context: ReadContext, t: Translator, saleId: num
   const sale = await getEntry(context, saleId);
   if (sale.kind !== 'sale') throw new Error(`Entry ${saleId} has kind "${sale.kind}", expected "sale"`);
   const customer = await getCustomer(context, sale.customerId);
+  const name = formatCustomerName(t, { customerId: customer.id, customerName: customer.name });
   const content = {
     period: joinDetails(
       formatDate(t, sale.date),
       sale.takenOn !== null && t('billLines.takenOn', { date: formatDate(t, sale.takenOn) }),
     ),
-    subject: { name: customer.name, details: describeRecipient(t, customer) },
+    subject: { name, details: describeRecipient(t, customer) },
     tables: [buildLineTable(t, sale, await listSaleLines(context, saleId))],
   };
   if (isVoid(sale))
