@@ -23,6 +23,7 @@ async function startBusinessWithLogo(page: Page) {
   await page.goto('/');
   await fillField(page, 'Business name', 'Harbour Fresh Fish');
   await fillField(page, 'Phone', '9000012345');
+  await pressButton(page, /^Currency, units and logo/);
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Add logo');
   await (await fileChooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: PNG.sync.write(logo) });
