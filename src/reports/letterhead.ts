@@ -48,7 +48,3 @@ export async function getLetterhead(context: ReadContext, t: Translator): Promis
 export function describeRecipient(t: Translator, customer: Customer): string {
   return joinDetails(...listDetailLines(t, { ...customer, address: customer.address ?? customer.area }));
 }
-
-export function describeContact({ area, phone }: Pick<Customer, 'area' | 'phone'>): string {
-  return joinDetails(area, phone !== null && formatPhoneNumber(phone));
-}

@@ -48,7 +48,3 @@ export function listActiveCloses({ driver }: ReadContext, { from, to }: DateRang
     to,
   ]);
 }
-
-export function getDayClose({ db }: ReadContext, closeId: number): Promise<DayClose> {
-  return db.selectFrom('dayClose').selectAll().where('id', '=', closeId).executeTakeFirstOrThrow();
-}
