@@ -90,6 +90,7 @@ export default function createConfig(): ExpoConfig {
     },
     plugins: [
       'expo-dev-client',
+      ['expo-localization', { supportedLocales: ['en', 'hi', 'bn', 'ta', 'te', 'ml'] }],
       ['expo-splash-screen', { image: FOREGROUND_IMAGE, imageWidth: 280, backgroundColor: BRAND_COLOR }],
       [
         'expo-image-picker',

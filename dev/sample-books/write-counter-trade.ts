@@ -1,4 +1,5 @@
 import type { Transaction } from '../../src/books/context';
+import { recordOpenedMessage } from '../../src/books/messages/opened-messages';
 import { recordCashSale, recordCounterSale } from '../../src/books/sales/counter-sale';
 import { recordSale } from '../../src/books/sales/sale-commands';
 import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
@@ -39,7 +40,8 @@ export async function writeCounterTrade(tx: Transaction, getCustomerId: (name: s
     date,
   });
 
-  await recordSale(tx, { ...addressBill('Joseph Fresh Fish'), lines: [weighSardine('3×35−6')] });
+  const { sale } = await recordSale(tx, { ...addressBill('Joseph Fresh Fish'), lines: [weighSardine('3×35−6')] });
+  await recordOpenedMessage(tx, sale.customerId, { kind: 'slip', entryId: sale.id });
   await recordSale(tx, { ...addressBill('Amma Pickles'), lines: [{ item: 'Tuna', unit: 'kg', amount: 2500 * RUPEE }] });
   const paidNow = { method: 'cash', amount: 2000 * RUPEE } as const;
   await recordCounterSale(tx, { ...addressBill('Babu Fish Van'), lines: [weighSardine('32−2.5')] }, paidNow);

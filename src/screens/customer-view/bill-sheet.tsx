@@ -5,7 +5,7 @@ import { formatDate } from '../../text/format-date';
 import { Receipt } from '../../ui/receipt';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useTranslator } from '../../ui/use-translator';
+import { TranslatorContext, useTranslator } from '../../ui/use-translator';
 import { useBooksQuery } from '../common/use-books-query';
 import { SaleBreakdown } from '../entry/entry-receipt';
 
@@ -21,7 +21,10 @@ export function BillSheet({ saleId, onClose }: { saleId: number; onClose: () => 
         {t('customerView.billDates', { date: formatDate(t, sale.date), dueDate: formatDate(t, sale.dueDate) })}
       </Text>
       <Receipt>
-        <SaleBreakdown sale={sale} lines={lines} />
+        {/* A sheet renders in its host, whose translator is the owner's. */}
+        <TranslatorContext value={t}>
+          <SaleBreakdown sale={sale} lines={lines} />
+        </TranslatorContext>
       </Receipt>
     </Sheet>
   );

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useReducer, useState } from 'react';
+import { type ReactNode, useEffect, useReducer, useRef, useState } from 'react';
 import { findRoundDraft, saveRoundDraft } from '../../books/collect/round-drafts';
 import { getRoundDetails, isRoundOpen, type RoundDetails } from '../../books/collect/round-queries';
-import type { ReadContext } from '../../books/context';
+import type { ReadContext, Transaction } from '../../books/context';
+import type { CollectionRound } from '../../books/market-tables';
 import { BlankScreen } from '../../ui/blank-screen';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
@@ -31,19 +32,35 @@ function createInitialEditor({ details: { stops }, storedEditor }: RoundData): S
   return { ...storedEditor, inputs: Object.fromEntries(inputs) };
 }
 
-/** The input is stored with each key, so leaving the screen loses nothing and asks nothing. */
-function OpenRound(data: RoundData): ReactNode {
+/** Stores the input as it changes, so that leaving the screen loses nothing. At most one write waits at a time. */
+function useStoredEditor(round: CollectionRound, editor: SheetEditor): void {
   const books = useBooks();
+  const unstoredRef = useRef<SheetEditor | null>(null);
+  useEffect(() => {
+    if (editor === EMPTY_SHEET) return;
+    const isWriteWaiting = unstoredRef.current !== null;
+    unstoredRef.current = editor;
+    if (isWriteWaiting) return;
+
+    function storeLatestEditor(tx: Transaction): Promise<void> {
+      const latestEditor = unstoredRef.current ?? editor;
+      unstoredRef.current = null;
+      return saveRoundDraft(tx, round, latestEditor);
+    }
+
+    // After a failure the screen still holds the input, and Save reports a full disk.
+    books.writeSilently(storeLatestEditor).catch(() => (unstoredRef.current = null));
+  }, [books, round, editor]);
+}
+
+function OpenRound(data: RoundData): ReactNode {
   const { details } = data;
   const { round } = details;
   const [editor, dispatch] = useReducer(reduceSheetEditor, data, createInitialEditor);
   const [isCounting, setIsCounting] = useState(useRestoredDraft<{ isCounting: boolean }>()?.isCounting ?? false);
-  const isStarted = editor !== EMPTY_SHEET;
-  const draft = useDraft({ isCounting }, isStarted);
-  useEffect(() => {
-    // The screen still holds the input, and Save reports a full disk.
-    if (isStarted) books.writeSilently(saveRoundDraft, round, editor).catch(console.warn);
-  }, [books, round, editor, isStarted]);
+
+  const draft = useDraft({ isCounting }, editor !== EMPTY_SHEET);
+  useStoredEditor(round, editor);
 
   return isCounting ? (
     <CashStep round={round} editor={editor} dispatch={dispatch} draft={draft} onBack={() => setIsCounting(false)} />

@@ -31,26 +31,30 @@ function StopDetails({ stop, input }: Pick<StopRowProps, 'stop' | 'input'>): Rea
   const excess = readTypedAmount(input.amount, currency) - Math.max(stop.currentBalance, 0);
   return (
     <View style={LAYOUT.fill}>
-      <Text variant="strong">{stop.name}</Text>
-      <Caption>
+      <Text variant="barAction">{stop.name}</Text>
+      <Text variant="barCaption" tone="muted">
         {joinDetails(
           stop.dueAmount > 0
             ? t('rounds.due', { amount: formatMoney(stop.dueAmount, currency) })
             : describeBalance(t, stop.balance, currency),
           business.tracksCrates && stop.crateCount !== 0 && t('crates.held', { count: stop.crateCount }),
         )}
-      </Caption>
+      </Text>
       {input.method !== 'cash' && (
-        <Text variant="label" tone="primary">
+        <Text variant="barCaption" tone="primary" style={styles.method}>
           {t(`rounds.keys.${input.method}`)}
         </Text>
       )}
       {stop.paidSinceAmount > 0 && (
-        <Caption tone="warning">
+        <Text variant="barCaption" tone="warning">
           {t('rounds.paidSince', { amount: formatMoney(stop.paidSinceAmount, currency) })}
-        </Caption>
+        </Text>
       )}
-      {excess > 0 && <Caption tone="warning">{t('rounds.excess', { amount: formatMoney(excess, currency) })}</Caption>}
+      {excess > 0 && (
+        <Text variant="barCaption" tone="warning">
+          {t('rounds.excess', { amount: formatMoney(excess, currency) })}
+        </Text>
+      )}
     </View>
   );
 }
@@ -87,7 +91,9 @@ export const StopRow = memo(function StopRow({ stop, input, activeField, error, 
   return (
     <View style={[styles.stop, activeField !== null && { backgroundColor: colors.primarySoft }]}>
       <Row>
-        <Caption style={styles.number}>{stopNumber}</Caption>
+        <Text variant="barCaption" tone="muted" style={styles.number}>
+          {stopNumber}
+        </Text>
         <StopDetails stop={stop} input={input} />
         {activeField === null ? (
           <Touchable
@@ -115,6 +121,7 @@ export const StopRow = memo(function StopRow({ stop, input, activeField, error, 
 const styles = StyleSheet.create({
   stop: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 5 },
   number: { minWidth: 20, textAlign: 'center' },
+  method: { fontWeight: '700' },
   amount: { width: 116 },
   box: { borderWidth: 1, borderRadius: RADIUS.control, paddingHorizontal: SPACING.md + 1 },
   crates: { alignItems: 'flex-start' },

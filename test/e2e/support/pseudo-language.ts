@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import countryNames from 'countries-list/minimal/countries.en.min.json';
 import { loadSampleBooks } from '../../../dev/sample-books/load-sample-books';
+import { LANGUAGE_NAMES } from '../../../src/text/languages';
 import { openNodeSqlite } from '../../support/node-sqlite';
 import { pressDevControl } from './app';
 
@@ -19,6 +20,7 @@ const EXTERNAL_NAMES = [
   'UPI/NEELA FISH',
   'Indian Rupee',
   'IN +91',
+  LANGUAGE_NAMES.en,
   ...Object.values(countryNames),
 ];
 
@@ -27,7 +29,7 @@ const TYPED_TEXT_QUERY = `
   UNION SELECT name FROM item UNION SELECT category FROM expense UNION SELECT note FROM expense
   UNION SELECT note FROM entry UNION SELECT bank FROM entry UNION SELECT transferReference FROM entry
   UNION SELECT reason FROM audit UNION SELECT name FROM business UNION SELECT address FROM business
-  UNION SELECT upiId FROM business`;
+  UNION SELECT upiId FROM business UNION SELECT collector FROM collectionRound`;
 
 /** What the owner of the sample books has typed, and the external names, longest first. */
 async function loadExemptTexts() {
