@@ -14,17 +14,14 @@ function isPlainObject(value: unknown): value is object {
 /** A stored object gains the properties of `defaultValue` that it lacks, as one from an earlier version can. */
 export function defineDeviceSetting<Value>(key: string, defaultValue: Value): DeviceSetting<Value> {
   return {
-    async getValue({ db }) {
-      const row = await db.selectFrom('deviceSetting').select('value').where('key', '=', key).executeTakeFirst();
+    async getValue({ driver }) {
+      const [row] = await driver.query<{ value: string }>('SELECT value FROM deviceSetting WHERE key = ?', [key]);
       if (!row) return defaultValue;
       const stored = JSON.parse(row.value) as Value;
       return isPlainObject(stored) && isPlainObject(defaultValue) ? { ...defaultValue, ...stored } : stored;
     },
-    async setValue({ db }, value) {
-      await db
-        .replaceInto('deviceSetting')
-        .values({ key, value: JSON.stringify(value) })
-        .execute();
+    async setValue({ driver }, value) {
+      await driver.query('REPLACE INTO deviceSetting (key, value) VALUES (?, ?)', [key, JSON.stringify(value)]);
     },
   };
 }

@@ -1,32 +1,32 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import type { Books } from '../books/books';
 import { addClockCheck } from '../books/clock-check';
+import { createQueryCoordinator, QueryCoordinatorContext } from '../screens/common/query-coordinator';
 import { BooksContext } from '../screens/common/services';
+
+// The default scheduler is a timer, which delays the render of each result by up to a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // The data is local: it needs no network, and only a commit makes it stale.
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0, throwOnError: true },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }
 
-function refreshQueries(queryClient: QueryClient): void {
-  // A hidden screen's query is not restarted. Left to finish, it would mark pages read before the commit as fresh.
-  void queryClient.cancelQueries({ type: 'inactive' });
-  void queryClient.invalidateQueries();
-}
-
 export function BooksProvider({ books, children }: { books: Books; children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  const [coordinator] = useState(() => createQueryCoordinator(queryClient));
   const checkedBooks = useMemo(() => addClockCheck(books), [books]);
-  useEffect(() => books.subscribe(() => refreshQueries(queryClient)), [books, queryClient]);
+  useEffect(() => books.subscribe(coordinator.handleCommit), [books, coordinator]);
   return (
     <BooksContext value={checkedBooks}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryCoordinatorContext value={coordinator}>
+        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      </QueryCoordinatorContext>
     </BooksContext>
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, type Ref, useMemo } from 'react';
+import { useQueryCoordinator } from '../screens/common/query-coordinator';
 import { useBusinessState, usePorts } from '../screens/common/services';
 import { DraftStoreContext } from '../screens/common/use-draft';
 import type { Routes } from '../screens/routes';
@@ -44,6 +45,7 @@ export function OwnerNavigator({ navigationRef, initialCustomerId }: OwnerNaviga
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background, card, text, primary, border: line } }),
     [background, card, text, primary, line],
   );
+  const coordinator = useQueryCoordinator();
   const drafts = useDraftStore();
   if (!drafts) return <BlankScreen />;
 
@@ -53,7 +55,10 @@ export function OwnerNavigator({ navigationRef, initialCustomerId }: OwnerNaviga
       key={String(isOnboarded)}
       ref={navigationRef}
       initialState={buildInitialState(drafts.routes, initialCustomerId)}
-      onStateChange={(state) => state && drafts.store.setRoutes(state.routes)}
+      onStateChange={(state) => {
+        coordinator.handleNavigation();
+        if (state) drafts.store.setRoutes(state.routes);
+      }}
       theme={theme}
     >
       <DraftStoreContext value={drafts.store}>

@@ -35,9 +35,7 @@ export function Banner({ tone, title, message, children, onDismiss }: BannerProp
           <Text variant={title === undefined ? 'body' : 'caption'}>{message}</Text>
         </View>
         {onDismiss && (
-          <View style={styles.dismiss}>
-            <IconButton icon={X} tone="muted" label={t('common.dismiss')} onPress={onDismiss} />
-          </View>
+          <IconButton icon={X} tone="muted" label={t('common.dismiss')} onPress={onDismiss} style={styles.dismiss} />
         )}
       </Row>
       {/* A soft button would merge with the banner's soft background. */}

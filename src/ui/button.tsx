@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { LAYOUT, Row } from './layout';
 import { Text, type TextTone } from './text';
 import { type Colors, RADIUS, SPACING, useColors } from './theme';
@@ -61,12 +61,13 @@ interface IconButtonProps {
   onPress: () => void;
   tone?: TextTone;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon: Icon, label, tone = 'text', ...props }: IconButtonProps): ReactNode {
+export function IconButton({ icon: Icon, label, tone = 'text', style, ...props }: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
-    <Touchable aria-label={label} style={styles.iconButton} {...props}>
+    <Touchable aria-label={label} style={[styles.iconButton, style]} {...props}>
       <Icon size={22} color={colors[tone]} />
     </Touchable>
   );

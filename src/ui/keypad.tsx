@@ -94,9 +94,13 @@ export const Keypad = memo(function Keypad({
 export function HideKeypadButton({ onPress }: { onPress: () => void }): ReactNode {
   const t = useTranslator();
   return (
-    <View style={styles.hideButton}>
-      <IconButton icon={KeyboardOff} tone="muted" label={t('common.hideKeypad')} onPress={onPress} />
-    </View>
+    <IconButton
+      icon={KeyboardOff}
+      tone="muted"
+      label={t('common.hideKeypad')}
+      onPress={onPress}
+      style={styles.hideButton}
+    />
   );
 }
 

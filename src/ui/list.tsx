@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type CellRendererProps, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Divider, SectionTitle } from './layout';
 import { RADIUS, SPACING, useColors } from './theme';
 
@@ -14,6 +15,8 @@ interface ListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** The least height of a tall `header`. The first commit omits the rows that it pushes off the screen. */
+  minHeaderHeight?: number;
   footer?: ReactNode;
   /** Shown under the header when there are no items. */
   empty?: ReactNode;
@@ -22,18 +25,23 @@ interface ListProps<Item> {
   scrollResetKey?: string | number;
 }
 
-/** Rendered in the first commit. They fill the list on a screen 740 dp high. */
-const INITIAL_ROW_COUNT = 10;
-/** In viewports of mounted rows. Few make opening and searching cheap, and a fling stops where the mounted rows end. */
-const WINDOW_SIZES = { atRest: 2, scrolling: 9 };
+const USUAL_ROW_HEIGHT = 61;
+const MIN_ROW_HEIGHT = 40;
+/** Of a screen's header and footer together. */
+const BARS_HEIGHT = 130;
+/** In viewports of mounted rows. Until a list is scrolled it mounts only the visible rows, so it opens in one commit. */
+const WINDOW_SIZES = { atRest: 1, scrolling: 9 };
+/** The content keeps room for this many rows, because a fling stops where the content ends. */
+const RESERVED_ROW_COUNT = 30;
 
-interface ItemPosition<Item> {
+interface ItemCell<Item> {
+  type: 'item';
   item: Item;
   isFirst: boolean;
   isLast: boolean;
 }
 
-type Cell<Item> = { type: 'title'; title: string } | ({ type: 'item' } & ItemPosition<Item>);
+type Cell<Item> = { type: 'title'; title: string } | ItemCell<Item>;
 
 function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Item>[] {
   const cells: Cell<Item>[] = [];
@@ -46,64 +54,79 @@ function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Ite
   return cells;
 }
 
-/** Its own component, so that a row whose item is unchanged is not rendered again when the list is. */
-function ItemCell<Item>({
-  item,
-  isFirst,
-  isLast,
-  renderItem,
-}: ItemPosition<Item> & Pick<ListProps<Item>, 'renderItem'>): ReactNode {
+/** Takes the place of the view that `FlatList` puts around each cell, so that the card needs no view of its own. */
+function CellFrame<Item>({ item: cell, onLayout, onFocusCapture, children }: CellRendererProps<Cell<Item>>): ReactNode {
   const colors = useColors();
+  const style =
+    cell.type === 'title'
+      ? styles.title
+      : [{ backgroundColor: colors.card }, cell.isFirst && styles.first, cell.isLast && styles.last];
   return (
-    <View style={[{ backgroundColor: colors.card }, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
-      {renderItem(item)}
+    <View style={style} {...{ onLayout, onFocusCapture }}>
+      {cell.type === 'item' && !cell.isFirst && <Divider />}
+      {children}
     </View>
   );
 }
 
+function ItemContent<Item>({ item, renderItem }: { item: Item } & Pick<ListProps<Item>, 'renderItem'>): ReactNode {
+  return renderItem(item);
+}
+
+/** Compares items by value, because a refresh that moves a row to another index gives it a new identity. */
+const MemoizedItemContent = memo(
+  ItemContent,
+  (previous, next) => replaceEqualDeep(previous, next) === previous,
+) as typeof ItemContent;
+
 /** A virtualized list that draws each non-empty section as one card. Use it in a `Screen` with `scrolls={false}`. */
 export function SectionList<Item>(props: ListProps<Item> & { sections: readonly ListSection<Item>[] }): ReactNode {
-  const { sections, getKey, renderItem, header, footer, empty, onEndReached, scrollResetKey } = props;
+  const { sections, getKey, renderItem, header, minHeaderHeight = 0, footer, empty, scrollResetKey } = props;
+  const { height } = useWindowDimensions();
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const listRef = useRef<FlatList<Cell<Item>>>(null);
-  const [lastDrag, setLastDrag] = useState<Pick<ListProps<Item>, 'scrollResetKey'> | null>(null);
-  const hasScrolled = lastDrag !== null && lastDrag.scrollResetKey === scrollResetKey;
+  const [lastScroll, setLastScroll] = useState<Pick<ListProps<Item>, 'scrollResetKey'> | null>(null);
+  const isAtRest =
+    lastScroll === null || (scrollResetKey !== undefined && scrollResetKey !== lastScroll.scrollResetKey);
+  const isAtTopRef = useRef(true);
   useEffect(() => {
-    if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (scrollResetKey === undefined || isAtTopRef.current) return;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
+
+  function handleScroll(offset: number): void {
+    isAtTopRef.current = offset <= 0;
+    if (isAtRest && offset > 0) setLastScroll({ scrollResetKey });
+  }
 
   return (
     <FlatList
       ref={listRef}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={hasScrolled ? WINDOW_SIZES.scrolling : WINDOW_SIZES.atRest}
-      onScrollBeginDrag={hasScrolled ? undefined : () => setLastDrag({ scrollResetKey })}
+      initialNumToRender={Math.max(Math.ceil((height - BARS_HEIGHT - minHeaderHeight) / USUAL_ROW_HEIGHT), 1)}
+      windowSize={isAtRest ? WINDOW_SIZES.atRest : WINDOW_SIZES.scrolling}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
       // On by default on Android, where it can detach a focused field or leave rows blank.
       removeClippedSubviews={false}
       data={cells}
       keyExtractor={(cell) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item)))}
+      CellRendererComponent={CellFrame}
       renderItem={({ item: cell }) =>
         cell.type === 'title' ? (
-          <View style={styles.title}>
-            <SectionTitle>{cell.title}</SectionTitle>
-          </View>
+          <SectionTitle>{cell.title}</SectionTitle>
         ) : (
-          <ItemCell {...cell} renderItem={renderItem} />
+          <MemoizedItemContent item={cell.item} renderItem={renderItem} />
         )
       }
-      ListHeaderComponent={
-        header === undefined ? null : (
-          <Column gap="md" style={styles.header}>
-            {header}
-          </Column>
-        )
-      }
-      ListFooterComponent={<Column gap="md">{footer}</Column>}
+      ListHeaderComponent={header === undefined ? null : <>{header}</>}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer === undefined ? null : <Column gap="md">{footer}</Column>}
       ListEmptyComponent={<View>{empty}</View>}
-      onEndReached={onEndReached}
+      onEndReached={props.onEndReached}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        { minHeight: Math.min(cells.length, RESERVED_ROW_COUNT) * MIN_ROW_HEIGHT },
+      ]}
     />
   );
 }
@@ -116,7 +139,7 @@ export function List<Item>({ items, ...props }: ListProps<Item> & { items: reado
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg },
-  header: { paddingBottom: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
   title: { paddingBottom: SPACING.sm },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card, marginBottom: SPACING.md },

@@ -42,9 +42,12 @@ function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>): ReactNode {
   const t = useTranslator();
   const navigation = useContext(NavigationContext);
   return (
-    <View style={styles.backButton}>
-      <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack ?? (() => navigation?.goBack())} />
-    </View>
+    <IconButton
+      icon={ArrowLeft}
+      label={t('common.back')}
+      onPress={onBack ?? (() => navigation?.goBack())}
+      style={styles.backButton}
+    />
   );
 }
 
@@ -63,7 +66,7 @@ function Header({ title, subtitle = '', leading, onBack, actions }: ScreenProps)
           </Text>
         )}
       </View>
-      <View style={styles.actions}>{actions}</View>
+      {actions !== undefined && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }
@@ -76,10 +79,10 @@ function HeroStatusBar(): ReactNode {
 }
 
 export function Screen(props: ScreenProps): ReactNode {
-  const { hasHero = false, footer, scrolls = true, children, ...headerProps } = props;
+  const { title, subtitle, leading, onBack, actions, hasHero = false, footer, scrolls = true, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  useTapGuard(props.title);
+  useTapGuard(title);
   const insetStyle = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -98,7 +101,7 @@ export function Screen(props: ScreenProps): ReactNode {
         <View style={[{ paddingTop: insets.top }, hasHero && { backgroundColor: colors.hero }]}>
           {hasHero && <HeroStatusBar />}
           <ColorsContext value={hasHero ? HERO_COLORS : colors}>
-            <Header {...headerProps} />
+            <Header title={title} subtitle={subtitle} leading={leading} onBack={onBack} actions={actions} />
           </ColorsContext>
         </View>
         {scrolls ? (

@@ -58,7 +58,6 @@ export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): 
     <View ref={viewportRef} collapsable={false} onLayout={scrollToTarget} style={style}>
       <ScrollView
         ref={scrollRef}
-
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
         scrollEventThrottle={16}
@@ -75,11 +74,18 @@ interface ScrollIntoViewProps {
   /** A change of this value scrolls again. */
   trigger?: unknown;
   edge?: ScrollTarget['edge'];
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Scrolls the enclosing `ScrollArea` by the least amount that makes `children` visible. */
-export function ScrollIntoView({ isEnabled = true, trigger, edge = 'top', children }: ScrollIntoViewProps): ReactNode {
+export function ScrollIntoView({
+  isEnabled = true,
+  trigger,
+  edge = 'top',
+  style,
+  children,
+}: ScrollIntoViewProps): ReactNode {
   const keepVisible = useContext(ScrollAreaContext);
   const viewRef = useRef<View>(null);
   useEffect(
@@ -87,7 +93,7 @@ export function ScrollIntoView({ isEnabled = true, trigger, edge = 'top', childr
     [isEnabled, trigger, edge, keepVisible],
   );
   return (
-    <View ref={viewRef} collapsable={false}>
+    <View ref={viewRef} collapsable={false} style={style}>
       {children}
     </View>
   );

@@ -1,15 +1,27 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useId, useMemo } from 'react';
+import { useContext, useId, useMemo } from 'react';
 import type { Query } from '../../books/context';
 import type { Page } from '../../books/page';
-import { useIsVisible } from '../../ui/use-is-visible';
 import { useTranslator } from '../../ui/use-translator';
+import { useQueryCoordinator } from './query-coordinator';
 import { useBooks, useToday } from './services';
+
+/** `enabled` is a function, so that losing or gaining focus renders nothing. */
+function useQueryOptions(args: unknown[]): { queryKey: unknown[]; enabled: () => boolean } {
+  const coordinator = useQueryCoordinator();
+  const navigation = useContext(NavigationContext);
+  const routeKey = useContext(NavigationRouteContext)?.key;
+  return {
+    queryKey: [useId(), useToday(), useTranslator().language, ...args],
+    enabled: () => coordinator.isQueryEnabled(routeKey, navigation?.isFocused() ?? true),
+  };
+}
 
 /**
  * Runs `query`, and again on each commit or new day; a hidden screen catches up when it regains focus. Returns undefined
- * until the first result, and throws a failure to the screen's error boundary. `args` must be JSON values or the
- * owner's translator.
+ * until the first result, unless `useOpenScreen` has read it, and throws a failure to the screen's error boundary.
+ * `args` must be JSON values or the owner's translator.
  * Results are not shared between components, so a form never initializes from another screen's stale data.
  */
 export function useBooksQuery<Args extends unknown[], Result>(
@@ -17,10 +29,11 @@ export function useBooksQuery<Args extends unknown[], Result>(
   ...args: Args
 ): Result | undefined {
   const books = useBooks();
+  const coordinator = useQueryCoordinator();
   return useQuery({
-    queryKey: [useId(), useToday(), useTranslator().language, ...args],
+    ...useQueryOptions(args),
     queryFn: () => books.read(query, ...args),
-    enabled: useIsVisible(),
+    initialData: () => coordinator.findPrefetchedResult(query, args) as Result,
     placeholderData: keepPreviousData,
   }).data;
 }
@@ -36,13 +49,18 @@ export function usePagedQuery<Filter, Row, Cursor, Summary = never>(
   filter: Filter,
 ): PagedRows<Row> & { summary: Summary | undefined } {
   const books = useBooks();
-  const isVisible = useIsVisible();
+  const coordinator = useQueryCoordinator();
+  const options = useQueryOptions([filter]);
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [useId(), useToday(), useTranslator().language, filter],
+    ...options,
     queryFn: ({ pageParam }) => books.read(query, filter, pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
-    enabled: isVisible,
+    initialData() {
+      const page = coordinator.findPrefetchedResult(query, [filter, null]) as
+        Awaited<ReturnType<typeof query>> | undefined;
+      return page && { pages: [page], pageParams: [null] };
+    },
     placeholderData: keepPreviousData,
   });
   return {
@@ -50,7 +68,7 @@ export function usePagedQuery<Filter, Row, Cursor, Summary = never>(
     summary: data?.pages[0]?.summary,
     loadNextPage() {
       // A fetched page marks the whole query as fresh, so a hidden list would miss its refresh.
-      if (isVisible && hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      if (options.enabled() && hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
   };
 }

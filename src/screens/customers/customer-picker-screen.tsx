@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, startTransition, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { listPickerCustomers, type PickerCustomer } from '../../books/customers/customer-list';
 import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
@@ -9,6 +9,7 @@ import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useOpenScreen } from '../common/use-open-screen';
 import type { RouteProps } from '../routes';
 import { KeepFishRow, useKeepFish } from '../saved-entry/keep-fish';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
@@ -22,9 +23,10 @@ function isRegular(customer: PickerCustomer): boolean {
 }
 
 /** The first step of a sale or payment. Its form returns here after saving, ready for the next customer. */
-export function CustomerPickerScreen({ navigation, route }: RouteProps<'CustomerPicker'>): ReactNode {
+export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): ReactNode {
   const t = useTranslator();
   const today = useToday();
+  const openScreen = useOpenScreen();
   const { target, date } = route.params;
   const isSelling = target === 'NewSale';
   const customers = useBooksQuery(listPickerCustomers);
@@ -36,10 +38,12 @@ export function CustomerPickerScreen({ navigation, route }: RouteProps<'Customer
 
   function openForm(customerId: number): void {
     Keyboard.dismiss();
-    setSearchText('');
     setIsAdding(false);
-    if (isSelling) navigation.navigate('NewSale', { customerId, date, keptItem });
-    else navigation.navigate('NewPayment', { customerId });
+    const opening = isSelling
+      ? openScreen('NewSale', { customerId, date, keptItem })
+      : openScreen('NewPayment', { customerId });
+    // The full list comes back behind the form, after the form's first frame.
+    void opening.then(() => startTransition(() => setSearchText('')));
   }
 
   function renderCustomer(customer: PickerCustomer): ReactNode {

@@ -1,7 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { View } from 'react-native';
-import { LAYOUT, Row } from '../../ui/layout';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import {
   CUSTOMER_ORDERS,
   type CustomerListItem,
@@ -14,10 +13,12 @@ import { BarLink } from '../../ui/bar-buttons';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
 import { SearchField } from '../../ui/fields/search-field';
+import { LAYOUT, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useOpenScreen } from '../common/use-open-screen';
 import { useAppNavigation } from '../routes';
 import { CustomerList, NoCustomers } from './customer-list';
 import { CustomerRow } from './customer-row';
@@ -25,7 +26,7 @@ import { CustomerRow } from './customer-row';
 function LedgerLink({ customer }: { customer: CustomerListItem }): ReactNode {
   const t = useTranslator();
   const today = useToday();
-  const navigation = useAppNavigation();
+  const openScreen = useOpenScreen();
   const { lastSaleDate } = customer;
 
   function describeLastSale(date: IsoDate | null): string {
@@ -38,7 +39,7 @@ function LedgerLink({ customer }: { customer: CustomerListItem }): ReactNode {
     <CustomerRow
       customer={customer}
       subtitle={lastSaleDate === undefined ? undefined : describeLastSale(lastSaleDate)}
-      onSelect={({ id }) => navigation.navigate('Ledger', { customerId: id })}
+      onSelect={({ id }) => void openScreen('Ledger', { customerId: id })}
     />
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Column } from '../layout';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ScrollIntoView } from '../scroll-area';
 import { Caption } from '../text';
-import { RADIUS, useColors } from '../theme';
+import { RADIUS, SPACING, useColors } from '../theme';
 
 export interface FieldMessages {
   error?: string;
@@ -33,11 +32,20 @@ interface FieldFrameProps extends FieldMessages {
   isActive?: boolean;
   /** A change of this value scrolls an active field into view again. */
   scrollTrigger?: string;
+  /** Lays out `children` inside the border. */
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The border and messages that all fields share. It scrolls into view when it becomes active or gets an error. */
-export function FieldFrame({ error, hint, isActive = false, scrollTrigger, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({
+  error,
+  hint,
+  isActive = false,
+  scrollTrigger,
+  style,
+  children,
+}: FieldFrameProps): ReactNode {
   const colors = useColors();
   const validColor = isActive ? colors.primary : colors.fieldBorder;
   const borderColor = error === undefined ? validColor : colors.danger;
@@ -46,19 +54,19 @@ export function FieldFrame({ error, hint, isActive = false, scrollTrigger, child
       edge="bottom"
       isEnabled={isActive || error !== undefined}
       trigger={`${isActive} ${error} ${scrollTrigger}`}
+      style={styles.field}
     >
-      <Column gap="xs">
-        <View style={[styles.frame, isActive && styles.active, { borderColor, backgroundColor: colors.card }]}>
-          {children}
-        </View>
-        {error !== undefined && <ErrorCaption error={error} />}
-        {error === undefined && hint !== undefined && <Caption>{hint}</Caption>}
-      </Column>
+      <View style={[styles.frame, style, isActive && styles.active, { borderColor, backgroundColor: colors.card }]}>
+        {children}
+      </View>
+      {error !== undefined && <ErrorCaption error={error} />}
+      {error === undefined && hint !== undefined && <Caption>{hint}</Caption>}
     </ScrollIntoView>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
   frame: { borderRadius: RADIUS.control, borderWidth: 1, padding: 1 },
   active: { borderWidth: 2, padding: 0 },
 });

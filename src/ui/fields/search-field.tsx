@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../button';
-import { Row } from '../layout';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY, useColors } from '../theme';
 import { useTranslator } from '../use-translator';
 import { ControlledInput } from './controlled-input';
@@ -24,29 +23,30 @@ export function SearchField({ label, onFocus, ...inputProps }: SearchFieldProps)
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame isActive={isFocused}>
-      <Row style={styles.row}>
-        <Search size={20} color={colors.muted} />
-        <ControlledInput
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={colors.muted}
-          autoCorrect={false}
-          autoComplete="off"
-          onFocus={() => {
-            setIsFocused(true);
-            onFocus?.();
-          }}
-          onBlur={() => setIsFocused(false)}
-          style={[TYPOGRAPHY.body, INPUT_STYLES.bare, styles.input, { color: colors.text }]}
-          {...inputProps}
-        />
-        {inputProps.value !== '' && (
-          <IconButton icon={X} label={t('common.clearSearch')} onPress={() => inputProps.onChangeText('')} />
-        )}
-      </Row>
+    <FieldFrame isActive={isFocused} style={styles.row}>
+      <Search size={20} color={colors.muted} />
+      <ControlledInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        autoCorrect={false}
+        autoComplete="off"
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => setIsFocused(false)}
+        style={[TYPOGRAPHY.body, INPUT_STYLES.bare, styles.input, { color: colors.text }]}
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconButton icon={X} label={t('common.clearSearch')} onPress={() => inputProps.onChangeText('')} />
+      )}
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingLeft: SPACING.md }, input: { minHeight: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.md },
+  input: { minHeight: MIN_TOUCH_SIZE },
+});

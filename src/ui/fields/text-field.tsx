@@ -43,43 +43,42 @@ export function TextField({ labelTone, hidesLabel = false, ...props }: TextField
       hint={hint}
       isActive={isActive ?? isFocused}
       scrollTrigger={isActive ? props.value : undefined}
+      style={styles.line}
     >
-      <View style={styles.line}>
-        <Pressable accessible={false} focusable={false} onPress={() => inputRef.current?.focus()} style={styles.target}>
-          {!hidesLabel && (
-            <Text
-              variant={variant === 'strong' ? 'caption' : 'barCaption'}
-              aria-hidden={labelDetail === undefined}
-              tone={labelTone ?? 'muted'}
-              style={labelTone !== undefined && styles.markedLabel}
-            >
-              {labelDetail === undefined ? label : `${label} · ${labelDetail}`}
-            </Text>
-          )}
-          <View style={styles.line}>
-            {prefix !== undefined && <Text variant={variant}>{prefix}</Text>}
-            <ControlledInput
-              ref={inputRef}
-              aria-label={label}
-              autoComplete="off"
-              autoCorrect={false}
-              maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-              placeholderTextColor={colors.muted}
-              {...inputProps}
-              onFocus={(event) => {
-                setIsFocused(true);
-                inputProps.onFocus?.(event);
-              }}
-              onBlur={(event) => {
-                setIsFocused(false);
-                inputProps.onBlur?.(event);
-              }}
-              style={[TYPOGRAPHY[variant], INPUT_STYLES.bare, { color: colors.text }]}
-            />
-          </View>
-        </Pressable>
-        {trailing}
-      </View>
+      <Pressable accessible={false} focusable={false} onPress={() => inputRef.current?.focus()} style={styles.target}>
+        {!hidesLabel && (
+          <Text
+            variant={variant === 'strong' ? 'caption' : 'barCaption'}
+            aria-hidden={labelDetail === undefined}
+            tone={labelTone ?? 'muted'}
+            style={labelTone !== undefined && styles.markedLabel}
+          >
+            {labelDetail === undefined ? label : `${label} · ${labelDetail}`}
+          </Text>
+        )}
+        <View style={styles.line}>
+          {prefix !== undefined && <Text variant={variant}>{prefix}</Text>}
+          <ControlledInput
+            ref={inputRef}
+            aria-label={label}
+            autoComplete="off"
+            autoCorrect={false}
+            maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+            placeholderTextColor={colors.muted}
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              inputProps.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              inputProps.onBlur?.(event);
+            }}
+            style={[TYPOGRAPHY[variant], INPUT_STYLES.bare, { color: colors.text }]}
+          />
+        </View>
+      </Pressable>
+      {trailing}
     </FieldFrame>
   );
 }
