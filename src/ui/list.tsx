@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { type CellRendererProps, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactNode, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { type CellRendererProps, FlatList, StyleSheet, View } from 'react-native';
+import { SafeAreaFrameContext } from 'react-native-safe-area-context';
 import { Column, Divider, SectionTitle } from './layout';
 import { RADIUS, SPACING, useColors } from './theme';
 
@@ -25,6 +26,7 @@ interface ListProps<Item> {
   scrollResetKey?: string | number;
 }
 
+const USUAL_SCREEN_HEIGHT = 740;
 const USUAL_ROW_HEIGHT = 61;
 const MIN_ROW_HEIGHT = 40;
 /** Of a screen's header and footer together. */
@@ -82,7 +84,7 @@ const MemoizedItemContent = memo(
 /** A virtualized list that draws each non-empty section as one card. Use it in a `Screen` with `scrolls={false}`. */
 export function SectionList<Item>(props: ListProps<Item> & { sections: readonly ListSection<Item>[] }): ReactNode {
   const { sections, getKey, renderItem, header, minHeaderHeight = 0, footer, empty, scrollResetKey } = props;
-  const { height } = useWindowDimensions();
+  const height = useContext(SafeAreaFrameContext)?.height ?? USUAL_SCREEN_HEIGHT;
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const listRef = useRef<FlatList<Cell<Item>>>(null);
   const [lastScroll, setLastScroll] = useState<Pick<ListProps<Item>, 'scrollResetKey'> | null>(null);

@@ -1,6 +1,7 @@
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
 import { getTradeTotals } from '../home/home-summary';
+import { readAll } from '../sql/query-rows';
 import { listOpenRounds, type RoundTally } from './round-queries';
 import { listWorklist, type WorklistRow } from './worklist';
 
@@ -12,6 +13,10 @@ export interface CollectOverview {
 }
 
 export async function getCollectOverview(context: ReadContext): Promise<CollectOverview> {
-  const { collections } = await getTradeTotals(context, { from: context.today, to: context.today });
-  return { rows: await listWorklist(context), collectedToday: collections, openRounds: await listOpenRounds(context) };
+  const [{ collections }, openRounds, rows] = await readAll([
+    getTradeTotals(context, { from: context.today, to: context.today }),
+    listOpenRounds(context),
+    listWorklist(context),
+  ]);
+  return { rows, collectedToday: collections, openRounds };
 }

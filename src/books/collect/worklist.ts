@@ -6,7 +6,7 @@ import type { ReadContext, Transaction } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
 import { getCustomer } from '../customers/customer-store';
 import { updateRow } from '../record-audit';
-import { queryJsonRows, queryOneRow } from '../sql/query-rows';
+import { queryJsonRows, queryOneRow, readAll } from '../sql/query-rows';
 import type { Customer } from '../tables';
 
 interface WorklistColumns {
@@ -93,11 +93,13 @@ async function queryCustomerIds({ driver }: ReadContext, statement: string): Pro
 /** Returns overdue customers by days overdue and then amount, followed by those who are only due today. */
 export async function listWorklist(context: ReadContext): Promise<WorklistRow[]> {
   const { driver, today } = context;
-  const rows = await queryJsonRows<WorklistColumns>(context, WORKLIST_COLUMNS, WORKLIST, [today, today, today]);
-  const payments = await driver.query<{ customerId: number; amount: Money }>(PAID_ON_DATE, [today]);
+  const [rows, payments, disputedIds, bouncedIds] = await readAll([
+    queryJsonRows<WorklistColumns>(context, WORKLIST_COLUMNS, WORKLIST, [today, today, today]),
+    driver.query<{ customerId: number; amount: Money }>(PAID_ON_DATE, [today]),
+    queryCustomerIds(context, WITH_OPEN_DISPUTE),
+    queryCustomerIds(context, WITH_BOUNCED_CHEQUE),
+  ]);
   const paidAmounts = new Map(payments.map(({ customerId, amount }) => [customerId, amount]));
-  const disputedIds = await queryCustomerIds(context, WITH_OPEN_DISPUTE);
-  const bouncedIds = await queryCustomerIds(context, WITH_BOUNCED_CHEQUE);
 
   return rows.map((row) =>
     Object.assign(row, {

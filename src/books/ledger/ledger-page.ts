@@ -7,6 +7,7 @@ import { getUsualPaymentDays } from '../customers/payment-habit';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import { listWaitingBills, type WaitingBill } from '../sales/waiting-bills';
+import { readAll } from '../sql/query-rows';
 
 export interface LedgerEntry extends EntrySummary {
   /** The running balance after this entry. */
@@ -27,16 +28,16 @@ export async function getLedgerPage(
   { customerId, includesVoid }: { customerId: number; includesVoid: boolean },
   cursor: LedgerCursor | null = null,
 ): Promise<Page<LedgerEntry, LedgerCursor>> {
-  const start = cursor ?? { position: MAX_DATE_CURSOR, balance: (await getCustomer(context, customerId)).balance };
-  const entries = await listEntrySummaries(
+  const position = cursor?.position ?? MAX_DATE_CURSOR;
+  const [start, entries] = await readAll([cursor ?? getCustomer(context, customerId), listEntrySummaries(
     context,
     `WHERE entry.customerId = ? AND (entry.date, entry.id) < (?, ?) ${includesVoid ? '' : 'AND entry.voidReason IS NULL'}
      ORDER BY entry.date DESC, entry.id DESC LIMIT ${PAGE_SIZE}`,
-    [customerId, ...start.position],
-  );
+    [customerId, ...position],
+  )]);
 
   let balance = start.balance;
-  let [previousDate] = start.position;
+  let [previousDate] = position;
   const rows: LedgerEntry[] = [];
   for (const entry of entries) {
     rows.push(Object.assign(entry, { balance, startsDay: entry.date !== previousDate }));
@@ -59,9 +60,13 @@ export async function getOwnerLedgerPage(
   customerId: number,
   cursor: LedgerCursor | null = null,
 ): Promise<Page<LedgerEntry, LedgerCursor> & { summary?: LedgerSummary }> {
-  const page = await getLedgerPage(context, { customerId, includesVoid: true }, cursor);
-  if (cursor) return page;
-  const account = await getAccount(context, customerId);
-  const usualPaymentDays = await getUsualPaymentDays(context, customerId);
-  return { ...page, summary: { account, usualPaymentDays, waitingBills: await listWaitingBills(context, customerId) } };
+  const filter = { customerId, includesVoid: true };
+  if (cursor) return getLedgerPage(context, filter, cursor);
+  const [page, account, usualPaymentDays, waitingBills] = await readAll([
+    getLedgerPage(context, filter),
+    getAccount(context, customerId),
+    getUsualPaymentDays(context, customerId),
+    listWaitingBills(context, customerId),
+  ]);
+  return { ...page, summary: { account, usualPaymentDays, waitingBills } };
 }

@@ -24,6 +24,7 @@ import { requireOpenDay } from '../entries/guards';
 import { placeOpeningBefore } from '../entries/opening-order';
 import { insertRecovery } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
+import { readAll } from '../sql/query-rows';
 import { listOpenDebits, listPaidParts, type OpenDebit } from './payment-queries';
 
 export interface PaymentRequest extends PaymentInput, Pick<PaymentOptions, 'choices'> {
@@ -49,10 +50,10 @@ export interface RecordedPayment {
 }
 
 async function getPayerAccount(context: ReadContext, customerId: number, amount: Money): Promise<PayerAccount> {
-  const { balance } = await getCustomer(context, customerId);
+  const [{ balance }, debits] = await readAll([getCustomer(context, customerId), listOpenDebits(context, customerId)]);
   return {
     balance,
-    debits: await listOpenDebits(context, customerId),
+    debits,
     // Write-offs matter only to a payment beyond the balance.
     writtenOffAmount: amount > balance ? await getWrittenOffAmount(context, customerId) : 0,
   };

@@ -8,7 +8,7 @@ import { getWrittenOffAmount } from '../entries/adjustment-limits';
 import { getActivePayment } from '../entries/entry-queries';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { isDayClosed } from '../entries/guards';
-import { queryOneRow } from '../sql/query-rows';
+import { queryOneRow, readAll } from '../sql/query-rows';
 
 export type OpenDebit = Pick<
   EntryColumns,
@@ -89,13 +89,14 @@ export async function getPaymentContext(
   customerId: number,
   editedPaymentId: number | null,
 ): Promise<PaymentContext> {
-  return {
-    account: await getAccount(context, customerId),
-    today: await getPaymentDay(context, { customerId, date: context.today, editedPaymentId }),
-    debits: await listOpenDebits(context, customerId, editedPaymentId),
-    writtenOffAmount: await getWrittenOffAmount(context, customerId),
-    ...(await queryOneRow<Pick<PaymentContext, 'lastMethod' | 'lastPlace'>>(context, PAYMENT_HABITS, [customerId])),
-  };
+  const [account, today, debits, writtenOffAmount, habits] = await readAll([
+    getAccount(context, customerId),
+    getPaymentDay(context, { customerId, date: context.today, editedPaymentId }),
+    listOpenDebits(context, customerId, editedPaymentId),
+    getWrittenOffAmount(context, customerId),
+    queryOneRow<Pick<PaymentContext, 'lastMethod' | 'lastPlace'>>(context, PAYMENT_HABITS, [customerId]),
+  ]);
+  return { account, today, debits, writtenOffAmount, ...habits };
 }
 
 /** Returns the latest other payment with this cheque number or transfer reference. */
@@ -126,7 +127,8 @@ export async function sumCashReceived(context: ReadContext, request: PaymentDayR
 
 export async function getPaymentDay(context: ReadContext, request: PaymentDayRequest): Promise<PaymentDay> {
   const { date } = request;
-  return { date, isClosed: await isDayClosed(context, date), cashReceived: await sumCashReceived(context, request) };
+  const [isClosed, cashReceived] = await readAll([isDayClosed(context, date), sumCashReceived(context, request)]);
+  return { date, isClosed, cashReceived };
 }
 
 /** `customerId` is the customer that the form moves the payment to, or null for the payment's own. */

@@ -8,8 +8,8 @@ import type { Thousandths } from '../../domain/quantity';
 import type { LineItem } from '../../domain/sale-total';
 import type { ReadContext } from '../context';
 import { isDayClosed } from '../entries/guards';
-import { queryJson, queryOneRow } from '../sql/query-rows';
-import { buildDayLinesSql, buildRecentLinesSql } from './item-suggestions';
+import { queryJson } from '../sql/query-rows';
+import { buildRecentLinesSql } from './item-suggestions';
 import { IS_WAITING, listWaitingBills, type WaitingBill } from './waiting-bills';
 
 export interface LotTotal {
@@ -18,21 +18,35 @@ export interface LotTotal {
   buyerCount: number;
 }
 
-const LOT_TOTAL = `
-  WITH lot AS (SELECT id AS lotItemId, ? AS lotDate FROM item WHERE nameKey = ? AND unit IS ?)
-  SELECT ifnull(sum(quantityThousandths), 0) AS quantityThousandths,
+export interface Lot extends LotTotal, Pick<LineItem, 'unit'> {
+  nameKey: string;
+}
+
+const LOTS = `
+  SELECT nameKey, unit, sum(quantityThousandths) AS quantityThousandths,
     count(DISTINCT iif(customerId = ${CASH_ACCOUNT_ID}, -saleId, customerId)) AS buyerCount
   FROM (
-    SELECT quantityThousandths, customerId, saleId
-    ${buildDayLinesSql('(SELECT lotItemId FROM lot)', '(SELECT lotDate FROM lot)')}
+    SELECT itemId, quantityThousandths, customerId, saleId
+    FROM entry INDEXED BY entry_date CROSS JOIN saleLine ON saleId = entry.id
+    WHERE date = ? AND kind = 'sale' AND voidReason IS NULL AND rate IS NOT NULL
     UNION ALL
-    SELECT quantityThousandths, customerId, saleId
-    FROM lot CROSS JOIN waitingBill INDEXED BY waitingBill_open CROSS JOIN waitingLine ON waitingBillId = id
-    WHERE ${IS_WAITING} AND date = lotDate AND itemId = lotItemId AND quantityThousandths IS NOT NULL)`;
+    SELECT itemId, quantityThousandths, customerId, saleId
+    FROM waitingBill INDEXED BY waitingBill_open CROSS JOIN waitingLine ON waitingBillId = id
+    WHERE ${IS_WAITING} AND date = ? AND quantityThousandths IS NOT NULL)
+  CROSS JOIN item ON item.id = itemId GROUP BY itemId`;
 
-/** Returns how much of a fish has left on `date`, whether or not it has a rate yet. */
-export function getLotTotal(context: ReadContext, { item, unit }: LineItem, date: IsoDate): Promise<LotTotal> {
-  return queryOneRow(context, LOT_TOTAL, [date, getLabelKey(item), unit]);
+/** Returns how much of each fish has left on `date`, whether or not it has a rate yet. */
+export function listLots({ driver }: ReadContext, date: IsoDate): Promise<Lot[]> {
+  return driver.query(LOTS, [date, date]);
+}
+
+export function selectLotTotal(lots: readonly Lot[], { item, unit }: LineItem): LotTotal {
+  const lot = lots.find((candidate) => candidate.nameKey === getLabelKey(item) && candidate.unit === unit);
+  return { quantityThousandths: lot?.quantityThousandths ?? 0, buyerCount: lot?.buyerCount ?? 0 };
+}
+
+export async function getLotTotal(context: ReadContext, item: LineItem, date: IsoDate): Promise<LotTotal> {
+  return selectLotTotal(await listLots(context, date), item);
 }
 
 interface LineHistory {

@@ -10,6 +10,7 @@ import { getWrittenOffAmount } from '../entries/adjustment-limits';
 import { getCashPayment } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
 import { isDayClosed } from '../entries/guards';
+import { readAll } from '../sql/query-rows';
 import { type ItemSuggestion, listItemSuggestions } from './item-suggestions';
 import { listSaleLines } from './sale-lines';
 import { getWaitingBill, listWaitingBills, type WaitingBill } from './waiting-bills';
@@ -38,36 +39,44 @@ export interface SaleFormData {
 }
 
 async function listLastOrderLines(context: ReadContext, customerId: number): Promise<BillLine[]> {
-  const [sale] = await context.driver.query<Pick<Sale, 'id' | 'date' | 'createdAt'>>(
+  const [[sale], waitingBills] = await readAll([context.driver.query<Pick<Sale, 'id' | 'date' | 'createdAt'>>(
     `SELECT id, date, createdAt FROM entry WHERE customerId = ? AND kind = 'sale' AND voidReason IS NULL
      ORDER BY date DESC, id DESC LIMIT 1`,
     [customerId],
-  );
-  const waiting = (await listWaitingBills(context, customerId)).at(-1);
+  ), listWaitingBills(context, customerId)]);
+  const waiting = waitingBills.at(-1);
   if (!sale) return waiting?.lines ?? [];
   const isWaitingLater =
     waiting && (waiting.date === sale.date ? waiting.createdAt >= sale.createdAt : waiting.date > sale.date);
   return isWaitingLater ? waiting.lines : listSaleLines(context, sale.id);
 }
 
-async function getSourceBill(
-  context: ReadContext,
-  source: BillSource,
-): Promise<Omit<SaleFormData, 'saleDate' | 'isSaleDateClosed' | 'account' | 'items'>> {
+type SourceBill = Pick<SaleFormData, 'customerId' | 'date' | 'sale' | 'cashMethod' | 'waitingBill'>;
+
+async function getSourceBill(context: ReadContext, source: BillSource): Promise<SourceBill> {
   const blank = { sale: null, cashMethod: null, waitingBill: null };
-  if ('customerId' in source) {
-    const lines = isCashAccount(source.customerId) ? [] : await listLastOrderLines(context, source.customerId);
-    return { ...blank, customerId: source.customerId, date: context.today, lines };
-  }
+  if ('customerId' in source) return { ...blank, customerId: source.customerId, date: context.today };
   if ('waitingBillId' in source) {
     const waitingBill = await getWaitingBill(context, source.waitingBillId);
-    const { customerId, date, lines } = waitingBill;
-    return { ...blank, customerId, date, lines, waitingBill };
+    const { customerId, date } = waitingBill;
+    return { ...blank, customerId, date, waitingBill };
   }
   const sale = await getActiveSale(context, source.saleId);
   const { customerId, date } = sale;
   const cashMethod = isCashAccount(customerId) ? (await getCashPayment(context, sale.id)).method : null;
-  return { ...blank, customerId, date, lines: await listSaleLines(context, sale.id), sale, cashMethod };
+  return { ...blank, customerId, date, sale, cashMethod };
+}
+
+async function listSourceLines(context: ReadContext, { customerId, sale, waitingBill }: SourceBill): Promise<BillLine[]> {
+  if (sale) return listSaleLines(context, sale.id);
+  if (waitingBill) return waitingBill.lines;
+  return isCashAccount(customerId) ? [] : listLastOrderLines(context, customerId);
+}
+
+async function findBuyerAccount(context: ReadContext, customerId: number): Promise<SaleFormData['account']> {
+  if (isCashAccount(customerId)) return null;
+  const [account, writtenOffAmount] = await readAll([getAccount(context, customerId), getWrittenOffAmount(context, customerId)]);
+  return { ...account, writtenOffAmount };
 }
 
 /** All that the sale form shows, in one read. */
@@ -78,17 +87,12 @@ export async function getSaleFormData(
 ): Promise<SaleFormData> {
   const bill = await getSourceBill(context, source);
   const { customerId = bill.customerId, date = bill.date } = header;
-  const account = isCashAccount(customerId)
-    ? null
-    : { ...(await getAccount(context, customerId)), writtenOffAmount: await getWrittenOffAmount(context, customerId) };
   const saleDate = bill.waitingBill ? getPricedDates(bill.waitingBill, date, context.today).date : date;
-  return {
-    ...bill,
-    customerId,
-    date,
-    saleDate,
-    isSaleDateClosed: await isDayClosed(context, saleDate),
-    account,
-    items: await listItemSuggestions(context, customerId, date),
-  };
+  const [lines, account, isSaleDateClosed, items] = await readAll([
+    listSourceLines(context, bill),
+    findBuyerAccount(context, customerId),
+    isDayClosed(context, saleDate),
+    listItemSuggestions(context, customerId, date),
+  ]);
+  return { ...bill, customerId, date, saleDate, isSaleDateClosed, account, items, lines };
 }

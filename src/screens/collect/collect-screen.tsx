@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, startTransition, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { type CollectOverview, getCollectOverview } from '../../books/collect/collect-overview';
 import { filterByArea, type WorklistRow } from '../../books/collect/worklist';
@@ -22,6 +22,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useCurrency } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useOpenScreen } from '../common/use-open-screen';
 import { RoundRow } from '../rounds/round-row';
 import { useAppNavigation } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
@@ -64,6 +65,7 @@ function TodayFigure({
 function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
+  const openScreen = useOpenScreen();
   const currency = useCurrency();
   const reminder = useSendMessage();
 
@@ -92,8 +94,7 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
 
   function openQuickPay(customerId: number): void {
     Keyboard.dismiss();
-    setSearchText('');
-    navigation.navigate('NewPayment', { customerId });
+    void openScreen('NewPayment', { customerId }).then(() => startTransition(() => setSearchText('')));
   }
 
   const actions = {

@@ -1,8 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 import type { Query } from '../../books/context';
-import { listPickerCustomers } from '../../books/customers/customer-list';
 import { getOwnerLedgerPage } from '../../books/ledger/ledger-page';
 import { getPaymentContext } from '../../books/payments/payment-queries';
+import { getPickerData } from '../../books/sales/picker-data';
 import { getSaleFormData } from '../../books/sales/sale-form-data';
 import { type Routes, useAppNavigation } from '../routes';
 import { type PrefetchedResult, useQueryCoordinator } from './query-coordinator';
@@ -18,7 +18,7 @@ type OpenScreen = <Name extends DailyRouteName>(name: Name, params: Routes[Name]
 const PREFETCHERS: {
   [Name in DailyRouteName]: (prefetch: Prefetch, params: Routes[Name]) => Promise<PrefetchedResult>;
 } = {
-  CustomerPicker: (prefetch) => prefetch(listPickerCustomers),
+  CustomerPicker: (prefetch, { date }) => prefetch(getPickerData, date),
   NewSale: (prefetch, { customerId, date }) => prefetch(getSaleFormData, { customerId }, { date }),
   NewPayment: (prefetch, { customerId }) => prefetch(getPaymentContext, customerId, null),
   Ledger: (prefetch, { customerId }) => prefetch(getOwnerLedgerPage, customerId, null),

@@ -1,6 +1,7 @@
 import { type ReactNode, startTransition, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { listPickerCustomers, type PickerCustomer } from '../../books/customers/customer-list';
+import type { PickerCustomer } from '../../books/customers/customer-list';
+import { getPickerData } from '../../books/sales/picker-data';
 import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import { findCustomerByNumber } from '../../domain/customer-search';
 import { formatWeekdayDate } from '../../text/format-date';
@@ -29,7 +30,7 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
   const openScreen = useOpenScreen();
   const { target, date } = route.params;
   const isSelling = target === 'NewSale';
-  const customers = useBooksQuery(listPickerCustomers);
+  const { customers, lots } = useBooksQuery(getPickerData, date) ?? {};
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const keepFish = useKeepFish();
@@ -57,7 +58,7 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
       <View style={{ display: searchText === '' ? 'flex' : 'none' }}>
         <SavedEntryBanner />
       </View>
-      {isSelling && searchText === '' && <KeepFishRow {...keepFish} date={date ?? today} />}
+      {isSelling && searchText === '' && lots && <KeepFishRow {...keepFish} lots={lots} date={date ?? today} />}
       <PickerSearch
         text={searchText}
         onChangeText={setSearchText}

@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { usePagedQuery } from '../common/use-books-query';
+import { useOpenScreen } from '../common/use-open-screen';
 import { offerCall, useShare } from '../common/use-share';
 import type { RouteProps } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
@@ -23,6 +24,8 @@ import { LedgerHero } from './ledger-hero';
 import { LedgerMenu } from './ledger-menu';
 import { LedgerColumnHeadings, LedgerEntryRow } from './ledger-row';
 
+const MIN_HERO_HEIGHT = 140;
+
 type LedgerItem = LedgerEntry | 'headings';
 
 export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): ReactNode {
@@ -32,6 +35,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
   const savedEntryKey = useSavedEntryKey();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const share = useShare();
+  const openScreen = useOpenScreen();
   const openEntry = (entryId: number): void => navigation.navigate('Entry', { entryId });
   const renderItem = (item: LedgerItem): ReactNode =>
     item === 'headings' ? <LedgerColumnHeadings /> : <LedgerEntryRow entry={item} onSelect={openEntry} />;
@@ -59,12 +63,12 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
         <Button
           variant="secondary"
           label={t('ledger.receivePayment')}
-          onPress={() => navigation.navigate('NewPayment', { customerId })}
+          onPress={() => void openScreen('NewPayment', { customerId })}
         />
         <Button
           icon={Plus}
           label={t('ledger.newSale')}
-          onPress={() => navigation.navigate('NewSale', { customerId })}
+          onPress={() => void openScreen('NewSale', { customerId })}
         />
       </ButtonRow>
     </>
@@ -87,6 +91,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
         items={rows.length === 0 ? rows : ['headings', ...rows]}
         getKey={(item) => (item === 'headings' ? item : item.id)}
         renderItem={renderItem}
+        minHeaderHeight={MIN_HERO_HEIGHT}
         onEndReached={loadNextPage}
         scrollResetKey={savedEntryKey}
         header={

@@ -1,5 +1,5 @@
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Account } from '../../books/customers/account';
@@ -108,7 +108,7 @@ export function PaymentForm({ form, action, context, editedPayment, children }: 
   const today = useToday();
   const values = useWatch({ control: form.control }) as PaymentFormValues;
   const { customerId, date, method } = values;
-  const plan = planPaymentForm(values, context, currency);
+  const plan = useMemo(() => planPaymentForm(values, context, currency), [values, context, currency]);
   const editedPaymentId = editedPayment?.id ?? null;
   const cashAmount = method === 'cash' ? plan.amount : null;
 

@@ -7,6 +7,7 @@ import { BlankScreen } from '../../ui/blank-screen';
 import { useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
+import { useClosingWrite } from '../common/use-closing-write';
 import { useDateRollover } from '../common/use-date-rollover';
 import { useFormDraft } from '../common/use-draft';
 import { useEditForm } from '../corrections/use-edit-review';
@@ -26,11 +27,11 @@ function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
   const currency = useCurrency();
   const setSavedEntry = useSetSavedEntry();
   const form = useForm({ defaultValues: buildNewPaymentValues(context, useToday()) });
-  const draft = useFormDraft(form);
+  const write = useClosingWrite(useFormDraft(form).write);
   useDateRollover(form);
   const action = useFormAction(form, {
     execute: (values, decisions) =>
-      draft.write(recordPayment, {
+      write(recordPayment, {
         ...parsePaymentRequest(values, context, currency),
         decisions,
         waivedAmount: planPaymentForm(values, context, currency).waivedAmount,

@@ -62,7 +62,9 @@ export function PastDayWarnings({
   return day && <DayWarnings day={day} cashAmount={cashAmount} />;
 }
 
-export function ReusedReferenceWarning(request: Parameters<typeof findPaymentByReference>[1]): ReactNode {
+type ReferenceRequest = Parameters<typeof findPaymentByReference>[1];
+
+function EarlierPaymentWarning(request: ReferenceRequest): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   const payment = useBooksQuery(findPaymentByReference, request);
@@ -73,4 +75,8 @@ export function ReusedReferenceWarning(request: Parameters<typeof findPaymentByR
     date: formatDate(t, payment.date),
   });
   return <InlineWarning message={message} />;
+}
+
+export function ReusedReferenceWarning(request: ReferenceRequest): ReactNode {
+  return request.reference.trim() !== '' && <EarlierPaymentWarning {...request} />;
 }

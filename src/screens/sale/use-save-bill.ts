@@ -10,6 +10,7 @@ import { isPriced } from '../../domain/waiting-bill';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { type ActionState, useAction, useDismissOnChange } from '../common/use-action';
+import { useClosingWrite } from '../common/use-closing-write';
 import type { Draft } from '../common/use-draft';
 import { useEditReview } from '../corrections/use-edit-review';
 import { useAppNavigation } from '../routes';
@@ -45,6 +46,7 @@ export function useSaveBill({ editor, dispatch, data, shortcuts, draft }: SaveOp
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const setSavedEntry = useSetSavedEntry();
+  const write = useClosingWrite(draft.write);
   const review = useEditReview(navigation.goBack);
   const { customerId, date, account, sale, waitingBill } = data;
   const customerName = account?.distinctName ?? t('sale.cashSale');
@@ -52,11 +54,11 @@ export function useSaveBill({ editor, dispatch, data, shortcuts, draft }: SaveOp
   async function saveNewBill(request: BillRequest, cashMethod: CounterMethod | null): Promise<SavedWork> {
     const { lines } = request;
     if (cashMethod !== null) {
-      return { ...(await draft.write(recordCashSale, requirePricedBill(request), cashMethod)), customerName, lines };
+      return { ...(await write(recordCashSale, requirePricedBill(request), cashMethod)), customerName, lines };
     }
     const paidNow = parsePaidNow(editor, shortcuts, currency);
-    if (!lines.every(isPriced)) return draft.write(recordWaitingBill, request, paidNow);
-    return { ...(await draft.write(recordCounterSale, { ...request, lines }, paidNow)), customerName, lines };
+    if (!lines.every(isPriced)) return write(recordWaitingBill, request, paidNow);
+    return { ...(await write(recordCounterSale, { ...request, lines }, paidNow)), customerName, lines };
   }
 
   async function saveBill(cashMethod: CounterMethod | null, decisions?: Decisions): Promise<SavedWork | null> {
@@ -67,7 +69,7 @@ export function useSaveBill({ editor, dispatch, data, shortcuts, draft }: SaveOp
       return null;
     }
     if (!waitingBill) return saveNewBill(request, cashMethod);
-    const recorded = await draft.write(editWaitingBill, waitingBill.id, request);
+    const recorded = await write(editWaitingBill, waitingBill.id, request);
     return recorded && { sales: [recorded.sale], previousBills: [waitingBill] };
   }
 

@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { getLotTotal } from '../../books/sales/lots';
+import { type Lot, selectLotTotal } from '../../books/sales/lots';
 import type { IsoDate } from '../../domain/date';
 import type { Unit } from '../../domain/quantity';
 import { getLineItemKey, type LineItem } from '../../domain/sale-total';
@@ -15,7 +16,6 @@ import { SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
-import { useBooksQuery } from '../common/use-books-query';
 import { type SavedWork, useSavedEntry } from './saved-entry-context';
 
 export interface KeepFish {
@@ -41,32 +41,25 @@ export function useKeepFish(): KeepFish {
   return { item: saved || isKept ? last.item : null, isKept, setIsKept };
 }
 
-function LotTotalText({ item, date }: { item: NonNullable<KeepFish['item']>; date: IsoDate }): ReactNode {
+/** How much of the last bill's fish has gone on `date`, and the choice to start the next bill with it. */
+export function KeepFishRow({ item, isKept, setIsKept, lots, date }: KeepFish & { lots: Lot[]; date: IsoDate }): ReactNode {
   const t = useTranslator();
+  const colors = useColors();
   const today = useToday();
-  const total = useBooksQuery(getLotTotal, item, date);
+  const isFocused = useIsFocused();
+  if (!item || !(isFocused || isKept)) return null;
+  const total = selectLotTotal(lots, item);
+  const Icon = isKept ? SquareCheck : Square;
   return (
-    <Text variant="barCaption" style={LAYOUT.fill}>
-      {total &&
-        t('sale.lotTotal', {
+    <Touchable role="checkbox" aria-checked={isKept} onPress={() => setIsKept(!isKept)} style={styles.row}>
+      <Text variant="barCaption" style={LAYOUT.fill}>
+      {t('sale.lotTotal', {
           item: formatLabel(t, item.item),
           date: formatInlineDate(t, date, today),
           quantity: formatQuantity(t, total.quantityThousandths, item.unit),
           count: total.buyerCount,
         })}
     </Text>
-  );
-}
-
-/** How much of the last bill's fish has gone on `date`, and the choice to start the next bill with it. */
-export function KeepFishRow({ item, isKept, setIsKept, date }: KeepFish & { date: IsoDate }): ReactNode {
-  const t = useTranslator();
-  const colors = useColors();
-  if (!item) return null;
-  const Icon = isKept ? SquareCheck : Square;
-  return (
-    <Touchable role="checkbox" aria-checked={isKept} onPress={() => setIsKept(!isKept)} style={styles.row}>
-      <LotTotalText key={getLineItemKey(item)} item={item} date={date} />
       <Icon size={22} color={colors.primary} />
       <Text variant="barAction" tone="primary">
         {t('sale.keepFish')}
