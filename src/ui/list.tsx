@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { memo, type ReactNode, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactNode, useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { type CellRendererProps, FlatList, StyleSheet, View } from 'react-native';
 import { SafeAreaFrameContext } from 'react-native-safe-area-context';
 import { Column, Divider, SectionTitle } from './layout';
@@ -31,8 +31,8 @@ const USUAL_ROW_HEIGHT = 61;
 const MIN_ROW_HEIGHT = 40;
 /** Of a screen's header and footer together. */
 const BARS_HEIGHT = 130;
-/** In viewports of mounted rows. Until a list is scrolled it mounts only the visible rows, so it opens in one commit. */
-const WINDOW_SIZES = { atRest: 1, scrolling: 9 };
+/** In viewports of mounted rows. At its top a list mounts only the visible rows, so it opens in one commit. */
+const WINDOW_SIZES = { atTop: 1, scrolled: 9 };
 /** The content keeps room for this many rows, because a fling stops where the content ends. */
 const RESERVED_ROW_COUNT = 30;
 
@@ -87,26 +87,20 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   const height = useContext(SafeAreaFrameContext)?.height ?? USUAL_SCREEN_HEIGHT;
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const listRef = useRef<FlatList<Cell<Item>>>(null);
-  const [lastScroll, setLastScroll] = useState<Pick<ListProps<Item>, 'scrollResetKey'> | null>(null);
-  const isAtRest =
-    lastScroll === null || (scrollResetKey !== undefined && scrollResetKey !== lastScroll.scrollResetKey);
-  const isAtTopRef = useRef(true);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const scrollToTop = useEffectEvent(() => {
+    if (!isAtTop) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  });
   useEffect(() => {
-    if (scrollResetKey === undefined || isAtTopRef.current) return;
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (scrollResetKey !== undefined) scrollToTop();
   }, [scrollResetKey]);
-
-  function handleScroll(offset: number): void {
-    isAtTopRef.current = offset <= 0;
-    if (isAtRest && offset > 0) setLastScroll({ scrollResetKey });
-  }
 
   return (
     <FlatList
       ref={listRef}
       initialNumToRender={Math.max(Math.ceil((height - BARS_HEIGHT - minHeaderHeight) / USUAL_ROW_HEIGHT), 1)}
-      windowSize={isAtRest ? WINDOW_SIZES.atRest : WINDOW_SIZES.scrolling}
-      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
+      windowSize={isAtTop ? WINDOW_SIZES.atTop : WINDOW_SIZES.scrolled}
+      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
       // On by default on Android, where it can detach a focused field or leave rows blank.
       removeClippedSubviews={false}
       data={cells}

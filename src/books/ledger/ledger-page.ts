@@ -29,12 +29,15 @@ export async function getLedgerPage(
   cursor: LedgerCursor | null = null,
 ): Promise<Page<LedgerEntry, LedgerCursor>> {
   const position = cursor?.position ?? MAX_DATE_CURSOR;
-  const [start, entries] = await readAll([cursor ?? getCustomer(context, customerId), listEntrySummaries(
-    context,
-    `WHERE entry.customerId = ? AND (entry.date, entry.id) < (?, ?) ${includesVoid ? '' : 'AND entry.voidReason IS NULL'}
+  const [start, entries] = await readAll([
+    cursor ?? getCustomer(context, customerId),
+    listEntrySummaries(
+      context,
+      `WHERE entry.customerId = ? AND (entry.date, entry.id) < (?, ?) ${includesVoid ? '' : 'AND entry.voidReason IS NULL'}
      ORDER BY entry.date DESC, entry.id DESC LIMIT ${PAGE_SIZE}`,
-    [customerId, ...position],
-  )]);
+      [customerId, ...position],
+    ),
+  ]);
 
   let balance = start.balance;
   let [previousDate] = position;

@@ -24,7 +24,7 @@ export interface ItemSuggestion extends RateHistory {
 const IS_SALE = `kind = 'sale' AND voidReason IS NULL`;
 
 /** Returns SQL from FROM onwards for the lines with a rate of one item on one day. The id range only speeds it up. */
-export function buildDayLinesSql(itemId: string, date: string): string {
+function buildDayLinesSql(itemId: string, date: string): string {
   const daySales = `FROM entry INDEXED BY entry_date WHERE date = ${date} AND kind = 'sale'`;
   return `
     FROM saleLine INDEXED BY saleLine_item CROSS JOIN entry ON entry.id = saleId

@@ -39,11 +39,14 @@ export interface SaleFormData {
 }
 
 async function listLastOrderLines(context: ReadContext, customerId: number): Promise<BillLine[]> {
-  const [[sale], waitingBills] = await readAll([context.driver.query<Pick<Sale, 'id' | 'date' | 'createdAt'>>(
-    `SELECT id, date, createdAt FROM entry WHERE customerId = ? AND kind = 'sale' AND voidReason IS NULL
+  const [[sale], waitingBills] = await readAll([
+    context.driver.query<Pick<Sale, 'id' | 'date' | 'createdAt'>>(
+      `SELECT id, date, createdAt FROM entry WHERE customerId = ? AND kind = 'sale' AND voidReason IS NULL
      ORDER BY date DESC, id DESC LIMIT 1`,
-    [customerId],
-  ), listWaitingBills(context, customerId)]);
+      [customerId],
+    ),
+    listWaitingBills(context, customerId),
+  ]);
   const waiting = waitingBills.at(-1);
   if (!sale) return waiting?.lines ?? [];
   const isWaitingLater =
@@ -67,7 +70,10 @@ async function getSourceBill(context: ReadContext, source: BillSource): Promise<
   return { ...blank, customerId, date, sale, cashMethod };
 }
 
-async function listSourceLines(context: ReadContext, { customerId, sale, waitingBill }: SourceBill): Promise<BillLine[]> {
+async function listSourceLines(
+  context: ReadContext,
+  { customerId, sale, waitingBill }: SourceBill,
+): Promise<BillLine[]> {
   if (sale) return listSaleLines(context, sale.id);
   if (waitingBill) return waitingBill.lines;
   return isCashAccount(customerId) ? [] : listLastOrderLines(context, customerId);
@@ -75,7 +81,10 @@ async function listSourceLines(context: ReadContext, { customerId, sale, waiting
 
 async function findBuyerAccount(context: ReadContext, customerId: number): Promise<SaleFormData['account']> {
   if (isCashAccount(customerId)) return null;
-  const [account, writtenOffAmount] = await readAll([getAccount(context, customerId), getWrittenOffAmount(context, customerId)]);
+  const [account, writtenOffAmount] = await readAll([
+    getAccount(context, customerId),
+    getWrittenOffAmount(context, customerId),
+  ]);
   return { ...account, writtenOffAmount };
 }
 

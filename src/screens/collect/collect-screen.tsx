@@ -33,6 +33,7 @@ import { WorklistItem } from './worklist-row';
 
 /** No area is blank, so the empty string can stand for "all". */
 const ALL_AREAS = '';
+const MIN_HEADER_HEIGHT = 130;
 
 function listDistinctAreas(rows: WorklistRow[]): string[] {
   const spellings = new Set(rows.flatMap((row) => row.area ?? []));
@@ -67,8 +68,7 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
   const navigation = useAppNavigation();
   const openScreen = useOpenScreen();
   const currency = useCurrency();
-  const reminder = useSendMessage();
-
+  const { run: sendMessage, failure: sendFailure } = useSendMessage();
   const [selectedArea, setSelectedArea] = useState(ALL_AREAS);
   const [searchText, setSearchText] = useState('');
   const [menuRow, setMenuRow] = useState<WorklistRow | null>(null);
@@ -99,9 +99,10 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
 
   const actions = {
     onSelect: openQuickPay,
-    onRemind: ({ customerId }: WorklistRow) => reminder.run({ kind: 'reminder', customerId }),
+    onRemind: ({ customerId }: WorklistRow) => sendMessage({ kind: 'reminder', customerId }),
     onOpenMenu: setMenuRow,
   };
+  const renderRow = (row: WorklistRow): ReactNode => <WorklistItem row={row} {...actions} />;
   const header = (
     <>
       <Row wraps>
@@ -137,7 +138,7 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
   const footer = (
     <>
       <SavedEntryBanner />
-      <FailureNotice failure={reminder.failure} />
+      <FailureNotice failure={sendFailure} />
 
       <SearchField label={t('collect.search')} value={searchText} onChangeText={setSearchText} />
     </>
@@ -154,8 +155,9 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
         <SectionList
           sections={sections}
           getKey={(row) => row.customerId}
-          renderItem={(row) => <WorklistItem row={row} {...actions} />}
+          renderItem={renderRow}
           header={header}
+          minHeaderHeight={MIN_HEADER_HEIGHT}
           empty={
             <EmptyState
               icon={CircleCheck}

@@ -24,8 +24,6 @@ import { LedgerHero } from './ledger-hero';
 import { LedgerMenu } from './ledger-menu';
 import { LedgerColumnHeadings, LedgerEntryRow } from './ledger-row';
 
-const MIN_HERO_HEIGHT = 140;
-
 type LedgerItem = LedgerEntry | 'headings';
 
 export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): ReactNode {
@@ -65,11 +63,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
           label={t('ledger.receivePayment')}
           onPress={() => void openScreen('NewPayment', { customerId })}
         />
-        <Button
-          icon={Plus}
-          label={t('ledger.newSale')}
-          onPress={() => void openScreen('NewSale', { customerId })}
-        />
+        <Button icon={Plus} label={t('ledger.newSale')} onPress={() => void openScreen('NewSale', { customerId })} />
       </ButtonRow>
     </>
   );
@@ -91,7 +85,6 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
         items={rows.length === 0 ? rows : ['headings', ...rows]}
         getKey={(item) => (item === 'headings' ? item : item.id)}
         renderItem={renderItem}
-        minHeaderHeight={MIN_HERO_HEIGHT}
         onEndReached={loadNextPage}
         scrollResetKey={savedEntryKey}
         header={

@@ -42,7 +42,13 @@ export function useKeepFish(): KeepFish {
 }
 
 /** How much of the last bill's fish has gone on `date`, and the choice to start the next bill with it. */
-export function KeepFishRow({ item, isKept, setIsKept, lots, date }: KeepFish & { lots: Lot[]; date: IsoDate }): ReactNode {
+export function KeepFishRow({
+  item,
+  isKept,
+  setIsKept,
+  lots,
+  date,
+}: KeepFish & { lots: Lot[]; date: IsoDate }): ReactNode {
   const t = useTranslator();
   const colors = useColors();
   const today = useToday();
@@ -53,13 +59,13 @@ export function KeepFishRow({ item, isKept, setIsKept, lots, date }: KeepFish & 
   return (
     <Touchable role="checkbox" aria-checked={isKept} onPress={() => setIsKept(!isKept)} style={styles.row}>
       <Text variant="barCaption" style={LAYOUT.fill}>
-      {t('sale.lotTotal', {
+        {t('sale.lotTotal', {
           item: formatLabel(t, item.item),
           date: formatInlineDate(t, date, today),
           quantity: formatQuantity(t, total.quantityThousandths, item.unit),
           count: total.buyerCount,
         })}
-    </Text>
+      </Text>
       <Icon size={22} color={colors.primary} />
       <Text variant="barAction" tone="primary">
         {t('sale.keepFish')}
