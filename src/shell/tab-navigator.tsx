@@ -39,7 +39,8 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 11 },
+        // A label also takes its tab's padding, which "Customers" needs on a screen 320 dp wide.
+        tabBarLabelStyle: { fontSize: 11, marginHorizontal: -5, maxWidth: '120%' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
