@@ -22,15 +22,19 @@ export interface BackupContext {
   signal?: AbortSignal;
 }
 
+export function throwIfCancelled({ signal }: BackupContext): void {
+  if (signal?.aborted) throw new BackupError('cancelled');
+}
+
 /** Reports the start of `step`, and returns a listener for its progress. */
 export function startStep(
-  { onProgress, signal }: BackupContext,
+  context: BackupContext,
   step: BackupStep,
   byteCount?: number,
 ): (fraction: number) => void {
   function reportFraction(fraction: number): void {
-    if (signal?.aborted) throw new BackupError('cancelled');
-    onProgress?.({ step, fraction, byteCount });
+    throwIfCancelled(context);
+    context.onProgress?.({ step, fraction, byteCount });
   }
   reportFraction(0);
   return reportFraction;

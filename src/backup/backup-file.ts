@@ -5,7 +5,7 @@ import type { IncomingFile, OutgoingFile, Pickers } from '../ports/files';
 import { openArchive, readArchiveHeader } from './archive/archive';
 import { derivePasswordKey } from './archive/keys';
 import { archiveBooks } from './archive-books';
-import { type BackupContext, startStep } from './backup-context';
+import { type BackupContext, startStep, throwIfCancelled } from './backup-context';
 import { BackupError } from './backup-error';
 import { createRandomId } from './bytes';
 import type { RestoreSource } from './restore/restore-source';
@@ -18,6 +18,8 @@ export async function createBackupFile(context: BackupContext, password: string)
   startStep(context, 'checking');
   const key = await derivePasswordKey(crypto, password, createRandomId(crypto));
   const { archive, createdAt } = await archiveBooks(context, key);
+  // Clearing the scratch databases takes time after the last progress report.
+  throwIfCancelled(context);
   return {
     fileName: `fish-ledger-${lightFormat(createdAt, 'yyyy-MM-dd-HHmm')}.backup`,
     mimeType: 'application/octet-stream',

@@ -6,7 +6,7 @@ import { inspectDrive } from './inspect-drive';
 
 const CONSENT_RESUME_WINDOW_MS = 10_000;
 
-export type BackupEvent = 'request' | 'launch' | 'resume' | 'reconnection' | 'timer' | 'commit';
+export type BackupEvent = 'request' | 'launch' | 'resume' | 'reconnection' | 'timer' | 'commit' | 'offlineCommit';
 
 /** Runs what is due, if `event` may start it. Returns the delay until a backup that is not due yet, or null. */
 type HandleEvent = (context: BackupContext, event: BackupEvent) => Promise<number | null>;
@@ -19,7 +19,9 @@ export function createEventHandler(runBackup: (context: BackupContext) => Promis
 
   function isRetrySuppressed({ ports }: BackupContext, event: BackupEvent, status: BackupStatus): boolean {
     // After a failure, only a commit that closes a day retries. Otherwise every sale would.
-    if (event === 'commit') return status.isDue ? status.version.lastCloseId === failedCloseId : hasCheckFailed;
+    if (event === 'commit' || event === 'offlineCommit') {
+      return status.isDue ? status.version.lastCloseId === failedCloseId : hasCheckFailed;
+    }
     // On Android, dismissing Google's consent screen resumes the app, and a retry would open that screen again.
     const isRecent = ports.clock.getMonotonicTime() - lastAttemptEndedAt < CONSENT_RESUME_WINDOW_MS;
     return event === 'resume' && status.failure === 'tokenUnavailable' && isRecent;
@@ -42,12 +44,13 @@ export function createEventHandler(runBackup: (context: BackupContext) => Promis
     const { dueAt, isDue, isCheckDue } = status;
     if (dueAt === null && !isCheckDue) return null;
 
-    // The network state is only a hint, so the owner's request is always attempted.
-    if (event !== 'request' && !(await ports.network.isOnline())) {
-      const isFirstOfflineChange = event === 'commit' && status.isPending && !status.hasOfflineChanges;
-      if (isFirstOfflineChange) await books.write(updateBackupState, { hasOfflineChanges: true });
+    if (event === 'offlineCommit' && status.isPending && !status.hasOfflineChanges) {
+      // This commit is an event too, which acts on the new `dueAt`.
+      await books.write(updateBackupState, { hasOfflineChanges: true });
       return null;
     }
+    // The network state is only a hint, so the owner's request is always attempted.
+    if (event !== 'request' && !(await ports.network.isOnline())) return null;
     if ((isDue || isCheckDue) && !isRetrySuppressed(context, event, status)) await runDueWork(context, status);
     return dueAt === null || isDue ? null : dueAt - ports.clock.getTime();
   };

@@ -91,14 +91,19 @@ export function createBackupService(
     if (isScheduleActive && delayMs !== null) cancelTimer = ports.backup.startTimer(delayMs, () => queueEvent('timer'));
   }
 
-  function queueEvent(event: BackupEvent): void {
-    mutex.runExclusive(async () => isScheduleActive && runDueWork(event)).catch(console.error);
+  function queueEvent(event: BackupEvent | Promise<BackupEvent>): void {
+    mutex.runExclusive(async () => isScheduleActive && runDueWork(await event)).catch(console.error);
+  }
+
+  /** Reads the network state at once, because the event can wait behind a backup that outlasts the time offline. */
+  async function getCommitEvent(): Promise<BackupEvent> {
+    return (await ports.network.isOnline()) ? 'commit' : 'offlineCommit';
   }
 
   function startSchedule(): Unsubscribe {
     isScheduleActive = true;
     const subscriptions = [
-      books.subscribe(() => queueEvent('commit')),
+      books.subscribe(() => queueEvent(getCommitEvent())),
       ports.lifecycle.subscribe((state) => state === 'active' && queueEvent('resume')),
       ports.network.subscribe((isOnline) => isOnline && queueEvent('reconnection')),
     ];

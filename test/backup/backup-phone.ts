@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildBackupHeadline } from '../../src/backup/backup-headline';
 import { createBackupService } from '../../src/backup/backup-service';
@@ -37,6 +37,20 @@ export function createBackupPhone(drive = createFakeDrive()) {
     },
   };
   return { ...phone, quarantineDirectory };
+}
+
+/**
+ * Returns `phone` as a kill of the app would leave it now, with the journal of any open transaction, on a copy of its
+ * Drive. The two then share nothing.
+ */
+export function clonePhone(phone: ReturnType<typeof createBackupPhone>) {
+  const clone = createBackupPhone();
+  const { drive, googleAuth } = clone.backup;
+  cpSync(phone.directory, clone.directory, { recursive: true });
+  for (const [id, file] of phone.backup.drive.files) drive.files.set(id, { ...file, content: file.content.slice() });
+  googleAuth.session = phone.backup.googleAuth.session && drive;
+  clone.backup.getDeviceId = phone.backup.getDeviceId;
+  return clone;
 }
 
 /** Opens the books and the backup service of `phone`, as a launch of the app does, but without the schedule. */
@@ -79,13 +93,24 @@ export async function launchTradingPhone(drive?: FakeDrive) {
   return { ...app, customerId, sellFish };
 }
 
+async function createChangedPhone() {
+  const { phone, books, service, customerId, sellFish } = await launchTradingPhone();
+  await service.backUpNow();
+  const backedUpTables = await readRecordTables(books);
+  await sellFish();
+  const changedTables = await readRecordTables(books);
+  await books.close();
+  return { phone, customerId, backedUpTables, changedTables };
+}
+
+let changedPhoneTemplate: ReturnType<typeof createChangedPhone> | undefined;
+
 /** A phone with one backup, and a second sale that the backup lacks. The tables are those of `readRecordTables`. */
 export async function launchChangedPhone() {
-  const app = await launchTradingPhone();
-  await app.service.backUpNow();
-  const backedUpTables = await readRecordTables(app.books);
-  await app.sellFish();
-  return { ...app, backedUpTables, changedTables: await readRecordTables(app.books) };
+  changedPhoneTemplate ??= createChangedPhone();
+  const { phone, ...details } = await changedPhoneTemplate;
+  const app = await launchApp(clonePhone(phone));
+  return { ...app, ...details, sellFish: (rupees = 500) => app.addSale(details.customerId, TODAY, rupees) };
 }
 
 /** Makes one backup after each interval, given in days. */

@@ -1,6 +1,7 @@
 import { saveBusiness } from '../../src/books/business/business';
 import { voidEntry } from '../../src/books/corrections/void-entry';
-import { TODAY } from '../support/test-books';
+import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
+import { buildUnpricedLine, TODAY } from '../support/test-books';
 import {
   backUpAtIntervals,
   launchNewPhone,
@@ -10,6 +11,10 @@ import {
   restoreOnNewPhone,
 } from './backup-phone';
 import { importSales } from './import-sales';
+
+function addWaitingBill({ books, customerId }) {
+  return books.write(recordWaitingBill, { customerId, date: TODAY, lines: [buildUnpricedLine('Sardine', 20)] }, null);
+}
 
 describe('the key', () => {
   test('is created once and never rewritten', async () => {
@@ -183,6 +188,13 @@ test('a long business name is listed as far as Drive has room for it', async () 
   expect((await app.listBackups())[0].summary.businessName).toBe(`${'കടൽ'.repeat(12)}ക`);
 });
 
+test("a backup's count of bills includes one that waits for a rate", async () => {
+  const app = await launchTradingPhone();
+  await addWaitingBill(app);
+  await app.service.backUpNow();
+  expect(await app.listBackups()).toMatchObject([{ summary: { saleCount: 2 } }]);
+});
+
 test('the screen stays on for as long as a backup runs', async () => {
   const { phone, drive, service } = await launchTradingPhone();
   const statesDuringRequests = new Set();
@@ -208,6 +220,11 @@ describe('the count of entries that are only on the phone', () => {
     expect(await getCount()).toBe(2);
   });
 
+  test('includes a bill that waits for a rate', async () => {
+    await addWaitingBill(app);
+    expect(await getCount()).toBe(1);
+  });
+
   test('includes a change to an entry that was backed up', async () => {
     await app.books.write(voidEntry, { entryId: 1, reason: 'Entered twice' });
     expect(await getCount()).toBe(1);
@@ -225,8 +242,9 @@ describe('the count of entries that are only on the phone', () => {
 
   test('is every entry once the backup has gone', async () => {
     await app.sellFish();
+    await addWaitingBill(app);
     app.drive.files.clear();
     await app.listBackups();
-    expect(await getCount()).toBe(2);
+    expect(await getCount()).toBe(3);
   });
 });

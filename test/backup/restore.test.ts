@@ -1,13 +1,13 @@
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { loadSampleBooks } from '../../dev/sample-books/load-sample-books';
-import { pickBackupFile, readBackupFile } from '../../src/backup/backup-file';
 import { listLocalSources } from '../../src/backup/restore/local-copies';
 import { saveBusiness } from '../../src/books/business/business';
 import { getNextNumber } from '../../src/books/business/sequences';
 import { checkBooks } from '../../src/books/check/check-books';
 import { defineDeviceSetting } from '../../src/books/device-settings';
 import { listDraftScreens, saveDraftScreens } from '../../src/books/drafts';
+import { storeColumnMapping } from '../../src/books/imports/import-history';
 import { saveLicenceFile } from '../../src/books/licence/licence-store';
 import { withSnapshot } from '../../src/books/snapshot/snapshot';
 import { findInstalledLicence } from '../../src/licence/licensing';
@@ -54,6 +54,13 @@ describe('contents', () => {
     await app.sellFish(30_000_000);
     await app.service.backUpNow();
     expect(await restoreOnNewPhone(app.drive)).toEqual(await readRecordTables(app.books));
+  });
+
+  test('a remembered column mapping is restored', async () => {
+    const app = await launchTradingPhone();
+    await app.books.write(storeColumnMapping, { sheetType: 'sales', headerKey: 'date,party' }, {});
+    await app.service.backUpNow();
+    expect(await restoreOnNewPhone(app.drive)).toMatchObject({ columnMapping: [{ sheetType: 'sales' }] });
   });
 
   test('every column has a type that JSON holds exactly', async () => {
@@ -251,6 +258,18 @@ describe('a one-sale phone that restores the real books and then undoes that', (
   });
 });
 
+test.each([
+  [0, true],
+  [1, false],
+])('after a restore has found the backup at index %i damaged, isDue is %s', async (index, isDue) => {
+  const app = await launchChangedPhone();
+  await app.service.backUpNow();
+  listDriveFiles(app.drive)[index].content.fill(0, -8);
+  await expectFailure(app.restoreBackup(index), 'damaged');
+  await app.listBackups();
+  expect(await app.getStatus()).toMatchObject({ isDue });
+});
+
 test('a restore does not wait for a backup that hangs', async () => {
   const app = await launchChangedPhone();
   await app.restoreBackup();
@@ -329,31 +348,5 @@ describe('the books are not replaced', () => {
 
     await expectFailure(app.restoreBackup(), 'booksChanged');
     expect(await app.getBalance(app.customerId)).toBe(1500);
-  });
-});
-
-describe('a backup file', () => {
-  let oldPhone;
-  let file;
-  beforeAll(async () => {
-    oldPhone = await launchTradingPhone();
-    file = await oldPhone.service.createBackupFile('sardine 2026');
-  });
-
-  test('restores with its password on a phone that never signed in', async () => {
-    const newPhone = await launchApp();
-    await newPhone.service.restoreBooks(await readBackupFile(crypto, file).unlock('sardine 2026'));
-    expect(await readRecordTables(newPhone.books)).toEqual(await readRecordTables(oldPhone.books));
-  });
-
-  test('does not open with another password', async () => {
-    expect(await readBackupFile(crypto, file).unlock('Sardine 2026')).toBeNull();
-  });
-
-  test.each([
-    ['tooLarge', 'fileTooLarge'],
-    ['failed', 'fileUnreadable'],
-  ])('that the picker reports as %s fails with %s', async (status, failure) => {
-    await expectFailure(pickBackupFile({ crypto, pickers: { pickFile: async () => ({ status }) } }), failure);
   });
 });

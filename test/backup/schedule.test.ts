@@ -174,6 +174,19 @@ describe('a sale made offline', () => {
     expect(await restoreOnNewPhone(app.drive)).toEqual(await readRecordTables(app.books));
   });
 
+  test('is backed up on a reconnection that comes before an earlier backup has finished', async () => {
+    const app = await launchPendingPhone();
+    app.drive.onFileSaved = async () => {
+      app.drive.onFileSaved = undefined;
+      app.phone.network.setOnline(false);
+      await app.sellFish();
+      app.phone.network.setOnline(true);
+    };
+    await app.service.backUpNow();
+    await app.service.waitUntilIdle();
+    expect(await restoreOnNewPhone(app.drive)).toEqual(await readRecordTables(app.books));
+  });
+
   test('is backed up on the next launch', async () => {
     const app = await launchPendingPhone();
     await sellOffline(app);

@@ -1,11 +1,11 @@
 import type { Transaction } from '../../books/context';
-import { isCorruptionError, isDatabaseIntact } from '../../books/database-health';
+import { ignoreCorruption, isCorruptionError, isDatabaseIntact } from '../../books/database-health';
 import { getBooksVersion } from '../../books/dump/books-summary';
 import type { BooksFile } from '../../books/snapshot/books-file';
 import { replaceBooks, replaceCorruptBooks, type Replacement } from '../../books/snapshot/replace-books';
 import { InvalidDumpError, withStagedDump } from '../../books/snapshot/staging';
 import { type BackupContext, startStep } from '../backup-context';
-import { BackupError, isAccessFailure, type RestoreWarning } from '../backup-error';
+import { BackupError, getBackupFailure, isAccessFailure, isUnusableBackup, type RestoreWarning } from '../backup-error';
 import { BACKUP_STATE, updateBackupState } from '../backup-state';
 import { quarantineCorruptScratchFiles } from '../scratch-files';
 import { type FindValidLicence, prepareCarryOver } from './carry-over';
@@ -94,20 +94,39 @@ async function commitRestore(context: RestoreContext, restore: StagedRestore): P
   }
 }
 
+async function stageAndCommit(context: RestoreContext, request: RestoreRequest): Promise<void> {
+  const dump = await request.source.openDump(context);
+  await quarantineCorruptScratchFiles(context);
+  try {
+    await withStagedDump(dump, { ...context.ports, onProgress: startStep(context, 'checking') }, (isConsistent) =>
+      commitRestore(context, { ...request, isConsistent }),
+    );
+  } catch (error) {
+    throw error instanceof InvalidDumpError ? new BackupError('damaged', error) : error;
+  }
+}
+
+/** A listing does not show every kind of damage. Books that relied on `source` need another backup. */
+async function recordUnusableBackup(tx: Transaction, source: RestoreSource): Promise<void> {
+  const { lastBackup } = await BACKUP_STATE.getValue(tx);
+  if (lastBackup && lastBackup.checksum === source.drive?.checksum) {
+    await updateBackupState(tx, { lastBackup: { ...lastBackup, version: null } });
+  }
+}
+
 /**
  * Replaces the books with `source`, all or nothing, and keeps the replaced books as a local copy.
  * A `RestoreWarning` that is not in `acceptedWarnings` fails it before anything changes.
  */
 export async function restoreBooks(context: RestoreContext, request: RestoreRequest): Promise<void> {
   const { books, ports } = context;
-  const dump = await request.source.openDump(context);
-  await quarantineCorruptScratchFiles(context);
   try {
-    await withStagedDump(dump, { ...ports, onProgress: startStep(context, 'checking') }, (isConsistent) =>
-      commitRestore(context, { ...request, isConsistent }),
-    );
+    await stageAndCommit(context, request);
   } catch (error) {
-    throw error instanceof InvalidDumpError ? new BackupError('damaged', error) : error;
+    if (isUnusableBackup(getBackupFailure(error))) {
+      await books.write(recordUnusableBackup, request.source).catch(ignoreCorruption);
+    }
+    throw error;
   }
   // The restore has committed, so a failure here must not be reported as a failed restore.
   await books.write(synchronizeLocalCopyIndex, ports.backup.files).catch(console.error);

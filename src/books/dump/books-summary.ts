@@ -9,6 +9,7 @@ export interface BooksSummary {
   /** Absent from what version 1.0.0 wrote. */
   businessName?: string;
   customerCount: number;
+  /** Includes the bills that wait for a rate. */
   saleCount: number;
   paymentCount: number;
   lastEntryDate: IsoDate | null;
@@ -29,7 +30,8 @@ export function getBooksSummary(context: ReadContext): Promise<BooksSummary> {
       (SELECT count(*) FROM customer NOT INDEXED WHERE id <> ${CASH_ACCOUNT_ID}) AS customerCount,
       count(*) FILTER (WHERE kind = 'sale') AS saleCount,
       count(*) FILTER (WHERE kind = 'payment') AS paymentCount, max(date) AS lastEntryDate
-    FROM entry NOT INDEXED WHERE voidReason IS NULL`,
+    FROM (SELECT kind, date FROM entry NOT INDEXED WHERE voidReason IS NULL
+      UNION ALL SELECT 'sale', date FROM waitingBill NOT INDEXED WHERE saleId IS NULL AND dropReason IS NULL)`,
   );
 }
 
@@ -45,7 +47,10 @@ export function findReadableRevision(context: ReadContext): Promise<number | nul
   return getBooksVersion(context).then(({ revision }) => revision, ignoreCorruption);
 }
 
-const ALL_ENTRIES_SQL = 'SELECT (SELECT count(*) FROM entry) + (SELECT count(*) FROM expense) AS entryCount';
+// A waiting bill that has been priced is counted through its sale.
+const ALL_ENTRIES_SQL = `
+  SELECT (SELECT count(*) FROM entry) + (SELECT count(*) FROM expense)
+    + (SELECT count(*) FROM waitingBill WHERE saleId IS NULL) AS entryCount`;
 // An import has one audit entry for all its rows, so they are counted through their batch.
 const CHANGED_ENTRIES_SQL = `
   WITH change AS MATERIALIZED (SELECT entity, entityId FROM audit NOT INDEXED WHERE id > ?),
@@ -53,10 +58,12 @@ const CHANGED_ENTRIES_SQL = `
     WHERE undoneAt IS NULL AND id IN (SELECT entityId FROM change WHERE entity = 'import'))
   SELECT count(*) + (SELECT ifnull(sum(recordCount), 0) FROM batch) AS entryCount FROM (
     SELECT importId FROM entry WHERE id IN (SELECT entityId FROM change WHERE entity IN ('sale', 'payment', 'adjustment'))
-    UNION ALL SELECT importId FROM expense WHERE id IN (SELECT entityId FROM change WHERE entity = 'expense'))
+    UNION ALL SELECT importId FROM expense WHERE id IN (SELECT entityId FROM change WHERE entity = 'expense')
+    UNION ALL SELECT NULL FROM waitingBill
+      WHERE saleId IS NULL AND id IN (SELECT entityId FROM change WHERE entity = 'waitingBill'))
   WHERE ifnull(importId, 0) NOT IN (SELECT id FROM batch)`;
 
-/** Counts the entries and expenses that were added or changed after `revision`. */
+/** Counts the entries, expenses and waiting bills that were added or changed after `revision`. */
 export async function countEntriesChangedSince(context: ReadContext, revision: number): Promise<number> {
   const row = await (revision === 0
     ? queryOneRow<{ entryCount: number }>(context, ALL_ENTRIES_SQL)

@@ -3,7 +3,7 @@ import { queryOneRow } from '../sql/query-rows';
 import { quoteIdentifier } from '../sql/schema';
 import { runInTransaction } from '../sql/transaction';
 import { listBusinessTables, type TablePage, type TableSchema } from './books-dump';
-import { clearScratchDatabase, type ScratchName } from './scratch-database';
+import { clearScratchDatabase, getFilePageCount, type ScratchName } from './scratch-database';
 
 /** The stored size of the rows in one page, on average. It bounds memory and the time that a page blocks the screen. */
 const PAGE_BYTES = 100_000;
@@ -24,37 +24,33 @@ function getCopyName(schema: ScratchName, table: string): string {
   return `${schema}.${quoteIdentifier(`copy_${table}`)}`;
 }
 
-async function getByteCount(context: ReadContext, schema: ScratchName): Promise<number> {
-  const count = await queryOneRow<{ page_count: number }>(context, `PRAGMA ${schema}.page_count`);
-  const size = await queryOneRow<{ page_size: number }>(context, `PRAGMA ${schema}.page_size`);
-  return count.page_count * size.page_size;
+/** Returns the number of rows. */
+async function copyTable(context: MaintenanceContext, schema: ScratchName, table: string): Promise<number> {
+  const copyName = getCopyName(schema, table);
+  await context.driver.query(`CREATE TABLE ${copyName} AS SELECT * FROM main.${quoteIdentifier(table)}`);
+  const statement = `SELECT ifnull(max(rowid), 0) AS rowCount FROM ${copyName}`;
+  return (await queryOneRow<{ rowCount: number }>(context, statement)).rowCount;
 }
 
-async function copyTable(
-  context: MaintenanceContext,
-  schema: ScratchName,
-  { table, columns }: TableSchema,
-): Promise<PageRange[]> {
-  const copyName = getCopyName(schema, table);
-  const initialByteCount = await getByteCount(context, schema);
-  await context.driver.query(`CREATE TABLE ${copyName} AS SELECT * FROM main.${quoteIdentifier(table)}`);
-  const byteCount = (await getByteCount(context, schema)) - initialByteCount;
+function divideIntoPages(table: TableSchema, rowCount: number, byteCount: number): PageRange[] {
   const pageCount = Math.max(Math.ceil(byteCount / PAGE_BYTES), 1);
-  const { rowCount } = await queryOneRow<{ rowCount: number }>(
-    context,
-    `SELECT ifnull(max(rowid), 0) AS rowCount FROM ${copyName}`,
-  );
   const rowLimit = Math.ceil(rowCount / pageCount);
-  return Array.from({ length: pageCount }, (_, index) => ({ table, columns, rowLimit, rowOffset: index * rowLimit }));
+  return Array.from({ length: pageCount }, (_, index) => ({ ...table, rowLimit, rowOffset: index * rowLimit }));
 }
 
 /** Replaces the content of the attached database `schema` with a copy of every business table. */
 export async function copyBusinessTables(context: MaintenanceContext, schema: ScratchName): Promise<TableCopies> {
   await clearScratchDatabase(context, schema);
+  const { page_size: filePageBytes } = await queryOneRow<{ page_size: number }>(context, `PRAGMA ${schema}.page_size`);
   const ranges: PageRange[] = [];
   await runInTransaction(context.driver, async () => {
-    for (const table of await listBusinessTables(context.driver))
-      ranges.push(...(await copyTable(context, schema, table)));
+    let previousFileBytes = 0;
+    for (const tableSchema of await listBusinessTables(context.driver)) {
+      const rowCount = await copyTable(context, schema, tableSchema.table);
+      const fileBytes = (await getFilePageCount(context, schema)) * filePageBytes;
+      ranges.push(...divideIntoPages(tableSchema, rowCount, fileBytes - previousFileBytes));
+      previousFileBytes = fileBytes;
+    }
   });
   return { schema, ranges };
 }

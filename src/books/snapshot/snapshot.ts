@@ -2,7 +2,7 @@ import type { Books } from '../books';
 import type { MaintenanceContext } from '../context';
 import type { BooksDump } from '../dump/books-dump';
 import { type BooksVersion, getBooksSummary, getBooksVersion } from '../dump/books-summary';
-import { attachDatabase, clearScratchDatabase, detachDatabase, type ScratchName } from '../dump/scratch-database';
+import { attachDatabase, clearScratchDatabase, detachDatabase, disableFileSync, type ScratchName } from '../dump/scratch-database';
 import { copyBusinessTables, readCopiedPage } from '../dump/table-copies';
 import { SCHEMA_VERSION } from '../migrations/migrate';
 import { hasExpiredUpgradeCopy, UPGRADE_COPY, type UpgradeCopy } from '../migrations/upgrade-books';
@@ -26,6 +26,7 @@ export async function withAttachedDatabase<Result>(
 }
 
 async function createSnapshot(context: MaintenanceContext, books: Books): Promise<Snapshot> {
+  await disableFileSync(context, 'snapshot');
   const copies = await copyBusinessTables(context, 'snapshot');
   return {
     createdAt: context.now,

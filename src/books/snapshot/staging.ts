@@ -4,7 +4,7 @@ import type { OpenDatabase, SqlDriver } from '../../ports/sql';
 import { checkBooks } from '../check/check-books';
 import { isConstraintError } from '../database-health';
 import { type BooksDump, listBusinessTables, type TablePage } from '../dump/books-dump';
-import { clearScratchDatabase, getScratchFileName } from '../dump/scratch-database';
+import { clearScratchDatabase, disableFileSync, getScratchFileName } from '../dump/scratch-database';
 import { migrateDatabase, MIGRATIONS, type Migrations } from '../migrations/migrate';
 import { createQueryBuilder } from '../sql/query-builder';
 import { quoteIdentifier, withoutSchemaObjects } from '../sql/schema';
@@ -34,6 +34,7 @@ async function withEmptyStaging<Result>(
   try {
     // SQLite may find no writable directory for temporary files on Android.
     await driver.query('PRAGMA temp_store = MEMORY');
+    await disableFileSync({ driver }, 'main');
     await clearScratchDatabase({ driver }, 'main');
     return await work(driver);
   } finally {
