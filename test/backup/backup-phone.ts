@@ -48,6 +48,7 @@ export function clonePhone(phone: ReturnType<typeof createBackupPhone>) {
   const { drive, googleAuth } = clone.backup;
   cpSync(phone.directory, clone.directory, { recursive: true });
   for (const [id, file] of phone.backup.drive.files) drive.files.set(id, { ...file, content: file.content.slice() });
+  drive.requestLog.push(...phone.backup.drive.requestLog);
   googleAuth.session = phone.backup.googleAuth.session && drive;
   clone.backup.getDeviceId = phone.backup.getDeviceId;
   return clone;

@@ -1,5 +1,6 @@
 import { saveBusiness } from '../../src/books/business/business';
 import { voidEntry } from '../../src/books/corrections/void-entry';
+import { recordCrateMove } from '../../src/books/crates/crate-commands';
 import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
 import { buildUnpricedLine, TODAY } from '../support/test-books';
 import {
@@ -222,6 +223,12 @@ describe('the count of entries that are only on the phone', () => {
 
   test('includes a bill that waits for a rate', async () => {
     await addWaitingBill(app);
+    expect(await getCount()).toBe(1);
+  });
+
+  test('includes crates that moved without a bill', async () => {
+    const { books, customerId } = app;
+    await books.write(recordCrateMove, { customerId, kind: 'exchange', date: TODAY, cratesOut: 4, cratesBack: null });
     expect(await getCount()).toBe(1);
   });
 

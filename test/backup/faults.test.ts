@@ -25,6 +25,12 @@ async function runWithFault(drive, successCount, fault, work) {
   return requestCount > successCount;
 }
 
+/** Downloads and decrypts the newest backup. Equal pages restore to equal books. */
+async function readNewestPages({ books, phone, listBackups }) {
+  const { pageCount, readPage } = await (await listBackups())[0].openDump({ books, ports: phone });
+  return Promise.all(Array.from({ length: pageCount }, (_, pageIndex) => readPage(pageIndex)));
+}
+
 describe.each([
   ['the first backup', 0, 0],
   ['a backup to a new file', 1, 0],
@@ -46,21 +52,26 @@ describe.each([
   });
 
   test.each(FAULTS)('with %j at each request in turn loses nothing and succeeds on retry', async (fault) => {
-    let successCount = 0;
-    for (; ; successCount++) {
-      const app = await launchApp(clonePhone(template.phone));
-      if (!(await runWithFault(app.drive, successCount, fault, app.service.backUpNow))) break;
+    const retriedBackups = [];
+    let app = await launchApp(clonePhone(template.phone));
+    while (await runWithFault(app.drive, retriedBackups.length, fault, app.service.backUpNow)) {
       expect(await app.getStatus()).toMatchObject({ failure: 'unreachable', isDue: true });
       expect(await readRecordTables(app.books)).toEqual(expectedTables);
       expect(lastGoodFiles.map(({ id }) => app.drive.files.get(id))).toEqual(lastGoodFiles);
 
       await app.service.backUpNow();
       expect(await app.getStatus()).toMatchObject({ failure: null, conflict: null, isPending: false });
-      expect(await restoreOnNewPhone(app.drive)).toEqual(expectedTables);
       expect(listDriveFiles(app.drive, 'key.bin')).toHaveLength(1);
+      retriedBackups.push(await readNewestPages(app));
       await app.books.close();
+      app = await launchApp(clonePhone(template.phone));
     }
-    expect(successCount).toBeGreaterThanOrEqual(4);
+
+    // The last phone met no fault.
+    expect(await restoreOnNewPhone(app.drive)).toEqual(expectedTables);
+    const expectedPages = await readNewestPages(app);
+    for (const pages of retriedBackups) expect(pages).toEqual(expectedPages);
+    expect(retriedBackups.length).toBeGreaterThanOrEqual(4);
   });
 });
 

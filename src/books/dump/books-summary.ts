@@ -49,7 +49,7 @@ export function findReadableRevision(context: ReadContext): Promise<number | nul
 
 // A waiting bill that has been priced is counted through its sale.
 const ALL_ENTRIES_SQL = `
-  SELECT (SELECT count(*) FROM entry) + (SELECT count(*) FROM expense)
+  SELECT (SELECT count(*) FROM entry) + (SELECT count(*) FROM expense) + (SELECT count(*) FROM crateMove)
     + (SELECT count(*) FROM waitingBill WHERE saleId IS NULL) AS entryCount`;
 // An import has one audit entry for all its rows, so they are counted through their batch.
 const CHANGED_ENTRIES_SQL = `
@@ -59,11 +59,12 @@ const CHANGED_ENTRIES_SQL = `
   SELECT count(*) + (SELECT ifnull(sum(recordCount), 0) FROM batch) AS entryCount FROM (
     SELECT importId FROM entry WHERE id IN (SELECT entityId FROM change WHERE entity IN ('sale', 'payment', 'adjustment'))
     UNION ALL SELECT importId FROM expense WHERE id IN (SELECT entityId FROM change WHERE entity = 'expense')
+    UNION ALL SELECT NULL FROM crateMove WHERE id IN (SELECT entityId FROM change WHERE entity = 'crateMove')
     UNION ALL SELECT NULL FROM waitingBill
       WHERE saleId IS NULL AND id IN (SELECT entityId FROM change WHERE entity = 'waitingBill'))
   WHERE ifnull(importId, 0) NOT IN (SELECT id FROM batch)`;
 
-/** Counts the entries, expenses and waiting bills that were added or changed after `revision`. */
+/** Counts the entries, expenses, crate moves and waiting bills that were added or changed after `revision`. */
 export async function countEntriesChangedSince(context: ReadContext, revision: number): Promise<number> {
   const row = await (revision === 0
     ? queryOneRow<{ entryCount: number }>(context, ALL_ENTRIES_SQL)
