@@ -27,11 +27,7 @@ export function throwIfCancelled({ signal }: BackupContext): void {
 }
 
 /** Reports the start of `step`, and returns a listener for its progress. */
-export function startStep(
-  context: BackupContext,
-  step: BackupStep,
-  byteCount?: number,
-): (fraction: number) => void {
+export function startStep(context: BackupContext, step: BackupStep, byteCount?: number): (fraction: number) => void {
   function reportFraction(fraction: number): void {
     throwIfCancelled(context);
     context.onProgress?.({ step, fraction, byteCount });

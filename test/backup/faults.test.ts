@@ -146,7 +146,8 @@ test.each(['checking', 'copying', 'replacing'])(
     let restartedPhone;
     let eventCount = 0;
     app.service.subscribeToProgress(() => {
-      if (app.service.getProgress('restore')?.step === step && ++eventCount <= 3) restartedPhone = clonePhone(app.phone);
+      if (app.service.getProgress('restore')?.step === step && ++eventCount <= 3)
+        restartedPhone = clonePhone(app.phone);
     });
     await app.restoreBackup();
 

@@ -12,7 +12,14 @@ import {
   test,
 } from './support/app';
 import { connectDrive, restoreNewestBackup } from './support/drive';
-import { addCustomer, addSale, openLedger } from './support/trading';
+import { addCustomer, addSale } from './support/trading';
+
+const SOLE_CUSTOMER = /Neela Fish Stall[^]*₹500/;
+
+async function expectCustomerList(page: Page, expectedText: string | RegExp) {
+  await openTab(page, 'Customers');
+  await expectText(page, expectedText);
+}
 
 async function readCustomerList(page: Page) {
   await openTab(page, 'Customers');
@@ -20,34 +27,25 @@ async function readCustomerList(page: Page) {
   return (await getScreen(page).innerText()).slice(0, 200);
 }
 
-/** Backs up, goes offline, sells and returns to Home. */
-async function sellOffline(page: Page) {
-  await startBusiness(page);
-  await connectDrive(page);
+test.describe('acceptance 9: a sale made offline is saved and the backup shows as pending', () => {
+  test('offline backup: the sale reaches a new phone with nothing pressed', async ({ page }) => {
+    await startBusiness(page);
+    await connectDrive(page);
 
-  await pressDevControl(page, 'Offline');
-  await addCustomer(page, 'Neela Fish Stall');
-  await addSale(page, { rate: 500 });
-  await expectText(page, '₹500');
-  await openTab(page, 'Home');
-}
+    await pressDevControl(page, 'Offline');
+    await addCustomer(page, 'Neela Fish Stall');
+    await addSale(page, { rate: 500 });
+    await expectText(page, '₹500');
+    await openTab(page, 'Home');
+    await expectText(page, /Backup pending\s+Will back up when online\s+1 entry is only on this phone/);
 
-test('acceptance 9: a sale made offline is saved and the backup shows as pending', async ({ page }) => {
-  await sellOffline(page);
-  await expectText(page, /Backup pending\s+Will back up when online/);
-});
+    await pressDevControl(page, 'Offline');
+    await expect(getScreen(page).getByText(/^Back(up|ing up)/)).toBeHidden();
 
-test('offline backup: a sale made offline reaches a new phone with nothing pressed', async ({ page }) => {
-  await sellOffline(page);
-  await expectText(page, /1 entry is only on this phone/);
-
-  await pressDevControl(page, 'Offline');
-  await expect(getScreen(page).getByText(/^Back(up|ing up)/)).toBeHidden();
-
-  await pressDevControl(page, 'Start as a new phone');
-  await restoreNewestBackup(page);
-  await openLedger(page, 'Neela Fish Stall');
-  await expectText(page, '₹500');
+    await pressDevControl(page, 'Start as a new phone');
+    await restoreNewestBackup(page);
+    await expectCustomerList(page, SOLE_CUSTOMER);
+  });
 });
 
 test('acceptance 10: a clean install restores the books by signing in', async ({ page }) => {
@@ -57,8 +55,7 @@ test('acceptance 10: a clean install restores the books by signing in', async ({
 
   await pressDevControl(page, 'Start as a new phone');
   await restoreNewestBackup(page);
-  await openTab(page, 'Customers');
-  await expectText(page, expectedList);
+  await expectCustomerList(page, expectedList);
 });
 
 test('a backup file restores on a new phone with its password', async ({ page }) => {
@@ -93,8 +90,7 @@ test('a database that does not open is set aside and restored from Drive', async
   await pressButton(page, 'Set aside and restore');
   await pressButton(page, 'Set aside');
   await restoreNewestBackup(page, { isRecovery: true });
-  await openLedger(page, 'Neela Fish Stall');
-  await expectText(page, '₹500');
+  await expectCustomerList(page, SOLE_CUSTOMER);
 });
 
 test('a database with an unreadable table is replaced from Drive', async ({ page }) => {
@@ -107,6 +103,5 @@ test('a database with an unreadable table is replaced from Drive', async ({ page
   for (const name of ['Restore from Drive', /Newest/, 'Replace and restore', 'Restore anyway', 'Done']) {
     await pressButton(page, name);
   }
-  await openLedger(page, 'Neela Fish Stall');
-  await expectText(page, '₹500');
+  await expectCustomerList(page, SOLE_CUSTOMER);
 });

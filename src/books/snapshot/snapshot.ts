@@ -2,7 +2,13 @@ import type { Books } from '../books';
 import type { MaintenanceContext } from '../context';
 import type { BooksDump } from '../dump/books-dump';
 import { type BooksVersion, getBooksSummary, getBooksVersion } from '../dump/books-summary';
-import { attachDatabase, clearScratchDatabase, detachDatabase, disableFileSync, type ScratchName } from '../dump/scratch-database';
+import {
+  attachDatabase,
+  clearScratchDatabase,
+  detachDatabase,
+  disableFileSync,
+  type ScratchName,
+} from '../dump/scratch-database';
 import { copyBusinessTables, readCopiedPage } from '../dump/table-copies';
 import { SCHEMA_VERSION } from '../migrations/migrate';
 import { hasExpiredUpgradeCopy, UPGRADE_COPY, type UpgradeCopy } from '../migrations/upgrade-books';
