@@ -1,6 +1,8 @@
 const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
 const { transformSync, version } = require('esbuild');
 
+const CACHE_SALT = version + readFileSync(module.filename, 'utf8');
 const OPTIONS = {
   loader: 'default',
   format: 'cjs',
@@ -15,9 +17,7 @@ const OPTIONS = {
 /** A Jest transformer for code that needs neither Flow nor the React Compiler. It does not hoist jest.mock(). */
 module.exports = {
   getCacheKey: (source, filePath) =>
-    createHash('sha1')
-      .update(JSON.stringify([version, OPTIONS, filePath]))
-      .update(source)
-      .digest('hex'),
-  process: (source, filePath) => transformSync(source, { ...OPTIONS, sourcefile: filePath }),
+    createHash('sha1').update(CACHE_SALT).update(filePath).update(source).digest('hex'),
+  // In an .mjs file, esbuild would bind a default import to the whole `exports` object, as Node does.
+  process: (source, filePath) => transformSync(source, { ...OPTIONS, sourcefile: filePath.replace(/\.mjs$/, '.js') }),
 };

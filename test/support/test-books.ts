@@ -11,6 +11,7 @@ import type { UnpricedLine } from '../../src/domain/waiting-bill';
 import type { SqlDriver } from '../../src/ports/sql';
 import { createFakeClock, type FakeClock } from '../fakes/device';
 import { openNodeSqlite } from './node-sqlite';
+import { applySchemaTemplate } from './schema-template';
 
 export const TODAY = '2026-04-10';
 export const NOW = `${TODAY}T10:00:00`;
@@ -70,7 +71,7 @@ interface TestBooksOptions {
 
 /** Opens onboarded rupee books, in memory by default. */
 export async function createTestBooks(options: TestBooksOptions = {}) {
-  const { business, driver = openNodeSqlite(), clock = createFakeClock(NOW) } = options;
+  const { business, driver = await applySchemaTemplate(openNodeSqlite()), clock = createFakeClock(NOW) } = options;
   const books = await openBooks(driver, clock);
   await books.write(saveBusiness, { name: 'Harbour Fresh Fish', ...business });
   return { books, driver, clock, ...createBookHelpers(books) };

@@ -18,6 +18,7 @@ import {
 import { createFakePickers, createFakeSharing } from '../fakes/files';
 import { createFakeSecurityPorts } from '../fakes/security-ports';
 import { openNodeSqlite } from './node-sqlite';
+import { applySchemaTemplate } from './schema-template';
 import { createTestBooks, NOW } from './test-books';
 
 const rootDirectory = mkdtempSync(join(tmpdir(), 'fish-ledger-test-'));
@@ -49,5 +50,6 @@ export type TestPhone = ReturnType<typeof createTestPhone>;
 
 /** Onboards `phone` through a connection of its own, for seeding the books and for asserting on them. */
 export async function openPhoneBooks(phone: TestPhone, business?: Partial<Business>) {
-  return createTestBooks({ business, driver: await phone.openDatabase(BOOKS_FILE_NAME), clock: phone.clock });
+  const driver = await applySchemaTemplate(await phone.openDatabase(BOOKS_FILE_NAME));
+  return createTestBooks({ business, driver, clock: phone.clock });
 }
