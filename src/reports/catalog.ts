@@ -1,5 +1,8 @@
+import { listSavedRounds } from '../books/collect/round-queries';
+import type { ReadContext } from '../books/context';
 import type { DateRange } from '../domain/date';
 import { buildCollectionsByDay, buildCollectionsByMethod } from './builders/collections';
+import { buildCollectionsByCollector } from './builders/collectors';
 import { buildDiscounts } from './builders/discounts';
 import { buildExpenseRegister, buildExpensesByCategory } from './builders/expenses';
 import { buildAging, buildBalances } from './builders/receivables';
@@ -14,6 +17,7 @@ export const REPORT_BUILDERS = {
   billRegister: buildBillRegister,
   collectionsByMethod: buildCollectionsByMethod,
   collectionsByDay: buildCollectionsByDay,
+  collectionsByCollector: buildCollectionsByCollector,
   receiptRegister: buildReceiptRegister,
   aging: buildAging,
   balances: buildBalances,
@@ -28,7 +32,7 @@ export type ReportName = keyof typeof REPORT_BUILDERS;
 /** Each group is one row of the Reports tab, and opens on its first report. */
 export const REPORT_GROUPS = {
   sales: ['salesByDay', 'salesByCustomer', 'salesByItem', 'billRegister'],
-  collections: ['collectionsByMethod', 'collectionsByDay', 'receiptRegister'],
+  collections: ['collectionsByMethod', 'collectionsByDay', 'collectionsByCollector', 'receiptRegister'],
   aging: ['aging'],
   balances: ['balances'],
   discounts: ['discounts', 'adjustmentRegister'],
@@ -38,3 +42,13 @@ export const REPORT_GROUPS = {
 export type ReportGroupName = keyof typeof REPORT_GROUPS;
 
 export const REPORT_GROUP_NAMES = Object.keys(REPORT_GROUPS) as ReportGroupName[];
+
+/** Leaves out the collectors' report where `range` has no round. */
+export async function listReportNames(
+  context: ReadContext,
+  groupName: ReportGroupName,
+  range: DateRange,
+): Promise<ReportName[]> {
+  const hasRounds = groupName === 'collections' && (await listSavedRounds(context, range)).length > 0;
+  return REPORT_GROUPS[groupName].filter((name) => hasRounds || name !== 'collectionsByCollector');
+}

@@ -14,9 +14,12 @@ import {
   setWaitingRates,
 } from '../../src/books/sales/waiting-commands';
 import { NO_CRATES } from '../../src/domain/crates';
+import { buildStatement } from '../../src/reports/documents/statement';
 import { type AccountFixture, createAccountFixture, REASON } from '../books/account-fixture';
+import { readFigures } from '../reports/read-report';
 import { readMessage } from '../sending/read-message';
 import { buildUnpricedLine, TODAY } from '../support/test-books';
+import { t } from '../support/translator';
 
 let fixture: AccountFixture;
 
@@ -85,6 +88,12 @@ describe('out 3, out 4 and back 5', () => {
     expect(await readMessage(fixture.books, { kind: 'reminder', customerId: fixture.customerId })).toContain(
       'Our crates with you: 2',
     );
+  });
+
+  test('is on the statement', async () => {
+    expect(readFigures(await fixture.books.read(buildStatement, t, fixture.customerId))).toMatchObject({
+      'Our crates with you today': 2,
+    });
   });
 
   test('is on no slip once crates are switched off', async () => {

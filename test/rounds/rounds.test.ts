@@ -1,5 +1,6 @@
 import { getBusiness } from '../../src/books/business/business';
 import { checkBooks } from '../../src/books/check/check-books';
+import { getCloseState } from '../../src/books/closing/close-queries';
 import { getDayTotals } from '../../src/books/closing/day-totals';
 import {
   createRound,
@@ -18,9 +19,13 @@ import {
 import { setPromisedDate } from '../../src/books/collect/worklist';
 import { getCustomer } from '../../src/books/customers/customer-store';
 import { editPayment } from '../../src/books/payments/payment-commands';
+import { getCurrency } from '../../src/domain/currency';
+import { buildCollectionsByCollector } from '../../src/reports/builders/collectors';
 import { buildRoundSheet } from '../../src/reports/documents/round-sheet';
 import { buildRoundMessage } from '../../src/reports/messages/round-message';
+import { buildDayMessage } from '../../src/screens/closing/day-summary-wording';
 import { getFullAmount } from '../../src/screens/rounds/parse-sheet';
+import { readRows } from '../reports/read-report';
 import { buildPayment, createTestBooks, type TestBooks, TODAY } from '../support/test-books';
 import { t } from '../support/translator';
 import { addRoundCustomers, RAJU_ROUND } from './round-fixture';
@@ -182,6 +187,19 @@ describe('31,500 − 120 against 30,880', () => {
     await fixture.books.write(undoRound, roundId, { reason: 'Mistake' });
     await fixture.books.write(saveRound, roundId, RESULT);
     expect(await getDifference()).toBe(-500_00);
+  });
+
+  test('is reported by collector', async () => {
+    const report = await fixture.books.read(buildCollectionsByCollector, t, { from: TODAY, to: TODAY });
+    expect(readRows(report)).toEqual([['Raju', 31_500, 0, 700, 32_200, 120, 500, 0]]);
+  });
+
+  test("is told apart from the office's own difference in the day's message", async () => {
+    await fixture.closeDate(TODAY, { countedCash: 30_900_00 });
+    const { closedDay } = await fixture.books.read(getCloseState, TODAY);
+    expect(buildDayMessage(t, closedDay, 'Harbour', getCurrency('INR'))).toContain(
+      'Difference: ₹480 short\nRaju: Sheet ₹31,500 · Spent ₹120 · ₹500 short\nOffice: ₹20 over',
+    );
   });
 
   test('cannot be undone on a closed day', async () => {

@@ -1,5 +1,5 @@
 /** The messages and groups that a customer can read, which every catalog must have. */
-export const CUSTOMER_KEYS = [
+const CUSTOMER_KEYS = [
   'agingBuckets',
   'balance',
   'billLines',
@@ -39,3 +39,7 @@ export const CUSTOMER_KEYS = [
   'upi',
   'waiting.notInBalance',
 ];
+
+export function isCustomerKey(key: string) {
+  return CUSTOMER_KEYS.some((prefix) => `${key}.`.startsWith(`${prefix}.`));
+}

@@ -3,17 +3,7 @@ import { ENGLISH_CATALOG } from '../../src/text/en/catalog';
 import { formatLabel, formatReason } from '../../src/text/presets';
 import { createTranslator } from '../../src/text/translator';
 import { t } from '../support/translator';
-
-function flattenMessages(messages: object, prefix = ''): [key: string, message: string][] {
-  return Object.entries(messages).flatMap(([name, value]) =>
-    typeof value === 'string' ? [[prefix + name, value]] : flattenMessages(value, `${prefix}${name}.`),
-  );
-}
-
-function formatWithDigits(translator, key: string, message: string) {
-  const values = Object.fromEntries([...message.matchAll(/\{(\w+)[,}]/g)].map(([, name]) => [name, '7']));
-  return [0, 1, 2].map((count) => translator(key, { ...values, count })).join();
-}
+import { flattenMessages, formatWithDigits } from './messages';
 
 const MESSAGES = flattenMessages(ENGLISH_CATALOG);
 

@@ -1,8 +1,11 @@
 import { addDays, type IsoDate } from '../../domain/date';
 import type { DatedTotals } from '../../domain/day-close';
 import type { Money } from '../../domain/money';
+import { listOpenRounds, listSavedRounds, type RoundTally } from '../collect/round-queries';
 import type { ReadContext } from '../context';
 import { isDayClosed } from '../entries/guards';
+import { listQueueItems } from '../messages/message-queue';
+import { hasOpenedSlips } from '../messages/opened-messages';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import type { DayClose } from '../tables';
 import { type CashCount, findPreviousCountedClose, getCashCount } from './cash-count';
@@ -19,12 +22,18 @@ export interface ClosedDay {
   count: CashCount;
   /** Covers every day of the count. */
   summary: DaySummary;
+  rounds: RoundTally[];
+  unsentSlipCount: number;
 }
 
 export interface CloseState extends DatedTotals {
   hasTrade: boolean;
   /** The open days with trade since the previous count, oldest first. The first count has at most the day before. */
   earlierDays: DatedTotals[];
+  /** Those saved on `date` and `earlierDays`. */
+  savedRounds: RoundTally[];
+  /** Those that went out by `date` and are not entered yet. */
+  openRounds: RoundTally[];
   /** Null while the day is open. */
   closedDay: ClosedDay | null;
   /** Newest first. */
@@ -71,18 +80,36 @@ async function listDayTotals(context: ReadContext, dates: IsoDate[]): Promise<Da
   return days;
 }
 
+/** Slips are counted only for an owner who has ever sent one. */
+async function countUnsentSlips(context: ReadContext, date: IsoDate): Promise<number> {
+  if (!(await hasOpenedSlips(context))) return 0;
+  return (await listQueueItems(context, { kind: 'slip', date })).filter(({ status }) => status === 'pending').length;
+}
+
+async function getClosedDay(context: ReadContext, date: IsoDate, count: CashCount): Promise<ClosedDay> {
+  return {
+    count,
+    summary: await getDaySummary(context, count.range),
+    rounds: await listSavedRounds(context, count.range),
+    unsentSlipCount: await countUnsentSlips(context, date),
+  };
+}
+
 export async function getCloseState(context: ReadContext, date: IsoDate): Promise<CloseState> {
   const counts = await listCashCounts(context, date);
   const activeCount = counts.find((count) => count.reopenedAt === null);
   const ownCount = counts.find((count) => count.date === date);
   const previousClose = await findPreviousCountedClose(context, date);
   const earlierDates = await (previousClose ? listUncountedDates(context, date) : listOpenPreviousDate(context, date));
+  const earlierDays = await listDayTotals(context, earlierDates);
   return {
     date,
     totals: await getDayTotals(context, date),
     hasTrade: await hasTrade(context, date),
-    earlierDays: await listDayTotals(context, earlierDates),
-    closedDay: activeCount ? { count: activeCount, summary: await getDaySummary(context, activeCount.range) } : null,
+    earlierDays,
+    savedRounds: await listSavedRounds(context, { from: earlierDays[0]?.date ?? date, to: date }),
+    openRounds: (await listOpenRounds(context)).filter((round) => round.date <= date),
+    closedDay: activeCount ? await getClosedDay(context, date, activeCount) : null,
     reopenedCounts: counts.filter((count) => count.reopenedAt !== null),
     defaults: getCloseDefaults(previousClose, ownCount),
   };

@@ -31,3 +31,7 @@ export async function findLastOpeningTime(
   );
   return message?.openedAt ?? null;
 }
+
+export async function hasOpenedSlips({ driver }: ReadContext): Promise<boolean> {
+  return (await driver.query('SELECT 1 FROM openedMessage WHERE entryId IS NOT NULL LIMIT 1')).length > 0;
+}

@@ -6,7 +6,7 @@ import { calculateExpectedCash } from '../../domain/day-close';
 import { formatDateRange } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
-import { REPORT_BUILDERS, REPORT_GROUP_NAMES, REPORT_GROUPS } from '../catalog';
+import { listReportNames, REPORT_BUILDERS, REPORT_GROUP_NAMES } from '../catalog';
 import { defineDateColumn } from '../common-columns';
 import { listFigures } from '../figures';
 import type { Column, Report, Row, Table } from '../report';
@@ -54,7 +54,8 @@ export async function buildAccountsWorkbook(context: ReadContext, t: Translator,
   const tables = [summary];
   for (const groupName of REPORT_GROUP_NAMES) {
     const reports: Report[] = [];
-    for (const name of REPORT_GROUPS[groupName]) reports.push(await REPORT_BUILDERS[name](context, t, range));
+    for (const name of await listReportNames(context, groupName, range))
+      reports.push(await REPORT_BUILDERS[name](context, t, range));
     summary.rows.push(...buildSummaryRows(reports));
     tables.push(...reports.flatMap((report) => report.tables.map((table) => ({ ...table, period: report.period }))));
   }

@@ -1,4 +1,5 @@
 import { listAccountAging } from '../../books/aging/account-aging';
+import { getBusiness } from '../../books/business/business';
 import type { ReadContext } from '../../books/context';
 import { getCustomer } from '../../books/customers/customer-store';
 import {
@@ -14,7 +15,7 @@ import { sumBy } from '../../lib/collections';
 import { formatDate, formatDateRange } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { getMonthStart } from '../date-ranges';
-import { createBalanceFigure, createMoneyFigure, omitZeroFigures } from '../figures';
+import { createBalanceFigure, createCountFigure, createMoneyFigure, omitZeroFigures } from '../figures';
 import { describeRecipient } from '../letterhead';
 import type { Figure, Report } from '../report';
 import { buildDisputeTable, buildEntryTable } from './statement-tables';
@@ -69,6 +70,7 @@ export async function buildStatement(
   const { broughtForward, entries, disputes, unclearedAmount } = records;
   const [account] = await listAccountAging(context, to, customerId);
   const balance = broughtForward + sumBy(entries, (entry) => entry.amount);
+  const { tracksCrates } = await getBusiness(context);
   const isPast = to < context.today;
   const entryTable = buildEntryTable(t, records, from);
   return {
@@ -84,6 +86,7 @@ export async function buildStatement(
       ...listMovementFigures(t, entries),
       ...listOverdueFigures(t, account?.aging ?? calculateAging([], to)),
       ...omitZeroFigures([createMoneyFigure(t('reportLabels.uncleared'), unclearedAmount)]),
+      ...omitZeroFigures([createCountFigure(t('document.cratesHeld'), tracksCrates ? customer.crateCount : 0)]),
     ],
     tables: disputes.length === 0 ? [entryTable] : [entryTable, buildDisputeTable(t, disputes)],
     payableAmount: customer.balance,

@@ -5,8 +5,9 @@ import { describeCashDifference, formatMoney } from '../../text/format-money';
 import { Card, LAYOUT, Row, RowGroup } from '../../ui/layout';
 import { ValueRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { type Tone, useColors } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
+import { getDifferenceTone } from '../common/difference-tone';
 import { useCurrency } from '../common/services';
 
 interface CashBreakdownProps {
@@ -32,11 +33,6 @@ export function CashBreakdown({ totals, openingCashRow, bankedCashRow, expectedC
       <ValueRow isTotal label={t('closing.expectedCash')} value={expectedText} />
     </RowGroup>
   );
-}
-
-export function getDifferenceTone(difference: Money): Tone {
-  if (difference === 0) return 'success';
-  return difference < 0 ? 'danger' : 'warning';
 }
 
 export function DifferenceCard({ difference }: { difference: Money }): ReactNode {

@@ -18,9 +18,11 @@ import { MoneyField } from '../common/money-field';
 import { useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useFormDraft, useRestoredDraft } from '../common/use-draft';
+import { RoundRow } from '../rounds/round-row';
 import { useAppNavigation } from '../routes';
 import { CashCountFields } from './cash-count-fields';
 import { buildCloseValues, type CloseValues, parseAmountOrZero } from './close-form-values';
+import { CollectorRows } from './collector-rows';
 import { EarlierDaysChoice } from './earlier-days-choice';
 import { HandoverTable } from './handover-table';
 import { ReopenedCounts } from './stored-close';
@@ -79,8 +81,15 @@ export function CloseForm({ state }: { state: CloseState }): ReactNode {
       <RowGroup>
         {state.earlierDays.length > 0 && <EarlierDaysChoice form={form} days={state.earlierDays} />}
         {waitingBillsNotice && <ListRow {...waitingBillsNotice} />}
+        {state.openRounds.map((round) => (
+          <RoundRow key={round.id} round={round} />
+        ))}
       </RowGroup>
       <HandoverTable totals={totals} />
+      <CollectorRows
+        rounds={state.savedRounds.filter((round) => includesEarlierDays || round.date === date)}
+        difference={null}
+      />
       <CashCountFields form={form} totals={totals} />
       <Disclosure
         label={t('closing.moreFields')}

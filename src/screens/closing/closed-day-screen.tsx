@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useState } from 'react';
 import { getBackupOverview } from '../../backup/backup-status';
 import type { ClosedDay, CloseState } from '../../books/closing/close-queries';
@@ -21,6 +22,7 @@ import { useShare } from '../common/use-share';
 import { useExport } from '../reports/use-export';
 import { useAppNavigation } from '../routes';
 import { DifferenceCard } from './cash-breakdown';
+import { CollectorRows } from './collector-rows';
 import { DaySummaryHero } from './day-summary-hero';
 import { buildDayMessage } from './day-summary-wording';
 import { ReopenButton } from './reopen-button';
@@ -41,13 +43,14 @@ interface ClosedDayScreenProps extends Pick<CloseState, 'date' | 'reopenedCounts
 
 export function ClosedDayScreen({ date, closedDay, reopenedCounts }: ClosedDayScreenProps): ReactNode {
   const t = useTranslator();
+  const navigation = useAppNavigation();
   const today = useToday();
   const { business, currency } = useBusinessState();
   const share = useShare();
   const { exportPdf, exportBanner } = useExport();
   const waitingBillsNotice = useWaitingBillsNotice();
   const [isCountShown, setIsCountShown] = useState(false);
-  const { count, summary } = closedDay;
+  const { count, summary, rounds, unsentSlipCount } = closedDay;
   const dayCount = count.closes.length;
 
   function shareDay(): void {
@@ -73,8 +76,16 @@ export function ClosedDayScreen({ date, closedDay, reopenedCounts }: ClosedDaySc
     >
       <DaySummaryHero summary={summary} />
       <DifferenceCard difference={count.difference} />
+      <CollectorRows rounds={rounds} difference={count.difference} />
       <RowGroup>
         {waitingBillsNotice && <ListRow {...waitingBillsNotice} />}
+        {unsentSlipCount > 0 && (
+          <ListRow
+            icon={Send}
+            title={t('sending.unsentSlips', { count: unsentSlipCount })}
+            onPress={() => navigation.navigate('Sending', { kind: 'slip', date })}
+          />
+        )}
         <BackupRow />
       </RowGroup>
       <RowGroup>

@@ -11,8 +11,9 @@ import { RowGroup, Section } from '../../ui/layout';
 import { ListRow, ValueRow } from '../../ui/list-row';
 import { Sheet, type SheetProps } from '../../ui/sheet';
 import { useTranslator } from '../../ui/use-translator';
+import { getDifferenceTone } from '../common/difference-tone';
 import { useCurrency, useToday } from '../common/services';
-import { CashBreakdown, DifferenceCard, getDifferenceTone } from './cash-breakdown';
+import { CashBreakdown, DifferenceCard } from './cash-breakdown';
 import { HandoverTable } from './handover-table';
 
 interface CashCountSheetProps extends Pick<SheetProps, 'title' | 'onClose'> {

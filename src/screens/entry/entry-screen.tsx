@@ -26,7 +26,7 @@ import { EntryReceipt } from './entry-receipt';
 export function EntryScreen({ route }: RouteProps<'Entry'>): ReactNode {
   const t = useTranslator();
   const details = useBooksQuery(getEntryDetails, route.params.entryId);
-  const { exportPdf, exportBanner } = useExport();
+  const { exportPdf, exportBanner } = useExport(details && { customerId: details.entry.customerId });
   if (!details) return <BlankScreen />;
   const { entry } = details;
 

@@ -24,7 +24,7 @@ export function LedgerMenu({ customer, onClose }: { customer: Customer; onClose:
   const t = useTranslator();
   const navigation = useAppNavigation();
   const { tracksCrates } = useBusiness();
-  const { exportPdf, exportWorkbook, exportBanner } = useExport();
+  const { exportPdf, exportWorkbook, exportBanner } = useExport(customer);
   const getLanguage = useCustomerLanguage();
   const [isChangingMessages, setIsChangingMessages] = useState(false);
 

@@ -23,6 +23,7 @@ import { useFormAction } from '../common/use-action';
 import { useFormDraft } from '../common/use-draft';
 import type { RouteProps } from '../routes';
 import { BusinessUseField, CurrencyField, LogoField, UnitsField } from '../settings/business-fields';
+import { LanguageChooser } from '../settings/language-fields';
 
 interface OnboardingValues extends Pick<Business, 'name' | 'currencyCode' | 'units' | 'useFor'> {
   phone: PhoneInput;
@@ -100,6 +101,7 @@ export function OnboardingScreen({ navigation }: RouteProps<'Onboarding'>): Reac
       <Hero>
         <Text variant="barAction">{t('welcome.tagline')}</Text>
       </Hero>
+      <LanguageChooser />
       <FormTextField form={form} name="name" label={t('business.name')} autoCapitalize="words" />
       <FormPhoneField form={form} name="phone" onCountryChange={changeCurrency} />
       <DefaultSettings form={form} />

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import type { ReportBuilder } from '../../reports/report';
 import { Button, ButtonRow } from '../../ui/button';
 import { useTranslator } from '../../ui/use-translator';
-import { useExport } from './use-export';
+import { type Reader, useExport } from './use-export';
 
 /** Export PDF and Export Excel, under a banner for their progress or failure. */
-export function ExportButtons({ buildReport }: { buildReport: ReportBuilder }): ReactNode {
+export function ExportButtons({ buildReport, reader }: { buildReport: ReportBuilder; reader?: Reader }): ReactNode {
   const t = useTranslator();
-  const { exportPdf, exportWorkbook, isExporting, exportBanner } = useExport();
+  const { exportPdf, exportWorkbook, isExporting, exportBanner } = useExport(reader);
   return (
     <>
       {exportBanner}

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { ReadContext } from '../../books/context';
 import type { DateRange } from '../../domain/date';
-import { REPORT_BUILDERS, REPORT_GROUPS, type ReportName } from '../../reports/catalog';
+import { listReportNames, REPORT_BUILDERS, REPORT_GROUPS, type ReportName } from '../../reports/catalog';
 import type { ItemLink, Report } from '../../reports/report';
 import { catchRowLimit, describeRowLimit, RowLimitError } from '../../reports/row-limits';
 import { formatDateRange } from '../../text/format-date';
@@ -28,8 +28,8 @@ async function loadReport(
 export function ReportScreen({ route }: RouteProps<'Report'>): ReactNode {
   const t = useTranslator();
   const { groupName, range } = route.params;
-  const reportNames = REPORT_GROUPS[groupName];
-  const [reportName, setReportName] = useState<ReportName>(reportNames[0]);
+  const reportNames = useBooksQuery(listReportNames, groupName, range) ?? [];
+  const [reportName, setReportName] = useState<ReportName>(REPORT_GROUPS[groupName][0]);
   const [selectedItem, setSelectedItem] = useState<ItemLink | null>(null);
   const loaded = useBooksQuery(loadReport, t, reportName, range);
   // The query returns the previous report while the selected one loads.

@@ -8,10 +8,12 @@ import { buildAccountsWorkbook } from '../../reports/documents/accounts-workbook
 import { buildTradeChart, type TradeChart } from '../../reports/trade-chart';
 import { compareTrade, type TradeComparison } from '../../reports/trade-comparison';
 import { formatDateRange } from '../../text/format-date';
+import { LANGUAGE_NAMES } from '../../text/languages';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
+import { useLanguageState } from '../common/languages';
 import { useBusiness, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import { useAppNavigation } from '../routes';
@@ -38,8 +40,14 @@ export function ReportsScreen(): ReactNode {
   const { range, rangeName, rangePicker } = useRangePicker(presets, 'thisMonth');
   const overview = useBooksQuery(loadOverview, range, getPreviousRange(rangeName, range));
   const { exportWorkbook, exportBanner } = useExport();
+  const englishExport = useExport({ language: 'en' });
+  const { ownerLanguage } = useLanguageState();
   return (
-    <Screen title={t('tabs.Reports')} subtitle={formatDateRange(t, range)} footer={exportBanner ?? undefined}>
+    <Screen
+      title={t('tabs.Reports')}
+      subtitle={formatDateRange(t, range)}
+      footer={exportBanner ?? englishExport.exportBanner ?? undefined}
+    >
       {rangePicker}
       {overview && (
         <>
@@ -62,6 +70,14 @@ export function ReportsScreen(): ReactNode {
               subtitle={t('reports.accountantSubtitle')}
               onPress={() => exportWorkbook(buildAccountsWorkbook, range)}
             />
+            {ownerLanguage !== 'en' && (
+              <ListRow
+                icon={FileSpreadsheet}
+                title={t('reports.accountantTitle')}
+                subtitle={LANGUAGE_NAMES.en}
+                onPress={() => englishExport.exportWorkbook(buildAccountsWorkbook, range)}
+              />
+            )}
           </RowGroup>
         </>
       )}

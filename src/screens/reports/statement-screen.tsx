@@ -22,7 +22,12 @@ function Statement({ customerId, defaultRange }: { customerId: number; defaultRa
       title={statement?.subject?.name ?? t('reportTitles.statement')}
       subtitle={formatDateRange(t, range)}
       scrolls={false}
-      footer={<ExportButtons buildReport={(context) => buildStatement(context, t, customerId, range)} />}
+      footer={
+        <ExportButtons
+          reader={{ customerId }}
+          buildReport={(context, translator) => buildStatement(context, translator, customerId, range)}
+        />
+      }
     >
       <Toolbar>{rangePicker}</Toolbar>
       <ReportView key={statement?.period} report={statement} />

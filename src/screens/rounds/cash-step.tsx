@@ -16,12 +16,12 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
+import { getDifferenceTone } from '../common/difference-tone';
 import { FailureNotice } from '../common/failure-notice';
 import { useCurrency, useToday } from '../common/services';
 import { useAction, useDismissOnChange } from '../common/use-action';
 import type { Draft } from '../common/use-draft';
 import { calculateSheetTotals, getExpenseField, parseSheet } from './parse-sheet';
-import { getDifferenceTone } from './round-row';
 import type { ExpenseText, SheetAction, SheetEditor } from './sheet-editor';
 import { TallyRows } from './tally-rows';
 

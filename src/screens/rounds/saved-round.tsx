@@ -14,11 +14,11 @@ import { Screen } from '../../ui/screen';
 import { SheetButton } from '../../ui/sheet-button';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
+import { getDifferenceTone } from '../common/difference-tone';
 import { EntryRow } from '../common/entry-row';
 import { useCurrency, useToday } from '../common/services';
 import { ReviewSheet } from '../corrections/correction-sheet';
 import { useAppNavigation } from '../routes';
-import { getDifferenceTone } from './round-row';
 import { TallyRows } from './tally-rows';
 
 export function SavedRound({ round, payments }: RoundDetails): ReactNode {

@@ -68,7 +68,7 @@ function Queue({ view, onKindChange, onSelect }: QueueProps): ReactNode {
   const today = useToday();
   const [isChangingSettings, setIsChangingSettings] = useState(false);
   const { kind, date, items, message } = view;
-  const { exportPdf, exportBanner } = useExport();
+  const { exportPdf, exportBanner } = useExport(message?.content.customer);
   const sending = useSendMessage();
   const skipping = useAction({
     execute: (key: string) => books.write(skipQueueItem, { kind, date }, key),

@@ -6,6 +6,7 @@ export const DOCUMENTS_MESSAGES = {
     advanceOn: 'Advance on {date}',
     owedToday: 'To pay today, {date}',
     advanceToday: 'Advance today, {date}',
+    cratesHeld: 'Our crates with you today',
     dueDate: 'due {date}',
     promise: 'Promised {date}',
     overdueBucket: 'Overdue {bucketLabel}',

@@ -31,6 +31,7 @@ export const REPORT_LABELS_MESSAGES = {
     billRegister: 'Bill register',
     collectionsByMethod: 'Collections by method and place',
     collectionsByDay: 'Collections by day',
+    collectionsByCollector: 'Collections by collector',
     receiptRegister: 'Receipt register',
     aging: 'Receivables aging',
     agingByCustomer: 'Aging by customer',

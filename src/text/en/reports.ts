@@ -31,6 +31,7 @@ export const REPORTS_MESSAGES = {
       billRegister: 'Bills',
       collectionsByMethod: 'Method',
       collectionsByDay: 'Day',
+      collectionsByCollector: 'Collector',
       receiptRegister: 'Receipts',
       aging: 'Customer',
       balances: 'Customer',

@@ -39,6 +39,7 @@ export const ROUNDS_MESSAGES = {
     shortfallHint: 'A difference stays with this round. It changes no customer’s balance.',
     save: 'Save round',
     collected: 'Collected',
+    collectedOnRounds: 'Collected on rounds',
     payments: 'Payments',
     undo: 'Undo this round',
     confirmUndo: 'Undo all of it',
