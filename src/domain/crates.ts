@@ -16,7 +16,7 @@ export const NO_CRATES: CrateCounts = { cratesOut: null, cratesBack: null };
 
 const CRATE_COUNT_RANGE = { min: 0, max: 9999 };
 
-export function parseCrateCount(count: number | null, field: string): number | null {
+function parseCrateCount(count: number | null, field: string): number | null {
   return count === null || requireIntegerInRange(count, CRATE_COUNT_RANGE, field) === 0 ? null : count;
 }
 

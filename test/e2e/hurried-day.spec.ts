@@ -12,11 +12,9 @@ import {
   test,
 } from './support/app';
 import { doubleTap } from './support/double-tap';
+import { interruptApp } from './support/interruption';
 import { typeOnKeypad } from './support/taps';
 import { addCustomer, getRow } from './support/trading';
-
-/** The time between the last key and the end of the process, as when a call comes in. */
-const INTERRUPTION_MS = 1000;
 
 interface Pace {
   /** Taps a control that changes the screen or sheet. */
@@ -28,10 +26,7 @@ interface Pace {
 const CALM: Pace = { tap: (target) => target.click(), interrupt: async () => {} };
 const HURRIED: Pace = {
   tap: doubleTap,
-  async interrupt(page) {
-    await page.waitForTimeout(INTERRUPTION_MS);
-    await page.reload();
-  },
+  interrupt: interruptApp,
 };
 
 async function enterLine(page: Page, fish: string, quantity: string, rate: string) {

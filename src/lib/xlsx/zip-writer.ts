@@ -41,6 +41,8 @@ export function createZipWriter(): ZipWriter {
   return {
     addFile(path) {
       const file = new ZipDeflate(path, DEFLATE_OPTIONS);
+      // Without it, fflate reads the clock once for the local header and again for the central directory.
+      file.mtime = Date.now();
       zip.add(file);
       return file;
     },

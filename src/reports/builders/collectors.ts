@@ -8,7 +8,7 @@ import { formatDateRange } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { buildTable, type ColumnDefinition } from '../build-table';
 import { createMoneyFigure } from '../figures';
-import type { Report } from '../report';
+import type { Report, Table } from '../report';
 
 interface CollectorSums extends Record<PaymentMethod, Money> {
   name: string;
@@ -21,7 +21,7 @@ function mapMethods(getAmount: (method: PaymentMethod) => Money): Record<Payment
   return { cash: getAmount('cash'), transfer: getAmount('transfer'), cheque: getAmount('cheque') };
 }
 
-function sumReceived(sums: CollectorSums): Money {
+function sumReceived(sums: Record<PaymentMethod, Money>): Money {
   return sumBy(PAYMENT_METHODS, (method) => sums[method]);
 }
 
@@ -37,12 +37,8 @@ function sumRounds(name: string, rounds: RoundTally[]): CollectorSums {
   };
 }
 
-export async function buildCollectionsByCollector(
-  context: ReadContext,
-  t: Translator,
-  range: DateRange,
-): Promise<Report> {
-  const roundsByCollector = groupBy(await listSavedRounds(context, range), (round) => round.collector);
+export function buildCollectorTable(t: Translator, savedRounds: RoundTally[]): Table {
+  const roundsByCollector = groupBy(savedRounds, (round) => round.collector);
   const rows = [...roundsByCollector].map(([name, rounds]) => sumRounds(name, rounds));
   rows.sort((first, second) => sumReceived(second) - sumReceived(first));
   const defineBreakdown = (
@@ -54,7 +50,7 @@ export async function buildCollectionsByCollector(
     role: 'breakdown',
     getValue: (row) => row[key],
   });
-  const table = buildTable(t, rows, {
+  return buildTable(t, rows, {
     title: t('reportTitles.collectionsByCollector'),
     columns: [
       { label: t('rounds.collector'), kind: 'text', role: 'title', getValue: (row) => row.name },
@@ -65,10 +61,19 @@ export async function buildCollectionsByCollector(
       defineBreakdown(t('reportLabels.cashOver'), 'overAmount'),
     ],
   });
+}
+
+export async function buildCollectionsByCollector(
+  context: ReadContext,
+  t: Translator,
+  range: DateRange,
+): Promise<Report> {
+  const rounds = await listSavedRounds(context, range);
+  const table = buildCollectorTable(t, rounds);
   return {
     title: table.title,
     period: formatDateRange(t, range),
-    headline: createMoneyFigure(t('rounds.collectedOnRounds'), sumBy(rows, sumReceived)),
+    headline: createMoneyFigure(t('rounds.collectedOnRounds'), sumBy(rounds, sumReceived)),
     figures: [],
     tables: [table],
   };

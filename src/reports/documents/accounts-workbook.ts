@@ -41,7 +41,12 @@ function buildCloseTable(t: Translator, closes: DayClose[]): Table {
       defineDateColumn(t),
       ...defineCashFlowLines(t).map((line) => ({ ...line, kind: 'money' as const })),
       { label: t('closing.expectedCash'), kind: 'money', total: null, getValue: calculateExpectedCash },
-      { label: t('closing.countedCash'), kind: 'money', total: null, getValue: (close) => close.countedCash },
+      {
+        label: t('closing.countedCash'),
+        kind: 'money',
+        total: null,
+        getValue: (close) => (close.countedOn === null ? close.countedCash : null),
+      },
       { label: t('closing.difference'), kind: 'money', getValue: (close) => close.difference },
     ],
   });

@@ -1,4 +1,5 @@
 import { type CashCount, getCashCount } from '../../books/closing/cash-count';
+import { listSavedRounds } from '../../books/collect/round-queries';
 import type { ReadContext } from '../../books/context';
 import type { EntrySummary } from '../../books/entries/entry-summary';
 import { listActiveExpenses } from '../../books/reporting/office-records';
@@ -11,6 +12,7 @@ import type { Money } from '../../domain/money';
 import { formatDateRange } from '../../text/format-date';
 import type { Translator } from '../../text/translator';
 import { buildTable } from '../build-table';
+import { buildCollectorTable } from '../builders/collectors';
 import { buildExpenseTable } from '../builders/expenses';
 import { buildReceiptTable } from '../builders/registers';
 import { defineCustomerColumn, defineDateColumn } from '../common-columns';
@@ -79,7 +81,13 @@ async function buildEntryTables(context: ReadContext, t: Translator, { range, cl
   const expenses = (await listActiveExpenses(context, range)).filter(isCounted);
   const payments = receipts.filter(({ kind }) => kind === 'payment');
   const refunds = adjustments.filter(({ kind, method }) => kind === 'refund' && method === 'cash');
-  const tables = [buildReceiptTable(t, payments), buildExpenseTable(t, expenses), buildRefundTable(t, refunds)];
+  const collectorTable = buildCollectorTable(t, await listSavedRounds(context, range));
+  const tables = [
+    collectorTable,
+    buildReceiptTable(t, payments),
+    buildExpenseTable(t, expenses),
+    buildRefundTable(t, refunds),
+  ];
   return tables.filter((table) => table.rows.length > 0).map((table) => ({ ...table, isAppendix: true }));
 }
 

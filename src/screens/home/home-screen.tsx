@@ -12,6 +12,7 @@ import { FailureNotice } from '../common/failure-notice';
 import { useBooks, useBusiness, useToday } from '../common/services';
 import { useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
+import { useOpenScreen } from '../common/use-open-screen';
 import { useAppNavigation } from '../routes';
 import { FirstSteps, getFirstSteps } from './first-steps';
 import { HideTotalsButton } from './hidden-totals';
@@ -23,6 +24,7 @@ import { TradeTotalCards } from './trade-total-cards';
 export function HomeScreen(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
+  const openScreen = useOpenScreen();
   const business = useBusiness();
   const today = useToday();
   const summary = useBooksQuery(getHomeSummary);
@@ -36,12 +38,12 @@ export function HomeScreen(): ReactNode {
         variant="secondary"
         icon={ArrowDownLeft}
         label={t('home.payment')}
-        onPress={() => navigation.navigate('CustomerPicker', { target: 'NewPayment' })}
+        onPress={() => void openScreen('CustomerPicker', { target: 'NewPayment' })}
       />
       <Button
         icon={Plus}
         label={t('home.newSale')}
-        onPress={() => navigation.navigate('CustomerPicker', { target: 'NewSale' })}
+        onPress={() => void openScreen('CustomerPicker', { target: 'NewSale' })}
       />
     </ButtonRow>
   );

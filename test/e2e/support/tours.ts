@@ -128,7 +128,13 @@ export const TOURS: Record<string, [string, string | RegExp, ...Action[]][]> = {
     ['crate-move', 'Will hold', pressNamed('Record crates'), selectNamed('Lost')],
   ],
   office: [
-    ['edit-sale', 'Save changes', pressNamed(/^Today's sales/), pressNamed(/Bill \d/), pressNamed('Edit')],
+    [
+      'edit-sale',
+      'Save changes',
+      pressNamed(/^Today's sales/),
+      pressNamed(/^(?!Cash sale).*Bill \d/),
+      pressNamed('Edit'),
+    ],
     ['end-of-day', 'Expected cash', goToTab('Home'), pressNamed('End of day')],
     ['note-counter', 'Use this count', pressNamed('Count notes')],
     ['more', 'Audit log', closeSheet, goToTab('More')],
