@@ -10,7 +10,7 @@ import { parseNumber } from './cells/numbers';
 import type { CommittedPlan } from './commit-import';
 import { DATE_FIELDS, type Field, NUMBER_FIELDS } from './headers/headers';
 import type { ImportPlan } from './plan/plan-import';
-import type { SheetRows } from './plan/questions';
+import { isCorrectionQuestion, type SheetRows } from './plan/questions';
 import { type Cell, getMergedCell, type SheetRow } from './sheet';
 import type { TypedTable } from './table/columns';
 import { formatTags } from './table/tags';
@@ -97,7 +97,7 @@ export function getMendableRows(t: Translator, plan: ImportPlan): Map<SheetRow, 
     groups.flatMap((group) => group.rows.map((row) => [row, { ...group, reason: `${title}: ${message}` }] as const)),
   );
   const mendable = new Map(skipped);
-  const correcting = plan.questions.filter(({ detail }) => detail.code === 'changed' || detail.code === 'renamed');
+  const correcting = plan.questions.filter(isCorrectionQuestion);
   const entries = [...plan.accepted.map(({ record }) => record), ...plan.repeated].filter(
     ({ kind }) => kind !== 'opening',
   );

@@ -115,6 +115,13 @@ describe('the running balance', () => {
     expect(listAmounts(await bank.readContent(['Date,Narration,Amount,Balance', ...rows]))).toEqual([-200, 500, -300]);
   });
 
+  test('reports an amount without a side that no earlier balance explains', async () => {
+    const rows = ['2026-04-01,ICE,200,800', '2026-04-02,TIDE,500,1300', '2026-04-03,RENT,300,1000'];
+    const statement = await bank.readContent(['Date,Narration,Amount,Balance', ...rows]);
+    expect(listAmounts(statement)).toEqual([500, -300]);
+    expect(statement.errors).toMatchObject([{ row: { rowNumber: 2 }, cause: 'unknownSide' }]);
+  });
+
   test('points to the row after a missing line', async () => {
     const rows = ['2026-04-01,UPI,,500,1500', '2026-04-02,UPI,,500,2700', '2026-04-03,UPI,,500,3200'];
     expect((await bank.readContent([HEADER, ...rows])).unbalancedRows).toMatchObject([{ rowNumber: 3 }]);

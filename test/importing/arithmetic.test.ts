@@ -49,8 +49,11 @@ test.each([
   ],
   ['a rate whose header names the crate', 'Boxes,Kg,Rate/Box', '3,60,2000', '2,20,1500', 6000, 3000],
   ['rows by weight and rows by the crate', 'Boxes,Kg,Rate', ',60,100', '2,,1500', 6000, 3000],
+  ['a rate for 20 kg beside the amount', 'Kg,Rate per 20 kg,Amount', '60,2000,6000', '20,3000,3000', 6000, 3000],
   ['headers in the wrong order', 'Kg,Amount,Rate', '60,100,6000', '20,150,3000', 6000, 3000],
   ['a product under unknown headers', 'Zorvu,Mipat,Klenu', '60,100,6000', '20,150,3000', 6000, 3000],
+  ['a discount before the lines', 'Discount,Kg,Rate', '30,60,100', ',20,150', 5970, 3000],
+  ['an unknown amount before its discount', 'Zorvu,Discount,Total', '6000,70,5930', '3000,25,2975', 5930, 2975],
   ['charges', 'Amount,Ice,Auto', '6000,70,30', '3000,,25', 6100, 3025],
   ['an unknown charge inside the total', 'Amount,Zorvu,Total', '6000,70,6070', '3000,25,3025', 6070, 3025],
   ['a commission that is added', 'Amount,Commission,Net', '6000,120,6120', '3000,60,3060', 6120, 3060],
@@ -72,6 +75,20 @@ test.each([
   ['Zorvu', 'Amount,Zorvu', '6000,P', '3000,NP'],
   ['Auto Expense', 'Amount,Auto Expense', '6000,150', '3000,60'],
   ['Less', 'Kg,Less,Rate', '63,3,100', '22,2,150'],
+  ['Less', 'Kg,Less,Amount', '63,3,6000', '62,42,3000'],
+  ['Bags', 'Bags,Kg,Rate,Amount', '2,60,100,6000', '24,20,150,3000'],
+  ['Van', 'Van,Amount', '4521,6000', '7730,3000'],
+  ['Ice', 'Ice,Amount', '100,6100', '50,3050'],
+  ['Discount', 'Discount,Amount', '100,5900', '50,2950'],
+  ['Total paid', 'Amount,Paid today,Total paid', '6000,2000,9000', '3000,1000,1000'],
+  ['Deposit', 'Boxes,Amount,Deposit', '2,6000,800', '1,3000,400'],
+  ['Returned', 'Amount,Crates given,Returned', '60000,40,35', '30000,15,15'],
+  ['Balance', 'Amount,Trays,Balance', '6000,12,4', '3000,5,2'],
+  ['Overdue', 'Amount,Overdue', '6000,126', '3000,125'],
+  ['Zorvu Rate', 'Kg,Zorvu Rate', '60,100', '20,150'],
+  ['GST', 'Taxable,GST', '6000,5', '3000,5'],
+  ['Paid', 'Amount,Paid', '6000,1', '3000,0'],
+  ['Receipt', 'Amount,Receipt', '6000,412', '3000,437'],
   ['Kg/Box', 'Boxes,Kg/Box,Rate', '2,25,100', '3,30,150'],
   ['Wt 2', 'Wt 1,Wt 2,Rate', '35,25,100', '20,,150'],
   ['Commission', 'Amount,Commission', '6000,120', '3000,60'],
@@ -95,6 +112,32 @@ test.each([
   const layout = await suggestSheet('sales', ['Date,Party,Amount,Zorvu', '14/03/2026,Ravi,6000,2500']);
   await testBooks.importLayouts([chooseField(layout, 3, field)]);
   expect(await testBooks.getBalances()).toEqual({ Ravi: expected });
+});
+
+test('a column of 1 and 0 that the owner calls the status marks the paid bills', async () => {
+  const layout = await suggestSheet('sales', buildSheet('Amount,Paid', '6000,1', '3000,0'));
+  await testBooks.importLayouts([chooseField(layout, 3, 'status')]);
+  expect(await testBooks.getBalances()).toEqual({ Ravi: 0, Tara: 3000 });
+});
+
+test('the rate for a crate of 20 kg is multiplied by the crates', async () => {
+  const layout = await suggestSheet('sales', buildSheet('Boxes,Rate per 20 kg box', '3,2000', '2,1500'));
+  await testBooks.importLayouts([chooseField(layout, 3, 'rate')]);
+  expect(await testBooks.getBalances()).toEqual({ Ravi: 6000, Tara: 3000 });
+});
+
+test('balances in thousands are asked about', async () => {
+  expect((await suggestSheet('customers', ["Name,Balance (Rs '000)", 'Ravi,12.5'])).doubtfulColumns).toEqual([1]);
+});
+
+test.each([
+  ['Kg,Rate per 20 kg', '60,2000'],
+  ['Pcs,Rate/100', '600,250'],
+  ['Kg,Rate/Box', '60,2000'],
+  ['Qty,Rate', '60 kg,2000/box'],
+])('under "%s", the rate in "%s" is not multiplied by the quantity', async (columns, cells) => {
+  const plan = await testBooks.importSheet('sales', [`Date,Party,${columns}`, `14/03/2026,Ravi,${cells}`]);
+  expect(plan).toMatchObject({ accepted: [], errors: [{ field: 'rate', cause: 'otherMeasure' }] });
 });
 
 test('the preview says where the arithmetic has overturned a header', async () => {

@@ -164,3 +164,22 @@ test('a file that changes more entries than the limit is refused', async () => {
   await testBooks.importSheet('sales', [HEADER, ...buildRows(500)]);
   await expect(testBooks.importSheet('sales', [HEADER, ...buildRows(600)])).rejects.toThrow('tooManyChanges');
 });
+
+describe.each([
+  ['Remarks', '', 'paid'],
+  ['Pending', '800', ''],
+])('a bill whose %s changes from "%s" to "%s"', (header, earlierCell, laterCell) => {
+  const buildLines = (cell: string) => [`Date,Party,Amount,${header}`, `14/01/2026,Zoya,800,${cell}`];
+
+  beforeEach(() => testBooks.importSheet('sales', buildLines(earlierCell), { fileName: 'zoya.csv' }));
+
+  test('is asked about, and not as a removed row', async () => {
+    const plan = await testBooks.importSheet('sales', buildLines(laterCell), { fileName: 'zoya.csv' });
+    expect(plan.questions).toMatchObject([{ choices: expect.arrayContaining(['paidBill']) }]);
+  });
+
+  test('gets its payment if the owner says that it is paid', async () => {
+    await testBooks.importSheet('sales', buildLines(laterCell), { fileName: 'zoya.csv', answer: 'paidBill' });
+    expect(await testBooks.getBalances()).toMatchObject({ Zoya: 0 });
+  });
+});

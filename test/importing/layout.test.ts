@@ -110,6 +110,11 @@ describe('formats decided for a column', () => {
     expect(await testBooks.getBalances()).toEqual({ Ravi: -1250, Tara: -12.5 });
   });
 
+  test.each(['9.000', '9,000'])('with semicolons, the amount %s is in thousands', async (amount) => {
+    await testBooks.importSheet('sales', ['Date;Customer;Amount;Paid;Due', `14/03/2026;Ravi;${amount};8500;500`]);
+    expect(await testBooks.getBalances()).toEqual({ Ravi: 500 });
+  });
+
   test('a decimal mark that no value proves is reported', async () => {
     const plan = await testBooks.importSheet('payments', [HEADER, '2026-03-05,Ravi,1.250']);
     expect(plan.readings[0].source.assumptions).toMatchObject([{ code: 'decimalMark', mark: '.', example: '1.250' }]);

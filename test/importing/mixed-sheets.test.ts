@@ -34,6 +34,7 @@ describe('bills and payments in one sheet', () => {
 
   test.each([
     ['Status', 'Paid', 'Unpaid'],
+    ['Status', 'Paid 15/3', 'Due 21/3'],
     ['Paid?', 'Yes', 'No'],
     ['Mode', 'GPay', 'Credit'],
     ['Remarks', 'paid', 'pending'],
@@ -49,6 +50,11 @@ describe('bills and payments in one sheet', () => {
   test.each([
     ['entryKind', 'Status', '800,Part paid'],
     ['entryKind', 'Remarks', '800,paid 200 to Babu'],
+    ['entryKind', 'Status', '800,Paid 200'],
+    ['entryKind', 'Status', '800,200 pending'],
+    ['entryKind', 'Remarks', '800,Settled'],
+    ['entryKind', 'Remarks', '800,bal 200 next week'],
+    ['entryKind', 'Paid,Remarks', '800,,paid by gpay'],
     ['entryKind', 'Mode', '800,Cash'],
     ['entryKind', 'Note', '-800,'],
     ['entryKind', 'Particulars', '800,Discount allowed'],
@@ -72,6 +78,16 @@ describe('bills and payments in one sheet', () => {
   test("a payment in a bill's row goes to that bill, not the oldest", async () => {
     await testBooks.importSheet('sales', ['Date,Party,Amount,Pending', '14/3/26,Ravi,800,800', '15/3/26,Ravi,300,0']);
     expect([await testBooks.getOpenAmount(1), await testBooks.getOpenAmount(2)]).toEqual([800, 0]);
+  });
+
+  test('a row whose type is Sale and whose amount is blank is an error, not a payment', async () => {
+    const plan = await testBooks.importSheet('sales', [
+      'Date,Party,Type,Amount,Paid',
+      '14/3/26,Ravi,Sale,,300',
+      '15/3/26,Tara,Sale,800,',
+    ]);
+    expect(plan.errors).toMatchObject([{ field: 'amount', cause: 'empty' }]);
+    expect(await listEntries()).toEqual(['sale 800']);
   });
 
   test('a payment takes its own date and method', async () => {

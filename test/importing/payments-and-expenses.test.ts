@@ -133,6 +133,7 @@ describe('payments', () => {
     ['Status', 'Return'],
     ['Remarks', 'चेक बाउंस'],
     ['Remarks', 'chq BOUNCED'],
+    ['Remarks', 'no funds'],
     ['Status', 'Void'],
     ['Cancelled?', 'Yes'],
   ])('a row with %s "%s" is asked about', async (header, cell) => {

@@ -17,6 +17,8 @@ import { calculateBalances, STYLES, type Trade, TRADES, writeTrades } from './ra
 import { createImportBooks, type ImportBooks } from './support';
 
 const PROPERTY_OPTIONS = { seed: 16, numRuns: 25 };
+/** An importer that asked about every sheet would otherwise pass. */
+const MIN_COMPARED_COUNT = PROPERTY_OPTIONS.numRuns / 2;
 const COMPARED_TABLES = ['customer', 'entry', 'saleLine', 'item', 'allocation', 'sequence'];
 
 const CORRECTIONS = fc.record({
@@ -79,20 +81,24 @@ test('random books with known headers in the usual order give the right balances
 });
 
 test('random books in any layout give the right balances or a question, and undo leaves nothing', async () => {
+  let comparedCount = 0;
   const property = fc.asyncProperty(TRADES, STYLES, async (trades, style) => {
     const testBooks = await createImportBooks();
     await testBooks.addSale(await testBooks.addCustomer('Neela'), '2026-02-01', 500);
     const tablesBefore = await Promise.all(COMPARED_TABLES.map(testBooks.listRows));
     if (await importWithoutQuestion(testBooks, writeTrades(trades, style))) {
       expect(await getOwedBalances(testBooks)).toEqual({ Neela: 500, ...calculateBalances(trades, style) });
+      comparedCount++;
     }
     await undoImportsAfter(testBooks, 0);
     expect(await Promise.all(COMPARED_TABLES.map(testBooks.listRows))).toEqual(tablesBefore);
   });
   await fc.assert(property, PROPERTY_OPTIONS);
+  expect(comparedCount).toBeGreaterThan(MIN_COMPARED_COUNT);
 });
 
 test('a corrected file gives the corrected balances or a question, and its undo the earlier ones', async () => {
+  let comparedCount = 0;
   const property = fc.asyncProperty(TRADES, STYLES, CORRECTIONS, async (trades, style, { index, change }) => {
     const testBooks = await createImportBooks();
     fc.pre(await importWithoutQuestion(testBooks, writeTrades(trades, style)));
@@ -102,10 +108,12 @@ test('a corrected file gives the corrected balances or a question, and its undo 
     for (const answers of [[], ['replace', 'void']] as Answer[][]) {
       if (await importWithoutQuestion(testBooks, writeTrades(corrected, style), answers)) {
         expect(await getOwedBalances(testBooks)).toEqual(calculateBalances(corrected, style));
+        comparedCount++;
       }
     }
     await undoImportsAfter(testBooks, 1);
     expect(await getOwedBalances(testBooks)).toEqual(calculateBalances(trades, style));
   });
   await fc.assert(property, PROPERTY_OPTIONS);
+  expect(comparedCount).toBeGreaterThan(MIN_COMPARED_COUNT);
 });

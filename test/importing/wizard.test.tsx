@@ -54,6 +54,16 @@ test('a column of figures that nothing explains holds the import until the owner
   expect(await screen.findByText('Import 1 bill')).toBeOnTheScreen();
 });
 
+test.each([
+  ['1 question for you', '15/03/2026,Tara,300,paid'],
+  ['1 row will be skipped', '31/02/2026,Tara,300,'],
+])('"%s" is said in the list and beside the button', async (message, line) => {
+  await chooseFile(['Date,Party,Bill amount,Remarks', '14/03/2026,Ravi,6000,', line]);
+  await pressControl('Continue');
+  await pressControl('Continue');
+  expect(await screen.findAllByText(message)).toHaveLength(2);
+});
+
 test('Continue asks about a sheet that can hold bills or payments', async () => {
   const rows = [
     ['Date', 'Party', 'Amount'],

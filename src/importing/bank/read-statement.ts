@@ -8,7 +8,7 @@ import type { SheetRow } from '../sheet';
 import type { Layout } from '../table/layout';
 import type { RowError } from '../table/row-error';
 import { createUniqueKeyTest, type LineText } from './line-text';
-import { checkRunningBalance } from './running-balance';
+import { type BalanceCheck, checkRunningBalance } from './running-balance';
 import { readStatementRows, type StatementRow } from './statement-rows';
 
 export interface StatementLine extends BankLine, LineText {
@@ -69,6 +69,14 @@ function lacksSides({ mapping }: Source, rows: readonly StatementRow[]): boolean
   return !hasSideColumn && rows.every(({ amounts: [amount = 0] }) => amount > 0);
 }
 
+/** Among amounts that lack sides, one proven withdrawal means that a row with no proof of its own may be one too. */
+function findUnknownSideRows(rows: readonly StatementRow[], check: BalanceCheck): Set<number> {
+  const { agreeingRowNumbers, opposedRowNumbers } = check;
+  const hasProof = ({ rowNumber, text }: StatementRow): boolean =>
+    agreeingRowNumbers.has(rowNumber) || opposedRowNumbers.has(rowNumber) || CREDIT_WORDS.test(text.narration);
+  return new Set(rows.filter((row) => opposedRowNumbers.size > 0 && !hasProof(row)).map((row) => row.rowNumber));
+}
+
 /** Reads every line of a statement. The running balance, where there is one, confirms or overturns their sides. */
 export async function readStatement(
   layout: Layout<'bank'>,
@@ -81,13 +89,20 @@ export async function readStatement(
   const hasSides = !lacksSides(source, rows);
   const isInConflict = hasSides && check.isSwapped;
   const isSwapped = isInConflict && !isUnsignedOverdraft(source, rows);
-  const lines = buildLines(rows, ({ rowNumber }) => (hasSides ? isSwapped : check.opposedRowNumbers.has(rowNumber)));
+  const unknownSideRows = findUnknownSideRows(hasSides ? [] : rows, check);
+  const sideErrors = source.dataRows
+    .filter((row) => unknownSideRows.has(row.rowNumber))
+    .map((row): RowError => ({ row, rows: [row], field: 'amount', cause: 'unknownSide' }));
+  const readableRows = rows.filter((row) => !unknownSideRows.has(row.rowNumber));
+  const lines = buildLines(readableRows, ({ rowNumber }) =>
+    hasSides ? isSwapped : check.opposedRowNumbers.has(rowNumber),
+  );
   const sidesDecidedBy = isSwapped ? 'balance' : 'headers';
   return {
     source,
     lines,
     amount: sumCredits(lines),
-    errors,
+    errors: [...errors, ...sideErrors],
     sidesDecidedBy: isInConflict ? sidesDecidedBy : null,
     unbalancedRows: source.dataRows.filter((row) => check.mismatchedRowNumbers.has(row.rowNumber)),
   };

@@ -11,8 +11,7 @@ export interface Movement {
 
 /** The rows from one stated balance up to the next. */
 interface Step {
-  lastRowNumber: number;
-  rowCount: number;
+  rowNumbers: number[];
   change: Money;
   balanceChange: Money;
 }
@@ -21,7 +20,8 @@ export interface BalanceCheck {
   isNewestFirst: boolean;
   /** Whether the balance mostly falls by what the headers call money in, and rises by money out. */
   isSwapped: boolean;
-  /** The rows by whose amount the balance moves against the headers. */
+  /** The rows by whose amount the balance moves as the headers say, and those by whose amount it moves the other way. */
+  agreeingRowNumbers: Set<number>;
   opposedRowNumbers: Set<number>;
   /** The rows whose balance follows from neither reading. */
   mismatchedRowNumbers: Set<number>;
@@ -30,39 +30,35 @@ export interface BalanceCheck {
 /** `movements` are oldest first. */
 function listSteps(movements: readonly Movement[]): Step[] {
   const steps: Step[] = [];
-  let open: { balance: Money; change: Money; rowCount: number } | null = null;
+  let open: { balance: Money; change: Money; rowNumbers: number[] } | null = null;
   for (const { rowNumber, change, balance } of movements) {
     if (change === null) open = null;
     else if (open) {
       open.change += change;
-      open.rowCount++;
+      open.rowNumbers.push(rowNumber);
     }
     if (balance === null) continue;
     if (open && open.change !== 0) {
-      steps.push({
-        lastRowNumber: rowNumber,
-        rowCount: open.rowCount,
-        change: open.change,
-        balanceChange: balance - open.balance,
-      });
+      steps.push({ rowNumbers: open.rowNumbers, change: open.change, balanceChange: balance - open.balance });
     }
-    open = { balance, change: 0, rowCount: 0 };
+    open = { balance, change: 0, rowNumbers: [] };
   }
   return steps;
 }
 
 function checkOrder(movements: readonly Movement[], isNewestFirst: boolean): BalanceCheck & { score: number } {
   const steps = listSteps(isNewestFirst ? [...movements].reverse() : movements);
-  const agreeingCount = steps.filter(({ change, balanceChange }) => change === balanceChange).length;
+  const agreeing = steps.filter(({ change, balanceChange }) => change === balanceChange);
   const opposed = steps.filter(({ change, balanceChange }) => change === -balanceChange);
   const mismatched = steps.filter(({ change, balanceChange }) => Math.abs(change) !== Math.abs(balanceChange));
   return {
     isNewestFirst,
     isSwapped: opposed.length * 2 > steps.length,
-    opposedRowNumbers: new Set(opposed.filter((step) => step.rowCount === 1).map((step) => step.lastRowNumber)),
-    mismatchedRowNumbers: new Set(mismatched.map((step) => step.lastRowNumber)),
+    agreeingRowNumbers: new Set(agreeing.flatMap((step) => step.rowNumbers)),
+    opposedRowNumbers: new Set(opposed.flatMap((step) => step.rowNumbers)),
+    mismatchedRowNumbers: new Set(mismatched.flatMap((step) => step.rowNumbers.slice(-1))),
     // Of two orders that explain as many steps, the one that agrees with the headers wins.
-    score: (steps.length - mismatched.length) * (movements.length + 1) + agreeingCount,
+    score: (steps.length - mismatched.length) * (movements.length + 1) + agreeing.length,
   };
 }
 

@@ -2,6 +2,7 @@ import type { CollectionPlace, PaymentMethod } from '../../domain/entry';
 import type { Unit } from '../../domain/quantity';
 import type { Cell } from '../sheet';
 import type { Concept } from './lexicon';
+import { foldText } from './text';
 import { hasConcept, hasOnlyConcepts, parsePhrase, type Phrase, splitWords } from './words';
 
 /** Returns null unless `phrase` has the concepts of exactly one value. */
@@ -87,6 +88,28 @@ export function parseStatus(cell: Cell): Status | null {
   if (hasConcept(phrase, 'no')) return hasConcept(phrase, 'pending', 'due', 'balance') ? null : 'open';
   if (hasConcept(phrase, ...OPEN_CONCEPTS)) return hasConcept(phrase, 'paid', 'cash', 'transfer') ? null : 'open';
   return hasConcept(phrase, ...SETTLED_CONCEPTS) ? 'settled' : null;
+}
+
+const FLAG_STATUSES = new Map<string, Status>([
+  ['1', 'settled'],
+  ['0', 'open'],
+]);
+const NUMERIC_DATE = /\b\d{1,2}[/-]\d{1,2}([/-]\d{2,4})?\b/g;
+
+function hasFigure(cell: Cell): boolean {
+  return /\d/.test(foldText(cell).replace(NUMERIC_DATE, ''));
+}
+
+/** Reads a cell of a bill's status column. With a figure, as in "Paid 2000", the words may cover only part of the bill. */
+export function parseBillStatus(cell: Cell): Status | null {
+  return FLAG_STATUSES.get(String(cell)) ?? (hasFigure(cell) ? 'partial' : parseStatus(cell));
+}
+
+/** Whether a remark on a bill can mean that some of it is paid, as "by GPay", "Settled" and "bal 2000" do. */
+export function mentionsPayment(note: string): boolean {
+  const phrase = parsePhrase(note);
+  if (hasConcept(phrase, 'paid', 'cash', 'transfer', 'advance') || parseStatus(note) === 'settled') return true;
+  return hasConcept(phrase, 'balance', 'pending') && hasFigure(note);
 }
 
 const PAYMENT_CONCEPTS: Concept[] = ['paid', 'payment', 'receipt', ...METHOD_CONCEPTS];

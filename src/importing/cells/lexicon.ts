@@ -5,7 +5,8 @@
  */
 export const LEXICON = {
   customer: `customer party parties buyer client debtor debtors payer cust retailer soldto billedto receivedfrom
-    grahak vyapari asami consignee drawer purchaser dealer paikar kharidar ग्राहक पार्टी खरीदार व्यापारी आसामी कस्टमर
+    recdfrom rcvdfrom collectedfrom grahak vyapari asami consignee drawer purchaser dealer paikar kharidar
+    ग्राहक पार्टी खरीदार व्यापारी आसामी कस्टमर
     गिऱ्हाईक খদ্দের গ্রাহক ক্রেতা পার্টি কাস্টমার খরিদ্দার পাইকার ગ્રાહક પાર્ટી વેપારી ઘરાક ଗ୍ରାହକ ଗରାଖ ପାର୍ଟି ବେପାରୀ
     வாடிக்கையாளர் பார்ட்டி வியாபாரி கஸ்டமர் கடைக்காரர் కస్టమర్ ఖాతాదారు పార్టీ కొనుగోలుదారు ಗ್ರಾಹಕ ಗಿರಾಕಿ ಪಾರ್ಟಿ
     ಖರೀದಿದಾರ കസ്റ്റമർ പാർട്ടി ഉപഭോക്താവ് ഇടപാടുകാരൻ കടക്കാരൻ`,
@@ -152,7 +153,8 @@ export const LEXICON = {
   partial: 'partial partially partly part half आंशिक',
   returned: 'return returned ret rtn वापसी वापस परत ফেরত પરત ଫେରସ୍ତ ரிட்டர்ன் వాపసు ವಾಪಸ್ റിട്ടേൺ മടക്കം',
   cancelled: `bounce bounced dishonour dishonoured dishonored cancel cancelled canceled void voided insufficient
-    stopped बाउंस बाउन्स रद्द বাউন্স বাতিল બાઉન્સ રદ ବାଉନ୍ସ ବାତିଲ பவுன்ஸ் ரத்து బౌన్స్ రద్దు ಬೌನ್ಸ್ ರದ್ದು മടങ്ങി
+    stopped stoppayment nofunds
+    बाउंस बाउन्स रद्द বাউন্স বাতিল બાઉન્સ રદ ବାଉନ୍ସ ବାତିଲ பவுன்ஸ் ரத்து బౌన్స్ రద్దు ಬೌನ್ಸ್ ರದ್ದು മടങ്ങി
     റദ്ദാക്കി`,
   failed: 'failed deleted draft rejected',
   /** Entries that the importer does not make. */

@@ -165,11 +165,14 @@ export function parsePhrase(cell: Cell): Phrase {
   return buildPhrase(splitWords(cell), () => null);
 }
 
+/** As in "Rs '000". It becomes an unknown word, so that the column is not read at face value unasked. */
+const THOUSANDS_SIGN = /[^\w,.]000s?\b/;
 const HEADER_MEANINGS: Partial<Record<Concept, Concept>> = { no: 'number', rupee: 'amount' };
 
 /** Reads a header, whose words can also be inflected, misspelled, abbreviated or run together. */
 export function parseHeader(header: Cell): Phrase {
-  const { concepts, unknownWords } = buildPhrase(splitWords(String(header).replace('#', ' no ')), guessConcepts);
+  const text = String(header).replace('#', ' no ').replace(THOUSANDS_SIGN, ' thousands ');
+  const { concepts, unknownWords } = buildPhrase(splitWords(text), guessConcepts);
   return { concepts: [...new Set(concepts.map((concept) => HEADER_MEANINGS[concept] ?? concept))], unknownWords };
 }
 

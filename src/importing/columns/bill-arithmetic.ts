@@ -136,7 +136,8 @@ function identifyTerm(
   if (named === 'oldBalance' && !hasConcept(column.header, 'old') && column.index > target.index) return null;
   if (typeof named === 'string') return named;
   const adjustment = sign > 0 ? 'charge' : 'discount';
-  if (!isUnnamed(column)) return adjustment;
+  // Only a named result overturns a header's sign: total + discount = amount holds in every sheet with a discount.
+  if (!isUnnamed(column)) return isUnnamed(target) ? null : adjustment;
   if (sign < 0 && isNamedExactly(target, 'pending', 'balance')) {
     const otherDeductions = equation.terms.filter((term) => term.sign < 0 && term.column !== column);
     if (otherDeductions.every((term) => mayBe(term.column, 'discount'))) return 'paid';

@@ -6,7 +6,7 @@ import { parseInEitherOrder } from '../cells/dates';
 import { findUnit } from '../cells/keywords';
 import { cleanText } from '../cells/text';
 import { hasConcept, hasOnlyConcepts } from '../cells/words';
-import { type Field, METHOD_AMOUNT_FIELDS, PAID_FIELDS, QUANTITY_FIELDS, type SheetType } from '../headers/headers';
+import { type Field, PAID_FIELDS, QUANTITY_FIELDS, type SheetType } from '../headers/headers';
 import { getNameKey } from '../records/party';
 import { isFilled } from '../sheet';
 import { getCell, getInheritedCell, hasColumn } from '../table/layout';
@@ -20,15 +20,15 @@ import {
   type FigureColumn,
   filterColumns,
   hasFigures,
+  isExclusive,
   mayBe,
 } from './figures';
 import { calculateLines, confirmProduct, confirmWeights, type Hypothesis, listLineHypotheses } from './line-arithmetic';
 import { findColumn, isNamedExactly, type MatchedColumn } from './match-columns';
+import { isHeaderInsufficient } from './unconfirmed-columns';
 
 /** Bounds the search in a sheet with many columns. */
 const MAX_HYPOTHESIS_COUNT = 16;
-/** In major units. */
-const MAX_ROUND_OFF = 5;
 
 function getRowStructure(table: Table): RowStructure {
   const getVoucherType = createVoucherTypeReader(table);
@@ -49,10 +49,6 @@ function getRowStructure(table: Table): RowStructure {
     structure.isPayment.push(getVoucherType(row) === 'receipt');
   }
   return structure;
-}
-
-function isExclusive(first: FigureColumn, second: FigureColumn): boolean {
-  return first.values.every((value, rowIndex) => value === 0 || second.values[rowIndex] === 0);
 }
 
 function findFreeColumn(columns: FigureColumn[], ...fields: Field[]): FigureColumn | undefined {
@@ -90,7 +86,8 @@ function assignRequiredFigure(columns: FigureColumn[], sheetType: SheetType): vo
         : findColumn(columns, 'pending');
     const billed =
       findFreeColumn(columns, 'amount', 'total') ?? (unpaid && findColumn(columns, 'oldBalance', 'pending'));
-    if (billed) assignField(columns, billed, 'amount');
+    // Only an equation can show that "Auction rate" is the whole amount.
+    if (billed && !hasConcept(billed.header, 'rate', 'per')) assignField(columns, billed, 'amount');
   }
 }
 
@@ -126,68 +123,6 @@ function assignDeductions(columns: FigureColumn[]): void {
   )) {
     if (gross && column.index === gross.index + 1) column.field = 'tare';
     else if (amount && (column.index > amount.index || !calculateLines(columns))) column.field = 'discount';
-  }
-}
-
-/** Whether a column's header, with no equation behind it, leaves open how it bears on what is owed. */
-function isHeaderInsufficient(columns: FigureColumn[], column: FigureColumn): boolean {
-  const hasConfirmed = (...fields: Field[]): boolean =>
-    filterColumns(columns, ...fields).some(({ isConfirmed }) => isConfirmed);
-  const amount = findColumn(columns, 'amount', 'total');
-  const lines = calculateLines(columns);
-  switch (column.field) {
-    case 'rate':
-      return !lines && (!amount || amount.index < column.index);
-
-    case 'tare':
-      return (
-        !amount && !findColumn(columns, 'grossQuantity') && !columns.some(({ header }) => hasConcept(header, 'net'))
-      );
-    case 'otherQuantity':
-      return filterColumns(columns, 'charge').some(
-        ({ index }) => amount && amount.index < Math.min(index, column.index),
-      );
-    case 'charge':
-    case 'discount':
-      return (
-        hasConfirmed('total', 'pending', 'balance') ||
-        (lines !== null &&
-          amount?.isConfirmed === true &&
-          hasConcept(amount.header, 'total') &&
-          amount.index > column.index)
-      );
-    case 'total': {
-      const isBeforeAdjustment = filterColumns(columns, 'charge', 'discount').some(
-        (other) => hasFigures(other) && other.index > column.index,
-      );
-      return column === amount && !lines && isBeforeAdjustment && !hasConcept(column.header, 'net');
-    }
-    case 'paid':
-      return (
-        hasConfirmed('pending', 'balance') ||
-        filterColumns(columns, ...METHOD_AMOUNT_FIELDS).some((part) => !isExclusive(part, column))
-      );
-    case 'cashAmount':
-    case 'transferAmount':
-    case 'chequeAmount':
-      // Beside "Credit", "Cash" can be a sale that was paid at once.
-      return (
-        hasConfirmed('pending', 'balance') ||
-        (amount !== undefined && hasConcept(amount.header, 'credit', 'udhar') && !hasConcept(column.header, 'paid'))
-      );
-    case 'pending': {
-      const parts = [
-        amount?.values ?? lines?.amounts ?? [],
-        ...filterColumns(columns, 'charge').map(({ values }) => values),
-      ];
-      const billed = column.values.map((_, index) => sumBy(parts, (values) => values[index] ?? 0) + MAX_ROUND_OFF);
-      return (
-        findColumn(columns, ...PAID_FIELDS, 'oldBalance') !== undefined ||
-        column.values.some((value, index) => value < 0 || value > (billed[index] ?? 0))
-      );
-    }
-    default:
-      return column.field === 'balance';
   }
 }
 

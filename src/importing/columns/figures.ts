@@ -5,7 +5,7 @@ import { cleanText } from '../cells/text';
 import { hasConcept } from '../cells/words';
 import { allowsManyColumns, type Field, NUMBER_FIELDS } from '../headers/headers';
 import { isFilled } from '../sheet';
-import { findMajority } from '../table/column-formats';
+import { findMajority, guessDecimalMark } from '../table/column-formats';
 import { getSideField } from '../table/columns';
 import { getCell } from '../table/layout';
 import type { Table } from '../table/table';
@@ -40,6 +40,11 @@ export function isUnnamed({ matches }: FigureColumn): boolean {
 
 export function hasFigures({ values }: FigureColumn): boolean {
   return values.some((value) => value !== 0);
+}
+
+/** Whether no row has a figure in both columns. */
+export function isExclusive(first: FigureColumn, second: FigureColumn): boolean {
+  return first.values.every((value, rowIndex) => value === 0 || second.values[rowIndex] === 0);
 }
 
 /** Whether `column` can have `field` without undoing a choice of the owner's. */
@@ -82,7 +87,7 @@ export function readFigureColumns(table: Table, columns: MatchedColumn[]): Figur
   );
   const listVotes = ({ cells }: MatchedColumn): DecimalMark[] =>
     cells.map(detectDecimalMark).filter((mark) => mark === '.' || mark === ',');
-  const sheetMark = findMajority(numeric.flatMap(listVotes)) ?? '.';
+  const sheetMark = findMajority(numeric.flatMap(listVotes)) ?? guessDecimalMark(table);
   return numeric.map((column) => {
     const stated = readColumn(table, column, findMajority(listVotes(column)) ?? sheetMark);
     const isPercent = isMostly(column.cells, (cell) => isPercentage(table.headers[column.index] ?? '', cell));

@@ -124,7 +124,7 @@ function findContinuation(readings: readonly Reading[], pastImports: PastImport[
   };
 }
 
-/** Settles the file's doubts and finds its repeated records. Rows that some answer has already brought in raise no question. */
+/** Settles the file's doubts and finds its repeated records. Rows to which no answer would add a record raise no question. */
 export async function compareWithHistory(
   context: ReadContext,
   readings: readonly Reading[],
@@ -173,7 +173,9 @@ export async function compareWithHistory(
           : `${source.sheet.name} ${subject}`,
       );
     }
-    return known ?? resolveRows(doubtful, askAbout) ?? [];
+    // The words that add a payment to a known bill can be newer than the last import.
+    if (known && variants.every((records) => records.length <= known.length)) return known;
+    return resolveRows(doubtful, askAbout) ?? known ?? [];
   }
 
   for (const { records } of readings) claimRecords(records);

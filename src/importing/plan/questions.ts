@@ -122,6 +122,11 @@ export function isSkipping({ answer }: Question): boolean {
   return answer === null || answer === 'skip';
 }
 
+/** Whether the answer can change an entry that an earlier version of the file brought in. */
+export function isCorrectionQuestion({ detail }: Question): boolean {
+  return detail.code === 'changed' || detail.code === 'renamed' || detail.code === 'removed';
+}
+
 /** Returns the other open questions of the same kind, to which the owner may want to give the same answer. */
 export function listSimilarQuestions(question: Question, questions: readonly Question[]): Question[] {
   const getKind = ({ detail, choices }: Question): string => [detail.code, ...choices].join();

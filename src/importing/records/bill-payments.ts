@@ -4,9 +4,8 @@ import type { Money } from '../../domain/money';
 import type { CounterMethod } from '../../domain/sale-terms';
 import { sumBy } from '../../lib/collections';
 import { memoize } from '../../lib/memoize';
-import { parseMethod, parseStatus } from '../cells/keywords';
+import { mentionsPayment, parseBillStatus, parseMethod } from '../cells/keywords';
 import { cleanText } from '../cells/text';
-import { hasConcept, parsePhrase } from '../cells/words';
 import { PAID_FIELDS } from '../headers/headers';
 import { isFilled, type SheetRow } from '../sheet';
 import { createMoneyReader, createNoteReader, createTextReader } from '../table/columns';
@@ -38,34 +37,31 @@ export function getCashMethod(source: Source, sale: SaleRecord, parts: PaidPart[
   return method === null || method === 'cash' ? 'cash' : 'transfer';
 }
 
-/** Returns a function that tells whether words mark a bill as paid in full, in a sheet with no figure for that. */
+/** Returns a function that tells whether words mark a bill as paid in full, where its rows have no figure for that. */
 function createPaidWordsTest(source: Source): (row: SheetRow, resolveDoubt: ResolveDoubt) => boolean {
   const readStatusText = createTextReader(source, 'status');
   const readMethodText = createTextReader(source, 'method');
   const readNote = createNoteReader(source);
-  const getStatus = memoize(parseStatus);
-  const mentionsPayment = memoize((note: string) =>
-    hasConcept(parsePhrase(note), 'paid', 'cash', 'transfer', 'advance'),
-  );
+  const getStatus = memoize(parseBillStatus);
+  const findPaymentNote = memoize((note: string | null) => (note !== null && mentionsPayment(note) ? note : null));
   const hasPaidColumn = hasColumn(source, ...PAID_FIELDS);
   const statuses = listColumns(source, 'status').flatMap((index) => listDistinctCells(source, index).map(getStatus));
   const marksOnlyUnpaid = statuses.length > 0 && statuses.every((status) => status === 'open');
 
   return (row, resolveDoubt) => {
-    const isPaid = (text: string): boolean =>
-      resolveDoubt({ code: 'entryKind', text, kinds: ['bill', 'paidBill'] }) === 'paidBill';
+    const isPaid = (text: string | null): boolean =>
+      text !== null && resolveDoubt({ code: 'entryKind', text, kinds: ['bill', 'paidBill'] }) === 'paidBill';
     const statusText = readStatusText(row);
     if (statusText !== null) {
       const status = getStatus(statusText);
       if (hasPaidColumn) return status === 'settled' && parseMethod(statusText) === null && isPaid(statusText);
       return status === 'settled' || ((status === null || status === 'partial') && isPaid(statusText));
     }
-    if (hasPaidColumn) return false;
+    // A running balance already shows whether the blank is right.
+    if (hasPaidColumn) return !hasColumn(source, 'balance') && isPaid(findPaymentNote(readNote(row)));
     if (PAID_DATE_FIELDS.some((field) => cleanText(getCell(source, row, field)) !== '')) return true;
     if (marksOnlyUnpaid) return resolveDoubt({ code: 'blankCell', field: 'status' }) === 'paidBill';
-    const note = readNote(row);
-    const hint = readMethodText(row) ?? (note !== null && mentionsPayment(note) ? note : null);
-    return hint !== null && isPaid(hint);
+    return isPaid(readMethodText(row) ?? findPaymentNote(readNote(row)));
   };
 }
 

@@ -92,6 +92,11 @@ function createEntryParser(
   // A sheet of balances lists customers who neither bought nor paid that day.
   const allowsIdleRows = hasColumn(source, 'oldBalance', 'balance') || (hasBills && source.sheetType === 'payments');
 
+  function createMissingAmountError(): CellError {
+    const fields = ['amount', 'total', 'quantity', 'paid', 'cashAmount'] as const;
+    return new CellError('empty', fields.find((field) => hasColumn(source, field)) ?? 'paid');
+  }
+
   function readAmountAsPaid(row: SheetRow): PaidPart {
     return { row, amount: Math.abs(amountReaders.map((read) => read(row)).find(Boolean) ?? 0), method: null };
   }
@@ -103,12 +108,7 @@ function createEntryParser(
 
     const discount = sumBy(discountReaders, (read) => Math.abs(read(row) ?? 0));
     if (parts.length === 0 && discount > 0) throw new CellError('discountWithoutBill', 'discount');
-    if (parts.length === 0 && !allowsIdleRows) {
-      throw new CellError(
-        'empty',
-        (['amount', 'total', 'paid', 'cashAmount'] as const).find((field) => hasColumn(source, field)) ?? 'paid',
-      );
-    }
+    if (parts.length === 0 && !allowsIdleRows) throw createMissingAmountError();
     if (discount > 0) resolveDoubt({ code: 'paymentDiscount', amount: discount });
     const note = hasBills ? readNote(row) : null;
     if (note !== null && hasConcept(parsePhrase(note), 'discount', 'less', 'otherEntry', 'species')) {
@@ -126,6 +126,7 @@ function createEntryParser(
       throw new CellError('otherVoucherType', 'voucherType');
     }
     const lineRows = hasPaidColumn || allowsIdleRows ? rows.filter(isBillRow) : rows;
+    if (voucherType !== 'receipt' && lineRows.length === 0) throw createMissingAmountError();
     const kind = hasBills && lineRows.length > 0 ? readEntryKind(row, resolveDoubt) : 'payment';
     const date = (kind === 'payment' ? readPaymentDate(row) : null) ?? readDate(row);
     const heading = { rows, date, party: readParty(row) };

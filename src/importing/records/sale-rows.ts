@@ -15,7 +15,7 @@ import { sumBy } from '../../lib/collections';
 import { memoize } from '../../lib/memoize';
 import { findUnit, parseLineLabel, parseUnit } from '../cells/keywords';
 import { isPercentage, type ParsedNumber } from '../cells/numbers';
-import { cleanText } from '../cells/text';
+import { cleanText, foldText } from '../cells/text';
 import { hasConcept, parseHeader, parsePhrase } from '../cells/words';
 import type { Field } from '../headers/headers';
 import { isFilled, type SheetRow } from '../sheet';
@@ -125,6 +125,18 @@ function createNetQuantityReader(source: Source): (row: SheetRow, resolveDoubt: 
   };
 }
 
+/** As in "Rate per 20 kg", "Rate/100" and "Rate (10 kg)", but not "Rate 2". */
+const SEVERAL_UNITS = /(?:per|[/(]) ?(?:[2-9]|[1-9]\d)|\d{2} ?(?:kg|pc|no)/;
+
+/** Returns a function that tells whether a row's rate is for another unit than its quantity, or for several units. */
+function createOtherMeasureTest(source: Source): (quantity: Quantity, cellUnit: Unit | null) => boolean {
+  const header = parseHeader(getHeader(source, 'rate'));
+  // In "Rate per 20 kg box" the weight only describes the crate.
+  const headerUnit = hasConcept(header, 'crate') && /\d/.test(getHeader(source, 'rate')) ? 'crate' : findUnit(header);
+  const isForSeveral = headerUnit !== 'crate' && SEVERAL_UNITS.test(foldText(getHeader(source, 'rate')));
+  return ({ unit }, cellUnit) => isForSeveral || (unit !== null && unit !== (cellUnit ?? headerUnit ?? unit));
+}
+
 /** Returns the rate that gives exactly `amount`, or 0 if there is none. */
 function deriveRate(quantityThousandths: number, amount: Money): Money {
   const rate = Math.round((amount * 1000) / requireQuantity(quantityThousandths, 'quantity'));
@@ -166,6 +178,7 @@ export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoub
   const otherQuantityReaders = listQuantityReaders(source, 'otherQuantity');
   const readUnit = createKeywordReader(source, 'unit', parseUnit);
   const readRate = createNumberReader(source, 'rate');
+  const isOtherMeasure = createOtherMeasureTest(source);
   const readAmount = createMoneyReader(source, 'amount', 'debit');
   const readTotal = createMoneyReader(source, 'total', 'debit');
   const readRoundOff = createMoneyReader(source, 'roundOff', 'credit');
@@ -190,13 +203,28 @@ export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoub
     });
   }
 
+  function givesAmount({ thousandths }: Quantity, rate: Money, amount: Money | null): boolean {
+    return amount !== null && isRoundingOf(amount, calculateLineAmount(thousandths, rate), source.currency);
+  }
+
+  /** Returns the rate for one unit of `quantity`, or 0 if only `amount` can price the row. */
+  function getUnitRate(
+    quantity: Quantity,
+    statedRate: ParsedNumber | null,
+    rateUnit: Unit | null,
+    amount: Money | null,
+  ): Money {
+    const rate = requireNonNegativeAmount(statedRate?.scaled ?? 0, 'rate');
+    if (rate === 0 || !isOtherMeasure(quantity, rateUnit) || givesAmount(quantity, rate, amount)) return rate;
+    if (amount === null) throw new CellError('otherMeasure', 'rate');
+    return 0;
+  }
+
   /** A sheet can price some rows by weight and others by the crate. */
   function chooseQuantity(row: SheetRow, net: Quantity | null, rate: Money, amount: Money | null): Quantity | null {
     if (otherQuantityReaders.length === 0) return net;
     const quantities = [net, ...otherQuantityReaders.map((read) => read(row))].filter((quantity) => quantity !== null);
-    const givesAmount = ({ thousandths }: Quantity): boolean =>
-      amount !== null && isRoundingOf(amount, calculateLineAmount(thousandths, rate), source.currency);
-    return quantities.find(givesAmount) ?? quantities[0] ?? null;
+    return quantities.find((quantity) => givesAmount(quantity, rate, amount)) ?? quantities[0] ?? null;
   }
 
   /** Returns what is left of a total without the row's charges, discount and round-off. */
@@ -222,7 +250,7 @@ export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoub
       throw new RuleError({ code: 'tooManyDecimals', maxDecimals: source.currency.decimals }, 'rate');
     }
 
-    let rate = quantity ? requireNonNegativeAmount(statedRate?.scaled ?? 0, 'rate') : 0;
+    let rate = quantity ? getUnitRate(quantity, statedRate, rateUnit, amount ?? total) : 0;
     const isCalculated = rate > 0;
     const roundOff = readRoundOff(row) ?? 0;
     const lineAmount = amount ?? (total === null ? 0 : removeAdjustments(row, total, roundOff));
@@ -230,7 +258,7 @@ export function createSaleRowParser(source: Source): (row: SheetRow, resolveDoub
 
     let line: SaleLine | null = null;
     if (quantity && rate > 0) {
-      const unit = readUnit(row) ?? rateUnit ?? quantity.unit ?? applyDefault(source, 'unit');
+      const unit = readUnit(row) ?? (isCalculated ? rateUnit : null) ?? quantity.unit ?? applyDefault(source, 'unit');
       line = parseSaleLine({
         item,
         unit,

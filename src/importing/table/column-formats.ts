@@ -49,6 +49,17 @@ export function getFieldDecimals(field: Field, currency: Currency): number {
   return QUANTITY_FIELDS.includes(field) ? QUANTITY_DECIMALS : currency.decimals;
 }
 
+/**
+ * Returns the mark of a sheet in which no value proves one. Spreadsheets separate with semicolons where the decimal mark
+ * is a comma, so money written as "9.000" is then in thousands.
+ */
+export function guessDecimalMark(table: Table): DecimalMark {
+  if (table.sheet.delimiter !== ';') return '.';
+  const moneyFields = NUMBER_FIELDS.filter((field) => !QUANTITY_FIELDS.includes(field));
+  const cells = listColumns(table, ...moneyFields).flatMap((columnIndex) => listDistinctCells(table, columnIndex));
+  return cells.some((cell) => /\d\.\d{3}/.test(String(cell))) ? ',' : '.';
+}
+
 /** Unless a column's own values prove its format, it comes from `overrides`, the other columns or the default. */
 export function decideColumnFormats(
   table: Table,
@@ -70,7 +81,9 @@ export function decideColumnFormats(
   }
 
   const numberColumns = collectEvidence<DecimalMark>(table, NUMBER_FIELDS, detectDecimalMark);
-  const sheetMark = findMajority(numberColumns.flatMap(({ votes }) => votes)) ?? '.';
+  const sheetMark =
+    findMajority(numberColumns.flatMap(({ votes }) => votes)) ??
+    (currency.decimals < 3 ? guessDecimalMark(table) : '.');
   for (const { field, votes, ambiguousCell: example } of numberColumns) {
     const isProven = new Set(votes).size === 1;
     const mark = (isProven ? undefined : overrides.decimalMarks[field]) ?? findMajority(votes) ?? sheetMark;

@@ -14,7 +14,7 @@ const AFFIRMATIVE = /^(y|yes|true|1|x|✓|✔)$/i;
 const SPLIT_NUMBER = /\d,\d{3}\b/;
 
 function isMark(text: string): boolean {
-  if (!MARK_TEXT.test(text)) return false;
+  if (!MARK_TEXT.test(text.replaceAll(' ', ''))) return false;
   const phrase = parsePhrase(text);
   return hasConcept(phrase, 'cancelled', 'returned') || hasOnlyConcepts(phrase, 'failed');
 }

@@ -14,6 +14,8 @@ export type CellProblem =
   | 'unknownKeyword'
   | 'otherVoucherType'
   | 'partsMismatch'
+  | 'otherMeasure'
+  | 'unknownSide'
   | 'extraCells'
   | 'cashParty'
   | 'discountWithoutBill';

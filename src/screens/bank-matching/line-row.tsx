@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   rowBeforeCheckbox: { paddingRight: 0 },
   // The amount moves under the title when both do not fit.
   title: { flexGrow: 1000, flexShrink: 1, flexBasis: '50%' },
-  checkbox: { width: 56, alignItems: 'center' },
+  checkbox: { width: 56, alignItems: 'center', justifyContent: 'flex-start', paddingTop: SPACING.md },
 });

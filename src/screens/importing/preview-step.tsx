@@ -4,13 +4,14 @@ import type { WriteOptions } from '../../books/imports/write-import';
 import { commitImport, type CommittedPlan } from '../../importing/commit-import';
 import { describeFileProblem, FileError } from '../../importing/file/file-error';
 import { hasChanges, type ImportPlan, planImport } from '../../importing/plan/plan-import';
-import type { Answers } from '../../importing/plan/questions';
+import { type Answers, countOpenQuestions } from '../../importing/plan/questions';
 import { readRecords } from '../../importing/records/read-records';
 import type { Layout } from '../../importing/table/layout';
 import { countPlannedRecords } from '../../importing/wording/notices';
+import { sumBy } from '../../lib/collections';
 import type { ProgressListener } from '../../lib/progress';
 import type { Translator } from '../../text/translator';
-import { Banner } from '../../ui/banner';
+import { Banner, InlineWarning } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
@@ -40,6 +41,15 @@ function getImportLabel(t: Translator, plan: ImportPlan): string {
   return others.length > 0 || kind === 'opening'
     ? t('importPreview.importAll')
     : t(`importPreview.importButtons.${kind}`, { count });
+}
+
+/** Stays beside the button, since the questions and errors themselves can be scrolled out of view. */
+function SkipWarning({ plan }: { plan: ImportPlan }): ReactNode {
+  const t = useTranslator();
+  const questionCount = countOpenQuestions(plan.questions);
+  const errorRowCount = sumBy(plan.errors, ({ rows }) => rows.length);
+  if (questionCount > 0) return <InlineWarning message={t('importPreview.questionCount', { count: questionCount })} />;
+  return errorRowCount > 0 && <InlineWarning message={t('importPreview.errors', { count: errorRowCount })} />;
 }
 
 export function PreviewStep({ subtitle, fileName, layouts, onBack, onCommit }: PreviewStepProps): ReactNode {
@@ -91,6 +101,7 @@ export function PreviewStep({ subtitle, fileName, layouts, onBack, onCommit }: P
       {refusal && <Banner tone="danger" message={describeFileProblem(t, refusal.problem)} />}
       {checkFraction !== null && <LabelledProgress label={t('importPreview.checking')} fraction={checkFraction} />}
       {action.isRunning && <LabelledProgress label={t('importPreview.importing')} fraction={commitFraction} />}
+      {plan && <SkipWarning plan={plan} />}
       {plan && (
         <Button
           label={getImportLabel(t, plan)}

@@ -1,7 +1,13 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { type ReactNode, useState } from 'react';
 import type { ImportPlan } from '../../importing/plan/plan-import';
-import { type Answer, type Answers, listSimilarQuestions, type Question } from '../../importing/plan/questions';
+import {
+  type Answer,
+  type Answers,
+  isCorrectionQuestion,
+  listSimilarQuestions,
+  type Question,
+} from '../../importing/plan/questions';
 import { describeAnswer, describeQuestion } from '../../importing/wording/questions';
 import type { BadgeProps } from '../../ui/badge';
 import { ChipGroup } from '../../ui/chips';
@@ -28,7 +34,7 @@ export function QuestionRow({
   const badge: BadgeProps =
     question.answer === null
       ? {
-          label: t(question.groups.length > 0 ? 'importPreview.unanswered' : 'importPreview.unchanged'),
+          label: t(isCorrectionQuestion(question) ? 'importPreview.unchanged' : 'importPreview.unanswered'),
           tone: 'warning',
         }
       : { label: describeAnswer(t, question, question.answer, currency), tone: 'primary' };

@@ -15,6 +15,8 @@ export const IMPORT_PROBLEMS_MESSAGES = {
     lostDigits: '“{cell}” has lost its last digits. Set the column to Text and type it again.',
     otherVoucherType: '“{cell}” is another kind of entry.',
     partsMismatch: 'The other amounts in the row do not add up to “{cell}”.',
+    otherMeasure: '“{cell}” is not the rate for one unit of the quantity. Add a column with the amount.',
+    unknownSide: 'Nothing shows whether “{cell}” came in or went out. Write Cr or Dr beside each amount.',
     extraCells: 'The row has more cells than the header. Put quotation marks around a name or amount with a comma.',
     cashParty: '“{cell}” can only have a bill that is paid in full, in one way. Write the customer’s name.',
     discountWithoutBill: '“{cell}” is taken off no bill. Record it in the customer’s ledger.',
