@@ -35,6 +35,10 @@ const CORRECTIONS = fc.record({
   ),
 });
 
+async function listOpeningIds(books: ImportBooks['books']) {
+  return (await books.read(listKnownCustomers)).flatMap(({ openingId }) => openingId ?? []);
+}
+
 /** Returns false if the sheets need a choice of the owner's, or rows are left out. */
 async function importWithoutQuestion({ books }: ImportBooks, content: Content, answers: Answer[] = []) {
   const suggestions = (await suggestSheets(await readSheets(buildFile(content)), { statedType: 'sales' })).filter(
@@ -51,7 +55,9 @@ async function importWithoutQuestion({ books }: ImportBooks, content: Content, a
   };
   const { questions } = await books.read(planImport, { ...request, answers: {} });
   const given = questions.map(({ key, choices }) => [key, answers.find((answer) => choices.includes(answer))]);
-  const plan = await books.write(commitImport, { ...request, answers: Object.fromEntries(given) });
+  // An entry that moves to another customer is never part of that customer's opening balance here.
+  const decisions = Object.fromEntries((await listOpeningIds(books)).map((id) => [id, 'move' as const]));
+  const plan = await books.write(commitImport, { ...request, answers: Object.fromEntries(given), decisions });
 
   const storedBalances = new Map((await books.read(listKnownCustomers)).map(({ name, balance }) => [name, balance]));
   for (const { customer, balance } of plan.balances) expect(balance).toBe(storedBalances.get(customer.name));
@@ -65,7 +71,8 @@ async function getOwedBalances({ getBalances }: ImportBooks) {
 
 async function undoImportsAfter({ books }: ImportBooks, keptCount: number) {
   for (const { id } of (await books.read(listImports)).filter((batch) => batch.id > keptCount)) {
-    await books.write(undoImport, { importId: id, reason: 'Wrong file' });
+    // An opening balance that the owner has moved counts as their own edit.
+    await books.write(undoImport, { importId: id, reason: 'Wrong file', acknowledgedIds: await listOpeningIds(books) });
   }
   expect(await books.read(checkBooks)).toEqual([]);
 }
