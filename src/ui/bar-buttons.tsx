@@ -21,7 +21,7 @@ export function BarLink({ label, onPress }: BarButtonProps): ReactNode {
   );
 }
 
-/** Narrower than a `Button`, so that four fit on one line. */
+/** Narrower than a `Button`, so that three fit on one line. */
 export function CompactButton({ label, onPress }: BarButtonProps): ReactNode {
   const colors = useColors();
   return (
@@ -35,6 +35,6 @@ export function CompactButton({ label, onPress }: BarButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   link: { paddingHorizontal: SPACING.sm },
-  compact: { flexGrow: 1, flexBasis: 76, padding: SPACING.xs, borderRadius: RADIUS.control },
+  compact: { flexGrow: 1, maxWidth: '100%', padding: SPACING.xs, borderRadius: RADIUS.control },
   compactLabel: { fontWeight: '500' },
 });

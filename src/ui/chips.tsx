@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { Column, Row, SectionTitle } from './layout';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
+import { MIN_TOUCH_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 
 /** How much of the line stays visible before a chip that is scrolled into view. */
@@ -118,5 +118,5 @@ export function TitledChipGroup<Value extends string | number>(props: ChipGroupP
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: 14, paddingVertical: 2 },
-  compact: { flexShrink: 1, paddingHorizontal: SPACING.md },
+  compact: { flexShrink: 1, paddingHorizontal: 10 },
 });

@@ -1,3 +1,4 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Delete from 'lucide-react-native/icons/delete';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
@@ -13,6 +14,9 @@ import { useTranslator } from './use-translator';
 
 /** Rows of keys. A key is a character, "backspace", "clear", "next" or "previous"; null leaves a gap. */
 export type KeypadLayout = readonly (readonly (string | null)[])[];
+
+/** A longer label, as Tamil and Malayalam have, does not fit a key at full size. */
+const MAX_LABEL_LENGTH = 5;
 
 const KEY_ICONS: Record<string, typeof Delete> = { backspace: Delete, previous: ArrowUp };
 const KEY_NAMES: Record<string, keyof EnglishCatalog['common']['keys']> = {
@@ -49,9 +53,11 @@ export const Keypad = memo(function Keypad({
     const Icon = KEY_ICONS[key];
     if (Icon) return <Icon size={24} color={colors.primary} />;
     const label = key === 'next' || key === 'clear' ? t(`common.keyLabels.${key}`) : keyLabels?.[key];
+    const isLong = label !== undefined && label.length > MAX_LABEL_LENGTH;
+    if (isLong && key === 'next') return <ArrowRight size={24} color={colors.primary} />;
     if (label !== undefined) {
       return (
-        <Text variant="barAction" tone="primary" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant={isLong ? 'barCaption' : 'barAction'} tone="primary" numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </Text>
       );

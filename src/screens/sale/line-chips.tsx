@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SaleFormData } from '../../books/sales/sale-form-data';
 import { isCashAccount } from '../../domain/cash-sale';
+import { countDaysBetween } from '../../domain/date';
 import type { PaidRate, RateHistory } from '../../domain/rates';
 import { describeGoods, formatCustomerName } from '../../text/entries';
 import { formatShortDate, formatTime } from '../../text/format-date';
@@ -14,6 +15,9 @@ import { useCurrency, useToday } from '../common/services';
 import type { EditorDispatch } from './editor-input';
 import { CHIP_GAP } from './item-chips';
 import { repeatOrder } from './item-history';
+
+/** A chip has no room for the year of last month's rate in January. */
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 /** One row of chips. It keeps its height when empty, so that the controls above it stay where they are. */
 export function ChipRow({ children }: { children?: ReactNode }): ReactNode {
@@ -37,7 +41,8 @@ export function RateChips({ history, customerId, isRateLater, dispatch }: RateCh
   const other = own && latest?.customerId === customerId ? null : latest;
 
   function describeWhen({ date, createdAt }: PaidRate): string {
-    return date === today ? formatTime(t, createdAt) : formatShortDate(t, date, today);
+    if (date === today) return formatTime(t, createdAt);
+    return formatShortDate(t, date, countDaysBetween(date, today) < MAX_DAYS_WITHOUT_YEAR ? date : today);
   }
 
   function renderChip({ rate }: PaidRate, detail: string): ReactNode {
@@ -84,7 +89,7 @@ export function SameAgainChip({ data, dispatch }: { data: SaleFormData; dispatch
 }
 
 const styles = StyleSheet.create({
-  whole: { maxWidth: '40%' },
-  narrow: { maxWidth: '24%' },
+  whole: { maxWidth: '44%' },
+  narrow: { maxWidth: '27%' },
   row: { flexDirection: 'row', gap: CHIP_GAP, minHeight: MIN_TOUCH_SIZE },
 });

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Package from 'lucide-react-native/icons/package';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SaleFormData } from '../../books/sales/sale-form-data';
 import { COUNTER_METHODS, type CounterMethod, type PaidNow } from '../../domain/sale-terms';
@@ -25,6 +25,9 @@ import type { BillPreview } from './parse-bill';
 
 /** Below this usable height, a row of its own for the total would leave no room for the rate chips and a warning. */
 const SHORT_SCREEN_HEIGHT = 610;
+
+/** Below this width, or with a third button, the total does not fit beside Paid now. */
+const NARROW_SCREEN_WIDTH = 360;
 
 const DIGIT_ROWS = [
   ['1', '2', '3', 'backspace'],
@@ -54,18 +57,19 @@ function SaleKeypad({ isQuantity, dispatch }: { isQuantity: boolean; dispatch: E
 interface PaidNowButtonProps {
   paidNow: PaidNow | null;
   isNarrow: boolean;
+  style: ViewStyle;
   dispatch: EditorDispatch;
 }
 
-function PaidNowButton({ paidNow, isNarrow, dispatch }: PaidNowButtonProps): ReactNode {
+function PaidNowButton({ paidNow, isNarrow, style, dispatch }: PaidNowButtonProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const paidAmount = paidNow && !isNarrow ? formatMoney(paidNow.amount, currency) : undefined;
+  const label = paidNow ? formatMoney(paidNow.amount, currency) : t('sale.paidNow');
+  const method = paidNow ? t(`sale.paidBy.${paidNow.method}`) : undefined;
   return (
     <BarButton
-      label={paidNow ? paidAmount : t('sale.paidNow')}
-      detail={paidNow ? t(`sale.paidBy.${paidNow.method}`) : undefined}
-      style={isNarrow ? styles.sideButton : styles.paidNow}
+      {...(isNarrow ? { detail: method ?? label } : { label, detail: method })}
+      style={style}
       onPress={() => dispatch({ type: 'activateField', field: 'paidAmount' })}
     />
   );
@@ -152,16 +156,24 @@ export function SaleFooter({
 }: EditorProps & SaveButtonsProps & { preview: BillPreview }): ReactNode {
   const t = useTranslator();
   const { tracksCrates } = useBusiness();
-  const { height } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { activeField } = editor;
   const isCompact = activeField !== null && data.account !== null && height - top - bottom < SHORT_SCREEN_HEIGHT;
 
+  const isTotalBesideSave = isCompact || (data.account !== null && (tracksCrates || width < NARROW_SCREEN_WIDTH));
+  const paidNowStyle = isTotalBesideSave ? LAYOUT.fill : styles.paidNow;
+
   const options = (
     <>
       {data.account && !data.sale && !data.waitingBill && (
-        <PaidNowButton paidNow={preview.paidNow} isNarrow={isCompact} dispatch={dispatch} />
+        <PaidNowButton
+          paidNow={preview.paidNow}
+          isNarrow={isCompact}
+          style={isCompact ? styles.sideButton : paidNowStyle}
+          dispatch={dispatch}
+        />
       )}
       {tracksCrates && data.account && (
         <BarButton
@@ -185,7 +197,7 @@ export function SaleFooter({
       {!isCompact && (
         <View style={styles.row}>
           {options}
-          {total}
+          {!isTotalBesideSave && total}
         </View>
       )}
       {activeField !== null && (
@@ -197,7 +209,7 @@ export function SaleFooter({
         </View>
       )}
       <View style={styles.row}>
-        {isCompact && total}
+        {isTotalBesideSave && total}
         <SaveButtons data={data} onSave={onSave} />
       </View>
       {isMenuOpen && <BillMenu editor={editor} dispatch={dispatch} data={data} onClose={() => setIsMenuOpen(false)} />}

@@ -86,17 +86,19 @@ function Confirmation({
 
   return (
     <Column>
-      <Row gap="xs" style={[styles.banner, { backgroundColor: colors.successSoft }]}>
+      <Row wraps gap="xs" style={[styles.banner, { backgroundColor: colors.successSoft }]}>
         <View accessible role="status" aria-live="polite" style={styles.message}>
           <Text variant="barAction" tone="success">
             {title}
           </Text>
           <Text variant="barCaption">{details}</Text>
         </View>
-        {slipSubject !== null && (
-          <BannerAction icon={Send} label={t('savedEntry.sendSlip')} onPress={() => slip.run(slipSubject)} />
-        )}
-        <BannerAction icon={Undo2} label={t('savedEntry.undo')} onPress={undo.run} />
+        <Row gap="xs">
+          {slipSubject !== null && (
+            <BannerAction icon={Send} label={t('savedEntry.sendSlip')} onPress={() => slip.run(slipSubject)} />
+          )}
+          <BannerAction icon={Undo2} label={t('savedEntry.undo')} onPress={undo.run} />
+        </Row>
       </Row>
       <FailureNotice failure={slip.failure} />
       <FailureNotice failure={undo.failure} />
@@ -208,7 +210,14 @@ export function SavedEntryBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: RADIUS.control, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-  message: { flex: 1, paddingVertical: 6 },
-  action: { alignItems: 'center', maxWidth: 84, padding: SPACING.xs },
+  banner: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    borderRadius: RADIUS.control,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+  // The actions move under the message where their labels are long.
+  message: { flexGrow: 1, flexBasis: '55%', paddingVertical: 6 },
+  action: { alignItems: 'center', padding: SPACING.xs },
 });
