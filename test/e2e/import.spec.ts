@@ -70,6 +70,8 @@ test('sales are mapped, questioned, imported once and undone', async ({ page }) 
   await getRow(page, 'Row 3, Ravi').click();
   await selectChip(page, 'The sheet: total ₹2,100');
   await expectText(page, '2 bills · ₹4,100');
+  await getRow(page, 'Row 3, Ravi').hover();
+  await page.mouse.wheel(0, 600);
   await expectText(page, /What each customer will owe\s+Ravi\s+New customer\s+₹3,500/);
   await pressButton(page, 'Import what is ready');
   await pressButton(page, 'Done');

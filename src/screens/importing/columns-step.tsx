@@ -28,6 +28,8 @@ import { type StepProps, StepScreen } from './step-screen';
 import type { LayoutState } from './use-layout';
 
 const SHOWN_SAMPLE_COUNT = 2;
+/** The usual answers for figures that no equation explains. */
+const LEADING_FIELDS: Field[] = ['paid', 'charge', 'discount', 'pending', 'oldBalance'];
 
 function HeaderRowField<Type extends SheetType>({ layout, onLayoutChange }: LayoutState<Type>): ReactNode {
   const t = useTranslator();
@@ -74,7 +76,8 @@ function LedgerNameField<Type extends SheetType>({ layout, onLayoutChange }: Lay
 /** The fields that suit the column's values come first. */
 function listFieldOptions(t: Translator, layout: Layout, columnIndex: number): Option<Field>[] {
   const hasFigures = listSampleCells(layout, columnIndex).some(isNumberCell);
-  const fields = listFields(layout.sheetType).filter((field) => !UNREAD_FIELDS.includes(field));
+  const sheetFields = listFields(layout.sheetType).filter((field) => !UNREAD_FIELDS.includes(field));
+  const fields = [...new Set([...LEADING_FIELDS.filter((field) => sheetFields.includes(field)), ...sheetFields])];
   const isSuitable = (field: Field): boolean => NUMBER_FIELDS.includes(field) === hasFigures;
   return ['ignored' as const, ...fields.filter(isSuitable), ...fields.filter((field) => !isSuitable(field))].map(
     (field) => ({
