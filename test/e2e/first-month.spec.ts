@@ -19,6 +19,7 @@ test("a new trader goes from empty books through a month's end to a new phone", 
 
   await test.step('set up, with a logo', async () => {
     await fillField(page, 'Business name', 'Harbour Fresh Fish');
+    await pressButton(page, /^Currency, units and logo/);
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Add logo')]);
     await chooser.setFiles('assets/icon.png');
     await expectText(page, 'Remove');
@@ -41,7 +42,7 @@ test("a new trader goes from empty books through a month's end to a new phone", 
     await pressButton(page, 'End of day');
     await fillField(page, 'Counted cash', '1700');
     await pressButton(page, 'Close the day');
-    await expectText(page, /This day is closed[^]*Exact/);
+    await expectText(page, /Today is closed[^]*Exact/);
   });
 
   await test.step('collect part of the overdue amount on 3 April', async () => {

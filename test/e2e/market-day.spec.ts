@@ -87,6 +87,7 @@ test('market day: 20 mixed bills, 10 collections and a close that balances', asy
   test.slow();
   await startBusiness(page);
   for (const name of CUSTOMERS) await addCustomer(page, name, { owes: { amount: OVERDUE_RUPEES, daysOverdue: 5 } });
+  await addCustomer(page, 'Kayal Hotel');
   for (const [fish, rate] of Object.entries(RATES)) await addSale(page, { fish, rate, daysAgo: 1 });
   let cashInHand = 0;
 
@@ -123,6 +124,6 @@ test('market day: 20 mixed bills, 10 collections and a close that balances', asy
   await pressButton(page, 'End of day');
   await fillField(page, 'Counted cash', String(cashInHand));
   await pressButton(page, 'Close the day');
-  await expectText(page, 'This day is closed');
+  await expectText(page, 'Today is closed');
   await expectText(page, /Difference\s+Exact/);
 });
