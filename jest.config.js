@@ -11,7 +11,7 @@ const BABEL = [
   },
 ];
 const ESM_ONLY_PACKAGES =
-  '@eloqnt|@formatjs|intl-messageformat|use-intl|@scure/base|lucide-react-native|react-error-boundary';
+  '@eloqnt|@formatjs|@react-navigation|@scure/base|intl-messageformat|lucide-react-native|react-error-boundary|use-intl';
 
 const ENVIRONMENT = '<rootDir>/test/support/environment.js';
 const DATABASE_SETUP = '<rootDir>/test/support/database-setup.ts';
@@ -30,15 +30,18 @@ function createCoreProject(displayName, timeZone, pattern) {
 
 module.exports = {
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   projects: [
     createCoreProject('core', 'Asia/Kolkata', '**/*.test.ts'),
     createCoreProject('new-york', 'America/New_York', '{books/**/*,domain/**/*,**/*.tz}.test.ts'),
     {
       displayName: 'android',
       preset: 'jest-expo/android',
+      testEnvironment: ENVIRONMENT,
+      testEnvironmentOptions: { timeZone: 'Asia/Kolkata', customExportConditions: ['require', 'react-native'] },
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       setupFilesAfterEnv: [DATABASE_SETUP, '<rootDir>/test/support/android-setup.ts'],
-      transform: { '\\.[jt]sx?$': BABEL, '\\.mjs$': BABEL },
+      transform: { [`/node_modules/(${ESM_ONLY_PACKAGES})/.*${SOURCE_FILE}`]: ESBUILD, [SOURCE_FILE]: BABEL },
       transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES}|`),
       ),

@@ -3,6 +3,8 @@ import { findChromium } from './scripts/find-chromium';
 
 const port = Number(process.env.E2E_PORT ?? 8090);
 const baseURL = `http://127.0.0.1:${port}`;
+// Expo would read a project directory that follows --no-minify as that flag's value.
+const BUILD_COMMAND = 'node scripts/expo.mjs export --platform web --no-minify --output-dir dist dev';
 
 /**
  * Chromium starts a renderer for the address bar's popups in every window, which costs as much as loading the app.
@@ -25,12 +27,14 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
-  timeout: 180_000,
-  expect: { timeout: 20_000 },
+  workers: '75%',
+  // The other checks of `npm test` share the cores.
+  timeout: 300_000,
+  expect: { timeout: 40_000 },
   reporter: 'list',
   use: {
     baseURL,
-    actionTimeout: 20_000,
+    actionTimeout: 40_000,
     viewport: { width: 360, height: 740 },
     timezoneId: 'Asia/Kolkata',
     screenshot: 'only-on-failure',
@@ -40,8 +44,8 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `npm run build:web && sirv dev/dist --quiet --host 127.0.0.1 --port ${port}`,
+    command: `${BUILD_COMMAND} && sirv dev/dist --quiet --host 127.0.0.1 --port ${port}`,
     url: baseURL,
-    timeout: 600_000,
+    timeout: 1_200_000,
   },
 });

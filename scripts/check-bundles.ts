@@ -19,11 +19,11 @@ function listBundledSources(platform: string): string[] {
 // The Hermes compiler has no build for Linux on Arm.
 const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-execFileSync(
-  process.execPath,
-  ['scripts/expo.mjs', 'export', ...platformFlags, ...bytecodeFlags, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
-  { stdio: 'inherit' },
-);
+// Each worker loads and warms up Babel separately, and the other checks of `npm test` use the remaining cores.
+const exportFlags = ['--max-workers', '2', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+execFileSync(process.execPath, ['scripts/expo.mjs', 'export', ...platformFlags, ...bytecodeFlags, ...exportFlags], {
+  stdio: 'inherit',
+});
 
 for (const platform of PLATFORMS) {
   const sources = listBundledSources(platform);
