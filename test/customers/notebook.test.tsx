@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { restartApp } from '../support/restart-app';
 import { type TestBooks, TODAY } from '../support/test-books';
@@ -56,6 +56,31 @@ describe('copying from the notebook', () => {
     expect(await listStored()).toHaveLength(1);
   });
 
+  test('takes the second half of a double tap on Next, which would save the name without its balance', async () => {
+    const nativeEvent = { pageX: 260, pageY: 600, timestamp: 5000 };
+    const startTouch = () => screen.getByTestId('tap-guard').props.onStartShouldSetResponderCapture({ nativeEvent });
+    await fillField('Name', 'Neela');
+    startTouch();
+    await pressControl('Next');
+    expect(startTouch()).toBe(true);
+  });
+
+  test('asks for the balance again after the owner goes back to correct the name', async () => {
+    await fillField('Name', 'Nela');
+    fireEvent(screen.getByLabelText('Old balance'), 'focus');
+    fireEvent(screen.getByLabelText('Name'), 'focus');
+    await fillField('Name', 'Neela');
+    await pressControl('Next');
+    expect(await listStored()).toEqual([]);
+  });
+
+  test('saves a customer who owes nothing on Next from a blank balance', async () => {
+    await fillField('Name', 'Neela');
+    await pressControl('Next');
+    await pressControl('Next');
+    expect(await listStored()).toMatchObject([{ name: 'Neela', balance: 0 }]);
+  });
+
   test('points out a name that was already copied', async () => {
     await copyCustomer('Neela', '100');
     await fillField('Name', 'neela');
@@ -98,6 +123,22 @@ test("a contact fills in the customer form's phone, and leaves a typed name", as
   await pressControl('From contacts');
   await pressControl('Save customer');
   expect(await listStored()).toMatchObject([{ name: 'Ravi Fish Stall', phone: '+919000012345' }]);
+});
+
+test.each([
+  [['9000054321'], '+919000054321'],
+  [[], null],
+])('a second contact with numbers %j replaces all of the first', async (phoneNumbers, expectedPhone) => {
+  await renderApp(phone).navigateTo('CustomerForm');
+  for (const value of [
+    { name: 'Ravi', phoneNumbers: ['9000012345'] },
+    { name: 'Rani', phoneNumbers },
+  ]) {
+    phone.contacts.nextResult = { status: 'picked', value };
+    await pressControl('From contacts');
+  }
+  await pressControl('Save customer');
+  expect(await listStored()).toMatchObject([{ name: 'Rani', phone: expectedPhone }]);
 });
 
 test('the customer form shows a typed opening balance after a restart', async () => {

@@ -35,11 +35,11 @@ function IdentityFields({ form, customer }: CustomerFieldsProps): ReactNode {
     [customers, editedId],
   );
   const phoneNumber = tryParse(() => parsePhoneNumber(phone.nationalNumber, phone.country));
-  const contactPicker = useContactPicker((contact) => {
+  const contactPicker = useContactPicker({ name, phone: phoneNumber }, (identity) => {
     form.clearErrors(['name', 'phone']);
-    if (name.trim() === '') form.setValue('name', contact.name, { shouldDirty: true });
-    if (contact.phone !== null)
-      form.setValue('phone', splitPhoneNumber(contact.phone, phone.country), { shouldDirty: true });
+    form.setValue('name', identity.name, { shouldDirty: true });
+    if (identity.phone !== phoneNumber)
+      form.setValue('phone', splitPhoneNumber(identity.phone, phone.country), { shouldDirty: true });
   });
   return (
     <>

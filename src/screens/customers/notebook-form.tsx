@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { type CustomerWithBalance, saveCustomerWithBalance } from '../../books/adjustments/opening-balance';
@@ -12,6 +12,7 @@ import { CompactButton } from '../../ui/bar-buttons';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { FormTextField } from '../../ui/fields/form-fields';
 import { LAYOUT, Row } from '../../ui/layout';
+import { useTapGuard } from '../../ui/tap-guard';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
@@ -31,6 +32,8 @@ export interface NotebookValues {
   phone: string | null;
   terms: NotebookTerms;
 }
+
+type NotebookField = 'name' | 'amount';
 
 interface NotebookFormProps {
   form: UseFormReturn<NotebookValues>;
@@ -53,30 +56,36 @@ export function NotebookForm({ form, customers, nextNumber }: NotebookFormProps)
   const draft = useFormDraft(form);
   const [name, amount, phone] = useWatch({ control: form.control, name: ['name', 'amount', 'phone'] });
   const finder = useMemo(() => createDuplicateCustomerFinder(customers), [customers]);
-  const hasVisitedAmountRef = useRef(false);
+  const [activeField, setActiveField] = useState<NotebookField>('name');
+  useTapGuard(activeField);
   const isBlank = name.trim() === '' && amount.trim() === '';
+
+  function focusField(field: NotebookField): void {
+    setActiveField(field);
+    form.setFocus(field);
+  }
 
   const save = useFormAction(form, {
     isSingleUse: false,
     execute: (values) => draft.write(saveCustomerWithBalance, parseNotebookRow(values, currency)),
     onSuccess() {
-      hasVisitedAmountRef.current = false;
-      form.setFocus('name');
+      focusField('name');
       // The terms stay a change from the defaults, so that the draft keeps them.
       const terms = form.getValues('terms');
       form.reset(undefined, { keepFieldsRef: true });
       form.setValue('terms', terms);
     },
   });
-  const contactPicker = useContactPicker((contact) => {
-    if (name.trim() === '') form.setValue('name', contact.name);
-    form.setValue('phone', contact.phone);
-    form.setFocus('amount');
+  const contactPicker = useContactPicker({ name, phone }, (identity) => {
+    form.clearErrors('name');
+    form.setValue('name', identity.name);
+    form.setValue('phone', identity.phone);
+    focusField('amount');
   });
 
   function moveToNext(): void {
-    if (isBlank) form.setFocus('name');
-    else if (amount === '' && !hasVisitedAmountRef.current) form.setFocus('amount');
+    if (isBlank) focusField('name');
+    else if (amount === '' && activeField === 'name') focusField('amount');
     else save.run();
   }
 
@@ -107,6 +116,7 @@ export function NotebookForm({ form, customers, nextNumber }: NotebookFormProps)
             label={t('customers.name')}
             labelDetail={t('ledger.customerNumber', { number: String(nextNumber) })}
             autoCapitalize="words"
+            onFocus={() => setActiveField('name')}
             {...fieldProps}
           />
         </View>
@@ -115,7 +125,7 @@ export function NotebookForm({ form, customers, nextNumber }: NotebookFormProps)
             form={form}
             name="amount"
             label={t('notebook.oldBalance')}
-            onFocus={() => (hasVisitedAmountRef.current = true)}
+            onFocus={() => setActiveField('amount')}
             {...fieldProps}
           />
         </View>
