@@ -55,6 +55,15 @@ describe('choosing an item', () => {
     expect(runActions('12', chooseItem(SEER)).lines).toMatchObject([{ ...SEER, quantity: '12' }]);
   });
 
+  test('guards against a second tap after naming a typed quantity, which would start another line', () => {
+    expect(runActions('12', chooseItem(SEER)).reflowCount).toBe(1);
+  });
+
+  test.each([SARDINE, SEER])('keeps "Rate later" when $item is tapped before the quantity', (item) => {
+    const editor = runActions(chooseItem(SARDINE), { type: 'setPricing', pricing: 'later' }, chooseItem(item), '10');
+    expect(parseBill(editor, INR).lines).toMatchObject([{ item: item.item, quantityThousandths: 10_000, rate: null }]);
+  });
+
   test('keeps a line that still needs its rate, and Next returns to it', () => {
     const editor = runActions(chooseItem(CRAB), '4', chooseItem(ICE), '60', pressKey('next'), '350');
     expect(getTotal(editor)).toBe(4 * 350 + 60);

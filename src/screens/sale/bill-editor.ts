@@ -57,7 +57,7 @@ export interface BillEditor {
   /** Whether the next digit replaces the text of `activeField`. */
   replacesText: boolean;
   error: EditorError | null;
-  /** Counts the changes that put another row or chip under the finger. */
+  /** Counts the changes after which a second tap on the same point would do something else. */
   reflowCount: number;
 }
 
@@ -207,7 +207,10 @@ function changeItem(editor: BillEditor, { item, unit, ...filledRate }: PricedIte
 function chooseItem(editor: BillEditor, item: PricedItem): BillEditor {
   const line = getOpenLine(editor);
   const isTyped = hasTypedText(line);
-  if (isTyped && line.item === '' && item.unit !== null) return continueLine(changeItem(editor, item));
+  const takesOverLine = isTyped ? line.item === '' : line.pricing === 'later';
+  if (takesOverLine && item.unit !== null) {
+    return { ...continueLine(changeItem(editor, item)), reflowCount: editor.reflowCount + 1 };
+  }
 
   const openIndex = isTyped ? editor.lines.length : editor.openIndex;
   const newLine: EditorLine = { ...EMPTY_LINE, ...item, pricing: item.unit === null ? 'amount' : 'rate' };

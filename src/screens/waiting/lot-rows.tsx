@@ -159,6 +159,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: 5,
   },
-  field: { width: 124 },
+  field: { width: 132 },
   hint: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -11,7 +11,10 @@ import { applyRates, isPriced, type LineRate, type UnpricedLine } from '../../do
 import { groupBy } from '../../lib/collections';
 
 export interface WaitingRow {
-  /** The name of the row's field. It includes the line's content, so a typed rate never passes to a changed line. */
+  /**
+   * The name of the row's field. It survives an edit of the bill, unless that adds or removes a waiting line of the same
+   * fish, after which a typed rate could pass to the wrong line.
+   */
   key: string;
   bill: WaitingBill;
   lineIndex: number;
@@ -32,12 +35,13 @@ export type RateTexts = Record<string, string>;
 export function listLots(bills: readonly WaitingBill[]): Lot[] {
   const lots = new Map<string, Lot>();
   for (const bill of bills) {
-    for (const [lineIndex, line] of bill.lines.entries()) {
-      if (isPriced(line)) continue;
-      const key = getLineItemKey(line);
-      const lot = lots.get(key) ?? { key, item: { item: line.item, unit: line.unit }, rows: [] };
-      lot.rows.push({ key: [key, bill.id, lineIndex, line.quantityThousandths].join(' '), bill, lineIndex, line });
-      lots.set(key, lot);
+    const rows = bill.lines.flatMap((line, lineIndex) => (isPriced(line) ? [] : { bill, lineIndex, line }));
+    for (const [key, itemRows] of groupBy(rows, ({ line }) => getLineItemKey(line))) {
+      for (const [index, row] of itemRows.entries()) {
+        const lot = lots.get(key) ?? { key, item: { item: row.line.item, unit: row.line.unit }, rows: [] };
+        lot.rows.push({ ...row, key: [key, bill.id, index, itemRows.length].join(' ') });
+        lots.set(key, lot);
+      }
     }
   }
   return [...lots.values()];
