@@ -2,6 +2,7 @@ import { findOpeningBalance, setOpeningBalance } from '../../src/books/adjustmen
 import { listAccountAging } from '../../src/books/aging/account-aging';
 import { listAuditHistory } from '../../src/books/audit/audit-records';
 import { checkBooks } from '../../src/books/check/check-books';
+import { setPromisedDate } from '../../src/books/collect/worklist';
 import { listCustomers } from '../../src/books/customers/customer-list';
 import { editCustomer, getCustomer, setCustomerArchived } from '../../src/books/customers/customer-store';
 import { mergeCustomers } from '../../src/books/customers/merge-customers';
@@ -205,3 +206,15 @@ test.each(['customer', 'item'] as const)(
     );
   },
 );
+
+test("a paid promise of the kept customer does not hide the other's open one", async () => {
+  await fixture.books.write(setPromisedDate, keptId, TODAY);
+  await fixture.addPayment(keptId, TODAY, 1500);
+  await fixture.addSale(mergedId, '2026-03-10', 1000);
+  await fixture.books.write(setPromisedDate, mergedId, '2026-04-12');
+  await mergeBoth();
+  expect(await fixture.books.read(getCustomer, keptId)).toMatchObject({
+    promisedDate: '2026-04-12',
+    promisedAmount: 600_00,
+  });
+});

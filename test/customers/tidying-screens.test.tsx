@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { LANGUAGE_SETTING } from '../../src/books/business/language';
 import { listCustomers } from '../../src/books/customers/customer-list';
-import { listHiddenItems, listItems, setItemHidden } from '../../src/books/items/item-store';
+import { listHiddenItems, listItems, renameItem, setItemHidden } from '../../src/books/items/item-store';
+import { createTranslatorSource } from '../../src/text/languages';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { type TestBooks, TODAY } from '../support/test-books';
 import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
@@ -35,6 +37,17 @@ describe('the list of fish', () => {
     await screen.findByText('Hidden');
     expect(await fixture.books.read(listHiddenItems)).toMatchObject([{ name: 'മത്തി' }]);
   });
+});
+
+test("two fish that have one name in the owner's language merge without retyping it", async () => {
+  const tamil = createTranslatorSource()('ta');
+  const name = tamil('fishNames.sardine');
+  await fixture.books.write(renameItem, 2, name);
+  await fixture.books.write(LANGUAGE_SETTING.setValue, 'ta');
+  await renderApp(phone).navigateTo('Fish');
+  fireEvent.press((await screen.findAllByText(name))[1]);
+  await pressControl(tamil('fish.merge'));
+  expect(await fixture.books.read(listItems)).toMatchObject([{ name: 'Sardine' }]);
 });
 
 describe("the sale form's search", () => {

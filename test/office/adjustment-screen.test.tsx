@@ -34,6 +34,22 @@ test('a waiver above the balance shows the limit', async () => {
   expect(await screen.findByText('This cannot be more than the ₹500 owed.')).toBeOnTheScreen();
 });
 
+test("a waiver's suggested reason is not kept for a charge", async () => {
+  await openAdjustment(500);
+  await pressControl('Goodwill', 'radio');
+  await pressControl('Charge', 'radio');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
+});
+
+test('a typed reason stays when the kind changes', async () => {
+  await openAdjustment(500);
+  await fillField('Reason', 'Broken box');
+  await pressControl('Charge', 'radio');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Broken box');
+});
+
 test('a charge raises the balance', async () => {
   const { customerId, getBalance } = await openAdjustment(500);
   await pressControl('Charge', 'radio');

@@ -14,23 +14,20 @@ export interface MergeRequest {
 }
 
 /** The kept customer takes these from the merged one where its own are blank. */
-const FILLED_COLUMNS = [
-  'phone',
-  'area',
-  'address',
-  'taxNumber',
-  'creditLimit',
-  'language',
-  'channel',
-  'promisedDate',
-  'promisedAmount',
-  'promisedAfterEntryId',
-] as const;
+const FILLED_COLUMNS = ['phone', 'area', 'address', 'taxNumber', 'creditLimit', 'language', 'channel'] as const;
+
+/** A promise stays stored after it is paid, so the one for the later date is the one that can still be open. */
+function selectLaterPromise(kept: Customer, merged: Customer): Partial<Customer> {
+  const { promisedDate, promisedAmount, promisedAfterEntryId } =
+    (merged.promisedDate ?? '') > (kept.promisedDate ?? '') ? merged : kept;
+  return { promisedDate, promisedAmount, promisedAfterEntryId };
+}
 
 function combineDetails(kept: Customer, merged: Customer): Partial<Customer> {
   const notes = [...new Set([kept.notes, merged.notes])].filter((note) => note !== null);
   return {
     ...Object.fromEntries(FILLED_COLUMNS.map((column) => [column, kept[column] ?? merged[column]])),
+    ...selectLaterPromise(kept, merged),
     notes: notes.length === 0 ? null : notes.join('\n'),
     crateCount: kept.crateCount + merged.crateCount,
     archivedAt: merged.archivedAt === null ? null : kept.archivedAt,

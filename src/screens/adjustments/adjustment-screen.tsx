@@ -8,6 +8,7 @@ import type { IsoDate } from '../../domain/date';
 import type { Decisions } from '../../domain/decisions';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import { type Money, parseMoney } from '../../domain/money';
+import { decodePreset } from '../../domain/presets';
 import { tryParse } from '../../domain/violation';
 import { describeBalance, formatMoney, formatMoneyInput } from '../../text/format-money';
 import type { ReasonCode } from '../../text/presets';
@@ -67,7 +68,7 @@ function AdjustmentForm({ account }: { account: Account }): ReactNode {
     defaultValues: { kind: kinds[0], amount: '', method: 'cash', date: today, note: '' },
   });
   useDateRollover(form);
-  const { value: kind, onChange: selectKind } = useFormField<AdjustmentValues, Kind>({ form, name: 'kind' });
+  const { value: kind, onChange: setKind } = useFormField<AdjustmentValues, Kind>({ form, name: 'kind' });
   const { date, amount } = useWatch({ control: form.control }) as AdjustmentValues;
 
   function saveAdjustment(tx: Transaction, values: AdjustmentValues, decisions?: Decisions): Promise<number> {
@@ -97,6 +98,13 @@ function AdjustmentForm({ account }: { account: Account }): ReactNode {
       ))}
     </>
   );
+
+  /** A reason from a chip belongs to its kind, and a typed one stays. */
+  function selectKind(newKind: Kind): void {
+    if (newKind !== kind && decodePreset(form.getValues('note')) !== null)
+      form.setValue('note', '', { shouldDirty: true });
+    setKind(newKind);
+  }
 
   function fillBalance(): void {
     form.clearErrors('amount');

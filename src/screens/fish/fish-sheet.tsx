@@ -44,7 +44,7 @@ export function FishSheet({ item, items, onClose }: FishSheetProps): ReactNode {
   const isMerging = otherNames.includes(newName);
 
   const rename = useFormAction(form, {
-    execute: () => books.write(renameItem, item.id, isDirty ? newName : item.name),
+    execute: () => books.write(renameItem, item.id, isDirty || isMerging ? newName : item.name),
     onSuccess: onClose,
   });
   const hiding = useAction({ execute: () => books.write(setItemHidden, item.id, !isHidden), onSuccess: onClose });
