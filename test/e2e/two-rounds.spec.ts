@@ -135,3 +135,17 @@ test('two rounds: 40 rows come back at a tap each, the close names who is 500 sh
     await expectText(page, '11 of 38');
   });
 });
+
+test('a double tap selects one row of a round, although the rows move after the first tap', async ({ page }) => {
+  await startBusiness(page);
+  await importCustomers(page);
+  await openMenuItem(page, 'Settings');
+  await getScreen(page)
+    .getByRole('switch', { name: /Returnable crates/ })
+    .click();
+  await sendRound(page, 'Raju', 'Aroor', '20. Stall 20: ₹2,000');
+  await pressButton(page, 'Crates');
+  await doubleTap(getButton(page, /^Amount from Stall 2:/));
+  await pressButton(page, 'Full');
+  await expect(getField(page, 'Amount from Stall 2')).toHaveValue('2,000');
+});

@@ -11,8 +11,9 @@ export async function addRoundCustomers({ addCustomer, addSale }: TestBooks) {
   await addSale(neelaId, TODAY, 70);
   const ushaId = await addCustomer('Usha', { area: 'Aroor' });
   await addSale(ushaId, '2026-03-01', 30_000, { crates: { cratesOut: 7, cratesBack: null } });
-  await addSale(await addCustomer('Mani', { area: 'kaloor ' }), '2026-03-01', 1000);
+  const maniId = await addCustomer('Mani', { area: 'kaloor ' });
+  await addSale(maniId, '2026-03-01', 1000);
   const taraId = await addCustomer('Tara');
   await addSale(taraId, TODAY, 900);
-  return { neelaId, ushaId, taraId };
+  return { neelaId, ushaId, maniId, taraId };
 }

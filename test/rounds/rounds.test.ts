@@ -10,6 +10,7 @@ import {
   saveRound,
   undoRound,
 } from '../../src/books/collect/round-commands';
+import { findRoundDraft, saveRoundDraft } from '../../src/books/collect/round-drafts';
 import {
   calculateRoundDifference,
   getRound,
@@ -19,6 +20,7 @@ import {
 import { setPromisedDate } from '../../src/books/collect/worklist';
 import { getCustomer } from '../../src/books/customers/customer-store';
 import { editPayment } from '../../src/books/payments/payment-commands';
+import { recordCounterSale } from '../../src/books/sales/counter-sale';
 import { getCurrency } from '../../src/domain/currency';
 import { buildCollectionsByCollector } from '../../src/reports/builders/collectors';
 import { buildRoundSheet } from '../../src/reports/documents/round-sheet';
@@ -26,7 +28,7 @@ import { buildRoundMessage } from '../../src/reports/messages/round-message';
 import { buildDayMessage } from '../../src/screens/closing/day-summary-wording';
 import { getFullAmount } from '../../src/screens/rounds/parse-sheet';
 import { readRows } from '../reports/read-report';
-import { buildPayment, createTestBooks, type TestBooks, TODAY } from '../support/test-books';
+import { buildPayment, buildSale, createTestBooks, type TestBooks, TODAY } from '../support/test-books';
 import { t } from '../support/translator';
 import { addRoundCustomers, RAJU_ROUND } from './round-fixture';
 
@@ -96,8 +98,24 @@ describe('after a customer pays at the office', () => {
   });
 
   test('Full fills in only the rest', async () => {
-    expect(getFullAmount((await listStops())[1])).toBe(470_00);
+    expect(getFullAmount((await listStops())[1], 0)).toBe(470_00);
   });
+});
+
+test('Full is not reduced by money that paid a newer bill', async () => {
+  const paidNow = { method: 'cash', amount: 200_00, isForThisBill: true } as const;
+  await fixture.books.write(recordCounterSale, buildSale(ids.neelaId, TODAY, 200), paidNow);
+  expect(getFullAmount((await listStops())[1], 0)).toBe(700_00);
+});
+
+test('a half-entered sheet is kept however many others are entered', async () => {
+  const { books } = fixture;
+  const round = await books.read(getRound, roundId);
+  await books.write(saveRoundDraft, round, { handedCash: '50' });
+  for (let index = 0; index < 15; index++) {
+    await books.write(saveRoundDraft, await books.read(getRound, await books.write(createRound, RAJU_ROUND)), {});
+  }
+  expect(await books.read(findRoundDraft, round)).toEqual({ handedCash: '50' });
 });
 
 test('the paper has the same numbers, both parts of what is due, and blank columns', async () => {

@@ -1,3 +1,4 @@
+import { voidEntry } from '../../src/books/corrections/void-entry';
 import {
   getQueueView,
   listQueueItems,
@@ -8,7 +9,7 @@ import {
 import { recordOpenedMessage } from '../../src/books/messages/opened-messages';
 import { recordCashSale, recordCounterSale } from '../../src/books/sales/counter-sale';
 import { editSale } from '../../src/books/sales/sale-commands';
-import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
+import { dropWaitingBill, editWaitingBill, recordWaitingBill } from '../../src/books/sales/waiting-commands';
 import { getStatementMonth } from '../../src/domain/messages';
 import { buildSale, buildUnpricedLine, createTestBooks, type TestBooks, TODAY } from '../support/test-books';
 
@@ -92,6 +93,34 @@ test('a bill that moves to another customer needs its slip again', async () => {
   await fixture.books.write(recordOpenedMessage, neelaId, { kind: 'slip', entryId });
   await fixture.books.write(editSale, entryId, { ...buildSale(ushaId, TODAY, 100), reason: 'Mistake' });
   expect(await listItems(SLIPS)).toEqual(['Usha pending']);
+});
+
+test('a payment that outlives its voided bill gets its own slip', async () => {
+  const { books } = fixture;
+  const paidNow = { method: 'cash', amount: 10_00 } as const;
+  const [sale, payment] = (await books.write(recordCounterSale, buildSale(neelaId, TODAY, 100), paidNow)).entries;
+  await books.write(voidEntry, { entryId: sale.id, reason: 'Mistake', decisions: { [payment.id]: 'keep' } });
+  expect(await books.read(listQueueItems, SLIPS)).toMatchObject([{ entryId: payment.id }]);
+});
+
+describe('a waiting bill', () => {
+  const request = { date: TODAY, lines: [buildUnpricedLine('Seer', 2)] };
+
+  test('that is dropped leaves a slip for the payment that is kept', async () => {
+    const { books } = fixture;
+    const paidNow = { method: 'cash', amount: 10_00 } as const;
+    const { bill, payment } = await books.write(recordWaitingBill, { ...request, customerId: neelaId }, paidNow);
+    await books.write(dropWaitingBill, bill.id, { reason: 'Mistake', decisions: { [payment.id]: 'keep' } });
+    expect(await books.read(listQueueItems, SLIPS)).toMatchObject([{ entryId: payment.id }]);
+  });
+
+  test('that moves to another customer needs its slip again', async () => {
+    const { books } = fixture;
+    const { bill } = await books.write(recordWaitingBill, { ...request, customerId: neelaId }, null);
+    await books.write(recordOpenedMessage, neelaId, { kind: 'slip', waitingBillId: bill.id });
+    await books.write(editWaitingBill, bill.id, { ...request, customerId: ushaId });
+    expect(await listItems(SLIPS)).toEqual(['Usha pending']);
+  });
 });
 
 test('statements are for those who traded in the month or still owe from before', async () => {

@@ -1,8 +1,10 @@
-import type { DateRange } from '../../domain/date';
+import type { CrateCounts } from '../../domain/crates';
+import type { DateRange, IsoDate } from '../../domain/date';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
+import { isDayClosed } from '../entries/guards';
 import type { CollectionRound } from '../market-tables';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import { queryOneRow } from '../sql/query-rows';
@@ -86,4 +88,34 @@ export async function getRoundDetails(context: ReadContext, roundId: number): Pr
   if (isRoundOpen(round)) return { round, stops: await listRoundStops(context, round), payments: [] };
   const clauses = 'WHERE entry.roundId = ? AND entry.voidReason IS NULL ORDER BY entry.id';
   return { round, stops: [], payments: await listEntrySummaries(context, clauses, [roundId]) };
+}
+
+/** Returns the round's own date, or today if that is in the future or was closed without the collector's cash. */
+export async function getDefaultSaveDate(context: ReadContext, { date }: CollectionRound): Promise<IsoDate> {
+  return date < context.today && !(await isDayClosed(context, date)) ? date : context.today;
+}
+
+/** A payment of a saved round or, with a null `amount`, crates without one. */
+export interface StopRecord extends CrateCounts {
+  customerId: number;
+  amount: Money | null;
+  method: PaymentMethod;
+  chequeNumber: string | null;
+}
+
+const STOP_RECORDS = `
+  SELECT id, customerId, -amount AS amount, method, chequeNumber, cratesOut, cratesBack
+  FROM entry WHERE roundId = ?1 AND voidReason IS NULL
+  UNION ALL SELECT id, customerId, NULL, 'cash', NULL, cratesOut, cratesBack
+  FROM crateMove WHERE roundId = ?1 AND voidReason IS NULL ORDER BY id`;
+
+const CASH_EXPENSES = `
+  SELECT category, amount FROM expense WHERE roundId = ? AND voidReason IS NULL AND paidBy = 'cash' ORDER BY id`;
+
+/** Returns what a saved round holds now, later corrections included. */
+export async function getRoundRecords(
+  { driver }: ReadContext,
+  roundId: number,
+): Promise<{ stops: StopRecord[]; expenses: { category: string; amount: Money }[] }> {
+  return { stops: await driver.query(STOP_RECORDS, [roundId]), expenses: await driver.query(CASH_EXPENSES, [roundId]) };
 }

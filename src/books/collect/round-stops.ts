@@ -62,6 +62,8 @@ export interface RoundStop extends RoundStopRow, Pick<Customer, 'phone' | 'crate
   currentBalance: Money;
   /** What the customer has paid, apart from this round, since it was made. */
   paidSinceAmount: Money;
+  /** What is still open of the debits that the row asks for. After a merge it covers both customers' rows. */
+  unpaidAmount: Money;
 }
 
 const STOP_COLUMNS = [
@@ -74,18 +76,20 @@ const STOP_COLUMNS = [
   'name',
   'currentBalance',
   'paidSinceAmount',
+  'unpaidAmount',
 ] as const;
 
 // The figures of an added stop are from after the collector's return, so they already allow for other payments.
 const STOPS = `
   SELECT roundStop.*, phone, crateCount, ${DISTINCT_NAME} AS name, customer.balance AS currentBalance,
-    iif(isAdded, 0, ifnull(paid.amount, 0)) AS paidSinceAmount
+    iif(isAdded, 0, ifnull(paid.amount, 0)) AS paidSinceAmount,
+    ${buildOpenSum('(isAdded OR entry.id <= ?1) AND (dueAmount = 0 OR dueDate <= ?3)')} AS unpaidAmount
   FROM roundStop CROSS JOIN customer ON customer.id = roundStop.customerId
   LEFT JOIN (
     SELECT customerId AS payerId, sum(-amount) AS amount FROM entry NOT INDEXED
-    WHERE id > ? AND roundId IS NOT ? AND ${STANDING_PAYMENT} GROUP BY customerId) AS paid ON payerId = customer.id
-  WHERE roundStop.roundId = ? ORDER BY stopNumber`;
+    WHERE id > ?1 AND roundId IS NOT ?2 AND ${STANDING_PAYMENT} GROUP BY customerId) AS paid ON payerId = customer.id
+  WHERE roundStop.roundId = ?2 ORDER BY stopNumber`;
 
-export function listRoundStops(context: ReadContext, { id, lastEntryId }: CollectionRound): Promise<RoundStop[]> {
-  return queryJsonRows(context, STOP_COLUMNS, STOPS, [lastEntryId, id, id]);
+export function listRoundStops(context: ReadContext, { id, date, lastEntryId }: CollectionRound): Promise<RoundStop[]> {
+  return queryJsonRows(context, STOP_COLUMNS, STOPS, [lastEntryId, id, date]);
 }

@@ -35,24 +35,31 @@ export interface QueueItem extends QueueRow {
   status: 'pending' | 'opened' | 'skipped';
 }
 
-// Money paid with a bill is on the bill's slip.
+/** Money paid with a bill is on the bill's slip, until that bill is voided, dropped or moved without it. */
+const IS_ON_BILL_SLIP = `EXISTS (
+  SELECT 1 FROM entry sale
+  WHERE sale.id = ifnull(entry.paidWithSaleId, (SELECT saleId FROM waitingBill WHERE paymentId = entry.id))
+    AND sale.voidReason IS NULL AND sale.customerId = entry.customerId AND sale.date = entry.date
+  UNION ALL SELECT 1 FROM waitingBill WHERE paymentId = entry.id AND ${IS_WAITING} AND customerId = entry.customerId)`;
+
 const SLIPS = `
   SELECT slip.*, ${CUSTOMER_COLUMNS.join(', ')} FROM (
     SELECT customerId, id AS entryId, NULL AS waitingBillId, abs(amount) AS amount, createdAt,
       (SELECT max(openedAt) FROM openedMessage WHERE entryId = entry.id AND +customerId = entry.customerId) AS openedAt
     FROM entry INDEXED BY entry_date
-    WHERE date = ?1 AND kind IN ('sale', 'payment') AND voidReason IS NULL AND paidWithSaleId IS NULL
-      AND NOT EXISTS (SELECT 1 FROM waitingBill WHERE paymentId = entry.id)
+    WHERE date = ?1 AND kind IN ('sale', 'payment') AND voidReason IS NULL AND NOT ${IS_ON_BILL_SLIP}
     UNION ALL SELECT customerId, NULL, id, NULL, createdAt,
-      (SELECT max(openedAt) FROM openedMessage WHERE waitingBillId = waitingBill.id)
+      (SELECT max(openedAt) FROM openedMessage
+       WHERE waitingBillId = waitingBill.id AND +customerId = waitingBill.customerId)
     FROM waitingBill INDEXED BY waitingBill_open WHERE ${IS_WAITING} AND date = ?1) AS slip
   CROSS JOIN customer ON customer.id = customerId
   WHERE customerId <> ${CASH_ACCOUNT_ID} ORDER BY slip.createdAt, entryId`;
 
+/** A queue can run past midnight, so a message that was opened after its date counts too. */
 function buildAccountQueue(kind: QueueKind, condition: string, orderBy: string): string {
   return `
     SELECT id AS customerId, ${CUSTOMER_COLUMNS.join(', ')}, NULL AS entryId, NULL AS waitingBillId, balance AS amount,
-      (SELECT max(openedAt) FROM openedMessage WHERE customerId = customer.id AND kind = '${kind}' AND date = ?1) AS openedAt
+      (SELECT max(openedAt) FROM openedMessage WHERE customerId = customer.id AND kind = '${kind}' AND date >= ?1) AS openedAt
     FROM customer WHERE id <> ${CASH_ACCOUNT_ID} AND (${condition} OR openedAt IS NOT NULL) ORDER BY ${orderBy}`;
 }
 

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type Dispatch, type ReactNode, useState } from 'react';
 import { saveRound } from '../../books/collect/round-commands';
 import { calculateRoundDifference, type RoundTally } from '../../books/collect/round-queries';
+import type { IsoDate } from '../../domain/date';
 import { parseMoney } from '../../domain/money';
 import { encodePreset, type LabelCode } from '../../domain/presets';
 import { tryParse } from '../../domain/violation';
@@ -43,6 +44,7 @@ function AmountField(props: AmountFieldProps): ReactNode {
 
 interface CashStepProps {
   round: RoundTally;
+  defaultDate: IsoDate;
   editor: SheetEditor;
   dispatch: Dispatch<SheetAction>;
   draft: Draft;
@@ -50,13 +52,13 @@ interface CashStepProps {
 }
 
 /** The collector's expenses and the cash that they hand over, and the one Save of the whole round. */
-export function CashStep({ round, editor, dispatch, draft, onBack }: CashStepProps): ReactNode {
+export function CashStep({ round, defaultDate, editor, dispatch, draft, onBack }: CashStepProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
   const [errors, setErrors] = useState<Record<string, string>>({});
   const { expenses } = editor;
-  const date = editor.date ?? (round.date < today ? round.date : today);
+  const date = editor.date ?? defaultDate;
   const action = useAction({
     isSingleUse: true,
     execute: async (_: void, decisions) =>

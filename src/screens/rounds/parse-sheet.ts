@@ -8,15 +8,27 @@ import type { PaymentMethod } from '../../domain/entry';
 import { type Money, parseMoney, parseOptionalMoney, requirePositiveAmount } from '../../domain/money';
 import { RuleError, tryParse, type Violation } from '../../domain/violation';
 import { sumBy } from '../../lib/collections';
-import type { FieldPosition, SheetEditor, StopField, StopInput } from './sheet-editor';
+import { type FieldPosition, getStopInput, type SheetEditor, type StopField, type StopInput } from './sheet-editor';
 
-/** What the Full key fills in. It allows for what the customer has paid since the round was made. */
-export function getFullAmount(stop: RoundStop): Money {
-  return Math.max(Math.min(getAmountToCollect(stop) - stop.paidSinceAmount, stop.currentBalance), 0);
+/** What the Full key fills in: the part of the row's amount that is neither paid nor in `otherRowsAmount`. */
+export function getFullAmount(stop: RoundStop, otherRowsAmount: Money): Money {
+  const unpaidAmount = Math.min(stop.unpaidAmount, stop.currentBalance) - otherRowsAmount;
+  return Math.max(Math.min(getAmountToCollect(stop), unpaidAmount), 0);
 }
 
 export function readTypedAmount(text: string, currency: Currency): Money {
   return tryParse(() => parseOptionalMoney(text, currency, 'amount')) ?? 0;
+}
+
+/** Sums what is typed on the same customer's other rows, which a second payment or a merge makes. */
+export function sumOtherRows(
+  { stopNumber, customerId }: RoundStop,
+  stops: readonly RoundStop[],
+  editor: SheetEditor,
+  currency: Currency,
+): Money {
+  const otherStops = stops.filter((other) => other.customerId === customerId && other.stopNumber !== stopNumber);
+  return sumBy(otherStops, (other) => readTypedAmount(getStopInput(editor, other.stopNumber).amount, currency));
 }
 
 /** Blank and 0 are both nothing. */

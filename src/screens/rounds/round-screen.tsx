@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect, useReducer, useRef, useState } from 'react';
 import { findRoundDraft, saveRoundDraft } from '../../books/collect/round-drafts';
-import { getRoundDetails, isRoundOpen, type RoundDetails } from '../../books/collect/round-queries';
+import { getDefaultSaveDate, getRoundDetails, isRoundOpen, type RoundDetails } from '../../books/collect/round-queries';
 import type { ReadContext, Transaction } from '../../books/context';
 import type { CollectionRound } from '../../books/market-tables';
+import type { IsoDate } from '../../domain/date';
 import { BlankScreen } from '../../ui/blank-screen';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
@@ -17,12 +18,17 @@ import { SheetStep } from './sheet-step';
 
 interface RoundData {
   details: RoundDetails;
+  defaultDate: IsoDate;
   storedEditor: SheetEditor | null;
 }
 
 async function getRoundData(context: ReadContext, roundId: number): Promise<RoundData> {
   const details = await getRoundDetails(context, roundId);
-  return { details, storedEditor: (await findRoundDraft(context, details.round)) as SheetEditor | null };
+  return {
+    details,
+    defaultDate: await getDefaultSaveDate(context, details.round),
+    storedEditor: (await findRoundDraft(context, details.round)) as SheetEditor | null,
+  };
 }
 
 /** A restore can bring back the round as it was before a stop was added. */
@@ -54,7 +60,7 @@ function useStoredEditor(round: CollectionRound, editor: SheetEditor): void {
 }
 
 function OpenRound(data: RoundData): ReactNode {
-  const { details } = data;
+  const { details, defaultDate } = data;
   const { round } = details;
   const [editor, dispatch] = useReducer(reduceSheetEditor, data, createInitialEditor);
   const [isCounting, setIsCounting] = useState(useRestoredDraft<{ isCounting: boolean }>()?.isCounting ?? false);
@@ -63,7 +69,14 @@ function OpenRound(data: RoundData): ReactNode {
   useStoredEditor(round, editor);
 
   return isCounting ? (
-    <CashStep round={round} editor={editor} dispatch={dispatch} draft={draft} onBack={() => setIsCounting(false)} />
+    <CashStep
+      round={round}
+      defaultDate={defaultDate}
+      editor={editor}
+      dispatch={dispatch}
+      draft={draft}
+      onBack={() => setIsCounting(false)}
+    />
   ) : (
     <SheetStep details={details} editor={editor} dispatch={dispatch} onCountCash={() => setIsCounting(true)} />
   );

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { undoRound } from '../../books/collect/round-commands';
 import { calculateRoundDifference, type RoundDetails } from '../../books/collect/round-queries';
 import { PAYMENT_METHODS } from '../../domain/entry';
 import { sumBy } from '../../lib/collections';
@@ -19,6 +18,7 @@ import { EntryRow } from '../common/entry-row';
 import { useCurrency, useToday } from '../common/services';
 import { ReviewSheet } from '../corrections/correction-sheet';
 import { useAppNavigation } from '../routes';
+import { reopenSheet } from './reopen-sheet';
 import { TallyRows } from './tally-rows';
 
 export function SavedRound({ round, payments }: RoundDetails): ReactNode {
@@ -34,7 +34,7 @@ export function SavedRound({ round, payments }: RoundDetails): ReactNode {
       title={t('rounds.undo')}
       submitLabel={t('rounds.confirmUndo')}
       reasons={['wrongAmount', 'wrongCustomer', 'wrongDate', 'enteredByMistake']}
-      command={(tx, options) => undoRound(tx, round.id, options)}
+      command={(tx, options) => reopenSheet(tx, round.id, options, currency)}
       onClose={onClose}
     >
       <Text>{t('rounds.undoMessage')}</Text>

@@ -30,7 +30,7 @@ export interface SheetEditor {
   replacesText: boolean;
   expenses: ExpenseText[];
   handedCash: string;
-  /** Null keeps the round's own. */
+  /** Null stands for the result of `getDefaultSaveDate`. */
   date: IsoDate | null;
 }
 
@@ -93,7 +93,7 @@ function pressKey(editor: SheetEditor, key: string): SheetEditor {
   const { stopNumber, field } = editor.active;
   if (key === 'next') return activateNextField(editor);
   if (key === 'method') return switchMethod(editor);
-  if (key === 'crates') return activateField(editor, { field: field === 'cratesBack' ? 'cratesOut' : 'cratesBack' });
+  if (key === 'crates') return activateField(editor, { field: 'cratesBack' });
   return typeText(editor, applyKey(getStopInput(editor, stopNumber)[field], key, editor.replacesText));
 }
 

@@ -8,7 +8,7 @@ import { LAYOUT, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useBusinessState, usePorts } from '../common/services';
-import { calculateSheetTotals, getFullAmount } from './parse-sheet';
+import { calculateSheetTotals, getFullAmount, sumOtherRows } from './parse-sheet';
 import { getStopInput, NEXT_METHODS, type SheetAction, type SheetEditor } from './sheet-editor';
 
 const DIGIT_ROWS = [
@@ -32,7 +32,7 @@ export function SheetKeypad({ stops, editor, dispatch }: SheetKeypadProps): Reac
   const { haptics } = usePorts();
   const { stopNumber } = editor.active;
   const activeStop = stops[stopNumber - 1];
-  const fullAmount = activeStop ? getFullAmount(activeStop) : 0;
+  const fullAmount = activeStop ? getFullAmount(activeStop, sumOtherRows(activeStop, stops, editor, currency)) : 0;
   const nextMethod = NEXT_METHODS[getStopInput(editor, stopNumber).method];
   const totals = calculateSheetTotals(editor, currency);
   const describeTotal = (method: PaymentMethod): string | false =>

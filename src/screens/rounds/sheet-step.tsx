@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type Dispatch, type ReactNode, useState } from 'react';
+import { type Dispatch, type ReactNode, useReducer, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { addRoundStop, dropRound } from '../../books/collect/round-commands';
 import type { RoundDetails } from '../../books/collect/round-queries';
@@ -17,6 +17,7 @@ import { RowGroup } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { ScrollIntoView } from '../../ui/scroll-area';
 import { SheetButton } from '../../ui/sheet-button';
+import { useTapGuard } from '../../ui/tap-guard';
 import { Caption } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
@@ -27,7 +28,7 @@ import { useShare } from '../common/use-share';
 import { CustomerSheet } from '../customers/customer-sheet';
 import { useExport } from '../reports/use-export';
 import { useAppNavigation } from '../routes';
-import { findStopError, type StopError } from './parse-sheet';
+import { findStopError, type StopError, sumOtherRows } from './parse-sheet';
 import { getStopInput, type SheetAction, type SheetEditor } from './sheet-editor';
 import { SheetKeypad } from './sheet-keypad';
 import { StopRow } from './stop-row';
@@ -123,6 +124,9 @@ export function SheetStep({ details, editor, dispatch, onCountCash }: SheetStepP
   if (active.stopNumber >= mountedCount) setMountedCount(active.stopNumber + MOUNTED_ROW_COUNT);
   const [refusal, setRefusal] = useState<{ error: StopError; inputs: SheetEditor['inputs'] } | null>(null);
   const error = refusal?.inputs === editor.inputs ? refusal.error : null;
+  // Selecting a row can move another under the finger. The Next key is not guarded, since it is pressed in quick runs.
+  const [selectionCount, countSelection] = useReducer((count: number) => count + 1, 0);
+  useTapGuard(selectionCount);
 
   function countCash(): void {
     const stopError = findStopError(editor, currency);
@@ -138,6 +142,7 @@ export function SheetStep({ details, editor, dispatch, onCountCash }: SheetStepP
         key={stopNumber}
         stop={stop}
         input={getStopInput(editor, stopNumber)}
+        otherRowsAmount={sumOtherRows(stop, stops, editor, currency)}
         activeField={active.stopNumber === stopNumber ? active.field : null}
         error={
           error?.stopNumber === stopNumber
@@ -145,6 +150,7 @@ export function SheetStep({ details, editor, dispatch, onCountCash }: SheetStepP
             : null
         }
         dispatch={dispatch}
+        onSelect={countSelection}
       />
     );
   }

@@ -2,12 +2,12 @@ import { type Dispatch, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RoundStop } from '../../books/collect/round-stops';
 import { CRATE_FIELDS, isCrateField } from '../../domain/crates';
-import { parseMoney } from '../../domain/money';
+import { type Money, parseMoney } from '../../domain/money';
 import { tryParse } from '../../domain/violation';
 import { describeBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { LAYOUT, Row } from '../../ui/layout';
-import { Caption, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
@@ -19,16 +19,24 @@ import type { SheetAction, StopField, StopInput } from './sheet-editor';
 interface StopRowProps {
   stop: RoundStop;
   input: StopInput;
+  /** See `sumOtherRows`. */
+  otherRowsAmount: Money;
   /** Null unless the keypad writes to this row. */
   activeField: StopField | null;
   error: { field: StopField; message: string } | null;
   dispatch: Dispatch<SheetAction>;
+  /** Called when a tap makes this the active row. */
+  onSelect: () => void;
 }
 
-function StopDetails({ stop, input }: Pick<StopRowProps, 'stop' | 'input'>): ReactNode {
+function StopDetails({
+  stop,
+  input,
+  otherRowsAmount,
+}: Pick<StopRowProps, 'stop' | 'input' | 'otherRowsAmount'>): ReactNode {
   const t = useTranslator();
   const { business, currency } = useBusinessState();
-  const excess = readTypedAmount(input.amount, currency) - Math.max(stop.currentBalance, 0);
+  const excess = readTypedAmount(input.amount, currency) - Math.max(stop.currentBalance - otherRowsAmount, 0);
   return (
     <View style={LAYOUT.fill}>
       <Text variant="barAction">{stop.name}</Text>
@@ -60,7 +68,8 @@ function StopDetails({ stop, input }: Pick<StopRowProps, 'stop' | 'input'>): Rea
 }
 
 /** Memoized, and with a text input for its amount only while it is active, because a sheet has a great many rows. */
-export const StopRow = memo(function StopRow({ stop, input, activeField, error, dispatch }: StopRowProps): ReactNode {
+export const StopRow = memo(function StopRow(props: StopRowProps): ReactNode {
+  const { stop, input, otherRowsAmount, activeField, error, dispatch, onSelect } = props;
   const t = useTranslator();
   const currency = useCurrency();
   const colors = useColors();
@@ -69,8 +78,11 @@ export const StopRow = memo(function StopRow({ stop, input, activeField, error, 
   const amount = tryParse(() => parseMoney(input.amount, currency, 'amount'));
   const amountText = amount === null ? input.amount : formatMoney(amount, currency);
   const showsCrates = isCrateField(activeField) || CRATE_FIELDS.some((field) => input[field] !== '');
-  const activateField = (field: StopField): void =>
+
+  function activateField(field: StopField): void {
+    if (activeField === null) onSelect();
     dispatch({ type: 'activateField', position: { stopNumber, field } });
+  }
 
   function renderField(field: StopField, label: string): ReactNode {
     return (
@@ -94,7 +106,7 @@ export const StopRow = memo(function StopRow({ stop, input, activeField, error, 
         <Text variant="barCaption" tone="muted" style={styles.number}>
           {stopNumber}
         </Text>
-        <StopDetails stop={stop} input={input} />
+        <StopDetails stop={stop} input={input} otherRowsAmount={otherRowsAmount} />
         {activeField === null ? (
           <Touchable
             aria-label={t('common.labelledValue', { label: amountLabel, value: amountText })}

@@ -4,10 +4,12 @@ import { type ReactNode, useEffect, useState } from 'react';
 import {
   getQueueView,
   type QueueItem,
+  type QueueRequest,
   type QueueView,
   restoreSkippedItems,
   skipQueueItem,
 } from '../../books/messages/message-queue';
+import type { Customer } from '../../books/tables';
 import { getStatementMonth, QUEUE_KINDS, type QueueKind } from '../../domain/messages';
 import { buildStatement } from '../../reports/documents/statement';
 import { formatMonth, formatRelativeDate } from '../../text/format-date';
@@ -54,11 +56,17 @@ function QueueEnd({ view: { kind, date, items } }: { view: QueueView }): ReactNo
   );
 }
 
+interface Selection {
+  key: string;
+  /** Whether its message was handed to another app, so that the owner's return moves the queue on. */
+  isSending: boolean;
+}
+
 interface QueueProps {
   view: QueueView;
   onKindChange: (kind: QueueKind) => void;
   /** Null goes to the first pending item. */
-  onSelect: (key: string | null) => void;
+  onSelect: (selection: Selection | null) => void;
 }
 
 function Queue({ view, onKindChange, onSelect }: QueueProps): ReactNode {
@@ -66,7 +74,7 @@ function Queue({ view, onKindChange, onSelect }: QueueProps): ReactNode {
   const navigation = useAppNavigation();
   const books = useBooks();
   const today = useToday();
-  const [isChangingSettings, setIsChangingSettings] = useState(false);
+  const [editedCustomer, setEditedCustomer] = useState<Customer | null>(null);
   const { kind, date, items, message } = view;
   const { exportPdf, exportBanner } = useExport(message?.content.customer);
   const sending = useSendMessage();
@@ -79,8 +87,12 @@ function Queue({ view, onKindChange, onSelect }: QueueProps): ReactNode {
 
   function sendItem({ key, subject }: QueueItem): void {
     // The item stays until the owner is back, so that a further tap cannot open the next customer's message.
-    onSelect(key);
+    onSelect({ key, isSending: true });
     sending.run(subject);
+  }
+
+  function openSettings(): void {
+    setEditedCustomer(message?.content.customer ?? null);
   }
 
   function renderButtons(item: QueueItem): ReactNode {
@@ -96,7 +108,7 @@ function Queue({ view, onKindChange, onSelect }: QueueProps): ReactNode {
       <ButtonRow>
         <Button variant="secondary" label={t('sending.skip')} onPress={() => skipping.run(item.key)} />
         {item.phone === null ? (
-          <Button label={t('sending.addPhone')} onPress={() => setIsChangingSettings(true)} />
+          <Button label={t('sending.addPhone')} onPress={openSettings} />
         ) : (
           <Button label={t(`sending.open.${item.channel ?? 'whatsapp'}`)} onPress={() => sendItem(item)} />
         )}
@@ -143,15 +155,9 @@ function Queue({ view, onKindChange, onSelect }: QueueProps): ReactNode {
         onChange={onKindChange}
       />
       {message && <ProgressBar label={position} fraction={handledCount / items.length} />}
-      {message ? (
-        <MessagePreview message={message} onChangeSettings={() => setIsChangingSettings(true)} />
-      ) : (
-        <QueueEnd view={view} />
-      )}
-      <QueueRows view={view} onSelect={onSelect} />
-      {isChangingSettings && message && (
-        <MessageSettingsSheet customer={message.content.customer} onClose={() => setIsChangingSettings(false)} />
-      )}
+      {message ? <MessagePreview message={message} onChangeSettings={openSettings} /> : <QueueEnd view={view} />}
+      <QueueRows view={view} onSelect={(key) => onSelect({ key, isSending: false })} />
+      {editedCustomer && <MessageSettingsSheet customer={editedCustomer} onClose={() => setEditedCustomer(null)} />}
     </Screen>
   );
 }
@@ -159,18 +165,28 @@ function Queue({ view, onKindChange, onSelect }: QueueProps): ReactNode {
 export function SendingScreen({ route }: RouteProps<'Sending'>): ReactNode {
   const today = useToday();
   const { lifecycle } = usePorts();
-  const [kind, setKind] = useState(useRestoredDraft<{ kind: QueueKind }>()?.kind ?? route.params.kind);
-  const [selectedKey, setSelectedKey] = useState<string | null>(null);
-  const date = kind === 'slip' ? (route.params.date ?? today) : today;
-  const view = useBooksQuery(getQueueView, { kind, date }, selectedKey);
-  useEffect(() => lifecycle.subscribe((state) => state === 'active' && setSelectedKey(null)), [lifecycle]);
+  const buildRequest = (kind: QueueKind): QueueRequest => ({
+    kind,
+    date: kind === 'slip' ? (route.params.date ?? today) : today,
+  });
+  // The date is state, so that midnight neither empties the queue nor starts it again.
+  const [request, setRequest] = useState(useRestoredDraft<QueueRequest>() ?? buildRequest(route.params.kind));
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const view = useBooksQuery(getQueueView, request, selection?.key ?? null);
+  useEffect(
+    () =>
+      lifecycle.subscribe((state) => {
+        if (state === 'active') setSelection((current) => (current?.isSending ? null : current));
+      }),
+    [lifecycle],
+  );
   // Reopens an unfinished queue if the phone ends the process while the other app is in front.
-  useDraft({ kind }, view?.message !== null);
+  useDraft(request, view?.message !== null);
 
-  function changeKind(newKind: QueueKind): void {
-    setKind(newKind);
-    setSelectedKey(null);
+  function changeKind(kind: QueueKind): void {
+    if (kind !== request.kind) setRequest(buildRequest(kind));
+    setSelection(null);
   }
 
-  return view ? <Queue view={view} onKindChange={changeKind} onSelect={setSelectedKey} /> : <BlankScreen />;
+  return view ? <Queue view={view} onKindChange={changeKind} onSelect={setSelection} /> : <BlankScreen />;
 }
