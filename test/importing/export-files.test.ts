@@ -1,5 +1,5 @@
-import { createPseudoTranslator } from '../../dev/pseudo-language';
 import { IMPORT_TYPES } from '../../src/books/import-tables';
+import { APP_LANGUAGES } from '../../src/domain/languages';
 import { suggestSheets } from '../../src/importing/columns/choose-layout';
 import { chooseField } from '../../src/importing/columns/suggest-layout';
 import { buildSkippedRowsFile, buildTemplateFile, getMendableRows } from '../../src/importing/export-files';
@@ -7,15 +7,14 @@ import { readSheets } from '../../src/importing/file/read-file';
 import type { Cell } from '../../src/importing/sheet';
 import { listSkippedRows, listTableNotices } from '../../src/importing/wording/notices';
 import type { IncomingFile } from '../../src/ports/files';
+import { createTranslatorSource } from '../../src/text/languages';
 import type { Sheet } from '../../src/ui/sheet';
 import { t } from '../support/translator';
 import { buildWorkbook } from './files';
 import { createImportBooks, suggestSheet } from './support';
 
-const LANGUAGES = [
-  ['English', t],
-  ['another language', createPseudoTranslator()],
-] as const;
+const getTranslator = createTranslatorSource();
+const LANGUAGES = APP_LANGUAGES.map((language) => [language, getTranslator(language)] as const);
 
 /** Returns a copy of a workbook with one value replaced wherever it stands. */
 async function mendFile(file: IncomingFile, wrong: Cell, right: Cell) {

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { getCustomer } from '../../books/customers/customer-store';
+import { getAccount } from '../../books/customers/account';
 import { recordBankCredit } from '../../books/imports/bank-matches';
 import { listPossibleDuplicates } from '../../importing/bank/candidates';
 import { findSolePayer } from '../../importing/bank/evidence';
@@ -37,7 +37,7 @@ function AddPaymentForm({
   const { line } = match;
   const form = useForm({ defaultValues: { customerId: initialCustomerId, date: line.date } });
   const customerId = useWatch({ control: form.control, name: 'customerId' });
-  const customer = useBooksQuery(getCustomer, customerId);
+  const customer = useBooksQuery(getAccount, customerId);
   const [duplicate] = listPossibleDuplicates(matching, match, customerId);
   if (!customer) return null;
 
@@ -63,7 +63,7 @@ function AddPaymentForm({
           })}
         />
       )}
-      <CustomerField name={customer.name} onChange={(id) => form.setValue('customerId', id)} />
+      <CustomerField name={customer.distinctName} onChange={(id) => form.setValue('customerId', id)} />
       <EntryDateField form={form} name="date" minDate={line.date} />
     </CorrectionSheet>
   );
