@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { DEFAULT_BUSINESS, findBusiness } from '../books/business/business';
 import { LANGUAGE_SETTING } from '../books/business/language';
 import type { ReadContext } from '../books/context';
+import { readAll } from '../books/sql/query-rows';
 import type { Business } from '../domain/business';
 import { getCurrency } from '../domain/currency';
 import type { AppLanguage } from '../domain/languages';
@@ -13,7 +14,8 @@ import { LanguageProvider } from './language-provider';
 import { ThemeProvider } from './theme-provider';
 
 async function getSettings(context: ReadContext): Promise<{ business: Business | null; language: AppLanguage | null }> {
-  return { business: await findBusiness(context), language: await LANGUAGE_SETTING.getValue(context) };
+  const [business, language] = await readAll([findBusiness(context), LANGUAGE_SETTING.getValue(context)]);
+  return { business, language };
 }
 
 export function BusinessProvider({ children }: { children: ReactNode }): ReactNode {

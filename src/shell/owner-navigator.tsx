@@ -4,8 +4,9 @@ import {
   NavigationContainer,
   type NavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, type Ref, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useQueryCoordinator } from '../screens/common/query-coordinator';
 import { useBusinessState, usePorts } from '../screens/common/services';
 import { DraftStoreContext } from '../screens/common/use-draft';
@@ -19,6 +20,17 @@ import { listRouteNames, SCREENS } from './screen-table';
 import { useDraftStore } from './use-draft-store';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+// Android detaches the screen under a card, and has to attach and draw it again after each bill. Under a transparent
+// modal it stays, and the form's own background covers it. On iOS a modal would lose the swipe back.
+const ENTRY_FORM_OPTIONS: NativeStackNavigationOptions = {
+  presentation: Platform.OS === 'ios' ? 'card' : 'transparentModal',
+};
+
+const ROUTE_OPTIONS: Partial<Record<keyof Routes, NativeStackNavigationOptions>> = {
+  NewSale: ENTRY_FORM_OPTIONS,
+  NewPayment: ENTRY_FORM_OPTIONS,
+};
 
 function buildInitialState(draftRoutes: InitialState['routes'], customerId: number | null): InitialState | undefined {
   if (draftRoutes.length > 0) return { routes: draftRoutes };
@@ -72,7 +84,7 @@ export function OwnerNavigator({ navigationRef, initialCustomerId }: OwnerNaviga
               )}
             >
               {listRouteNames(isOnboarded).map((name) => (
-                <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
+                <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} options={ROUTE_OPTIONS[name]} />
               ))}
             </Stack.Navigator>
           </OverlayHost>

@@ -27,40 +27,58 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
-/** A pressable row without a value or actions shows a chevron. */
-export function ListRow(props: ListRowProps): ReactNode {
-  const { title, subtitle, icon: Icon, iconTone = 'primary', badge, value, detail, actions, onPress } = props;
-  const colors = useColors();
-  const hasActions = actions !== undefined;
-  const style = [styles.row, hasActions && styles.rowBeforeActions];
+function renderLabels({ title, subtitle, subtitleTone, badge }: ListRowProps): ReactNode {
+  const hasSubtitle = (subtitle ?? '') !== '';
+  const isAlone = !hasSubtitle && !badge;
   const titleText = (
-    <Text variant="strong" style={LAYOUT.shrink}>
+    <Text variant="strong" style={isAlone ? styles.labels : LAYOUT.shrink}>
       {title}
     </Text>
   );
+  if (isAlone) return titleText;
+  return (
+    <View style={styles.labels}>
+      {badge ? (
+        <View style={styles.titleLine}>
+          {titleText}
+          <Badge {...badge} />
+        </View>
+      ) : (
+        titleText
+      )}
+      {hasSubtitle && <Caption tone={subtitleTone}>{subtitle}</Caption>}
+    </View>
+  );
+}
+
+function renderValue({ value, valueTone, isStruckOut, detail }: ListRowProps): ReactNode {
+  const isAlone = (detail ?? false) === false;
+  const valueText = (
+    <Text variant="strong" tone={valueTone} align="right" style={[isAlone && LAYOUT.grow, isStruckOut && styles.struckOut]}>
+      {value}
+    </Text>
+  );
+  if (isAlone) return valueText;
+  return (
+    <View style={styles.values}>
+      {valueText}
+      {typeof detail === 'string' ? <Caption align="right">{detail}</Caption> : detail}
+    </View>
+  );
+}
+
+/** A pressable row without a value or actions shows a chevron. */
+export function ListRow(props: ListRowProps): ReactNode {
+  const { icon: Icon, iconTone = 'primary', value, actions, onPress } = props;
+  const colors = useColors();
+  const hasActions = actions !== undefined;
+  const style = [styles.row, hasActions && styles.rowBeforeActions];
   const content = (
     <>
       {Icon ? <Icon size={22} color={colors[iconTone]} /> : props.leading}
       <View style={styles.body}>
-        <View style={styles.labels}>
-          {badge ? (
-            <View style={styles.titleLine}>
-              {titleText}
-              <Badge {...badge} />
-            </View>
-          ) : (
-            titleText
-          )}
-          {(subtitle ?? '') !== '' && <Caption tone={props.subtitleTone}>{subtitle}</Caption>}
-        </View>
-        {value !== undefined && (
-          <View style={styles.values}>
-            <Text variant="strong" tone={props.valueTone} align="right" style={props.isStruckOut && styles.struckOut}>
-              {value}
-            </Text>
-            {typeof detail === 'string' ? <Caption align="right">{detail}</Caption> : detail}
-          </View>
-        )}
+        {renderLabels(props)}
+        {value !== undefined && renderValue(props)}
       </View>
       {onPress && value === undefined && !hasActions && <ChevronRight size={20} color={colors.muted} />}
     </>
@@ -116,7 +134,7 @@ const styles = StyleSheet.create({
   rowBeforeActions: { flex: 1, paddingRight: 0 },
   // The value moves under the labels when both do not fit.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  labels: { flexGrow: 1000, flexBasis: '50%', gap: 2 },
+  labels: { flexGrow: 1000, flexBasis: '50%', minWidth: 0, gap: 2 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   values: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end', gap: 2 },
   struckOut: { textDecorationLine: 'line-through' },
