@@ -3,6 +3,7 @@ import { checkBooks } from '../../src/books/check/check-books';
 import { getCloseState } from '../../src/books/closing/close-queries';
 import { getDayTotals } from '../../src/books/closing/day-totals';
 import {
+  addRoundStop,
   createRound,
   dropRound,
   type NewRoundRequest,
@@ -145,6 +146,22 @@ test('the message has the same numbers, and the crates', async () => {
     'Kaloor\n2. Neela: ₹700\n3. Mani: ₹1,000',
     'Total to collect: ₹31,700',
   ]);
+});
+
+describe('after adding a second row for Usha and a first for Tara', () => {
+  beforeEach(async () => {
+    await fixture.books.write(addRoundStop, roundId, ids.ushaId);
+    await fixture.books.write(addRoundStop, roundId, ids.taraId);
+  });
+
+  test("the paper's total counts each customer once", async () => {
+    expect((await fixture.books.read(buildRoundSheet, t, roundId)).headline.cell.value).toBe(32_600_00);
+  });
+
+  test("the message's total counts each customer once", async () => {
+    const details = await fixture.books.read(getRoundDetails, roundId);
+    expect(buildRoundMessage(t, details, await fixture.books.read(getBusiness))).toContain('Total to collect: ₹32,600');
+  });
 });
 
 test('one invalid row saves none', async () => {

@@ -56,6 +56,13 @@ export function getAmountToCollect({ dueAmount, balance }: Pick<RoundStopRow, 'd
   return dueAmount > 0 ? dueAmount : Math.max(balance, 0);
 }
 
+/** A row that was added for a customer's second payment asks for nothing more, so the paper and message omit it. */
+export function omitRepeatedStops<Stop extends RoundStopRow>(stops: readonly Stop[]): Stop[] {
+  return stops.filter(
+    (stop) => stop.isAdded === 0 || stops.find((other) => other.customerId === stop.customerId) === stop,
+  );
+}
+
 export interface RoundStop extends RoundStopRow, Pick<Customer, 'phone' | 'crateCount'> {
   /** See `DISTINCT_NAME`. */
   name: string;

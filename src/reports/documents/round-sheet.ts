@@ -1,6 +1,6 @@
 import { getBusiness } from '../../books/business/business';
 import { getRound } from '../../books/collect/round-queries';
-import { getAmountToCollect, listRoundStops, type RoundStop } from '../../books/collect/round-stops';
+import { getAmountToCollect, listRoundStops, omitRepeatedStops, type RoundStop } from '../../books/collect/round-stops';
 import { listWorklist, type WorklistRow } from '../../books/collect/worklist';
 import type { ReadContext } from '../../books/context';
 import { type Currency, getCurrency } from '../../domain/currency';
@@ -44,7 +44,7 @@ function describeStop(
 /** A round's numbered rows, one table for each area, with blank columns for the collector. */
 export async function buildRoundSheet(context: ReadContext, t: Translator, roundId: number): Promise<Report> {
   const round = await getRound(context, roundId);
-  const stops = await listRoundStops(context, round);
+  const stops = omitRepeatedStops(await listRoundStops(context, round));
   const worklist = new Map((await listWorklist(context)).map((row) => [row.customerId, row]));
   const { currencyCode, tracksCrates } = await getBusiness(context);
   const format = { currency: getCurrency(currencyCode), today: context.today };

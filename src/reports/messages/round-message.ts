@@ -1,5 +1,5 @@
 import type { RoundDetails } from '../../books/collect/round-queries';
-import { getAmountToCollect, type RoundStop } from '../../books/collect/round-stops';
+import { getAmountToCollect, omitRepeatedStops, type RoundStop } from '../../books/collect/round-stops';
 import type { Business } from '../../domain/business';
 import { getCurrency } from '../../domain/currency';
 import { sumBy } from '../../lib/collections';
@@ -11,7 +11,9 @@ import type { Translator } from '../../text/translator';
 import { joinParagraphs } from './paragraphs';
 
 /** The round's sheet as text for the collector, with the same numbers as on paper. */
-export function buildRoundMessage(t: Translator, { round, stops }: RoundDetails, business: Business): string {
+export function buildRoundMessage(t: Translator, details: RoundDetails, business: Business): string {
+  const { round } = details;
+  const stops = omitRepeatedStops(details.stops);
   const currency = getCurrency(business.currencyCode);
   const describeStop = (stop: RoundStop): string =>
     joinDetails(

@@ -5,6 +5,7 @@ import { addRoundStop, dropRound } from '../../books/collect/round-commands';
 import type { RoundDetails } from '../../books/collect/round-queries';
 import type { RoundStop } from '../../books/collect/round-stops';
 import type { CustomerListItem } from '../../books/customers/customer-list';
+import { groupBy } from '../../lib/collections';
 import { buildRoundSheet } from '../../reports/documents/round-sheet';
 import { buildRoundMessage } from '../../reports/messages/round-message';
 import { formatRelativeDate } from '../../text/format-date';
@@ -120,6 +121,7 @@ export function SheetStep({ details, editor, dispatch, onCountCash }: SheetStepP
   const colors = useColors();
   const { round, stops } = details;
   const { active } = editor;
+  const stopsByCustomer = groupBy(stops, (stop) => stop.customerId);
   const [mountedCount, setMountedCount] = useState(0);
   if (active.stopNumber >= mountedCount) setMountedCount(active.stopNumber + MOUNTED_ROW_COUNT);
   const [refusal, setRefusal] = useState<{ error: StopError; inputs: SheetEditor['inputs'] } | null>(null);
@@ -142,7 +144,7 @@ export function SheetStep({ details, editor, dispatch, onCountCash }: SheetStepP
         key={stopNumber}
         stop={stop}
         input={getStopInput(editor, stopNumber)}
-        otherRowsAmount={sumOtherRows(stop, stops, editor, currency)}
+        otherRowsAmount={sumOtherRows(stop, stopsByCustomer.get(stop.customerId) ?? [], editor, currency)}
         activeField={active.stopNumber === stopNumber ? active.field : null}
         error={
           error?.stopNumber === stopNumber
