@@ -149,3 +149,15 @@ test('a double tap selects one row of a round, although the rows move after the 
   await pressButton(page, 'Full');
   await expect(getField(page, 'Amount from Stall 2')).toHaveValue('2,000');
 });
+
+test('the review of undoing a round of 20 payments keeps its button on the screen', async ({ page }) => {
+  await startBusiness(page);
+  await importCustomers(page);
+  await sendRound(page, 'Raju', 'Aroor', '20. Stall 20: ₹2,000');
+  await enterRows(page, Array(20).fill('5'));
+  await pressButton(page, 'Count Raju’s cash');
+  await fillField(page, 'Cash handed over', '100');
+  await pressButton(page, 'Save round');
+  await pressButton(page, 'Undo this round');
+  await expect(getButton(page, 'Undo all of it')).toBeInViewport();
+});

@@ -17,6 +17,9 @@ import { useFormAction } from '../common/use-action';
 import { CorrectionEffects, ResultingBalance } from './correction-effects';
 import { type FormCommand, useCorrectionPreview } from './use-correction-preview';
 
+/** The footer does not scroll, so more balances than this would push the submit button off the screen. */
+const MAX_FOOTER_BALANCES = 2;
+
 interface CorrectionSheetProps<Values extends FieldValues> {
   title: string;
   submitLabel: string;
@@ -56,12 +59,14 @@ export function CorrectionSheet<Values extends FieldValues>(props: CorrectionShe
   const questions = preview?.questions ?? [];
   const hasOpenQuestion = questions.some((question) => findAnswer(question, decisions) === null);
   const violation = hasOpenQuestion ? ({ code: 'decisionRequired', questions } as const) : (preview?.violation ?? null);
+  const accounts = violation ? [] : (preview?.accounts ?? []);
+  const balances = accounts.map((account) => <ResultingBalance key={account.customerId} account={account} />);
+  const areBalancesInFooter = balances.length <= MAX_FOOTER_BALANCES;
   const footer = (
     <>
       <FailureNotice failure={action.failure} />
       {violation && !action.failure && <InlineWarning message={describeViolation(t, violation, currency)} />}
-      {!violation &&
-        preview?.accounts.map((account) => <ResultingBalance key={account.customerId} account={account} />)}
+      {areBalancesInFooter && balances}
       <Button
         variant={props.isDestructive ? 'danger' : 'primary'}
         label={submitLabel}
@@ -75,6 +80,7 @@ export function CorrectionSheet<Values extends FieldValues>(props: CorrectionShe
       {children}
       <QuestionCards questions={questions} decisions={decisions} onChange={setDecisions} />
       {preview && <CorrectionEffects preview={preview} />}
+      {!areBalancesInFooter && balances}
       {reason && <ReasonField form={form} {...reason} />}
     </DraftSheet>
   );
