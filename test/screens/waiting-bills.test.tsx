@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { countWaitingBills, listWaitingBills } from '../../src/books/sales/waiting-bills';
 import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
 import type { UnpricedLine } from '../../src/domain/waiting-bill';
@@ -102,6 +103,16 @@ describe('Set rates', () => {
     expect([await readBalances(), await fixture.books.read(listWaitingBills)]).toEqual([[0, 0], bills]);
   });
 
+  test('confirms a rate that is saved again after Undo', async () => {
+    await fillField('Rate for Neela', '88');
+    await pressControl('Save rates');
+    await pressControl('Undo');
+    await screen.findByText('Rates undone');
+    await fillField('Rate for Neela', '880');
+    await pressControl('Save rates');
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   test('brings typed rates back after the process ends', async () => {
     await fillField('Rate for Lakshmi', '820');
     await restartApp(phone);
@@ -124,4 +135,20 @@ describe('Set rates', () => {
     await pressControl('Drop the bill');
     expect(await screen.findByText('2 bills are waiting')).toBeOnTheScreen();
   });
+});
+
+test('a lot is saved after one answer about each opening balance that it precedes', async () => {
+  for (const customerId of [hotelId, vendorId]) {
+    const request = { customerId, date: '2026-04-09', lines: [buildUnpricedLine('Seer', 1)] };
+    await fixture.books.write(setOpeningBalance, { customerId, date: TODAY, amount: 100_00 });
+    await fixture.books.write(recordWaitingBill, request, null);
+  }
+  await renderApp(phone).navigateTo('SetRates');
+  await fillField('Rate for all', '800');
+  await pressControl('Save 2 bills');
+  for (let answerCount = 0; answerCount < 2; answerCount++) {
+    await pressControl('No, add it', 'radio');
+    await pressControl('Continue');
+  }
+  expect(await readBalances()).toEqual([900, 900]);
 });

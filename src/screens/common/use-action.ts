@@ -11,7 +11,7 @@ import { BusinessContext, usePorts } from './services';
 export interface Failure {
   error: unknown;
   message: string;
-  /** Runs the action again with the same input. */
+  /** Runs the action again with the same input, and the earlier answers as well as `decisions`. */
   retry: (decisions?: Decisions) => void;
   dismiss: () => void;
 }
@@ -102,7 +102,7 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
       message:
         describeExpectedError(t, failedAttempt.error, currency) ??
         describeUnexpectedError(t, failedAttempt.error, kind),
-      retry: (decisions) => void runAction(failedAttempt.input, decisions ?? failedAttempt.decisions),
+      retry: (decisions) => void runAction(failedAttempt.input, { ...failedAttempt.decisions, ...decisions }),
       dismiss: () => setFailedAttempt(null),
     },
   };

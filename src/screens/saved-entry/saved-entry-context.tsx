@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useContext, useState } from 'react';
+import { createContext, type ReactNode, useContext, useReducer } from 'react';
 import type { WaitingBill } from '../../books/sales/waiting-bills';
 import type { RecordedWaitingBill } from '../../books/sales/waiting-commands';
 import type { Payment, Sale } from '../../domain/entry';
@@ -24,12 +24,23 @@ export type SavedWork = SavedEntry | RecordedWaitingBill | PricedBills;
 
 type SetSavedEntry = (savedEntry: SavedWork | null) => void;
 
-const SavedEntryContext = createContext<SavedWork | null>(null);
+interface SavedState {
+  work: SavedWork | null;
+  changeCount: number;
+}
+
+const NOTHING_SAVED: SavedState = { work: null, changeCount: 0 };
+
+function replaceWork(state: SavedState, work: SavedWork | null): SavedState {
+  return work === state.work ? state : { work, changeCount: state.changeCount + 1 };
+}
+
+const SavedEntryContext = createContext(NOTHING_SAVED);
 const SetSavedEntryContext = createContext<SetSavedEntry | null>(null);
 
 /** Carries the entry that a form has just saved to the screen that the form returns to. */
 export function SavedEntryProvider({ children }: { children: ReactNode }): ReactNode {
-  const [savedEntry, setSavedEntry] = useState<SavedWork | null>(null);
+  const [savedEntry, setSavedEntry] = useReducer(replaceWork, NOTHING_SAVED);
   return (
     <SetSavedEntryContext value={setSavedEntry}>
       <SavedEntryContext value={savedEntry}>{children}</SavedEntryContext>
@@ -38,17 +49,13 @@ export function SavedEntryProvider({ children }: { children: ReactNode }): React
 }
 
 export function useSavedEntry(): SavedWork | null {
-  return useContext(SavedEntryContext);
+  return useContext(SavedEntryContext).work;
 }
 
 /** Returns a value that changes with each save, and undefined once the confirmation has gone. */
 export function useSavedEntryKey(): string | undefined {
-  const saved = useSavedEntry();
-  if (!saved) return undefined;
-  if ('entries' in saved) return `entry ${saved.entries[0].id}`;
-  return 'bill' in saved
-    ? `waiting ${saved.bill.id}`
-    : `priced ${saved.previousBills.map(({ id }) => id).join()} ${saved.sales[0]?.id}`;
+  const { work, changeCount } = useContext(SavedEntryContext);
+  return work ? String(changeCount) : undefined;
 }
 
 export function useSetSavedEntry(): SetSavedEntry {
