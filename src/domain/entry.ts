@@ -150,6 +150,11 @@ export interface DisputeSummary {
   adjustmentAmount: Money | null;
 }
 
+/** Returns the day on which a sale's fish left, which is also the day of any money paid with it. */
+export function getTakenDate(entry: { date: IsoDate; takenOn?: IsoDate | null }): IsoDate {
+  return entry.takenOn ?? entry.date;
+}
+
 export function isVoid(record: { voidReason: string | null }): boolean {
   return record.voidReason !== null;
 }

@@ -1,5 +1,6 @@
 import { listAuditHistory } from '../../src/books/audit/audit-records';
 import { saveBusiness } from '../../src/books/business/business';
+import { reopenDay } from '../../src/books/closing/close-commands';
 import { getDayTotals } from '../../src/books/closing/day-totals';
 import { deleteCustomer } from '../../src/books/customers/customer-store';
 import { getHomeSummary } from '../../src/books/home/home-summary';
@@ -8,6 +9,8 @@ import { getPaymentContext } from '../../src/books/payments/payment-queries';
 import { recordCashSale } from '../../src/books/sales/counter-sale';
 import { listItemSuggestions } from '../../src/books/sales/item-suggestions';
 import { getLotTotal } from '../../src/books/sales/lots';
+import { editSale } from '../../src/books/sales/sale-commands';
+import { listSaleLines } from '../../src/books/sales/sale-lines';
 import { listWaitingBills } from '../../src/books/sales/waiting-bills';
 import {
   dropWaitingBill,
@@ -214,5 +217,35 @@ describe('money paid with a waiting bill', () => {
   test("counts once on the resulting sale's slip", async () => {
     const [sale] = await setRate((await addWaitingBill({}, 500)).id, 880);
     expect(await fixture.books.read(getSlip, sale.id)).toMatchObject({ oldBalance: -500_00, newBalance: 17_100_00 });
+  });
+});
+
+describe('a bill with 500 paid that is priced after its day is closed', () => {
+  let saleId: number, paymentId: number;
+
+  beforeEach(async () => {
+    const bill = await addWaitingBill({}, 500);
+    await fixture.closeDate(YESTERDAY);
+    [{ id: saleId }] = await setRate(bill.id, 880);
+    paymentId = Number(bill.paymentId);
+  });
+
+  test("adds no weight to today's lot", async () => {
+    const lot = await fixture.books.read(getLotTotal, { item: 'Seer', unit: 'kg' }, TODAY);
+    expect(lot).toEqual({ quantityThousandths: 0, buyerCount: 0 });
+  });
+
+  test('asks about the payment when it is voided', async () => {
+    await expectViolation(fixture.voidEntry(saleId), 'decisionRequired');
+  });
+
+  test("moves the payment to another customer, and leaves it in its own day's cash", async () => {
+    const otherId = await fixture.addCustomer('Tara');
+    const lines = await fixture.books.read(listSaleLines, saleId);
+    await fixture.books.write(reopenDay, { date: YESTERDAY, reason: REASON });
+    const request = { customerId: otherId, date: TODAY, lines, reason: REASON };
+    await fixture.books.write(editSale, saleId, { ...request, decisions: { [paymentId]: 'move' } });
+    expect(await fixture.getBalance(otherId)).toBe(17_100);
+    expect(await fixture.books.read(getDayTotals, YESTERDAY)).toMatchObject({ cashOffice: 500_00 });
   });
 });

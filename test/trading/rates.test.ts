@@ -1,10 +1,12 @@
 import { recordCashSale } from '../../src/books/sales/counter-sale';
 import { listItemSuggestions } from '../../src/books/sales/item-suggestions';
+import { recordWaitingBill, setWaitingRates } from '../../src/books/sales/waiting-commands';
 import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
 import { findUsualValue } from '../../src/domain/outliers';
 import { suggestRate } from '../../src/domain/rates';
+import type { LineRate } from '../../src/domain/waiting-bill';
 import { type AccountFixture, createAccountFixture } from '../books/account-fixture';
-import { TODAY, toPaise } from '../support/test-books';
+import { buildUnpricedLine, TODAY, toPaise } from '../support/test-books';
 
 const YESTERDAY = '2026-04-09';
 const VENDORS = ['Lakshmi', 'Mary', 'Usha'];
@@ -144,4 +146,30 @@ test('cash sales have their own rate, and together count as one buyer', async ()
   }
   idsByName.Cash = CASH_ACCOUNT_ID;
   expect([await getFilledRate('Cash'), await getFilledRate('Newcomer')]).toEqual([1000, 820]);
+});
+
+describe("after yesterday's closed lot is priced today, at 950 for the hotel and 800 for three vendors", () => {
+  beforeEach(async () => {
+    const rates: LineRate[] = [];
+    for (const name of ['Hotel', ...VENDORS]) {
+      const request = { customerId: idsByName[name], date: YESTERDAY, lines: [buildUnpricedLine('Seer', 10)] };
+      const { bill } = await fixture.books.write(recordWaitingBill, request, null);
+      rates.push({ billId: bill.id, lineIndex: 0, rate: name === 'Hotel' ? 950_00 : 800_00 });
+    }
+    await fixture.closeDate(YESTERDAY);
+    await fixture.books.write(setWaitingRates, rates);
+  });
+
+  test("a vendor's 800 is marked as yesterday's", async () => {
+    expect(suggestRate(await getSeer(idsByName.Usha), TODAY)).toEqual({ rate: 800_00, date: YESTERDAY });
+  });
+
+  test.each([
+    ['Usha', 820],
+    ['Newcomer', 820],
+    ['Hotel', null],
+  ])('and two vendors pay 820 today, %s gets %s', async (name, expectedRate) => {
+    await sellSeer(TODAY, 820, 'Lakshmi', 'Mary');
+    expect(await getFilledRate(name)).toBe(expectedRate);
+  });
 });

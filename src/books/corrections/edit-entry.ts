@@ -1,7 +1,7 @@
 import type { AllocationPreference } from '../../domain/allocation';
 import type { IsoDate } from '../../domain/date';
 import { type Decisions, findAnswer } from '../../domain/decisions';
-import type { Adjustment, Entry, EntryColumns } from '../../domain/entry';
+import { type Adjustment, type Entry, type EntryColumns, getTakenDate } from '../../domain/entry';
 import { getConfirmationChanges } from '../../domain/payment';
 import { parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
@@ -79,7 +79,7 @@ async function applyEdit(tx: Transaction, edit: EntryEdit, reason: string): Prom
 async function movePayment(
   tx: Transaction,
   paymentId: number,
-  { customerId, date }: EditedEntry,
+  { customerId, date }: Pick<EditedEntry, 'customerId' | 'date'>,
   reason: string,
 ): Promise<AllocationPreference[]> {
   const before = await getActivePayment(tx, paymentId);
@@ -97,7 +97,9 @@ export async function editEntry(tx: Transaction, edit: EntryEdit & EditOptions):
   await requireOpenDay(tx, after.date);
   const isMoved = after.customerId !== before.customerId || after.date !== before.date;
   if (isMoved && before.kind !== 'opening') await placeOpeningBefore(tx, after, decisions);
-  const questions = isMoved ? await listPaidNowQuestions(tx, before, 'paymentOfMovedSale') : [];
+  const paidNow = { customerId: after.customerId, date: getTakenDate(after) };
+  const movesPaidNow = paidNow.customerId !== before.customerId || paidNow.date !== getTakenDate(before);
+  const questions = movesPaidNow ? await listPaidNowQuestions(tx, before, 'paymentOfMovedSale') : [];
   await applyCorrection(tx, {
     targets: [...new Set([before.customerId, after.customerId])].map((customerId) => ({ id: before.id, customerId })),
     dependents: await listDependents(tx, before, after),
@@ -107,7 +109,7 @@ export async function editEntry(tx: Transaction, edit: EntryEdit & EditOptions):
     async applyChange() {
       const preferences = await applyEdit(tx, edit, reason);
       for (const { entry } of questions.filter((question) => findAnswer(question, decisions) === 'move')) {
-        preferences.push(...(await movePayment(tx, entry.id, after, reason)));
+        preferences.push(...(await movePayment(tx, entry.id, paidNow, reason)));
       }
       return preferences;
     },

@@ -1,4 +1,12 @@
-import { type Adjustment, type Entry, isAdjustment, isVoid, type Payment, type Sale } from '../../domain/entry';
+import {
+  type Adjustment,
+  type Entry,
+  getTakenDate,
+  isAdjustment,
+  isVoid,
+  type Payment,
+  type Sale,
+} from '../../domain/entry';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
@@ -49,7 +57,7 @@ export async function findPaidNowPayment({ driver }: ReadContext, entry: Entry):
   const [payment] = await driver.query<Payment>(
     `SELECT * FROM entry WHERE (paidWithSaleId = ? OR id = (SELECT paymentId FROM waitingBill WHERE saleId = ?))
        AND customerId = ? AND date = ? AND voidReason IS NULL`,
-    [entry.id, entry.id, entry.customerId, entry.date],
+    [entry.id, entry.id, entry.customerId, getTakenDate(entry)],
   );
   return payment ?? null;
 }

@@ -23,13 +23,23 @@ export interface ItemSuggestion extends RateHistory {
 
 const IS_SALE = `kind = 'sale' AND voidReason IS NULL`;
 
-/** Returns SQL from FROM onwards for the lines with a rate of one item on one day. The id range only speeds it up. */
-function buildDayLinesSql(itemId: string, date: string): string {
-  const daySales = `FROM entry INDEXED BY entry_date WHERE date = ${date} AND kind = 'sale'`;
+/** A rate belongs to the day on which the fish left, even if it was priced after that day's close. */
+function buildRateDateSql(bill: string): string {
+  return `ifnull(${bill}.takenOn, ${bill}.date)`;
+}
+
+/**
+ * Returns SQL from FROM onwards for the lines of one item that left on the same day as `bill`, and were priced on that
+ * day or together with `bill`. The id range only speeds it up.
+ */
+function buildDayLinesSql(itemId: string, bill: string): string {
+  const rateDate = buildRateDateSql(bill);
+  const hasSaleDate = `date IN (${rateDate}, ${bill}.date)`;
+  const daySales = `FROM entry INDEXED BY entry_date WHERE ${hasSaleDate} AND kind = 'sale'`;
   return `
     FROM saleLine INDEXED BY saleLine_item CROSS JOIN entry ON entry.id = saleId
     WHERE itemId = ${itemId} AND saleId BETWEEN (SELECT min(id) ${daySales}) AND (SELECT max(id) ${daySales})
-      AND date = ${date} AND voidReason IS NULL AND rate IS NOT NULL`;
+      AND ${hasSaleDate} AND ${buildRateDateSql('entry')} = ${rateDate} AND voidReason IS NULL AND rate IS NOT NULL`;
 }
 
 /** Returns SQL from FROM onwards for the lines of one item that were written last. */
@@ -40,21 +50,21 @@ export function buildRecentLinesSql(itemId: string): string {
 }
 
 /** Returns the SQL expression for `DayRates` as JSON. */
-function buildDayRatesSql(itemId: string, date: string): string {
+function buildDayRatesSql(itemId: string, bill: string): string {
   return `json((SELECT json_group_array(json_object('rate', rate, 'buyerCount', buyerCount)) FROM (
-    SELECT rate, count(DISTINCT customerId) AS buyerCount ${buildDayLinesSql(itemId, date)} GROUP BY rate)))`;
+    SELECT rate, count(DISTINCT customerId) AS buyerCount ${buildDayLinesSql(itemId, bill)} GROUP BY rate)))`;
 }
 
 /** Returns SQL for the newest line of each item in `lines`, preferring lines with a rate. */
 function buildNewestLinesSql(lines: string): string {
   // Beside max(), SQLite takes the bare columns from the row that has the maximum.
   return `
-    SELECT itemId, rate, date, createdAt, customerId, count(*) AS lineCount,
-      max(format('%d %s %12d %4d', rate IS NOT NULL, date, saleId, lineIndex))
-    FROM (${lines}) GROUP BY itemId`;
+    SELECT itemId, rate, date, takenOn, createdAt, customerId, count(*) AS lineCount,
+      max(format('%d %s %12d %4d', rate IS NOT NULL, ${buildRateDateSql('line')}, saleId, lineIndex))
+    FROM (${lines}) line GROUP BY itemId`;
 }
 
-const LINE_COLUMNS = 'saleId, lineIndex, itemId, quantityThousandths, rate, date, createdAt, customerId';
+const LINE_COLUMNS = 'saleId, lineIndex, itemId, quantityThousandths, rate, date, takenOn, createdAt, customerId';
 
 /** Returns SQL for the lines of the last `billCount` bills that satisfy `condition`. */
 function buildLastBillsSql(condition: string, billCount: number): string {
@@ -83,11 +93,14 @@ const ITEMS = `
   SELECT json_group_array(json_object(
       'id', item.id, 'name', name, 'unit', unit, 'isHidden', json(iif(hiddenAt IS NULL, 'false', 'true')),
       'recentRates', json(ifnull(rates, '[]')), 'recentQuantities', json(ifnull(quantities, '[]')),
-      'own', iif(own.rate IS NULL, NULL, json_object('rate', own.rate, 'date', own.date, 'createdAt', own.createdAt)),
+      'ownSaleDate', own.date, 'latestSaleDate', latest.date,
+      'own', iif(own.rate IS NULL, NULL, json_object(
+        'rate', own.rate, 'date', ${buildRateDateSql('own')}, 'createdAt', own.createdAt)),
       'latest', iif(latest.rate IS NULL, NULL, json_object(
-        'rate', latest.rate, 'date', latest.date, 'createdAt', latest.createdAt, 'customerId', latest.customerId,
+        'rate', latest.rate, 'date', ${buildRateDateSql('latest')}, 'createdAt', latest.createdAt,
+        'customerId', latest.customerId,
         'customerName', (SELECT ${DISTINCT_NAME} FROM customer WHERE id = latest.customerId),
-        'dayRates', ${buildDayRatesSql('item.id', 'latest.date')})))
+        'dayRates', ${buildDayRatesSql('item.id', 'latest')})))
     ORDER BY own.lineCount DESC, unit IS NULL, waiting.itemId IS NULL, lastSaleId DESC) AS json
   FROM item LEFT JOIN usage ON usage.itemId = item.id LEFT JOIN waiting ON waiting.itemId = item.id
     LEFT JOIN own ON own.itemId = item.id LEFT JOIN latest ON latest.itemId = item.id
@@ -96,16 +109,20 @@ const ITEMS = `
 const COMPARISONS = `
   WITH purchase AS (SELECT value ->> 0 AS itemId, value ->> 1 AS customerId, value ->> 2 AS date FROM json_each(?))
   SELECT json_group_object(format('%d %d', itemId, customerId), json((
-    SELECT json_object('rate', line.rate, 'dayRates', ${buildDayRatesSql('line.itemId', 'bill.date')})
+    SELECT json_object('rate', line.rate, 'dayRates', ${buildDayRatesSql('line.itemId', 'bill')})
     FROM entry bill INDEXED BY entry_customer CROSS JOIN saleLine line ON line.saleId = bill.id
     WHERE bill.customerId = purchase.customerId AND bill.voidReason IS NULL
       AND bill.date BETWEEN date(purchase.date, '-${COMPARISON_DAY_COUNT} days') AND purchase.date
       AND line.itemId = purchase.itemId AND line.rate IS NOT NULL
-      AND EXISTS (SELECT 1 ${buildDayLinesSql('line.itemId', 'bill.date')} AND customerId <> bill.customerId)
+      AND EXISTS (SELECT 1 ${buildDayLinesSql('line.itemId', 'bill')} AND customerId <> bill.customerId)
     ORDER BY bill.date DESC, bill.id DESC LIMIT 1))) AS json
   FROM purchase`;
 
-type ItemRow = Omit<ItemSuggestion, 'ownComparison' | 'soleBuyerComparison'> & { id: number };
+type ItemRow = Omit<ItemSuggestion, 'ownComparison' | 'soleBuyerComparison'> & {
+  id: number;
+  ownSaleDate: IsoDate | null;
+  latestSaleDate: IsoDate | null;
+};
 
 /**
  * Returns this customer's usual items first, then the others by recency, with their rates up to `date`. Items that are
@@ -117,14 +134,14 @@ export async function listItemSuggestions(
   date: IsoDate,
 ): Promise<ItemSuggestion[]> {
   const items = await queryJson<ItemRow[]>(context, ITEMS, [customerId, date, date, date]);
-  const purchases = items.flatMap(({ id, own, latest }) => [
-    ...(own ? [[id, customerId, own.date]] : []),
-    ...(latest && hasSoleBuyer(latest.dayRates) ? [[id, latest.customerId, latest.date]] : []),
+  const purchases = items.flatMap(({ id, own, latest, ownSaleDate, latestSaleDate }) => [
+    ...(own ? [[id, customerId, ownSaleDate]] : []),
+    ...(latest && hasSoleBuyer(latest.dayRates) ? [[id, latest.customerId, latestSaleDate]] : []),
   ]);
   const comparisons = await queryJson<Record<string, RateComparison | null>>(context, COMPARISONS, [
     JSON.stringify(purchases),
   ]);
-  return items.map(({ id, ...item }) => {
+  return items.map(({ id, ownSaleDate, latestSaleDate, ...item }) => {
     const soleBuyerId = item.latest && hasSoleBuyer(item.latest.dayRates) ? item.latest.customerId : null;
     return {
       ...item,

@@ -28,7 +28,7 @@ const LOTS = `
   FROM (
     SELECT itemId, quantityThousandths, customerId, saleId
     FROM entry INDEXED BY entry_date CROSS JOIN saleLine ON saleId = entry.id
-    WHERE date = ? AND kind = 'sale' AND voidReason IS NULL AND rate IS NOT NULL
+    WHERE date = ? AND kind = 'sale' AND takenOn IS NULL AND voidReason IS NULL AND rate IS NOT NULL
     UNION ALL
     SELECT itemId, quantityThousandths, customerId, saleId
     FROM waitingBill INDEXED BY waitingBill_open CROSS JOIN waitingLine ON waitingBillId = id

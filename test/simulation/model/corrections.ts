@@ -152,7 +152,7 @@ function listPaidNow(model: Model, sale: ModelEntry): ModelEntry[] {
     ({ id, paidWithSaleId }) => paidWithSaleId === sale.id || id === waitingBill?.paymentId,
   ).filter(
     ({ customerId, date, chequeStatus }) =>
-      customerId === sale.customerId && date === sale.date && chequeStatus !== 'bounced',
+      customerId === sale.customerId && date === (sale.takenOn ?? sale.date) && chequeStatus !== 'bounced',
   );
 }
 
@@ -221,7 +221,8 @@ export function editEntry(model: Model, entry: ModelEntry, changes: EntryChanges
     [entry, changes].map(({ customerId }) => [customerId, getBalance(model, customerId)]),
   );
   const isMoved = changes.customerId !== entry.customerId;
-  const payments = isMoved || changes.date !== entry.date ? listPaidNow(model, entry) : [];
+  const paidDate = changes.takenOn ?? changes.date;
+  const payments = isMoved || paidDate !== (entry.takenOn ?? entry.date) ? listPaidNow(model, entry) : [];
   checkReason(model, options.reason);
   checkTradeDate(model, changes.date);
   if (entry.kind !== 'opening' && (isMoved || changes.date !== entry.date)) {
@@ -238,9 +239,9 @@ export function editEntry(model: Model, entry: ModelEntry, changes: EntryChanges
   for (const payment of payments) {
     const decision = options.decisions?.[payment.id];
     addViolationIf(model, decision !== 'keep' && decision !== 'move', 'decisionRequired');
-    const moved = { customerId: entry.customerId, date: entry.date, amount: payment.amount };
+    const moved = { customerId: entry.customerId, date: paidDate, amount: payment.amount };
     if (decision !== 'move') continue;
-    if ((payment.confirmedOn ?? '') < entry.date) {
+    if ((payment.confirmedOn ?? '') < paidDate) {
       Object.assign(payment, { confirmedOn: null, chequeStatus: payment.chequeStatus && 'pending' });
     }
     preferred.push(...applyChanges(model, payment, moved, { reason: options.reason }));
