@@ -104,7 +104,8 @@ export function moveOpeningBefore(
   { id = Infinity, customerId, date }: { id?: number; customerId: number; date: string },
   decisions: Decisions = {},
 ): void {
-  const [opening] = listEntries(model, (entry) => entry.customerId === customerId && entry.kind === 'opening');
+  const openings = listEntries(model, (entry) => entry.customerId === customerId && entry.kind === 'opening');
+  const [opening] = openings.sort((first, second) => first.date.localeCompare(second.date));
   if (!opening || opening.date < date || (opening.date === date && opening.id < id)) return;
   addViolationIf(model, decisions[opening.id] === undefined, 'decisionRequired');
   addViolationIf(model, decisions[opening.id] === 'keep', 'insideOpeningBalance');

@@ -50,6 +50,8 @@ export function saveBusiness(model: Model, { rounding, currencyCode = '' }: Part
 }
 
 export function raiseNextNumber(model: Model, name: 'bill' | 'receipt', nextNumber: number): void {
-  addViolationIf(model, nextNumber < model.nextNumbers[name], 'outOfRange');
+  const kind = name === 'bill' ? 'sale' : 'payment';
+  const isUsed = model.entries.some((entry) => entry.kind === kind && Number(entry.number) >= nextNumber);
+  addViolationIf(model, nextNumber < 1 || isUsed, 'outOfRange');
   model.nextNumbers[name] = nextNumber;
 }
