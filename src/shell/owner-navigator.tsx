@@ -84,7 +84,12 @@ export function OwnerNavigator({ navigationRef, initialCustomerId }: OwnerNaviga
               )}
             >
               {listRouteNames(isOnboarded).map((name) => (
-                <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} options={ROUTE_OPTIONS[name]} />
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={SCREENS[name] as ComponentType}
+                  options={ROUTE_OPTIONS[name]}
+                />
               ))}
             </Stack.Navigator>
           </OverlayHost>

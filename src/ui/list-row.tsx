@@ -54,7 +54,12 @@ function renderLabels({ title, subtitle, subtitleTone, badge }: ListRowProps): R
 function renderValue({ value, valueTone, isStruckOut, detail }: ListRowProps): ReactNode {
   const isAlone = (detail ?? false) === false;
   const valueText = (
-    <Text variant="strong" tone={valueTone} align="right" style={[isAlone && LAYOUT.grow, isStruckOut && styles.struckOut]}>
+    <Text
+      variant="strong"
+      tone={valueTone}
+      align="right"
+      style={[isAlone && LAYOUT.grow, isStruckOut && styles.struckOut]}
+    >
       {value}
     </Text>
   );

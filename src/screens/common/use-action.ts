@@ -33,6 +33,8 @@ interface ActionOptions<Input, Result> {
   onSuccess?: (result: Result) => void;
   /** Ignores `run` after the first success, so that a second tap on Save cannot create a second entry. */
   isSingleUse?: boolean;
+  /** False leaves `isRunning` false, so a form that shows no progress does not render before its write starts. */
+  reportsRunning?: boolean;
   /** Returns true if it displays the message beside `field`, in which case `failure` stays null. */
   showFieldError?: (field: string, message: string) => boolean;
 }
@@ -48,7 +50,7 @@ interface FailedAttempt<Input> {
  * a different input, as a tap on a second setting does. The books then queue it.
  */
 export function useAction<Input = void, Result = unknown>(options: ActionOptions<Input, Result>): ActionState<Input> {
-  const { kind = 'save', execute, onSuccess, isSingleUse = false, showFieldError } = options;
+  const { kind = 'save', execute, onSuccess, isSingleUse = false, reportsRunning = true, showFieldError } = options;
   const t = useTranslator();
   const { haptics } = usePorts();
   // The screen for books that do not open has no business.
@@ -69,7 +71,7 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
 
   function finishRun(key: string): void {
     runningKeysRef.current.delete(key);
-    setIsRunning(runningKeysRef.current.size > 0);
+    setIsRunning(reportsRunning && runningKeysRef.current.size > 0);
   }
 
   async function runAction(input: Input, decisions?: Decisions): Promise<void> {
@@ -77,7 +79,7 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
     if (runningKeysRef.current.has(key) || (isSingleUse && hasSucceededRef.current)) return;
     runningKeysRef.current.add(key);
     hasSucceededRef.current = false;
-    setIsRunning(true);
+    setIsRunning(reportsRunning);
     setFailedAttempt(null);
     let result: Result;
     try {
@@ -117,12 +119,11 @@ export function useDismissOnChange({ failure }: Pick<ActionState, 'failure'>, va
 /** An action that submits `form`, single-use by default. A violation of a form field is shown beside that field. */
 export function useFormAction<Values extends FieldValues, Result>(
   form: UseFormReturn<Values>,
-  { kind, execute, onSuccess, isSingleUse = true }: Omit<ActionOptions<Values, Result>, 'showFieldError'>,
+  { execute, isSingleUse = true, ...options }: Omit<ActionOptions<Values, Result>, 'showFieldError'>,
 ): ActionState {
   const action = useAction<void, Result>({
-    kind,
+    ...options,
     isSingleUse,
-    onSuccess,
     execute(_, decisions) {
       form.clearErrors();
       return execute(form.getValues(), decisions);

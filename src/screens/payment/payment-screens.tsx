@@ -30,6 +30,7 @@ function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
   const write = useClosingWrite(useFormDraft(form).write);
   useDateRollover(form);
   const action = useFormAction(form, {
+    reportsRunning: false,
     execute: (values, decisions) =>
       write(recordPayment, {
         ...parsePaymentRequest(values, context, currency),

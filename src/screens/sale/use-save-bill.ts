@@ -76,6 +76,7 @@ export function useSaveBill({ editor, dispatch, data, shortcuts, draft }: SaveOp
   const action = useAction({
     kind: sale ? 'check' : 'save',
     isSingleUse: !sale,
+    reportsRunning: false,
     execute: saveBill,
     onSuccess(savedWork) {
       if (sale) return;

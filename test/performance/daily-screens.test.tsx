@@ -1,0 +1,132 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { App } from '../../src/shell/app';
+import { BlankScreen } from '../../src/ui/blank-screen';
+import { Touchable } from '../../src/ui/touchable';
+import { createTestPhone, openPhoneBooks } from '../support/test-phone';
+import { createStatementLog, type StatementLog } from './statement-log';
+
+// Each row, key and button is a Touchable, so its renders stand for theirs.
+jest.mock('../../src/ui/touchable', () => ({
+  Touchable: jest.fn(jest.requireActual('../../src/ui/touchable').Touchable),
+}));
+jest.mock('../../src/ui/blank-screen', () => ({ BlankScreen: jest.fn(() => null) }));
+
+const CUSTOMER_COUNT = 15;
+const METRICS = { frame: { x: 0, y: 0, width: 360, height: 740 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+/** Together they outlast the 50 ms after which a list renders its next batch. */
+const IDLE_CHECK_COUNT = 3;
+const IDLE_CHECK_INTERVAL_MS = 25;
+
+const handleCommit = jest.fn();
+let log: StatementLog;
+
+/** Waits outside `act`, which would merge the commits. */
+async function waitUntilIdle() {
+  const states: string[] = [];
+  await waitFor(
+    () => {
+      states.unshift(`${log.statements.length} ${handleCommit.mock.calls.length}`);
+      expect(states[IDLE_CHECK_COUNT]).toBe(states[0]);
+    },
+    { interval: IDLE_CHECK_INTERVAL_MS },
+  );
+}
+
+/** Presses the last match of `text`, and returns the work that it caused. */
+async function pressText(text: string) {
+  const target = screen.getAllByText(text).at(-1);
+  jest.clearAllMocks();
+  log.clearLog();
+  fireEvent.press(target);
+  await waitUntilIdle();
+  return {
+    commitCount: handleCommit.mock.calls.length,
+    controlRenderCount: jest.mocked(Touchable).mock.calls.length,
+    blankRenderCount: jest.mocked(BlankScreen).mock.calls.length,
+    statements: [...log.statements],
+    roundTripCount: log.roundTripCount,
+  };
+}
+
+/** Launches the app, presses each of `texts`, and returns the work that the last one caused. */
+async function measureLastPress(texts: string[]) {
+  const phone = createTestPhone();
+  const fixture = await openPhoneBooks(phone);
+  for (let number = 1; number <= CUSTOMER_COUNT; number++) {
+    await fixture.addSale(await fixture.addCustomer(`Stall ${number}`), '2026-01-09', 200);
+  }
+  log = createStatementLog();
+  const openDatabase = async (fileName: string) => log.wrapDriver(await phone.openDatabase(fileName));
+  render(
+    <Profiler id="app" onRender={handleCommit}>
+      <App ports={{ ...phone, openDatabase }} initialMetrics={METRICS} />
+    </Profiler>,
+  );
+  await screen.findByText('Total outstanding');
+  await waitUntilIdle();
+  for (const text of texts.slice(0, -1)) await pressText(text);
+  // Writes the draft now. Its timer could otherwise fire during the measured press.
+  phone.lifecycle.emitState('background');
+  await waitUntilIdle();
+  return pressText(texts.at(-1));
+}
+
+const OPEN_SALE = ['New sale', 'Stall 1'];
+const OPEN_PAYMENT = ['Collect', 'Stall 1'];
+
+describe.each([
+  { step: 'opening the customer picker', texts: ['New sale'], commits: 3, renders: 14, statements: 2, roundTrips: 1 },
+  { step: 'opening the sale form', texts: OPEN_SALE, commits: 3, renders: 25, statements: 8, roundTrips: 2 },
+  {
+    step: 'a key of the sale form',
+    texts: [...OPEN_SALE, 'Sardine', '1', '.'],
+    commits: 1,
+    renders: 2,
+    statements: 0,
+    roundTrips: 0,
+  },
+  {
+    step: 'saving a sale',
+    texts: [...OPEN_SALE, 'Sardine', '1', 'Save sale'],
+    commits: 7,
+    renders: 4,
+    statements: 25,
+    roundTrips: 24,
+  },
+  { step: 'opening Quick pay', texts: OPEN_PAYMENT, commits: 3, renders: 22, statements: 6, roundTrips: 1 },
+  {
+    step: 'saving a payment',
+    texts: [...OPEN_PAYMENT, 'Save payment'],
+    commits: 5,
+    renders: 7,
+    statements: 30,
+    roundTrips: 24,
+  },
+  { step: 'opening a ledger', texts: ['Customers', 'Stall 1'], commits: 3, renders: 8, statements: 5, roundTrips: 1 },
+])('$step', ({ texts, ...limits }) => {
+  let work: Awaited<ReturnType<typeof measureLastPress>>;
+  beforeAll(async () => {
+    work = await measureLastPress(texts);
+  });
+
+  test(`makes at most ${limits.commits} React commits`, () => {
+    expect(work.commitCount).toBeLessThanOrEqual(limits.commits);
+  });
+
+  test(`renders at most ${limits.renders} controls`, () => {
+    expect(work.controlRenderCount).toBeLessThanOrEqual(limits.renders);
+  });
+
+  test('renders no blank screen', () => {
+    expect(work.blankRenderCount).toBe(0);
+  });
+
+  test(`runs ${limits.statements} SQL statements`, () => {
+    expect(work.statements).toHaveLength(limits.statements);
+  });
+
+  test(`waits for the database at most ${limits.roundTrips} times`, () => {
+    expect(work.roundTripCount).toBeLessThanOrEqual(limits.roundTrips);
+  });
+});

@@ -1,0 +1,79 @@
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createQueryCoordinator } from '../../src/screens/common/query-coordinator';
+import { renderApp } from '../support/render-app';
+import { createTestPhone, openPhoneBooks } from '../support/test-phone';
+
+describe('a prefetched result', () => {
+  const query = jest.fn();
+
+  function createCoordinator() {
+    const coordinator = createQueryCoordinator(new QueryClient());
+    coordinator.setPrefetched({ query, args: [7], result: 'account 7' });
+    return coordinator;
+  }
+
+  test('is found for the same query and arguments', () => {
+    expect(createCoordinator().findPrefetchedResult(query, [7])).toBe('account 7');
+  });
+
+  test('is not found for other arguments', () => {
+    expect(createCoordinator().findPrefetchedResult(query, [8])).toBeUndefined();
+  });
+
+  test.each(['handleCommit', 'handleNavigation'] as const)('is discarded by %s', (methodName) => {
+    const coordinator = createCoordinator();
+    coordinator[methodName]();
+    expect(coordinator.findPrefetchedResult(query, [7])).toBeUndefined();
+  });
+});
+
+describe('a write for the previous route', () => {
+  function createScreens() {
+    const queryClient = new QueryClient({ defaultOptions: { queries: { staleTime: Infinity, gcTime: Infinity } } });
+    const coordinator = createQueryCoordinator(queryClient);
+
+    function observeQuery(routeKey: string, isFocused: boolean) {
+      const observer = new QueryObserver(queryClient, {
+        queryKey: [routeKey],
+        queryFn: async () => 'new',
+        initialData: 'old',
+        enabled: () => coordinator.isQueryEnabled(routeKey, isFocused),
+      });
+      observer.subscribe(() => {});
+      return observer;
+    }
+    return { coordinator, picker: observeQuery('picker', false), form: observeQuery('form', true) };
+  }
+
+  test("resolves only once that route's query has its new result", async () => {
+    const { coordinator, picker } = createScreens();
+    await coordinator.runForRoute('picker', async () => coordinator.handleCommit());
+    expect(picker.getCurrentResult().data).toBe('new');
+  });
+
+  test("does not run the focused route's query", async () => {
+    const { coordinator, form } = createScreens();
+    await coordinator.runForRoute('picker', async () => coordinator.handleCommit());
+    expect(form.getCurrentResult()).toMatchObject({ data: 'old', isFetching: false });
+  });
+
+  test("enables the focused route's query again after a failure", async () => {
+    const { coordinator } = createScreens();
+    await coordinator.runForRoute('picker', () => Promise.reject(new Error('disk full'))).catch(() => {});
+    expect(coordinator.isQueryEnabled('form', true)).toBe(true);
+  });
+});
+
+test('of two customers tapped before the form opens, it opens for the first', async () => {
+  const phone = createTestPhone();
+  const fixture = await openPhoneBooks(phone);
+  await fixture.addCustomer('Neela');
+  await fixture.addCustomer('Rupa');
+  await renderApp(phone).navigateTo('CustomerPicker', { target: 'NewSale' });
+
+  fireEvent.press(await screen.findByText('Neela'));
+  fireEvent.press(screen.getByText('Rupa'));
+  await screen.findByText('Save sale');
+  expect(screen.getByText('Neela')).toBeOnTheScreen();
+});
