@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { DEFAULT_BUSINESS, findBusiness } from '../books/business/business';
 import { LANGUAGE_SETTING } from '../books/business/language';
 import type { ReadContext } from '../books/context';
-import { readAll } from '../books/sql/query-rows';
+import { readAll } from '../books/read-all';
 import type { Business } from '../domain/business';
 import { getCurrency } from '../domain/currency';
 import type { AppLanguage } from '../domain/languages';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ReadContext } from '../books/context';
-import { readAll } from '../books/sql/query-rows';
+import { readAll } from '../books/read-all';
 import { findLock, type Lock, SHOWN_CUSTOMER_SETTING } from '../lock/lock-settings';
 import { CustomerViewGate, type RenderOwnerScreens } from '../screens/customer-view/customer-view-gate';
 import { LockGate } from '../screens/lock/lock-gate';

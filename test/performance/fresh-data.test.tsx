@@ -9,7 +9,7 @@ describe('a prefetched result', () => {
 
   function createCoordinator() {
     const coordinator = createQueryCoordinator(new QueryClient());
-    coordinator.setPrefetched({ query, args: [7], result: 'account 7' });
+    coordinator.setPrefetched({ queryFunction: query, args: [7], result: 'account 7' });
     return coordinator;
   }
 

@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { getLedgerPage } from '../../src/books/ledger/ledger-page';
 import { PAGE_SIZE } from '../../src/books/page';
+import { useQueryCoordinator } from '../../src/screens/common/query-coordinator';
 import { TodayContext } from '../../src/screens/common/services';
 import { usePagedQuery } from '../../src/screens/common/use-books-query';
 import { BooksProvider } from '../../src/shell/books-provider';
@@ -15,7 +16,11 @@ test('a hidden list that asks for its next page still refreshes when it regains 
   for (let count = 0; count <= PAGE_SIZE; count++) await fixture.addSale(customerId, TODAY, 100);
   let isFocused = true;
   const navigation = { isFocused: () => isFocused, addListener: () => () => {} };
-  const { result, rerender } = renderHook(() => usePagedQuery(getLedgerPage, { customerId, includesVoid: true }), {
+  const useLedger = () => ({
+    ...usePagedQuery(getLedgerPage, { customerId, includesVoid: true }),
+    coordinator: useQueryCoordinator(),
+  });
+  const { result } = renderHook(useLedger, {
     wrapper: ({ children }) => (
       <TranslatorContext value={t}>
         <BooksProvider books={fixture.books}>
@@ -29,11 +34,10 @@ test('a hidden list that asks for its next page still refreshes when it regains 
   await waitFor(() => expect(result.current.rows).toHaveLength(PAGE_SIZE));
 
   isFocused = false;
-  rerender({});
   const saleId = await fixture.addSale(customerId, TODAY, 777);
   await act(async () => result.current.loadNextPage());
   isFocused = true;
-  rerender({});
+  result.current.coordinator.handleNavigation();
 
   await waitFor(() => expect(result.current.rows[0].id).toBe(saleId));
 });

@@ -1,7 +1,7 @@
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
 import { getTradeTotals } from '../home/home-summary';
-import { readAll } from '../sql/query-rows';
+import { readAll } from '../read-all';
 import { listOpenRounds, type RoundTally } from './round-queries';
 import { listWorklist, type WorklistRow } from './worklist';
 

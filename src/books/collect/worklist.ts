@@ -6,7 +6,8 @@ import type { ReadContext, Transaction } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
 import { getCustomer } from '../customers/customer-store';
 import { updateRow } from '../record-audit';
-import { queryJsonRows, queryOneRow, readAll } from '../sql/query-rows';
+import { readAll } from '../read-all';
+import { queryJsonRows, queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
 
 interface WorklistColumns {

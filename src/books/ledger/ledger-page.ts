@@ -7,7 +7,7 @@ import { getUsualPaymentDays } from '../customers/payment-habit';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
 import { listWaitingBills, type WaitingBill } from '../sales/waiting-bills';
-import { readAll } from '../sql/query-rows';
+import { readAll } from '../read-all';
 
 export interface LedgerEntry extends EntrySummary {
   /** The running balance after this entry. */

@@ -24,7 +24,7 @@ import { requireOpenDay } from '../entries/guards';
 import { placeOpeningBefore } from '../entries/opening-order';
 import { insertRecovery } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
-import { readAll } from '../sql/query-rows';
+import { readAll } from '../read-all';
 import { listOpenDebits, listPaidParts, type OpenDebit } from './payment-queries';
 
 export interface PaymentRequest extends PaymentInput, Pick<PaymentOptions, 'choices'> {

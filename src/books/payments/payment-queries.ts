@@ -8,7 +8,8 @@ import { getWrittenOffAmount } from '../entries/adjustment-limits';
 import { getActivePayment } from '../entries/entry-queries';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { isDayClosed } from '../entries/guards';
-import { queryOneRow, readAll } from '../sql/query-rows';
+import { readAll } from '../read-all';
+import { queryOneRow } from '../sql/query-rows';
 
 export type OpenDebit = Pick<
   EntryColumns,

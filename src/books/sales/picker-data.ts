@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../domain/date';
 import type { ReadContext } from '../context';
 import { listPickerCustomers, type PickerCustomer } from '../customers/customer-list';
-import { readAll } from '../sql/query-rows';
+import { readAll } from '../read-all';
 import { listLots, type Lot } from './lots';
 
 /** All that the customer picker shows, in one read. `date` is that of the bills, and defaults to today. */

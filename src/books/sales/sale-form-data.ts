@@ -10,7 +10,7 @@ import { getWrittenOffAmount } from '../entries/adjustment-limits';
 import { getCashPayment } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
 import { isDayClosed } from '../entries/guards';
-import { readAll } from '../sql/query-rows';
+import { readAll } from '../read-all';
 import { type ItemSuggestion, listItemSuggestions } from './item-suggestions';
 import { listSaleLines } from './sale-lines';
 import { getWaitingBill, listWaitingBills, type WaitingBill } from './waiting-bills';

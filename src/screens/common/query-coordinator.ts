@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import { useRequiredContext } from '../../ui/use-required-context';
 
 export interface PrefetchedResult {
-  query: unknown;
+  queryFunction: unknown;
   args: unknown[];
   result: unknown;
 }
@@ -19,7 +19,7 @@ export interface QueryCoordinator {
   runForRoute<Result>(routeKey: string, work: () => Promise<Result>): Promise<Result>;
   /** Keeps `prefetched` for the screen that opens next, until it has rendered or a commit happens. */
   setPrefetched(prefetched: PrefetchedResult): void;
-  findPrefetchedResult(query: unknown, args: unknown[]): unknown;
+  findPrefetchedResult(queryFunction: unknown, args: unknown[]): unknown;
 }
 
 export function createQueryCoordinator(queryClient: QueryClient): QueryCoordinator {
@@ -60,9 +60,9 @@ export function createQueryCoordinator(queryClient: QueryClient): QueryCoordinat
     setPrefetched(newPrefetched) {
       prefetched = newPrefetched;
     },
-    findPrefetchedResult(query, args) {
-      const isMatch = prefetched?.query === query && JSON.stringify(prefetched?.args) === JSON.stringify(args);
-      return isMatch ? prefetched?.result : undefined;
+    findPrefetchedResult(queryFunction, args) {
+      if (!prefetched || prefetched.queryFunction !== queryFunction) return undefined;
+      return JSON.stringify(prefetched.args) === JSON.stringify(args) ? prefetched.result : undefined;
     },
   };
 }

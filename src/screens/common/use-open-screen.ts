@@ -34,7 +34,7 @@ export function useOpenScreen(): OpenScreen {
   const navigation = useAppNavigation();
   // After a failure the screen runs the query itself, and throws to its own error boundary.
   const prefetch: Prefetch = async (query, ...args) => ({
-    query,
+    queryFunction: query,
     args,
     result: await books.read(query, ...args).catch(() => undefined),
   });
