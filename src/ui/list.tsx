@@ -16,8 +16,10 @@ interface ListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
-  /** The least height of a tall `header`. The first commit omits the rows that it pushes off the screen. */
-  minHeaderHeight?: number;
+  /** The least height of a tall `header`, or of extra rows in the screen's footer. The first commit omits the rows that it displaces. */
+  occupiedHeight?: number;
+  /** The least height of a row, where it differs from a `ListRow`'s. */
+  getMinRowHeight?: (item: Item) => number;
   footer?: ReactNode;
   /** Shown under the header when there are no items. */
   empty?: ReactNode;
@@ -28,13 +30,13 @@ interface ListProps<Item> {
 
 const USUAL_SCREEN_HEIGHT = 740;
 const USUAL_ROW_HEIGHT = 61;
-const MIN_ROW_HEIGHT = 40;
+const TITLE_HEIGHT = 28;
 /** Of a screen's header and footer together. */
 const BARS_HEIGHT = 130;
 /** In viewports of mounted rows. At its top a list mounts only the visible rows, so it opens in one commit. */
-const WINDOW_SIZES = { atTop: 1, scrolled: 9 };
-/** The content keeps room for this many rows, because a fling stops where the content ends. */
-const RESERVED_ROW_COUNT = 30;
+const WINDOW_SIZES = { atTop: 1, scrolled: 5 };
+/** The content keeps room for unmounted rows, because a fling stops where the content ends. No row is shorter. */
+const RESERVED_ROWS = { count: 30, height: 40 };
 
 interface ItemCell<Item> {
   type: 'item';
@@ -54,6 +56,20 @@ function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Ite
     });
   }
   return cells;
+}
+
+/** Returns how many of the first `cells` are sure to fill `height`. */
+function countVisibleCells<Item>(
+  cells: Cell<Item>[],
+  height: number,
+  getMinRowHeight: (item: Item) => number = () => USUAL_ROW_HEIGHT,
+): number {
+  let filledHeight = 0;
+  for (const [index, cell] of cells.entries()) {
+    filledHeight += cell.type === 'title' ? TITLE_HEIGHT : getMinRowHeight(cell.item);
+    if (filledHeight >= height) return index + 1;
+  }
+  return Math.max(cells.length, 1);
 }
 
 /** Takes the place of the view that `FlatList` puts around each cell, so that the card needs no view of its own. */
@@ -83,7 +99,7 @@ const MemoizedItemContent = memo(
 
 /** A virtualized list that draws each non-empty section as one card. Use it in a `Screen` with `scrolls={false}`. */
 export function SectionList<Item>(props: ListProps<Item> & { sections: readonly ListSection<Item>[] }): ReactNode {
-  const { sections, getKey, renderItem, header, minHeaderHeight = 0, footer, empty, scrollResetKey } = props;
+  const { sections, getKey, renderItem, header, occupiedHeight = 0, footer, empty, scrollResetKey } = props;
   const height = useContext(SafeAreaFrameContext)?.height ?? USUAL_SCREEN_HEIGHT;
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const listRef = useRef<FlatList<Cell<Item>>>(null);
@@ -98,7 +114,7 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   return (
     <FlatList
       ref={listRef}
-      initialNumToRender={Math.max(Math.ceil((height - BARS_HEIGHT - minHeaderHeight) / USUAL_ROW_HEIGHT), 1)}
+      initialNumToRender={countVisibleCells(cells, height - BARS_HEIGHT - occupiedHeight, props.getMinRowHeight)}
       windowSize={isAtTop ? WINDOW_SIZES.atTop : WINDOW_SIZES.scrolled}
       onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
       // On by default on Android, where it can detach a focused field or leave rows blank.
@@ -121,7 +137,7 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
-        { minHeight: Math.min(cells.length, RESERVED_ROW_COUNT) * MIN_ROW_HEIGHT },
+        { minHeight: Math.min(cells.length, RESERVED_ROWS.count) * RESERVED_ROWS.height },
       ]}
     />
   );

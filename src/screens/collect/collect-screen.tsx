@@ -157,7 +157,7 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
           getKey={(row) => row.customerId}
           renderItem={renderRow}
           header={header}
-          minHeaderHeight={MIN_HEADER_HEIGHT}
+          occupiedHeight={MIN_HEADER_HEIGHT}
           empty={
             <EmptyState
               icon={CircleCheck}

@@ -19,6 +19,8 @@ interface CustomerListProps<Item extends CustomerListItem> {
   /** Its identity must be stable, or every row renders again with the list. */
   renderCustomer: (customer: Item) => ReactNode;
   header?: ReactNode;
+  /** See `List`. */
+  occupiedHeight?: number;
   /** Shown when the books have no customer. */
   empty: ReactNode;
 }
@@ -74,6 +76,7 @@ export function CustomerList<Item extends CustomerListItem>(props: CustomerListP
       getKey={(customer) => customer.id}
       renderItem={props.renderCustomer}
       header={props.header}
+      occupiedHeight={props.occupiedHeight}
       empty={customers.length === 0 ? props.empty : <EmptyState icon={SearchX} title={t('common.noMatches')} />}
     />
   );

@@ -19,6 +19,8 @@ import { CustomerList, NoCustomers } from './customer-list';
 import { CustomerRow } from './customer-row';
 import { PickerSearch } from './picker-search';
 
+const SEARCH_ROW_HEIGHT = 56;
+
 function isRegular(customer: PickerCustomer): boolean {
   return customer.isRegular === 1;
 }
@@ -86,6 +88,7 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
           searchText={searchText}
           isRegular={isSelling ? isRegular : undefined}
           renderCustomer={renderCustomer}
+          occupiedHeight={SEARCH_ROW_HEIGHT}
           empty={<NoCustomers />}
         />
       )}

@@ -26,6 +26,12 @@ import { LedgerColumnHeadings, LedgerEntryRow } from './ledger-row';
 
 type LedgerItem = LedgerEntry | 'headings';
 
+const MIN_HEIGHTS = { hero: 135, headings: 28, entry: 52, day: 23 };
+
+function getMinRowHeight(item: LedgerItem): number {
+  return item === 'headings' ? MIN_HEIGHTS.headings : MIN_HEIGHTS.entry + (item.startsDay ? MIN_HEIGHTS.day : 0);
+}
+
 export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): ReactNode {
   const t = useTranslator();
   const { customerId } = route.params;
@@ -85,6 +91,8 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
         items={rows.length === 0 ? rows : ['headings', ...rows]}
         getKey={(item) => (item === 'headings' ? item : item.id)}
         renderItem={renderItem}
+        occupiedHeight={MIN_HEIGHTS.hero}
+        getMinRowHeight={getMinRowHeight}
         onEndReached={loadNextPage}
         scrollResetKey={savedEntryKey}
         header={
