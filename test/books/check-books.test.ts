@@ -1,7 +1,10 @@
 import { CHECK_NAMES, checkBooks, type CheckName } from '../../src/books/check/check-books';
+import { createRound } from '../../src/books/collect/round-commands';
+import { recordOpenedMessage } from '../../src/books/messages/opened-messages';
 import { recordCashSale } from '../../src/books/sales/counter-sale';
 import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
 import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
+import { RAJU_ROUND } from '../rounds/round-fixture';
 import { buildSale, buildUnpricedLine } from '../support/test-books';
 import { createAccountFixture } from './account-fixture';
 
@@ -23,6 +26,9 @@ const CORRUPTIONS: Record<CheckName, string[]> = {
   paidNowLinks: [`UPDATE entry SET paidWithSaleId = id WHERE kind = 'payment'`],
   cashSales: [`UPDATE entry SET openAmount = amount WHERE customerId = ${CASH_ACCOUNT_ID}`],
   waitingBills: ['DELETE FROM waitingLine'],
+  crateCounts: [`UPDATE entry SET cratesOut = 2 WHERE kind = 'sale'`],
+  rounds: [`UPDATE entry SET roundId = 1 WHERE kind = 'payment'`],
+  openedMessages: [`UPDATE openedMessage SET entryId = (SELECT id FROM entry WHERE kind = 'return')`],
   chequeStatuses: [`UPDATE entry SET chequeStatus = 'pending' WHERE kind = 'payment'`],
   bankMatches: [`INSERT INTO bankMatch (paymentId, creditDate) SELECT id, date FROM entry WHERE kind = 'sale'`],
   auditTrail: ['DROP TRIGGER audit_permanent', `DELETE FROM audit WHERE entity = 'sale'`],
@@ -38,6 +44,8 @@ test.each(CHECK_NAMES)('the %s check detects its corruption', async (check) => {
   const request = buildSale(fixture.customerId, '2026-03-06', 100);
   await fixture.books.write(recordCashSale, request, 'cash');
   await fixture.books.write(recordWaitingBill, { ...request, lines: [buildUnpricedLine('Seer', 20)] }, null);
+  await fixture.books.write(createRound, RAJU_ROUND);
+  await fixture.books.write(recordOpenedMessage, fixture.customerId, { kind: 'slip', entryId: saleId });
 
   for (const statement of CORRUPTIONS[check]) await fixture.driver.query(statement);
   expect((await fixture.books.read(checkBooks)).map((failure) => failure.check)).toContain(check);
