@@ -1,25 +1,19 @@
-import { readBackupFile } from '../../src/backup/backup-file';
 import { checkBooks } from '../../src/books/check/check-books';
 import { listCustomers } from '../../src/books/customers/customer-list';
 import { getEntry } from '../../src/books/entries/entry-queries';
 import { launchApp, readBusinessTables } from '../backup/backup-phone';
 import { TODAY } from '../support/test-books';
-import { createVersion1Phone, readFixture } from './fixtures';
+import { createReleasedPhone, createVersion1Phone, readFixture, restoreReleasedBackup } from './fixtures';
 
 async function openSampleDatabase() {
   return launchApp(await createVersion1Phone());
 }
 
-async function restoreSampleBackup() {
-  const app = await launchApp();
-  const file = { fileName: 'sample.backup', bytes: new Uint8Array(readFixture('sample.backup')) };
-  await app.service.restoreBooks(await readBackupFile(app.phone.crypto, file).unlock('sample password'));
-  return app;
-}
+
 
 describe.each([
   ['database', openSampleDatabase],
-  ['backup', restoreSampleBackup],
+  ['backup', () => restoreReleasedBackup(1)],
 ])('a version 1 %s', (_, openSample) => {
   let app;
   beforeEach(async () => {
@@ -48,4 +42,23 @@ describe.each([
   test('continues its bill numbers', async () => {
     expect(await app.books.read(getEntry, await app.addSale(1, TODAY, 500))).toMatchObject({ number: '5' });
   });
+});
+
+describe.each([
+  ['database', () => launchApp(createReleasedPhone(2))],
+  ['backup', () => restoreReleasedBackup(2)],
+])('a version 2 %s', (_, openSample) => {
+  test('has every stored value', async () => {
+    const { books } = await openSample();
+    expect(await readBusinessTables(books)).toMatchObject(JSON.parse(readFixture('tables.json', 2).toString()));
+  });
+
+  test('passes the recount', async () => {
+    expect(await (await openSample()).books.read(checkBooks)).toEqual([]);
+  });
+});
+
+test('a version 2 database has the schema of new books', async () => {
+  const readSchema = ({ driver }) => driver.query('SELECT sql FROM sqlite_schema ORDER BY name');
+  expect(await readSchema(await launchApp(createReleasedPhone(2)))).toEqual(await readSchema(await launchApp()));
 });
