@@ -64,7 +64,7 @@ export default function createConfig(): ExpoConfig {
   return withWhatsAppQuery({
     name: 'Fish Ledger',
     slug: 'fish-ledger',
-    version: '1.0.0',
+    version: '2.0.0',
     platforms: ['android', 'ios'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

@@ -21,6 +21,7 @@ export const LIGHT_COLORS = {
   successSoft: '#E1F3E8',
   warning: '#7A5200',
   warningSoft: '#FFF2D2',
+  chartAccent: '#D9731A',
   aging: { notYetDue: '#8FB8C0', upTo7: '#EBB548', upTo30: '#E0802B', upTo60: '#C4492A', over60: '#8C1D10' },
 };
 
@@ -46,6 +47,7 @@ export const DARK_COLORS: Colors = {
   successSoft: '#153324',
   warning: '#F2C566',
   warningSoft: '#382C0E',
+  chartAccent: '#E0802B',
   aging: { notYetDue: '#5E8E98', upTo7: '#F2C566', upTo30: '#EE9A4D', upTo60: '#EE7355', over60: '#D9432F' },
 };
 

@@ -8,7 +8,7 @@ import { getSlip } from '../../src/books/ledger/slip';
 import { getPaymentContext } from '../../src/books/payments/payment-queries';
 import { recordCashSale } from '../../src/books/sales/counter-sale';
 import { listItemSuggestions } from '../../src/books/sales/item-suggestions';
-import { getLotTotal } from '../../src/books/sales/lots';
+import { listLots, selectLotTotal } from '../../src/books/sales/lots';
 import { editSale } from '../../src/books/sales/sale-commands';
 import { listSaleLines } from '../../src/books/sales/sale-lines';
 import { listWaitingBills } from '../../src/books/sales/waiting-bills';
@@ -113,7 +113,7 @@ describe('a waiting bill', () => {
     await fixture.addSale(customerId, TODAY, 0, { lines });
     await fixture.addSale(customerId, YESTERDAY, 0, { lines });
     for (const method of COUNTER_METHODS) await fixture.books.write(recordCashSale, { date: TODAY, lines }, method);
-    expect(await fixture.books.read(getLotTotal, lines[0], TODAY)).toEqual({
+    expect(selectLotTotal(await fixture.books.read(listLots, TODAY), lines[0])).toEqual({
       quantityThousandths: 35_000,
       buyerCount: 3,
     });
@@ -231,7 +231,7 @@ describe('a bill with 500 paid that is priced after its day is closed', () => {
   });
 
   test("adds no weight to today's lot", async () => {
-    const lot = await fixture.books.read(getLotTotal, { item: 'Seer', unit: 'kg' }, TODAY);
+    const lot = selectLotTotal(await fixture.books.read(listLots, TODAY), { item: 'Seer', unit: 'kg' });
     expect(lot).toEqual({ quantityThousandths: 0, buyerCount: 0 });
   });
 

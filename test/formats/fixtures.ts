@@ -14,21 +14,21 @@ export function readFixture(fileName: string, version = 1) {
 }
 
 export function createReleasedPhone(version: number) {
-const phone = createBackupPhone();
-writeFileSync(join(phone.directory, BOOKS_FILE_NAME), gunzipSync(readFixture('books.db.gz', version)));
-return phone;
+  const phone = createBackupPhone();
+  writeFileSync(join(phone.directory, BOOKS_FILE_NAME), gunzipSync(readFixture('books.db.gz', version)));
+  return phone;
 }
 
 export async function restoreReleasedBackup(version: number) {
-const app = await launchApp();
-const file = { fileName: 'sample.backup', bytes: new Uint8Array(readFixture('sample.backup', version)) };
-await app.service.restoreBooks(await readBackupFile(app.phone.crypto, file).unlock('sample password'));
-return app;
+  const app = await launchApp();
+  const file = { fileName: 'sample.backup', bytes: new Uint8Array(readFixture('sample.backup', version)) };
+  await app.service.restoreBooks(await readBackupFile(app.phone.crypto, file).unlock('sample password'));
+  return app;
 }
 
 /** A phone that holds the sample books of version 1, with `statements` run on them. */
 export async function createVersion1Phone(statements: string[] = []) {
-const phone = createReleasedPhone(1);
+  const phone = createReleasedPhone(1);
   const driver = await phone.openDatabase(BOOKS_FILE_NAME);
   for (const statement of statements) await driver.query(statement);
   await driver.close();

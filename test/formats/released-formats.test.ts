@@ -9,8 +9,6 @@ async function openSampleDatabase() {
   return launchApp(await createVersion1Phone());
 }
 
-
-
 describe.each([
   ['database', openSampleDatabase],
   ['backup', () => restoreReleasedBackup(1)],

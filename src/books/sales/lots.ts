@@ -45,10 +45,6 @@ export function selectLotTotal(lots: readonly Lot[], { item, unit }: LineItem): 
   return { quantityThousandths: lot?.quantityThousandths ?? 0, buyerCount: lot?.buyerCount ?? 0 };
 }
 
-export async function getLotTotal(context: ReadContext, item: LineItem, date: IsoDate): Promise<LotTotal> {
-  return selectLotTotal(await listLots(context, date), item);
-}
-
 interface LineHistory {
   /** The last rate of this fish to this customer. */
   lastRate: Money | null;

@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, startTransition, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { type CollectOverview, getCollectOverview } from '../../books/collect/collect-overview';
 import { filterByArea, type WorklistRow } from '../../books/collect/worklist';
+import { type CollectOverview, getCollectOverview } from '../../books/home/collect-overview';
 import type { Money } from '../../domain/money';
 import { normalizeName } from '../../domain/names';
 import { sumBy } from '../../lib/collections';

@@ -17,9 +17,9 @@ const PLOT_HEIGHT = 96;
 const MAX_LABEL_COUNTS: Record<ChartInterval, number> = { day: 10, week: 5, month: 6, year: 6 };
 
 function useSeriesStyles(): Record<(typeof SERIES)[number], ViewStyle> {
-  const { primary, aging } = useColors();
+  const { primary, chartAccent } = useColors();
   // Blue and orange stay distinct in the common forms of colour blindness.
-  return { sales: { backgroundColor: primary }, collections: { backgroundColor: aging.upTo30 } };
+  return { sales: { backgroundColor: primary }, collections: { backgroundColor: chartAccent } };
 }
 
 function formatPeriod(t: Translator, { startDate, dayCount }: ChartPeriod, interval: ChartInterval): string {

@@ -1,9 +1,9 @@
 import type { Money } from '../../domain/money';
+import { listOpenRounds, type RoundTally } from '../collect/round-queries';
+import { listWorklist, type WorklistRow } from '../collect/worklist';
 import type { ReadContext } from '../context';
 import { getTradeTotals } from '../home/home-summary';
 import { readAll } from '../read-all';
-import { listOpenRounds, type RoundTally } from './round-queries';
-import { listWorklist, type WorklistRow } from './worklist';
 
 export interface CollectOverview {
   rows: WorklistRow[];
