@@ -18,7 +18,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   or: 'ଓଡ଼ିଆ',
 };
 
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate every catalog at launch. */
+// An import would evaluate every catalog at launch.
 const CATALOG_LOADERS: Record<Language, () => Record<string, AbstractIntlMessages>> = {
   en: () => ENGLISH_CATALOG,
   hi: () => require('./catalogs/hi.json'),
@@ -31,7 +31,6 @@ const CATALOG_LOADERS: Record<Language, () => Record<string, AbstractIntlMessage
   gu: () => require('./catalogs/gu.json'),
   or: () => require('./catalogs/or.json'),
 };
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 export type TranslatorSource = (language: Language) => Translator;
 

@@ -1,4 +1,4 @@
-import { getTradeTotals } from '../../src/books/home/home-summary';
+import { getTradeTotals } from '../../src/books/entries/trade-totals';
 import { getEntryDetails } from '../../src/books/ledger/entry-details';
 import { getSaleStatus } from '../../src/domain/entry';
 import { expectViolation } from '../support/expect-violation';

@@ -1,6 +1,6 @@
 import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { listWorklist } from '../../src/books/collect/worklist';
-import { getTradeTotals } from '../../src/books/home/home-summary';
+import { getTradeTotals } from '../../src/books/entries/trade-totals';
 import { getLedgerPage } from '../../src/books/ledger/ledger-page';
 import { TODAY } from '../support/test-books';
 import { type AccountFixture, createAccountFixture } from './account-fixture';

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '../../src/shell/app';
 import { BlankScreen } from '../../src/ui/blank-screen';
@@ -67,7 +67,7 @@ async function measureLastPress(texts: string[]) {
   await waitUntilIdle();
   for (const text of texts.slice(0, -1)) await pressText(text);
   // Writes the draft now. Its timer could otherwise fire during the measured press.
-  phone.lifecycle.emitState('background');
+  await act(async () => phone.lifecycle.emitState('background'));
   await waitUntilIdle();
   return pressText(texts.at(-1));
 }

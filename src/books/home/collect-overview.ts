@@ -2,7 +2,7 @@ import type { Money } from '../../domain/money';
 import { listOpenRounds, type RoundTally } from '../collect/round-queries';
 import { listWorklist, type WorklistRow } from '../collect/worklist';
 import type { ReadContext } from '../context';
-import { getTradeTotals } from '../home/home-summary';
+import { getTradeTotals } from '../entries/trade-totals';
 import { readAll } from '../read-all';
 
 export interface CollectOverview {

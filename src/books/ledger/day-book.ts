@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../domain/date';
 import type { ReadContext } from '../context';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
-import { getTradeTotals, type TradeTotals } from '../home/home-summary';
+import { getTradeTotals, type TradeTotals } from '../entries/trade-totals';
 
 export interface DayBook {
   totals: TradeTotals;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { TradeTotals } from '../../books/home/home-summary';
+import type { TradeTotals } from '../../books/entries/trade-totals';
 import { Card, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
