@@ -1,5 +1,5 @@
 import type { ReadContext } from '../books/context';
-import { findFirstSaleDate, getTradeTotals, type TradeTotals } from '../books/reporting/trade-totals';
+import { findFirstSaleDate, getNetTrade, type NetTrade } from '../books/reporting/net-trade';
 import type { DateRange, IsoDate } from '../domain/date';
 
 export const METRICS = ['sales', 'collectedPercent', 'balanceChange'] as const;
@@ -24,7 +24,7 @@ export interface TradeComparison extends Record<Metric, MetricComparison> {
 }
 
 /** Above 100 when older bills were paid too, and 0 when more bounced than was received. */
-function calculateCollectedPercent({ sales, collections }: TradeTotals): number | null {
+function calculateCollectedPercent({ sales, collections }: NetTrade): number | null {
   return sales === 0 ? null : Math.round((Math.max(collections, 0) / sales) * 100);
 }
 
@@ -40,8 +40,8 @@ export async function compareTrade(
   range: DateRange,
   previousRange: DateRange,
 ): Promise<TradeComparison> {
-  const current = await getTradeTotals(context, range);
-  const previousTotals = await getTradeTotals(context, previousRange);
+  const current = await getNetTrade(context, range);
+  const previousTotals = await getNetTrade(context, previousRange);
   const previous = previousTotals.entryCount === 0 ? null : previousTotals;
   const firstSaleDate = await findFirstSaleDate(context);
   const isPartial = firstSaleDate !== null && firstSaleDate > previousRange.from && firstSaleDate <= previousRange.to;

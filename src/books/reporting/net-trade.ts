@@ -3,7 +3,7 @@ import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 
-export interface TradeTotals {
+export interface NetTrade {
   entryCount: number;
   sales: Money;
   /** Net of bounced cheques. */
@@ -12,7 +12,7 @@ export interface TradeTotals {
   balanceChange: Money;
 }
 
-const TRADE_TOTALS = `
+const NET_TRADE = `
   SELECT count(*) AS entryCount,
     ifnull(sum(amount) FILTER (WHERE kind = 'sale'), 0) AS sales,
     ifnull(sum(-amount) FILTER (WHERE kind = 'payment' OR kind = 'bounce'), 0) AS collections,
@@ -23,8 +23,8 @@ const FIRST_SALE = `
   SELECT date FROM entry INDEXED BY entry_date WHERE kind = 'sale' AND voidReason IS NULL ORDER BY date LIMIT 1`;
 
 /** Excludes opening balances, which record debt that already existed. */
-export function getTradeTotals(context: ReadContext, { from, to }: DateRange): Promise<TradeTotals> {
-  return queryOneRow(context, TRADE_TOTALS, [from, to]);
+export function getNetTrade(context: ReadContext, { from, to }: DateRange): Promise<NetTrade> {
+  return queryOneRow(context, NET_TRADE, [from, to]);
 }
 
 export async function findFirstSaleDate({ driver }: ReadContext): Promise<IsoDate | null> {
