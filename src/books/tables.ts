@@ -39,7 +39,7 @@ interface CustomerTable {
   balance: Generated<Money>;
   /** The earliest due date among open debits. Maintained by `settleAccount`. */
   oldestDueDate: IsoDate | null;
-  /** Returnable crates held, which corrections can make negative. Maintained by `recountCrates`. */
+  /** Returnable crates held, which corrections can make negative. Maintained by `addToCrateCount`. */
   crateCount: Generated<number>;
   /** Null follows the business. */
   language: Language | null;

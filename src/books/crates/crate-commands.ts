@@ -10,7 +10,7 @@ import { recordAdjustment } from '../adjustments/adjustment-commands';
 import type { Transaction } from '../context';
 import type { EditOptions } from '../corrections/edit-entry';
 import { voidEntry } from '../corrections/void-entry';
-import { recountCrates } from '../entries/crate-counts';
+import { addToCrateCount, subtractFromCrateCount } from '../entries/crate-counts';
 import { getEntry } from '../entries/entry-queries';
 import type { CrateMove } from '../market-tables';
 import { recordAudit, updateRow } from '../record-audit';
@@ -39,7 +39,7 @@ export async function recordCrateMove(tx: Transaction, request: CrateMoveRequest
     .values({ ...fields, kind, chargeId, roundId, createdAt: tx.now })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await recountCrates(tx, [fields]);
+  await addToCrateCount(tx, 'crateMove', { ...fields, id });
   await recordAudit(tx, {
     entity: 'crateMove',
     entityId: id,
@@ -54,8 +54,8 @@ export async function voidCrateMove(tx: Transaction, moveId: number, options: Ed
   const reason = parseReason(options.reason);
   const before = await tx.db.selectFrom('crateMove').selectAll().where('id', '=', moveId).executeTakeFirstOrThrow();
   if (isVoid(before)) throw new RuleError({ code: 'alreadyVoid' });
+  await subtractFromCrateCount(tx, 'crateMove', before);
   await updateRow(tx, 'crateMove', { action: 'void', before, changes: { voidReason: reason }, reason });
-  await recountCrates(tx, [before]);
   if (before.chargeId !== null && !isVoid(await getEntry(tx, before.chargeId))) {
     await voidEntry(tx, { entryId: before.chargeId, ...options });
   }

@@ -4,15 +4,24 @@ import type { Transaction } from '../context';
 /** The condition of the partial index `entry_crates`. */
 const HAS_CRATES = '(cratesOut IS NOT NULL OR cratesBack IS NOT NULL)';
 
-/** Each selects the records of one table whose crates count. A priced bill's are on its sale. */
-export const CRATE_SOURCES = {
-  entry: `entry INDEXED BY entry_crates WHERE ${HAS_CRATES} AND voidReason IS NULL`,
-  waitingBill: `waitingBill INDEXED BY waitingBill_open
-    WHERE ${HAS_CRATES} AND saleId IS NULL AND dropReason IS NULL`,
-  crateMove: 'crateMove WHERE voidReason IS NULL',
+/** For each table, whether a record's crates count. A priced bill's are on its sale. */
+const IS_COUNTED = {
+  entry: 'voidReason IS NULL',
+  waitingBill: 'saleId IS NULL AND dropReason IS NULL',
+  crateMove: 'voidReason IS NULL',
 };
 
-/** An SQL expression over a row of `customer`. */
+type CrateTable = keyof typeof IS_COUNTED;
+type StoredRecord = { id: number } & Partial<CrateCounts>;
+
+/** Each selects the records of one table whose crates count. */
+export const CRATE_SOURCES: Record<CrateTable, string> = {
+  entry: `entry INDEXED BY entry_crates WHERE ${HAS_CRATES} AND ${IS_COUNTED.entry}`,
+  waitingBill: `waitingBill INDEXED BY waitingBill_open WHERE ${HAS_CRATES} AND ${IS_COUNTED.waitingBill}`,
+  crateMove: `crateMove WHERE ${IS_COUNTED.crateMove}`,
+};
+
+/** An SQL expression over a row of `customer`. It reads the customer's whole history. */
 export const CRATE_RECOUNT = Object.values(CRATE_SOURCES)
   .map(
     (source) =>
@@ -20,14 +29,24 @@ export const CRATE_RECOUNT = Object.values(CRATE_SOURCES)
   )
   .join(' + ');
 
-/** Call it after writing a record, with each of its versions. It runs no statement unless one has crates. */
-export async function recountCrates(
-  { driver, changedAccounts }: Transaction,
-  versions: readonly ({ customerId: number } & Partial<CrateCounts>)[],
-): Promise<void> {
-  for (const customerId of new Set(versions.filter(hasCrates).map((version) => version.customerId))) {
-    await driver.query(`UPDATE customer SET crateCount = ${CRATE_RECOUNT} WHERE id = ?`, [customerId]);
-    // A preview lists the changed accounts.
-    if (!changedAccounts.has(customerId)) changedAccounts.set(customerId, 'settled');
-  }
+async function adjustCrateCount(tx: Transaction, table: CrateTable, record: StoredRecord, sign: 1 | -1): Promise<void> {
+  if (!hasCrates(record)) return;
+  const [customer] = await tx.driver.query<{ id: number }>(
+    `UPDATE customer SET crateCount = crateCount + ? * (ifnull(cratesOut, 0) - ifnull(cratesBack, 0))
+     FROM (SELECT customerId, cratesOut, cratesBack FROM ${table} WHERE id = ? AND ${IS_COUNTED[table]})
+     WHERE customer.id = customerId RETURNING id`,
+    [sign, record.id],
+  );
+  // A preview lists the changed accounts.
+  if (customer && !tx.changedAccounts.has(customer.id)) tx.changedAccounts.set(customer.id, 'settled');
+}
+
+/** Call it after inserting or updating `record`. It adds the stored row's crates to its customer, if they count. */
+export function addToCrateCount(tx: Transaction, table: CrateTable, record: StoredRecord): Promise<void> {
+  return adjustCrateCount(tx, table, record, 1);
+}
+
+/** Call it before updating `record`. It reverses `addToCrateCount`. */
+export function subtractFromCrateCount(tx: Transaction, table: CrateTable, record: StoredRecord): Promise<void> {
+  return adjustCrateCount(tx, table, record, -1);
 }

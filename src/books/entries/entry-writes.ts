@@ -5,7 +5,7 @@ import { recordAudit, type RowChange } from '../record-audit';
 import { queryOneRow } from '../sql/query-rows';
 import type { AuditEntity } from '../tables';
 import { releaseAsPreferences } from './allocations';
-import { recountCrates } from './crate-counts';
+import { addToCrateCount, subtractFromCrateCount } from './crate-counts';
 
 export type NewEntry = Pick<EntryColumns, 'customerId' | 'kind' | 'date' | 'amount'> &
   Partial<Omit<EntryColumns, 'id' | 'openAmount' | 'settledOn' | 'voidReason' | 'createdAt'>>;
@@ -27,7 +27,7 @@ export async function insertEntry(tx: Transaction, fields: NewEntry): Promise<nu
   );
 
   markAccountsChanged(tx, [fields]);
-  await recountCrates(tx, [fields]);
+  await addToCrateCount(tx, 'entry', { id: entry.id, cratesOut, cratesBack });
   const after = { customerId, date, amount, method, cratesOut, cratesBack };
   const entity = getAuditEntity(kind);
   const reason = entity === 'adjustment' ? fields.note : null;
@@ -50,8 +50,9 @@ export async function updateEntry(tx: Transaction, change: EntryChange): Promise
   const after = { ...before, ...changes };
   // A CHECK constraint bounds openAmount by amount, so both change in one statement.
   const columns = after.amount === before.amount ? changes : { ...changes, openAmount: after.amount };
+  await subtractFromCrateCount(tx, 'entry', before);
   await tx.db.updateTable('entry').set(columns).where('id', '=', before.id).execute();
-  await recountCrates(tx, [before, after]);
+  await addToCrateCount(tx, 'entry', after);
   await recordAudit(tx, {
     entity: getAuditEntity(before.kind),
     entityId: before.id,

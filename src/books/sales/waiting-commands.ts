@@ -23,7 +23,7 @@ import type { ReadContext, Transaction } from '../context';
 import type { EditOptions } from '../corrections/edit-entry';
 import { voidEntry } from '../corrections/void-entry';
 import { getCustomer } from '../customers/customer-store';
-import { recountCrates } from '../entries/crate-counts';
+import { addToCrateCount, subtractFromCrateCount } from '../entries/crate-counts';
 import { requireAnswers, requireOpenDay } from '../entries/guards';
 import { editPayment } from '../payments/payment-commands';
 import { recordAudit } from '../record-audit';
@@ -92,7 +92,7 @@ export async function recordWaitingBill(
     .returning('id')
     .executeTakeFirstOrThrow();
   await insertLines(tx, id, lines);
-  await recountCrates(tx, [columns]);
+  await addToCrateCount(tx, 'waitingBill', { ...columns, id });
   const after = { ...columns, lines, discount: columns.discount === 0 ? null : columns.discount };
   await recordAudit(tx, { entity: 'waitingBill', entityId: id, action: 'create', after });
   const { balance } = paid ?? (await getCustomer(tx, columns.customerId));
@@ -100,8 +100,9 @@ export async function recordWaitingBill(
 }
 
 async function updateBill(tx: Transaction, bill: WaitingBill, changes: Partial<WaitingBillRow>): Promise<void> {
+  await subtractFromCrateCount(tx, 'waitingBill', bill);
   await tx.db.updateTable('waitingBill').set(changes).where('id', '=', bill.id).execute();
-  await recountCrates(tx, [bill, { ...bill, ...changes }]);
+  await addToCrateCount(tx, 'waitingBill', { ...bill, ...changes });
 }
 
 async function replaceContent(tx: Transaction, bill: WaitingBill, after: BillContent, reason?: string): Promise<void> {
