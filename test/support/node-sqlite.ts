@@ -1,11 +1,6 @@
 import { DatabaseSync } from '@photostructure/sqlite';
 import type { SqlDriver, SqlValue } from '../../src/ports/sql';
 
-/** op-sqlite binds 32-bit integers as INTEGER and other numbers as REAL. Node binds INTEGER for BigInt only. */
-function convertParameter(value: SqlValue): SqlValue | bigint {
-  return typeof value === 'number' && (value | 0) === value ? BigInt(value) : value;
-}
-
 const openDatabases = new Set<{ close(): void }>();
 
 /** Jest calls it after each test file, so that a test need not close what it opens. */
@@ -17,6 +12,7 @@ export function closeOpenDatabases(): void {
 /**
  * Real SQLite for Node. Statements are cached because this binding frees one only on garbage collection,
  * which its native memory does not trigger. op-sqlite prepares each statement anew, off the JavaScript thread.
+ * Both bind 32-bit integers as INTEGER, and other numbers as REAL.
  */
 export function openNodeSqlite(path = ':memory:'): SqlDriver {
   const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
@@ -26,7 +22,7 @@ export function openNodeSqlite(path = ':memory:'): SqlDriver {
     async query<Row>(sqlText: string, parameters: readonly SqlValue[] = []) {
       const statement = statements.get(sqlText) ?? database.prepare(sqlText);
       statements.set(sqlText, statement);
-      return statement.all(...parameters.map(convertParameter)) as Row[];
+      return statement.all(...parameters) as Row[];
     },
     async close() {
       if (openDatabases.delete(database)) database.close();
