@@ -1,7 +1,7 @@
 import { addDays, type IsoDate } from '../../domain/date';
 import type { ReadContext } from '../context';
 import { isDayClosed } from '../entries/guards';
-import { IS_WAITING } from '../sales/waiting-bills';
+import { IS_WAITING } from '../sql/conditions';
 import { queryOneRow } from '../sql/query-rows';
 import { findPreviousCountedClose } from './cash-count';
 

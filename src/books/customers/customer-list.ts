@@ -4,7 +4,8 @@ import { addDays, type IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
-import { queryOneRow } from '../sql/query-rows';
+import { IS_ACTIVE_SALE, IS_WAITING } from '../sql/conditions';
+import { queryJson } from '../sql/query-rows';
 import type { Customer } from '../tables';
 import { ALIASES_JSON } from './customer-names';
 
@@ -47,8 +48,6 @@ interface ListQuery {
   parameters?: SqlValue[];
 }
 
-const IS_ACTIVE_SALE = `kind = 'sale' AND voidReason IS NULL`;
-
 const LAST_SALE_DATE = `(
   SELECT date FROM entry INDEXED BY entry_customer
   WHERE customerId = customer.id AND ${IS_ACTIVE_SALE} ORDER BY date DESC LIMIT 1)`;
@@ -61,14 +60,14 @@ const QUERIES_BY_ORDER: Record<CustomerOrder, ListQuery> = {
 };
 
 /** Returns every customer, archived ones included. As with `queryJsonRows`, they cross from SQLite as one string. */
-async function queryCustomers<Row>(context: ReadContext, query: ListQuery): Promise<Row[]> {
+function queryCustomers<Row>(context: ReadContext, query: ListQuery): Promise<Row[]> {
   const { orderBy, columns = {}, parameters } = query;
   const selection = [...LIST_COLUMNS, ...Object.entries(columns).map(([name, sql]) => `${sql} AS ${name}`)];
   const properties = [...LIST_COLUMNS, ...Object.keys(columns)].map((name) => `'${name}', ${name}`);
   const statement = `
     SELECT json_group_array(json_object(${properties.join(', ')}, 'aliases', json(${ALIASES_JSON}))) AS json
     FROM (SELECT ${selection.join(', ')} FROM customer WHERE id <> ${CASH_ACCOUNT_ID} ORDER BY ${orderBy}) AS customer`;
-  return JSON.parse((await queryOneRow<{ json: string }>(context, statement, parameters)).json) as Row[];
+  return queryJson(context, statement, parameters);
 }
 
 export function listCustomers(context: ReadContext, order: CustomerOrder = 'name'): Promise<CustomerListItem[]> {
@@ -85,7 +84,7 @@ export function listPickerCustomers(context: ReadContext): Promise<PickerCustome
       isRegular: `id IN (${buyers} AND date >= ? AND date < ?)`,
       isBilledToday: `id IN (${buyers} AND date = ? UNION ALL
         SELECT customerId FROM waitingBill INDEXED BY waitingBill_open
-        WHERE saleId IS NULL AND dropReason IS NULL AND date = ?)`,
+        WHERE ${IS_WAITING} AND date = ?)`,
     },
     parameters: [addDays(today, -REGULAR_WINDOW_DAYS), today, today, today],
   });

@@ -1,5 +1,6 @@
 import { addDays } from '../../domain/date';
 import type { ReadContext } from '../context';
+import { IS_ACTIVE_SALE } from '../sql/conditions';
 import { queryOneRow } from '../sql/query-rows';
 
 const WINDOW_DAYS = 90;
@@ -9,7 +10,7 @@ const MIN_BILL_COUNT = 5;
 const USUAL_PAYMENT_DAYS = `
   WITH bill AS (
     SELECT id, date, openAmount FROM entry INDEXED BY entry_customer
-    WHERE customerId = ? AND date > ? AND date <= ? AND kind = 'sale' AND voidReason IS NULL),
+    WHERE customerId = ? AND date > ? AND date <= ? AND ${IS_ACTIVE_SALE}),
   part AS (
     SELECT bill.id, bill.date, startDate AS endDate, allocation.amount
     FROM bill CROSS JOIN allocation ON debitId = bill.id CROSS JOIN entry credit ON credit.id = creditId

@@ -2,6 +2,7 @@ import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import type { IsoDate, Timestamp } from '../../domain/date';
 import type { ReadContext } from '../context';
 import { ignoreCorruption } from '../database-health';
+import { IS_WAITING } from '../sql/conditions';
 import { queryOneRow } from '../sql/query-rows';
 
 /** What the owner compares before choosing between two sets of books. */
@@ -31,7 +32,7 @@ export function getBooksSummary(context: ReadContext): Promise<BooksSummary> {
       count(*) FILTER (WHERE kind = 'sale') AS saleCount,
       count(*) FILTER (WHERE kind = 'payment') AS paymentCount, max(date) AS lastEntryDate
     FROM (SELECT kind, date FROM entry NOT INDEXED WHERE voidReason IS NULL
-      UNION ALL SELECT 'sale', date FROM waitingBill NOT INDEXED WHERE saleId IS NULL AND dropReason IS NULL)`,
+      UNION ALL SELECT 'sale', date FROM waitingBill NOT INDEXED WHERE ${IS_WAITING})`,
   );
 }
 

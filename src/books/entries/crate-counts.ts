@@ -1,5 +1,6 @@
 import { type CrateCounts, hasCrates } from '../../domain/crates';
 import type { Transaction } from '../context';
+import { IS_WAITING } from '../sql/conditions';
 
 /** The condition of the partial index `entry_crates`. */
 const HAS_CRATES = '(cratesOut IS NOT NULL OR cratesBack IS NOT NULL)';
@@ -7,7 +8,7 @@ const HAS_CRATES = '(cratesOut IS NOT NULL OR cratesBack IS NOT NULL)';
 /** For each table, whether a record's crates count. A priced bill's are on its sale. */
 const IS_COUNTED = {
   entry: 'voidReason IS NULL',
-  waitingBill: 'saleId IS NULL AND dropReason IS NULL',
+  waitingBill: IS_WAITING,
   crateMove: 'voidReason IS NULL',
 };
 

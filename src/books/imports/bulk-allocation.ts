@@ -3,7 +3,7 @@ import { getLaterDate, type IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext, Transaction } from '../context';
 import { buildAvailableFromSql } from '../entries/allocations';
-import { queryOneRow } from '../sql/query-rows';
+import { queryJson } from '../sql/query-rows';
 
 export interface AllocatedItem extends OpenItem {
   /** The latest start date among its allocations; '' while it has none. */
@@ -25,8 +25,7 @@ const OPEN_DEBITS = `
   FROM entry INDEXED BY entry_open WHERE customerId = ? AND openAmount <> 0 AND dueDate IS NOT NULL`;
 
 async function listOpenDebits(context: ReadContext, customerId: number): Promise<AllocatedItem[]> {
-  const { json } = await queryOneRow<{ json: string }>(context, OPEN_DEBITS, [customerId]);
-  const rows = JSON.parse(json) as [number, Money, IsoDate, IsoDate][];
+  const rows = await queryJson<[number, Money, IsoDate, IsoDate][]>(context, OPEN_DEBITS, [customerId]);
   return rows.map(([id, remaining, availableFrom, lastStartDate]) => ({ id, remaining, availableFrom, lastStartDate }));
 }
 

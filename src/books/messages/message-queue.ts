@@ -4,7 +4,7 @@ import { getStatementMonth, type MessageSubject, type QueueKind } from '../../do
 import type { Money } from '../../domain/money';
 import type { ReadContext, Transaction } from '../context';
 import { defineDeviceSetting } from '../device-settings';
-import { IS_WAITING } from '../sales/waiting-bills';
+import { IS_WAITING } from '../sql/conditions';
 import { queryJsonRows } from '../sql/query-rows';
 import type { Customer } from '../tables';
 import { getMessageContent, type MessageContent } from './message-content';

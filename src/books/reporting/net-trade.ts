@@ -1,6 +1,7 @@
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
+import { IS_ACTIVE_SALE } from '../sql/conditions';
 import { queryOneRow } from '../sql/query-rows';
 
 export interface NetTrade {
@@ -20,7 +21,7 @@ const NET_TRADE = `
   FROM entry INDEXED BY entry_date WHERE date BETWEEN ? AND ? AND kind <> 'opening' AND voidReason IS NULL`;
 
 const FIRST_SALE = `
-  SELECT date FROM entry INDEXED BY entry_date WHERE kind = 'sale' AND voidReason IS NULL ORDER BY date LIMIT 1`;
+  SELECT date FROM entry INDEXED BY entry_date WHERE ${IS_ACTIVE_SALE} ORDER BY date LIMIT 1`;
 
 /** Excludes opening balances, which record debt that already existed. */
 export function getNetTrade(context: ReadContext, { from, to }: DateRange): Promise<NetTrade> {

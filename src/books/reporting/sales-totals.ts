@@ -4,6 +4,7 @@ import type { Thousandths } from '../../domain/quantity';
 import type { LineItem } from '../../domain/sale-total';
 import type { ReadContext } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
+import { IS_ACTIVE_SALE } from '../sql/conditions';
 import { queryOneRow } from '../sql/query-rows';
 import type { NamedCustomer } from './customer-names';
 
@@ -31,7 +32,7 @@ type ItemSales = LineTotals & LineItem & { itemId: number };
 
 type BuyerSales = LineTotals & NamedCustomer;
 
-const IS_SALE_IN_RANGE = `date BETWEEN ? AND ? AND kind = 'sale' AND voidReason IS NULL`;
+const IS_SALE_IN_RANGE = `date BETWEEN ? AND ? AND ${IS_ACTIVE_SALE}`;
 
 const SALES_BY_DAY = `
   SELECT date, count(*) AS billCount, sum(discount) AS discount, sum(amount) AS amount

@@ -3,8 +3,8 @@ import type { Thousandths, Unit } from '../../domain/quantity';
 import { hasSoleBuyer, type RateComparison, type RateHistory } from '../../domain/rates';
 import type { ReadContext } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
+import { IS_ACTIVE_SALE, IS_WAITING } from '../sql/conditions';
 import { queryJson } from '../sql/query-rows';
-import { IS_WAITING } from './waiting-bills';
 
 // Each lookup reads a fixed number of bills or days, so its cost does not grow with the books.
 const RECENT_LINE_COUNT = 12;
@@ -20,8 +20,6 @@ export interface ItemSuggestion extends RateHistory {
   /** From the latest lines on any customer's bills. */
   recentQuantities: Thousandths[];
 }
-
-const IS_SALE = `kind = 'sale' AND voidReason IS NULL`;
 
 /** A rate belongs to the day on which the fish left, even if it was priced after that day's close. */
 function buildRateDateSql(bill: string): string {
@@ -70,7 +68,7 @@ const LINE_COLUMNS = 'saleId, lineIndex, itemId, quantityThousandths, rate, date
 function buildLastBillsSql(condition: string, billCount: number): string {
   return `
     SELECT ${LINE_COLUMNS} FROM entry CROSS JOIN saleLine ON saleId = entry.id WHERE entry.id IN (
-      SELECT id FROM entry WHERE ${condition} AND ${IS_SALE} ORDER BY date DESC, id DESC LIMIT ${billCount})`;
+      SELECT id FROM entry WHERE ${condition} AND ${IS_ACTIVE_SALE} ORDER BY date DESC, id DESC LIMIT ${billCount})`;
 }
 
 // The lines last written can miss the latest day of a back-dated form or after an import, and the last bills by date

@@ -8,9 +8,10 @@ import type { Thousandths } from '../../domain/quantity';
 import type { LineItem } from '../../domain/sale-total';
 import type { ReadContext } from '../context';
 import { isDayClosed } from '../entries/guards';
+import { IS_WAITING } from '../sql/conditions';
 import { queryJson } from '../sql/query-rows';
 import { buildRecentLinesSql } from './item-suggestions';
-import { IS_WAITING, listWaitingBills, type WaitingBill } from './waiting-bills';
+import { listWaitingBills, type WaitingBill } from './waiting-bills';
 
 export interface LotTotal {
   quantityThousandths: Thousandths;

@@ -14,6 +14,7 @@ import { readAll } from '../read-all';
 import { type ItemSuggestion, listItemSuggestions } from './item-suggestions';
 import { listSaleLines } from './sale-lines';
 import { getWaitingBill, listWaitingBills, type WaitingBill } from './waiting-bills';
+import { IS_ACTIVE_SALE } from '../sql/conditions';
 
 /** What a sale form opens on. */
 export type BillSource = { customerId: number } | { saleId: number } | { waitingBillId: number };
@@ -41,7 +42,7 @@ export interface SaleFormData {
 async function listLastOrderLines(context: ReadContext, customerId: number): Promise<BillLine[]> {
   const [[sale], waitingBills] = await readAll([
     context.driver.query<Pick<Sale, 'id' | 'date' | 'createdAt'>>(
-      `SELECT id, date, createdAt FROM entry WHERE customerId = ? AND kind = 'sale' AND voidReason IS NULL
+      `SELECT id, date, createdAt FROM entry WHERE customerId = ? AND ${IS_ACTIVE_SALE}
      ORDER BY date DESC, id DESC LIMIT 1`,
       [customerId],
     ),

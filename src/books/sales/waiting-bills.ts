@@ -3,11 +3,9 @@ import type { BillLine } from '../../domain/waiting-bill';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
+import { IS_WAITING } from '../sql/conditions';
 import { queryOneRow } from '../sql/query-rows';
 import type { WaitingBillRow } from '../tables';
-
-/** The condition of the partial index `waitingBill_open`. */
-export const IS_WAITING = 'saleId IS NULL AND dropReason IS NULL';
 
 /** A bill with a line whose rate is not fixed. It is no entry, so it counts in no balance or report. */
 export interface WaitingBill extends WaitingBillRow {
