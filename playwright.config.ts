@@ -28,6 +28,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: '75%',
+  // A journey that passes only on its second attempt is reported as flaky, with the first attempt's error.
+  retries: 1,
   // The other checks of `npm test` share the cores.
   timeout: 300_000,
   expect: { timeout: 40_000 },

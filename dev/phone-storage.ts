@@ -2,7 +2,7 @@ import { removeDatabaseFiles } from './database-files';
 
 const PHONE_KEY_PREFIX = 'phone:';
 const PENDING_RESET_KEY = 'pendingReset';
-const TAB_LOCK_TIMEOUT_MS = 2000;
+const TAB_LOCK_NOTICE_DELAY_MS = 2000;
 
 type Reset = 'newPhone' | 'sampleBooks';
 
@@ -24,15 +24,18 @@ export function createStoredValue<Value>(
   };
 }
 
-/** SQLite on OPFS allows one tab. The lock is held until this page unloads. */
-export function acquireTabLock(): Promise<boolean> {
+/**
+ * SQLite on OPFS allows one tab. The lock is held until this page unloads. The wait has no timeout, because a busy
+ * browser releases a reloaded page's lock late; `onDelay` is called if it lasts.
+ */
+export function acquireTabLock(onDelay: () => void): Promise<void> {
+  const timeout = setTimeout(onDelay, TAB_LOCK_NOTICE_DELAY_MS);
   return new Promise((resolve) => {
-    navigator.locks
-      .request('fish-ledger', { signal: AbortSignal.timeout(TAB_LOCK_TIMEOUT_MS) }, () => {
-        resolve(true);
-        return new Promise(() => {});
-      })
-      .catch(() => resolve(false));
+    void navigator.locks.request('fish-ledger', () => {
+      clearTimeout(timeout);
+      resolve();
+      return new Promise(() => {});
+    });
   });
 }
 

@@ -28,10 +28,7 @@ export async function startDevApp(): Promise<void> {
   const appRoot = createRootById('root');
   const showMessage = (message: string): void => appRoot.render(<p className="page-message">{message}</p>);
 
-  if (!(await acquireTabLock())) {
-    showMessage('Fish Ledger is already open in another tab. Close that tab, then reload this one.');
-    return;
-  }
+  await acquireTabLock(() => showMessage('Fish Ledger is already open in another tab. Close that tab to go on here.'));
   await waitForDatabaseFiles();
   const reset = await applyPendingReset();
   const device = createDevDevice();

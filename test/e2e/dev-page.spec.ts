@@ -27,3 +27,12 @@ test('a second tab gets a plain message', async ({ page, context }) => {
   await secondPage.goto('/');
   await expect(secondPage.getByText('already open in another tab')).toBeVisible();
 });
+
+test('a second tab opens the books once the first has closed', async ({ page, context }) => {
+  await startBusiness(page);
+  const secondPage = await context.newPage();
+  await secondPage.goto('/');
+  await secondPage.getByText('already open in another tab').waitFor();
+  await page.close();
+  await expectText(secondPage, 'Harbour Fresh Fish');
+});

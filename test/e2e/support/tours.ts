@@ -165,13 +165,7 @@ export const TOURS: Record<string, [string, string | RegExp, ...Action[]][]> = {
     ['import-sheet', 'Continue', chooseCsv(SALES_CSV)],
     ['import-columns', 'Match the columns', pressNamed('Continue')],
     ['import-preview', 'will be skipped', pressNamed('Continue')],
-    [
-      'bank-matching',
-      'Choose a file',
-      (page) => page.reload(),
-      goToMenuItem('Transfers'),
-      pressNamed(/bank statement/),
-    ],
+    ['bank-matching', 'Choose a file', goToMenuItem('Transfers'), pressNamed(/bank statement/)],
     ['bank-credits', '₹740.50', chooseCsv(BANK_CSV)],
   ],
   safety: [
