@@ -1,10 +1,18 @@
 import type { ReadContext, Transaction } from './context';
 import { defineDeviceSetting } from './device-settings';
 
-/** A screen of the navigation stack, with the unsaved input of its form if there is any. */
+export interface SheetDrafts {
+  /** What the screen needs to open its sheets again, by the name given to `useSheetState`. */
+  states: Record<string, unknown>;
+  /** Unsaved input, by the key given to `useSheetDraft`. */
+  drafts: Record<string, object | undefined>;
+}
+
+/** A screen of the navigation stack, with the unsaved input of its form and its sheets if there is any. */
 export interface DraftScreen {
   route: { key: string; name: string; params?: object };
   draft?: object;
+  sheets?: SheetDrafts;
 }
 
 /** Increase it in a release that changes the shape of a draft or a route, so that older drafts are not read. */
@@ -21,9 +29,9 @@ async function hasDeletedCustomer({ driver }: ReadContext, values: object = {}):
   return (await driver.query('SELECT 1 FROM customer WHERE id = ?', [values.customerId])).length === 0;
 }
 
-/** Returns `screens` up to the last one that has a draft. */
+/** Returns `screens` up to the last one that has a draft, or a sheet with one. */
 export function trimToLastDraft(screens: DraftScreen[]): DraftScreen[] {
-  return screens.slice(0, screens.findLastIndex(({ draft }) => draft !== undefined) + 1);
+  return screens.slice(0, screens.findLastIndex(({ draft, sheets }) => (draft ?? sheets) !== undefined) + 1);
 }
 
 /** Returns the stack to reopen. It omits a screen whose parameters or draft have the `customerId` of no customer. */

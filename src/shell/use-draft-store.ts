@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { type DraftScreen, listDraftScreens } from '../books/drafts';
 import { createDraftStore, type DraftStore } from '../screens/common/draft-store';
 import { useBooks, usePorts } from '../screens/common/services';
@@ -26,7 +26,8 @@ export function useDraftStore(): LoadedDrafts | null {
       );
   }, [books]);
   useEffect(() => lifecycle.subscribe((state) => state === 'background' && store?.flushChanges()), [lifecycle, store]);
-  useEffect(() => store?.cancelPendingWrite, [store]);
+  // A layout effect is cleaned up before the effects in which sheets delete their drafts.
+  useLayoutEffect(() => store?.enableWrites(), [store]);
 
   return drafts;
 }

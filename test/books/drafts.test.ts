@@ -103,3 +103,29 @@ test('a draft that names a deleted customer is not reopened', async () => {
   await fixture.books.write(deleteCustomer, otherCustomerId);
   expect(await listStoredDrafts()).toEqual([]);
 });
+
+describe('a sheet', () => {
+  const SHEET_DRAFT = { reason: 'Missed a bill' };
+
+  beforeEach(() => {
+    store.setSheetState('sale', 'reopen', true);
+    store.setDraft('sale', SHEET_DRAFT, 'reopen');
+    store.flushChanges();
+  });
+
+  async function listStoredSheets() {
+    return (await fixture.books.read(listDraftScreens)).flatMap(({ sheets }) => sheets ?? []);
+  }
+
+  test("deletes its draft in its save's transaction, and keeps that of its screen", async () => {
+    const screens = await store.submitDraft('sale', listDraftScreens, 'reopen');
+    expect(screens.at(-1)).toEqual({ route: expect.objectContaining({ key: 'sale' }), draft: DRAFT });
+  });
+
+  test('keeps its draft after a failed save', async () => {
+    const saving = store.submitDraft('sale', () => Promise.reject(new Error(FAULT_MESSAGE)), 'reopen');
+    await expect(saving).rejects.toThrow(FAULT_MESSAGE);
+    store.flushChanges();
+    expect(await listStoredSheets()).toEqual([{ states: { reopen: true }, drafts: { reopen: SHEET_DRAFT } }]);
+  });
+});

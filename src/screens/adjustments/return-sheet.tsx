@@ -140,6 +140,7 @@ function ReturnForm({ sale, lines, returnableLines, refundMethod, onClose }: Ret
 
   return (
     <CorrectionSheet
+      draftKey={`return ${sale.id}`}
       title={t('returns.title')}
       submitLabel={t('returns.save')}
       form={form}

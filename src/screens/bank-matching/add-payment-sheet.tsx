@@ -43,6 +43,7 @@ function AddPaymentForm({
 
   return (
     <CorrectionSheet
+      draftKey={`addPayment ${line.date} ${line.amount} ${line.fingerprint}`}
       title={t('bankMatching.addPayment')}
       submitLabel={t(duplicate ? 'bankMatching.saveAnyway' : 'bankMatching.savePayment')}
       form={form}

@@ -54,6 +54,7 @@ function ReassignmentSheet({
   const form = useForm();
   return (
     <CorrectionSheet
+      draftKey="reassignLine"
       title={label}
       submitLabel={label}
       form={form}

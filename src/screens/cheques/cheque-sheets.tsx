@@ -11,9 +11,10 @@ import { EntryCard } from '../common/entry-card';
 import { EntryDateField } from '../common/entry-date-field';
 import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
-import { useBooks, useCurrency, useToday } from '../common/services';
+import { useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useDateRollover } from '../common/use-date-rollover';
+import { useSheetDraft } from '../common/use-draft';
 import { CorrectionSheet, ReviewSheet } from '../corrections/correction-sheet';
 import type { ChequeAction } from './cheque-buttons';
 
@@ -26,11 +27,11 @@ interface ChequeSheetProps {
 
 function ClearSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const form = useForm({ defaultValues: { date: useToday() } });
   useDateRollover(form);
+  const draft = useSheetDraft(form, `clear ${cheque.id}`);
   const action = useFormAction(form, {
-    execute: ({ date }) => books.write(clearCheque, { paymentId: cheque.id, date }),
+    execute: ({ date }) => draft.write(clearCheque, { paymentId: cheque.id, date }),
     onSuccess: onClose,
   });
   return (
@@ -53,6 +54,7 @@ function BounceSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
   useDateRollover(form);
   return (
     <CorrectionSheet
+      draftKey={`bounce ${cheque.id}`}
       title={label}
       submitLabel={label}
       form={form}
@@ -76,6 +78,7 @@ function PresentSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
   useDateRollover(form);
   return (
     <CorrectionSheet
+      draftKey={`present ${cheque.id}`}
       title={label}
       submitLabel={label}
       form={form}
@@ -93,6 +96,7 @@ function RevertSheet({ cheque, label, onClose }: ChequeSheetProps): ReactNode {
   const t = useTranslator();
   return (
     <ReviewSheet
+      draftKey={`revert ${cheque.id}`}
       title={label}
       submitLabel={label}
       reasons={['markedByMistake', 'wrongCheque', 'theBankCorrectedIt']}

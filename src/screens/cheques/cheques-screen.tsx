@@ -1,3 +1,4 @@
+import { useSheetState } from '../common/use-draft';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -64,7 +65,7 @@ export function ChequesScreen(): ReactNode {
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const [status, setStatus] = useState<ChequeStatus>('pending');
-  const [selection, setSelection] = useState<{ cheque: Cheque; action: ChequeAction } | null>(null);
+  const [selection, setSelection] = useSheetState<{ cheque: Cheque; action: ChequeAction } | null>('cheque', null);
   const { rows, loadNextPage } = usePagedQuery(getChequePage, status);
   const pending = useBooksQuery(getPendingChequeTotal);
   const receivePayment = (): void => navigation.navigate('CustomerPicker', { target: 'NewPayment' });

@@ -1,13 +1,14 @@
+import { DraftSheetButton } from '../common/draft-sheet-button';
 import type { ReactNode } from 'react';
 import type { IsoDate } from '../../domain/date';
-import { SheetButton } from '../../ui/sheet-button';
 import { useTranslator } from '../../ui/use-translator';
 import { ReopenSheet } from '../common/failure-notice';
 
 export function ReopenButton({ date }: { date: IsoDate }): ReactNode {
   const t = useTranslator();
   return (
-    <SheetButton
+    <DraftSheetButton
+      sheetName="reopen"
       variant="secondary"
       label={t('feedback.reopenDay')}
       renderSheet={(onClose) => <ReopenSheet date={date} onClose={onClose} />}

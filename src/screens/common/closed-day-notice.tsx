@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IsoDate } from '../../domain/date';
 import { formatDate } from '../../text/format-date';
@@ -8,12 +8,13 @@ import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
 import { ReopenSheet } from './failure-notice';
+import { useSheetState } from './use-draft';
 
 /** Says that `date` is closed before anything is typed, and offers to reopen it. */
 export function ClosedDayNotice({ date }: { date: IsoDate }): ReactNode {
   const t = useTranslator();
   const colors = useColors();
-  const [isReopening, setIsReopening] = useState(false);
+  const [isReopening, setIsReopening] = useSheetState('reopenFromNotice', false);
   return (
     <Row style={[styles.notice, { backgroundColor: colors.dangerSoft }]}>
       <Text role="alert" variant="barCaption" style={LAYOUT.fill}>

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { confirmPhoneDate, UnconfirmedDateError } from '../../books/clock-check';
 import { reopenDay } from '../../books/closing/close-commands';
+import type { Transaction } from '../../books/context';
 import type { IsoDate } from '../../domain/date';
-import type { Decisions } from '../../domain/decisions';
 import { RuleError } from '../../domain/violation';
 import { formatDate } from '../../text/format-date';
 import type { ReasonCode } from '../../text/presets';
@@ -17,6 +17,7 @@ import { DraftSheet } from './leave-guard';
 import { ReasonField } from './reason-field';
 import { useBooks } from './services';
 import { type Failure, useAction, useFormAction } from './use-action';
+import { useSheetDraft } from './use-draft';
 
 // These components share a module because they are mutually recursive: a failure can ask for a reason (to reopen
 // a day), and submitting a reason can fail.
@@ -65,12 +66,14 @@ export function FailureNotice({ failure }: { failure: Failure | null }): ReactNo
 }
 
 interface ReasonSheetProps {
+  /** See `useSheetDraft`. */
+  draftKey: string;
   title: string;
   message?: string;
   confirmLabel: string;
   isDestructive?: boolean;
   suggestions: readonly ReasonCode[];
-  execute: (reason: string, decisions?: Decisions) => Promise<unknown>;
+  command: (tx: Transaction, reason: string) => Promise<unknown>;
   /** Called after `onClose`. */
   onSuccess?: () => void;
   onClose: () => void;
@@ -78,10 +81,11 @@ interface ReasonSheetProps {
 
 /** Asks for a reason, runs a command with it, and closes on success. */
 export function ReasonSheet(props: ReasonSheetProps): ReactNode {
-  const { title, message, confirmLabel, suggestions, execute, onSuccess, onClose } = props;
+  const { title, message, confirmLabel, suggestions, command, onSuccess, onClose } = props;
   const form = useForm({ defaultValues: { reason: '' } });
+  const draft = useSheetDraft(form, props.draftKey);
   const action = useFormAction(form, {
-    execute: ({ reason }, decisions) => execute(reason, decisions),
+    execute: ({ reason }) => draft.write(command, reason),
     onSuccess() {
       onClose();
       onSuccess?.();
@@ -105,14 +109,14 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
 export function ReopenSheet(props: { date: IsoDate } & Pick<ReasonSheetProps, 'onSuccess' | 'onClose'>): ReactNode {
   const { date, ...callbacks } = props;
   const t = useTranslator();
-  const books = useBooks();
   return (
     <ReasonSheet
+      draftKey={`reopen ${date}`}
       title={t('feedback.reopenDay')}
       message={t('feedback.reopenMessage')}
       confirmLabel={t('feedback.reopen')}
       suggestions={['missedAnEntry', 'wrongEntry', 'cashRecounted']}
-      execute={(reason) => books.write(reopenDay, { date, reason })}
+      command={(tx, reason) => reopenDay(tx, { date, reason })}
       {...callbacks}
     />
   );

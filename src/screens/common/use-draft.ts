@@ -1,5 +1,5 @@
-import { useRoute } from '@react-navigation/native';
-import { createContext, useEffect, useState } from 'react';
+import { NavigationRouteContext, useRoute } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Books } from '../../books/books';
 import { useRequiredContext } from '../../ui/use-required-context';
@@ -13,21 +13,29 @@ export interface Draft {
 }
 
 interface DraftWriter extends Draft {
+  /** The draft that the store held when the form mounted. */
+  restoredValue: object | undefined;
   /** Undefined stands for a clean form. */
   setValue: (value: object | undefined) => void;
+  discardValue: () => void;
 }
 
-function createDraftWriter(store: DraftStore, routeKey: string): DraftWriter {
+function createDraftWriter(store: DraftStore, routeKey: string, sheetKey?: string): DraftWriter {
   let isSubmitted = false;
   return {
+    restoredValue: store.getDraft(routeKey, sheetKey),
     setValue(value) {
       if (value === undefined) isSubmitted = false;
-      if (!isSubmitted) store.setDraft(routeKey, value);
+      if (!isSubmitted) store.setDraft(routeKey, value, sheetKey);
+    },
+    discardValue() {
+      store.setDraft(routeKey, undefined, sheetKey);
+      store.flushChanges();
     },
     write(command, ...args) {
       isSubmitted = true;
       return store
-        .submitDraft(routeKey, (tx) => command(tx, ...args))
+        .submitDraft(routeKey, (tx) => command(tx, ...args), sheetKey)
         .catch((error: unknown) => {
           isSubmitted = false;
           throw error;
@@ -36,10 +44,10 @@ function createDraftWriter(store: DraftStore, routeKey: string): DraftWriter {
   };
 }
 
-function useDraftWriter(): DraftWriter {
+function useDraftWriter(sheetKey?: string): DraftWriter {
   const store = useRequiredContext(DraftStoreContext, 'DraftStoreContext');
   const { key } = useRoute();
-  const [writer] = useState(() => createDraftWriter(store, key));
+  const [writer] = useState(() => createDraftWriter(store, key, sheetKey));
   return writer;
 }
 
@@ -68,20 +76,53 @@ function pickChangedValues(values: FieldValues, defaultValues: FieldValues = {})
   return changedEntries.length === 0 ? undefined : Object.fromEntries(changedEntries);
 }
 
+function useFormWriter<Values extends FieldValues>(form: UseFormReturn<Values>, sheetKey?: string): DraftWriter {
+  const writer = useDraftWriter(sheetKey);
+  const { getValues, reset, subscribe } = form;
+  useEffect(() => {
+    if (writer.restoredValue) reset({ ...getValues(), ...writer.restoredValue }, { keepDefaultValues: true });
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values, defaultValues }) => writer.setValue(pickChangedValues(values, defaultValues)),
+    });
+  }, [getValues, reset, subscribe, writer]);
+  return writer;
+}
+
 /**
  * `useDraft` and `useRestoredDraft` for a form, without a render. Only changed fields are kept, so a date that was left
  * at today is today's date when it comes back.
  */
 export function useFormDraft<Values extends FieldValues>(form: UseFormReturn<Values>): Draft {
-  const writer = useDraftWriter();
-  const restoredValues = useRestoredDraft<Partial<Values>>();
-  const { getValues, reset, subscribe } = form;
+  return useFormWriter(form);
+}
+
+/**
+ * `useFormDraft` for a sheet. Closing the sheet deletes the draft. `draftKey` identifies the sheet and its subject within
+ * the screen, because a sheet that `useSheetState` does not reopen gets its input when it is next opened.
+ */
+export function useSheetDraft<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  draftKey: string,
+): Draft & { isRestored: boolean } {
+  const writer = useFormWriter(form, draftKey);
+  useEffect(() => writer.discardValue, [writer]);
+  return { write: writer.write, isRestored: writer.restoredValue !== undefined };
+}
+
+/**
+ * `useState` for the JSON value that opens a sheet, which starts as `closedState`. If the process ends while the sheet has
+ * a draft, the next launch starts with that value. `name` must be unique within the screen. Outside the owner's
+ * navigator nothing is kept.
+ */
+export function useSheetState<State>(name: string, closedState: State): [State, (state: State) => void] {
+  const store = useContext(DraftStoreContext);
+  const routeKey = useContext(NavigationRouteContext)?.key ?? '';
+  const [state, setState] = useState(() => (store?.getSheetState(routeKey, name) ?? closedState) as State);
   useEffect(() => {
-    if (restoredValues) reset({ ...getValues(), ...restoredValues }, { keepDefaultValues: true });
-    return subscribe({
-      formState: { values: true },
-      callback: ({ values, defaultValues }) => writer.setValue(pickChangedValues(values, defaultValues)),
-    });
-  }, [getValues, reset, subscribe, writer, restoredValues]);
-  return writer;
+    if (!store || state === closedState) return;
+    store.setSheetState(routeKey, name, state);
+    return () => store.setSheetState(routeKey, name, undefined);
+  }, [store, routeKey, name, state, closedState]);
+  return [state, setState];
 }

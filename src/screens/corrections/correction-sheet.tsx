@@ -12,8 +12,9 @@ import { QuestionCards } from '../common/decision-sheet';
 import { FailureNotice } from '../common/failure-notice';
 import { DraftSheet } from '../common/leave-guard';
 import { ReasonField } from '../common/reason-field';
-import { useBooks, useCurrency } from '../common/services';
+import { useCurrency } from '../common/services';
 import { useFormAction } from '../common/use-action';
+import { useSheetDraft } from '../common/use-draft';
 import { CorrectionEffects, ResultingBalance } from './correction-effects';
 import { type FormCommand, useCorrectionPreview } from './use-correction-preview';
 
@@ -21,6 +22,8 @@ import { type FormCommand, useCorrectionPreview } from './use-correction-preview
 const MAX_FOOTER_BALANCES = 2;
 
 interface CorrectionSheetProps<Values extends FieldValues> {
+  /** See `useSheetDraft`. */
+  draftKey: string;
   title: string;
   submitLabel: string;
   isDestructive?: boolean;
@@ -42,12 +45,12 @@ interface CorrectionSheetProps<Values extends FieldValues> {
 export function CorrectionSheet<Values extends FieldValues>(props: CorrectionSheetProps<Values>): ReactNode {
   const { title, submitLabel, form, command, reason, onSuccess, onClose, children } = props;
   const t = useTranslator();
-  const books = useBooks();
+  const draft = useSheetDraft(form, props.draftKey);
   const currency = useCurrency();
   const [decisions, setDecisions] = useState<Decisions>({});
   const preview = useCorrectionPreview(form, command, { reasonName: reason?.name, answers: decisions });
   const action = useFormAction(form, {
-    execute: (values, lateDecisions) => books.write(command, values, { ...decisions, ...lateDecisions }),
+    execute: (values, lateDecisions) => draft.write(command, values, { ...decisions, ...lateDecisions }),
     onSuccess() {
       onClose();
       onSuccess?.();

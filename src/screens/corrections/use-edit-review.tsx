@@ -87,6 +87,7 @@ export function useEditReview(
     isSaved: () => isSavedRef.current,
     sheet: review && (
       <ReviewSheet
+        draftKey="editReview"
         {...review}
         title={t('correction.reviewTitle')}
         submitLabel={t('correction.confirm')}

@@ -13,8 +13,10 @@ import { useTranslator } from '../../ui/use-translator';
 import { EntryDateField } from '../common/entry-date-field';
 import { FormSheet } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
-import { useBooks, useCurrency, useToday } from '../common/services';
+import { useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
+import { useDateRollover } from '../common/use-date-rollover';
+import { useSheetDraft } from '../common/use-draft';
 
 interface CrateMoveValues extends CrateInput {
   kind: CrateMove['kind'];
@@ -38,15 +40,16 @@ interface CrateMoveSheetProps {
 
 export function CrateMoveSheet({ customer, onClose }: CrateMoveSheetProps): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const currency = useCurrency();
   const form = useForm<CrateMoveValues>({
     defaultValues: { ...formatCrateInput(), kind: 'exchange', date: useToday(), amount: '' },
   });
   const values = useWatch({ control: form.control }) as CrateMoveValues;
+  useDateRollover(form);
+  const draft = useSheetDraft(form, `crateMove ${customer.id}`);
   const action = useFormAction(form, {
     execute: (submitted, decisions) =>
-      books.write(recordCrateMove, {
+      draft.write(recordCrateMove, {
         ...parseCounts(submitted),
         customerId: customer.id,
         kind: submitted.kind,

@@ -1,6 +1,6 @@
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { listCrateHolders } from '../../books/crates/crate-queries';
 import type { CustomerListItem } from '../../books/customers/customer-list';
 import { sumBy } from '../../lib/collections';
@@ -13,6 +13,7 @@ import { NumberTile } from '../../ui/number-tile';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { useBooksQuery } from '../common/use-books-query';
+import { useSheetState } from '../common/use-draft';
 import { CustomerSheet } from '../customers/customer-sheet';
 import type { RouteProps } from '../routes';
 import { CrateMoveSheet } from './crate-move-sheet';
@@ -20,7 +21,7 @@ import { CrateMoveSheet } from './crate-move-sheet';
 export function CratesScreen({ navigation }: RouteProps<'Crates'>): ReactNode {
   const t = useTranslator();
   const holders = useBooksQuery(listCrateHolders);
-  const [sheet, setSheet] = useState<'picker' | CustomerListItem | null>(null);
+  const [sheet, setSheet] = useSheetState<'picker' | CustomerListItem | null>('crateMove', null);
   if (!holders) return <BlankScreen />;
   const closeSheet = (): void => setSheet(null);
 

@@ -1,6 +1,6 @@
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { voidCrateMove } from '../../books/crates/crate-commands';
 import { type CrateRecord, getCratePage } from '../../books/crates/crate-queries';
 import { describeCrateCounts } from '../../text/crates';
@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { usePagedQuery } from '../common/use-books-query';
+import { useSheetState } from '../common/use-draft';
 import { ReviewSheet } from '../corrections/correction-sheet';
 import type { RouteProps } from '../routes';
 import { CrateMoveSheet } from './crate-move-sheet';
@@ -29,8 +30,8 @@ export function CustomerCratesScreen({ navigation, route }: RouteProps<'Customer
   const t = useTranslator();
   const today = useToday();
   const { rows, summary: account, loadNextPage } = usePagedQuery(getCratePage, route.params.customerId);
-  const [isRecording, setIsRecording] = useState(false);
-  const [voidedMoveId, setVoidedMoveId] = useState<number | null>(null);
+  const [isRecording, setIsRecording] = useSheetState('crateMove', false);
+  const [voidedMoveId, setVoidedMoveId] = useSheetState<number | null>('voidCrateMove', null);
   if (!rows || !account) return <BlankScreen />;
 
   function openRecord({ kind, id }: CrateRecord): void {
@@ -63,6 +64,7 @@ export function CustomerCratesScreen({ navigation, route }: RouteProps<'Customer
       {isRecording && <CrateMoveSheet customer={account} onClose={() => setIsRecording(false)} />}
       {voidedMoveId !== null && (
         <ReviewSheet
+          draftKey={`voidCrateMove ${voidedMoveId}`}
           isDestructive
           title={t('crates.voidTitle')}
           submitLabel={t('common.void')}

@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { findOpeningBalance, saveCustomerWithBalance } from '../../books/adjustments/opening-balance';
 import type { AuditRecord } from '../../books/audit/audit-records';
-import type { Books } from '../../books/books';
 import type { ReadContext, Transaction } from '../../books/context';
 import type { EditOptions } from '../../books/corrections/edit-entry';
 import { deleteCustomer, getCustomer, hasEntries, setCustomerArchived } from '../../books/customers/customer-store';
 import { BlankScreen } from '../../ui/blank-screen';
 import { useTranslator } from '../../ui/use-translator';
 import { FormScreen, FormSheet } from '../common/form-containers';
-import { useBooks, useBusinessState, useCurrency, useToday } from '../common/services';
+import { useBusinessState, useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useFormDraft, useRestoredDraft } from '../common/use-draft';
+import { type Draft, useFormDraft, useRestoredDraft, useSheetDraft } from '../common/use-draft';
 import { useEditForm } from '../corrections/use-edit-review';
 import { type RouteProps, type Routes, useAppNavigation } from '../routes';
 import { CustomerFields } from './customer-fields';
@@ -32,9 +31,9 @@ function useCustomerForm(stored: Partial<StoredCustomer>, searchText?: string): 
 }
 
 /** Returns a function that saves the form's values, and returns the customer's id. */
-function useSaveCustomer(writer: Pick<Books, 'write'>): (values: CustomerFormValues) => Promise<number> {
+function useSaveCustomer(draft: Draft): (values: CustomerFormValues) => Promise<number> {
   const currency = useCurrency();
-  return (values) => writer.write(saveCustomerWithBalance, parseCustomerForm(values, currency, {}));
+  return (values) => draft.write(saveCustomerWithBalance, parseCustomerForm(values, currency, {}));
 }
 
 interface NewCustomerSheetProps {
@@ -46,7 +45,8 @@ interface NewCustomerSheetProps {
 export function NewCustomerSheet({ searchText, onSuccess, onClose }: NewCustomerSheetProps): ReactNode {
   const t = useTranslator();
   const form = useCustomerForm({}, searchText);
-  const saveCustomer = useSaveCustomer(useBooks());
+  const draft = useSheetDraft(form, 'newCustomer');
+  const saveCustomer = useSaveCustomer(draft);
   const action = useFormAction(form, { execute: saveCustomer, onSuccess });
   return (
     <FormSheet
@@ -56,7 +56,7 @@ export function NewCustomerSheet({ searchText, onSuccess, onClose }: NewCustomer
       submitLabel={t('customers.saveCustomer')}
       onClose={onClose}
     >
-      <CustomerFields form={form} />
+      <CustomerFields form={form} isRestored={draft.isRestored} />
     </FormSheet>
   );
 }

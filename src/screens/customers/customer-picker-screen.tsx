@@ -1,3 +1,4 @@
+import { useSheetState } from '../common/use-draft';
 import { type ReactNode, startTransition, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { PickerCustomer } from '../../books/customers/customer-list';
@@ -34,14 +35,14 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
   const isSelling = target === 'NewSale';
   const { customers, lots } = useBooksQuery(getPickerData, date) ?? {};
   const [searchText, setSearchText] = useState('');
-  const [isAdding, setIsAdding] = useState(false);
+  const [newCustomerText, setNewCustomerText] = useSheetState<string | null>('newCustomer', null);
   const keepFish = useKeepFish();
   const keptItem = keepFish.isKept && keepFish.item ? keepFish.item : undefined;
   const numberedCustomer = customers && findCustomerByNumber(customers, searchText);
 
   function openForm(customerId: number): void {
     Keyboard.dismiss();
-    setIsAdding(false);
+    setNewCustomerText(null);
     const opening = isSelling
       ? openScreen('NewSale', { customerId, date, keptItem })
       : openScreen('NewPayment', { customerId });
@@ -67,7 +68,7 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
         onSubmit={numberedCustomer && (() => openForm(numberedCustomer.id))}
       />
       <ButtonRow>
-        <Button variant="secondary" label={t('customers.newCustomer')} onPress={() => setIsAdding(true)} />
+        <Button variant="secondary" label={t('customers.newCustomer')} onPress={() => setNewCustomerText(searchText)} />
         {isSelling && (
           <Button variant="secondary" label={t('sale.cashSale')} onPress={() => openForm(CASH_ACCOUNT_ID)} />
         )}
@@ -92,7 +93,9 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
           empty={<NoCustomers />}
         />
       )}
-      {isAdding && <NewCustomerSheet searchText={searchText} onSuccess={openForm} onClose={() => setIsAdding(false)} />}
+      {newCustomerText !== null && (
+        <NewCustomerSheet searchText={newCustomerText} onSuccess={openForm} onClose={() => setNewCustomerText(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { ReadContext } from '../../books/context';
 import { type CustomerWithOpeningAmount, listCustomersWithOpeningAmounts } from '../../books/customers/customer-list';
@@ -20,6 +20,7 @@ import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useSheetState } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
 import { NotebookForm, type NotebookValues } from './notebook-form';
 import { NotebookTermsSheet } from './notebook-terms-sheet';
@@ -67,7 +68,7 @@ export function NotebookScreen(): ReactNode {
     },
   });
   const terms = useWatch({ control: form.control, name: 'terms' });
-  const [isChangingTerms, setIsChangingTerms] = useState(false);
+  const [isChangingTerms, setIsChangingTerms] = useSheetState('terms', false);
   if (!notebook) return <BlankScreen />;
   const { customers } = notebook;
 

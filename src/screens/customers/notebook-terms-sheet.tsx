@@ -1,3 +1,4 @@
+import { useSheetDraft } from '../common/use-draft';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { requireCreditDays } from '../../books/customers/customer-store';
@@ -24,6 +25,7 @@ interface NotebookTermsSheetProps {
 export function NotebookTermsSheet({ terms, onChange, onClose }: NotebookTermsSheetProps): ReactNode {
   const t = useTranslator();
   const form = useForm({ defaultValues: { ...terms, creditDays: String(terms.creditDays) } });
+  useSheetDraft(form, 'terms');
   const action = useFormAction(form, {
     kind: 'check',
     execute: async (values) => ({

@@ -17,7 +17,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { EntryCard } from '../common/entry-card';
 import { ReasonSheet } from '../common/failure-notice';
 import { MoneyField } from '../common/money-field';
-import { useBooks, useCurrency } from '../common/services';
+import { useCurrency } from '../common/services';
 import { CorrectionSheet } from '../corrections/correction-sheet';
 
 const REASONS: Record<'sale' | 'payment', ReasonCode[]> = {
@@ -27,14 +27,14 @@ const REASONS: Record<'sale' | 'payment', ReasonCode[]> = {
 
 export function RaiseDisputeSheet({ entry, onClose }: { entry: Sale | Payment; onClose: () => void }): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   return (
     <ReasonSheet
+      draftKey={`raiseDispute ${entry.id}`}
       title={t('disputes.raise')}
       message={t('disputes.raiseMessage')}
       confirmLabel={t('disputes.raiseConfirm')}
       suggestions={REASONS[entry.kind]}
-      execute={(reason) => books.write(raiseDispute, { entryId: entry.id, reason })}
+      command={(tx, reason) => raiseDispute(tx, { entryId: entry.id, reason })}
       onClose={onClose}
     />
   );
@@ -75,6 +75,7 @@ export function ResolveDisputeSheet({ disputeId, entry, onClose }: ResolveDisput
 
   return (
     <CorrectionSheet
+      draftKey={`resolveDispute ${disputeId}`}
       title={t('disputes.decide')}
       submitLabel={t(`disputes.submitLabels.${outcome}`)}
       form={form}

@@ -1,3 +1,4 @@
+import { DraftSheetButton } from '../common/draft-sheet-button';
 import type { ReactNode } from 'react';
 import type { EntryDetails } from '../../books/ledger/entry-details';
 import { describeDispute } from '../../text/entries';
@@ -6,7 +7,6 @@ import { formatReason } from '../../text/presets';
 import { Banner } from '../../ui/banner';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { SheetButton } from '../../ui/sheet-button';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { ResolveDisputeSheet } from '../disputes/dispute-sheets';
@@ -17,7 +17,8 @@ export function OpenDisputeBanner({ details: { entry, disputes } }: { details: E
   if (!dispute) return null;
   return (
     <Banner tone="warning" title={t('disputes.openTitle')} message={formatReason(t, dispute.reason)}>
-      <SheetButton
+      <DraftSheetButton
+        sheetName="resolveDispute"
         label={t('disputes.decide')}
         renderSheet={(onClose) => <ResolveDisputeSheet disputeId={dispute.id} entry={entry} onClose={onClose} />}
       />

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { voidEntry } from '../../books/corrections/void-entry';
 import type { EntrySummary } from '../../books/entries/entry-summary';
@@ -22,6 +22,7 @@ import { ReturnSheet } from '../adjustments/return-sheet';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks } from '../common/services';
 import { useAction } from '../common/use-action';
+import { useSheetState } from '../common/use-draft';
 import { ReviewSheet } from '../corrections/correction-sheet';
 import { RaiseDisputeSheet } from '../disputes/dispute-sheets';
 import { useAppNavigation } from '../routes';
@@ -69,6 +70,7 @@ function VoidSheet({ entry, onClose }: { entry: EntrySummary; onClose: () => voi
   const t = useTranslator();
   return (
     <ReviewSheet
+      draftKey={`void ${entry.id}`}
       isDestructive
       title={t('entry.voidQuestion', { title: getEntryTitle(t, entry) })}
       submitLabel={t('common.void')}
@@ -85,7 +87,7 @@ function CorrectionButtons({ details }: { details: EntryDetails }): ReactNode {
   const t = useTranslator();
   const books = useBooks();
   const navigation = useAppNavigation();
-  const [openSheet, setOpenSheet] = useState<Correction | null>(null);
+  const [openSheet, setOpenSheet] = useSheetState<Correction | null>('correction', null);
   const { entry } = details;
 
   function startCorrection(correction: Correction): void {

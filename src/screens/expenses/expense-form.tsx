@@ -10,15 +10,15 @@ import { PRESET_CATEGORIES } from '../../domain/presets';
 import { formatMoneyInput } from '../../text/format-money';
 import { formatLabel, resolveLabel } from '../../text/presets';
 import { FormChipGroup, FormTextField } from '../../ui/fields/form-fields';
-import { SheetButton } from '../../ui/sheet-button';
 import { useTranslator } from '../../ui/use-translator';
 import { ClosedDayNotice } from '../common/closed-day-notice';
+import { DraftSheetButton } from '../common/draft-sheet-button';
 import { EntryDateField } from '../common/entry-date-field';
 import { ReasonSheet } from '../common/failure-notice';
 import { FormScreen } from '../common/form-containers';
 import { MoneyField } from '../common/money-field';
 import { PresetField, ReasonField } from '../common/reason-field';
-import { useBooks, useCurrency, useToday } from '../common/services';
+import { useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
 import { useDateRollover } from '../common/use-date-rollover';
@@ -27,19 +27,20 @@ import { useAppNavigation } from '../routes';
 
 function VoidExpenseButton({ expenseId }: { expenseId: number }): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   return (
-    <SheetButton
+    <DraftSheetButton
+      sheetName="voidExpense"
       variant="link"
       label={t('common.void')}
       renderSheet={(onClose) => (
         <ReasonSheet
+          draftKey={`voidExpense ${expenseId}`}
           isDestructive
           title={t('expenses.voidTitle')}
           message={t('expenses.voidMessage')}
           confirmLabel={t('common.void')}
           suggestions={['enteredTwice', 'enteredByMistake']}
-          execute={(reason) => books.write(voidExpense, { expenseId, reason })}
+          command={(tx, reason) => voidExpense(tx, { expenseId, reason })}
           onClose={onClose}
         />
       )}

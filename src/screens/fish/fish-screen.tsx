@@ -1,3 +1,4 @@
+import { useSheetState } from '../common/use-draft';
 import Fish from 'lucide-react-native/icons/fish';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -50,7 +51,7 @@ function NoFish(): ReactNode {
 function FishList({ items }: { items: ListedItem[] }): ReactNode {
   const t = useTranslator();
   const [searchText, setSearchText] = useState('');
-  const [editedItem, setEditedItem] = useState<ListedItem | null>(null);
+  const [editedItem, setEditedItem] = useSheetState<ListedItem | null>('fish', null);
   const searchItems = useMemo(() => createLabelSearch(t, items), [t, items]);
   if (items.length === 0) return <NoFish />;
   return (

@@ -1,3 +1,4 @@
+import { useSheetDraft } from '../common/use-draft';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
@@ -43,8 +44,9 @@ export function FishSheet({ item, items, onClose }: FishSheetProps): ReactNode {
   ]);
   const isMerging = otherNames.includes(newName);
 
+  const draft = useSheetDraft(form, `fish ${item.id}`);
   const rename = useFormAction(form, {
-    execute: () => books.write(renameItem, item.id, isDirty || isMerging ? newName : item.name),
+    execute: () => draft.write(renameItem, item.id, isDirty || isMerging ? newName : item.name),
     onSuccess: onClose,
   });
   const hiding = useAction({ execute: () => books.write(setItemHidden, item.id, !isHidden), onSuccess: onClose });

@@ -17,9 +17,10 @@ import { useTranslator } from '../../ui/use-translator';
 import { EntryRow } from '../common/entry-row';
 import { FormSheet } from '../common/form-containers';
 import { ReasonField } from '../common/reason-field';
-import { useBooks, useCurrency, useToday } from '../common/services';
+import { useCurrency, useToday } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
+import { useSheetDraft, useSheetState } from '../common/use-draft';
 import { useKeepAwake } from '../common/use-keep-awake';
 import { LabelledProgress } from './step-screen';
 
@@ -29,15 +30,15 @@ function describeContent(t: Translator, { recordCounts, correctionCount }: PastI
 
 function UndoSheet({ batch, onClose }: { batch: PastImport; onClose: () => void }): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const lostEntries = useBooksQuery(listEntriesLostByUndo, batch.id) ?? [];
   const [isAcknowledged, setIsAcknowledged] = useState(false);
   const [fraction, setFraction] = useState(0);
   const form = useForm({ defaultValues: { reason: '' } });
   const acknowledgedIds = isAcknowledged ? lostEntries.map(({ id }) => id) : [];
+  const draft = useSheetDraft(form, `undoImport ${batch.id}`);
   const action = useFormAction(form, {
     execute: ({ reason }, decisions) =>
-      books.write(undoImport, { importId: batch.id, reason, decisions, acknowledgedIds, onProgress: setFraction }),
+      draft.write(undoImport, { importId: batch.id, reason, decisions, acknowledgedIds, onProgress: setFraction }),
     onSuccess: onClose,
   });
   useKeepAwake(action.isRunning);
@@ -73,7 +74,7 @@ export function PastImports(): ReactNode {
   const currency = useCurrency();
   const today = useToday();
   const batches = useBooksQuery(listImports);
-  const [batchToUndo, setBatchToUndo] = useState<PastImport | null>(null);
+  const [batchToUndo, setBatchToUndo] = useSheetState<PastImport | null>('undoImport', null);
 
   function renderBatch(batch: PastImport): ReactNode {
     const { id, fileName, recordCounts, amount, importedAt, undoneAt } = batch;

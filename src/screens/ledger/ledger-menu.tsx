@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { Customer } from '../../books/tables';
 import { buildStatement } from '../../reports/documents/statement';
 import { joinDetails } from '../../text/format-text';
@@ -16,6 +16,7 @@ import { Sheet } from '../../ui/sheet';
 import { useTranslator } from '../../ui/use-translator';
 import { useCustomerLanguage } from '../common/languages';
 import { useBusiness } from '../common/services';
+import { useSheetState } from '../common/use-draft';
 import { useExport } from '../reports/use-export';
 import { useAppNavigation } from '../routes';
 import { MessageSettingsSheet } from '../sending/message-settings-sheet';
@@ -26,7 +27,7 @@ export function LedgerMenu({ customer, onClose }: { customer: Customer; onClose:
   const { tracksCrates } = useBusiness();
   const { exportPdf, exportWorkbook, exportBanner } = useExport(customer);
   const getLanguage = useCustomerLanguage();
-  const [isChangingMessages, setIsChangingMessages] = useState(false);
+  const [isChangingMessages, setIsChangingMessages] = useSheetState('messageSettings', false);
 
   function openRoute(route: 'CustomerForm' | 'Adjustment' | 'MergeCustomers' | 'CustomerCrates'): void {
     onClose();

@@ -1,3 +1,4 @@
+import { DraftSheetButton } from '../common/draft-sheet-button';
 import type { ReactNode } from 'react';
 import { calculateRoundDifference, type RoundDetails } from '../../books/collect/round-queries';
 import { PAYMENT_METHODS } from '../../domain/entry';
@@ -10,7 +11,6 @@ import { Button, ButtonRow } from '../../ui/button';
 import { Hero, HeroFigure } from '../../ui/hero';
 import { SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import { SheetButton } from '../../ui/sheet-button';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { getDifferenceTone } from '../common/difference-tone';
@@ -30,6 +30,7 @@ export function SavedRound({ round, payments }: RoundDetails): ReactNode {
 
   const renderUndoSheet = (onClose: () => void): ReactNode => (
     <ReviewSheet
+      draftKey={`undoRound ${round.id}`}
       isDestructive
       title={t('rounds.undo')}
       submitLabel={t('rounds.confirmUndo')}
@@ -65,7 +66,7 @@ export function SavedRound({ round, payments }: RoundDetails): ReactNode {
       scrolls={false}
       footer={
         <ButtonRow>
-          <SheetButton label={t('rounds.undo')} renderSheet={renderUndoSheet} />
+          <DraftSheetButton sheetName="undoRound" label={t('rounds.undo')} renderSheet={renderUndoSheet} />
           <Button label={t('common.done')} onPress={navigation.goBack} />
         </ButtonRow>
       }

@@ -1,3 +1,4 @@
+import { DraftSheetButton } from '../common/draft-sheet-button';
 import Plus from 'lucide-react-native/icons/plus';
 import { type Dispatch, type ReactNode, useReducer, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +18,6 @@ import { Button, ButtonRow } from '../../ui/button';
 import { RowGroup } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { ScrollIntoView } from '../../ui/scroll-area';
-import { SheetButton } from '../../ui/sheet-button';
 import { useTapGuard } from '../../ui/tap-guard';
 import { Caption } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
@@ -96,21 +96,21 @@ function AddStopButton({
 
 function DropButton({ roundId }: { roundId: number }): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const navigation = useAppNavigation();
   const renderSheet = (onClose: () => void): ReactNode => (
     <ReasonSheet
+      draftKey={`dropRound ${roundId}`}
       isDestructive
       title={t('rounds.drop')}
       message={t('rounds.dropMessage')}
       confirmLabel={t('rounds.drop')}
       suggestions={['cancelled', 'enteredByMistake', 'enteredTwice']}
-      execute={(reason) => books.write(dropRound, roundId, reason)}
+      command={(tx, reason) => dropRound(tx, roundId, reason)}
       onSuccess={navigation.goBack}
       onClose={onClose}
     />
   );
-  return <SheetButton variant="link" label={t('rounds.drop')} renderSheet={renderSheet} />;
+  return <DraftSheetButton sheetName="dropRound" variant="link" label={t('rounds.drop')} renderSheet={renderSheet} />;
 }
 
 /** The rows of an open round, in the order of its paper. */

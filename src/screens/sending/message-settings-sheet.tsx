@@ -8,8 +8,9 @@ import { TitledChipGroup } from '../../ui/chips';
 import { FormPhoneField } from '../../ui/fields/phone-field';
 import { useTranslator } from '../../ui/use-translator';
 import { FormSheet } from '../common/form-containers';
-import { useBooks, useBusiness } from '../common/services';
+import { useBusiness } from '../common/services';
 import { useFormAction } from '../common/use-action';
+import { useSheetDraft } from '../common/use-draft';
 import { CustomerLanguageChips } from '../settings/language-fields';
 
 interface MessageSettingsSheetProps {
@@ -20,7 +21,6 @@ interface MessageSettingsSheetProps {
 /** One customer's phone number, channel and language. */
 export function MessageSettingsSheet({ customer, onClose }: MessageSettingsSheetProps): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const { country } = useBusiness();
   const form = useForm({
     defaultValues: {
@@ -30,9 +30,10 @@ export function MessageSettingsSheet({ customer, onClose }: MessageSettingsSheet
     },
   });
   const [channel, language] = useWatch({ control: form.control, name: ['channel', 'language'] });
+  const draft = useSheetDraft(form, `messageSettings ${customer.id}`);
   const action = useFormAction(form, {
     execute: ({ phone, ...values }) =>
-      books.write(setMessageSettings, customer.id, {
+      draft.write(setMessageSettings, customer.id, {
         ...values,
         phone: parsePhoneNumber(phone.nationalNumber, phone.country),
       }),

@@ -1,3 +1,4 @@
+import { useSheetState, useDraft, useRestoredDraft } from '../common/use-draft';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -26,7 +27,6 @@ import { FailureNotice } from '../common/failure-notice';
 import { useBooks, usePorts, useToday } from '../common/services';
 import { useAction, useDismissOnChange } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useDraft, useRestoredDraft } from '../common/use-draft';
 import { useExport } from '../reports/use-export';
 import { type RouteProps, useAppNavigation } from '../routes';
 import { MessageSettingsSheet } from './message-settings-sheet';
@@ -74,7 +74,7 @@ function Queue({ view, onKindChange, onSelect }: QueueProps): ReactNode {
   const navigation = useAppNavigation();
   const books = useBooks();
   const today = useToday();
-  const [editedCustomer, setEditedCustomer] = useState<Customer | null>(null);
+  const [editedCustomer, setEditedCustomer] = useSheetState<Customer | null>('messageSettings', null);
   const { kind, date, items, message } = view;
   const { exportPdf, exportBanner } = useExport(message?.content.customer);
   const sending = useSendMessage();

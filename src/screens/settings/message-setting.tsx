@@ -1,5 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { saveBusiness } from '../../books/business/business';
 import { FormTextField } from '../../ui/fields/form-fields';
@@ -7,19 +7,20 @@ import { ListRow } from '../../ui/list-row';
 import { Caption } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { FormSheet } from '../common/form-containers';
-import { useBooks, useBusiness } from '../common/services';
+import { useBusiness } from '../common/services';
 import { useFormAction } from '../common/use-action';
+import { useSheetDraft, useSheetState } from '../common/use-draft';
 import { CustomerLanguageChips } from './language-fields';
 
 function MessageSettingSheet({ onClose }: { onClose: () => void }): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const business = useBusiness();
   const form = useForm({
     defaultValues: { customerLanguage: business.customerLanguage, reminderLine: business.reminderLine ?? '' },
   });
   const customerLanguage = useWatch({ control: form.control, name: 'customerLanguage' });
-  const action = useFormAction(form, { execute: (values) => books.write(saveBusiness, values), onSuccess: onClose });
+  const draft = useSheetDraft(form, 'messageSetting');
+  const action = useFormAction(form, { execute: (values) => draft.write(saveBusiness, values), onSuccess: onClose });
   return (
     <FormSheet
       title={t('sending.businessSettings')}
@@ -47,7 +48,7 @@ function MessageSettingSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 export function MessageSettingRow(): ReactNode {
   const t = useTranslator();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useSheetState('messageSetting', false);
   return (
     <>
       <ListRow

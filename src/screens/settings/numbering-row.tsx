@@ -1,5 +1,5 @@
 import Hash from 'lucide-react-native/icons/hash';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { getNextNumber, raiseNextNumbers } from '../../books/business/sequences';
 import { parseDecimal } from '../../domain/decimal';
@@ -8,17 +8,17 @@ import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { FormSheet } from '../common/form-containers';
-import { useBooks } from '../common/services';
 import { useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
+import { useSheetDraft, useSheetState } from '../common/use-draft';
 
 function NumberingSheet({ bill, receipt, onClose }: { bill: number; receipt: number; onClose: () => void }): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const form = useForm({ defaultValues: { nextBillNumber: String(bill), nextReceiptNumber: String(receipt) } });
+  const draft = useSheetDraft(form, 'numbering');
   const action = useFormAction(form, {
     execute: (values) =>
-      books.write(raiseNextNumbers, {
+      draft.write(raiseNextNumbers, {
         bill: parseDecimal(values.nextBillNumber, 0, 'nextBillNumber'),
         receipt: parseDecimal(values.nextReceiptNumber, 0, 'nextReceiptNumber'),
       }),
@@ -43,7 +43,7 @@ export function NumberingRow(): ReactNode {
   const t = useTranslator();
   const bill = useBooksQuery(getNextNumber, 'bill');
   const receipt = useBooksQuery(getNextNumber, 'receipt');
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useSheetState('numbering', false);
   const isLoaded = bill !== undefined && receipt !== undefined;
   return (
     <>

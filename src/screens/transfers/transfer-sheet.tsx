@@ -1,3 +1,4 @@
+import { useSheetDraft } from '../common/use-draft';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { type CustomerPayment, findPaymentByBankReference } from '../../books/bank/bank-queries';
@@ -36,10 +37,10 @@ function ReusedBankReferenceWarning({ bankReference }: { bankReference: string }
 
 function ReconcileSheet({ transfer, onClose }: TransferSheetProps): ReactNode {
   const t = useTranslator();
-  const books = useBooks();
   const form = useForm({ defaultValues: { bankReference: transfer.transferReference ?? '' } });
+  const draft = useSheetDraft(form, `reconcile ${transfer.id}`);
   const action = useFormAction(form, {
-    execute: ({ bankReference }) => books.write(reconcileTransfer, { paymentId: transfer.id, bankReference }),
+    execute: ({ bankReference }) => draft.write(reconcileTransfer, { paymentId: transfer.id, bankReference }),
     onSuccess: onClose,
   });
   const typedReference = useWatch({ control: form.control, name: 'bankReference' });

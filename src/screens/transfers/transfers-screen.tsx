@@ -1,3 +1,4 @@
+import { useSheetState } from '../common/use-draft';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Square from 'lucide-react-native/icons/square';
@@ -72,7 +73,10 @@ export function TransfersScreen(): ReactNode {
   const navigation = useAppNavigation();
   const currency = useCurrency();
   const [filter, setFilter] = useState<TransferFilter>('unreconciled');
-  const [selectedTransfer, setSelectedTransfer] = useState<CustomerPayment<TransferPayment> | null>(null);
+  const [selectedTransfer, setSelectedTransfer] = useSheetState<CustomerPayment<TransferPayment> | null>(
+    'transfer',
+    null,
+  );
   const { rows, loadNextPage } = usePagedQuery(getTransferPage, filter);
   const total = useBooksQuery(getUnreconciledTotal);
   const receivePayment = (): void => navigation.navigate('CustomerPicker', { target: 'NewPayment' });

@@ -1,3 +1,4 @@
+import { useSheetState, useDraft, useRestoredDraft } from '../common/use-draft';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -25,7 +26,6 @@ import { LeaveGuard } from '../common/leave-guard';
 import { useBusinessState, usePorts, useToday } from '../common/services';
 import { useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useDraft, useRestoredDraft } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { useSavedEntryKey, useSetSavedEntry } from '../saved-entry/saved-entry-context';
@@ -77,7 +77,7 @@ function RatesForm({ bills, history, isTodayClosed }: PricingData): ReactNode {
   useTapGuard(savedKey);
   const restoredTexts = useRestoredDraft<RateTexts>();
   const [state, setState] = useState<RatesState>({ ...EMPTY_STATE, texts: restoredTexts ?? {} });
-  const [openBillId, setOpenBillId] = useState<number | null>(null);
+  const [openBillId, setOpenBillId] = useSheetState<number | null>('waitingBill', null);
   const { texts, error } = state;
 
   const lots = listLots(bills);

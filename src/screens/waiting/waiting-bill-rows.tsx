@@ -1,5 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { WaitingBill } from '../../books/sales/waiting-bills';
 import { dropWaitingBill } from '../../books/sales/waiting-commands';
 import { hasCrates } from '../../domain/crates';
@@ -17,6 +17,7 @@ import { Caption } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useCurrency, useToday } from '../common/services';
+import { useSheetState } from '../common/use-draft';
 import { ReviewSheet } from '../corrections/correction-sheet';
 import { useAppNavigation } from '../routes';
 import { useSendMessage } from '../sending/use-send-message';
@@ -28,7 +29,7 @@ export function WaitingBillSheet({ bill, onClose }: { bill: WaitingBill; onClose
   const currency = useCurrency();
   const today = useToday();
   const slip = useSendMessage();
-  const [isDropping, setIsDropping] = useState(false);
+  const [isDropping, setIsDropping] = useSheetState('dropWaitingBill', false);
 
   function editBill(): void {
     onClose();
@@ -38,6 +39,7 @@ export function WaitingBillSheet({ bill, onClose }: { bill: WaitingBill; onClose
   if (isDropping) {
     return (
       <ReviewSheet
+        draftKey={`dropWaitingBill ${bill.id}`}
         isDestructive
         title={t('waiting.dropTitle')}
         submitLabel={t('waiting.confirmDrop')}
@@ -92,7 +94,7 @@ export function WaitingBillRows({
   const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
-  const [openBillId, setOpenBillId] = useState<number | null>(null);
+  const [openBillId, setOpenBillId] = useSheetState<number | null>('waitingBill', null);
   const openBill = bills.find(({ id }) => id === openBillId);
   return (
     <>
