@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { countWaitingBills, listWaitingBills } from '../../src/books/sales/waiting-bills';
 import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
@@ -137,7 +137,7 @@ describe('Set rates', () => {
   });
 });
 
-test('a lot is saved after one answer about each opening balance that it precedes', async () => {
+test('a lot is saved after one answer about each opening balance that it precedes, by name', async () => {
   for (const customerId of [hotelId, vendorId]) {
     const request = { customerId, date: '2026-04-09', lines: [buildUnpricedLine('Seer', 1)] };
     await fixture.books.write(setOpeningBalance, { customerId, date: TODAY, amount: 100_00 });
@@ -146,7 +146,8 @@ test('a lot is saved after one answer about each opening balance that it precede
   await renderApp(phone).navigateTo('SetRates');
   await fillField('Rate for all', '800');
   await pressControl('Save 2 bills');
-  for (let answerCount = 0; answerCount < 2; answerCount++) {
+  for (const name of ['Hotel Sea Queen', 'Lakshmi']) {
+    expect(await within(await screen.findByLabelText('Before this is saved')).findByText(name)).toBeOnTheScreen();
     await pressControl('No, add it', 'radio');
     await pressControl('Continue');
   }

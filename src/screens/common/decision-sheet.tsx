@@ -1,4 +1,7 @@
+import { useBooksQuery } from './use-books-query';
+import { type EntrySummary, getEntrySummariesById } from '../../books/entries/entry-summary';
 import { type ReactNode, useState } from 'react';
+import type { ReadContext } from '../../books/context';
 import {
   type Decision,
   type Decisions,
@@ -6,7 +9,7 @@ import {
   findAnswer,
   QUESTION_OPTIONS,
 } from '../../domain/decisions';
-import { getDocumentTitle, getEntryTitle } from '../../text/entries';
+import { formatCustomerName, getDocumentTitle, getEntryTitle } from '../../text/entries';
 import { formatDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
@@ -30,6 +33,17 @@ function getOptionLabel(t: Translator, { topic }: EntryQuestion, option: Decisio
   return t(`questions.${topic}.${isKept ? 'keep' : 'change'}`);
 }
 
+async function findEntrySummary(context: ReadContext, entryId: number): Promise<EntrySummary | null> {
+  return (await getEntrySummariesById(context, [entryId])).get(entryId) ?? null;
+}
+
+/** One command can ask about several customers. The line has its height before the name is read, so no chip moves. */
+function CustomerName({ entryId }: { entryId: number }): ReactNode {
+  const t = useTranslator();
+  const entry = useBooksQuery(findEntrySummary, entryId);
+  return <Text variant="strong">{entry ? formatCustomerName(t, entry) : '\u00a0'}</Text>;
+}
+
 /** One card for each question. No answer is preselected. */
 export function QuestionCards({ questions, decisions, onChange }: QuestionCardsProps): ReactNode {
   const t = useTranslator();
@@ -44,7 +58,8 @@ export function QuestionCards({ questions, decisions, onChange }: QuestionCardsP
     );
     return (
       <Card key={entry.id}>
-        <Text variant="strong">{label}</Text>
+        <CustomerName entryId={entry.id} />
+        <Text>{label}</Text>
         <Text tone="muted">{t(`questions.${topic}.message`)}</Text>
         <ChipGroup<Decision>
           label={label}
