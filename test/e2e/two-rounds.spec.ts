@@ -56,8 +56,12 @@ async function openRound(page: Page, collector: string) {
   await pressButton(page, new RegExp(`^${collector}’s round`));
 }
 
+/** A second tap on Next that comes sooner is a double tap. */
+const BLANK_ROW_READING_MS = 200;
+
 async function enterRows(page: Page, amounts: string[]) {
   for (const amount of amounts) {
+    if (amount === '') await page.waitForTimeout(BLANK_ROW_READING_MS);
     await typeOnKeypad(page, amount);
     await pressButton(page, 'Next field');
   }
@@ -103,8 +107,13 @@ test('two rounds: 40 rows come back at a tap each, the close names who is 500 sh
 
   await test.step("Salim's sheet, with a UPI payment and a cheque", async () => {
     await openRound(page, 'Salim');
-    for (const key of ['Full', 'UPI', 'Next field', 'Full', 'UPI', 'Cheque']) await pressButton(page, key);
-    await enterRows(page, ['4417', ...Array(17).fill(''), '800']);
+    for (const key of ['Full', 'UPI']) await pressButton(page, key);
+    await doubleTap(getButton(page, 'Next field'));
+    await expect(getField(page, 'Amount from Stall 22')).toBeVisible();
+    for (const key of ['Full', 'UPI', 'Cheque']) await pressButton(page, key);
+    await enterRows(page, ['4417']);
+    await pressButton(page, /^Amount from Stall 40/);
+    await enterRows(page, ['800']);
     await expectText(page, /3 paid · UPI: ₹2,000 · Cheque: ₹2,000\s+Cash\s+₹800/);
     await pressButton(page, 'Count Salim’s cash');
     await fillField(page, 'Cash handed over', '800');

@@ -32,6 +32,14 @@ async function pressKeys(...names: string[]) {
   for (const name of names) await pressControl(name);
 }
 
+async function tapNext(...timestamps: number[]) {
+  for (const timestamp of timestamps) {
+    const keypad = await screen.findByTestId('row-keypad');
+    keypad.props.onStartShouldSetResponderCapture({ nativeEvent: { timestamp } });
+    await pressControl('Next field');
+  }
+}
+
 async function saveSheet(handedCash: string) {
   await pressControl('Count Raju’s cash');
   await fillField('Cash handed over', handedCash);
@@ -62,6 +70,16 @@ describe('an open round', () => {
   test('an amount above what is owed is pointed out', async () => {
     await pressKeys('Next field', '8', '0', '0');
     expect(await screen.findByText('₹30 more than they owe')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Next moves one row', async () => {
+    await tapNext(1000, 1150);
+    expect(screen.getByLabelText('Amount from Neela')).toBeOnTheScreen();
+  });
+
+  test('taps on Next at four a second move a row each', async () => {
+    await tapNext(1000, 1250);
+    expect(screen.getByLabelText('Amount from Mani')).toBeOnTheScreen();
   });
 
   test('a digit after the last row replaces nothing', async () => {

@@ -3,10 +3,10 @@ import type { RoundStop } from '../../books/collect/round-stops';
 import type { PaymentMethod } from '../../domain/entry';
 import { formatMoney, formatMoneyInput } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
-import { Keypad } from '../../ui/keypad';
 import { LAYOUT, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
+import { RowKeypad } from '../common/row-keypad';
 import { useBusinessState, usePorts } from '../common/services';
 import { calculateSheetTotals, getFullAmount, sumOtherRows } from './parse-sheet';
 import { getStopInput, NEXT_METHODS, type SheetAction, type SheetEditor } from './sheet-editor';
@@ -60,7 +60,7 @@ export function SheetKeypad({ stops, editor, dispatch }: SheetKeypadProps): Reac
         </Text>
         <Text variant="title">{formatMoney(totals.cash, currency)}</Text>
       </Row>
-      <Keypad
+      <RowKeypad
         layout={business.tracksCrates ? KEYS_WITH_CRATES : KEYS}
         keyLabels={{
           full: t('rounds.keys.full'),

@@ -126,7 +126,7 @@ export function SheetStep({ details, editor, dispatch, onCountCash }: SheetStepP
   if (active.stopNumber >= mountedCount) setMountedCount(active.stopNumber + MOUNTED_ROW_COUNT);
   const [refusal, setRefusal] = useState<{ error: StopError; inputs: SheetEditor['inputs'] } | null>(null);
   const error = refusal?.inputs === editor.inputs ? refusal.error : null;
-  // Selecting a row can move another under the finger. The Next key is not guarded, since it is pressed in quick runs.
+  // Selecting a row can move another under the finger.
   const [selectionCount, countSelection] = useReducer((count: number) => count + 1, 0);
   useTapGuard(selectionCount);
 

@@ -1,4 +1,3 @@
-import { useSheetState, useDraft, useRestoredDraft } from '../common/use-draft';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -13,7 +12,6 @@ import { BlankScreen } from '../../ui/blank-screen';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
-import { Keypad } from '../../ui/keypad';
 import { applyKey } from '../../ui/keypad-input';
 import { LAYOUT, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -23,9 +21,11 @@ import { useTranslator } from '../../ui/use-translator';
 import { ClosedDayNotice } from '../common/closed-day-notice';
 import { FailureNotice } from '../common/failure-notice';
 import { LeaveGuard } from '../common/leave-guard';
+import { RowKeypad } from '../common/row-keypad';
 import { useBusinessState, usePorts, useToday } from '../common/services';
 import { useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
+import { useDraft, useRestoredDraft, useSheetState } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { useSavedEntryKey, useSetSavedEntry } from '../saved-entry/saved-entry-context';
@@ -127,7 +127,7 @@ function RatesForm({ bills, history, isTodayClosed }: PricingData): ReactNode {
           )}
         </Text>
       </Row>
-      <Keypad layout={KEYS} onKeyPress={handleKeyPress} />
+      <RowKeypad layout={KEYS} onKeyPress={handleKeyPress} />
       <Button
         label={totals.length === 0 ? t('waiting.saveRates') : t('waiting.saveBills', { count: totals.length })}
         onPress={action.run}
