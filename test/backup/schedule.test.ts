@@ -1,3 +1,5 @@
+import { buildBankLayout } from './bank-layout';
+import { saveAuditedMapping } from '../../src/importing/columns/saved-mappings';
 import { updateBackupState } from '../../src/backup/backup-state';
 import { reopenDay } from '../../src/books/closing/close-commands';
 import { addDays, MS_PER_DAY } from '../../src/domain/date';
@@ -43,6 +45,17 @@ test('the first backup runs without being asked for', async () => {
   const app = await launchTradingPhone();
   app.service.startSchedule();
   expect(await countBackups(app)).toBe(1);
+});
+
+test.each([
+  ['new', 'Zorvu', true],
+  ['repeated', 'Quilb', false],
+])('saving a %s bank mapping for the column %s sets isPending to %s', async (_, creditHeader, isPending) => {
+  const app = await launchTradingPhone();
+  await app.books.write(saveAuditedMapping, await buildBankLayout('Quilb'));
+  await app.service.backUpNow();
+  await app.books.write(saveAuditedMapping, await buildBankLayout(creditHeader));
+  expect(await app.getStatus()).toMatchObject({ isPending });
 });
 
 test('a change is pending but not due', async () => {

@@ -1,3 +1,4 @@
+import { getBooksVersion } from '../../src/books/dump/books-summary';
 import { bounceCheque, clearCheque, presentChequeAgain } from '../../src/books/bank/cheque-commands';
 import { confirmBankMatches } from '../../src/books/imports/bank-matches';
 import { TODAY } from '../support/test-books';
@@ -25,6 +26,14 @@ describe('a deposit', () => {
   ])('worded "%s" with reference "%s" clears the cheque on its date', async (narration, reference) => {
     await bank.confirmRows(buildCredit(3, narration, reference));
     expect(await bank.listEntries()).toMatchObject([{ chequeStatus: 'cleared', confirmedOn: '2026-04-03' }]);
+  });
+
+  test('matched to a cheque that is already cleared raises the revision, which makes a backup due', async () => {
+    const [{ line }] = await bank.matchRows(DEPOSIT);
+    await bank.books.write(clearCheque, { paymentId, date: TODAY });
+    const { revision } = await bank.books.read(getBooksVersion);
+    await bank.books.write(confirmBankMatches, [{ paymentId, line }]);
+    expect(await bank.books.read(getBooksVersion)).toMatchObject({ revision: revision + 1 });
   });
 
   test('on a closed day clears the cheque today', async () => {

@@ -1,3 +1,4 @@
+import { getBooksVersion } from '../../src/books/dump/books-summary';
 import { saveCustomerWithBalance, setOpeningBalance } from '../../src/books/adjustments/opening-balance';
 import { recordReturn } from '../../src/books/adjustments/record-return';
 import { clearCheque, presentChequeAgain } from '../../src/books/bank/cheque-commands';
@@ -157,6 +158,13 @@ async function runWithoutFault(runCommand: (scenario: Scenario) => Promise<unkno
   await runCommand(scenario);
   return { statements: listStatements(), dump: await dumpDatabase() };
 }
+
+test.each(Object.entries(COMMANDS))('%s raises the revision, which makes a backup due', async (_name, runCommand) => {
+  const { scenario } = await openScenario();
+  const { revision } = await scenario.books.read(getBooksVersion);
+  await runCommand(scenario);
+  expect((await scenario.books.read(getBooksVersion)).revision).toBeGreaterThan(revision);
+});
 
 test.each(Object.entries(COMMANDS))(
   '%s changes nothing when any statement fails, and a retry works',

@@ -1,3 +1,4 @@
+import { recordAudit } from '../record-audit';
 import { type DateRange, getLaterDate, type IsoDate, requireOnOrAfter } from '../../domain/date';
 import type { Decisions } from '../../domain/decisions';
 import type { EntryColumns, Payment } from '../../domain/entry';
@@ -122,7 +123,10 @@ async function applyCredit(tx: Transaction, payment: Payment, line: BankLine): P
     return paymentId;
   }
   if (payment.presentedFromId !== null) requireOnOrAfter(line.date, payment.date);
-  if (payment.chequeStatus === 'cleared') return paymentId;
+  if (payment.chequeStatus === 'cleared') {
+    await recordAudit(tx, { entity: 'payment', entityId: paymentId, action: 'reconcile' });
+    return paymentId;
+  }
 
   const bankReference = line.reference ?? undefined;
   if (payment.chequeStatus === 'pending') {

@@ -157,9 +157,13 @@ export async function findColumnMapping<Choices>(
   return row ? (JSON.parse(row.choices) as Choices) : null;
 }
 
-export async function storeColumnMapping({ db }: Transaction, key: MappingKey, choices: object): Promise<void> {
-  await db
+/** Returns false if `choices` were already stored. */
+export async function storeColumnMapping(tx: Transaction, key: MappingKey, choices: object): Promise<boolean> {
+  const json = JSON.stringify(choices);
+  if (json === JSON.stringify(await findColumnMapping(tx, key))) return false;
+  await tx.db
     .replaceInto('columnMapping')
-    .values({ ...key, choices: JSON.stringify(choices) })
+    .values({ ...key, choices: json })
     .execute();
+  return true;
 }

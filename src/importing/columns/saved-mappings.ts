@@ -1,3 +1,4 @@
+import { recordAudit } from '../../books/record-audit';
 import type { ReadContext, Transaction } from '../../books/context';
 import { findColumnMapping, storeColumnMapping } from '../../books/imports/import-history';
 import { getHeaderKey } from '../headers/header-key';
@@ -7,11 +8,22 @@ import { suggestLayout } from './suggest-layout';
 
 type SavedChoices = Pick<LayoutChoices, 'fields' | 'formats'>;
 
-/** Remembers the owner's choices for the next sheet of this type with the same headers. */
-export async function saveMapping(tx: Transaction, { sheetType, headers, choices }: Layout): Promise<void> {
+/** Remembers the owner's choices for the next sheet of this type with the same headers. Returns false if none is new. */
+export async function saveMapping(tx: Transaction, { sheetType, headers, choices }: Layout): Promise<boolean> {
   const { fields, formats } = choices;
-  if (fields ?? formats)
-    await storeColumnMapping(tx, { sheetType, headerKey: getHeaderKey(headers) }, { fields, formats });
+  if (!fields && !formats) return false;
+  return storeColumnMapping(tx, { sheetType, headerKey: getHeaderKey(headers) }, { fields, formats });
+}
+
+/** `saveMapping` outside an import. Without an audit entry, the books would still count as backed up. */
+export async function saveAuditedMapping(tx: Transaction, layout: Layout): Promise<void> {
+  if (!(await saveMapping(tx, layout))) return;
+  await recordAudit(tx, {
+    entity: 'business',
+    entityId: null,
+    action: 'edit',
+    after: { columnMapping: layout.sheetType },
+  });
 }
 
 /** Suggests the layout again with the choices last saved for its type and headers, if there are any. */

@@ -182,6 +182,7 @@ export const AUDIT_FIELDS: Record<string, (t: Translator) => AuditField> = {
   reminderLine: (t) => ({ label: t('sending.reminderLine') }),
   nextBillNumber: (t) => ({ label: t('settings.nextBillNumber') }),
   nextReceiptNumber: (t) => ({ label: t('settings.nextReceiptNumber') }),
+  columnMapping: (t) => defineEnumField(t('audit.fields.columnMapping'), 'sheetTypes'),
 
   backupCreatedAt: (t) => ({ label: t('audit.fields.backupCreatedAt'), format: formatTimestamp }),
 };

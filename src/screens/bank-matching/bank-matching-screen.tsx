@@ -1,7 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
 import { chooseLayout } from '../../importing/columns/choose-layout';
-import { saveMapping } from '../../importing/columns/saved-mappings';
+import { saveAuditedMapping } from '../../importing/columns/saved-mappings';
 import { listMissingFields } from '../../importing/columns/suggest-layout';
 import { STATEMENT_LIMITS } from '../../importing/file/limits';
 import type { Sheet } from '../../importing/sheet';
@@ -32,7 +32,7 @@ function SheetSteps({ file, sheetChooser, onClose, ...layoutState }: SheetProps 
 
   function finishMapping(): void {
     // The statement can be matched even if its mapping could not be saved for next time.
-    books.write(saveMapping, layout).catch(console.error);
+    books.write(saveAuditedMapping, layout).catch(console.error);
     setIsMapping(false);
   }
 

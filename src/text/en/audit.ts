@@ -87,6 +87,7 @@ export const AUDIT_MESSAGES = {
       mergedName: 'Merged with',
       mergedBalance: 'Their balance',
       country: 'Country',
+      columnMapping: 'Remembered columns',
       backupCreatedAt: 'Backup made on',
     },
     values: {

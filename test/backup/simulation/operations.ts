@@ -1,3 +1,10 @@
+import { buildBankLayout } from '../bank-layout';
+import { saveAuditedMapping } from '../../../src/importing/columns/saved-mappings';
+import { createRound, saveRound } from '../../../src/books/collect/round-commands';
+import { listOpenRounds } from '../../../src/books/collect/round-queries';
+import { recordWaitingBill, setWaitingRates } from '../../../src/books/sales/waiting-commands';
+import { listWaitingBills } from '../../../src/books/sales/waiting-bills';
+import { recordCrateMove } from '../../../src/books/crates/crate-commands';
 import assert from 'node:assert/strict';
 import { updateBackupState } from '../../../src/backup/backup-state';
 import { getDriveContents } from '../../../src/backup/restore/drive-sources';
@@ -7,18 +14,11 @@ import type { RestoreSource } from '../../../src/backup/restore/restore-source';
 import { reopenDay } from '../../../src/books/closing/close-commands';
 import { listCustomers } from '../../../src/books/customers/customer-list';
 import { MS_PER_DAY } from '../../../src/domain/date';
-import { toPaise } from '../../support/test-books';
+import { buildUnpricedLine, toPaise } from '../../support/test-books';
 import { importSales } from '../import-sales';
 import { assertCheckedThisWeek, assertPromiseKept } from './invariants';
-import {
-  type EntryAmounts,
-  getToday,
-  launchSimulatedApp,
-  type Phone,
-  readStatus,
-  recordOutsideChange,
-  type World,
-} from './world';
+import type { RecordKey } from './records';
+import { getToday, launchSimulatedApp, type Phone, readStatus, recordOutsideChange, type World } from './world';
 
 const MS_PER_HOUR = MS_PER_DAY / 24;
 
@@ -32,12 +32,74 @@ async function reopenToday(phone: Phone) {
   return date;
 }
 
+function addRecords({ model }: Phone, ...keys: RecordKey[]) {
+  model.records = [...model.records, ...keys];
+}
+
+async function getSoleCustomer({ app }: Phone) {
+  return (await app.books.read(listCustomers))[0]!;
+}
+
 async function addEntry(phone: Phone, world: World) {
   const date = await reopenToday(phone);
-  const rupees = ++world.entryCount;
-  const { id } = (await phone.app.books.read(listCustomers))[0]!;
+  const rupees = ++world.recordCount;
+  const { id } = await getSoleCustomer(phone);
   await (rupees % 3 === 0 ? phone.app.addPayment(id, date, rupees) : phone.app.addSale(id, date, rupees));
-  phone.model.entries = [...phone.model.entries, toPaise(rupees)];
+  addRecords(phone, `entry ${rupees}`);
+}
+
+async function lendCrates(phone: Phone, world: World) {
+  const { id: customerId } = await getSoleCustomer(phone);
+  const count = ++world.recordCount;
+  const crates = { cratesOut: count, cratesBack: null };
+  if (count % 2 === 0) {
+    await phone.app.addSale(customerId, await reopenToday(phone), count, { crates });
+    addRecords(phone, `entry ${count}`, `billCrates ${count}`);
+  } else {
+    await phone.app.books.write(recordCrateMove, { ...crates, customerId, kind: 'exchange', date: getToday(phone) });
+    addRecords(phone, `crateMove ${count}`);
+  }
+}
+
+/** Prices the waiting bill at one rupee a kilogram, or records one if none waits. */
+async function advanceWaitingBill(phone: Phone, world: World) {
+  const { books } = phone.app;
+  const date = await reopenToday(phone);
+  const [bill] = await books.read(listWaitingBills);
+  if (bill) {
+    const kilograms = bill.lines[0]!.quantityThousandths! / 1000;
+    await books.write(setWaitingRates, [{ billId: bill.id, lineIndex: 0, rate: toPaise(1) }]);
+    phone.model.records = phone.model.records.filter((key) => key !== `waitingBill ${kilograms}`);
+    addRecords(phone, `entry ${kilograms}`);
+  } else {
+    const { id: customerId } = await getSoleCustomer(phone);
+    const kilograms = ++world.recordCount;
+    await books.write(recordWaitingBill, { customerId, date, lines: [buildUnpricedLine('Seer', kilograms)] }, null);
+    addRecords(phone, `waitingBill ${kilograms}`);
+  }
+}
+
+/** Saves the open round, or sends one out if none is open. */
+async function advanceRound(phone: Phone, world: World) {
+  const { books } = phone.app;
+  const number = ++world.recordCount;
+  const [round] = await books.read(listOpenRounds);
+  if (round) {
+    const amount = toPaise(number);
+    const stops = [{ stopNumber: 1, payment: { amount, method: 'cash' as const } }];
+    await books.write(saveRound, round.id, { date: await reopenToday(phone), stops, expenses: [], handedCash: amount });
+    addRecords(phone, `entry ${number}`, `handover ${number}`);
+  } else if ((await getSoleCustomer(phone)).balance > 0) {
+    const collector = `Raju ${number}`;
+    await books.write(createRound, { date: getToday(phone), collector, areas: [], scope: 'owing' });
+    addRecords(phone, `round ${collector}`);
+  }
+}
+
+async function mapBankColumns(phone: Phone, world: World) {
+  const number = ++world.recordCount;
+  await phone.app.books.write(saveAuditedMapping, await buildBankLayout(`Column ${number}`));
+  addRecords(phone, `mapping ${number}`);
 }
 
 async function closeToday(phone: Phone) {
@@ -74,8 +136,8 @@ function listDrive(phone: Phone) {
   return getDriveContents({ books: phone.app.books, ports: phone.ports });
 }
 
-/** Confirms a restore of `entries`, and sometimes cancels it or saves an entry while it runs. */
-async function restoreSource(phone: Phone, world: World, source: RestoreSource, entries: EntryAmounts | undefined) {
+/** Confirms a restore of `records`, and sometimes cancels it or saves an entry while it runs. */
+async function restoreSource(phone: Phone, world: World, source: RestoreSource, records: RecordKey[] | undefined) {
   const { model, app } = phone;
   const controller = new AbortController();
   const interruption = world.random.pickItem([
@@ -90,9 +152,9 @@ async function restoreSource(phone: Phone, world: World, source: RestoreSource, 
   await restore;
 
   assert(!interruption, 'A restore ran although it was cancelled or the books had changed');
-  assert(entries, 'A corrupted backup was restored');
-  model.replacedBooks.unshift(model.entries);
-  model.entries = entries;
+  assert(records, 'A corrupted backup was restored');
+  model.replacedBooks.unshift(model.records);
+  model.records = records;
   model.approvedChecksums = source.drive ? [source.drive.checksum] : [];
   model.hasUndoneRestore = !source.drive;
   const [close] = await app.books.read(({ driver }) =>
@@ -108,7 +170,7 @@ async function restoreFromDrive(phone: Phone, world: World) {
   if (sources.length === 0) return;
   const source = world.random.pickItem(world.random.nextBoolean(0.5) ? sources.slice(0, 1) : sources);
   const upload = account.uploads.find(({ checksum }) => checksum === source.drive?.checksum);
-  await restoreSource(phone, world, source, upload?.entries);
+  await restoreSource(phone, world, source, upload?.records);
 }
 
 async function undoRestore(phone: Phone, world: World) {
@@ -135,6 +197,10 @@ async function switchAccount({ model, library, app }: Phone, { random, accounts 
 /** The operations of every run, with their weights. */
 export const ROUTINE_OPERATIONS: Record<string, [weight: number, Operation]> = {
   addEntry: [12, addEntry],
+  lendCrates: [2, lendCrates],
+  advanceWaitingBill: [3, advanceWaitingBill],
+  advanceRound: [3, advanceRound],
+  mapBankColumns: [1, mapBankColumns],
   closeDay: [4, closeToday],
   tradeForADay: [
     12,
@@ -174,10 +240,10 @@ export const DISRUPTIVE_OPERATIONS: typeof ROUTINE_OPERATIONS = {
     2,
     async (phone, world) => {
       const date = await reopenToday(phone);
-      const amounts = [++world.entryCount, ++world.entryCount];
+      const amounts = [++world.recordCount, ++world.recordCount];
       const rows = amounts.map((rupees) => `${date},Neela Fish Stall,${rupees}`);
       await importSales(phone.app.books, ['Date,Customer,Amount', ...rows].join('\n'), date);
-      phone.model.entries = [...phone.model.entries, ...amounts.map(toPaise)];
+      for (const rupees of amounts) addRecords(phone, `entry ${rupees}`);
     },
   ],
   sellOffline: [

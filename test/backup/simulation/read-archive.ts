@@ -1,4 +1,5 @@
 // Follows docs/backup-format.md, and shares no code with src/backup.
+import { listRecordKeys, type RecordKey, type TableRows } from './records';
 import { createDecipheriv, createHash } from 'node:crypto';
 import { inflateRawSync } from 'node:zlib';
 
@@ -12,8 +13,8 @@ function splitFrames(archive: Buffer) {
   return frames;
 }
 
-/** Returns the absolute amounts of the entries in an archive. Throws unless one of `keys` opens every part. */
-export function readArchivedAmounts(content: Uint8Array, keys: Uint8Array[]): number[] {
+/** Returns the keys of the records in an archive. Throws unless one of `keys` opens every part. */
+export function readArchivedRecords(content: Uint8Array, keys: Uint8Array[]): RecordKey[] {
   const archive = Buffer.from(content);
   const [header = Buffer.alloc(0), ...parts] = splitFrames(archive);
   const { keyId } = JSON.parse(header.toString());
@@ -27,8 +28,11 @@ export function readArchivedAmounts(content: Uint8Array, keys: Uint8Array[]): nu
     decipher.setAuthTag(part.subarray(-16));
     return inflateRawSync(Buffer.concat([decipher.update(part.subarray(12, -16)), decipher.final()])).toString();
   });
-  return texts.slice(1).flatMap((text) => {
+  const tables: TableRows = {};
+  for (const text of texts.slice(1)) {
     const [{ table, columns }, rows] = text.split('\n').map((line) => JSON.parse(line));
-    return table === 'entry' ? rows.map((row: number[]) => Math.abs(row[columns.indexOf('amount')]!)) : [];
-  });
+    const buildRow = (values: unknown[]) => Object.fromEntries(values.map((value, index) => [columns[index], value]));
+    tables[table] = [...(tables[table] ?? []), ...rows.map(buildRow)];
+  }
+  return listRecordKeys(tables);
 }

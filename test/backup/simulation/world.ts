@@ -1,3 +1,4 @@
+import type { RecordKey } from './records';
 import { mkdtempSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Random } from '../../../dev/sample-books/random';
@@ -18,9 +19,6 @@ import { openNodeSqlite } from '../../support/node-sqlite';
 import { createBookHelpers, NOW } from '../../support/test-books';
 import { t } from '../../support/translator';
 
-/** Every entry has an amount of its own, which identifies it in any copy of the books. */
-export type EntryAmounts = number[];
-
 export interface Upload {
   phone: Phone;
   /** Null once the file has been replaced. */
@@ -28,7 +26,7 @@ export interface Upload {
   checksum: string;
   createdAt: number;
   restoreCount: number;
-  entries: EntryAmounts;
+  records: RecordKey[];
 }
 
 export interface Account {
@@ -40,9 +38,9 @@ export interface Account {
 
 /** What the owner of a phone has done and is entitled to expect. */
 interface PhoneModel {
-  entries: EntryAmounts;
+  records: RecordKey[];
   /** The books that each restore replaced, newest first. */
-  replacedBooks: EntryAmounts[];
+  replacedBooks: RecordKey[][];
   /** The account of the last sign-in that succeeded. */
   account: Account | null;
   /** The backups that the owner has restored or declined since the books were last replaced. */
@@ -111,7 +109,7 @@ export interface World {
   phones: Phone[];
   /** The phone that sent the latest request. Only one is active at a time. */
   sender?: Phone;
-  entryCount: number;
+  recordCount: number;
   /** Rules broken inside a request, where a thrown error would pass for a network failure. */
   violations: string[];
 }
@@ -152,7 +150,7 @@ async function addPhone(world: World, directory: string, name: string) {
   );
   ports.clock.advanceTime(world.phones.length);
   const model: PhoneModel = {
-    entries: [],
+    records: [],
     replacedBooks: [],
     account,
     approvedChecksums: [],
@@ -182,7 +180,7 @@ export async function createWorld(random: Random, directory: string, onFileSaved
     return account;
   }
   const accounts: World['accounts'] = [createAccount('1001'), createAccount('2002')];
-  const world: World = { random, accounts, phones: [], entryCount: 0, violations: [] };
+  const world: World = { random, accounts, phones: [], recordCount: 0, violations: [] };
   for (const name of ['first', 'second']) await addPhone(world, directory, name);
   return world;
 }
