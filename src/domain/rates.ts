@@ -1,13 +1,12 @@
-import { sumBy } from '../lib/collections';
 import type { IsoDate, Timestamp } from './date';
 import type { Money } from './money';
 import { findUsualValue } from './outliers';
 
 /** The rates of one fish on one day, each with the number of buyers who paid it. */
-export type DayRates = { rate: Money; buyerCount: number }[];
+type DayRates = { rate: Money; buyerCount: number }[];
 
 /** What one buyer paid for a fish, and what everyone paid that day. */
-export interface RateComparison {
+interface RateComparison {
   rate: Money;
   dayRates: DayRates;
 }
@@ -36,10 +35,6 @@ export interface RateHistory {
 function findGoingRate(dayRates: DayRates): Money | null {
   const [first, second] = [...dayRates].sort((left, right) => right.buyerCount - left.buyerCount);
   return first && first.buyerCount !== second?.buyerCount ? first.rate : null;
-}
-
-export function hasSoleBuyer(dayRates: DayRates): boolean {
-  return sumBy(dayRates, ({ buyerCount }) => buyerCount) === 1;
 }
 
 function differsFromGoingRate(comparison: RateComparison | null): boolean {

@@ -77,7 +77,7 @@ const OPEN_PAYMENT = ['Collect', 'Stall 1'];
 
 describe.each([
   { step: 'opening the customer picker', texts: ['New sale'], commits: 3, renders: 14, statements: 2, roundTrips: 1 },
-  { step: 'opening the sale form', texts: OPEN_SALE, commits: 3, renders: 25, statements: 8, roundTrips: 2 },
+  { step: 'opening the sale form', texts: OPEN_SALE, commits: 3, renders: 25, statements: 4, roundTrips: 1 },
   {
     step: 'a key of the sale form',
     texts: [...OPEN_SALE, 'Sardine', '1', '.'],
@@ -91,19 +91,19 @@ describe.each([
     texts: [...OPEN_SALE, 'Sardine', '1', 'Save sale'],
     commits: 7,
     renders: 4,
-    statements: 25,
-    roundTrips: 24,
+    statements: 24,
+    roundTrips: 17,
   },
-  { step: 'opening Quick pay', texts: OPEN_PAYMENT, commits: 3, renders: 22, statements: 6, roundTrips: 1 },
+  { step: 'opening Quick pay', texts: OPEN_PAYMENT, commits: 3, renders: 22, statements: 2, roundTrips: 1 },
   {
     step: 'saving a payment',
     texts: [...OPEN_PAYMENT, 'Save payment'],
     commits: 5,
     renders: 7,
-    statements: 30,
-    roundTrips: 24,
+    statements: 27,
+    roundTrips: 19,
   },
-  { step: 'opening a ledger', texts: ['Customers', 'Stall 1'], commits: 3, renders: 8, statements: 5, roundTrips: 1 },
+  { step: 'opening a ledger', texts: ['Customers', 'Stall 1'], commits: 3, renders: 8, statements: 4, roundTrips: 1 },
 ])('$step', ({ texts, ...limits }) => {
   let work: Awaited<ReturnType<typeof measureLastPress>>;
   beforeAll(async () => {

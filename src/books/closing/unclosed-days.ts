@@ -1,6 +1,7 @@
 import { addDays, type IsoDate } from '../../domain/date';
 import type { ReadContext } from '../context';
 import { isDayClosed } from '../entries/guards';
+import { readAll } from '../read-all';
 import { IS_WAITING } from '../sql/conditions';
 import { queryOneRow } from '../sql/query-rows';
 import { findPreviousCountedClose } from './cash-count';
@@ -40,8 +41,10 @@ export async function listUncountedDates(context: ReadContext, endDate: IsoDate)
 /** Returns the date that End of day opens: the latest unclosed one with trade. Null if there is nothing to close. */
 export async function findDateToClose(context: ReadContext): Promise<IsoDate | null> {
   const tomorrow = addDays(context.today, 1);
-  const tradeDate = await findPreviousTradeDate(context, tomorrow);
-  const lastClose = await findPreviousCountedClose(context, tomorrow);
+  const [tradeDate, lastClose] = await readAll([
+    findPreviousTradeDate(context, tomorrow),
+    findPreviousCountedClose(context, tomorrow),
+  ]);
   if (!lastClose || (tradeDate !== null && tradeDate > lastClose.date)) return tradeDate;
   return lastClose.reopenedAt === null ? null : lastClose.date;
 }

@@ -6,11 +6,10 @@ import type { ReadContext, Transaction } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
 import { getCustomer } from '../customers/customer-store';
 import { updateRow } from '../record-audit';
-import { readAll } from '../read-all';
-import { queryJsonRows, queryOneRow } from '../sql/query-rows';
+import { queryJson, queryOneRow } from '../sql/query-rows';
 import type { Customer } from '../tables';
 
-interface WorklistColumns {
+export interface WorklistRow {
   customerId: number;
   name: string;
   distinctName: string;
@@ -24,9 +23,6 @@ interface WorklistColumns {
   promisedDate: IsoDate | null;
   /** What is still to be paid of the promise. */
   promisedAmount: Money;
-}
-
-export interface WorklistRow extends WorklistColumns {
   /** 0 for a customer who is only due today. */
   daysOverdue: number;
   paidToday: Money;
@@ -43,20 +39,6 @@ export function buildOpenSum(dueDateCondition: string): string {
     WHERE customerId = customer.id AND openAmount <> 0 AND ${dueDateCondition})`;
 }
 
-const WORKLIST_COLUMNS = [
-  'customerId',
-  'name',
-  'distinctName',
-  'area',
-  'phone',
-  'balance',
-  'oldestDueDate',
-  'overdueAmount',
-  'dueTodayAmount',
-  'promisedDate',
-  'promisedAmount',
-] as const;
-
 const SETTLED_SINCE_PROMISE = `(
   SELECT ifnull(sum(-amount), 0) FROM entry INDEXED BY entry_customer
   WHERE customerId = customer.id AND id > promisedAfterEntryId AND kind IN ('payment', 'waiver', 'writeOff')
@@ -64,20 +46,20 @@ const SETTLED_SINCE_PROMISE = `(
       SELECT 1 FROM entry child
       WHERE child.parentId = entry.id AND child.kind IN ('bounce', 'reversal') AND child.voidReason IS NULL))`;
 
-const WORKLIST = `
+const DUE_CUSTOMERS = `
   SELECT id AS customerId, name, ${DISTINCT_NAME} AS distinctName, area, phone, balance, oldestDueDate,
-    ${buildOpenSum('dueDate < ?')} AS overdueAmount,
-    ${buildOpenSum('dueDate = ?')} AS dueTodayAmount,
+    ${buildOpenSum('dueDate < ?1')} AS overdueAmount,
+    ${buildOpenSum('dueDate = ?1')} AS dueTodayAmount,
     promisedDate,
     iif(promisedDate >= oldestDueDate AND promisedAmount > 0,
       max(min(promisedAmount - ${SETTLED_SINCE_PROMISE}, ${buildOpenSum('dueDate <= promisedDate')}), 0),
       0) AS promisedAmount
-  FROM customer WHERE oldestDueDate <= ?
+  FROM customer WHERE oldestDueDate <= ?1
   ORDER BY oldestDueDate, overdueAmount DESC, iif(overdueAmount = 0, dueTodayAmount, 0) DESC, name`;
 
-const PAID_ON_DATE = `
-  SELECT customerId, sum(-amount) AS amount FROM entry INDEXED BY entry_date
-  WHERE date = ? AND ${STANDING_PAYMENT} GROUP BY customerId`;
+const PAID_TODAY = `(
+  SELECT ifnull(sum(-amount), 0) FROM entry INDEXED BY entry_customer
+  WHERE customerId = due.customerId AND date = ?1 AND ${STANDING_PAYMENT})`;
 
 const WITH_OPEN_DISPUTE = `SELECT customerId FROM dispute CROSS JOIN entry ON entry.id = entryId WHERE closedOn IS NULL`;
 
@@ -87,30 +69,51 @@ const WITH_BOUNCED_CHEQUE = `
   WHERE cheque.chequeStatus = 'bounced' AND debit.openAmount > 0
     AND NOT EXISTS (SELECT 1 FROM entry WHERE presentedFromId = cheque.id AND voidReason IS NULL)`;
 
-async function queryCustomerIds({ driver }: ReadContext, statement: string): Promise<Set<number>> {
-  return new Set((await driver.query<{ customerId: number }>(statement)).map((row) => row.customerId));
-}
+// Each row crosses from SQLite as a JSON array, which is much shorter than an object.
+const WORKLIST = `
+  SELECT json_group_array(json_array(
+    customerId, name, distinctName, area, phone, balance, oldestDueDate, overdueAmount, dueTodayAmount,
+    iif(promisedAmount > 0, promisedDate, NULL), promisedAmount, ${PAID_TODAY},
+    customerId IN (${WITH_OPEN_DISPUTE}), customerId IN (${WITH_BOUNCED_CHEQUE}))) AS json
+  FROM (${DUE_CUSTOMERS}) AS due`;
+
+type WorklistValues = [
+  number,
+  string,
+  string,
+  string | null,
+  string | null,
+  Money,
+  IsoDate,
+  Money,
+  Money,
+  IsoDate | null,
+  Money,
+  Money,
+  0 | 1,
+  0 | 1,
+];
 
 /** Returns overdue customers by days overdue and then amount, followed by those who are only due today. */
 export async function listWorklist(context: ReadContext): Promise<WorklistRow[]> {
-  const { driver, today } = context;
-  const [rows, payments, disputedIds, bouncedIds] = await readAll([
-    queryJsonRows<WorklistColumns>(context, WORKLIST_COLUMNS, WORKLIST, [today, today, today]),
-    driver.query<{ customerId: number; amount: Money }>(PAID_ON_DATE, [today]),
-    queryCustomerIds(context, WITH_OPEN_DISPUTE),
-    queryCustomerIds(context, WITH_BOUNCED_CHEQUE),
-  ]);
-  const paidAmounts = new Map(payments.map(({ customerId, amount }) => [customerId, amount]));
-
-  return rows.map((row) =>
-    Object.assign(row, {
-      promisedDate: row.promisedAmount > 0 ? row.promisedDate : null,
-      daysOverdue: countDaysOverdue(row.oldestDueDate, today),
-      paidToday: paidAmounts.get(row.customerId) ?? 0,
-      hasOpenDispute: disputedIds.has(row.customerId),
-      hasBouncedCheque: bouncedIds.has(row.customerId),
-    }),
-  );
+  const { today } = context;
+  return (await queryJson<WorklistValues[]>(context, WORKLIST, [today])).map((values) => ({
+    customerId: values[0],
+    name: values[1],
+    distinctName: values[2],
+    area: values[3],
+    phone: values[4],
+    balance: values[5],
+    oldestDueDate: values[6],
+    daysOverdue: countDaysOverdue(values[6], today),
+    overdueAmount: values[7],
+    dueTodayAmount: values[8],
+    promisedDate: values[9],
+    promisedAmount: values[10],
+    paidToday: values[11],
+    hasOpenDispute: values[12] === 1,
+    hasBouncedCheque: values[13] === 1,
+  }));
 }
 
 /** A null `area` selects every row. Areas are compared without regard to case or spacing. */

@@ -13,16 +13,16 @@ export interface Account extends Customer {
   bouncedChequeCount: number;
 }
 
-const ACCOUNT = `
-  SELECT *, ${DISTINCT_NAME} AS distinctName,
+/** The columns of `Account`, over a row of `customer`. `?2` is today. */
+export const ACCOUNT_COLUMNS = `
+    *, ${DISTINCT_NAME} AS distinctName,
     (SELECT ifnull(sum(openAmount), 0) FROM entry INDEXED BY entry_open
-     WHERE customerId = customer.id AND openAmount <> 0 AND dueDate < ?) AS overdueAmount,
+     WHERE customerId = customer.id AND openAmount <> 0 AND dueDate < ?2) AS overdueAmount,
     (SELECT ifnull(sum(-amount), 0) FROM entry
      WHERE chequeStatus = 'pending' AND customerId = customer.id AND voidReason IS NULL) AS unclearedAmount,
     (SELECT count(*) FROM entry
-     WHERE chequeStatus = 'bounced' AND customerId = customer.id AND voidReason IS NULL) AS bouncedChequeCount
-  FROM customer WHERE id = ?`;
+     WHERE chequeStatus = 'bounced' AND customerId = customer.id AND voidReason IS NULL) AS bouncedChequeCount`;
 
 export function getAccount(context: ReadContext, customerId: number): Promise<Account> {
-  return queryOneRow(context, ACCOUNT, [context.today, customerId]);
+  return queryOneRow(context, `SELECT ${ACCOUNT_COLUMNS} FROM customer WHERE id = ?1`, [customerId, context.today]);
 }

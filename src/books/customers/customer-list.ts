@@ -1,6 +1,6 @@
 import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import type { CustomerAlias } from '../../domain/customer-search';
-import { addDays, type IsoDate } from '../../domain/date';
+import { addDays, type IsoDate, type Timestamp } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
@@ -59,15 +59,48 @@ const QUERIES_BY_ORDER: Record<CustomerOrder, ListQuery> = {
   stoppedBuying: { orderBy: 'lastSaleDate NULLS LAST, nameKey', columns: { lastSaleDate: LAST_SALE_DATE } },
 };
 
-/** Returns every customer, archived ones included. As with `queryJsonRows`, they cross from SQLite as one string. */
-function queryCustomers<Row>(context: ReadContext, query: ListQuery): Promise<Row[]> {
+/** The values of `LIST_COLUMNS` and of `ALIASES_JSON`, and then those of the further columns. */
+type CustomerValues = [
+  number,
+  number | null,
+  string,
+  string | null,
+  string | null,
+  Money,
+  IsoDate | null,
+  Timestamp | null,
+  CustomerAlias[] | null,
+  ...SqlValue[],
+];
+
+function createListItem(values: CustomerValues): CustomerListItem & Record<string, unknown> {
+  return {
+    id: values[0],
+    customerNumber: values[1],
+    name: values[2],
+    area: values[3],
+    phone: values[4],
+    balance: values[5],
+    oldestDueDate: values[6],
+    archivedAt: values[7],
+    aliases: values[8] ?? [],
+  };
+}
+
+/** Returns every customer, archived ones included. They cross from SQLite as JSON arrays, a third the size of objects. */
+async function queryCustomers<Row extends CustomerListItem>(context: ReadContext, query: ListQuery): Promise<Row[]> {
   const { orderBy, columns = {}, parameters } = query;
+  const furtherNames = Object.keys(columns);
   const selection = [...LIST_COLUMNS, ...Object.entries(columns).map(([name, sql]) => `${sql} AS ${name}`)];
-  const properties = [...LIST_COLUMNS, ...Object.keys(columns)].map((name) => `'${name}', ${name}`);
   const statement = `
-    SELECT json_group_array(json_object(${properties.join(', ')}, 'aliases', json(${ALIASES_JSON}))) AS json
+    SELECT json_group_array(json_array(${[...LIST_COLUMNS, `json(${ALIASES_JSON})`, ...furtherNames].join(', ')})) AS json
     FROM (SELECT ${selection.join(', ')} FROM customer WHERE id <> ${CASH_ACCOUNT_ID} ORDER BY ${orderBy}) AS customer`;
-  return queryJson(context, statement, parameters);
+  return (await queryJson<CustomerValues[]>(context, statement, parameters)).map((values) => {
+    const customer = createListItem(values);
+    let index = values.length - furtherNames.length;
+    for (const name of furtherNames) customer[name] = values[index++];
+    return customer as Row;
+  });
 }
 
 export function listCustomers(context: ReadContext, order: CustomerOrder = 'name'): Promise<CustomerListItem[]> {

@@ -5,7 +5,7 @@ export const DISTINCT_NAME = `iif(
   EXISTS (SELECT 1 FROM customer namesake WHERE namesake.nameKey = customer.nameKey AND namesake.id <> customer.id),
   customer.name || ifnull(' #' || customer.customerNumber, ''), customer.name)`;
 
-/** A JSON array with the `CustomerAlias` of each customer who was merged into this one. `iif` only speeds it up. */
-export const ALIASES_JSON = `iif(customer.id NOT IN (SELECT customerId FROM mergedCustomer), '[]', (
+/** A JSON array with the `CustomerAlias` of each customer who was merged into this one, or NULL if none was. */
+export const ALIASES_JSON = `iif(customer.id NOT IN (SELECT customerId FROM mergedCustomer), NULL, (
   SELECT json_group_array(json_object('name', merged.name, 'phone', merged.phone))
   FROM mergedCustomer merged WHERE merged.customerId = customer.id))`;

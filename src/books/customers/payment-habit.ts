@@ -6,17 +6,17 @@ import { queryOneRow } from '../sql/query-rows';
 const WINDOW_DAYS = 90;
 const MIN_BILL_COUNT = 5;
 
+const IS_RECENT_BILL = `customerId = ?1 AND date > ?2 AND date <= ?3 AND ${IS_ACTIVE_SALE}`;
+
 // An opening credit is an advance. Any other credit but a payment was forgiven or returned, not paid.
 const USUAL_PAYMENT_DAYS = `
-  WITH bill AS (
-    SELECT id, date, openAmount FROM entry INDEXED BY entry_customer
-    WHERE customerId = ? AND date > ? AND date <= ? AND ${IS_ACTIVE_SALE}),
+  WITH bill AS (SELECT id, date FROM entry INDEXED BY entry_customer WHERE ${IS_RECENT_BILL}),
   part AS (
     SELECT bill.id, bill.date, startDate AS endDate, allocation.amount
     FROM bill CROSS JOIN allocation ON debitId = bill.id CROSS JOIN entry credit ON credit.id = creditId
     WHERE allocation.endDate IS NULL AND credit.kind IN ('payment', 'opening')
     UNION ALL
-    SELECT id, date, ?, openAmount FROM bill WHERE openAmount > 0)
+    SELECT id, date, ?3, openAmount FROM entry INDEXED BY entry_open WHERE openAmount <> 0 AND ${IS_RECENT_BILL})
   SELECT count(DISTINCT id) AS billCount, sum(amount * (julianday(endDate) - julianday(date))) / sum(amount) AS meanDays
   FROM part`;
 
@@ -29,7 +29,7 @@ export async function getUsualPaymentDays(context: ReadContext, customerId: numb
   const { billCount, meanDays } = await queryOneRow<Record<'billCount' | 'meanDays', number>>(
     context,
     USUAL_PAYMENT_DAYS,
-    [customerId, addDays(today, -WINDOW_DAYS), today, today],
+    [customerId, addDays(today, -WINDOW_DAYS), today],
   );
   return billCount < MIN_BILL_COUNT ? null : Math.round(meanDays);
 }

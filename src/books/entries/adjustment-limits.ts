@@ -67,18 +67,20 @@ export async function requireWithinPayment(context: ReadContext, payment: Paymen
   if (debitAmount > maxAmount) throw new RuleError({ code: 'exceedsPayment', maxAmount }, 'amount');
 }
 
+const WRITE_OFFS_AND_RECOVERIES = `
+  FROM entry INDEXED BY entry_write_off
+  WHERE customerId = ?1 AND kind IN ('writeOff', 'recovery') AND voidReason IS NULL
+    AND NOT EXISTS (SELECT 1 FROM entry reversal WHERE reversal.parentId = entry.id AND reversal.voidReason IS NULL)`;
+
+/** The SQL expression for `getWrittenOffAmount`. `?1` is the customer id. */
+export const WRITTEN_OFF_AMOUNT = `(SELECT ifnull(sum(-amount), 0) ${WRITE_OFFS_AND_RECOVERIES})`;
+
 /** Returns the customer's write-offs, and the recoveries that no bounce has reversed, in order of entry. */
 export function listWriteOffsAndRecoveries({ driver }: ReadContext, customerId: number): Promise<Adjustment[]> {
-  return driver.query<Adjustment>(
-    `SELECT * FROM entry INDEXED BY entry_write_off
-     WHERE customerId = ? AND kind IN ('writeOff', 'recovery') AND voidReason IS NULL
-       AND NOT EXISTS (SELECT 1 FROM entry reversal WHERE reversal.parentId = entry.id AND reversal.voidReason IS NULL)
-     ORDER BY id`,
-    [customerId],
-  );
+  return driver.query<Adjustment>(`SELECT * ${WRITE_OFFS_AND_RECOVERIES} ORDER BY id`, [customerId]);
 }
 
 /** Returns the amount written off and not yet recovered. */
 export async function getWrittenOffAmount(context: ReadContext, customerId: number): Promise<Money> {
-  return sumBy(await listWriteOffsAndRecoveries(context, customerId), ({ amount }) => -amount);
+  return (await queryOneRow<{ amount: Money }>(context, `SELECT ${WRITTEN_OFF_AMOUNT} AS amount`, [customerId])).amount;
 }

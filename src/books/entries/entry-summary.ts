@@ -3,6 +3,7 @@ import type { Thousandths, Unit } from '../../domain/quantity';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
+import { buildJsonObject, queryJsonList } from '../sql/query-rows';
 
 const OWN_COLUMNS = [
   'id',
@@ -34,38 +35,36 @@ export interface EntrySummary extends Pick<EntryColumns, (typeof OWN_COLUMNS)[nu
   settlement: Settlement | null;
 }
 
-const SELECT_SUMMARIES = `
-  SELECT ${OWN_COLUMNS.map((column) => `entry.${column}`).join(', ')},
-    (SELECT ${DISTINCT_NAME} FROM customer WHERE id = entry.customerId) AS customerName,
-    parent.kind AS parentKind, parent.number AS parentNumber, parent.chequeNumber AS parentChequeNumber,
-    (SELECT json_group_array(name) FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id) AS itemNames,
-    (SELECT json_object('item', name, 'unit', unit, 'quantityThousandths', quantityThousandths)
-      FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id AND lineIndex = 0) AS firstLine,
-    (SELECT json_group_array(json_object('status', status, 'openedOn', openedOn, 'closedOn', closedOn,
-        'adjustmentAmount', (SELECT amount FROM entry WHERE id = adjustmentId AND voidReason IS NULL)))
-      FROM dispute WHERE entryId = entry.id) AS disputes,
-    CASE WHEN entry.kind = 'sale' AND entry.settledOn IS NOT NULL THEN (
-      SELECT CASE WHEN max(credit.kind = 'writeOff') THEN 'writtenOff'
-        WHEN max(credit.kind = 'payment' OR credit.kind = 'opening') THEN 'paid' ELSE 'settled' END
-      FROM allocation CROSS JOIN entry credit ON credit.id = creditId WHERE debitId = entry.id AND endDate IS NULL)
-    END AS settlement
-  FROM entry LEFT JOIN entry parent ON parent.id = entry.parentId`;
+const SUMMARY = buildJsonObject({
+  ...Object.fromEntries(OWN_COLUMNS.map((column) => [column, `entry.${column}`])),
+  customerName: `(SELECT ${DISTINCT_NAME} FROM customer WHERE id = entry.customerId)`,
+  parentKind: 'parent.kind',
+  parentNumber: 'parent.number',
+  parentChequeNumber: 'parent.chequeNumber',
+  itemNames:
+    'json((SELECT json_group_array(name) FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id))',
+  firstLine: `json((
+    SELECT json_object('item', name, 'unit', unit, 'quantityThousandths', quantityThousandths)
+    FROM saleLine JOIN item ON item.id = itemId WHERE saleId = entry.id AND lineIndex = 0))`,
+  disputes: `json((
+    SELECT json_group_array(json_object('status', status, 'openedOn', openedOn, 'closedOn', closedOn,
+      'adjustmentAmount', (SELECT amount FROM entry WHERE id = adjustmentId AND voidReason IS NULL)))
+    FROM dispute WHERE entryId = entry.id))`,
+  settlement: `CASE WHEN entry.kind = 'sale' AND entry.settledOn IS NOT NULL THEN (
+    SELECT CASE WHEN max(credit.kind = 'writeOff') THEN 'writtenOff'
+      WHEN max(credit.kind = 'payment' OR credit.kind = 'opening') THEN 'paid' ELSE 'settled' END
+    FROM allocation CROSS JOIN entry credit ON credit.id = creditId WHERE debitId = entry.id AND endDate IS NULL) END`,
+});
+
+const SELECT_SUMMARIES = `SELECT ${SUMMARY} AS json FROM entry LEFT JOIN entry parent ON parent.id = entry.parentId`;
 
 /** `clauses` is constant SQL from WHERE onwards, with columns qualified by `entry.` and values in `parameters`. */
-export async function listEntrySummaries(
-  { driver }: ReadContext,
+export function listEntrySummaries(
+  context: ReadContext,
   clauses: string,
   parameters: SqlValue[],
 ): Promise<EntrySummary[]> {
-  type JsonColumns = { itemNames: string; firstLine: string | null; disputes: string };
-  type Row = Omit<EntrySummary, keyof JsonColumns> & JsonColumns;
-  const rows = await driver.query<Row>(`${SELECT_SUMMARIES} ${clauses}`, parameters);
-  return rows.map((row) => ({
-    ...row,
-    itemNames: JSON.parse(row.itemNames) as string[],
-    firstLine: JSON.parse(row.firstLine ?? 'null') as EntrySummary['firstLine'],
-    disputes: JSON.parse(row.disputes) as DisputeSummary[],
-  }));
+  return queryJsonList(context, `${SELECT_SUMMARIES} ${clauses}`, parameters);
 }
 
 export async function getEntrySummariesById(

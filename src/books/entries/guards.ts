@@ -5,12 +5,14 @@ import { type Decisions, type EntryQuestion, findAnswer } from '../../domain/dec
 import { type Entry, isBouncedCheque } from '../../domain/entry';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext } from '../context';
+import { buildDayClosedSql } from '../sql/conditions';
+import { queryOneRow } from '../sql/query-rows';
 import type { Dispute } from '../tables';
 import { listChildEntries } from './entry-queries';
 
-export async function isDayClosed({ driver }: ReadContext, date: IsoDate): Promise<boolean> {
-  const rows = await driver.query('SELECT 1 FROM dayClose WHERE date = ? AND reopenedAt IS NULL', [date]);
-  return rows.length > 0;
+export async function isDayClosed(context: ReadContext, date: IsoDate): Promise<boolean> {
+  const statement = `SELECT ${buildDayClosedSql('?')} AS isClosed`;
+  return (await queryOneRow<{ isClosed: 0 | 1 }>(context, statement, [date])).isClosed === 1;
 }
 
 export async function requireDayNotClosed(context: ReadContext, date: IsoDate): Promise<void> {

@@ -6,7 +6,8 @@ import type { ReadContext } from '../context';
 import { defineDeviceSetting } from '../device-settings';
 import { isDayClosed } from '../entries/guards';
 import { getTradeTotals, type TradeTotals } from '../entries/trade-totals';
-import { queryOneRow } from '../sql/query-rows';
+import { readAll } from '../read-all';
+import { queryJsonRows, queryOneRow } from '../sql/query-rows';
 
 interface Receivables {
   outstanding: Money;
@@ -33,14 +34,25 @@ const OPEN_AMOUNTS_BY_DUE_DATE = `
   WHERE openAmount <> 0 AND dueDate IS NOT NULL GROUP BY dueDate`;
 
 export async function getHomeSummary(context: ReadContext): Promise<HomeSummary> {
-  const { driver, today } = context;
-  const debits = await driver.query<{ dueDate: IsoDate; openAmount: Money }>(OPEN_AMOUNTS_BY_DUE_DATE);
+  const { today } = context;
+  const [debits, tradeTotals, receivables, isTodayClosed, dateToClose, areTotalsHidden] = await readAll([
+    queryJsonRows<{ dueDate: IsoDate; openAmount: Money }>(
+      context,
+      ['dueDate', 'openAmount'],
+      OPEN_AMOUNTS_BY_DUE_DATE,
+    ),
+    getTradeTotals(context, { from: today, to: today }),
+    queryOneRow<Receivables>(context, RECEIVABLES, [today]),
+    isDayClosed(context, today),
+    findDateToClose(context),
+    TOTALS_HIDDEN.getValue(context),
+  ]);
   return {
-    ...(await getTradeTotals(context, { from: today, to: today })),
-    ...(await queryOneRow<Receivables>(context, RECEIVABLES, [today])),
+    ...tradeTotals,
+    ...receivables,
     aging: calculateAging(debits, today),
-    isTodayClosed: await isDayClosed(context, today),
-    dateToClose: await findDateToClose(context),
-    areTotalsHidden: await TOTALS_HIDDEN.getValue(context),
+    isTodayClosed,
+    dateToClose,
+    areTotalsHidden,
   };
 }

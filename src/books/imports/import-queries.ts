@@ -72,8 +72,8 @@ const SELECT_RECORDS = {
 };
 
 export async function listKnownCustomers({ driver }: ReadContext): Promise<KnownCustomer[]> {
-  const rows = await driver.query<Omit<KnownCustomer, 'aliases'> & { aliases: string }>(KNOWN_CUSTOMERS);
-  return rows.map((row) => ({ ...row, aliases: JSON.parse(row.aliases) as CustomerAlias[] }));
+  const rows = await driver.query<Omit<KnownCustomer, 'aliases'> & { aliases: string | null }>(KNOWN_CUSTOMERS);
+  return rows.map((row) => ({ ...row, aliases: JSON.parse(row.aliases ?? '[]') as CustomerAlias[] }));
 }
 
 export function listExistingRecords(

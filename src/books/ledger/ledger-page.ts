@@ -22,25 +22,28 @@ interface LedgerCursor {
   balance: Money;
 }
 
-/** Returns one page, newest first. Running balances are derived backwards from the stored balance. */
-export async function getLedgerPage(
-  context: ReadContext,
-  { customerId, includesVoid }: { customerId: number; includesVoid: boolean },
-  cursor: LedgerCursor | null = null,
-): Promise<Page<LedgerEntry, LedgerCursor>> {
-  const position = cursor?.position ?? MAX_DATE_CURSOR;
-  const [start, entries] = await readAll([
-    cursor ?? getCustomer(context, customerId),
-    listEntrySummaries(
-      context,
-      `WHERE entry.customerId = ? AND (entry.date, entry.id) < (?, ?) ${includesVoid ? '' : 'AND entry.voidReason IS NULL'}
-     ORDER BY entry.date DESC, entry.id DESC LIMIT ${PAGE_SIZE}`,
-      [customerId, ...position],
-    ),
-  ]);
+interface LedgerFilter {
+  customerId: number;
+  includesVoid: boolean;
+}
 
-  let balance = start.balance;
-  let [previousDate] = position;
+function listPageEntries(
+  context: ReadContext,
+  { customerId, includesVoid }: LedgerFilter,
+  position: DateCursor,
+): Promise<EntrySummary[]> {
+  return listEntrySummaries(
+    context,
+    `WHERE entry.customerId = ? AND (entry.date, entry.id) < (?, ?) ${includesVoid ? '' : 'AND entry.voidReason IS NULL'}
+     ORDER BY entry.date DESC, entry.id DESC LIMIT ${PAGE_SIZE}`,
+    [customerId, ...position],
+  );
+}
+
+/** Running balances are derived backwards from the balance at `start`. */
+function buildLedgerPage(entries: EntrySummary[], start: LedgerCursor): Page<LedgerEntry, LedgerCursor> {
+  let { balance } = start;
+  let [previousDate] = start.position;
   const rows: LedgerEntry[] = [];
   for (const entry of entries) {
     rows.push(Object.assign(entry, { balance, startsDay: entry.date !== previousDate }));
@@ -48,6 +51,20 @@ export async function getLedgerPage(
     if (!isVoid(entry)) balance -= entry.amount;
   }
   return buildPage(rows, ({ date, id }) => ({ position: [date, id], balance }));
+}
+
+/** Returns one page, newest first. */
+export async function getLedgerPage(
+  context: ReadContext,
+  filter: LedgerFilter,
+  cursor: LedgerCursor | null = null,
+): Promise<Page<LedgerEntry, LedgerCursor>> {
+  const position = cursor?.position ?? MAX_DATE_CURSOR;
+  const [{ balance }, entries] = await readAll([
+    cursor ?? getCustomer(context, filter.customerId),
+    listPageEntries(context, filter, position),
+  ]);
+  return buildLedgerPage(entries, { position, balance });
 }
 
 /** What the ledger shows above its entries. */
@@ -65,11 +82,12 @@ export async function getOwnerLedgerPage(
 ): Promise<Page<LedgerEntry, LedgerCursor> & { summary?: LedgerSummary }> {
   const filter = { customerId, includesVoid: true };
   if (cursor) return getLedgerPage(context, filter, cursor);
-  const [page, account, usualPaymentDays, waitingBills] = await readAll([
-    getLedgerPage(context, filter),
+  const [entries, account, usualPaymentDays, waitingBills] = await readAll([
+    listPageEntries(context, filter, MAX_DATE_CURSOR),
     getAccount(context, customerId),
     getUsualPaymentDays(context, customerId),
     listWaitingBills(context, customerId),
   ]);
+  const page = buildLedgerPage(entries, { position: MAX_DATE_CURSOR, balance: account.balance });
   return { ...page, summary: { account, usualPaymentDays, waitingBills } };
 }

@@ -3,13 +3,13 @@ import type { CollectionPlace, EntryColumns, Payment, PaymentMethod } from '../.
 import type { Money } from '../../domain/money';
 import type { AllocationChoice } from '../../domain/payment-plan';
 import type { ReadContext } from '../context';
-import { type Account, getAccount } from '../customers/account';
-import { getWrittenOffAmount } from '../entries/adjustment-limits';
+import { type Account, ACCOUNT_COLUMNS } from '../customers/account';
+import { WRITTEN_OFF_AMOUNT } from '../entries/adjustment-limits';
 import { getActivePayment } from '../entries/entry-queries';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
-import { isDayClosed } from '../entries/guards';
 import { readAll } from '../read-all';
-import { queryOneRow } from '../sql/query-rows';
+import { buildDayClosedSql } from '../sql/conditions';
+import { queryJsonRows, queryOneRow } from '../sql/query-rows';
 
 export type OpenDebit = Pick<
   EntryColumns,
@@ -43,6 +43,8 @@ export interface PaymentContext {
   lastPlace: CollectionPlace | null;
 }
 
+const OPEN_DEBIT_COLUMNS = ['id', 'kind', 'number', 'method', 'chequeNumber', 'date', 'dueDate', 'openAmount'] as const;
+
 const OPEN_DEBITS = `
   SELECT id, kind, number, method, chequeNumber, date, dueDate, sum(part) AS openAmount
   FROM (
@@ -51,25 +53,38 @@ const OPEN_DEBITS = `
     UNION ALL SELECT debitId, amount FROM allocation WHERE creditId = ? AND endDate IS NULL)
   CROSS JOIN entry USING (id) WHERE customerId = ? GROUP BY id ORDER BY date, id`;
 
+/** `?1` to `?3` are the customer id, the date and the edited payment's id. */
+const CASH_RECEIVED = `(
+  SELECT ifnull(sum(-amount), 0) FROM entry
+  WHERE customerId = ?1 AND date = ?2 AND id IS NOT ?3 AND kind = 'payment' AND method = 'cash' AND voidReason IS NULL)`;
+
+const PAYMENT_DAY_COLUMNS = `${buildDayClosedSql('?2')} AS isClosed, ${CASH_RECEIVED} AS cashReceived`;
+
+interface PaymentDayRow {
+  isClosed: 0 | 1;
+  cashReceived: Money;
+}
+
 // A payment saved together with its bill is taken at the counter, and says nothing about where the round is. A cheque
 // that is presented again is no new collection at all.
-const PAYMENT_HABITS = `
-  SELECT
-    (SELECT method FROM entry WHERE customerId = ? AND kind = 'payment' AND voidReason IS NULL AND presentedFromId IS NULL
+const PAYMENT_CONTEXT = `
+  SELECT ${ACCOUNT_COLUMNS}, ${WRITTEN_OFF_AMOUNT} AS writtenOffAmount, ${PAYMENT_DAY_COLUMNS},
+    (SELECT method FROM entry WHERE customerId = ?1 AND kind = 'payment' AND voidReason IS NULL AND presentedFromId IS NULL
      ORDER BY date DESC, id DESC LIMIT 1) AS lastMethod,
     (SELECT place FROM entry WHERE kind = 'payment' AND voidReason IS NULL
        AND id > (SELECT max(id) - 1000 FROM entry)
        AND paidWithSaleId IS NULL
        AND NOT EXISTS (SELECT 1 FROM waitingBill WHERE paymentId = entry.id) AND presentedFromId IS NULL
-     ORDER BY id DESC LIMIT 1) AS lastPlace`;
+     ORDER BY id DESC LIMIT 1) AS lastPlace
+  FROM customer WHERE id = ?1`;
 
 /** Returns the customer's open debits, oldest first. What `editedPaymentId` has paid counts as open. */
 export function listOpenDebits(
-  { driver }: ReadContext,
+  context: ReadContext,
   customerId: number,
   editedPaymentId: number | null = null,
 ): Promise<OpenDebit[]> {
-  return driver.query(OPEN_DEBITS, [customerId, editedPaymentId, customerId]);
+  return queryJsonRows(context, OPEN_DEBIT_COLUMNS, OPEN_DEBITS, [customerId, editedPaymentId, customerId]);
 }
 
 /** Returns what a credit pays of each debit or, with `hasBounced`, what it paid until its cheque bounced. */
@@ -90,14 +105,14 @@ export async function getPaymentContext(
   customerId: number,
   editedPaymentId: number | null,
 ): Promise<PaymentContext> {
-  const [account, today, debits, writtenOffAmount, habits] = await readAll([
-    getAccount(context, customerId),
-    getPaymentDay(context, { customerId, date: context.today, editedPaymentId }),
+  type Row = Account & PaymentDayRow & Pick<PaymentContext, 'writtenOffAmount' | 'lastMethod' | 'lastPlace'>;
+  const [row, debits] = await readAll([
+    queryOneRow<Row>(context, PAYMENT_CONTEXT, [customerId, context.today, editedPaymentId]),
     listOpenDebits(context, customerId, editedPaymentId),
-    getWrittenOffAmount(context, customerId),
-    queryOneRow<Pick<PaymentContext, 'lastMethod' | 'lastPlace'>>(context, PAYMENT_HABITS, [customerId]),
   ]);
-  return { account, today, debits, writtenOffAmount, ...habits };
+  const { isClosed, cashReceived, writtenOffAmount, lastMethod, lastPlace, ...account } = row;
+  const today = { date: context.today, isClosed: isClosed === 1, cashReceived };
+  return { account, today, debits, writtenOffAmount, lastMethod, lastPlace };
 }
 
 /** Returns the latest other payment with this cheque number or transfer reference. */
@@ -116,20 +131,18 @@ export async function findPaymentByReference(
   return payment ?? null;
 }
 
-export async function sumCashReceived(context: ReadContext, request: PaymentDayRequest): Promise<Money> {
-  const { amount } = await queryOneRow<{ amount: Money }>(
-    context,
-    `SELECT ifnull(sum(-amount), 0) AS amount FROM entry
-     WHERE customerId = ? AND date = ? AND id IS NOT ? AND kind = 'payment' AND method = 'cash' AND voidReason IS NULL`,
-    [request.customerId, request.date, request.editedPaymentId],
-  );
-  return amount;
+export async function getPaymentDay(context: ReadContext, request: PaymentDayRequest): Promise<PaymentDay> {
+  const { customerId, date, editedPaymentId } = request;
+  const row = await queryOneRow<PaymentDayRow>(context, `SELECT ${PAYMENT_DAY_COLUMNS}`, [
+    customerId,
+    date,
+    editedPaymentId,
+  ]);
+  return { date, isClosed: row.isClosed === 1, cashReceived: row.cashReceived };
 }
 
-export async function getPaymentDay(context: ReadContext, request: PaymentDayRequest): Promise<PaymentDay> {
-  const { date } = request;
-  const [isClosed, cashReceived] = await readAll([isDayClosed(context, date), sumCashReceived(context, request)]);
-  return { date, isClosed, cashReceived };
+export async function sumCashReceived(context: ReadContext, request: PaymentDayRequest): Promise<Money> {
+  return (await getPaymentDay(context, request)).cashReceived;
 }
 
 /** `customerId` is the customer that the form moves the payment to, or null for the payment's own. */

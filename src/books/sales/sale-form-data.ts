@@ -5,22 +5,25 @@ import type { Money } from '../../domain/money';
 import type { CounterMethod } from '../../domain/sale-terms';
 import { type BillLine, getPricedDates } from '../../domain/waiting-bill';
 import type { ReadContext } from '../context';
-import { type Account, getAccount } from '../customers/account';
-import { getWrittenOffAmount } from '../entries/adjustment-limits';
+import { type Account, ACCOUNT_COLUMNS } from '../customers/account';
+import { WRITTEN_OFF_AMOUNT } from '../entries/adjustment-limits';
 import { getCashPayment } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
 import { isDayClosed } from '../entries/guards';
 import { readAll } from '../read-all';
+import { buildDayClosedSql, IS_ACTIVE_SALE } from '../sql/conditions';
+import { queryOneRow } from '../sql/query-rows';
 import { type ItemSuggestion, listItemSuggestions } from './item-suggestions';
-import { listSaleLines } from './sale-lines';
+import { buildSaleLinesSql, listSaleLines } from './sale-lines';
 import { getWaitingBill, listWaitingBills, type WaitingBill } from './waiting-bills';
-import { IS_ACTIVE_SALE } from '../sql/conditions';
 
 /** What a sale form opens on. */
 export type BillSource = { customerId: number } | { saleId: number } | { waitingBillId: number };
 
 /** What the owner has chosen in place of the source's own. A new bill's own date is today. */
 export type BillHeader = Partial<Pick<SaleFormData, 'customerId' | 'date'>>;
+
+type BuyerAccount = Account & { writtenOffAmount: Money };
 
 export interface SaleFormData {
   customerId: number;
@@ -29,7 +32,7 @@ export interface SaleFormData {
   saleDate: IsoDate;
   isSaleDateClosed: boolean;
   /** Null for a cash sale. */
-  account: (Account & { writtenOffAmount: Money }) | null;
+  account: BuyerAccount | null;
   items: ItemSuggestion[];
   /** The lines of the bill that is edited or, for a new bill, of the customer's last one. */
   lines: BillLine[];
@@ -39,20 +42,20 @@ export interface SaleFormData {
   waitingBill: WaitingBill | null;
 }
 
+const LAST_SALE = `
+  SELECT date, createdAt, ${buildSaleLinesSql('entry.id')} AS lines FROM entry INDEXED BY entry_customer
+  WHERE customerId = ? AND ${IS_ACTIVE_SALE} ORDER BY date DESC, id DESC LIMIT 1`;
+
 async function listLastOrderLines(context: ReadContext, customerId: number): Promise<BillLine[]> {
   const [[sale], waitingBills] = await readAll([
-    context.driver.query<Pick<Sale, 'id' | 'date' | 'createdAt'>>(
-      `SELECT id, date, createdAt FROM entry WHERE customerId = ? AND ${IS_ACTIVE_SALE}
-     ORDER BY date DESC, id DESC LIMIT 1`,
-      [customerId],
-    ),
+    context.driver.query<Pick<Sale, 'date' | 'createdAt'> & { lines: string }>(LAST_SALE, [customerId]),
     listWaitingBills(context, customerId),
   ]);
   const waiting = waitingBills.at(-1);
   if (!sale) return waiting?.lines ?? [];
   const isWaitingLater =
     waiting && (waiting.date === sale.date ? waiting.createdAt >= sale.createdAt : waiting.date > sale.date);
-  return isWaitingLater ? waiting.lines : listSaleLines(context, sale.id);
+  return isWaitingLater ? waiting.lines : (JSON.parse(sale.lines) as BillLine[]);
 }
 
 type SourceBill = Pick<SaleFormData, 'customerId' | 'date' | 'sale' | 'cashMethod' | 'waitingBill'>;
@@ -80,13 +83,22 @@ async function listSourceLines(
   return isCashAccount(customerId) ? [] : listLastOrderLines(context, customerId);
 }
 
-async function findBuyerAccount(context: ReadContext, customerId: number): Promise<SaleFormData['account']> {
-  if (isCashAccount(customerId)) return null;
-  const [account, writtenOffAmount] = await readAll([
-    getAccount(context, customerId),
-    getWrittenOffAmount(context, customerId),
+const BUYER_STATE = `
+  SELECT ${ACCOUNT_COLUMNS}, ${WRITTEN_OFF_AMOUNT} AS writtenOffAmount, ${buildDayClosedSql('?3')} AS isClosed
+  FROM customer WHERE id = ?1`;
+
+async function getBuyerState(
+  context: ReadContext,
+  customerId: number,
+  saleDate: IsoDate,
+): Promise<Pick<SaleFormData, 'account' | 'isSaleDateClosed'>> {
+  if (isCashAccount(customerId)) return { account: null, isSaleDateClosed: await isDayClosed(context, saleDate) };
+  const { isClosed, ...account } = await queryOneRow<BuyerAccount & { isClosed: 0 | 1 }>(context, BUYER_STATE, [
+    customerId,
+    context.today,
+    saleDate,
   ]);
-  return { ...account, writtenOffAmount };
+  return { account, isSaleDateClosed: isClosed === 1 };
 }
 
 /** All that the sale form shows, in one read. */
@@ -98,11 +110,10 @@ export async function getSaleFormData(
   const bill = await getSourceBill(context, source);
   const { customerId = bill.customerId, date = bill.date } = header;
   const saleDate = bill.waitingBill ? getPricedDates(bill.waitingBill, date, context.today).date : date;
-  const [lines, account, isSaleDateClosed, items] = await readAll([
+  const [lines, buyerState, items] = await readAll([
     listSourceLines(context, bill),
-    findBuyerAccount(context, customerId),
-    isDayClosed(context, saleDate),
+    getBuyerState(context, customerId, saleDate),
     listItemSuggestions(context, customerId, date),
   ]);
-  return { ...bill, customerId, date, saleDate, isSaleDateClosed, account, items, lines };
+  return { ...bill, ...buyerState, customerId, date, saleDate, items, lines };
 }

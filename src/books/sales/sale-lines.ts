@@ -3,40 +3,64 @@ import type { Unit } from '../../domain/quantity';
 import type { LineItem, SaleLine } from '../../domain/sale-total';
 import type { ReadContext, Transaction } from '../context';
 import { insertRows } from '../sql/insert-rows';
+import { queryJson } from '../sql/query-rows';
+
+/** The SQL aggregate for a bill's lines as JSON, over `saleLine` or `waitingLine` joined with `item`. */
+export const LINES_JSON = `json_group_array(
+  json_object('item', name, 'unit', unit, 'quantityThousandths', quantityThousandths, 'rate', rate,
+    'weighings', weighings, 'amount', amount) ORDER BY lineIndex)`;
+
+/** The id of each line's item, or null where it does not exist yet. */
+type ItemIds = readonly (number | null)[];
+
+export async function findItemIds({ driver }: ReadContext, lines: readonly LineItem[]): Promise<ItemIds> {
+  const rows = await driver.query<{ id: number | null }>(
+    'SELECT (SELECT id FROM item WHERE nameKey = value ->> 0 AND unit IS value ->> 1) AS id FROM json_each(?)',
+    [JSON.stringify(lines.map(({ item, unit }) => [getLabelKey(item), unit]))],
+  );
+  return rows.map(({ id }) => id);
+}
 
 /** Returns the id of the item with this name and unit, creating it on first use. The first spelling is kept. */
 export async function resolveItemId(tx: Transaction, name: string, unit: Unit | null): Promise<number> {
-  const nameKey = getLabelKey(name);
-  const [existing] = await tx.driver.query<{ id: number }>('SELECT id FROM item WHERE nameKey = ? AND unit IS ?', [
-    nameKey,
-    unit,
-  ]);
-  if (existing) return existing.id;
-  const insert = tx.db.insertInto('item').values({ name, nameKey, unit }).returning('id');
+  const [existingId = null] = await findItemIds(tx, [{ item: name, unit }]);
+  if (existingId !== null) return existingId;
+  const insert = tx.db
+    .insertInto('item')
+    .values({ name, nameKey: getLabelKey(name), unit })
+    .returning('id');
   return (await insert.executeTakeFirstOrThrow()).id;
 }
 
-/** Returns the columns that `saleLine` and `waitingLine` share. */
+/** Returns the columns that `saleLine` and `waitingLine` share. `foundIds` is `findItemIds` of `lines`, if already read. */
 export async function buildLineRows<Line extends LineItem>(
   tx: Transaction,
   lines: readonly Line[],
+  foundIds?: ItemIds,
 ): Promise<(Omit<Line, keyof LineItem> & { lineIndex: number; itemId: number })[]> {
+  const itemIds = foundIds ?? (await findItemIds(tx, lines));
   const rows = [];
   for (const [lineIndex, { item, unit, ...columns }] of lines.entries()) {
-    rows.push({ lineIndex, itemId: await resolveItemId(tx, item, unit), ...columns });
+    rows.push({ lineIndex, itemId: itemIds[lineIndex] ?? (await resolveItemId(tx, item, unit)), ...columns });
   }
   return rows;
 }
 
-export async function insertSaleLines(tx: Transaction, saleId: number, lines: readonly SaleLine[]): Promise<void> {
-  const rows = (await buildLineRows(tx, lines)).map((row) => ({ saleId, ...row }));
+export async function insertSaleLines(
+  tx: Transaction,
+  saleId: number,
+  lines: readonly SaleLine[],
+  foundIds?: ItemIds,
+): Promise<void> {
+  const rows = (await buildLineRows(tx, lines, foundIds)).map((row) => ({ saleId, ...row }));
   await insertRows(tx, 'saleLine', rows);
 }
 
-export function listSaleLines({ driver }: ReadContext, saleId: number): Promise<SaleLine[]> {
-  return driver.query<SaleLine>(
-    `SELECT item.name AS item, unit, quantityThousandths, rate, weighings, amount
-     FROM saleLine JOIN item ON item.id = itemId WHERE saleId = ? ORDER BY lineIndex`,
-    [saleId],
-  );
+/** Returns the SQL expression for the lines of a sale as JSON. */
+export function buildSaleLinesSql(saleId: string): string {
+  return `(SELECT ${LINES_JSON} FROM saleLine JOIN item ON item.id = itemId WHERE saleId = ${saleId})`;
+}
+
+export function listSaleLines(context: ReadContext, saleId: number): Promise<SaleLine[]> {
+  return queryJson(context, `SELECT ${buildSaleLinesSql('?')} AS json`, [saleId]);
 }

@@ -3,9 +3,10 @@ import type { BillLine } from '../../domain/waiting-bill';
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
-import { IS_WAITING } from '../sql/conditions';
+import { buildDayClosedSql, IS_WAITING } from '../sql/conditions';
 import { queryOneRow } from '../sql/query-rows';
 import type { WaitingBillRow } from '../tables';
+import { LINES_JSON } from './sale-lines';
 
 /** A bill with a line whose rate is not fixed. It is no entry, so it counts in no balance or report. */
 export interface WaitingBill extends WaitingBillRow {
@@ -17,11 +18,8 @@ export interface WaitingBill extends WaitingBillRow {
 
 const SELECT_BILLS = `
   SELECT *, (SELECT ${DISTINCT_NAME} FROM customer WHERE id = waitingBill.customerId) AS customerName,
-    EXISTS (SELECT 1 FROM dayClose WHERE date = waitingBill.date AND reopenedAt IS NULL) AS isDayClosed,
-    (SELECT json_group_array(
-        json_object('item', name, 'unit', unit, 'quantityThousandths', quantityThousandths, 'rate', rate,
-          'weighings', weighings, 'amount', amount) ORDER BY lineIndex)
-      FROM waitingLine JOIN item ON item.id = itemId WHERE waitingBillId = waitingBill.id) AS lines
+    ${buildDayClosedSql('waitingBill.date')} AS isDayClosed,
+    (SELECT ${LINES_JSON} FROM waitingLine JOIN item ON item.id = itemId WHERE waitingBillId = waitingBill.id) AS lines
   FROM waitingBill`;
 
 async function queryBills({ driver }: ReadContext, clauses: string, parameters: SqlValue[]): Promise<WaitingBill[]> {

@@ -21,21 +21,35 @@ export async function queryJson<Value>(
   return JSON.parse((await queryOneRow<{ json: string }>(context, statement, parameters)).json) as Value;
 }
 
-/** Returns SQL for a JSON object with one property for each of `columns`. */
-function buildJsonObject(columns: readonly string[]): string {
-  return `json_object(${columns.map((column) => `'${column}', ${column}`).join(', ')})`;
+/** Returns SQL for a JSON object. `properties` holds the SQL expression of each property, by name. */
+export function buildJsonObject(properties: Record<string, string>): string {
+  const pairs = Object.entries(properties).map(([name, expression]) => `'${name}', ${expression}`);
+  return `json_object(${pairs.join(', ')})`;
 }
 
 /**
- * Returns `columns` of the rows of `statement`, in its order. They cross from SQLite as one JSON string, which for
+ * Parses the column `json` of each row of `statement`, in its order. The rows cross from SQLite as one string, which for
  * a long list is about twice as fast as a native call for each cell.
  */
+export function queryJsonList<Value>(
+  context: ReadContext,
+  statement: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<Value[]> {
+  return queryJson(
+    context,
+    `SELECT '[' || ifnull(group_concat(json), '') || ']' AS json FROM (${statement})`,
+    parameters,
+  );
+}
+
+/** Like `queryJsonList`, for a `statement` with ordinary `columns`. */
 export function queryJsonRows<Row>(
   context: ReadContext,
   columns: readonly (keyof Row & string)[],
   statement: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<Row[]> {
-  const aggregate = `SELECT json_group_array(${buildJsonObject(columns)}) AS json FROM (${statement})`;
-  return queryJson(context, aggregate, parameters);
+  const row = buildJsonObject(Object.fromEntries(columns.map((column) => [column, column])));
+  return queryJson(context, `SELECT json_group_array(${row}) AS json FROM (${statement})`, parameters);
 }
