@@ -3,7 +3,8 @@ import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import type { Money } from '../../domain/money';
 import { type ProgressListener, reportProgress } from '../../lib/progress';
 import type { Transaction } from '../context';
-import { queryOneRow } from '../sql/query-rows';
+import { readAll } from '../read-all';
+import { queryJsonRows, queryOneRow } from '../sql/query-rows';
 import { type AllocationColumn, buildAvailableFromSql, insertAllocations } from './allocations';
 import { requirePaidCashSales } from './cash-account';
 
@@ -23,16 +24,29 @@ function buildOpenEntriesQuery(sideCondition: string, allocationColumn: Allocati
 const OPEN_CREDITS = buildOpenEntriesQuery('dueDate IS NULL', 'creditId');
 const OPEN_DEBITS = buildOpenEntriesQuery('dueDate IS NOT NULL', 'debitId');
 
+interface RefreshedBalance {
+  balance: Money;
+  /** Whether the account has both an open debit and an open credit. */
+  canAllocate: 0 | 1;
+}
+
 const REFRESH_BALANCE = `
   UPDATE customer SET (balance, oldestDueDate) = (
     SELECT ifnull(sum(openAmount), 0), min(dueDate) FROM entry INDEXED BY entry_open
     WHERE customerId = customer.id AND openAmount <> 0)
-  WHERE id = ? RETURNING balance`;
+  WHERE id = ?1
+  RETURNING balance, oldestDueDate IS NOT NULL AND EXISTS (
+    SELECT 1 FROM entry INDEXED BY entry_open WHERE customerId = ?1 AND openAmount <> 0 AND dueDate IS NULL) AS canAllocate`;
 
 function listParentPreferences(credits: OpenEntry[]): AllocationPreference[] {
   return credits.flatMap(({ id, parentId, remaining }) =>
     parentId === null ? [] : [{ creditId: id, debitId: parentId, amount: remaining }],
   );
+}
+
+function refreshBalance(tx: Transaction, customerId: number): Promise<RefreshedBalance> {
+  tx.changedAccounts.set(customerId, 'settled');
+  return queryOneRow(tx, REFRESH_BALANCE, [customerId]);
 }
 
 /**
@@ -44,13 +58,17 @@ export async function settleAccount(
   customerId: number,
   preferences: readonly AllocationPreference[] = [],
 ): Promise<Money> {
-  const credits = await tx.driver.query<OpenEntry>(OPEN_CREDITS, [customerId]);
-  if (credits.length > 0) {
-    const debits = await tx.driver.query<OpenEntry>(OPEN_DEBITS, [customerId]);
-    await insertAllocations(tx, allocateCredits(credits, debits, [...listParentPreferences(credits), ...preferences]));
+  // Without preferences there is usually nothing to allocate, and one statement suffices.
+  if (preferences.length === 0) {
+    const { balance, canAllocate } = await refreshBalance(tx, customerId);
+    if (canAllocate === 0) return balance;
   }
-  tx.changedAccounts.set(customerId, 'settled');
-  return (await queryOneRow<{ balance: Money }>(tx, REFRESH_BALANCE, [customerId])).balance;
+  const [credits, debits] = await readAll([
+    tx.driver.query<OpenEntry>(OPEN_CREDITS, [customerId]),
+    queryJsonRows<OpenItem>(tx, ['id', 'remaining', 'availableFrom'], OPEN_DEBITS, [customerId]),
+  ]);
+  await insertAllocations(tx, allocateCredits(credits, debits, [...listParentPreferences(credits), ...preferences]));
+  return (await refreshBalance(tx, customerId)).balance;
 }
 
 const ACCOUNTS_PER_PROGRESS_STEP = 20;

@@ -16,15 +16,14 @@ import { groupBy, sumBy } from '../../lib/collections';
 import { reserveNumbers } from '../business/sequences';
 import type { ReadContext, Transaction } from '../context';
 import { editEntry, type EditOptions } from '../corrections/edit-entry';
-import { getCustomer } from '../customers/customer-store';
-import { getWrittenOffAmount, requireWithinBalance } from '../entries/adjustment-limits';
+import { requireWithinBalance, WRITTEN_OFF_AMOUNT } from '../entries/adjustment-limits';
 import { getActivePayment } from '../entries/entry-queries';
 import { insertEntry } from '../entries/entry-writes';
-import { requireOpenDay } from '../entries/guards';
-import { placeOpeningBefore } from '../entries/opening-order';
+import { prepareNewEntry } from '../entries/opening-order';
 import { insertRecovery } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
 import { readAll } from '../read-all';
+import { queryOneRow } from '../sql/query-rows';
 import { listOpenDebits, listPaidParts, type OpenDebit } from './payment-queries';
 
 export interface PaymentRequest extends PaymentInput, Pick<PaymentOptions, 'choices'> {
@@ -49,14 +48,14 @@ export interface RecordedPayment {
   balance: Money;
 }
 
-async function getPayerAccount(context: ReadContext, customerId: number, amount: Money): Promise<PayerAccount> {
-  const [{ balance }, debits] = await readAll([getCustomer(context, customerId), listOpenDebits(context, customerId)]);
-  return {
-    balance,
-    debits,
-    // Write-offs matter only to a payment beyond the balance.
-    writtenOffAmount: amount > balance ? await getWrittenOffAmount(context, customerId) : 0,
-  };
+const PAYER_TOTALS = `SELECT balance, ${WRITTEN_OFF_AMOUNT} AS writtenOffAmount FROM customer WHERE id = ?1`;
+
+async function getPayerAccount(context: ReadContext, customerId: number): Promise<PayerAccount> {
+  const [totals, debits] = await readAll([
+    queryOneRow<Omit<PayerAccount, 'debits'>>(context, PAYER_TOTALS, [customerId]),
+    listOpenDebits(context, customerId),
+  ]);
+  return { ...totals, debits };
 }
 
 function requireValidChoices(debits: PayerAccount['debits'], { choices = [] }: PaymentRequest): void {
@@ -75,9 +74,7 @@ function createPreferences(creditId: number, parts: readonly AllocationChoice[])
 export async function recordPayment(tx: Transaction, request: NewPaymentRequest): Promise<RecordedPayment> {
   const { customerId, date, amount, waivedAmount = 0 } = request;
   const fields = parsePayment(request);
-  await requireOpenDay(tx, date);
-  await placeOpeningBefore(tx, { customerId, date }, request.decisions);
-  const account = await getPayerAccount(tx, customerId, amount);
+  const account = await prepareNewEntry(tx, request, () => getPayerAccount(tx, customerId));
   requireValidChoices(account.debits, request);
   if (requireNonNegativeAmount(waivedAmount, 'waivedAmount') > 0) {
     const balance = account.balance - amount;

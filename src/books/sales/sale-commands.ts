@@ -16,10 +16,10 @@ import { getCustomer } from '../customers/customer-store';
 import { setCashMethod } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
 import { insertEntry } from '../entries/entry-writes';
-import { requireOpenDay } from '../entries/guards';
-import { placeOpeningBefore } from '../entries/opening-order';
+import { prepareNewEntry } from '../entries/opening-order';
 import { settleAccount } from '../entries/settle-account';
-import { insertSaleLines, listSaleLines } from './sale-lines';
+import { readAll } from '../read-all';
+import { findItemIds, insertSaleLines, listSaleLines } from './sale-lines';
 
 export interface SaleRequest {
   customerId: number;
@@ -43,23 +43,32 @@ export interface RecordedSale {
 export async function recordSale(tx: Transaction, request: SaleRequest): Promise<RecordedSale> {
   const { customerId, date, discount = 0, takenOn } = request;
   const lines = request.lines.map(parseSaleLine);
-  const amounts = calculateSaleAmounts({ lines, discount }, await getBusiness(tx));
-  const note = parseNote(request.note);
-  await requireOpenDay(tx, date);
-  await placeOpeningBefore(tx, { customerId, date }, request.decisions);
+  const { amounts, note, customer, itemIds } = await prepareNewEntry(tx, request, async () => {
+    const [business, customer, itemIds] = await readAll([
+      getBusiness(tx),
+      getCustomer(tx, customerId),
+      findItemIds(tx, lines),
+    ]);
+    return {
+      amounts: calculateSaleAmounts({ lines, discount }, business),
+      note: parseNote(request.note),
+      customer,
+      itemIds,
+    };
+  });
 
   const saleId = await insertEntry(tx, {
     kind: 'sale',
     customerId,
     date,
     takenOn,
-    dueDate: calculateDueDate(date, await getCustomer(tx, customerId)),
+    dueDate: calculateDueDate(date, customer),
     number: String(await reserveNumbers(tx, 'bill')),
     ...amounts,
     ...parseCrateCounts(request.crates),
     note,
   });
-  await insertSaleLines(tx, saleId, lines);
+  await insertSaleLines(tx, saleId, lines, itemIds);
   const balance = await settleAccount(tx, customerId);
   return { sale: await getActiveSale(tx, saleId), balance };
 }
