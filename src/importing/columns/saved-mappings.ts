@@ -1,6 +1,6 @@
-import { recordAudit } from '../../books/record-audit';
 import type { ReadContext, Transaction } from '../../books/context';
 import { findColumnMapping, storeColumnMapping } from '../../books/imports/import-history';
+import { recordMappingChange } from '../../books/imports/mapping-audit';
 import { getHeaderKey } from '../headers/header-key';
 import type { SheetType } from '../headers/headers';
 import type { Layout, LayoutChoices } from '../table/layout';
@@ -17,13 +17,7 @@ export async function saveMapping(tx: Transaction, { sheetType, headers, choices
 
 /** `saveMapping` outside an import. Without an audit entry, the books would still count as backed up. */
 export async function saveAuditedMapping(tx: Transaction, layout: Layout): Promise<void> {
-  if (!(await saveMapping(tx, layout))) return;
-  await recordAudit(tx, {
-    entity: 'business',
-    entityId: null,
-    action: 'edit',
-    after: { columnMapping: layout.sheetType },
-  });
+  if (await saveMapping(tx, layout)) await recordMappingChange(tx, layout.sheetType);
 }
 
 /** Suggests the layout again with the choices last saved for its type and headers, if there are any. */
