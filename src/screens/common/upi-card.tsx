@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Money } from '../../domain/money';
 import { buildUpiUri } from '../../domain/upi';
 import { formatMoney } from '../../text/format-money';
-import { Card, LAYOUT, Row } from '../../ui/layout';
+import { Card, Row } from '../../ui/layout';
 import { QrCode } from '../../ui/qr-code';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
@@ -18,9 +18,9 @@ export function UpiCard({ amount = 0 }: { amount?: Money }): ReactNode {
   if (uri === null) return null;
   return (
     <Card>
-      <Row gap="md">
+      <Row wraps gap="md">
         <QrCode content={uri} label={t('upi.qrCode')} width={148} />
-        <View style={LAYOUT.fill}>
+        <View style={styles.details}>
           <Text variant="barAction">{t('upi.scanToPay')}</Text>
           {amount > 0 && <Text variant="figure">{formatMoney(amount, currency)}</Text>}
           <Text variant="barCaption" tone="muted">
@@ -31,3 +31,6 @@ export function UpiCard({ amount = 0 }: { amount?: Money }): ReactNode {
     </Card>
   );
 }
+
+// With less width, a Tamil or Malayalam word breaks, so the text moves under the QR code.
+const styles = StyleSheet.create({ details: { flexGrow: 1, flexBasis: 120 } });
