@@ -11,7 +11,7 @@ import { inspectDrive, listOwnBackups } from './inspect-drive';
 /** Returns the changes to the backup state. */
 async function attemptBackup(context: BackupContext): Promise<Partial<BackupState>> {
   const { books, ports } = context;
-  startStep(context, 'checking');
+  startStep(context, 'waiting');
   const listing = await inspectDrive(context);
   const { drive, files, phoneId, conflict, lastBackup } = listing;
   const { restoreCount, hasOfflineChanges } = await books.read(BACKUP_STATE.getValue);

@@ -92,6 +92,16 @@ describe('the Backup screen', () => {
     await expectVisibleText('Will back up when online');
   });
 
+  test('a backup that waits for Drive does not claim to be checking figures', async () => {
+    const { phone, drive } = await launchChangedPhone();
+    await openBackupScreen(phone);
+    const getFault = jest.fn(() => 'hang' as const);
+    drive.getFault = getFault;
+    await pressControl('Back up now');
+    await waitFor(() => expect(getFault).toHaveBeenCalled());
+    await expectVisibleText('Getting ready');
+  });
+
   test('a revoked sign-in is repaired by signing in again', async () => {
     const { phone } = await launchTradingPhone();
     phone.backup.googleAuth.session = null;

@@ -61,8 +61,8 @@ export function RestoreSheet({ choice, failure, onConfirm, onChoose }: RestoreSh
           message={describeBackupFailure(t, failure)}
         />
       )}
-      <BooksComparison backup={choice.source} />
       {isOnboarded && isRestorable && <Text>{t('restore.replaceWarning')}</Text>}
+      <BooksComparison backup={choice.source} />
     </Sheet>
   );
 }
