@@ -1,3 +1,4 @@
+import { getDriveContents } from '../../src/backup/restore/drive-sources';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { loadSampleBooks } from '../../dev/sample-books/load-sample-books';
@@ -268,6 +269,18 @@ test.each([
   await expectFailure(app.restoreBackup(index), 'damaged');
   await app.listBackups();
   expect(await app.getStatus()).toMatchObject({ isDue });
+});
+
+test('the screen stays on for as long as a restore runs', async () => {
+  const app = await launchChangedPhone();
+  const { keepAwake } = app.phone;
+  const { sources } = await getDriveContents({ books: app.books, ports: app.phone });
+  const statesDuringRequests = new Set();
+  app.drive.getFault = () => void statesDuringRequests.add(keepAwake.isScreenKeptOn());
+  await app.service.restoreBooks(sources[0], {});
+
+  expect([...statesDuringRequests]).toEqual([true]);
+  expect(keepAwake.isScreenKeptOn()).toBe(false);
 });
 
 test('a restore does not wait for a backup that hangs', async () => {

@@ -71,6 +71,17 @@ async function collectPayments(page: Page, { tap, interrupt }: Pace) {
   await tap(page.getByRole('tab', { name: 'Home' }));
 }
 
+async function raiseDispute(page: Page, { tap, interrupt }: Pace) {
+  await tap(getButton(page, /^Today's sales/));
+  await tap(getRow(page, 'Anchor Hotel'));
+  await tap(getButton(page, 'Raise a dispute'));
+  await fillField(page, 'Reason', 'Says two kilos less');
+  await interrupt(page);
+  await tap(getButton(page, 'Raise dispute'));
+  await expectText(page, 'Decide the dispute');
+  await openTab(page, 'Home');
+}
+
 async function closeDay(page: Page, { tap, interrupt }: Pace) {
   await tap(getButton(page, 'End of day'));
   await tap(getButton(page, 'Count notes'));
@@ -104,6 +115,7 @@ async function runDay(page: Page, pace: Pace) {
   await openTab(page, 'Home');
   await sellFish(page, pace);
   await collectPayments(page, pace);
+  await raiseDispute(page, pace);
   await closeDay(page, pace);
   return readAuditLog(page);
 }

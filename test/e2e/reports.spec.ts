@@ -75,6 +75,21 @@ test('a long statement repeats its header and keeps each bill on one page', asyn
   for (const text of tablePages) expect(text).toMatch(/Charged Credited Balance \d+ \w{3} \d{4} /);
 });
 
+test('the printed receipt register keeps the words of its narrow columns whole', async ({ page }) => {
+  await startWithSampleBooks(page);
+  await openTab(page, 'Reports');
+  await selectChip(page, 'Last month');
+  await pressButton(page, /^Collections/);
+  await selectChip(page, 'Receipts');
+  await expectText(page, 'Receipt register');
+  await pressButton(page, 'Export PDF');
+
+  const { pageTexts } = await printPdf(page, await getSharedHtml(page));
+  // A word that wraps is extracted with a space in it.
+  const words = pageTexts.join(' ').match(/O ?f ?f ?i ?c ?e|F ?i ?e ?l ?d/g);
+  expect(new Set(words)).toEqual(new Set(['Office', 'Field']));
+});
+
 test("a statement's QR code pays the business and fixes no amount", async ({ page }) => {
   await startWithSampleBooks(page);
   await openLedger(page, 'Golden Net Traders');

@@ -86,6 +86,19 @@ test.each([
   expect(readRows(await books.read(buildStatement, t, customerId, { from: APRIL.from, to }), 1)).toEqual([expected]);
 });
 
+test('a statement says nothing of a write-off, or of where money was collected', async () => {
+  const { books, addCustomer, addSale, addPayment } = await createTestBooks();
+  const customerId = await addCustomer();
+  await addSale(customerId, TODAY, 500);
+  await books.write(recordAdjustment, { kind: 'writeOff', customerId, date: TODAY, amount: toPaise(500) });
+  await addPayment(customerId, TODAY, 200);
+
+  const statement = await books.read(buildStatement, t, customerId);
+  const text = JSON.stringify([readFigures(statement), readRows(statement)]);
+  expect(text).toContain('Earlier dues');
+  expect(text).not.toMatch(/writ.*off|Field|Office/i);
+});
+
 test('notes, the credit limit, void entries and typed reasons are left out', async () => {
   const { books, addCustomer, addSale, addPayment } = await createTestBooks();
   const customerId = await addCustomer('Neela', { notes: 'private', creditLimit: toPaise(31_337) });

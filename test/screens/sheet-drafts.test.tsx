@@ -1,3 +1,4 @@
+import { recordWaitingBill } from '../../src/books/sales/waiting-commands';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCustomer } from '../../src/books/customers/customer-store';
 import { raiseDispute } from '../../src/books/disputes/dispute-commands';
@@ -5,7 +6,7 @@ import { listDraftScreens } from '../../src/books/drafts';
 import { createOfficeApp } from '../office/office-app';
 import { fillField, pressControl } from '../support/render-app';
 import { restartApp } from '../support/restart-app';
-import { TODAY } from '../support/test-books';
+import { buildUnpricedLine, TODAY } from '../support/test-books';
 
 type OfficeApp = Awaited<ReturnType<typeof createOfficeApp>>;
 
@@ -147,6 +148,17 @@ const SHEETS: [
         await openRoute('EndOfDay', { date: TODAY });
       },
       controls: ['Reopen the day'],
+      field: 'Reason',
+    },
+  ],
+  [
+    'waiting bill',
+    {
+      async openScreen({ books, customerId, openRoute }) {
+        await books.write(recordWaitingBill, { customerId, date: TODAY, lines: [buildUnpricedLine('Seer', 5)] }, null);
+        await openRoute('Ledger', { customerId });
+      },
+      controls: [/Seer/, 'Drop'],
       field: 'Reason',
     },
   ],
