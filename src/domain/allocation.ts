@@ -1,3 +1,4 @@
+import { indexById } from '../lib/collections';
 import { getLaterDate, type IsoDate } from './date';
 import type { Money } from './money';
 
@@ -21,6 +22,10 @@ export interface NewAllocation extends AllocationPreference {
   startDate: IsoDate;
 }
 
+function copyItem({ id, remaining, availableFrom }: OpenItem): OpenItem {
+  return { id, remaining, availableFrom };
+}
+
 /**
  * Matches credits to debits until one side is exhausted: `preferences` first, then oldest first.
  * `credits` and `debits` must be sorted oldest first. A preference for an item that is not open is ignored.
@@ -30,8 +35,8 @@ export function allocateCredits(
   debits: readonly OpenItem[],
   preferences: readonly AllocationPreference[] = [],
 ): NewAllocation[] {
-  const openCredits = new Map(credits.map((credit) => [credit.id, { ...credit }]));
-  const openDebits = new Map(debits.map((debit) => [debit.id, { ...debit }]));
+  const openCredits = credits.map(copyItem);
+  const openDebits = debits.map(copyItem);
   const allocations: NewAllocation[] = [];
 
   function allocatePair(credit: OpenItem, debit: OpenItem, maxAmount = Infinity): void {
@@ -43,18 +48,21 @@ export function allocateCredits(
     allocations.push({ creditId: credit.id, debitId: debit.id, amount, startDate });
   }
 
-  for (const { creditId, debitId, amount } of preferences) {
-    const credit = openCredits.get(creditId);
-    const debit = openDebits.get(debitId);
-    if (credit && debit) allocatePair(credit, debit, amount);
+  if (preferences.length > 0) {
+    const [creditsById, debitsById] = [indexById(openCredits), indexById(openDebits)];
+    for (const { creditId, debitId, amount } of preferences) {
+      const credit = creditsById.get(creditId);
+      const debit = debitsById.get(debitId);
+      if (credit && debit) allocatePair(credit, debit, amount);
+    }
   }
 
-  const debitIterator = openDebits.values();
-  let debit = debitIterator.next().value;
-  for (const credit of openCredits.values()) {
+  let debitIndex = 0;
+  let debit = openDebits[debitIndex];
+  for (const credit of openCredits) {
     while (debit && credit.remaining > 0) {
       allocatePair(credit, debit);
-      if (debit.remaining === 0) debit = debitIterator.next().value;
+      if (debit.remaining === 0) debit = openDebits[++debitIndex];
     }
   }
   return allocations;

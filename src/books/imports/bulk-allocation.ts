@@ -1,6 +1,7 @@
 import { allocateCredits, type AllocationPreference, type NewAllocation, type OpenItem } from '../../domain/allocation';
 import { getLaterDate, type IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
+import { indexById } from '../../lib/collections';
 import type { ReadContext, Transaction } from '../context';
 import { buildAvailableFromSql } from '../entries/allocations';
 import { queryJson } from '../sql/query-rows';
@@ -18,15 +19,15 @@ export interface BulkAllocation {
 
 // One JSON value crosses from SQLite to JavaScript far faster than a row for each debit.
 const OPEN_DEBITS = `
-  SELECT json_group_array(json_array(id, openAmount,
-      ${buildAvailableFromSql('debitId')},
+  SELECT json_group_array(json_array(id, openAmount, availableFrom, lastStartDate)) AS json FROM (
+    SELECT id, openAmount, ${buildAvailableFromSql('debitId')} AS availableFrom,
       iif(openAmount = amount, '', (SELECT max(startDate) FROM allocation WHERE debitId = entry.id AND endDate IS NULL))
-    ) ORDER BY date, id) AS json
-  FROM entry INDEXED BY entry_open WHERE customerId = ? AND openAmount <> 0 AND dueDate IS NOT NULL`;
+        AS lastStartDate
+    FROM entry INDEXED BY entry_open WHERE customerId = ? AND openAmount <> 0 AND dueDate IS NOT NULL ORDER BY date, id)`;
 
 async function listOpenDebits(context: ReadContext, customerId: number): Promise<AllocatedItem[]> {
   const rows = await queryJson<[number, Money, IsoDate, IsoDate][]>(context, OPEN_DEBITS, [customerId]);
-  return rows.map(([id, remaining, availableFrom, lastStartDate]) => ({ id, remaining, availableFrom, lastStartDate }));
+  return rows.map((row) => ({ id: row[0], remaining: row[1], availableFrom: row[2], lastStartDate: row[3] }));
 }
 
 function applyAllocation(item: AllocatedItem | undefined, { amount, startDate }: NewAllocation): void {
@@ -47,7 +48,7 @@ export async function allocateNewCredits(
 ): Promise<BulkAllocation> {
   const debits = await listOpenDebits(context, customerId);
   const allocations = allocateCredits(credits, debits, preferences);
-  const itemsById = new Map([...credits, ...debits].map((item) => [item.id, item]));
+  const itemsById = indexById(credits.concat(debits));
   for (const allocation of allocations) {
     applyAllocation(itemsById.get(allocation.creditId), allocation);
     applyAllocation(itemsById.get(allocation.debitId), allocation);
@@ -59,9 +60,12 @@ export function getSettledOn({ remaining, lastStartDate }: AllocatedItem): IsoDa
   return remaining === 0 ? lastStartDate : null;
 }
 
+// By id, the date on which a debit was settled or else its open amount. A flat object spares SQLite a parse for each row.
+const UPDATE_DEBITS = `
+  UPDATE entry SET openAmount = iif(type = 'text', 0, atom), settledOn = iif(type = 'text', atom, NULL)
+  FROM json_each(?) WHERE entry.id = key`;
+
 export async function updateDebits({ driver }: Transaction, debits: AllocatedItem[]): Promise<void> {
-  await driver.query(
-    `UPDATE entry SET openAmount = value ->> 1, settledOn = value ->> 2 FROM json_each(?) WHERE entry.id = value ->> 0`,
-    [JSON.stringify(debits.map((debit) => [debit.id, debit.remaining, getSettledOn(debit)]))],
-  );
+  const properties = debits.map((debit) => `"${debit.id}":${JSON.stringify(getSettledOn(debit) ?? debit.remaining)}`);
+  await driver.query(UPDATE_DEBITS, [`{${properties.join()}}`]);
 }

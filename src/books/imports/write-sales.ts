@@ -75,17 +75,19 @@ export async function writeSales(
     };
   }
 
+  async function loadItemId(item: string, unit: Unit | null): Promise<number> {
+    const itemId = await resolveItemId(tx, item, unit);
+    getItemIds(unit).set(item, itemId);
+    return itemId;
+  }
+
   async function writeBatch(batch: StoredRecord<SaleValues>[]): Promise<void> {
     const lines: Insertable<Tables['saleLine']>[] = [];
     for (const { id: saleId, record } of batch) {
-      for (const [
-        lineIndex,
-        { item, unit, quantityThousandths, rate, weighings, amount },
-      ] of record.bill.lines.entries()) {
-        const itemIds = getItemIds(unit);
-        const itemId = itemIds.get(item) ?? (await resolveItemId(tx, item, unit));
-        itemIds.set(item, itemId);
-        lines.push({ saleId, lineIndex, itemId, quantityThousandths, rate, weighings, amount });
+      let lineIndex = 0;
+      for (const { item, unit, quantityThousandths, rate, weighings, amount } of record.bill.lines) {
+        const itemId = getItemIds(unit).get(item) ?? (await loadItemId(item, unit));
+        lines.push({ saleId, lineIndex: lineIndex++, itemId, quantityThousandths, rate, weighings, amount });
       }
     }
     await insertRows(tx, 'entry', batch.map(buildEntry));

@@ -16,12 +16,14 @@ async function insertBatch({ driver }: Transaction, table: string, rows: Row[]):
   const [first = {}] = rows;
   const constants = Object.keys(first).filter((column) => rows.every((row) => row[column] === first[column]));
   const variables = Object.keys(first).filter((column) => !constants.includes(column));
-  const parameters = constants.map((column) => first[column] ?? null);
-  for (const row of rows) {
-    for (const column of variables) parameters.push(row[column] ?? null);
-  }
+  const parameters = new Array<SqlValue>(constants.length + rows.length * variables.length);
+  constants.forEach((column, index) => (parameters[index] = first[column] ?? null));
+  variables.forEach((column, index) => {
+    const offset = constants.length + index;
+    rows.forEach((row, rowIndex) => (parameters[offset + rowIndex * variables.length] = row[column] ?? null));
+  });
   const placeholders = `(${[...constants.map((_, index) => `?${index + 1}`), ...variables.map(() => '?')].join()})`;
-  const values = rows.map(() => placeholders).join();
+  const values = placeholders + `,${placeholders}`.repeat(rows.length - 1);
   await driver.query(`INSERT INTO ${table} (${[...constants, ...variables].join()}) VALUES ${values}`, parameters);
 }
 
