@@ -33,7 +33,11 @@ export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
   return first > second ? first : second;
 }
 
+/** Spares most dates the far slower calendar check. */
+const DAY_OF_EVERY_MONTH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+
 export function isValidDate(text: string): boolean {
+  if (DAY_OF_EVERY_MONTH.test(text)) return true;
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
 }
 

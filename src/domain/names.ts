@@ -2,8 +2,8 @@ const APOSTROPHES = /[\u2018\u2019\u02bc\u2032`\u00b4]/g;
 /** The soft hyphen, zero-width characters and direction marks. */
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const NUKTAS = /\u093c|\u09bc|\u0abc|\u0b3c|\u0c3c|\u0cbc/g;
-/** Printable ASCII without the grave accent, which `foldSpellings` leaves unchanged. */
-const PLAIN_ASCII = /^[ -_a-~]*$/;
+/** Single-spaced words of printable ASCII without the grave accent, which need only lower-casing. */
+const PLAIN_WORDS = /^[!-_a-~]+(?: [!-_a-~]+)*$/;
 
 /** Malayalam chillus and the Bengali khanda ta, which keyboards also produce as a consonant and a virama. */
 const DEAD_CONSONANTS: Record<string, string> = {
@@ -43,5 +43,6 @@ function foldSpellings(name: string): string {
  * Keys are stored, so a change to this function needs a migration.
  */
 export function normalizeName(name: string): string {
-  return (PLAIN_ASCII.test(name) ? name : foldSpellings(name)).toLowerCase().replace(/\s+/g, ' ').trim();
+  if (PLAIN_WORDS.test(name)) return name.toLowerCase();
+  return foldSpellings(name).toLowerCase().replace(/\s+/g, ' ').trim();
 }

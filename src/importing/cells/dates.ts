@@ -19,8 +19,7 @@ const DOTTED_TIME_OF_DAY = /([./-]\d+) \d{1,2}(?:\.\d{2}){1,2}$/;
 const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
 const PLAIN_DATE = /^\d+([-/]\d+){1,2}$/;
-/** Spares most dates the far slower calendar check. */
-const DAY_OF_EVERY_MONTH = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
+const ISO_DATE = /^\d{4}-\d{2}-\d{2}$/;
 const DATE_PART = /\d+|[a-z]+|[\u0900-\u0d7f\u200c\u200d]+/g;
 const SERIAL_TEXT = /^(\d{2})[., ]?(\d{3})(?:[.,]\d+)?$/;
 
@@ -40,7 +39,7 @@ function buildDate(yearText: string, monthText: string, dayText: string): IsoDat
   const century = Number(yearText) < MIN_YEAR % 100 ? '20' : '19';
   const year = Number(yearText.length === 2 ? century + yearText : yearText);
   const date = `${year}-${getMonthDigits(monthText)}-${dayText.padStart(2, '0')}`;
-  return year >= MIN_YEAR && year <= MAX_YEAR && (DAY_OF_EVERY_MONTH.test(date) || isValidDate(date)) ? date : null;
+  return year >= MIN_YEAR && year <= MAX_YEAR && isValidDate(date) ? date : null;
 }
 
 /** Converts a spreadsheet's day count, dropping the time of day. Returns null outside the supported years. */
@@ -73,6 +72,9 @@ export interface DateContext {
 
 /** Returns null unless `cell` is a real date. `order` applies only where day and month are digits. */
 export function parseDate(cell: Cell, order: DateOrder, context: DateContext = {}): IsoDate | null {
+  // Every date of a workbook has this form.
+  if (typeof cell === 'string' && ISO_DATE.test(cell))
+    return buildDate(cell.slice(0, 4), cell.slice(5, 7), cell.slice(8));
   const { isDate1904 = false, firstMonth } = context;
   if (String(cell).length > MAX_TEXT_LENGTH) return null;
   const text = foldText(cell);

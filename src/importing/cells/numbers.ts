@@ -44,14 +44,16 @@ export function detectDecimalMark(cell: Cell): DecimalMark | 'either' | null {
   const lastIndex = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
   if (lastIndex < 0) return null;
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits)) return 'either';
-  const [lastMark, otherMark] = digits[lastIndex] === '.' ? (['.', ','] as const) : ([',', '.'] as const);
+  const lastMark = digits[lastIndex] === '.' ? '.' : ',';
+  const otherMark = lastMark === '.' ? ',' : '.';
   return digits.indexOf(lastMark) === lastIndex ? lastMark : otherMark;
 }
 
 function scaleNumber(value: number, decimals: number, label: string): ParsedNumber | null {
   if (!Number.isFinite(value)) return null;
   const product = Math.abs(value) * 10 ** decimals;
-  const exact = Number.isInteger(product) ? product : Number(product.toPrecision(SIGNIFICANT_DIGITS));
+  const exact =
+    Math.abs(product - Math.round(product)) < 1e-6 ? product : Number(product.toPrecision(SIGNIFICANT_DIGITS));
   const magnitude = Math.round(exact);
   return { scaled: value < 0 ? 0 - magnitude : magnitude, isRounded: Math.abs(exact - magnitude) > 1e-4, label };
 }

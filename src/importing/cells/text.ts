@@ -6,7 +6,14 @@ const INVISIBLE_CHARACTER = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 /** Printable ASCII that ends in a digit, as most numbers, dates and bill numbers are. It needs no cleaning. */
 const CLEAN_TEXT = /^[\w.,/-]*\d$/;
 const PLAIN_ASCII = /^[ -&(-~]*$/;
+const PUNCTUATION = /[\s!-/:-@]/g;
+const ZERO_PADDING = /^0+/;
 const BLANK_PLACEHOLDER = /^([-–—.]+|nil|n\/a|n\.?a\.?|null|none)$/i;
+
+export function endsInDigit(text: string): boolean {
+  const code = text.charCodeAt(text.length - 1);
+  return code >= 0x30 && code <= 0x39;
+}
 
 /** Returns a cell as one line of text. A placeholder such as "-" is blank, and `="007"` is unwrapped. */
 export function cleanText(cell: Cell): string {
@@ -46,8 +53,5 @@ export function parseIdentifier(cell: Cell): string | null {
 
 /** Returns the key by which bill numbers and references are compared: without case, punctuation or zero padding. */
 export function normalizeReference(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[\s!-/:-@]/g, '')
-    .replace(/^0+/, '');
+  return text.toLowerCase().replace(PUNCTUATION, '').replace(ZERO_PADDING, '');
 }

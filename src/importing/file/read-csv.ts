@@ -16,6 +16,7 @@ const MAX_PADDED_CELL_COUNT = 24;
 
 /** Papa Parse sees a quoted field only if the quote follows the delimiter directly. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(' "')) return text;
   return text.replace(new RegExp(`[${delimiter}] +"`, 'g'), `${delimiter}"`);
 }
 
@@ -43,6 +44,7 @@ function detectFormat(text: string): CsvFormat {
 function createCellTrimmer(): (field: string, columnIndex: number) => string {
   const pools: Map<string, string>[] = [];
   return (field, columnIndex) => {
+    if (field === '') return '';
     const pool = (pools[columnIndex] ??= new Map());
     if (pool.size === MAX_POOL_SIZE) return field.trim();
     const pooled = pool.get(field);
@@ -59,7 +61,7 @@ export function readCsv(
   countRow: RowCounter,
   onProgress?: ProgressListener,
 ): Promise<Sheet> {
-  const normalized = text.replace(/\r\n?/g, '\n');
+  const normalized = text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
   const format = detectFormat(normalized);
   const { delimiter } = format;
   const hasQuotes = normalized.includes('"');

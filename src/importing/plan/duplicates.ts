@@ -2,10 +2,12 @@
 
 import { getBusiness } from '../../books/business/business';
 import type { ReadContext } from '../../books/context';
+import type { RecordKind } from '../../books/import-tables';
 import { type ExistingRecord, listExistingRecords } from '../../books/imports/import-queries';
 import { getCurrency } from '../../domain/currency';
 import { type DateRange, getLaterDate, getLocalDate, type IsoDate } from '../../domain/date';
 import { convertToMinorUnits, type Money } from '../../domain/money';
+import { memoize } from '../../lib/memoize';
 import { normalizeReference } from '../cells/text';
 import { getCompactLabelKey } from '../records/party';
 import { isImpliedPayment } from '../records/payments';
@@ -89,9 +91,11 @@ function getNumberKey(
 /** Leaves out the entries that the file's own records stand for, and those of the import that it continues. */
 async function listCandidates(context: ReadContext, history: History, revisions: Revisions): Promise<Candidate[]> {
   const accounted = [...history.claimed, ...[...revisions.changed.values()].map(({ earlier }) => earlier)];
+  const getAddedDates = memoize<RecordKind, Set<IsoDate>>(() => new Set());
+  history.added.forEach(({ kind, date }) => getAddedDates(kind).add(date));
   let candidates: Candidate[] = [];
   for (const kind of ['sale', 'payment', 'expense'] as const) {
-    const range = getDateRange(history.added.filter((record) => record.kind === kind).map(({ date }) => date));
+    const range = getDateRange(getAddedDates(kind));
     if (range.from === '') continue;
     const excludedIds = accounted.filter((record) => record.kind === kind).map(({ id }) => id);
     candidates = candidates.concat(await listExistingRecords(context, kind, widenRange(range), excludedIds));
@@ -138,15 +142,22 @@ export async function createDuplicateFinder(
     addCandidate(candidate, candidate.kind === 'payment' ? impliedUntilById.get(candidate.id) : undefined);
   }
 
+  function findOnSameDay(record: DatedRecord, customerId: number | undefined): Candidate | undefined {
+    const sameDay = byDay.size > 0 ? byDay.get(getDayKey(record, customerId)) : undefined;
+    return (
+      sameDay?.find((existing) => !claimed.has(existing) && hasSameNumber(record, existing)) ??
+      sameDay?.find((existing) => !claimed.has(existing) && hasSimilarAmount(record, existing, roundingStep))
+    );
+  }
+
+  function findByNumber(record: DatedRecord, customerId: number | undefined): Candidate | undefined {
+    const number = byNumber.size > 0 ? getRecordNumber(record) : null;
+    return number !== null && /\d/.test(number) ? byNumber.get(getNumberKey(record, customerId, number)) : undefined;
+  }
+
   return {
     claimSimilarRecord(record, customerId) {
-      const number = getRecordNumber(record);
-      if (byDay.size === 0 && (number === null || byNumber.size === 0)) return undefined;
-      const sameDay = byDay.get(getDayKey(record, customerId)) ?? [];
-      const similar =
-        sameDay.find((existing) => !claimed.has(existing) && hasSameNumber(record, existing)) ??
-        sameDay.find((existing) => !claimed.has(existing) && hasSimilarAmount(record, existing, roundingStep)) ??
-        (number !== null && /\d/.test(number) ? byNumber.get(getNumberKey(record, customerId, number)) : undefined);
+      const similar = findOnSameDay(record, customerId) ?? findByNumber(record, customerId);
       if (similar) claimed.add(similar);
       return similar;
     },

@@ -79,30 +79,37 @@ function findCarriedOpenings(sheets: SheetContent[]): Set<ImportRecord> {
   );
 }
 
-function sumByKind(accepted: PlannedRecord[]): RecordTotals {
-  const totals: RecordTotals = {};
-  for (const { record } of accepted) {
-    const total = (totals[record.kind] ??= { count: 0, amount: 0 });
-    total.count++;
-    total.amount += record.amount;
-  }
-  return totals;
+/** Sums over the accepted records, kept as each is accepted. */
+interface Tally {
+  totals: RecordTotals;
+  dates: Set<IsoDate>;
+  /** By customer id, the change of the balance and the sum of the payments. */
+  changes: Map<number, { effect: Money; paid: Money }>;
+  customerIdsByParty: Map<string, number>;
 }
 
-function listBalances(planner: Planner, accepted: PlannedRecord[], readings: readonly Reading[]): PlannedBalance[] {
-  const changes = new Map(
-    [...planner.correctionEffects].map(([customerId, effect]) => [customerId, { effect, paid: 0 }]),
-  );
-  const customerIdsByParty = new Map<string, number>();
-  for (const { record, customer } of accepted) {
-    if (!customer) continue;
-    const change = changes.get(customer.id) ?? { effect: 0, paid: 0 };
-    change.effect += getBalanceEffect(record);
-    if (record.kind === 'payment') change.paid += record.amount;
-    changes.set(customer.id, change);
-    customerIdsByParty.set(record.party.key, customer.id);
-  }
+function addToTally({ totals, dates, changes, customerIdsByParty }: Tally, { record, customer }: PlannedRecord): void {
+  const total = (totals[record.kind] ??= { count: 0, amount: 0 });
+  total.count++;
+  total.amount += record.amount;
+  dates.add(getFingerprintDate(record));
+  if (!customer) return;
 
+  let change = changes.get(customer.id);
+  if (!change) {
+    change = { effect: 0, paid: 0 };
+    changes.set(customer.id, change);
+  }
+  change.effect += getBalanceEffect(record);
+  if (record.kind === 'payment') change.paid += record.amount;
+  customerIdsByParty.set(record.party.key, customer.id);
+}
+
+function listBalances(
+  planner: Planner,
+  { changes, customerIdsByParty }: Tally,
+  readings: readonly Reading[],
+): PlannedBalance[] {
   const getFirstDate = ({ records }: Reading): IsoDate => records[0]?.date ?? '';
   const inDateOrder = [...readings].sort((first, second) => getFirstDate(first).localeCompare(getFirstDate(second)));
   const statedBalances = new Map(
@@ -110,11 +117,12 @@ function listBalances(planner: Planner, accepted: PlannedRecord[], readings: rea
       [...reading.statedBalances].map(([partyKey, stated]) => [customerIdsByParty.get(partyKey), stated] as const),
     ),
   );
-  return [...changes]
-    .flatMap(([customerId, { effect, paid }]) => {
+  return [...new Set([...planner.correctionEffects.keys(), ...changes.keys()])]
+    .flatMap((customerId) => {
       const customer = planner.findById(customerId);
       if (!customer) return [];
-      const balance = customer.balance + effect;
+      const { effect = 0, paid = 0 } = changes.get(customerId) ?? {};
+      const balance = customer.balance + effect + (planner.correctionEffects.get(customerId) ?? 0);
       const recovery = calculateRecovery(paid, balance + paid, customer.writtenOffAmount);
       return { customer, balance: balance + recovery, statedBalance: statedBalances.get(customerId) ?? null };
     })
@@ -145,6 +153,7 @@ export async function planImport(context: ReadContext, request: PlanRequest): Pr
   const partyKeys = new Set(comparedRecords.flatMap((record) => (record.kind === 'expense' ? [] : record.party.key)));
   const accepted: PlannedRecord[] = [];
   const repeated: ImportRecord[] = [];
+  const tally: Tally = { totals: {}, dates: new Set(), changes: new Map(), customerIdsByParty: new Map() };
 
   function getOutcome(record: ImportRecord, source: Source): Outcome {
     if (history.repeated.has(record)) return 'repeated';
@@ -159,7 +168,9 @@ export async function planImport(context: ReadContext, request: PlanRequest): Pr
     try {
       const outcome = getOutcome(record, source);
       if (outcome === 'repeated') repeated.push(record);
-      else if (typeof outcome === 'object') accepted.push(outcome);
+      if (typeof outcome !== 'object') return;
+      accepted.push(outcome);
+      addToTally(tally, outcome);
     } catch (error) {
       const rowError = convertToRowError(error, record.rows[0], record.rows);
       if (errors.at(-1)?.rows !== record.rows) errors.push(rowError);
@@ -183,8 +194,8 @@ export async function planImport(context: ReadContext, request: PlanRequest): Pr
   return {
     readings,
     accepted,
-    totals: sumByKind(accepted),
-    dateRange: getDateRange(accepted.map(({ record }) => getFingerprintDate(record))),
+    totals: tally.totals,
+    dateRange: getDateRange(tally.dates),
     corrections: planner.corrections,
     newCustomers: planner.newCustomers,
     links: planner.listLinks(),
@@ -193,7 +204,7 @@ export async function planImport(context: ReadContext, request: PlanRequest): Pr
     errors: history.sheets.flatMap(({ source, errors }) =>
       errors.sort((first, second) => first.row.rowNumber - second.row.rowNumber).map((error) => ({ ...error, source })),
     ),
-    balances: listBalances(planner, accepted, readings),
+    balances: listBalances(planner, tally, readings),
   };
 }
 

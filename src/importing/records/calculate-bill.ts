@@ -120,6 +120,12 @@ function removeTotalOnlyLines(rows: SaleRow[], currency: Currency): SaleRow[] {
   return isBillTotal ? rows.map((row) => (row.isCalculated ? row : { ...row, line: null })) : rows;
 }
 
+/** Whether a row has nothing but quantity × rate, which leaves nothing to reconcile. */
+function isBareLine(row: SaleRow): row is SaleRow & { line: SaleLine } {
+  const hasAdjustments = row.discount !== 0 || row.roundOff !== 0 || row.charges.length > 0;
+  return row.isCalculated && row.amount === null && row.total === null && !hasAdjustments;
+}
+
 export interface BillContext {
   currency: Currency;
   /** Whether the total column is named as the whole bill's, which settles a repeated figure without quantity × rate. */
@@ -132,6 +138,14 @@ export function calculateBill(
   sheetRows: SaleRow[],
   { currency, hasBillTotalHeader, hasPercentages }: BillContext,
 ): BillReading {
+  if (sheetRows.every(isBareLine))
+    return {
+      bill: buildBill(
+        sheetRows.map((row) => row.line),
+        0,
+      ),
+      ambiguity: null,
+    };
   if (sheetRows[0] && sheetRows.length === 1) return reconcileBill(sheetRows, sheetRows[0], currency);
 
   const isAllCalculated = sheetRows.every((row) => row.isCalculated);

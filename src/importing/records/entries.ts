@@ -18,7 +18,7 @@ import {
   listMoneyReaders,
   selectColumn,
 } from '../table/columns';
-import { getCell, hasBillColumns, hasColumn, listColumns } from '../table/layout';
+import { createCellGetter, getCell, hasBillColumns, hasColumn, listColumns } from '../table/layout';
 import { createVoucherTypeReader } from '../table/row-checks';
 import { CellError } from '../table/row-error';
 import { createBillPaymentReader, getCashMethod } from './bill-payments';
@@ -26,12 +26,16 @@ import { assumeLikeliest, type EntryKind, type ResolveDoubt } from './doubts';
 import { createBillRowTest, createLenientReader, groupBillRows } from './group-bills';
 import { convertGroupError, type GroupParser, mapRows, parseGroups, type SheetRecords } from './parse-groups';
 import { createPartyReader } from './party';
-import { createPaidPartsReader, createPaymentBuilder, createRepeatedPaymentTest, type PaidPart } from './payments';
+import { createPaidPartsReader, createPaymentBuilder, createRepeatedPaymentFilter, type PaidPart } from './payments';
 import { getBalanceEffect, type PaymentRecord, type RowGroup, type SaleRecord } from './record';
 import { type BalanceRow, followBalances } from './running-balances';
 import { createLineLabelReader } from './sale-rows';
 import { createSaleParser, type EntryHeading } from './sales';
 import { applyDefault, createEntryDateReader, type Source } from './source';
+
+function askKind(resolveDoubt: ResolveDoubt, text: Cell, kinds: EntryKind[]): EntryKind {
+  return resolveDoubt({ code: 'entryKind', text: String(text), kinds }) as EntryKind;
+}
 
 /** Returns a function that tells what a row's amount is, where the sheet has one column for bills and payments. */
 function createEntryKindReader(source: Source): (row: SheetRow, resolveDoubt: ResolveDoubt) => EntryKind {
@@ -53,17 +57,17 @@ function createEntryKindReader(source: Source): (row: SheetRow, resolveDoubt: Re
   const allKinds: EntryKind[] = ['bill', 'paidBill', 'payment'];
 
   return (row, resolveDoubt) => {
-    const askKind = (text: Cell, kinds: EntryKind[]): EntryKind =>
-      resolveDoubt({ code: 'entryKind', text: String(text), kinds }) as EntryKind;
     const voucherType = getVoucherType(row);
     const isPriced = (readRate(row)?.scaled ?? 0) > 0;
-    if (voucherType === 'receipt') return isPriced ? askKind(readVoucherText(row) ?? '', allKinds) : 'payment';
+    if (voucherType === 'receipt')
+      return isPriced ? askKind(resolveDoubt, readVoucherText(row) ?? '', allKinds) : 'payment';
     if (voucherType !== null) return voucherType === 'cashSale' ? 'paidBill' : 'bill';
-    if ((readNumber(row)?.scaled ?? 0) < 0) return askKind(getCell(source, row, amountField), ['payment']);
+    if ((readNumber(row)?.scaled ?? 0) < 0)
+      return askKind(resolveDoubt, getCell(source, row, amountField), ['payment']);
     if ((readAmount(row) ?? 0) < 0) return 'payment';
     if (isPriced) return 'bill';
     const hint = readVoucherText(row) ?? hintReaders.map((read) => read(row)).find(Boolean);
-    return hint === undefined ? 'bill' : askKind(hint, allKinds);
+    return hint === undefined ? 'bill' : askKind(resolveDoubt, hint, allKinds);
   };
 }
 
@@ -80,10 +84,12 @@ function createEntryParser(
   const isBillRow = createBillRowTest(source);
   const parseSale = createSaleParser(source);
   const readLineLabel = createLineLabelReader(source);
+  const isPaymentLine = (row: SheetRow): boolean => readLineLabel(row) === 'payment';
+  const getDateCell = createCellGetter(source, 'date');
   const readBillPayments = createBillPaymentReader(source);
   const readPaidParts = createPaidPartsReader(source);
   const buildPayment = createPaymentBuilder(source);
-  const isRepeatedPayment = createRepeatedPaymentTest(source);
+  const removeRepeatedPayments = createRepeatedPaymentFilter(source);
   const amountReaders = [createMoneyReader(source, 'total', 'debit'), createMoneyReader(source, 'amount', 'debit')];
   const discountReaders = listMoneyReaders(source, 'discount', 'debit').map(createLenientReader);
   const isCashName = memoize(isCashParty);
@@ -95,6 +101,11 @@ function createEntryParser(
   function createMissingAmountError(): CellError {
     const fields = ['amount', 'total', 'quantity', 'paid', 'cashAmount'] as const;
     return new CellError('empty', fields.find((field) => hasColumn(source, field)) ?? 'paid');
+  }
+
+  /** A further line need not repeat the date, but one that it has must be valid. */
+  function requireValidOwnDate(row: SheetRow): void {
+    if (isFilled(getDateCell(row))) readDate(row);
   }
 
   function readAmountAsPaid(row: SheetRow): PaidPart {
@@ -114,9 +125,7 @@ function createEntryParser(
     if (note !== null && hasConcept(parsePhrase(note), 'discount', 'less', 'otherEntry', 'species')) {
       resolveDoubt({ code: 'entryKind', text: note, kinds: ['payment'] });
     }
-    return parts
-      .map((part) => buildPayment(heading, part, resolveDoubt))
-      .filter((record) => !isRepeatedPayment(record));
+    return removeRepeatedPayments(parts.map((part) => buildPayment(heading, part, resolveDoubt)));
   }
 
   return (rows, resolveDoubt) => {
@@ -134,12 +143,13 @@ function createEntryParser(
     if (kind === 'payment' && isCash) throw new CellError('cashParty', 'customer');
     if (kind === 'payment') return parsePayments(heading, resolveDoubt);
 
-    // A further line need not repeat the date, but one that it has must be valid.
-    if (rows.length > 1) mapRows(rows, (line) => isFilled(getCell(source, line, 'date')) && readDate(line));
-    const paymentRows = lineRows.filter((line) => line !== row && readLineLabel(line) === 'payment');
+    if (rows.length > 1) mapRows(rows, requireValidOwnDate);
+    const paymentRows = lineRows.some(isPaymentLine)
+      ? lineRows.filter((line) => line !== row && isPaymentLine(line))
+      : [];
     const sale = parseSale(
       heading,
-      lineRows.filter((line) => !paymentRows.includes(line)),
+      paymentRows.length > 0 ? lineRows.filter((line) => !paymentRows.includes(line)) : lineRows,
       resolveDoubt,
     );
     const parts =
@@ -224,19 +234,23 @@ export interface EntryRecords extends SheetRecords {
 export async function parseEntrySheet(source: Source, onProgress?: ProgressListener): Promise<EntryRecords> {
   const groups = await groupBillRows(source, scaleProgress(onProgress, 0, 0.2));
   const parseEntries = createEntryParser(source);
-  const readParty = createPartyReader(source);
-  const readEarlierBalance = createEarlierBalanceReader(source);
+  const onParseProgress = scaleProgress(onProgress, 0.4, 1);
   // Read as payments, a sheet gives up its bills, and its balances then mean nothing.
   const omitsBills = source.sheetType === 'payments' && hasBillColumns(source);
+  const hasOpenings = source.openingRowNumbers.size + source.headingBalances.size > 0;
+  if (!omitsBills && !hasOpenings && !hasColumn(source, 'oldBalance', 'balance')) {
+    return { ...(await parseGroups(source, groups, parseEntries, onParseProgress)), statedBalances: new Map() };
+  }
 
   const balanceRows: BalanceRow[] = [];
-  const hasOpenings = source.openingRowNumbers.size + source.headingBalances.size > 0;
-  if (!omitsBills && (hasColumn(source, 'oldBalance', 'balance') || hasOpenings)) {
+  if (!omitsBills) {
     const readBalanceRow = createBalanceRowReader(source, parseEntries);
     const appendBatch = (batch: RowGroup[]): void => void balanceRows.push(...batch.flatMap(readBalanceRow));
     await processInBatches(groups, appendBatch, scaleProgress(onProgress, 0.2, 0.4));
   }
   const { openings, closings } = followBalances(source, balanceRows);
+  const readParty = createPartyReader(source);
+  const readEarlierBalance = createEarlierBalanceReader(source);
 
   const parseGroup: GroupParser = (rows, resolveDoubt) => {
     const entries = source.openingRowNumbers.has(rows[0].rowNumber) ? [] : parseEntries(rows, resolveDoubt);
@@ -257,6 +271,6 @@ export async function parseEntrySheet(source: Source, onProgress?: ProgressListe
       ...entries,
     ];
   };
-  const records = await parseGroups(source, groups, parseGroup, scaleProgress(onProgress, 0.4, 1));
+  const records = await parseGroups(source, groups, parseGroup, onParseProgress);
   return { ...records, statedBalances: closings };
 }

@@ -29,7 +29,9 @@ export type GroupParser = (rows: RowGroup, resolveDoubt: ResolveDoubt) => Import
 /** Adds to `parseGroup` the doubts that any sheet can have: its table's, and rows marked as cancelled. */
 function withCommonDoubts(source: Source, parseGroup: GroupParser): GroupParser {
   const findMark = createMarkFinder(source);
+  const isMarked = (row: SheetRow): boolean => findMark(row) !== null;
   return (rows, resolveDoubt) => {
+    if (!source.doubts.has(rows[0].rowNumber) && !rows.some(isMarked)) return parseGroup(rows, resolveDoubt);
     let readRows = rows;
     for (const doubt of source.doubts.get(rows[0].rowNumber) ?? []) {
       if (resolveDoubt(doubt) === 'alternative') readRows = rows.map((row) => swapRowDate(source, row)) as RowGroup;
@@ -63,7 +65,7 @@ export async function parseGroups(
   }
 
   function appendGroup(rows: RowGroup): void {
-    raisedDoubts.length = 0;
+    if (raisedDoubts.length > 0) raisedDoubts.length = 0;
     try {
       mapRows(rows, requireUnshifted);
       const records = parseGroup(rows, noteDoubt);

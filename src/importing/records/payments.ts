@@ -18,7 +18,7 @@ import {
   createTextReader,
   listMoneyReaders,
 } from '../table/columns';
-import { getCell, getHeader, hasColumn } from '../table/layout';
+import { createCellGetter, getHeader, hasColumn } from '../table/layout';
 import { createMarkFinder } from '../table/row-checks';
 import { CellError } from '../table/row-error';
 import type { ResolveDoubt } from './doubts';
@@ -74,6 +74,7 @@ export type PaymentBuilder = (
 export function createPaymentBuilder(source: Source): PaymentBuilder {
   const readPaymentDate = createDateReader(source, 'paymentDate');
   const readMethod = createKeywordReader(source, 'method', parseMethod);
+  const getMethodCell = createCellGetter(source, 'method');
   const readStatusText = createTextReader(source, 'status');
   const readPlace = createKeywordReader(source, 'place', parsePlace);
   const readChequeNumber = createIdentifierReader(source, 'chequeNumber');
@@ -138,7 +139,7 @@ export function createPaymentBuilder(source: Source): PaymentBuilder {
     const { method, number } =
       statedMethod === null
         ? inferInstrument(row)
-        : { method: statedMethod, number: readInstrumentNumber(row, statedMethod, getCell(source, row, 'method')) };
+        : { method: statedMethod, number: readInstrumentNumber(row, statedMethod, getMethodCell(row)) };
     const fields = parsePayment({
       date,
       amount,
@@ -158,7 +159,7 @@ export function createPaymentBuilder(source: Source): PaymentBuilder {
     const isConfirmed = method !== 'cash' && isSettled && effectiveDate <= source.today && findMark(row) === null;
     const isMethodStated = statedMethod !== null;
     const statedIdentity = isMethodStated ? (number === null ? method : normalizeReference(number)) : '';
-    const fingerprint = `${party.key}|${amount}|${part.isImplied ? IMPLIED_IDENTITY : statedIdentity}`;
+    const fingerprint = [party.key, amount, part.isImplied ? IMPLIED_IDENTITY : statedIdentity].join('|');
     const confirmedOn = isConfirmed ? effectiveDate : null;
     const preferredSale = paidSale && isPaidBillByBill ? paidSale : null;
     return {
@@ -177,14 +178,16 @@ export function createPaymentBuilder(source: Source): PaymentBuilder {
 }
 
 /** Zoho repeats a payment, with its whole amount, on one row for each bill that it settles. */
-export function createRepeatedPaymentTest(source: Source): (record: PaymentRecord) => boolean {
+export function createRepeatedPaymentFilter(source: Source): (records: PaymentRecord[]) => PaymentRecord[] {
+  if (!hasColumn(source, 'paymentId')) return (records) => records;
   const readPaymentId = createIdentifierReader(source, 'paymentId');
   const firstRowNumbers = new Map<string, number>();
-  return ({ rows: [row], date, fingerprint }) => {
+  function isFirstOccurrence({ rows: [row], date, fingerprint }: PaymentRecord): boolean {
     const paymentId = readPaymentId(row);
-    if (paymentId === null) return false;
+    if (paymentId === null) return true;
     const key = `${paymentId}|${date}|${fingerprint}`;
     if (!firstRowNumbers.has(key)) firstRowNumbers.set(key, row.rowNumber);
-    return firstRowNumbers.get(key) !== row.rowNumber;
-  };
+    return firstRowNumbers.get(key) === row.rowNumber;
+  }
+  return (records) => records.filter(isFirstOccurrence);
 }

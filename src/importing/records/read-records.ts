@@ -124,6 +124,7 @@ export async function readRecords(
     const isUndated = options.balanceDate === firstEntryDate && !hasColumn(layout, 'date');
     const mayBeResult = layout.sheetType === 'customers' && isUndated && hasColumn(layout, 'balance', 'amount');
     readings.set(layout, mayBeResult ? relateToEntries(reading, [...readings.values()]) : reading);
+    if (readings.size === layouts.length) break;
     for (const { kind, date } of reading.records) {
       if ((kind === 'sale' || kind === 'payment') && (firstEntryDate === null || date < firstEntryDate))
         firstEntryDate = date;

@@ -26,7 +26,7 @@ import {
   createTextReader,
   selectColumn,
 } from '../table/columns';
-import { getCell, getHeader, hasColumn, listColumns } from '../table/layout';
+import { createCellGetter, getCell, getHeader, hasColumn, listColumns } from '../table/layout';
 import { CellError } from '../table/row-error';
 import type { ResolveDoubt } from './doubts';
 import { applyDefault, type Source } from './source';
@@ -160,8 +160,9 @@ function createMissingFigureError(
 /** Returns a function that tells whether a row's item takes something off its bill, or pays it. */
 export function createLineLabelReader(source: Source): (row: SheetRow) => ReturnType<typeof parseLineLabel> {
   const parseLabel = memoize(parseLineLabel);
+  const getItemCell = createCellGetter(source, 'item');
   return (row) => {
-    const label = parseLabel(getCell(source, row, 'item'));
+    const label = parseLabel(getItemCell(row));
     return label === 'payment' && isFilled(getCell(source, row, 'rate')) ? null : label;
   };
 }

@@ -58,7 +58,7 @@ export function createSaleParser(
     const bill = ambiguity && answer === 'alternative' ? ambiguity.alternative : statedBill;
     const identity =
       billNumber === null ? getCompactLabelKey(statedBill.lines[0]?.item ?? '') : normalizeName(billNumber);
-    const fingerprint = `${party.key}|${statedBill.total}|${identity}`;
+    const fingerprint = [party.key, statedBill.total, identity].join('|');
     return { kind: 'sale', rows, date, amount: bill.total, fingerprint, party, billNumber, bill, dueDate, note };
   };
 }

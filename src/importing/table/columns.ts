@@ -7,7 +7,7 @@ import { memoize } from '../../lib/memoize';
 import { parseDate } from '../cells/dates';
 import { parseSide, type Side } from '../cells/keywords';
 import { type ParsedNumber, parseNumber } from '../cells/numbers';
-import { cleanText, foldText, parseIdentifier } from '../cells/text';
+import { cleanText, endsInDigit, foldText, parseIdentifier } from '../cells/text';
 import { type Field, NUMBER_FIELDS } from '../headers/headers';
 import { type Cell, getMergedCell, type SheetRow } from '../sheet';
 import { getFieldDecimals } from './column-formats';
@@ -46,10 +46,14 @@ function createReader<Value>(
   // A merged date or name applies to each of its rows, but a merged amount counts once.
   const usesMergedCells = !NUMBER_FIELDS.includes(field);
   const readCell = memoize((cell: Cell) => {
-    if (ERROR_VALUE.test(String(cell))) throw new CellError('errorValue', field, columnIndex);
-    if (BALANCE_FIELDS.includes(field) && UNKNOWN_VALUE.test(String(cell))) throw new CellError(problem, field);
+    const text = String(cell);
+    if (!endsInDigit(text)) {
+      if (ERROR_VALUE.test(text)) throw new CellError('errorValue', field, columnIndex);
+      if (BALANCE_FIELDS.includes(field) && UNKNOWN_VALUE.test(text)) throw new CellError(problem, field);
+      if (cleanText(cell) === '') return null;
+    }
     // "no phone" and 0 both say that there is none.
-    if (cleanText(cell) === '' || (field === 'phone' && !/[1-9]/.test(foldText(cell)))) return null;
+    if (field === 'phone' && !/[1-9]/.test(foldText(cell))) return null;
     const value = parseCell(cell);
     if (value === null) throw new CellError(problem, field, columnIndex);
     return value;

@@ -64,6 +64,12 @@ export function getCell({ mapping }: Layout, row: SheetRow, field: Field): Cell 
   return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
 }
 
+/** Returns `getCell` for one field, for a loop over all rows. */
+export function createCellGetter({ mapping }: Layout, field: Field): (row: SheetRow) => Cell {
+  const columnIndex = mapping[field];
+  return (row) => (columnIndex === undefined ? '' : (row.cells[columnIndex] ?? ''));
+}
+
 /** Like `getCell`, but includes a value that the row takes from above it. */
 export function getInheritedCell({ mapping }: Layout, row: SheetRow, field: Field): Cell {
   const columnIndex = mapping[field];

@@ -1,6 +1,7 @@
 import { memoize } from '../../lib/memoize';
 import { parseVoucherType, type VoucherType } from '../cells/keywords';
 import { LEXICON } from '../cells/lexicon';
+import { endsInDigit } from '../cells/text';
 import { hasConcept, hasOnlyConcepts, parsePhrase } from '../cells/words';
 import { DATE_FIELDS, type Field, NUMBER_FIELDS } from '../headers/headers';
 import { type Cell, getMergedCell, isFilled, type SheetRow } from '../sheet';
@@ -30,22 +31,25 @@ export function createMarkFinder({ headers, fields }: Table): (row: SheetRow) =>
     'voucherType',
     'skipReason',
   ];
-  const hasMark = memoize((cell: Cell) => typeof cell === 'string' && isMark(cell));
-  const columns = headers.flatMap((header, index) => {
+  const columnFinders = headers.flatMap((header, index) => {
     const field = fields[index] ?? null;
+    if (exemptFields.includes(field)) return [];
+    const hasMark = memoize(isMark);
+    const isMarkColumn = isMark(header);
     // Identifiers are all different, and not worth caching.
-    const test =
-      field === 'billNumber' || field === 'reference'
-        ? (cell: Cell) => !/\d$/.test(String(cell)) && hasMark(cell)
-        : hasMark;
-    return exemptFields.includes(field) ? [] : { index, header, isMarkColumn: isMark(header), test };
+    const holdsIdentifiers = field === 'billNumber' || field === 'reference';
+    return ({ cells }: SheetRow): string | null => {
+      const cell = cells[index] ?? '';
+      if (cell === '') return null;
+      if (typeof cell === 'string' && !(holdsIdentifiers && endsInDigit(cell)) && hasMark(cell)) return cell;
+      return isMarkColumn && AFFIRMATIVE.test(String(cell)) ? header : null;
+    };
   });
 
-  return ({ cells }) => {
-    for (const { index, header, isMarkColumn, test } of columns) {
-      const cell = cells[index] ?? '';
-      if (cell !== '' && test(cell)) return String(cell);
-      if (isMarkColumn && AFFIRMATIVE.test(String(cell))) return header;
+  return (row) => {
+    for (const findInColumn of columnFinders) {
+      const mark = findInColumn(row);
+      if (mark !== null) return mark;
     }
     return null;
   };

@@ -3,12 +3,12 @@ import { memoize } from '../../lib/memoize';
 import { type DateContext, isDateCell, isWrittenDate } from '../cells/dates';
 import type { Concept } from '../cells/lexicon';
 import { isNumberCell } from '../cells/numbers';
-import { foldText } from '../cells/text';
+import { endsInDigit, foldText } from '../cells/text';
 import { hasConcept, hasOnlyConcepts, parsePhrase, splitWords } from '../cells/words';
 import { type Field, NUMBER_FIELDS } from '../headers/headers';
 import { type Cell, getMergedCell, isFilled, type SheetRow } from '../sheet';
 import { isSubheaderRow } from './header-rows';
-import { getCell, hasColumn, type Layout, listColumns, listTitleRows } from './layout';
+import { createCellGetter, getCell, hasColumn, type Layout, listColumns, listTitleRows } from './layout';
 
 /** Something about a row that the sheet leaves open, and that the owner is asked to confirm. */
 export type RowDoubt =
@@ -70,6 +70,7 @@ const UNIT_LABEL =
 /** Also matches a row of zeros, which formulas leave below the last entry. */
 const RULED_LINE = /^[0\s!-/:-@[-`{-~–—]*$/;
 const FOOTER = /^((report )?(generated|printed|exported|prepared) (on|by|at)\b|page \d|\W*end of |\*|note ?:)/;
+const IDENTIFIER = /^\S*\d$/;
 const DITTO_MARKS = new Set(`" '' ,, 〃 ” do Do DO do. Do. DO. -do- -Do- -DO- ditto Ditto DITTO`.split(' '));
 
 /** Recognizes a label that stands where a name or an item would: "Total", "Opening balance", "Balance c/f". */
@@ -99,7 +100,7 @@ export function parseRowLabel(cell: Cell): 'total' | 'opening' | 'closing' | nul
 
 /** Identifiers are all different, and not worth parsing as words. */
 function isIdentifier(cell: Cell): boolean {
-  return typeof cell === 'number' || /^\S*\d$/.test(cell);
+  return typeof cell === 'number' || IDENTIFIER.test(cell);
 }
 
 function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
@@ -111,6 +112,9 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
   const getWords = memoize((cell: Cell) => splitWords(cell).join());
   const isDate = memoize(isDateCell);
   const getLabel = memoize(parseRowLabel);
+  const getDateCell = createCellGetter(layout, 'date');
+  const getSubjectCell = createCellGetter(layout, subjectField);
+  const getDetailCell = createCellGetter(layout, detailField);
   const holdsEntries = sheetType === 'sales' || sheetType === 'payments';
   const labelIndexes = holdsEntries
     ? [...headers.keys()].filter((index) => LABEL_FIELDS.includes(layout.fields[index] ?? null))
@@ -125,8 +129,8 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
 
   /** An opening balance among a customer's entries is data. In the place of a name it belongs to nobody. */
   function classifyByLabel(row: SheetRow): RowRole {
-    const subjectLabel = getLabel(getCell(layout, row, subjectField));
-    const detailLabel = getLabel(getCell(layout, row, detailField));
+    const subjectLabel = getLabel(getSubjectCell(row));
+    const detailLabel = getLabel(getDetailCell(row));
     if (subjectLabel === 'total' || detailLabel === 'total') return 'totalRows';
     if (subjectLabel !== null || detailLabel === 'closing') return 'captionRows';
     return hasOpeningLabel(row) ? 'openingRows' : 'dataRows';
@@ -139,14 +143,13 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
     const isBelowHeader = row === sheet.rows[headerIndex + 1];
     if (isBelowHeader && (isSubheaderRow(row) || texts.every((text) => UNIT_LABEL.test(text)))) return null;
 
-    const subject = foldText(getCell(layout, row, subjectField));
-    const labels = subject === '' ? texts : [subject, foldText(getCell(layout, row, 'date')), texts[0] ?? ''];
+    const subject = foldText(getSubjectCell(row));
+    const labels = subject === '' ? texts : [subject, foldText(getDateCell(row)), texts[0] ?? ''];
     const hasPhone = isFilled(getCell(layout, row, 'phone'));
     if (labels.some((label) => getLabel(label) === 'total' || (!hasPhone && LOOSE_TOTAL_LABEL.test(label)))) {
       return 'totalRows';
     }
-    if (hasOpeningLabel(row) || (holdsEntries && getLabel(getCell(layout, row, 'date')) === 'opening'))
-      return 'openingRows';
+    if (hasOpeningLabel(row) || (holdsEntries && getLabel(getDateCell(row)) === 'opening')) return 'openingRows';
     if (labels.some((label) => getLabel(label) !== null)) return 'captionRows';
     const isLoneText = texts.length === 1 && /[^\d\s.,/-]{3}/.test(joined);
     // A customer's row can be a name alone, and a line whose figures are missing an item alone.
@@ -168,7 +171,7 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
 
   let isInSummary = false;
   return (row) => {
-    const date = getCell(layout, row, 'date');
+    const date = getDateCell(row);
     if (sheetType === 'bank') {
       if (row.cells.some((cell) => STATEMENT_SUMMARY.test(String(cell)))) isInSummary = true;
       else if (isInSummary && isWrittenDate(date)) isInSummary = false;
@@ -180,11 +183,10 @@ function createRowClassifier(layout: Layout): (row: SheetRow) => RowRole {
 }
 
 export function isDittoMark(cell: Cell): boolean {
-  return typeof cell === 'string' && cell.length <= 5 && DITTO_MARKS.has(cell);
+  return typeof cell === 'string' && cell !== '' && cell.length <= 5 && !endsInDigit(cell) && DITTO_MARKS.has(cell);
 }
 
 function resolveDittoMarks(row: SheetRow, previousRow: SheetRow | undefined): SheetRow {
-  if (!row.cells.some(isDittoMark)) return row;
   return {
     ...row,
     cells: row.cells.map((cell, index) => (isDittoMark(cell) ? (previousRow?.cells[index] ?? '') : cell)),
@@ -207,12 +209,13 @@ export function createTable(layout: Layout): { table: Table; appendRows: (rows: 
   };
   const classifyRow = createRowClassifier(layout);
   function appendRows(rows: SheetRow[]): void {
-    for (const row of rows) {
+    rows.forEach((row) => {
       const role = classifyRow(row);
+      if (role === null) return;
       if (role === 'openingRows') table.openingRowNumbers.add(row.rowNumber);
-      if (role !== null)
-        table[role === 'openingRows' ? 'dataRows' : role].push(resolveDittoMarks(row, table.dataRows.at(-1)));
-    }
+      const resolvedRow = row.cells.some(isDittoMark) ? resolveDittoMarks(row, table.dataRows.at(-1)) : row;
+      table[role === 'openingRows' ? 'dataRows' : role].push(resolvedRow);
+    });
   }
   return { table, appendRows };
 }
@@ -224,11 +227,11 @@ export function addDoubt(table: Table, row: SheetRow, doubt: RowDoubt): void {
 export function listDistinctCells({ dataRows }: Table, columnIndex: number): Cell[] {
   const cells = new Set<Cell>();
   let previous: Cell = '';
-  for (const row of dataRows) {
+  dataRows.forEach((row) => {
     const cell = row.mergedCells ? getMergedCell(row, columnIndex) : (row.cells[columnIndex] ?? '');
     if (cell !== previous) cells.add(cell);
     previous = cell;
-  }
+  });
   cells.delete('');
   return [...cells];
 }
