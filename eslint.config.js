@@ -42,6 +42,13 @@ const DATABASE_ACCESS = [
   'ObjectPattern > Property[key.name=/^(db|driver)$/]',
 ].map((selector) => ({ selector, message: 'Only src/books runs SQL. Add a query or a command there.' }));
 
+/** These stay mounted from one customer to the next: see src/shell/reusing-stack-view.tsx. */
+const REUSED_SCREENS = ['src/screens/{sale,payment,ledger}/**', 'src/screens/customers/*picker*'];
+const MOUNT_SCOPED_STATE = {
+  selector: 'CallExpression[callee.name=/^use(State|Reducer|Form)$/]',
+  message: 'Use useRouteState: a reused screen would keep this state for the next customer.',
+};
+
 /** The parts of src/books that write rows without checking the rules. */
 const BOOKS_INTERNALS = ['sql', 'record-audit.ts', 'entries/entry-writes.ts', 'entries/allocations.ts'];
 const booksInternalsZone = {
@@ -107,6 +114,7 @@ module.exports = defineConfig([
     ignores: ['src/books/**'],
     rules: { 'no-restricted-syntax': ['error', ...DATABASE_ACCESS] },
   },
+  { files: REUSED_SCREENS, rules: { 'no-restricted-syntax': ['error', ...DATABASE_ACCESS, MOUNT_SCOPED_STATE] } },
   {
     files: ['src/phone/**'],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: RESTRICTED_PACKAGES }] },

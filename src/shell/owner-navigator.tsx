@@ -4,9 +4,7 @@ import {
   NavigationContainer,
   type NavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, type Ref, useMemo } from 'react';
-import { Platform } from 'react-native';
 import { useQueryCoordinator } from '../screens/common/query-coordinator';
 import { useBusinessState, usePorts } from '../screens/common/services';
 import { DraftStoreContext } from '../screens/common/use-draft';
@@ -15,22 +13,10 @@ import { SavedEntryProvider } from '../screens/saved-entry/saved-entry-context';
 import { BlankScreen } from '../ui/blank-screen';
 import { OverlayHost } from '../ui/overlay';
 import { useColors } from '../ui/theme';
-import { CrashBoundary } from './crash-boundary';
+import { RouteCrashBoundary } from './crash-boundary';
 import { listRouteNames, SCREENS } from './screen-table';
+import { Stack } from './stack-navigator';
 import { useDraftStore } from './use-draft-store';
-
-const Stack = createNativeStackNavigator<Routes>();
-
-// Android detaches the screen under a card, and has to attach and draw it again after each bill. Under a transparent
-// modal it stays, and the form's own background covers it. On iOS a modal would lose the swipe back.
-const ENTRY_FORM_OPTIONS: NativeStackNavigationOptions = {
-  presentation: Platform.OS === 'ios' ? 'card' : 'transparentModal',
-};
-
-const ROUTE_OPTIONS: Partial<Record<keyof Routes, NativeStackNavigationOptions>> = {
-  NewSale: ENTRY_FORM_OPTIONS,
-  NewPayment: ENTRY_FORM_OPTIONS,
-};
 
 function buildInitialState(draftRoutes: InitialState['routes'], customerId: number | null): InitialState | undefined {
   if (draftRoutes.length > 0) return { routes: draftRoutes };
@@ -79,17 +65,10 @@ export function OwnerNavigator({ navigationRef, initialCustomerId }: OwnerNaviga
             <Stack.Navigator
               // A transition would add its duration twice to each of a morning's hundred bills.
               screenOptions={{ headerShown: false, animation: 'none' }}
-              screenLayout={({ navigation, children }) => (
-                <CrashBoundary onReset={() => navigation.canGoBack() && navigation.goBack()}>{children}</CrashBoundary>
-              )}
+              screenLayout={({ children }) => <RouteCrashBoundary>{children}</RouteCrashBoundary>}
             >
               {listRouteNames(isOnboarded).map((name) => (
-                <Stack.Screen
-                  key={name}
-                  name={name}
-                  component={SCREENS[name] as ComponentType}
-                  options={ROUTE_OPTIONS[name]}
-                />
+                <Stack.Screen key={name} name={name} component={SCREENS[name] as ComponentType} />
               ))}
             </Stack.Navigator>
           </OverlayHost>

@@ -2,6 +2,7 @@
 
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { memoizeControl } from './memoize-control';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -11,9 +12,13 @@ interface BarButtonProps {
   onPress: () => void;
 }
 
-export function BarLink({ label, onPress }: BarButtonProps): ReactNode {
+function BarLinkView({
+  label,
+  accessibilityLabel,
+  onPress,
+}: BarButtonProps & { accessibilityLabel?: string }): ReactNode {
   return (
-    <Touchable onPress={onPress} style={styles.link}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.link}>
       <Text variant="barAction" tone="primary">
         {label}
       </Text>
@@ -21,8 +26,10 @@ export function BarLink({ label, onPress }: BarButtonProps): ReactNode {
   );
 }
 
+export const BarLink = memoizeControl(BarLinkView);
+
 /** Narrower than a `Button`, so that three fit on one line. */
-export function CompactButton({ label, onPress }: BarButtonProps): ReactNode {
+function CompactButtonView({ label, onPress }: BarButtonProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable onPress={onPress} style={[styles.compact, { backgroundColor: colors.primarySoft }]}>
@@ -32,6 +39,8 @@ export function CompactButton({ label, onPress }: BarButtonProps): ReactNode {
     </Touchable>
   );
 }
+
+export const CompactButton = memoizeControl(CompactButtonView);
 
 const styles = StyleSheet.create({
   link: { paddingHorizontal: SPACING.sm },

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { LAYOUT, Row } from './layout';
+import { memoizeControl } from './memoize-control';
 import { Text, type TextTone } from './text';
 import { type Colors, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -26,13 +27,7 @@ export interface ButtonProps {
   accessibilityLabel?: string;
 }
 
-export function Button({
-  label,
-  variant = 'primary',
-  icon: Icon,
-  accessibilityLabel,
-  ...props
-}: ButtonProps): ReactNode {
+function ButtonView({ label, variant = 'primary', icon: Icon, accessibilityLabel, ...props }: ButtonProps): ReactNode {
   const colors = useColors();
   const { tone, background } = VARIANT_COLORS[variant];
   const backgroundColor = background === undefined ? undefined : colors[background];
@@ -45,6 +40,8 @@ export function Button({
     </Touchable>
   );
 }
+
+export const Button = memoizeControl(ButtonView);
 
 /** Lays buttons out side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
@@ -64,7 +61,7 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon: Icon, label, tone = 'text', style, ...props }: IconButtonProps): ReactNode {
+function IconButtonView({ icon: Icon, label, tone = 'text', style, ...props }: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable aria-label={label} style={[styles.iconButton, style]} {...props}>
@@ -72,6 +69,8 @@ export function IconButton({ icon: Icon, label, tone = 'text', style, ...props }
     </Touchable>
   );
 }
+
+export const IconButton = memoizeControl(IconButtonView);
 
 const styles = StyleSheet.create({
   button: {

@@ -1,9 +1,12 @@
-import { type ReactNode, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { Column, Row, SectionTitle } from './layout';
+import { memoizeControl } from './memoize-control';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
+import { useRouteState } from './use-route-state';
+import { useScrollPosition } from './use-scroll-position';
 
 /** How much of the line stays visible before a chip that is scrolled into view. */
 const SCROLL_LEAD = 120;
@@ -26,7 +29,7 @@ const TEXT_VARIANTS = {
   compact: { label: 'barBody', labelOverDetail: 'barAction', detail: 'barCaption' },
 } as const;
 
-export function Chip(props: ChipProps): ReactNode {
+function ChipView(props: ChipProps): ReactNode {
   const { label, detail, isSelected, onPress, onLayout, role = 'radio', isCompact = false } = props;
   const variants = TEXT_VARIANTS[isCompact ? 'compact' : 'regular'];
   const colors = useColors();
@@ -60,6 +63,8 @@ export function Chip(props: ChipProps): ReactNode {
   );
 }
 
+export const Chip = memoizeControl(ChipView);
+
 interface ChipGroupProps<Value> {
   /** The group's name for screen readers. */
   label: string;
@@ -75,8 +80,8 @@ interface ChipGroupProps<Value> {
 /** A single choice among a few options. */
 export function ChipGroup<Value extends string | number>(props: ChipGroupProps<Value>): ReactNode {
   const { label, options, value, getLabel, getDetail, onChange, scrolls = false } = props;
-  const scrollRef = useRef<ScrollView>(null);
-  const [initialValue] = useState(value);
+  const { scrollRef, scrollProps } = useScrollPosition();
+  const [initialValue] = useRouteState(value);
 
   function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({ x: Math.max(nativeEvent.layout.x - SCROLL_LEAD, 0), animated: false });
@@ -84,9 +89,9 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
 
   const chips = (
     <Row role="radiogroup" aria-label={label} wraps={!scrolls}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={option}
+          key={index}
           label={getLabel(option)}
           detail={getDetail?.(option)}
           isSelected={option === value}
@@ -99,7 +104,13 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
   if (!scrolls) return chips;
   return (
     <View>
-      <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always">
+      <ScrollView
+        ref={scrollRef}
+        {...scrollProps}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+      >
         {chips}
       </ScrollView>
     </View>

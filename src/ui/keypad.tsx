@@ -4,6 +4,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { EnglishCatalog } from '../text/translator';
 import { IconButton } from './button';
 import { OPERATOR_KEYS } from './keypad-input';
@@ -30,6 +31,48 @@ const KEY_NAMES: Record<string, keyof EnglishCatalog['common']['keys']> = {
   clear: 'clear',
 };
 
+interface KeyProps {
+  name: string;
+  /** Replaces the key's character. */
+  label: string | undefined;
+  disabled: boolean;
+  onKeyPress: (key: string) => void;
+}
+
+function renderFace({ name, label }: Pick<KeyProps, 'name' | 'label'>, iconColor: string): ReactNode {
+  const isLong = label !== undefined && label.length > MAX_LABEL_LENGTH;
+  const Icon = isLong && name === 'next' ? ArrowRight : KEY_ICONS[name];
+  if (Icon) return <Icon size={24} color={iconColor} />;
+  if (label !== undefined) {
+    return (
+      <Text variant={isLong ? 'barCaption' : 'barAction'} tone="primary" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="figure" tone={OPERATOR_KEYS.includes(name) ? 'primary' : 'text'} style={styles.character}>
+      {name}
+    </Text>
+  );
+}
+
+const Key = memo(function Key({ name, label, disabled, onKeyPress }: KeyProps): ReactNode {
+  const t = useTranslator();
+  const colors = useColors();
+  const spokenName = KEY_NAMES[name];
+  return (
+    <Touchable
+      aria-label={spokenName === undefined ? undefined : t(`common.keys.${spokenName}`)}
+      disabled={disabled}
+      onPress={() => onKeyPress(name)}
+      style={[styles.key, { backgroundColor: /[\d.]/.test(name) ? colors.card : colors.primarySoft }]}
+    >
+      {renderFace({ name, label }, colors.primary)}
+    </Touchable>
+  );
+});
+
 interface KeypadProps {
   layout: KeypadLayout;
   onKeyPress: (key: string) => void;
@@ -39,49 +82,21 @@ interface KeypadProps {
   keyLabels?: Record<string, string>;
 }
 
-export const Keypad = memo(function Keypad({
-  layout,
-  onKeyPress,
-  disabled = false,
-  disabledKeys = [],
-  keyLabels,
-}: KeypadProps): ReactNode {
+export function Keypad({ layout, onKeyPress, disabled = false, disabledKeys = [], keyLabels }: KeypadProps): ReactNode {
   const t = useTranslator();
-  const colors = useColors();
-
-  function renderFace(key: string): ReactNode {
-    const Icon = KEY_ICONS[key];
-    if (Icon) return <Icon size={24} color={colors.primary} />;
-    const label = key === 'next' || key === 'clear' ? t(`common.keyLabels.${key}`) : keyLabels?.[key];
-    const isLong = label !== undefined && label.length > MAX_LABEL_LENGTH;
-    if (isLong && key === 'next') return <ArrowRight size={24} color={colors.primary} />;
-    if (label !== undefined) {
-      return (
-        <Text variant={isLong ? 'barCaption' : 'barAction'} tone="primary" numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </Text>
-      );
-    }
-    return (
-      <Text variant="figure" tone={OPERATOR_KEYS.includes(key) ? 'primary' : 'text'} style={styles.character}>
-        {key}
-      </Text>
-    );
-  }
+  const pressKey = useLatestCallback(onKeyPress);
 
   function renderKey(key: string | null, index: number): ReactNode {
-    if (key === null) return <View key={`gap${index}`} style={styles.key} />;
-    const name = KEY_NAMES[key];
+    if (key === null) return <View key={index} style={styles.key} />;
+    const label = key === 'next' || key === 'clear' ? t(`common.keyLabels.${key}`) : keyLabels?.[key];
     return (
-      <Touchable
-        key={key}
-        aria-label={name === undefined ? undefined : t(`common.keys.${name}`)}
+      <Key
+        key={index}
+        name={key}
+        label={label}
         disabled={disabled || disabledKeys.includes(key)}
-        onPress={() => onKeyPress(key)}
-        style={[styles.key, { backgroundColor: /[\d.]/.test(key) ? colors.card : colors.primarySoft }]}
-      >
-        {renderFace(key)}
-      </Touchable>
+        onKeyPress={pressKey}
+      />
     );
   }
 
@@ -94,7 +109,7 @@ export const Keypad = memo(function Keypad({
       ))}
     </View>
   );
-});
+}
 
 /** On a small screen, the keypad and the warnings above it can leave no room for the form. */
 export function HideKeypadButton({ onPress }: { onPress: () => void }): ReactNode {

@@ -4,6 +4,7 @@ import { type CellRendererProps, FlatList, StyleSheet, View } from 'react-native
 import { SafeAreaFrameContext } from 'react-native-safe-area-context';
 import { Column, Divider, SectionTitle } from './layout';
 import { RADIUS, SPACING, useColors } from './theme';
+import { useRouteKey } from './use-route-state';
 
 export interface ListSection<Item> {
   title?: string;
@@ -18,7 +19,7 @@ interface ListProps<Item> {
   header?: ReactNode;
   /** The least height of a tall `header`, or of extra rows in the screen's footer. The first commit omits the rows that it displaces. */
   occupiedHeight?: number;
-  /** The least height of a row, where it differs from a `ListRow`'s. */
+  /** The least height of a row. With it, a list at its top mounts fewer rows. */
   getMinRowHeight?: (item: Item) => number;
   footer?: ReactNode;
   /** Shown under the header when there are no items. */
@@ -29,7 +30,6 @@ interface ListProps<Item> {
 }
 
 const USUAL_SCREEN_HEIGHT = 740;
-const USUAL_ROW_HEIGHT = 61;
 const TITLE_HEIGHT = 28;
 /** Of a screen's header and footer together. */
 const BARS_HEIGHT = 130;
@@ -58,12 +58,13 @@ function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Ite
   return cells;
 }
 
+/** `getMinRowHeight` for a `ListRow` and its divider. */
+export function getListRowHeight(): number {
+  return 61;
+}
+
 /** Returns how many of the first `cells` are sure to fill `height`. */
-function countVisibleCells<Item>(
-  cells: Cell<Item>[],
-  height: number,
-  getMinRowHeight: (item: Item) => number = () => USUAL_ROW_HEIGHT,
-): number {
+function countVisibleCells<Item>(cells: Cell<Item>[], height: number, getMinRowHeight: (item: Item) => number): number {
   let filledHeight = 0;
   for (const [index, cell] of cells.entries()) {
     filledHeight += cell.type === 'title' ? TITLE_HEIGHT : getMinRowHeight(cell.item);
@@ -103,7 +104,19 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   const height = useContext(SafeAreaFrameContext)?.height ?? USUAL_SCREEN_HEIGHT;
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const listRef = useRef<FlatList<Cell<Item>>>(null);
-  const [isAtTop, setIsAtTop] = useState(true);
+  const routeKey = useRouteKey();
+  const [position, setPosition] = useState({ isAtTop: true, routeKey, listKey: routeKey });
+  const { isAtTop, listKey } = position;
+  // A list that an earlier route left scrolled is mounted again, which is cheaper than rendering its whole window.
+  if (!isAtTop && position.routeKey !== routeKey) setPosition({ isAtTop: true, routeKey, listKey: routeKey });
+
+  function handleScroll(offset: number): void {
+    const isNowAtTop = offset <= 0;
+    setPosition((current) =>
+      current.isAtTop === isNowAtTop ? current : { ...current, isAtTop: isNowAtTop, routeKey },
+    );
+  }
+
   const scrollToTop = useEffectEvent(() => {
     if (!isAtTop) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   });
@@ -111,15 +124,22 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
     if (scrollResetKey !== undefined) scrollToTop();
   }, [scrollResetKey]);
 
+  const { getMinRowHeight } = props;
+  const freeHeight = height - occupiedHeight;
+  // At its top `FlatList` gets no more cells than can be visible. When rows move, it can lose its window and mount all.
+  const topCount = countVisibleCells(cells, freeHeight, getMinRowHeight ?? (() => RESERVED_ROWS.height));
+  const isTruncated = isAtTop && cells.length > topCount;
+
   return (
     <FlatList
+      key={listKey}
       ref={listRef}
-      initialNumToRender={countVisibleCells(cells, height - BARS_HEIGHT - occupiedHeight, props.getMinRowHeight)}
+      initialNumToRender={countVisibleCells(cells, freeHeight - BARS_HEIGHT, getMinRowHeight ?? getListRowHeight)}
       windowSize={isAtTop ? WINDOW_SIZES.atTop : WINDOW_SIZES.scrolled}
-      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
       // On by default on Android, where it can detach a focused field or leave rows blank.
       removeClippedSubviews={false}
-      data={cells}
+      data={isTruncated ? cells.slice(0, topCount) : cells}
       keyExtractor={(cell) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item)))}
       CellRendererComponent={CellFrame}
       renderItem={({ item: cell }) =>
@@ -131,9 +151,9 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
       }
       ListHeaderComponent={header === undefined ? null : <>{header}</>}
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={footer === undefined ? null : <Column gap="md">{footer}</Column>}
+      ListFooterComponent={footer === undefined || isTruncated ? null : <Column gap="md">{footer}</Column>}
       ListEmptyComponent={<View>{empty}</View>}
-      onEndReached={props.onEndReached}
+      onEndReached={isTruncated ? undefined : props.onEndReached}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

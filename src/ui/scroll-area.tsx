@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { SPACING } from './theme';
+import { useScrollPosition } from './use-scroll-position';
 
 interface ScrollTarget {
   view: View;
@@ -22,9 +23,8 @@ interface ScrollAreaProps {
 /** A vertical `ScrollView` that `ScrollIntoView` descendants can scroll. */
 export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): ReactNode {
   const viewportRef = useRef<View>(null);
-  const scrollRef = useRef<ScrollView>(null);
+  const { scrollRef, scrollProps, getOffset } = useScrollPosition();
   const targetRef = useRef<ScrollTarget>(null);
-  const offsetRef = useRef(0);
 
   const scrollToTarget = useCallback(() => {
     const target = targetRef.current;
@@ -37,10 +37,10 @@ export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): 
           target.edge === 'top'
             ? Math.min(spaceAbove, Math.max(overflowBelow, 0))
             : Math.max(overflowBelow, Math.min(spaceAbove, 0));
-        if (Math.abs(delta) >= 1) scrollRef.current?.scrollTo({ y: offsetRef.current + delta, animated: false });
+        if (Math.abs(delta) >= 1) scrollRef.current?.scrollTo({ y: getOffset().y + delta, animated: false });
       });
     });
-  }, []);
+  }, [scrollRef, getOffset]);
 
   const keepVisible = useCallback<KeepVisible>(
     (target) => {
@@ -60,8 +60,7 @@ export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): 
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
-        scrollEventThrottle={16}
-        onScroll={(event) => (offsetRef.current = event.nativeEvent.contentOffset.y)}
+        {...scrollProps}
       >
         <ScrollAreaContext value={keepVisible}>{children}</ScrollAreaContext>
       </ScrollView>

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from './button';
+import { useRouteState } from './use-route-state';
 
 interface SheetButtonProps extends Omit<ButtonProps, 'onPress'> {
   renderSheet: (onClose: () => void) => ReactNode;
@@ -7,7 +8,7 @@ interface SheetButtonProps extends Omit<ButtonProps, 'onPress'> {
 
 /** A button that opens a sheet. It keeps state, so it must not be used in a recycled list row. */
 export function SheetButton({ renderSheet, ...buttonProps }: SheetButtonProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useRouteState(false);
   return (
     <>
       <Button variant="secondary" {...buttonProps} onPress={() => setIsOpen(true)} />

@@ -9,6 +9,7 @@ import { ScrollArea } from './scroll-area';
 import { useTapGuard } from './tap-guard';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
+import { useIsVisible } from './use-is-visible';
 import { useTranslator } from './use-translator';
 
 export interface SheetProps {
@@ -65,9 +66,10 @@ function SheetPanel({ title, onClose, footer, scrolls = true, children }: SheetP
   );
 }
 
-/** A bottom sheet, open for as long as it is mounted. */
+/** A bottom sheet, open for as long as it is mounted and its screen is the visible one. */
 export function Sheet(props: SheetProps): ReactNode {
   useTapGuard(props.title);
+  if (!useIsVisible()) return null;
   return (
     <Overlay onBack={props.onClose}>
       <SheetPanel {...props} />

@@ -5,7 +5,6 @@ import type { BackButton } from '../../src/ports/device';
 import type { Ports } from '../../src/ports/ports';
 import type { Routes } from '../../src/screens/routes';
 import { App } from '../../src/shell/app';
-import { t } from './translator';
 
 const METRICS = { frame: { x: 0, y: 0, width: 360, height: 740 }, insets: { top: 24, right: 0, bottom: 24, left: 0 } };
 
@@ -17,15 +16,13 @@ const hardwareBackButton: BackButton = {
 export function renderApp(ports: Ports) {
   const navigationRef = createNavigationContainerRef<Routes>();
   const appPorts = { ...ports, backButton: hardwareBackButton };
-  const { unmount } = render(
-    <App ports={appPorts} translator={t} navigationRef={navigationRef} initialMetrics={METRICS} />,
-  );
+  const { unmount } = render(<App ports={appPorts} navigationRef={navigationRef} initialMetrics={METRICS} />);
 
   async function navigateTo<Name extends keyof Routes>(name: Name, params?: Routes[Name]) {
     await waitFor(() => expect(navigationRef.isReady()).toBe(true));
     await act(async () => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
   }
-  return { navigateTo, unmount };
+  return { navigateTo, navigationRef, unmount };
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

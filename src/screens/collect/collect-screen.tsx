@@ -14,7 +14,7 @@ import { ChipGroup } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchField } from '../../ui/fields/search-field';
 import { Row, RowGroup } from '../../ui/layout';
-import { SectionList } from '../../ui/list';
+import { getListRowHeight, SectionList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
@@ -158,6 +158,7 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
           renderItem={renderRow}
           header={header}
           occupiedHeight={MIN_HEADER_HEIGHT}
+          getMinRowHeight={getListRowHeight}
           empty={
             <EmptyState
               icon={CircleCheck}

@@ -17,8 +17,8 @@ function createGroupingMask(currency: Currency): Record<'format' | 'unformat', (
 /** Holds text: initialize it with `formatMoneyInput`, and read it with `parseMoney`. */
 export function MoneyField<Values extends FieldValues>(props: FormTextFieldProps<Values>): ReactNode {
   const currency = useCurrency();
-  const mask = props.inputMode === 'none' ? createGroupingMask(currency) : undefined;
-  return <FormTextField inputMode="decimal" prefix={getCurrencyPrefix(currency)} mask={mask} {...props} />;
+
+  return <FormTextField inputMode="decimal" prefix={getCurrencyPrefix(currency)} {...props} />;
 }
 
 interface KeypadFieldProps extends TextFieldProps {

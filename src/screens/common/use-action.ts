@@ -1,9 +1,10 @@
-import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { type FieldValues, type Path, type UseFormReturn, useWatch } from 'react-hook-form';
 import { DEFAULT_BUSINESS } from '../../books/business/business';
 import { getCurrency } from '../../domain/currency';
 import type { Decisions } from '../../domain/decisions';
 import { RuleError } from '../../domain/violation';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { type ActionKind, describeExpectedError, describeUnexpectedError } from './failures';
 import { BusinessContext, usePorts } from './services';
@@ -45,6 +46,30 @@ interface FailedAttempt<Input> {
   decisions: Decisions | undefined;
 }
 
+interface RunTracker {
+  runningKeys: ReadonlySet<string>;
+  hasSucceeded: () => boolean;
+  recordStart: (key: string) => void;
+  recordFinish: (key: string, isSuccess: boolean) => void;
+}
+
+function createRunTracker(): RunTracker {
+  const runningKeys = new Set<string>();
+  let hasSucceeded = false;
+  return {
+    runningKeys,
+    hasSucceeded: () => hasSucceeded,
+    recordStart(key) {
+      runningKeys.add(key);
+      hasSucceeded = false;
+    },
+    recordFinish(key, isSuccess) {
+      runningKeys.delete(key);
+      if (isSuccess) hasSucceeded = true;
+    },
+  };
+}
+
 /**
  * Runs whatever a control starts and can fail. `run` is ignored while a previous call is in progress, unless it saves
  * a different input, as a tap on a second setting does. The books then queue it.
@@ -55,10 +80,9 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
   const { haptics } = usePorts();
   // The screen for books that do not open has no business.
   const currency = useContext(BusinessContext)?.currency ?? getCurrency(DEFAULT_BUSINESS.currencyCode);
-  const runningKeysRef = useRef(new Set<string>());
-  const hasSucceededRef = useRef(false);
-  const [isRunning, setIsRunning] = useState(false);
-  const [failedAttempt, setFailedAttempt] = useState<FailedAttempt<Input> | null>(null);
+  const [runs] = useRouteState(createRunTracker);
+  const [isRunning, setIsRunning] = useRouteState(false);
+  const [failedAttempt, setFailedAttempt] = useRouteState<FailedAttempt<Input> | null>(null);
 
   function reportFailure(attempt: FailedAttempt<Input>): void {
     const { error } = attempt;
@@ -69,28 +93,26 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
     if (message === null || field === undefined || !showFieldError?.(field, message)) setFailedAttempt(attempt);
   }
 
-  function finishRun(key: string): void {
-    runningKeysRef.current.delete(key);
-    setIsRunning(reportsRunning && runningKeysRef.current.size > 0);
+  function finishRun(key: string, isSuccess: boolean): void {
+    runs.recordFinish(key, isSuccess);
+    setIsRunning(reportsRunning && runs.runningKeys.size > 0);
   }
 
   async function runAction(input: Input, decisions?: Decisions): Promise<void> {
     const key = kind === 'save' && !isSingleUse ? JSON.stringify([input]) : '';
-    if (runningKeysRef.current.has(key) || (isSingleUse && hasSucceededRef.current)) return;
-    runningKeysRef.current.add(key);
-    hasSucceededRef.current = false;
+    if (runs.runningKeys.has(key) || (isSingleUse && runs.hasSucceeded())) return;
+    runs.recordStart(key);
     setIsRunning(reportsRunning);
     setFailedAttempt(null);
     let result: Result;
     try {
       result = await execute(input, decisions);
     } catch (error) {
-      finishRun(key);
+      finishRun(key, false);
       reportFailure({ error, input, decisions });
       return;
     }
-    hasSucceededRef.current = true;
-    finishRun(key);
+    finishRun(key, true);
     if (kind === 'save') haptics.playFeedback('success');
     onSuccess?.(result);
   }
@@ -98,7 +120,7 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
   return {
     run: (input) => void runAction(input),
     isRunning,
-    hasSucceeded: () => hasSucceededRef.current,
+    hasSucceeded: runs.hasSucceeded,
     failure: failedAttempt && {
       error: failedAttempt.error,
       message:

@@ -1,20 +1,30 @@
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { NavigationContext } from '@react-navigation/native';
+import { type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useContext, useId, useMemo } from 'react';
 import type { Query } from '../../books/context';
 import type { Page } from '../../books/page';
+import { useRouteKey } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useQueryCoordinator } from './query-coordinator';
 import { useBooks, useToday } from './services';
 
-/** `enabled` is a function, so that losing or gaining focus renders nothing. */
-function useQueryOptions(args: unknown[]): { queryKey: unknown[]; enabled: () => boolean } {
+interface QueryOptions {
+  queryKey: QueryKey;
+  /** A function, so that losing or gaining focus renders nothing. */
+  enabled: () => boolean;
+  placeholderData: <Data>(previousData: Data | undefined, previousQuery?: { queryKey: QueryKey }) => Data | undefined;
+}
+
+function useQueryOptions(args: unknown[]): QueryOptions {
   const coordinator = useQueryCoordinator();
   const navigation = useContext(NavigationContext);
-  const routeKey = useContext(NavigationRouteContext)?.key;
+  const routeKey = useRouteKey();
   return {
-    queryKey: [useId(), useToday(), useTranslator().language, ...args],
+    queryKey: [routeKey, useId(), useToday(), useTranslator().language, ...args],
     enabled: () => coordinator.isQueryEnabled(routeKey, navigation?.isFocused() ?? true),
+    // A reused screen must never show the result of its previous route, which can be another customer's.
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey[0] === routeKey ? previousData : undefined,
   };
 }
 
@@ -34,7 +44,6 @@ export function useBooksQuery<Args extends unknown[], Result>(
     ...useQueryOptions(args),
     queryFn: () => books.read(query, ...args),
     initialData: () => coordinator.findPrefetchedResult(query, args) as Result,
-    placeholderData: keepPreviousData,
   }).data;
 }
 
@@ -61,7 +70,6 @@ export function usePagedQuery<Filter, Row, Cursor, Summary = never>(
         Awaited<ReturnType<typeof query>> | undefined;
       return page && { pages: [page], pageParams: [null] };
     },
-    placeholderData: keepPreviousData,
   });
   return {
     rows: useMemo(() => data?.pages.flatMap((page) => page.rows), [data]),

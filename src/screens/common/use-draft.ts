@@ -1,8 +1,9 @@
 import { NavigationRouteContext, useRoute } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Books } from '../../books/books';
 import { useRequiredContext } from '../../ui/use-required-context';
+import { useRouteState } from '../../ui/use-route-state';
 import type { DraftStore } from './draft-store';
 
 export const DraftStoreContext = createContext<DraftStore | null>(null);
@@ -47,7 +48,7 @@ function createDraftWriter(store: DraftStore, routeKey: string, sheetKey?: strin
 function useDraftWriter(sheetKey?: string): DraftWriter {
   const store = useRequiredContext(DraftStoreContext, 'DraftStoreContext');
   const { key } = useRoute();
-  const [writer] = useState(() => createDraftWriter(store, key, sheetKey));
+  const [writer] = useRouteState(() => createDraftWriter(store, key, sheetKey));
   return writer;
 }
 
@@ -55,7 +56,7 @@ function useDraftWriter(sheetKey?: string): DraftWriter {
 export function useRestoredDraft<Value extends object>(): Value | undefined {
   const store = useRequiredContext(DraftStoreContext, 'DraftStoreContext');
   const { key } = useRoute();
-  const [draft] = useState(() => store.getDraft(key));
+  const [draft] = useRouteState(() => store.getDraft(key));
   return draft as Value | undefined;
 }
 
@@ -69,7 +70,8 @@ export function useDraft(value: object, isDirty: boolean): Draft {
   return writer;
 }
 
-function pickChangedValues(values: FieldValues, defaultValues: FieldValues = {}): FieldValues | undefined {
+/** Returns undefined if none of `values` differs from its default. */
+export function pickChangedValues(values: FieldValues, defaultValues: FieldValues = {}): FieldValues | undefined {
   const changedEntries = Object.entries(values).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[name]),
   );
@@ -118,7 +120,7 @@ export function useSheetDraft<Values extends FieldValues>(
 export function useSheetState<State>(name: string, closedState: State): [State, (state: State) => void] {
   const store = useContext(DraftStoreContext);
   const routeKey = useContext(NavigationRouteContext)?.key ?? '';
-  const [state, setState] = useState(() => (store?.getSheetState(routeKey, name) ?? closedState) as State);
+  const [state, setState] = useRouteState(() => (store?.getSheetState(routeKey, name) ?? closedState) as State);
   useEffect(() => {
     if (!store || state === closedState) return;
     store.setSheetState(routeKey, name, state);

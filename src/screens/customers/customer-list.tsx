@@ -7,7 +7,7 @@ import type { Translator } from '../../text/translator';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
-import { type ListSection, SectionList } from '../../ui/list';
+import { getListRowHeight, type ListSection, SectionList } from '../../ui/list';
 import { useTranslator } from '../../ui/use-translator';
 import { useAppNavigation } from '../routes';
 
@@ -77,6 +77,7 @@ export function CustomerList<Item extends CustomerListItem>(props: CustomerListP
       renderItem={props.renderCustomer}
       header={props.header}
       occupiedHeight={props.occupiedHeight}
+      getMinRowHeight={getListRowHeight}
       empty={customers.length === 0 ? props.empty : <EmptyState icon={SearchX} title={t('common.noMatches')} />}
     />
   );

@@ -1,6 +1,6 @@
-import { useSheetState } from '../common/use-draft';
-import { type ReactNode, startTransition, useState } from 'react';
+import { type ReactNode, startTransition } from 'react';
 import { Keyboard, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { PickerCustomer } from '../../books/customers/customer-list';
 import { getPickerData } from '../../books/sales/picker-data';
 import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
@@ -8,9 +8,11 @@ import { findCustomerByNumber } from '../../domain/customer-search';
 import { formatWeekdayDate } from '../../text/format-date';
 import { Button, ButtonRow } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useSheetState } from '../common/use-draft';
 import { useOpenScreen } from '../common/use-open-screen';
 import type { RouteProps } from '../routes';
 import { KeepFishRow, useKeepFish } from '../saved-entry/keep-fish';
@@ -34,13 +36,13 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
   const { target, date } = route.params;
   const isSelling = target === 'NewSale';
   const { customers, lots } = useBooksQuery(getPickerData, date) ?? {};
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useRouteState('');
   const [newCustomerText, setNewCustomerText] = useSheetState<string | null>('newCustomer', null);
   const keepFish = useKeepFish();
   const keptItem = keepFish.isKept && keepFish.item ? keepFish.item : undefined;
   const numberedCustomer = customers && findCustomerByNumber(customers, searchText);
 
-  function openForm(customerId: number): void {
+  const openForm = useLatestCallback((customerId: number) => {
     Keyboard.dismiss();
     setNewCustomerText(null);
     const opening = isSelling
@@ -48,7 +50,7 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
       : openScreen('NewPayment', { customerId });
     // The full list comes back behind the form, after the form's first frame.
     void opening.then(() => startTransition(() => setSearchText('')));
-  }
+  });
 
   function renderCustomer(customer: PickerCustomer): ReactNode {
     const isBilledToday = isSelling && customer.isBilledToday === 1;

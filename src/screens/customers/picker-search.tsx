@@ -1,9 +1,10 @@
-import { type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { SearchField } from '../../ui/fields/search-field';
 import { Keypad, type KeypadLayout } from '../../ui/keypad';
 import { LAYOUT, Row } from '../../ui/layout';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { usePorts } from '../common/services';
 
@@ -30,7 +31,7 @@ function applyKey(text: string, key: string): string {
 export function PickerSearch({ text, onChangeText, onSubmit }: PickerSearchProps): ReactNode {
   const t = useTranslator();
   const { haptics } = usePorts();
-  const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  const [isKeypadOpen, setIsKeypadOpen] = useRouteState(false);
 
   function toggleKeypad(): void {
     Keyboard.dismiss();

@@ -3,6 +3,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { getOwnerLedgerPage, type LedgerEntry } from '../../books/ledger/ledger-page';
 import { joinDetails } from '../../text/format-text';
 import { BlankScreen } from '../../ui/blank-screen';
@@ -41,7 +42,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
   const [isMenuOpen, setIsMenuOpen] = useSheetState('menu', false);
   const share = useShare();
   const openScreen = useOpenScreen();
-  const openEntry = (entryId: number): void => navigation.navigate('Entry', { entryId });
+  const openEntry = useLatestCallback((entryId: number) => navigation.navigate('Entry', { entryId }));
   const renderItem = (item: LedgerItem): ReactNode =>
     item === 'headings' ? <LedgerColumnHeadings /> : <LedgerEntryRow entry={item} onSelect={openEntry} />;
   if (!summary || !rows) return <BlankScreen />;

@@ -1,5 +1,4 @@
-import { type ReactNode, useState } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import type { OpenDebit } from '../../books/payments/payment-queries';
 import { getEntryTitle } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
@@ -8,15 +7,16 @@ import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { CheckRow } from '../../ui/toggle-row';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { ChooseBillsSheet } from './choose-bills-sheet';
-import type { ChoiceInput, PaymentFormPlan, PaymentFormValues } from './payment-form-values';
+import type { ChoiceInput } from './payment-form-values';
+import type { PaymentEditor } from './use-payment-editor';
 
 interface AllocationCardProps {
-  form: UseFormReturn<PaymentFormValues>;
+  editor: PaymentEditor;
   debits: OpenDebit[];
-  plan: PaymentFormPlan;
   isEditing: boolean;
 }
 
@@ -39,11 +39,12 @@ function describeAllocation(
 }
 
 /** The offers to waive a shortfall or recover a write-off, and what the payment pays. */
-export function AllocationCard({ form, debits, plan, isEditing }: AllocationCardProps): ReactNode {
+export function AllocationCard({ editor, debits, isEditing }: AllocationCardProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const choices = useWatch({ control: form.control, name: 'choices' });
-  const [isChoosing, setIsChoosing] = useState(false);
+  const { plan, changeValues } = editor;
+  const { choices } = editor.values;
+  const [isChoosing, setIsChoosing] = useRouteState(false);
   const { waivableAmount, recoverableAmount } = plan;
   const paidIds = new Set(plan.paidParts.map(({ debitId }) => debitId));
   const paidDebits = debits.filter(({ id }) => paidIds.has(id));
@@ -56,7 +57,7 @@ export function AllocationCard({ form, debits, plan, isEditing }: AllocationCard
             title={t('payment.waiver', { amount: formatMoney(waivableAmount, currency) })}
             subtitle={t('payment.waiveHint')}
             value={plan.waivedAmount > 0}
-            onChange={(isWaived) => form.setValue('agreedWaiver', isWaived ? waivableAmount : 0, { shouldDirty: true })}
+            onChange={(isWaived) => changeValues({ agreedWaiver: isWaived ? waivableAmount : 0 })}
           />
         )}
         {!isEditing && recoverableAmount > 0 && (
@@ -64,7 +65,7 @@ export function AllocationCard({ form, debits, plan, isEditing }: AllocationCard
             title={t('payment.recovery', { amount: formatMoney(recoverableAmount, currency) })}
             subtitle={t('payment.recoverHint')}
             value={plan.recoveredAmount > 0}
-            onChange={(value) => form.setValue('recoversWriteOff', value, { shouldDirty: true })}
+            onChange={(recoversWriteOff) => changeValues({ recoversWriteOff })}
           />
         )}
         {debits.length > 0 && (
@@ -76,7 +77,7 @@ export function AllocationCard({ form, debits, plan, isEditing }: AllocationCard
           />
         )}
       </RowGroup>
-      {isChoosing && <ChooseBillsSheet form={form} debits={debits} plan={plan} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <ChooseBillsSheet editor={editor} debits={debits} onClose={() => setIsChoosing(false)} />}
     </>
   );
 }

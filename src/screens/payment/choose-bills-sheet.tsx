@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { OpenDebit } from '../../books/payments/payment-queries';
 import { getEntryTitle } from '../../text/entries';
 import { formatShortDate } from '../../text/format-date';
@@ -14,25 +13,22 @@ import { Caption } from '../../ui/text';
 import { CheckRow } from '../../ui/toggle-row';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
-import type { ChoiceInput, PaymentFormPlan, PaymentFormValues } from './payment-form-values';
+import type { ChoiceInput } from './payment-form-values';
+import type { PaymentEditor } from './use-payment-editor';
 
 interface ChooseBillsSheetProps {
-  form: UseFormReturn<PaymentFormValues>;
+  editor: PaymentEditor;
   debits: OpenDebit[];
-  plan: PaymentFormPlan;
   onClose: () => void;
 }
 
-export function ChooseBillsSheet({ form, debits, plan, onClose }: ChooseBillsSheetProps): ReactNode {
+export function ChooseBillsSheet({ editor, debits, onClose }: ChooseBillsSheetProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
-  const choices = useWatch({ control: form.control, name: 'choices' }) ?? [];
-
-  function setChoices(newChoices: ChoiceInput[]): void {
-    form.clearErrors(['amount', 'choices']);
-    form.setValue('choices', newChoices, { shouldDirty: true });
-  }
+  const { plan } = editor;
+  const choices = editor.values.choices ?? [];
+  const setChoices = (newChoices: ChoiceInput[]): void => editor.changeValues({ choices: newChoices });
 
   function toggleChoice(debitId: number, isChosen: boolean): void {
     setChoices(

@@ -1,58 +1,45 @@
 import type { ReactNode } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { DateField } from '../../ui/fields/date-field';
-import { FormTextField } from '../../ui/fields/form-fields';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
-import type { PaymentFormValues } from './payment-form-values';
+import { PaymentTextField } from './payment-fields';
 import { ReusedReferenceWarning } from './payment-warnings';
+import type { PaymentEditor } from './use-payment-editor';
 
 interface MethodFieldsProps {
-  form: UseFormReturn<PaymentFormValues>;
+  editor: PaymentEditor;
   editedPaymentId: number | null;
-  /** Called when a field takes the system keyboard. */
-  onFocus: () => void;
 }
 
-function ChequeFields({ form, editedPaymentId, onFocus }: MethodFieldsProps): ReactNode {
+function ChequeFields({ editor, editedPaymentId }: MethodFieldsProps): ReactNode {
   const t = useTranslator();
   const today = useToday();
-  const [chequeNumber, chequeDate, date] = useWatch({
-    control: form.control,
-    name: ['chequeNumber', 'chequeDate', 'date'],
-  });
+  const { chequeNumber, chequeDate, date } = editor.values;
   return (
     <>
-      <FormTextField
-        form={form}
-        name="chequeNumber"
-        label={t('payment.chequeNumber')}
-        inputMode="numeric"
-        onFocus={onFocus}
-      />
+      <PaymentTextField editor={editor} field="chequeNumber" label={t('payment.chequeNumber')} inputMode="numeric" />
       <ReusedReferenceWarning method="cheque" reference={chequeNumber} editedPaymentId={editedPaymentId} />
-      <FormTextField form={form} name="bank" label={t('payment.bank')} autoCapitalize="words" onFocus={onFocus} />
+      <PaymentTextField editor={editor} field="bank" label={t('payment.bank')} autoCapitalize="words" />
       <DateField
         label={t('payment.chequeDate')}
         today={today}
         value={chequeDate ?? date}
-        onChange={(value) => form.setValue('chequeDate', value, { shouldDirty: true })}
+        onChange={(value) => editor.changeValues({ chequeDate: value })}
       />
     </>
   );
 }
 
-function TransferFields({ form, editedPaymentId, onFocus }: MethodFieldsProps): ReactNode {
+function TransferFields({ editor, editedPaymentId }: MethodFieldsProps): ReactNode {
   const t = useTranslator();
-  const reference = useWatch({ control: form.control, name: 'transferReference' });
+  const reference = editor.values.transferReference;
   return (
     <>
-      <FormTextField
-        form={form}
-        name="transferReference"
+      <PaymentTextField
+        editor={editor}
+        field="transferReference"
         label={t('payment.reference')}
         autoCapitalize="characters"
-        onFocus={onFocus}
       />
       <ReusedReferenceWarning method="transfer" reference={reference} editedPaymentId={editedPaymentId} />
     </>
@@ -61,7 +48,7 @@ function TransferFields({ form, editedPaymentId, onFocus }: MethodFieldsProps): 
 
 /** The fields that depend on the payment method. */
 export function MethodFields(props: MethodFieldsProps): ReactNode {
-  const method = useWatch({ control: props.form.control, name: 'method' });
+  const { method } = props.editor.values;
   if (method === 'cash') return null;
   const Fields = method === 'cheque' ? ChequeFields : TransferFields;
   return <Fields {...props} />;

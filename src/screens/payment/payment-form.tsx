@@ -1,33 +1,34 @@
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
-import { type ReactNode, useMemo, useState } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Account } from '../../books/customers/account';
 import type { PaymentContext } from '../../books/payments/payment-queries';
-import { CRATE_FIELDS, type CrateField, hasCrates } from '../../domain/crates';
-import { COLLECTION_PLACES, type Payment, PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
+import { CRATE_FIELDS, hasCrates } from '../../domain/crates';
+import { COLLECTION_PLACES, type Payment, PAYMENT_METHODS } from '../../domain/entry';
 import type { Money } from '../../domain/money';
-import { getActiveUpiId } from '../../domain/upi';
-import { describeBalance, formatMoney, formatMoneyInput } from '../../text/format-money';
+import { describeBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
-import { IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
-import { FormChipGroup, FormDateField, FormFieldError, FormTextField } from '../../ui/fields/form-fields';
+import { DateField } from '../../ui/fields/date-field';
+import { FieldError } from '../../ui/fields/field-frame';
 import { HideKeypadButton, Keypad } from '../../ui/keypad';
 import { Column, LAYOUT, Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { FormScreen } from '../common/form-containers';
-import { MoneyField } from '../common/money-field';
-import { useBusinessState, useCurrency, useToday } from '../common/services';
+import { FailureNotice } from '../common/failure-notice';
+import { LeaveGuard } from '../common/leave-guard';
+import { useBusiness, useCurrency, useToday } from '../common/services';
 import { UpiCard } from '../common/upi-card';
-import type { ActionState } from '../common/use-action';
-import { useAmountKeypad } from '../common/use-amount-keypad';
+import { type ActionState, useDismissOnChange } from '../common/use-action';
 import { AllocationCard } from './allocation-card';
 import { MethodFields } from './method-fields';
-import { listAmountOptions, type PaymentFormValues, planPaymentForm } from './payment-form-values';
+import { findFieldError, PaymentNumberField } from './payment-fields';
+import { listAmountOptions } from './payment-form-values';
 import { DayWarnings, PastDayWarnings } from './payment-warnings';
+import { isKeypadField, type PaymentEditor } from './use-payment-editor';
 
 const KEYS = [
   ['1', '2', '3'],
@@ -94,7 +95,7 @@ function NewBalance({ balance }: { balance: Money }): ReactNode {
 }
 
 interface PaymentFormProps {
-  form: UseFormReturn<PaymentFormValues>;
+  editor: PaymentEditor;
   action: ActionState;
   context: PaymentContext;
   editedPayment?: Payment;
@@ -102,67 +103,15 @@ interface PaymentFormProps {
   children?: ReactNode;
 }
 
-export function PaymentForm({ form, action, context, editedPayment, children }: PaymentFormProps): ReactNode {
+function PaymentFooter({ editor, action, context, editedPayment }: PaymentFormProps): ReactNode {
   const t = useTranslator();
-  const { business, currency } = useBusinessState();
-  const today = useToday();
-  const values = useWatch({ control: form.control }) as PaymentFormValues;
-  const { customerId, date, method } = values;
-  const plan = useMemo(() => planPaymentForm(values, context, currency), [values, context, currency]);
-  const editedPaymentId = editedPayment?.id ?? null;
+  const { plan, input, changeValues } = editor;
+  const { customerId, date, method, place } = editor.values;
   const cashAmount = method === 'cash' ? plan.amount : null;
-
-  // The QR code takes the keypad's place, so that neither it nor the amount can be covered or scrolled away.
-  const acceptsUpi = !editedPayment && getActiveUpiId(business) !== null;
-  const hasQrCode = acceptsUpi && method === 'transfer';
-  const [isTypingText, setIsTypingText] = useState(false);
-  const keypad = useAmountKeypad<PaymentFormValues, 'amount' | CrateField>(
-    form,
-    editedPayment || (hasQrCode && plan.amount > 0) ? null : 'amount',
-  );
-  const showsKeypad = keypad.activeField !== null;
-  const showsQrCode = hasQrCode && !showsKeypad && !isTypingText;
-  const suggestedAmount = plan.isAmountSuggested ? plan.amount : null;
-
-  function setAmount(amount: Money): void {
-    form.clearErrors('amount');
-    form.setValue('amount', formatMoneyInput(amount, currency), { shouldDirty: true });
-  }
-
-  function pressKey(key: string): void {
-    if (keypad.activeField !== 'amount') return keypad.pressKey(key);
-    if (suggestedAmount !== null && !form.getValues('isAmountTouched')) setAmount(suggestedAmount);
-    form.setValue('isAmountTouched', true);
-    keypad.pressKey(key);
-  }
-
-  function selectAmount(amount: Money): void {
-    setAmount(amount);
-    if (showsKeypad) keypad.activateField('amount');
-  }
-
-  function hideKeypad(): void {
-    keypad.hideKeypad();
-    setIsTypingText(false);
-    Keyboard.dismiss();
-  }
-
-  function startTypingText(): void {
-    keypad.hideKeypad();
-    setIsTypingText(true);
-  }
-
-  function selectMethod(newMethod: PaymentMethod): void {
-    form.setValue('method', newMethod, { shouldDirty: true });
-    const needsRoom = newMethod === 'cheque' || (newMethod === 'transfer' && acceptsUpi);
-    if (needsRoom && plan.amount > 0) hideKeypad();
-    else if (!showsKeypad && !editedPayment) keypad.activateField('amount');
-  }
-
-  const amountProps = keypad.getFieldProps('amount');
-  const footer = (
+  return (
     <>
-      <FormFieldError form={form} name="choices" />
+      <FailureNotice failure={action.failure} />
+      <FieldError error={findFieldError(editor, 'choices')} />
       {action.failure === null &&
         (date === context.today.date ? (
           <DayWarnings day={context.today} cashAmount={cashAmount} />
@@ -170,81 +119,95 @@ export function PaymentForm({ form, action, context, editedPayment, children }: 
           <PastDayWarnings
             customerId={customerId}
             date={date}
-            editedPaymentId={editedPaymentId}
+            editedPaymentId={editedPayment?.id ?? null}
             cashAmount={cashAmount}
           />
         ))}
       <Row wraps>
-        <FormChipGroup
-          form={form}
-          name="place"
+        <ChipGroup
           label={t('payment.place')}
           options={COLLECTION_PLACES}
+          value={place}
           getLabel={(option) => t(`places.${option}`)}
+          onChange={(option) => changeValues({ place: option })}
         />
         {!editedPayment && <NewBalance balance={plan.newBalance} />}
       </Row>
-      {showsKeypad && <Keypad layout={KEYS} onKeyPress={pressKey} />}
-      {showsQrCode && <UpiCard amount={plan.amount} />}
+      {isKeypadField(input) && <Keypad layout={KEYS} onKeyPress={editor.pressKey} />}
+      {editor.hasQrCode && input === null && <UpiCard amount={plan.amount} />}
+      <Button label={editedPayment ? t('editing.save') : t('payment.save')} onPress={action.run} />
     </>
   );
+}
+
+function AmountAction({ editor: { hasQrCode, input, setInput } }: { editor: PaymentEditor }): ReactNode {
+  const t = useTranslator();
+  const hideKeypad = (): void => setInput(null);
+  return (
+    <View style={styles.amountAction}>
+      {hasQrCode
+        ? input !== null && (
+            <IconButton icon={QrCodeIcon} tone="primary" label={t('payment.showQrCode')} onPress={hideKeypad} />
+          )
+        : isKeypadField(input) && <HideKeypadButton onPress={hideKeypad} />}
+    </View>
+  );
+}
+
+export function PaymentForm({ editor, action, context, editedPayment, children }: PaymentFormProps): ReactNode {
+  const t = useTranslator();
+  const { tracksCrates } = useBusiness();
+  const today = useToday();
+  const { date, method } = editor.values;
+  useDismissOnChange(action, date);
 
   return (
-    <FormScreen
+    <Screen
       title={editedPayment ? t('editing.paymentTitle', { number: editedPayment.number }) : context.account.distinctName}
       subtitle={<AccountSubtitle account={context.account} />}
       actions={
-        <FormDateField isCompact form={form} name="date" label={t('common.date')} today={today} maxDate={today} />
+        <DateField
+          isCompact
+          label={t('common.date')}
+          value={date}
+          today={today}
+          maxDate={today}
+          onChange={(value) => editor.changeValues({ date: value })}
+        />
       }
-      form={form}
-      action={action}
-      submitLabel={editedPayment ? t('editing.save') : t('payment.save')}
-      footer={footer}
+      footer={<PaymentFooter editor={editor} action={action} context={context} editedPayment={editedPayment} />}
     >
-      <FormFieldError form={form} name="date" />
+      <FieldError error={findFieldError(editor, 'date')} />
       {children}
       <Column>
-        <MoneyField
-          form={form}
+        <PaymentNumberField
+          editor={editor}
+          field="amount"
           label={t('payment.amount')}
-          variant="display"
-          {...amountProps}
-          {...(suggestedAmount !== null && { value: formatMoney(suggestedAmount, currency, { omitsSymbol: true }) })}
-          onChange={(event) => {
-            form.setValue('isAmountTouched', true);
-            amountProps.onChange?.(event);
-          }}
-          trailing={
-            <View style={styles.amountAction}>
-              {hasQrCode
-                ? !showsQrCode && (
-                    <IconButton icon={QrCodeIcon} tone="primary" label={t('payment.showQrCode')} onPress={hideKeypad} />
-                  )
-                : showsKeypad && <HideKeypadButton onPress={hideKeypad} />}
-            </View>
-          }
+          trailing={<AmountAction editor={editor} />}
         />
-        {!editedPayment && <AmountChips context={context} amount={plan.amount} onSelect={selectAmount} />}
+        {!editedPayment && <AmountChips context={context} amount={editor.plan.amount} onSelect={editor.selectAmount} />}
         <ChipGroup
           label={t('payment.method')}
           options={PAYMENT_METHODS}
           value={method}
           getLabel={(option) => t(`payment.methods.${option}`)}
-          onChange={selectMethod}
+          onChange={editor.selectMethod}
         />
       </Column>
-      <MethodFields form={form} editedPaymentId={editedPaymentId} onFocus={startTypingText} />
-      {(business.tracksCrates || hasCrates(editedPayment ?? {})) && (
+      <MethodFields editor={editor} editedPaymentId={editedPayment?.id ?? null} />
+      {(tracksCrates || hasCrates(editedPayment ?? {})) && (
         <Row style={styles.crates}>
           {CRATE_FIELDS.map((field) => (
             <View key={field} style={LAYOUT.fill}>
-              <FormTextField form={form} label={t(`crates.fields.${field}`)} {...keypad.getFieldProps(field)} />
+              <PaymentNumberField editor={editor} field={field} label={t(`crates.fields.${field}`)} />
             </View>
           ))}
         </Row>
       )}
-      <AllocationCard form={form} debits={context.debits} plan={plan} isEditing={editedPayment !== undefined} />
-    </FormScreen>
+      <AllocationCard editor={editor} debits={context.debits} isEditing={editedPayment !== undefined} />
+      <LeaveGuard isDirty={editor.isDirty} isSaved={action.hasSucceeded} />
+    </Screen>
   );
 }
 

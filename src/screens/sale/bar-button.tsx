@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { memoizeControl } from '../../ui/memoize-control';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -16,7 +17,7 @@ interface BarButtonProps {
 }
 
 /** A button that grows little with large text, so that the form above it keeps its room. */
-export function BarButton({
+function BarButtonView({
   label,
   detail,
   icon: Icon,
@@ -44,6 +45,8 @@ export function BarButton({
     </Touchable>
   );
 }
+
+export const BarButton = memoizeControl(BarButtonView);
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', paddingHorizontal: SPACING.md, borderRadius: RADIUS.control },

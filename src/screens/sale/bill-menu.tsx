@@ -2,13 +2,14 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Replace from 'lucide-react-native/icons/replace';
 import Tag from 'lucide-react-native/icons/tag';
 import Weight from 'lucide-react-native/icons/weight';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { SaleFormData } from '../../books/sales/sale-form-data';
 import type { LineItem } from '../../domain/sale-total';
 import { formatLabel } from '../../text/presets';
 import { RowGroup } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { type EditorAction, getOpenLine } from './bill-editor';
@@ -25,7 +26,7 @@ interface BillMenuProps extends EditorProps {
 export function BillMenu({ editor, dispatch, data, onClose }: BillMenuProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const [isChangingFish, setIsChangingFish] = useState(false);
+  const [isChangingFish, setIsChangingFish] = useRouteState(false);
   const { item, unit, pricing } = getOpenLine(editor);
   const name = formatLabel(t, item);
 

@@ -1,14 +1,16 @@
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
 import { COMMON_FISH } from '../../domain/presets';
 import type { Unit } from '../../domain/quantity';
 import { getLineItemKey, type LineItem } from '../../domain/sale-total';
 import { describeItem } from '../../text/entries';
+import { IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chips';
 import { MIN_TOUCH_SIZE, RADIUS, useColors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { useRouteState } from '../../ui/use-route-state';
+import { useScrollPosition } from '../../ui/use-scroll-position';
 import { useTranslator } from '../../ui/use-translator';
 import { useBusiness } from '../common/services';
 import { ItemSheet } from './item-sheet';
@@ -38,9 +40,10 @@ export function ItemChips({ items, item, unit, onChoose }: ItemChipsProps): Reac
   const t = useTranslator();
   const colors = useColors();
   const [defaultUnit] = useBusiness().units;
-  const [isSearching, setIsSearching] = useState(false);
+  const { scrollRef, scrollProps } = useScrollPosition();
+  const [isSearching, setIsSearching] = useRouteState(false);
   // A fish that was not chosen from the chips goes first, where it is sure to be visible.
-  const [firstItem, setFirstItem] = useState<LineItem | null>(item === '' ? null : { item, unit });
+  const [firstItem, setFirstItem] = useRouteState<LineItem | null>(item === '' ? null : { item, unit });
 
   const usualItems = listUsualItems(items, defaultUnit);
   const chips = new Map(
@@ -56,23 +59,25 @@ export function ItemChips({ items, item, unit, onChoose }: ItemChipsProps): Reac
 
   return (
     <ScrollView
+      ref={scrollRef}
+      {...scrollProps}
       nestedScrollEnabled
       style={styles.area}
       keyboardShouldPersistTaps="always"
       showsVerticalScrollIndicator={false}
     >
       <View role="radiogroup" aria-label={t('sale.fish')} style={styles.chips}>
-        <Touchable
-          aria-label={t('sale.chooseFish')}
+        <IconButton
+          icon={Search}
+          tone="primary"
+          label={t('sale.chooseFish')}
           onPress={() => setIsSearching(true)}
           style={[styles.search, { backgroundColor: colors.primarySoft }]}
-        >
-          <Search size={20} color={colors.primary} />
-        </Touchable>
-        {[...chips].map(([key, chip]) => (
+        />
+        {[...chips].map(([key, chip], index) => (
           <Chip
             isCompact
-            key={key}
+            key={index}
             label={describeItem(t, chip, defaultUnit)}
             isSelected={key === selectedKey}
             onPress={() => onChoose(chip)}
@@ -87,5 +92,5 @@ export function ItemChips({ items, item, unit, onChoose }: ItemChipsProps): Reac
 const styles = StyleSheet.create({
   area: { height: MIN_TOUCH_SIZE, flexGrow: 1000, maxHeight: 2 * MIN_TOUCH_SIZE + CHIP_GAP },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
-  search: { alignItems: 'center', borderRadius: RADIUS.control },
+  search: { borderRadius: RADIUS.control },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { listHiddenItems } from '../../books/items/item-store';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
 import { normalizeName } from '../../domain/names';
@@ -12,6 +12,7 @@ import { type ListSection, SectionList } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Toolbar } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useBusiness } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
@@ -75,7 +76,7 @@ interface ItemSheetProps {
 export function ItemSheet({ items, onSelect, onClose }: ItemSheetProps): ReactNode {
   const t = useTranslator();
   const { units } = useBusiness();
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useRouteState('');
   const text = searchText.trim();
   const options = listItemOptions(
     items.filter(({ isHidden }) => !isHidden),

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Package from 'lucide-react-native/icons/package';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SaleFormData } from '../../books/sales/sale-form-data';
@@ -16,6 +16,7 @@ import { LAYOUT } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useBusiness, useCurrency, usePorts, useToday } from '../common/services';
 import { BarButton } from './bar-button';
@@ -158,7 +159,7 @@ export function SaleFooter({
   const { tracksCrates } = useBusiness();
   const { width, height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useRouteState(false);
   const { activeField } = editor;
   const isCompact = activeField !== null && data.account !== null && height - top - bottom < SHORT_SCREEN_HEIGHT;
 

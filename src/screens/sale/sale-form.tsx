@@ -1,4 +1,4 @@
-import { type ReactNode, useReducer, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Account } from '../../books/customers/account';
 import type { BillHeader, SaleFormData } from '../../books/sales/sale-form-data';
@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { ScrollArea } from '../../ui/scroll-area';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { ClosedDayNotice } from '../common/closed-day-notice';
 import { FailureNotice } from '../common/failure-notice';
@@ -24,6 +25,7 @@ import { CustomerField } from '../customers/customer-sheet';
 import { type BillEditor, EMPTY_EDITOR, getOpenLine, hasTypedText, reduceBillEditor } from './bill-editor';
 import { BillInputs } from './bill-inputs';
 import { BillLines } from './bill-lines';
+import type { EditorDispatch } from './editor-input';
 import { CHIP_GAP } from './item-chips';
 import { addSuggestedRate } from './item-history';
 import { createEditor, previewBill } from './parse-bill';
@@ -81,8 +83,9 @@ export function SaleForm({ data, header, onHeaderChange, restoredEditor, keptIte
   const t = useTranslator();
   const { business, currency } = useBusinessState();
   const today = useToday();
-  const [initialEditor] = useState(() => createInitialEditor(data, keptItem, currency));
-  const [editor, dispatch] = useReducer(reduceBillEditor, restoredEditor ?? initialEditor);
+  const [initialEditor] = useRouteState(() => createInitialEditor(data, keptItem, currency));
+  const [editor, setEditor] = useRouteState(restoredEditor ?? initialEditor);
+  const dispatch: EditorDispatch = (action) => setEditor((current) => reduceBillEditor(current, action));
   const { account, date, sale, waitingBill } = data;
   const editedBill = sale ?? waitingBill;
 

@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type BillHeader, type BillSource, getSaleFormData } from '../../books/sales/sale-form-data';
 import type { IsoDate } from '../../domain/date';
 import type { LineItem } from '../../domain/sale-total';
 import { BlankScreen } from '../../ui/blank-screen';
+import { useRouteState } from '../../ui/use-route-state';
 import { useBooksQuery } from '../common/use-books-query';
 import { useRestoredDraft } from '../common/use-draft';
 import type { RouteProps } from '../routes';
@@ -16,7 +17,7 @@ interface SaleFormLoaderProps {
 
 function SaleFormLoader({ source, date, keptItem }: SaleFormLoaderProps): ReactNode {
   const restored = useRestoredDraft<SaleDraft>();
-  const [header, setHeader] = useState<BillHeader>(
+  const [header, setHeader] = useRouteState<BillHeader>(
     restored ? { customerId: restored.customerId, date: restored.date } : { date },
   );
   const data = useBooksQuery(getSaleFormData, source, header);

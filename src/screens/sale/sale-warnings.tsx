@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import type { SaleFormData } from '../../books/sales/sale-form-data';
 import type { Currency } from '../../domain/currency';
 import type { Money } from '../../domain/money';
@@ -7,6 +7,7 @@ import { tryParse } from '../../domain/violation';
 import { formatMoney } from '../../text/format-money';
 import type { Translator } from '../../text/translator';
 import { InlineWarning } from '../../ui/banner';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { CashLimitWarning } from '../payment/payment-warnings';
@@ -19,12 +20,12 @@ const WARNING_DELAY_MS = 600;
 
 /** Returns whether `value` has stayed the same for `WARNING_DELAY_MS`. It runs no timer for null. */
 export function useHasSettled(value: unknown): boolean {
-  const [settledValue, setSettledValue] = useState<unknown>(null);
+  const [settledValue, setSettledValue] = useRouteState<unknown>(null);
   useEffect(() => {
     if (value === null) return;
     const timeout = setTimeout(() => setSettledValue(value), WARNING_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [value]);
+  }, [value, setSettledValue]);
   return value === settledValue;
 }
 

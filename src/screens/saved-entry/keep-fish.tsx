@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Lot, selectLotTotal } from '../../books/sales/lots';
 import type { IsoDate } from '../../domain/date';
@@ -14,6 +14,7 @@ import { LAYOUT } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { type SavedWork, useSavedEntry } from './saved-entry-context';
@@ -35,8 +36,11 @@ function findLotItem(saved: SavedWork, preferred: KeepFish['item']): KeepFish['i
 /** Follows the bills that are saved from one screen, so that the next can open with the same fish. */
 export function useKeepFish(): KeepFish {
   const saved = useSavedEntry();
-  const [isKept, setIsKept] = useState(false);
-  const [last, setLast] = useState<{ saved: SavedWork | null; item: KeepFish['item'] }>({ saved: null, item: null });
+  const [isKept, setIsKept] = useRouteState(false);
+  const [last, setLast] = useRouteState<{ saved: SavedWork | null; item: KeepFish['item'] }>({
+    saved: null,
+    item: null,
+  });
   if (saved && saved !== last.saved) setLast({ saved, item: findLotItem(saved, isKept ? last.item : null) });
   return { item: saved || isKept ? last.item : null, isKept, setIsKept };
 }

@@ -1,13 +1,11 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 import { addDays, type IsoDate } from '../../domain/date';
 import { formatRelativeDate } from '../../text/format-date';
+import { BarLink } from '../bar-buttons';
 import { ChipGroup } from '../chips';
 import { Sheet } from '../sheet';
-import { Text } from '../text';
-import { SPACING } from '../theme';
-import { Touchable } from '../touchable';
+import { useRouteState } from '../use-route-state';
 import { useTranslator } from '../use-translator';
 import { Calendar, type CalendarProps, isSelectable } from './calendar';
 import type { FieldMessages } from './field-frame';
@@ -43,7 +41,7 @@ export interface DateFieldProps extends DatePickerProps, FieldMessages {
 
 export function DateField({ error, hint, isCompact = false, ...picker }: DateFieldProps): ReactNode {
   const t = useTranslator();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useRouteState(false);
   const text = formatRelativeDate(t, picker.value, picker.today);
   const openSheet = (): void => setIsOpen(true);
 
@@ -55,15 +53,11 @@ export function DateField({ error, hint, isCompact = false, ...picker }: DateFie
   return (
     <>
       {isCompact ? (
-        <Touchable
-          aria-label={t('common.labelledValue', { label: picker.label, value: text })}
+        <BarLink
+          label={text}
+          accessibilityLabel={t('common.labelledValue', { label: picker.label, value: text })}
           onPress={openSheet}
-          style={styles.link}
-        >
-          <Text variant="barAction" tone="primary">
-            {text}
-          </Text>
-        </Touchable>
+        />
       ) : (
         <SelectField
           label={picker.label}
@@ -78,5 +72,3 @@ export function DateField({ error, hint, isCompact = false, ...picker }: DateFie
     </>
   );
 }
-
-const styles = StyleSheet.create({ link: { paddingHorizontal: SPACING.sm } });

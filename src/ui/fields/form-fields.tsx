@@ -3,7 +3,6 @@ import type { FieldValues } from 'react-hook-form';
 import { ChipGroup } from '../chips';
 import { Column } from '../layout';
 import { DateField, type DateFieldProps } from './date-field';
-import { FieldError } from './field-frame';
 import { TextField, type TextFieldProps } from './text-field';
 import { type FormFieldProps, useFormField } from './use-form-field';
 
@@ -63,9 +62,4 @@ export function FormChipGroup<Values extends FieldValues, Value extends string>(
   const { form, name, ...groupProps } = props;
   const { value, onChange } = useFormField<Values, Value>({ form, name });
   return <ChipGroup<Value> {...groupProps} value={value} onChange={onChange} />;
-}
-
-/** The error of a field that has no room for it, such as a date in the header. */
-export function FormFieldError<Values extends FieldValues>(props: FormFieldProps<Values, unknown>): ReactNode {
-  return <FieldError error={useFormField<Values, unknown>(props).error} />;
 }

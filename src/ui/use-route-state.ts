@@ -1,0 +1,34 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { type Dispatch, type SetStateAction, useCallback, useContext, useState } from 'react';
+
+/** Each opening of a screen has a key of its own. It is undefined outside a navigator. */
+export function useRouteKey(): string | undefined {
+  return useContext(NavigationRouteContext)?.key;
+}
+
+/**
+ * `useState` for a component that can be part of a reused screen, which stays mounted from one route to the next. It
+ * behaves as if the component had mounted again: the state restarts, and a setter of an earlier route does nothing.
+ */
+export function useRouteState<State>(initialState: State | (() => State)): [State, Dispatch<SetStateAction<State>>] {
+  const routeKey = useRouteKey();
+  const createEntry = (): { routeKey: string | undefined; state: State } => ({
+    routeKey,
+    state: initialState instanceof Function ? initialState() : initialState,
+  });
+  const [entry, setEntry] = useState(createEntry);
+  const setState = useCallback(
+    (action: SetStateAction<State>) =>
+      setEntry((current) => {
+        if (current.routeKey !== routeKey) return current;
+        const state = action instanceof Function ? action(current.state) : action;
+        return Object.is(state, current.state) ? current : { routeKey, state };
+      }),
+    [routeKey],
+  );
+  if (entry.routeKey === routeKey) return [entry.state, setState];
+
+  const newEntry = createEntry();
+  setEntry(newEntry);
+  return [newEntry.state, setState];
+}
