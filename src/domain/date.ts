@@ -1,4 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
 import { RuleError } from './violation';
 
 /** A calendar date as YYYY-MM-DD, with no time zone. String order is date order. */
@@ -23,6 +25,11 @@ export function getLocalDate(timestamp: Timestamp | Date): IsoDate {
 // Date.parse reads YYYY-MM-DD as UTC midnight, so daylight saving cannot affect the arithmetic below.
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** A day that the earlier month lacks becomes its last day. */
+export function subtractMonths(date: IsoDate, monthCount: number): IsoDate {
+  return getLocalDate(subMonths(parseISO(date), monthCount));
 }
 
 export function countDaysBetween(from: IsoDate, to: IsoDate): number {

@@ -1,7 +1,6 @@
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parseISO } from 'date-fns/parseISO';
-import { subMonths } from 'date-fns/subMonths';
-import { addDays, countDaysBetween, type DateRange, getLocalDate, type IsoDate } from '../domain/date';
+import { addDays, countDaysBetween, type DateRange, type IsoDate, subtractMonths } from '../domain/date';
 import type { CountryCode } from '../domain/phone-number';
 
 export type PresetName = 'today' | 'thisMonth' | 'lastMonth' | 'financialYear' | 'lastFinancialYear';
@@ -41,11 +40,6 @@ export function getPresetRanges(today: IsoDate, country: CountryCode): Record<Pr
     financialYear: { from: yearStart, to: today },
     lastFinancialYear: { from: getFinancialYearStart(lastYearEnd, country), to: lastYearEnd },
   };
-}
-
-/** A day that the earlier month lacks becomes its last day. */
-function subtractMonths(date: IsoDate, monthCount: number): IsoDate {
-  return getLocalDate(subMonths(parseISO(date), monthCount));
 }
 
 /** The last day of a month maps to the last day of the earlier month, so that a whole month stays whole. */

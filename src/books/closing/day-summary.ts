@@ -1,7 +1,7 @@
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
-import { queryOneRow } from '../sql/query-rows';
+import { getTradeTotals } from '../entries/trade-totals';
 
 export interface DaySummary {
   sales: Money;
@@ -10,13 +10,7 @@ export interface DaySummary {
   creditChange: Money;
 }
 
-const DAY_SUMMARY = `
-  SELECT
-    ifnull(sum(amount) FILTER (WHERE kind = 'sale'), 0) AS sales,
-    ifnull(sum(-amount) FILTER (WHERE kind = 'payment'), 0) AS collections,
-    ifnull(sum(amount) FILTER (WHERE kind <> 'opening'), 0) AS creditChange
-  FROM entry WHERE date BETWEEN ? AND ? AND voidReason IS NULL`;
-
-export function getDaySummary(context: ReadContext, { from, to }: DateRange): Promise<DaySummary> {
-  return queryOneRow(context, DAY_SUMMARY, [from, to]);
+export async function getDaySummary(context: ReadContext, range: DateRange): Promise<DaySummary> {
+  const { sales, collections, balanceChange } = await getTradeTotals(context, range);
+  return { sales, collections, creditChange: balanceChange };
 }

@@ -3,21 +3,28 @@ import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
 import { queryOneRow } from '../sql/query-rows';
 
+/** Opening balances record debt that already existed, and count in none of these. */
 export interface TradeTotals {
+  entryCount: number;
   sales: Money;
   billCount: number;
   /** Gross: a cheque that bounces later still counts on the day that it was received. */
   collections: Money;
   paymentCount: number;
+  bounced: Money;
+  /** The change in the sum of all balances, advances included. */
+  balanceChange: Money;
 }
 
 const TRADE_TOTALS = `
-  SELECT
+  SELECT count(*) AS entryCount,
     ifnull(sum(amount) FILTER (WHERE kind = 'sale'), 0) AS sales,
     count(*) FILTER (WHERE kind = 'sale') AS billCount,
     ifnull(sum(-amount) FILTER (WHERE kind = 'payment'), 0) AS collections,
-    count(*) FILTER (WHERE kind = 'payment') AS paymentCount
-  FROM entry WHERE date BETWEEN ? AND ? AND voidReason IS NULL`;
+    count(*) FILTER (WHERE kind = 'payment') AS paymentCount,
+    ifnull(sum(amount) FILTER (WHERE kind = 'bounce'), 0) AS bounced,
+    ifnull(sum(amount), 0) AS balanceChange
+  FROM entry INDEXED BY entry_date WHERE date BETWEEN ? AND ? AND kind <> 'opening' AND voidReason IS NULL`;
 
 export function getTradeTotals(context: ReadContext, { from, to }: DateRange): Promise<TradeTotals> {
   return queryOneRow(context, TRADE_TOTALS, [from, to]);

@@ -1,31 +1,20 @@
 import type { DateRange, IsoDate } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
+import { getTradeTotals, type TradeTotals } from '../entries/trade-totals';
 import { IS_ACTIVE_SALE } from '../sql/conditions';
-import { queryOneRow } from '../sql/query-rows';
 
-export interface NetTrade {
-  entryCount: number;
-  sales: Money;
+export interface NetTrade extends Pick<TradeTotals, 'entryCount' | 'sales' | 'balanceChange'> {
   /** Net of bounced cheques. */
   collections: Money;
-  /** The change in the sum of all balances, advances included. */
-  balanceChange: Money;
 }
-
-const NET_TRADE = `
-  SELECT count(*) AS entryCount,
-    ifnull(sum(amount) FILTER (WHERE kind = 'sale'), 0) AS sales,
-    ifnull(sum(-amount) FILTER (WHERE kind = 'payment' OR kind = 'bounce'), 0) AS collections,
-    ifnull(sum(amount), 0) AS balanceChange
-  FROM entry INDEXED BY entry_date WHERE date BETWEEN ? AND ? AND kind <> 'opening' AND voidReason IS NULL`;
 
 const FIRST_SALE = `
   SELECT date FROM entry INDEXED BY entry_date WHERE ${IS_ACTIVE_SALE} ORDER BY date LIMIT 1`;
 
-/** Excludes opening balances, which record debt that already existed. */
-export function getNetTrade(context: ReadContext, { from, to }: DateRange): Promise<NetTrade> {
-  return queryOneRow(context, NET_TRADE, [from, to]);
+export async function getNetTrade(context: ReadContext, range: DateRange): Promise<NetTrade> {
+  const { entryCount, sales, collections, bounced, balanceChange } = await getTradeTotals(context, range);
+  return { entryCount, sales, collections: collections - bounced, balanceChange };
 }
 
 export async function findFirstSaleDate({ driver }: ReadContext): Promise<IsoDate | null> {

@@ -7,7 +7,7 @@ import { DATE_FIELDS } from '../headers/headers';
 import { type Cell, overrideCell, type SheetRow } from '../sheet';
 import { getInheritedCell, listColumns } from './layout';
 import { addDoubt, listDistinctCells, type RowDoubt, type Table } from './table';
-import { findFirstMonth, findTitlePeriod, listTitleDates, listTitles, subtractMonths } from './titles';
+import { findFirstMonth, findTitlePeriod, listTitleDates, listTitles, getEarlierMonth } from './titles';
 
 const WORKBOOK_DATE = /^(\d{4})-(\d{2})-(\d{2})$/;
 /** Fewer dates can share their day of the month by chance. */
@@ -43,9 +43,9 @@ export function decideYear(table: Table, order: DateOrder, today: IsoDate): void
   const [titleMonth] = [...listTitles(table), ...headings].flatMap((title) => findFirstMonth(title) ?? []);
   const [columnDate] = cells.flatMap((cell) => parseDate(cell, order) ?? []);
   const statedMonth =
-    (lastDate === undefined ? titleMonth : subtractMonths(lastDate, 10)) ??
-    (columnDate === undefined ? undefined : subtractMonths(columnDate, 6));
-  table.dateContext = { ...table.dateContext, firstMonth: statedMonth ?? subtractMonths(today, 11) };
+    (lastDate === undefined ? titleMonth : getEarlierMonth(lastDate, 10)) ??
+    (columnDate === undefined ? undefined : getEarlierMonth(columnDate, 6));
+  table.dateContext = { ...table.dateContext, firstMonth: statedMonth ?? getEarlierMonth(today, 11) };
   if (statedMonth !== undefined) return;
 
   const date = parseDate(example, order, table.dateContext) ?? parseInEitherOrder(example, table.dateContext) ?? today;

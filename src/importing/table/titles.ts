@@ -1,4 +1,4 @@
-import type { IsoDate } from '../../domain/date';
+import { type IsoDate, subtractMonths } from '../../domain/date';
 import { type DateOrder, isWrittenDate, parseDate } from '../cells/dates';
 import type { Concept } from '../cells/lexicon';
 import { cleanText, foldText } from '../cells/text';
@@ -28,9 +28,8 @@ export function listTitleDates(layout: Layout, order: DateOrder): IsoDate[] {
 }
 
 /** Returns the YYYY-MM that is `monthCount` months before the month of `date`. */
-export function subtractMonths(date: IsoDate, monthCount: number): string {
-  const monthIndex = Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1 - monthCount;
-  return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
+export function getEarlierMonth(date: IsoDate, monthCount: number): string {
+  return subtractMonths(date, monthCount).slice(0, 7);
 }
 
 /** Returns the YYYY or YYYY-MM of a title such as "Sales 2026" or "Sales Dec 26". */
@@ -51,7 +50,7 @@ export function findFirstMonth(title: string): string | null {
   if (Number(startYear) === Number(endYear) - 1) return `20${startYear}-04`;
   const period = findTitlePeriod(title);
   if (period === null) return null;
-  return period.includes('-') ? subtractMonths(`${period}-01`, 8) : `${period}-01`;
+  return period.includes('-') ? getEarlierMonth(`${period}-01`, 8) : `${period}-01`;
 }
 
 /** A minus sign counts only after a space, since ":-" ends a label. */
