@@ -32,7 +32,9 @@ const OLDEST_DUE_DATE = `
 
 /** Returns the counts and sums of everything in the books, and what was owed at the end of `asOf`. */
 export async function summarizeBooks(context: ReadContext, asOf: IsoDate): Promise<object> {
-  const customers = await context.db.selectFrom('customer').select(['id', 'name']).orderBy('id').execute();
+  const customers = await context.driver.query<{ id: number; name: string }>(
+    'SELECT id, name FROM customer ORDER BY id',
+  );
   const names = new Map(customers.map(({ id, name }) => [id, name]));
   const accounts = await listAccountAging(context, asOf);
   const balances = new Map(accounts.map(({ customerId, balance }) => [customerId, balance]));

@@ -78,18 +78,24 @@ export async function openBooks(
 ): Promise<Books> {
   await prepareConnection(driver, clock.getTime(), onUpgradeProgress);
   const readOnlyDriver = createReadOnlyDriver(driver);
-  const reader = { driver: readOnlyDriver, db: createQueryBuilder(readOnlyDriver) };
-  const writer = { driver, db: createQueryBuilder(driver) };
+  let queryBuilder: Transaction['db'] | undefined;
   const mutex = new Mutex();
   const listeners = new Set<() => void>();
 
-  function createContext(connection: Pick<ReadContext, 'db' | 'driver'>): ReadContext {
+  function createContext(contextDriver: SqlDriver): ReadContext {
     const now = clock.getTime();
-    return { ...connection, now, today: getLocalDate(now) };
+    return { driver: contextDriver, now, today: getLocalDate(now) };
   }
 
   function createTransaction(): Transaction {
-    return { ...createContext(writer), changedAccounts: new Map() };
+    return {
+      ...createContext(driver),
+      changedAccounts: new Map(),
+      // Created on first use, since neither a launch nor a daily command needs it.
+      get db() {
+        return (queryBuilder ??= createQueryBuilder(driver));
+      },
+    };
   }
 
   /** A listener's error must not reject `write`: the command has committed, and a retry would repeat it. */
@@ -107,7 +113,7 @@ export async function openBooks(
     mutex.runExclusive(() => runInTransaction(driver, () => runCommand(createTransaction(), command, args)));
 
   return {
-    read: (query, ...args) => mutex.runExclusive(() => query(createContext(reader), ...args)),
+    read: (query, ...args) => mutex.runExclusive(() => query(createContext(readOnlyDriver), ...args)),
     async write(command, ...args) {
       const result = await writeSilently(command, ...args);
       notifyListeners();
@@ -122,7 +128,7 @@ export async function openBooks(
         }),
       ),
     maintain: (task, ...args) =>
-      mutex.runExclusive(() => task({ ...createContext(writer), isMaintenance: true }, ...args)),
+      mutex.runExclusive(() => task({ ...createContext(driver), isMaintenance: true }, ...args)),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -3,15 +3,15 @@ import type { IsoDate, Timestamp } from '../domain/date';
 import type { SqlDriver } from '../ports/sql';
 import type { Tables } from './tables';
 
-/** Exclusive use of the connection, with the clock read once. Only `src/books` may use `db` and `driver`. */
+/** Exclusive use of the connection, with the clock read once. Only `src/books` may use `driver` and `db`. */
 export interface ReadContext {
-  db: Kysely<Tables>;
   driver: SqlDriver;
   now: Timestamp;
   today: IsoDate;
 }
 
 export interface Transaction extends ReadContext {
+  readonly db: Kysely<Tables>;
   /** The accounts that the transaction has changed, by customer id. Unsettled ones are settled before it commits. */
   changedAccounts: Map<number, 'unsettled' | 'settled'>;
 }

@@ -26,6 +26,6 @@ export function defineDeviceSetting<Value>(key: string, defaultValue: Value): De
   };
 }
 
-export function listDeviceSettings({ db }: ReadContext): Promise<Tables['deviceSetting'][]> {
-  return db.selectFrom('deviceSetting').selectAll().execute();
+export function listDeviceSettings({ driver }: ReadContext): Promise<Tables['deviceSetting'][]> {
+  return driver.query('SELECT * FROM deviceSetting');
 }

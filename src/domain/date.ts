@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 import { RuleError } from './violation';
@@ -19,7 +19,7 @@ export const MS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `timestamp` in the device's time zone. */
 export function getLocalDate(timestamp: Timestamp | Date): IsoDate {
-  return lightFormat(timestamp, 'yyyy-MM-dd');
+  return formatISO(timestamp, { representation: 'date' });
 }
 
 // Date.parse reads YYYY-MM-DD as UTC midnight, so daylight saving cannot affect the arithmetic below.

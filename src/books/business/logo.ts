@@ -3,8 +3,9 @@ import type { ReadContext, Transaction } from '../context';
 import { recordAudit } from '../record-audit';
 import { saveBusiness } from './business';
 
-export async function findLogo({ db }: ReadContext): Promise<Logo | null> {
-  return (await db.selectFrom('logo').select(['pngBase64', 'width', 'height']).executeTakeFirst()) ?? null;
+export async function findLogo({ driver }: ReadContext): Promise<Logo | null> {
+  const [logo] = await driver.query<Logo>('SELECT pngBase64, width, height FROM logo');
+  return logo ?? null;
 }
 
 /** Null removes the logo. The audit entry records the kind of change, not the image. */

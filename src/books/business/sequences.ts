@@ -8,8 +8,10 @@ export const MAX_SEQUENCE_NUMBER = 999_999_999_999;
 export const SEQUENCE_ENTRY_KINDS = { bill: 'sale', receipt: 'payment' } as const;
 export const SEQUENCE_FIELD_NAMES = { bill: 'nextBillNumber', receipt: 'nextReceiptNumber' } as const;
 
-export async function getNextNumber({ db }: ReadContext, name: SequenceName): Promise<number> {
-  const row = await db.selectFrom('sequence').select('nextNumber').where('name', '=', name).executeTakeFirstOrThrow();
+export async function getNextNumber(context: ReadContext, name: SequenceName): Promise<number> {
+  const row = await queryOneRow<{ nextNumber: number }>(context, 'SELECT nextNumber FROM sequence WHERE name = ?', [
+    name,
+  ]);
   return row.nextNumber;
 }
 

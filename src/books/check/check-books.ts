@@ -4,6 +4,7 @@ import { getDayTotals } from '../closing/day-totals';
 import type { ReadContext } from '../context';
 import { CRATE_RECOUNT } from '../entries/crate-counts';
 import { queryOneRow } from '../sql/query-rows';
+import type { DayClose } from '../tables';
 
 /** Each query selects the rows that break one invariant. */
 const VIOLATION_QUERIES = {
@@ -111,7 +112,7 @@ export interface CheckFailure {
 }
 
 async function countChangedCloses(context: ReadContext): Promise<number> {
-  const closes = await context.db.selectFrom('dayClose').selectAll().where('reopenedAt', 'is', null).execute();
+  const closes = await context.driver.query<DayClose>('SELECT * FROM dayClose WHERE reopenedAt IS NULL');
   let changedCount = 0;
   for (const close of closes) {
     const isDifferenceCorrect = close.difference === calculateCashDifference(close, close.countedCash);

@@ -30,9 +30,9 @@ export interface CloseRequest {
 }
 
 /** Returns the close of `date` that has not been reopened. */
-export async function findActiveClose({ db }: ReadContext, date: IsoDate): Promise<DayClose | null> {
-  const query = db.selectFrom('dayClose').selectAll().where('date', '=', date).where('reopenedAt', 'is', null);
-  return (await query.executeTakeFirst()) ?? null;
+export async function findActiveClose({ driver }: ReadContext, date: IsoDate): Promise<DayClose | null> {
+  const [close] = await driver.query<DayClose>('SELECT * FROM dayClose WHERE date = ? AND reopenedAt IS NULL', [date]);
+  return close ?? null;
 }
 
 type CloseFields = Pick<DayClose, 'openingCash' | 'bankedCash' | 'countedCash' | 'retainedCash' | 'countedOn' | 'note'>;

@@ -118,7 +118,7 @@ export async function saveRound(tx: Transaction, roundId: number, result: RoundR
 }
 
 async function listStandingIds(
-  { db }: ReadContext,
+  { db }: Transaction,
   table: 'entry' | 'expense' | 'crateMove',
   roundId: number,
 ): Promise<number[]> {

@@ -5,7 +5,7 @@ import { isBouncedCheque } from '../../domain/entry';
 import { type Money, requirePositiveAmount } from '../../domain/money';
 import { parseNote, parseReason } from '../../domain/strings';
 import { RuleError } from '../../domain/violation';
-import type { ReadContext, Transaction } from '../context';
+import type { Transaction } from '../context';
 import { applyCorrection } from '../corrections/apply-correction';
 import { requireWithinPayment, requireWithinSaleTotal } from '../entries/adjustment-limits';
 import { getActiveEntry, getActiveSaleOrPayment } from '../entries/entry-queries';
@@ -36,7 +36,7 @@ export async function raiseDispute(tx: Transaction, request: { entryId: number; 
   return id;
 }
 
-async function getOpenDispute({ db }: ReadContext, disputeId: number): Promise<Dispute> {
+async function getOpenDispute({ db }: Transaction, disputeId: number): Promise<Dispute> {
   const dispute = await db.selectFrom('dispute').selectAll().where('id', '=', disputeId).executeTakeFirstOrThrow();
   if (dispute.status !== 'open') throw new RuleError({ code: 'disputeClosed' });
   return dispute;

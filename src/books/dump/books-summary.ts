@@ -74,6 +74,7 @@ export async function countEntriesChangedSince(context: ReadContext, revision: n
 }
 
 /** Every backup of one business starts with the same audit entry, so its time identifies the business. */
-export async function findBooksIdentity({ db }: ReadContext): Promise<Timestamp | null> {
-  return (await db.selectFrom('audit').select('at').orderBy('id').limit(1).executeTakeFirst())?.at ?? null;
+export async function findBooksIdentity({ driver }: ReadContext): Promise<Timestamp | null> {
+  const [first] = await driver.query<{ at: Timestamp }>('SELECT at FROM audit ORDER BY id LIMIT 1');
+  return first?.at ?? null;
 }

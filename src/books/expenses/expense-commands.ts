@@ -6,6 +6,7 @@ import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../context';
 import { requireDayNotClosed, requireOpenDay } from '../entries/guards';
 import { recordAudit, updateRow } from '../record-audit';
+import { queryOneRow } from '../sql/query-rows';
 import type { Expense } from '../tables';
 
 export interface ExpenseInput {
@@ -26,8 +27,8 @@ export function parseExpense(input: ExpenseInput): Required<ExpenseInput> {
   };
 }
 
-export function getExpense({ db }: ReadContext, expenseId: number): Promise<Expense> {
-  return db.selectFrom('expense').selectAll().where('id', '=', expenseId).executeTakeFirstOrThrow();
+export function getExpense(context: ReadContext, expenseId: number): Promise<Expense> {
+  return queryOneRow(context, 'SELECT * FROM expense WHERE id = ?', [expenseId]);
 }
 
 async function getMutableExpense(context: ReadContext, expenseId: number): Promise<Expense> {

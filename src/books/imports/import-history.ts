@@ -137,23 +137,23 @@ export async function rewriteImportedRecord(
 }
 
 /** Returns customer ids by party key. The newest import wins. */
-export async function getImportedParties({ db }: ReadContext): Promise<Map<string, number>> {
-  const rows = await db.selectFrom('importedParty').select(['partyKey', 'customerId']).orderBy('importId').execute();
+export async function getImportedParties({ driver }: ReadContext): Promise<Map<string, number>> {
+  const rows = await driver.query<{ partyKey: string; customerId: number }>(
+    'SELECT partyKey, customerId FROM importedParty ORDER BY importId',
+  );
   return new Map(rows.map(({ partyKey, customerId }) => [partyKey, customerId]));
 }
 
 type MappingKey = Omit<ColumnMappingTable, 'choices'>;
 
 export async function findColumnMapping<Choices>(
-  { db }: ReadContext,
+  { driver }: ReadContext,
   { sheetType, headerKey }: MappingKey,
 ): Promise<Choices | null> {
-  const row = await db
-    .selectFrom('columnMapping')
-    .select('choices')
-    .where('sheetType', '=', sheetType)
-    .where('headerKey', '=', headerKey)
-    .executeTakeFirst();
+  const [row] = await driver.query<{ choices: string }>(
+    'SELECT choices FROM columnMapping WHERE sheetType = ? AND headerKey = ?',
+    [sheetType, headerKey],
+  );
   return row ? (JSON.parse(row.choices) as Choices) : null;
 }
 

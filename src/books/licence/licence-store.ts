@@ -2,8 +2,8 @@ import { base64 } from '@scure/base';
 import type { ReadContext, Transaction } from '../context';
 import { recordAudit } from '../record-audit';
 
-export async function findLicenceFile({ db }: ReadContext): Promise<Uint8Array | null> {
-  const row = await db.selectFrom('licence').select('fileBase64').executeTakeFirst();
+export async function findLicenceFile({ driver }: ReadContext): Promise<Uint8Array | null> {
+  const [row] = await driver.query<{ fileBase64: string }>('SELECT fileBase64 FROM licence');
   return row ? base64.decode(row.fileBase64) : null;
 }
 

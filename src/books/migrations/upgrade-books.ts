@@ -55,7 +55,10 @@ async function copyAndMigrate(
 
   async function registerCopy(): Promise<void> {
     const copy = { createdAt: context.now, schemaVersion, summary: await getBooksSummary(context), copies };
-    await UPGRADE_COPY.setValue({ ...context, changedAccounts: new Map() }, copy);
+    await UPGRADE_COPY.setValue(
+      { ...context, db: createQueryBuilder(context.driver), changedAccounts: new Map() },
+      copy,
+    );
   }
 
   const migrations = MIGRATIONS.map((steps, index) =>
@@ -72,7 +75,7 @@ export async function upgradeBooks(driver: SqlDriver, now: Timestamp, onProgress
   if (version === 0) return migrateDatabase(driver);
 
   try {
-    const context = { driver, db: createQueryBuilder(driver), now, today: getLocalDate(now) };
+    const context = { driver, now, today: getLocalDate(now) };
     await copyAndMigrate({ ...context, isMaintenance: true }, version, onProgress);
   } catch (error) {
     const areBooksCorrupt = isCorruptionError(error) && !(await isDatabaseIntact({ driver }));

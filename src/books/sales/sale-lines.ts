@@ -3,7 +3,7 @@ import type { Unit } from '../../domain/quantity';
 import type { LineItem, SaleLine } from '../../domain/sale-total';
 import type { ReadContext, Transaction } from '../context';
 import { insertRows } from '../sql/insert-rows';
-import { queryJson } from '../sql/query-rows';
+import { queryJson, queryOneRow } from '../sql/query-rows';
 
 /** The SQL aggregate for a bill's lines as JSON, over `saleLine` or `waitingLine` joined with `item`. */
 export const LINES_JSON = `json_group_array(
@@ -25,11 +25,8 @@ export async function findItemIds({ driver }: ReadContext, lines: readonly LineI
 export async function resolveItemId(tx: Transaction, name: string, unit: Unit | null): Promise<number> {
   const [existingId = null] = await findItemIds(tx, [{ item: name, unit }]);
   if (existingId !== null) return existingId;
-  const insert = tx.db
-    .insertInto('item')
-    .values({ name, nameKey: getLabelKey(name), unit })
-    .returning('id');
-  return (await insert.executeTakeFirstOrThrow()).id;
+  const insert = 'INSERT INTO item (name, nameKey, unit) VALUES (?, ?, ?) RETURNING id';
+  return (await queryOneRow<{ id: number }>(tx, insert, [name, getLabelKey(name), unit])).id;
 }
 
 /** Returns the columns that `saleLine` and `waitingLine` share. `foundIds` is `findItemIds` of `lines`, if already read. */

@@ -6,7 +6,6 @@ import { isConstraintError } from '../database-health';
 import { type BooksDump, listBusinessTables, type TablePage } from '../dump/books-dump';
 import { clearScratchDatabase, disableFileSync, getScratchFileName } from '../dump/scratch-database';
 import { migrateDatabase, MIGRATIONS, type Migrations } from '../migrations/migrate';
-import { createQueryBuilder } from '../sql/query-builder';
 import { quoteIdentifier, withoutSchemaObjects } from '../sql/schema';
 import { runInTransaction } from '../sql/transaction';
 
@@ -84,7 +83,7 @@ async function stageDump(driver: SqlDriver, dump: BooksDump, options: StagingOpt
   await migrateDatabase(driver, migrations);
 
   const now = clock.getTime();
-  const context = { db: createQueryBuilder(driver), driver, now, today: getLocalDate(now) };
+  const context = { driver, now, today: getLocalDate(now) };
   const failures = await checkBooks(context, (fraction) => onProgress(LOAD_SHARE + (1 - LOAD_SHARE) * fraction));
   return failures.length === 0;
 }

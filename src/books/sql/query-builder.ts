@@ -1,7 +1,7 @@
 import type { DatabaseConnection, Driver, Kysely as KyselyInstance } from 'kysely';
 import type { SqlDriver, SqlValue } from '../../ports/sql';
 import type { Tables } from '../tables';
-import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from './kysely';
+import { loadKysely } from './kysely';
 
 function throwUnsupported(): never {
   throw new Error('Kysely streams and transactions are not supported: use Books.write');
@@ -9,6 +9,7 @@ function throwUnsupported(): never {
 
 /** The driver reports rows only, so `insertId` and `numUpdatedRows` are unavailable: use `returning`. */
 export function createQueryBuilder(sqlDriver: SqlDriver): KyselyInstance<Tables> {
+  const { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } = loadKysely();
   const connection: DatabaseConnection = {
     executeQuery: async (query) => ({ rows: await sqlDriver.query(query.sql, query.parameters as SqlValue[]) }),
     streamQuery: throwUnsupported,
