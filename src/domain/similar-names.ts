@@ -1,6 +1,14 @@
+import { groupBy } from '../lib/collections';
 import { memoize } from '../lib/memoize';
 import type { CustomerAlias } from './customer-search';
 import { normalizeName } from './names';
+
+const IGNORED_WORDS = /^m\/s\b|\band\b/g;
+const WORD = /[^\s!-/:-@]+/g;
+
+function listNameWords(nameKey: string): string[] {
+  return nameKey.replace(IGNORED_WORDS, '').match(WORD) ?? [];
+}
 
 /**
  * Returns a phonetic key for each leading run of words, shortest first: "Neela Fish" gives "nl" and "nlf". Two names
@@ -8,17 +16,21 @@ import { normalizeName } from './names';
  * `createNameSearch`, which must never be used to detect duplicates.
  */
 export function listPhoneticKeys(name: string): string[] {
-  const words = normalizeName(name)
-    .replace(/^m\/s\b|\band\b/g, '')
-    .split(/[\s!-/:-@]+/)
-    .filter((word) => word !== '')
-    .map((word) => word.replace(/(?!^)[aeiouyh]/g, '').replace(/([a-z])\1+/g, '$1'));
+  const words = listNameWords(normalizeName(name)).map((word) =>
+    word.replace(/(?!^)[aeiouyh]/g, '').replace(/([a-z])\1+/g, '$1'),
+  );
   return words.map((_, index) =>
     words
       .slice(0, index + 1)
       .join('')
       .replace(/(..)s$/, '$1'),
   );
+}
+
+/** Returns the letter with which each phonetic key of the name starts, and so those of every similar name too. */
+function getInitial(nameKey: string): string | undefined {
+  const text = nameKey.replace(IGNORED_WORDS, '');
+  return text[text.search(WORD)];
 }
 
 export interface PossibleDuplicate<Customer> {
@@ -36,9 +48,12 @@ export interface DuplicateCustomerFinder<Customer> {
 export function createDuplicateCustomerFinder<Customer extends CustomerAlias & { aliases: readonly CustomerAlias[] }>(
   customers: readonly Customer[],
 ): DuplicateCustomerFinder<Customer> {
-  const aliases = customers.flatMap((customer) =>
-    [customer, ...customer.aliases].map(({ name, phone }) => ({ customer, phone, nameKey: normalizeName(name) })),
-  );
+  const aliases: { customer: Customer; phone: string | null; nameKey: string }[] = [];
+  for (const customer of customers) {
+    for (const { name, phone } of [customer, ...customer.aliases])
+      aliases.push({ customer, phone, nameKey: normalizeName(name) });
+  }
+  const aliasesByInitial = groupBy(aliases, ({ nameKey }) => getInitial(nameKey));
   const listKeys = memoize(listPhoneticKeys);
 
   function areNamesSimilar(firstNameKey: string, secondNameKey: string): boolean {
@@ -50,9 +65,10 @@ export function createDuplicateCustomerFinder<Customer extends CustomerAlias & {
     findByName(name) {
       const nameKey = normalizeName(name);
       if (nameKey === '') return null;
-      const same = aliases.find((alias) => alias.nameKey === nameKey);
+      const candidates = aliasesByInitial.get(getInitial(nameKey)) ?? [];
+      const same = candidates.find((alias) => alias.nameKey === nameKey);
       if (same) return { match: 'sameName', customer: same.customer };
-      const similar = aliases.find((alias) => areNamesSimilar(alias.nameKey, nameKey));
+      const similar = candidates.find((alias) => areNamesSimilar(alias.nameKey, nameKey));
       return similar ? { match: 'similarName', customer: similar.customer } : null;
     },
     findByPhone(phone) {
