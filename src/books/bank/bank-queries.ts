@@ -27,7 +27,8 @@ const SELECT_TOTAL = 'SELECT count(*) AS paymentCount, ifnull(sum(-amount), 0) A
 const TRANSFER_CLAUSES: Record<TransferFilter, string> = {
   unreconciled: `INDEXED BY entry_unreconciled
     WHERE kind = 'payment' AND method = 'transfer' AND confirmedOn IS NULL AND voidReason IS NULL`,
-  reconciled: `WHERE kind = 'payment' AND method = 'transfer' AND confirmedOn IS NOT NULL AND voidReason IS NULL`,
+  reconciled: `INDEXED BY entry_reconciled
+    WHERE kind = 'payment' AND method = 'transfer' AND confirmedOn IS NOT NULL AND voidReason IS NULL`,
 };
 
 /** Returns one page by cheque date: ascending for pending cheques, which is the order of deposit, else descending. */

@@ -5,10 +5,10 @@ import { COLLECTING_STEPS } from './collecting';
 import { CRATE_STEPS } from './crates';
 import { CUSTOMER_STEPS } from './customers';
 import { IMPORT_STEPS } from './imports';
+import { INDEX_STEPS } from './indexes';
 import { MESSAGE_STEPS } from './messages';
 import { NAME_KEY_STEPS } from './name-keys';
 import { PAID_NOW_STEPS } from './paid-now';
-import { RATE_STEPS } from './rates';
 import { ROUND_STEPS } from './rounds';
 import { WAITING_BILL_STEPS } from './waiting-bills';
 
@@ -24,5 +24,5 @@ export const V2_STEPS: readonly MigrationStep[] = [
   ...ROUND_STEPS,
   ...CRATE_STEPS,
   ...MESSAGE_STEPS,
-  ...RATE_STEPS,
+  ...INDEX_STEPS,
 ];
