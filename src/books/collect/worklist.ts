@@ -46,20 +46,20 @@ const SETTLED_SINCE_PROMISE = `(
       SELECT 1 FROM entry child
       WHERE child.parentId = entry.id AND child.kind IN ('bounce', 'reversal') AND child.voidReason IS NULL))`;
 
+const PAID_TODAY = `
+  SELECT customerId AS payerId, sum(-amount) AS paidToday FROM entry INDEXED BY entry_date
+  WHERE date = ?1 AND ${STANDING_PAYMENT} GROUP BY customerId`;
+
 const DUE_CUSTOMERS = `
   SELECT id AS customerId, name, ${DISTINCT_NAME} AS distinctName, area, phone, balance, oldestDueDate,
     ${buildOpenSum('dueDate < ?1')} AS overdueAmount,
     ${buildOpenSum('dueDate = ?1')} AS dueTodayAmount,
-    promisedDate,
+    paidToday, promisedDate,
     iif(promisedDate >= oldestDueDate AND promisedAmount > 0,
       max(min(promisedAmount - ${SETTLED_SINCE_PROMISE}, ${buildOpenSum('dueDate <= promisedDate')}), 0),
       0) AS promisedAmount
-  FROM customer WHERE oldestDueDate <= ?1
+  FROM customer LEFT JOIN (${PAID_TODAY}) ON payerId = customer.id WHERE oldestDueDate <= ?1
   ORDER BY oldestDueDate, overdueAmount DESC, iif(overdueAmount = 0, dueTodayAmount, 0) DESC, name`;
-
-const PAID_TODAY = `(
-  SELECT ifnull(sum(-amount), 0) FROM entry INDEXED BY entry_customer
-  WHERE customerId = due.customerId AND date = ?1 AND ${STANDING_PAYMENT})`;
 
 const WITH_OPEN_DISPUTE = `SELECT customerId FROM dispute CROSS JOIN entry ON entry.id = entryId WHERE closedOn IS NULL`;
 
@@ -73,25 +73,25 @@ const WITH_BOUNCED_CHEQUE = `
 const WORKLIST = `
   SELECT json_group_array(json_array(
     customerId, name, distinctName, area, phone, balance, oldestDueDate, overdueAmount, dueTodayAmount,
-    iif(promisedAmount > 0, promisedDate, NULL), promisedAmount, ${PAID_TODAY},
+    iif(promisedAmount > 0, promisedDate, NULL), promisedAmount, ifnull(paidToday, 0),
     customerId IN (${WITH_OPEN_DISPUTE}), customerId IN (${WITH_BOUNCED_CHEQUE}))) AS json
-  FROM (${DUE_CUSTOMERS}) AS due`;
+  FROM (${DUE_CUSTOMERS})`;
 
 type WorklistValues = [
-  number,
-  string,
-  string,
-  string | null,
-  string | null,
-  Money,
-  IsoDate,
-  Money,
-  Money,
-  IsoDate | null,
-  Money,
-  Money,
-  0 | 1,
-  0 | 1,
+  customerId: number,
+  name: string,
+  distinctName: string,
+  area: string | null,
+  phone: string | null,
+  balance: Money,
+  oldestDueDate: IsoDate,
+  overdueAmount: Money,
+  dueTodayAmount: Money,
+  promisedDate: IsoDate | null,
+  promisedAmount: Money,
+  paidToday: Money,
+  hasOpenDispute: 0 | 1,
+  hasBouncedCheque: 0 | 1,
 ];
 
 /** Returns overdue customers by days overdue and then amount, followed by those who are only due today. */
