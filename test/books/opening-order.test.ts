@@ -1,10 +1,11 @@
 import { setOpeningBalance } from '../../src/books/adjustments/opening-balance';
+import { mergeCustomers } from '../../src/books/customers/merge-customers';
 import { getSlip } from '../../src/books/ledger/slip';
 import { recordCounterSale } from '../../src/books/sales/counter-sale';
 import type { Decisions } from '../../src/domain/decisions';
 import { expectViolation } from '../support/expect-violation';
 import { buildSale, TODAY } from '../support/test-books';
-import { type AccountFixture, createAccountFixture } from './account-fixture';
+import { type AccountFixture, createAccountFixture, REASON } from './account-fixture';
 
 const EARLIER_DATE = '2026-04-08';
 
@@ -81,4 +82,13 @@ describe('an opening balance that is entered after a bill of the same day', () =
     await addOpeningBalance({ [saleId + 1]: 'move' });
     expect(await getOldBalance(saleId)).toBe(8000);
   });
+});
+
+test("a payment that moves a merged opening balance before the account's bill pays that balance first", async () => {
+  await addOpeningBalance();
+  const mergedId = await fixture.addCustomer('Tara');
+  await fixture.addSale(mergedId, '2026-04-09', 500);
+  await fixture.books.write(mergeCustomers, { keptId: customerId, mergedId, reason: REASON });
+  await fixture.addPayment(customerId, EARLIER_DATE, 500, { decisions: { 1: 'move' } });
+  expect(await fixture.getEntry(1)).toMatchObject({ date: EARLIER_DATE, openAmount: 7500_00 });
 });
