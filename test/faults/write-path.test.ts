@@ -1,5 +1,4 @@
 import { checkBooks } from '../../src/books/check/check-books';
-import { createCustomer } from '../../src/books/customers/customer-store';
 import { getEntry } from '../../src/books/entries/entry-queries';
 import { insertEntry, updateEntry } from '../../src/books/entries/entry-writes';
 import { recordSale } from '../../src/books/sales/sale-commands';
@@ -77,7 +76,7 @@ test('a command that only updates an entry still commits consistent books', asyn
 });
 
 test('a read cannot write', async () => {
-  await expect(fixture.books.read(createCustomer, { name: 'Tara Hotel' })).rejects.toThrow('only SELECT');
+  await expect(fixture.books.read(recordSale, buildSale(customerId, TODAY, 500))).rejects.toThrow('only SELECT');
 });
 
 test('a preview returns the balances that its command would store', async () => {
