@@ -1,5 +1,15 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { memo, type ReactNode, useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { type CellRendererProps, FlatList, StyleSheet, View } from 'react-native';
 import { SafeAreaFrameContext } from 'react-native-safe-area-context';
 import { Column, Divider, SectionTitle } from './layout';
@@ -19,7 +29,7 @@ interface ListProps<Item> {
   header?: ReactNode;
   /** The least height of a tall `header`, or of extra rows in the screen's footer. The first commit omits the rows that it displaces. */
   occupiedHeight?: number;
-  /** The least height of a row. With it, a list at its top mounts fewer rows. */
+  /** The least height of a row. With it, a list at its top holds only the rows that fill a screen with a footer. */
   getMinRowHeight?: (item: Item) => number;
   footer?: ReactNode;
   /** Shown under the header when there are no items. */
@@ -73,9 +83,13 @@ function countVisibleCells<Item>(cells: Cell<Item>[], height: number, getMinRowH
   return Math.max(cells.length, 1);
 }
 
-/** Takes the place of the view that `FlatList` puts around each cell, so that the card needs no view of its own. */
-function CellFrame<Item>({ item: cell, onLayout, onFocusCapture, children }: CellRendererProps<Cell<Item>>): ReactNode {
+type RenderItem = (item: never) => ReactNode;
+
+const RenderItemContext = createContext<RenderItem>(() => null);
+
+function CellView({ item: cell, onLayout, onFocusCapture }: CellRendererProps<Cell<unknown>>): ReactNode {
   const colors = useColors();
+  const renderItem = useContext(RenderItemContext);
   const style =
     cell.type === 'title'
       ? styles.title
@@ -83,20 +97,40 @@ function CellFrame<Item>({ item: cell, onLayout, onFocusCapture, children }: Cel
   return (
     <View style={style} {...{ onLayout, onFocusCapture }}>
       {cell.type === 'item' && !cell.isFirst && <Divider />}
-      {children}
+      {cell.type === 'title' ? (
+        <SectionTitle>{cell.title}</SectionTitle>
+      ) : (
+        <ItemContent item={cell.item} renderItem={renderItem} />
+      )}
     </View>
   );
 }
 
-function ItemContent<Item>({ item, renderItem }: { item: Item } & Pick<ListProps<Item>, 'renderItem'>): ReactNode {
-  return renderItem(item);
+/** A refresh that moves a row to another index gives its item a new identity. */
+function isEqualByValue(previous: unknown, next: unknown): boolean {
+  return replaceEqualDeep(previous, next) === previous;
 }
 
-/** Compares items by value, because a refresh that moves a row to another index gives it a new identity. */
-const MemoizedItemContent = memo(
-  ItemContent,
-  (previous, next) => replaceEqualDeep(previous, next) === previous,
-) as typeof ItemContent;
+const ItemContent = memo(function ItemContent({
+  item,
+  renderItem,
+}: {
+  item: unknown;
+  renderItem: RenderItem;
+}): ReactNode {
+  return renderItem(item as never);
+}, isEqualByValue);
+
+/**
+ * Takes the place of the view that `FlatList` puts around each cell, and draws the cell's content itself. As `children`,
+ * the content would be new on each render of the list, and no cell could skip that render.
+ */
+const MemoizedCellView = memo(
+  CellView,
+  (previous, next) => previous.onLayout === next.onLayout && isEqualByValue(previous.item, next.item),
+);
+
+const renderNothing = (): null => null;
 
 /** A virtualized list that draws each non-empty section as one card. Use it in a `Screen` with `scrolls={false}`. */
 export function SectionList<Item>(props: ListProps<Item> & { sections: readonly ListSection<Item>[] }): ReactNode {
@@ -124,42 +158,40 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
     if (scrollResetKey !== undefined) scrollToTop();
   }, [scrollResetKey]);
 
-  const { getMinRowHeight } = props;
-  const freeHeight = height - occupiedHeight;
-  // At its top `FlatList` gets no more cells than can be visible. When rows move, it can lose its window and mount all.
-  const topCount = countVisibleCells(cells, freeHeight, getMinRowHeight ?? (() => RESERVED_ROWS.height));
-  const isTruncated = isAtTop && cells.length > topCount;
+  const visibleCount = countVisibleCells(
+    cells,
+    height - BARS_HEIGHT - occupiedHeight,
+    props.getMinRowHeight ?? getListRowHeight,
+  );
+  // Given more cells, `FlatList` mounts and unmounts some of them each time a refresh moves the rows.
+  const isTruncated = isAtTop && props.getMinRowHeight !== undefined && cells.length > visibleCount;
 
   return (
-    <FlatList
-      key={listKey}
-      ref={listRef}
-      initialNumToRender={countVisibleCells(cells, freeHeight - BARS_HEIGHT, getMinRowHeight ?? getListRowHeight)}
-      windowSize={isAtTop ? WINDOW_SIZES.atTop : WINDOW_SIZES.scrolled}
-      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
-      // On by default on Android, where it can detach a focused field or leave rows blank.
-      removeClippedSubviews={false}
-      data={isTruncated ? cells.slice(0, topCount) : cells}
-      keyExtractor={(cell) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item)))}
-      CellRendererComponent={CellFrame}
-      renderItem={({ item: cell }) =>
-        cell.type === 'title' ? (
-          <SectionTitle>{cell.title}</SectionTitle>
-        ) : (
-          <MemoizedItemContent item={cell.item} renderItem={renderItem} />
-        )
-      }
-      ListHeaderComponent={header === undefined ? null : <>{header}</>}
-      ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={footer === undefined || isTruncated ? null : <Column gap="md">{footer}</Column>}
-      ListEmptyComponent={<View>{empty}</View>}
-      onEndReached={isTruncated ? undefined : props.onEndReached}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.content,
-        { minHeight: Math.min(cells.length, RESERVED_ROWS.count) * RESERVED_ROWS.height },
-      ]}
-    />
+    <RenderItemContext value={renderItem}>
+      <FlatList
+        key={listKey}
+        ref={listRef}
+        initialNumToRender={visibleCount}
+        windowSize={isAtTop ? WINDOW_SIZES.atTop : WINDOW_SIZES.scrolled}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
+        // On by default on Android, where it can detach a focused field or leave rows blank.
+        removeClippedSubviews={false}
+        data={isTruncated ? cells.slice(0, visibleCount) : cells}
+        keyExtractor={(cell) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item)))}
+        CellRendererComponent={MemoizedCellView}
+        renderItem={renderNothing}
+        ListHeaderComponent={header === undefined ? null : <>{header}</>}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={footer === undefined || isTruncated ? null : <Column gap="md">{footer}</Column>}
+        ListEmptyComponent={<View>{empty}</View>}
+        onEndReached={isTruncated ? undefined : props.onEndReached}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { minHeight: Math.min(cells.length, RESERVED_ROWS.count) * RESERVED_ROWS.height },
+        ]}
+      />
+    </RenderItemContext>
   );
 }
 

@@ -113,6 +113,18 @@ test('two payments in a row go to their own customers', async () => {
   expect([await fixture.getBalance(neelaId), await fixture.getBalance(rupaId)]).toEqual([5660, 0]);
 });
 
+test('a second confirmation undoes its own payment after the first was undone', async () => {
+  await app.navigateTo('CustomerPicker', { target: 'NewPayment' });
+  await pressControls(/Neela/, 'Save payment', 'Undo', /Rupa/, 'Save payment', 'Undo');
+  expect([await fixture.getBalance(neelaId), await fixture.getBalance(rupaId)]).toEqual([5700, 900]);
+});
+
+test('the confirmation is gone after a form that saves nothing', async () => {
+  await app.navigateTo('CustomerPicker', { target: 'NewPayment' });
+  await pressControls(/Neela/, 'Save payment', /Rupa/, 'Back');
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test("a field's error does not reach the next payment", async () => {
   await app.navigateTo('CustomerPicker', { target: 'NewPayment' });
   await pressControls(/Neela/, '0', 'Save payment');

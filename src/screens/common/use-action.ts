@@ -34,6 +34,8 @@ interface ActionOptions<Input, Result> {
   onSuccess?: (result: Result) => void;
   /** Ignores `run` after the first success, so that a second tap on Save cannot create a second entry. */
   isSingleUse?: boolean;
+  /** When this changes, the action forgets its success and its failure. */
+  resetKey?: string;
   /** False leaves `isRunning` false, so a form that shows no progress does not render before its write starts. */
   reportsRunning?: boolean;
   /** Returns true if it displays the message beside `field`, in which case `failure` stays null. */
@@ -80,9 +82,9 @@ export function useAction<Input = void, Result = unknown>(options: ActionOptions
   const { haptics } = usePorts();
   // The screen for books that do not open has no business.
   const currency = useContext(BusinessContext)?.currency ?? getCurrency(DEFAULT_BUSINESS.currencyCode);
-  const [runs] = useRouteState(createRunTracker);
-  const [isRunning, setIsRunning] = useRouteState(false);
-  const [failedAttempt, setFailedAttempt] = useRouteState<FailedAttempt<Input> | null>(null);
+  const [runs] = useRouteState(createRunTracker, options.resetKey);
+  const [isRunning, setIsRunning] = useRouteState(false, options.resetKey);
+  const [failedAttempt, setFailedAttempt] = useRouteState<FailedAttempt<Input> | null>(null, options.resetKey);
 
   function reportFailure(attempt: FailedAttempt<Input>): void {
     const { error } = attempt;

@@ -126,9 +126,10 @@ export function previewBill(
   const currency = getCurrency(settings.currencyCode);
   const isWaiting = editor.lines.some(({ pricing }) => pricing === 'later');
   const lines = editor.lines.flatMap((line) => tryParse(() => parseLine(line, currency)) ?? []).filter(isPriced);
-  const amounts = isWaiting
-    ? null
-    : tryParse(() => calculateSaleAmounts({ lines, discount: parseDiscount(editor, currency) }, settings, sale));
+  const amounts =
+    isWaiting || lines.length === 0
+      ? null
+      : tryParse(() => calculateSaleAmounts({ lines, discount: parseDiscount(editor, currency) }, settings, sale));
   const shortcuts = calculatePaidShortcuts(account?.balance ?? 0, amounts?.amount ?? null);
   const paidNow = tryParse(() => parsePaidNow(editor, shortcuts, currency));
   const addedAmount = (amounts?.amount ?? 0) - (sale && sale.customerId === account?.id ? sale.amount : 0);

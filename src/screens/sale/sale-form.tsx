@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Account } from '../../books/customers/account';
 import type { BillHeader, SaleFormData } from '../../books/sales/sale-form-data';
 import { countDaysOverdue } from '../../domain/aging';
@@ -9,28 +9,18 @@ import type { LineItem } from '../../domain/sale-total';
 import { describeBalance, formatMoney } from '../../text/format-money';
 import type { Translator } from '../../text/translator';
 import { DateField } from '../../ui/fields/date-field';
-import { LAYOUT } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { ScrollArea } from '../../ui/scroll-area';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
 import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
-import { ClosedDayNotice } from '../common/closed-day-notice';
-import { FailureNotice } from '../common/failure-notice';
 import { LeaveGuard } from '../common/leave-guard';
 import { useBusinessState, useCurrency, useToday } from '../common/services';
 import { useDraft } from '../common/use-draft';
-import { CustomerField } from '../customers/customer-sheet';
-import { type BillEditor, EMPTY_EDITOR, getOpenLine, hasTypedText, reduceBillEditor } from './bill-editor';
-import { BillInputs } from './bill-inputs';
-import { BillLines } from './bill-lines';
+import { type BillEditor, EMPTY_EDITOR, hasTypedText, reduceBillEditor } from './bill-editor';
 import type { EditorDispatch } from './editor-input';
-import { CHIP_GAP } from './item-chips';
 import { addSuggestedRate } from './item-history';
 import { createEditor, previewBill } from './parse-bill';
-import { SaleFooter } from './sale-footer';
-import { SaleWarnings } from './sale-warnings';
+import { SaleFormBody, SaleFormContext } from './sale-form-body';
 import { useSaveBill } from './use-save-bill';
 
 /** What is kept of an unsaved form. */
@@ -95,6 +85,8 @@ export function SaleForm({ data, header, onHeaderChange, restoredEditor, keptIte
   const preview = previewBill(editor, business, data);
   const { action, sheet, isSaved } = useSaveBill({ editor, dispatch, data, shortcuts: preview.shortcuts, draft });
 
+  const onCustomerChange = (customerId: number): void => onHeaderChange({ ...header, customerId });
+
   function changeDate(newDate: IsoDate): void {
     // A new bill for today has no date of its own, so that it follows the clock past midnight.
     onHeaderChange({ ...header, date: newDate === today && !editedBill ? undefined : newDate });
@@ -116,42 +108,13 @@ export function SaleForm({ data, header, onHeaderChange, restoredEditor, keptIte
       }
       scrolls={false}
     >
-      <View style={styles.form}>
-        <ScrollArea style={LAYOUT.fill} contentStyle={styles.upperPart}>
-          <ScrollArea style={styles.bill} contentStyle={styles.stack}>
-            {editedBill && account && (
-              <CustomerField
-                name={account.distinctName}
-                onChange={(customerId) => onHeaderChange({ ...header, customerId })}
-              />
-            )}
-            <BillLines
-              editor={editor}
-              dispatch={dispatch}
-              items={data.items}
-              roundOff={preview.amounts?.roundOff ?? 0}
-            />
-          </ScrollArea>
-          <FailureNotice failure={action.failure} />
-          {data.isSaleDateClosed && !action.failure && !(waitingBill && preview.isWaiting) && (
-            <ClosedDayNotice date={data.saleDate} />
-          )}
-          <SaleWarnings line={getOpenLine(editor)} data={data} preview={preview} />
-          <BillInputs editor={editor} dispatch={dispatch} data={data} shortcuts={preview.shortcuts} />
-        </ScrollArea>
-        <SaleFooter editor={editor} dispatch={dispatch} data={data} preview={preview} onSave={action.run} />
-      </View>
+      <SaleFormContext value={{ editor, dispatch, data, preview, action, onCustomerChange }}>
+        <SaleFormBody />
+      </SaleFormContext>
       <LeaveGuard isDirty={isDirty} isSaved={isSaved} />
       {sheet}
     </Screen>
   );
 }
 
-// Where height is short, the bill gives way first and then the second row of fish. Only after that does the rest scroll.
-const styles = StyleSheet.create({
-  form: { flex: 1, gap: CHIP_GAP, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  upperPart: { flexGrow: 1, gap: CHIP_GAP },
-  bill: { height: 0, flexGrow: 1 },
-  stack: { gap: CHIP_GAP },
-  overdue: { fontWeight: '700' },
-});
+const styles = StyleSheet.create({ overdue: { fontWeight: '700' } });

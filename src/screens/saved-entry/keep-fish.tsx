@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
@@ -56,8 +55,7 @@ export function KeepFishRow({
   const t = useTranslator();
   const colors = useColors();
   const today = useToday();
-  const isFocused = useIsFocused();
-  if (!item || !(isFocused || isKept)) return null;
+  if (!item) return null;
   const total = selectLotTotal(lots, item);
   const Icon = isKept ? SquareCheck : Square;
   return (

@@ -1,7 +1,7 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Command, Transaction } from '../../books/context';
 import type { EditOptions } from '../../books/corrections/edit-entry';
@@ -18,13 +18,15 @@ import { joinDetails } from '../../text/format-text';
 import { encodeReason } from '../../text/presets';
 import { Banner } from '../../ui/banner';
 import { Column, Row } from '../../ui/layout';
+import { memoizeControl } from '../../ui/memoize-control';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks, useCurrency, useToday } from '../common/services';
-import { useAction } from '../common/use-action';
+import { useAction, useDismissOnChange } from '../common/use-action';
 import { useSendMessage } from '../sending/use-send-message';
 import {
   type PricedBills,
@@ -34,7 +36,7 @@ import {
   useSetSavedEntry,
 } from './saved-entry-context';
 
-function BannerAction({
+function BannerActionView({
   icon: Icon,
   label,
   onPress,
@@ -53,6 +55,8 @@ function BannerAction({
     </Touchable>
   );
 }
+
+const BannerAction = memoizeControl(BannerActionView);
 
 interface ConfirmationProps {
   title: string;
@@ -76,12 +80,16 @@ function Confirmation({
   const books = useBooks();
   const colors = useColors();
   const slip = useSendMessage();
-  const [isUndone, setIsUndone] = useState(false);
+  const savedKey = useSavedEntryKey();
+  const [isUndone, setIsUndone] = useRouteState(false, savedKey);
   const undo = useAction({
     isSingleUse: true,
+    resetKey: savedKey,
     execute: (_: void, decisions) => books.write(undoCommand, { reason: encodeReason('undoneAfterSaving'), decisions }),
+    reportsRunning: false,
     onSuccess: () => setIsUndone(true),
   });
+  useDismissOnChange(slip, savedKey);
   if (isUndone) return <Banner tone="muted" title={undoneTitle} message={undoneMessage} />;
 
   return (
@@ -200,13 +208,11 @@ function PricingConfirmation({ sales, previousBills }: PricedBills): ReactNode {
 /** Confirms what was just saved, with Send slip and Undo, until the owner leaves the screen. */
 export function SavedEntryBanner(): ReactNode {
   const saved = useSavedEntry();
-  const key = useSavedEntryKey();
   const setSavedEntry = useSetSavedEntry();
-  const isFocused = useIsFocused();
   useFocusEffect(useCallback(() => () => setSavedEntry(null), [setSavedEntry]));
-  if (!saved || !isFocused) return null;
-  if ('entries' in saved) return <EntryConfirmation key={key} {...saved} />;
-  return 'bill' in saved ? <WaitingConfirmation key={key} {...saved} /> : <PricingConfirmation key={key} {...saved} />;
+  if (!saved) return null;
+  if ('entries' in saved) return <EntryConfirmation {...saved} />;
+  return 'bill' in saved ? <WaitingConfirmation {...saved} /> : <PricingConfirmation {...saved} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
-import { createContext, type ReactNode, useContext, useReducer } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, type ReactNode, useContext, useReducer, useState } from 'react';
 import type { WaitingBill } from '../../books/sales/waiting-bills';
 import type { RecordedWaitingBill } from '../../books/sales/waiting-commands';
 import type { Payment, Sale } from '../../domain/entry';
@@ -48,13 +49,22 @@ export function SavedEntryProvider({ children }: { children: ReactNode }): React
   );
 }
 
+/** A hidden screen keeps the state that it last showed, so that the next confirmation reuses the views of the last. */
+function useShownState(): SavedState {
+  const state = useContext(SavedEntryContext);
+  const isFocused = useIsFocused();
+  const [shownState, setShownState] = useState(NOTHING_SAVED);
+  if (isFocused && state !== shownState) setShownState(state);
+  return isFocused ? state : shownState;
+}
+
 export function useSavedEntry(): SavedWork | null {
-  return useContext(SavedEntryContext).work;
+  return useShownState().work;
 }
 
 /** Returns a value that changes with each save, and undefined once the confirmation has gone. */
 export function useSavedEntryKey(): string | undefined {
-  const { work, changeCount } = useContext(SavedEntryContext);
+  const { work, changeCount } = useShownState();
   return work ? String(changeCount) : undefined;
 }
 
