@@ -43,7 +43,7 @@ const DATABASE_ACCESS = [
 ].map((selector) => ({ selector, message: 'Only src/books runs SQL. Add a query or a command there.' }));
 
 /** These stay mounted from one customer to the next: see src/shell/reusing-stack-view.tsx. */
-const REUSED_SCREENS = ['src/screens/{sale,payment,ledger}/**', 'src/screens/customers/*picker*'];
+const REUSED_SCREENS = ['src/screens/{sale,payment,ledger}/**', 'src/screens/customers/*picker*.tsx'];
 const MOUNT_SCOPED_STATE = {
   selector: 'CallExpression[callee.name=/^use(State|Reducer|Form)$/]',
   message: 'Use useRouteState: a reused screen would keep this state for the next customer.',
