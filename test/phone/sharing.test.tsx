@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { MS_PER_DAY } from '../../src/domain/date';
 import { createSharing } from '../../src/phone/sharing';
-import { offerCall, offerMessage } from '../../src/screens/common/use-share';
+import { offerCall, offerMessage } from '../../src/screens/common/share-offers';
 import { createFile, fileSystem, fullFileSystem, listFileNames } from './file-system';
 
 const OUTGOING_FILE = { fileName: 'Sales.xlsx', mimeType: 'application/octet-stream', bytes: new Uint8Array([1, 2]) };

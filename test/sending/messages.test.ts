@@ -6,7 +6,7 @@ import { recordCashSale, recordCounterSale } from '../../src/books/sales/counter
 import { recordWaitingBill, setWaitingRates } from '../../src/books/sales/waiting-commands';
 import { getStatementMonth } from '../../src/domain/messages';
 import { parseWeighings } from '../../src/domain/weighings';
-import { offerMessage } from '../../src/screens/common/use-share';
+import { offerMessage } from '../../src/screens/common/share-offers';
 import { createFakeSharing } from '../fakes/files';
 import { buildSale, buildUnpricedLine, createTestBooks, type TestBooks, TODAY, toPaise } from '../support/test-books';
 import { readMessage } from './read-message';

@@ -14,8 +14,9 @@ import { Sheet } from '../../ui/sheet';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useBooks, useCurrency, useToday } from '../common/services';
+import { offerCall } from '../common/share-offers';
 import { useAction } from '../common/use-action';
-import { offerCall, useShare } from '../common/use-share';
+import { useShare } from '../common/use-share';
 import { useAppNavigation } from '../routes';
 
 interface WorklistMenuProps {

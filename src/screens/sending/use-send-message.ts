@@ -7,8 +7,9 @@ import type { ShareResult } from '../../ports/files';
 import { buildMessage } from '../../reports/messages/build-message';
 import { useCustomerTranslator } from '../common/languages';
 import { useBooks, useBusiness, usePorts } from '../common/services';
+import { offerMessage } from '../common/share-offers';
 import { type ActionState, useAction } from '../common/use-action';
-import { offerMessage, requireOffered } from '../common/use-share';
+import { requireOffered } from '../common/use-share';
 
 /** Resolves as soon as the other app is in front, since the phone may end this process before the owner returns. */
 function waitUntilOpened(lifecycle: Lifecycle, offer: () => Promise<ShareResult>): Promise<ShareResult> {
