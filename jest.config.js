@@ -1,6 +1,7 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
 const SOURCE_FILE = '\\.(mjs|[jt]sx?)$';
+const FILE_WITHOUT_REACT = '^(?!.*/(node_modules|src/(ui|screens|shell))/).*\\.ts$';
 const ESBUILD = '<rootDir>/test/support/esbuild-transformer.js';
 /** The phone's own transform, with the React Compiler. */
 const BABEL = [
@@ -41,7 +42,11 @@ module.exports = {
       testEnvironmentOptions: { timeZone: 'Asia/Kolkata', customExportConditions: ['require', 'react-native'] },
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       setupFilesAfterEnv: [DATABASE_SETUP, '<rootDir>/test/support/android-setup.ts'],
-      transform: { [`/node_modules/(${ESM_ONLY_PACKAGES})/.*${SOURCE_FILE}`]: ESBUILD, [SOURCE_FILE]: BABEL },
+      transform: {
+        [`/node_modules/(${ESM_ONLY_PACKAGES})/.*${SOURCE_FILE}`]: ESBUILD,
+        [FILE_WITHOUT_REACT]: ESBUILD,
+        [SOURCE_FILE]: BABEL,
+      },
       transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES}|`),
       ),

@@ -129,5 +129,5 @@ export function TitledChipGroup<Value extends string | number>(props: ChipGroupP
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: 14, paddingVertical: 2 },
-  compact: { flexShrink: 1, paddingHorizontal: 10 },
+  compact: { flexShrink: 1, paddingHorizontal: 9 },
 });

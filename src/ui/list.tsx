@@ -165,6 +165,9 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   );
   // Given more cells, `FlatList` mounts and unmounts some of them each time a refresh moves the rows.
   const isTruncated = isAtTop && props.getMinRowHeight !== undefined && cells.length > visibleCount;
+  const reservedHeight = Math.min(cells.length, RESERVED_ROWS.count) * RESERVED_ROWS.height;
+  // Only a scroll brings the other rows, so a truncated list must always be able to scroll.
+  const minHeight = isTruncated ? Math.max(reservedHeight, height) : reservedHeight;
 
   return (
     <RenderItemContext value={renderItem}>
@@ -186,10 +189,7 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
         ListEmptyComponent={<View>{empty}</View>}
         onEndReached={isTruncated ? undefined : props.onEndReached}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          { minHeight: Math.min(cells.length, RESERVED_ROWS.count) * RESERVED_ROWS.height },
-        ]}
+        contentContainerStyle={[styles.content, { minHeight }]}
       />
     </RenderItemContext>
   );

@@ -1,12 +1,13 @@
 import { type ReactNode, startTransition } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { PickerCustomer } from '../../books/customers/customer-list';
 import { getPickerData } from '../../books/sales/picker-data';
 import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import { findCustomerByNumber } from '../../domain/customer-search';
 import { formatWeekdayDate } from '../../text/format-date';
-import { Button, ButtonRow } from '../../ui/button';
+import { Button } from '../../ui/button';
+import { LAYOUT, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
@@ -69,12 +70,20 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
         onChangeText={setSearchText}
         onSubmit={numberedCustomer && (() => openForm(numberedCustomer.id))}
       />
-      <ButtonRow>
-        <Button variant="secondary" label={t('customers.newCustomer')} onPress={() => setNewCustomerText(searchText)} />
+      <Row style={styles.buttons}>
+        <View style={LAYOUT.fill}>
+          <Button
+            variant="secondary"
+            label={t('customers.newCustomer')}
+            onPress={() => setNewCustomerText(searchText)}
+          />
+        </View>
         {isSelling && (
-          <Button variant="secondary" label={t('sale.cashSale')} onPress={() => openForm(CASH_ACCOUNT_ID)} />
+          <View style={LAYOUT.fill}>
+            <Button variant="secondary" label={t('sale.cashSale')} onPress={() => openForm(CASH_ACCOUNT_ID)} />
+          </View>
         )}
-      </ButtonRow>
+      </Row>
     </>
   );
 
@@ -101,3 +110,6 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
     </Screen>
   );
 }
+
+// Long labels wrap inside their buttons, because a second row would leave no room for the list above the keypad.
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' } });

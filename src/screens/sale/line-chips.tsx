@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { SaleFormData } from '../../books/sales/sale-form-data';
 import { isCashAccount } from '../../domain/cash-sale';
 import { countDaysBetween } from '../../domain/date';
@@ -19,6 +20,8 @@ import { repeatOrder } from './item-history';
 /** A chip has no room for the year of last month's rate in January. */
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
+export const NARROW_SCREEN_WIDTH = 360;
+
 /** One row of chips. It keeps its height when empty, so that the controls above it stay where they are. */
 export function ChipRow({ children }: { children?: ReactNode }): ReactNode {
   return <View style={styles.row}>{children}</View>;
@@ -37,6 +40,7 @@ export function RateChips({ history, customerId, isRateLater, dispatch }: RateCh
   const t = useTranslator();
   const currency = useCurrency();
   const today = useToday();
+  const { width } = useSafeAreaFrame();
   const { own, latest } = history ?? {};
   const other = own && latest?.customerId === customerId ? null : latest;
 
@@ -56,11 +60,16 @@ export function RateChips({ history, customerId, isRateLater, dispatch }: RateCh
       : t('sale.ownRate', { when });
   }
 
+  /** Beside the customer's own rate, a narrow screen has no room for the name. */
+  function describeOtherRate(rate: NonNullable<RateHistory['latest']>): string {
+    const when = describeWhen(rate);
+    return own && width < NARROW_SCREEN_WIDTH ? when : t('sale.otherRate', { name: formatCustomerName(t, rate), when });
+  }
+
   return (
     <>
       {own && <View style={other && styles.whole}>{renderChip(own, describeOwnRate(describeWhen(own)))}</View>}
-      {other &&
-        renderChip(other, t('sale.otherRate', { name: formatCustomerName(t, other), when: describeWhen(other) }))}
+      {other && renderChip(other, describeOtherRate(other))}
       {isRateLater !== null && (
         <View style={own && other ? styles.narrow : undefined}>
           <Chip

@@ -22,13 +22,11 @@ import { useBusiness, useCurrency, usePorts, useToday } from '../common/services
 import { BarButton } from './bar-button';
 import { BillMenu } from './bill-menu';
 import type { EditorDispatch, EditorProps } from './editor-input';
+import { NARROW_SCREEN_WIDTH } from './line-chips';
 import type { BillPreview } from './parse-bill';
 
 /** Below this usable height, a row of its own for the total would leave no room for the rate chips and a warning. */
 const SHORT_SCREEN_HEIGHT = 610;
-
-/** Below this width, or with a third button, the total does not fit beside Paid now. */
-const NARROW_SCREEN_WIDTH = 360;
 
 const DIGIT_ROWS = [
   ['1', '2', '3', 'backspace'],
@@ -163,6 +161,7 @@ export function SaleFooter({
   const { activeField } = editor;
   const isCompact = activeField !== null && data.account !== null && height - top - bottom < SHORT_SCREEN_HEIGHT;
 
+  // On a narrow screen, or with a third button, the total does not fit beside Paid now.
   const isTotalBesideSave = isCompact || (data.account !== null && (tracksCrates || width < NARROW_SCREEN_WIDTH));
   const paidNowStyle = isTotalBesideSave ? LAYOUT.fill : styles.paidNow;
 
