@@ -31,7 +31,6 @@ function createCoreProject(displayName, timeZone, pattern) {
 
 module.exports = {
   testTimeout: 120_000,
-  testSequencer: '<rootDir>/test/support/sequencer.js',
   projects: [
     createCoreProject('core', 'Asia/Kolkata', '**/*.test.ts'),
     createCoreProject('new-york', 'America/New_York', '{books/**/*,domain/**/*,**/*.tz}.test.ts'),
