@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   createContext,
@@ -138,25 +139,25 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   const height = useContext(SafeAreaFrameContext)?.height ?? USUAL_SCREEN_HEIGHT;
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const listRef = useRef<FlatList<Cell<Item>>>(null);
+  const navigation = useContext(NavigationContext);
   const routeKey = useRouteKey();
-  const [position, setPosition] = useState({ isAtTop: true, routeKey, listKey: routeKey });
-  const { isAtTop, listKey } = position;
-  // A list that an earlier route left scrolled is mounted again, which is cheaper than rendering its whole window.
-  if (!isAtTop && position.routeKey !== routeKey) setPosition({ isAtTop: true, routeKey, listKey: routeKey });
-
-  function handleScroll(offset: number): void {
-    const isNowAtTop = offset <= 0;
-    setPosition((current) =>
-      current.isAtTop === isNowAtTop ? current : { ...current, isAtTop: isNowAtTop, routeKey },
-    );
-  }
-
+  const [isAtTop, setIsAtTop] = useState(true);
   const scrollToTop = useEffectEvent(() => {
     if (!isAtTop) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   });
   useEffect(() => {
     if (scrollResetKey !== undefined) scrollToTop();
   }, [scrollResetKey]);
+  // A reused screen drops its scrolled rows when it closes, which would otherwise delay its next opening.
+  useEffect(
+    () =>
+      navigation?.addListener('blur', () => {
+        if (navigation.getState().routes.some(({ key }) => key === routeKey)) return;
+        scrollToTop();
+        setIsAtTop(true);
+      }),
+    [navigation, routeKey],
+  );
 
   const visibleCount = countVisibleCells(
     cells,
@@ -172,11 +173,10 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   return (
     <RenderItemContext value={renderItem}>
       <FlatList
-        key={listKey}
         ref={listRef}
         initialNumToRender={visibleCount}
         windowSize={isAtTop ? WINDOW_SIZES.atTop : WINDOW_SIZES.scrolled}
-        onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
         // On by default on Android, where it can detach a focused field or leave rows blank.
         removeClippedSubviews={false}
         data={isTruncated ? cells.slice(0, visibleCount) : cells}

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Keyboard, ScrollView } from 'react-native';
+import { FlatList, Keyboard, ScrollView } from 'react-native';
 import { fillField, pressControl, pressHardwareBack, renderApp } from '../support/render-app';
 import { type TestBooks, TODAY } from '../support/test-books';
 import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
@@ -140,6 +140,29 @@ test('the picker opens without its last search, keypad and kept fish', async () 
   await pressControl(/Keep fish/, 'checkbox');
   await pressControls('Type a customer number', '9', 'Back', 'New sale');
   expect(describeScreen()).toEqual(await describeAfterLaunch('NewSale'));
+});
+
+describe('a scrolled picker', () => {
+  let scrollToOffset: jest.SpyInstance;
+
+  beforeEach(async () => {
+    await pressControl('New sale');
+    const size = { width: 360, height: 740 };
+    fireEvent.scroll(within(screen.getByTestId('screen')).UNSAFE_getByType(ScrollView), {
+      nativeEvent: { contentOffset: { x: 0, y: 90 }, contentSize: size, layoutMeasurement: size },
+    });
+    scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  });
+
+  test('returns to its top when it closes', async () => {
+    await pressControl('Back');
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
+  });
+
+  test('keeps its position under a form', async () => {
+    await pressControls(/Neela/, 'Back');
+    expect(scrollToOffset).not.toHaveBeenCalled();
+  });
 });
 
 test("a ledger shows nothing of the previous customer's while it loads", async () => {
