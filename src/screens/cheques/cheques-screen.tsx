@@ -1,4 +1,3 @@
-import { useSheetState } from '../common/use-draft';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +20,7 @@ import { SPACING } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
+import { useSheetState } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
 import { type ChequeAction, ChequeButtons } from './cheque-buttons';
 import { ChequeSheet } from './cheque-sheets';

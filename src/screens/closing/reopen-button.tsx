@@ -1,7 +1,7 @@
-import { DraftSheetButton } from '../common/draft-sheet-button';
 import type { ReactNode } from 'react';
 import type { IsoDate } from '../../domain/date';
 import { useTranslator } from '../../ui/use-translator';
+import { DraftSheetButton } from '../common/draft-sheet-button';
 import { ReopenSheet } from '../common/failure-notice';
 
 export function ReopenButton({ date }: { date: IsoDate }): ReactNode {

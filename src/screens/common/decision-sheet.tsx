@@ -1,7 +1,6 @@
-import { useBooksQuery } from './use-books-query';
-import { type EntrySummary, getEntrySummariesById } from '../../books/entries/entry-summary';
 import { type ReactNode, useState } from 'react';
 import type { ReadContext } from '../../books/context';
+import { type EntrySummary, getEntrySummariesById } from '../../books/entries/entry-summary';
 import {
   type Decision,
   type Decisions,
@@ -21,6 +20,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from './services';
+import { useBooksQuery } from './use-books-query';
 
 interface QuestionCardsProps {
   questions: EntryQuestion[];

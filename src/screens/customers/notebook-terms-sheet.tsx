@@ -1,4 +1,3 @@
-import { useSheetDraft } from '../common/use-draft';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { requireCreditDays } from '../../books/customers/customer-store';
@@ -7,6 +6,7 @@ import { parseOptionalText } from '../../domain/strings';
 import { useTranslator } from '../../ui/use-translator';
 import { FormSheet } from '../common/form-containers';
 import { useFormAction } from '../common/use-action';
+import { useSheetDraft } from '../common/use-draft';
 import { getOwingSince, type OpeningDates } from './customer-form-values';
 import { AreaAndCreditFields, OpeningDateFields } from './terms-fields';
 

@@ -1,4 +1,3 @@
-import { DraftSheetButton } from '../common/draft-sheet-button';
 import type { ReactNode } from 'react';
 import type { EntryDetails } from '../../books/ledger/entry-details';
 import { describeDispute } from '../../text/entries';
@@ -8,6 +7,7 @@ import { Banner } from '../../ui/banner';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useTranslator } from '../../ui/use-translator';
+import { DraftSheetButton } from '../common/draft-sheet-button';
 import { useCurrency, useToday } from '../common/services';
 import { ResolveDisputeSheet } from '../disputes/dispute-sheets';
 

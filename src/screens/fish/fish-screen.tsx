@@ -1,4 +1,3 @@
-import { useSheetState } from '../common/use-draft';
 import Fish from 'lucide-react-native/icons/fish';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -15,6 +14,7 @@ import { Screen, Toolbar } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
+import { useSheetState } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
 import { FishSheet } from './fish-sheet';
 

@@ -1,4 +1,3 @@
-import { useSheetDraft } from '../common/use-draft';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
@@ -16,6 +15,7 @@ import { FormSheet } from '../common/form-containers';
 import { PresetField } from '../common/reason-field';
 import { useBooks } from '../common/services';
 import { useAction, useFormAction } from '../common/use-action';
+import { useSheetDraft } from '../common/use-draft';
 
 const MAX_SUGGESTION_COUNT = 20;
 

@@ -1,4 +1,3 @@
-import { DraftSheetButton } from '../common/draft-sheet-button';
 import type { ReactNode } from 'react';
 import { calculateRoundDifference, type RoundDetails } from '../../books/collect/round-queries';
 import { PAYMENT_METHODS } from '../../domain/entry';
@@ -14,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { getDifferenceTone } from '../common/difference-tone';
+import { DraftSheetButton } from '../common/draft-sheet-button';
 import { EntryRow } from '../common/entry-row';
 import { useCurrency, useToday } from '../common/services';
 import { ReviewSheet } from '../corrections/correction-sheet';

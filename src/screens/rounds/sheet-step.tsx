@@ -1,4 +1,3 @@
-import { DraftSheetButton } from '../common/draft-sheet-button';
 import Plus from 'lucide-react-native/icons/plus';
 import { type Dispatch, type ReactNode, useReducer, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,6 +21,7 @@ import { useTapGuard } from '../../ui/tap-guard';
 import { Caption } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
+import { DraftSheetButton } from '../common/draft-sheet-button';
 import { FailureNotice, ReasonSheet } from '../common/failure-notice';
 import { useBooks, useBusiness, useCurrency, useToday } from '../common/services';
 import { useAction } from '../common/use-action';

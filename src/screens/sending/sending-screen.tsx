@@ -1,4 +1,3 @@
-import { useSheetState, useDraft, useRestoredDraft } from '../common/use-draft';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -27,6 +26,7 @@ import { FailureNotice } from '../common/failure-notice';
 import { useBooks, usePorts, useToday } from '../common/services';
 import { useAction, useDismissOnChange } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
+import { useSheetState, useDraft, useRestoredDraft } from '../common/use-draft';
 import { useExport } from '../reports/use-export';
 import { type RouteProps, useAppNavigation } from '../routes';
 import { MessageSettingsSheet } from './message-settings-sheet';

@@ -1,4 +1,3 @@
-import { useSheetDraft } from '../common/use-draft';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { type CustomerPayment, findPaymentByBankReference } from '../../books/bank/bank-queries';
@@ -16,6 +15,7 @@ import { FormSheet } from '../common/form-containers';
 import { useBooks, useCurrency } from '../common/services';
 import { useAction, useFormAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
+import { useSheetDraft } from '../common/use-draft';
 
 interface TransferSheetProps {
   transfer: CustomerPayment<TransferPayment>;

@@ -1,4 +1,3 @@
-import { useSheetState } from '../common/use-draft';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Square from 'lucide-react-native/icons/square';
@@ -27,6 +26,7 @@ import { Touchable } from '../../ui/touchable';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency, useToday } from '../common/services';
 import { useBooksQuery, usePagedQuery } from '../common/use-books-query';
+import { useSheetState } from '../common/use-draft';
 import { useAppNavigation } from '../routes';
 import { TransferSheet } from './transfer-sheet';
 
