@@ -148,6 +148,8 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   useEffect(() => {
     if (scrollResetKey !== undefined) scrollToTop();
   }, [scrollResetKey]);
+  // A screen that is removed from under another gets no blur event.
+  useEffect(() => scrollToTop(), [routeKey]);
   // A reused screen drops its scrolled rows when it closes, which would otherwise delay its next opening.
   useEffect(
     () =>
