@@ -1,9 +1,9 @@
-import { NavigationRouteContext, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { createContext, useContext, useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Books } from '../../books/books';
 import { useRequiredContext } from '../../ui/use-required-context';
-import { useRouteState } from '../../ui/use-route-state';
+import { useRouteKey, useRouteState } from '../../ui/use-route-state';
 import type { DraftStore } from './draft-store';
 
 export const DraftStoreContext = createContext<DraftStore | null>(null);
@@ -54,10 +54,7 @@ function useDraftWriter(sheetKey?: string): DraftWriter {
 
 /** Returns the value that this screen last passed to `useDraft` before the process ended, for its initial state. */
 export function useRestoredDraft<Value extends object>(): Value | undefined {
-  const store = useRequiredContext(DraftStoreContext, 'DraftStoreContext');
-  const { key } = useRoute();
-  const [draft] = useRouteState(() => store.getDraft(key));
-  return draft as Value | undefined;
+  return useDraftWriter().restoredValue as Value | undefined;
 }
 
 /**
@@ -119,7 +116,7 @@ export function useSheetDraft<Values extends FieldValues>(
  */
 export function useSheetState<State>(name: string, closedState: State): [State, (state: State) => void] {
   const store = useContext(DraftStoreContext);
-  const routeKey = useContext(NavigationRouteContext)?.key ?? '';
+  const routeKey = useRouteKey() ?? '';
   const [state, setState] = useRouteState(() => (store?.getSheetState(routeKey, name) ?? closedState) as State);
   useEffect(() => {
     if (!store || state === closedState) return;
