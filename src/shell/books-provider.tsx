@@ -1,12 +1,9 @@
-import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import type { Books } from '../books/books';
 import { addClockCheck } from '../books/clock-check';
 import { createQueryCoordinator, QueryCoordinatorContext } from '../screens/common/query-coordinator';
 import { BooksContext } from '../screens/common/services';
-
-// The default scheduler is a timer, which delays the render of each result by up to a frame.
-notifyManager.setScheduler(queueMicrotask);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -1,6 +1,6 @@
 import { NavigationProvider } from '@react-navigation/native';
 import type { NativeStackView } from '@react-navigation/native-stack';
-import { type ComponentProps, type ComponentType, type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ComponentProps, type ComponentType, memo, type ReactNode, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Screen, ScreenContainer } from 'react-native-screens';
 import type { Routes } from '../screens/routes';
@@ -49,7 +49,11 @@ function ReusedContent({ route, navigation }: ScreenProps): ReactNode {
 }
 
 /** Without `route`, it keeps its last one mounted. */
-function ReusedScene({ activity, route, navigation }: Partial<ScreenProps> & { activity: Activity }): ReactNode {
+const ReusedScene = memo(function ReusedScene({
+  activity,
+  route,
+  navigation,
+}: Partial<ScreenProps> & { activity: Activity }): ReactNode {
   const [lastProps, setLastProps] = useState<ScreenProps | null>(null);
   if (route && navigation && (route !== lastProps?.route || navigation !== lastProps.navigation)) {
     setLastProps({ route, navigation });
@@ -60,7 +64,7 @@ function ReusedScene({ activity, route, navigation }: Partial<ScreenProps> & { a
       <ReusedContent {...lastProps} />
     </Scene>
   );
-}
+});
 
 /**
  * Draws a stack without transitions, and keeps the daily screens mounted after they close. Opening one again then

@@ -20,6 +20,8 @@ const VARIANT_COLORS: Record<ButtonVariant, { tone: TextTone; background?: Exclu
 export interface ButtonProps {
   label: string;
   onPress: () => void;
+  /** See `Touchable`. */
+  onTouchDown?: () => void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
   disabled?: boolean;

@@ -1,6 +1,15 @@
-import type { ReactNode } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Column, Row, SectionTitle } from './layout';
+import { memoizeContainer } from './memoize-container';
 import { memoizeControl } from './memoize-control';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, useColors } from './theme';
@@ -21,6 +30,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox';
   /** For a row of fixed height: it shrinks to fit, and grows little with large text. */
   isCompact?: boolean;
+  style?: ViewStyle;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
@@ -30,7 +40,7 @@ const TEXT_VARIANTS = {
 } as const;
 
 function ChipView(props: ChipProps): ReactNode {
-  const { label, detail, isSelected, onPress, onLayout, role = 'radio', isCompact = false } = props;
+  const { label, detail, isSelected, onPress, onLayout, style, role = 'radio', isCompact = false } = props;
   const variants = TEXT_VARIANTS[isCompact ? 'compact' : 'regular'];
   const colors = useColors();
   return (
@@ -39,7 +49,12 @@ function ChipView(props: ChipProps): ReactNode {
       aria-checked={isSelected}
       onPress={onPress}
       onLayout={onLayout}
-      style={[styles.chip, isCompact && styles.compact, { backgroundColor: isSelected ? colors.primary : colors.chip }]}
+      style={[
+        styles.chip,
+        isCompact && styles.compact,
+        { backgroundColor: isSelected ? colors.primary : colors.chip },
+        style,
+      ]}
     >
       <Text
         variant={detail === undefined ? variants.label : variants.labelOverDetail}
@@ -65,6 +80,18 @@ function ChipView(props: ChipProps): ReactNode {
 
 export const Chip = memoizeControl(ChipView);
 
+function ChipLineView({ children, ...props }: ScrollViewProps & { ref: Ref<ScrollView> }): ReactNode {
+  return (
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always" {...props}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const ChipLine = memoizeContainer(ChipLineView, ['children']);
+
 interface ChipGroupProps<Value> {
   /** The group's name for screen readers. */
   label: string;
@@ -82,6 +109,7 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
   const { label, options, value, getLabel, getDetail, onChange, scrolls = false } = props;
   const { scrollRef, scrollProps } = useScrollPosition();
   const [initialValue] = useRouteState(value);
+  const selectOption = useLatestCallback(onChange);
 
   function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({ x: Math.max(nativeEvent.layout.x - SCROLL_LEAD, 0), animated: false });
@@ -95,7 +123,7 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
           label={getLabel(option)}
           detail={getDetail?.(option)}
           isSelected={option === value}
-          onPress={() => onChange(option)}
+          onPress={() => selectOption(option)}
           onLayout={scrolls && option === initialValue && option === value ? scrollToChip : undefined}
         />
       ))}
@@ -103,17 +131,9 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
   );
   if (!scrolls) return chips;
   return (
-    <View>
-      <ScrollView
-        ref={scrollRef}
-        {...scrollProps}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-      >
-        {chips}
-      </ScrollView>
-    </View>
+    <ChipLine ref={scrollRef} {...scrollProps}>
+      {chips}
+    </ChipLine>
   );
 }
 

@@ -7,6 +7,7 @@ export const LAYOUT = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  hidden: { display: 'none' },
 });
 
 interface StackProps extends ViewProps {

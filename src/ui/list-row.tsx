@@ -25,6 +25,8 @@ export interface ListRowProps {
   /** Controls at the end of the row, outside its own touch target. */
   actions?: ReactNode;
   onPress?: () => void;
+  /** See `Touchable`. */
+  onTouchDown?: () => void;
 }
 
 function renderLabels({ title, subtitle, subtitleTone, badge }: ListRowProps): ReactNode {
@@ -89,7 +91,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     </>
   );
   const row = onPress ? (
-    <Touchable onPress={onPress} style={style}>
+    <Touchable onPress={onPress} onTouchDown={props.onTouchDown} style={style}>
       {content}
     </Touchable>
   ) : (

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, LAYOUT } from './layout';
+import { memoizeContainer } from './memoize-container';
 import { CoveredContext } from './overlay';
 import { ScrollArea } from './scroll-area';
 import { useTapGuard } from './tap-guard';
@@ -51,23 +52,18 @@ function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>): ReactNode {
   );
 }
 
-function Header({ title, subtitle = '', leading, onBack, actions }: ScreenProps): ReactNode {
-  const isTab = useIsTab();
+function Heading({ title, subtitle = '' }: Pick<ScreenProps, 'title' | 'subtitle'>): ReactNode {
   return (
-    <View style={styles.header}>
-      {leading === undefined && !isTab ? <BackButton onBack={onBack} /> : leading}
-      <View style={LAYOUT.fill}>
-        <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
-          {title}
+    <>
+      <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle !== '' && (
+        <Text variant="barCaption" tone="muted">
+          {subtitle}
         </Text>
-        {subtitle !== '' && (
-          <Text variant="barCaption" tone="muted">
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {actions !== undefined && <View style={styles.actions}>{actions}</View>}
-    </View>
+      )}
+    </>
   );
 }
 
@@ -78,11 +74,14 @@ function HeroStatusBar(): ReactNode {
   return isVisible && !isCovered && <StatusBar style="light" />;
 }
 
-export function Screen(props: ScreenProps): ReactNode {
-  const { title, subtitle, leading, onBack, actions, hasHero = false, footer, scrolls = true, children } = props;
+interface ScreenFrameProps extends Omit<ScreenProps, 'title' | 'subtitle' | 'onBack'> {
+  heading: ReactNode;
+}
+
+function ScreenFrameView(props: ScreenFrameProps): ReactNode {
+  const { leading, heading, actions, hasHero = false, footer, scrolls = true, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  useTapGuard(title);
   const insetStyle = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -101,7 +100,11 @@ export function Screen(props: ScreenProps): ReactNode {
         <View style={[{ paddingTop: insets.top }, hasHero && { backgroundColor: colors.hero }]}>
           {hasHero && <HeroStatusBar />}
           <ColorsContext value={hasHero ? HERO_COLORS : colors}>
-            <Header title={title} subtitle={subtitle} leading={leading} onBack={onBack} actions={actions} />
+            <View style={styles.header}>
+              {leading}
+              <View style={LAYOUT.fill}>{heading}</View>
+              {actions !== undefined && <View style={styles.actions}>{actions}</View>}
+            </View>
           </ColorsContext>
         </View>
         {scrolls ? (
@@ -114,6 +117,20 @@ export function Screen(props: ScreenProps): ReactNode {
         {footer !== undefined && <Column style={styles.footer}>{footer}</Column>}
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+const ScreenFrame = memoizeContainer(ScreenFrameView, ['leading', 'heading', 'actions', 'children', 'footer']);
+
+export function Screen({ title, subtitle, leading, onBack, ...frameProps }: ScreenProps): ReactNode {
+  const isTab = useIsTab();
+  useTapGuard(title);
+  return (
+    <ScreenFrame
+      leading={leading === undefined && !isTab ? <BackButton onBack={onBack} /> : leading}
+      heading={<Heading title={title} subtitle={subtitle} />}
+      {...frameProps}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { memoizeContainer } from './memoize-container';
 import { SPACING } from './theme';
 import { useScrollPosition } from './use-scroll-position';
 
@@ -20,8 +21,7 @@ interface ScrollAreaProps {
   children: ReactNode;
 }
 
-/** A vertical `ScrollView` that `ScrollIntoView` descendants can scroll. */
-export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): ReactNode {
+function ScrollAreaView({ style, contentStyle, children }: ScrollAreaProps): ReactNode {
   const viewportRef = useRef<View>(null);
   const { scrollRef, scrollProps, getOffset } = useScrollPosition();
   const targetRef = useRef<ScrollTarget>(null);
@@ -67,6 +67,9 @@ export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): 
     </View>
   );
 }
+
+/** A vertical `ScrollView` that `ScrollIntoView` descendants can scroll. */
+export const ScrollArea = memoizeContainer(ScrollAreaView, ['children']);
 
 interface ScrollIntoViewProps {
   isEnabled?: boolean;

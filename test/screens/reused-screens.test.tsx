@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { FlatList, Keyboard, ScrollView } from 'react-native';
+import { FlatList, Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { fillField, pressControl, pressHardwareBack, renderApp } from '../support/render-app';
 import { type TestBooks, TODAY } from '../support/test-books';
 import { createTestPhone, openPhoneBooks, type TestPhone } from '../support/test-phone';
@@ -24,6 +24,7 @@ function describeElement(element) {
   const children = element.children.flatMap(describeElement);
   if (typeof element.type !== 'string') return children;
   const { value, style, accessibilityLabel, accessibilityState } = element.props;
+  if (StyleSheet.flatten(style)?.display === 'none') return [];
   return [{ type: element.type, value, style, accessibilityLabel, accessibilityState, children }];
 }
 

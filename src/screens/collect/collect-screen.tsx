@@ -66,7 +66,7 @@ function TodayFigure({
 function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const openScreen = useOpenScreen();
+  const { openScreen, prefetchScreen } = useOpenScreen();
   const currency = useCurrency();
   const { run: sendMessage, failure: sendFailure } = useSendMessage();
   const [selectedArea, setSelectedArea] = useState(ALL_AREAS);
@@ -99,6 +99,7 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
 
   const actions = {
     onSelect: openQuickPay,
+    onTouchDown: (customerId: number) => prefetchScreen('NewPayment', { customerId }),
     onRemind: ({ customerId }: WorklistRow) => sendMessage({ kind: 'reminder', customerId }),
     onOpenMenu: setMenuRow,
   };
@@ -159,6 +160,7 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
           header={header}
           occupiedHeight={MIN_HEADER_HEIGHT}
           getMinRowHeight={getListRowHeight}
+          hasSpareRow
           empty={
             <EmptyState
               icon={CircleCheck}

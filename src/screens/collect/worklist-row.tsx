@@ -18,6 +18,7 @@ import { useCurrency, useToday } from '../common/services';
 
 export interface WorklistActions {
   onSelect: (customerId: number) => void;
+  onTouchDown: (customerId: number) => void;
   onRemind: (row: WorklistRow) => void;
   onOpenMenu: (row: WorklistRow) => void;
 }
@@ -31,6 +32,7 @@ function getStatusTone({ promisedDate, hasBouncedCheque, paidToday }: WorklistRo
 export function WorklistItem({
   row,
   onSelect,
+  onTouchDown,
   onRemind,
   onOpenMenu,
 }: WorklistActions & { row: WorklistRow }): ReactNode {
@@ -47,7 +49,11 @@ export function WorklistItem({
 
   return (
     <View style={styles.row}>
-      <Touchable onPress={() => onSelect(row.customerId)} style={styles.target}>
+      <Touchable
+        onPress={() => onSelect(row.customerId)}
+        onTouchDown={() => onTouchDown(row.customerId)}
+        style={styles.target}
+      >
         <View style={styles.line}>
           <Text variant="strong" style={styles.label}>
             {name}

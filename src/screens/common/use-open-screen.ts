@@ -6,13 +6,21 @@ import { getPickerData } from '../../books/sales/picker-data';
 import { getSaleFormData } from '../../books/sales/sale-form-data';
 import { type Routes, useAppNavigation } from '../routes';
 import { type PrefetchedResult, useQueryCoordinator } from './query-coordinator';
-import { useBooks } from './services';
+import { useBooks, useToday } from './services';
 
 type DailyRouteName = 'CustomerPicker' | 'NewSale' | 'NewPayment' | 'Ledger';
 
 type Prefetch = <Args extends unknown[]>(query: Query<Args, unknown>, ...args: Args) => Promise<PrefetchedResult>;
 
-type OpenScreen = <Name extends DailyRouteName>(name: Name, params: Routes[Name]) => Promise<void>;
+interface ScreenOpener {
+  /**
+   * A `navigate` that first reads the screen's data, so that the screen appears whole, with no blank frame. Of two
+   * calls that overlap, only the first navigates.
+   */
+  openScreen: <Name extends DailyRouteName>(name: Name, params: Routes[Name]) => Promise<void>;
+  /** Starts the read of `openScreen`, which can then run while the finger is still down. */
+  prefetchScreen: <Name extends DailyRouteName>(name: Name, params: Routes[Name]) => void;
+}
 
 /** The query that each screen starts with. If the arguments differ from the screen's own, the screen reads again. */
 const PREFETCHERS: {
@@ -24,12 +32,9 @@ const PREFETCHERS: {
   Ledger: (prefetch, { customerId }) => prefetch(getOwnerLedgerPage, customerId, null),
 };
 
-/**
- * Returns a `navigate` that first reads the screen's data, so that the screen mounts whole, with no blank frame. Of
- * two calls that overlap, only the first navigates.
- */
-export function useOpenScreen(): OpenScreen {
+export function useOpenScreen(): ScreenOpener {
   const books = useBooks();
+  const today = useToday();
   const coordinator = useQueryCoordinator();
   const navigation = useAppNavigation();
   // After a failure the screen runs the query itself, and throws to its own error boundary.
@@ -39,10 +44,17 @@ export function useOpenScreen(): OpenScreen {
     result: await books.read(query, ...args).catch(() => undefined),
   });
 
-  return async (name, params) => {
-    const prefetched = await PREFETCHERS[name](prefetch, params);
-    if (!navigation.isFocused()) return;
-    coordinator.setPrefetched(prefetched);
-    navigation.dispatch(CommonActions.navigate(name, params));
+  function readScreenData<Name extends DailyRouteName>(name: Name, params: Routes[Name]): Promise<PrefetchedResult> {
+    return coordinator.shareRead(JSON.stringify([name, params, today]), () => PREFETCHERS[name](prefetch, params));
+  }
+
+  return {
+    prefetchScreen: (name, params) => void readScreenData(name, params),
+    async openScreen(name, params) {
+      const prefetched = await readScreenData(name, params);
+      if (!navigation.isFocused()) return;
+      coordinator.setPrefetched(prefetched);
+      navigation.dispatch(CommonActions.navigate(name, params));
+    },
   };
 }

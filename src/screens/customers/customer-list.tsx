@@ -7,7 +7,8 @@ import type { Translator } from '../../text/translator';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
-import { getListRowHeight, type ListSection, SectionList } from '../../ui/list';
+import { getListRowHeight, SectionList } from '../../ui/list';
+import type { ListSection } from '../../ui/list-cells';
 import { useTranslator } from '../../ui/use-translator';
 import { useAppNavigation } from '../routes';
 

@@ -1,7 +1,7 @@
 import { type ReactNode, startTransition } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import type { PickerCustomer } from '../../books/customers/customer-list';
+import type { CustomerListItem, PickerCustomer } from '../../books/customers/customer-list';
 import { getPickerData } from '../../books/sales/picker-data';
 import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import { findCustomerByNumber } from '../../domain/customer-search';
@@ -15,7 +15,7 @@ import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import { useSheetState } from '../common/use-draft';
 import { useOpenScreen } from '../common/use-open-screen';
-import type { RouteProps } from '../routes';
+import type { RouteProps, Routes } from '../routes';
 import { KeepFishRow, useKeepFish } from '../saved-entry/keep-fish';
 import { SavedEntryBanner } from '../saved-entry/saved-entry-banner';
 import { NewCustomerSheet } from './customer-form';
@@ -33,7 +33,7 @@ function isRegular(customer: PickerCustomer): boolean {
 export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): ReactNode {
   const t = useTranslator();
   const today = useToday();
-  const openScreen = useOpenScreen();
+  const { openScreen, prefetchScreen } = useOpenScreen();
   const { target, date } = route.params;
   const isSelling = target === 'NewSale';
   const { customers, lots } = useBooksQuery(getPickerData, date) ?? {};
@@ -43,40 +43,43 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
   const keptItem = keepFish.isKept && keepFish.item ? keepFish.item : undefined;
   const numberedCustomer = customers && findCustomerByNumber(customers, searchText);
 
+  const changeSearchText = useLatestCallback(setSearchText);
+  const addCustomer = useLatestCallback(() => setNewCustomerText(searchText));
+  const buildParams = (customerId: number): Routes[typeof target] =>
+    isSelling ? { customerId, date, keptItem } : { customerId };
+  const prefetchForm = useLatestCallback(({ id }: CustomerListItem) => prefetchScreen(target, buildParams(id)));
   const openForm = useLatestCallback((customerId: number) => {
     Keyboard.dismiss();
     setNewCustomerText(null);
-    const opening = isSelling
-      ? openScreen('NewSale', { customerId, date, keptItem })
-      : openScreen('NewPayment', { customerId });
+    const opening = openScreen(target, buildParams(customerId));
     // The full list comes back behind the form, after the form's first frame.
-    void opening.then(() => startTransition(() => setSearchText('')));
+    if (searchText !== '') void opening.then(() => startTransition(() => setSearchText('')));
   });
 
   function renderCustomer(customer: PickerCustomer): ReactNode {
     const isBilledToday = isSelling && customer.isBilledToday === 1;
-    return <CustomerRow customer={customer} isBilledToday={isBilledToday} onSelect={({ id }) => openForm(id)} />;
+    return (
+      <CustomerRow
+        customer={customer}
+        isBilledToday={isBilledToday}
+        onSelect={({ id }) => openForm(id)}
+        onTouchDown={prefetchForm}
+      />
+    );
   }
 
   const footer = (
     <>
-      {/* It makes room for the matches of a search, but stays mounted so that Undo is not lost. */}
-      <View style={{ display: searchText === '' ? 'flex' : 'none' }}>
-        <SavedEntryBanner />
-      </View>
+      <SavedEntryBanner isHidden={searchText !== ''} />
       {isSelling && searchText === '' && lots && <KeepFishRow {...keepFish} lots={lots} date={date ?? today} />}
       <PickerSearch
         text={searchText}
-        onChangeText={setSearchText}
+        onChangeText={changeSearchText}
         onSubmit={numberedCustomer && (() => openForm(numberedCustomer.id))}
       />
       <Row style={styles.buttons}>
         <View style={LAYOUT.fill}>
-          <Button
-            variant="secondary"
-            label={t('customers.newCustomer')}
-            onPress={() => setNewCustomerText(searchText)}
-          />
+          <Button variant="secondary" label={t('customers.newCustomer')} onPress={addCustomer} />
         </View>
         {isSelling && (
           <View style={LAYOUT.fill}>

@@ -14,9 +14,10 @@ interface CustomerRowProps {
   subtitle?: string;
   isBilledToday?: boolean;
   onSelect?: (customer: CustomerListItem) => void;
+  onTouchDown?: (customer: CustomerListItem) => void;
 }
 
-export function CustomerRow({ customer, subtitle, isBilledToday, onSelect }: CustomerRowProps): ReactNode {
+export function CustomerRow({ customer, subtitle, isBilledToday, onSelect, onTouchDown }: CustomerRowProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
   const { balance } = customer;
@@ -40,6 +41,7 @@ export function CustomerRow({ customer, subtitle, isBilledToday, onSelect }: Cus
           : daysOverdue > 0 && <Caption tone="danger">{t('balance.daysOverdue', { count: daysOverdue })}</Caption>
       }
       onPress={onSelect && (() => onSelect(customer))}
+      onTouchDown={onTouchDown && (() => onTouchDown(customer))}
     />
   );
 }

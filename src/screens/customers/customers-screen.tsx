@@ -26,7 +26,7 @@ import { CustomerRow } from './customer-row';
 function LedgerLink({ customer }: { customer: CustomerListItem }): ReactNode {
   const t = useTranslator();
   const today = useToday();
-  const openScreen = useOpenScreen();
+  const { openScreen, prefetchScreen } = useOpenScreen();
   const { lastSaleDate } = customer;
 
   function describeLastSale(date: IsoDate | null): string {
@@ -40,6 +40,7 @@ function LedgerLink({ customer }: { customer: CustomerListItem }): ReactNode {
       customer={customer}
       subtitle={lastSaleDate === undefined ? undefined : describeLastSale(lastSaleDate)}
       onSelect={({ id }) => void openScreen('Ledger', { customerId: id })}
+      onTouchDown={({ id }) => prefetchScreen('Ledger', { customerId: id })}
     />
   );
 }

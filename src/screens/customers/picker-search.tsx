@@ -1,5 +1,6 @@
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../ui/button';
 import { SearchField } from '../../ui/fields/search-field';
 import { Keypad, type KeypadLayout } from '../../ui/keypad';
@@ -33,10 +34,11 @@ export function PickerSearch({ text, onChangeText, onSubmit }: PickerSearchProps
   const { haptics } = usePorts();
   const [isKeypadOpen, setIsKeypadOpen] = useRouteState(false);
 
-  function toggleKeypad(): void {
+  const closeKeypad = useLatestCallback(() => setIsKeypadOpen(false));
+  const toggleKeypad = useLatestCallback(() => {
     Keyboard.dismiss();
     setIsKeypadOpen(!isKeypadOpen);
-  }
+  });
 
   function pressKey(key: string): void {
     haptics.playFeedback('keyPress');
@@ -52,7 +54,7 @@ export function PickerSearch({ text, onChangeText, onSubmit }: PickerSearchProps
             label={t('customers.search')}
             value={text}
             onChangeText={onChangeText}
-            onFocus={() => setIsKeypadOpen(false)}
+            onFocus={closeKeypad}
             onSubmitEditing={onSubmit}
           />
         </View>

@@ -4,11 +4,11 @@ import { getDayBook } from '../../books/ledger/day-book';
 import { formatWeekdayDate } from '../../text/format-date';
 import { ChipGroup } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
-import { DateField } from '../../ui/fields/date-field';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { useTranslator } from '../../ui/use-translator';
 import { EntryRow } from '../common/entry-row';
+import { HeaderDateField } from '../common/header-date-field';
 import { useToday } from '../common/services';
 import { useBooksQuery } from '../common/use-books-query';
 import type { RouteProps } from '../routes';
@@ -27,16 +27,7 @@ export function DayBookScreen({ navigation, route }: RouteProps<'DayBook'>): Rea
   const startSale = (): void =>
     navigation.navigate('CustomerPicker', { target: 'NewSale', date: date === today ? undefined : date });
 
-  const dateField = (
-    <DateField
-      isCompact
-      label={t('common.date')}
-      value={date}
-      today={today}
-      maxDate={today}
-      onChange={(value) => navigation.setParams({ date: value })}
-    />
-  );
+  const dateField = <HeaderDateField value={date} onChange={(value) => navigation.setParams({ date: value })} />;
   return (
     <Screen title={t('dayBook.title')} subtitle={formatWeekdayDate(t, date)} actions={dateField} scrolls={false}>
       {dayBook && (

@@ -24,7 +24,7 @@ import { TradeTotalCards } from './trade-total-cards';
 export function HomeScreen(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const openScreen = useOpenScreen();
+  const { openScreen, prefetchScreen } = useOpenScreen();
   const business = useBusiness();
   const today = useToday();
   const summary = useBooksQuery(getHomeSummary);
@@ -39,11 +39,13 @@ export function HomeScreen(): ReactNode {
         icon={ArrowDownLeft}
         label={t('home.payment')}
         onPress={() => void openScreen('CustomerPicker', { target: 'NewPayment' })}
+        onTouchDown={() => prefetchScreen('CustomerPicker', { target: 'NewPayment' })}
       />
       <Button
         icon={Plus}
         label={t('home.newSale')}
         onPress={() => void openScreen('CustomerPicker', { target: 'NewSale' })}
+        onTouchDown={() => prefetchScreen('CustomerPicker', { target: 'NewSale' })}
       />
     </ButtonRow>
   );

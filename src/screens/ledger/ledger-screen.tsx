@@ -42,7 +42,7 @@ export function LedgerScreen({ navigation, route }: RouteProps<'Ledger'>): React
   const savedEntryKey = useSavedEntryKey();
   const [isMenuOpen, setIsMenuOpen] = useSheetState('menu', false);
   const share = useShare();
-  const openScreen = useOpenScreen();
+  const { openScreen } = useOpenScreen();
   const openEntry = useLatestCallback((entryId: number) => navigation.navigate('Entry', { entryId }));
   const renderItem = (item: LedgerItem): ReactNode =>
     item === 'headings' ? <LedgerColumnHeadings /> : <LedgerEntryRow entry={item} onSelect={openEntry} />;

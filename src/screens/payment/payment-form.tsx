@@ -10,7 +10,6 @@ import { describeBalance, formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
 import { Button, IconButton } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
-import { DateField } from '../../ui/fields/date-field';
 import { FieldError } from '../../ui/fields/field-frame';
 import { HideKeypadButton, Keypad } from '../../ui/keypad';
 import { Column, LAYOUT, Row } from '../../ui/layout';
@@ -19,8 +18,9 @@ import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
+import { HeaderDateField } from '../common/header-date-field';
 import { LeaveGuard } from '../common/leave-guard';
-import { useBusiness, useCurrency, useToday } from '../common/services';
+import { useBusiness, useCurrency } from '../common/services';
 import { UpiCard } from '../common/upi-card';
 import { type ActionState, useDismissOnChange } from '../common/use-action';
 import { AllocationCard } from './allocation-card';
@@ -157,7 +157,7 @@ function AmountAction({ editor: { hasQrCode, input, setInput } }: { editor: Paym
 export function PaymentForm({ editor, action, context, editedPayment, children }: PaymentFormProps): ReactNode {
   const t = useTranslator();
   const { tracksCrates } = useBusiness();
-  const today = useToday();
+
   const { date, method } = editor.values;
   useDismissOnChange(action, date);
 
@@ -165,16 +165,7 @@ export function PaymentForm({ editor, action, context, editedPayment, children }
     <Screen
       title={editedPayment ? t('editing.paymentTitle', { number: editedPayment.number }) : context.account.distinctName}
       subtitle={<AccountSubtitle account={context.account} />}
-      actions={
-        <DateField
-          isCompact
-          label={t('common.date')}
-          value={date}
-          today={today}
-          maxDate={today}
-          onChange={(value) => editor.changeValues({ date: value })}
-        />
-      }
+      actions={<HeaderDateField value={date} onChange={(value) => editor.changeValues({ date: value })} />}
       footer={<PaymentFooter editor={editor} action={action} context={context} editedPayment={editedPayment} />}
     >
       <FieldError error={findFieldError(editor, 'date')} />

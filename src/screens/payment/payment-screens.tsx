@@ -7,22 +7,19 @@ import { useRouteState } from '../../ui/use-route-state';
 import { useCurrency } from '../common/services';
 import { useAction } from '../common/use-action';
 import { useBooksQuery } from '../common/use-books-query';
-import { useClosingWrite } from '../common/use-closing-write';
 import { useEditReview } from '../corrections/use-edit-review';
 import { CustomerField } from '../customers/customer-sheet';
 import { type RouteProps, useAppNavigation } from '../routes';
-import { useSetSavedEntry } from '../saved-entry/saved-entry-context';
+import { useClosingWrite } from '../saved-entry/use-closing-write';
 import { PaymentForm } from './payment-form';
 import { parsePaymentRequest } from './payment-form-values';
 import { usePaymentEditor } from './use-payment-editor';
 
 function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
-  const navigation = useAppNavigation();
   const currency = useCurrency();
-  const setSavedEntry = useSetSavedEntry();
   const editor = usePaymentEditor(context);
   const { values, plan } = editor;
-  const write = useClosingWrite(editor.draft.write);
+  const { write, closeForm } = useClosingWrite(editor.draft.write);
   const action = useAction({
     isSingleUse: true,
     reportsRunning: false,
@@ -36,10 +33,8 @@ function NewPaymentForm({ context }: { context: PaymentContext }): ReactNode {
         recoversWriteOff: values.recoversWriteOff,
       });
     },
-    onSuccess({ payment, balance }) {
-      setSavedEntry({ entries: [payment], balance, customerName: context.account.distinctName });
-      navigation.goBack();
-    },
+    onSuccess: ({ payment, balance }) =>
+      closeForm({ entries: [payment], balance, customerName: context.account.distinctName }),
   });
   return <PaymentForm editor={editor} action={action} context={context} />;
 }

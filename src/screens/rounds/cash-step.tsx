@@ -11,7 +11,6 @@ import { describeCashDifference, getCurrencyPrefix } from '../../text/format-mon
 import { formatLabel } from '../../text/presets';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chips';
-import { DateField } from '../../ui/fields/date-field';
 import { TextField } from '../../ui/fields/text-field';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -19,6 +18,7 @@ import { Caption, Text } from '../../ui/text';
 import { useTranslator } from '../../ui/use-translator';
 import { getDifferenceTone } from '../common/difference-tone';
 import { FailureNotice } from '../common/failure-notice';
+import { HeaderDateField } from '../common/header-date-field';
 import { useCurrency, useToday } from '../common/services';
 import { useAction, useDismissOnChange } from '../common/use-action';
 import type { Draft } from '../common/use-draft';
@@ -100,16 +100,7 @@ export function CashStep({ round, defaultDate, editor, dispatch, draft, onBack }
     <Screen
       title={t('rounds.cashTitle', { collector: round.collector })}
       subtitle={t('rounds.paidCount', { count: totals.paidCount })}
-      actions={
-        <DateField
-          isCompact
-          label={t('common.date')}
-          value={date}
-          today={today}
-          maxDate={today}
-          onChange={(newDate) => changeHandover({ date: newDate })}
-        />
-      }
+      actions={<HeaderDateField value={date} onChange={(newDate) => changeHandover({ date: newDate })} />}
       footer={footer}
     >
       <TallyRows tally={totals} />

@@ -9,8 +9,8 @@ import { getOpenLine } from './bill-editor';
 import { CrateFields } from './crate-fields';
 import type { EditorProps } from './editor-input';
 import { ItemChips } from './item-chips';
-import { addSuggestedRate, findItem } from './item-history';
-import { ChipRow, RateChips, SameAgainChip } from './line-chips';
+import { addSuggestedRate } from './item-history';
+import { LineChips } from './line-chips';
 import { DiscountField, LineFields } from './line-fields';
 import { PaidNowFields } from './paid-now-fields';
 import type { PaidShortcuts } from './parse-bill';
@@ -32,8 +32,7 @@ export function BillInputs({ editor, dispatch, data, shortcuts }: BillInputsProp
 
   const isOnCrates = isCrateField(activeField);
   const isOnLine = activeField !== null && activeField !== 'discount' && !isOnCrates;
-  const isNewBill = !data.sale && !data.waitingBill;
-  const canWait = data.account !== null && !data.sale;
+
   return (
     <>
       <ItemChips items={data.items} item={item} unit={unit} onChoose={chooseItem} />
@@ -41,21 +40,7 @@ export function BillInputs({ editor, dispatch, data, shortcuts }: BillInputsProp
       {isOnLine && <LineFields editor={editor} dispatch={dispatch} date={data.date} />}
       {activeField === 'discount' && <DiscountField editor={editor} dispatch={dispatch} />}
       {isOnCrates && <CrateFields editor={editor} dispatch={dispatch} heldCount={data.account?.crateCount ?? 0} />}
-      {activeField !== null && !isOnCrates && (
-        <ChipRow>
-          {isOnLine && unit !== null && pricing !== 'amount' && (
-            <RateChips
-              history={findItem(data.items, { item, unit })}
-              customerId={data.customerId}
-              isRateLater={canWait ? pricing === 'later' : null}
-              dispatch={dispatch}
-            />
-          )}
-          {isNewBill && editor.lines.length === 0 && data.lines.length > 0 && (
-            <SameAgainChip data={data} dispatch={dispatch} />
-          )}
-        </ChipRow>
-      )}
+      {activeField !== null && !isOnCrates && <LineChips editor={editor} dispatch={dispatch} data={data} />}
     </>
   );
 }

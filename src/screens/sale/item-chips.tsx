@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ItemSuggestion } from '../../books/sales/item-suggestions';
 import { COMMON_FISH } from '../../domain/presets';
@@ -8,6 +8,7 @@ import { getLineItemKey, type LineItem } from '../../domain/sale-total';
 import { describeItem } from '../../text/entries';
 import { IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chips';
+import { memoizeContainer } from '../../ui/memoize-container';
 import { MIN_TOUCH_SIZE, RADIUS, useColors } from '../../ui/theme';
 import { useRouteState } from '../../ui/use-route-state';
 import { useScrollPosition } from '../../ui/use-scroll-position';
@@ -26,6 +27,8 @@ function listUsualItems(items: ItemSuggestion[], defaultUnit: Unit = 'kg'): Line
       : items.filter(({ isHidden }) => !isHidden);
   return offered.slice(0, MAX_CHIP_COUNT).map(({ name, unit }) => ({ item: name, unit }));
 }
+
+const ChipArea = memoizeContainer<ComponentPropsWithRef<typeof ScrollView>>(ScrollView, ['children']);
 
 interface ItemChipsProps {
   items: ItemSuggestion[];
@@ -58,7 +61,7 @@ export function ItemChips({ items, item, unit, onChoose }: ItemChipsProps): Reac
   }
 
   return (
-    <ScrollView
+    <ChipArea
       ref={scrollRef}
       {...scrollProps}
       nestedScrollEnabled
@@ -85,7 +88,7 @@ export function ItemChips({ items, item, unit, onChoose }: ItemChipsProps): Reac
         ))}
       </View>
       {isSearching && <ItemSheet items={items} onSelect={chooseFoundItem} onClose={() => setIsSearching(false)} />}
-    </ScrollView>
+    </ChipArea>
   );
 }
 

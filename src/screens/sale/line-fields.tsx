@@ -40,7 +40,7 @@ export function LineFields({ editor, dispatch, date }: EditorProps & { date: Iso
     );
   }
 
-  const parsed = tryParse(() => parseWeighings(quantity));
+  const parsed = quantity === '' ? null : tryParse(() => parseWeighings(quantity));
   const netQuantity = parsed?.weighings === null ? undefined : parsed?.quantityThousandths;
   const isRateOld = rateDate !== null && rateDate !== date;
 

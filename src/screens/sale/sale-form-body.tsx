@@ -1,11 +1,12 @@
-import { createContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { SaleFormData } from '../../books/sales/sale-form-data';
 import type { CounterMethod } from '../../domain/sale-terms';
 import { LAYOUT } from '../../ui/layout';
+import { memoizeContainer } from '../../ui/memoize-container';
 import { ScrollArea } from '../../ui/scroll-area';
 import { SPACING } from '../../ui/theme';
-import { useRequiredContext } from '../../ui/use-required-context';
 import { ClosedDayNotice } from '../common/closed-day-notice';
 import { FailureNotice } from '../common/failure-notice';
 import type { ActionState } from '../common/use-action';
@@ -19,23 +20,34 @@ import type { BillPreview } from './parse-bill';
 import { SaleFooter } from './sale-footer';
 import { SaleWarnings } from './sale-warnings';
 
-interface SaleFormState extends EditorProps {
+function SaleLayoutView({ bill, inputs, footer }: Record<'bill' | 'inputs' | 'footer', ReactNode>): ReactNode {
+  return (
+    <View style={styles.form}>
+      <ScrollArea style={LAYOUT.fill} contentStyle={styles.upperPart}>
+        <ScrollArea style={styles.bill} contentStyle={styles.stack}>
+          {bill}
+        </ScrollArea>
+        {inputs}
+      </ScrollArea>
+      {footer}
+    </View>
+  );
+}
+
+const SaleLayout = memoizeContainer(SaleLayoutView, ['bill', 'inputs', 'footer']);
+
+interface SaleFormBodyProps extends EditorProps {
   data: SaleFormData;
   preview: BillPreview;
   action: ActionState<CounterMethod | null>;
   onCustomerChange: (customerId: number) => void;
 }
 
-/** Carries the form's state past the scroll views, which then do not render again for each key. */
-export const SaleFormContext = createContext<SaleFormState | null>(null);
-
-function useSaleForm(): SaleFormState {
-  return useRequiredContext(SaleFormContext, 'SaleFormContext');
-}
-
-function BillPart(): ReactNode {
-  const { editor, dispatch, data, preview, onCustomerChange } = useSaleForm();
-  return (
+export function SaleFormBody(props: SaleFormBodyProps): ReactNode {
+  const { editor, data, preview, action, onCustomerChange } = props;
+  const dispatch = useLatestCallback(props.dispatch);
+  const saveBill = useLatestCallback(action.run);
+  const bill = (
     <>
       {(data.sale ?? data.waitingBill) && data.account && (
         <CustomerField name={data.account.distinctName} onChange={onCustomerChange} />
@@ -43,11 +55,7 @@ function BillPart(): ReactNode {
       <BillLines editor={editor} dispatch={dispatch} items={data.items} roundOff={preview.amounts?.roundOff ?? 0} />
     </>
   );
-}
-
-function InputPart(): ReactNode {
-  const { editor, dispatch, data, preview, action } = useSaleForm();
-  return (
+  const inputs = (
     <>
       <FailureNotice failure={action.failure} />
       {data.isSaleDateClosed && !action.failure && !(data.waitingBill && preview.isWaiting) && (
@@ -57,25 +65,8 @@ function InputPart(): ReactNode {
       <BillInputs editor={editor} dispatch={dispatch} data={data} shortcuts={preview.shortcuts} />
     </>
   );
-}
-
-function FooterPart(): ReactNode {
-  const { editor, dispatch, data, preview, action } = useSaleForm();
-  return <SaleFooter editor={editor} dispatch={dispatch} data={data} preview={preview} onSave={action.run} />;
-}
-
-export function SaleFormBody(): ReactNode {
-  return (
-    <View style={styles.form}>
-      <ScrollArea style={LAYOUT.fill} contentStyle={styles.upperPart}>
-        <ScrollArea style={styles.bill} contentStyle={styles.stack}>
-          <BillPart />
-        </ScrollArea>
-        <InputPart />
-      </ScrollArea>
-      <FooterPart />
-    </View>
-  );
+  const footer = <SaleFooter editor={editor} dispatch={dispatch} data={data} preview={preview} onSave={saveBill} />;
+  return <SaleLayout bill={bill} inputs={inputs} footer={footer} />;
 }
 
 // Where height is short, the bill gives way first and then the second row of fish. Only after that does the rest scroll.

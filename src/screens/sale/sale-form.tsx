@@ -8,11 +8,11 @@ import type { IsoDate } from '../../domain/date';
 import type { LineItem } from '../../domain/sale-total';
 import { describeBalance, formatMoney } from '../../text/format-money';
 import type { Translator } from '../../text/translator';
-import { DateField } from '../../ui/fields/date-field';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
+import { HeaderDateField } from '../common/header-date-field';
 import { LeaveGuard } from '../common/leave-guard';
 import { useBusinessState, useCurrency, useToday } from '../common/services';
 import { useDraft } from '../common/use-draft';
@@ -20,7 +20,7 @@ import { type BillEditor, EMPTY_EDITOR, hasTypedText, reduceBillEditor } from '.
 import type { EditorDispatch } from './editor-input';
 import { addSuggestedRate } from './item-history';
 import { createEditor, previewBill } from './parse-bill';
-import { SaleFormBody, SaleFormContext } from './sale-form-body';
+import { SaleFormBody } from './sale-form-body';
 import { useSaveBill } from './use-save-bill';
 
 /** What is kept of an unsaved form. */
@@ -96,21 +96,10 @@ export function SaleForm({ data, header, onHeaderChange, restoredEditor, keptIte
     <Screen
       title={getTitle(t, data)}
       subtitle={account ? <AccountSummary account={account} /> : t('sale.cashSaleHint')}
-      actions={
-        <DateField
-          isCompact
-          label={t('common.date')}
-          value={date}
-          today={today}
-          maxDate={today}
-          onChange={changeDate}
-        />
-      }
+      actions={<HeaderDateField value={date} onChange={changeDate} />}
       scrolls={false}
     >
-      <SaleFormContext value={{ editor, dispatch, data, preview, action, onCustomerChange }}>
-        <SaleFormBody />
-      </SaleFormContext>
+      <SaleFormBody {...{ editor, dispatch, data, preview, action, onCustomerChange }} />
       <LeaveGuard isDirty={isDirty} isSaved={isSaved} />
       {sheet}
     </Screen>

@@ -11,7 +11,7 @@ import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { CashLimitWarning } from '../payment/payment-warnings';
-import type { EditorLine } from './bill-editor';
+import { type EditorLine, findMissingField } from './bill-editor';
 import { findLineWarning } from './item-history';
 import { type BillPreview, parseLine } from './parse-bill';
 
@@ -74,7 +74,7 @@ export function SaleWarnings({ line, data, preview }: SaleWarningsProps): ReactN
   const currency = useCurrency();
   const { account, customerId, date, items } = data;
   const { paidNow } = preview;
-  const parsedLine = tryParse(() => parseLine(line, currency));
+  const parsedLine = findMissingField(line) === null ? tryParse(() => parseLine(line, currency)) : null;
   const lineWarning = parsedLine && findLineWarning(t, parsedLine, items, currency);
   const hasSettled = useHasSettled(lineWarning === null ? null : line);
   const warnings = account

@@ -10,11 +10,11 @@ import { isPriced } from '../../domain/waiting-bill';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { type ActionState, useAction, useDismissOnChange } from '../common/use-action';
-import { useClosingWrite } from '../common/use-closing-write';
 import type { Draft } from '../common/use-draft';
 import { useEditReview } from '../corrections/use-edit-review';
 import { useAppNavigation } from '../routes';
-import { type SavedWork, useSetSavedEntry } from '../saved-entry/saved-entry-context';
+import type { SavedWork } from '../saved-entry/saved-entry-context';
+import { useClosingWrite } from '../saved-entry/use-closing-write';
 import { isEditorField } from './bill-editor';
 import type { EditorProps } from './editor-input';
 import { findInvalidLineIndex, type PaidShortcuts, parseBill, type ParsedBill, parsePaidNow } from './parse-bill';
@@ -45,8 +45,7 @@ export function useSaveBill({ editor, dispatch, data, shortcuts, draft }: SaveOp
   const t = useTranslator();
   const navigation = useAppNavigation();
   const currency = useCurrency();
-  const setSavedEntry = useSetSavedEntry();
-  const write = useClosingWrite(draft.write);
+  const { write, closeForm } = useClosingWrite(draft.write);
   const review = useEditReview(navigation.goBack);
   const { customerId, date, account, sale, waitingBill } = data;
   const customerName = account?.distinctName ?? t('sale.cashSale');
@@ -79,9 +78,7 @@ export function useSaveBill({ editor, dispatch, data, shortcuts, draft }: SaveOp
     reportsRunning: false,
     execute: saveBill,
     onSuccess(savedWork) {
-      if (sale) return;
-      setSavedEntry(savedWork);
-      navigation.goBack();
+      if (!sale) closeForm(savedWork);
     },
     showFieldError(field, message) {
       if (!isEditorField(field)) return false;

@@ -55,18 +55,27 @@ export function KeepFishRow({
   const t = useTranslator();
   const colors = useColors();
   const today = useToday();
-  if (!item) return null;
-  const total = selectLotTotal(lots, item);
   const Icon = isKept ? SquareCheck : Square;
+
+  function describeLot(lotItem: NonNullable<KeepFish['item']>): string {
+    const total = selectLotTotal(lots, lotItem);
+    return t('sale.lotTotal', {
+      item: formatLabel(t, lotItem.item),
+      date: formatInlineDate(t, date, today),
+      quantity: formatQuantity(t, total.quantityThousandths, lotItem.unit),
+      count: total.buyerCount,
+    });
+  }
+
   return (
-    <Touchable role="checkbox" aria-checked={isKept} onPress={() => setIsKept(!isKept)} style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isKept}
+      onPress={() => setIsKept(!isKept)}
+      style={[styles.row, !item && LAYOUT.hidden]}
+    >
       <Text variant="barCaption" style={LAYOUT.fill}>
-        {t('sale.lotTotal', {
-          item: formatLabel(t, item.item),
-          date: formatInlineDate(t, date, today),
-          quantity: formatQuantity(t, total.quantityThousandths, item.unit),
-          count: total.buyerCount,
-        })}
+        {item && describeLot(item)}
       </Text>
       <Icon size={22} color={colors.primary} />
       <Text variant="barAction" tone="primary">

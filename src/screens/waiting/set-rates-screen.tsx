@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { getPricingData, type PricingData } from '../../books/sales/lots';
 import { setWaitingRates } from '../../books/sales/waiting-commands';
 import { RuleError, tryParse } from '../../domain/violation';
@@ -137,10 +136,7 @@ function RatesForm({ bills, history, isTodayClosed }: PricingData): ReactNode {
 
   const footer = (
     <>
-      {/* It makes room while the next rates are typed, but stays mounted so that it remembers an Undo. */}
-      <View style={{ display: isDirty || savedKey === undefined ? 'none' : 'flex' }}>
-        <SavedEntryBanner />
-      </View>
+      <SavedEntryBanner isHidden={isDirty} />
       {activeLot ? controls : <Button label={t('common.done')} onPress={navigation.goBack} />}
     </>
   );

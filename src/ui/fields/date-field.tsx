@@ -2,7 +2,6 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 import { addDays, type IsoDate } from '../../domain/date';
 import { formatRelativeDate } from '../../text/format-date';
-import { BarLink } from '../bar-buttons';
 import { ChipGroup } from '../chips';
 import { Sheet } from '../sheet';
 import { useRouteState } from '../use-route-state';
@@ -34,16 +33,12 @@ export function DateSheet(props: DatePickerProps & { onClose: () => void; footer
   );
 }
 
-export interface DateFieldProps extends DatePickerProps, FieldMessages {
-  /** Renders as a link, for a screen's header. */
-  isCompact?: boolean;
-}
+export type DateFieldProps = DatePickerProps & FieldMessages;
 
-export function DateField({ error, hint, isCompact = false, ...picker }: DateFieldProps): ReactNode {
+export function DateField({ error, hint, ...picker }: DateFieldProps): ReactNode {
   const t = useTranslator();
   const [isOpen, setIsOpen] = useRouteState(false);
   const text = formatRelativeDate(t, picker.value, picker.today);
-  const openSheet = (): void => setIsOpen(true);
 
   function selectDate(date: IsoDate): void {
     picker.onChange(date);
@@ -52,22 +47,14 @@ export function DateField({ error, hint, isCompact = false, ...picker }: DateFie
 
   return (
     <>
-      {isCompact ? (
-        <BarLink
-          label={text}
-          accessibilityLabel={t('common.labelledValue', { label: picker.label, value: text })}
-          onPress={openSheet}
-        />
-      ) : (
-        <SelectField
-          label={picker.label}
-          value={text}
-          icon={CalendarIcon}
-          error={error}
-          hint={hint}
-          onPress={openSheet}
-        />
-      )}
+      <SelectField
+        label={picker.label}
+        value={text}
+        icon={CalendarIcon}
+        error={error}
+        hint={hint}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <DateSheet {...picker} onChange={selectDate} onClose={() => setIsOpen(false)} />}
     </>
   );
