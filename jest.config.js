@@ -3,26 +3,19 @@ const androidPreset = require('jest-expo/android/jest-preset');
 const SOURCE_FILE = '\\.(mjs|[jt]sx?)$';
 const FILE_WITHOUT_REACT = '^(?!.*/(node_modules|src/(ui|screens|shell))/).*\\.ts$';
 const ESBUILD = '<rootDir>/test/support/esbuild-transformer.js';
-/** The phone's own transform, with the React Compiler. */
-const BABEL = [
-  'babel-jest',
-  {
-    presets: ['expo/internal/babel-preset'],
-    caller: { name: 'metro', bundler: 'jest', platform: 'android', supportsReactCompiler: true },
-  },
-];
+const BABEL = '<rootDir>/test/support/babel-transformer.js';
 const ESM_ONLY_PACKAGES =
   '@eloqnt|@formatjs|@react-navigation|@scure/base|intl-messageformat|lucide-react-native|react-error-boundary|use-intl';
 
 const ENVIRONMENT = '<rootDir>/test/support/environment.js';
-const DATABASE_SETUP = '<rootDir>/test/support/database-setup.ts';
+const COMMON_SETUP = '<rootDir>/test/support/common-setup.ts';
 
 function createCoreProject(displayName, timeZone, pattern) {
   return {
     displayName,
     testEnvironment: ENVIRONMENT,
     testEnvironmentOptions: { timeZone },
-    setupFilesAfterEnv: [DATABASE_SETUP],
+    setupFilesAfterEnv: [COMMON_SETUP],
     testMatch: [`<rootDir>/test/${pattern}`],
     transform: { [SOURCE_FILE]: ESBUILD },
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES}))`],
@@ -40,7 +33,9 @@ module.exports = {
       testEnvironment: ENVIRONMENT,
       testEnvironmentOptions: { timeZone: 'Asia/Kolkata', customExportConditions: ['require', 'react-native'] },
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
-      setupFilesAfterEnv: [DATABASE_SETUP, '<rootDir>/test/support/android-setup.ts'],
+      // StatusBar keeps its last immediate. Node's timers stop if the real clearImmediate is given a fake one.
+      fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
+      setupFilesAfterEnv: [COMMON_SETUP, '<rootDir>/test/support/android-setup.ts'],
       transform: {
         [`/node_modules/(${ESM_ONLY_PACKAGES})/.*${SOURCE_FILE}`]: ESBUILD,
         [FILE_WITHOUT_REACT]: ESBUILD,

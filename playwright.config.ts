@@ -22,6 +22,9 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+/** A page lives for seconds, which repays neither V8's top compiler tiers nor its helper threads. */
+const V8_FLAGS = '--no-turbofan --liftoff-only --single-threaded-gc --min-semi-space-size=32';
+
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '**/*.spec.ts',
@@ -42,11 +45,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`],
+      args: ['--disable-gpu', `--js-flags=${V8_FLAGS}`, `--disable-features=${DISABLED_FEATURES.join()}`],
     },
   },
   webServer: {
-    command: `${BUILD_COMMAND} && sirv dev/dist --quiet --host 127.0.0.1 --port ${port}`,
+    command: `${BUILD_COMMAND} && sirv dev/dist --quiet --maxage 3600 --host 127.0.0.1 --port ${port}`,
     url: baseURL,
     timeout: 1_200_000,
   },

@@ -1,5 +1,5 @@
-import { read, utils } from '@e965/xlsx';
 import { type ReactNode, useRef, useState } from 'react';
+import { loadSheetJs } from '../../src/importing/file/read-workbook';
 import type { OutgoingFile } from '../../src/ports/files';
 
 const MAX_PREVIEW_ROW_COUNT = 200;
@@ -17,6 +17,7 @@ export function PdfPreview({ html }: { html: string }): ReactNode {
 }
 
 function WorkbookPreview({ bytes }: { bytes: Uint8Array }): ReactNode {
+  const { read, utils } = loadSheetJs();
   const [workbook] = useState(() => read(bytes, { sheetRows: MAX_PREVIEW_ROW_COUNT }));
   const [sheetName, setSheetName] = useState(workbook.SheetNames[0] ?? '');
   const rows = utils.sheet_to_json<string[]>(workbook.Sheets[sheetName] ?? {}, { header: 1, raw: false });

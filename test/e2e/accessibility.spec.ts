@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { expectText, pressDevControl, startWithSampleBooks, test } from './support/app';
+import { expectText, pressDevControl, startWithSampleBooks } from './support/app';
+import { test } from './support/fixtures';
 import { expectTextFromCatalog } from './support/pseudo-language';
 import { TOURS } from './support/tours';
 
@@ -18,6 +19,10 @@ async function expectNoAxeViolation(page: Page, screenName: string) {
     .analyze();
   const descriptions = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   expect.soft(descriptions, `Axe violations on ${screenName}`).toEqual([]);
+}
+
+async function saveScreenshot(page: Page, name: string) {
+  if (process.env.SCREENSHOTS) await page.screenshot({ path: `test-results/screens/${name}.png` });
 }
 
 /** Yields the name of each screen of the tour once it has loaded. */
@@ -39,7 +44,7 @@ test.describe('light', () => {
     test(`the ${tourName} screens pass axe and the pseudo-language`, async ({ page }) => {
       for await (const screenName of visitScreens(page, tourName)) {
         await expectNoAxeViolation(page, screenName);
-        await page.screenshot({ path: `test-results/screens/light/${screenName}.png` });
+        await saveScreenshot(page, `light/${screenName}`);
         await expectTextFromCatalog(page, screenName);
       }
     });
@@ -54,7 +59,7 @@ test.describe('dark-small-large-text', () => {
       await pressDevControl(page, 'Large text');
       for await (const screenName of visitScreens(page, tourName)) {
         await expectNoAxeViolation(page, screenName);
-        await page.screenshot({ path: `test-results/screens/dark-small-large-text/${screenName}.png` });
+        await saveScreenshot(page, `dark-small-large-text/${screenName}`);
       }
     });
   }

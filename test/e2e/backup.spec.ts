@@ -9,8 +9,8 @@ import {
   pressDevControl,
   startBusiness,
   startWithSampleBooks,
-  test,
 } from './support/app';
+import { test } from './support/fixtures';
 import { connectDrive, restoreNewestBackup } from './support/drive';
 import { addCustomer, addSale } from './support/trading';
 

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { expectText, openMenuItem, pressButton, startBusiness, test } from './support/app';
+import { expectText, openMenuItem, pressButton, startBusiness } from './support/app';
+import { test } from './support/fixtures';
 import { addCustomer, addPayment, getRelativeDate, getRow, openLedger } from './support/trading';
 
 test('a bank statement confirms a transfer, bounces a returned cheque, and a leftover credit becomes a payment', async ({

@@ -11,11 +11,9 @@ import {
   pressDevControl,
   selectChip,
   startBusiness,
-  test,
 } from './support/app';
+import { isolatedTest, test } from './support/fixtures';
 import { addCustomer, getRow } from './support/trading';
-
-test.use({ deviceScaleFactor: 2 });
 
 test.beforeEach(async ({ page }) => {
   await startBusiness(page, 'Harbour & Sons');
@@ -28,6 +26,8 @@ test.beforeEach(async ({ page }) => {
 
 test.describe('with a UPI id', () => {
   const EXPECTED_URI = 'upi://pay?pa=example@bank&pn=Harbour%20%26%20Sons&am=8400.50&cu=INR';
+
+  isolatedTest.use({ deviceScaleFactor: 2 });
 
   test.beforeEach(async ({ page }) => {
     await openMenuItem(page, 'Settings');
@@ -42,20 +42,23 @@ test.describe('with a UPI id', () => {
     return jsQR(new Uint8ClampedArray(data), width, height)?.data;
   }
 
-  test('the QR code in Quick pay has the address and the amount', async ({ page }) => {
+  isolatedTest('the QR code in Quick pay has the address and the amount', async ({ page }) => {
     await openTab(page, 'Collect');
     await getRow(page, 'Anchor Hotel').click();
     await selectChip(page, 'UPI / transfer');
     await expect.poll(() => decodeQrCode(page)).toBe(EXPECTED_URI);
   });
 
-  test('the QR code shown to the customer has no amount, and is readable in the dark theme', async ({ page }) => {
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await openTab(page, 'Customers');
-    await getRow(page, 'Anchor Hotel').click();
-    await pressButton(page, 'Show to customer');
-    await expect.poll(() => decodeQrCode(page)).toBe(EXPECTED_URI.replace('&am=8400.50', ''));
-  });
+  isolatedTest(
+    'the QR code shown to the customer has no amount, and is readable in the dark theme',
+    async ({ page }) => {
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await openTab(page, 'Customers');
+      await getRow(page, 'Anchor Hotel').click();
+      await pressButton(page, 'Show to customer');
+      await expect.poll(() => decodeQrCode(page)).toBe(EXPECTED_URI.replace('&am=8400.50', ''));
+    },
+  );
 });
 
 test('the area filter applies to the list', async ({ page }) => {

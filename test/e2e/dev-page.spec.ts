@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { expectText, openMenuItem, pressDevControl, startBusiness, test } from './support/app';
+import { expectText, openMenuItem, pressDevControl, startBusiness } from './support/app';
+import { isolatedTest, test } from './support/fixtures';
 
 test('the books survive a reload', async ({ page }) => {
   await startBusiness(page);
@@ -21,14 +22,14 @@ test('system back leaves a pushed screen', async ({ page }) => {
   await expectText(page, 'Audit log');
 });
 
-test('a second tab gets a plain message', async ({ page, context }) => {
+isolatedTest('a second tab gets a plain message', async ({ page, context }) => {
   await startBusiness(page);
   const secondPage = await context.newPage();
   await secondPage.goto('/');
   await expect(secondPage.getByText('already open in another tab')).toBeVisible();
 });
 
-test('a second tab opens the books once the first has closed', async ({ page, context }) => {
+isolatedTest('a second tab opens the books once the first has closed', async ({ page, context }) => {
   await startBusiness(page);
   const secondPage = await context.newPage();
   await secondPage.goto('/');

@@ -8,8 +8,8 @@ import {
   pressButton,
   pressDevControl,
   selectChip,
-  test,
 } from './support/app';
+import { isolatedTest as test } from './support/fixtures';
 import { connectDrive, restoreNewestBackup } from './support/drive';
 import { addCustomer, addPayment, addSale, getRow, openLedger } from './support/trading';
 

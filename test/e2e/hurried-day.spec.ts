@@ -9,8 +9,8 @@ import {
   pressButton,
   selectChip,
   startBusiness,
-  test,
 } from './support/app';
+import { test } from './support/fixtures';
 import { doubleTap } from './support/double-tap';
 import { interruptApp } from './support/interruption';
 import { typeOnKeypad } from './support/taps';

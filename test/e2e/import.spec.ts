@@ -1,16 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { buildFile, buildWorkbook, type Content } from '../importing/files';
-import {
-  expectText,
-  getButton,
-  openMenuItem,
-  openTab,
-  pressButton,
-  selectChip,
-  startBusiness,
-  test,
-} from './support/app';
+import { expectText, getButton, openMenuItem, openTab, pressButton, selectChip, startBusiness } from './support/app';
+import { test } from './support/fixtures';
 import { getRow } from './support/trading';
 
 async function chooseFile(page: Page, name: string, content: Content) {

@@ -1,4 +1,5 @@
-import { expectText, fillField, openMenuItem, pressButton, pressDevControl, startBusiness, test } from './support/app';
+import { expectText, fillField, openMenuItem, pressButton, pressDevControl, startBusiness } from './support/app';
+import { test } from './support/fixtures';
 
 test('a bought licence moves to a new phone offline', async ({ page }) => {
   await startBusiness(page);

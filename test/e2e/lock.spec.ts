@@ -8,8 +8,8 @@ import {
   pressButton,
   pressDevControl,
   startBusiness,
-  test,
 } from './support/app';
+import { isolatedTest, test } from './support/fixtures';
 import { addCustomer, addSale, openLedger } from './support/trading';
 
 const PIN = '0123';
@@ -92,7 +92,7 @@ test('without a lock, show-to-customer mode survives a reload and ends with a lo
   await expectText(page, 'Receive payment');
 });
 
-test('a locked launch never renders the books', async ({ page }) => {
+isolatedTest('a locked launch never renders the books', async ({ page }) => {
   await startBusiness(page);
   await setPin(page);
   const getRenderedText = await recordRenderedText(page);

@@ -9,8 +9,8 @@ import {
   pressButton,
   selectChip,
   startBusiness,
-  test,
 } from './support/app';
+import { test } from './support/fixtures';
 import { countTaps, typeOnKeypad } from './support/taps';
 import { chooseFish, getRow, openLedger } from './support/trading';
 

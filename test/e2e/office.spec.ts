@@ -1,14 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import {
-  expectText,
-  fillField,
-  openMenuItem,
-  openTab,
-  pressButton,
-  selectChip,
-  startBusiness,
-  test,
-} from './support/app';
+import { expectText, fillField, openMenuItem, openTab, pressButton, selectChip, startBusiness } from './support/app';
+import { test } from './support/fixtures';
 import { addCustomer, addPayment, addSale, getRow, openLedger } from './support/trading';
 
 const CUSTOMER_NAME = 'Anchor Hotel';

@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import type { AppLanguage } from '../../src/domain/languages';
 import { createTranslatorSource, LANGUAGE_NAMES } from '../../src/text/languages';
 import type { Translator } from '../../src/text/translator';
-import { expectText, fillField, getButton, getScreen, openTab, pressButton, selectChip, test } from './support/app';
+import { expectText, fillField, getButton, getScreen, openTab, pressButton, selectChip } from './support/app';
+import { test } from './support/fixtures';
 import { typeOnKeypad } from './support/taps';
 import { getRow, openLedger } from './support/trading';
 

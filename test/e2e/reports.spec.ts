@@ -12,8 +12,8 @@ import {
   selectChip,
   startBusiness,
   startWithSampleBooks,
-  test,
 } from './support/app';
+import { test } from './support/fixtures';
 import { getSharedHtml, printPdf } from './support/pdf';
 import { addCustomer, addPayment, addSale, openLedger } from './support/trading';
 

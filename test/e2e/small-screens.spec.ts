@@ -8,8 +8,8 @@ import {
   openTab,
   pressButton,
   startBusiness,
-  test,
 } from './support/app';
+import { test } from './support/fixtures';
 import { addCustomer, addPayment, openLedger } from './support/trading';
 
 test.use({ viewport: { width: 360, height: 640 } });

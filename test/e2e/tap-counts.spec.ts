@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { expectText, getScreen, openTab, pressButton, selectChip, startBusiness, test } from './support/app';
+import { expectText, getScreen, openTab, pressButton, selectChip, startBusiness } from './support/app';
+import { test } from './support/fixtures';
 import { countTaps, typeOnKeypad } from './support/taps';
 import { addCustomer, addSale, getRow } from './support/trading';
 

@@ -12,8 +12,8 @@ import {
   pressButton,
   selectChip,
   startBusiness,
-  test,
 } from './support/app';
+import { test } from './support/fixtures';
 import { addCustomer, addPayment, addSale, chooseFish, getRelativeDate, getRow } from './support/trading';
 
 test.beforeEach(({ page }) => startBusiness(page));

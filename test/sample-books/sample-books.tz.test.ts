@@ -4,6 +4,7 @@ import { type Books, openBooks } from '../../src/books/books';
 import { checkBooks } from '../../src/books/check/check-books';
 import { getHomeSummary } from '../../src/books/home/home-summary';
 import { CASH_ACCOUNT_ID } from '../../src/domain/cash-sale';
+import type { SqlDriver } from '../../src/ports/sql';
 import { openNodeSqlite } from '../support/node-sqlite';
 
 const LOCAL_TIMES = ['2026-04-10T00:00:00', '2026-11-01T05:30:00', '2028-02-29T23:59:59'];
@@ -11,8 +12,7 @@ const LOCAL_TIMES = ['2026-04-10T00:00:00', '2026-11-01T05:30:00', '2028-02-29T2
 describe.each(LOCAL_TIMES)('sample books loaded at %s', (localTime) => {
   const now = new Date(localTime).getTime();
   const today = localTime.slice(0, 10);
-  const driver = openNodeSqlite();
-  let books: Books;
+  let driver: SqlDriver, books: Books;
 
   async function countRows(source: string) {
     const [{ rowCount }] = await driver.query(`SELECT count(*) AS rowCount FROM ${source}`);
@@ -20,6 +20,7 @@ describe.each(LOCAL_TIMES)('sample books loaded at %s', (localTime) => {
   }
 
   beforeAll(async () => {
+    driver = openNodeSqlite();
     // Closing an in-memory database would discard it.
     await loadSampleBooks(
       async () => ({ ...driver, close: async () => {} }),

@@ -1,6 +1,4 @@
 import { webcrypto } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { BOOKS_FILE_NAME } from '../../src/books/books';
 import type { Business } from '../../src/domain/business';
@@ -19,14 +17,12 @@ import { createFakePickers, createFakeSharing } from '../fakes/files';
 import { createFakeSecurityPorts } from '../fakes/security-ports';
 import { openNodeSqlite } from './node-sqlite';
 import { applySchemaTemplate } from './schema-template';
+import { createTemporaryDirectory } from './temporary-directories';
 import { createTestBooks, NOW } from './test-books';
-
-const rootDirectory = mkdtempSync(join(tmpdir(), 'fish-ledger-test-'));
-afterAll(() => rmSync(rootDirectory, { recursive: true, force: true }));
 
 /** The ports of one phone. Its database files are real and outlive a restart of the app. */
 export function createTestPhone() {
-  const directory = mkdtempSync(join(rootDirectory, 'phone-'));
+  const directory = createTemporaryDirectory();
   const ports = {
     openDatabase: async (fileName: string) => openNodeSqlite(join(directory, fileName)),
     clock: createFakeClock(NOW),

@@ -12,7 +12,7 @@ import { stripBiffRecords } from './strip-biff-records';
 type CellConverter = (cell: SheetJs.CellObject | undefined) => Cell;
 
 /** Loaded on first use, so that the app's start does not pay for evaluating it. */
-function loadSheetJs(): typeof SheetJs {
+export function loadSheetJs(): typeof SheetJs {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('@e965/xlsx') as typeof SheetJs;
 }

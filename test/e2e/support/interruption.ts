@@ -1,4 +1,4 @@
-import type { Page } from '../../../src/books/page';
+import type { Page } from '@playwright/test';
 
 /** The time between the last key and the end of the process, as when a call comes in. */
 const INTERRUPTION_MS = 1000;

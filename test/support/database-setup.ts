@@ -1,3 +1,0 @@
-import { closeOpenDatabases } from './node-sqlite';
-
-afterAll(closeOpenDatabases);
