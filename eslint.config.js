@@ -42,6 +42,11 @@ const DATABASE_ACCESS = [
   'ObjectPattern > Property[key.name=/^(db|driver)$/]',
 ].map((selector) => ({ selector, message: 'Only src/books runs SQL. Add a query or a command there.' }));
 
+const COMPILER_OPT_OUT = {
+  selector: 'ExpressionStatement[directive=/^use no /]',
+  message: 'The React Compiler must compile every component and hook.',
+};
+
 /** These stay mounted from one customer to the next: see src/shell/reusing-stack-view.tsx. */
 const REUSED_SCREENS = ['src/screens/{sale,payment,ledger}/**', 'src/screens/customers/*picker*.tsx'];
 const MOUNT_SCOPED_STATE = {
@@ -112,9 +117,12 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['src/books/**'],
-    rules: { 'no-restricted-syntax': ['error', ...DATABASE_ACCESS] },
+    rules: { 'no-restricted-syntax': ['error', ...DATABASE_ACCESS, COMPILER_OPT_OUT] },
   },
-  { files: REUSED_SCREENS, rules: { 'no-restricted-syntax': ['error', ...DATABASE_ACCESS, MOUNT_SCOPED_STATE] } },
+  {
+    files: REUSED_SCREENS,
+    rules: { 'no-restricted-syntax': ['error', ...DATABASE_ACCESS, COMPILER_OPT_OUT, MOUNT_SCOPED_STATE] },
+  },
   {
     files: ['src/phone/**'],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: RESTRICTED_PACKAGES }] },

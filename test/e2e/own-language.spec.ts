@@ -3,7 +3,7 @@ import type { AppLanguage } from '../../src/domain/languages';
 import { createTranslatorSource, LANGUAGE_NAMES } from '../../src/text/languages';
 import type { Translator } from '../../src/text/translator';
 import { expectText, fillField, getButton, getScreen, openTab, pressButton, selectChip } from './support/app';
-import { test } from './support/fixtures';
+import { isolatedTest as test } from './support/fixtures';
 import { typeOnKeypad } from './support/taps';
 import { getRow, openLedger } from './support/trading';
 

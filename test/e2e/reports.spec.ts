@@ -13,7 +13,7 @@ import {
   startBusiness,
   startWithSampleBooks,
 } from './support/app';
-import { test } from './support/fixtures';
+import { isolatedTest, test } from './support/fixtures';
 import { getSharedHtml, printPdf } from './support/pdf';
 import { addCustomer, addPayment, addSale, openLedger } from './support/trading';
 
@@ -37,28 +37,31 @@ async function openStatement(page: Page) {
   await expectText(page, 'Brought forward');
 }
 
-test('acceptance 12: a statement is shared as a PDF with the logo, details and running balance', async ({ page }) => {
-  await startBusinessWithLogo(page);
-  await addCustomer(page, '<b>A&B</b>');
-  await addSale(page, { quantity: 3, rate: 333 });
-  await addPayment(page, { amount: 400 });
-  await addSale(page, { rate: 250 });
-  await openStatement(page);
-  await pressButton(page, 'Export PDF');
+isolatedTest(
+  'acceptance 12: a statement is shared as a PDF with the logo, details and running balance',
+  async ({ page }) => {
+    await startBusinessWithLogo(page);
+    await addCustomer(page, '<b>A&B</b>');
+    await addSale(page, { quantity: 3, rate: 333 });
+    await addPayment(page, { amount: 400 });
+    await addSale(page, { rate: 250 });
+    await openStatement(page);
+    await pressButton(page, 'Export PDF');
 
-  await expect(page.locator('#share-dialog h2')).toHaveText(/^Statement b A B b .+\.pdf$/);
-  const { pageTexts, sizeInMillimetres, imageCount } = await printPdf(page, await getSharedHtml(page));
-  expect(sizeInMillimetres).toEqual([210, 297]);
-  expect(imageCount).toBe(1);
-  expect(pageTexts).toHaveLength(1);
-  expect(pageTexts[0]).toContain('Harbour Fresh Fish +91 90000 12345');
-  expect(pageTexts[0]).toContain('<b>A&B</b>');
-  expect(pageTexts[0]).toMatch(
-    /Bill 1 .* 999\.00 999\.00 Sardine 3 kg 333\.00 .*Cash .* 400\.00 599\.00 .*Bill 2 .* 250\.00 849\.00/,
-  );
-});
+    await expect(page.locator('#share-dialog h2')).toHaveText(/^Statement b A B b .+\.pdf$/);
+    const { pageTexts, sizeInMillimetres, imageCount } = await printPdf(page, await getSharedHtml(page));
+    expect(sizeInMillimetres).toEqual([210, 297]);
+    expect(imageCount).toBe(1);
+    expect(pageTexts).toHaveLength(1);
+    expect(pageTexts[0]).toContain('Harbour Fresh Fish +91 90000 12345');
+    expect(pageTexts[0]).toContain('<b>A&B</b>');
+    expect(pageTexts[0]).toMatch(
+      /Bill 1 .* 999\.00 999\.00 Sardine 3 kg 333\.00 .*Cash .* 400\.00 599\.00 .*Bill 2 .* 250\.00 849\.00/,
+    );
+  },
+);
 
-test('a long statement repeats its header and keeps each bill on one page', async ({ page }) => {
+isolatedTest('a long statement repeats its header and keeps each bill on one page', async ({ page }) => {
   await startWithSampleBooks(page);
   await openLedger(page, 'Neela Fish Stall');
   await openStatement(page);
@@ -75,7 +78,7 @@ test('a long statement repeats its header and keeps each bill on one page', asyn
   for (const text of tablePages) expect(text).toMatch(/Charged Credited Balance \d+ \w{3} \d{4} /);
 });
 
-test('the printed receipt register keeps the words of its narrow columns whole', async ({ page }) => {
+isolatedTest('the printed receipt register keeps the words of its narrow columns whole', async ({ page }) => {
   await startWithSampleBooks(page);
   await openTab(page, 'Reports');
   await selectChip(page, 'Last month');
@@ -90,7 +93,7 @@ test('the printed receipt register keeps the words of its narrow columns whole',
   expect(new Set(words)).toEqual(new Set(['Office', 'Field']));
 });
 
-test("a statement's QR code pays the business and fixes no amount", async ({ page }) => {
+isolatedTest("a statement's QR code pays the business and fixes no amount", async ({ page }) => {
   await startWithSampleBooks(page);
   await openLedger(page, 'Golden Net Traders');
   await openStatement(page);

@@ -1,7 +1,6 @@
 const { createTransformer } = require('babel-jest');
 
 const transformer = createTransformer({
-  presets: ['expo/internal/babel-preset'],
   caller: { name: 'metro', bundler: 'jest', platform: 'android', engine: 'hermes', supportsReactCompiler: true },
 });
 

@@ -1,6 +1,9 @@
 import { test as base, type BrowserContext, expect } from '@playwright/test';
 
-/** For a journey that changes its context or its tab for good, as a fixed clock or an init script does. */
+/**
+ * Runs in a new context. Use it for a lasting change, such as a fixed clock or an init script, and for a PDF preview, in
+ * whose sandboxed frame a profile on disk sometimes logs a blocked script.
+ */
 export const isolatedTest = base.extend<{ consoleErrors: string[]; failureText: void }>({
   // Prints what the page shows after a failure, because a CI log has no screenshot.
   failureText: [
