@@ -20,6 +20,9 @@ export type Cell<Item> = { type: 'title'; title: string } | ItemCell<Item>;
 
 const TITLE_HEIGHT = 28;
 
+/** An invisible first cell for `FlatList`, which mounts rows ahead of a fast scroll only once it has measured a cell. */
+export const MEASURING_CELL: Cell<never> = { type: 'title', title: '' };
+
 export function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Item>[] {
   const cells: Cell<Item>[] = [];
   for (const { title, items } of sections) {
@@ -63,6 +66,8 @@ type CellViewProps = Pick<CellRendererProps<Cell<unknown>>, 'item' | 'onLayout' 
 function CellContainer({ item: cell, onLayout, onFocusCapture }: CellViewProps): ReactNode {
   const colors = useColors();
   const renderItem = useContext(RenderItemContext);
+  if (cell === MEASURING_CELL) return <View onLayout={onLayout} style={styles.measuring} />;
+
   const style =
     cell.type === 'title'
       ? styles.title
@@ -103,6 +108,7 @@ export function LeadingCells<Item>({ cells, visibleCount, getCellKey }: LeadingC
 }
 
 const styles = StyleSheet.create({
+  measuring: { height: 1, marginTop: -1 },
   title: { paddingBottom: SPACING.sm },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card, marginBottom: SPACING.md },

@@ -9,6 +9,7 @@ import {
   flattenSections,
   LeadingCells,
   type ListSection,
+  MEASURING_CELL,
   RenderItemContext,
 } from './list-cells';
 import { memoizeContainer } from './memoize-container';
@@ -42,7 +43,7 @@ const BARS_HEIGHT = 130;
 const WINDOW_SIZES = { atTop: 1, scrolled: 5 };
 /** The content keeps room for unmounted rows, because a fling stops where the content ends. No row is shorter. */
 const RESERVED_ROWS = { count: 30, height: 40 };
-const NO_CELLS: Cell<never>[] = [];
+const NO_VIRTUAL_CELLS = [MEASURING_CELL];
 
 /** `getMinRowHeight` for a `ListRow` and its divider. */
 export function getListRowHeight(): number {
@@ -89,7 +90,7 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
     height - BARS_HEIGHT - occupiedHeight,
     getMinRowHeight ?? getListRowHeight,
   );
-  // The first cells are part of the header. `FlatList` would never unmount them either, and now does not render for them.
+  // `FlatList` never unmounts its first cells. As part of its header, they can change without rendering the list.
   const leadingCount = getMinRowHeight ? visibleCount + (props.hasSpareRow ? 1 : 0) : 0;
   const isTruncated = isAtTop && leadingCount > 0 && cells.length > leadingCount;
   const hasVirtualCells = !isTruncated && cells.length > leadingCount;
@@ -101,10 +102,10 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
         listRef={listRef}
         // Only a scroll brings the other rows, so a truncated list must always be able to scroll.
         minHeight={isTruncated ? Math.max(reservedHeight, height) : reservedHeight}
-        initialNumToRender={hasVirtualCells ? visibleCount : undefined}
+        initialNumToRender={hasVirtualCells ? visibleCount + 1 : undefined}
         windowSize={isAtTop ? WINDOW_SIZES.atTop : WINDOW_SIZES.scrolled}
         onScroll={onScroll}
-        data={hasVirtualCells ? (cells.slice(leadingCount) as Cell<never>[]) : NO_CELLS}
+        data={hasVirtualCells ? [MEASURING_CELL, ...(cells.slice(leadingCount) as Cell<never>[])] : NO_VIRTUAL_CELLS}
         keyExtractor={getCellKey}
         ListHeaderComponent={
           <>

@@ -1,12 +1,12 @@
 import { type ReactNode, startTransition } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { CustomerListItem, PickerCustomer } from '../../books/customers/customer-list';
 import { getPickerData } from '../../books/sales/picker-data';
 import { CASH_ACCOUNT_ID } from '../../domain/cash-sale';
 import { findCustomerByNumber } from '../../domain/customer-search';
 import { formatWeekdayDate } from '../../text/format-date';
-import { Button } from '../../ui/button';
+import { BarButton } from '../../ui/bar-buttons';
 import { LAYOUT, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { useRouteState } from '../../ui/use-route-state';
@@ -78,13 +78,9 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
         onSubmit={numberedCustomer && (() => openForm(numberedCustomer.id))}
       />
       <Row style={styles.buttons}>
-        <View style={LAYOUT.fill}>
-          <Button variant="secondary" label={t('customers.newCustomer')} onPress={addCustomer} />
-        </View>
+        <BarButton label={t('customers.newCustomer')} style={LAYOUT.fill} onPress={addCustomer} />
         {isSelling && (
-          <View style={LAYOUT.fill}>
-            <Button variant="secondary" label={t('sale.cashSale')} onPress={() => openForm(CASH_ACCOUNT_ID)} />
-          </View>
+          <BarButton label={t('sale.cashSale')} style={LAYOUT.fill} onPress={() => openForm(CASH_ACCOUNT_ID)} />
         )}
       </Row>
     </>

@@ -10,6 +10,7 @@ import { COUNTER_METHODS, type CounterMethod, type PaidNow } from '../../domain/
 import { formatInlineDate } from '../../text/format-date';
 import { formatMoney } from '../../text/format-money';
 import { joinDetails } from '../../text/format-text';
+import { BarButton } from '../../ui/bar-buttons';
 import { Keypad } from '../../ui/keypad';
 import { OPERATOR_KEYS } from '../../ui/keypad-input';
 import { LAYOUT } from '../../ui/layout';
@@ -19,7 +20,6 @@ import { Touchable } from '../../ui/touchable';
 import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useBusiness, useCurrency, usePorts, useToday } from '../common/services';
-import { BarButton } from './bar-button';
 import { BillMenu } from './bill-menu';
 import type { EditorDispatch, EditorProps } from './editor-input';
 import { NARROW_SCREEN_WIDTH } from './line-chips';
