@@ -8,6 +8,7 @@ import {
   type NestedKeyOf,
   type NestedValueOf,
 } from 'use-intl/core';
+import { memoize } from '../lib/memoize';
 import { ENGLISH_CATALOG } from './en/catalog';
 
 export type EnglishCatalog = typeof ENGLISH_CATALOG;
@@ -39,8 +40,10 @@ export interface Translator {
  */
 export function createTranslator(language: string, catalog: AbstractIntlMessages): Translator {
   const formatMessage = createIcuTranslator({ locale: language, messages: catalog as Record<string, string> });
+  const getFixedMessage = memoize((key: string) => formatMessage(key));
   function translateMessage(key: string, values?: Record<string, string | number>): string {
-    return formatMessage(key, values?.count === undefined ? values : { ...values, n: String(values.count) });
+    if (!values) return getFixedMessage(key);
+    return formatMessage(key, values.count === undefined ? values : { ...values, n: String(values.count) });
   }
   const findMessage = (key: string): string | null => (formatMessage.has(key) ? formatMessage(key) : null);
   return Object.assign(translateMessage, { language, findMessage }) as Translator;

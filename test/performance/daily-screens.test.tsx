@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { View } from 'react-native';
 import { App } from '../../src/shell/app';
 import { BlankScreen } from '../../src/ui/blank-screen';
 import { Touchable } from '../../src/ui/touchable';
@@ -19,6 +20,8 @@ const IDLE_CHECK_COUNT = 3;
 const IDLE_CHECK_INTERVAL_MS = 25;
 
 const handleCommit = jest.fn();
+// Jest's preset replaces View with a class.
+const renderView = jest.spyOn(View.prototype, 'render');
 let log: StatementLog;
 
 /** Waits outside `act`, which would merge the commits. */
@@ -43,6 +46,7 @@ async function pressText(text: string) {
   return {
     commitCount: handleCommit.mock.calls.length,
     controlRenderCount: jest.mocked(Touchable).mock.calls.length,
+    viewRenderCount: renderView.mock.calls.length,
     blankRenderCount: jest.mocked(BlankScreen).mock.calls.length,
     statements: [...log.statements],
     roundTripCount: log.roundTripCount,
@@ -74,37 +78,21 @@ async function measureLastPress(texts: string[]) {
 
 const OPEN_SALE = ['New sale', 'Stall 1'];
 const OPEN_PAYMENT = ['Collect', 'Stall 1'];
+const SAVE_SALE = [...OPEN_SALE, 'Sardine', '1', 'Save sale'];
+const SAVE_PAYMENT = [...OPEN_PAYMENT, 'Save payment'];
 
-describe.each([
-  { step: 'opening the customer picker', texts: ['New sale'], commits: 3, renders: 15, statements: 2, roundTrips: 1 },
-  { step: 'opening the sale form', texts: OPEN_SALE, commits: 3, renders: 25, statements: 4, roundTrips: 1 },
-  {
-    step: 'a key of the sale form',
-    texts: [...OPEN_SALE, 'Sardine', '1', '.'],
-    commits: 1,
-    renders: 2,
-    statements: 0,
-    roundTrips: 0,
-  },
-  {
-    step: 'saving a sale',
-    texts: [...OPEN_SALE, 'Sardine', '1', 'Save sale'],
-    commits: 7,
-    renders: 4,
-    statements: 24,
-    roundTrips: 17,
-  },
-  { step: 'opening Quick pay', texts: OPEN_PAYMENT, commits: 3, renders: 22, statements: 2, roundTrips: 1 },
-  {
-    step: 'saving a payment',
-    texts: [...OPEN_PAYMENT, 'Save payment'],
-    commits: 5,
-    renders: 7,
-    statements: 27,
-    roundTrips: 19,
-  },
-  { step: 'opening a ledger', texts: ['Customers', 'Stall 1'], commits: 3, renders: 8, statements: 4, roundTrips: 1 },
-])('$step', ({ texts, ...limits }) => {
+describe.each`
+  step                          | texts                                  | commits | renders | views | statements | roundTrips
+  ${'opening the picker'}       | ${['New sale']}                        | ${3}    | ${15}   | ${75} | ${2}       | ${1}
+  ${'opening the sale form'}    | ${OPEN_SALE}                           | ${3}    | ${25}   | ${66} | ${4}       | ${1}
+  ${'a key of the sale form'}   | ${[...OPEN_SALE, 'Sardine', '1', '.']} | ${1}    | ${1}    | ${13} | ${0}       | ${0}
+  ${'saving a sale'}            | ${SAVE_SALE}                           | ${4}    | ${4}    | ${17} | ${24}      | ${17}
+  ${'opening the next sale'}    | ${[...SAVE_SALE, 'Stall 2']}           | ${3}    | ${3}    | ${22} | ${4}       | ${1}
+  ${'opening Quick pay'}        | ${OPEN_PAYMENT}                        | ${3}    | ${22}   | ${57} | ${2}       | ${1}
+  ${'saving a payment'}         | ${SAVE_PAYMENT}                        | ${5}    | ${5}    | ${24} | ${27}      | ${19}
+  ${'opening the next payment'} | ${[...SAVE_PAYMENT, 'Stall 10']}       | ${3}    | ${1}    | ${13} | ${2}       | ${1}
+  ${'opening a ledger'}         | ${['Customers', 'Stall 1']}            | ${3}    | ${8}    | ${35} | ${4}       | ${1}
+`('$step', ({ texts, ...limits }) => {
   let work: Awaited<ReturnType<typeof measureLastPress>>;
   beforeAll(async () => {
     work = await measureLastPress(texts);
@@ -116,6 +104,10 @@ describe.each([
 
   test(`renders at most ${limits.renders} controls`, () => {
     expect(work.controlRenderCount).toBeLessThanOrEqual(limits.renders);
+  });
+
+  test(`renders at most ${limits.views} views`, () => {
+    expect(work.viewRenderCount).toBeLessThanOrEqual(limits.views);
   });
 
   test('renders no blank screen', () => {

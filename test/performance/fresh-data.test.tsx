@@ -1,7 +1,8 @@
-import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { notifyManager, QueryClient, QueryObserver } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createQueryCoordinator } from '../../src/screens/common/query-coordinator';
-import { renderApp } from '../support/render-app';
+import { pressControl, renderApp } from '../support/render-app';
+import { type TestBooks, TODAY } from '../support/test-books';
 import { createTestPhone, openPhoneBooks } from '../support/test-phone';
 
 describe('a prefetched result', () => {
@@ -52,6 +53,16 @@ describe('a write for the previous route', () => {
     expect(picker.getCurrentResult().data).toBe('new');
   });
 
+  test('notifies no component before releaseResults', async () => {
+    const { coordinator, picker } = createScreens();
+    const listener = jest.fn();
+    picker.subscribe(notifyManager.batchCalls(listener));
+    await coordinator.runForRoute('picker', async () => coordinator.handleCommit());
+    expect(listener).not.toHaveBeenCalled();
+    coordinator.releaseResults();
+    expect(listener).toHaveBeenCalled();
+  });
+
   test("does not run the focused route's query", async () => {
     const { coordinator, form } = createScreens();
     await coordinator.runForRoute('picker', async () => coordinator.handleCommit());
@@ -76,4 +87,47 @@ test('of two customers tapped before the form opens, it opens for the first', as
   fireEvent.press(screen.getByText('Rupa'));
   await screen.findByText('Save sale');
   expect(screen.getByText('Neela')).toBeOnTheScreen();
+});
+
+describe("a touch on a customer's row", () => {
+  let fixture: TestBooks, neelaId: number;
+
+  beforeEach(async () => {
+    const phone = createTestPhone();
+    fixture = await openPhoneBooks(phone);
+    neelaId = await fixture.addCustomer('Neela');
+    await fixture.addCustomer('Rupa');
+    await renderApp(phone).navigateTo('CustomerPicker', { target: 'NewSale' });
+  });
+
+  async function touchRow(name: RegExp) {
+    const row = await screen.findByRole('button', { name });
+    await act(async () => row.props.onStartShouldSetResponderCapture());
+  }
+
+  test('reads the form before the press', async () => {
+    await touchRow(/Neela/);
+    // The app is not notified of a write through the fixture's connection.
+    await fixture.addSale(neelaId, TODAY, 700);
+    await pressControl(/Neela/);
+    await screen.findByText('Save sale');
+    expect(screen.queryByText(/700/)).toBeNull();
+  });
+
+  test('that becomes a scroll does not affect the press of another row', async () => {
+    await touchRow(/Neela/);
+    await pressControl(/Rupa/);
+    expect(await screen.findByRole('heading', { name: 'Rupa' })).toBeOnTheScreen();
+  });
+});
+
+describe('a shared read', () => {
+  test.each(['handleCommit', 'handleNavigation'] as const)('runs again after %s', async (methodName) => {
+    const coordinator = createQueryCoordinator(new QueryClient());
+    const read = jest.fn();
+    await coordinator.shareRead('form', read);
+    coordinator[methodName]();
+    await coordinator.shareRead('form', read);
+    expect(read).toHaveBeenCalledTimes(2);
+  });
 });

@@ -21,7 +21,7 @@ import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { FailureNotice } from '../common/failure-notice';
 import { useCurrency } from '../common/services';
-import { useBooksQuery } from '../common/use-books-query';
+import { useListQuery } from '../common/use-books-query';
 import { useOpenScreen } from '../common/use-open-screen';
 import { RoundRow } from '../rounds/round-row';
 import { useAppNavigation } from '../routes';
@@ -181,7 +181,7 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
 }
 
 export function CollectScreen(): ReactNode {
-  const overview = useBooksQuery(getCollectOverview);
+  const overview = useListQuery(getCollectOverview);
   return overview ? <Worklist {...overview} /> : <BlankScreen />;
 }
 

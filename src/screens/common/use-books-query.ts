@@ -28,6 +28,21 @@ function useQueryOptions(args: unknown[]): QueryOptions {
   };
 }
 
+function useQueryResult<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  args: Args,
+  structuralSharing: boolean,
+): Result | undefined {
+  const books = useBooks();
+  const coordinator = useQueryCoordinator();
+  return useQuery({
+    ...useQueryOptions(args),
+    structuralSharing,
+    queryFn: () => books.read(query, ...args),
+    initialData: () => coordinator.findPrefetchedResult(query, args) as Result,
+  }).data;
+}
+
 /**
  * Runs `query`, and again on each commit or new day; a hidden screen catches up when it regains focus. Returns undefined
  * until the first result, unless `useOpenScreen` has read it, and throws a failure to the screen's error boundary.
@@ -38,13 +53,15 @@ export function useBooksQuery<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  const books = useBooks();
-  const coordinator = useQueryCoordinator();
-  return useQuery({
-    ...useQueryOptions(args),
-    queryFn: () => books.read(query, ...args),
-    initialData: () => coordinator.findPrefetchedResult(query, args) as Result,
-  }).data;
+  return useQueryResult(query, args, true);
+}
+
+/** `useBooksQuery` for the rows of a long `List`. It compares no row with its last value, as the list does for the mounted ones. */
+export function useListQuery<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useQueryResult(query, args, false);
 }
 
 export interface PagedRows<Row> {

@@ -12,7 +12,7 @@ import { Screen } from '../../ui/screen';
 import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
-import { useBooksQuery } from '../common/use-books-query';
+import { useListQuery } from '../common/use-books-query';
 import { useSheetState } from '../common/use-draft';
 import { useOpenScreen } from '../common/use-open-screen';
 import type { RouteProps, Routes } from '../routes';
@@ -36,7 +36,7 @@ export function CustomerPickerScreen({ route }: RouteProps<'CustomerPicker'>): R
   const { openScreen, prefetchScreen } = useOpenScreen();
   const { target, date } = route.params;
   const isSelling = target === 'NewSale';
-  const { customers, lots } = useBooksQuery(getPickerData, date) ?? {};
+  const { customers, lots } = useListQuery(getPickerData, date) ?? {};
   const [searchText, setSearchText] = useRouteState('');
   const [newCustomerText, setNewCustomerText] = useSheetState<string | null>('newCustomer', null);
   const keepFish = useKeepFish();

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { encodeReason } from '../../text/presets';
@@ -15,7 +14,7 @@ import { useBooks, useCurrency, useToday } from '../common/services';
 import { useAction, useDismissOnChange } from '../common/use-action';
 import { useSendMessage } from '../sending/use-send-message';
 import { describeSavedWork } from './confirmation-content';
-import { type SavedWork, useSavedEntry, useSavedEntryKey, useSetSavedEntry } from './saved-entry-context';
+import { type SavedWork, useSavedEntry, useSavedEntryExpiry, useSavedEntryKey } from './saved-entry-context';
 
 function BannerAction({
   icon: Icon,
@@ -89,8 +88,7 @@ function Confirmation({ saved, isHidden }: { saved: SavedWork; isHidden: boolean
  */
 export function SavedEntryBanner({ isHidden = false }: { isHidden?: boolean }): ReactNode {
   const saved = useSavedEntry();
-  const setSavedEntry = useSetSavedEntry();
-  useFocusEffect(useCallback(() => () => setSavedEntry(null), [setSavedEntry]));
+  useSavedEntryExpiry();
   const [lastSaved, setLastSaved] = useState(saved);
   if (saved && saved !== lastSaved) setLastSaved(saved);
   return lastSaved && <Confirmation saved={lastSaved} isHidden={isHidden || !saved} />;

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { createContext, type ReactNode, useState, useSyncExternalStore } from 'react';
+import { createContext, type ReactNode, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import type { WaitingBill } from '../../books/sales/waiting-bills';
 import type { RecordedWaitingBill } from '../../books/sales/waiting-commands';
 import type { Payment, Sale } from '../../domain/entry';
@@ -7,6 +6,8 @@ import type { Money } from '../../domain/money';
 import type { BillLine } from '../../domain/waiting-bill';
 import type { Unsubscribe } from '../../ports/device';
 import { useRequiredContext } from '../../ui/use-required-context';
+import { useRouteKey } from '../../ui/use-route-state';
+import { useAppNavigation } from '../routes';
 
 export interface SavedEntry {
   entries: [Sale] | [Payment] | [Sale, Payment];
@@ -24,17 +25,17 @@ export interface PricedBills {
 
 export type SavedWork = SavedEntry | RecordedWaitingBill | PricedBills;
 
-type SetSavedEntry = (savedEntry: SavedWork | null) => void;
-
 interface SavedState {
   work: SavedWork;
+  /** The screen that confirms it. */
+  routeKey: string | undefined;
   /** Differs for each save. */
   key: string;
 }
 
 interface SavedEntryStore {
   getState: () => SavedState | null;
-  setSavedEntry: SetSavedEntry;
+  setSavedEntry: (work: SavedWork | null, routeKey?: string) => void;
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
@@ -44,8 +45,8 @@ function createSavedEntryStore(): SavedEntryStore {
   let saveCount = 0;
   return {
     getState: () => state,
-    setSavedEntry(work) {
-      state = work && { work, key: String(++saveCount) };
+    setSavedEntry(work, routeKey) {
+      state = work && { work, routeKey, key: String(++saveCount) };
       for (const listener of listeners) listener();
     },
     subscribe(listener) {
@@ -63,16 +64,14 @@ export function SavedEntryProvider({ children }: { children: ReactNode }): React
   return <SavedEntryContext value={store}>{children}</SavedEntryContext>;
 }
 
-const subscribeToNothing = (): Unsubscribe => () => {};
+function useSavedEntryStore(): SavedEntryStore {
+  return useRequiredContext(SavedEntryContext, 'SavedEntryProvider');
+}
 
-/** A hidden screen does not render for a change. It reads the state again when it regains focus. */
 function useSavedState(): SavedState | null {
-  const { subscribe, getState } = useRequiredContext(SavedEntryContext, 'SavedEntryProvider');
-  const isFocused = useIsFocused();
-  const state = useSyncExternalStore(isFocused ? subscribe : subscribeToNothing, getState);
-  const [shownState, setShownState] = useState<SavedState | null>(null);
-  if (isFocused && state !== shownState) setShownState(state);
-  return isFocused ? state : shownState;
+  const { subscribe, getState } = useSavedEntryStore();
+  const routeKey = useRouteKey();
+  return useSyncExternalStore(subscribe, () => (getState()?.routeKey === routeKey ? getState() : null));
 }
 
 export function useSavedEntry(): SavedWork | null {
@@ -84,6 +83,18 @@ export function useSavedEntryKey(): string | undefined {
   return useSavedState()?.key;
 }
 
-export function useSetSavedEntry(): SetSavedEntry {
-  return useRequiredContext(SavedEntryContext, 'SavedEntryProvider').setSavedEntry;
+export function useSetSavedEntry(): SavedEntryStore['setSavedEntry'] {
+  return useSavedEntryStore().setSavedEntry;
+}
+
+/** Clears the saved entry when the screen regains focus without a newer one. Clearing it on blur would delay the next form. */
+export function useSavedEntryExpiry(): void {
+  const { getState, setSavedEntry } = useSavedEntryStore();
+  const navigation = useAppNavigation();
+  const expiredStateRef = useRef<SavedState>(null);
+  useEffect(() => navigation.addListener('blur', () => (expiredStateRef.current = getState())), [navigation, getState]);
+  useEffect(
+    () => navigation.addListener('focus', () => getState() === expiredStateRef.current && setSavedEntry(null)),
+    [navigation, getState, setSavedEntry],
+  );
 }

@@ -29,7 +29,7 @@ export function useClosingWrite(write: Books['write']): ClosingWrite {
     },
     closeForm(savedWork) {
       coordinator.releaseResults();
-      setSavedEntry(savedWork);
+      setSavedEntry(savedWork, findPreviousRouteKey(navigation.getState()));
       navigation.goBack();
     },
   };

@@ -16,6 +16,7 @@ import { LAYOUT, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { useTapGuard } from '../../ui/tap-guard';
 import { Text } from '../../ui/text';
+import { useRouteKey } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { ClosedDayNotice } from '../common/closed-day-notice';
 import { FailureNotice } from '../common/failure-notice';
@@ -72,6 +73,7 @@ function RatesForm({ bills, history, isTodayClosed }: PricingData): ReactNode {
   const { business, currency } = useBusinessState();
   const { haptics } = usePorts();
   const setSavedEntry = useSetSavedEntry();
+  const routeKey = useRouteKey();
   const savedKey = useSavedEntryKey();
   useTapGuard(savedKey);
   const restoredTexts = useRestoredDraft<RateTexts>();
@@ -96,7 +98,7 @@ function RatesForm({ bills, history, isTodayClosed }: PricingData): ReactNode {
       return { sales: await draft.write(setWaitingRates, rates, decisions), previousBills: changedBills };
     },
     onSuccess(savedWork) {
-      setSavedEntry(savedWork);
+      setSavedEntry(savedWork, routeKey);
       setState(EMPTY_STATE);
     },
     showFieldError(key, message) {
