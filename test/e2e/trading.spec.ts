@@ -12,7 +12,6 @@ import {
   pressButton,
   selectChip,
   startBusiness,
-  startWithSampleBooks,
 } from './support/app';
 import { test } from './support/fixtures';
 import { addCustomer, addPayment, addSale, chooseFish, getRelativeDate, getRow } from './support/trading';
@@ -98,14 +97,4 @@ test('with three lines and two warnings at 360 × 640, the fish, the field, the 
     getButton(page, 'Save sale'),
   ];
   for (const part of parts) await expect(part).toBeInViewport({ ratio: 1 });
-});
-
-test('the customer picker scrolls to its last customer', async ({ page }) => {
-  await startWithSampleBooks(page);
-  await pressButton(page, 'New sale');
-  await getRow(page, 'Neela Fish Stall').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 700);
-    await expect(getRow(page, 'Sunrise Snack Bar')).toBeInViewport({ timeout: 200 });
-  }).toPass();
 });

@@ -19,7 +19,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { getDifferenceTone } from '../common/difference-tone';
 import { FailureNotice } from '../common/failure-notice';
 import { HeaderDateField } from '../common/header-date-field';
-import { useCurrency, useToday } from '../common/services';
+import { useCurrency } from '../common/services';
 import { useAction, useDismissOnChange } from '../common/use-action';
 import type { Draft } from '../common/use-draft';
 import { calculateSheetTotals, getExpenseField, parseSheet } from './parse-sheet';
@@ -55,7 +55,6 @@ interface CashStepProps {
 export function CashStep({ round, defaultDate, editor, dispatch, draft, onBack }: CashStepProps): ReactNode {
   const t = useTranslator();
   const currency = useCurrency();
-  const today = useToday();
   const [errors, setErrors] = useState<Record<string, string>>({});
   const { expenses } = editor;
   const date = editor.date ?? defaultDate;

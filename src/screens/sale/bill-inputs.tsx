@@ -24,7 +24,7 @@ interface BillInputsProps extends EditorProps {
 export function BillInputs({ editor, dispatch, data, shortcuts }: BillInputsProps): ReactNode {
   const currency = useCurrency();
   const { activeField, error } = editor;
-  const { item, unit, pricing } = getOpenLine(editor);
+  const { item, unit } = getOpenLine(editor);
   const chooseItem = (choice: LineItem): void =>
     dispatch({ type: 'chooseItem', item: addSuggestedRate(choice, data, currency) });
   useTapGuard([editor.reflowCount, activeField === null, activeField === 'paidAmount'].join());
