@@ -4,8 +4,7 @@ import { execFileSync } from 'node:child_process';
 // The Hermes compiler has no build for Linux on Arm.
 const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 const platformFlags = ['--platform', 'android', '--platform', 'ios'];
-// Each worker loads and warms up Babel separately, and the other checks of `npm test` use the remaining cores.
-const workerFlags = ['--max-workers', '2'];
-execFileSync(process.execPath, ['scripts/expo.mjs', 'export', ...platformFlags, ...bytecodeFlags, ...workerFlags], {
+
+execFileSync(process.execPath, ['scripts/expo.mjs', 'export', ...platformFlags, ...bytecodeFlags], {
   stdio: 'inherit',
 });

@@ -1,6 +1,8 @@
-import { existsSync, renameSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, type Locator, type Page, test } from '@playwright/test';
+
+const SAMPLE_BOOKS_TIMEOUT_MS = 150_000;
 
 type Name = string | RegExp;
 
@@ -66,7 +68,7 @@ export async function startBusiness(page: Page, name = 'Harbour Fresh Fish') {
 async function saveSampleBooksState(page: Page, statePath: string) {
   await page.goto('/');
   await pressDevControl(page, 'Load sample books');
-  await expect(page.getByText('Total outstanding')).toBeVisible({ timeout: 150_000 });
+  await expect(page.getByText('Total outstanding')).toBeVisible({ timeout: SAMPLE_BOOKS_TIMEOUT_MS });
   // Leaving the app closes the database files.
   await page.goto('about:blank');
   // Another worker may read statePath at any moment, so the file appears through an atomic rename.
@@ -79,8 +81,13 @@ async function saveSampleBooksState(page: Page, statePath: string) {
 export async function startWithSampleBooks(page: Page) {
   const date = await page.evaluate(() => new Date().toDateString());
   const statePath = join(test.info().project.outputDir, `sample-books ${date}.json`);
-  if (existsSync(statePath)) await page.context().setStorageState(statePath);
-  else await saveSampleBooksState(page, statePath);
+  const isFirstCaller = mkdirSync(`${statePath}.lock`, { recursive: true }) !== undefined;
+  // A retry does not wait for the first caller, which may be the test that failed.
+  if (isFirstCaller || test.info().retry > 0) await saveSampleBooksState(page, statePath);
+  else {
+    await expect.poll(() => existsSync(statePath), { timeout: SAMPLE_BOOKS_TIMEOUT_MS }).toBe(true);
+    await page.context().setStorageState(statePath);
+  }
   await page.goto('/');
   await expect(page.getByText('Total outstanding')).toBeVisible();
 }
