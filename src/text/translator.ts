@@ -45,7 +45,7 @@ export function createTranslator(language: string, catalog: AbstractIntlMessages
     if (!values) return getFixedMessage(key);
     return formatMessage(key, values.count === undefined ? values : { ...values, n: String(values.count) });
   }
-  const findMessage = (key: string): string | null => (formatMessage.has(key) ? formatMessage(key) : null);
+  const findMessage = (key: string): string | null => (formatMessage.has(key) ? getFixedMessage(key) : null);
   return Object.assign(translateMessage, { language, findMessage }) as Translator;
 }
 

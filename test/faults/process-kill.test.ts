@@ -1,9 +1,8 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkBooks } from '../../src/books/check/check-books';
 import { openNodeSqlite } from '../support/node-sqlite';
+import { createTemporaryDirectory } from '../support/temporary-directories';
 import { createTestBooks } from '../support/test-books';
 import { createProcessSpawner } from './child-process';
 
@@ -11,10 +10,8 @@ import { createProcessSpawner } from './child-process';
 const DATABASE_COUNT = 4;
 const KILLS_PER_DATABASE = 25;
 const TEST_TIMEOUT_MS = 180_000;
-const directory = mkdtempSync(join(tmpdir(), 'process-kill-'));
+const directory = createTemporaryDirectory();
 const spawnWriter = createProcessSpawner('writer-process.ts');
-
-afterAll(() => rmSync(directory, { recursive: true }));
 
 /** Kills a writer `delayMs` after its first save, and returns the ids that it reported as saved. */
 async function runAndKillWriter(databasePath: string, delayMs: number) {

@@ -1,12 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { webcrypto } from 'node:crypto';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { verifyLicenceFile } from '../../src/licence/licence-file';
+import { createTemporaryDirectory } from '../support/temporary-directories';
 
-const directory = mkdtempSync(join(tmpdir(), 'fish-ledger-licence-'));
-afterAll(() => rmSync(directory, { recursive: true }));
+const directory = createTemporaryDirectory();
 
 function runScript(...args: string[]) {
   const options = { encoding: 'utf8', stdio: 'pipe' } as const;

@@ -92,7 +92,7 @@ export function usePagedQuery<Filter, Row, Cursor, Summary = never>(
     rows: useMemo(() => data?.pages.flatMap((page) => page.rows), [data]),
     summary: data?.pages[0]?.summary,
     loadNextPage() {
-      // A fetched page marks the whole query as fresh, so a hidden list would miss its refresh.
+      // `fetchNextPage` ignores `enabled`, and a hidden screen must not read.
       if (options.enabled() && hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },
   };

@@ -33,12 +33,15 @@ export function DateSheet(props: DatePickerProps & { onClose: () => void; footer
   );
 }
 
-export type DateFieldProps = DatePickerProps & FieldMessages;
+interface DateSheetOpenerProps extends DatePickerProps {
+  /** `text` is the current date in words. */
+  renderControl: (text: string, openSheet: () => void) => ReactNode;
+}
 
-export function DateField({ error, hint, ...picker }: DateFieldProps): ReactNode {
+/** A control that opens a `DateSheet`, which closes once a date is chosen. */
+export function DateSheetOpener({ renderControl, ...picker }: DateSheetOpenerProps): ReactNode {
   const t = useTranslator();
   const [isOpen, setIsOpen] = useRouteState(false);
-  const text = formatRelativeDate(t, picker.value, picker.today);
 
   function selectDate(date: IsoDate): void {
     picker.onChange(date);
@@ -47,15 +50,28 @@ export function DateField({ error, hint, ...picker }: DateFieldProps): ReactNode
 
   return (
     <>
-      <SelectField
-        label={picker.label}
-        value={text}
-        icon={CalendarIcon}
-        error={error}
-        hint={hint}
-        onPress={() => setIsOpen(true)}
-      />
+      {renderControl(formatRelativeDate(t, picker.value, picker.today), () => setIsOpen(true))}
       {isOpen && <DateSheet {...picker} onChange={selectDate} onClose={() => setIsOpen(false)} />}
     </>
+  );
+}
+
+export type DateFieldProps = DatePickerProps & FieldMessages;
+
+export function DateField({ error, hint, ...picker }: DateFieldProps): ReactNode {
+  return (
+    <DateSheetOpener
+      {...picker}
+      renderControl={(text, openSheet) => (
+        <SelectField
+          label={picker.label}
+          value={text}
+          icon={CalendarIcon}
+          error={error}
+          hint={hint}
+          onPress={openSheet}
+        />
+      )}
+    />
   );
 }
