@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { findReadableRevision } from '../books/dump/books-summary';
 import type { BooksFile } from '../books/snapshot/books-file';
+import { createEmitter } from '../lib/emitter';
 import type { SignInResult } from '../ports/backup';
 import type { Unsubscribe } from '../ports/device';
 import type { OutgoingFile } from '../ports/files';
@@ -55,7 +56,7 @@ export function createBackupService(
   findValidLicence: FindValidLicence,
 ): BackupService {
   const mutex = new Mutex();
-  const listeners = new Set<() => void>();
+  const progressChanges = createEmitter();
   const progressByOperation = new Map<BackupOperation, BackupProgress | null>();
   /** Aborted for as long as uploads are suspended. */
   let uploadController = new AbortController();
@@ -65,7 +66,7 @@ export function createBackupService(
 
   function setProgress(operation: BackupOperation, progress: BackupProgress | null): void {
     progressByOperation.set(operation, progress);
-    for (const listener of listeners) listener();
+    progressChanges.notifyListeners();
   }
 
   function trackOperation<Result>(
@@ -155,9 +156,6 @@ export function createBackupService(
       while (mutex.isLocked()) await mutex.waitForUnlock();
     },
     getProgress: (operation) => progressByOperation.get(operation) ?? null,
-    subscribeToProgress(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToProgress: progressChanges.subscribe,
   };
 }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { getLocalDate, type Timestamp } from '../domain/date';
 import type { Money } from '../domain/money';
+import { createEmitter } from '../lib/emitter';
 import type { ProgressListener } from '../lib/progress';
 import type { Clock, Unsubscribe } from '../ports/device';
 import type { SqlDriver } from '../ports/sql';
@@ -80,7 +81,7 @@ export async function openBooks(
   const readOnlyDriver = createReadOnlyDriver(driver);
   let queryBuilder: Transaction['db'] | undefined;
   const mutex = new Mutex();
-  const listeners = new Set<() => void>();
+  const commits = createEmitter();
 
   function createContext(contextDriver: SqlDriver): ReadContext {
     const now = clock.getTime();
@@ -98,17 +99,6 @@ export async function openBooks(
     };
   }
 
-  /** A listener's error must not reject `write`: the command has committed, and a retry would repeat it. */
-  function notifyListeners(): void {
-    for (const listener of listeners) {
-      try {
-        listener();
-      } catch (error) {
-        console.error(error);
-      }
-    }
-  }
-
   const writeSilently: Books['write'] = (command, ...args) =>
     mutex.runExclusive(() => runInTransaction(driver, () => runCommand(createTransaction(), command, args)));
 
@@ -116,7 +106,7 @@ export async function openBooks(
     read: (query, ...args) => mutex.runExclusive(() => query(createContext(readOnlyDriver), ...args)),
     async write(command, ...args) {
       const result = await writeSilently(command, ...args);
-      notifyListeners();
+      commits.notifyListeners();
       return result;
     },
     writeSilently,
@@ -129,10 +119,7 @@ export async function openBooks(
       ),
     maintain: (task, ...args) =>
       mutex.runExclusive(() => task({ ...createContext(driver), isMaintenance: true }, ...args)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: commits.subscribe,
     close: () => mutex.runExclusive(() => driver.close()),
   };
 }

@@ -1,13 +1,13 @@
 import type { CrateCounts } from '../../domain/crates';
 import type { DateRange, IsoDate } from '../../domain/date';
-import { PAYMENT_METHODS, type PaymentMethod } from '../../domain/entry';
+import type { PaymentMethod } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { isDayClosed } from '../entries/guards';
 import type { CollectionRound } from '../market-tables';
 import { buildPage, type DateCursor, MAX_DATE_CURSOR, type Page, PAGE_SIZE } from '../page';
-import { queryOneRow } from '../sql/query-rows';
+import { buildJsonObject, mapColumns, queryJson, queryJsonList } from '../sql/query-rows';
 import { listRoundStops, type RoundStop } from './round-stops';
 
 /** A round with the sums of its standing payments and expenses, so a later correction shows in its tally. */
@@ -16,17 +16,24 @@ export interface RoundTally extends CollectionRound, Record<PaymentMethod, Money
   expenseAmount: Money;
 }
 
-const PAYMENT_SUMS = PAYMENT_METHODS.map(
-  (method) => `(SELECT ifnull(sum(-amount), 0) FROM entry INDEXED BY entry_round
-    WHERE roundId = collectionRound.id AND voidReason IS NULL AND method = '${method}') AS ${method}`,
-);
+function buildPaymentSum(method: PaymentMethod): string {
+  return `(
+    SELECT ifnull(sum(-amount), 0) FROM entry INDEXED BY entry_round
+    WHERE roundId = collectionRound.id AND voidReason IS NULL AND method = '${method}')`;
+}
 
-const SELECT_TALLIES = `
-  SELECT *, ${PAYMENT_SUMS.join(', ')},
-    (SELECT max(stopNumber) FROM roundStop WHERE roundId = collectionRound.id) AS stopCount,
-    (SELECT ifnull(sum(amount), 0) FROM expense
-     WHERE roundId = collectionRound.id AND voidReason IS NULL AND paidBy = 'cash') AS expenseAmount
-  FROM collectionRound`;
+const TALLY = buildJsonObject({
+  ...mapColumns(['id', 'date', 'collector', 'lastEntryId', 'handedCash', 'dropReason', 'createdAt']),
+  cash: buildPaymentSum('cash'),
+  cheque: buildPaymentSum('cheque'),
+  transfer: buildPaymentSum('transfer'),
+  stopCount: '(SELECT max(stopNumber) FROM roundStop WHERE roundId = collectionRound.id)',
+  expenseAmount: `(
+    SELECT ifnull(sum(amount), 0) FROM expense
+    WHERE roundId = collectionRound.id AND voidReason IS NULL AND paidBy = 'cash')`,
+} satisfies Record<keyof RoundTally, string>);
+
+const SELECT_TALLIES = `SELECT ${TALLY} AS json FROM collectionRound`;
 
 /** Handed over minus expected: negative when the collector is short. */
 export function calculateRoundDifference(tally: Pick<RoundTally, 'cash' | 'expenseAmount' | 'handedCash'>): Money {
@@ -38,29 +45,32 @@ export function isRoundOpen({ handedCash, dropReason }: CollectionRound): boolea
 }
 
 export function getRound(context: ReadContext, roundId: number): Promise<RoundTally> {
-  return queryOneRow(context, `${SELECT_TALLIES} WHERE id = ?`, [roundId]);
+  return queryJson(context, `${SELECT_TALLIES} WHERE id = ?`, [roundId]);
 }
 
-export function listOpenRounds({ driver }: ReadContext): Promise<RoundTally[]> {
-  return driver.query(
+export function listOpenRounds(context: ReadContext): Promise<RoundTally[]> {
+  return queryJsonList(
+    context,
     `${SELECT_TALLIES} INDEXED BY collectionRound_open WHERE handedCash IS NULL AND dropReason IS NULL ORDER BY date, id`,
   );
 }
 
-export function listSavedRounds({ driver }: ReadContext, { from, to }: DateRange): Promise<RoundTally[]> {
-  return driver.query(`${SELECT_TALLIES} WHERE date BETWEEN ? AND ? AND handedCash IS NOT NULL ORDER BY date, id`, [
-    from,
-    to,
-  ]);
+export function listSavedRounds(context: ReadContext, { from, to }: DateRange): Promise<RoundTally[]> {
+  return queryJsonList(
+    context,
+    `${SELECT_TALLIES} WHERE date BETWEEN ? AND ? AND handedCash IS NOT NULL ORDER BY date, id`,
+    [from, to],
+  );
 }
 
 /** Newest first, without cancelled rounds. */
 export async function getRoundPage(
-  { driver }: ReadContext,
+  context: ReadContext,
   _filter: null,
   cursor: DateCursor | null = null,
 ): Promise<Page<RoundTally, DateCursor>> {
-  const rows = await driver.query<RoundTally>(
+  const rows = await queryJsonList<RoundTally>(
+    context,
     `${SELECT_TALLIES} WHERE (date, id) < (?, ?) AND dropReason IS NULL ORDER BY date DESC, id DESC LIMIT ${PAGE_SIZE}`,
     cursor ?? MAX_DATE_CURSOR,
   );

@@ -1,6 +1,6 @@
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
-import { queryOneRow } from '../sql/query-rows';
+import { buildJsonObject, mapColumns, queryJson } from '../sql/query-rows';
 import type { Customer } from '../tables';
 import { DISTINCT_NAME } from './customer-names';
 
@@ -13,16 +13,45 @@ export interface Account extends Customer {
   bouncedChequeCount: number;
 }
 
-/** The columns of `Account`, over a row of `customer`. `?2` is today. */
-export const ACCOUNT_COLUMNS = `
-    *, ${DISTINCT_NAME} AS distinctName,
-    (SELECT ifnull(sum(openAmount), 0) FROM entry INDEXED BY entry_open
-     WHERE customerId = customer.id AND openAmount <> 0 AND dueDate < ?2) AS overdueAmount,
-    (SELECT ifnull(sum(-amount), 0) FROM entry
-     WHERE chequeStatus = 'pending' AND customerId = customer.id AND voidReason IS NULL) AS unclearedAmount,
-    (SELECT count(*) FROM entry
-     WHERE chequeStatus = 'bounced' AND customerId = customer.id AND voidReason IS NULL) AS bouncedChequeCount`;
+/** For `buildJsonObject`, over a row of `customer`. `?2` is today. */
+export const ACCOUNT_PROPERTIES: Record<keyof Account, string> = {
+  ...mapColumns([
+    'id',
+    'customerNumber',
+    'name',
+    'nameKey',
+    'phone',
+    'area',
+    'address',
+    'taxNumber',
+    'creditDays',
+    'creditLimit',
+    'notes',
+    'promisedDate',
+    'promisedAmount',
+    'promisedAfterEntryId',
+    'archivedAt',
+    'importId',
+    'createdAt',
+    'balance',
+    'oldestDueDate',
+    'crateCount',
+    'language',
+    'channel',
+  ]),
+  distinctName: DISTINCT_NAME,
+  overdueAmount: `(
+    SELECT ifnull(sum(openAmount), 0) FROM entry INDEXED BY entry_open
+    WHERE customerId = customer.id AND openAmount <> 0 AND dueDate < ?2)`,
+  unclearedAmount: `(
+    SELECT ifnull(sum(-amount), 0) FROM entry
+    WHERE chequeStatus = 'pending' AND customerId = customer.id AND voidReason IS NULL)`,
+  bouncedChequeCount: `(
+    SELECT count(*) FROM entry WHERE chequeStatus = 'bounced' AND customerId = customer.id AND voidReason IS NULL)`,
+};
+
+const ACCOUNT = `SELECT ${buildJsonObject(ACCOUNT_PROPERTIES)} FROM customer WHERE id = ?1`;
 
 export function getAccount(context: ReadContext, customerId: number): Promise<Account> {
-  return queryOneRow(context, `SELECT ${ACCOUNT_COLUMNS} FROM customer WHERE id = ?1`, [customerId, context.today]);
+  return queryJson(context, ACCOUNT, [customerId, context.today]);
 }

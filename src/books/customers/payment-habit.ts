@@ -1,7 +1,7 @@
 import { addDays } from '../../domain/date';
 import type { ReadContext } from '../context';
 import { IS_ACTIVE_SALE } from '../sql/conditions';
-import { queryOneRow } from '../sql/query-rows';
+import { queryJson } from '../sql/query-rows';
 
 const WINDOW_DAYS = 90;
 const MIN_BILL_COUNT = 5;
@@ -17,7 +17,9 @@ const USUAL_PAYMENT_DAYS = `
     WHERE allocation.endDate IS NULL AND credit.kind IN ('payment', 'opening')
     UNION ALL
     SELECT id, date, ?3, openAmount FROM entry INDEXED BY entry_open WHERE openAmount <> 0 AND ${IS_RECENT_BILL})
-  SELECT count(DISTINCT id) AS billCount, sum(amount * (julianday(endDate) - julianday(date))) / sum(amount) AS meanDays
+  SELECT json_object(
+    'billCount', count(DISTINCT id),
+    'meanDays', sum(amount * (julianday(endDate) - julianday(date))) / sum(amount))
   FROM part`;
 
 /**
@@ -26,7 +28,7 @@ const USUAL_PAYMENT_DAYS = `
  */
 export async function getUsualPaymentDays(context: ReadContext, customerId: number): Promise<number | null> {
   const { today } = context;
-  const { billCount, meanDays } = await queryOneRow<Record<'billCount' | 'meanDays', number>>(
+  const { billCount, meanDays } = await queryJson<Record<'billCount' | 'meanDays', number>>(
     context,
     USUAL_PAYMENT_DAYS,
     [customerId, addDays(today, -WINDOW_DAYS), today],

@@ -6,7 +6,7 @@ import { type Entry, isBouncedCheque } from '../../domain/entry';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext } from '../context';
 import { buildDayClosedSql } from '../sql/conditions';
-import { queryOneRow } from '../sql/query-rows';
+import { queryJsonList, queryOneRow } from '../sql/query-rows';
 import type { Dispute } from '../tables';
 import { listChildEntries } from './entry-queries';
 
@@ -20,15 +20,15 @@ export async function requireDayNotClosed(context: ReadContext, date: IsoDate): 
 }
 
 /** Returns what the date rules need for checking `onlyDate` or, without it, any date. */
-export async function getClosedDays({ driver, today }: ReadContext, onlyDate?: IsoDate): Promise<ClosedDays> {
-  const selectDates = 'SELECT date FROM dayClose WHERE reopenedAt IS NULL';
-  const rows = await (onlyDate === undefined
-    ? driver.query<{ date: IsoDate }>(selectDates)
-    : driver.query<{ date: IsoDate }>(`${selectDates} AND date = ? UNION ALL ${selectDates} AND date > ?`, [
+export async function getClosedDays(context: ReadContext, onlyDate?: IsoDate): Promise<ClosedDays> {
+  const { today } = context;
+  const selectDates = 'SELECT json_quote(date) AS json FROM dayClose WHERE reopenedAt IS NULL';
+  const dates = await (onlyDate === undefined
+    ? queryJsonList<IsoDate>(context, selectDates)
+    : queryJsonList<IsoDate>(context, `${selectDates} AND date = ? UNION ALL ${selectDates} AND date > ?`, [
         onlyDate,
         today,
       ]));
-  const dates = rows.map(({ date }) => date);
   return { today, closedDates: new Set(dates), hasFutureClose: dates.some((date) => date > today) };
 }
 

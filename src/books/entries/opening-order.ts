@@ -5,6 +5,7 @@ import { encodePreset } from '../../domain/presets';
 import { RuleError } from '../../domain/violation';
 import type { ReadContext, Transaction } from '../context';
 import { readAll } from '../read-all';
+import { queryJsonRows } from '../sql/query-rows';
 import { getEntry } from './entry-queries';
 import { updateEntry } from './entry-writes';
 import { requireAnswers, requireMutableEntry, requireOpenDay } from './guards';
@@ -20,11 +21,13 @@ interface OpeningMove {
 
 /** Returns null unless the entry would precede its account's opening balance. */
 async function findOpeningMove(
-  { driver }: ReadContext,
+  context: ReadContext,
   { id = Infinity, customerId, date }: EntryPosition,
 ): Promise<OpeningMove | null> {
   // A merged account can have several opening balances, of which only the earliest can be first.
-  const [opening] = await driver.query<Pick<Entry, 'id' | 'date'>>(
+  const [opening] = await queryJsonRows<Pick<Entry, 'id' | 'date'>>(
+    context,
+    ['id', 'date'],
     `SELECT id, date FROM entry INDEXED BY entry_opening
      WHERE customerId = ? AND kind = 'opening' AND voidReason IS NULL ORDER BY date, id LIMIT 1`,
     [customerId],

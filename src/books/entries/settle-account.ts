@@ -64,7 +64,7 @@ export async function settleAccount(
     if (canAllocate === 0) return balance;
   }
   const [credits, debits] = await readAll([
-    tx.driver.query<OpenEntry>(OPEN_CREDITS, [customerId]),
+    queryJsonRows<OpenEntry>(tx, ['id', 'parentId', 'remaining', 'availableFrom'], OPEN_CREDITS, [customerId]),
     queryJsonRows<OpenItem>(tx, ['id', 'remaining', 'availableFrom'], OPEN_DEBITS, [customerId]),
   ]);
   await insertAllocations(tx, allocateCredits(credits, debits, [...listParentPreferences(credits), ...preferences]));

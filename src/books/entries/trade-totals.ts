@@ -1,7 +1,7 @@
 import type { DateRange } from '../../domain/date';
 import type { Money } from '../../domain/money';
 import type { ReadContext } from '../context';
-import { queryOneRow } from '../sql/query-rows';
+import { buildJsonObject, queryJson } from '../sql/query-rows';
 
 /** Opening balances record debt that already existed, and count in none of these. */
 export interface TradeTotals {
@@ -16,16 +16,20 @@ export interface TradeTotals {
   balanceChange: Money;
 }
 
+const TOTALS = buildJsonObject({
+  entryCount: 'count(*)',
+  sales: `ifnull(sum(amount) FILTER (WHERE kind = 'sale'), 0)`,
+  billCount: `count(*) FILTER (WHERE kind = 'sale')`,
+  collections: `ifnull(sum(-amount) FILTER (WHERE kind = 'payment'), 0)`,
+  paymentCount: `count(*) FILTER (WHERE kind = 'payment')`,
+  bounced: `ifnull(sum(amount) FILTER (WHERE kind = 'bounce'), 0)`,
+  balanceChange: 'ifnull(sum(amount), 0)',
+} satisfies Record<keyof TradeTotals, string>);
+
 const TRADE_TOTALS = `
-  SELECT count(*) AS entryCount,
-    ifnull(sum(amount) FILTER (WHERE kind = 'sale'), 0) AS sales,
-    count(*) FILTER (WHERE kind = 'sale') AS billCount,
-    ifnull(sum(-amount) FILTER (WHERE kind = 'payment'), 0) AS collections,
-    count(*) FILTER (WHERE kind = 'payment') AS paymentCount,
-    ifnull(sum(amount) FILTER (WHERE kind = 'bounce'), 0) AS bounced,
-    ifnull(sum(amount), 0) AS balanceChange
-  FROM entry INDEXED BY entry_date WHERE date BETWEEN ? AND ? AND kind <> 'opening' AND voidReason IS NULL`;
+  SELECT ${TOTALS} FROM entry INDEXED BY entry_date
+  WHERE date BETWEEN ? AND ? AND kind <> 'opening' AND voidReason IS NULL`;
 
 export function getTradeTotals(context: ReadContext, { from, to }: DateRange): Promise<TradeTotals> {
-  return queryOneRow(context, TRADE_TOTALS, [from, to]);
+  return queryJson(context, TRADE_TOTALS, [from, to]);
 }

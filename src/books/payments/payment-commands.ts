@@ -23,7 +23,7 @@ import { prepareNewEntry } from '../entries/opening-order';
 import { insertRecovery } from '../entries/recoveries';
 import { settleAccount } from '../entries/settle-account';
 import { readAll } from '../read-all';
-import { queryOneRow } from '../sql/query-rows';
+import { queryJson } from '../sql/query-rows';
 import { listOpenDebits, listPaidParts, type OpenDebit } from './payment-queries';
 
 export interface PaymentRequest extends PaymentInput, Pick<PaymentOptions, 'choices'> {
@@ -48,11 +48,12 @@ export interface RecordedPayment {
   balance: Money;
 }
 
-const PAYER_TOTALS = `SELECT balance, ${WRITTEN_OFF_AMOUNT} AS writtenOffAmount FROM customer WHERE id = ?1`;
+const PAYER_TOTALS = `
+  SELECT json_object('balance', balance, 'writtenOffAmount', ${WRITTEN_OFF_AMOUNT}) FROM customer WHERE id = ?1`;
 
 async function getPayerAccount(context: ReadContext, customerId: number): Promise<PayerAccount> {
   const [totals, debits] = await readAll([
-    queryOneRow<Omit<PayerAccount, 'debits'>>(context, PAYER_TOTALS, [customerId]),
+    queryJson<Omit<PayerAccount, 'debits'>>(context, PAYER_TOTALS, [customerId]),
     listOpenDebits(context, customerId),
   ]);
   return { ...totals, debits };

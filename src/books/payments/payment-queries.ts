@@ -3,13 +3,13 @@ import type { CollectionPlace, EntryColumns, Payment, PaymentMethod } from '../.
 import type { Money } from '../../domain/money';
 import type { AllocationChoice } from '../../domain/payment-plan';
 import type { ReadContext } from '../context';
-import { type Account, ACCOUNT_COLUMNS } from '../customers/account';
+import { type Account, ACCOUNT_PROPERTIES } from '../customers/account';
 import { WRITTEN_OFF_AMOUNT } from '../entries/adjustment-limits';
 import { getActivePayment } from '../entries/entry-queries';
 import { type EntrySummary, listEntrySummaries } from '../entries/entry-summary';
 import { readAll } from '../read-all';
 import { buildDayClosedSql } from '../sql/conditions';
-import { queryJsonRows, queryOneRow } from '../sql/query-rows';
+import { buildJsonBoolean, buildJsonObject, queryJson, queryJsonRows } from '../sql/query-rows';
 
 export type OpenDebit = Pick<
   EntryColumns,
@@ -58,25 +58,27 @@ const CASH_RECEIVED = `(
   SELECT ifnull(sum(-amount), 0) FROM entry
   WHERE customerId = ?1 AND date = ?2 AND id IS NOT ?3 AND kind = 'payment' AND method = 'cash' AND voidReason IS NULL)`;
 
-const PAYMENT_DAY_COLUMNS = `${buildDayClosedSql('?2')} AS isClosed, ${CASH_RECEIVED} AS cashReceived`;
-
-interface PaymentDayRow {
-  isClosed: 0 | 1;
-  cashReceived: Money;
-}
+const PAYMENT_DAY = buildJsonObject({
+  date: '?2',
+  isClosed: buildJsonBoolean(buildDayClosedSql('?2')),
+  cashReceived: CASH_RECEIVED,
+});
 
 // A payment saved together with its bill is taken at the counter, and says nothing about where the round is. A cheque
 // that is presented again is no new collection at all.
-const PAYMENT_CONTEXT = `
-  SELECT ${ACCOUNT_COLUMNS}, ${WRITTEN_OFF_AMOUNT} AS writtenOffAmount, ${PAYMENT_DAY_COLUMNS},
-    (SELECT method FROM entry WHERE customerId = ?1 AND kind = 'payment' AND voidReason IS NULL AND presentedFromId IS NULL
-     ORDER BY date DESC, id DESC LIMIT 1) AS lastMethod,
-    (SELECT place FROM entry WHERE kind = 'payment' AND voidReason IS NULL
-       AND id > (SELECT max(id) - 1000 FROM entry)
-       AND paidWithSaleId IS NULL
-       AND NOT EXISTS (SELECT 1 FROM waitingBill WHERE paymentId = entry.id) AND presentedFromId IS NULL
-     ORDER BY id DESC LIMIT 1) AS lastPlace
-  FROM customer WHERE id = ?1`;
+const PAYER_STATE = buildJsonObject({
+  account: buildJsonObject(ACCOUNT_PROPERTIES),
+  today: PAYMENT_DAY,
+  writtenOffAmount: WRITTEN_OFF_AMOUNT,
+  lastMethod: `(
+    SELECT method FROM entry WHERE customerId = ?1 AND kind = 'payment' AND voidReason IS NULL AND presentedFromId IS NULL
+    ORDER BY date DESC, id DESC LIMIT 1)`,
+  lastPlace: `(
+    SELECT place FROM entry WHERE kind = 'payment' AND voidReason IS NULL AND id > (SELECT max(id) - 1000 FROM entry)
+      AND paidWithSaleId IS NULL AND NOT EXISTS (SELECT 1 FROM waitingBill WHERE paymentId = entry.id)
+      AND presentedFromId IS NULL
+    ORDER BY id DESC LIMIT 1)`,
+});
 
 /** Returns the customer's open debits, oldest first. What `editedPaymentId` has paid counts as open. */
 export function listOpenDebits(
@@ -105,14 +107,12 @@ export async function getPaymentContext(
   customerId: number,
   editedPaymentId: number | null,
 ): Promise<PaymentContext> {
-  type Row = Account & PaymentDayRow & Pick<PaymentContext, 'writtenOffAmount' | 'lastMethod' | 'lastPlace'>;
-  const [row, debits] = await readAll([
-    queryOneRow<Row>(context, PAYMENT_CONTEXT, [customerId, context.today, editedPaymentId]),
+  const statement = `SELECT ${PAYER_STATE} FROM customer WHERE id = ?1`;
+  const [payerState, debits] = await readAll([
+    queryJson<Omit<PaymentContext, 'debits'>>(context, statement, [customerId, context.today, editedPaymentId]),
     listOpenDebits(context, customerId, editedPaymentId),
   ]);
-  const { isClosed, cashReceived, writtenOffAmount, lastMethod, lastPlace, ...account } = row;
-  const today = { date: context.today, isClosed: isClosed === 1, cashReceived };
-  return { account, today, debits, writtenOffAmount, lastMethod, lastPlace };
+  return { ...payerState, debits };
 }
 
 /** Returns the latest other payment with this cheque number or transfer reference. */
@@ -131,14 +131,8 @@ export async function findPaymentByReference(
   return payment ?? null;
 }
 
-export async function getPaymentDay(context: ReadContext, request: PaymentDayRequest): Promise<PaymentDay> {
-  const { customerId, date, editedPaymentId } = request;
-  const row = await queryOneRow<PaymentDayRow>(context, `SELECT ${PAYMENT_DAY_COLUMNS}`, [
-    customerId,
-    date,
-    editedPaymentId,
-  ]);
-  return { date, isClosed: row.isClosed === 1, cashReceived: row.cashReceived };
+export function getPaymentDay(context: ReadContext, request: PaymentDayRequest): Promise<PaymentDay> {
+  return queryJson(context, `SELECT ${PAYMENT_DAY}`, [request.customerId, request.date, request.editedPaymentId]);
 }
 
 export async function sumCashReceived(context: ReadContext, request: PaymentDayRequest): Promise<Money> {

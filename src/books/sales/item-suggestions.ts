@@ -4,7 +4,7 @@ import type { RateHistory } from '../../domain/rates';
 import type { ReadContext } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
 import { IS_ACTIVE_SALE, IS_WAITING } from '../sql/conditions';
-import { queryJsonList } from '../sql/query-rows';
+import { buildJsonBoolean, queryJsonList } from '../sql/query-rows';
 
 // Each lookup reads a fixed number of bills or days, so its cost does not grow with the books.
 const RECENT_LINE_COUNT = 12;
@@ -112,7 +112,7 @@ const ITEMS = `
     waiting AS (
       SELECT DISTINCT itemId FROM waitingBill CROSS JOIN waitingLine ON waitingBillId = id WHERE ${IS_WAITING})
   SELECT json_object(
-      'name', name, 'unit', unit, 'isHidden', json(iif(hiddenAt IS NULL, 'false', 'true')),
+      'name', name, 'unit', unit, 'isHidden', ${buildJsonBoolean('hiddenAt IS NOT NULL')},
       'recentRates', json(ifnull(rates, '[]')), 'recentQuantities', json(ifnull(quantities, '[]')),
       'own', iif(own.rate IS NULL, NULL, json_object(
         'rate', own.rate, 'date', ${buildRateDateSql('own')}, 'createdAt', own.createdAt)),

@@ -9,7 +9,7 @@ import type { LineItem } from '../../domain/sale-total';
 import type { ReadContext } from '../context';
 import { isDayClosed } from '../entries/guards';
 import { IS_WAITING } from '../sql/conditions';
-import { queryJson } from '../sql/query-rows';
+import { queryJson, queryJsonRows } from '../sql/query-rows';
 import { buildRecentLinesSql } from './item-suggestions';
 import { listWaitingBills, type WaitingBill } from './waiting-bills';
 
@@ -37,8 +37,8 @@ const LOTS = `
   CROSS JOIN item ON item.id = itemId GROUP BY itemId`;
 
 /** Returns how much of each fish has left on `date`, whether or not it has a rate yet. */
-export function listLots({ driver }: ReadContext, date: IsoDate): Promise<Lot[]> {
-  return driver.query(LOTS, [date, date]);
+export function listLots(context: ReadContext, date: IsoDate): Promise<Lot[]> {
+  return queryJsonRows(context, ['nameKey', 'unit', 'quantityThousandths', 'buyerCount'], LOTS, [date, date]);
 }
 
 export function selectLotTotal(lots: readonly Lot[], { item, unit }: LineItem): LotTotal {

@@ -1,3 +1,4 @@
+import type { Business } from '../../domain/business';
 import { isCashAccount } from '../../domain/cash-sale';
 import { type CrateCounts, NO_CRATES, parseCrateCounts } from '../../domain/crates';
 import { type IsoDate, requireValidDate } from '../../domain/date';
@@ -19,6 +20,8 @@ import { insertEntry } from '../entries/entry-writes';
 import { prepareNewEntry } from '../entries/opening-order';
 import { settleAccount } from '../entries/settle-account';
 import { readAll } from '../read-all';
+import { queryJson } from '../sql/query-rows';
+import type { Customer } from '../tables';
 import { findItemIds, insertSaleLines, listSaleLines } from './sale-lines';
 
 export interface SaleRequest {
@@ -40,21 +43,21 @@ export interface RecordedSale {
   balance: Money;
 }
 
+type SaleTerms = Pick<Business, 'rounding' | 'currencyCode'> & Pick<Customer, 'id' | 'creditDays'>;
+
+const SALE_TERMS = `
+  SELECT json_object('rounding', rounding, 'currencyCode', currencyCode, 'id', customer.id, 'creditDays', creditDays)
+  FROM business, customer WHERE customer.id = ?`;
+
 export async function recordSale(tx: Transaction, request: SaleRequest): Promise<RecordedSale> {
   const { customerId, date, discount = 0, takenOn } = request;
   const lines = request.lines.map(parseSaleLine);
-  const { amounts, note, customer, itemIds } = await prepareNewEntry(tx, request, async () => {
-    const [business, customer, itemIds] = await readAll([
-      getBusiness(tx),
-      getCustomer(tx, customerId),
+  const { amounts, note, terms, itemIds } = await prepareNewEntry(tx, request, async () => {
+    const [terms, itemIds] = await readAll([
+      queryJson<SaleTerms>(tx, SALE_TERMS, [customerId]),
       findItemIds(tx, lines),
     ]);
-    return {
-      amounts: calculateSaleAmounts({ lines, discount }, business),
-      note: parseNote(request.note),
-      customer,
-      itemIds,
-    };
+    return { amounts: calculateSaleAmounts({ lines, discount }, terms), note: parseNote(request.note), terms, itemIds };
   });
 
   const saleId = await insertEntry(tx, {
@@ -62,7 +65,7 @@ export async function recordSale(tx: Transaction, request: SaleRequest): Promise
     customerId,
     date,
     takenOn,
-    dueDate: calculateDueDate(date, customer),
+    dueDate: calculateDueDate(date, terms),
     number: String(await reserveNumbers(tx, 'bill')),
     ...amounts,
     ...parseCrateCounts(request.crates),

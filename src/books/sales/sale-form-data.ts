@@ -5,14 +5,14 @@ import type { Money } from '../../domain/money';
 import type { CounterMethod } from '../../domain/sale-terms';
 import { type BillLine, getPricedDates } from '../../domain/waiting-bill';
 import type { ReadContext } from '../context';
-import { type Account, ACCOUNT_COLUMNS } from '../customers/account';
+import { type Account, ACCOUNT_PROPERTIES } from '../customers/account';
 import { WRITTEN_OFF_AMOUNT } from '../entries/adjustment-limits';
 import { getCashPayment } from '../entries/cash-account';
 import { getActiveSale } from '../entries/entry-queries';
 import { isDayClosed } from '../entries/guards';
 import { readAll } from '../read-all';
 import { buildDayClosedSql, IS_ACTIVE_SALE } from '../sql/conditions';
-import { queryOneRow } from '../sql/query-rows';
+import { buildJsonBoolean, buildJsonObject, queryJson, queryJsonList } from '../sql/query-rows';
 import { type ItemSuggestion, listItemSuggestions } from './item-suggestions';
 import { buildSaleLinesSql, listSaleLines } from './sale-lines';
 import { getWaitingBill, listWaitingBills, type WaitingBill } from './waiting-bills';
@@ -43,19 +43,19 @@ export interface SaleFormData {
 }
 
 const LAST_SALE = `
-  SELECT date, createdAt, ${buildSaleLinesSql('entry.id')} AS lines FROM entry INDEXED BY entry_customer
-  WHERE customerId = ? AND ${IS_ACTIVE_SALE} ORDER BY date DESC, id DESC LIMIT 1`;
+  SELECT json_object('date', date, 'createdAt', createdAt, 'lines', json(${buildSaleLinesSql('entry.id')})) AS json
+  FROM entry INDEXED BY entry_customer WHERE customerId = ? AND ${IS_ACTIVE_SALE} ORDER BY date DESC, id DESC LIMIT 1`;
 
 async function listLastOrderLines(context: ReadContext, customerId: number): Promise<BillLine[]> {
   const [[sale], waitingBills] = await readAll([
-    context.driver.query<Pick<Sale, 'date' | 'createdAt'> & { lines: string }>(LAST_SALE, [customerId]),
+    queryJsonList<Pick<WaitingBill, 'date' | 'createdAt' | 'lines'>>(context, LAST_SALE, [customerId]),
     listWaitingBills(context, customerId),
   ]);
   const waiting = waitingBills.at(-1);
   if (!sale) return waiting?.lines ?? [];
   const isWaitingLater =
     waiting && (waiting.date === sale.date ? waiting.createdAt >= sale.createdAt : waiting.date > sale.date);
-  return isWaitingLater ? waiting.lines : (JSON.parse(sale.lines) as BillLine[]);
+  return isWaitingLater ? waiting.lines : sale.lines;
 }
 
 type SourceBill = Pick<SaleFormData, 'customerId' | 'date' | 'sale' | 'cashMethod' | 'waitingBill'>;
@@ -83,9 +83,10 @@ async function listSourceLines(
   return isCashAccount(customerId) ? [] : listLastOrderLines(context, customerId);
 }
 
-const BUYER_STATE = `
-  SELECT ${ACCOUNT_COLUMNS}, ${WRITTEN_OFF_AMOUNT} AS writtenOffAmount, ${buildDayClosedSql('?3')} AS isClosed
-  FROM customer WHERE id = ?1`;
+const BUYER_STATE = buildJsonObject({
+  account: buildJsonObject({ ...ACCOUNT_PROPERTIES, writtenOffAmount: WRITTEN_OFF_AMOUNT }),
+  isSaleDateClosed: buildJsonBoolean(buildDayClosedSql('?3')),
+});
 
 async function getBuyerState(
   context: ReadContext,
@@ -93,12 +94,7 @@ async function getBuyerState(
   saleDate: IsoDate,
 ): Promise<Pick<SaleFormData, 'account' | 'isSaleDateClosed'>> {
   if (isCashAccount(customerId)) return { account: null, isSaleDateClosed: await isDayClosed(context, saleDate) };
-  const { isClosed, ...account } = await queryOneRow<BuyerAccount & { isClosed: 0 | 1 }>(context, BUYER_STATE, [
-    customerId,
-    context.today,
-    saleDate,
-  ]);
-  return { account, isSaleDateClosed: isClosed === 1 };
+  return queryJson(context, `SELECT ${BUYER_STATE} FROM customer WHERE id = ?1`, [customerId, context.today, saleDate]);
 }
 
 /** All that the sale form shows, in one read. */

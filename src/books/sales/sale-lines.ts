@@ -13,12 +13,11 @@ export const LINES_JSON = `json_group_array(
 /** The id of each line's item, or null where it does not exist yet. */
 type ItemIds = readonly (number | null)[];
 
-export async function findItemIds({ driver }: ReadContext, lines: readonly LineItem[]): Promise<ItemIds> {
-  const rows = await driver.query<{ id: number | null }>(
-    'SELECT (SELECT id FROM item WHERE nameKey = value ->> 0 AND unit IS value ->> 1) AS id FROM json_each(?)',
-    [JSON.stringify(lines.map(({ item, unit }) => [getLabelKey(item), unit]))],
-  );
-  return rows.map(({ id }) => id);
+const ITEM_IDS = `
+  SELECT json_group_array((SELECT id FROM item WHERE nameKey = value ->> 0 AND unit IS value ->> 1)) FROM json_each(?)`;
+
+export function findItemIds(context: ReadContext, lines: readonly LineItem[]): Promise<ItemIds> {
+  return queryJson(context, ITEM_IDS, [JSON.stringify(lines.map(({ item, unit }) => [getLabelKey(item), unit]))]);
 }
 
 /** Returns the id of the item with this name and unit, creating it on first use. The first spelling is kept. */

@@ -4,7 +4,7 @@ import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
 import { DISTINCT_NAME } from '../customers/customer-names';
 import { buildDayClosedSql, IS_WAITING } from '../sql/conditions';
-import { queryOneRow } from '../sql/query-rows';
+import { buildJsonBoolean, buildJsonObject, mapColumns, queryJsonList, queryOneRow } from '../sql/query-rows';
 import type { WaitingBillRow } from '../tables';
 import { LINES_JSON } from './sale-lines';
 
@@ -16,20 +16,26 @@ export interface WaitingBill extends WaitingBillRow {
   lines: BillLine[];
 }
 
-const SELECT_BILLS = `
-  SELECT *, (SELECT ${DISTINCT_NAME} FROM customer WHERE id = waitingBill.customerId) AS customerName,
-    ${buildDayClosedSql('waitingBill.date')} AS isDayClosed,
-    (SELECT ${LINES_JSON} FROM waitingLine JOIN item ON item.id = itemId WHERE waitingBillId = waitingBill.id) AS lines
-  FROM waitingBill`;
+const BILL = buildJsonObject({
+  ...mapColumns([
+    'id',
+    'customerId',
+    'date',
+    'discount',
+    'cratesOut',
+    'cratesBack',
+    'paymentId',
+    'saleId',
+    'dropReason',
+    'createdAt',
+  ]),
+  customerName: `(SELECT ${DISTINCT_NAME} FROM customer WHERE id = waitingBill.customerId)`,
+  isDayClosed: buildJsonBoolean(buildDayClosedSql('waitingBill.date')),
+  lines: `json((SELECT ${LINES_JSON} FROM waitingLine JOIN item ON item.id = itemId WHERE waitingBillId = waitingBill.id))`,
+} satisfies Record<keyof WaitingBill, string>);
 
-async function queryBills({ driver }: ReadContext, clauses: string, parameters: SqlValue[]): Promise<WaitingBill[]> {
-  type Row = Omit<WaitingBill, 'isDayClosed' | 'lines'> & { isDayClosed: number; lines: string };
-  const rows = await driver.query<Row>(`${SELECT_BILLS} ${clauses} ORDER BY date, id`, parameters);
-  return rows.map((row) => ({
-    ...row,
-    isDayClosed: row.isDayClosed === 1,
-    lines: JSON.parse(row.lines) as BillLine[],
-  }));
+function queryBills(context: ReadContext, clauses: string, parameters: SqlValue[]): Promise<WaitingBill[]> {
+  return queryJsonList(context, `SELECT ${BILL} AS json FROM waitingBill ${clauses} ORDER BY date, id`, parameters);
 }
 
 /** Returns the bills that still wait for a rate, oldest first. `onlyCustomerId` restricts them to one customer's. */

@@ -1,5 +1,10 @@
 import type { SqlValue } from '../../ports/sql';
 import type { ReadContext } from '../context';
+import { readInBatch } from './json-batch';
+
+function createNoRowError(statement: string, parameters: readonly SqlValue[]): Error {
+  return new Error(`No row for parameters ${JSON.stringify(parameters)} in: ${statement}`);
+}
 
 /** Runs a statement that must return a row, such as an aggregate or a lookup by id. */
 export async function queryOneRow<Row>(
@@ -8,23 +13,35 @@ export async function queryOneRow<Row>(
   parameters: readonly SqlValue[] = [],
 ): Promise<Row> {
   const [row] = await driver.query<Row>(statement, parameters);
-  if (row === undefined) throw new Error(`No row for parameters ${JSON.stringify(parameters)} in: ${statement}`);
+  if (row === undefined) throw createNoRowError(statement, parameters);
   return row;
 }
 
-/** Runs a statement that returns one row, and parses its column `json`. */
+/** Runs a SELECT that must return one row, and parses its only column. See `readInBatch`. */
 export async function queryJson<Value>(
-  context: ReadContext,
+  { driver }: ReadContext,
   statement: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<Value> {
-  return JSON.parse((await queryOneRow<{ json: string }>(context, statement, parameters)).json) as Value;
+  const json = await readInBatch(driver, { statement, parameters });
+  if (json === null) throw createNoRowError(statement, parameters);
+  return JSON.parse(json) as Value;
 }
 
 /** Returns SQL for a JSON object. `properties` holds the SQL expression of each property, by name. */
 export function buildJsonObject(properties: Record<string, string>): string {
   const pairs = Object.entries(properties).map(([name, expression]) => `'${name}', ${expression}`);
   return `json_object(${pairs.join(', ')})`;
+}
+
+/** Returns the `properties` of `buildJsonObject` that are columns of the same name. */
+export function mapColumns<Column extends string>(columns: readonly Column[]): Record<Column, string> {
+  return Object.fromEntries<string>(columns.map((column) => [column, column])) as Record<Column, string>;
+}
+
+/** Returns SQL for a JSON boolean. */
+export function buildJsonBoolean(condition: string): string {
+  return `json(iif(${condition}, 'true', 'false'))`;
 }
 
 /**
@@ -50,6 +67,6 @@ export function queryJsonRows<Row>(
   statement: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<Row[]> {
-  const row = buildJsonObject(Object.fromEntries(columns.map((column) => [column, column])));
+  const row = buildJsonObject(mapColumns(columns));
   return queryJson(context, `SELECT json_group_array(${row}) AS json FROM (${statement})`, parameters);
 }

@@ -4,6 +4,7 @@ import type { RecordedWaitingBill } from '../../books/sales/waiting-commands';
 import type { Payment, Sale } from '../../domain/entry';
 import type { Money } from '../../domain/money';
 import type { BillLine } from '../../domain/waiting-bill';
+import { createEmitter } from '../../lib/emitter';
 import type { Unsubscribe } from '../../ports/device';
 import { useRequiredContext } from '../../ui/use-required-context';
 import { useRouteKey } from '../../ui/use-route-state';
@@ -40,19 +41,16 @@ interface SavedEntryStore {
 }
 
 function createSavedEntryStore(): SavedEntryStore {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createEmitter();
   let state: SavedState | null = null;
   let saveCount = 0;
   return {
     getState: () => state,
     setSavedEntry(work, routeKey) {
       state = work && { work, routeKey, key: String(++saveCount) };
-      for (const listener of listeners) listener();
+      notifyListeners();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 
