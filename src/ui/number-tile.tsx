@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
@@ -28,8 +27,12 @@ export function NumberTile({ number, checkLabel }: NumberTileProps): ReactNode {
   return (
     <View>
       {tile}
-      <View role="img" aria-label={checkLabel} style={styles.check}>
-        <CircleCheck size={20} color={colors.card} fill={colors.success} />
+      <View
+        role="img"
+        aria-label={checkLabel}
+        style={[styles.badge, { backgroundColor: colors.success, borderColor: colors.card }]}
+      >
+        <View style={[styles.checkMark, { borderColor: colors.card }]} />
       </View>
     </View>
   );
@@ -45,5 +48,23 @@ const styles = StyleSheet.create({
     fontWeight: '700',
     fontVariant: ['tabular-nums'],
   },
-  check: { position: 'absolute', top: -7, right: -7 },
+  badge: {
+    position: 'absolute',
+    top: -7,
+    right: -7,
+    width: 19,
+    height: 19,
+    alignItems: 'center',
+    borderRadius: 10,
+    borderWidth: 2,
+  },
+  // Two borders of a rotated box, which mount quicker than an SVG icon after each bill.
+  checkMark: {
+    width: 5,
+    height: 9,
+    marginTop: 2,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    transform: [{ rotate: '45deg' }],
+  },
 });

@@ -13,8 +13,8 @@ import { ScrollArea } from './scroll-area';
 import { useTapGuard } from './tap-guard';
 import { Text } from './text';
 import { ColorsContext, HERO_COLORS, SPACING, useColors } from './theme';
-import { useIsVisible } from './use-is-visible';
 import { useTranslator } from './use-translator';
+import { WhenVisible } from './when-visible';
 
 export interface ScreenProps {
   title: string;
@@ -69,9 +69,13 @@ function Heading({ title, subtitle = '' }: Pick<ScreenProps, 'title' | 'subtitle
 
 /** The last `StatusBar` to mount sets the style, and hidden screens stay mounted. */
 function HeroStatusBar(): ReactNode {
-  const isVisible = useIsVisible();
-  const isCovered = useContext(CoveredContext);
-  return isVisible && !isCovered && <StatusBar style="light" />;
+  return (
+    !useContext(CoveredContext) && (
+      <WhenVisible>
+        <StatusBar style="light" />
+      </WhenVisible>
+    )
+  );
 }
 
 interface ScreenFrameProps extends Omit<ScreenProps, 'title' | 'subtitle' | 'onBack'> {

@@ -9,8 +9,8 @@ import { ScrollArea } from './scroll-area';
 import { useTapGuard } from './tap-guard';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
-import { useIsVisible } from './use-is-visible';
 import { useTranslator } from './use-translator';
+import { WhenVisible } from './when-visible';
 
 export interface SheetProps {
   title: string;
@@ -69,11 +69,12 @@ function SheetPanel({ title, onClose, footer, scrolls = true, children }: SheetP
 /** A bottom sheet, open for as long as it is mounted and its screen is the visible one. */
 export function Sheet(props: SheetProps): ReactNode {
   useTapGuard(props.title);
-  if (!useIsVisible()) return null;
   return (
-    <Overlay onBack={props.onClose}>
-      <SheetPanel {...props} />
-    </Overlay>
+    <WhenVisible>
+      <Overlay onBack={props.onClose}>
+        <SheetPanel {...props} />
+      </Overlay>
+    </WhenVisible>
   );
 }
 

@@ -11,16 +11,12 @@ const MIN_SHIELD_MS = 150;
 
 type Touch = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;
 
-interface Shield {
-  touch: Touch;
-  durationMs: number;
-}
-
 interface TouchTracker {
   /** Returns true to take the touch from its target. */
   captureTouchStart: (event: GestureResponderEvent) => boolean;
   recordTouchEnd: (event: GestureResponderEvent) => void;
   guardLastTouch: () => void;
+  hideShield: () => void;
 }
 
 function isDoubleTap(first: Touch, second: Touch): boolean {
@@ -28,14 +24,21 @@ function isDoubleTap(first: Touch, second: Touch): boolean {
   return distance <= DOUBLE_TAP_RADIUS && second.timestamp - first.timestamp < DOUBLE_TAP_MS;
 }
 
-function createTouchTracker(showShield: (shield: Shield) => void): TouchTracker {
+function createTouchTracker(setShieldedTouch: (touch: Touch | null) => void): TouchTracker {
   // `timestamp` is on the platform's clock, so it is compared only with another touch's.
   let lastTouch: (Touch & { handledAt: number }) | null = null;
   let guardedTouch: Touch | null = null;
   let isCaptured = false;
+  let shieldTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function recordTouch({ nativeEvent: { pageX, pageY, timestamp } }: GestureResponderEvent): void {
     if (!isCaptured) lastTouch = { pageX, pageY, timestamp, handledAt: performance.now() };
+  }
+
+  function hideShield(): void {
+    clearTimeout(shieldTimeout);
+    shieldTimeout = undefined;
+    setShieldedTouch(null);
   }
 
   return {
@@ -47,10 +50,14 @@ function createTouchTracker(showShield: (shield: Shield) => void): TouchTracker 
     recordTouchEnd: recordTouch,
     guardLastTouch() {
       if (!lastTouch) return;
+      // Repeating the call for the same touch only extends the time, and renders nothing.
+      if (shieldTimeout === undefined || guardedTouch !== lastTouch) setShieldedTouch(lastTouch);
       guardedTouch = lastTouch;
       const remainingMs = lastTouch.handledAt + DOUBLE_TAP_MS - performance.now();
-      showShield({ touch: lastTouch, durationMs: Math.max(remainingMs, MIN_SHIELD_MS) });
+      clearTimeout(shieldTimeout);
+      shieldTimeout = setTimeout(hideShield, Math.max(remainingMs, MIN_SHIELD_MS));
     },
+    hideShield,
   };
 }
 
@@ -62,13 +69,9 @@ const GuardContext = createContext<() => void>(() => {});
  * JavaScript was still rendering has the old screen as its target, so the root captures that one.
  */
 export function TapGuard({ children }: { children: ReactNode }): ReactNode {
-  const [shield, setShield] = useState<Shield | null>(null);
-  const [tracker] = useState(() => createTouchTracker(setShield));
-  useEffect(() => {
-    if (!shield) return;
-    const timeout = setTimeout(() => setShield(null), shield.durationMs);
-    return () => clearTimeout(timeout);
-  }, [shield]);
+  const [shieldedTouch, setShieldedTouch] = useState<Touch | null>(null);
+  const [tracker] = useState(() => createTouchTracker(setShieldedTouch));
+  useEffect(() => tracker.hideShield, [tracker]);
 
   return (
     <View
@@ -81,10 +84,15 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
       <View
         testID="tap-shield"
         collapsable={false}
-        style={shield && [styles.shield, { left: shield.touch.pageX, top: shield.touch.pageY }]}
+        style={shieldedTouch && [styles.shield, { left: shieldedTouch.pageX, top: shieldedTouch.pageY }]}
       />
     </View>
   );
+}
+
+/** Returns a function to call just before a navigation, so that one commit has both the screen and the shield. */
+export function useGuardLastTouch(): () => void {
+  return useContext(GuardContext);
 }
 
 /**
@@ -92,12 +100,13 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
  * call it with their title, so only a step that keeps the title needs a call of its own.
  */
 export function useTapGuard(step?: unknown): void {
-  const guardLastTouch = useContext(GuardContext);
+  const guardLastTouch = useGuardLastTouch();
   const navigation = useContext(NavigationContext);
+  // A hidden screen can change while a finger is down, and a shield would then cover the pressed control.
   useLayoutEffect(() => {
-    guardLastTouch();
-    return guardLastTouch;
-  }, [guardLastTouch, step]);
+    if (navigation?.isFocused() ?? true) guardLastTouch();
+  }, [navigation, guardLastTouch, step]);
+  useLayoutEffect(() => guardLastTouch, [guardLastTouch]);
   useEffect(() => navigation?.addListener('focus', guardLastTouch), [navigation, guardLastTouch]);
 }
 

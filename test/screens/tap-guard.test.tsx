@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { TapGuard, useTapGuard } from '../../src/ui/tap-guard';
 
@@ -78,4 +79,12 @@ test('the time of a long press counts from its release', () => {
   screen.getByTestId('tap-guard').props.onTouchEnd({ nativeEvent: { ...FIRST_TAP, timestamp: 5600 } });
   screen.rerender(buildStep('Second'));
   expect(startTouch({ timestamp: 5700 })).toBe(true);
+});
+
+test('a change of a hidden screen raises no shield', () => {
+  const navigation = { isFocused: () => false, addListener: () => () => {} };
+  render(<NavigationContext value={navigation}>{buildStep('First')}</NavigationContext>);
+  startTouch();
+  screen.rerender(<NavigationContext value={navigation}>{buildStep('Second')}</NavigationContext>);
+  expect(hasShield()).toBe(false);
 });

@@ -1,12 +1,8 @@
 import { notifyManager, type Query, type QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
+import { createEmitter, type Emitter } from '../../lib/emitter';
 import { useRequiredContext } from '../../ui/use-required-context';
-
-export interface PrefetchedResult {
-  queryFunction: unknown;
-  args: unknown[];
-  result: unknown;
-}
+import { createPrefetchCache, type PrefetchCache } from './prefetch-cache';
 
 /** Decides when the screens' queries run. A commit makes all of them stale, and only the enabled ones run again. */
 export interface QueryCoordinator {
@@ -21,11 +17,10 @@ export interface QueryCoordinator {
    */
   runForRoute<Result>(routeKey: string, work: () => Promise<Result>): Promise<Result>;
   releaseResults(): void;
-  /** Calls `read`, unless the last call had the same `key` and there has been no commit or navigation since. */
-  shareRead(key: string, read: () => Promise<PrefetchedResult>): Promise<PrefetchedResult>;
-  /** Keeps `prefetched` for the screen that opens next, until it has rendered or a commit happens. */
-  setPrefetched(prefetched: PrefetchedResult): void;
-  findPrefetchedResult(queryFunction: unknown, args: unknown[]): unknown;
+  /** A commit empties it. */
+  prefetchCache: PrefetchCache;
+  /** Reports that a finger has landed on a control that opens a daily screen. */
+  prefetchStarts: Emitter;
 }
 
 // The default scheduler is a timer, which delays the render of each result by up to a frame.
@@ -37,8 +32,8 @@ export function createQueryCoordinator(queryClient: QueryClient): QueryCoordinat
   const heldNotifications: (() => void)[] = [];
   let commitRefresh: Promise<unknown> | undefined;
   let exclusiveRouteKey: string | null = null;
-  let prefetched: PrefetchedResult | null = null;
-  let sharedRead: { key: string; promise: Promise<PrefetchedResult> } | null = null;
+  let isRefreshScheduled = false;
+  const prefetchCache = createPrefetchCache();
 
   function needsRefresh(query: Query): boolean {
     return (staleQueries.has(query) || query.state.data === undefined) && query.isActive();
@@ -58,15 +53,12 @@ export function createQueryCoordinator(queryClient: QueryClient): QueryCoordinat
   return {
     isQueryEnabled: (routeKey, isFocused) => (exclusiveRouteKey === null ? isFocused : routeKey === exclusiveRouteKey),
     handleCommit() {
-      prefetched = null;
-      sharedRead = null;
+      prefetchCache.clearResults();
       for (const query of queryClient.getQueryCache().getAll()) staleQueries.add(query);
       commitRefresh = refreshStaleQueries();
     },
     handleNavigation() {
-      prefetched = null;
-      sharedRead = null;
-      void refreshStaleQueries();
+      if (!isRefreshScheduled) void refreshStaleQueries();
     },
     async runForRoute(routeKey, work) {
       exclusiveRouteKey = routeKey;
@@ -77,26 +69,18 @@ export function createQueryCoordinator(queryClient: QueryClient): QueryCoordinat
         return result;
       } finally {
         exclusiveRouteKey = null;
+        isRefreshScheduled = true;
         // By the next task the caller has left its screen, whose queries then do not run.
         setTimeout(() => {
+          isRefreshScheduled = false;
           releaseResults();
           void refreshStaleQueries();
         });
       }
     },
     releaseResults,
-    shareRead(key, read) {
-      if (sharedRead?.key !== key) sharedRead = { key, promise: read() };
-      return sharedRead.promise;
-    },
-
-    setPrefetched(newPrefetched) {
-      prefetched = newPrefetched;
-    },
-    findPrefetchedResult(queryFunction, args) {
-      if (!prefetched || prefetched.queryFunction !== queryFunction) return undefined;
-      return JSON.stringify(prefetched.args) === JSON.stringify(args) ? prefetched.result : undefined;
-    },
+    prefetchCache,
+    prefetchStarts: createEmitter(),
   };
 }
 

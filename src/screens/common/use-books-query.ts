@@ -34,12 +34,17 @@ function useQueryResult<Args extends unknown[], Result>(
   structuralSharing: boolean,
 ): Result | undefined {
   const books = useBooks();
-  const coordinator = useQueryCoordinator();
+  const { prefetchCache } = useQueryCoordinator();
+  const call = { query, args, today: useToday() };
   return useQuery({
     ...useQueryOptions(args),
     structuralSharing,
-    queryFn: () => books.read(query, ...args),
-    initialData: () => coordinator.findPrefetchedResult(query, args) as Result,
+    queryFn() {
+      const read = books.read(query, ...args);
+      prefetchCache.recordRead(call, read);
+      return read;
+    },
+    initialData: () => prefetchCache.findResult(call) as Result,
   }).data;
 }
 
@@ -75,7 +80,8 @@ export function usePagedQuery<Filter, Row, Cursor, Summary = never>(
   filter: Filter,
 ): PagedRows<Row> & { summary: Summary | undefined } {
   const books = useBooks();
-  const coordinator = useQueryCoordinator();
+  const { prefetchCache } = useQueryCoordinator();
+  const today = useToday();
   const options = useQueryOptions([filter]);
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...options,
@@ -83,7 +89,7 @@ export function usePagedQuery<Filter, Row, Cursor, Summary = never>(
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
     initialData() {
-      const page = coordinator.findPrefetchedResult(query, [filter, null]) as
+      const page = prefetchCache.findResult({ query, args: [filter, null], today }) as
         Awaited<ReturnType<typeof query>> | undefined;
       return page && { pages: [page], pageParams: [null] };
     },

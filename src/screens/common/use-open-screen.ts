@@ -1,16 +1,19 @@
 import { CommonActions } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import type { Query } from '../../books/context';
 import { getOwnerLedgerPage } from '../../books/ledger/ledger-page';
 import { getPaymentContext } from '../../books/payments/payment-queries';
 import { getPickerData } from '../../books/sales/picker-data';
 import { getSaleFormData } from '../../books/sales/sale-form-data';
+import { useGuardLastTouch } from '../../ui/tap-guard';
+import { useRouteKey } from '../../ui/use-route-state';
 import { type Routes, useAppNavigation } from '../routes';
-import { type PrefetchedResult, useQueryCoordinator } from './query-coordinator';
+import { useQueryCoordinator } from './query-coordinator';
 import { useBooks, useToday } from './services';
 
 type DailyRouteName = 'CustomerPicker' | 'NewSale' | 'NewPayment' | 'Ledger';
 
-type Prefetch = <Args extends unknown[]>(query: Query<Args, unknown>, ...args: Args) => Promise<PrefetchedResult>;
+type Prefetch = <Args extends unknown[]>(query: Query<Args, unknown>, ...args: Args) => Promise<void>;
 
 interface ScreenOpener {
   /**
@@ -24,7 +27,7 @@ interface ScreenOpener {
 
 /** The query that each screen starts with. If the arguments differ from the screen's own, the screen reads again. */
 const PREFETCHERS: {
-  [Name in DailyRouteName]: (prefetch: Prefetch, params: Routes[Name]) => Promise<PrefetchedResult>;
+  [Name in DailyRouteName]: (prefetch: Prefetch, params: Routes[Name]) => Promise<void>;
 } = {
   CustomerPicker: (prefetch, { date }) => prefetch(getPickerData, date),
   NewSale: (prefetch, { customerId, date }) => prefetch(getSaleFormData, { customerId }, { date }),
@@ -35,26 +38,33 @@ const PREFETCHERS: {
 export function useOpenScreen(): ScreenOpener {
   const books = useBooks();
   const today = useToday();
-  const coordinator = useQueryCoordinator();
+  const { prefetchCache, prefetchStarts } = useQueryCoordinator();
   const navigation = useAppNavigation();
-  // After a failure the screen runs the query itself, and throws to its own error boundary.
-  const prefetch: Prefetch = async (query, ...args) => ({
-    queryFunction: query,
-    args,
-    result: await books.read(query, ...args).catch(() => undefined),
-  });
-
-  function readScreenData<Name extends DailyRouteName>(name: Name, params: Routes[Name]): Promise<PrefetchedResult> {
-    return coordinator.shareRead(JSON.stringify([name, params, today]), () => PREFETCHERS[name](prefetch, params));
-  }
+  const guardLastTouch = useGuardLastTouch();
+  const prefetch: Prefetch = (query, ...args) =>
+    prefetchCache.prefetchResult({ query, args, today }, () => books.read(query, ...args));
 
   return {
-    prefetchScreen: (name, params) => void readScreenData(name, params),
+    prefetchScreen(name, params) {
+      void PREFETCHERS[name](prefetch, params);
+      prefetchStarts.notifyListeners();
+    },
     async openScreen(name, params) {
-      const prefetched = await readScreenData(name, params);
+      await PREFETCHERS[name](prefetch, params);
       if (!navigation.isFocused()) return;
-      coordinator.setPrefetched(prefetched);
+      guardLastTouch();
       navigation.dispatch(CommonActions.navigate(name, params));
     },
   };
+}
+
+/** Lets a reused screen that has closed drop its content while a finger is down, so that its next opening renders less. */
+export function useClearBeforeReuse(clearContent: () => void): void {
+  const { prefetchStarts } = useQueryCoordinator();
+  const navigation = useAppNavigation();
+  const routeKey = useRouteKey();
+  const clearIfClosed = useEffectEvent(() => {
+    if (!navigation.getState().routes.some(({ key }) => key === routeKey)) clearContent();
+  });
+  useEffect(() => prefetchStarts.subscribe(() => clearIfClosed()), [prefetchStarts]);
 }

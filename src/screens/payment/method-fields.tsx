@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { DateField } from '../../ui/fields/date-field';
+import { Column, LAYOUT } from '../../ui/layout';
+import { memoizeContainer } from '../../ui/memoize-container';
 import { useTranslator } from '../../ui/use-translator';
 import { useToday } from '../common/services';
 import { PaymentTextField } from './payment-fields';
 import { ReusedReferenceWarning } from './payment-warnings';
 import type { PaymentEditor } from './use-payment-editor';
+
+const MemoizedColumn = memoizeContainer(Column, ['children']);
 
 interface MethodFieldsProps {
   editor: PaymentEditor;
@@ -49,7 +53,13 @@ function TransferFields({ editor, editedPaymentId }: MethodFieldsProps): ReactNo
 /** The fields that depend on the payment method. */
 export function MethodFields(props: MethodFieldsProps): ReactNode {
   const { method } = props.editor.values;
-  if (method === 'cash') return null;
-  const Fields = method === 'cheque' ? ChequeFields : TransferFields;
-  return <Fields {...props} />;
+  return (
+    <>
+      {method === 'cheque' && <ChequeFields {...props} />}
+      {/* Hidden instead of unmounted, because a round alternates between cash and transfers. */}
+      <MemoizedColumn gap="md" style={method !== 'transfer' && LAYOUT.hidden}>
+        <TransferFields {...props} />
+      </MemoizedColumn>
+    </>
+  );
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, type Ref, useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { formatMoneyInput } from '../../text/format-money';
 import { type FieldHandle, TextField, type TextFieldProps } from '../../ui/fields/text-field';
 import { KeypadField } from '../common/money-field';
@@ -55,15 +56,23 @@ type PaymentTextFieldProps = PaymentFieldProps<'chequeNumber' | 'bank' | 'transf
   Pick<TextFieldProps, 'inputMode' | 'autoCapitalize'>;
 
 /** A field that takes the system keyboard. */
-export function PaymentTextField({ editor, field, ...fieldProps }: PaymentTextFieldProps): ReactNode {
+export function PaymentTextField({
+  editor,
+  field,
+  label,
+  inputMode,
+  autoCapitalize,
+}: PaymentTextFieldProps): ReactNode {
+  const activateField = useLatestCallback(() => editor.setInput('text'));
+  const changeText = useLatestCallback((text: string) => editor.changeValues({ [field]: text }));
   return (
     <TextField
       ref={useErrorFocus(editor, field)}
+      {...{ label, inputMode, autoCapitalize }}
       value={editor.values[field]}
       error={findFieldError(editor, field)}
-      onFocus={() => editor.setInput('text')}
-      onChangeText={(text) => editor.changeValues({ [field]: text })}
-      {...fieldProps}
+      onFocus={activateField}
+      onChangeText={changeText}
     />
   );
 }

@@ -16,6 +16,7 @@ import { HeaderDateField } from '../common/header-date-field';
 import { LeaveGuard } from '../common/leave-guard';
 import { useBusinessState, useCurrency, useToday } from '../common/services';
 import { useDraft } from '../common/use-draft';
+import { useClearBeforeReuse } from '../common/use-open-screen';
 import { type BillEditor, EMPTY_EDITOR, hasTypedText, reduceBillEditor } from './bill-editor';
 import type { EditorDispatch } from './editor-input';
 import { addSuggestedRate } from './item-history';
@@ -75,6 +76,7 @@ export function SaleForm({ data, header, onHeaderChange, restoredEditor, keptIte
   const today = useToday();
   const [initialEditor] = useRouteState(() => createInitialEditor(data, keptItem, currency));
   const [editor, setEditor] = useRouteState(restoredEditor ?? initialEditor);
+  useClearBeforeReuse(() => setEditor(initialEditor));
   const dispatch: EditorDispatch = (action) => setEditor((current) => reduceBillEditor(current, action));
   const { account, date, sale, waitingBill } = data;
   const editedBill = sale ?? waitingBill;

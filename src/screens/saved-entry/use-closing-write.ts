@@ -1,5 +1,6 @@
 import { findFocusedRoute, type NavigationState } from '@react-navigation/native';
 import type { Books } from '../../books/books';
+import { useGuardLastTouch } from '../../ui/tap-guard';
 import { useQueryCoordinator } from '../common/query-coordinator';
 import { useAppNavigation } from '../routes';
 import { type SavedWork, useSetSavedEntry } from './saved-entry-context';
@@ -21,6 +22,7 @@ export function useClosingWrite(write: Books['write']): ClosingWrite {
   const coordinator = useQueryCoordinator();
   const navigation = useAppNavigation();
   const setSavedEntry = useSetSavedEntry();
+  const guardLastTouch = useGuardLastTouch();
   return {
     write(command, ...args) {
       const routeKey = findPreviousRouteKey(navigation.getState());
@@ -30,6 +32,7 @@ export function useClosingWrite(write: Books['write']): ClosingWrite {
     closeForm(savedWork) {
       coordinator.releaseResults();
       setSavedEntry(savedWork, findPreviousRouteKey(navigation.getState()));
+      guardLastTouch();
       navigation.goBack();
     },
   };
