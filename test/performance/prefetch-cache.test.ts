@@ -1,6 +1,6 @@
 import { createPrefetchCache } from '../../src/screens/common/prefetch-cache';
 
-const CALL = { query: 'account', args: [7], today: '2026-01-20' };
+const CALL = { queryFunction: 'account', args: [7], today: '2026-01-20' };
 
 async function createFilledCache() {
   const cache = createPrefetchCache();
@@ -12,7 +12,7 @@ test('a result is found for the same call', async () => {
   expect((await createFilledCache()).findResult({ ...CALL, args: [7] })).toBe('account 7');
 });
 
-test.each([{ query: 'ledger' }, { args: [8] }, { today: '2026-01-21' }])(
+test.each([{ queryFunction: 'ledger' }, { args: [8] }, { today: '2026-01-21' }])(
   'no result is found for %j',
   async (change) => {
     expect((await createFilledCache()).findResult({ ...CALL, ...change })).toBeUndefined();
@@ -42,10 +42,13 @@ test('a failed prefetch resolves without a result', async () => {
 test.each([
   ['account', 'refreshed'],
   ['report', undefined],
-])('recordRead for the query "%s" leaves %s in a cache that has prefetched "account"', async (query, expected) => {
-  const cache = await createFilledCache();
-  const read = Promise.resolve('refreshed');
-  cache.recordRead({ ...CALL, query }, read);
-  await read;
-  expect(cache.findResult({ ...CALL, query })).toBe(expected);
-});
+])(
+  'recordRead for the query "%s" leaves %s in a cache that has prefetched "account"',
+  async (queryFunction, expected) => {
+    const cache = await createFilledCache();
+    const read = Promise.resolve('refreshed');
+    cache.recordRead({ ...CALL, queryFunction }, read);
+    await read;
+    expect(cache.findResult({ ...CALL, queryFunction })).toBe(expected);
+  },
+);

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../domain/date';
 
 export interface QueryCall {
-  query: unknown;
+  queryFunction: unknown;
   args: unknown[];
   today: IsoDate;
 }
@@ -40,19 +40,19 @@ export function createPrefetchCache(): PrefetchCache {
   const entriesByQuery = new Map<unknown, CacheEntry>();
 
   function findEntry(call: QueryCall): CacheEntry | undefined {
-    const entry = entriesByQuery.get(call.query);
+    const entry = entriesByQuery.get(call.queryFunction);
     return entry && entry.key === getKey(call) ? entry : undefined;
   }
 
   return {
     prefetchResult(call, read) {
       const entry = findEntry(call) ?? createEntry(call, read());
-      prefetchedQueries.add(call.query);
-      entriesByQuery.set(call.query, entry);
+      prefetchedQueries.add(call.queryFunction);
+      entriesByQuery.set(call.queryFunction, entry);
       return entry.completion;
     },
     recordRead(call, read) {
-      if (prefetchedQueries.has(call.query)) entriesByQuery.set(call.query, createEntry(call, read));
+      if (prefetchedQueries.has(call.queryFunction)) entriesByQuery.set(call.queryFunction, createEntry(call, read));
     },
     findResult: (call) => findEntry(call)?.result,
     clearResults: () => entriesByQuery.clear(),

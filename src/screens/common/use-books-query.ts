@@ -35,7 +35,7 @@ function useQueryResult<Args extends unknown[], Result>(
 ): Result | undefined {
   const books = useBooks();
   const { prefetchCache } = useQueryCoordinator();
-  const call = { query, args, today: useToday() };
+  const call = { queryFunction: query, args, today: useToday() };
   return useQuery({
     ...useQueryOptions(args),
     structuralSharing,
@@ -89,7 +89,7 @@ export function usePagedQuery<Filter, Row, Cursor, Summary = never>(
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
     initialData() {
-      const page = prefetchCache.findResult({ query, args: [filter, null], today }) as
+      const page = prefetchCache.findResult({ queryFunction: query, args: [filter, null], today }) as
         Awaited<ReturnType<typeof query>> | undefined;
       return page && { pages: [page], pageParams: [null] };
     },

@@ -42,7 +42,7 @@ export function useOpenScreen(): ScreenOpener {
   const navigation = useAppNavigation();
   const guardLastTouch = useGuardLastTouch();
   const prefetch: Prefetch = (query, ...args) =>
-    prefetchCache.prefetchResult({ query, args, today }, () => books.read(query, ...args));
+    prefetchCache.prefetchResult({ queryFunction: query, args, today }, () => books.read(query, ...args));
 
   return {
     prefetchScreen(name, params) {
