@@ -13,7 +13,7 @@ type CellConverter = (cell: SheetJs.CellObject | undefined) => Cell;
 
 /** Loaded on first use, so that the app's start does not pay for evaluating it. */
 export function loadSheetJs(): typeof SheetJs {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  // oxlint-disable-next-line typescript/no-require-imports
   return require('@e965/xlsx') as typeof SheetJs;
 }
 

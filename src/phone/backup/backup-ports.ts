@@ -12,7 +12,7 @@ import { sleep, startTimer } from './timers';
 
 /** package.json leaves the library's native code out of the iOS build, where loading it would throw. */
 function loadAndroidSignIn(): GoogleSignInLibrary {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  // oxlint-disable-next-line typescript/no-require-imports
   return (require('react-native-nitro-google-signin') as typeof import('react-native-nitro-google-signin'))
     .GoogleOneTapSignIn;
 }

@@ -16,7 +16,7 @@ export function ControlledInput({
 }: TextInputProps & { ref?: Ref<TextInput> }): ReactNode {
   const [typedText, setTypedText] = useState<string | null>(null);
 
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- It must commit together with the overlay's update.
+  // oxlint-disable-next-line react/set-state-in-effect -- It must commit together with the overlay's update.
   useLayoutEffect(() => setTypedText(null), [typedText]);
 
   function handleChangeText(rawText: string): void {
