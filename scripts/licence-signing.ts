@@ -1,5 +1,6 @@
 // The publisher's side of the licence format. The dev page and the tests use it too; the app never does.
 import { base64urlnopad, hex } from '@scure/base';
+import * as v from 'valibot';
 import { type Licence, LICENCE_ALGORITHM, LICENCE_FORMAT, LICENCE_SCHEMA } from '../src/licence/licence-file';
 
 /** Both keys are in hex: `privateKey` as PKCS #8 and `publicKey` raw. */
@@ -20,7 +21,7 @@ export async function signLicence(subtle: SubtleCrypto, privateKey: string, lice
   const encoder = new TextEncoder();
   const keyBytes = new Uint8Array(hex.decode(privateKey));
   const key = await subtle.importKey('pkcs8', keyBytes, LICENCE_ALGORITHM, false, ['sign']);
-  const payload = base64urlnopad.encode(encoder.encode(JSON.stringify(LICENCE_SCHEMA.parse(licence))));
+  const payload = base64urlnopad.encode(encoder.encode(JSON.stringify(v.parse(LICENCE_SCHEMA, licence))));
   const signedText = `${LICENCE_FORMAT}.${payload}`;
   const signature = await subtle.sign(LICENCE_ALGORITHM, key, encoder.encode(signedText));
   return encoder.encode(`${signedText}.${base64urlnopad.encode(new Uint8Array(signature))}`);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { resolve, sep } from 'node:path';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getLocalDate } from '../src/domain/date';
 import { generateKeyPair, signLicence } from './licence-signing';
 
@@ -12,7 +12,7 @@ const USAGE = `Usage:
   npm run licence -- issue --key <key file> --licensee <name> --output <licence file> [--token <order reference>]`;
 
 const PROJECT_DIRECTORY = resolve(__dirname, '..');
-const KEY_FILE_SCHEMA = z.object({ privateKey: z.hex() });
+const KEY_FILE_SCHEMA = v.object({ privateKey: v.pipe(v.string(), v.hexadecimal()) });
 
 const OPTIONS = {
   key: { type: 'string' },
@@ -42,7 +42,7 @@ async function createKeyFile(options: Options): Promise<void> {
 async function issueLicence(options: Options): Promise<void> {
   const licensee = requireOption(options, 'licensee');
   const outputPath = requireOption(options, 'output');
-  const { privateKey } = KEY_FILE_SCHEMA.parse(JSON.parse(readFileSync(requireOption(options, 'key'), 'utf8')));
+  const { privateKey } = v.parse(KEY_FILE_SCHEMA, JSON.parse(readFileSync(requireOption(options, 'key'), 'utf8')));
   const licence = { licensee, issuedOn: getLocalDate(Date.now()), purchaseToken: options.token ?? randomUUID() };
   writeFileSync(outputPath, await signLicence(crypto.subtle, privateKey, licence), { flag: 'wx' });
   console.log(`Wrote ${outputPath}`);
@@ -57,6 +57,6 @@ async function runCommand(): Promise<void> {
 }
 
 runCommand().catch((error: Error) => {
-  console.error(error instanceof z.ZodError ? z.prettifyError(error) : error.message);
+  console.error(v.isValiError(error) ? v.summarize(error.issues) : error.message);
   process.exitCode = 1;
 });

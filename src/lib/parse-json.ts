@@ -1,9 +1,9 @@
-import type { ZodType } from 'zod';
+import * as v from 'valibot';
 
 /** Returns undefined if `text` is not JSON or does not match `schema`. */
-export function parseJson<Value>(schema: ZodType<Value>, text: string): Value | undefined {
+export function parseJson<Value>(schema: v.GenericSchema<unknown, Value>, text: string): Value | undefined {
   try {
-    return schema.parse(JSON.parse(text));
+    return v.parse(schema, JSON.parse(text));
   } catch {
     return undefined;
   }

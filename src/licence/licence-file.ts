@@ -1,5 +1,6 @@
+import * as v from 'valibot';
 import { base64urlnopad, hex } from '@scure/base';
-import { z } from 'zod';
+import { DATE_SCHEMA } from '../domain/date-schema';
 import type { WebCrypto } from '../ports/device';
 
 export const LICENCE_FORMAT = 'fish-ledger-licence-v1';
@@ -10,13 +11,13 @@ export const MAX_LICENCE_BYTES = 4096;
 /** `<format>.<payload>.<signature>`. The signature covers everything before the last dot. */
 const FILE_PATTERN = new RegExp(`^${LICENCE_FORMAT}\\.([\\w-]+)\\.([\\w-]{86})$`);
 
-export const LICENCE_SCHEMA = z.object({
-  licensee: z.string().trim().min(1).max(200),
-  issuedOn: z.iso.date(),
-  purchaseToken: z.string().min(1).max(500),
+export const LICENCE_SCHEMA = v.object({
+  licensee: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(200)),
+  issuedOn: DATE_SCHEMA,
+  purchaseToken: v.pipe(v.string(), v.nonEmpty(), v.maxLength(500)),
 });
 
-export type Licence = z.infer<typeof LICENCE_SCHEMA>;
+export type Licence = v.InferOutput<typeof LICENCE_SCHEMA>;
 
 /** Returns null unless `file` is an unchanged licence signed for `publicKey` (hex). Throws on a malformed key. */
 export async function verifyLicenceFile(
@@ -33,7 +34,7 @@ export async function verifyLicenceFile(
     const signatureBytes = new Uint8Array(base64urlnopad.decode(signature));
     const signedBytes = new TextEncoder().encode(`${LICENCE_FORMAT}.${payload}`);
     if (!(await subtle.verify(LICENCE_ALGORITHM, key, signatureBytes, signedBytes))) return null;
-    return LICENCE_SCHEMA.parse(JSON.parse(new TextDecoder().decode(base64urlnopad.decode(payload))));
+    return v.parse(LICENCE_SCHEMA, JSON.parse(new TextDecoder().decode(base64urlnopad.decode(payload))));
   } catch {
     // Non-canonical base64url, invalid JSON or a missing field.
     return null;

@@ -1,7 +1,8 @@
+import * as v from 'valibot';
 import { deflateSync, inflateSync } from 'fflate';
-import { z, type ZodType } from 'zod';
 import type { BooksDump, TablePage } from '../../books/dump/books-dump';
 import { SCHEMA_VERSION } from '../../books/migrations/migrate';
+import { DATE_SCHEMA } from '../../domain/date-schema';
 import { concatBytes, decodeText, encodeText } from '../../lib/bytes';
 import { parseJson } from '../../lib/parse-json';
 import type { Bytes } from '../../ports/backup';
@@ -19,22 +20,23 @@ import type { ArchiveKey } from './keys';
  */
 const DEFLATE_OPTIONS = { level: 3, mem: 3 } as const;
 
-const HEADER_SCHEMA = z.object({ archiveId: z.string(), keyId: z.string(), passwordSalt: z.string().optional() });
-const MANIFEST_SCHEMA = z.object({
-  createdAt: z.number(),
-  schemaVersion: z.int().positive(),
-  pageCount: z.int().positive(),
-  summary: z.object({
-    businessName: z.string().optional(),
-    customerCount: z.int(),
-    saleCount: z.int(),
-    paymentCount: z.int(),
-    lastEntryDate: z.iso.date().nullable(),
+const INTEGER_SCHEMA = v.pipe(v.number(), v.safeInteger());
+const HEADER_SCHEMA = v.object({ archiveId: v.string(), keyId: v.string(), passwordSalt: v.optional(v.string()) });
+const MANIFEST_SCHEMA = v.object({
+  createdAt: v.number(),
+  schemaVersion: v.pipe(INTEGER_SCHEMA, v.minValue(1)),
+  pageCount: v.pipe(INTEGER_SCHEMA, v.minValue(1)),
+  summary: v.object({
+    businessName: v.optional(v.string()),
+    customerCount: INTEGER_SCHEMA,
+    saleCount: INTEGER_SCHEMA,
+    paymentCount: INTEGER_SCHEMA,
+    lastEntryDate: v.nullable(DATE_SCHEMA),
   }),
 });
-const PAGE_HEADER_SCHEMA = z.object({ table: z.string(), columns: z.array(z.string()) });
+const PAGE_HEADER_SCHEMA = v.object({ table: v.string(), columns: v.array(v.string()) });
 
-type ArchiveHeader = z.infer<typeof HEADER_SCHEMA>;
+type ArchiveHeader = v.InferOutput<typeof HEADER_SCHEMA>;
 
 /** Binds a part to its archive and its index, so that it cannot be reordered or moved to another archive. */
 function getAdditionalData(headerFrame: Bytes, partIndex: number): Bytes {
@@ -46,7 +48,7 @@ function requireIntact<Value>(value: Value | undefined): Value {
   return value;
 }
 
-function parseSection<Value>(schema: ZodType<Value>, text: string): Value {
+function parseSection<Value>(schema: v.GenericSchema<unknown, Value>, text: string): Value {
   return requireIntact(parseJson(schema, text));
 }
 

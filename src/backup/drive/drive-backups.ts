@@ -1,28 +1,29 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { BooksSummary } from '../../books/dump/books-summary';
 import type { Timestamp } from '../../domain/date';
+import { DATE_SCHEMA } from '../../domain/date-schema';
 import { encodeText } from '../../lib/bytes';
 import { hasKeyFile } from './drive-keys';
-import type { DriveFile } from './drive-response';
+import { type DriveFile, NUMBER_TEXT_SCHEMA } from './drive-response';
 
 const BACKUP_FILE_NAME = 'ledger.enc';
 /** Drive allows 124 bytes for a property's name and value together. */
 const MAX_BUSINESS_NAME_BYTES = 124 - 'businessName'.length;
 
 // Every property has a fallback, so that a file with unreadable properties still counts as another phone's backup.
-const COUNT_SCHEMA = z.coerce.number().catch(0);
-const PROPERTIES_SCHEMA = z.object({
-  phoneId: z.string().catch(''),
+const COUNT_SCHEMA = v.fallback(NUMBER_TEXT_SCHEMA, 0);
+const PROPERTIES_SCHEMA = v.object({
+  phoneId: v.fallback(v.string(), ''),
   restoreCount: COUNT_SCHEMA,
-  keyId: z.string().catch(''),
-  checksum: z.string().optional(),
-  createdAt: z.coerce.number().optional().catch(undefined),
-  isConsistent: z.stringbool().catch(true),
-  businessName: z.string().optional(),
+  keyId: v.fallback(v.string(), ''),
+  checksum: v.optional(v.string()),
+  createdAt: v.fallback(v.optional(NUMBER_TEXT_SCHEMA), undefined),
+  isConsistent: v.fallback(v.pipe(v.string(), v.parseBoolean()), true),
+  businessName: v.optional(v.string()),
   customerCount: COUNT_SCHEMA,
   saleCount: COUNT_SCHEMA,
   paymentCount: COUNT_SCHEMA,
-  lastEntryDate: z.iso.date().nullable().catch(null),
+  lastEntryDate: v.fallback(v.nullable(DATE_SCHEMA), null),
 });
 
 /** What is known of a backup without opening it. */
@@ -67,7 +68,8 @@ export function buildBackupMetadata(properties: BackupProperties): Pick<DriveFil
 }
 
 function parseBackup(file: DriveFile, files: readonly DriveFile[]): DriveBackup {
-  const { phoneId, restoreCount, keyId, checksum, createdAt, isConsistent, ...summary } = PROPERTIES_SCHEMA.parse(
+  const { phoneId, restoreCount, keyId, checksum, createdAt, isConsistent, ...summary } = v.parse(
+    PROPERTIES_SCHEMA,
     file.appProperties,
   );
   const sentChecksum = checksum ?? file.sha256Checksum ?? file.id;

@@ -1,4 +1,4 @@
-import { z, type ZodType } from 'zod';
+import * as v from 'valibot';
 import type { Bytes } from '../../ports/backup';
 import { BackupError, hasFailure } from '../backup-error';
 import { type DriveFile, DriveHttpError, FILE_FIELDS, FILE_SCHEMA, HTTP_STATUS, parseResponse } from './drive-response';
@@ -8,11 +8,11 @@ import { CHUNK_BYTES, type Upload, uploadFile } from './drive-upload';
 const APP_FOLDER = 'appDataFolder';
 const FILES_PATH = '/drive/v3/files';
 
-const LIST_SCHEMA = z.object({ files: z.array(FILE_SCHEMA), nextPageToken: z.string().optional() });
-const IDS_SCHEMA = z.object({ ids: z.tuple([z.string()]) });
-const ABOUT_SCHEMA = z.object({ user: z.object({ permissionId: z.string(), emailAddress: z.string().optional() }) });
+const LIST_SCHEMA = v.object({ files: v.array(FILE_SCHEMA), nextPageToken: v.optional(v.string()) });
+const IDS_SCHEMA = v.object({ ids: v.tuple([v.string()]) });
+const ABOUT_SCHEMA = v.object({ user: v.object({ permissionId: v.string(), emailAddress: v.optional(v.string()) }) });
 
-export type DriveAccount = z.infer<typeof ABOUT_SCHEMA>['user'];
+export type DriveAccount = v.InferOutput<typeof ABOUT_SCHEMA>['user'];
 
 interface FileUpload extends Pick<Upload, 'content' | 'onProgress'> {
   metadata: { name: string; appProperties?: Record<string, string> };
@@ -34,7 +34,11 @@ function getFilePath(fileId: string): string {
   return `${FILES_PATH}/${encodeURIComponent(fileId)}`;
 }
 
-async function getJson<Value>(transport: DriveTransport, schema: ZodType<Value>, url: string): Promise<Value> {
+async function getJson<Value>(
+  transport: DriveTransport,
+  schema: v.GenericSchema<unknown, Value>,
+  url: string,
+): Promise<Value> {
   return parseResponse(schema, await transport.withRetries(() => transport.sendRequest({ method: 'GET', url })));
 }
 

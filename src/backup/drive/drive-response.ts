@@ -1,4 +1,4 @@
-import { z, type ZodType } from 'zod';
+import * as v from 'valibot';
 import { decodeText } from '../../lib/bytes';
 import { parseJson } from '../../lib/parse-json';
 import type { Bytes } from '../../ports/backup';
@@ -31,21 +31,24 @@ const FAILURES_BY_STATUS: Record<number, BackupFailure> = {
   [HTTP_STATUS.tooManyRequests]: 'driveBusy',
 };
 
-const ERROR_SCHEMA = z.object({ error: z.object({ errors: z.array(z.object({ reason: z.string() })) }) });
+const ERROR_SCHEMA = v.object({ error: v.object({ errors: v.array(v.object({ reason: v.string() })) }) });
 
-export const FILE_SCHEMA = z.object({
-  id: z.string(),
-  name: z.string(),
+/** Drive sends 64-bit integers, and every app property, as strings. */
+export const NUMBER_TEXT_SCHEMA = v.pipe(v.string(), v.toNumber());
+
+export const FILE_SCHEMA = v.object({
+  id: v.string(),
+  name: v.string(),
   /** RFC 3339, by Drive's clock. */
-  modifiedTime: z.string(),
-  size: z.coerce.number().default(0),
-  sha256Checksum: z.string().optional(),
-  appProperties: z.record(z.string(), z.string()).default({}),
+  modifiedTime: v.string(),
+  size: v.optional(NUMBER_TEXT_SCHEMA, '0'),
+  sha256Checksum: v.optional(v.string()),
+  appProperties: v.optional(v.record(v.string(), v.string()), {}),
 });
 /** Drive returns only the fields that a request names. */
-export const FILE_FIELDS = Object.keys(FILE_SCHEMA.shape).join(',');
+export const FILE_FIELDS = Object.keys(FILE_SCHEMA.entries).join(',');
 
-export type DriveFile = z.infer<typeof FILE_SCHEMA>;
+export type DriveFile = v.InferOutput<typeof FILE_SCHEMA>;
 
 export interface DriveResponse {
   status: number;
@@ -59,7 +62,7 @@ function hasTruncatedJson({ status, headers, body }: DriveResponse): boolean {
     status === HTTP_STATUS.resumeIncomplete ||
     headers.get('Content-Length') === '0';
   const isJson = headers.get('Content-Type')?.startsWith('application/json') ?? false;
-  return isJson && !isEmptyByDesign && parseJson(z.unknown(), decodeText(body)) === undefined;
+  return isJson && !isEmptyByDesign && parseJson(v.unknown(), decodeText(body)) === undefined;
 }
 
 /** Rejects if a JSON body is cut short: when a connection drops, Android's `fetch` resolves with what had arrived. */
@@ -89,7 +92,7 @@ export class DriveHttpError extends BackupError {
   }
 }
 
-export function parseResponse<Value>(schema: ZodType<Value>, response: DriveResponse): Value {
+export function parseResponse<Value>(schema: v.GenericSchema<unknown, Value>, response: DriveResponse): Value {
   const value = parseJson(schema, decodeText(response.body));
   if (value === undefined) throw new BackupError('unexpectedResponse');
   return value;

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../domain/date';
 
-export interface QueryCall {
+interface QueryCall {
   queryFunction: unknown;
   args: unknown[];
   today: IsoDate;
