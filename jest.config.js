@@ -36,6 +36,7 @@ module.exports = {
       // StatusBar keeps its last immediate. Node's timers stop if the real clearImmediate is given a fake one.
       fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
       setupFilesAfterEnv: [COMMON_SETUP, '<rootDir>/test/support/android-setup.ts'],
+      moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/support/icon-stub.ts' },
       transform: {
         [`/node_modules/(${ESM_ONLY_PACKAGES})/.*${SOURCE_FILE}`]: ESBUILD,
         [FILE_WITHOUT_REACT]: ESBUILD,

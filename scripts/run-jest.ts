@@ -2,7 +2,7 @@
 // Jest's worker pool is not used: it force-exits a worker that takes over 500 ms to free its heap.
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { basename, dirname, relative } from 'node:path';
+import { relative } from 'node:path';
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
 const MODULE_REGISTRY_CALL = /\bjest\.(mock|doMock|resetModules|isolateModules)/;
@@ -12,9 +12,11 @@ function listTestFiles(project: string): string[] {
   return (JSON.parse(execFileSync(process.execPath, args, { encoding: 'utf8', stdio: 'pipe' })) as string[]).sort();
 }
 
-/** The adapters' tests change the state of the device modules. */
+/** The adapters' tests change the state of the device modules. Starting a process is slow from a large heap. */
 function needsOwnSandbox(filePath: string): boolean {
-  return basename(dirname(filePath)) === 'phone' || MODULE_REGISTRY_CALL.test(readFileSync(filePath, 'utf8'));
+  return (
+    /\/test\/(phone|build)\/|process-kill/.test(filePath) || MODULE_REGISTRY_CALL.test(readFileSync(filePath, 'utf8'))
+  );
 }
 
 function buildJestCommand(project: string, flags: string): string {

@@ -9,7 +9,7 @@ import { generateTrading } from './generate-trading';
 import { RUPEE } from './market';
 import { createRandom } from './random';
 import { SAMPLE_BUSINESS, SAMPLE_CUSTOMERS } from './sample-business';
-import { drawSampleLogo } from './sample-logo';
+import sampleLogo from './sample-logo.json';
 import { rewindClock, writeTradingDay } from './write-trading-day';
 
 const SEED = 2;
@@ -28,7 +28,7 @@ const TRADING_OPTIONS = {
 
 /** Returns the customers' ids by name. */
 async function setUpBusiness(tx: Transaction): Promise<Map<string, number>> {
-  await saveBusinessWithLogo(tx, SAMPLE_BUSINESS, drawSampleLogo());
+  await saveBusinessWithLogo(tx, SAMPLE_BUSINESS, sampleLogo);
   const customerIds = new Map<string, number>();
   for (const customer of SAMPLE_CUSTOMERS) {
     const customerId = await createCustomer(tx, customer);

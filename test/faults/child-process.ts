@@ -1,13 +1,11 @@
 import { spawn } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildSync } from 'esbuild';
+import { createTemporaryDirectory } from '../support/temporary-directories';
 
 /** Bundles `fileName` of this directory before the tests run, and returns a function that starts it in a new process. */
 export function createProcessSpawner(fileName: string) {
-  const directory = mkdtempSync(join(tmpdir(), 'child-process-'));
-  const bundlePath = join(directory, 'bundle.cjs');
+  const bundlePath = join(createTemporaryDirectory(), 'bundle.cjs');
   beforeAll(() => {
     buildSync({
       entryPoints: [join(__dirname, fileName)],
@@ -18,7 +16,7 @@ export function createProcessSpawner(fileName: string) {
       external: ['@photostructure/sqlite'],
     });
   });
-  afterAll(() => rmSync(directory, { recursive: true }));
+
   return (...args: string[]) =>
     spawn(process.execPath, [bundlePath, ...args], {
       env: { ...process.env, NODE_PATH: join(__dirname, '../../node_modules') },

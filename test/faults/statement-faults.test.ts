@@ -154,22 +154,24 @@ async function openScenario() {
 
 async function runWithoutFault(runCommand: (scenario: Scenario) => Promise<unknown>) {
   const { scenario, injectFault, listStatements, dumpDatabase } = await openScenario();
+  const getRevision = async () => (await scenario.books.read(getBooksVersion)).revision;
+  const initialRevision = await getRevision();
   injectFault({ statementIndexes: [] });
   await runCommand(scenario);
-  return { statements: listStatements(), dump: await dumpDatabase() };
+  return { statements: listStatements(), dump: await dumpDatabase(), initialRevision, revision: await getRevision() };
 }
 
-test.each(Object.entries(COMMANDS))('%s raises the revision, which makes a backup due', async (_name, runCommand) => {
-  const { scenario } = await openScenario();
-  const { revision } = await scenario.books.read(getBooksVersion);
-  await runCommand(scenario);
-  expect((await scenario.books.read(getBooksVersion)).revision).toBeGreaterThan(revision);
-});
+describe.each(Object.entries(COMMANDS))('%s', (_name, runCommand) => {
+  let expected: Awaited<ReturnType<typeof runWithoutFault>>;
+  beforeAll(async () => {
+    expected = await runWithoutFault(runCommand);
+  });
 
-test.each(Object.entries(COMMANDS))(
-  '%s changes nothing when any statement fails, and a retry works',
-  async (_name, runCommand) => {
-    const expected = await runWithoutFault(runCommand);
+  test('raises the revision, which makes a backup due', () => {
+    expect(expected.revision).toBeGreaterThan(expected.initialRevision);
+  });
+
+  test('changes nothing when any statement fails, and a retry works', async () => {
     expect(expected.statements.indexOf('COMMIT')).toBe(expected.statements.length - 1);
     const { scenario, injectFault, dumpDatabase } = await openScenario();
     const initialDump = await dumpDatabase();
@@ -186,5 +188,5 @@ test.each(Object.entries(COMMANDS))(
     injectFault({ statementIndexes: [] });
     await runCommand(scenario);
     expect(await dumpDatabase()).toEqual(expected.dump);
-  },
-);
+  });
+});

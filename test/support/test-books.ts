@@ -71,8 +71,8 @@ interface TestBooksOptions {
 
 /** Opens onboarded rupee books, in memory by default. */
 export async function createTestBooks(options: TestBooksOptions = {}) {
-  const { business, driver = await applySchemaTemplate(openNodeSqlite()), clock = createFakeClock(NOW) } = options;
-  const books = await openBooks(driver, clock);
+  const { business, driver = openNodeSqlite(), clock = createFakeClock(NOW) } = options;
+  const books = await openBooks(await applySchemaTemplate(driver), clock);
   await books.write(saveBusiness, { name: 'Harbour Fresh Fish', ...business });
   return { books, driver, clock, ...createBookHelpers(books) };
 }

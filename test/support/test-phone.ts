@@ -16,7 +16,7 @@ import {
 import { createFakePickers, createFakeSharing } from '../fakes/files';
 import { createFakeSecurityPorts } from '../fakes/security-ports';
 import { openNodeSqlite } from './node-sqlite';
-import { applySchemaTemplate } from './schema-template';
+
 import { createTemporaryDirectory } from './temporary-directories';
 import { createTestBooks, NOW } from './test-books';
 
@@ -46,6 +46,6 @@ export type TestPhone = ReturnType<typeof createTestPhone>;
 
 /** Onboards `phone` through a connection of its own, for seeding the books and for asserting on them. */
 export async function openPhoneBooks(phone: TestPhone, business?: Partial<Business>) {
-  const driver = await applySchemaTemplate(await phone.openDatabase(BOOKS_FILE_NAME));
+  const driver = await phone.openDatabase(BOOKS_FILE_NAME);
   return createTestBooks({ business, driver, clock: phone.clock });
 }
