@@ -4,7 +4,7 @@ import { findChromium } from './scripts/find-chromium';
 const port = Number(process.env.E2E_PORT ?? 8090);
 const baseURL = `http://127.0.0.1:${port}`;
 // Expo would read a project directory that follows --no-minify as that flag's value.
-const BUILD_COMMAND = 'node scripts/expo.mjs export --platform web --no-minify --output-dir dist dev';
+const BUILD_COMMAND = 'node scripts/expo.mjs export --platform web --no-minify --max-workers 2 --output-dir dist dev';
 
 /**
  * Chromium starts a renderer for the address bar's popups in every window, which costs as much as loading the app.

@@ -16,15 +16,15 @@ interface ItemCell<Item> {
   isLast: boolean;
 }
 
-export type Cell<Item> = { type: 'title'; title: string } | ItemCell<Item>;
+type ContentCell<Item> = { type: 'title'; title: string } | ItemCell<Item>;
+
+/** A `measuring` cell is invisible. `FlatList` mounts rows ahead of a fast scroll only once it has measured a cell. */
+export type Cell<Item> = ContentCell<Item> | { type: 'measuring' };
 
 const TITLE_HEIGHT = 28;
 
-/** An invisible first cell for `FlatList`, which mounts rows ahead of a fast scroll only once it has measured a cell. */
-export const MEASURING_CELL: Cell<never> = { type: 'title', title: '' };
-
-export function flattenSections<Item>(sections: readonly ListSection<Item>[]): Cell<Item>[] {
-  const cells: Cell<Item>[] = [];
+export function flattenSections<Item>(sections: readonly ListSection<Item>[]): ContentCell<Item>[] {
+  const cells: ContentCell<Item>[] = [];
   for (const { title, items } of sections) {
     if (title !== undefined && items.length > 0) cells.push({ type: 'title', title });
     items.forEach((item, index) => {
@@ -36,7 +36,7 @@ export function flattenSections<Item>(sections: readonly ListSection<Item>[]): C
 
 /** Returns how many of the first `cells` are sure to fill `height`. */
 export function countVisibleCells<Item>(
-  cells: Cell<Item>[],
+  cells: ContentCell<Item>[],
   height: number,
   getMinRowHeight: (item: Item) => number,
 ): number {
@@ -66,7 +66,7 @@ type CellViewProps = Pick<CellRendererProps<Cell<unknown>>, 'item' | 'onLayout' 
 function CellContainer({ item: cell, onLayout, onFocusCapture }: CellViewProps): ReactNode {
   const colors = useColors();
   const renderItem = useContext(RenderItemContext);
-  if (cell === MEASURING_CELL) return <View onLayout={onLayout} style={styles.measuring} />;
+  if (cell.type === 'measuring') return <View onLayout={onLayout} style={styles.measuring} />;
 
   const style =
     cell.type === 'title'

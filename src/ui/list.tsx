@@ -9,7 +9,6 @@ import {
   flattenSections,
   LeadingCells,
   type ListSection,
-  MEASURING_CELL,
   RenderItemContext,
 } from './list-cells';
 import { memoizeContainer } from './memoize-container';
@@ -43,6 +42,7 @@ const BARS_HEIGHT = 130;
 const WINDOW_SIZES = { atTop: 1, scrolled: 5 };
 /** The content keeps room for unmounted rows, because a fling stops where the content ends. No row is shorter. */
 const RESERVED_ROWS = { count: 30, height: 40 };
+const MEASURING_CELL: Cell<never> = { type: 'measuring' };
 const NO_VIRTUAL_CELLS = [MEASURING_CELL];
 
 /** `getMinRowHeight` for a `ListRow` and its divider. */
@@ -81,7 +81,7 @@ export function SectionList<Item>(props: ListProps<Item> & { sections: readonly 
   const { listRef, isAtTop, onScroll } = useListScroll(props.scrollResetKey);
   const cells = useMemo(() => flattenSections(sections), [sections]);
   const getCellKey = useCallback(
-    (cell: Cell<Item>) => (cell.type === 'title' ? `title:${cell.title}` : String(getKey(cell.item))),
+    (cell: Cell<Item>) => (cell.type === 'item' ? String(getKey(cell.item)) : JSON.stringify(cell)),
     [getKey],
   );
 

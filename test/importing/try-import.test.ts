@@ -1,10 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { createTemporaryDirectory } from '../support/temporary-directories';
 
-const directory = mkdtempSync(join(tmpdir(), 'try-import-'));
-afterAll(() => rmSync(directory, { recursive: true }));
+const directory = createTemporaryDirectory();
 
 function runScript(files: Record<string, string[]>) {
   const fileArguments = Object.entries(files).map(([sheetType, lines]) => {

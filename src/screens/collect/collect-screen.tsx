@@ -94,7 +94,8 @@ function Worklist({ rows: allRows, collectedToday, openRounds }: CollectOverview
 
   function openQuickPay(customerId: number): void {
     Keyboard.dismiss();
-    void openScreen('NewPayment', { customerId }).then(() => startTransition(() => setSearchText('')));
+    const opening = openScreen('NewPayment', { customerId });
+    if (searchText !== '') void opening.then(() => startTransition(() => setSearchText('')));
   }
 
   const actions = {

@@ -1,20 +1,9 @@
 import type { ReactNode } from 'react';
-import { Button, type ButtonProps } from '../../ui/button';
+import { ControlledSheetButton, type SheetButtonProps } from '../../ui/sheet-button';
 import { useSheetState } from './use-draft';
 
-interface DraftSheetButtonProps extends Omit<ButtonProps, 'onPress'> {
-  /** Unique within the screen. */
-  sheetName: string;
-  renderSheet: (onClose: () => void) => ReactNode;
-}
-
-/** `SheetButton` for a sheet with a draft, which it opens again after a restart. */
-export function DraftSheetButton({ sheetName, renderSheet, ...buttonProps }: DraftSheetButtonProps): ReactNode {
+/** `SheetButton` for a sheet with a draft, which it opens again after a restart. `sheetName` must be unique within the screen. */
+export function DraftSheetButton({ sheetName, ...props }: SheetButtonProps & { sheetName: string }): ReactNode {
   const [isOpen, setIsOpen] = useSheetState(sheetName, false);
-  return (
-    <>
-      <Button variant="secondary" {...buttonProps} onPress={() => setIsOpen(true)} />
-      {isOpen && renderSheet(() => setIsOpen(false))}
-    </>
-  );
+  return <ControlledSheetButton {...props} isOpen={isOpen} onOpenChange={setIsOpen} />;
 }
