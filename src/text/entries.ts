@@ -1,7 +1,7 @@
 import { isCashAccount } from '../domain/cash-sale';
 import type { Currency } from '../domain/currency';
 import type { IsoDate } from '../domain/date';
-import type { DisputeSummary, EntryColumns, EntryKind, Payment, Sale } from '../domain/entry';
+import type { DisputeSummary, EntryColumns, EntryKind } from '../domain/entry';
 import type { Unit } from '../domain/quantity';
 import type { LineItem } from '../domain/sale-total';
 import { type BillLine, isPriced, type UnpricedLine } from '../domain/waiting-bill';
@@ -46,8 +46,8 @@ export function getCustomerEntryTitle(t: Translator, entry: TitleFields): string
 }
 
 /** "Bill 1042" or "Receipt 318" */
-export function getDocumentTitle(t: Translator, { kind, number }: Sale | Payment): string {
-  return t(kind === 'sale' ? 'entryTitles.bill' : 'entryTitles.receipt', { number });
+export function getDocumentTitle(t: Translator, { kind, number }: Pick<EntryColumns, 'kind' | 'number'>): string {
+  return t(kind === 'sale' ? 'entryTitles.bill' : 'entryTitles.receipt', { number: number ?? '' });
 }
 
 /** The cash account's stored name is English. */

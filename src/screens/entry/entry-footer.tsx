@@ -11,7 +11,7 @@ import { requireEditableEntry, requireVoidableEntry } from '../../books/entries/
 import type { EntryDetails } from '../../books/ledger/entry-details';
 import { isCashAccount } from '../../domain/cash-sale';
 import { isAdjustment, isBouncedCheque } from '../../domain/entry';
-import { getEntryTitle } from '../../text/entries';
+import { getDocumentTitle, getEntryTitle } from '../../text/entries';
 import { Button, ButtonRow } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -72,7 +72,9 @@ function VoidSheet({ entry, onClose }: { entry: EntrySummary; onClose: () => voi
     <ReviewSheet
       draftKey={`void ${entry.id}`}
       isDestructive
-      title={t('entry.voidQuestion', { title: getEntryTitle(t, entry) })}
+      title={t('entry.voidQuestion', {
+        title: entry.kind === 'payment' ? getDocumentTitle(t, entry) : getEntryTitle(t, entry),
+      })}
       submitLabel={t('common.void')}
       reasons={['enteredTwice', 'wrongCustomer', 'enteredByMistake', 'cancelled']}
       command={(tx, options) => voidEntry(tx, { entryId: entry.id, ...options })}

@@ -25,8 +25,8 @@ import type { EditorDispatch, EditorProps } from './editor-input';
 import { NARROW_SCREEN_WIDTH } from './line-chips';
 import type { BillPreview } from './parse-bill';
 
-/** Below this usable height, a row of its own for the total would leave no room for the rate chips and a warning. */
-const SHORT_SCREEN_HEIGHT = 610;
+/** Below this usable height, a row of its own for the total would leave no room for a line of the bill or a warning. */
+const SHORT_SCREEN_HEIGHT = 660;
 
 const DIGIT_ROWS = [
   ['1', '2', '3', 'backspace'],
