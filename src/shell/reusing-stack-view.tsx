@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Screen, ScreenContainer } from 'react-native-screens';
 import type { Routes } from '../screens/routes';
 import { LAYOUT } from '../ui/layout';
+import { memoizeContainer } from '../ui/memoize-container';
 import { useColors } from '../ui/theme';
 import { RouteCrashBoundary } from './crash-boundary';
 import { SCREENS } from './screen-table';
@@ -17,14 +18,18 @@ const FORM_NAMES: readonly string[] = ['NewSale', 'NewPayment'] satisfies (keyof
 /** In drawing order. Their state must be declared with `useRouteState`. */
 const REUSED_NAMES: readonly (keyof Routes)[] = ['CustomerPicker', 'Ledger', 'NewSale', 'NewPayment'];
 
-/** The values of react-native-screens' `activityState`. A detached screen keeps its views and their layout. */
-const ACTIVITY = { detached: 0, covered: 1, onTop: 2 } as const;
-type Activity = (typeof ACTIVITY)[keyof typeof ACTIVITY];
+type Activity = 'detached' | 'covered' | 'onTop';
+
+/** For react-native-screens. A detached screen keeps its views and their layout. Covering a screen changes nothing there. */
+const ACTIVITY_STATES = { detached: 0, covered: 2, onTop: 2 } as const;
+
+const SceneContainer = memoizeContainer(ScreenContainer, ['children']);
+const SceneFrame = memoizeContainer<ComponentProps<typeof Screen>>(Screen, ['children']);
 
 function Scene({ activity, children }: { activity: Activity; children: ReactNode }): ReactNode {
-  const isOnTop = activity === ACTIVITY.onTop;
+  const isOnTop = activity === 'onTop';
   return (
-    <Screen activityState={activity} style={StyleSheet.absoluteFill}>
+    <SceneFrame activityState={ACTIVITY_STATES[activity]} style={StyleSheet.absoluteFill}>
       <View
         collapsable={false}
         aria-hidden={!isOnTop}
@@ -32,7 +37,7 @@ function Scene({ activity, children }: { activity: Activity; children: ReactNode
       >
         {children}
       </View>
-    </Screen>
+    </SceneFrame>
   );
 }
 
@@ -79,12 +84,12 @@ export function ReusingStackView({ state: { routes }, descriptors }: StackViewPr
   useLayoutEffect(() => () => Keyboard.dismiss(), [topRoute?.key]);
 
   function getActivity(route: typeof topRoute): Activity {
-    if (route === topRoute) return ACTIVITY.onTop;
-    return route && route === coveredRoute ? ACTIVITY.covered : ACTIVITY.detached;
+    if (route === topRoute) return 'onTop';
+    return route && route === coveredRoute ? 'covered' : 'detached';
   }
 
   return (
-    <ScreenContainer style={LAYOUT.fill}>
+    <SceneContainer style={LAYOUT.fill}>
       {routes
         .filter((route) => !reusedRoutes.includes(route))
         .map((route) => (
@@ -100,6 +105,6 @@ export function ReusingStackView({ state: { routes }, descriptors }: StackViewPr
           navigation={route && descriptors[route.key]?.navigation}
         />
       ))}
-    </ScreenContainer>
+    </SceneContainer>
   );
 }

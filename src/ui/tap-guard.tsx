@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, type ReactNode, useContext, useEffect, useLayoutEffect, useState } from 'react';
-import { type GestureResponderEvent, type NativeTouchEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, type NativeTouchEvent, StyleSheet, View, type ViewProps } from 'react-native';
 import { LAYOUT } from './layout';
+import { memoizeContainer } from './memoize-container';
 
 /** A touch this soon after a tap, and this near it, is the second half of a double tap. */
 const DOUBLE_TAP_MS = 400;
@@ -61,6 +62,7 @@ function createTouchTracker(setShieldedTouch: (touch: Touch | null) => void): To
   };
 }
 
+const GuardView = memoizeContainer<ViewProps>(View, ['children']);
 const GuardContext = createContext<() => void>(() => {});
 
 /**
@@ -74,7 +76,7 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => tracker.hideShield, [tracker]);
 
   return (
-    <View
+    <GuardView
       testID="tap-guard"
       onStartShouldSetResponderCapture={tracker.captureTouchStart}
       onTouchEnd={tracker.recordTouchEnd}
@@ -86,7 +88,7 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
         collapsable={false}
         style={shieldedTouch && [styles.shield, { left: shieldedTouch.pageX, top: shieldedTouch.pageY }]}
       />
-    </View>
+    </GuardView>
   );
 }
 

@@ -87,9 +87,10 @@ describe.each`
   ${'a key of the sale form'}   | ${[...OPEN_SALE, 'Sardine', '1', '.']} | ${1}    | ${1}    | ${13} | ${0}       | ${0}
   ${'saving a sale'}            | ${SAVE_SALE}                           | ${3}    | ${4}    | ${16} | ${19}      | ${17}
   ${'opening the next sale'}    | ${[...SAVE_SALE, 'Stall 2']}           | ${2}    | ${3}    | ${20} | ${1}       | ${1}
-  ${'opening Quick pay'}        | ${OPEN_PAYMENT}                        | ${2}    | ${22}   | ${60} | ${1}       | ${1}
-  ${'saving a payment'}         | ${SAVE_PAYMENT}                        | ${4}    | ${5}    | ${22} | ${21}      | ${19}
-  ${'opening the next payment'} | ${[...SAVE_PAYMENT, 'Stall 10']}       | ${2}    | ${0}    | ${11} | ${1}       | ${1}
+  ${'opening Quick pay'}        | ${OPEN_PAYMENT}                        | ${3}    | ${23}   | ${67} | ${1}       | ${1}
+  ${'a key of Quick pay'}       | ${[...OPEN_PAYMENT, '1', '2']}         | ${1}    | ${0}    | ${6}  | ${0}       | ${0}
+  ${'saving a payment'}         | ${SAVE_PAYMENT}                        | ${3}    | ${5}    | ${22} | ${21}      | ${19}
+  ${'opening the next payment'} | ${[...SAVE_PAYMENT, 'Stall 10']}       | ${3}    | ${0}    | ${7}  | ${1}       | ${1}
   ${'opening a ledger'}         | ${['Customers', 'Stall 1']}            | ${2}    | ${8}    | ${33} | ${1}       | ${1}
 `('$step', ({ texts, ...limits }) => {
   let work: Awaited<ReturnType<typeof pressText>>;

@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { OpenDebit } from '../../books/payments/payment-queries';
 import { getEntryTitle } from '../../text/entries';
 import { formatMoney } from '../../text/format-money';
 import type { Translator } from '../../text/translator';
 import { Button } from '../../ui/button';
-import { RowGroup } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
+import { Card, RowGroup } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { CheckRow } from '../../ui/toggle-row';
 import { useRouteState } from '../../ui/use-route-state';
 import { useTranslator } from '../../ui/use-translator';
 import { useCurrency } from '../common/services';
 import { ChooseBillsSheet } from './choose-bills-sheet';
-import type { ChoiceInput } from './payment-form-values';
 import type { PaymentEditor } from './use-payment-editor';
 
 interface AllocationCardProps {
@@ -23,19 +24,9 @@ interface AllocationCardProps {
 const MAX_NAMED_DEBITS = 3;
 
 function describePaidDebits(t: Translator, debits: OpenDebit[]): string {
+  if (debits.length === 0) return t('payment.paysNothing');
   if (debits.length > MAX_NAMED_DEBITS) return t('payment.paysMany', { count: debits.length });
   return t('payment.pays', { titles: debits.map((debit) => getEntryTitle(t, debit)).join(', ') });
-}
-
-function describeAllocation(
-  t: Translator,
-  paidDebits: OpenDebit[],
-  choices: ChoiceInput[],
-): { title: string; subtitle: string } {
-  return {
-    title: paidDebits.length === 0 ? t('payment.paysNothing') : describePaidDebits(t, paidDebits),
-    subtitle: choices.length === 0 ? t('payment.oldestFirst') : t('payment.chosen'),
-  };
 }
 
 /** The offers to waive a shortfall or recover a write-off, and what the payment pays. */
@@ -48,6 +39,7 @@ export function AllocationCard({ editor, debits, isEditing }: AllocationCardProp
   const { waivableAmount, recoverableAmount } = plan;
   const paidIds = new Set(plan.paidParts.map(({ debitId }) => debitId));
   const paidDebits = debits.filter(({ id }) => paidIds.has(id));
+  const isUnchanged = isEditing && !choices;
 
   return (
     <>
@@ -68,16 +60,24 @@ export function AllocationCard({ editor, debits, isEditing }: AllocationCardProp
             onChange={(recoversWriteOff) => changeValues({ recoversWriteOff })}
           />
         )}
-        {debits.length > 0 && (
-          <ListRow
-            {...(isEditing && !choices
-              ? { title: t('payment.unchanged') }
-              : describeAllocation(t, paidDebits, choices ?? []))}
-            actions={<Button variant="link" label={t('payment.choose')} onPress={() => setIsChoosing(true)} />}
-          />
-        )}
       </RowGroup>
+      {debits.length > 0 && (
+        <Card style={styles.card}>
+          <View style={styles.labels}>
+            <Text variant="strong">{isUnchanged ? t('payment.unchanged') : describePaidDebits(t, paidDebits)}</Text>
+            {!isUnchanged && (
+              <Caption>{(choices ?? []).length === 0 ? t('payment.oldestFirst') : t('payment.chosen')}</Caption>
+            )}
+          </View>
+          <Button variant="link" label={t('payment.choose')} onPress={() => setIsChoosing(true)} />
+        </Card>
+      )}
       {isChoosing && <ChooseBillsSheet editor={editor} debits={debits} onClose={() => setIsChoosing(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
+  labels: { flex: 1, gap: 2 },
+});

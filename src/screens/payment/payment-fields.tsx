@@ -1,5 +1,4 @@
 import { type ReactNode, type Ref, useEffect, useRef } from 'react';
-import useLatestCallback from 'use-latest-callback';
 import { formatMoneyInput } from '../../text/format-money';
 import { type FieldHandle, TextField, type TextFieldProps } from '../../ui/fields/text-field';
 import { KeypadField } from '../common/money-field';
@@ -7,12 +6,15 @@ import { useCurrency } from '../common/services';
 import type { PaymentFormValues } from './payment-form-values';
 import type { KeypadFieldName, PaymentEditor } from './use-payment-editor';
 
-export function findFieldError({ error }: PaymentEditor, field: keyof PaymentFormValues): string | undefined {
+export function findFieldError(
+  { error }: Pick<PaymentEditor, 'error'>,
+  field: keyof PaymentFormValues,
+): string | undefined {
   return error?.field === field ? error.message : undefined;
 }
 
 /** Returns a ref that gives `field` the focus each time it gets an error. */
-function useErrorFocus({ error }: PaymentEditor, field: keyof PaymentFormValues): Ref<FieldHandle> {
+function useErrorFocus({ error }: Pick<PaymentEditor, 'error'>, field: keyof PaymentFormValues): Ref<FieldHandle> {
   const fieldRef = useRef<FieldHandle>(null);
   useEffect(() => {
     if (error?.field === field) fieldRef.current?.focus();
@@ -20,19 +22,15 @@ function useErrorFocus({ error }: PaymentEditor, field: keyof PaymentFormValues)
   return fieldRef;
 }
 
-interface PaymentFieldProps<Field> {
+interface PaymentNumberFieldProps {
   editor: PaymentEditor;
-  field: Field;
+  field: KeypadFieldName;
   label: string;
+  trailing?: ReactNode;
 }
 
 /** A field that the keypad writes to. */
-export function PaymentNumberField({
-  editor,
-  field,
-  label,
-  trailing,
-}: PaymentFieldProps<KeypadFieldName> & { trailing?: ReactNode }): ReactNode {
+export function PaymentNumberField({ editor, field, label, trailing }: PaymentNumberFieldProps): ReactNode {
   const currency = useCurrency();
   const { values, plan, input, setInput, typeText } = editor;
   const isAmount = field === 'amount';
@@ -52,27 +50,23 @@ export function PaymentNumberField({
   );
 }
 
-type PaymentTextFieldProps = PaymentFieldProps<'chequeNumber' | 'bank' | 'transferReference'> &
-  Pick<TextFieldProps, 'inputMode' | 'autoCapitalize'>;
+/** The part of the editor that a key of the keypad leaves unchanged. */
+export type TextEditor = Pick<PaymentEditor, 'error' | 'setInput' | 'changeValues'>;
+
+interface PaymentTextFieldProps extends Pick<TextFieldProps, 'label' | 'value' | 'inputMode' | 'autoCapitalize'> {
+  editor: TextEditor;
+  field: 'chequeNumber' | 'bank' | 'transferReference';
+}
 
 /** A field that takes the system keyboard. */
-export function PaymentTextField({
-  editor,
-  field,
-  label,
-  inputMode,
-  autoCapitalize,
-}: PaymentTextFieldProps): ReactNode {
-  const activateField = useLatestCallback(() => editor.setInput('text'));
-  const changeText = useLatestCallback((text: string) => editor.changeValues({ [field]: text }));
+export function PaymentTextField({ editor, field, ...fieldProps }: PaymentTextFieldProps): ReactNode {
   return (
     <TextField
       ref={useErrorFocus(editor, field)}
-      {...{ label, inputMode, autoCapitalize }}
-      value={editor.values[field]}
       error={findFieldError(editor, field)}
-      onFocus={activateField}
-      onChangeText={changeText}
+      onFocus={() => editor.setInput('text')}
+      onChangeText={(text) => editor.changeValues({ [field]: text })}
+      {...fieldProps}
     />
   );
 }

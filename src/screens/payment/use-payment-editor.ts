@@ -136,8 +136,6 @@ export function usePaymentEditor(context: PaymentContext, editedPayment?: Paymen
     },
     selectMethod(method) {
       changeValues({ method });
-      // The field that had the keyboard is hidden now.
-      if (input === 'text' && method !== values.method) Keyboard.dismiss();
       const needsRoom = method === 'cheque' || (method === 'transfer' && acceptsUpi);
       if (needsRoom && plan.amount > 0) setInput(null);
       else if (!isKeypadField(input) && !editedPayment) setInput('amount');

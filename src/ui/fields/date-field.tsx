@@ -1,5 +1,6 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { addDays, type IsoDate } from '../../domain/date';
 import { formatRelativeDate } from '../../text/format-date';
 import { ChipGroup } from '../chips';
@@ -42,6 +43,7 @@ interface DateSheetOpenerProps extends DatePickerProps {
 export function DateSheetOpener({ renderControl, ...picker }: DateSheetOpenerProps): ReactNode {
   const t = useTranslator();
   const [isOpen, setIsOpen] = useRouteState(false);
+  const openSheet = useLatestCallback(() => setIsOpen(true));
 
   function selectDate(date: IsoDate): void {
     picker.onChange(date);
@@ -50,7 +52,7 @@ export function DateSheetOpener({ renderControl, ...picker }: DateSheetOpenerPro
 
   return (
     <>
-      {renderControl(formatRelativeDate(t, picker.value, picker.today), () => setIsOpen(true))}
+      {renderControl(formatRelativeDate(t, picker.value, picker.today), openSheet)}
       {isOpen && <DateSheet {...picker} onChange={selectDate} onClose={() => setIsOpen(false)} />}
     </>
   );
