@@ -4,9 +4,7 @@ import { execFileSync } from 'node:child_process';
 // The Hermes compiler has no build for Linux on Arm.
 const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 const platformFlags = ['--platform', 'android', '--platform', 'ios'];
-// Each further worker has to warm up Babel again, and the other checks of `npm test` already use every core.
-const workerFlags = ['--max-workers', '1'];
 
-execFileSync(process.execPath, ['scripts/expo.mjs', 'export', ...platformFlags, ...bytecodeFlags, ...workerFlags], {
+execFileSync(process.execPath, ['scripts/expo.mjs', 'export', ...platformFlags, ...bytecodeFlags], {
   stdio: 'inherit',
 });

@@ -48,4 +48,4 @@ const commands = [
   ...screenCommands.slice(1),
   ...listCommands('new-york', 1),
 ];
-concurrently(commands, { maxProcesses: 2 }).result.catch(() => (process.exitCode = 1));
+concurrently(commands, { maxProcesses: 3 }).result.catch(() => (process.exitCode = 1));
