@@ -12,6 +12,17 @@ jest.mock('../../src/ui/touchable', () => ({
   Touchable: jest.fn(jest.requireActual('../../src/ui/touchable').Touchable),
 }));
 jest.mock('../../src/ui/blank-screen', () => ({ BlankScreen: jest.fn(() => null) }));
+// On a slow machine, the timer of a draft's background write would fire during the measured press.
+jest.mock('../../src/screens/common/draft-store', () => ({
+  createDraftStore(books, screens) {
+    const store = jest.requireActual('../../src/screens/common/draft-store').createDraftStore(books, screens);
+    function setDraft(routeKey, draft) {
+      store.setDraft(routeKey, draft);
+      store.cancelPendingWrite();
+    }
+    return { ...store, setDraft };
+  },
+}));
 
 const CUSTOMER_COUNT = 15;
 const METRICS = { frame: { x: 0, y: 0, width: 360, height: 740 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
@@ -70,9 +81,6 @@ async function prepareApp(texts: string[]) {
   await screen.findByText('Total outstanding');
   await waitUntilIdle();
   for (const text of texts) await pressText(text);
-  // Writes the draft now. Its timer could otherwise fire during the measured press.
-  await act(async () => phone.lifecycle.emitState('background'));
-  await waitUntilIdle();
 }
 
 const OPEN_SALE = ['New sale', 'Stall 1'];
